@@ -1,0 +1,44 @@
+import type { DatedFact, Medicine } from '../facts/index.ts';
+import type { Span } from '../text/index.ts';
+
+export type RecordedAllergy = {
+  id: string;
+  substance: string;
+  reaction: string;
+  severity: string;
+};
+
+/** What the record knows about the patient when a text is checked. */
+export type SafetyContext = {
+  /** In years; fractions tell an infant from a toddler. */
+  age?: number;
+  sex: string;
+  today: string;
+  allergies: RecordedAllergy[];
+  /** Oldest first. */
+  facts: DatedFact[];
+  medicines: Medicine[];
+};
+
+export type SafetyFlag =
+  | 'Allergy conflict'
+  | 'Allergy not checked'
+  | 'Red flag'
+  | 'Critical result'
+  | 'Dangerous combination';
+
+export type SafetyLevel = 'urgent' | 'caution' | 'info';
+
+export type SafetyFinding = {
+  flag: SafetyFlag;
+  level: SafetyLevel;
+  escalate: boolean;
+  /** A stable key that holds no patient text beyond concept names. */
+  rule: string;
+  reason: string;
+  /** The words of the checked text that caused the finding. */
+  spans: Span[];
+  allergyIds: string[];
+  /** The parts of the record that caused the finding. */
+  facts: DatedFact[];
+};
