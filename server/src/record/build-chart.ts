@@ -1,0 +1,38 @@
+import { reconcileMedicines } from '@clinical-record/clinical/facts';
+import type { TextIndex } from '../indexing/index-text.ts';
+import type { Chart, ChartEntry } from './chart.ts';
+
+export function buildChartEntry(
+  fields: Omit<ChartEntry, 'passages' | 'facts'>,
+  index: TextIndex,
+  vectors: (Float32Array | undefined)[],
+): ChartEntry {
+  const entry: ChartEntry = { ...fields, passages: [], facts: [] };
+  entry.passages = index.passages.map((passage, position) => ({
+    ...passage,
+    id: `${entry.id}:${position}`,
+    entry,
+    text: entry.body.slice(passage.start, passage.end),
+    vector: vectors[position],
+  }));
+  entry.facts = index.facts.map((fact) => ({
+    ...fact,
+    entryId: entry.id,
+    date: entry.date ?? '',
+    excerpt: entry.body.slice(fact.start, fact.end),
+  }));
+  return entry;
+}
+
+export function buildChart(
+  parts: Pick<Chart, 'patient' | 'version' | 'today' | 'allergies' | 'entries'>,
+): Chart {
+  const facts = parts.entries.flatMap((entry) => entry.facts);
+  return {
+    ...parts,
+    entryById: new Map(parts.entries.map((entry) => [entry.id, entry])),
+    passages: parts.entries.flatMap((entry) => entry.passages),
+    facts,
+    medicines: reconcileMedicines(facts, parts.today),
+  };
+}
