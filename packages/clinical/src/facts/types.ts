@@ -1,0 +1,164 @@
+import type { Span } from '../text/index.ts';
+
+type Found = Span & {
+  /** The sentence, list item or table row that holds the mention: what to quote. */
+  sentence: Span;
+  /** The date that the text itself gives the fact (YYYY, YYYY-MM or YYYY-MM-DD), if any. */
+  statedDate?: string;
+};
+
+/** What one mention says about a medicine. */
+export type MedicineAction =
+  | 'started'
+  | 'taking'
+  | 'changed'
+  | 'restarted'
+  /** A single dose: an injection in clinic, an anaesthetic. */
+  | 'given'
+  | 'held'
+  | 'stopped'
+  | 'completed'
+  /** Taken at some earlier time; says nothing of today. */
+  | 'past'
+  /** Intended, but not yet taken: "will start next month", "start X if no better". */
+  | 'planned'
+  | 'considered'
+  /** Declined, contraindicated, advised against or not taken. */
+  | 'avoided'
+  | 'allergy'
+  | 'other-person'
+  /** Named, with nothing to show whether it is taken. */
+  | 'mentioned';
+
+export type Dosage = {
+  /** As written, with a space before the unit: "2.5 mg". */
+  dose?: string;
+  /** In plain words: "twice daily", "at night", "as needed". */
+  frequency?: string;
+  /** In plain words: "oral", "intravenous". */
+  route?: string;
+};
+
+export type MedicineFact = Found &
+  Dosage & {
+    kind: 'medicine';
+    /** As written, in lower case. */
+    name: string;
+    ingredients: string[];
+    classes: string[];
+    isClass: boolean;
+    action: MedicineAction;
+    /** Why it was stopped, held, changed or avoided, in the text's words. */
+    reason?: string;
+    /** What it is for, in the text's words. */
+    indication?: string;
+    /** Set when it is a course that ends by itself. */
+    courseDays?: number;
+    /** Set when it is an item of a medication list; a `complete` list names everything taken. */
+    list?: 'complete' | 'partial';
+  };
+
+export type ProblemStatus =
+  | 'active'
+  | 'suspected'
+  | 'resolved'
+  | 'ruled-out'
+  /** An earlier event, or a procedure that was done. */
+  | 'past'
+  | 'family';
+
+export type ProblemFact = Found & {
+  kind: 'problem';
+  /** A concept of the vocabulary: a condition or a procedure. */
+  id: string;
+  /** As written. */
+  name: string;
+  status: ProblemStatus;
+  side?: 'left' | 'right' | 'bilateral';
+};
+
+export type ResultFact = Found & {
+  kind: 'result';
+  /** The test's concept in the vocabulary. */
+  id: string;
+  /** As written. */
+  name: string;
+  /** For blood pressure, the systolic. */
+  value: number;
+  diastolic?: number;
+  comparator?: '<' | '>' | '≤' | '≥';
+  /** As written; absent when the text gives none. */
+  unit?: string;
+  /** Comparator, value and unit, for display: "152/88", ">90 mL/min". */
+  display: string;
+  /** An earlier value quoted for comparison, and so not of the entry's date. */
+  earlier: boolean;
+};
+
+export type AllergyFact = Found & {
+  kind: 'allergy';
+  /** As written, in lower case. Empty for "no known allergies". */
+  substance: string;
+  ingredients: string[];
+  classes: string[];
+  isClass: boolean;
+  status: 'allergic' | 'intolerant' | 'denied' | 'disproved';
+  reaction?: string;
+};
+
+export type Fact = MedicineFact | ProblemFact | ResultFact | AllergyFact;
+
+/** A fact with the entry that it came from. Lists of these are always oldest first. */
+export type Dated<F extends Fact> = F & {
+  entryId: string;
+  /** The entry's date, YYYY-MM-DD. Empty for an undated document, which never changes a status. */
+  date: string;
+  excerpt: string;
+  /** The text repeats an earlier entry, as a generated letter does, so it changes nothing. */
+  restated?: boolean;
+};
+
+export type DatedFact = Dated<Fact>;
+
+export type Medicine = Dosage & {
+  name: string;
+  ingredients: string[];
+  classes: string[];
+  status: 'current' | 'held' | 'stopped' | 'completed';
+  /** When the present status began; for a current medicine, when it was started or first seen. */
+  since: string;
+  /** The last entry that shows it being taken. */
+  lastSeen: string;
+  reason?: string;
+  indication?: string;
+  /** What the status and dose rest on, the deciding fact first. */
+  sources: Dated<MedicineFact>[];
+  /** Every start, change, hold and stop, oldest first. */
+  history: Dated<MedicineFact>[];
+  /** Two entries that cannot both be right, the earlier first. */
+  conflict?: {
+    reason: string;
+    sources: [Dated<MedicineFact>, Dated<MedicineFact>];
+  };
+};
+
+export type Problem = {
+  id: string;
+  name: string;
+  status: ProblemStatus;
+  side?: ProblemFact['side'];
+  since: string;
+  lastSeen: string;
+  /** The fact that set the status first, then the first and the latest mention. */
+  sources: Dated<ProblemFact>[];
+};
+
+export type ProseAllergy = Pick<
+  AllergyFact,
+  'substance' | 'ingredients' | 'classes' | 'isClass' | 'reaction'
+> & {
+  status: 'allergic' | 'intolerant' | 'disproved';
+  since: string;
+  /** Oldest first, with any fact that disproves it. */
+  sources: Dated<AllergyFact>[];
+};

@@ -1,0 +1,14 @@
+export { findDates, type FoundDate } from './dates.ts';
+export { splitPassages, type Passage } from './passages.ts';
+export { splitSentences, type Sentence } from './sentences.ts';
+export {
+  contains,
+  indexAt,
+  overlaps,
+  spanOf,
+  trimSpan,
+  within,
+  type Span,
+} from './span.ts';
+export { tidy } from './tidy.ts';
+export { words, type Word } from './words.ts';

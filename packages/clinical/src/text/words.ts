@@ -1,0 +1,62 @@
+import { stemmer } from 'stemmer';
+import { spanOf, type Span } from './span.ts';
+
+export type Word = Span & { word: string; stem: string };
+
+// A number ends where its unit starts ("5mg" is two words); a name keeps its digits ("HbA1c").
+const WORD =
+  /\d+(?:\.\d+)?|\p{L}[\p{L}\p{M}\d]*(?:['’](?:s|t|d|m|ll|re|ve)(?!\p{L}))?/giu;
+
+const US_SPELLINGS: [RegExp, string][] = [
+  [/[ao]e(?=[a-z]{2})|(?<=rrh|pn)oe/g, 'e'],
+  [/(?<=[a-z]{3})our/, 'or'],
+  [/(?<=[a-z]{3}[iy])s(?=(?:e|ed|es|er|ers|ing|ation|ations)$)/, 'z'],
+  [/(?<=[a-z]{2}[tb])re(?=s?$)/, 'er'],
+  [/sulph/, 'sulf'],
+  [/^ceph/, 'cef'],
+  [/leuc(?=[oe])/, 'leuk'],
+  [/^disk(?=s?$|ectom|itis)/, 'disc'],
+  [/(?<=gram)me(?=s?$)/, ''],
+  [/(?<=[lg]og)ue(?=s?$)/, ''],
+  [/^mould/, 'mold'],
+  [/^grey/, 'gray'],
+  [/^maneuvre/, 'maneuver'],
+];
+
+const LONGEST_ABBREVIATION = 3;
+const STEMS_KEPT = 50_000;
+const stems = new Map<string, string>();
+
+function stemOf(word: string): string {
+  if (word.length <= LONGEST_ABBREVIATION) return word;
+  let stem = stems.get(word);
+  if (stem === undefined) {
+    if (stems.size >= STEMS_KEPT) stems.clear();
+    stem = stemmer(
+      US_SPELLINGS.reduce((spelt, [uk, us]) => spelt.replace(uk, us), word),
+    );
+    stems.set(word, stem);
+  }
+  return stem;
+}
+
+const PLAIN = /^[a-z\d.]+$/;
+
+function fold(written: string): string {
+  const lower = written.toLowerCase();
+  if (PLAIN.test(lower)) return lower;
+  return lower
+    .normalize('NFKD')
+    .replace(/[\p{M}'’]/gu, '')
+    .replaceAll('æ', 'ae')
+    .replaceAll('œ', 'oe');
+}
+
+/** Words in lower case, without accents or apostrophes. UK and US spellings share a stem. */
+export function words(text: string): Word[] {
+  return Array.from(text.matchAll(WORD), (match) => {
+    const word = fold(match[0]);
+    const { start, end } = spanOf(match);
+    return { start, end, word, stem: stemOf(word) };
+  });
+}
