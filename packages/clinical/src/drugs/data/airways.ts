@@ -1,0 +1,79 @@
+export const AIRWAYS = `
+# inhaler, puffer, inhaled therapy | | asthma, chronic obstructive pulmonary disease
+# bronchodilator | | asthma, chronic obstructive pulmonary disease
+theophylline, Uniphyllin, Nuelin, Theo-24
+aminophylline, Phyllocontin
+# short-acting beta agonist, saba?, reliever inhaler, blue inhaler, rescue inhaler, reliever | inhaler, bronchodilator
+salbutamol, albuterol, Ventolin, Salamol, ProAir, Proventil, Airomir, Sultanol
+terbutaline, Bricanyl
+levalbuterol, levosalbutamol, Xopenex
+fenoterol, Berotec
+# long-acting beta agonist, laba | inhaler, bronchodilator
+salmeterol, Serevent
+formoterol, eformoterol, Oxis, Foradil, Atimos
+indacaterol, Onbrez
+olodaterol, Striverdi
+vilanterol
+# antimuscarinic inhaler | inhaler, bronchodilator
+ipratropium, Atrovent
+# long-acting muscarinic antagonist, lama? | antimuscarinic inhaler
+tiotropium, Spiriva, Braltus
+umeclidinium, Incruse
+aclidinium, Eklira, Tudorza
+glycopyrronium, glycopyrrolate, Seebri, Robinul
+# inhaled corticosteroid, inhaled steroid, steroid inhaler, preventer inhaler, brown inhaler, preventer, ics? | inhaler, corticosteroid
+beclometasone, beclomethasone, Clenil, Qvar, Soprobec, Kelhale, Becotide
+budesonide, Pulmicort, Entocort, Budenofalk, Cortiment
+fluticasone, fluticasone propionate, fluticasone furoate, Flixotide, Flovent, Arnuity
+ciclesonide, Alvesco
+# nasal steroid, steroid nasal spray, intranasal steroid, nasal corticosteroid | corticosteroid, topical preparation | allergic rhinitis
+mometasone, Nasonex, Elocon, Asmanex | | eczema
+nasal fluticasone, fluticasone nasal spray, Flonase, Flixonase, Avamys
+nasal beclometasone, beclometasone nasal spray, Beconase
+nasal budesonide, budesonide nasal spray, Rhinocort
+# leukotriene antagonist, ltra | | asthma, allergic rhinitis
+montelukast, Singulair
+zafirlukast, Accolate
+# respiratory medicine
+roflumilast, Daxas, Daliresp | | chronic obstructive pulmonary disease
+pirfenidone, Esbriet | | pulmonary fibrosis
+nintedanib, Ofev | | pulmonary fibrosis
+ivacaftor, Kalydeco | | cystic fibrosis
+tezacaftor | | cystic fibrosis
+elexacaftor | | cystic fibrosis
+# mucolytic, expectorant | | cough
+carbocisteine, Mucodyne | | chronic obstructive pulmonary disease
+acetylcysteine, n-acetylcysteine, nac?, Parvolex, Mucomyst, Fluimucil
+dornase alfa, Pulmozyme | | cystic fibrosis
+guaifenesin, Mucinex | | | short
+ambroxol, Mucosolvan | | | short
+# cough suppressant, antitussive, cough medicine, cough syrup | | cough | short
+dextromethorphan, Delsym, Robitussin
+benzonatate, Tessalon
+pholcodine
+# decongestant | | nasal congestion | short
+pseudoephedrine, Sudafed
+phenylephrine
+xylometazoline, Otrivine, Otrivin | topical preparation
+oxymetazoline, Afrin | topical preparation
+# antihistamine, anti-histamine, hay fever tablet, allergy tablet | | allergic rhinitis, urticaria, itch
+cetirizine, Zirtek, Zyrtec, Piriteze
+levocetirizine, Xyzal
+loratadine, Clarityn, Claritin
+desloratadine, Neoclarityn, Clarinex, Aerius
+fexofenadine, Telfast, Allegra?, Allevia
+bilastine, Ilaxten
+rupatadine
+acrivastine
+chlorphenamine, chlorpheniramine, Piriton
+diphenhydramine, Benadryl, Nytol
+promethazine, Phenergan | phenothiazine, antiemetic
+hydroxyzine, Atarax, Vistaril | | anxiety
+clemastine, Tavegil
+dimetindene, Fenistil
+doxylamine, Unisom
+cyproheptadine, Periactin
+azelastine, Rhinolast, Astelin | topical preparation
+olopatadine, Opatanol, Patanol, Pataday | eye drops
+ketotifen, Zaditen, Zaditor | eye drops
+`;

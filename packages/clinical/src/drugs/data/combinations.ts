@@ -1,0 +1,152 @@
+/** Products with several ingredients: names | ingredients. */
+export const COMBINATIONS = `
+co-amoxiclav, coamoxiclav, co-amox, coamox, amoxiclav, amox-clav, amoxicillin-clavulanate, amoxicillin-clavulanic acid, Augmentin | amoxicillin, clavulanic acid
+piperacillin-tazobactam, pip-taz, pip-tazo, piptaz, piptazo, Tazocin, Zosyn, Tazobac | piperacillin, tazobactam
+ampicillin-sulbactam, sultamicillin, Unasyn, Unacid | ampicillin, sulbactam
+co-fluampicil, Magnapen | flucloxacillin, ampicillin
+Timentin | ticarcillin, clavulanic acid
+Zavicefta, Avycaz | ceftazidime, avibactam
+Zerbaxa | ceftolozane, tazobactam
+co-trimoxazole, cotrimoxazole, cotrim, trimethoprim-sulfamethoxazole, sulfamethoxazole-trimethoprim, tmp-smx, smx-tmp, tmp-smz, Septrin, Septra, Bactrim | sulfamethoxazole, trimethoprim
+Rifinah | rifampicin, isoniazid
+Rifater | rifampicin, isoniazid, pyrazinamide
+Voractiv | rifampicin, isoniazid, pyrazinamide, ethambutol
+Malarone | atovaquone, proguanil
+Riamet, Coartem | artemether, lumefantrine
+Paxlovid | nirmatrelvir, ritonavir
+Kaletra | lopinavir, ritonavir
+Truvada, Descovy | emtricitabine, tenofovir
+Biktarvy | bictegravir, emtricitabine, tenofovir
+Atripla | efavirenz, emtricitabine, tenofovir
+Genvoya, Stribild | elvitegravir, cobicistat, emtricitabine, tenofovir
+Triumeq | dolutegravir, abacavir, lamivudine
+Dovato | dolutegravir, lamivudine
+Kivexa, Epzicom | abacavir, lamivudine
+Symtuza | darunavir, cobicistat, emtricitabine, tenofovir
+Harvoni | ledipasvir, sofosbuvir
+Epclusa | sofosbuvir, velpatasvir
+Maviret, Mavyret | glecaprevir, pibrentasvir
+Naseptin | chlorhexidine, neomycin
+Neosporin | neomycin, polymyxin b, bacitracin
+Instillagel | lidocaine, chlorhexidine
+Emla | lidocaine, prilocaine
+Otomize | dexamethasone, neomycin
+Maxitrol | dexamethasone, neomycin, polymyxin b
+Sofradex | dexamethasone, framycetin
+Gentisone | gentamicin, hydrocortisone
+Ciprodex | ciprofloxacin, dexamethasone
+Tobradex | tobramycin, dexamethasone
+Fucibet | fusidic acid, betamethasone
+Daktacort | miconazole, hydrocortisone
+Trimovate | clobetasone, oxytetracycline, nystatin
+Timodine | hydrocortisone, nystatin
+Lotriderm, Lotrisone | clotrimazole, betamethasone
+Dovobet, Enstilar, Taclonex | calcipotriol, betamethasone
+Duac, Benzaclin | benzoyl peroxide, clindamycin
+Epiduo | adapalene, benzoyl peroxide
+Treclin | clindamycin, tretinoin
+Zineryt | erythromycin, zinc sulfate
+co-codamol, cocodamol, Solpadol, Zapain, Kapake, Solpadeine, Migraleve, Tylenol with codeine, Tylenol no 3 | codeine, paracetamol
+co-dydramol, codydramol, Paramol, Remedeine | dihydrocodeine, paracetamol
+Nurofen Plus | ibuprofen, codeine
+Percocet, Endocet | oxycodone, paracetamol
+Vicodin, Norco, Lortab | hydrocodone, paracetamol
+Tramacet, Ultracet, Zaldiar | tramadol, paracetamol
+Targinact, Targin | oxycodone, naloxone
+Suboxone, Zubsolv | buprenorphine, naloxone
+Excedrin, Anadin Extra | aspirin, paracetamol
+Anadin | aspirin
+Fioricet | butalbital, paracetamol
+Lemsip | paracetamol, phenylephrine
+NyQuil | paracetamol, dextromethorphan
+Arthrotec | diclofenac, misoprostol
+Vimovo | naproxen, esomeprazole
+Treximet | sumatriptan, naproxen
+Aggrenox, Asasantin | aspirin, dipyridamole
+sacubitril-valsartan, Entresto | sacubitril, valsartan
+co-amilofruse, Frumil | amiloride, furosemide
+co-amilozide, Moduretic | amiloride, hydrochlorothiazide
+co-tenidone, Tenoret, Tenoretic | atenolol, chlortalidone
+co-triamterzide, Dyazide, Maxzide | triamterene, hydrochlorothiazide
+Zestoretic, Prinzide | lisinopril, hydrochlorothiazide
+Hyzaar, Cozaar Comp | losartan, hydrochlorothiazide
+Co-Diovan, Diovan HCT | valsartan, hydrochlorothiazide
+CoAprovel, Avalide | irbesartan, hydrochlorothiazide
+Ziac | bisoprolol, hydrochlorothiazide
+Exforge | amlodipine, valsartan
+Sevikar, Azor | amlodipine, olmesartan
+Lotrel | amlodipine, benazepril
+Coveram | amlodipine, perindopril
+Caduet | amlodipine, atorvastatin
+BiDil | hydralazine, isosorbide dinitrate
+Inegy, Vytorin | ezetimibe, simvastatin
+Atozet | ezetimibe, atorvastatin
+Nustendi, Nexlizet | bempedoic acid, ezetimibe
+Janumet, Velmetia | sitagliptin, metformin
+Jentadueto | linagliptin, metformin
+Eucreas | vildagliptin, metformin
+Synjardy | empagliflozin, metformin
+Xigduo | dapagliflozin, metformin
+Glyxambi | empagliflozin, linagliptin
+Competact | pioglitazone, metformin
+Xultophy | insulin degludec, liraglutide
+Suliqua, Soliqua | insulin glargine, lixisenatide
+Mysimba, Contrave | naltrexone, bupropion
+Seretide, Advair, Sirdupla, AirFluSal, Wixela, Viani, Combisal | fluticasone, salmeterol
+Symbicort, DuoResp, Fobumix | budesonide, formoterol
+Fostair, Luforbec | beclometasone, formoterol
+Flutiform | fluticasone, formoterol
+Relvar, Breo | fluticasone, vilanterol
+Dulera | mometasone, formoterol
+Trelegy | fluticasone, umeclidinium, vilanterol
+Trimbow | beclometasone, formoterol, glycopyrronium
+Trixeo, Breztri | budesonide, formoterol, glycopyrronium
+Anoro | umeclidinium, vilanterol
+Spiolto, Stiolto | tiotropium, olodaterol
+Ultibro | indacaterol, glycopyrronium
+Duaklir | aclidinium, formoterol
+Combivent, DuoNeb | ipratropium, salbutamol
+Berodual | ipratropium, fenoterol
+Dymista | azelastine, nasal fluticasone
+Kaftrio, Trikafta | elexacaftor, tezacaftor, ivacaftor
+co-careldopa, carbidopa-levodopa, levodopa-carbidopa, Sinemet, Rytary, Duodopa | levodopa, carbidopa
+co-beneldopa, Madopar | levodopa, benserazide
+Stalevo, Sastravi | levodopa, carbidopa, entacapone
+Xonvea, Diclegis | doxylamine, pyridoxine
+Microgynon, Rigevidon, Ovranette, Levest, Logynon, Maexeni, Alesse, Aviane, Seasonique | ethinylestradiol, levonorgestrel
+Yasmin?, Yaz?, Lucette?, Yacella, Eloine, Dretine, Ocella | ethinylestradiol, drospirenone
+Marvelon, Mercilon, Gedarel, Apri | ethinylestradiol, desogestrel
+Femodene, Femodette, Millinette | ethinylestradiol, gestodene
+Cilest, Cilique, Lizinna, Sprintec, Tri-Sprintec, Ortho Tri-Cyclen | ethinylestradiol, norgestimate
+Loestrin, Brevinor, Norimin, Junel, Microgestin | ethinylestradiol, norethisterone
+co-cyprindiol, Dianette | ethinylestradiol, cyproterone
+Evra, Xulane | ethinylestradiol, norelgestromin
+NuvaRing | ethinylestradiol, etonogestrel
+Drovelis, Nextstellis | estetrol, drospirenone
+Qlaira, Natazia | estradiol, dienogest
+Zoely | estradiol, nomegestrol
+Evorel Conti, Evorel Sequi, Kliovance, Kliofem, Elleste Duet, Activella, CombiPatch | estradiol, norethisterone
+Femoston | estradiol, dydrogesterone
+Bijuve, Bijuva | estradiol, progesterone
+Prempro, Premique | conjugated oestrogens, medroxyprogesterone
+Combodart, Duodart, Jalyn | dutasteride, tamsulosin
+Vesomni | solifenacin, tamsulosin
+calcium and vitamin d?, Adcal-D3, Calcichew-D3, Accrete D3, Evacal, Calceos, theiCal-D3 | calcium carbonate, colecalciferol
+Pregaday | ferrous fumarate, folic acid
+Cosopt | dorzolamide, timolol
+Xalacom | latanoprost, timolol
+Ganfort | bimatoprost, timolol
+DuoTrav | travoprost, timolol
+Combigan | brimonidine, timolol
+Azarga | brinzolamide, timolol
+Simbrinza | brinzolamide, brimonidine
+FOLFOX, mFOLFOX6 | fluorouracil, oxaliplatin, folinic acid
+FOLFIRI | fluorouracil, irinotecan, folinic acid
+FOLFIRINOX, FOLFOXIRI, mFOLFIRINOX | fluorouracil, irinotecan, oxaliplatin, folinic acid
+CAPOX, XELOX | capecitabine, oxaliplatin
+FLOT | fluorouracil, folinic acid, oxaliplatin, docetaxel
+FEC-T | fluorouracil, epirubicin, cyclophosphamide, docetaxel
+R-CHOP | rituximab, cyclophosphamide, doxorubicin, vincristine, prednisolone
+ABVD | doxorubicin, bleomycin, vinblastine, dacarbazine
+Phesgo | pertuzumab, trastuzumab
+`;

@@ -1,0 +1,118 @@
+export const GUT = `
+# acid suppressant, acid suppression, stomach protection, gastroprotection, stomach protector, indigestion tablet, reflux medication | | gastro-oesophageal reflux disease, dyspepsia, peptic ulcer
+sucralfate, Carafate, Antepsin
+vonoprazan, Voquezna
+# proton pump inhibitor, ppi | acid suppressant
+omeprazole, Losec, Prilosec
+lansoprazole, Zoton, Prevacid
+esomeprazole, Nexium
+pantoprazole, Protium, Protonix, Pantozol
+rabeprazole, Pariet, Aciphex
+dexlansoprazole, Dexilant
+# h2 blocker, h2 antagonist, h2 receptor antagonist, h2ra | acid suppressant
+famotidine, Pepcid
+ranitidine, Zantac
+cimetidine, Tagamet
+nizatidine, Axid
+# antacid | | gastro-oesophageal reflux disease, dyspepsia
+alginate, sodium alginate, Gaviscon, Peptac
+co-magaldrox, Maalox, Mucogel, Mylanta
+bismuth subsalicylate, Pepto-Bismol | salicylate | | short
+simeticone, simethicone, Infacol, Gas-X
+# laxative, aperient, stool softener | | constipation
+macrogol, polyethylene glycol, Movicol, Laxido, CosmoCol, MiraLax, Moviprep, Golytely, Plenvu, Klean-Prep
+lactulose, Duphalac | | hepatic encephalopathy
+senna, sennosides, Senokot
+bisacodyl, Dulcolax
+docusate, Colace, Dioctyl
+sodium picosulfate, picosulfate, Picolax, Laxoberal
+ispaghula, ispaghula husk, psyllium, Fybogel, Metamucil
+glycerol suppository, glycerin suppository | | | short
+phosphate enema, Fleet enema | | | once
+arachis oil, arachis oil enema | | | once
+magnesium hydroxide, milk of magnesia
+linaclotide, Constella, Linzess | | irritable bowel syndrome
+prucalopride, Resolor, Motegrity
+lubiprostone, Amitiza
+naloxegol, Moventig, Movantik
+# antidiarrhoeal, antidiarrheal | | diarrhoea | short
+loperamide, Imodium
+co-phenotrope, diphenoxylate, Lomotil
+racecadotril, Hidrasec
+oral rehydration salts, oral rehydration solution, Dioralyte, Pedialyte
+# antispasmodic | | irritable bowel syndrome
+mebeverine, Colofac
+hyoscine butylbromide, hyoscine, butylscopolamine, Buscopan
+dicycloverine, dicyclomine, Bentyl
+hyoscyamine, Levsin
+alverine, Spasmonal
+peppermint oil, Colpermin, Mintec
+# aminosalicylate, 5-asa | salicylate | ulcerative colitis, crohn's disease
+mesalazine, mesalamine, Asacol, Pentasa, Octasa, Salofalk, Mezavant, Lialda, Apriso
+sulfasalazine, sulphasalazine, ssz, Salazopyrin, Azulfidine | disease-modifying antirheumatic drug
+balsalazide, Colazide, Colazal
+olsalazine, Dipentum
+# digestive medicine
+pancreatin, pancrelipase, Creon, Kreon, Nutrizym, Zenpep | | pancreatic insufficiency
+ursodeoxycholic acid, ursodiol, udca, Ursofalk, Actigall | | gallstones, primary biliary cholangitis
+obeticholic acid, Ocaliva | | primary biliary cholangitis
+cinchocaine, Proctosedyl, Scheriproct | topical preparation | haemorrhoids | short
+# supplement, vitamin supplement, dietary supplement
+folic acid, folate? | | folate deficiency
+thiamine, vitamin b1?, Pabrinex | | alcohol dependence
+pyridoxine, vitamin b6?
+riboflavin, vitamin b2?
+ascorbic acid, vitamin c?
+vitamin b compound, vitamin b complex, vitamin b co
+vitamin e?, tocopherol
+multivitamin, Forceval, Centrum?, Pregnacare, prenatal vitamin
+calcium carbonate, calcium?, calcium supplement, Calcichew, Tums, Adcal, Caltrate | | osteoporosis
+calcium gluconate | | hyperkalaemia, hypocalcaemia | once
+potassium chloride, potassium?, potassium supplement, kcl, Sando-K, Slow-K, Klor-Con, K-Dur, Kay-Cee-L, Kalinor | | hypokalaemia
+magnesium?, magnesium supplement, magnesium oxide, magnesium citrate, magnesium glycerophosphate, magnesium aspartate, Magnaspartate | | hypomagnesaemia
+magnesium sulfate, magnesium sulphate, mgso4 | | | once
+zinc sulfate, zinc sulphate, zinc?
+sodium bicarbonate, sodium hydrogen carbonate | | metabolic acidosis
+phosphate supplement, Phosphate-Sandoz | | hypophosphataemia | short
+glucosamine | | osteoarthritis
+chondroitin | | osteoarthritis
+coenzyme q10, coq10
+ginkgo, ginkgo biloba
+turmeric?, curcumin
+oral nutritional supplement, Fortisip, Fresubin, Complan, Ensure Plus | | malnutrition
+# iron supplement, iron tablet, iron pill, oral iron, iron?, iron replacement, iron therapy, iron supplementation | supplement | iron deficiency, anaemia
+ferrous sulfate, ferrous sulphate, iron sulfate, iron sulphate, feso4, Ferrograd, Feosol
+ferrous fumarate, Galfer, Fersamal
+ferrous gluconate
+sodium feredetate, Sytron
+ferric maltol, Feraccru
+# intravenous iron, iv iron, iron infusion | iron supplement | | once
+ferric carboxymaltose, Ferinject, Injectafer
+ferric derisomaltose, iron isomaltoside, Monofer
+iron sucrose, Venofer
+iron dextran, CosmoFer, INFeD
+# vitamin b12 supplement, vitamin b12?, b12?, b12 injection, vitamin b12 injection | supplement | vitamin b12 deficiency, pernicious anaemia
+hydroxocobalamin, hydroxycobalamin, Neo-Cytamen
+cyanocobalamin
+# vitamin d supplement, vitamin d?, vit d? | supplement | vitamin d deficiency, osteoporosis
+colecalciferol, cholecalciferol, vitamin d3?, Fultium, InVita D3, Desunin, Dekristol, Vigantol, Vigantoletten
+ergocalciferol, vitamin d2?, Drisdol
+alfacalcidol, One-Alpha | | chronic kidney disease, hypoparathyroidism
+calcitriol, Rocaltrol | | chronic kidney disease, hypoparathyroidism
+paricalcitol, Zemplar | | chronic kidney disease
+# phosphate binder | | chronic kidney disease
+sevelamer, Renagel, Renvela
+lanthanum, Fosrenol
+calcium acetate, Phosex, PhosLo, Renacet
+# potassium binder | | hyperkalaemia
+sodium zirconium cyclosilicate, Lokelma
+patiromer, Veltassa
+polystyrene sulfonate, calcium resonium, Resonium, Kayexalate
+# intravenous fluid, iv fluid | | dehydration | once
+sodium chloride, normal saline, saline?
+compound sodium lactate, hartmann's solution, lactated ringer's, ringer's lactate, Plasma-Lyte
+dextrose
+gelatin infusion, succinylated gelatin, Gelofusine, Gelaspan, Volplex, Geloplasma, Isoplex
+human albumin solution
+mannitol
+`;

@@ -1,0 +1,143 @@
+export const HORMONES = `
+# diabetes medicine, antidiabetic, diabetes medication, diabetic medication, diabetes tablet, oral hypoglycaemic, oral hypoglycemic, glucose-lowering drug | | diabetes
+metformin, Glucophage, Glumetza, Fortamet, Sukkarto, Siofor | | polycystic ovary syndrome
+pioglitazone, Actos | thiazolidinedione
+rosiglitazone, Avandia | thiazolidinedione
+acarbose, Glucobay, Precose
+repaglinide, Prandin, NovoNorm
+nateglinide, Starlix
+# thiazolidinedione, glitazone | diabetes medicine
+# sulfonylurea, sulphonylurea | diabetes medicine
+gliclazide, Diamicron, Zicron
+glimepiride, Amaryl
+glipizide, Glucotrol, Minodiab
+glibenclamide, glyburide, Daonil, Diabeta, Glynase
+tolbutamide
+# dpp-4 inhibitor, dpp4 inhibitor, dpp4i, gliptin | diabetes medicine
+sitagliptin, Januvia, Xelevia
+linagliptin, Trajenta, Tradjenta
+saxagliptin, Onglyza
+alogliptin, Vipidia, Nesina
+vildagliptin, Galvus
+# sglt2 inhibitor, sglt-2 inhibitor, sglt2i, sglt2, gliflozin, flozin | diabetes medicine | heart failure, chronic kidney disease
+dapagliflozin, dapa, Forxiga, Farxiga
+empagliflozin, empa, Jardiance
+canagliflozin, Invokana
+ertugliflozin, Steglatro
+# glp-1 agonist, glp-1 receptor agonist, glp-1 analogue, glp1 agonist, glp-1, glp1, weight loss injection | diabetes medicine | obesity
+semaglutide, Ozempic, Wegovy, Rybelsus
+liraglutide, Victoza, Saxenda
+dulaglutide, Trulicity
+exenatide, Byetta, Bydureon
+lixisenatide, Lyxumia
+tirzepatide, Mounjaro, Zepbound
+# insulin | diabetes medicine
+# basal insulin, long-acting insulin | insulin
+insulin glargine, glargine, Lantus, Toujeo, Abasaglar, Basaglar, Semglee
+insulin detemir, detemir, Levemir
+insulin degludec, degludec, Tresiba
+isophane insulin, nph insulin, insulin nph, Insulatard, Humulin I, Humulin N, Novolin N, Protaphane
+# mealtime insulin, rapid-acting insulin, short-acting insulin, bolus insulin | insulin
+insulin aspart, aspart, NovoRapid, NovoLog, Fiasp, Trurapi
+insulin lispro, lispro, Humalog, Admelog, Lyumjev
+insulin glulisine, glulisine, Apidra
+soluble insulin, regular insulin, Actrapid, Humulin S, Humulin R, Novolin R
+# mixed insulin, premixed insulin | insulin
+biphasic insulin, NovoMix, Humalog Mix, Humulin M3, Mixtard, Insuman Comb, Actraphane
+# hypoglycaemia treatment | | hypoglycaemia | once
+glucagon, GlucaGen, Baqsimi, Gvoke
+glucose gel, Glucogel
+# weight-loss medicine, weight loss medication | | obesity
+orlistat, Xenical
+phentermine, Adipex
+# thyroid hormone replacement, thyroid replacement, thyroid tablet, thyroid medication | | hypothyroidism
+levothyroxine, l-thyroxine, thyroxine?, l-thyroxin, Eltroxin, Synthroid, Levoxyl, Euthyrox, Unithroid, Tirosint
+liothyronine, Cytomel
+desiccated thyroid, Armour Thyroid
+# antithyroid drug, thionamide | | hyperthyroidism
+carbimazole, Neo-Mercazole
+thiamazole, methimazole, Tapazole
+propylthiouracil, ptu
+# corticosteroid, steroid, glucocorticoid, cortisone
+# systemic corticosteroid, oral steroid, oral corticosteroid, steroid tablet, systemic steroid | corticosteroid | inflammation
+prednisolone, pred?, Deltacortril, Decortin H, Orapred, Pred Forte
+prednisone, Deltasone, Decortin
+methylprednisolone, methylpred, Medrone, Medrol, Solu-Medrol, Solu-Medrone, Depo-Medrone, Depo-Medrol, Urbason
+dexamethasone, dex?, Decadron, Fortecortin, Maxidex
+hydrocortisone, Solu-Cortef, Cortef, Efcortesol, Plenadren | | adrenal insufficiency, eczema
+deflazacort, Calcort
+triamcinolone, Kenalog, Adcortyl, Nasacort
+# mineralocorticoid | corticosteroid
+fludrocortisone, Florinef | | adrenal insufficiency, postural hypotension
+# endocrine medicine
+desmopressin, ddavp, Desmomelt, Desmotabs, Minirin | | diabetes insipidus
+somatropin, Genotropin, Norditropin
+octreotide, Sandostatin | | acromegaly, neuroendocrine tumour
+lanreotide, Somatuline | | acromegaly, neuroendocrine tumour
+cinacalcet, Mimpara, Sensipar | | hyperparathyroidism
+tolvaptan, Samsca, Jinarc | | hyponatraemia
+metyrapone, Metopirone
+testosterone?, Testogel, Tostran, Nebido, Sustanon, AndroGel | | hypogonadism
+# contraceptive, hormonal contraceptive, contraceptive pill, oral contraceptive, birth control pill, ocp | | contraception
+ulipristal, ulipristal acetate, ellaOne, Esmya | | | once
+# combined hormonal contraceptive, combined pill, combined oral contraceptive, combined contraceptive, combined contraceptive pill, combined oral contraceptive pill, cocp, coc, chc?, contraceptive patch | contraceptive, oestrogen
+ethinylestradiol, ethinyl estradiol, ethinyloestradiol
+estetrol
+# progestogen, progestin
+progesterone?, micronised progesterone, Utrogestan, Prometrium, Cyclogest
+norethisterone, norethindrone, Primolut, Utovlan, Noriday, Micronor, Aygestin | | menorrhagia, contraception
+medroxyprogesterone, dmpa, Provera, Depo-Provera, Sayana Press | contraceptive
+dydrogesterone, Duphaston
+dienogest, Visanne | | endometriosis
+megestrol, Megace
+gestodene
+norgestimate
+norelgestromin
+nomegestrol
+levonorgestrel, Mirena, Kyleena, Jaydess, Levosert, Benilexa, Liletta, Skyla, Levonelle, Norgeston | contraceptive | menorrhagia
+desogestrel, Cerazette, Cerelle, Zelleta, Feanolla | contraceptive
+drospirenone, Slynd | contraceptive
+etonogestrel, Nexplanon, Implanon | contraceptive
+# progestogen-only pill, progesterone-only pill, progestin-only pill, mini pill, minipill | contraceptive, progestogen
+# oestrogen, estrogen
+# hormone replacement therapy, hrt, menopausal hormone therapy | oestrogen | menopause
+estradiol, oestradiol, Evorel, Estradot, Oestrogel, Sandrena, Lenzetto, Elleste Solo, Progynova, Estrace, Climara, Vivelle, Estraderm, Zumenon
+conjugated oestrogens, conjugated estrogens, Premarin
+tibolone, Livial
+# vaginal oestrogen, vaginal estrogen, topical oestrogen, topical estrogen | topical preparation | vaginal atrophy, menopause
+vaginal estradiol, Vagifem, Vagirux, Estring
+estriol, oestriol, Ovestin, Blissel
+# obstetric medicine | | | once
+oxytocin, Syntocinon, Pitocin
+ergometrine, ergonovine, Syntometrine
+carboprost, Hemabate
+misoprostol, Cytotec
+mifepristone, Mifegyne, Mifeprex
+dinoprostone, Propess, Prostin
+atosiban, Tractocile
+anti-d immunoglobulin, anti-d, Rhophylac, RhoGAM
+clomifene, clomiphene, Clomid | | infertility | short
+# bladder medicine, bladder medication | | overactive bladder, urinary incontinence
+mirabegron, Betmiga, Myrbetriq
+vibegron, Obgemsa, Gemtesa
+# bladder antimuscarinic | bladder medicine
+oxybutynin, Ditropan, Lyrinel, Kentera
+tolterodine, Detrusitol, Detrol
+solifenacin, Vesicare
+trospium, Regurin, Sanctura
+fesoterodine, Toviaz
+darifenacin, Emselex, Enablex
+# 5-alpha reductase inhibitor | | benign prostatic hyperplasia
+finasteride, Proscar, Propecia
+dutasteride, Avodart
+# pde5 inhibitor, pde-5 inhibitor, pde5i, phosphodiesterase-5 inhibitor | | erectile dysfunction
+sildenafil, Viagra, Revatio | | pulmonary hypertension
+tadalafil, Cialis, Adcirca
+vardenafil, Levitra
+avanafil, Spedra, Stendra
+# urological medicine
+alprostadil, Caverject, Vitaros | | erectile dysfunction
+dapoxetine, Priligy
+phenazopyridine, Pyridium | | dysuria | short
+potassium citrate, Urocit-K | | kidney stone
+`;

@@ -1,0 +1,205 @@
+export const INFECTION = `
+# antibiotic, abx, antibacterial, antimicrobial, antibiosis | | infection | short
+nitrofurantoin, Macrobid, Macrodantin, Furadantin | | urinary tract infection
+trimethoprim, Monotrim | | urinary tract infection
+fosfomycin, Monuril, Monurol | | urinary tract infection
+methenamine, Hiprex | | urinary tract infection | long
+chloramphenicol, Chloromycetin | | conjunctivitis
+fusidic acid, sodium fusidate, Fucidin, Fucithalmic | | impetigo
+mupirocin, Bactroban | topical preparation | impetigo
+bacitracin | topical preparation
+daptomycin, Cubicin
+colistin, colistimethate, Colomycin
+polymyxin b, polymyxin
+fidaxomicin, Dificlir, Dificid | | clostridioides difficile infection
+dapsone | | | long
+# beta-lactam, β-lactam, betalactam, beta-lactam antibiotic | antibiotic
+aztreonam, Azactam
+# beta-lactamase inhibitor | | | short
+clavulanic acid, clavulanate
+tazobactam
+sulbactam
+avibactam
+# penicillin, pcn?, penicillin antibiotic, pen!, pnc! | beta-lactam
+amoxicillin, amoxycillin, amox, Amoxil, Trimox, Moxatag, Clamoxyl
+ampicillin, Penbritin
+phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pcn vk, penv, pen-vee | | tonsillitis
+benzylpenicillin, penicillin g, pen g, benpen, ben pen, benzyl penicillin, Crystapen
+benzathine benzylpenicillin, benzathine penicillin, Bicillin | | syphilis
+flucloxacillin, fluclox, floxacillin, Floxapen | | cellulitis
+dicloxacillin | | cellulitis
+cloxacillin
+oxacillin
+nafcillin
+piperacillin
+ticarcillin
+temocillin, Negaban
+pivmecillinam, mecillinam, Selexid, Pivya | | urinary tract infection
+# cephalosporin | beta-lactam
+cefalexin, cephalexin, Keflex, Ceporex
+cefadroxil, Duricef
+cefradine, cephradine
+cefazolin, cephazolin, Ancef, Kefzol
+cefaclor, Distaclor, Ceclor
+cefuroxime, Zinnat, Zinacef, Ceftin
+cefprozil, Cefzil
+cefoxitin, Mefoxin
+cefotetan
+ceftriaxone, Rocephin
+cefotaxime, Claforan
+ceftazidime, Fortum, Fortaz
+cefixime, Suprax
+cefpodoxime, Vantin, Orelox
+cefdinir, Omnicef
+cefepime, Maxipime
+ceftaroline, Zinforo, Teflaro
+ceftolozane
+cefiderocol, Fetcroja, Fetroja
+# carbapenem | beta-lactam
+meropenem, Meronem, Merrem
+ertapenem, Invanz
+imipenem, Primaxin, Zienam
+# macrolide | antibiotic
+clarithromycin, clari, clarith, clarithro, Klaricid, Biaxin, Klacid
+erythromycin, Erythrocin, Erythroped, Ery-Tab, Erymax
+azithromycin, azithro, Zithromax, Z-Pak, Z-pack, Zpack, Zpak
+roxithromycin, Rulid
+spiramycin
+# fluoroquinolone, quinolone | antibiotic
+ciprofloxacin, Cipro, Ciproxin, Ciloxan, Ciprobay, Cetraxal
+levofloxacin, Levaquin, Tavanic
+moxifloxacin, Avelox, Vigamox, Avalox
+ofloxacin, Tarivid, Floxin, Exocin, Ocuflox
+norfloxacin, Noroxin
+delafloxacin, Baxdela
+# tetracycline antibiotic, tetracyclines | antibiotic
+doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea
+tetracycline, Sumycin
+lymecycline, Tetralysal | | acne | long
+minocycline, Minocin, Solodyn | | acne
+oxytetracycline | | acne
+demeclocycline
+tigecycline, Tygacil
+# aminoglycoside | antibiotic
+gentamicin, gentamycin, gent?, Garamycin, Cidomycin
+tobramycin, Tobrex, Nebcin
+amikacin, Amikin
+neomycin
+streptomycin
+framycetin
+# glycopeptide | antibiotic
+vancomycin, vanc, vanco, Vancocin
+teicoplanin, teic, Targocid
+dalbavancin, Xydalba, Dalvance
+# lincosamide | antibiotic
+clindamycin, clinda, Dalacin, Cleocin
+lincomycin
+# oxazolidinone | antibiotic
+linezolid, Zyvox
+tedizolid, Sivextro
+# nitroimidazole | antibiotic
+metronidazole, Flagyl, Metrogel, Rozex
+tinidazole, Fasigyn, Tindamax
+# sulfonamide, sulphonamide, sulfa, sulpha, sulfa drug, sulpha drug, sulfur drug, sulphur drug, sulfa antibiotic, sulfur!, sulphur! | antibiotic
+sulfamethoxazole, sulphamethoxazole
+sulfadiazine, sulphadiazine
+silver sulfadiazine, Flamazine, Silvadene | topical preparation
+sulfacetamide | eye drops
+# rifamycin | antibiotic
+rifampicin, rifampin, Rifadin, Rimactane | antituberculous drug
+rifabutin, Mycobutin | antituberculous drug
+rifaximin, Xifaxan, Targaxan | | hepatic encephalopathy | long
+# antituberculous drug, tb treatment, tb medication | | tuberculosis | long
+isoniazid
+pyrazinamide, Zinamide
+ethambutol, Myambutol
+bedaquiline, Sirturo
+# antifungal, anti-fungal | | fungal infection | short
+terbinafine, Lamisil
+nystatin, Nystan, Mycostatin | topical preparation | candidiasis
+amphotericin, amphotericin b, AmBisome, Fungizone
+griseofulvin
+flucytosine, Ancotil
+amorolfine, Loceryl | topical preparation
+ciclopirox, Penlac | topical preparation
+# azole antifungal, azole | antifungal
+fluconazole, Diflucan | | candidiasis
+itraconazole, Sporanox
+voriconazole, Vfend
+posaconazole, Noxafil
+isavuconazole, Cresemba
+ketoconazole, Nizoral
+miconazole, Daktarin, Monistat | | candidiasis
+clotrimazole, Canesten, Lotrimin | topical preparation | candidiasis
+econazole | topical preparation
+# echinocandin | antifungal
+caspofungin, Cancidas
+micafungin, Mycamine
+anidulafungin, Ecalta, Eraxis
+# antiviral, anti-viral | | | short
+aciclovir, acyclovir, Zovirax | | shingles, herpes simplex
+valaciclovir, valacyclovir, Valtrex | | shingles, herpes simplex
+famciclovir, Famvir | | shingles
+ganciclovir, Cymevene
+valganciclovir, Valcyte
+letermovir, Prevymis
+foscarnet, Foscavir
+oseltamivir, Tamiflu | | influenza
+zanamivir, Relenza | | influenza
+baloxavir, Xofluza | | influenza
+nirmatrelvir | | covid-19
+molnupiravir, Lagevrio | | covid-19
+remdesivir, Veklury | | covid-19
+entecavir, Baraclude | | hepatitis b | long
+sofosbuvir, Sovaldi | | hepatitis c
+ledipasvir | | hepatitis c
+velpatasvir | | hepatitis c
+glecaprevir | | hepatitis c
+pibrentasvir | | hepatitis c
+ribavirin, Copegus, Rebetol | | hepatitis c
+# antiretroviral, haart, arv, hiv medication | antiviral | hiv infection | long
+tenofovir, tenofovir disoproxil, tenofovir alafenamide, Viread, Vemlidy | | hepatitis b
+emtricitabine, Emtriva
+lamivudine, Epivir, Zeffix
+abacavir, Ziagen
+zidovudine, Retrovir
+efavirenz, Sustiva
+nevirapine, Viramune
+rilpivirine, Edurant
+doravirine, Pifeltro
+dolutegravir, Tivicay
+raltegravir, Isentress
+bictegravir
+elvitegravir
+cabotegravir, Vocabria, Apretude
+cobicistat, Tybost
+# protease inhibitor | antiretroviral
+ritonavir, Norvir
+darunavir, Prezista
+atazanavir, Reyataz
+lopinavir
+# antimalarial | | malaria | short
+quinine, Qualaquin | | muscle cramp | long
+chloroquine, Avloclor
+mefloquine, Lariam
+primaquine
+atovaquone, Wellvone, Mepron
+proguanil, Paludrine
+artemether
+lumefantrine
+artesunate
+pyrimethamine, Daraprim
+# antiparasitic, anthelmintic | | | short
+mebendazole, Vermox, Ovex | | threadworm
+albendazole, Albenza
+ivermectin, Stromectol, Soolantra | | scabies
+praziquantel, Biltricide
+permethrin, Lyclear, Elimite | topical preparation | scabies
+malathion, Derbac | topical preparation | scabies
+pentamidine, Pentacarinat
+# antiseptic | topical preparation | | once
+chlorhexidine, chg?, Hibiscrub, Hibiclens, Corsodyl, ChloraPrep, Peridex, Savlon
+povidone-iodine, povidone, iodine!, Betadine, Videne, Inadine
+octenidine, Octenisan
+hydrogen peroxide, Crystacide
+`;

@@ -1,0 +1,198 @@
+export const MIND = `
+# antidepressant, anti-depressant | | depression
+mirtazapine, Zispin, Remeron, Remergil
+trazodone, Molipaxin, Desyrel | | insomnia
+bupropion, Wellbutrin, Zyban | | smoking
+vortioxetine, Brintellix, Trintellix
+vilazodone, Viibryd
+agomelatine, Valdoxan
+reboxetine, Edronax
+mianserin
+esketamine, Spravato
+st john's wort, st johns wort, saint john's wort, hypericum | supplement
+# ssri, selective serotonin reuptake inhibitor | antidepressant | anxiety
+sertraline, Lustral, Zoloft
+citalopram, Cipramil, Celexa
+escitalopram, Cipralex, Lexapro
+fluoxetine, Prozac, Sarafem
+paroxetine, Seroxat, Paxil
+fluvoxamine, Faverin, Luvox
+# snri | antidepressant | anxiety
+venlafaxine, Efexor, Effexor, Vensir, Trevilor
+desvenlafaxine, Pristiq
+duloxetine, Cymbalta, Yentreve | | neuropathic pain
+milnacipran, Savella
+# tricyclic antidepressant, tricyclic, tca? | antidepressant
+amitriptyline, Elavil, Tryptizol, Saroten | | neuropathic pain, migraine
+nortriptyline, Allegron, Pamelor | | neuropathic pain
+imipramine, Tofranil
+clomipramine, Anafranil
+dosulepin, dothiepin, Prothiaden
+doxepin, Sinequan, Silenor
+lofepramine
+trimipramine, Surmontil
+desipramine, Norpramin
+opipramol, Insidon
+# monoamine oxidase inhibitor, maoi, mao inhibitor | antidepressant
+phenelzine, Nardil
+tranylcypromine, Parnate
+isocarboxazid, Marplan
+moclobemide, Manerix, Aurorix
+# antipsychotic, anti-psychotic, neuroleptic | | psychosis, schizophrenia
+olanzapine, Zyprexa | | bipolar disorder
+quetiapine, Seroquel | | bipolar disorder
+risperidone, Risperdal
+aripiprazole, Abilify | | bipolar disorder
+clozapine, Clozaril, Denzapine, Zaponex, Leponex
+paliperidone, Invega, Xeplion
+amisulpride, Solian
+sulpiride, Dolmatil
+lurasidone, Latuda
+ziprasidone, Geodon
+cariprazine, Reagila, Vraylar
+brexpiprazole, Rexulti
+asenapine, Sycrest, Saphris
+haloperidol, Haldol, Serenace | | delirium
+pimozide, Orap
+flupentixol, flupenthixol, Depixol, Fluanxol
+zuclopenthixol, Clopixol
+melperone
+pipamperone, Dipiperon
+chlorpromazine, Largactil, Thorazine | phenothiazine
+trifluoperazine, Stelazine | phenothiazine
+fluphenazine, Modecate | phenothiazine
+perphenazine | phenothiazine
+promazine | phenothiazine
+thioridazine | phenothiazine
+# phenothiazine
+# mood stabiliser, mood stabilizer | | bipolar disorder
+lithium, lithium carbonate, lithium citrate, Priadel, Camcolit, Liskonum, Lithobid, Li-Liquid, Quilonum
+# sedative, tranquilliser, tranquilizer, anxiolytic
+buspirone, Buspar | | anxiety
+clomethiazole, Heminevrin
+# benzodiazepine, benzo, bzd | sedative
+diazepam, Valium, Diazemuls, Stesolid | | anxiety, muscle spasm
+lorazepam, Ativan, Tavor | | anxiety
+alprazolam, Xanax | | anxiety
+clonazepam, Rivotril, Klonopin | | anxiety, epilepsy
+chlordiazepoxide, Librium | | alcohol withdrawal | short
+oxazepam, Serax | | anxiety
+bromazepam, Lexotan | | anxiety
+midazolam, Hypnovel, Buccolam, Epistatus, Dormicum, Versed? | | | once
+clobazam, Frisium, Onfi | antiepileptic
+temazepam, Restoril | sleeping tablet
+nitrazepam, Mogadon | sleeping tablet
+lormetazepam | sleeping tablet
+triazolam, Halcion | sleeping tablet
+# sleeping tablet, sleeping pill, hypnotic, sleep aid, night sedation | sedative | insomnia
+melatonin, Circadin, Slenyto, Adaflex
+daridorexant, Quviviq
+suvorexant, Belsomra
+ramelteon, Rozerem
+# z-drug | sleeping tablet
+zopiclone, Zimovane, Imovane
+zolpidem, Stilnoct, Ambien, Stilnox
+eszopiclone, Lunesta
+zaleplon
+# barbiturate
+butalbital
+# antiepileptic, anti-epileptic, anticonvulsant, antiseizure medication, anti-seizure medication, seizure medication, epilepsy medication | | epilepsy
+valproate, sodium valproate, valproic acid, divalproex, semisodium valproate, Epilim, Depakote, Depakene, Depakine, Episenta, Orfiril | mood stabiliser
+lamotrigine, Lamictal | mood stabiliser
+levetiracetam, Keppra
+brivaracetam, Briviact
+carbamazepine, Tegretol, Carbatrol | | trigeminal neuralgia
+oxcarbazepine, Trileptal
+eslicarbazepine, Zebinix, Aptiom
+phenytoin, Epanutin, Dilantin
+fosphenytoin, Cerebyx
+phenobarbital, phenobarbitone | barbiturate
+primidone, Mysoline | barbiturate | tremor
+topiramate, Topamax | | migraine
+zonisamide, Zonegran
+lacosamide, Vimpat
+ethosuximide, Zarontin
+perampanel, Fycompa
+vigabatrin, Sabril
+cenobamate, Ontozry, Xcopri
+cannabidiol, Epidyolex, Epidiolex
+# gabapentinoid | antiepileptic, analgesic | neuropathic pain
+gabapentin, Neurontin
+pregabalin, Lyrica, Alzain | | anxiety
+# antiparkinsonian drug, parkinson's medication, parkinsons medication | | parkinson's disease
+levodopa, l-dopa
+carbidopa
+benserazide
+entacapone, Comtess, Comtan
+opicapone, Ongentys
+amantadine, Symmetrel
+procyclidine, Kemadrin
+trihexyphenidyl, benzhexol, Artane
+benzatropine, benztropine, Cogentin
+biperiden, Akineton
+# mao-b inhibitor | antiparkinsonian drug
+selegiline, Eldepryl, Zelapar, Emsam
+rasagiline, Azilect
+safinamide, Xadago
+# dopamine agonist
+ropinirole, Requip | antiparkinsonian drug | restless legs syndrome
+pramipexole, Mirapexin, Mirapex, Sifrol | antiparkinsonian drug | restless legs syndrome
+rotigotine, Neupro | antiparkinsonian drug
+apomorphine, APO-go | antiparkinsonian drug
+cabergoline, Dostinex | | hyperprolactinaemia
+bromocriptine, Parlodel | | hyperprolactinaemia
+# dementia medicine, dementia medication, memory tablet | | dementia
+memantine, Ebixa, Namenda
+# cholinesterase inhibitor, acetylcholinesterase inhibitor | dementia medicine
+donepezil, Aricept
+rivastigmine, Exelon
+galantamine, Reminyl, Razadyne
+# adhd medicine, adhd medication | | attention deficit hyperactivity disorder
+methylphenidate, Ritalin, Concerta, Medikinet, Equasym, Xaggitin
+dexmethylphenidate, Focalin
+lisdexamfetamine, Elvanse, Vyvanse
+dexamfetamine, dextroamphetamine, dexamphetamine, Amfexa, Dexedrine, Adderall
+atomoxetine, Strattera
+guanfacine, Intuniv
+# addiction medicine
+nicotine replacement therapy, nicotine replacement, nrt, nicotine patch, nicotine gum, nicotine lozenge, Nicorette, NiQuitin, Nicotinell, Nicoderm | | smoking | short
+varenicline, Champix, Chantix | | smoking | short
+cytisinicline, cytisine | | smoking | short
+acamprosate, Campral | | alcohol dependence
+disulfiram, Antabuse | | alcohol dependence
+naltrexone, Vivitrol, Revia, Nalorex | | alcohol dependence, opioid dependence
+nalmefene, Selincro | | alcohol dependence
+lofexidine, Lucemyra | | opioid dependence | short
+# neurological medicine
+pyridostigmine, Mestinon | | myasthenia gravis
+riluzole, Rilutek | | motor neurone disease
+tetrabenazine, Xenazine
+modafinil, Provigil | | narcolepsy
+betahistine, Serc | | vertigo
+dimethyl fumarate, Tecfidera, Skilarence | | multiple sclerosis
+fingolimod, Gilenya | immunosuppressant | multiple sclerosis
+siponimod, Mayzent | immunosuppressant | multiple sclerosis
+teriflunomide, Aubagio | immunosuppressant | multiple sclerosis
+glatiramer, Copaxone | | multiple sclerosis
+interferon beta, Avonex, Rebif, Betaferon | | multiple sclerosis
+fampridine, dalfampridine, Fampyra, Ampyra | | multiple sclerosis
+# antiemetic, anti-emetic, antisickness, anti-sickness, anti-nausea medication | | nausea, vomiting | short
+metoclopramide, Maxolon, Reglan, Paspertin, Primperan
+domperidone, Motilium
+prochlorperazine, Stemetil, Compazine, Buccastem | phenothiazine | vertigo
+levomepromazine, Nozinan | phenothiazine
+droperidol
+cyclizine, Valoid | antihistamine
+cinnarizine, Stugeron | antihistamine | vertigo
+meclozine, meclizine, Antivert | antihistamine | vertigo
+dimenhydrinate, Dramamine, Vomex | antihistamine
+hyoscine hydrobromide, scopolamine, Kwells, Scopoderm
+aprepitant, Emend
+fosaprepitant, Ivemend
+nabilone
+dronabinol, Marinol
+# 5-ht3 antagonist | antiemetic
+ondansetron, Zofran
+granisetron, Kytril, Sancuso
+palonosetron, Aloxi
+`;

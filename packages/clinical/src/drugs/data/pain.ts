@@ -1,0 +1,160 @@
+export const PAIN = `
+# analgesic, painkiller, pain killer, analgesia, pain relief, pain medication, pain medicine, pain med, pain reliever | | pain
+paracetamol, acetaminophen, apap?, pcm?, Tylenol, Panadol, Calpol, Perfalgan, Doliprane, Dafalgan, Ben-u-ron, Ofirmev | | fever
+nefopam, Acupan
+metamizole, dipyrone, Novalgin, Novaminsulfon, Nolotil
+capsaicin, Zacin, Axsain, Qutenza | topical preparation
+# salicylate
+choline salicylate, Bonjela | topical preparation | | short
+# nsaid, non-steroidal, nonsteroidal, anti-inflammatory, anti-inflammatories, antiinflammatory, non-steroidal anti-inflammatory, nonsteroidal anti-inflammatory | analgesic | arthritis, gout
+ibuprofen, Brufen, Nurofen, Advil, Motrin, Calprofen, Ibugel, Ibuleve, Fenbid
+naproxen, Naprosyn, Aleve, Anaprox, Naprelan
+diclofenac, Voltarol, Voltaren, Cataflam, Diclomax, Solaraze, Pennsaid
+indometacin, indomethacin, Indocid, Indocin
+meloxicam, Mobic
+mefenamic acid, Ponstan, Ponstel | | dysmenorrhoea, menorrhagia
+ketorolac, Toradol, Acular | | | short
+ketoprofen, Oruvail, Orudis
+dexketoprofen, Keral, Enantyum
+piroxicam, Feldene
+etodolac, Lodine
+nabumetone, Relifex, Relafen
+aceclofenac, Preservex
+flurbiprofen, Froben, Strefen
+sulindac, Clinoril
+tenoxicam, Mobiflex
+oxaprozin, Daypro
+tolfenamic acid, Clotam
+# cox-2 inhibitor, coxib | nsaid
+celecoxib, Celebrex
+etoricoxib, Arcoxia
+parecoxib, Dynastat | | | once
+# opioid, opiate, narcotic | analgesic
+codeine
+dihydrocodeine, dhc, DF118
+morphine, mst?, Oramorph, Zomorph, Sevredol, MS Contin, MST Continus, Morphgesic, Roxanol, Kadian, Actimorph
+diamorphine
+oxycodone, OxyContin, OxyNorm, Longtec, Shortec, Roxicodone, Oxygesic, Xtampza
+hydrocodone, Hysingla, Zohydro
+hydromorphone, Dilaudid, Palladone, Palladon
+oxymorphone, Opana
+buprenorphine, BuTrans, Butec, Transtec, Subutex, Temgesic, Buvidal, Espranor, Belbuca, Sublocade | | opioid dependence
+fentanyl, Durogesic, Duragesic, Matrifen, Abstral, Actiq, Mezolar, Sublimaze
+alfentanil, Rapifen
+remifentanil, Ultiva | | | once
+sufentanil | | | once
+pethidine, meperidine, Demerol | | | short
+methadone, Physeptone, Dolophine, Methadose | | opioid dependence
+tramadol, Zydol, Ultram, Tramal, Marol, Zamadol
+tapentadol, Palexia, Nucynta
+tilidine, Valoron
+piritramide, Dipidolor | | | short
+meptazinol, Meptid
+nalbuphine, Nubain | | | short
+# triptan | | migraine
+sumatriptan, Imigran, Imitrex
+rizatriptan, Maxalt
+zolmitriptan, Zomig
+naratriptan, Naramig, Amerge
+almotriptan, Almogran, Axert
+eletriptan, Relpax
+frovatriptan, Migard, Frova
+# migraine medicine, migraine medication | | migraine
+pizotifen, Sanomigran
+ergotamine, Cafergot
+dihydroergotamine, Migranal
+rimegepant, Vydura, Nurtec
+ubrogepant, Ubrelvy
+atogepant, Aquipta, Qulipta
+erenumab, Aimovig
+fremanezumab, Ajovy
+galcanezumab, Emgality
+# muscle relaxant | | muscle spasm
+baclofen, Lioresal
+tizanidine, Zanaflex, Sirdalud
+methocarbamol, Robaxin
+cyclobenzaprine, Flexeril, Amrix
+carisoprodol
+metaxalone, Skelaxin
+dantrolene, Dantrium
+orphenadrine, Norflex
+botulinum toxin, onabotulinumtoxina, Botox, Dysport, Xeomin | | | once
+# gout medicine, gout medication, gout tablet | | gout
+colchicine, Colcrys, Mitigare | | pericarditis | short
+# urate-lowering therapy, urate-lowering drug | gout medicine
+allopurinol, Zyloric, Zyloprim
+febuxostat, Adenuric, Uloric
+probenecid
+rasburicase, Fasturtec, Elitek | | | once
+# bone protection, bone-sparing agent | | osteoporosis
+denosumab, Prolia, Xgeva
+teriparatide, Forsteo, Forteo
+romosozumab, Evenity
+raloxifene, Evista
+calcitonin?, Miacalcin
+# bisphosphonate | bone protection
+alendronic acid, alendronate, Fosamax, Binosto
+risedronate, risedronic acid, Actonel
+ibandronic acid, ibandronate, Bonviva, Boniva
+zoledronic acid, zoledronate, Aclasta, Zometa, Reclast
+pamidronate, pamidronic acid, Aredia | | hypercalcaemia | once
+# local anaesthetic, local anesthetic | | | once
+# amide local anaesthetic | local anaesthetic
+lidocaine, lignocaine, Xylocaine, Versatis, Lidoderm
+bupivacaine, Marcain, Marcaine, Sensorcaine
+levobupivacaine, Chirocaine
+ropivacaine, Naropin
+prilocaine, Citanest
+mepivacaine, Scandonest, Carbocaine
+articaine, Septanest
+# ester local anaesthetic | local anaesthetic
+procaine, Novocain, Novocaine
+tetracaine, amethocaine, Ametop
+benzocaine, Orajel
+chloroprocaine
+oxybuprocaine | eye drops
+proxymetacaine, proparacaine | eye drops
+# general anaesthetic agent, anaesthetic agent | | | once
+propofol, Diprivan
+ketamine, Ketalar
+etomidate
+thiopental, thiopentone | barbiturate
+dexmedetomidine, Precedex, Dexdor
+nitrous oxide, Entonox
+# volatile anaesthetic | general anaesthetic agent
+sevoflurane
+isoflurane
+desflurane
+methoxyflurane, Penthrox
+# neuromuscular blocker, neuromuscular blocking agent | | | once
+suxamethonium, succinylcholine, sux, Anectine
+rocuronium, Esmeron, Zemuron
+vecuronium
+atracurium, Tracrium
+cisatracurium, Nimbex
+pancuronium
+# antidote, reversal agent | | | once
+naloxone, Narcan, Prenoxad, Nyxoid
+flumazenil, Anexate
+sugammadex, Bridion
+neostigmine
+atropine
+activated charcoal
+fomepizole
+methylthioninium chloride, methylene blue
+# contrast medium, contrast media, contrast agent, contrast dye, iv contrast, intravenous contrast, with contrast, contrast?, iv dye | | | once
+barium sulfate, barium?
+fluorescein
+# iodinated contrast, iodine contrast, iodinated contrast media, iodinated contrast medium, iodine-based contrast, ct contrast, x-ray dye, radiocontrast, ct with contrast, contrast ct, contrast-enhanced ct | contrast medium
+iohexol, Omnipaque
+iodixanol, Visipaque
+iopamidol, Niopam, Isovue
+iopromide, Ultravist
+iomeprol, Iomeron, Imeron
+ioversol, Optiray
+amidotrizoate, diatrizoate, Gastrografin
+# gadolinium contrast, gadolinium, mri contrast, mri with contrast, contrast mri, contrast-enhanced mri | contrast medium
+gadobutrol, Gadovist, Gadavist
+gadoteric acid, gadoterate, Dotarem, Clariscan
+gadoteridol, ProHance
+`;

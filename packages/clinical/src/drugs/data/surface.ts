@@ -1,0 +1,65 @@
+export const SURFACE = `
+# topical preparation
+# topical corticosteroid, topical steroid, steroid cream, steroid ointment | corticosteroid, topical preparation | eczema, psoriasis
+betamethasone, betamethasone valerate, betamethasone dipropionate, Betnovate, Diprosone, Betnesol, Betacap
+clobetasol, clobetasol propionate, Dermovate, Temovate, Clobex
+clobetasone, clobetasone butyrate, Eumovate
+fluocinolone, Synalar
+fluocinonide, Metosyn, Lidex
+desonide
+fludroxycortide, Haelan
+# emollient, moisturiser, moisturizer | topical preparation | eczema, dry skin
+emollient cream, Diprobase, Cetraben, Doublebase, Epaderm, Zerobase, Hydromol, Aveeno, E45, Dermol, Oilatum, Epimax, aqueous cream
+urea cream, Eucerin, Flexitol, Balneum
+zinc oxide, Sudocrem
+calamine
+# skin preparation | topical preparation
+calcipotriol, calcipotriene, Dovonex | | psoriasis
+coal tar, Exorex, Capasal | | psoriasis
+dithranol, anthralin | | psoriasis
+pimecrolimus, Elidel | | eczema
+tacrolimus ointment, Protopic | | eczema
+benzoyl peroxide, Acnecide, PanOxyl | | acne
+azelaic acid, Finacea, Skinoren | | acne, rosacea
+imiquimod, Aldara, Zyclara | | actinic keratosis, wart | short
+fluorouracil cream, Efudix, Efudex | | actinic keratosis | short
+salicylic acid, Bazuka, Salactol | salicylate | wart | short
+podophyllotoxin, podofilox, Warticon | | wart | short
+crotamiton, Eurax | | itch | short
+benzydamine, Difflam | | sore throat | short
+selenium sulfide, Selsun | | seborrhoeic dermatitis
+# retinoid
+isotretinoin, Roaccutane, Accutane, Claravis, Absorica | | acne
+acitretin, Neotigason, Soriatane | | psoriasis
+alitretinoin, Toctino | | eczema
+tretinoin, Retin-A | topical preparation | acne
+adapalene, Differin | topical preparation | acne
+tazarotene, Tazorac, Zorac | topical preparation | acne
+# eye drops, eye drop, eyedrops | topical preparation
+latanoprost, Xalatan, Monopost | | glaucoma
+bimatoprost, Lumigan | | glaucoma
+travoprost, Travatan | | glaucoma
+tafluprost, Saflutan | | glaucoma
+brimonidine, Alphagan, Mirvaso | | glaucoma
+apraclonidine, Iopidine | | glaucoma
+betaxolol, Betoptic | beta blocker | glaucoma
+pilocarpine, Salagen | | glaucoma
+dorzolamide, Trusopt | carbonic anhydrase inhibitor
+brinzolamide, Azopt | carbonic anhydrase inhibitor
+tropicamide, Mydriacyl | | | once
+cyclopentolate, Mydrilate | | | once
+hypromellose, artificial tears | | dry eye
+carmellose, carboxymethylcellulose, Celluvisc | | dry eye
+carbomer, Viscotears | | dry eye
+sodium hyaluronate, Hylo-Forte, Hylo-Tear | | dry eye
+sodium cromoglicate, cromoglycate, cromolyn, Opticrom | | allergic conjunctivitis
+fluorometholone | corticosteroid | | short
+loteprednol, Lotemax | corticosteroid | | short
+nepafenac, Nevanac | nsaid | | short
+# carbonic anhydrase inhibitor | | glaucoma
+acetazolamide, Diamox
+# anti-vegf injection | | macular degeneration
+ranibizumab, Lucentis
+aflibercept, Eylea
+faricimab, Vabysmo
+`;

@@ -1,0 +1,111 @@
+import { words, type Span } from '../text/index.ts';
+import { createPhraseMatcher } from '../vocabulary/index.ts';
+import { correctDrugSlip } from './slips.ts';
+import { endWithSalt, meansMedicine } from './surroundings.ts';
+import { classesOf, DRUG_NAMES, isDrugClass, type DrugName } from './table.ts';
+
+export type DrugMention = Span & {
+  /** The table's spelling of the name that was used: a generic, a brand or a class. */
+  name: string;
+  /** Empty for a class. */
+  ingredients: string[];
+  /** Nearest first; a class that was named comes first itself. */
+  classes: string[];
+  isClass: boolean;
+  /** False when a misspelling was corrected. */
+  exact: boolean;
+};
+
+export type FindDrugsOptions = {
+  /** Also find misspelt names. */
+  fuzzy?: boolean;
+  /** The text is known to be about drugs, so "iron" and "Yasmin" count without further signs. */
+  loose?: boolean;
+};
+
+const FORMS = new Set(['inhaler', 'eye drops']);
+
+const findNames = createPhraseMatcher(
+  DRUG_NAMES.map((drug) => ({ text: drug.name, value: drug })),
+);
+
+function mentionOf(
+  { start, end }: Span,
+  { name, ids }: DrugName,
+  exact: boolean,
+): DrugMention {
+  const isClass = ids.some(isDrugClass);
+  const classes = new Set([
+    ...(isClass ? ids : []),
+    ...ids.flatMap((id) => [...classesOf(id)]),
+  ]);
+  return {
+    start,
+    end,
+    name,
+    ingredients: isClass ? [] : ids,
+    classes: [...classes],
+    isClass,
+    exact,
+  };
+}
+
+function findMisspelt(text: string, named: Span[]) {
+  const covered = new Uint8Array(text.length);
+  for (const { start, end } of named) covered.fill(1, start, end);
+  return words(text).flatMap((word) => {
+    const drug = covered[word.start] ? undefined : correctDrugSlip(word.word);
+    return drug ? [{ ...word, drug, exact: false }] : [];
+  });
+}
+
+/** In "salbutamol inhaler" and "insulin Lantus" the class only describes its neighbour. */
+function describes(
+  text: string,
+  kind: DrugMention,
+  drug: DrugMention | undefined,
+) {
+  if (!kind.isClass || !drug || drug.isClass) return false;
+  const gap = text.slice(
+    Math.min(kind.end, drug.end),
+    Math.max(kind.start, drug.start),
+  );
+  const named = kind.classes[0]!;
+  return (
+    gap === ' ' &&
+    (drug.classes.includes(named) || (FORMS.has(named) && drug.end < kind.end))
+  );
+}
+
+/** Every medicine or class of medicines that a text names, in order. */
+export function findDrugs(
+  text: string,
+  options: FindDrugsOptions = {},
+): DrugMention[] {
+  const named = findNames(text).map((match) => ({
+    ...match,
+    drug: match.values[0]!,
+    exact: true,
+  }));
+  const found = [...named, ...(options.fuzzy ? findMisspelt(text, named) : [])];
+  const mentions: DrugMention[] = [];
+  for (const { start, end, drug, exact } of found.sort(
+    (a, b) => a.start - b.start,
+  )) {
+    if (start < (mentions.at(-1)?.end ?? 0)) continue;
+    if (!meansMedicine(text, { start, end }, drug, options.loose ?? false))
+      continue;
+    mentions.push(
+      mentionOf({ start, end: endWithSalt(text, end) }, drug, exact),
+    );
+  }
+  return mentions.filter(
+    (mention, at) =>
+      !describes(text, mention, mentions[at - 1]) &&
+      !describes(text, mention, mentions[at + 1]),
+  );
+}
+
+/** What a mention stands for: its ingredients, or the class that it names. */
+export const drugIdsOf = ({ isClass, classes, ingredients }: DrugMention) =>
+  isClass ? classes.slice(0, 1) : ingredients;

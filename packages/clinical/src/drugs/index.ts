@@ -1,0 +1,11 @@
+export { drugIdsOf, findDrugs, type DrugMention } from './find-drugs.ts';
+export { soundsLikeDrug, type SoundMatch } from './sounds-like.ts';
+export { isOrdinaryWord } from './spelling.ts';
+export {
+  classesOf,
+  isDrugA,
+  isDrugClass,
+  isDrugId,
+  usesOf,
+  usualCourseOf,
+} from './table.ts';

@@ -1,0 +1,64 @@
+import { distance } from 'fastest-levenshtein';
+import { isOrdinaryWord, respell } from './spelling.ts';
+import { DRUG_NAMES, type DrugName } from './table.ts';
+
+const SHORTEST_WORD = 6;
+const LONG_NAME = 9;
+
+type Candidate = DrugName & { written: string; said: string };
+
+const byFirstSound = new Map<string | undefined, Candidate[]>();
+for (const drug of DRUG_NAMES) {
+  if (
+    drug.needs ||
+    drug.name.length < SHORTEST_WORD ||
+    !/^[a-z-]+$/i.test(drug.name)
+  )
+    continue;
+  const said = respell(drug.name);
+  const written = drug.name.toLowerCase().replaceAll('-', '');
+  if (!byFirstSound.has(said[0])) byFirstSound.set(said[0], []);
+  byFirstSound.get(said[0])!.push({ ...drug, written, said });
+}
+
+const letters = (word: string) => [...word].sort().join('');
+const consonants = (word: string) => word.replace(/[aeiou]/g, '');
+
+/** How far a word is from a name, or Infinity when that is more than a slip. */
+function slipSize(word: string, said: string, name: Candidate) {
+  if (Math.abs(word.length - name.written.length) > 3) return Infinity;
+  if (said === name.said) return 0;
+  const edits = Math.min(
+    distance(word, name.written),
+    distance(said, name.said),
+  );
+  if (edits > 2) return Infinity;
+  const swapped = letters(word) === letters(name.written);
+  if (name.isBrand && name.written.length < 8) {
+    const endsAlike = word.at(-1) === name.written.at(-1);
+    return endsAlike && (swapped || distance(word, name.written) === 1)
+      ? 1.5
+      : Infinity;
+  }
+  if (edits === 1 || swapped) return 1;
+  const onlyVowels = consonants(said) === consonants(name.said);
+  const forgivable =
+    name.written.length >= LONG_NAME && (onlyVowels || word.length > 11);
+  return forgivable ? 2 : Infinity;
+}
+
+/** The one drug that a lower-case word is a misspelling of. */
+export function correctDrugSlip(word: string): DrugName | undefined {
+  if (word.length < SHORTEST_WORD || /\d/.test(word) || isOrdinaryWord(word))
+    return undefined;
+  const said = respell(word);
+  const [best, ...others] = (byFirstSound.get(said[0]) ?? [])
+    .map((name) => ({ name, size: slipSize(word, said, name) }))
+    .filter(({ size }) => size < Infinity)
+    .sort((a, b) => a.size - b.size);
+  const tied = others.some(
+    ({ name, size }) =>
+      size === best!.size && name.ids.join() !== best!.name.ids.join(),
+  );
+  return tied ? undefined : best?.name;
+}
