@@ -1,0 +1,74 @@
+export const ENDOCRINE = `
+# condition, long-term
+diabetes, diabetes mellitus, diabetic, dm, sugar diabetes > hba1c
+ type 1 diabetes, t1dm, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1
+ type 2 diabetes, t2dm, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2
+ latent autoimmune diabetes, lada
+ maturity-onset diabetes of the young, mody
+ steroid-induced diabetes
+prediabetes, pre diabetes, prediabetic, pre diabetic, impaired glucose tolerance, impaired fasting glucose, non diabetic hyperglycaemia, borderline diabetes > hba1c
+diabetic complication > diabetes
+ diabetic foot, charcot foot > foot
+metabolic syndrome, insulin resistance
+obesity, obese, morbid obesity > body mass index
+overweight > body mass index
+hyperlipidaemia, dyslipidaemia, hld > lipids = raised blood fats
+ hypercholesterolaemia, high cholesterol, raised cholesterol > cholesterol = high cholesterol
+  familial hypercholesterolaemia < genetic condition
+ hypertriglyceridaemia > triglycerides
+thyroid disease, thyroid problem, thyroid disorder, thyroid condition > thyroid gland, thyroid function
+ hypothyroidism, hypothyroid, underactive thyroid, myxoedema = an underactive thyroid
+  subclinical hypothyroidism
+ hyperthyroidism, hyperthyroid, overactive thyroid, thyrotoxicosis, thyrotoxic = an overactive thyroid
+  Graves' disease, graves < autoimmune disease
+ thyroiditis
+  Hashimoto's thyroiditis, hashimoto, autoimmune thyroiditis < autoimmune disease
+ goitre, multinodular goitre = a swollen thyroid
+ thyroid nodule < nodule
+hyperparathyroidism, parathyroid adenoma > parathyroid hormone, calcium
+hypoparathyroidism > parathyroid hormone, calcium
+adrenal insufficiency, hypoadrenalism, adrenal suppression > adrenal gland
+ Addison's disease, addison
+Cushing's syndrome, cushing, cushingoid, cushing's disease > cortisol
+primary aldosteronism, conn's syndrome, hyperaldosteronism > adrenal gland
+phaeochromocytoma, paraganglioma > adrenal gland
+adrenal adenoma, adrenal nodule, adrenal incidentaloma > adrenal gland
+congenital adrenal hyperplasia > adrenal gland
+pituitary adenoma, pituitary tumour, macroadenoma, microadenoma < benign tumour > pituitary gland
+ prolactinoma > prolactin
+hyperprolactinaemia > prolactin
+acromegaly > pituitary gland
+hypopituitarism, panhypopituitarism > pituitary gland
+growth hormone deficiency
+diabetes insipidus, vasopressin deficiency
+hypogonadism, low testosterone, testosterone deficiency > testosterone level
+multiple endocrine neoplasia, men1, men2 < genetic condition
+porphyria
+# condition
+hypoglycaemia, hypo, hypoglycaemic episode, hypoglycaemic, low blood sugar, low sugar > glucose = low blood sugar
+hyperglycaemia, hyperglycaemic, high blood sugar > glucose = high blood sugar
+syndrome of inappropriate antidiuresis, siadh > hyponatraemia
+hyperuricaemia > urate
+gynaecomastia > breast
+hirsutism
+vitamin deficiency
+ vitamin D deficiency, low vitamin d, vit d deficiency, vitamin d insufficiency > vitamin d
+ vitamin B12 deficiency, b12 deficiency, low b12 > vitamin b12
+ folate deficiency, low folate > folate
+ thiamine deficiency
+ scurvy
+# condition, major-event
+diabetic ketoacidosis, dka, ketoacidosis < diabetic complication > ketones
+hyperosmolar hyperglycaemic state, hhs < diabetic complication
+adrenal crisis, addisonian crisis > adrenal insufficiency
+thyroid storm < hyperthyroidism
+# procedure
+thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery < surgery > thyroid gland = removal of the thyroid
+parathyroidectomy < surgery > parathyroid gland
+adrenalectomy < surgery > adrenal gland
+transsphenoidal surgery < surgery > pituitary gland
+radioiodine, radioactive iodine, rai > thyroid gland
+# device
+insulin pump, csii, hybrid closed loop
+glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer > glucose
+`;
