@@ -1,0 +1,68 @@
+import { drugIdsOf, findDrugs, usesOf } from '@clinical-record/clinical/drugs';
+import { findDates, words, type Span } from '@clinical-record/clinical/text';
+import { findConcepts } from '@clinical-record/clinical/vocabulary';
+
+/** What a stretch of text can be found by. A word's key is its stem. */
+export type Term = Span & { key: string };
+
+export const conceptKey = (id: string) => `concept:${id}`;
+/** A medicine, or a class that is named itself. */
+export const drugKey = (id: string) => `drug:${id}`;
+/** Any medicine of the class. */
+export const memberKey = (drugClass: string) => `member:${drugClass}`;
+/** Any medicine that is used for the concept. */
+export const treatsKey = (id: string) => `treats:${id}`;
+export const dateKey = (date: string) => `date:${date}`;
+export const ANY_MEDICINE = memberKey('*');
+
+const DATE_PRECISIONS = ['YYYY', 'YYYY-MM', 'YYYY-MM-DD'];
+/** "03/15" in a treatment timeline. Without the leading zero it is more likely a score. */
+const MONTH_AND_SHORT_YEAR = /(?<![\d/])(0[1-9])\/([0-4]\d)(?![\d/])/g;
+
+export const dateKeys = (date: string) =>
+  DATE_PRECISIONS.filter(({ length }) => length <= date.length).map(
+    ({ length }) => dateKey(date.slice(0, length)),
+  );
+
+const keyed = ({ start, end }: Span, keys: string[]): Term[] =>
+  keys.map((key) => ({ start, end, key }));
+
+function drugTerms(text: string) {
+  return findDrugs(text).flatMap((drug) => {
+    const ids = drugIdsOf(drug);
+    const classes = drug.classes.filter((id) => !ids.includes(id));
+    return keyed(drug, [
+      ...ids.map(drugKey),
+      ...ids.flatMap((id) => [...usesOf(id)]).map(treatsKey),
+      ...classes.map(drug.isClass ? drugKey : memberKey),
+      ...(drug.isClass ? [] : [ANY_MEDICINE]),
+    ]);
+  });
+}
+
+function dateTerms(text: string) {
+  const written = findDates(text).flatMap((found) =>
+    keyed(found, [found.date, found.alternative ?? ''].flatMap(dateKeys)),
+  );
+  const short = [...text.matchAll(MONTH_AND_SHORT_YEAR)].flatMap(
+    ({ 0: all, 1: month, 2: year, index }) =>
+      keyed(
+        { start: index, end: index + all.length },
+        dateKeys(`20${year}-${month}`),
+      ),
+  );
+  return [...written, ...short];
+}
+
+export const findTerms = (text: string): Term[] => [
+  ...words(text).flatMap((word) => keyed(word, [word.stem])),
+  ...findConcepts(text).flatMap((found) =>
+    keyed(found, [conceptKey(found.id)]),
+  ),
+  ...drugTerms(text),
+  ...dateTerms(text),
+];
+
+export const termsOf = (text: string) => [
+  ...new Set(findTerms(text).map(({ key }) => key)),
+];
