@@ -1,3 +1,11 @@
+export {
+  cueFinder,
+  isNumber,
+  tokenize,
+  wordSet,
+  type Cue,
+  type Token,
+} from './cues.ts';
 export { findDates, type FoundDate } from './dates.ts';
 export { splitPassages, type Passage } from './passages.ts';
 export { splitSentences, type Sentence } from './sentences.ts';

@@ -1,0 +1,61 @@
+import { wordSet } from '../../text/index.ts';
+
+/** After a comma or "and", these begin a new statement. */
+export const CLAUSE_WORDS = wordSet(`
+  he she they i we you it patient pt there hes shes im ive its theres
+  is was are were has have had does did will would can remains remained appears seems looks feels felt feeling
+  reports reported says said states complains complaining describes admits endorses presents presented
+  developed develops noticed started start starting continue continues takes taking given needs need
+  found showed shows revealed diagnosed treated prescribed plan advised refer referred try use uses on
+  likely probable probably possible imp impression dx known now today currently`);
+
+/** An item that holds one of these asserts something; it is not one more thing denied. */
+export const ASSERTING_WORDS = wordSet(`
+  + mild moderate severe slight marked some occasional intermittent constant persistent ongoing sudden
+  worse worsening better improving improved stable normal clear soft intact present positive raised elevated
+  reduced low high good well fine ok regular since for ago all very bit still otherwise
+  drowsy confused floppy lethargic tired breathless dizzy sweaty clammy pale mottled tender stiff rigid
+  swollen hot unwell febrile afebrile alert tachycardic hypotensive hypoxic unresponsive unable photophobic
+  jaundiced cyanosed suicidal pregnant diabetic asthmatic allergic eating drinking`);
+
+/** May stand between a mention and the cue after it: "DVT has now been ruled out". */
+export const LINKING_WORDS = wordSet(`
+  : - = ( ) ? is was are were has have had been being now since also all both then completely fully largely
+  effectively essentially clinically definitively subsequently spontaneously very most thought felt considered deemed
+  to be seems appears remains test tests testing screen swab culture serology result results came back status
+  sign signs symptom symptoms`);
+
+/** Before a relative, these make them a companion or an informant. */
+export const COMPANION_WORDS = wordSet(
+  `with by to from per for near nr via told tell at about`,
+);
+
+/** May stand between a preposition and a relative, or a relative and their verb. */
+export const DETERMINERS = wordSet(`
+  her his my their your the a an one two both patients pts maternal paternal older younger elder eldest late
+  also who recently currently apparently sadly ( )`);
+
+/** After a relative, these make them the subject of what follows. */
+export const SUBJECT_WORDS = wordSet(`
+  has had have having is was are were died d dead deceased passed diagnosed dx with suffers suffered takes
+  took taking uses on developed got survived age aged and : - , unwell ill allergic treated started`);
+
+/** A relative who does one of these is telling us about the patient, or acting on them. */
+export const INFORMANT_WORDS = wordSet(`
+  says said say reports reported states stated tells told noticed notices noted found finds thinks thought feels felt
+  concerned worried worries anxious rang called calls phoned phones brought brings present attends attended here
+  describes described witnessed saw seen observed heard asks asked asking requests wants mentions giving given gave
+  unable struggling hit hits hitting threatened threatening violent abusive controlling assaulted strangled trouble difficulty`);
+
+/** After a relative's story, these return to the patient. */
+export const PATIENT_WORDS = wordSet(
+  `patient pt he she i hes shes im ive herself himself myself own personal`,
+);
+
+export const QUESTION_OPENERS = wordSet(
+  `any anything do does did have has had are is was were how what ever`,
+);
+export const YES_WORDS = wordSet(
+  `yes yeah yep yup definitely sometimes occasionally`,
+);
+export const NO_WORDS = wordSet(`no nope none never not nothing nah`);

@@ -1,0 +1,85 @@
+import { LINKING_WORDS } from './data/words.ts';
+import {
+  cuesAfter,
+  cuesBefore,
+  isCutOff,
+  isSubjectOf,
+  plays,
+  reaches,
+  wordsIn,
+  type ContextCue,
+  type Place,
+} from './scope.ts';
+
+const PHRASE_ENDS = new Set([undefined, ',', ';', ')']);
+const LONGEST_AFTER_NOT = 5;
+
+const endsPhrase = ({ tokens }: Place, cue: ContextCue) =>
+  PHRASE_ENDS.has(tokens[cue.next]?.word);
+
+/** "Negative" and "ruled out" look back when they follow their subject, and ahead when they open a phrase. */
+function looksBack(place: Place, cue: ContextCue): boolean {
+  if (endsPhrase(place, cue)) return true;
+  const [before] = wordsIn(place, cue.first - 1, cue.first);
+  const [after] = wordsIn(place, cue.next, cue.next + 1);
+  const isPassive = ['is', 'was', 'were', 'are', 'been'].includes(before ?? '');
+  return (
+    isPassive ||
+    ['on', 'by', 'in', 'at', 'with', 'and', 'as', '-', '('].includes(
+      after ?? '',
+    )
+  );
+}
+
+function isDeniedBy(place: Place, cue: ContextCue): boolean {
+  if (plays(cue, 'absent') ? looksBack(place, cue) : endsPhrase(place, cue))
+    return false;
+  if (isCutOff(place, cue, 'turn', 'aside')) return false;
+  if (plays(cue, 'denies')) return reaches(place, cue, 'any');
+  const [word] = wordsIn(place, cue.first, cue.next);
+  const gap = place.first - cue.next;
+  if (word === 'non') return gap === 0;
+  if (word === 'negative' || word === '-')
+    return gap <= 1 && reaches(place, cue, 'choice');
+  if (plays(cue, 'no')) return reaches(place, cue, 'short');
+  const isListed = wordsIn(place, cue.next, place.first).some(
+    (between) => between === ',' || between === 'or',
+  );
+  return (
+    (isListed || gap <= LONGEST_AFTER_NOT) && reaches(place, cue, 'choice')
+  );
+}
+
+function isDeniedAfter(place: Place, cue: ContextCue): boolean {
+  const [word] = wordsIn(place, cue.first, cue.next);
+  if (word === 'free') return cue.first === place.next;
+  if (plays(cue, 'answerNo'))
+    return endsPhrase(place, cue) && isSubjectOf(place, cue);
+  // In "cough, denied fever" and "chest pain - negative troponin" the cue has an object of its own.
+  const isAdjacent = wordsIn(place, place.next, cue.first).every(
+    (between) => LINKING_WORDS.has(between) && between !== '-',
+  );
+  const takesObject = plays(cue, 'denies', 'no') && !looksBack(place, cue);
+  return (
+    isSubjectOf(place, cue) &&
+    (!takesObject || (isAdjacent && word !== 'denied'))
+  );
+}
+
+export const isNegated = (place: Place) =>
+  cuesBefore(place, 'denies', 'no', 'not').some((cue) =>
+    isDeniedBy(place, cue),
+  ) ||
+  cuesAfter(place, 'absent', 'answerNo').some((cue) =>
+    isDeniedAfter(place, cue),
+  );
+
+export const isResolved = (place: Place) =>
+  cuesAfter(place, 'resolved').some((cue) => isSubjectOf(place, cue)) ||
+  cuesBefore(place, 'resolvedNext').some(
+    (cue) =>
+      place.first - cue.next <= 2 &&
+      !looksBack(place, cue) &&
+      !isCutOff(place, cue, 'turn', 'aside') &&
+      reaches(place, cue, 'choice'),
+  );

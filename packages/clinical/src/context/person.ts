@@ -1,0 +1,92 @@
+import { isNumber } from '../text/index.ts';
+import {
+  COMPANION_WORDS,
+  DETERMINERS,
+  INFORMANT_WORDS,
+  PATIENT_WORDS,
+  SUBJECT_WORDS,
+} from './data/words.ts';
+import {
+  cuesAfter,
+  cuesBefore,
+  isCutOff,
+  plays,
+  reaches,
+  sharesPhrase,
+  wordsIn,
+  type ContextCue,
+  type Place,
+} from './scope.ts';
+
+const VERB_WINDOW = 4;
+const CLOSE = 2;
+
+const wordBefore = (place: Place, cue: ContextCue) =>
+  wordsIn(place, cue.first - VERB_WINDOW, cue.first).findLast(
+    (word) => word === '(' || !DETERMINERS.has(word),
+  );
+
+/** "Mother had a stroke" is about the mother; "mum says he is drowsy" and "seen with mum" are not. */
+function isSubject(place: Place, relative: ContextCue): boolean {
+  const following = place.tokens
+    .slice(relative.next, place.first)
+    .filter((token) => !DETERMINERS.has(token.word) && !isNumber(token))
+    .map((token) => token.word);
+  if (following.slice(0, VERB_WINDOW).some((word) => INFORMANT_WORDS.has(word)))
+    return false;
+  if (COMPANION_WORDS.has(wordBefore(place, relative) ?? '')) {
+    return place.tokens[relative.next]?.word === 'who';
+  }
+  const [verb] = following;
+  if (verb === ',') return isNumber(place.tokens[relative.next + 1]);
+  return following.length <= 1 || SUBJECT_WORDS.has(verb!);
+}
+
+function returnsToPatient(place: Place, cue: ContextCue): boolean {
+  const between = wordsIn(place, cue.next, place.first);
+  return (
+    isCutOff(place, cue, 'turn') ||
+    between.some(
+      (word, i) => PATIENT_WORDS.has(word) && between[i - 1] !== 'when',
+    ) ||
+    between.some((word) =>
+      ['so', 'since', 'now', 'presents', 'today'].includes(word),
+    )
+  );
+}
+
+function isToldOf(place: Place, cue: ContextCue): boolean {
+  if (returnsToPatient(place, cue)) return false;
+  if (plays(cue, 'family'))
+    return place.tokens[cue.next]?.word === ':' || reaches(place, cue, 'any');
+  if (plays(cue, 'owner'))
+    return place.first - cue.next <= CLOSE && sharesPhrase(place, cue);
+  return (
+    isSubject(place, cue) &&
+    (sharesPhrase(place, cue) ||
+      reaches(place, cue, 'any') ||
+      isNumber(place.tokens[cue.next + 1]))
+  );
+}
+
+/** "Bowel cancer in her father", "diabetes (mother)". */
+function isAttributedTo(place: Place, cue: ContextCue): boolean {
+  if (!sharesPhrase(place, cue) || isCutOff(place, cue, 'turn', 'aside'))
+    return false;
+  if (plays(cue, 'inFamily')) return true;
+  const link = wordBefore(place, cue);
+  return (
+    link === 'in' ||
+    (link === '(' &&
+      cue.first - place.next <= CLOSE &&
+      !INFORMANT_WORDS.has(place.tokens[cue.next]?.word ?? ''))
+  );
+}
+
+export const isOtherPerson = (place: Place) =>
+  cuesBefore(place, 'relative', 'owner', 'family').some((cue) =>
+    isToldOf(place, cue),
+  ) ||
+  cuesAfter(place, 'relative', 'inFamily').some((cue) =>
+    isAttributedTo(place, cue),
+  );

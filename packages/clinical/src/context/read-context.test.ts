@@ -1,0 +1,103 @@
+import { describe, expect, it } from 'vitest';
+import { readContext } from './index.ts';
+
+/** The flags of the mention in braces. */
+function flagsOf(marked) {
+  const span = { start: marked.indexOf('{'), end: marked.indexOf('}') - 1 };
+  const assertion = readContext(marked.replace(/[{}]/g, ''), {
+    date: '2026-05-01',
+  })(span);
+  return Object.keys(assertion).filter((flag) => assertion[flag]);
+}
+
+const CASES = {
+  negated: [
+    'No {fever}.',
+    'Nil {haemoptysis}',
+    'Denies headache, visual change, {weakness} and numbness.',
+    'No cough, {wheeze} or chest pain.',
+    'no n/v/{diarrhoea}',
+    'Has not had any {palpitations}.',
+    'She doesn’t have {diabetes}.',
+    '{DVT} has been ruled out.',
+    '{DVT} and PE were excluded.',
+    'Scan ruled out {ectopic pregnancy}.',
+    '{Covid} swab -ve',
+    '{Neck stiffness}: no, rash: yes',
+    '{Pain} free today.',
+    'Any {chest pain}? No.',
+    'Denies:\n- fever\n- {night sweats}',
+    'The scan that was done on the ward on the second day showed no sign of\n{pneumothorax} on either side.',
+  ],
+  hypothetical: [
+    'Return if fever, {vomiting} or drowsiness.',
+    'Warned about {bleeding}.',
+    '{Cauda equina} red flags discussed.',
+    'Apixaban to prevent {stroke}.',
+    'Should he develop {chest pain} he will ring 999.',
+    'Go to A&E if:\n- {chest pain}\n- collapse',
+  ],
+  otherPerson: [
+    'Mother had {breast cancer}.',
+    'FH: father MI at 50, {diabetes}',
+    '{Bowel cancer} in her father.',
+    'Took his wife’s {codeine}.',
+    'Family history\n- {Glaucoma}',
+    'Lives with her husband who has {dementia}.',
+  ],
+  historical: [
+    '{MI} in 2009.',
+    'PMH: asthma, {PE}',
+    '{Overdose} 12 years ago.',
+    'Previous {DVT}.',
+    'Had {seizures} as a child.',
+  ],
+  uncertain: [
+    '?{appendicitis}',
+    'Admit to r/o {sepsis}.',
+    '{PE} cannot be excluded.',
+    'Possible {gout}.',
+    'Cannot rule out {fracture}.',
+  ],
+  resolved: ['{Asthma} resolved.', 'The {rash} has now cleared.'],
+};
+
+describe('readContext', () => {
+  for (const [flag, texts] of Object.entries(CASES)) {
+    it.each(texts)(`reads as ${flag}: %j`, (text) =>
+      expect(flagsOf(text)).toEqual([flag]),
+    );
+  }
+
+  it.each([
+    'No fever but has {chest pain}.',
+    'No rash, {drowsy} and floppy.',
+    'No trauma, {headache} since this morning.',
+    'No cough, she has {haemoptysis}.',
+    'No improvement in {chest pain}.',
+    'Not eating, {vomiting}.',
+    'Chest pain not relieved by {GTN}.',
+    'No fever\n{Vomiting}',
+    'Gram negative {sepsis}.',
+    '{Breast cancer}, ER negative.',
+    '{Chest pain} - negative troponin.',
+    'Urine dip negative, {loin pain}.',
+    'Mum says he has {a stiff neck}.',
+    'Wife has noticed {slurred speech}.',
+    'Seen with daughter, {confused} today.',
+    'Husband found her {unresponsive}.',
+    'Father had an MI; he has {chest pain} himself.',
+    'FH: mother stroke. Has {headache}.',
+    '3 day history of {chest pain}.',
+    '2/7 hx of {melaena}.',
+    'MI in 2009, now {chest pain}.',
+    '{Angina} since 2015.',
+    '45 year old {diabetic}.',
+    '{Chest pain}, return if worse.',
+    '{Chest pain} likely muscular.',
+    'The {pain} has not resolved.',
+    'Any {chest pain}? Yes, since Monday.',
+  ])('reads as a plain statement: %j', (text) =>
+    expect(flagsOf(text)).toEqual([]),
+  );
+});
