@@ -1,0 +1,45 @@
+import { accountRoutes } from '../accounts/routes.ts';
+import { openPlatform, type Settings } from '../platform/index.ts';
+import type { Surroundings } from '../platform/platform.ts';
+import { openWorkflows } from '../workflows/index.ts';
+import { buildApp } from './app.ts';
+
+interface Options extends Surroundings {
+  report?(line: string): void;
+}
+
+export async function startServer(
+  settings: Settings,
+  { report = () => {}, ...surroundings }: Options = {},
+) {
+  const closers: (() => PromiseLike<unknown>)[] = [];
+  async function close() {
+    for (const closer of closers.splice(0).reverse()) await closer();
+  }
+
+  try {
+    const opened = await openPlatform(settings, surroundings);
+    closers.push(opened.close);
+    const { platform } = opened;
+
+    const workflows = await openWorkflows(platform, report);
+    closers.push(workflows.close);
+    const services = { ...workflows.services, hooks: workflows.hooks };
+    const { workers, schedules } = workflows;
+
+    closers.push(platform.jobs.stop);
+    await platform.jobs.start(
+      { services, workers, schedules },
+      platform.inPractice,
+    );
+
+    const routes = { ...accountRoutes, ...workflows.routes };
+    const app = await buildApp<typeof services>(routes, services);
+    closers.push(() => app.close());
+    await app.listen({ host: settings.host, port: settings.port });
+    return { services, schedules, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
