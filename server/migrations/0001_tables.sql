@@ -55,6 +55,15 @@ CREATE TABLE "tokens" (
 );
 --> statement-breakpoint
 ALTER TABLE "tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "drug_labels" (
+	"drug" text NOT NULL,
+	"route" text NOT NULL,
+	"rank" text NOT NULL,
+	"label" jsonb NOT NULL,
+	CONSTRAINT "drug_labels_drug_route_pk" PRIMARY KEY("drug","route")
+);
+--> statement-breakpoint
+ALTER TABLE "drug_labels" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL
@@ -92,5 +101,6 @@ CREATE POLICY "own_practice" ON "credentials" AS PERMISSIVE FOR ALL TO "clinical
 CREATE POLICY "own_practice" ON "deletion_requests" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "members" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "tokens" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "read_only" ON "drug_labels" AS PERMISSIVE FOR SELECT TO "clinical_record_practice" USING (true);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "files" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "practices" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (id = current_setting('app.practice_id')::uuid);

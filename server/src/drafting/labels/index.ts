@@ -1,0 +1,2 @@
+export { importLabels } from './import-labels.ts';
+export { labelsFor } from './labels-for.ts';
