@@ -1,0 +1,66 @@
+export const ALLERGENS = `
+# substance
+food allergen
+ nuts, nut
+  peanut, groundnut, arachis
+  tree nut
+   almond
+   Brazil nut
+   cashew
+   hazelnut
+   macadamia
+   pecan
+   pistachio
+   walnut
+ sesame, tahini
+ egg
+ milk, dairy, cow's milk
+ lactose
+ soya, soy, soybean
+ gluten
+ wheat
+ seafood
+  fish, salmon, tuna
+  shellfish, prawn, shrimp, crab, lobster, mussel, oyster, crustacean
+ kiwi, kiwi fruit
+ banana
+ avocado
+ strawberry
+ tomato
+ citrus
+ grapefruit
+ celery
+ mustard
+ lupin
+ broad beans, fava beans
+ gelatin, gelatine
+ sulphites, sulphite
+ alpha-gal
+latex, natural rubber
+adhesive, adhesive tape, sticking plaster, elastoplast, micropore, plasters, ?tape
+contrast medium, contrast dye, contrast media, contrast agent, iv contrast, radiocontrast, ?contrast, ?dye
+ iodinated contrast, iohexol, omnipaque
+ gadolinium
+nickel
+fragrance, perfume
+hair dye, paraphenylenediamine
+lanolin
+polyethylene glycol allergen, polysorbate
+insect venom, venom
+ bee venom, bee
+ wasp venom, wasp, hornet
+pollen, grass pollen, tree pollen, birch pollen, ragweed
+house dust mite, dust mite, hdm, ?dust
+mould, mold
+animal dander, dander, cat dander, dog dander, cat hair, animal fur > pet
+# condition, long-term
+nut allergy < food allergy > nuts
+ peanut allergy > peanut
+egg allergy < food allergy > egg
+shellfish allergy < food allergy > shellfish
+latex allergy < allergy > latex
+contrast allergy, contrast reaction < allergy > contrast medium
+venom allergy, bee sting allergy, wasp sting allergy < allergy > insect venom
+oral allergy syndrome, pollen food syndrome < food allergy
+atopy, atopic
+`;

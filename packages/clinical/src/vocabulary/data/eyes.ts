@@ -1,0 +1,72 @@
+export const EYES = `
+# condition, long-term
+eye disease, eye problem, eye condition > eye
+ cataract = a cloudy lens in the eye
+ glaucoma, open angle glaucoma, poag > intraocular pressure
+ ocular hypertension > intraocular pressure
+ macular degeneration, amd, armd, age related macular degeneration > retina
+ retinopathy > retina = damage to the back of the eye
+  diabetic retinopathy, npdr, pdr, background retinopathy, diabetic eye disease, proliferative retinopathy < diabetic complication
+  hypertensive retinopathy
+ maculopathy, macular oedema > retina
+ macular hole, epiretinal membrane > retina
+ retinitis pigmentosa < genetic condition
+ keratoconus > cornea
+ Fuchs' dystrophy > cornea
+ dry eye, dry eye syndrome, keratoconjunctivitis sicca
+ blepharitis, meibomian gland dysfunction > eyelid
+ thyroid eye disease, exophthalmos, proptosis
+ squint, strabismus, esotropia, exotropia
+ amblyopia, lazy eye
+ pterygium, pinguecula
+ ectropion, entropion > eyelid
+refractive error > vision
+ myopia, short sighted, nearsighted
+ hypermetropia, hyperopia, long sighted, farsighted
+ astigmatism
+ presbyopia
+visual impairment, sight impaired, partially sighted, blindness, registered blind, legally blind, low vision, ?blind > vision
+colour blindness, colour blind > vision
+# condition, major-event < eye disease
+retinal detachment, detached retina, retinal tear > retina
+acute angle-closure glaucoma, angle closure, acute glaucoma < glaucoma
+retinal vein occlusion, crvo, brvo > retina
+retinal artery occlusion, crao > retina
+vitreous haemorrhage
+uveitis, iritis
+scleritis
+endophthalmitis < infection
+orbital cellulitis, periorbital cellulitis, preseptal cellulitis < infection
+# condition, self-limiting < eye disease
+conjunctivitis, pink eye, sticky eye, eye infection
+keratitis, corneal ulcer > cornea
+corneal abrasion < injury > cornea
+episcleritis
+stye, hordeolum, chalazion > eyelid
+subconjunctival haemorrhage
+posterior vitreous detachment
+# finding
+papilloedema, disc swelling > optic nerve
+ptosis, droopy eyelid > eyelid
+pupil reaction, perrla, perrl, rapd > pupil
+# test
+eye test, eye exam, eye examination, sight test, eye check, vision test < investigation > eye
+ visual acuity, snellen, logmar, VA # > vision
+ intraocular pressure, iop, eye pressure, tonometry > glaucoma
+ visual field test, visual fields, perimetry
+ fundoscopy, ophthalmoscopy, fundi, dilated eye exam > retina
+ slit lamp
+ optical coherence tomography, oct scan > retina
+# procedure
+eye surgery, eye operation < surgery > eye
+ cataract surgery, phacoemulsification, phaco, cataract extraction, cataract operation, lens implant, intraocular lens, iol, pseudophakia > cataract
+ trabeculectomy, trabeculoplasty, iridotomy > glaucoma
+ vitrectomy, scleral buckle > retina
+ laser eye surgery, lasik, prk
+ retinal laser, photocoagulation, panretinal photocoagulation > retina
+ blepharoplasty > eyelid
+intravitreal injection, eye injection > retina
+# device
+glasses, spectacles, eyeglasses > vision
+contact lenses, contact lens > vision
+`;

@@ -1,0 +1,130 @@
+export const INFECTIONS = `
+# condition, self-limiting < infection
+viral infection, viral illness, virus, viraemia
+ chickenpox, chicken pox, varicella
+ shingles, herpes zoster, zoster, ramsay hunt syndrome
+ herpes simplex, herpes, hsv
+  cold sore, herpes labialis
+ glandular fever, infectious mononucleosis, mononucleosis, ?mono > epstein-barr virus
+ measles
+ mumps
+ rubella, german measles
+ mpox, monkeypox
+ dengue
+ chikungunya
+ Zika
+ yellow fever
+ Japanese encephalitis
+ tick-borne encephalitis
+ rabies
+bacterial infection
+ tetanus
+ diphtheria
+ typhoid, enteric fever, paratyphoid
+ cholera
+ Lyme disease, lyme, borrelia, erythema migrans > tick bite
+ leptospirosis, weil's disease
+ brucellosis
+ Q fever
+ rickettsial infection, typhus, rocky mountain spotted fever
+ cat scratch disease, bartonella
+ botulism
+fungal infection, fungal, mycosis
+ candidiasis, candida, thrush, yeast infection = thrush
+  oral thrush, oral candidiasis > mouth
+  vaginal thrush, vaginal candidiasis, vulvovaginal candidiasis > vagina
+ aspergillosis, aspergillus, aspergilloma
+ cryptococcosis, cryptococcus, cryptococcal
+ histoplasmosis
+ coccidioidomycosis, valley fever
+parasitic infection, parasite, worms
+ threadworm, pinworm
+ giardiasis, giardia
+ cryptosporidiosis, cryptosporidium
+ amoebiasis, entamoeba
+ toxoplasmosis, toxoplasma
+ schistosomiasis, bilharzia
+ strongyloidiasis, strongyloides
+ leishmaniasis
+ tapeworm, hookworm, roundworm
+abscess = a collection of pus
+line infection, clabsi, catheter related bloodstream infection
+sexually transmitted infection, sti, std, sexually transmitted disease, venereal disease
+ chlamydia
+ gonorrhoea, gonococcal
+ trichomoniasis, trichomonas
+ mycoplasma genitalium
+# condition, major-event < infection
+sepsis, septic, septicaemia, blood poisoning = a severe reaction to infection
+ septic shock < circulatory shock
+bacteraemia, bloodstream infection > blood culture
+toxic shock syndrome
+meningococcal disease, meningococcal, meningococcus, neisseria meningitidis < bacterial infection > meningitis
+tuberculosis, tb < bacterial infection
+ latent tuberculosis, latent tb, ltbi
+malaria, plasmodium, falciparum, vivax < parasitic infection
+polio, poliomyelitis < viral infection
+syphilis, neurosyphilis < sexually transmitted infection
+Clostridioides difficile, c diff, cdiff, c difficile, clostridium difficile, pseudomembranous colitis < bacterial infection
+viral hepatitis < viral infection, hepatitis > liver
+ hepatitis A, hep a, hav
+ hepatitis E, hep e, hev
+# condition, long-term
+blood-borne virus, bbv < viral infection
+ HIV, human immunodeficiency virus, AIDS < sexually transmitted infection > cd4 count, viral load
+ hepatitis B, hep b, hbv < viral hepatitis
+ hepatitis C, hep c, hcv < viral hepatitis
+hepatitis D, hep d, hdv < viral hepatitis
+genital herpes < herpes simplex, sexually transmitted infection
+# condition
+genital warts, condyloma < wart, sexually transmitted infection > human papillomavirus
+fever of unknown origin, puo, fuo, pyrexia of unknown origin < fever
+# organism
+micro-organism, organism, pathogen, ?bug, ?germ
+ bacteria, bacterium
+  Staphylococcus, staph, staphylococcal
+   Staphylococcus aureus, staph aureus, s aureus, mssa
+  Streptococcus, strep, streptococcal
+   group A streptococcus, group a strep, strep a, streptococcus pyogenes
+   group B streptococcus, group b strep, gbs
+   pneumococcus, pneumococcal, streptococcus pneumoniae, strep pneumoniae
+  Enterococcus, enterococci
+  Escherichia coli, e coli, ecoli, coliform
+  Klebsiella
+  Proteus
+  Pseudomonas
+  Enterobacter
+  Serratia
+  Acinetobacter
+  Haemophilus, haemophilus influenzae, h influenzae
+  Moraxella
+  Mycoplasma
+  Salmonella
+  Campylobacter
+  Shigella
+  Listeria
+  Helicobacter pylori, h pylori, helicobacter, hpylori > stomach
+  non-tuberculous mycobacteria, ntm, mycobacterium avium
+  resistant organism, superbug, multidrug resistant, multi drug resistant, antibiotic resistance, mdro, resistant bacteria
+   MRSA, methicillin resistant staphylococcus aureus < staphylococcus aureus
+   ESBL, extended spectrum beta lactamase
+   VRE, vancomycin resistant enterococcus < enterococcus
+   carbapenem-resistant organism, cpe, CRE, carbapenemase
+ human papillomavirus, hpv, human papilloma virus
+ cytomegalovirus, cmv
+ Epstein-Barr virus, ebv, epstein barr
+ varicella-zoster virus, vzv > chickenpox, shingles
+ respiratory syncytial virus, rsv
+ norovirus > gastroenteritis
+ rotavirus > gastroenteritis
+ adenovirus
+ rhinovirus
+ enterovirus, coxsackie
+ BK virus
+ JC virus
+# topic
+colonisation, colonised, decolonisation
+post-exposure prophylaxis, PEP, pepse
+pre-exposure prophylaxis, PrEP > hiv
+contact tracing, partner notification
+`;

@@ -1,0 +1,94 @@
+export const MENTAL_HEALTH = `
+# condition, long-term
+mental illness, mental health, mental health problem, psychiatric history, psychiatric illness, psychiatric, mental disorder
+ mood disorder, affective disorder
+  depression, depressed, depressive, major depression, major depressive disorder, mdd, depressive disorder, depressive episode > phq-9
+   postnatal depression, postpartum depression, perinatal depression
+   dysthymia, persistent depressive disorder
+   seasonal affective disorder
+  bipolar disorder, bipolar, bipolar affective disorder, bpad, manic depression
+  cyclothymia
+ anxiety, anxiety disorder, ?anxious > gad-7
+  generalised anxiety disorder, GAD, generalised anxiety
+  panic disorder, panic attack
+  social anxiety, social phobia
+  health anxiety, hypochondriasis
+  phobia, phobic
+   agoraphobia
+   claustrophobia, claustrophobic
+   needle phobia
+ obsessive-compulsive disorder, ocd
+ body dysmorphic disorder, bdd
+ post-traumatic stress disorder, ptsd, cptsd, posttraumatic stress disorder
+ psychosis, psychotic
+  schizophrenia, schizophrenic
+  schizoaffective disorder, schizoaffective
+  delusional disorder
+  postpartum psychosis, puerperal psychosis
+ personality disorder
+  emotionally unstable personality disorder, eupd, borderline personality disorder, borderline personality
+  antisocial personality disorder
+ eating disorder, disordered eating
+  anorexia nervosa
+  bulimia, bulimia nervosa
+  binge eating disorder, binge eating
+  avoidant restrictive food intake disorder, arfid
+ somatic symptom disorder, somatisation, medically unexplained symptoms
+ dissociative disorder, depersonalisation
+ hoarding disorder, hoarding
+addiction, substance use disorder, substance misuse, substance abuse, addicted
+ alcohol dependence, alcohol use disorder, alcoholism, alcoholic, alcohol misuse, alcohol abuse, drinking problem < alcohol
+ drug dependence, drug addiction, drug misuse, drug abuse < recreational drug use
+  opioid dependence, opioid use disorder, oud, opiate dependence, opioid addiction
+  benzodiazepine dependence
+ gambling disorder, problem gambling < gambling
+attention deficit hyperactivity disorder, adhd, attention deficit disorder
+autism, autistic, asd, autism spectrum disorder, asperger
+learning disability, intellectual disability, learning difficulty
+dyslexia, dyslexic
+dyspraxia, developmental coordination disorder
+conduct disorder, oppositional defiant disorder
+# condition
+insomnia, sleeplessness < poor sleep = trouble sleeping
+adjustment disorder, acute stress reaction < mental illness
+mania, manic, hypomania, hypomanic > bipolar disorder
+catatonia
+alcohol withdrawal, delirium tremens > alcohol dependence
+drug withdrawal, opioid withdrawal, withdrawal symptoms, discontinuation syndrome
+intoxication, intoxicated
+# condition, major-event
+suicide attempt, attempted suicide, parasuicide < suicide risk, self-harm
+# symptom
+suicide risk, suicide, suicidality
+ suicidal thoughts, suicidal ideation, suicidal, thoughts of suicide, SI, better off dead
+self-harm, self harming, self harmed, dsh, deliberate self harm, self injury, nssi, ?harm herself, ?harm himself, ?hurt herself, ?hurt himself > suicide risk
+homicidal thoughts, homicidal ideation
+# test
+PHQ-9, phq9, phq, phq 2, phq2, depression score, depression screen, patient health questionnaire > depression
+GAD-7, gad7, anxiety score > anxiety
+hospital anxiety and depression scale, hads > depression, anxiety
+Edinburgh postnatal depression scale, epds > postnatal depression
+geriatric depression scale, gds > depression
+Beck depression inventory, bdi > depression
+AUDIT score, audit c, AUDIT #, cage questionnaire > alcohol
+CIWA, ciwa ar > alcohol withdrawal
+clinical opiate withdrawal scale, COWS > drug withdrawal
+PCL-5 > post-traumatic stress disorder
+Columbia suicide severity rating scale, c ssrs > suicide risk
+mental state examination, mse, mental status exam
+# procedure
+talking therapy, psychotherapy, psychological therapy, talk therapy, iapt, therapist, ?therapy
+ counselling, counseling, counsellor, counselor
+ cognitive behavioural therapy, cbt, cognitive behavioral therapy, cognitive behaviour therapy
+ dialectical behaviour therapy, dbt
+ EMDR
+ family therapy
+ mindfulness
+electroconvulsive therapy, ECT
+transcranial magnetic stimulation, rtms
+detoxification, detox > addiction
+opioid substitution therapy, opioid substitution, opioid agonist therapy > opioid dependence
+# topic
+compulsory admission, sectioned, mental health act, involuntary admission, involuntary hold, community treatment order < hospital admission
+safety plan, crisis plan > suicide risk
+`;

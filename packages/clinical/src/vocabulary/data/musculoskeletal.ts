@@ -1,0 +1,120 @@
+export const MUSCULOSKELETAL = `
+# condition, long-term
+arthritis, arthritic, arthropathy > joint
+ osteoarthritis, oa, degenerative joint disease, djd, wear and tear, osteoarthritic, degenerative changes = wear-and-tear arthritis
+ inflammatory arthritis, polyarthritis
+  rheumatoid arthritis, RA, rheumatoid < autoimmune disease
+  psoriatic arthritis, PsA > psoriasis
+  ankylosing spondylitis, axial spondyloarthritis, spondyloarthritis, axspa, sacroiliitis > spine
+  juvenile idiopathic arthritis, jia, still's disease
+  reactive arthritis
+ gout, gouty, podagra, tophi, tophus > urate
+ pseudogout, cppd, chondrocalcinosis
+connective tissue disease < autoimmune disease
+ lupus, sle, systemic lupus erythematosus
+ Sjogren's syndrome, sjogren, sicca syndrome
+ systemic sclerosis, scleroderma, crest syndrome
+ myositis, polymyositis, dermatomyositis > muscle
+vasculitis, vasculitic
+ giant cell arteritis, gca, temporal arteritis
+ granulomatosis with polyangiitis, gpa, wegener
+ eosinophilic granulomatosis with polyangiitis, egpa, churg strauss
+ microscopic polyangiitis
+ polyarteritis nodosa
+ Takayasu arteritis, takayasu
+ Behcet's disease, behcet
+polymyalgia rheumatica, pmr, polymyalgia
+fibromyalgia, fibro < chronic pain
+hypermobility, hypermobile
+ Ehlers-Danlos syndrome, ehlers danlos, heds < genetic condition
+osteoporosis, osteoporotic, brittle bones, thin bones, ?bone health > bone density scan = thinning of the bones
+osteopenia, low bone density, ?bone health > bone density scan = mild thinning of the bones
+osteomalacia, rickets > vitamin d
+Paget's disease of bone, paget's disease > bone
+osteogenesis imperfecta < genetic condition
+avascular necrosis, avn, osteonecrosis > bone
+spondylosis, degenerative disc disease, facet joint arthropathy > spine = wear and tear of the spine
+ cervical spondylosis > neck
+spinal stenosis, canal stenosis, lumbar stenosis, foraminal stenosis > spine
+spondylolisthesis, spondylolysis > spine
+scoliosis > spine = a curved spine
+kyphosis > spine
+Dupuytren's contracture, dupuytren > hand
+bunion, hallux valgus > toe
+hallux rigidus > toe
+hammer toe, claw toe > toe
+flat feet, pes planus, flat foot > foot
+contracture
+# condition
+disc prolapse, slipped disc, herniated disc, disc herniation, prolapsed disc, disc bulge, disc protrusion, herniated disk > spine = a slipped disc
+frozen shoulder, adhesive capsulitis > shoulder
+shoulder impingement, subacromial impingement, subacromial pain syndrome > shoulder
+femoroacetabular impingement > hip
+tendinopathy, tendinitis, tendonitis, tendinosis, tenosynovitis > tendon
+ rotator cuff tendinopathy, calcific tendinitis > shoulder
+ tennis elbow, lateral epicondylitis > elbow
+ golfer's elbow, medial epicondylitis > elbow
+ Achilles tendinopathy, achilles tendinitis, achilles tendonitis > achilles tendon
+ de Quervain's tenosynovitis, de quervain > wrist
+ trigger finger, trigger thumb > finger
+ patellar tendinopathy, jumper's knee > knee
+plantar fasciitis, heel spur > heel
+Morton's neuroma > foot
+ganglion cyst, ganglion < cyst
+Baker's cyst, popliteal cyst < cyst > knee
+patellofemoral pain, chondromalacia, runner's knee < knee pain
+iliotibial band syndrome, it band syndrome
+repetitive strain injury, rsi
+temporomandibular disorder, tmj, tmd, tmjd > jaw
+# condition, self-limiting
+bursitis
+ trochanteric bursitis, greater trochanteric pain syndrome, gtps > hip
+ olecranon bursitis > elbow
+ prepatellar bursitis, housemaid's knee > knee
+shin splints > shin
+# condition, major-event
+septic arthritis, joint infection, prosthetic joint infection < infection > joint
+osteomyelitis, bone infection < infection > bone
+discitis, epidural abscess < infection > spine
+compartment syndrome
+# test
+bone density scan, dexa, dxa, bone density, bone mineral density, bmd, bone densitometry, dexa scan < imaging > osteoporosis
+ T-score
+fracture risk score, frax, qfracture, fracture risk > osteoporosis
+DAS28, das 28, cdai > rheumatoid arthritis
+BASDAI > ankylosing spondylitis
+HLA-B27 < genetic test > ankylosing spondylitis
+# procedure
+orthopaedic surgery < surgery
+ joint replacement, arthroplasty, artificial joint, prosthetic joint < implant
+  hip replacement, thr, THA, total hip replacement, total hip arthroplasty, hip arthroplasty, hemiarthroplasty, hip resurfacing, new hip, hip replaced, ?hip surgery, ?hip operation > hip
+  knee replacement, tkr, tka, total knee replacement, total knee arthroplasty, knee arthroplasty, new knee, knee replaced, ?knee surgery, ?knee operation > knee
+  shoulder replacement, shoulder arthroplasty > shoulder
+ arthroscopy, arthroscopic > joint = keyhole surgery on a joint
+ meniscectomy, meniscal repair > meniscus
+ cruciate ligament reconstruction, acl reconstruction, acl repair > knee
+ rotator cuff repair, subacromial decompression > shoulder
+ fracture fixation, orif, open reduction and internal fixation, internal fixation, intramedullary nail, dynamic hip screw, dhs, k wire, external fixator > fracture
+ spinal surgery, back surgery, back operation, spine surgery > spine
+  discectomy, microdiscectomy, acdf
+  laminectomy, spinal decompression, lumbar decompression
+  spinal fusion, lumbar fusion, cervical fusion
+  vertebroplasty, kyphoplasty
+ arthrodesis, joint fusion
+ osteotomy
+ bunionectomy > bunion
+ tendon repair > tendon
+ fasciotomy, fasciectomy
+ amputation, amputated, amputee
+  below-knee amputation, bka > leg
+  above-knee amputation > leg
+joint injection, steroid injection, cortisone injection, corticosteroid injection, intra articular injection, cortisone shot > joint
+joint aspiration, arthrocentesis > joint
+nerve block, nerve root block, facet joint injection, epidural steroid injection
+closed reduction, manipulation under anaesthesia, mua
+# device
+plaster cast, cast, backslab
+splint, brace, sling, walking boot
+orthotics, orthosis, insoles
+prosthetic limb, artificial leg, prosthetic leg
+`;

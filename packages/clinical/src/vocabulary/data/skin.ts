@@ -1,0 +1,103 @@
+export const SKIN = `
+# condition, long-term
+skin condition, skin disease, skin problem, dermatosis > skin
+ eczema, dermatitis, eczematous
+  atopic eczema, atopic dermatitis
+  contact dermatitis
+  seborrhoeic dermatitis, dandruff
+  venous eczema, varicose eczema, stasis dermatitis
+  discoid eczema, nummular eczema
+  pompholyx, dyshidrotic eczema
+ psoriasis, psoriatic, plaque psoriasis, guttate psoriasis
+ acne, acne vulgaris
+ rosacea
+ hidradenitis suppurativa, hidradenitis
+ vitiligo
+ lichen planus
+ lichen sclerosus
+ lichen simplex
+ bullous pemphigoid, pemphigoid
+ pemphigus
+ dermatitis herpetiformis > coeliac disease
+ pyoderma gangrenosum
+ discoid lupus, cutaneous lupus
+ morphoea
+ ichthyosis
+ keratosis pilaris
+ granuloma annulare
+ melasma
+ acanthosis nigricans
+ prurigo, nodular prurigo
+hyperhidrosis < sweating
+hair loss, alopecia, baldness, thinning hair > hair
+ alopecia areata
+ androgenetic alopecia, male pattern baldness
+ telogen effluvium
+# condition
+urticaria, hives, urticarial, nettle rash, wheals, weals < rash = hives
+ulcer, ulceration, ulcerated
+ leg ulcer > leg
+  venous ulcer, venous leg ulcer
+  arterial ulcer
+ foot ulcer, diabetic foot ulcer > foot
+ pressure ulcer, pressure sore, bedsore, bed sore, decubitus ulcer, pressure injury
+ mouth ulcer, aphthous ulcer, canker sore, oral ulcer, stomatitis > mouth
+skin lesion < lesion > skin
+ mole, naevus, naevi, pigmented lesion, dysplastic naevus
+ seborrhoeic keratosis, seborrhoeic keratoses, seb k
+ actinic keratosis, actinic keratoses, solar keratosis, solar keratoses, sun damage
+ keratoacanthoma
+ dermatofibroma
+ skin tag
+ sebaceous cyst, epidermoid cyst, pilar cyst < cyst
+ lipoma < benign tumour = a harmless fatty lump
+ haemangioma, cherry angioma
+ pyogenic granuloma
+ birthmark, port wine stain
+ lentigo
+scar, scarring
+ keloid, hypertrophic scar
+callus, corns
+ingrown toenail, ingrowing toenail, ingrown nail > nail
+erythema nodosum < rash
+intertrigo < rash
+# condition, major-event
+Stevens-Johnson syndrome, sjs, stevens johnson, toxic epidermal necrolysis < drug rash
+DRESS syndrome, DRESS < drug rash
+necrotising fasciitis < skin infection
+erythroderma
+# condition, self-limiting
+drug rash, drug eruption < rash, adverse drug reaction
+erythema multiforme < rash
+pityriasis rosea < rash
+heat rash, prickly heat < rash
+chilblains
+skin infection, soft tissue infection < infection > skin
+ cellulitis, erysipelas = a skin infection
+ impetigo
+ folliculitis
+ boil, furuncle, carbuncle
+ paronychia, whitlow > nail
+ wound infection, surgical site infection, infected wound
+ wart, verruca, plantar wart
+ molluscum contagiosum, molluscum
+ scabies
+ head lice, nits, lice
+ tinea, ringworm, tinea corporis, tinea capitis, tinea cruris, jock itch < fungal infection
+  athlete's foot, tinea pedis > foot
+  fungal nail infection, onychomycosis, fungal nail > nail
+ pityriasis versicolor, tinea versicolor < fungal infection
+# test
+psoriasis area and severity index, pasi > psoriasis
+dermatology life quality index, dlqi
+# procedure
+cryotherapy, liquid nitrogen
+curettage, cautery, cauterised
+Mohs surgery, mohs < surgery > skin cancer
+skin graft, skin flap < surgery
+phototherapy, uvb, puva, light therapy
+wound care, dressing change, dressings, negative pressure wound therapy, wound vac
+debridement, debrided
+incision and drainage, i&d
+sutures, stitches, sutured, staples, steri strips
+`;
