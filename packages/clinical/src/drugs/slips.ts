@@ -4,6 +4,7 @@ import { DRUG_NAMES, type DrugName } from './table.ts';
 
 const SHORTEST_WORD = 6;
 const LONG_NAME = 9;
+const VERY_LONG_NAME = 12;
 
 type Candidate = DrugName & { written: string; said: string };
 
@@ -26,25 +27,21 @@ const consonants = (word: string) => word.replace(/[aeiou]/g, '');
 
 /** How far a word is from a name, or Infinity when that is more than a slip. */
 function slipSize(word: string, said: string, name: Candidate) {
-  if (Math.abs(word.length - name.written.length) > 3) return Infinity;
+  const edits = distance(word, name.written);
+  if (edits > 3) return Infinity;
   if (said === name.said) return 0;
-  const edits = Math.min(
-    distance(word, name.written),
-    distance(said, name.said),
-  );
-  if (edits > 2) return Infinity;
-  const swapped = letters(word) === letters(name.written);
-  if (name.isBrand && name.written.length < 8) {
+  const swapped = edits === 2 && letters(word) === letters(name.written);
+  if (name.isBrand && name.written.length < LONG_NAME - 1) {
     const endsAlike = word.at(-1) === name.written.at(-1);
-    return endsAlike && (swapped || distance(word, name.written) === 1)
-      ? 1.5
-      : Infinity;
+    return endsAlike && (swapped || edits === 1) ? 1.5 : Infinity;
   }
   if (edits === 1 || swapped) return 1;
-  const onlyVowels = consonants(said) === consonants(name.said);
-  const forgivable =
-    name.written.length >= LONG_NAME && (onlyVowels || word.length > 11);
-  return forgivable ? 2 : Infinity;
+  if (name.written.length < LONG_NAME - 1) return Infinity;
+  const editsAloud = distance(said, name.said);
+  if (editsAloud === 1 && (edits === 2 || !name.isBrand)) return 1.5;
+  if (name.written.length < LONG_NAME || editsAloud > 2) return Infinity;
+  const onlyVowels = consonants(word) === consonants(name.written);
+  return onlyVowels || word.length >= VERY_LONG_NAME ? 2 : Infinity;
 }
 
 /** The one drug that a lower-case word is a misspelling of. */

@@ -56,6 +56,7 @@ pseudoephedrine, Sudafed
 phenylephrine
 xylometazoline, Otrivine, Otrivin | topical preparation
 oxymetazoline, Afrin | topical preparation
+naphazoline | topical preparation
 # antihistamine, anti-histamine, hay fever tablet, allergy tablet | | allergic rhinitis, urticaria, itch
 cetirizine, Zirtek, Zyrtec, Piriteze
 levocetirizine, Xyzal
@@ -73,6 +74,8 @@ clemastine, Tavegil
 dimetindene, Fenistil
 doxylamine, Unisom
 cyproheptadine, Periactin
+brompheniramine
+alimemazine | phenothiazine
 azelastine, Rhinolast, Astelin | topical preparation
 olopatadine, Opatanol, Patanol, Pataday | eye drops
 ketotifen, Zaditen, Zaditor | eye drops

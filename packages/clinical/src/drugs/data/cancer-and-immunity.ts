@@ -14,6 +14,7 @@ lomustine, ccnu
 carmustine, bcnu
 thiotepa
 treosulfan
+streptozocin
 gemcitabine, Gemzar
 cytarabine, ara-c
 azacitidine, Vidaza
@@ -31,7 +32,7 @@ vinblastine, Velbe
 vinorelbine, Navelbine
 eribulin, Halaven
 bleomycin
-mitomycin
+mitomycin, Mutamycin
 dactinomycin, actinomycin d
 trabectedin, Yondelis
 asparaginase, pegaspargase, Oncaspar
@@ -120,6 +121,13 @@ zanubrutinib, Brukinsa
 ruxolitinib, Jakavi, Jakafi
 midostaurin, Rydapt
 gilteritinib, Xospata
+vandetanib
+ceritinib
+idelalisib
+temsirolimus
+neratinib
+tucatinib
+alpelisib
 # checkpoint inhibitor, immune checkpoint inhibitor, immunotherapy | anticancer drug
 pembrolizumab, pembro, Keytruda
 nivolumab, nivo, Opdivo
@@ -158,7 +166,7 @@ belatacept, Nulojix | | transplant
 basiliximab, Simulect | | transplant | once
 antithymocyte globulin, Thymoglobulin | | transplant | once
 # calcineurin inhibitor | immunosuppressant | transplant
-tacrolimus, Prograf, Advagraf, Adoport, Envarsus
+tacrolimus, Prograf, Advagraf, Adoport, Envarsus, tac?
 ciclosporin, cyclosporine, cyclosporin, Neoral, Sandimmun, Sandimmune, Gengraf
 # thiopurine | immunosuppressant | crohn's disease, ulcerative colitis
 azathioprine, aza?, Imuran, Imurek
@@ -168,7 +176,7 @@ tioguanine, thioguanine
 methotrexate, mtx, Metoject, Maxtrex, Trexall, Otrexup, Rasuvo, Nordimet | immunosuppressant | psoriasis
 leflunomide, Arava | immunosuppressant
 hydroxychloroquine, hcq, Plaquenil, Quensyl | | systemic lupus erythematosus
-penicillamine, Cuprimine
+penicillamine, Cuprimine, d-penicillamine
 apremilast, Otezla | | psoriasis
 # jak inhibitor, janus kinase inhibitor | immunosuppressant | rheumatoid arthritis
 tofacitinib, Xeljanz
@@ -202,7 +210,7 @@ alemtuzumab, Lemtrada, Campath | | multiple sclerosis
 eculizumab, Soliris
 ravulizumab, Ultomiris
 # tnf inhibitor, anti-tnf, tnf blocker | immunosuppressive biologic | rheumatoid arthritis, psoriasis, crohn's disease, ulcerative colitis, ankylosing spondylitis
-adalimumab, Humira, Amgevita, Imraldi, Hyrimoz, Yuflyma
+adalimumab, Humira, Amgevita, Imraldi, Hyrimoz, Yuflyma, Amjevita
 infliximab, Remicade, Remsima, Inflectra
 etanercept, Enbrel, Benepali
 golimumab, Simponi

@@ -49,6 +49,7 @@ pindolol, Visken | antihypertensive
 sotalol, Sotacor, Betapace, Beta-Cardone | antiarrhythmic | atrial fibrillation
 timolol, Timoptol, Timoptic, Tiopex | eye drops | glaucoma
 levobunolol, Betagan | eye drops | glaucoma
+carteolol | eye drops | glaucoma
 # calcium channel blocker, ccb, calcium antagonist, calcium blocker | antihypertensive | angina
 verapamil, Securon, Calan, Isoptin, Verelan | | atrial fibrillation
 diltiazem, Tildiem, Adizem, Cardizem, Slozem, Zemtard, Tiazac, Cartia, Angitil, Viazem | | atrial fibrillation
@@ -62,6 +63,8 @@ nicardipine, Cardene
 nimodipine, Nimotop | | subarachnoid haemorrhage | short
 nitrendipine
 isradipine
+nisoldipine
+clevidipine
 # alpha blocker, α-blocker | | benign prostatic hyperplasia
 doxazosin, Cardura | antihypertensive
 prazosin, Hypovase, Minipress | antihypertensive
@@ -113,7 +116,7 @@ quinidine
 procainamide
 adenosine, Adenocor, Adenocard | | supraventricular tachycardia | once
 # cardiac glycoside, digitalis | | atrial fibrillation, heart failure
-digoxin, Lanoxin, Digitek
+digoxin, Lanoxin, Digitek, dig?
 digitoxin, Digimerck
 # vasopressor, inotrope, pressor | | | once
 adrenaline, epinephrine, EpiPen, Epi-Pen, Jext, Emerade, Auvi-Q | | anaphylaxis | long
@@ -221,7 +224,7 @@ epoetin, epoetin alfa, erythropoietin?, epo?, Eprex, Epogen, Procrit, NeoRecormo
 darbepoetin, darbepoetin alfa, Aranesp
 roxadustat, Evrenzo
 # colony-stimulating factor, g-csf, gcsf | | neutropenia | short
-filgrastim, Neupogen, Zarzio, Accofil
+filgrastim, Neupogen, Zarzio, Accofil, Zarxio
 pegfilgrastim, Neulasta
 lenograstim, Granocyte
 # thrombopoietin agonist | | thrombocytopenia

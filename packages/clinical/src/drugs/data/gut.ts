@@ -112,6 +112,7 @@ polystyrene sulfonate, calcium resonium, Resonium, Kayexalate
 sodium chloride, normal saline, saline?
 compound sodium lactate, hartmann's solution, lactated ringer's, ringer's lactate, Plasma-Lyte
 dextrose
+intralipid, lipid emulsion
 gelatin infusion, succinylated gelatin, Gelofusine, Gelaspan, Volplex, Geloplasma, Isoplex
 human albumin solution
 mannitol

@@ -1,6 +1,6 @@
 export const HORMONES = `
 # diabetes medicine, antidiabetic, diabetes medication, diabetic medication, diabetes tablet, oral hypoglycaemic, oral hypoglycemic, glucose-lowering drug | | diabetes
-metformin, Glucophage, Glumetza, Fortamet, Sukkarto, Siofor | | polycystic ovary syndrome
+metformin, Glucophage, Glumetza, Fortamet, Sukkarto, Siofor, Riomet | | polycystic ovary syndrome
 pioglitazone, Actos | thiazolidinedione
 rosiglitazone, Avandia | thiazolidinedione
 acarbose, Glucobay, Precose
@@ -13,6 +13,8 @@ glimepiride, Amaryl
 glipizide, Glucotrol, Minodiab
 glibenclamide, glyburide, Daonil, Diabeta, Glynase
 tolbutamide
+chlorpropamide
+tolazamide
 # dpp-4 inhibitor, dpp4 inhibitor, dpp4i, gliptin | diabetes medicine
 sitagliptin, Januvia, Xelevia
 linagliptin, Trajenta, Tradjenta
@@ -51,7 +53,7 @@ glucose gel, Glucogel
 orlistat, Xenical
 phentermine, Adipex
 # thyroid hormone replacement, thyroid replacement, thyroid tablet, thyroid medication | | hypothyroidism
-levothyroxine, l-thyroxine, thyroxine?, l-thyroxin, Eltroxin, Synthroid, Levoxyl, Euthyrox, Unithroid, Tirosint
+levothyroxine, l-thyroxine, thyroxine?, l-thyroxin, Eltroxin, Synthroid, Levoxyl, Euthyrox, Unithroid, Tirosint, levo?
 liothyronine, Cytomel
 desiccated thyroid, Armour Thyroid
 # antithyroid drug, thionamide | | hyperthyroidism
@@ -75,9 +77,9 @@ somatropin, Genotropin, Norditropin
 octreotide, Sandostatin | | acromegaly, neuroendocrine tumour
 lanreotide, Somatuline | | acromegaly, neuroendocrine tumour
 cinacalcet, Mimpara, Sensipar | | hyperparathyroidism
-tolvaptan, Samsca, Jinarc | | hyponatraemia
+tolvaptan, Samsca, Jinarc, Jynarque | | hyponatraemia
 metyrapone, Metopirone
-testosterone?, Testogel, Tostran, Nebido, Sustanon, AndroGel | | hypogonadism
+testosterone?, Testogel, Tostran, Nebido, Sustanon, AndroGel, Testopel | | hypogonadism
 # contraceptive, hormonal contraceptive, contraceptive pill, oral contraceptive, birth control pill, ocp | | contraception
 ulipristal, ulipristal acetate, ellaOne, Esmya | | | once
 # combined hormonal contraceptive, combined pill, combined oral contraceptive, combined contraceptive, combined contraceptive pill, combined oral contraceptive pill, cocp, coc, chc?, contraceptive patch | contraceptive, oestrogen

@@ -1,7 +1,7 @@
 export const INFECTION = `
 # antibiotic, abx, antibacterial, antimicrobial, antibiosis | | infection | short
-nitrofurantoin, Macrobid, Macrodantin, Furadantin | | urinary tract infection
-trimethoprim, Monotrim | | urinary tract infection
+nitrofurantoin, Macrobid, Macrodantin, Furadantin, nitrofur | | urinary tract infection
+trimethoprim, Monotrim, tmp? | | urinary tract infection
 fosfomycin, Monuril, Monurol | | urinary tract infection
 methenamine, Hiprex | | urinary tract infection | long
 chloramphenicol, Chloromycetin | | conjunctivitis
@@ -23,7 +23,7 @@ avibactam
 # penicillin, pcn?, penicillin antibiotic, pen!, pnc! | beta-lactam
 amoxicillin, amoxycillin, amox, Amoxil, Trimox, Moxatag, Clamoxyl
 ampicillin, Penbritin
-phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pcn vk, penv, pen-vee | | tonsillitis
+phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pcn vk, penv, pen-vee, phenoxymethyl penicillin | | tonsillitis
 benzylpenicillin, penicillin g, pen g, benpen, ben pen, benzyl penicillin, Crystapen
 benzathine benzylpenicillin, benzathine penicillin, Bicillin | | syphilis
 flucloxacillin, fluclox, floxacillin, Floxapen | | cellulitis
@@ -33,10 +33,13 @@ oxacillin
 nafcillin
 piperacillin
 ticarcillin
+carbenicillin
+azlocillin
+mezlocillin
 temocillin, Negaban
-pivmecillinam, mecillinam, Selexid, Pivya | | urinary tract infection
-# cephalosporin | beta-lactam
-cefalexin, cephalexin, Keflex, Ceporex
+pivmecillinam, mecillinam, Selexid, Pivya, amdinocillin | | urinary tract infection
+# cephalosporin, ceph!, cef! | beta-lactam
+cefalexin, cephalexin, Keflex, Ceporex, cefalex, cephalex
 cefadroxil, Duricef
 cefradine, cephradine
 cefazolin, cephazolin, Ancef, Kefzol
@@ -52,6 +55,12 @@ cefixime, Suprax
 cefpodoxime, Vantin, Orelox
 cefdinir, Omnicef
 cefepime, Maxipime
+cefditoren
+cefoperazone
+ceftibuten, Cedax
+ceftizoxime
+ceftobiprole
+cefotiam
 ceftaroline, Zinforo, Teflaro
 ceftolozane
 cefiderocol, Fetcroja, Fetroja
@@ -59,6 +68,7 @@ cefiderocol, Fetcroja, Fetroja
 meropenem, Meronem, Merrem
 ertapenem, Invanz
 imipenem, Primaxin, Zienam
+doripenem
 # macrolide | antibiotic
 clarithromycin, clari, clarith, clarithro, Klaricid, Biaxin, Klacid
 erythromycin, Erythrocin, Erythroped, Ery-Tab, Erymax
@@ -72,6 +82,9 @@ moxifloxacin, Avelox, Vigamox, Avalox
 ofloxacin, Tarivid, Floxin, Exocin, Ocuflox
 norfloxacin, Noroxin
 delafloxacin, Baxdela
+gemifloxacin
+gatifloxacin
+besifloxacin | eye drops
 # tetracycline antibiotic, tetracyclines | antibiotic
 doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea
 tetracycline, Sumycin
@@ -86,6 +99,8 @@ tobramycin, Tobrex, Nebcin
 amikacin, Amikin
 neomycin
 streptomycin
+kanamycin
+netilmicin
 framycetin
 # glycopeptide | antibiotic
 vancomycin, vanc, vanco, Vancocin
@@ -98,7 +113,7 @@ lincomycin
 linezolid, Zyvox
 tedizolid, Sivextro
 # nitroimidazole | antibiotic
-metronidazole, Flagyl, Metrogel, Rozex
+metronidazole, Flagyl, Metrogel, Rozex, metro?
 tinidazole, Fasigyn, Tindamax
 # sulfonamide, sulphonamide, sulfa, sulpha, sulfa drug, sulpha drug, sulfur drug, sulphur drug, sulfa antibiotic, sulfur!, sulphur! | antibiotic
 sulfamethoxazole, sulphamethoxazole
@@ -132,6 +147,8 @@ ketoconazole, Nizoral
 miconazole, Daktarin, Monistat | | candidiasis
 clotrimazole, Canesten, Lotrimin | topical preparation | candidiasis
 econazole | topical preparation
+tioconazole | topical preparation
+terconazole | topical preparation
 # echinocandin | antifungal
 caspofungin, Cancidas
 micafungin, Mycamine

@@ -8,6 +8,7 @@ vilazodone, Viibryd
 agomelatine, Valdoxan
 reboxetine, Edronax
 mianserin
+nefazodone
 esketamine, Spravato
 st john's wort, st johns wort, saint john's wort, hypericum | supplement
 # ssri, selective serotonin reuptake inhibitor | antidepressant | anxiety
@@ -32,6 +33,8 @@ doxepin, Sinequan, Silenor
 lofepramine
 trimipramine, Surmontil
 desipramine, Norpramin
+protriptyline
+amoxapine
 opipramol, Insidon
 # monoamine oxidase inhibitor, maoi, mao inhibitor | antidepressant
 phenelzine, Nardil
@@ -52,6 +55,10 @@ ziprasidone, Geodon
 cariprazine, Reagila, Vraylar
 brexpiprazole, Rexulti
 asenapine, Sycrest, Saphris
+iloperidone
+lumateperone, Caplyta
+loxapine
+thiothixene
 haloperidol, Haldol, Serenace | | delirium
 pimozide, Orap
 flupentixol, flupenthixol, Depixol, Fluanxol
@@ -60,6 +67,7 @@ melperone
 pipamperone, Dipiperon
 chlorpromazine, Largactil, Thorazine | phenothiazine
 trifluoperazine, Stelazine | phenothiazine
+pericyazine | phenothiazine
 fluphenazine, Modecate | phenothiazine
 perphenazine | phenothiazine
 promazine | phenothiazine
@@ -71,7 +79,7 @@ lithium, lithium carbonate, lithium citrate, Priadel, Camcolit, Liskonum, Lithob
 buspirone, Buspar | | anxiety
 clomethiazole, Heminevrin
 # benzodiazepine, benzo, bzd | sedative
-diazepam, Valium, Diazemuls, Stesolid | | anxiety, muscle spasm
+diazepam, Valium, Diazemuls, Stesolid, Diastat | | anxiety, muscle spasm
 lorazepam, Ativan, Tavor | | anxiety
 alprazolam, Xanax | | anxiety
 clonazepam, Rivotril, Klonopin | | anxiety, epilepsy
@@ -84,6 +92,8 @@ temazepam, Restoril | sleeping tablet
 nitrazepam, Mogadon | sleeping tablet
 lormetazepam | sleeping tablet
 triazolam, Halcion | sleeping tablet
+flurazepam | sleeping tablet
+clorazepate | | anxiety
 # sleeping tablet, sleeping pill, hypnotic, sleep aid, night sedation | sedative | insomnia
 melatonin, Circadin, Slenyto, Adaflex
 daridorexant, Quviviq
@@ -97,7 +107,7 @@ zaleplon
 # barbiturate
 butalbital
 # antiepileptic, anti-epileptic, anticonvulsant, antiseizure medication, anti-seizure medication, seizure medication, epilepsy medication | | epilepsy
-valproate, sodium valproate, valproic acid, divalproex, semisodium valproate, Epilim, Depakote, Depakene, Depakine, Episenta, Orfiril | mood stabiliser
+valproate, sodium valproate, valproic acid, divalproex, semisodium valproate, Epilim, Depakote, Depakene, Depakine, Episenta, Orfiril, Depacon | mood stabiliser
 lamotrigine, Lamictal | mood stabiliser
 levetiracetam, Keppra
 brivaracetam, Briviact
@@ -114,6 +124,9 @@ lacosamide, Vimpat
 ethosuximide, Zarontin
 perampanel, Fycompa
 vigabatrin, Sabril
+felbamate
+tiagabine
+rufinamide
 cenobamate, Ontozry, Xcopri
 cannabidiol, Epidyolex, Epidiolex
 # gabapentinoid | antiepileptic, analgesic | neuropathic pain
@@ -174,7 +187,7 @@ fingolimod, Gilenya | immunosuppressant | multiple sclerosis
 siponimod, Mayzent | immunosuppressant | multiple sclerosis
 teriflunomide, Aubagio | immunosuppressant | multiple sclerosis
 glatiramer, Copaxone | | multiple sclerosis
-interferon beta, Avonex, Rebif, Betaferon | | multiple sclerosis
+interferon beta, Avonex, Rebif, Betaferon, Betaseron | | multiple sclerosis
 fampridine, dalfampridine, Fampyra, Ampyra | | multiple sclerosis
 # antiemetic, anti-emetic, antisickness, anti-sickness, anti-nausea medication | | nausea, vomiting | short
 metoclopramide, Maxolon, Reglan, Paspertin, Primperan
@@ -187,7 +200,7 @@ cinnarizine, Stugeron | antihistamine | vertigo
 meclozine, meclizine, Antivert | antihistamine | vertigo
 dimenhydrinate, Dramamine, Vomex | antihistamine
 hyoscine hydrobromide, scopolamine, Kwells, Scopoderm
-aprepitant, Emend
+aprepitant, Emend?
 fosaprepitant, Ivemend
 nabilone
 dronabinol, Marinol

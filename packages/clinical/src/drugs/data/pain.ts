@@ -24,6 +24,10 @@ flurbiprofen, Froben, Strefen
 sulindac, Clinoril
 tenoxicam, Mobiflex
 oxaprozin, Daypro
+diflunisal
+fenoprofen
+tolmetin
+salsalate | salicylate
 tolfenamic acid, Clotam
 # cox-2 inhibitor, coxib | nsaid
 celecoxib, Celebrex
@@ -31,7 +35,7 @@ etoricoxib, Arcoxia
 parecoxib, Dynastat | | | once
 # opioid, opiate, narcotic | analgesic
 codeine
-dihydrocodeine, dhc, DF118
+dihydrocodeine, dhc?, DF118
 morphine, mst?, Oramorph, Zomorph, Sevredol, MS Contin, MST Continus, Morphgesic, Roxanol, Kadian, Actimorph
 diamorphine
 oxycodone, OxyContin, OxyNorm, Longtec, Shortec, Roxicodone, Oxygesic, Xtampza
@@ -51,6 +55,9 @@ tilidine, Valoron
 piritramide, Dipidolor | | | short
 meptazinol, Meptid
 nalbuphine, Nubain | | | short
+levorphanol
+butorphanol
+pentazocine
 # triptan | | migraine
 sumatriptan, Imigran, Imitrex
 rizatriptan, Maxalt

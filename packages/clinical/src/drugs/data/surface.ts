@@ -7,7 +7,10 @@ clobetasone, clobetasone butyrate, Eumovate
 fluocinolone, Synalar
 fluocinonide, Metosyn, Lidex
 desonide
-fludroxycortide, Haelan
+alclometasone
+desoximetasone
+diflucortolone
+fludroxycortide, Haelan, Cordran
 # emollient, moisturiser, moisturizer | topical preparation | eczema, dry skin
 emollient cream, Diprobase, Cetraben, Doublebase, Epaderm, Zerobase, Hydromol, Aveeno, E45, Dermol, Oilatum, Epimax, aqueous cream
 urea cream, Eucerin, Flexitol, Balneum
@@ -56,6 +59,7 @@ sodium cromoglicate, cromoglycate, cromolyn, Opticrom | | allergic conjunctiviti
 fluorometholone | corticosteroid | | short
 loteprednol, Lotemax | corticosteroid | | short
 nepafenac, Nevanac | nsaid | | short
+bromfenac | nsaid | | short
 # carbonic anhydrase inhibitor | | glaucoma
 acetazolamide, Diamox
 # anti-vegf injection | | macular degeneration
