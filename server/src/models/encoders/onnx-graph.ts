@@ -10,7 +10,6 @@ const RUNTIME_OPERATORS = new Set([
   'EmbedLayerNormalization',
   'Gelu',
   'MultiHeadAttention',
-  'SkipLayerNormalization',
 ]);
 
 type Attributes = Record<string, number>;

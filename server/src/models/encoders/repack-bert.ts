@@ -16,7 +16,7 @@ type Config = {
 };
 
 export const bertRepacker: Repacker = {
-  format: 'onnx1',
+  format: 'onnx2',
   async repack(from, to) {
     const tensors = new Map<string, Tensor>();
     for await (const tensor of readTensors(from)) {
@@ -54,10 +54,9 @@ function buildBert(config: Config, tensors: Map<string, Tensor>) {
   };
   const residual = (name: string, input: string, skip: string) =>
     graph.add(
-      'SkipLayerNormalization',
+      'LayerNormalization',
       [
-        linear(`${name}.dense`, input),
-        skip,
+        graph.add('Add', [linear(`${name}.dense`, input), skip]),
         ...parameters(`${name}.LayerNorm`),
       ],
       { epsilon },

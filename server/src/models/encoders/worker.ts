@@ -10,6 +10,8 @@ async function load(folder: string) {
   const tokenizer = new Tokenizer(await readJson(folder, 'tokenizer.json'), {});
   const session = await InferenceSession.create(join(folder, 'model.onnx'), {
     intraOpNumThreads: 1,
+    // Higher levels fuse each sum and layer normalisation into a kernel five times slower.
+    graphOptimizationLevel: 'basic',
   });
   return { tokenizer, session };
 }
@@ -46,6 +48,6 @@ async function encode(
   return outputs;
 }
 
-export type Encode = typeof encode;
-
-workerpool.worker({ encode });
+const methods = { encode };
+export type EncoderWorker = typeof methods;
+workerpool.worker(methods);

@@ -1,0 +1,175 @@
+import {
+  findDrugs,
+  isOrdinaryWord,
+  soundsLikeDrug,
+  type SoundMatch,
+} from '../drugs/index.ts';
+import { overlaps, spanOf, type Span } from '../text/index.ts';
+import { findConcepts } from '../vocabulary/index.ts';
+import {
+  cuesAround,
+  PROTECTED_WORD,
+  RUN_ON_ACTION,
+} from './drug-names-cues.ts';
+
+/** Words that the clinician should check, and why. */
+export type Doubt = Span & { reason: string };
+
+/** One to four words that may be a drug's name, misheard. */
+type Suspect = Span &
+  ReturnType<typeof cuesAround> & {
+    wordCount: number;
+    hasStrangeWord: boolean;
+  };
+
+type Finding = Span & { rank: number; name?: string; reason?: string };
+
+const WORD = /[\p{L}\d]+(?:['’]\p{L}+)?/gu;
+const MOST_WORDS = 4;
+const SHORTEST_STRANGE_WORD = 5;
+const BEYOND_DOUBT = 0.9;
+
+/**
+ * Puts misheard drug names right, and marks each that is not beyond doubt. Where it is unsure that a
+ * drug was meant at all, it marks the words and leaves them as heard.
+ */
+export function correctDrugNames(
+  heard: string,
+  medicines: string[],
+): { text: string; doubtful: Doubt[] } {
+  const own = medicines
+    .flatMap((name) => findDrugs(name, { loose: true }))
+    .flatMap(({ ingredients }) => ingredients);
+  const candidates = suspectsIn(heard).flatMap(
+    (suspect) => judge(heard, suspect, own) ?? [],
+  );
+  const findings: Finding[] = [];
+  for (const candidate of candidates.sort((a, b) => b.rank - a.rank)) {
+    if (!findings.some((finding) => overlaps(finding, candidate)))
+      findings.push(candidate);
+  }
+
+  let text = '';
+  let copied = 0;
+  const doubtful: Doubt[] = [];
+  for (const { start, end, name, reason } of findings.sort(
+    (a, b) => a.start - b.start,
+  )) {
+    text += heard.slice(copied, start);
+    if (/\p{L}$/u.test(text)) text += ' ';
+    const written = name ? fitted(name, text) : heard.slice(start, end);
+    if (reason)
+      doubtful.push({
+        start: text.length,
+        end: text.length + written.length,
+        reason,
+      });
+    text += written;
+    copied = end;
+  }
+  return { text: text + heard.slice(copied), doubtful };
+}
+
+const fitted = (name: string, before: string) =>
+  /(?:^|[.!?]\s+)$/.test(before.slice(-4))
+    ? name[0]!.toUpperCase() + name.slice(1)
+    : name;
+
+function suspectsIn(text: string) {
+  const drugs = findDrugs(text, { loose: true });
+  const understood = [
+    ...drugs,
+    ...findConcepts(text).filter(({ start, end }) => end - start > 5),
+  ];
+  const words = Array.from(text.matchAll(WORD), (match) => ({
+    ...spanOf(match),
+    word: match[0],
+  })).filter(
+    (word) =>
+      !/\d/.test(word.word) &&
+      !PROTECTED_WORD.test(word.word) &&
+      !understood.some((span) => overlaps(span, word)),
+  );
+  const suspects: Suspect[] = [];
+  words.forEach((first, index) => {
+    const runOn = isStrange(first.word) && RUN_ON_ACTION.exec(first.word);
+    const start = first.start + (runOn ? runOn[0].length : 0);
+    let hasStrangeWord = false;
+    let end = first.start - 1;
+    for (const [before, word] of words
+      .slice(index, index + MOST_WORDS)
+      .entries()) {
+      if (word.start !== end + 1) break;
+      end = word.end;
+      hasStrangeWord ||= isStrange(word.word);
+      suspects.push({
+        start,
+        end,
+        wordCount: before + 1,
+        hasStrangeWord,
+        ...cuesAround(text, { start, end }, drugs),
+      });
+    }
+  });
+  return suspects.filter(({ person }) => !person);
+}
+
+const isStrange = (word: string) =>
+  word.length >= SHORTEST_STRANGE_WORD &&
+  !/['’]/.test(word) &&
+  !isOrdinaryWord(word);
+
+/** How alike it must sound to be replaced: the less else points to a drug, the more. */
+function likenessNeeded({
+  hasStrangeWord,
+  dosed,
+  suggested,
+  wordCount,
+}: Suspect) {
+  if (hasStrangeWord) return dosed || suggested ? 0.7 : 0.8;
+  if (dosed) return 0.75;
+  return suggested && wordCount > 1 ? 0.85 : Infinity;
+}
+
+function judge(
+  text: string,
+  suspect: Suspect,
+  own: string[],
+): Finding | undefined {
+  const { start, end, hasStrangeWord, dosed, suggested, wordCount } = suspect;
+  const needed = likenessNeeded(suspect);
+  if (needed > 1) return undefined;
+  const heard = text.slice(start, end);
+  const match = soundsLikeDrug(heard, own);
+  if (match && match.confidence >= needed) {
+    const isSure =
+      match.confidence >= BEYOND_DOUBT && !match.rival && hasStrangeWord;
+    return {
+      start,
+      end,
+      rank: 1 + match.confidence,
+      name: match.name,
+      reason: isSure ? undefined : whyChanged(heard, match),
+    };
+  }
+  if (match && hasStrangeWord) {
+    return {
+      start,
+      end,
+      rank: match.confidence,
+      reason: `This may be ${match.name}.`,
+    };
+  }
+  if (hasStrangeWord && (dosed || (suggested && wordCount === 1))) {
+    return {
+      start,
+      end,
+      rank: -wordCount,
+      reason: 'This may be a medicine, but its name was not recognised.',
+    };
+  }
+  return undefined;
+}
+
+const whyChanged = (heard: string, { rival }: SoundMatch) =>
+  `Heard as “${heard}”.${rival ? ` It may also be ${rival}.` : ''}`;

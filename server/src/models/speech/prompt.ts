@@ -1,0 +1,20 @@
+/** Often started at a visit, and so absent from the patient's own list just when the allergy check needs them. */
+const OFTEN_PRESCRIBED = `
+  amoxicillin co-amoxiclav flucloxacillin cefalexin clarithromycin doxycycline trimethoprim
+  nitrofurantoin ciprofloxacin metronidazole prednisolone salbutamol paracetamol ibuprofen naproxen
+  codeine omeprazole ramipril amlodipine bisoprolol atorvastatin apixaban metformin sertraline
+`
+  .trim()
+  .split(/\s+/);
+
+/** Whisper reads 224 tokens of prompt, and a drug's name takes about five. */
+const MOST_NAMES = 40;
+
+/** Whisper spells a name rightly once it has read it. It heeds the end most, so the patient's own come last. */
+export function whisperPrompt(medicines: string[]) {
+  const names = [...new Set([...medicines, ...OFTEN_PRESCRIBED])].slice(
+    0,
+    MOST_NAMES,
+  );
+  return `Clinical dictation. Medicines: ${names.toReversed().join(', ')}.`;
+}

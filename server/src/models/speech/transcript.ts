@@ -1,0 +1,99 @@
+import {
+  correctDrugNames,
+  cutLoops,
+  type Doubt,
+} from '@clinical-record/clinical/dictation';
+import type { Piece } from './pieces.ts';
+
+/** `text` is absent where the piece held no speech, so that Whisper never heard it. */
+export type HeardPiece = Omit<Piece, 'samples'> & { text?: string };
+
+export interface Transcript {
+  /** Empty when nobody spoke. */
+  text: string;
+  doubtful: Doubt[];
+  /** What may be missing, and where in the recording, in words for the clinician. */
+  warnings: string[];
+}
+
+/** Whisper learnt from subtitles, and writes their sound effects and sign-offs over noise. */
+const SOUND_EFFECT = /\[[^[\]]*\]|\*[^*]*\*|[♪♫]+|^\s*\([^()]*\)\W*$/g;
+const SIGN_OFF =
+  /\b(?:(?:thanks|thank you)(?: so much| very much)? for watching|(?:please|like and) subscribe|subtitles by|transcri(?:bed|ption) by)\b[^.!?]*[.!?]*/gi;
+const NOISE_AS_WORDS =
+  /^(?:\W|\b(?:thanks|thank|very|much|you|bye|okay|so|the|oh|uh|um|hm+|mm+)\b)*$/i;
+const PROMPT_READ_BACK =
+  /^Clinical dictation\. Medicines:|^Medicines:(?: [\w-]+,){5}/;
+
+/** People speak about three words in a second of sound. */
+const FEWEST_WORDS_A_SECOND = 1.2;
+const SHORTEST_GAP_NAMED = 10;
+const LAST_WORDS = /(?:\S+ ){0,3}\S+$/;
+
+function spokenWords({ text = '' }: HeardPiece) {
+  const said = text
+    .replace(SOUND_EFFECT, ' ')
+    .replace(SIGN_OFF, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+  return cutLoops(NOISE_AS_WORDS.test(said) ? '' : said);
+}
+
+const isSparse = (text: string, { speechSeconds }: HeardPiece) =>
+  text.split(' ').length < speechSeconds * FEWEST_WORDS_A_SECOND;
+
+export function seemsIncomplete(piece: HeardPiece) {
+  if (piece.text === undefined) return false;
+  const { text, looped } = spokenWords(piece);
+  return looped || isSparse(text, piece) || PROMPT_READ_BACK.test(text);
+}
+
+export function assembleTranscript(
+  pieces: HeardPiece[],
+  medicines: string[],
+): Transcript {
+  const said: string[] = [];
+  const warnings: string[] = [];
+  const gaps: { start: number; end: number }[] = [];
+
+  for (const piece of pieces) {
+    const { text, looped } = spokenWords(piece);
+    if (!text) {
+      const gap = gaps.at(-1);
+      if (gap?.end === piece.start) gap.end = piece.end;
+      else gaps.push({ start: piece.start, end: piece.end });
+      continue;
+    }
+    said.push(text);
+    if (looped)
+      warnings.push(
+        `Repeated words were cut ${between(piece)}, and some speech may be missing.`,
+      );
+    else if (isSparse(text, piece))
+      warnings.push(`Some speech may be missing ${between(piece)}.`);
+  }
+  if (said.length === 0) return { text: '', doubtful: [], warnings: [] };
+
+  for (const gap of gaps) {
+    if (gap.end - gap.start >= SHORTEST_GAP_NAMED)
+      warnings.push(`No speech was heard ${between(gap)}.`);
+  }
+
+  const { text, doubtful } = correctDrugNames(said.join(' '), medicines);
+  const last = pieces.at(-1)!;
+  if (last.cutOff && spokenWords(last).text) {
+    // Whisper finishes a broken sentence with words of its own.
+    const reason =
+      'The recording stops in mid-speech, so its last words may be wrong.';
+    const start = Math.max(text.search(LAST_WORDS), doubtful.at(-1)?.end ?? 0);
+    if (start < text.length) doubtful.push({ start, end: text.length, reason });
+    warnings.push(reason);
+  }
+  return { text, doubtful, warnings };
+}
+
+const clock = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+
+const between = ({ start, end }: { start: number; end: number }) =>
+  `between ${clock(start)} and ${clock(end)}`;
