@@ -1,6 +1,6 @@
 import { extractFacts, type Fact } from '@clinical-record/clinical/facts';
 import { splitPassages, tidy, type Span } from '@clinical-record/clinical/text';
-import { termsOf } from './terms.ts';
+import { dateKeys, termsOf } from './terms.ts';
 
 export interface IndexableText {
   title: string;
@@ -15,6 +15,8 @@ export interface IndexedPassage extends Span {
   heading?: string;
   page?: number;
   terms: string[];
+  /** The terms of its heading, and of its entry's title and date. */
+  labelTerms: string[];
   restated: boolean;
 }
 
@@ -26,7 +28,14 @@ export interface TextIndex {
 const overlap = (a: Span, b: Span) =>
   Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
 
-function passagesOf({ body, pages, restated = [] }: IndexableText) {
+function passagesOf({
+  title,
+  body,
+  date = '',
+  pages,
+  restated = [],
+}: IndexableText) {
+  const entryTerms = [...termsOf(title), ...dateKeys(date)];
   const parts = pages ?? [{ start: 0, end: body.length, page: undefined }];
   return parts.flatMap(({ start: offset, end, page }) =>
     splitPassages(body.slice(offset, end)).map((found): IndexedPassage => {
@@ -37,6 +46,7 @@ function passagesOf({ body, pages, restated = [] }: IndexableText) {
         ...span,
         page,
         terms: termsOf(body.slice(span.start, span.end)),
+        labelTerms: [...entryTerms, ...termsOf(found.heading ?? '')],
         restated: repeated > (span.end - span.start) / 2,
       };
     }),

@@ -1,4 +1,8 @@
-import { drugIdsOf, findDrugs, usesOf } from '@clinical-record/clinical/drugs';
+import {
+  findDrugs,
+  usesOf,
+  type DrugMention,
+} from '@clinical-record/clinical/drugs';
 import { findDates, words, type Span } from '@clinical-record/clinical/text';
 import { findConcepts } from '@clinical-record/clinical/vocabulary';
 
@@ -27,17 +31,18 @@ export const dateKeys = (date: string) =>
 const keyed = ({ start, end }: Span, keys: string[]): Term[] =>
   keys.map((key) => ({ start, end, key }));
 
-function drugTerms(text: string) {
-  return findDrugs(text).flatMap((drug) => {
-    const ids = drugIdsOf(drug);
-    const classes = drug.classes.filter((id) => !ids.includes(id));
-    return keyed(drug, [
-      ...ids.map(drugKey),
-      ...ids.flatMap((id) => [...usesOf(id)]).map(treatsKey),
-      ...classes.map(drug.isClass ? drugKey : memberKey),
-      ...(drug.isClass ? [] : [ANY_MEDICINE]),
-    ]);
-  });
+export function medicineKeys({
+  ingredients,
+  classes,
+}: Pick<DrugMention, 'ingredients' | 'classes'>) {
+  const isClass = ingredients.length === 0;
+  const named = isClass ? classes.slice(0, 1) : ingredients;
+  return [
+    ...named.flatMap(usesOf).map(treatsKey),
+    ...(isClass
+      ? classes.map(drugKey)
+      : [...ingredients.map(drugKey), ...classes.map(memberKey), ANY_MEDICINE]),
+  ];
 }
 
 function dateTerms(text: string) {
@@ -59,7 +64,7 @@ export const findTerms = (text: string): Term[] => [
   ...findConcepts(text).flatMap((found) =>
     keyed(found, [conceptKey(found.id)]),
   ),
-  ...drugTerms(text),
+  ...findDrugs(text).flatMap((drug) => keyed(drug, medicineKeys(drug))),
   ...dateTerms(text),
 ];
 

@@ -1,10 +1,22 @@
 import type { DatedFact } from '@clinical-record/clinical/facts';
 import type { Allergy } from '@clinical-record/contract';
 import type { ChartEntry, Passage } from '../record/chart.ts';
+import type { FactAnswer } from './fact-answer.ts';
+import type { Query } from './question/parse-question.ts';
+import type { Hit } from './rank-sentences.ts';
 
 export interface ScoredPassage {
   passage: Passage;
   score: number;
+}
+
+/** What was found for one topic, or one clause of a question. */
+export interface Inquiry {
+  query: Query;
+  /** Best first. */
+  hits: Hit[];
+  /** Set when the facts answer it better than a quotation would. */
+  fromFacts?: FactAnswer;
 }
 
 /** What is read before anything is written. */
@@ -16,4 +28,5 @@ export interface Evidence {
   passages: ScoredPassage[];
   /** Newest first. */
   recentEntries: ChartEntry[];
+  inquiries: Inquiry[];
 }

@@ -1,0 +1,41 @@
+import type { Chart } from '../../record/chart.ts';
+import { latestResults, type FactAnswer } from '../../retrieval/fact-answer.ts';
+import type { Line } from '../written.ts';
+import { allergyLines } from './allergy-lines.ts';
+import { medicineLines, statusLines } from './medicine-lines.ts';
+import { problemLines } from './problem-lines.ts';
+import { framing } from './quote-lines.ts';
+import { recentEventLines } from './recent-events.ts';
+import { latestResultLines, seriesLines } from './result-lines.ts';
+
+const RESULTS_SHOWN = 15;
+
+const under = (title: string, lines: Line[]) =>
+  lines.length > 0 ? [framing(`${title}:`), ...lines] : [];
+
+export function factLines(chart: Chart, answer: FactAnswer): Line[] {
+  switch (answer.kind) {
+    case 'readings':
+      return seriesLines(chart, answer.series);
+    case 'status':
+      return statusLines(chart, answer.medicines);
+    case 'medicines':
+      return under('Current medicines', medicineLines(chart));
+    case 'problems':
+      return under('Problems', problemLines(chart));
+    case 'allergies':
+      return under('Allergies', allergyLines(chart));
+    case 'results':
+      return under(
+        'Latest results',
+        latestResultLines(chart, latestResults(chart).slice(0, RESULTS_SHOWN)),
+      );
+    case 'summary':
+      return [
+        ...(['problems', 'medicines', 'allergies'] as const).flatMap((kind) =>
+          factLines(chart, { kind }),
+        ),
+        ...under('Recent events', recentEventLines(chart)),
+      ];
+  }
+}

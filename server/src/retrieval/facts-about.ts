@@ -1,0 +1,59 @@
+import type {
+  DatedFact,
+  MedicineAction,
+} from '@clinical-record/clinical/facts';
+import { conceptKey, medicineKeys } from '../indexing/terms.ts';
+import type { Chart } from '../record/chart.ts';
+import { SAME, strengthAmong, type Need } from './question/needs.ts';
+import type { Query } from './question/parse-question.ts';
+
+const keysOf = (fact: DatedFact) =>
+  fact.kind === 'result' || fact.kind === 'problem'
+    ? [conceptKey(fact.id)]
+    : medicineKeys(fact);
+
+export const termsIn = ({ needs, background }: Query) =>
+  [...needs, ...background].filter(({ role }) => role === 'term');
+
+/** Every fact that names one of these needs, oldest first. */
+export function factsNaming(chart: Chart, needs: Need[], atLeast = SAME) {
+  if (needs.length === 0) return [];
+  return chart.facts.filter((fact) => {
+    const keys = keysOf(fact);
+    return needs.some((need) => strengthAmong(need, keys) >= atLeast);
+  });
+}
+
+export const passageOf = (chart: Chart, fact: DatedFact) => {
+  const { passages } = chart.entryById.get(fact.entryId)!;
+  return passages.find(({ end }) => end > fact.start) ?? passages.at(-1)!;
+};
+
+const EVENTS: [asked: RegExp, actions: MedicineAction[]][] = [
+  [/\b(?:restart|resum|reintroduc)/i, ['restarted']],
+  [/\b(?:held|hold|paus|withh|suspend)/i, ['held']],
+  [
+    /\b(?:stop|discontinu|ceas|withdr|switch|swap|replac|no longer)|\bwhy (?:\w+n['’]?t|.*\bnot?\b)/i,
+    ['stopped', 'held', 'avoided'],
+  ],
+  [/\b(?:reduc|increas|lower|rais|halv|doubl|dos[ea])/i, ['changed']],
+  [/\bchang/i, ['changed', 'stopped']],
+  [
+    /\b(?:start|beg[aiu]n|commenc|initiat|introduc|prescrib|why|what .*for\b)/i,
+    ['started'],
+  ],
+];
+const MOST_EVENTS = 4;
+
+/** The starts, changes and stops of a medicine that "why?" or "when?" asks about, however they are worded. */
+export function factsThatTell(chart: Chart, query: Query): DatedFact[] {
+  if (!query.asks.has('reason') && !query.asks.has('date')) return [];
+  const actions = EVENTS.find(([asked]) => asked.test(query.whole))?.[1] ?? [];
+  const drugs = termsIn(query).filter(({ drugs }) => drugs.length > 0);
+  const events = factsNaming(chart, drugs.slice(0, 1)).filter(
+    (fact) => fact.kind === 'medicine' && actions.includes(fact.action),
+  );
+  return query.order === 'latest' || /\b(?:now|current)/i.test(query.whole)
+    ? events.slice(-1)
+    : events.slice(-MOST_EVENTS);
+}

@@ -1,0 +1,66 @@
+/** Which of several dated mentions are wanted. */
+export type Order = 'latest' | 'first' | 'highest' | 'lowest' | 'trend';
+export type Ask = keyof typeof ASKS;
+
+const anyOf = (phrases: string) =>
+  new RegExp(
+    String.raw`\b(?:${phrases
+      .trim()
+      .split(/\s*[|\n]\s*/)
+      .join('|')})\b`,
+    'i',
+  );
+
+const ORDERS = {
+  latest: anyOf(`
+    latest | last | most recent(?:ly)? | recent | newest | current(?:ly)? | now | still | today | at present | presently
+    these days | at the moment | up to date | next | due(?! to)`),
+  first: anyOf(`
+    first(?! line| degree|-line|-degree) | earliest | initial(?:ly)? | original(?:ly)? | baseline | at (?:diagnosis|presentation|the start)`),
+  highest: anyOf('highest | peak(?:ed)?(?! flow) | maximum | heaviest'),
+  lowest: anyOf('lowest | nadir | minimum | lightest'),
+  trend: anyOf(`
+    trend(?:s|ing|ed)? | trajectory | over (?:time|the years) | compared? | comparison | versus | vs | worst | serial
+    how (?:has|have|did|is|are) .*(?:chang|evolv|progress|mov|go|do|respond|vari|develop|track)\\w*
+    (?:better|worse|improving|worsening|rising|falling|declining|stable|going up|going down)(?=\\W*$| or )
+    before and after`),
+};
+
+const ASKS = {
+  reason: anyOf(
+    'why | reasons? | caused? | what for | indication | how come | what (?:is|was) .* for(?=\\W*$)',
+  ),
+  date: anyOf(
+    '^when | and when | (?:what|which) (?:date|year|month|day)s? | how long ago | since when',
+  ),
+  dose: anyOf(
+    'dos(?:e|es|age|ing) | strength | how much .* (?:tak\\w+|on|given|prescribed)',
+  ),
+  quantity: anyOf(`
+    levels? | values? | scores? | readings? | counts? | index | percent(?:age)? | size | titres? | titers? | nadir | peak
+    how (?:many|much|large|big|high|low|old|heavy|tall)`),
+  result: anyOf(
+    'show(?:s|ed|n)? | results? | f[io]u?nd(?:ings?)? | reveal(?:ed)? | outcome',
+  ),
+  family: anyOf(`
+    family | familial | fhx? | relatives? | hereditary | mother | father | mum | mom | dad | parents? | sisters? | brothers? | siblings?
+    sons? | daughters? | children | wife | husband | partner | aunt | uncle | cousin | grand(?:mother|father|parents?)`),
+  list: anyOf(`
+    list | all | ^(?:\\w+ )?(?:which|what) (?!(?:is|was|has|does|his|its|status|diagnosis)\\b)(?:[\\w-]+ ){0,3}?(?!(?:is|was|has|does|his|as)\\b)[\\w-]+[^\\Wsiu]s
+    what (?:are|were) | (?:what|which) .* (?:has|have) (?:he|she|they|we|been|the patient)`),
+  yesOrNo: anyOf(
+    `^(?:is|are|was|were|has|have|had|does|do|did|can|could|any|ever)`,
+  ),
+};
+
+const found = <K extends string>(patterns: Record<K, RegExp>, text: string) =>
+  (Object.keys(patterns) as K[]).filter((key) => patterns[key].test(text));
+
+export const asksOf = (text: string) => new Set(found(ASKS, text));
+
+/** "At diagnosis and now" asks for both ends, which is a trend. */
+export function orderOf(text: string): Order | undefined {
+  const orders = found(ORDERS, text);
+  const hasBothEnds = orders.includes('first') && orders.includes('latest');
+  return hasBothEnds ? 'trend' : orders.at(-1);
+}

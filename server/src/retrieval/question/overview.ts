@@ -1,0 +1,74 @@
+import { words, wordSet } from '@clinical-record/clinical/text';
+import type { Query } from './parse-question.ts';
+import { FUNCTION_WORDS } from './wording.ts';
+
+export type Overview = keyof typeof OVERVIEWS;
+
+const FILLER = wordSet(`
+  medical clinical full complete whole brief briefly quick short key main major significant important relevant active ongoing
+  regular repeat usual chronic term moment need see describe provide write man woman lady gentleman child person case please`);
+
+/** Each has the words that name it, and those that may stand beside them. */
+const OVERVIEWS = {
+  summary: [
+    'summary summarise summarize overview background synopsis recap rundown handover',
+    'problems medications medicines allergies events catch speed bring',
+  ],
+  allergies: [
+    'allergy allergies allergic hypersensitivity hypersensitivities intolerance intolerances intolerant sensitivities nkda adr adrs',
+    'drug drugs medication medications medicine medicines adverse reaction reactions status',
+  ],
+  medicines: [
+    'medication medications medicine medicines meds drug drugs tablets pills prescription prescriptions repeats taking take takes',
+    'prescribed dose doses dosage daily regularly regimen home use using',
+  ],
+  problems: [
+    'problem problems condition conditions diagnoses comorbidities morbidities pmh pmhx illnesses',
+    'health co diagnosed suffer',
+  ],
+  results: ['results bloods labs', 'blood lab laboratory test tests work'],
+} as const;
+
+const BY_OTHER_WORDS: [RegExp, Overview][] = [
+  [
+    /^what(?:'s| is) (?:he|she|the patient) (?:currently )?on(?: now| at the moment)?\W*$/i,
+    'medicines',
+  ],
+  [
+    /^(?:what is |list )?(?:his |her |the (?:patient's )?)?(?:past )?medical history\W*$/i,
+    'problems',
+  ],
+  [
+    /^(?:tell me|what (?:do|should) (?:i|we) (?:need to )?know) about (?:him|her|this patient|the patient)\W*$/i,
+    'summary',
+  ],
+];
+const IN_THE_PAST = /\b(?:was|were|did|had|previous(?:ly)?|ever|first)\b/i;
+
+/** Whether a query asks for a whole list, such as every current medicine, and for nothing narrower. */
+export function overviewOf({
+  text,
+  periods,
+  background,
+  asks,
+}: Query): Overview | undefined {
+  if (
+    periods.length > 0 ||
+    asks.has('reason') ||
+    asks.has('family') ||
+    background.length > 0
+  )
+    return undefined;
+  const content = words(text)
+    .map(({ word }) => word)
+    .filter((word) => !FUNCTION_WORDS.has(word) && !FILLER.has(word));
+  const named = (Object.keys(OVERVIEWS) as Overview[]).find((overview) => {
+    const [names, others] = OVERVIEWS[overview].map(wordSet);
+    return (
+      content.some((word) => names!.has(word)) &&
+      content.every((word) => names!.has(word) || others!.has(word))
+    );
+  });
+  if (named === 'medicines' && IN_THE_PAST.test(text)) return undefined;
+  return named ?? BY_OTHER_WORDS.find(([phrase]) => phrase.test(text))?.[1];
+}

@@ -1,0 +1,68 @@
+import { findDates, spanOf, type Span } from '@clinical-record/clinical/text';
+import dayjs, { type ManipulateType } from 'dayjs';
+
+/** Both ends count, and may be a year, a month or a day. */
+export type Period = Span & { from: string; to: string };
+
+const DAWN = '1900';
+const OPEN_AFTER = /\b(?:since|after|from)\s+$/i;
+const OPEN_BEFORE = /\b(?:before|until|prior to|up to)\s+$/i;
+const RANGE_LINK = /^\s*(?:and|to|until|through|[-–])\s*$/i;
+const COUNTS =
+  'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const RECENT = new RegExp(
+  String.raw`\b(?:the|this) (?:last|past) (?:(\d{1,3}|${COUNTS.join('|')}) )?(day|week|month|year)s?\b`,
+  'i',
+);
+const CALENDAR_YEAR = /\b(this|last) year\b/i;
+
+function relativePeriod(text: string, today: string): Period | undefined {
+  const recent = RECENT.exec(text);
+  if (recent) {
+    const [, count = 'one', unit] = recent;
+    const amount = Number(count) || COUNTS.indexOf(count.toLowerCase()) + 1;
+    const from = dayjs(today).subtract(amount, unit as ManipulateType);
+    return { ...spanOf(recent), from: from.format('YYYY-MM-DD'), to: today };
+  }
+  const named = CALENDAR_YEAR.exec(text);
+  if (!named) return undefined;
+  const back = named[1]!.toLowerCase() === 'last' ? 1 : 0;
+  const year = String(dayjs(today).year() - back);
+  return { ...spanOf(named), from: year, to: year };
+}
+
+/** The times that a question names. A date whose day and month could be swapped gives both. */
+export function findPeriods(text: string, today: string): Period[] {
+  const dates = findDates(text);
+  const [first, second] = dates;
+  if (!first) return [relativePeriod(text, today) ?? []].flat();
+  if (second && RANGE_LINK.test(text.slice(first.end, second.start)))
+    return [{ ...first, end: second.end, from: first.date, to: second.date }];
+
+  return dates.flatMap(({ start, end, date, alternative }) => {
+    const before = text.slice(0, start);
+    const isOpenAfter = OPEN_AFTER.test(before) && date.length < today.length;
+    return [date, alternative ?? []].flat().map((reading) => ({
+      start,
+      end,
+      from: OPEN_BEFORE.test(before) ? DAWN : reading,
+      to: isOpenAfter ? today : reading,
+    }));
+  });
+}
+
+export const isWithin = (date: string, { from, to }: Period) =>
+  date >= from.slice(0, date.length) && date.slice(0, to.length) <= to;
+
+/** The fewest years, months or days that make up a period. */
+export function datesOf({ from, to }: Period): string[] {
+  if (from === to) return [from];
+  const dates: string[] = [];
+  let month = dayjs(from).startOf('month');
+  while (month.format('YYYY-MM').slice(0, to.length) <= to) {
+    const isWholeYear = month.month() === 0 && `${month.year()}-12` <= `${to}~`;
+    dates.push(month.format(isWholeYear ? 'YYYY' : 'YYYY-MM'));
+    month = month.add(1, isWholeYear ? 'year' : 'month');
+  }
+  return dates;
+}

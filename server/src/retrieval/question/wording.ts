@@ -1,0 +1,129 @@
+import { words, wordSet } from '@clinical-record/clinical/text';
+
+const stemsOf = (text: string) => words(text).map(({ stem }) => stem);
+
+/** Words that shape a question and name nothing in the record. Matched as written. */
+export const FUNCTION_WORDS = wordSet(`
+a about above across after again against ago all along already also am among an and another any anybody anyone anything anywhere
+are arent around as at be because been before behind being below between both but by can cant could couldnt did didnt do does doesnt doing done dont
+down during each either else ever every for from had hadnt has hasnt have havent having he her here hers herself hes him himself his how i id if im in
+including into is isnt it its itself ive just may me might mine miss more most mr mrs ms much must mx my neither no nor not of off on once one ones only onto or
+other others our ours out over own per please pt pts re regarding same shall she shes should since so some someone something still such than that thats the
+their theirs them then there theres these they this those though through throughout till to too under until up upon us versus very via vs was wasnt we were
+werent what whats when whens where wheres whether which while whilst who whom whos whose why will with within without wont would yes yet you your
+patient patients many long often far well now today currently current present presently latest last recent recently newest first earliest oldest
+previous previously prior past earlier later afterwards afterward originally initially eventually finally subsequently actually exactly really
+tell show shows showed shown showing list give get gets got getting go goes going gone went make makes made come comes came put
+know known say says said mention mentions mentioned record records recorded documented note notes noted chart file available
+history hx kind kinds type types sort name names thing things anymore else time times date dates year years month months
+`);
+
+/**
+ * Everyday ways to say the same thing, one family to a line. They steer ranking, but a record that lacks them
+ * may still answer the question.
+ */
+const FAMILIES = `
+stop stopped discontinue cease withdraw withdrawn quit off dropped abandoned ended
+start begin began begun commence initiate introduce add added new
+restart resume reintroduce recommence
+switch swap replace change changed instead substitute convert transition
+hold held pause suspend withhold withheld interrupt break
+increase raise uptitrate titrate escalate inc higher doubled
+reduce decrease lower halve taper cut wean
+decline refuse reject unwilling
+offer propose discuss suggest
+recommend advise suggest plan advice recommendation decision decide agree conclusion
+prescribe prescription rx given gave receive administer start issued sent commence treat
+take taking took taken use using
+treat treatment therapy manage management regimen rx course protocol
+try tried trial
+cause due secondary reason source trigger provoke attribute related induced aetiology resulted led precipitated
+find found finding reveal detect demonstrate identify seen observe evidence
+diagnose diagnosis dx impression imp confirm consistent
+exclude ruled negative
+confirm verify prove proven
+recover resolve settle improve better heal normalise cleared gone remission
+worsen worse worst deteriorate progress
+tolerate safely safe uneventful
+problem issue trouble difficulty concern complaint
+complication complicated adverse
+react reaction effect intolerance
+admit admission inpatient hospitalise hospital stay
+discharge
+present presentation complain attend
+refer referral ref
+review follow followup recheck repeat next due surveillance
+check test measure screen assess assessment evaluate examine examination exam study investigate
+perform undergo underwent conduct carried
+remove removal excise resect
+locate location site region area side level
+size large big measure diameter cm mm
+result value level reading score figure number count
+dose dosage dosing strength mg
+percentage percent proportion rate
+high raised elevated above increased
+low reduced below decreased
+normal unremarkable nad
+abnormal abnormality
+peak highest maximum max
+nadir lowest minimum trough
+initial baseline original
+severe severity serious dangerous extensive extent significant marked notable pronounced major
+prevent prevention prophylaxis prophylactic cover
+need require necessary
+work effective help success successful respond response
+happen occur episode event attack flare bout
+develop suffer experience
+agent product preparation
+method modality technique approach
+state status situation
+outcome happened
+old age aged
+hospital clinic department unit
+consultation visit appointment encounter seen
+report letter
+period duration
+live living lives
+place
+turn
+look
+keep
+call
+ask
+want
+think
+main
+future
+final
+additional further
+regular usual routine
+medical clinical
+condition disease illness disorder
+order request
+involve affect
+compare
+`;
+
+const families = FAMILIES.trim().split('\n').map(stemsOf);
+
+/** The stems that can stand for this one; empty when it is not an everyday word. */
+export const familyOf = (stem: string) =>
+  families.filter((family) => family.includes(stem)).flat();
+
+const PHRASES: [RegExp, string][] = [
+  [/\b(?:c[ao]m\w+|t[ao]\w+) (?:(?:her|him|them) )?off\b/gi, 'stopped'],
+  [/\bg[ai]v\w+ up\b/gi, 'quit'],
+  [/\bturn\w* down\b|\bsa\w+ no to\b/gi, 'declined'],
+  [/\bput (?:(?:her|him|them) )?on\b/gi, 'started'],
+  [/\bturn\w* out to be\b/gi, 'found to be'],
+  [/\bon hold\b/gi, 'paused'],
+  [/\bget better\b|\bclear(?:ed)? up\b/gi, 'resolve'],
+];
+
+/** Puts one word in place of each phrasal verb. */
+export const withPlainVerbs = (text: string) =>
+  PHRASES.reduce((plain, [phrase, verb]) => plain.replace(phrase, verb), text);
+
+export const MEDICINE_WORDS = new Set(
+  stemsOf('drug medication medicine med meds tablet pill'),
+);

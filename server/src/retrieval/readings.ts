@@ -1,0 +1,134 @@
+import type {
+  Dated,
+  DatedFact,
+  ResultFact,
+} from '@clinical-record/clinical/facts';
+import type { Chart } from '../record/chart.ts';
+import { isKind } from './answer-kind.ts';
+import { factsNaming } from './facts-about.ts';
+import type { Order } from './question/intent.ts';
+import { isSubject, type Query } from './question/parse-question.ts';
+import { isWithin } from './question/period.ts';
+
+export type Reading = Dated<ResultFact>;
+
+/** One test's values as a query wants them, oldest first. */
+export interface Series {
+  readings: Reading[];
+  order?: Order;
+  /** Values between these were left out. */
+  isAbridged: boolean;
+}
+
+const SHOWN_IN_FULL = 3;
+/** "Kidney function" is told by the tests that were done most often. */
+const TESTS_IN_A_TREND = 2;
+const ABOVE = /\b(?:high|raised|elevated)\b/i;
+const BELOW = /\blow\b/i;
+
+export const dateOfReading = (reading: Reading) =>
+  reading.statedDate ?? reading.date;
+
+/** Each test's values in order. A note that repeats the last value adds no reading. */
+export function seriesIn(facts: DatedFact[]): Reading[][] {
+  const byTest = new Map<string, Reading[]>();
+  const readings = facts
+    .filter(
+      (fact): fact is Reading =>
+        fact.kind === 'result' && (!fact.earlier || !!fact.statedDate),
+    )
+    .sort((a, b) => dateOfReading(a).localeCompare(dateOfReading(b)));
+  for (const reading of readings) {
+    const series =
+      byTest.get(reading.id) ?? byTest.set(reading.id, []).get(reading.id)!;
+    const last = series.at(-1);
+    const isRepeat =
+      last?.value === reading.value &&
+      last.diastolic === reading.diastolic &&
+      (dateOfReading(last) === dateOfReading(reading) ||
+        (last.unit && !reading.unit));
+    if (!isRepeat) series.push(reading);
+  }
+  return [...byTest.values()];
+}
+
+/** Values in other units than the latest cannot be ranked against it. */
+function extremesOf(series: Reading[]) {
+  const unit = series.findLast((reading) => reading.unit)?.unit?.toLowerCase();
+  const ranked = series
+    .filter((reading) => !reading.unit || reading.unit.toLowerCase() === unit)
+    .sort((a, b) => a.value - b.value);
+  return { lowest: ranked[0]!, highest: ranked.at(-1)! };
+}
+
+function choose(series: Reading[], order: Order | undefined): Reading[] {
+  const ends = {
+    first: series[0]!,
+    latest: series.at(-1)!,
+    ...extremesOf(series),
+  };
+  // One letter may hold several values, and nothing but their place in it to date them.
+  if (order === 'latest' || order === 'first')
+    return series.filter(
+      (reading) => dateOfReading(reading) === dateOfReading(ends[order]),
+    );
+  if (order === 'highest' || order === 'lowest') return [ends[order]];
+  const landmarks = Object.values(ends);
+  return series.length <= SHOWN_IN_FULL
+    ? series
+    : series.filter((reading) => landmarks.includes(reading));
+}
+
+function orderFor({ order, text, periods, asks }: Query): Order | undefined {
+  if (order) return order;
+  if (asks.has('yesOrNo') && /\bever\b/i.test(text)) {
+    if (ABOVE.test(text)) return 'highest';
+    if (BELOW.test(text)) return 'lowest';
+  }
+  return periods.length > 0 || asks.has('list') ? undefined : 'latest';
+}
+
+/** The values that a query asks for, when it names only tests and the facts hold them all. */
+export function readingsFor(chart: Chart, query: Query): Series[] {
+  const own = query.needs.filter(isSubject);
+  const subjects = own.length > 0 ? own : query.background;
+  const order = orderFor(query);
+  const tests = subjects.filter((need) => isKind(need, 'test'));
+  const isNarrower = subjects.some(
+    (need) =>
+      !tests.includes(need) &&
+      (order !== 'trend' || (need.role === 'term' && !isKind(need, 'topic'))),
+  );
+  if (isNarrower || query.asks.has('reason') || query.asks.has('family'))
+    return [];
+
+  const inPeriod = (reading: Reading) =>
+    query.periods.length === 0 ||
+    query.periods.some((period) => isWithin(dateOfReading(reading), period));
+  const found = tests.map((need) => {
+    const all = seriesIn(factsNaming(chart, [need]))
+      .map((series) => series.filter(inPeriod))
+      .filter((series) => series.length > 0);
+    const exact = all.filter(([reading]) =>
+      need.concepts.includes(reading!.id),
+    );
+    if (exact.length > 0) return exact;
+    if (order !== 'latest')
+      return all.sort((a, b) => b.length - a.length).slice(0, TESTS_IN_A_TREND);
+    const newest = all
+      .map((series) => dateOfReading(series.at(-1)!))
+      .sort()
+      .at(-1);
+    return all.filter((series) => dateOfReading(series.at(-1)!) === newest);
+  });
+  if (found.some((series) => series.length === 0)) return [];
+  return found.flat().map((series) => {
+    const readings = choose(series, order);
+    return {
+      readings,
+      order,
+      isAbridged:
+        (order === 'trend' || !order) && readings.length < series.length,
+    };
+  });
+}

@@ -1,0 +1,47 @@
+import { readContext } from '@clinical-record/clinical/context';
+import {
+  overlaps,
+  splitSentences,
+  tidy,
+  type Sentence,
+  type Span,
+} from '@clinical-record/clinical/text';
+import { findTerms, type Term } from '../indexing/terms.ts';
+import type { ChartEntry, Passage } from '../record/chart.ts';
+
+/** Its span, and those of its terms, lie in the entry's body. */
+export type RecordSentence = Sentence & {
+  passage: Passage;
+  text: string;
+  terms: Term[];
+};
+
+/** Entries and passages outlive a version of the chart, and so does what is worked out from them. */
+function once<K extends object, V>(work: (key: K) => V) {
+  const done = new WeakMap<K, V>();
+  return (key: K) => done.get(key) ?? done.set(key, work(key)).get(key)!;
+}
+
+const spansOf = once(({ body }: ChartEntry) => splitSentences(body));
+
+export const contextOf = once(({ body, date }: ChartEntry) =>
+  readContext(body, { date }),
+);
+
+const shift = <T extends Span>(span: T, by: number): T => ({
+  ...span,
+  start: span.start + by,
+  end: span.end + by,
+});
+
+export const sentencesOf = once((passage: Passage): RecordSentence[] =>
+  spansOf(passage.entry)
+    .filter((sentence) => overlaps(sentence, passage))
+    .map((sentence) => {
+      const start = Math.max(sentence.start, passage.start);
+      const end = Math.min(sentence.end, passage.end);
+      const written = passage.entry.body.slice(start, end);
+      const terms = findTerms(written).map((term) => shift(term, start));
+      return { ...sentence, start, end, passage, text: tidy(written), terms };
+    }),
+);
