@@ -2,17 +2,14 @@ import type { Span } from '../text/index.ts';
 import type { Concept } from './concept.ts';
 import { TABLES } from './data/index.ts';
 import { createPhraseMatcher, type MatchOptions } from './phrase-matcher.ts';
+import { NO_CONCEPT, phrasesOf } from './phrases.ts';
 import { parseTable, type Row } from './table.ts';
 
 const rows = Object.entries(TABLES).flatMap(([system, table]) =>
   parseTable(system, table),
 );
 const concepts = mergeRows(rows);
-const findTerms = createPhraseMatcher(
-  rows.flatMap(({ id, terms }) =>
-    terms.map((term) => ({ ...term, value: id })),
-  ),
-);
+const findTerms = createPhraseMatcher(phrasesOf(rows));
 
 /** Every mention of a concept, in order. A term with several meanings gives one mention for each. */
 export function findConcepts(
@@ -20,7 +17,7 @@ export function findConcepts(
   options?: MatchOptions,
 ): (Span & { id: string })[] {
   return findTerms(text, options).flatMap(({ start, end, values }) =>
-    values.map((id) => ({ start, end, id })),
+    values.flatMap((id) => (id === NO_CONCEPT ? [] : { start, end, id })),
   );
 }
 

@@ -2,4 +2,4 @@ export type { Concept, ConceptKind, Course } from './concept.ts';
 export { allConcepts, conceptOf, findConcepts } from './concepts.ts';
 export { ancestorsOf, descendantsOf, isA, relatedFrom } from './links.ts';
 export { createPhraseMatcher, type Phrase } from './phrase-matcher.ts';
-export { correctSlip, createSlipCorrector } from './typing-slips.ts';
+export { correctSlip, isOrdinaryWord } from './typing-slips.ts';

@@ -9,6 +9,7 @@ export type Term = Omit<Phrase<never>, 'value'>;
 type Section = Pick<Row, 'kind' | 'course' | 'parents' | 'related'>;
 
 const FIELD_MARK = / ([<>=]) /;
+const TERM_MARKS = /^\?| #$|:$/g;
 const CAPITAL = /[A-Z]/;
 
 export function parseTable(system: string, table: string): Row[] {
@@ -74,11 +75,12 @@ function parseFields(line: string) {
 const list = (field?: string) => field?.split(', ') ?? [];
 
 function parseTerm(written: string): Term {
-  const onlyInQuestions = written.startsWith('?');
-  const beforeNumber = written.endsWith(' #');
-  const text = written.slice(
-    onlyInQuestions ? 1 : 0,
-    beforeNumber ? -2 : undefined,
-  );
-  return { text, exactCase: CAPITAL.test(text), beforeNumber, onlyInQuestions };
+  const text = written.replace(TERM_MARKS, '');
+  return {
+    text,
+    exactCase: CAPITAL.test(text),
+    onlyInQuestions: written.startsWith('?'),
+    beforeNumber: written.endsWith(' #'),
+    beforeColon: written.endsWith(':'),
+  };
 }

@@ -1,60 +1,69 @@
+import { createRequire } from 'node:module';
 import { distance } from 'fastest-levenshtein';
 import { allConcepts } from './concepts.ts';
 import { formsOf, spellingOf } from './word-forms.ts';
 
-const SHORTEST_CORRECTED = 6;
-const SHORTEST_WITH_TWO_SLIPS = 10;
+const SHORTEST_CORRECTED = 5;
+const SHORTEST_WITH_TWO_SLIPS = 9;
 const LETTERS = /[a-z]+/g;
-/** One letter apart and opposite in meaning, so never a slip for each other. */
-const OPPOSITE_PARTS = [
-  /hypo|hyper/,
-  /ectomy|ostomy|otomy/,
-  /micro|macro/,
-  /^a[bd]/,
-];
+/** Close in spelling and far apart in meaning, so never a slip for each other. */
+const OPPOSITE_PARTS = [/hypo|hyper/, /ectomy|ostomy|otomy/, /micro|macro/];
 
-/** Builds a corrector that gives the known word a mistyped one stands for, or nothing if it is known or far from all. */
-export function createSlipCorrector(terms: Iterable<string>) {
-  const knownWords = new Map<string, string>();
-  for (const term of terms) {
-    for (const word of term.toLowerCase().match(LETTERS) ?? []) {
-      knownWords.set(spellingOf(word), word);
-    }
-  }
+/** Each clinical word as the tables write it, by its UK-and-US spelling. */
+let clinicalWords: Map<string, string> | undefined;
+let englishWords: Set<string> | undefined;
 
-  return (typed: string): string | undefined => {
-    const word = typed.toLowerCase();
-    if (word.length < SHORTEST_CORRECTED) return undefined;
-    if (formsOf(word, typed).some((form) => knownWords.has(form)))
-      return undefined;
-
-    const spelling = spellingOf(word);
-    let fewestSlips = word.length < SHORTEST_WITH_TWO_SLIPS ? 2 : 3;
-    let nearest;
-    for (const [known, written] of knownWords) {
-      if (known[0] !== word[0] || Math.abs(known.length - spelling.length) > 2)
-        continue;
-      const slips = Math.min(
-        slipsBetween(spelling, known),
-        slipsBetween(word, written),
-      );
-      if (slips < fewestSlips && !areOpposites(word, written)) {
-        fewestSlips = slips;
-        nearest = written;
-      }
-    }
-    return nearest;
-  };
+function knownWords(): Map<string, string> {
+  clinicalWords ??= new Map(
+    allConcepts()
+      .flatMap(
+        ({ terms }) => terms.join(' ').toLowerCase().match(LETTERS) ?? [],
+      )
+      .reverse()
+      .map((word) => [spellingOf(word), word]),
+  );
+  return clinicalWords;
 }
 
-let correctToVocabulary: ReturnType<typeof createSlipCorrector> | undefined;
-
-/** It knows only clinical words, so ask it about words that the record itself does not hold. */
-export function correctSlip(typed: string): string | undefined {
-  correctToVocabulary ??= createSlipCorrector(
-    allConcepts().flatMap(({ terms }) => terms),
+/** Whether a word is in the dictionary or the vocabulary, and so is no misspelling. */
+export function isOrdinaryWord(written: string): boolean {
+  const word = written.toLowerCase();
+  // Required on first use: as an import, the 3 MB list would be compiled at every start.
+  englishWords ??= new Set<string>(
+    createRequire(import.meta.url)('an-array-of-english-words'),
   );
-  return correctToVocabulary(typed);
+  return (
+    englishWords.has(word) ||
+    formsOf(word, written).some((form) => knownWords().has(form))
+  );
+}
+
+/** The vocabulary's word that a mistyped one stands for. Nothing for a real word, or one far from any. */
+export function correctSlip(typed: string): string | undefined {
+  if (typed.length < SHORTEST_CORRECTED || isOrdinaryWord(typed))
+    return undefined;
+
+  const word = typed.toLowerCase();
+  const spelling = spellingOf(word);
+  let slipsToBeat = word.length < SHORTEST_WITH_TWO_SLIPS ? 2 : 3;
+  let nearest;
+  for (const [known, written] of knownWords()) {
+    if (written[0] !== word[0] && known[0] !== word[0]) continue;
+    if (
+      written.length < SHORTEST_CORRECTED ||
+      Math.abs(known.length - spelling.length) > 2
+    )
+      continue;
+    const slips = Math.min(
+      slipsBetween(spelling, known),
+      slipsBetween(word, written),
+    );
+    if (slips < slipsToBeat && !areOpposites(word, written)) {
+      slipsToBeat = slips;
+      nearest = written;
+    }
+  }
+  return nearest;
 }
 
 /** Edit distance, with two neighbouring letters swapped counted as one slip. */

@@ -1,38 +1,93 @@
+import { words, type Span } from '../text/index.ts';
+
+/** A word as the phrase matcher sees it. */
+export type PhraseWord = Span & { word: string; written: string };
+
 const BRITISH_SPELLINGS: [RegExp, string][] = [
   [/[ao]e(?=..|a$)/g, 'e'],
-  [/(?<=...)our(?=s?$|al)/, 'or'],
-  [/(?<=...)is(?=(?:e[drs]?|ers|ing|ations?)$)/, 'iz'],
-  [/(?<=.[bt])re(?=s?$)/, 'er'],
-  [/(?<=...)ce?le(?=s?$)/, 'cele'],
+  [/(?<=...)our(?=s?$|al|ite)/, 'or'],
+  [/(?<=...[iy])s(?=(?:e[drs]?|ers|ing|ations?)$)/, 'z'],
+  [/(?<=.[btv])re(?=s?$)/, 'er'],
   [/^leuc/, 'leuk'],
   [/sulph/, 'sulf'],
+  [/^disk(?=s?$|ectom|itis)/, 'disc'],
 ];
-const POSSESSIVE = /['’]s?$/;
+const MAY_BE_BRITISH = /[ao]e|our|[iy]s[eia]|re|leuc|sulph|disk/;
+const POSSESSIVE = /['’]s$/i;
 const ABBREVIATION_PLURAL = /^[A-Z]{2,}s$/;
-const NOT_A_PLURAL = /(?:ss|us|is)$/;
+const PLURAL = /..[^isu]s$/;
+const PLURAL_IN_ES = /(?:[sx]|[cs]h)es$/;
+const PLAIN_WORDS = /^[a-z ]+$/;
+const LINKS = new Set(['of', 'in', 'on', 'to']);
+const AFTER_LINK = new Set([
+  'the',
+  'his',
+  'her',
+  'their',
+  'my',
+  'both',
+  'left',
+  'right',
+]);
+
+/** In "pain in the left knee", "in the left" is one word, "in". */
+export function phraseWordsOf(text: string): PhraseWord[] {
+  const found: PhraseWord[] = [];
+  for (const { start, end, word } of words(text)) {
+    const last = found.at(-1);
+    if (
+      last &&
+      AFTER_LINK.has(word) &&
+      LINKS.has(last.word) &&
+      start === last.end + 1
+    )
+      last.end = end;
+    else found.push({ start, end, word, written: text.slice(start, end) });
+  }
+  return found;
+}
 
 /** One spelling for a lower-case word's UK and US forms. */
 export function spellingOf(word: string): string {
+  if (!MAY_BE_BRITISH.test(word)) return word;
   return BRITISH_SPELLINGS.reduce(
     (spelling, [british, american]) => spelling.replace(british, american),
-    word.replace(POSSESSIVE, ''),
+    word,
+  );
+}
+
+/** "Bell's palsy" is also written "Bell palsy", but "Addison's" without its ending is only a name. */
+export function spellingsOfPhrase(text: string): string[] {
+  // Most phrases need no tokenising, which would double the time to load.
+  const plain = text.split(' ');
+  if (PLAIN_WORDS.test(text) && !plain.some((word) => LINKS.has(word)))
+    return plain.map(spellingOf);
+  return phraseWordsOf(text).map(({ word, written }, at, all) =>
+    spellingOf(
+      at < all.length - 1 && POSSESSIVE.test(written)
+        ? word.slice(0, -1)
+        : word,
+    ),
   );
 }
 
 /**
  * The spellings that a word of running text may stand for: its own and its singular. A stemmer would go
- * too far here, since "hepatic" is not "hepatitis" and "fitted" is not a fit.
+ * too far here, since "hepatic" is not "hepatitis" and "stroking" is not a stroke.
  */
-export function formsOf(word: string, asWritten: string): string[] {
+export function formsOf(word: string, written: string): string[] {
   const spelling = spellingOf(word);
-  const mayBePlural =
-    spelling.length > 3 &&
-    spelling.endsWith('s') &&
-    !NOT_A_PLURAL.test(spelling);
-  if (!mayBePlural && !ABBREVIATION_PLURAL.test(asWritten)) return [spelling];
+  if (!spelling.endsWith('s')) return [spelling];
 
-  const forms = [spelling, spelling.slice(0, -1)];
+  const forms = [spelling];
+  if (
+    PLURAL.test(spelling) ||
+    POSSESSIVE.test(written) ||
+    ABBREVIATION_PLURAL.test(written)
+  ) {
+    forms.push(spelling.slice(0, -1));
+  }
   if (spelling.endsWith('ies')) forms.push(`${spelling.slice(0, -3)}y`);
-  if (/(?:[sx]|[cs]h)es$/.test(spelling)) forms.push(spelling.slice(0, -2));
+  if (PLURAL_IN_ES.test(spelling)) forms.push(spelling.slice(0, -2));
   return forms;
 }

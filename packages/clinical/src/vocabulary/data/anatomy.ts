@@ -36,7 +36,7 @@ anus, anal, perianal
 appendix
 liver, hepatic
 gallbladder, gall bladder
-bile duct, biliary, cbd, common bile duct
+bile duct, biliary, common bile duct
 pancreas, pancreatic
 spleen, splenic
 kidney, renal

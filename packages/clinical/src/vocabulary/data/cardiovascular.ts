@@ -1,7 +1,7 @@
 export const CARDIOVASCULAR = `
 # condition, long-term
 cardiovascular disease, cvd, ascvd
- heart disease, cardiac disease, heart problem, heart condition, heart trouble, cardiac history > heart
+ heart disease, cardiac disease, heart problem, heart condition, heart trouble, ?cardiac history > heart
  vascular disease, circulation problem, poor circulation
  hypertension, htn, high blood pressure, high bp, hypertensive, essential hypertension, raised blood pressure > blood pressure = high blood pressure
   resistant hypertension
@@ -70,12 +70,12 @@ postural hypotension, orthostatic hypotension, postural drop > blood pressure = 
 postural tachycardia syndrome, POTS, PoTS
 # condition, major-event
 acute coronary syndrome, acs < ischaemic heart disease > troponin
- myocardial infarction, mi, heart attack, ami, myocardial infarct = a heart attack
+ myocardial infarction, MI, heart attack, ami, myocardial infarct = a heart attack
   STEMI, st elevation myocardial infarction, st elevation mi
   NSTEMI, non st elevation myocardial infarction, non st elevation mi, non stemi
  unstable angina
 cardiac arrest, asystole, pulseless electrical activity, ohca < heart disease
-ventricular fibrillation, vf, vfib < arrhythmia
+ventricular fibrillation, vf arrest, vfib < arrhythmia
 endocarditis, infective endocarditis < heart disease, infection > heart valve
 myocarditis < heart disease
 pericarditis < heart disease > pericardium
@@ -175,4 +175,77 @@ prosthetic heart valve, artificial valve, prosthetic valve, tissue valve, biopro
  mechanical heart valve, mechanical valve, metallic valve, metal valve, mechanical mitral valve, mechanical aortic valve
 vena cava filter, ivc filter < implant
 compression stockings, compression hosiery, compression bandaging, ted stockings
+# condition, long-term
+restrictive cardiomyopathy < cardiomyopathy
+peripartum cardiomyopathy < cardiomyopathy, pregnancy complication
+alcoholic cardiomyopathy < cardiomyopathy > alcohol
+cardiac amyloidosis, cardiac amyloid < amyloidosis, heart disease
+constrictive pericarditis < pericarditis
+microvascular angina, cardiac syndrome x < angina
+first-degree heart block, first degree av block, 1st degree heart block < heart block
+fascicular block, bifascicular block, trifascicular block, hemiblock < heart block
+pulmonary regurgitation < valve disease
+transposition of the great arteries < congenital heart disease
+Ebstein's anomaly < congenital heart disease
+hypoplastic left heart < congenital heart disease
+Eisenmenger syndrome, eisenmenger < congenital heart disease
+dextrocardia, situs inversus < birth defect
+atrial myxoma < benign tumour > heart
+ventricular aneurysm, lv aneurysm < aneurysm > heart
+popliteal aneurysm < aneurysm
+secondary hypertension, renovascular hypertension < hypertension
+carotid sinus hypersensitivity > syncope
+fibromuscular dysplasia < vascular disease
+Buerger's disease, thromboangiitis obliterans < vascular disease
+subclavian steal < vascular disease
+thoracic outlet syndrome
+lipodermatosclerosis > venous insufficiency
+lipoedema
+# condition, major-event
+spontaneous coronary artery dissection, scad < acute coronary syndrome
+stent thrombosis, in stent restenosis > coronary stent
+decompensated heart failure, acute heart failure, heart failure exacerbation, chf exacerbation, adhf < heart failure
+Dressler syndrome < pericarditis
+ruptured aortic aneurysm, ruptured aaa < aortic aneurysm
+pseudoaneurysm, false aneurysm > artery
+endoleak > aneurysm repair
+sudden cardiac death, sudden death < cardiac arrest
+# finding
+rapid ventricular response, rvr > atrial fibrillation
+Q waves, q wave > ecg
+axis deviation > ecg
+left atrial enlargement, dilated left atrium, la dilatation > echocardiogram
+right heart strain, rv strain > right ventricle
+apex beat, pmi > heart
+pericardial rub, friction rub
+normotensive > blood pressure
+euvolaemic, euvolaemia > fluid balance
+hypovolaemia, hypovolaemic > fluid balance
+# test
+PR interval > ecg
+QRS duration, qrs > ecg
+valve gradient, mean gradient, peak gradient, valve area > valve disease
+pulmonary artery pressure, pasp, rvsp > pulmonary hypertension
+right heart catheterisation, swan ganz < heart test > pulmonary hypertension
+fractional flow reserve, ffr > coronary angiogram
+cardiopulmonary exercise test, cpet, cpex < heart test
+device check, pacemaker check, device interrogation > cardiac device
+GRACE score, timi score, heart score > acute coronary syndrome
+cardiac output, cardiac index, stroke volume
+# procedure
+left atrial appendage closure, watchman > atrial fibrillation
+septal defect closure, pfo closure, asd closure, vsd repair < heart surgery
+valvuloplasty, valvotomy > heart valve
+aortic root replacement, bentall < heart surgery > aorta
+septal myectomy, septal ablation < heart surgery > hypertrophic cardiomyopathy
+Fontan procedure, fontan < heart surgery
+cardiopulmonary bypass > heart surgery
+intra-aortic balloon pump, iabp, impella
+vagal manoeuvre, valsalva, carotid sinus massage > supraventricular tachycardia
+# topic
+rate control, rate controlled > atrial fibrillation
+rhythm control > atrial fibrillation
+stroke prevention, stroke prophylaxis
+secondary prevention
+primary prevention
 `;

@@ -4,7 +4,7 @@ hospital admission, admission, admitted, hospitalised, hospitalisation, inpatien
  intensive care, icu, itu, critical care, hdu, high dependency, ccu, micu, picu
  neonatal intensive care, nicu, scbu, special care baby unit, neonatal unit
 hospital discharge, discharged, discharge summary, discharge letter
-emergency department, a&e, ED, ER, emergency room, accident and emergency, casualty, urgent care, walk in centre
+emergency department, a&e, ED, the ER, ER visit, to ER, in ER, ?er, emergency room, accident and emergency, casualty, urgent care, walk in centre
 ambulance, paramedic, ems
 out of hours, ooh
 referral, referred, refer
@@ -94,7 +94,7 @@ rehabilitation, rehab
  physiotherapy, physio, physiotherapist, physical therapy, physical therapist, hydrotherapy
  occupational therapy, occupational therapist, OT
  speech therapy, speech and language therapy, speech therapist, SALT, slt, slp, swallow assessment
-physical examination, examination, physical exam, o/e
+physical examination, examination, physical exam, o/e, PE:
  rectal examination, dre, pr exam, digital rectal examination, rectal exam
  pelvic examination, pelvic exam, speculum, bimanual, vaginal examination
  breast examination, breast exam

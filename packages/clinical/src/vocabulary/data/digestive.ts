@@ -1,7 +1,7 @@
 export const DIGESTIVE = `
 # condition, long-term
 gastro-oesophageal reflux disease, gord, gerd, reflux, acid reflux, gastroesophageal reflux, gastroesophageal reflux disease, gastro oesophageal reflux > oesophagus = acid reflux
-Barrett's oesophagus, barrett > oesophagus
+Barrett's oesophagus, barrett's > oesophagus
 achalasia > oesophagus
 eosinophilic oesophagitis > oesophagus
 oesophageal stricture, schatzki ring > oesophagus
@@ -9,7 +9,7 @@ oesophageal varices, varices, variceal > cirrhosis
 gastroparesis > stomach
 bowel disease, bowel problem, bowel condition > bowel
  inflammatory bowel disease, ibd
-  Crohn's disease, crohn, crohns
+  Crohn's disease, crohn
   ulcerative colitis, UC, pancolitis < colitis
  irritable bowel syndrome, ibs, irritable bowel
  coeliac disease, coeliac, coeliac sprue < autoimmune disease > gluten
@@ -143,4 +143,72 @@ stoma, ostomy, stoma bag
  colostomy
  ileostomy
  urostomy, ileal conduit
+# condition, long-term
+functional dyspepsia, non ulcer dyspepsia < indigestion
+cyclical vomiting syndrome, cyclic vomiting < vomiting
+cannabinoid hyperemesis < vomiting > cannabis
+dumping syndrome > gastrectomy
+atrophic gastritis, intestinal metaplasia < gastritis
+gastric antral vascular ectasia > stomach
+Zollinger-Ellison syndrome, gastrinoma
+oesophageal spasm, oesophageal dysmotility > oesophagus
+sphincter of Oddi dysfunction > bile duct
+Meckel's diverticulum > small bowel
+radiation proctitis, radiation enteritis > radiotherapy
+Budd-Chiari syndrome, budd chiari < liver disease
+decompensated cirrhosis, decompensated liver disease < cirrhosis
+non-coeliac gluten sensitivity, gluten intolerance, gluten sensitivity > gluten
+food intolerance
+# condition
+gastric polyp, fundic gland polyp < polyp > stomach
+gallbladder polyp < polyp > gallbladder
+liver haemangioma, hepatic haemangioma < benign tumour > liver
+focal nodular hyperplasia < benign tumour > liver
+perianal abscess < abscess > anus
+pruritus ani < itch > anus
+pouchitis > ulcerative colitis
+diastasis recti, divarication
+epigastric hernia < hernia
+diaphragmatic hernia < hernia > diaphragm
+ileitis, terminal ileitis > small bowel
+# condition, major-event
+strangulated hernia, incarcerated hernia < hernia
+toxic megacolon < bowel disease
+pseudo-obstruction, ogilvie syndrome < bowel disease
+gastric outlet obstruction > stomach
+oesophageal perforation, boerhaave < perforation > oesophagus
+food bolus obstruction, food impaction > oesophagus
+liver abscess < abscess > liver
+obstructive jaundice, biliary obstruction < jaundice > bile duct
+gallstone pancreatitis < pancreatitis > gallstones
+necrotising pancreatitis < pancreatitis
+lower gastrointestinal bleeding, lower gi bleed, diverticular bleed < gastrointestinal bleeding
+# finding
+pneumoperitoneum, free air > bowel perforation
+free fluid
+biliary sludge, gallbladder sludge > gallbladder
+duct dilatation, dilated cbd, biliary dilatation > bile duct
+villous atrophy > coeliac disease
+spider naevi, palmar erythema, caput medusae > liver disease
+hypoalbuminaemia, low albumin > albumin
+hyperbilirubinaemia > bilirubin
+# test
+hydrogen breath test > small intestinal bacterial overgrowth
+SeHCAT scan, sehcat < nuclear medicine scan > bile acid malabsorption
+Blatchford score, blatchford, rockall > upper gastrointestinal bleeding
+Harvey-Bradshaw index, harvey bradshaw > crohn's disease
+# procedure
+oesophageal dilatation, oesophageal dilation > oesophagus
+Heller myotomy < surgery > achalasia
+endoscopic mucosal resection < endoscopy
+stoma reversal, ileostomy reversal, colostomy reversal < bowel resection > stoma
+ileoanal pouch, j pouch < bowel resection
+rectopexy < surgery > rectal prolapse
+fistulotomy, seton < surgery > anal fistula
+cholecystostomy > gallbladder
+faecal microbiota transplant, fmt > clostridioides difficile
+eradication therapy, h pylori eradication > helicobacter pylori
+# device
+biliary stent < stent > bile duct
+oesophageal stent < stent > oesophagus
 `;

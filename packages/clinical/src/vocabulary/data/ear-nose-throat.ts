@@ -70,4 +70,34 @@ neck dissection > neck
 hearing aid > hearing loss
 cochlear implant < implant > hearing loss
 dentures, denture, false teeth > tooth
+# condition
+sudden hearing loss, sudden sensorineural hearing loss, ssnhl < hearing loss
+hyperacusis > hearing
+ototoxicity < adverse drug reaction > hearing
+persistent postural-perceptual dizziness, pppd < dizziness
+chronic sinusitis, chronic rhinosinusitis < sinusitis
+septal perforation > nose
+enlarged tonsils, tonsillar hypertrophy, adenotonsillar hypertrophy > tonsil
+tonsil stones, tonsillolith > tonsil
+thyroglossal cyst < cyst > neck
+branchial cyst < cyst > neck
+pleomorphic adenoma < benign tumour > salivary gland
+burning mouth syndrome > mouth
+geographic tongue > tongue
+dry socket > tooth extraction
+pericoronitis > tooth
+malocclusion > tooth
+osteonecrosis of the jaw, onj, mronj > jaw
+Ludwig's angina < infection > mouth
+trismus, lockjaw > jaw
+# test
+tuning fork test, rinne, weber test > hearing
+# procedure
+nasal cautery, nasal packing > nosebleed
+vestibular rehabilitation < rehabilitation > vertigo
+turbinate reduction, turbinectomy < surgery > nose
+uvulopalatopharyngoplasty, uppp < surgery > sleep apnoea
+nasal irrigation, saline rinse, sinus rinse > nose
+# device
+dental implant < implant > tooth
 `;

@@ -28,8 +28,8 @@ thyroid disease, thyroid problem, thyroid disorder, thyroid condition > thyroid 
 hyperparathyroidism, parathyroid adenoma > parathyroid hormone, calcium
 hypoparathyroidism > parathyroid hormone, calcium
 adrenal insufficiency, hypoadrenalism, adrenal suppression > adrenal gland
- Addison's disease, addison
-Cushing's syndrome, cushing, cushingoid, cushing's disease > cortisol
+ Addison's disease, addison's
+Cushing's syndrome, cushing's, cushingoid, cushing's disease > cortisol
 primary aldosteronism, conn's syndrome, hyperaldosteronism > adrenal gland
 phaeochromocytoma, paraganglioma > adrenal gland
 adrenal adenoma, adrenal nodule, adrenal incidentaloma > adrenal gland
@@ -71,4 +71,33 @@ radioiodine, radioactive iodine, rai > thyroid gland
 # device
 insulin pump, csii, hybrid closed loop
 glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer > glucose
+# condition, long-term
+hypoglycaemia unawareness, hypo unawareness, impaired hypo awareness > hypoglycaemia
+pancreatogenic diabetes, type 3c diabetes < diabetes
+post-transplant diabetes, nodat < diabetes
+toxic nodular goitre, toxic adenoma, toxic multinodular goitre < hyperthyroidism
+subclinical hyperthyroidism < hyperthyroidism
+congenital hypothyroidism < hypothyroidism
+secondary hyperparathyroidism < hyperparathyroidism
+insulinoma < neuroendocrine tumour
+carcinoid syndrome > neuroendocrine tumour
+craniopharyngioma < brain tumour
+empty sella > pituitary gland
+Sheehan syndrome < hypopituitarism
+Kallmann syndrome < hypogonadism
+lipodystrophy
+# condition
+lipohypertrophy > diabetes
+subacute thyroiditis, de quervain's thyroiditis < thyroiditis
+postpartum thyroiditis < thyroiditis
+sick euthyroid syndrome, non thyroidal illness > thyroid function
+zinc deficiency > zinc level
+iodine deficiency
+# finding
+euthyroid > thyroid function
+xanthelasma, xanthoma, corneal arcus > hyperlipidaemia
+ketosis, ketonuria, ketonaemia > ketones
+striae, stretch marks
+# topic
+carbohydrate counting, carb counting, carb ratio > diabetes
 `;

@@ -69,4 +69,36 @@ intravitreal injection, eye injection > retina
 # device
 glasses, spectacles, eyeglasses > vision
 contact lenses, contact lens > vision
+# condition, long-term < eye disease
+wet macular degeneration, wet amd, neovascular amd < macular degeneration
+dry macular degeneration, dry amd, geographic atrophy < macular degeneration
+diabetic macular oedema, dmo, diabetic maculopathy < maculopathy, diabetic complication
+central serous retinopathy < retinopathy
+optic neuropathy, optic atrophy, naion > optic nerve
+posterior capsule opacification > cataract surgery
+choroidal naevus > retina
+Charles Bonnet syndrome > visual impairment
+blocked tear duct, nasolacrimal duct obstruction
+# condition, self-limiting < eye disease
+allergic conjunctivitis < conjunctivitis, allergy
+dacryocystitis < infection
+eye injury, hyphaema, globe rupture < injury
+# finding
+drusen > macular degeneration
+cotton wool spots, microaneurysms, retinal haemorrhage > retinopathy
+cup-to-disc ratio, cup disc ratio, disc cupping > glaucoma
+red reflex > eye
+anisocoria, unequal pupils > pupil
+# symptom
+metamorphopsia, distorted vision < visual disturbance
+night blindness < visual disturbance
+# test
+fluorescein angiography < eye test > retina
+Amsler grid, amsler < eye test
+colour vision test, ishihara < eye test
+Schirmer test, schirmer < eye test > dry eye
+# procedure
+YAG capsulotomy, capsulotomy < eye surgery
+squint surgery, strabismus surgery < eye surgery > squint
+enucleation < eye surgery
 `;

@@ -8,8 +8,8 @@ adverse drug reaction, adr, side effect, adverse effect, adverse reaction, intol
 injury, injured, trauma
 complication
 # condition, long-term
-autoimmune disease, autoimmune, autoimmune condition
-genetic condition, genetic disorder, inherited condition, hereditary, inherited
+autoimmune disease, ?autoimmune, autoimmune condition
+genetic condition, genetic disorder, inherited condition, ?hereditary, ?inherited
 disability, disabled
 chronic pain, persistent pain < pain
 chronic fatigue syndrome, cfs, me/cfs, myalgic encephalomyelitis > fatigue

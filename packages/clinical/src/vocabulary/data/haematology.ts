@@ -31,7 +31,7 @@ thrombophilia, clotting disorder, hypercoagulable, clotting tendency > blood clo
  protein C deficiency
  protein S deficiency
  antithrombin deficiency
- antiphospholipid syndrome, aps, apls, hughes syndrome < autoimmune disease
+ antiphospholipid syndrome, apls, hughes syndrome < autoimmune disease
 myeloproliferative neoplasm, mpn, myeloproliferative disorder < blood cancer
  polycythaemia vera, polycythaemia rubra vera
  essential thrombocythaemia, essential thrombocytosis

@@ -127,4 +127,52 @@ colonisation, colonised, decolonisation
 post-exposure prophylaxis, PEP, pepse
 pre-exposure prophylaxis, PrEP > hiv
 contact tracing, partner notification
+# condition, major-event < infection
+viral haemorrhagic fever, ebola, lassa fever < viral infection
+West Nile virus, west nile < viral infection
+Chagas disease, chagas, trypanosomiasis < parasitic infection
+hydatid disease, echinococcus < parasitic infection
+cysticercosis, neurocysticercosis < parasitic infection
+filariasis < parasitic infection
+babesiosis < parasitic infection > tick bite
+ehrlichiosis, anaplasmosis < bacterial infection > tick bite
+leprosy, hansen's disease < bacterial infection
+melioidosis < bacterial infection
+psittacosis < bacterial infection > pet bird
+actinomycosis, actinomyces < bacterial infection
+nocardiosis, nocardia < bacterial infection
+mucormycosis < fungal infection
+candidaemia, invasive candidiasis < candidiasis
+Lemierre syndrome < bacterial infection
+psoas abscess < abscess
+intra-abdominal abscess, intra abdominal collection, pelvic abscess < abscess > abdomen
+opportunistic infection
+lymphogranuloma venereum, lgv infection < chlamydia
+# condition, self-limiting
+lymphadenitis < infection > lymph node
+dysentery < gastroenteritis
+post-viral fatigue < fatigue
+# organism
+coagulase-negative staphylococcus, coagulase negative staph, staph epidermidis, staphylococcus epidermidis < staphylococcus
+viridans streptococcus, strep viridans < streptococcus
+Citrobacter < bacteria
+Stenotrophomonas < bacteria
+Burkholderia < bacteria
+Pasteurella < bacteria
+Yersinia < bacteria
+anaerobes, bacteroides < bacteria
+Gram-negative bacteria, gram negative < bacteria
+Gram-positive bacteria, gram positive < bacteria
+metapneumovirus, hmpv < micro-organism
+parainfluenza < micro-organism
+HTLV < micro-organism
+# finding
+sustained virological response, svr12 > hepatitis c
+seroconversion > serology
+# topic
+antibiotic prophylaxis, prophylactic antibiotics
+malaria prophylaxis, malaria prevention > travel
+outpatient parenteral antibiotic therapy, opat
+sick contact, unwell contact
+quarantine, self isolation, barrier nursing, contact precautions
 `;

@@ -43,7 +43,7 @@ full blood count, fbc, cbc, complete blood count, blood count, fbe, haemogram
  mean cell haemoglobin, mch, mchc, mean corpuscular haemoglobin
  red cell distribution width, rdw
  white cell count, wcc, wbc, white blood cell count, white blood cells, white count, white cells, leukocyte count, leukocytes, total leukocyte count
- neutrophils, neutrophil count, neutrophil, neuts, neut, anc, absolute neutrophil count
+ neutrophils, neutrophil count, neutrophil, neuts, neut, anc #, absolute neutrophil count
  lymphocytes, lymphocyte count, lymphs
  eosinophils, eosinophil count, eos
  monocytes, monocyte count

@@ -1,6 +1,6 @@
 export const MENTAL_HEALTH = `
 # condition, long-term
-mental illness, mental health, mental health problem, psychiatric history, psychiatric illness, psychiatric, mental disorder
+mental illness, mental health problem, mental health condition, ?psychiatric history, psychiatric illness, mental disorder < mental health
  mood disorder, affective disorder
   depression, depressed, depressive, major depression, major depressive disorder, mdd, depressive disorder, depressive episode > phq-9
    postnatal depression, postpartum depression, perinatal depression
@@ -59,7 +59,7 @@ intoxication, intoxicated
 # condition, major-event
 suicide attempt, attempted suicide, parasuicide < suicide risk, self-harm
 # symptom
-suicide risk, suicide, suicidality
+suicide risk, suicide, suicidality < mental health
  suicidal thoughts, suicidal ideation, suicidal, thoughts of suicide, SI, better off dead
 self-harm, self harming, self harmed, dsh, deliberate self harm, self injury, nssi, ?harm herself, ?harm himself, ?hurt herself, ?hurt himself > suicide risk
 homicidal thoughts, homicidal ideation
@@ -91,4 +91,61 @@ opioid substitution therapy, opioid substitution, opioid agonist therapy > opioi
 # topic
 compulsory admission, sectioned, mental health act, involuntary admission, involuntary hold, community treatment order < hospital admission
 safety plan, crisis plan > suicide risk
+# topic
+mental health, psychiatric, psychological, wellbeing
+sleep hygiene > insomnia
+adverse childhood experiences, childhood trauma
+challenging behaviour, challenging behavior
+# condition, long-term
+treatment-resistant depression < depression
+psychotic depression < depression, psychosis
+mixed anxiety and depression < anxiety, depression
+separation anxiety < anxiety
+selective mutism < anxiety
+prolonged grief disorder, complicated grief < mental illness > bereavement
+trichotillomania, hair pulling < mental illness
+skin picking disorder, dermatillomania < mental illness
+narcissistic personality disorder < personality disorder
+avoidant personality disorder < personality disorder
+schizotypal disorder < mental illness
+factitious disorder, munchausen < mental illness
+attachment disorder < mental illness
+drug-induced psychosis < psychosis
+cannabis dependence, cannabis use disorder < drug dependence, cannabis
+cocaine dependence, cocaine use disorder < drug dependence, cocaine
+sensory processing disorder
+dyscalculia
+pica
+# symptom
+intrusive thoughts, obsessions, compulsions > obsessive-compulsive disorder
+rumination, excessive worry
+hypervigilance > post-traumatic stress disorder
+thought disorder, flight of ideas, pressured speech
+grandiosity, grandiose
+apathy, low motivation
+social withdrawal
+impulsivity, impulsive
+inattention, hyperactivity > attention deficit hyperactivity disorder
+craving > addiction
+purging > eating disorder
+low self-esteem, worthlessness
+early morning waking < poor sleep
+flat affect, blunted affect
+baby blues > postnatal period
+# test
+autism assessment, ados, aq 10, m chat > autism
+ADHD rating scale, asrs, conners, vanderbilt > attention deficit hyperactivity disorder
+Young mania rating scale, ymrs > mania
+Hamilton depression rating scale, ham d, madrs > depression
+Yale-Brown obsessive compulsive scale, y bocs > obsessive-compulsive disorder
+SCOFF questionnaire > eating disorder
+insomnia severity index > insomnia
+abnormal involuntary movement scale > dyskinesia
+# procedure
+group therapy, support group < talking therapy
+couples therapy, marriage counselling < talking therapy
+exposure therapy, exposure and response prevention < cognitive behavioural therapy
+interpersonal therapy < talking therapy
+motivational interviewing
+behavioural activation < talking therapy
 `;

@@ -1,7 +1,7 @@
 export const MUSCULOSKELETAL = `
 # condition, long-term
 arthritis, arthritic, arthropathy > joint
- osteoarthritis, oa, degenerative joint disease, djd, wear and tear, osteoarthritic, degenerative changes = wear-and-tear arthritis
+ osteoarthritis, oa, degenerative joint disease, djd, wear and tear, osteoarthritic = wear-and-tear arthritis
  inflammatory arthritis, polyarthritis
   rheumatoid arthritis, RA, rheumatoid < autoimmune disease
   psoriatic arthritis, PsA > psoriasis
@@ -17,7 +17,7 @@ connective tissue disease < autoimmune disease
  myositis, polymyositis, dermatomyositis > muscle
 vasculitis, vasculitic
  giant cell arteritis, gca, temporal arteritis
- granulomatosis with polyangiitis, gpa, wegener
+ granulomatosis with polyangiitis, wegener
  eosinophilic granulomatosis with polyangiitis, egpa, churg strauss
  microscopic polyangiitis
  polyarteritis nodosa
@@ -117,4 +117,74 @@ plaster cast, cast, backslab
 splint, brace, sling, walking boot
 orthotics, orthosis, insoles
 prosthetic limb, artificial leg, prosthetic leg
+# condition, long-term
+knee osteoarthritis, knee oa, oa knee, knee arthritis, gonarthrosis < osteoarthritis > knee
+hip osteoarthritis, hip oa, oa hip, hip arthritis, coxarthrosis < osteoarthritis > hip
+hand osteoarthritis, hand oa, heberden's nodes, bouchard's nodes, thumb base arthritis < osteoarthritis > hand
+palindromic rheumatism < inflammatory arthritis
+enteropathic arthritis < inflammatory arthritis
+mixed connective tissue disease, mctd < connective tissue disease
+inclusion body myositis < myositis
+antisynthetase syndrome < myositis
+IgG4-related disease, igg4 disease
+relapsing polychondritis
+cryoglobulinaemia < vasculitis
+Felty syndrome > rheumatoid arthritis
+diffuse idiopathic skeletal hyperostosis > spine
+Scheuermann's disease > spine
+myofascial pain < chronic pain
+leg length discrepancy > leg
+knock knees, genu valgum > knee
+bow legs, genu varum > knee
+pes cavus, high arches > foot
+fibrous dysplasia > bone
+# condition
+coccydynia, tailbone pain < pain > sacrum
+sacroiliac joint dysfunction, si joint pain < low back pain
+biceps tendinopathy, biceps tendinitis < tendinopathy > shoulder
+gluteal tendinopathy < tendinopathy > hip
+tibialis posterior dysfunction, posterior tibial tendon dysfunction < tendinopathy > ankle
+shoulder instability > shoulder
+osteochondritis dissecans, osteochondral defect > joint
+osteochondroma, enchondroma < benign tumour > bone
+bone cyst < cyst > bone
+mallet finger < injury > finger
+haemarthrosis < bleeding > joint
+non-union, nonunion, malunion, delayed union > fracture
+prosthetic loosening, aseptic loosening > joint replacement
+heterotopic ossification
+wry neck < neck pain
+# finding
+degenerative changes, degenerative change
+osteophyte, bone spur, joint space narrowing > osteoarthritis
+bone erosion, erosive changes > inflammatory arthritis
+dactylitis > psoriatic arthritis
+enthesitis
+rheumatoid nodule < nodule > rheumatoid arthritis
+lytic lesion, sclerotic lesion < lesion > bone
+deformity
+weight bearing, weightbearing, weight bear
+Lachman test, lachman, anterior drawer > knee
+McMurray test, mcmurray > knee
+painful arc, hawkins test, neer test, empty can test > shoulder
+Finkelstein test, finkelstein > wrist
+Schober test, schober > spine
+grip strength > hand
+# test
+Beighton score, beighton > hypermobility
+Oxford joint score, oxford hip score, oxford knee score, womac > osteoarthritis
+Oswestry disability index, oswestry, start back > back pain
+bone turnover markers, p1np, ctx # > osteoporosis
+synovial fluid > joint aspiration
+Cobb angle > scoliosis
+# procedure
+hardware removal, removal of metalwork < orthopaedic surgery
+trapeziectomy < orthopaedic surgery > thumb
+synovectomy < orthopaedic surgery > joint
+shockwave therapy
+hydrodilatation > frozen shoulder
+massage
+# device
+TENS machine, TENS
+cervical collar, neck brace
 `;

@@ -4,7 +4,7 @@ cerebrovascular disease < cardiovascular disease > brain
  stroke, cva, cerebrovascular accident > brain
   ischaemic stroke, cerebral infarct, cerebral infarction, lacunar infarct, lacunar stroke, mca infarct, cerebellar infarct, embolic stroke = a stroke caused by a clot
   haemorrhagic stroke, intracerebral haemorrhage, ich < intracranial haemorrhage = a stroke caused by a bleed
- transient ischaemic attack, TIA, mini stroke, ministroke, ?tia = a mini-stroke
+ transient ischaemic attack, TIA, mini stroke, ministroke = a mini-stroke
  amaurosis fugax
  carotid dissection, vertebral artery dissection
 intracranial haemorrhage, brain bleed, bleed on the brain, brain haemorrhage, intracranial bleed < bleeding > brain = a bleed in the head
@@ -21,7 +21,7 @@ transverse myelitis > spinal cord
 optic neuritis > optic nerve
 cauda equina syndrome, cauda equina > spine
 spinal cord compression, cord compression, mscc > spinal cord
-seizure, convulsion, fitting episode, ?fit, ?fits, postictal, post ictal > epilepsy = a fit
+seizure, convulsion, fitting episode, ?fits, ?a fit, had a fit, postictal, post ictal > epilepsy = a fit
  tonic-clonic seizure, tonic clonic, grand mal, gtcs
  focal seizure, partial seizure
  absence seizure, petit mal
@@ -51,7 +51,7 @@ idiopathic intracranial hypertension, iih, benign intracranial hypertension, pse
 cognitive impairment, cognitive decline, cognitive problem > cognitive test = problems with memory and thinking
  mild cognitive impairment, mci
  dementia, major neurocognitive disorder
-  Alzheimer's disease, alzheimer, alzheimers, alzheimer's dementia
+  Alzheimer's disease, alzheimer, alzheimer's dementia
   vascular dementia
   Lewy body dementia, dementia with lewy bodies, dlb
   frontotemporal dementia, ftd
@@ -60,14 +60,14 @@ cognitive impairment, cognitive decline, cognitive problem > cognitive test = pr
 small vessel disease, white matter changes, microvascular ischaemic changes > brain
 movement disorder
  parkinsonism, parkinsonian
-  Parkinson's disease, parkinson, parkinsons
+  Parkinson's disease, parkinson's
   progressive supranuclear palsy, psp
   multiple system atrophy
  essential tremor < tremor
  dystonia, torticollis
  dyskinesia, tardive dyskinesia
  akathisia
- Huntington's disease, huntington, chorea < genetic condition
+ Huntington's disease, huntington's, chorea < genetic condition
  Tourette syndrome, tourette, tic disorder, tics
  restless legs syndrome, restless legs, rls
 multiple sclerosis, MS, rrms, spms, ppms, demyelination
@@ -77,7 +77,7 @@ myasthenia gravis, myasthenia < autoimmune disease
 myopathy > muscle
  muscular dystrophy, duchenne, myotonic dystrophy < genetic condition
 spinal muscular atrophy < genetic condition
-neuropathy, nerve damage, neuropathic > nerve = nerve damage
+neuropathy, nerve damage > nerve = nerve damage
  peripheral neuropathy, polyneuropathy
   diabetic neuropathy, diabetic peripheral neuropathy < diabetic complication
   Charcot-Marie-Tooth disease, charcot marie tooth < genetic condition
@@ -137,4 +137,74 @@ neurostimulator
  deep brain stimulator, deep brain stimulation, dbs
  vagus nerve stimulator, vns
  spinal cord stimulator
+# condition, long-term
+chronic migraine < migraine
+menstrual migraine < migraine
+cervicogenic headache < headache
+occipital neuralgia < nerve pain
+hemicrania continua, paroxysmal hemicrania < headache
+Dravet syndrome, dravet < epilepsy
+Lennox-Gastaut syndrome, lennox gastaut < epilepsy
+primary progressive aphasia < dementia
+Creutzfeldt-Jakob disease, cjd < dementia
+corticobasal degeneration < parkinsonism
+cerebral amyloid angiopathy < cerebrovascular disease
+CADASIL < cerebrovascular disease, genetic condition
+moyamoya disease, moyamoya < cerebrovascular disease
+spinocerebellar ataxia < genetic condition
+hereditary spastic paraplegia < genetic condition
+small fibre neuropathy < peripheral neuropathy
+mononeuritis multiplex < neuropathy
+Lambert-Eaton syndrome, lambert eaton
+post-polio syndrome > polio
+hemifacial spasm, blepharospasm < movement disorder
+phantom limb pain < nerve pain > amputation
+idiopathic hypersomnia, hypersomnia
+arachnoid cyst < cyst > brain
+# condition
+cranial nerve palsy, third nerve palsy, sixth nerve palsy, fourth nerve palsy > nerve
+brachial plexus injury, brachial neuritis, erb's palsy > nerve
+peroneal nerve palsy > foot drop
+radial nerve palsy, wrist drop > nerve
+tarsal tunnel syndrome < trapped nerve > ankle
+piriformis syndrome > sciatica
+cerebrospinal fluid leak, csf leak, post dural puncture headache, intracranial hypotension
+# condition, major-event
+posterior reversible encephalopathy syndrome < encephalopathy
+autoimmune encephalitis, limbic encephalitis < encephalitis
+progressive multifocal leukoencephalopathy, pml > jc virus
+autonomic dysreflexia > spinal cord injury
+myasthenic crisis > myasthenia gravis
+osmotic demyelination, central pontine myelinolysis
+# symptom
+allodynia, hyperalgesia
+apraxia
+clumsiness, incoordination, poor coordination
+drooling, sialorrhoea
+personality change, behaviour change
+wandering > dementia
+sundowning > dementia
+freezing of gait, shuffling gait, festination > parkinsonism
+phonophobia
+sleep paralysis
+tongue biting > seizure
+# finding
+cranial nerves > neurological examination
+focal neurology, focal deficit, focal neurological deficit, neurological deficit
+pronator drift
+Romberg's sign, romberg
+Kernig's sign, kernig, brudzinski > meningitis
+Tinel's sign, tinel, phalen > carpal tunnel syndrome
+Lhermitte's sign, lhermitte
+dysmetria, dysdiadochokinesia, past pointing > cerebellum
+proprioception, vibration sense
+hemineglect, visual neglect > stroke
+cerebral atrophy, brain atrophy, hippocampal atrophy > brain
+midline shift, mass effect > brain
+seizure free, seizure freedom > epilepsy
+# test
+Parkinson's rating scale, updrs, hoehn and yahr > parkinson's disease
+migraine disability score, midas, hit 6 > migraine
+headache diary > headache
+multiple sleep latency test, mslt > narcolepsy
 `;

@@ -74,7 +74,7 @@ blood cancer, haematological malignancy
   chronic myeloid leukaemia, cml, chronic myelogenous leukaemia
   hairy cell leukaemia
  lymphoma > lymph node
-  Hodgkin lymphoma, hodgkin, hodgkin's lymphoma, hodgkin's disease
+  Hodgkin lymphoma, hodgkin's, hodgkin's lymphoma, hodgkin's disease
   non-Hodgkin lymphoma, nhl, non hodgkin, non hodgkin's lymphoma
    diffuse large B-cell lymphoma, dlbcl
    follicular lymphoma
@@ -109,7 +109,7 @@ no evidence of disease, NED, disease free, cancer free < remission
 dysplasia, dysplastic, atypia, precancerous
 # test
 performance status, ecog, karnofsky
-histology, histopathology, pathology, pathology report, cytology, immunohistochemistry < investigation > biopsy
+histology, histopathology, ?pathology, pathology report, cytology, immunohistochemistry < investigation > biopsy
 tumour genetics, molecular testing, molecular profiling < genetic test
  KRAS, nras
  BRAF
@@ -148,7 +148,7 @@ cancer treatment, anticancer treatment, cancer therapy
   ABVD
   FEC chemotherapy, FEC, FEC-T
   BEP chemotherapy, BEP
- radiotherapy, radiation therapy, radiation, irradiation, xrt, ebrt, imrt, radiation treatment, chemoradiotherapy, chemoradiation
+ radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, chemoradiotherapy, chemoradiation
   brachytherapy
   stereotactic radiotherapy, sbrt, sabr, radiosurgery, gamma knife
   proton therapy, proton beam
@@ -162,4 +162,54 @@ cancer treatment, anticancer treatment, cancer therapy
  chemoembolisation, tace
  radiofrequency ablation, rfa < ablation
  intravesical therapy, intravesical bcg > bladder cancer
+# condition, long-term < cancer
+inflammatory breast cancer < breast cancer
+lobular carcinoma in situ, lcis < carcinoma in situ > breast
+castration-resistant prostate cancer, crpc, mcrpc < prostate cancer
+adrenocortical carcinoma, adrenal cancer > adrenal gland
+ampullary cancer > bile duct
+small bowel cancer > small bowel
+appendix cancer, pseudomyxoma peritonei > appendix
+peritoneal metastases, peritoneal carcinomatosis < metastatic cancer > peritoneum
+leptomeningeal disease < metastatic cancer
+vaginal cancer > vagina
+choriocarcinoma, gestational trophoblastic disease
+salivary gland cancer, adenoid cystic carcinoma < head and neck cancer > salivary gland
+uveal melanoma, ocular melanoma < melanoma > eye
+ependymoma < brain tumour
+hepatoblastoma > liver
+chronic myelomonocytic leukaemia, cmml < leukaemia
+smouldering myeloma, smoldering myeloma < myeloma
+# condition
+immune-related adverse event, irae, checkpoint inhibitor colitis, checkpoint inhibitor pneumonitis < adverse drug reaction > immunotherapy
+cardiotoxicity < adverse drug reaction > heart
+chemotherapy-induced neuropathy, cipn < peripheral neuropathy > chemotherapy
+infusion reaction < adverse drug reaction
+extravasation
+radiation pneumonitis < pneumonitis > radiotherapy
+desmoid tumour < benign tumour
+teratoma < tumour
+# finding
+biochemical recurrence, biochemical relapse < relapse > prostate-specific antigen
+B symptoms > lymphoma
+Deauville score, deauville > pet scan
+standardised uptake value, suvmax, fdg avid > pet scan
+perineural invasion > histology
+granuloma, granulomatous > histology
+hyperplasia
+metaplasia
+benign
+# topic
+cancer screening < screening
+cancer surveillance, survivorship
+curative intent
+# procedure
+heated intraperitoneal chemotherapy, hipec < chemotherapy
+total body irradiation < radiotherapy
+radioligand therapy, lutetium, radium 223 < cancer treatment
+cryoablation, microwave ablation, hifu < ablation
+scalp cooling, cold cap > chemotherapy
+pelvic exenteration < surgery
+omentectomy < abdominal surgery
+metastasectomy < surgery > metastatic cancer
 `;

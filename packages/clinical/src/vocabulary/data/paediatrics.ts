@@ -15,7 +15,7 @@ developmental delay, global developmental delay, delayed milestones > child deve
  motor delay
 stammer, stutter, stammering, stuttering
 cerebral palsy
-birth defect, congenital anomaly, congenital abnormality, congenital
+birth defect, congenital anomaly, congenital abnormality, ?congenital
  spina bifida, neural tube defect, myelomeningocele
  cleft lip and palate, cleft lip, cleft palate
  club foot, clubfoot, talipes > foot
@@ -77,4 +77,47 @@ pulled elbow, nursemaid's elbow < injury > elbow
 growing pains
 breath-holding spell, breath holding
 night terrors
+# condition, long-term
+posterior urethral valves < birth defect > urethra
+imperforate anus, anorectal malformation < birth defect > anus
+duodenal atresia < birth defect > duodenum
+malrotation < birth defect > bowel
+Pierre Robin sequence < birth defect
+polydactyly, syndactyly < birth defect
+macrocephaly > head circumference
+developmental regression > child development
+periventricular leukomalacia > brain
+severe combined immunodeficiency, scid < immunodeficiency
+food protein-induced enterocolitis, fpies < food allergy
+# condition, major-event
+neonatal sepsis < sepsis
+neonatal hypoglycaemia < hypoglycaemia
+intraventricular haemorrhage, ivh < intracranial haemorrhage
+kernicterus > neonatal jaundice
+birth asphyxia > birth history
+multisystem inflammatory syndrome, pims ts, mis c
+Reye syndrome
+# condition, self-limiting
+transient tachypnoea of the newborn, ttn
+erythema toxicum < rash
+cephalohaematoma, caput succedaneum
+umbilical granuloma
+toddler's diarrhoea < diarrhoea
+labial adhesions
+in-toeing, toe walking > gait
+# symptom
+poor feeding, not feeding, feeding difficulty, reduced feeding > infant feeding
+fussy eating, picky eating, picky eater
+tantrums
+inconsolable crying, high pitched cry
+# finding
+fontanelle
+wet nappies, wet diapers > urine output
+innocent murmur, flow murmur < heart murmur
+sacral dimple
+hip examination, barlow test, ortolani > hip dysplasia
+# procedure
+frenotomy, tongue tie division > tongue tie
+# device
+Pavlik harness > hip dysplasia
 `;

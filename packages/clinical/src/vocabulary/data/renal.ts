@@ -98,4 +98,48 @@ catheter, catheterised, catheterisation
  urinary catheter, foley, indwelling catheter, idc, suprapubic catheter, self catheterisation, twoc > bladder
 ureteric stent, jj stent, ureteral stent, double j stent < stent
 arteriovenous fistula, av fistula, avf, dialysis access > haemodialysis
+# condition, long-term
+hypertensive nephropathy, nephrosclerosis, hypertensive kidney disease < kidney disease
+nephrocalcinosis < kidney disease
+medullary sponge kidney < kidney disease
+duplex kidney, duplex collecting system < birth defect > kidney
+renal scarring < kidney disease
+thin basement membrane disease < kidney disease
+Goodpasture syndrome, anti gbm disease < glomerulonephritis
+renal bone disease, renal osteodystrophy, ckd mbd > chronic kidney disease
+cardiorenal syndrome > heart failure, renal impairment
+Gitelman syndrome, bartter syndrome < kidney disease
+cystinuria > kidney stone
+angiomyolipoma < benign tumour > kidney
+pelviureteric junction obstruction, puj obstruction, upj obstruction > kidney
+bladder outlet obstruction, bladder outflow obstruction > bladder
+recurrent urinary tract infection, recurrent uti, recurrent cystitis < urinary tract infection
+chronic pelvic pain syndrome, chronic prostatitis < chronic pain
+# condition, major-event
+contrast nephropathy, contrast induced nephropathy < acute kidney injury > contrast medium
+calciphylaxis
+Fournier's gangrene < necrotising fasciitis
+# condition, self-limiting
+catheter-associated urinary tract infection, cauti < urinary tract infection > urinary catheter
+# symptom
+haematospermia, blood in semen
+frothy urine, foamy urine > proteinuria
+cloudy urine, smelly urine, offensive urine
+incomplete emptying < urinary symptoms
+# finding
+renal angle tenderness, cva tenderness, costovertebral angle tenderness > kidney
+urinary casts, red cell casts, granular casts > urinalysis
+raised PSA, elevated psa, high psa > prostate-specific antigen
+# test
+dialysis adequacy, kt/v > dialysis
+bladder diary, frequency volume chart > bladder
+# procedure
+pyeloplasty < surgery > kidney
+urethroplasty, urethral dilatation, urethrotomy < surgery > urethra
+bladder training, bladder retraining > bladder
+vasectomy reversal < surgery > vasectomy
+# device
+continence pads, incontinence pads > incontinence
+penile prosthesis < implant > erectile dysfunction
+artificial urinary sphincter < implant > urinary incontinence
 `;

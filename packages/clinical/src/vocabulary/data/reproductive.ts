@@ -17,7 +17,7 @@ menopause, menopausal, postmenopausal, post menopausal
 contraception, birth control, contraceptive, family planning
  condom, barrier contraception
  emergency contraception, morning after pill
- contraceptive pill, ?the pill, ocp, cocp, oral contraceptive, mini pill, combined pill, progestogen only pill, birth control pill
+ contraceptive pill, ?the pill, on the pill, ocp, cocp, oral contraceptive, mini pill, combined pill, progestogen only pill, birth control pill
  contraceptive injection, depo injection, depo provera
  contraceptive patch
  vaginal ring
@@ -36,7 +36,7 @@ pelvic organ prolapse, ?prolapse, uterine prolapse, vaginal prolapse, cystocele,
 vaginal atrophy, atrophic vaginitis, genitourinary syndrome of menopause > menopause
 premenstrual syndrome, pms, pmdd, premenstrual dysphoric disorder
 vulvodynia, vaginismus
-infertility, subfertility, fertility, infertile
+infertility, subfertility, ?fertility, infertile
 # condition
 menstrual problem, period problem, abnormal uterine bleeding, aub > menstruation
  heavy periods, menorrhagia, heavy menstrual bleeding, hmb = heavy periods
@@ -139,4 +139,54 @@ breast surgery < surgery > breast
  breast reconstruction, diep flap
  breast reduction
 gender-affirming surgery, gender reassignment < surgery > gender identity
+# condition, long-term
+recurrent miscarriage, recurrent pregnancy loss < miscarriage
+Asherman syndrome > uterus
+bicornuate uterus, septate uterus < birth defect > uterus
+hydrosalpinx, blocked tubes > fallopian tube
+azoospermia, oligospermia, low sperm count > infertility
+anovulation > infertility
+sexual dysfunction, anorgasmia
+vulval intraepithelial neoplasia > vulva
+# condition
+ovulation pain, mittelschmerz < pelvic pain
+cervicitis > cervix
+tubo-ovarian abscess < abscess, pelvic inflammatory disease
+duct ectasia > breast
+intraductal papilloma < benign tumour > breast
+fat necrosis > breast
+threatened miscarriage > pregnancy
+# condition, major-event < pregnancy complication
+rhesus disease, haemolytic disease of the newborn, isoimmunisation > rhesus status
+uterine rupture > uterus
+cord prolapse
+vasa praevia
+amniotic fluid embolism
+twin-to-twin transfusion syndrome > multiple pregnancy
+obstructed labour, failure to progress > labour
+# finding
+reduced fetal movements, rfm, decreased fetal movement < fetal movements
+cephalic presentation > pregnancy
+rupture of membranes, srom, waters broke > labour
+amniotic fluid, liquor volume > pregnancy
+lochia > postnatal period
+nipple inversion, inverted nipple, peau d'orange > breast
+microcalcification < calcification > mammogram
+# test
+endometrial thickness > endometrium
+crown-rump length, crl > pregnancy scan
+estimated fetal weight, efw > pregnancy scan
+Bishop score > labour
+Kleihauer test, kleihauer > rhesus status
+antral follicle count > infertility
+# topic
+ovulation, ovulating
+birth plan > childbirth
+surrogacy, egg donation, sperm donation < fertility treatment
+natural family planning, fertility awareness < contraception
+# procedure
+external cephalic version, ecv > breech
+membrane sweep > labour
+ovulation induction < fertility treatment
+uterine artery embolisation < embolisation > fibroids
 `;

@@ -88,4 +88,41 @@ inhaler technique
 CPAP, continuous positive airway pressure, apap > sleep apnoea
 spacer, aerochamber, volumatic
 nebuliser, neb, nebulised
+# condition, long-term
+eosinophilic asthma < asthma
+cough-variant asthma < asthma
+central sleep apnoea, cheyne stokes < sleep apnoea
+organising pneumonia, cryptogenic organising pneumonia < interstitial lung disease
+non-specific interstitial pneumonia, nsip < interstitial lung disease
+bronchiolitis obliterans < lung disease
+lymphangioleiomyomatosis < lung disease
+tracheomalacia > trachea
+tracheal stenosis, subglottic stenosis > trachea
+vocal cord dysfunction, inducible laryngeal obstruction > larynx
+diaphragm paralysis, phrenic nerve palsy > diaphragm
+# condition, major-event
+lung abscess < abscess > lung
+pneumomediastinum > mediastinum
+pulmonary contusion < injury > lung
+pulmonary haemorrhage < bleeding > lung
+fat embolism
+airway obstruction > airway
+respiratory depression
+# finding
+room air, on air, on RA > oxygen saturation
+respiratory distress, work of breathing, accessory muscle use, intercostal recession, retractions
+apnoea, apnoeic
+airflow obstruction, obstructive pattern > spirometry
+restrictive pattern > spirometry
+bronchodilator reversibility, reversibility > spirometry
+hilar lymphadenopathy, mediastinal lymphadenopathy < lymphadenopathy > chest
+honeycombing > pulmonary fibrosis
+cavitation, cavitating lesion > lung
+subcutaneous emphysema, surgical emphysema
+dullness to percussion
+# test
+total lung capacity, lung volumes, plethysmography < lung function test
+bronchial challenge test, methacholine challenge < lung function test > asthma
+# device
+mandibular advancement device > sleep apnoea
 `;

@@ -100,4 +100,58 @@ wound care, dressing change, dressings, negative pressure wound therapy, wound v
 debridement, debrided
 incision and drainage, i&d
 sutures, stitches, sutured, staples, steri strips
+# condition, long-term
+chronic urticaria, chronic spontaneous urticaria, dermographism < urticaria
+perioral dermatitis < skin condition
+palmoplantar pustulosis, pustular psoriasis < psoriasis
+epidermolysis bullosa < skin condition, genetic condition
+necrobiosis lipoidica < skin condition
+polymorphic light eruption < skin condition > photosensitivity
+Darier disease < skin condition
+porokeratosis < skin condition
+frontal fibrosing alopecia, lichen planopilaris, scarring alopecia < hair loss
+rhinophyma < rosacea
+# condition, self-limiting
+eczema herpeticum < skin infection > eczema
+staphylococcal scalded skin syndrome < skin infection
+erythrasma < skin infection
+lymphangitis < infection
+pubic lice < sexually transmitted infection
+bed bugs, bedbug < insect bite
+cutaneous larva migrans < parasitic infection
+fixed drug eruption < drug rash
+acute generalised exanthematous pustulosis, agep < drug rash
+radiation dermatitis > radiotherapy
+moisture lesion, moisture associated skin damage
+injection site reaction < adverse drug reaction
+panniculitis
+Sweet syndrome
+# finding
+papule, papular
+pustule, pustular
+macule
+comedones, comedone, blackheads > acne
+milia
+excoriation, excoriated
+lichenification
+desquamation, peeling skin
+induration, indurated
+pus, purulent, exudate
+granulation tissue, slough, eschar > wound
+hyperpigmentation, pigmentation
+hypopigmentation, depigmentation
+telangiectasia, thread veins, spider veins
+livedo reticularis, livedo
+mottling, mottled
+malar rash, butterfly rash < rash > lupus
+cafe-au-lait spots, cafe au lait
+nail pitting, onycholysis, nail dystrophy > nail
+koilonychia > nail
+splinter haemorrhages > nail
+skin turgor > dehydration
+skin type, fitzpatrick
+# procedure
+nail avulsion, nail surgery < minor surgery > nail
+photodynamic therapy, pdt
+sun protection, sunscreen, sun cream
 `;

@@ -147,4 +147,30 @@ consent, consented
 organ donation, organ donor
 blood donation, blood donor
 death, died, deceased, passed away, ?die
+# social
+pilot, cabin crew < occupation
+retail worker, shop assistant, cashier, shopkeeper < occupation
+cleaner, janitor, caretaker < occupation
+postal worker, postman, mail carrier, courier < occupation
+security guard < occupation
+musician, singer < occupation
+fisherman, seafarer < occupation
+homemaker, housewife, stay at home < occupation
+volunteering, volunteer, voluntary work
+maternity leave, paternity leave, parental leave
+occupational health > occupation
+noise exposure < occupational exposure
+scuba diving, diver < exercise
+intermittent fasting < diet
+Mediterranean diet < diet
+high-fibre diet, high fibre < diet
+renal diet, low potassium diet < diet
+fluid intake, oral intake
+child custody, custody
+stairs > housing
+meals on wheels < care package
+day centre < care package
+carer strain, caregiver burden, carer stress, carer's assessment > carer
+hospital transport, patient transport
+screen time
 `;

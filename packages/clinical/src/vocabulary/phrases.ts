@@ -1,0 +1,39 @@
+import { EVERYDAY_WORDS, LOOK_ALIKES } from './data/look-alikes.ts';
+import type { Phrase } from './phrase-matcher.ts';
+import { sitePhrasesOf } from './site-phrases.ts';
+import type { Row } from './table.ts';
+
+export const NO_CONCEPT = '';
+
+const listed = (table: string) => table.trim().split(/, |\n/);
+
+/** Everything the matcher looks for, with concept ids as values. */
+export function phrasesOf(rows: Row[]): Phrase<string>[] {
+  const everydayWords = new Set(listed(EVERYDAY_WORDS));
+  const sites = new Set(
+    rows
+      .filter(({ kind }) => kind === 'anatomy')
+      .flatMap(({ terms }) => terms.map(({ text }) => text)),
+  );
+  const phrases: Phrase<string>[] = listed(LOOK_ALIKES).map((text) => ({
+    text,
+    value: NO_CONCEPT,
+  }));
+
+  for (const { id: value, terms } of rows) {
+    for (const term of terms) {
+      phrases.push({ ...term, value });
+      for (const text of sitePhrasesOf(term.text, sites))
+        phrases.push({ text, value });
+      // People type questions without capitals: "has she had a pe".
+      if (
+        term.exactCase &&
+        !term.beforeColon &&
+        !everydayWords.has(term.text.toLowerCase())
+      ) {
+        phrases.push({ text: term.text, value, onlyInQuestions: true });
+      }
+    }
+  }
+  return phrases;
+}

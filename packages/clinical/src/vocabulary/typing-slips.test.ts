@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+import { correctSlip } from './index.ts';
+
+it.each([
+  ['diabtes', 'diabetes'],
+  ['astham', 'asthma'],
+  ['Colonscopy', 'colonoscopy'],
+  ['cholestrol', 'cholesterol'],
+  ['hemoglobbin', 'haemoglobin'],
+  ['hypothyriodism', 'hypothyroidism'],
+])('corrects %s to %s', (typed, meant) => {
+  expect(correctSlip(typed)).toBe(meant);
+});
+
+it.each([
+  'asthma',
+  'anemia',
+  'strike',
+  'dancer',
+  'xqzvwkjh',
+  'hyperthermic',
+  'afb',
+])('leaves %s alone', (typed) => {
+  expect(correctSlip(typed)).toBeUndefined();
+});
