@@ -1,1 +1,5 @@
+export { reconcileAllergies } from './allergies.ts';
+export { extractFacts } from './extract-facts.ts';
+export { reconcileMedicines } from './medicines/reconcile.ts';
+export { reconcileProblems } from './problems.ts';
 export type * from './types.ts';

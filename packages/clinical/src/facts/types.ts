@@ -23,8 +23,10 @@ export type MedicineAction =
   /** Intended, but not yet taken: "will start next month", "start X if no better". */
   | 'planned'
   | 'considered'
-  /** Declined, contraindicated, advised against or not taken. */
+  /** Declined, contraindicated or advised against. */
   | 'avoided'
+  /** Said not to be taken, which ends it if it was. */
+  | 'not-taking'
   | 'allergy'
   | 'other-person'
   /** Named, with nothing to show whether it is taken. */
@@ -42,7 +44,7 @@ export type Dosage = {
 export type MedicineFact = Found &
   Dosage & {
     kind: 'medicine';
-    /** As written, in lower case. */
+    /** The name that was used, generic or brand, in lower case. */
     name: string;
     ingredients: string[];
     classes: string[];
@@ -54,8 +56,14 @@ export type MedicineFact = Found &
     indication?: string;
     /** Set when it is a course that ends by itself. */
     courseDays?: number;
-    /** Set when it is an item of a medication list; a `complete` list names everything taken. */
-    list?: 'complete' | 'partial';
+    /** Set when it is an item of a medication list; all but a `partial` list name everything taken. */
+    list?: 'discharge' | 'complete' | 'partial';
+    /** The text says that it is for the long term. */
+    longTerm?: boolean;
+    /** The text says outright that it is taken now, which settles a conflict. */
+    confirmed?: boolean;
+    /** It was switched to, from a medicine that the sentence does not name. */
+    replaces?: boolean;
   };
 
 export type ProblemStatus =
@@ -69,11 +77,13 @@ export type ProblemStatus =
 
 export type ProblemFact = Found & {
   kind: 'problem';
-  /** A concept of the vocabulary: a condition or a procedure. */
+  /** A concept of the vocabulary: a condition, a procedure or a device. */
   id: string;
   /** As written. */
   name: string;
   status: ProblemStatus;
+  /** It was ruled out as a diagnosis, and not just denied on the day. */
+  firm?: boolean;
   side?: 'left' | 'right' | 'bilateral';
 };
 
@@ -149,7 +159,7 @@ export type Problem = {
   side?: ProblemFact['side'];
   since: string;
   lastSeen: string;
-  /** The fact that set the status first, then the first and the latest mention. */
+  /** The fact that set the status, then the latest mention. */
   sources: Dated<ProblemFact>[];
 };
 

@@ -19,4 +19,4 @@ export {
   type Span,
 } from './span.ts';
 export { tidy } from './tidy.ts';
-export { words, type Word } from './words.ts';
+export { usSpelling, words, type Word } from './words.ts';

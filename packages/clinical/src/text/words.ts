@@ -23,6 +23,10 @@ const US_SPELLINGS: [RegExp, string][] = [
   [/^maneuvre/, 'maneuver'],
 ];
 
+/** A lower-case word as it is spelt in the US. */
+export const usSpelling = (word: string) =>
+  US_SPELLINGS.reduce((spelt, [uk, us]) => spelt.replace(uk, us), word);
+
 const LONGEST_ABBREVIATION = 3;
 const STEMS_KEPT = 50_000;
 const stems = new Map<string, string>();
@@ -32,9 +36,7 @@ function stemOf(word: string): string {
   let stem = stems.get(word);
   if (stem === undefined) {
     if (stems.size >= STEMS_KEPT) stems.clear();
-    stem = stemmer(
-      US_SPELLINGS.reduce((spelt, [uk, us]) => spelt.replace(uk, us), word),
-    );
+    stem = stemmer(usSpelling(word));
     stems.set(word, stem);
   }
   return stem;

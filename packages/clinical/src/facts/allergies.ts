@@ -1,0 +1,309 @@
+import { findDrugs, type DrugMention } from '../drugs/index.ts';
+import { cueFinder, overlaps, within, type Span } from '../text/index.ts';
+import { conceptOf } from '../vocabulary/index.ts';
+import {
+  ALLERGY_CUES,
+  CAUSE_FOLLOWS,
+  CAUSE_PRECEDES,
+} from './data/allergy-cues.ts';
+import {
+  bounds,
+  quote,
+  rangeOf,
+  statedDateOf,
+  wordsBetween,
+  type Reading,
+  type ReadSentence,
+  type TokenRange,
+} from './reading.ts';
+import type { AllergyFact, Dated, DatedFact, ProseAllergy } from './types.ts';
+
+type Substance = Span &
+  TokenRange &
+  Pick<DrugMention, 'ingredients' | 'classes' | 'isClass'>;
+type AllergyCue = ReturnType<typeof findCues>[number];
+
+const findCues = cueFinder(ALLERGY_CUES);
+
+const ALLERGY_LABEL = /allerg|^adrs?$|adverse (?:drug )?reactions|intoleran/;
+const NOT_A_LIST_LABEL = /rhinitis|clinic|test|asthma|conjunctivitis|seasonal/;
+const JOINERS = new Set([',', 'and', 'or', '&', '/', '+', ';']);
+const ENDS_LIST =
+  /^(?:so|but|therefore|instead|however|tolerat\w+|start\w*|giv\w+|gave|prescrib\w+|us\w+|tak\w+|on|continu\w+|tr(?:y|ied|eat\w*)|switch\w*|chang\w+|for|plan|rx|will|meds|medications?|dh|needs?|has|had|fine|ok)$/;
+const PRESCRIPTION =
+  /^[^,;(]{0,12}\d\s?(?:mg|mcg|g|units)\b|^\s+(?:instead|started|given|prescribed|commenced|issued|tds|bd|od|qds|for|is|was|tolerated)\b/i;
+const LONGEST_GAP = 3;
+const LONGEST_STORY = 9;
+
+function substancesIn(
+  { text }: Reading,
+  sentence: ReadSentence,
+  concepts: (Span & { id: string })[],
+): Substance[] {
+  const drugs = findDrugs(text.slice(sentence.start, sentence.end), {
+    loose: true,
+    fuzzy: true,
+  }).map((drug) => ({
+    ...drug,
+    start: drug.start + sentence.start,
+    end: drug.end + sentence.start,
+  }));
+  const others = within(concepts, sentence)
+    .filter(
+      (found) =>
+        conceptOf(found.id)!.kind === 'substance' &&
+        !drugs.some((drug) => overlaps(drug, found)),
+    )
+    .map((found) => ({
+      ...bounds(found),
+      ingredients: [],
+      classes: [],
+      isClass: false,
+    }));
+  return [...drugs, ...others]
+    .sort((a, b) => a.start - b.start)
+    .map((each) => ({ ...each, ...rangeOf(sentence.tokens, each) }));
+}
+
+/** The substances listed from a place onwards: "penicillin (rash), codeine and latex". */
+function listedFrom(
+  { text }: Reading,
+  { tokens, end }: ReadSentence,
+  from: number,
+  substances: Substance[],
+): Substance[] {
+  const listed: Substance[] = [];
+  for (const substance of substances.filter(({ first }) => first >= from)) {
+    const gap = wordsBetween(
+      tokens,
+      listed.at(-1)?.next ?? from,
+      substance.first,
+    );
+    const outside = gap
+      .join(' ')
+      .replace(/\([^)]*\)/g, '')
+      .split(' ')
+      .filter(Boolean);
+    const isJoined = listed.length
+      ? JOINERS.has(outside.at(-1) ?? '') || outside.at(-1) === '('
+      : outside.length <= LONGEST_GAP || JOINERS.has(outside.at(-1)!);
+    const isPrescribed =
+      listed.length > 0 && PRESCRIPTION.test(text.slice(substance.end, end));
+    if (
+      !isJoined ||
+      isPrescribed ||
+      outside.length > LONGEST_STORY ||
+      outside.some((word) => ENDS_LIST.test(word))
+    )
+      break;
+    listed.push(substance);
+  }
+  return listed;
+}
+
+function subjectsOf(
+  reading: Reading,
+  sentence: ReadSentence,
+  cue: AllergyCue,
+  substances: Substance[],
+): Substance[] {
+  const { tokens } = sentence;
+  const before = substances.findLast(({ next }) => next <= cue.first);
+  const after = substances.find(({ first }) => first >= cue.next);
+  const lead = before && wordsBetween(tokens, before.next, cue.first);
+  const tail = after && wordsBetween(tokens, cue.next, after.first);
+  const touches =
+    lead && lead.every((word) => ['(', '-', ':', 'drug'].includes(word));
+  switch (cue.roles[0]) {
+    case 'allergicTo':
+    case 'intolerantOf':
+      return lead?.length === 0 && tokens[cue.next - 1]!.word !== 'to'
+        ? [before!]
+        : listedFrom(reading, sentence, cue.next, substances);
+    case 'allergy':
+    case 'intolerance':
+      if (touches)
+        return substances.filter(
+          (each) =>
+            each === before ||
+            (each.next === before!.first - 1 &&
+              ['and', '/'].includes(tokens[each.next]!.word)),
+        );
+      return tail && tail.every((word) => word === '(')
+        ? listedFrom(reading, sentence, after.first, substances)
+        : [];
+    case 'reaction': {
+      const isTreatment = (words: string[]) =>
+        words.some((word) =>
+          /^(?:treat|improv|settl|resolv|respond|respons|clear|better|help|for$|no$|start$|;)/.test(
+            word,
+          ),
+        );
+      if (
+        tail &&
+        tail.length <= LONGEST_STORY &&
+        !isTreatment(tail) &&
+        CAUSE_FOLLOWS.test(tail.join(' ')) &&
+        !relieves(after)
+      )
+        return [after];
+      return lead &&
+        lead.length <= LONGEST_STORY &&
+        !isTreatment(lead) &&
+        CAUSE_PRECEDES.test(lead.join(' ')) &&
+        !relieves(before)
+        ? [before]
+        : [];
+    }
+    default:
+      return [];
+  }
+}
+
+/** Named beside a reaction, these are its treatment and not its cause. */
+const relieves = ({ classes, ingredients }: Substance) =>
+  ingredients.includes('adrenaline') ||
+  classes.some((id) =>
+    ['antihistamine', 'corticosteroid', 'emollient', 'bronchodilator'].includes(
+      id,
+    ),
+  );
+
+const STATED_REACTION =
+  /^\s*(?:allergy\s*)?(?:\(([^()]{2,60})\)|[-–:]\s+([^,;.]{2,60}))/i;
+
+function readSentence(
+  reading: Reading,
+  sentence: ReadSentence,
+  concepts: (Span & { id: string })[],
+): AllergyFact[] {
+  const { text } = reading;
+  const cues = findCues(sentence.tokens);
+  const isListed =
+    sentence.kind !== 'heading' &&
+    ALLERGY_LABEL.test(sentence.section) &&
+    !NOT_A_LIST_LABEL.test(sentence.section);
+  if (!cues.length && !isListed) return [];
+  const substances = substancesIn(reading, sentence, concepts);
+  const common = { kind: 'allergy', sentence: bounds(sentence) } as const;
+  const has = (role: string) => cues.filter((cue) => cue.roles[0] === role);
+  const isMeant = (span: Span) => {
+    const { hypothetical, otherPerson } = reading.assertionOf(span);
+    return !hypothetical && !otherPerson;
+  };
+  const isDisproved = has('disproved').some(
+    (cue) => isMeant(cue) && !reading.assertionOf(cue).negated,
+  );
+
+  const statuses = new Map<Substance, AllergyFact['status']>();
+  if (isListed && !has('noneKnown').length)
+    for (const each of listedFrom(reading, sentence, 0, substances))
+      statuses.set(each, 'allergic');
+  for (const cue of cues.filter(isMeant)) {
+    for (const substance of subjectsOf(reading, sentence, cue, substances)) {
+      const isDenied = reading.assertionOf(
+        cue.first < substance.first ? cue : substance,
+      ).negated;
+      if (isDenied && cue.roles[0] === 'reaction') continue;
+      if (!statuses.has(substance) || isDenied)
+        statuses.set(
+          substance,
+          isDenied
+            ? 'denied'
+            : cue.roles[0]!.startsWith('intoleran')
+              ? 'intolerant'
+              : 'allergic',
+        );
+    }
+  }
+  if (
+    isDisproved &&
+    /allerg|challenge|label/i.test(text.slice(sentence.start, sentence.end))
+  ) {
+    for (const substance of statuses.size
+      ? [...statuses.keys()]
+      : substances.slice(0, 1))
+      statuses.set(substance, 'disproved');
+  }
+
+  const reaction = has('reaction').find(
+    (cue) => !reading.assertionOf(cue).negated,
+  );
+  const facts = [...statuses].map(([substance, status]): AllergyFact => {
+    const stated = STATED_REACTION.exec(
+      text.slice(substance.end, sentence.end),
+    );
+    const { ingredients, classes, isClass } = substance;
+    return {
+      ...common,
+      ...bounds(substance),
+      statedDate: statedDateOf(sentence, substance),
+      substance: quote(text, substance).toLowerCase(),
+      ingredients,
+      classes,
+      isClass,
+      status,
+      reaction:
+        stated?.[1] ??
+        stated?.[2] ??
+        (reaction && statuses.size === 1
+          ? quote(text, reaction).toLowerCase()
+          : undefined),
+    };
+  });
+  const none = has('noneKnown').map((cue): AllergyFact => ({
+    ...common,
+    ...bounds(cue),
+    substance: '',
+    ingredients: [],
+    classes: [],
+    isClass: false,
+    status: 'denied',
+  }));
+  return [...facts, ...none];
+}
+
+export const extractAllergies = (
+  reading: Reading,
+  concepts: (Span & { id: string })[],
+): AllergyFact[] =>
+  reading.sentences.flatMap((sentence) =>
+    readSentence(reading, sentence, concepts),
+  );
+
+/** Allergies that only the text records. A denial cancels nothing; only a test or a removed label disproves one. */
+export function reconcileAllergies(facts: DatedFact[]): ProseAllergy[] {
+  const allergies = new Map<string, ProseAllergy>();
+  for (const fact of facts.filter(
+    (each): each is Dated<AllergyFact> =>
+      each.kind === 'allergy' && !each.restated,
+  )) {
+    const { substance, ingredients, classes, isClass, status, reaction } = fact;
+    if (status === 'denied') continue;
+    const key = isClass ? classes[0]! : ingredients.join('+') || substance;
+    const known = allergies.get(key);
+    if (!known) {
+      allergies.set(key, {
+        substance,
+        ingredients,
+        classes,
+        isClass,
+        status,
+        reaction,
+        since: fact.statedDate ?? fact.date,
+        sources: [fact],
+      });
+      continue;
+    }
+    const isRecounted =
+      known.status === 'disproved' &&
+      (known.sources.at(-1)!.entryId === fact.entryId ||
+        fact.statedDate !== undefined);
+    const isWeaker =
+      status === 'intolerant' || (status === 'disproved' && fact.date === '');
+    if (!isRecounted && !isWeaker) known.status = status;
+    known.reaction ??= reaction;
+    known.sources.push(fact);
+  }
+  return [...allergies.values()];
+}

@@ -1,0 +1,84 @@
+import { wordSet } from '../../text/index.ts';
+
+const NOT = `not|never|didnt|doesnt|dont|hasnt|havent|isnt|wasnt|wont|shouldnt|mustnt|cannot|cant`;
+const UNITS = `hours|hrs|h|day|days|d|week|weeks|wk|wks|month|months|year|years`;
+const COUNT = `#|a|one|two|three|four|five|six|eight|twelve|a_few`;
+
+/** What is done with a medicine. The notation is that of `cueFinder`. */
+export const MEDICINE_VERBS = {
+  start: `
+    start|starts|started|starting|commence|commenced|commencing|begin|began|begun|initiate|initiated|initiating|initiation [him|her|you|patient] [on|with],
+    add|added|adding|addition|introduce|introduced|introducing [in|on], prescribe|prescribed|prescribing|prescription|script|rx|rxd|issue|issued|supplied|dispensed [for],
+    try, trial|trialling, put|placed|putting [him|her|you] on, treat|treating [him|her|it|this] with, give|giving, order|ordered, recommend|recommended|advise|advised,
+    discharged [home] on|with, home on|with, load|loaded [with], cover with, agreed|agrees to, opted for, chose, new, fitted|inserted`,
+  take: `
+    take|takes|taking, use|uses|using, on, continue|continues|continued|continuing|cont|ct|c/w [on|with], carry|carries|carrying on [with],
+    remain|remains|stay|stays|staying|keep|kept|maintain|maintained|stable|established [on], refill|refilled|renew|renewed|reissued|reauthorised|reauthorized,
+    tolerating|tolerates, compliant|adherent with|to, controlled|managed|managing with|on|by, despite, receiving|receives, is|being treated with,
+    unchanged, as before, no change|changes [to|in], same [dose], ongoing, lifelong, on repeat, repeat, helping|helps|working`,
+  confirm: `currently taking|takes|using|uses|on, confirms|confirmed [he|she] [is] taking|takes|on`,
+  change: `
+    increase|increased|increasing|incr|inc|raise|raised|uptitrate|uptitrated|up_titrate|up_titrated|titrate|titrated|titrating|double|doubled|doubling|↑ [up],
+    reduce|reduced|reducing|reduction|decrease|decreased|decreasing|lower|lowered|halve|halved|halving|cut|↓ [down|back], adjust|adjusted, up|down|back to, upped, step|stepped up|down,
+    wean|weaning|taper|tapering|tapered`,
+  switch: `switch|switched|switching|swap|swapped|swapping|change|changed|changing|convert|converted|transition|transitioned|move|moved|replace|replaced|replacing|substitute|substituted [over] [from]`,
+  restart: `
+    restart|restarted|restarting|re_start|re_started|resume|resumed|resuming|resumption|recommence|recommenced|reintroduce|reintroduced|reinstate|reinstated|reinitiated [on], back on`,
+  give: `given|gave|administer|administered|received|injected|infused|took|taken|treated_with|injection_of|bolus`,
+  hold: `
+    hold|held|holding|withhold|withheld|withholding|pause|paused|pausing|suspend|suspended|omit|omitted|interrupt|interrupted [off], on hold,
+    temporarily stop|stopped|discontinue|discontinued, stop|stopped|discontinued temporarily, break|holiday from`,
+  stop: `
+    stop|stops|stopped|stopping|discontinue|discontinued|discontinuing|discontinuation|cease|ceased|cessation|withdraw|withdrawn|withdrew|deprescribe|deprescribed|dc|dcd|d/c|d/cd|d/c_d|d/ced|quit|terminated|abandoned|cancelled|canceled,
+    [come|came|coming|taken|take|took|weaned|tapered|tailed|now|been|stay|stays|remains] [him|her|herself|himself] off, no more|further, gave|given up [on], removed|remove, binned,
+    no longer [needed|required|indicated|needs|requires|on|taking|takes|using|uses], not tolerated, ${NOT} tolerate, couldnt|could_not|unable_to tolerate`,
+  complete: `complete|completed|completing|completion|finish|finished|ended, last|final dose|injection|cycle [of], course done|over`,
+  avoid: `
+    avoid|avoids|avoided|avoiding|avoidance, contraindicated|contraindication [to], declined|declines|decline|refused|refuses|refusing, advised|decided against,
+    not for|indicated|suitable|appropriate|recommended|needed|required|keen_on|a_candidate_for, unsuitable [for], no need|indication|role for, ${NOT} want, rather than,
+    hold|holding off on, resistant to, defer|deferred`,
+  past: `
+    was|were|had_been [previously|initially|originally|briefly] on|taking|using, previously|formerly|initially [on|taking|took|used|tried|treated_with|prescribed],
+    used to take|use|be_on, tried, previous|prior|past, failed, after|following|post, history of, s/p, status post, overdose|od_of`,
+  consider: `consider|considered|considering|discuss|discussed|discussing|offer|offered|option|options|suggest|suggested, candidate|eligible for, asked|asks|asking|think|thinking about, interested in, wants|requests|requesting`,
+  /** Looks like a verb of these and is none. */
+  inert: `
+    stop|stopped|stopping|quit|gave_up|given_up smoking|drinking|work|working|driving|breastfeeding|alcohol, smoking cessation,
+    on examination|exam|admission|arrival|review|balance|exertion|average, off work|sick|food|legs|feet|label, on and off, blood|bloods taken, take care, follow up`,
+};
+
+/** How a verb is meant. */
+export const MEDICINE_MOODS = {
+  not: `${NOT}, no need|plan|plans|reason|indication to|for, without, nor, no, rather than`,
+  tentative: `
+    consider|considered|considering|consideration|may|might|could|would|possibly|maybe|perhaps|whether|option|options|discuss|discussed|offer|offered|suggest|suggested|?,
+    wants|wishes|keen|like|hoping|hopes|tempted|aim|aiming|asked|asks|asking|scope|room|able to, thinking|think|asked|asks|asking|talked about|of, view to`,
+  unwilling: `declined|declines|refused|refuses|reluctant|unwilling, not keen, ${NOT} want|wish, rather not, decided|advised against`,
+  condition: `if|unless, in case, in the event, should he|she|it|symptoms|this|there, sick day, when unwell|ill`,
+  later: `
+    next week|month|year|visit|time|appointment|step, in ${COUNT} ${UNITS}, in # / #, after ${COUNT} ${UNITS}, after # / #, then, later, eventually, in future|the_future|due_course,
+    once|when|pending|awaiting, ${UNITS} before|prior|pre|after|post, before|after [the] surgery|operation|procedure|op, post op, due to start, planned|scheduled`,
+  inert: `
+    if needed|required|necessary|tolerated|possible, when needed|required, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in may`,
+};
+
+/** May stand between a verb and its medicine. */
+export const FILLERS = wordSet(`
+  the a an her his their your my our its him you all both any some this that these of with also just only now today back again
+  dose doses dosage tablet tablets tab tabs capsule capsules caps therapy treatment regimen medication course courses short
+  low high higher lower full max maximum small regular usual current daily long term maintenance rescue otc prophylactic empiric empirical adjuvant
+  taking using take use spray drops injection injections liquid solution suspension syrup sachet sachets pen
+  mr sr xl xr er ec la cr modified extended slow immediate release x at for to home over counter`);
+
+/** May stand between a medicine and a verb that looks back to it: "ramipril has now been stopped". */
+export const AUXILIARIES = wordSet(`
+  ( ) : - is was were are has have had been being be to will should can must shall we i he she they it ive pt patient gp please
+  now since then therefore thus hence already also recently subsequently later finally successfully permanently gradually further still
+  which who herself himself self agreed agree advised decided told plan need needs well dose not never do did does
+  consider may might could would ?`);
+
+/** After a verb, these show that it has no object of its own. */
+export const NO_OBJECT = wordSet(`
+  , ; : - ( ) it them this these that both and but so due because as for after on in by at to from since until while whilst when if with without
+  today now yesterday last again altogether completely permanently immediately himself herself secondary owing following given pending
+  dose here during pre prior before further well ago over per`);

@@ -1,0 +1,31 @@
+import { findDrugs } from '../drugs/index.ts';
+import { findConcepts } from '../vocabulary/index.ts';
+import { extractAllergies } from './allergies.ts';
+import { extractMedicines } from './medicines/extract.ts';
+import { extractProblems } from './problems.ts';
+import { readText } from './reading.ts';
+import { extractResults } from './results.ts';
+import type { Fact } from './types.ts';
+
+export type ExtractOptions = {
+  /** The day the text was written, YYYY-MM-DD. */
+  date?: string;
+  /** Also read misspelt drug names. */
+  fuzzy?: boolean;
+};
+
+/** Every mention of a medicine, and every problem, result and allergy, in the order of the text. */
+export function extractFacts(
+  text: string,
+  { date, fuzzy }: ExtractOptions = {},
+): Fact[] {
+  const reading = readText(text, date || undefined);
+  const concepts = findConcepts(text);
+  const allergies = extractAllergies(reading, concepts);
+  return [
+    ...extractMedicines(reading, findDrugs(text, { fuzzy }), allergies),
+    ...extractProblems(reading, concepts),
+    ...extractResults(reading, concepts),
+    ...allergies,
+  ].sort((a, b) => a.sentence.end - b.sentence.end || a.start - b.start);
+}

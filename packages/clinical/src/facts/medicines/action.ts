@@ -1,0 +1,171 @@
+import { wordsBetween, type TokenRange } from '../reading.ts';
+import type { MedicineAction } from '../types.ts';
+import type { MedicineSentence, Verb, VerbRole } from './clause.ts';
+
+type Mood =
+  'plain' | 'denied' | 'unwilling' | 'tentative' | 'conditional' | 'later';
+
+const BEGINNING = {
+  denied: 'avoided',
+  unwilling: 'avoided',
+  tentative: 'considered',
+  conditional: 'planned',
+  later: 'planned',
+} as const;
+const ENDING = {
+  denied: 'taking',
+  unwilling: 'taking',
+  tentative: 'mentioned',
+  conditional: 'mentioned',
+} as const;
+
+/** What each verb means in each mood. A mood that is not listed changes nothing. */
+const ACTIONS: Record<
+  Exclude<VerbRole, 'inert'>,
+  { plain: MedicineAction } & Partial<Record<Mood, MedicineAction>>
+> = {
+  start: { plain: 'started', ...BEGINNING },
+  restart: { plain: 'restarted', ...BEGINNING },
+  give: { plain: 'given', ...BEGINNING, later: 'given' },
+  take: {
+    plain: 'taking',
+    ...BEGINNING,
+    denied: 'not-taking',
+    later: 'taking',
+  },
+  confirm: { plain: 'taking', denied: 'not-taking' },
+  change: { plain: 'changed', ...ENDING, tentative: 'taking', later: 'taking' },
+  switch: { plain: 'changed', ...ENDING, later: 'mentioned' },
+  hold: { plain: 'held', ...ENDING, later: 'taking' },
+  stop: { plain: 'stopped', ...ENDING, later: 'taking' },
+  complete: { plain: 'completed', ...ENDING, later: 'taking' },
+  avoid: { plain: 'avoided', denied: 'mentioned' },
+  past: { plain: 'past', denied: 'not-taking' },
+  consider: { plain: 'considered', denied: 'avoided' },
+};
+
+const LONGEST_DENIAL = 3;
+const LONGEST_HEDGE = 5;
+const HABIT_WORDS = new Set([
+  'regularly',
+  'always',
+  'consistently',
+  'reliably',
+  'properly',
+  'prescribed',
+  'every',
+  'much',
+  'often',
+  'missed',
+]);
+
+/** The stretch between commas that holds the range. */
+function clauseOf(
+  { tokens }: MedicineSentence,
+  { first, next }: TokenRange,
+): TokenRange {
+  const breaks = (word: string) =>
+    word === ',' ||
+    word === ';' ||
+    word === 'but' ||
+    word === 'so' ||
+    word === '-' ||
+    word === '(';
+  const end = tokens.findIndex(
+    ({ word }, i) =>
+      i >= next && (breaks(word) || word === 'and' || word === 'then'),
+  );
+  return {
+    first: tokens.findLastIndex(({ word }, i) => i < first && breaks(word)) + 1,
+    next: end < 0 ? tokens.length : end,
+  };
+}
+
+/** How the verb is meant. `extent` covers the verb and, when it follows, its medicine. */
+export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
+  const { tokens, moods, mentions } = sentence;
+  const clause = clauseOf(sentence, extent);
+  const isPastTense =
+    /ed$|^(?:held|began|took|came|gave)$/.test(
+      tokens[extent.first]?.word ?? '',
+    ) && tokens[extent.first - 1]?.word !== 'be';
+  const cues = (role: (typeof moods)[number]['roles'][number]) =>
+    moods.filter((cue) => cue.roles.includes(role));
+  const leads = (cue: TokenRange, reach: number) =>
+    cue.first >= clause.first &&
+    cue.next <= extent.first &&
+    extent.first - cue.next <= reach &&
+    !wordsBetween(tokens, cue.next, extent.first).includes('and') &&
+    !mentions.some(({ first }) => first >= cue.next && first < extent.first);
+  const isInClause = (cue: TokenRange) =>
+    cue.first >= clause.first && cue.first < clause.next;
+  const governs = (cue: TokenRange) =>
+    cue.next <= extent.first &&
+    !wordsBetween(tokens, cue.next, extent.first).includes(';');
+
+  if (cues('unwilling').some((cue) => leads(cue, LONGEST_HEDGE)))
+    return 'unwilling';
+  if (
+    !isPastTense &&
+    cues('condition').some((cue) => governs(cue) || isInClause(cue))
+  )
+    return 'conditional';
+  if (
+    cues('not').some((cue) =>
+      leads(
+        cue,
+        tokens[cue.first]!.word === 'no' && cue.next - cue.first === 1
+          ? 0
+          : LONGEST_DENIAL,
+      ),
+    )
+  ) {
+    return wordsBetween(tokens, clause.first, clause.next).some((word) =>
+      HABIT_WORDS.has(word),
+    )
+      ? 'plain'
+      : 'denied';
+  }
+  if (
+    !isPastTense &&
+    cues('tentative').some((cue) => leads(cue, LONGEST_HEDGE))
+  )
+    return 'tentative';
+  return !isPastTense && cues('later').some(isInClause) ? 'later' : 'plain';
+}
+
+const NEVER_BEGUN = new Set(['started', 'took', 'taken', 'commenced']);
+
+export function actionOf(
+  sentence: MedicineSentence,
+  verb: Verb,
+  extent: TokenRange = verb,
+): { action: MedicineAction; isPlain: boolean } {
+  const mood = moodOf(sentence, extent);
+  const actions = ACTIONS[verb.role as keyof typeof ACTIONS];
+  const word = sentence.tokens[verb.first]!.word;
+  if (mood === 'denied' && NEVER_BEGUN.has(word))
+    return { action: 'not-taking', isPlain: true };
+  // "Do not take" is advice; "does not take" is a report.
+  const isAdvice = wordsBetween(
+    sentence.tokens,
+    verb.first - 3,
+    verb.first,
+  ).some((before) =>
+    ['do', 'dont', 'to', 'must', 'should', 'cannot', 'cant'].includes(before),
+  );
+  if (mood === 'denied' && verb.role === 'take' && isAdvice) {
+    return {
+      action: word.startsWith('continu') ? 'stopped' : 'avoided',
+      isPlain: true,
+    };
+  }
+  // "Complete the course" is said of one that is still running.
+  if (
+    verb.role === 'complete' &&
+    ['complete', 'finish', 'completing'].includes(word) &&
+    extent !== verb
+  )
+    return { action: 'taking', isPlain: false };
+  return { action: actions[mood] ?? actions.plain, isPlain: mood === 'plain' };
+}

@@ -1,0 +1,89 @@
+import type { DrugMention } from '../../drugs/index.ts';
+import { cueFinder, isNumber, type Cue, type Span } from '../../text/index.ts';
+import {
+  FILLERS,
+  MEDICINE_MOODS,
+  MEDICINE_VERBS,
+} from '../data/medicine-cues.ts';
+import { rangeOf, type ReadSentence, type TokenRange } from '../reading.ts';
+import { findDetails, type Details } from './dosage.ts';
+
+export type VerbRole = keyof typeof MEDICINE_VERBS;
+export type Verb = Cue<VerbRole> & { role: VerbRole };
+export type Mention = DrugMention & TokenRange;
+
+/** A sentence, marked up for what it says about medicines. */
+export type MedicineSentence = ReadSentence & {
+  mentions: Mention[];
+  verbs: Verb[];
+  moods: Cue<keyof typeof MEDICINE_MOODS>[];
+  details: Details;
+  /** For each token: whether it is only part of a medicine's name, dosage or trimmings. */
+  isFiller: boolean[];
+};
+
+const findVerbs = cueFinder(MEDICINE_VERBS);
+const findMoods = cueFinder(MEDICINE_MOODS);
+
+/** In "atorvastatin (Lipitor)" the second name repeats the first. */
+function withoutAliases(
+  mentions: Mention[],
+  { tokens }: ReadSentence,
+): Mention[] {
+  return mentions.filter((mention, i) => {
+    const previous = mentions[i - 1];
+    if (
+      !previous ||
+      mention.isClass ||
+      String(mention.ingredients) !== String(previous.ingredients)
+    )
+      return true;
+    return (
+      mention.first - previous.next > 2 ||
+      tokens[mention.first - 1]?.word === 'to'
+    );
+  });
+}
+
+export function markUp(
+  text: string,
+  sentence: ReadSentence,
+  drugs: DrugMention[],
+): MedicineSentence {
+  const { tokens } = sentence;
+  const mentions = drugs.map((drug) => ({ ...drug, ...rangeOf(tokens, drug) }));
+  const details = findDetails(text, sentence, tokens);
+  const isFiller = tokens.map(
+    (token) => FILLERS.has(token.word) || isNumber(token),
+  );
+  const trimmings: Span[] = [
+    ...mentions,
+    ...Object.values(details).flat(),
+    ...sentence.dates,
+  ];
+  for (const { first, next } of trimmings.map((span) => rangeOf(tokens, span)))
+    isFiller.fill(true, first, next);
+
+  const isOutsideNames = (cue: TokenRange) =>
+    !mentions.some(({ first, next }) => cue.first < next && first < cue.next);
+  return {
+    ...sentence,
+    mentions: withoutAliases(mentions, sentence),
+    verbs: findVerbs(tokens)
+      .map((cue) => ({ ...cue, role: cue.roles[0]! }))
+      .filter((verb) => verb.role !== 'inert' && isOutsideNames(verb)),
+    moods: findMoods(tokens),
+    details,
+    isFiller,
+  };
+}
+
+/** The words in a range that are more than trimmings. */
+export const substanceOf = (
+  { tokens, isFiller }: MedicineSentence,
+  from: number,
+  to: number,
+) =>
+  tokens
+    .slice(from, to)
+    .flatMap((token, i) => (isFiller[from + i] ? [] : token.word));

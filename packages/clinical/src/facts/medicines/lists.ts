@@ -1,0 +1,61 @@
+import type { ReadSentence } from '../reading.ts';
+import type { MedicineAction, MedicineFact } from '../types.ts';
+
+const MEDICINES = String.raw`(?:medications?|medicines?|meds|drugs?|prescriptions?|therapy|treatment|regimen)`;
+
+/** What a heading or label says of the medicines under it. The first that matches decides. */
+const LABELS: [RegExp, MedicineAction, MedicineFact['list']?][] = [
+  [/allerg|intoleran|adverse|^adrs?$/, 'allergy'],
+  [/stopped|discontinued|ceased|^stop\b/, 'stopped'],
+  [/\b(?:held|hold|withheld|paused|suspended)\b/, 'held'],
+  [
+    new RegExp(
+      `(?:previous|prior|past|former) ${MEDICINES}|(?:therapy|treatment) (?:history|to date)|tried`,
+    ),
+    'past',
+  ],
+  [
+    new RegExp(
+      `(?:inpatient|administered|given|an(?:a)?esthe|premedication|hospital course)`,
+    ),
+    'given',
+  ],
+  [new RegExp(`^new ${MEDICINES}|prescribed|^started|^rx$|^acute`), 'started'],
+  [
+    new RegExp(
+      `discharge ${MEDICINES}|${MEDICINES} (?:on|at|upon|for) discharge|^tt[oa]s?$|to take home`,
+    ),
+    'taking',
+    'discharge',
+  ],
+  [
+    /^(?:current|regular|repeat|active|all) (?:medications?|medicines|meds)(?: list)?$|^(?:medication list|repeats?)$/,
+    'taking',
+    'complete',
+  ],
+  [
+    /medications?\b|medicines?\b|\bmeds\b|^dhx?$|drug history|^(?:current|regular) (?:therapy|treatment)|^continue|^unchanged/,
+    'taking',
+    'partial',
+  ],
+  [/\bplan\b|^p$|^a\/p$|^management|^treatment$|^recommendations?$/, 'started'],
+];
+
+/** "DH amlodipine 5 mg" needs no colon. */
+const BARE_LABEL = /^(?:dhx?|meds|medications?|repeats)$/;
+
+export function listOf({ label, section, tokens, kind }: ReadSentence) {
+  if (kind === 'heading') return undefined;
+  const opening = tokens[0]?.word ?? '';
+  for (const name of [
+    label,
+    section,
+    BARE_LABEL.test(opening) ? opening : '',
+  ]) {
+    const row = name
+      ? LABELS.find(([pattern]) => pattern.test(name))
+      : undefined;
+    if (row) return { action: row[1], list: row[2] };
+  }
+  return undefined;
+}

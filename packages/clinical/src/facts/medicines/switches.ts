@@ -1,0 +1,94 @@
+import { wordsBetween } from '../reading.ts';
+import type { MedicineAction } from '../types.ts';
+import { moodOf } from './action.ts';
+import { substanceOf, type MedicineSentence, type Verb } from './clause.ts';
+
+const OLD_FOLLOWS =
+  /(?:^| )(?:instead of|in place of|to replace|replaces|replacing|in lieu of)(?: the| her| his)?$/;
+const LEADS_TO_NEW = new Set(['to', 'with', 'for', 'by', 'onto']);
+const ARROW = /^(?:- )*(?:>|→)$/;
+
+export type Switch = { action: MedicineAction; replaces?: true };
+
+/** For each medicine, its part in a change from one to another: "switch A to B", "B instead of A", "A → B". */
+export function readSwitches(
+  sentence: MedicineSentence,
+  before: (Verb | undefined)[],
+): (Switch | undefined)[] {
+  const { mentions, tokens } = sentence;
+  const parts: (Switch | undefined)[] = [];
+  mentions.forEach((mention, i) => {
+    const previous = mentions[i - 1];
+    const gap = wordsBetween(tokens, previous?.next ?? 0, mention.first);
+    const verb = before[i];
+    const isSame =
+      previous &&
+      String(previous.ingredients) === String(mention.ingredients) &&
+      !mention.isClass;
+
+    function settle(
+      from: number | undefined,
+      to: number,
+      governing: Verb | undefined,
+    ) {
+      const isDone =
+        moodOf(
+          sentence,
+          governing ? { first: governing.first, next: mention.next } : mention,
+        ) === 'plain';
+      if (from !== undefined && !isSame)
+        parts[from] = { action: isDone ? 'stopped' : 'mentioned' };
+      if (!isDone) parts[to] = { action: 'considered' };
+      else if (isSame) parts[to] = { action: 'changed' };
+      else
+        parts[to] =
+          from === undefined
+            ? { action: 'started', replaces: true }
+            : { action: 'started' };
+    }
+
+    const link = gap.findLast((word) => LEADS_TO_NEW.has(word));
+    const rest = substanceOf(sentence, previous?.next ?? 0, mention.first);
+    if (previous && OLD_FOLLOWS.test(gap.join(' ')))
+      settle(i, i - 1, before[i - 1]);
+    else if (previous && ARROW.test(rest.join(' ')))
+      settle(i - 1, i, undefined);
+    else if (
+      previous &&
+      before[i - 1]?.role === 'switch' &&
+      link &&
+      rest.length <= 3 &&
+      !rest.includes(',') &&
+      !parts[i - 1]
+    ) {
+      settle(i - 1, i, before[i - 1]);
+    } else if (verb?.role === 'switch' && verb.first >= (previous?.next ?? 0)) {
+      if (
+        LEADS_TO_NEW.has(
+          wordsBetween(tokens, verb.next, mention.first).find(
+            (word) => !['him', 'her', 'you', 'back'].includes(word),
+          ) ?? '',
+        )
+      ) {
+        settle(
+          previous && before[i - 1]?.role !== 'start' ? i - 1 : undefined,
+          i,
+          verb,
+        );
+      } else if (
+        tokens[verb.next - 1]?.word === 'from' &&
+        previous &&
+        parts[i - 1]?.replaces
+      )
+        settle(i, i - 1, verb);
+    } else if (previous && parts[i - 1]?.replaces && gap.at(-1) === 'from')
+      settle(i, i - 1, undefined);
+    else if (
+      previous &&
+      parts[i - 1]?.action === 'started' &&
+      verb?.role === 'switch'
+    )
+      parts[i] = { action: 'started' };
+  });
+  return parts;
+}

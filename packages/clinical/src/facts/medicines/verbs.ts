@@ -1,0 +1,200 @@
+import { isNumber } from '../../text/index.ts';
+import { AUXILIARIES, NO_OBJECT } from '../data/medicine-cues.ts';
+import { wordsBetween } from '../reading.ts';
+import {
+  substanceOf,
+  type MedicineSentence,
+  type Mention,
+  type Verb,
+} from './clause.ts';
+
+const JOINERS = new Set([',', 'and', '&', '+', '/', 'or', 'plus', 'nor']);
+const CLAUSE_BREAKS = new Set([
+  ',',
+  ';',
+  '-',
+  ':',
+  '(',
+  'and',
+  'but',
+  'so',
+  'then',
+  'which',
+  '>',
+  '→',
+]);
+const ENDS_USE = new Set([
+  'stop',
+  'hold',
+  'complete',
+  'avoid',
+  'switch',
+  'change',
+  'past',
+]);
+/** These only ever stand before their medicine. */
+const NEVER_LOOKS_BACK = new Set(
+  'on new despite after following post previous prior past try give rx repeat use take up down back order'.split(
+    ' ',
+  ),
+);
+const LONGEST_ASIDE = 6;
+
+const isSingleWord = (
+  sentence: MedicineSentence,
+  verb: Verb,
+  set: ReadonlySet<string>,
+) => verb.next - verb.first === 1 && set.has(sentence.tokens[verb.first]!.word);
+
+function withoutBrackets(words: string[]): string[] {
+  let depth = 0;
+  return words.filter((word) =>
+    word === '('
+      ? ++depth < 0
+      : word === ')'
+        ? (depth = Math.max(0, depth - 1)) < 0
+        : depth === 0,
+  );
+}
+
+function takesAsObject(
+  sentence: MedicineSentence,
+  verb: Verb,
+  mention: Mention,
+): boolean {
+  const gap = substanceOf(sentence, verb.next, mention.first);
+  const opensClause =
+    verb.first === 0 ||
+    CLAUSE_BREAKS.has(sentence.tokens[verb.first - 1]!.word);
+  if (gap[0] === ':' || (gap[0] === '-' && opensClause)) gap.shift();
+  if (gap.length === 0) return true;
+  if (ENDS_USE.has(verb.role) || isSingleWord(sentence, verb, NEVER_LOOKS_BACK))
+    return false;
+  return (
+    gap.length <= 2 && !gap.some((word) => NO_OBJECT.has(word) || word === 'no')
+  );
+}
+
+/** Whether two medicines are neighbours in one list. Under "stop", only a tight list counts. */
+function areListed(
+  sentence: MedicineSentence,
+  a: Mention,
+  b: Mention,
+  isStrict: boolean,
+): boolean {
+  const gap = withoutBrackets(substanceOf(sentence, a.next, b.first));
+  if (!JOINERS.has(gap.at(-1) ?? '') || gap.includes(';')) return false;
+  return isStrict
+    ? gap.every((word) => JOINERS.has(word))
+    : gap.length <= LONGEST_ASIDE;
+}
+
+const hasDose = ({ details }: MedicineSentence, from: number, to: number) =>
+  details.doses.some(({ start }) => start >= from && start < to);
+
+/** "Stop ramipril, losartan 50 mg" stops one medicine and prescribes the other. */
+function isPrescribedInstead(
+  sentence: MedicineSentence,
+  index: number,
+): boolean {
+  const [previous, mention, following] = [-1, 0, 1].map(
+    (step) => sentence.mentions[index + step],
+  );
+  return (
+    sentence.tokens[mention!.first - 1]?.word === ',' &&
+    hasDose(sentence, mention!.end, following?.start ?? sentence.end) &&
+    !hasDose(sentence, previous!.end, mention!.start)
+  );
+}
+
+/** For each medicine, the verb before it that governs it, directly or through a list. */
+export function verbsBefore(sentence: MedicineSentence): (Verb | undefined)[] {
+  const found: (Verb | undefined)[] = [];
+  sentence.mentions.forEach((mention, i) => {
+    const previous = sentence.mentions[i - 1];
+    const near = sentence.verbs.filter(
+      (verb) =>
+        verb.next <= mention.first && verb.first >= (previous?.next ?? 0),
+    );
+    let own = near.at(-1);
+    if (own && takesAsObject(sentence, own, mention)) {
+      // In "stopped taking" and "continue to hold" one verb only helps the other.
+      const outer = near.at(-2);
+      if (
+        outer &&
+        own.role === 'take' &&
+        own.first - outer.next <= 1 &&
+        takesAsObject(sentence, outer, mention)
+      )
+        own = outer;
+      found.push(own);
+      return;
+    }
+    const shared = found[i - 1];
+    const isStrict = shared !== undefined && ENDS_USE.has(shared.role);
+    const inherits =
+      shared &&
+      areListed(sentence, previous!, mention, isStrict) &&
+      !(isStrict && isPrescribedInstead(sentence, i));
+    found.push(inherits ? shared : undefined);
+  });
+  return found;
+}
+
+/** Whether a verb has no subject or object but a medicine named earlier: "…, so stopped it", "was increased to 10 mg". */
+export function looksBack(
+  sentence: MedicineSentence,
+  verb: Verb,
+  from: number,
+): boolean {
+  const { tokens, isFiller } = sentence;
+  const phrase = wordsBetween(tokens, verb.first, verb.next);
+  const after = tokens[verb.next];
+  const isPronoun = after?.word === 'it' || after?.word === 'them';
+  if (isSingleWord(sentence, verb, NEVER_LOOKS_BACK) && !isPronoun)
+    return false;
+  const rest = substanceOf(sentence, verb.next, tokens.length)[0];
+  const hasObject =
+    after &&
+    !NO_OBJECT.has(after.word) &&
+    !isNumber(after) &&
+    !(isFiller[verb.next] && (!rest || NO_OBJECT.has(rest)));
+  if (hasObject && phrase.at(-1) !== 'to') return false;
+  const before = substanceOf(sentence, from, verb.first);
+  const subject = before.slice(
+    before.findLastIndex((word) => CLAUSE_BREAKS.has(word)) + 1,
+  );
+  return isPronoun || subject.every((word) => AUXILIARIES.has(word));
+}
+
+/** For each medicine, the verbs after it that look back to it, directly or through a list. */
+export function verbsAfter(
+  sentence: MedicineSentence,
+  before: (Verb | undefined)[],
+): Verb[][] {
+  const { mentions, verbs, tokens } = sentence;
+  const found: Verb[][] = [];
+  let isClosedList = false;
+  for (let i = mentions.length - 1; i >= 0; i--) {
+    const [mention, following] = [mentions[i]!, mentions[i + 1]];
+    const limit = following?.first ?? tokens.length;
+    found[i] = verbs.filter(
+      (verb) =>
+        verb.first >= mention.next &&
+        verb.next <= limit &&
+        verb !== before[i + 1] &&
+        looksBack(sentence, verb, mention.next),
+    );
+    const isListed =
+      following &&
+      !found[i]!.length &&
+      !before[i] &&
+      !before[i + 1] &&
+      areListed(sentence, mention, following, true);
+    isClosedList =
+      Boolean(isListed) &&
+      (isClosedList || tokens[following!.first - 1]?.word !== ',');
+    if (isClosedList) found[i] = found[i + 1]!;
+  }
+  return found;
+}

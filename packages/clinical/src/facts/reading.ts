@@ -1,0 +1,123 @@
+import {
+  labelSentences,
+  readContext,
+  type Assertion,
+  type LabelledSentence,
+} from '../context/index.ts';
+import {
+  findDates,
+  indexAt,
+  splitSentences,
+  tidy,
+  tokenize,
+  within,
+  type FoundDate,
+  type Span,
+  type Token,
+} from '../text/index.ts';
+
+export type ReadSentence = LabelledSentence & {
+  tokens: Token[];
+  dates: FoundDate[];
+};
+
+/** One text, parsed once for all the kinds of fact. */
+export type Reading = {
+  text: string;
+  /** The day it was written. */
+  date?: string;
+  sentences: ReadSentence[];
+  assertionOf: (span: Span) => Assertion;
+};
+
+/** The tokens from `first` up to but not including `next`. */
+export type TokenRange = { first: number; next: number };
+
+export function readText(text: string, date?: string): Reading {
+  const dates = findDates(text);
+  const sentences = labelSentences(text, splitSentences(text)).map(
+    (sentence) => ({
+      ...sentence,
+      tokens: tokenize(text, sentence),
+      dates: within(dates, sentence),
+    }),
+  );
+  return { text, date, sentences, assertionOf: readContext(text, { date }) };
+}
+
+export const rangeOf = (tokens: Token[], span: Span): TokenRange => ({
+  first: indexAt(tokens, span.start - 1) + 1,
+  next: indexAt(tokens, span.end - 1) + 1,
+});
+
+export const wordsBetween = (tokens: Token[], from: number, to: number) =>
+  tokens.slice(Math.max(0, from), Math.max(0, to)).map((token) => token.word);
+
+export const bounds = ({ start, end }: Span): Span => ({ start, end });
+
+export const quote = (text: string, { start, end }: Span) =>
+  tidy(text.slice(start, end));
+
+const LONGEST_GAP_TO_DATE = 8;
+const LONGEST_OPENING = 2;
+const ANOTHER_DATE = new Set([
+  'until',
+  'till',
+  'due',
+  'next',
+  'review',
+  'recheck',
+  'born',
+  'dob',
+  'expires',
+  'than',
+  'compared',
+]);
+
+/** The date in the mention's own phrase, or else the one that opens its sentence. */
+export function statedDateOf(
+  { tokens, dates }: ReadSentence,
+  mention: Span,
+): string | undefined {
+  const { first, next } = rangeOf(tokens, mention);
+  const gapTo = (date: FoundDate) => {
+    const range = rangeOf(tokens, date);
+    return range.first >= next
+      ? wordsBetween(tokens, next, range.first)
+      : wordsBetween(tokens, range.next, first);
+  };
+  const candidates = dates.filter((date) => {
+    const at = rangeOf(tokens, date).first;
+    return !wordsBetween(tokens, at - 2, at).some((word) =>
+      ANOTHER_DATE.has(word),
+    );
+  });
+  const inPhrase = candidates.filter((date) => {
+    const gap = gapTo(date);
+    const parts = (word: string) =>
+      word === ',' ||
+      word === ';' ||
+      (word === 'and' && date.start < mention.start);
+    return gap.length <= LONGEST_GAP_TO_DATE && !gap.some(parts);
+  });
+  const opening = candidates.find(
+    (date) =>
+      date.start < mention.start &&
+      rangeOf(tokens, date).first <= LONGEST_OPENING,
+  );
+  return (
+    inPhrase.find((date) => date.start >= mention.end) ??
+    inPhrase.at(-1) ??
+    opening
+  )?.date;
+}
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const daysBetween = (from: string, to: string) =>
+  Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
+
+export const addDays = (date: string, days: number) =>
+  new Date(Date.parse(date) + days * DAY_MS)
+    .toISOString()
+    .slice(0, 'YYYY-MM-DD'.length);
