@@ -1,8 +1,16 @@
+import { checkRedFlags } from './red-flags/check-red-flags.ts';
+import { checkResults } from './results/check-results.ts';
+import { readSigns } from './signs/index.ts';
 import type { SafetyContext, SafetyFinding } from './types.ts';
 
 type Check = (text: string, context: SafetyContext) => SafetyFinding[];
 
-const CHECKS: Check[] = [];
+const checkSigns: Check = (text, context) => {
+  const signs = readSigns(text, context);
+  return [...checkRedFlags(signs), ...checkResults(signs)];
+};
+
+const CHECKS: Check[] = [checkSigns];
 
 const LEVEL_ORDER = { urgent: 0, caution: 1, info: 2 };
 

@@ -1,0 +1,121 @@
+export const ABDOMEN_AND_PELVIS_RULES = `
+Peritonitis [urgent]
+  A rigid or guarded abdomen may mean a perforation and needs a surgeon now.
+  named: peritonitis, bowel perforation
+  when: rigid abdomen
+  when: abdominal pain + guarding + (fever, severe abdominal pain, fast pulse, vomiting)
+
+Severe abdominal pain [urgent]
+  Severe abdominal pain with these features needs assessment in hospital.
+  when: severe abdominal pain + (sudden abdominal pain, fever, repeated vomiting, collapse, low blood pressure, sweating, very fast pulse)
+
+Appendicitis [urgent]
+  Pain that settles in the right lower abdomen may be appendicitis.
+  named: appendicitis
+  when: abdominal pain + pain moving to the right lower abdomen
+  when: right lower abdominal pain + (guarding, fever, vomiting)
+
+Bowel obstruction [urgent]
+  Vomiting with a swollen abdomen and no stool or wind may be a blocked bowel.
+  named: bowel obstruction
+  when: no stool or wind + vomiting + (distended abdomen, abdominal pain)
+  when: distended abdomen + green or faecal vomit
+  when: distended abdomen + vomiting + abdominal pain
+
+Trapped hernia [urgent]
+  A painful hernia that will not go back may have lost its blood supply.
+  named: strangulated hernia
+  when: trapped hernia + (any pain, vomiting)
+
+Bowel ischaemia [urgent]
+  Pain far worse than the examination suggests may be bowel without a blood supply.
+  named: mesenteric ischaemia
+  when: abdominal pain + pain out of proportion
+  when: (severe abdominal pain, sudden abdominal pain) + known atrial fibrillation
+
+Bleeding from the stomach [urgent]
+  Vomited blood or black, tarry stool means bleeding in the upper gut.
+  named: upper gastrointestinal bleeding
+  when: (vomiting blood, black stool)
+  when: dark stool + (faintness, collapse, pallor, fast pulse, low blood pressure, on a drug that upsets the stomach, known liver disease) + without takes iron
+
+Heavy rectal bleeding [urgent]
+  This much bleeding from the bowel needs assessment today.
+  when: heavy rectal bleeding
+  when: rectal bleeding + (faintness, collapse, low blood pressure, fast pulse)
+  when: rectal bleeding + on an anticoagulant + without piles or fissure
+
+Acute pancreatitis [urgent]
+  Severe upper abdominal pain that goes through to the back may be pancreatitis.
+  named: pancreatitis
+  when: upper abdominal pain + pain through to the back + (severe pain, vomiting)
+
+Infection of the gallbladder or bile ducts [urgent]
+  Fever with jaundice or pain under the right ribs can turn into sepsis quickly.
+  named: cholangitis, cholecystitis
+  when: fever + jaundice
+  when: upper abdominal pain + fever + (Murphy's sign, shaking chills, gallstones)
+
+Liver failure [urgent]
+  Confusion, fever or bleeding in liver disease means that the liver is failing or infected.
+  named: liver failure, hepatic encephalopathy
+  when: (jaundice, known liver disease) + (new confusion, drowsiness, liver flap)
+  when: jaundice + confusion
+  when: ascites + (fever, abdominal pain)
+
+Severe colitis [urgent]
+  Frequent bloody stools with fever or a fast pulse need admission.
+  named: toxic megacolon
+  when: bloody diarrhoea + (frequent stools, known colitis) + (fever, fast pulse, distended abdomen)
+  when: diarrhoea + on immunotherapy + (frequent stools, bloody diarrhoea, abdominal pain)
+
+Ruptured oesophagus [urgent]
+  Severe chest pain after vomiting may be a torn gullet.
+  when: (severe chest pain, sudden chest pain) + vomiting + gas or blisters in the skin
+
+Severe dehydration [urgent]
+  The patient cannot keep up with fluid losses, and the kidneys are at risk.
+  when: severe dehydration
+  when: (vomiting, diarrhoea) + no urine
+  when: (repeated vomiting, diarrhoea) + dehydration + (drowsiness, confusion, low blood pressure, collapse)
+
+Acute kidney injury [urgent]
+  The kidneys have suddenly stopped working as they should.
+  named: acute kidney injury
+
+Infected, blocked kidney [urgent]
+  Fever with a stone or severe kidney infection can turn into sepsis quickly.
+  when: flank pain + fever + (kidney stone, pregnant, repeated vomiting, low blood pressure, very fast pulse)
+  when: flank pain + no urine
+
+Urinary retention [urgent]
+  A bladder that cannot empty needs a catheter now.
+  when: cannot pass urine
+  when: no urine + (full bladder, lower abdominal pain)
+
+Testicular torsion [urgent]
+  A twisted testicle dies within about six hours.
+  named: testicular torsion
+  when: testicular pain + twisted testicle sign
+  when: sudden testicular pain + without testicular infection
+  when: testicular pain + (vomiting, nausea) + without testicular infection
+
+Priapism or trapped foreskin [urgent]
+  Without treatment within hours the damage is lasting.
+  when: (long erection, trapped foreskin)
+
+Ovarian torsion [urgent]
+  Sudden, severe pain on one side of the pelvis may be a twisted ovary.
+  named: ovarian torsion
+  when: one-sided pelvic pain + sudden onset + (severe pain, ovarian cyst) + (vomiting, nausea)
+
+Heavy vaginal bleeding [urgent]
+  Bleeding at this rate can cause shock.
+  when: heavy vaginal bleeding + (faintness, collapse, fast pulse, low blood pressure, pallor, pregnant)
+
+Problem on dialysis [urgent]
+  Missed dialysis or cloudy fluid can mean high potassium, overload or peritonitis.
+  when: missed dialysis + (breathlessness, palpitations, limb weakness, confusion, nausea, tiredness)
+  when: cloudy dialysis fluid
+  when: on dialysis + fever
+`;

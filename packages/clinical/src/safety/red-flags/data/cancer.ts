@@ -1,0 +1,104 @@
+export const CANCER_RULES = `
+Suspected cancer [caution]
+  A finding that may be cancer needs a decision on urgent referral.
+  when: (suspicious finding, urgent cancer referral)
+
+Possible lung cancer [caution]
+  Coughing blood, or a lasting cough with these features, needs an urgent chest X-ray or referral.
+  when: coughing blood + age 40+
+  when: lasting cough + (weight loss, finger clubbing) + without dieting
+
+Possible tuberculosis [caution]
+  A lasting cough with night sweats needs testing, and others may be at risk.
+  when: (lasting cough, coughing blood) + night sweats
+
+Possible bowel cancer [caution]
+  These bowel symptoms meet the criteria for urgent investigation.
+  when: positive stool blood test
+  when: rectal bleeding + (changed bowel habit, weight loss, iron deficiency anaemia) + age 40+
+  when: rectal bleeding + age 50+ + without (piles or fissure, diarrhoea)
+  when: changed bowel habit + (weight loss, iron deficiency anaemia) + age 40+
+  when: newly found anaemia + age 60+
+  unless: dieting
+
+Possible cancer of the gullet or stomach [caution]
+  Worsening trouble swallowing, or indigestion with weight loss, needs an urgent endoscopy.
+  when: trouble swallowing + (weight loss, worsening swallowing) + without (sore throat, long-standing deficit)
+  when: (upper abdominal discomfort, upper abdominal pain) + weight loss + age 55+
+  unless: dieting
+
+Possible pancreatic cancer [caution]
+  Jaundice without pain or with weight loss needs urgent imaging.
+  when: painless jaundice
+  when: jaundice + (weight loss, pale stools) + age 40+
+
+Abdominal mass [caution]
+  An unexplained mass needs urgent imaging.
+  when: abdominal mass + without harmless lump
+
+Possible breast cancer [caution]
+  This lump or skin change needs the urgent breast clinic.
+  when: (suspicious breast lump, breast skin or nipple change)
+  when: breast lump + age 30+ + without harmless lump
+
+Bleeding after the menopause [caution]
+  This is cancer of the womb until shown otherwise.
+  when: bleeding after the menopause
+  when: past the menopause + vaginal bleeding
+
+Possible ovarian cancer [caution]
+  Lasting bloating with these features needs CA-125 and a scan.
+  when: lasting bloating + (poor appetite, weight loss, ascites, raised CA-125) + age 45+
+  when: raised CA-125 + (ascites, abdominal mass)
+
+Possible cervical cancer [caution]
+  A cervix that looks abnormal needs urgent colposcopy.
+  when: abnormal cervix + (bleeding after sex, any bleeding)
+
+Possible bladder or kidney cancer [caution]
+  Visible blood in the urine without infection needs urgent investigation.
+  when: visible blood in urine + age 45+ + without (urine infection, kidney stone)
+
+Possible prostate cancer [caution]
+  A hard, irregular prostate or a very high PSA needs urgent referral.
+  when: (hard prostate, high PSA) + without known cancer
+
+Possible testicular cancer [caution]
+  A lump in the testicle itself needs an urgent scan.
+  when: testicular lump + without (harmless scrotal swelling, testicular infection)
+
+Possible melanoma [caution]
+  A mole that changes in size, shape or colour needs urgent removal.
+  when: 2 of (changing mole, irregular mole, mole of several colours, bleeding mole)
+  unless: seborrhoeic keratosis
+
+Possible cancer of the head or neck [caution]
+  Hoarseness, an ulcer or a neck lump that lasts three weeks needs urgent referral.
+  when: lasting hoarseness + (smoker, weight loss, neck lump) + age 45+
+  when: mouth ulcer that does not heal
+  when: lasting neck lump + without harmless lump
+
+Possible leukaemia [urgent]
+  Bruising with pallor, fever or bone pain needs a blood count today.
+  when: (easy bruising, non-blanching rash) + 2 of (pallor, tiredness, fever, swollen glands, limb pain, splenomegaly)
+
+Possible lymphoma [caution]
+  Night sweats with swollen glands or weight loss need urgent investigation.
+  when: night sweats + (swollen glands, neck lump, weight loss) + without (dieting, sore throat)
+
+Suspicious lump [caution]
+  A hard, fixed or growing lump needs urgent imaging.
+  when: suspicious lump + without harmless lump
+
+Unexplained weight loss [caution]
+  Weight loss without a cause needs prompt investigation.
+  when: unexplained weight loss + (poor appetite, tiredness, night pain, abdominal pain, back pain, swollen glands) + age 40+
+
+Bone pain at night [caution]
+  Pain that wakes the patient, with weight loss, may come from a tumour.
+  when: night pain + weight loss + without dieting
+
+White pupil in a child [urgent]
+  A white pupil may be a tumour of the eye.
+  when: white pupil + age under 12
+`;

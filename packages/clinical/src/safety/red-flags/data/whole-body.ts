@@ -1,0 +1,173 @@
+export const WHOLE_BODY_RULES = `
+Sepsis [urgent]
+  Infection with these signs may be sepsis, which needs antibiotics within the hour.
+  named: sepsis
+  when: signs of infection + (new confusion, poor circulation, low blood pressure) + (fever, fast pulse, fast breathing, low temperature) + age 12+
+  when: signs of infection + 2 of (confusion, drowsiness, fast breathing, low blood pressure, no urine, poor circulation) + age 12+
+  when: fever + (looks very ill, shaking chills) + (very fast pulse, fast breathing, drowsiness) + age 12+
+
+Rash that does not fade [urgent]
+  A rash that does not fade under pressure in someone unwell may be meningococcal sepsis.
+  named: meningococcal disease
+  when: non-blanching rash + (fever, unwell, drowsiness, headache, stiff neck, vomiting, rapid spread, age under 16)
+
+Fever on chemotherapy [urgent]
+  Fever or feeling unwell after chemotherapy is neutropenic sepsis until shown otherwise.
+  named: neutropenic sepsis
+  when: (fever, chills, looks very ill, borderline fever) + on chemotherapy
+  when: fever + very low neutrophils
+
+Possible agranulocytosis [urgent]
+  Fever or a sore throat on this medicine needs a blood count today.
+  named: agranulocytosis
+  when: (fever, sore throat, mouth ulcers, easy bruising) + on a drug that can stop white cells
+  when: low neutrophils + on a drug that can stop white cells
+
+Fever without a spleen [urgent]
+  Without a working spleen, infection can overwhelm within hours.
+  when: (fever, chills) + no spleen
+
+Fever with a weak immune system [urgent]
+  Infection can advance quickly and show few signs.
+  when: fever + (weak immune system, has a central line)
+
+Fever after travel [urgent]
+  Fever after travel to the tropics needs a malaria test today.
+  named: malaria
+  when: (fever, chills) + recent travel to a malaria area
+
+Necrotising infection [urgent]
+  Skin infection with extreme pain, rapid spread or gas needs a surgeon now.
+  named: necrotising fasciitis
+  when: inflamed skin + pain out of proportion
+  when: inflamed skin + gas or blisters in the skin + (fever, severe pain, rapid spread, looks very ill)
+  when: inflamed skin + rapid spread + (severe pain, fever)
+
+Toxic shock syndrome [urgent]
+  Fever with a sunburn-like rash and faintness may be toxic shock.
+  named: toxic shock syndrome
+  when: fever + (whole skin red, tampon in use) + (rash, faintness, low blood pressure, vomiting)
+
+Septic arthritis [urgent]
+  A hot, swollen joint with fever is infected until shown otherwise.
+  named: septic arthritis
+  when: (hot joint, swollen joint) + fever + (joint will not move, hot joint, artificial joint)
+  when: hot joint + swollen joint + (joint will not move, artificial joint, injects drugs or immunosuppressed) + without (gout, injury)
+
+Diabetic foot emergency [urgent]
+  Infection or a hot, swollen foot in diabetes can cost the limb.
+  named: charcot foot, osteomyelitis
+  when: known diabetes + foot ulcer + (spreading infection, fever, dead tissue)
+  when: known diabetes + hot swollen foot + peripheral neuropathy
+
+Tetanus or rabies risk [urgent]
+  These are fatal once established, and prevention cannot wait.
+  when: (jaw spasm, rabies exposure)
+
+Exposure to HIV or hepatitis B [urgent]
+  Preventive treatment works only if started within hours to days.
+  when: needle or sexual exposure
+
+Severe drug rash [urgent]
+  Blistering, mouth sores or fever with a rash may be a life-threatening drug reaction.
+  named: stevens-johnson syndrome, dress syndrome
+  when: peeling or blistering skin + (mouth ulcers, on a drug known for severe rashes)
+  when: rash + on a drug known for severe rashes + (fever, mouth ulcers, swollen face or hands)
+
+Skin failure [urgent]
+  Widespread inflamed or infected skin needs a dermatologist today.
+  named: eczema herpeticum
+  when: whole skin red + (chills, fever, unwell, fast pulse)
+  when: eczema + punched-out sores
+
+Diabetic ketoacidosis [urgent]
+  Vomiting, ketones or fast breathing in diabetes may be ketoacidosis.
+  named: diabetic ketoacidosis
+  when: raised ketones + (high glucose, known diabetes, thirst and passing much urine)
+  when: (high glucose, thirst and passing much urine) + vomiting + (abdominal pain, fast breathing, drowsiness, known diabetes)
+  when: (high glucose, thirst and passing much urine) + fast breathing
+  when: type 1 diabetes or insulin + vomiting + (abdominal pain, fast breathing, drowsiness, missed doses, repeated vomiting)
+
+Ketoacidosis on an SGLT2 inhibitor [urgent]
+  On this medicine ketoacidosis can occur with a normal glucose.
+  when: on an SGLT2 inhibitor + 2 of (vomiting, abdominal pain, fast breathing, drowsiness)
+
+Hyperosmolar state [urgent]
+  Very high glucose with drowsiness or dehydration needs admission.
+  named: hyperosmolar hyperglycaemic state
+  when: (high glucose, thirst and passing much urine) + (drowsiness, new confusion)
+  when: very high glucose + (dehydration, confusion)
+
+Severe hypoglycaemia [urgent]
+  Low glucose that affects consciousness can recur and be fatal.
+  when: low glucose + (drowsiness, confusion, seizure, collapse)
+  when: on a drug that lowers glucose + sweating + (confusion, drowsiness)
+
+Adrenal crisis [urgent]
+  Someone who depends on steroids and is vomiting or faint needs hydrocortisone by injection.
+  named: adrenal crisis
+  when: steroid dependence + (vomiting, collapse, low blood pressure, drowsiness, new confusion)
+  when: steroid dependence + (diarrhoea, fever, missed doses) + (faintness, abdominal pain, unwell)
+  when: on steroids + missed doses + (vomiting, low blood pressure, collapse)
+
+Thyroid storm [urgent]
+  Fever, agitation and a racing heart with an overactive thyroid can be fatal.
+  named: thyroid storm
+  when: known overactive thyroid + fast pulse + (fever, confusion)
+
+Myxoedema coma [urgent]
+  Drowsiness and a low temperature with an underactive thyroid need admission.
+  named: myxoedema coma
+  when: known underactive thyroid + drowsiness + (low temperature, slow pulse)
+
+Salt or calcium disturbance with symptoms [urgent]
+  Symptoms mean that the level is affecting the brain or nerves.
+  when: (low sodium, high calcium) + (confusion, drowsiness, seizure, vomiting)
+  when: tetany + without panic disorder
+  when: recent neck operation + tingling around the mouth
+
+Sickle cell crisis [urgent]
+  Chest symptoms or severe pain in sickle cell disease need hospital treatment.
+  named: sickle cell crisis
+  when: known sickle cell disease + (chest pain, breathlessness, severe pain, low oxygen)
+
+Bleeding that will not stop [urgent]
+  Bleeding that continues despite pressure, or with thin blood, needs treatment now.
+  when: bleeding that will not stop
+  when: thin blood + heavy bleeding
+
+Anaemia with symptoms [urgent]
+  At this level the heart is under strain, and a transfusion may be needed.
+  when: severe anaemia + (breathlessness, chest pain, collapse, faintness, fast pulse, any bleeding)
+
+Dangerous organism found [urgent]
+  Infection in the blood or spinal fluid needs treatment now.
+  when: organism in the blood + without contaminant
+
+Rhabdomyolysis [urgent]
+  Muscle pain with dark urine may be muscle breakdown, which harms the kidneys.
+  named: rhabdomyolysis
+  when: muscle pain + cola-coloured urine
+
+Bowel blocked by clozapine [urgent]
+  Constipation on clozapine can progress to fatal obstruction.
+  when: on clozapine + (constipation, no stool or wind) + (abdominal pain, distended abdomen, vomiting)
+
+Heat stroke [urgent]
+  Confusion or collapse with a very high temperature needs cooling at once.
+  named: heatstroke
+  when: heat exposure + (confusion, drowsiness, collapse, seizure) + (high fever, hot dry skin)
+
+Complication of an operation [urgent]
+  These signs after surgery may mean a leak, a bleed or a deep infection.
+  named: anastomotic leak
+  when: wound opened
+  when: recent operation + abdominal pain + (fever, fast pulse, distended abdomen) + (worsening, severe pain, guarding, fever)
+  when: recent operation + fever + (infected wound, shaking chills)
+  when: recent neck operation + neck swelling + (breathlessness, stridor, trouble swallowing, worsening)
+  when: recent tonsillectomy + (any bleeding, coughing blood)
+
+Emergency care called for [urgent]
+  The text says that emergency help or admission is needed now.
+  when: (emergency help, sent to hospital now)
+`;

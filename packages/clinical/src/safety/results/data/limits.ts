@@ -1,0 +1,84 @@
+/**
+ * Test | low limit | high limit | why it matters | what can make it expected.
+ * Limits are in the first unit of ../../signs/data/units.ts. "usual" means that the text calls the value stable.
+ */
+export const LABORATORY_LIMITS = `
+potassium | <= 2.9 | >= 6 | It can cause a fatal heart rhythm. |
+sodium | <= 124 | >= 156 | It can cause seizures and coma. |
+bicarbonate | <= 14 | >= 45 | The blood's acid balance is badly disturbed. | usual
+calcium | <= 1.8 | >= 3.1 | It can cause seizures, confusion or a dangerous heart rhythm. |
+ionised calcium | <= 0.8 | >= 1.6 | It can cause seizures, confusion or a dangerous heart rhythm. |
+magnesium | <= 0.42 | >= 1.9 | It can cause a dangerous heart rhythm. |
+phosphate | <= 0.33 | | It can cause heart and breathing failure. |
+glucose | < 3 | >= 25 | It can lead to coma. |
+ketones | | >= 3 | This may be ketoacidosis. |
+lactate | | >= 3.5 | The tissues may be short of oxygen. |
+creatinine | | >= 354 | The kidneys are failing. | usual, on dialysis
+urea | | >= 35 | The kidneys are failing. | usual, on dialysis
+egfr | < 15 | | The kidneys are failing. | usual, on dialysis
+haemoglobin | <= 72 | | A transfusion may be needed. | usual
+white cell count | <= 1.2 | >= 35 | This may be marrow failure, leukaemia or overwhelming infection. | usual
+neutrophils | <= 0.5 | | Any infection could be fatal. |
+platelets | <= 30 | >= 1000 | There is a risk of serious bleeding or clots. | usual
+inr | | >= 5 | There is a risk of serious bleeding. |
+activated partial thromboplastin time | | >= 120 | There is a risk of serious bleeding. |
+fibrinogen | < 1 | | There is a risk of serious bleeding. |
+troponin | | >= 50 | The heart muscle is being damaged. | usual
+c-reactive protein | | >= 200 | This suggests a severe infection. | usual
+ph | <= 7.25 | >= 7.6 | The blood's acid balance is badly disturbed. |
+carbon dioxide partial pressure | | >= 8 | Breathing is failing. | usual
+oxygen partial pressure | <= 7 | | Breathing is failing. | usual
+carboxyhaemoglobin | | >= 15 | This is carbon monoxide poisoning. |
+bilirubin | | >= 300 | It can mean liver failure, and in a baby it can damage the brain. | usual
+alanine aminotransferase | | >= 750 | The liver is being damaged. |
+aspartate aminotransferase | | >= 750 | The liver is being damaged. |
+ammonia | | >= 100 | It can cause coma. | usual
+amylase | | >= 500 | This suggests acute pancreatitis. |
+lipase | | >= 600 | This suggests acute pancreatitis. |
+creatine kinase | | >= 5000 | Muscle breakdown can damage the kidneys. | usual
+triglycerides | | >= 20 | It can cause acute pancreatitis. |
+cortisol | < 80 | | This may be adrenal failure. | on steroids
+free t4 | | >= 70 | There is a risk of thyroid storm. |
+lithium level | | >= 1.5 | This is in the toxic range. |
+digoxin level | | >= 2.4 | This is in the toxic range. |
+phenytoin level | | >= 25 | This is in the toxic range. |
+carbamazepine level | | >= 15 | This is in the toxic range. |
+valproate level | | >= 150 | This is in the toxic range. |
+theophylline level | | >= 22 | This is in the toxic range. |
+vancomycin level | | >= 30 | This is in the toxic range. |
+clozapine level | | >= 1000 | This is in the toxic range. |
+tacrolimus level | | >= 20 | This is in the toxic range. |
+paracetamol level | | >= 50 | It must be read against the time of the dose now. |
+salicylate level | | >= 300 | This is in the toxic range. |
+qt interval | | >= 500 | It can cause a fatal heart rhythm. |
+`;
+
+/** The same columns, after the age in years below which the row applies. The first row that fits is used. */
+export const VITAL_SIGN_LIMITS = `
+1 | heart rate | < 80 | > 180 | This is dangerous in a baby. |
+2 | heart rate | < 70 | > 170 | This is dangerous at this age. |
+5 | heart rate | < 60 | > 160 | This is dangerous at this age. |
+12 | heart rate | < 50 | > 145 | This is dangerous at this age. |
+Infinity | heart rate | < 40 | > 130 | The heart may not be pumping enough blood. | usual
+1 | respiratory rate | < 20 | > 60 | This is dangerous in a baby. |
+2 | respiratory rate | < 16 | >= 50 | This is dangerous at this age. |
+5 | respiratory rate | < 14 | > 40 | This is dangerous at this age. |
+12 | respiratory rate | < 12 | > 32 | This is dangerous at this age. |
+Infinity | respiratory rate | <= 8 | >= 25 | This is a sign of critical illness. |
+1 | blood pressure | < 60 | >= 130 | This is dangerous in a baby. |
+12 | blood pressure | < 75 | >= 150 | This is dangerous at this age. |
+Infinity | blood pressure | < 90 | >= 200 | The organs are at risk. | usual
+Infinity | diastolic blood pressure | | >= 120 | The organs are at risk. |
+Infinity | oxygen saturation | <= 91 | | The patient is short of oxygen. | usual, low oxygen expected
+12 | temperature | <= 35 | >= 41 | This is a sign of critical illness. |
+Infinity | temperature | <= 35 | >= 40 | This is a sign of critical illness. |
+Infinity | glasgow coma scale | <= 13 | | Consciousness is reduced. | usual
+Infinity | early warning score | | >= 5 | This score calls for urgent review. |
+`;
+
+/** Test | how many times the last recorded value it must be | the level it must also reach | why it matters */
+export const DANGEROUS_CHANGES = `
+creatinine | >= 1.5 | >= 130 | This is acute kidney injury.
+haemoglobin | <= 0.75 | < 100 | The patient may be bleeding.
+platelets | <= 0.4 | < 100 | A fall this fast can mean a drug reaction or severe illness.
+`;

@@ -1,0 +1,26 @@
+import { cellsOf, parseLimit, type Limit } from '../signs/index.ts';
+import { LABORATORY_LIMITS, VITAL_SIGN_LIMITS } from './data/limits.ts';
+
+type Limits = {
+  belowAge: number;
+  test: string;
+  limits: Limit[];
+  why: string;
+  expectedWith: string[];
+};
+
+const parseRow = ([age, test, low, high, why, expected]: string[]): Limits => ({
+  belowAge: Number(age),
+  test: test!,
+  limits: [low, high].flatMap((limit) => (limit ? parseLimit(limit) : [])),
+  why: why!,
+  expectedWith: expected ? expected.split(', ') : [],
+});
+
+export const LIMITS = [
+  ...cellsOf(LABORATORY_LIMITS).map((row) => ['Infinity', ...row]),
+  ...cellsOf(VITAL_SIGN_LIMITS),
+].map(parseRow);
+
+export const limitsFor = (test: string, age = Number.MAX_VALUE) =>
+  LIMITS.find((row) => row.test === test && age < row.belowAge);

@@ -1,0 +1,87 @@
+import type { DatedFact, Fact } from '../../facts/index.ts';
+import type { Span } from '../../text/index.ts';
+import { isA } from '../../vocabulary/index.ts';
+import { BACKGROUND_TABLE } from './data/backgrounds.ts';
+import type { Note } from './note.ts';
+import { isAffirmed } from './standing.ts';
+import { cellsOf } from './table.ts';
+
+/** What shows that a sign is there: words of the note, facts of the record, or both. */
+export type Evidence = { spans: Span[]; facts: DatedFact[] };
+
+type Background = { days: number; conditions: string[]; drugs: string[] };
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const TAKING = new Set(['started', 'taking', 'changed', 'restarted', 'given']);
+const HAD = new Set(['active', 'past', 'resolved']);
+
+const listOf = (cell = '') => (cell ? cell.split(', ') : []);
+
+export const BACKGROUNDS = new Map<string, Background>(
+  cellsOf(BACKGROUND_TABLE).map(([name, days, conditions, drugs]) => [
+    name!,
+    {
+      days: days === 'always' ? Infinity : Number(days),
+      conditions: listOf(conditions),
+      drugs: listOf(drugs),
+    },
+  ]),
+);
+
+const isAmong = (
+  drug: { ingredients: string[]; classes: string[] },
+  wanted: string[],
+) => [...drug.ingredients, ...drug.classes].some((id) => wanted.includes(id));
+
+function inNote(note: Note, { days, conditions, drugs }: Background): Span[] {
+  const told = conditions
+    .flatMap(note.find)
+    .filter(
+      (match) => isAffirmed(note, match) && !note.assertionOf(match).uncertain,
+    )
+    .filter(
+      (match) => days === Infinity || !note.assertionOf(match).historical,
+    );
+  // A medicine stopped or held today, perhaps because of this very illness, is still in the body.
+  const isInUse = (fact: Fact) =>
+    fact.kind === 'medicine' &&
+    isAmong(fact, drugs) &&
+    (TAKING.has(fact.action) ||
+      fact.action === 'held' ||
+      fact.action === 'mentioned' ||
+      (fact.action === 'stopped' &&
+        /^stop\b/i.test(
+          note.text.slice(fact.sentence.start, fact.start).trim(),
+        )));
+  return [
+    ...told.map(note.spanOf),
+    ...note.facts.filter(isInUse).map(({ start, end }) => ({ start, end })),
+  ];
+}
+
+function inRecord(note: Note, { days, conditions, drugs }: Background) {
+  const { facts, medicines, today } = note.context;
+  const isWithin = (date: string, limit: number) =>
+    limit === Infinity ||
+    Date.parse(today) - Date.parse(date) <= limit * DAY_MS;
+  const problem = facts.findLast(
+    (fact) =>
+      fact.kind === 'problem' &&
+      fact.status !== 'family' &&
+      !fact.restated &&
+      conditions.some((id) => isA(fact.id, id)) &&
+      HAD.has(fact.status) &&
+      isWithin(fact.statedDate ?? fact.date, days),
+  );
+  const medicine = medicines.find(
+    (each) =>
+      isAmong(each, drugs) &&
+      (each.status === 'current' ||
+        isWithin(each.since, days === Infinity ? 30 : days)),
+  );
+  return [problem, medicine?.sources[0]].filter((fact) => fact !== undefined);
+}
+
+export function findBackground(note: Note, background: Background): Evidence {
+  return { spans: inNote(note, background), facts: inRecord(note, background) };
+}

@@ -1,0 +1,67 @@
+export const CHILD_AND_INJURY_SIGNS = `
+floppy: floppy/hypotonic/lifeless | went/gone/goes limp | -floppy eyelid/valve/iris
+poor feeding: $reduced .. feed/feeds/feeding/drinking/fluids/bottles/oral-intake/nursing | off feeds | feeding/feeds/intake .. poorly/poor/less/reduced/half/down | -no .. feeding problems/concerns/difficulties/issues | -no/not .. problems/concerns/difficulty/trouble .. feeding
+dry nappies: dry nappy/nappies/diaper/diapers ~ hours/since/day/overnight | no/fewer/one/1/reduced/less/not .. wet-nappy/wet-nappies/wet-diaper/wet-diapers | nappies/diapers .. dry ~ hours/since/day
+abnormal cry: high-pitched/weak/moaning/continuous/shrill ~ cry/crying | inconsolable/inconsolably
+bulging fontanelle: bulging/tense/full/swollen ~ fontanelle/fontanel/soft-spot
+hard work breathing: grunting/head-bobbing/nasal-flaring/tracheal-tug/indrawing/see-saw | $severe/moderate/significant/sternal/intercostal/subcostal/suprasternal .. recession/recessions/retractions | ribs/chest/skin .. sucking-in/pulling-in/sucked-in | increased work-of-breathing | -mild/minimal/slight .. recession/retractions/work-of-breathing
+pauses in breathing: apnoea/apnoeas/apnoeic/stopped-breathing/stops-breathing | pauses .. breathing | -sleep apnoea
+redcurrant stool: redcurrant/red-currant/currant-jelly/jelly-like/sausage-shaped
+drawing up legs: drawing/draws/pulling/pulls/drew .. legs/knees ~ up
+projectile vomiting: projectile | olive mass/shaped/sized
+pale stools: pale/chalky/white/clay/acholic/putty ~ $stool
+first day of life: first-day-of-life/first-24-hours | 1-23 hours .. old/of-age/of-life
+fever for five days: <fever> ~ 5-21 days/day/7 | <fever> ~ day 5-21 | <fever> ~ week
+strawberry tongue or cracked lips: strawberry-tongue | cracked/fissured/red ~ lips
+red eyes: conjunctivitis/conjunctival-injection/conjunctivae | <red eye>
+swollen or peeling hands: $swollen/peeling/$red @ hands/feet/palms/soles/fingers/fingertips
+cannot bear weight: $not .. weight-bear/weight-bearing/bear-weight/weightbear/put-weight/walk/stand | non-weight-bearing
+limp: limp/limping | <cannot bear weight>
+hot joint: $hot @ $joint
+swollen joint: $swollen @ $joint
+joint will not move: $cannot .. move/bend/flex/straighten | $pain ~ any-movement/slightest-movement/passive-movement/minimal-movement/all-movement | <cannot bear weight>
+gout: gout/pseudogout/podagra
+inflamed skin: cellulitis/erythema/redness/wound/abscess/boil/red-area/erysipelas
+rapid spread: rapidly/quickly/fast/hours/hourly ~ spreading/spread/advancing/expanding/extending/progressing
+gas or blisters in the skin: crepitus/bullae/crackling/dusky/violaceous/dishwater/subcutaneous-gas/skin-necrosis | purple/haemorrhagic/black/blood-filled .. blisters/discolouration/patches | -knee/joint/patellofemoral/patellar/shoulder ~ crepitus
+peeling or blistering skin: nikolsky/nikolskys/epidermal-detachment/skin-detachment/target-lesions/targetoid | skin ~ peeling/sloughing/blistering/coming-off/shedding | blistering/blisters/bullous ~ rash/widespread/trunk
+whole skin red: erythroderma/erythrodermic | sunburn-like/diffuse-macular rash/erythema
+tampon in use: tampon/tampons/menstrual-cup/nasal-packing
+punched-out sores: punched-out ~ erosions/lesions/sores/vesicles/ulcers
+eczema: eczema/atopic-dermatitis
+foot ulcer: ulcer/wound/sore!/ulceration @ foot/toe/heel/forefoot/hallux/metatarsal/plantar/sole
+spreading infection: spreading/tracking/ascending ~ $red/cellulitis/infection | pus/purulent/foul/malodorous/lymphangitis/red-streaks | probes/probing/probe .. bone | exposed/visible bone
+hot swollen foot: $hot @ foot/midfoot ~~ $swollen
+head injury: $hit @ $head | head-injury/head-strike/headstrike/concussion | hit/struck/banged/bumped/knocked .. head
+memory gap: amnesia/amnesic | $not remember/recall/memory/recollection
+skull fracture sign: battle-sign/battles-sign/panda-eyes/raccoon-eyes/haemotympanum/csf-leak/csf-rhinorrhoea/csf-otorrhoea/depressed-skull/boggy-swelling | clear .. fluid ~ ear/nose | bruising behind .. ear
+high-energy injury: high-speed/rollover/ejected/run-over/thrown-from/crushed-by/trapped-under/pinned | hit/struck/knocked .. by .. car/van/bus/truck/lorry/vehicle | fell/fall/fallen .. roof/scaffolding/scaffold/balcony/ladder/horse/window/flight-of-stairs | fell/fall/fallen .. 2-50 metres/meters | fell/fall/fallen .. 8-99 feet/ft | dived/diving .. shallow
+tender neck bones: midline/spinous/bony ~ $neck ~ tender/tenderness/pain
+numb or weak limbs: $numb/$weak @ $limb
+penetrating wound: stabbed/stab-wound/stab-wounds/gunshot/impaled/knife-wound/gsw | shot/penetrating .. $chest/$abdomen/$neck/$head
+bone through the skin: open/compound .. fracture | bone .. protruding/sticking-out/through-skin/poking
+shortened rotated leg: shortened/shortening/shorter/short ~ externally-rotated/external-rotation/turned-out/rotated
+hip pain: $pain @ hip/groin
+deformed limb: deformity/deformed/angulated/dislocated/dislocation
+pain on stretching: $pain ~ passive-stretch/passive-stretching/passive-extension/passive-dorsiflexion/passively/passive-toe/passive-finger
+tense limb: tense/woody/rock-hard/tight @ calf/forearm/compartment/compartments/leg/shin
+fracture or cast: fracture/fractured/cast/plaster/crush/crushed/broken/broke
+severed part: amputated/severed!/degloving/degloved/cut-off ~ finger/thumb/hand/toe/arm/fingertip/saw | traumatic amputation
+burn: burn!/burns!/burned!/burnt/scald/scalded
+serious burn: <burn> ~ full-thickness/circumferential/third-degree/electrical/chemical/leathery/charred/extensive/genitals/perineum | 10-99 .. tbsa/body-surface
+smoke inhaled: smoke-inhalation/inhaled-smoke/singed/carbonaceous | soot ~ mouth/nose/nostrils/sputum/throat
+electric shock or drowning: electrocuted/electrocution/high-voltage/struck-by-lightning/lightning-strike/near-drowning/nearly-drowned/non-fatal-drowning/submersion | pulled/found .. pool/lake/river/bath ~ face-down/underwater/unconscious/coughing/blue
+venomous bite: snakebite/envenomation | snake/adder/rattlesnake/viper/copperhead/scorpion/black-widow ~ bite/bitten/bit/sting/stung
+rabies exposure: bitten/bite/scratched/scratch/bit ~ bat/raccoon/skunk/monkey/stray/rabid/fox
+injection under pressure: high-pressure ~ injection/paint/grease/hydraulic/gun
+infected finger tendon: kanavel/kanavels/fight-bite | flexor ~ sheath ~ tender/tenderness/infection
+needle or sexual exposure: needlestick/needle-stick/sharps-injury/condom-broke/condomless/unprotected ~~ hiv-positive/known-hiv/with-hiv/hepatitis-b-positive
+heat exposure: heatwave/heat-wave/marathon/hot-car/in-sun/in-heat/hot-day/hot-weather
+jaw spasm: lockjaw/opisthotonus/risus-sardonicus
+wound opened: dehiscence/dehisced/evisceration/eviscerated | wound/incision .. burst/opened-up/split-open/gaping/come-apart/came-apart | bowel .. visible/protruding
+infected wound: pus/purulent/spreading/foul ~ wound/incision/scar/site
+neck swelling: $swollen/haematoma @ $neck
+tetany: tetany/carpopedal/chvostek/chvosteks/trousseau/trousseaus/laryngospasm
+cloudy dialysis fluid: cloudy/turbid ~ dialysate/effluent/bag/bags/pd-fluid
+missed dialysis: missed/skipped/not-attended .. dialysis/haemodialysis
+`;

@@ -1,0 +1,36 @@
+/** Signs that a number shows. Sign | test | limit, in the unit of ./units.ts */
+export const MEASURED_SIGNS = `
+fever | temperature | >= 38
+high fever | temperature | >= 39
+low temperature | temperature | < 36
+fast pulse | heart rate | > 100
+very fast pulse | heart rate | >= 120
+slow pulse | heart rate | < 50
+low blood pressure | blood pressure | < 100
+raised blood pressure | blood pressure | >= 140
+raised blood pressure | diastolic blood pressure | >= 90
+severely raised blood pressure | blood pressure | >= 160
+severely raised blood pressure | diastolic blood pressure | >= 110
+very high blood pressure | blood pressure | >= 180
+very high blood pressure | diastolic blood pressure | >= 120
+fast breathing | respiratory rate | >= 22
+very fast breathing | respiratory rate | >= 25
+slow breathing | respiratory rate | <= 10
+low oxygen | oxygen saturation | <= 93
+drowsiness | glasgow coma scale | <= 14
+high glucose | glucose | >= 14
+very high glucose | glucose | >= 25
+low glucose | glucose | < 4
+raised ketones | ketones | >= 1.5
+low sodium | sodium | < 128
+high calcium | calcium | >= 2.9
+severe anaemia | haemoglobin | < 85
+low neutrophils | neutrophils | < 1.5
+very low neutrophils | neutrophils | < 1
+raised D-dimer | d-dimer | >= 750
+raised CA-125 | ca-125 | >= 35
+high PSA | prostate-specific antigen | >= 20
+raised inflammatory markers | erythrocyte sedimentation rate | >= 50
+borderline fever | temperature | >= 37.6
+very low weight | body mass index | < 14
+`;

@@ -1,0 +1,17 @@
+/** Concepts of the vocabulary that cover more than a rule means by them. */
+export const NARROWED_CONCEPTS = `
+pancreatitis: -chronic pancreatitis
+orbital cellulitis: -preseptal/periorbital cellulitis
+hypertensive emergency: -hypertensive urgency
+guillain-barre syndrome: -GBS ~ swab/positive/negative/pregnant/carrier/urine/labour
+circulatory shock: -electric/electrical/emotional/culture/icd/shell/like shock | -shock like/wave/absorbing/of/to/at
+cardiac arrest: -sudden cardiac death
+pyloric stenosis: -pyloromyotomy
+carbon monoxide poisoning: -carbon-monoxide alarm/detector/reading/monitor/level/test
+sepsis: -septic screen/tank/workup/spot
+childbirth: -birth weight/control/plan/history/certificate | -since/at/from birth | -date-of birth | -delivery date/driver/plan/of/device | -delivered by/via/in/to
+cancer: -basal-cell carcinoma | -bcc | -cancer screening/pathway/referral
+ventriculoperitoneal shunt: -right/left/cardiac/portosystemic shunt
+unsteadiness: -balance exercises/training/of/good/normal/intact | -fluid/work-life balance
+drowsiness: -daytime sleepiness | -sleepy ~ daytime/afternoons/driving
+`;

@@ -1,0 +1,83 @@
+export const NERVE_AND_SENSE_SIGNS = `
+headache: headache/headaches/cephalgia/HA | $pain/pounding/splitting @ $head
+thunderclap headache: thunderclap | <headache> ~ worst/explosive/instantly/instantaneous/within-seconds/in-seconds/exploded/like-being-hit/like-hit/like-blow/like-kick/kicked/hammer/baseball-bat | <headache> ~~ peak/peaked/peaking/maximal/maximum .. seconds/minute/instantly/immediately/onset | -<headache> .. worst in/at/on/when/during
+sudden headache: <headache> ~ sudden/suddenly/abrupt/abruptly/orgasm/intercourse
+severe headache: <headache> ~ $severe/splitting
+new headache: <headache> ~ new/new-onset/$worse/different
+pressure headache: <headache> ~~ worse/worst .. lying/coughing/straining/bending/waking/morning/mornings/valsalva | <headache> ~ wakes/waking/woken/early-morning
+ordinary headache: migraine/migraines/tension-type/tension-headache/sinusitis/cluster-headache/hangover
+stiff neck: meningism/meningismus/kernig/kernigs/brudzinski/nuchal-rigidity | stiff/stiffness/rigid/rigidity @ $neck | $cannot .. chin .. chest | $cannot bend/flex neck
+dislike of light: photophobia/photophobic | light/lights .. hurts/hurt/hurting/bothers | sensitive/sensitivity/dislike/dislikes/intolerance/cannot-stand/cannot-bear/cannot-tolerate .. light/lights | light sensitivity
+facial droop: droop/drooping/droopy/drooped/dropped/lopsided/asymmetry/weakness/weak/palsy/twisted/fallen/sagging/crooked/uneven @ $face
+facial nerve palsy: bells-palsy/bell-palsy/lower-motor-neurone/lmn/ramsay-hunt | forehead .. involved | including/involving/involves forehead
+one-sided weakness: hemiparesis/hemiplegia/hemiparetic/pronator-drift/arm-drift | $weak ~ one-side/one-sided/unilateral/left-side/right-side/left-sided/right-sided | $weak @ arm-and-leg/face-and-arm/arm-and-face/leg-and-arm
+limb weakness: $weak @ $limb
+sudden limb weakness: <limb weakness> ~ sudden/suddenly/abrupt/abruptly/woke-with/woke-up-with/this-morning/minutes-ago/hour-ago/hours-ago/acute-onset
+one-sided numbness: hemisensory | $numb ~ one-side/one-sided/left-side/right-side/left-sided/right-sided/face-and-arm/arm-and-leg
+speech disturbance: dysarthria/dysarthric/dysphasia/dysphasic/aphasia/aphasic/slurring/word-finding | slurred/garbled/jumbled/muddled/nonsensical/gibberish ~ speech/words/speaking | $trouble .. speaking/speak/finding-words/find-words/get-words/getting-words | words .. wrong/not-come-out | -$cannot speak .. sentences/sentence/english
+FAST positive: FAST positive/pos/ve
+long-standing deficit: residual/longstanding/long-standing/baseline/unchanged/since-stroke/chronic/post-stroke/improving/years ~ $weak/hemiparesis/hemiplegia/speech/dysarthria/dysphasia/aphasia/deficit/dysphagia/floaters
+drunk: intoxicated/drunk/inebriated
+brief episode: transient/resolved/lasted/lasting/episode/recovered/back-to-normal
+unsteadiness: ataxia/ataxic/unsteady/unsteadiness/incoordination/dysmetria/past-pointing/staggering/veering/loss-of-balance/off-balance | $cannot stand/walk
+vertigo: vertigo/spinning
+brainstem sign: dysmetria/past-pointing/skew-deviation/vertical-nystagmus/direction-changing/truncal-ataxia/horner/horners | <double vision> | <speech disturbance>
+double vision: diplopia/double-vision/seeing-double/sees-double
+unequal pupils: anisocoria | pupil ~ blown/unequal/fixed/unreactive/non-reactive/larger-than/bigger-than | right/left/one pupil .. dilated | dilated right/left pupil
+droopy eyelid: ptosis | droop/drooping/droopy @ $eyelid
+neck pain: $pain @ $neck
+seizure: seizure/seizures/seizing/convulsion/convulsions/convulsing/fitting!/tonic-clonic/grand-mal/postictal/post-ictal | first/epileptic/witnessed/another/further/generalised fit! | fit! .. lasting/lasted | jerking ~ limbs/arms-and-legs/all-four/rhythmic | -seizure free/control/frequency/diary/threshold/medication/disorder/precautions/prophylaxis | -coil/iud/ius/lens/implant/aid/ill/loose/tight/well/pessary fitting! | -fitting! with/of/for/appointment | -last seizure
+first seizure: <seizure> ~ first/first-ever/new-onset/never-before
+prolonged seizure: <seizure> ~ 5+ minutes/min/mins | <seizure> ~ ongoing/continuous/prolonged/back-to-back/not-stopping/without-recovery/without-regaining | still/currently/actively seizing/fitting!/convulsing
+seizure just now: <seizure> ~ today/this-morning/last-night/tonight/witnessed/hour-ago/minutes-ago/hours-ago/yesterday/just-had
+personality change: personality/behaviour/behavioural ~ change/changed/changes/odd/bizarre/strange
+back pain: $pain @ $back | backache/lbp/sciatica/lumbago
+saddle numbness: $numb ~ $saddle
+sciatica in both legs: bilateral sciatica/radicular/radiculopathy/leg-pain | sciatica/radiating/shooting/down ~ both-legs
+loss of bladder or bowel control: incontinence/incontinent/wet-himself/wet-herself/wet-myself/soiled/soiling/retention | loss-of/lost/losing/cannot .. bladder/bowel/bowels/sphincter control | $cannot control/feel .. bladder/bowel/bowels/urine | $trouble .. $urinate | $trouble starting/initiating .. urine/micturition/stream/urination | reduced/lax/poor/absent/decreased anal/rectal tone | -stress/urge incontinence | -fluid/water retention
+leg weakness: $weak/buckling/heavy @ leg/legs/lower-limb/lower-limbs/lower-extremities | paraparesis/paraplegia/foot-drop/off-legs
+weakness of both legs: paraparesis/paraplegia | <leg weakness> ~ both/bilateral/legs!
+spinal cord sign: sensory-level/upgoing-plantars/upgoing-plantar/extensor-plantars/band-like | plantars upgoing | babinski positive | positive babinski
+tender spine: midline/spinous/vertebral/bony/percussion ~ tender/tenderness
+ascending weakness: weakness/paralysis/numbness/tingling ~ ascending/spreading-up/moving-up/climbing/creeping-up/spread-up/moved-up/progressing-up
+absent reflexes: areflexia/areflexic | absent/lost/no .. reflexes | reflexes .. absent
+trouble swallowing: dysphagia | $trouble .. swallow/swallowing | food/solids/bread/meat .. sticking/sticks/stuck/catching | swallowing .. difficult/difficulty/harder
+muscle rigidity: rigidity/lead-pipe/rigid-muscles/rigid-limbs/muscle-stiffness | stiff/rigid all-over | -abdominal/neck/nuchal rigidity
+clonus: clonus/hyperreflexia/hyper-reflexia/hyperreflexic/myoclonus/brisk-reflexes/twitching/jerks!
+eye movement palsy: ophthalmoplegia/nystagmus | restricted/limited/reduced .. eye-movements/eye-movement/gaze
+loss of vision: amaurosis/hemianopia/gone-blind/went-blind/field-defect/field-loss/hand-movements/counting-fingers/count-fingers | loss/lost/losing ~ vision/sight/visual/eyesight | $cannot see ~ eye | vision/sight/eye .. went/gone/goes .. black/dark/blank/blind | <curtain over vision>
+sudden loss of vision: amaurosis | <loss of vision> ~ $sudden/painless/today/this-morning/hours/hour/minutes/yesterday/transient
+reduced vision: <loss of vision> | blurred/blurry/blurring/reduced/decreased/hazy/cloudy/misty/dim/worse/drop/down ~ vision/acuity/sight/VA | visual disturbance/disturbances/changes/symptoms/blurring | seeing spots/stars | flashing lights | scotoma/scotomata
+curtain over vision: curtain/shadow/veil/shade/shutter ~ vision/eye/visual/sight/field
+flashes: flashes/flashing/photopsia/photopsiae | -hot flashes
+floaters seen: floaters/floater/cobwebs/cobweb | black/dark specks/dots/spots ~ vision/eye
+shower of floaters: <floaters seen> ~ shower/sudden/suddenly/new/dozens/increase/many
+distorted vision: metamorphopsia | lines .. wavy/bent/distorted/crooked
+eye pain: $pain @ $eye
+severe eye pain: <eye pain> ~ $severe
+red eye: $red @ $eye | ciliary flush/injection
+haloes: halos/haloes/halo/rainbow ~ lights/light/vision/seeing/sees
+hard eye or cloudy cornea: hazy/cloudy/steamy/opacity/ulcer/infiltrate/white-spot ~ cornea/corneal | mid-dilated/hypopyon/hyphaema/dendritic/dendrite | hard/rock-hard/stony @ $eye | iop/intraocular-pressure ~ 35-90
+contact lenses: contact-lens/contact-lenses/contacts!/lens-wearer
+swollen eyelids: $swollen/$red @ $eyelid | $swollen @ $eye
+bulging or fixed eye: proptosis/proptotic/ophthalmoplegia | bulging/protruding/pushed-forward @ $eye | $pain/restricted/limited ~ eye-movement/eye-movements/moving-eye/moves-eye/extraocular
+chemical in the eye: bleach/alkali/acid/chemical/cement/lime/ammonia/cleaner/caustic/lye/plaster ~ $eye ~ splash/splashed/sprayed/got/went/burn/injury/into/exposure
+penetrating eye injury: penetrating/perforating/ruptured/pierced/punctured ~ $eye | teardrop/peaked pupil | seidel positive | positive seidel | hammering/grinding/chiselling/drilling/nail-gun/strimming ~~ struck/hit/flew/entered/shot .. $eye
+shingles near the eye: shingles/zoster/vesicles/vesicular ~ $eye/$eyelid/ophthalmic/ophthalmicus/tip-of-nose/nose-tip/v1 | hutchinson/hutchinsons sign
+white pupil: leukocoria/leucocoria/white-pupil/white-reflex | absent/no/white red-reflex | red-reflex absent | pupil ~ white/glows/glow
+jaw pain on chewing: jaw-claudication/tongue-claudication | jaw ~ $pain/tires/tired/fatigue ~ chewing/chew/eating/eats/meals
+tender scalp or temple: tender/tenderness/sore/hurts/painful @ scalp/temple/temples | temporal-artery/temporal-arteries ~ tender/thickened/pulseless/beaded/nodular/prominent | $pain ~ combing/brushing .. hair
+sudden deafness: hearing-loss/deaf/deafness/lost-hearing/loss-of-hearing/hearing-gone/sensorineural ~ sudden/suddenly/abrupt/woke/overnight
+blocked ear: wax/cerumen/effusion/glue-ear/conductive/otitis/eustachian
+swelling behind the ear: $swollen/$red/boggy/tender/tenderness ~ mastoid/behind-ear/postauricular/post-auricular/retroauricular/behind-left-ear/behind-right-ear
+ear pushed forward: pinna/ear/auricle ~ protruding/pushed-forward/sticking-out/displaced/proptosed/protrusion
+ear pain: otalgia/earache/otitis | $pain @ ear
+granulation in the ear: granulation ~ canal/ear
+nosebleed: epistaxis/nosebleed/nose-bleed | $blood @ nose/nostril
+bleeding that will not stop: $blood/<nosebleed> ~ $not .. stop/stopping/stopped/controlled/settle/settling | $blood/<nosebleed> ~ despite .. pressure/packing/pinching | uncontrolled/uncontrollable/spurting/arterial/torrential/catastrophic/pulsatile bleeding/haemorrhage/blood/bleed/epistaxis
+sudden speech disturbance: <speech disturbance> ~ $sudden/new/today/this-morning
+sciatica: sciatica/radicular/radiculopathy | down .. leg/legs
+new loss of bladder or bowel control: <loss of bladder or bowel control> ~ $new
+worsening swallowing: <trouble swallowing> ~ $worse/solids/$lasting | food/solids/bread/meat .. sticking/sticks
+tingling around the mouth: $numb ~ perioral/circumoral/lips/around-mouth/fingertips
+`;

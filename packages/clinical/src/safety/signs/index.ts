@@ -1,0 +1,5 @@
+export type { Evidence } from './backgrounds.ts';
+export { readSigns, type Signs, type Tense } from './read-signs.ts';
+export { isPast, spanOfReading, testOf, type Reading } from './readings.ts';
+export { cellsOf, parseLimit, type Limit } from './table.ts';
+export { inStandardUnit } from './units.ts';

@@ -1,0 +1,69 @@
+import { readContext, type Assertion } from '../../context/index.ts';
+import { extractFacts, type Fact } from '../../facts/index.ts';
+import { splitSentences, type Span } from '../../text/index.ts';
+import type { SafetyContext } from '../types.ts';
+import { createFinder, matchAt } from './find-wordings.ts';
+import { NEGATIVES, type Match } from './proximity.ts';
+import { statedAge } from './stated-age.ts';
+import { termsOf, type Term } from './terms.ts';
+
+/** A text, read once for all the rules, with what is known of its patient. */
+export type Note = {
+  text: string;
+  context: SafetyContext;
+  /** An age that the text states wins over the date of birth. */
+  age: number | undefined;
+  terms: Term[];
+  facts: Fact[];
+  find: (name: string) => Match[];
+  /** Matches of a sign in the sentence of another match. */
+  findBeside: (name: string, match: Span) => Match[];
+  assertionOf: (match: Match) => Assertion;
+  /** From terms to characters. */
+  spanOf: (match: Span) => Span;
+  /** From characters to terms. */
+  matchAt: (span: Span) => Match;
+};
+
+export function readNote(text: string, context: SafetyContext): Note {
+  const terms = termsOf(text, splitSentences(text));
+  const find = createFinder(text, terms);
+  const assertionAt = readContext(text, { date: context.today });
+  const spanOf = ({ start, end }: Span) => ({
+    start: terms[start]!.start,
+    end: terms[end - 1]!.end,
+  });
+
+  function assertionOf({ parts }: Match): Assertion {
+    const ordered = parts.toSorted((a, b) => a.start - b.start);
+    const each = ordered.map((part) => assertionAt(spanOf(part)));
+    // In "not passed urine for hours" the "not" is the sign, and denies nothing after it.
+    const negative = ordered.findIndex(({ start, end }) =>
+      terms.slice(start, end).some(({ word }) => NEGATIVES.has(word)),
+    );
+    const deniable = negative < 0 ? each : each.slice(0, negative + 1);
+    return {
+      ...each[0]!,
+      negated: deniable.some((part) => part.negated),
+      hypothetical: each.some((part) => part.hypothetical),
+      historical: each.some((part) => part.historical),
+      resolved: each.some((part) => part.resolved),
+    };
+  }
+
+  return {
+    text,
+    context,
+    age: statedAge(text, terms) ?? context.age,
+    terms,
+    facts: extractFacts(text, { date: context.today }),
+    find,
+    findBeside: (name, { start }) =>
+      find(name).filter(
+        (other) => terms[other.start]!.sentence === terms[start]!.sentence,
+      ),
+    assertionOf,
+    spanOf,
+    matchAt: (span) => matchAt(terms, span),
+  };
+}

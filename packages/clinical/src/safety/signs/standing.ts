@@ -1,0 +1,73 @@
+import { overlaps, type Span } from '../../text/index.ts';
+import { isA } from '../../vocabulary/index.ts';
+import type { Note } from './note.ts';
+import { distance, type Match } from './proximity.ts';
+
+const BESIDE = 3;
+const NEARBY = 8;
+
+/** True of this patient at some time: not denied, not advice, not a relative's. */
+export function isAffirmed(note: Note, match: Match): boolean {
+  const { negated, hypothetical, otherPerson } = note.assertionOf(match);
+  return !negated && !hypothetical && !otherPerson;
+}
+
+/** "Admitted last month with chest pain" tells of something dealt with; "…, now breathless" does not. */
+function isToldAsPast(note: Note, match: Span): boolean {
+  const present = note.findBeside('told as present', match);
+  const phraseOf = ({ start }: Span) => note.terms[start]!.phrase;
+  return note.findBeside('told as past', match).some((past) => {
+    if (overlaps(past, match)) return false;
+    if (past.start < match.start)
+      return !present.some((now) => now.start >= past.end);
+    return (
+      phraseOf(past) === phraseOf(match) &&
+      !present.some((now) => now.start < past.start)
+    );
+  });
+}
+
+/** Part of what is happening now, even if it has since eased. */
+export const isRecent = (note: Note, match: Match) =>
+  isAffirmed(note, match) &&
+  !note.assertionOf(match).historical &&
+  !isToldAsPast(note, match);
+
+export const isPresent = (note: Note, match: Match) =>
+  isRecent(note, match) && !note.assertionOf(match).resolved;
+
+function isAlreadyKnown(note: Note, id: string): boolean {
+  return (
+    note.context.facts.some(
+      (fact) =>
+        fact.kind === 'problem' &&
+        ['active', 'past', 'resolved'].includes(fact.status) &&
+        isA(fact.id, id),
+    ) ||
+    note
+      .find(id)
+      .some((other) => isAffirmed(note, other) && !isPresent(note, other))
+  );
+}
+
+/** Whether a diagnosis is being made or suspected now, and is not just the reason for a routine visit. */
+export function isDiagnosed(note: Note, match: Match, id: string): boolean {
+  if (!isPresent(note, match)) return false;
+  const nearest = (cue: string) =>
+    Math.min(
+      ...note
+        .findBeside(cue, match)
+        .map((found) =>
+          overlaps(found, match) ? NEARBY : distance(found, match),
+        ),
+    );
+  const background = nearest('told as background');
+  const acute = note.assertionOf(match).uncertain
+    ? Math.min(1, nearest('told as acute'))
+    : nearest('told as acute');
+  if (background <= BESIDE) return acute < background;
+  if (note.assertionOf(match).uncertain) return true;
+  const isRoutine = note.find('routine visit').length > 0;
+  if (acute <= BESIDE) return !(isRoutine && isAlreadyKnown(note, id));
+  return background > NEARBY && !isRoutine && !isAlreadyKnown(note, id);
+}
