@@ -26,11 +26,12 @@ describe('findConcepts', () => {
     ['diarrhea', 'diarrhoea'],
     ['esophageal cancer', 'oesophageal cancer'],
     ['brain tumors', 'brain tumour'],
-    ['hydrocoele', 'hydrocele'],
     ['Ménière’s', "meniere's disease"],
     ['Bell palsy', "bell's palsy"],
     ['Crohns disease', "crohn's disease"],
+    ['hydrocoele', 'hydrocele'],
     ['biopsies', 'biopsy'],
+    ['two falls in the last year', 'fall'],
     ['H. pylori', 'helicobacter pylori'],
     ['non-ST-elevation MI', 'nstemi'],
     ['atrial\r\nfibrillation', 'atrial fibrillation'],
@@ -104,7 +105,7 @@ describe('findConcepts', () => {
 
   it.each([
     'We are all glad, as it gave us and me a chance to sit and add up what it means.',
-    'On the other hand, there was a fall in prices, and he broke down for long periods.',
+    'On the other hand, the costs fall within the plan, and he broke down for long periods.',
     'She is fit and well, and will come back after the cold weather to see if the lid fits.',
     'Ms Lane hit on a plan: a map, a pad, some tips and a cap for the lad. The gist is good news.',
     'Keep an eye on it face to face at the next stage; the test of it is in the delivery.',

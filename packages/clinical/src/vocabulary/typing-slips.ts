@@ -1,7 +1,8 @@
 import { createRequire } from 'node:module';
 import { distance } from 'fastest-levenshtein';
+import { usSpelling } from '../text/index.ts';
 import { allConcepts } from './concepts.ts';
-import { formsOf, spellingOf } from './word-forms.ts';
+import { formsOf } from './word-forms.ts';
 
 const SHORTEST_CORRECTED = 5;
 const SHORTEST_WITH_TWO_SLIPS = 9;
@@ -9,7 +10,7 @@ const LETTERS = /[a-z]+/g;
 /** Close in spelling and far apart in meaning, so never a slip for each other. */
 const OPPOSITE_PARTS = [/hypo|hyper/, /ectomy|ostomy|otomy/, /micro|macro/];
 
-/** Each clinical word as the tables write it, by its UK-and-US spelling. */
+/** Each clinical word as the tables write it, by its US spelling. */
 let clinicalWords: Map<string, string> | undefined;
 let englishWords: Set<string> | undefined;
 
@@ -20,7 +21,7 @@ function knownWords(): Map<string, string> {
         ({ terms }) => terms.join(' ').toLowerCase().match(LETTERS) ?? [],
       )
       .reverse()
-      .map((word) => [spellingOf(word), word]),
+      .map((word) => [usSpelling(word), word]),
   );
   return clinicalWords;
 }
@@ -44,7 +45,7 @@ export function correctSlip(typed: string): string | undefined {
     return undefined;
 
   const word = typed.toLowerCase();
-  const spelling = spellingOf(word);
+  const spelling = usSpelling(word);
   let slipsToBeat = word.length < SHORTEST_WITH_TWO_SLIPS ? 2 : 3;
   let nearest;
   for (const [known, written] of knownWords()) {

@@ -1,18 +1,8 @@
-import { words, type Span } from '../text/index.ts';
+import { usSpelling, words, type Span } from '../text/index.ts';
 
 /** A word as the phrase matcher sees it. */
 export type PhraseWord = Span & { word: string; written: string };
 
-const BRITISH_SPELLINGS: [RegExp, string][] = [
-  [/[ao]e(?=..|a$)/g, 'e'],
-  [/(?<=...)our(?=s?$|al|ite)/, 'or'],
-  [/(?<=...[iy])s(?=(?:e[drs]?|ers|ing|ations?)$)/, 'z'],
-  [/(?<=.[btv])re(?=s?$)/, 'er'],
-  [/^leuc/, 'leuk'],
-  [/sulph/, 'sulf'],
-  [/^disk(?=s?$|ectom|itis)/, 'disc'],
-];
-const MAY_BE_BRITISH = /[ao]e|our|[iy]s[eia]|re|leuc|sulph|disk/;
 const POSSESSIVE = /['’]s$/i;
 const ABBREVIATION_PLURAL = /^[A-Z]{2,}s$/;
 const PLURAL = /..[^isu]s$/;
@@ -47,23 +37,14 @@ export function phraseWordsOf(text: string): PhraseWord[] {
   return found;
 }
 
-/** One spelling for a lower-case word's UK and US forms. */
-export function spellingOf(word: string): string {
-  if (!MAY_BE_BRITISH.test(word)) return word;
-  return BRITISH_SPELLINGS.reduce(
-    (spelling, [british, american]) => spelling.replace(british, american),
-    word,
-  );
-}
-
 /** "Bell's palsy" is also written "Bell palsy", but "Addison's" without its ending is only a name. */
 export function spellingsOfPhrase(text: string): string[] {
   // Most phrases need no tokenising, which would double the time to load.
   const plain = text.split(' ');
   if (PLAIN_WORDS.test(text) && !plain.some((word) => LINKS.has(word)))
-    return plain.map(spellingOf);
+    return plain.map(usSpelling);
   return phraseWordsOf(text).map(({ word, written }, at, all) =>
-    spellingOf(
+    usSpelling(
       at < all.length - 1 && POSSESSIVE.test(written)
         ? word.slice(0, -1)
         : word,
@@ -76,7 +57,7 @@ export function spellingsOfPhrase(text: string): string[] {
  * too far here, since "hepatic" is not "hepatitis" and "stroking" is not a stroke.
  */
 export function formsOf(word: string, written: string): string[] {
-  const spelling = spellingOf(word);
+  const spelling = usSpelling(word);
   if (!spelling.endsWith('s')) return [spelling];
 
   const forms = [spelling];

@@ -1,8 +1,8 @@
 export const ENDOCRINE = `
 # condition, long-term
 diabetes, diabetes mellitus, diabetic, dm, sugar diabetes > hba1c
- type 1 diabetes, t1dm, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1
- type 2 diabetes, t2dm, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2
+ type 1 diabetes, t1dm, type one diabetes, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1
+ type 2 diabetes, t2dm, type two diabetes, non insulin dependent diabetes, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2
  latent autoimmune diabetes, lada
  maturity-onset diabetes of the young, mody
  steroid-induced diabetes

@@ -29,4 +29,9 @@ vaccine, vaccination, vaccinated, immunisation, immunised, jab, booster, unvacci
  Japanese encephalitis vaccine, ixiaro < travel vaccines > japanese encephalitis
  cholera vaccine, dukoral < travel vaccines > cholera
  mpox vaccine, smallpox vaccine, jynneos, imvanex > mpox
+# vaccine
+influenza vaccine, flu and covid vaccine, flu and covid vaccination, flu and covid jab, flu and covid 19 vaccine, flu and covid 19 vaccination, flu and covid 19 jab, influenza and covid vaccine, influenza and covid vaccination, influenza and covid jab, influenza and covid 19 vaccine, influenza and covid 19 vaccination, influenza and covid 19 jab
+COVID-19 vaccine, flu and covid vaccine, flu and covid vaccination, flu and covid jab, flu and covid 19 vaccine, flu and covid 19 vaccination, flu and covid 19 jab, influenza and covid vaccine, influenza and covid vaccination, influenza and covid jab, influenza and covid 19 vaccine, influenza and covid 19 vaccination, influenza and covid 19 jab
+influenza vaccine, flu and pneumococcal vaccine, flu and pneumococcal vaccination, flu and pneumococcal jab, influenza and pneumococcal vaccine, influenza and pneumococcal vaccination, influenza and pneumococcal jab
+pneumococcal vaccine, flu and pneumococcal vaccine, flu and pneumococcal vaccination, flu and pneumococcal jab, influenza and pneumococcal vaccine, influenza and pneumococcal vaccination, influenza and pneumococcal jab
 `;

@@ -1,16 +1,16 @@
 /** Phrases that hold a clinical term and do not mean it. They match, and name no concept. */
 export const LOOK_ALIKES = `
-fall in, falls in, fall asleep, falls asleep, fallen asleep, fallen from, fallen to, fall below, falls below, fall within, falls within, last fall, this fall, next fall
-broke down, broke out, broke up, fever broke, burns when, burns on, burn out, burnt out, wound up, boils down, bite sized
-on the other hand, on the one hand, second hand, first hand, hand over, hand out, hand in, at hand, to hand, by hand, face to face, in the face of, head of the bed
+fall asleep, falls asleep, fallen asleep, fall below, falls below, fall within, falls within, last fall, this fall, next fall
+broke down, broke out, broke up, fever broke, burns when, burns on passing, burns on urination, burn out, burnt out, wound up, boils down, bite sized
+on the other hand, on the one hand, second hand, first hand, hand over, hand out, by hand, face to face, in the face of, head of the bed
 at the heart of, keep an eye, keeping an eye, kept an eye, arm of the trial, joint decision, joint clinic, joint visit, rule of thumb
 molecular weight, muscle mass, body mass, relative to, relative risk, periods of, periods when, long periods, short periods, prolonged periods
 drug holiday, bank holiday, public holiday, hard drive, respiratory drive, hypoxic drive, parent company, adopted a, carrier bag, booster seat, good job, school of
-alcoholic drink, alcoholic beverage, non alcoholic, alcohol gel, alcohol wipe, alcohol swab, coffee ground, smoke alarm, smoke detector
+non alcoholic, alcohol gel, alcohol wipe, alcohol swab, coffee ground, smoke alarm, smoke detector
 depressed ejection fraction, depressed ef, depressed lv, cns depression, segment depression, pr depression, malignant features
 icd 10, icd 9, icd 11, icd code, ms contin, mg dl, dna test, cell free dna, tumour necrosis factor
 metformin xr, glucophage xr, venlafaxine xr, effexor xr, quetiapine xr, seroquel xr, adderall xr, keppra xr
-piles of, hearing from, hearing about, hearing back, on hearing, in sight, sight of, tired of, stressed the, stressed that, stressed to, admitted that, admitted he, admitted she, referred pain, discharged pus
+piles of, hearing from, hearing about, hearing back, on hearing, in sight, sight of, tired of, stressed the, stressed that, stressed to, admitted that, admitted he, admitted she, discharged pus
 `;
 
 /** Shorthand that, typed in lower case, is far more likely to be an everyday word or a unit. */

@@ -10,7 +10,7 @@ smoking, smoker, smoke, smoked, smoking status, smoking history, tobacco, cigare
  passive smoking, secondhand smoke, second hand smoke
  smokeless tobacco, chewing tobacco, snus, betel nut, shisha
 vaping, vape, e cigarette, e cig < social history > smoking
-alcohol, etoh, alcohol intake, alcohol use, drinker, ?drink, ?drinking, ?booze, beer, wine, lager, cider, vodka, whisky, whiskey, gin, pint, units a week, units per week, units/week, drinks per week, drinks a week < social history
+alcohol, etoh, alcohol intake, alcohol use, drinker, alcoholic drink, alcoholic beverage, ?drink, ?drinking, ?booze, beer, wine, lager, cider, vodka, whisky, whiskey, gin, pint, units a week, units per week, units/week, drinks per week, drinks a week < social history
  teetotal, non drinker, teetotaller, sober, sobriety
  heavy drinking, binge drinking, alcohol excess, hazardous drinking, harmful drinking, drinks heavily
 recreational drug use, recreational drugs, illicit drugs, illegal drugs, street drugs, drug use, substance use, illicits < social history

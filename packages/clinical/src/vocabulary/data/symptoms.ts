@@ -104,7 +104,7 @@ collapse, collapsed
 dizziness, dizzy, giddy, giddiness
  light-headedness, lightheaded, light headed, lightheadedness, presyncope
  vertigo, room spinning = a spinning feeling
-fall, fallen, fell over, fell down, fell off, fell from, fell at, fell on, tripped, ?fell
+fall, fell over, fell in, fallen over, fallen down, fallen off, ?fallen, fell down, fell off, fell from, fell at, fell on, tripped, ?fell
 unsteadiness, unsteady, poor balance, ataxia, imbalance, off balance, ?balance
 weakness
  limb weakness, arm weakness, leg weakness
@@ -116,7 +116,7 @@ numbness, numb, sensory loss, loss of sensation, reduced sensation
  saddle anaesthesia, saddle numbness
 tingling, paraesthesia, pins and needles = pins and needles
 tremor, shaking, shaky, tremulous
-muscle cramps, cramp, cramping, spasm
+muscle cramps, muscle cramp, muscle spasm, cramp, cramping, spasm
 twitching, fasciculation, myoclonus
 stiffness
  morning stiffness
