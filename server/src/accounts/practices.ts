@@ -31,7 +31,7 @@ export async function createPractice(
       state: sandbox ? 'active' : 'invited',
     });
     await audit(scope, 'practice.created', { subjectId: adminId });
-    const inviteUrl = await issueLink(scope, settings, adminId, 'invite');
+    const inviteUrl = await issueLink(scope, settings, adminId);
     const session = sandbox
       ? await issueToken(scope, adminId, 'session')
       : undefined;

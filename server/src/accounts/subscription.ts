@@ -1,8 +1,15 @@
 import { limits, type Endpoint } from '@clinical-record/contract';
 import { after, AppError, DAY } from '../platform/index.ts';
 
-export const readOnlyUntil = (inactiveSince: Date) =>
+const readOnlyUntil = (inactiveSince: Date) =>
   after(inactiveSince, limits.readOnlyDays * DAY);
+
+export const subscriptionOf = (practice: { inactiveSince: Date | null }) => ({
+  subscriptionActive: !practice.inactiveSince,
+  readOnlyUntil: practice.inactiveSince
+    ? readOnlyUntil(practice.inactiveSince).toISOString()
+    : undefined,
+});
 
 export function enforceSubscription(
   { method, evenIfInactive }: Endpoint,

@@ -21,8 +21,6 @@ const lifetimes: Record<TokenPurpose, number> = {
 export const sha256 = (text: string) =>
   createHash('sha256').update(text).digest('base64url');
 
-export const randomSecret = () => randomBytes(32).toString('base64url');
-
 /** `binding` must be presented with the token. Only a hash of the two is stored. */
 export async function issueToken(
   scope: Scope,
@@ -30,7 +28,7 @@ export async function issueToken(
   purpose: TokenPurpose,
   { binding = '', lifetime = lifetimes[purpose] } = {},
 ) {
-  const token = randomSecret();
+  const token = randomBytes(32).toString('base64url');
   const expiresAt = after(scope.now, lifetime);
   await scope.tx.insert(tokens).values({
     id: randomUUID(),
@@ -65,6 +63,24 @@ export async function findToken(
 export async function spendToken({ tx }: Scope, id: string) {
   const spent = await tx.delete(tokens).where(eq(tokens.id, id)).returning();
   return spent.length > 0;
+}
+
+/** Spends a one-time token and acts as its holder. If `work` throws, it is not spent. */
+export async function redeemToken<Result>(
+  platform: Platform,
+  token: string,
+  purpose: TokenPurpose,
+  work: (scope: Scope, userId: string) => Promise<Result>,
+) {
+  const held = await findToken(platform, token, purpose);
+  if (!held) return;
+  const { id, practiceId, userId } = held;
+  return platform.inPractice(
+    practiceId,
+    async (scope) =>
+      (await spendToken(scope, id)) ? work(scope, userId) : undefined,
+    userId,
+  );
 }
 
 export async function revokeTokens(

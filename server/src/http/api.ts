@@ -1,10 +1,14 @@
-import { endpoints, type Endpoint } from '@clinical-record/contract';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { ApiError, endpoints, type Endpoint } from '@clinical-record/contract';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+} from 'fastify';
+import { z } from 'zod';
 import { admitMember, admitOperator } from '../accounts/admit.ts';
 import type { Caller, Platform, Routes, Scope } from '../platform/index.ts';
-import { invalidInput } from './errors.ts';
-import { fileLimits, readUpload } from './uploads.ts';
+import { uploadReader } from './uploads.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -14,10 +18,30 @@ declare module 'fastify' {
 
 type AnyHandler = (call: object, services: unknown) => Promise<unknown>;
 
-function parse(schema: z.ZodType | undefined, input: unknown) {
-  const result = schema?.safeParse(input ?? {});
-  if (result?.error) throw invalidInput(result.error);
-  return result?.data;
+const Binary = z.unknown().meta({ type: 'string', format: 'binary' });
+
+function schemaOf(name: string, endpoint: Endpoint): FastifySchema {
+  const { path, summary, access, params, query, body, form, produces } =
+    endpoint;
+  const scheme = access === 'operator' ? 'operator' : 'member';
+  return {
+    operationId: name,
+    summary,
+    tags: [path.split('/')[1]!],
+    security: access === 'public' ? [] : [{ [scheme]: [] }],
+    ...(access === 'admin' && { description: 'For admins only.' }),
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(form && {
+      consumes: ['multipart/form-data'],
+      body: (form as z.ZodObject).extend({ file: Binary }),
+    }),
+    response: {
+      200: endpoint.reply ?? { content: { [produces!]: { schema: Binary } } },
+      default: ApiError,
+    },
+  };
 }
 
 function whenClientLeaves({ raw }: FastifyReply) {
@@ -32,44 +56,43 @@ export function registerApi<Services extends Platform>(
   routes: Routes<Services>,
   services: Services,
 ) {
+  const readUpload = uploadReader();
+
   for (const [name, handler] of Object.entries(routes)) {
     const endpoint: Endpoint = endpoints[name as keyof typeof routes];
-
-    // Runs before the body is read, so a stranger's upload costs nothing.
-    async function admit(request: FastifyRequest) {
-      const { authorization } = request.headers;
-      if (endpoint.access === 'operator')
-        admitOperator(services, authorization);
-      else if (endpoint.access !== 'public')
-        request.caller = await admitMember(services, endpoint, authorization);
-    }
-
-    async function handle(request: FastifyRequest, reply: FastifyReply) {
-      const { caller } = request;
-      const upload =
-        endpoint.form && (await readUpload(request, fileLimits[name]!));
-      const call = {
-        params: parse(endpoint.params, request.params),
-        query: parse(endpoint.query, request.query),
-        body: parse(endpoint.body, request.body),
-        form: parse(endpoint.form, upload?.fields),
-        file: upload?.file,
-        signal: whenClientLeaves(reply),
-        caller,
-        inPractice: (work: (scope: Scope) => Promise<unknown>) =>
-          services.inPractice(caller!.practiceId, work, caller!.userId),
-      };
-      const result = await (handler as AnyHandler)(call, services);
-      if (endpoint.produces) return reply.type(endpoint.produces).send(result);
-      // Parsing drops any field that the contract does not name.
-      return endpoint.reply!.parse(result);
-    }
-
     app.route({
       method: endpoint.method,
       url: endpoint.path,
-      onRequest: admit,
-      handler: handle,
+      schema: schemaOf(name, endpoint),
+
+      // Runs before the body is read, so a stranger's upload costs nothing.
+      async onRequest(request: FastifyRequest) {
+        const { authorization } = request.headers;
+        if (endpoint.access === 'operator')
+          admitOperator(services, authorization);
+        else if (endpoint.access !== 'public')
+          request.caller = await admitMember(services, endpoint, authorization);
+      },
+
+      async preValidation(request, reply) {
+        if (endpoint.form)
+          request.body = await readUpload(name, request, reply);
+        request.body ??= {};
+      },
+
+      async handler({ params, query, body, caller }, reply) {
+        const { file, ...form } = (endpoint.form ? body : {}) as {
+          file?: unknown;
+        };
+        const call = {
+          ...{ params, query, body, form, file, caller },
+          signal: whenClientLeaves(reply),
+          inPractice: (work: (scope: Scope) => Promise<unknown>) =>
+            services.inPractice(caller!.practiceId, work, caller!.userId),
+        };
+        const result = await (handler as AnyHandler)(call, services);
+        return reply.type(endpoint.produces ?? 'application/json').send(result);
+      },
     });
   }
 }

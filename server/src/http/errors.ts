@@ -1,18 +1,20 @@
 import { errorStatus, type ApiError } from '@clinical-record/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
 import { AppError } from '../platform/index.ts';
 
-/** The first message for each field, by its dotted path. */
-export const fieldMessages = ({ issues }: z.ZodError) =>
-  Object.fromEntries(
-    issues.toReversed().map(({ path, message }) => [path.join('.'), message]),
-  );
+const MAX_FIELDS = 100;
 
-export function invalidInput(error: z.ZodError) {
-  const { path, message } = error.issues[0]!;
-  const where = path.length > 0 ? `${path.join('.')}: ` : '';
-  return new AppError('invalid', where + message, fieldMessages(error));
+function invalidInput(issues: NonNullable<FastifyError['validation']>) {
+  const messages = issues.map(({ instancePath, message }) => [
+    instancePath.slice(1).replaceAll('/', '.'),
+    message!,
+  ]);
+  return {
+    code: 'invalid' as const,
+    message: messages[0]!.filter(Boolean).join(': '),
+    // Reversed, so that each field keeps its first message.
+    fields: Object.fromEntries(messages.slice(0, MAX_FIELDS).reverse()),
+  };
 }
 
 const NO_SPACE = /^(ENOSPC|EDQUOT|53100)$/;
@@ -36,12 +38,15 @@ export function explain(
 ): ApiError {
   if (error instanceof AppError)
     return { code: error.code, message: error.message, fields: error.fields };
+  if (error.validation) return invalidInput(error.validation);
   const { statusCode = 500, message } = error;
   if (statusCode === 413)
     return { code: 'too_large', message: 'The request is too large.' };
   if (statusCode === 415)
     return { code: 'unsupported_type', message: 'Send the body as JSON.' };
   if (statusCode < 500) return { code: 'invalid', message };
+  if (request.raw.socket.destroyed && error.name === 'AbortError')
+    return { code: 'invalid', message: 'The request was cancelled.' };
 
   request.log.error({ err: error }, 'request failed');
   const reason = outage(error);

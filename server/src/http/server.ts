@@ -1,4 +1,5 @@
 import { accountRoutes } from '../accounts/routes.ts';
+import { accountSchedules } from '../accounts/schedules.ts';
 import { openPlatform, type Settings } from '../platform/index.ts';
 import type { Surroundings } from '../platform/platform.ts';
 import { openWorkflows } from '../workflows/index.ts';
@@ -25,10 +26,11 @@ export async function startServer(
     const workflows = await openWorkflows(platform, report);
     closers.push(workflows.close);
     const services = { ...workflows.services, hooks: workflows.hooks };
-    const { workers, schedules } = workflows;
+    const { workers } = workflows;
+    const schedules = [...accountSchedules, ...workflows.schedules];
 
     closers.push(platform.jobs.stop);
-    await platform.jobs.start(
+    await platform.jobs.start<typeof services>(
       { services, workers, schedules },
       platform.inPractice,
     );

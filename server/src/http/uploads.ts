@@ -1,10 +1,13 @@
 import { limits } from '@clinical-record/contract';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { AppError, type Upload } from '../platform/index.ts';
 
 const MEGABYTE = 1024 * 1024;
+/** Room for the text fields and boundaries around the file. */
+const ENVELOPE_BYTES = 64 * 1024;
+const BYTES_IN_FLIGHT = 256 * MEGABYTE;
 
-export const fileLimits: Record<string, number> = {
+const fileLimits: Record<string, number> = {
   uploadDocument: limits.documentBytes,
   uploadRecording: limits.recordingBytes,
 };
@@ -15,11 +18,7 @@ const tooLarge = (maxBytes: number) =>
     `This file is larger than ${maxBytes / MEGABYTE} MB, the most that can be uploaded.`,
   );
 
-/** Held in memory: no upload touches the disk before it is encrypted. */
-export async function readUpload(request: FastifyRequest, maxBytes: number) {
-  if (!request.isMultipart())
-    throw new AppError('unsupported_type', 'Send the file as multipart data.');
-
+async function readParts(request: FastifyRequest, maxBytes: number) {
   const fields = new Map<string, unknown>();
   let file: Upload | undefined;
   const parts = request.parts({
@@ -42,5 +41,32 @@ export async function readUpload(request: FastifyRequest, maxBytes: number) {
     const message = file ? 'This file is empty.' : 'Attach a file.';
     throw new AppError('invalid', message, { file: message });
   }
-  return { fields: Object.fromEntries(fields), file };
+  return { ...Object.fromEntries(fields), file };
+}
+
+/** No upload touches the disk unencrypted, so they share a budget of memory. */
+export function uploadReader() {
+  let inFlight = 0;
+
+  return (name: string, request: FastifyRequest, reply: FastifyReply) => {
+    if (!request.isMultipart())
+      throw new AppError(
+        'unsupported_type',
+        'Send the file as multipart data.',
+      );
+    const maxBytes = fileLimits[name]!;
+    const size = Number(request.headers['content-length'] ?? maxBytes);
+    if (size > maxBytes + ENVELOPE_BYTES) throw tooLarge(maxBytes);
+    if (inFlight + size > BYTES_IN_FLIGHT)
+      throw new AppError(
+        'too_many_requests',
+        'The server is busy with other uploads. Try again in a moment.',
+      );
+    // A client that has already left would never give its share back.
+    if (!request.raw.socket.destroyed) {
+      inFlight += size;
+      reply.raw.once('close', () => (inFlight -= size));
+    }
+    return readParts(request, maxBytes);
+  };
 }

@@ -1,6 +1,7 @@
-import { readdir, readFile, rm, stat } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Sealed, Vault } from './cipher.ts';
 import { HOUR } from './clock.ts';
 import type { Db } from './database.ts';
@@ -35,19 +36,25 @@ export function fileStore(
 
 export type FileStore = ReturnType<typeof fileStore>;
 
-/** Removes what a crash or a rolled-back transaction left on the disk. */
-export async function sweepFiles(db: Db, dataDir: string, now: Date) {
-  const rows = await db.select({ id: files.id }).from(files);
+/** Removes what a crash or a rolled-back transaction left in a practice's folder. */
+export async function sweepFiles(
+  db: Db,
+  dataDir: string,
+  practiceId: string,
+  now: Date,
+) {
+  const folder = filesFolder(dataDir, practiceId);
+  if (!existsSync(folder)) return;
+  const stored = await readdir(folder);
+  const rows = await db
+    .select({ id: files.id })
+    .from(files)
+    .where(eq(files.practiceId, practiceId));
   const kept = new Set(rows.map(({ id }) => id));
-  const stored = await readdir(filesFolder(dataDir), {
-    recursive: true,
-    withFileTypes: true,
-  });
-  for (const file of stored) {
-    if (!file.isFile() || kept.has(file.name)) continue;
-    const path = join(file.parentPath, file.name);
-    const { mtimeMs } = await stat(path);
+  for (const name of stored.filter((name) => !kept.has(name))) {
+    const path = join(folder, name);
+    const written = statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
     // A newer file may belong to a transaction that is still open.
-    if (now.getTime() - mtimeMs > HOUR) await rm(path, { force: true });
+    if (now.getTime() - written > HOUR) await rm(path, { force: true });
   }
 }

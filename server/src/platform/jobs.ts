@@ -82,6 +82,9 @@ export function createJobs(database: Database, log: Log, works: boolean) {
   }
 
   return {
+    /** Creates the queue's own tables. */
+    install: () => boss.start(),
+
     async start<Services>(
       { services, workers, schedules }: Background<Services>,
       inPractice: InPractice,
@@ -130,6 +133,24 @@ export function createJobs(database: Database, log: Log, works: boolean) {
         group: { id: practiceId },
         priority: rows[0]!.priority,
       });
+    },
+
+    async discard(practiceId: string) {
+      await database.db.execute(
+        sql`delete from pgboss.job where data->>'practiceId' = ${practiceId}`,
+      );
+    },
+
+    /** How many jobs each queue holds, by state. */
+    async count() {
+      const { rows } = await database.db.execute<{
+        name: string;
+        state: string;
+        jobs: number;
+      }>(
+        sql`select name, state, count(*)::int as jobs from pgboss.job group by 1, 2`,
+      );
+      return rows;
     },
 
     stop: () => boss.stop({ timeout: SHUTDOWN_GRACE_MS }),

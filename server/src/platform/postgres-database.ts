@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -6,6 +7,8 @@ import { OperatorError } from './errors.ts';
 import type { Log } from './log.ts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** Each process keeps a connection open under this name, so others can see it. */
+export const PROCESS_NAME = 'clinical-record';
 
 export function openPostgresDatabase(
   connectionString: string,
@@ -16,7 +19,12 @@ export function openPostgresDatabase(
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   };
-  const pool = new pg.Pool({ ...connection, max: connections });
+  const pool = new pg.Pool({
+    ...connection,
+    min: 1,
+    max: connections,
+    application_name: `${PROCESS_NAME} ${randomUUID()}`,
+  });
   // Unheard, a dropped connection's error would end the process.
   const dropped = (err: Error) => log.warn({ err }, 'database connection lost');
   pool.on('error', dropped);

@@ -56,7 +56,7 @@ const Variables = z.object({
 });
 type Variables = z.infer<typeof Variables>;
 
-function isInside(folder: string, file: string) {
+export function isInside(folder: string, file: string) {
   const route = relative(folder, file);
   return !route.startsWith('..') && !isAbsolute(route);
 }
@@ -70,11 +70,14 @@ function conflictIn(set: Variables) {
     return 'Keep MASTER_KEY_FILE outside DATA_DIR, or a copy of the data would carry its own key.';
   if (set.PROCESS_ROLE !== 'all' && !set.DATABASE_URL)
     return 'PROCESS_ROLE needs DATABASE_URL: the embedded database serves one process.';
-  const exposed = !LOOPBACK_HOSTS.includes(set.HOST);
+  const exposed = !LOOPBACK_HOSTS.includes(set.HOST) || set.TRUSTED_PROXY;
   if (exposed && !set.TLS_CERT_FILE && !set.TRUSTED_PROXY)
     return `HOST=${set.HOST} would send patient data unencrypted. Set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXY to the address of a proxy that ends TLS.`;
-  if ((exposed || set.TRUSTED_PROXY) && !set.PUBLIC_URL?.startsWith('https:'))
+  if (exposed && !set.PUBLIC_URL?.startsWith('https:'))
     return 'Set PUBLIC_URL to the https address at which people reach this server.';
+  const token = set.OPERATOR_TOKEN;
+  if (exposed && token && token.length < 32)
+    return 'Beyond this machine, OPERATOR_TOKEN needs at least 32 characters.';
 }
 
 function readVariables(env: NodeJS.ProcessEnv) {

@@ -1,0 +1,14 @@
+import { AppError, OperatorError } from '../platform/index.ts';
+import { createProgram } from './program.ts';
+
+try {
+  await createProgram(process.env, console.log).parseAsync();
+} catch (error) {
+  // A system error's message is enough: a port in use, a folder not writable.
+  const explained =
+    error instanceof OperatorError ||
+    error instanceof AppError ||
+    (error instanceof Error && 'syscall' in error);
+  console.error(explained ? error.message : error);
+  process.exit(1);
+}
