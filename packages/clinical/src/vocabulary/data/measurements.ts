@@ -36,7 +36,7 @@ investigation, ?test, ?result, workup, work up
  stool test, stool sample, stool studies, ?poo test
 # test < blood test
 full blood count, fbc, cbc, complete blood count, blood count, fbe, haemogram
- haemoglobin, hb, hgb > anaemia
+ haemoglobin, hb, hgb, h/h #, h&h # > anaemia
  haematocrit, hct, pcv #, packed cell volume
  red cell count, rbc, red blood cell count, red blood cells, erythrocytes
  mean cell volume, mcv, mean corpuscular volume
@@ -87,7 +87,7 @@ liver fibrosis score, fib 4, fib4, elf test, elf score, nafld fibrosis score > l
 amylase > pancreas
 lipase > pancreas
 blood sugar test, ?sugar, ?sugars, sugar level, glycaemic control, diabetes control, diabetic control, glucose control, sugar control > diabetes
- glucose, blood glucose, blood sugar, plasma glucose, serum glucose, random glucose, cbg, bgl, bsl, BM #, bg #, glu #, capillary glucose, fingerstick glucose = blood sugar
+ glucose, blood glucose, blood sugar, plasma glucose, serum glucose, random glucose, cbg, bgl, bsl, BM #, bg #, glu #, capillary glucose, fingerstick glucose, fingerstick #, finger prick # = blood sugar
   fasting glucose, fasting blood glucose, fasting blood sugar, fasting plasma glucose, fpg, fbg, fbs
  HbA1c, a1c, haemoglobin a1c, hb a1c, hgba1c, glycated haemoglobin, glycosylated haemoglobin > diabetes = average blood sugar
  glucose tolerance test, ogtt, gtt, oral glucose tolerance test
@@ -137,7 +137,7 @@ time in therapeutic range, ttr > inr
 d-dimer, ddimer > venous thromboembolism
 thrombophilia screen > thrombophilia
 cardiac markers, cardiac enzymes, cardiac biomarkers > heart
- troponin, trop, tni, tnt, troponin i, troponin t, hs troponin, ctni, ctnt, hstnt > myocardial infarction
+ troponin, trop, hs troponin t, hs troponin i, hs tnt, hs tni, hs ctnt, hs ctni, tni, tnt, troponin i, troponin t, hs troponin, ctni, ctnt, hstnt > myocardial infarction
  natriuretic peptide, bnp, nt probnp, ntprobnp, probnp, nt pro bnp, brain natriuretic peptide, b type natriuretic peptide > heart failure
  CK-MB
 creatine kinase, ck, cpk, creatine phosphokinase, muscle enzymes
