@@ -1,3 +1,5 @@
+import { checkAllergies } from './allergy/check-allergies.ts';
+import { checkCombinations } from './combinations/check-combinations.ts';
 import { checkRedFlags } from './red-flags/check-red-flags.ts';
 import { checkResults } from './results/check-results.ts';
 import { readSigns } from './signs/index.ts';
@@ -7,7 +9,12 @@ type Check = (text: string, context: SafetyContext) => SafetyFinding[];
 
 const checkSigns: Check = (text, context) => {
   const signs = readSigns(text, context);
-  return [...checkRedFlags(signs), ...checkResults(signs)];
+  return [
+    ...checkRedFlags(signs),
+    ...checkResults(signs),
+    ...checkAllergies(signs),
+    ...checkCombinations(signs),
+  ];
 };
 
 const CHECKS: Check[] = [checkSigns];

@@ -1,0 +1,102 @@
+import { classesOf } from '../../drugs/index.ts';
+import {
+  reconcileAllergies,
+  type AllergyFact,
+  type DatedFact,
+} from '../../facts/index.ts';
+import type { Span } from '../../text/index.ts';
+import type { SafetyContext } from '../types.ts';
+import { readSubstance, type Substance } from './read-substance.ts';
+
+export type Reaction = 'severe' | 'allergic' | 'side effect';
+
+/** One allergy, from the patient's list, from an earlier entry or from the text being checked. */
+export type Allergen = Substance & {
+  /** For a reason: "the recorded allergy to penicillin (rash, moderate)". */
+  label: string;
+  reaction: Reaction;
+  allergyIds: string[];
+  spans: Span[];
+  facts: DatedFact[];
+};
+
+const SEVERE =
+  /anaphyla|angio-?o?edema|airway|throat|tongue|\blips?\b|fac(?:e|ial) sw|stevens|\bsjs\b|\bTEN\b|necrolysis|\bdress\b|collapse|bronchospasm|dystoni|oculogyric|\bi[ct]u\b/i;
+const ALLERGIC =
+  /rash|hives|urticari|swell|wheez|itch|prurit|breath|blister|jaundice|hepat|rhabdo|bleed/i;
+const SIDE_EFFECT =
+  /nause|vomit|sick|diarrh|constipat|upset|dyspep|indigest|heartburn|gastritis|cough|myalg|muscle|ache|cramp|drows|sedat|dizz|confus|hallucinat|thrush|ankle|intoleran|side.effect|\bgi\b/i;
+
+function reactionOf(description: string, severity: string): Reaction {
+  if (severity === 'severe' || SEVERE.test(description)) return 'severe';
+  const isSideEffect =
+    SIDE_EFFECT.test(description) &&
+    !ALLERGIC.test(description.replace(/ankle swelling/i, ''));
+  return isSideEffect ? 'side effect' : 'allergic';
+}
+
+const detail = (...parts: (string | undefined)[]) =>
+  parts.some(Boolean) ? ` (${parts.filter(Boolean).join(', ')})` : '';
+
+type Prose = Pick<
+  AllergyFact,
+  'substance' | 'ingredients' | 'reaction' | 'status'
+>;
+
+function fromProse(
+  { substance, reaction, status }: Prose,
+  where: string,
+  sentence: string,
+) {
+  const isIntolerance = status === 'intolerant';
+  const read = reactionOf(reaction ?? sentence, '');
+  return {
+    ...readSubstance(substance),
+    label: `the ${isIntolerance ? 'intolerance of' : 'allergy to'} ${substance}${detail(reaction)} ${where}`,
+    reaction:
+      isIntolerance && !reaction && read !== 'severe'
+        ? ('side effect' as const)
+        : read,
+    allergyIds: [],
+  };
+}
+
+const isSameOrKin = (a: string, b: string) =>
+  a === b || classesOf(a).has(b) || classesOf(b).has(a);
+
+export const concernsSame = (allergen: Substance, substance: string) =>
+  readSubstance(substance).ids.some((id) =>
+    allergen.ids.some((own) => isSameOrKin(id, own)),
+  );
+
+export const recordedAllergens = ({ allergies }: SafetyContext): Allergen[] =>
+  allergies.map(({ id, substance, reaction, severity }) => ({
+    ...readSubstance(substance),
+    label: `the recorded allergy to ${substance.trim()}${detail(reaction.trim(), severity)}`,
+    reaction: reactionOf(`${substance} ${reaction}`, severity),
+    allergyIds: [id],
+    spans: [],
+    facts: [],
+  }));
+
+export const allergensInProse = ({ facts }: SafetyContext): Allergen[] =>
+  reconcileAllergies(facts).flatMap((allergy) => {
+    const [first] = allergy.sources;
+    if (allergy.status === 'disproved' || !first) return [];
+    const where = `noted ${first.date ? `on ${first.date}` : 'in a document'}`;
+    return {
+      ...fromProse(allergy, where, first.excerpt),
+      spans: [],
+      facts: [first],
+    };
+  });
+
+export const allergenInText = (fact: AllergyFact, text: string): Allergen => ({
+  ...fromProse(
+    fact,
+    'stated in this text',
+    text.slice(fact.sentence.start, fact.sentence.end),
+  ),
+  spans: [{ start: fact.start, end: fact.end }],
+  facts: [],
+});

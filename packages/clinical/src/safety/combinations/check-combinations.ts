@@ -1,0 +1,127 @@
+import { capitalised, isAny, usesInNote } from '../drug-use/index.ts';
+import type { Signs } from '../signs/index.ts';
+import type { SafetyFinding } from '../types.ts';
+import { findCondition } from './conditions.ts';
+import { checkDoses } from './doses.ts';
+import { drugsInPlay, type DrugParty } from './drugs-in-play.ts';
+import { isManaged } from './management.ts';
+import type { Party } from './party.ts';
+import { findPastLimit } from './results.ts';
+import { RULES, type Rule, type Term } from './rules.ts';
+
+const NEWS_FIRST = (a: Party, b: Party) =>
+  Number(b.news === 'started') - Number(a.news === 'started');
+
+function partiesFor(signs: Signs, term: Term, drugs: DrugParty[]): Party[] {
+  if (term.kind === 'drug')
+    return drugs.filter(({ use }) => isAny(use, term.names));
+  const found =
+    term.kind === 'limit'
+      ? findPastLimit(signs, term.name, term.limit)
+      : findCondition(signs, term.name, term.ever);
+  return found ? [found] : [];
+}
+
+/** Each way in which a rule is met: its drug, then one party for every term. */
+function combinationsOf(
+  signs: Signs,
+  rule: Rule,
+  drugs: DrugParty[],
+): Party[][] {
+  const leads = drugs.filter(({ use }) => isAny(use, rule.drugs));
+  if (leads.length === 0) return [];
+  return rule.ways.flatMap((terms) =>
+    terms.reduce<Party[][]>(
+      (chosen, term) => {
+        const parties = chosen.length > 0 ? partiesFor(signs, term, drugs) : [];
+        return chosen.flatMap((sofar) =>
+          parties
+            .filter((party) => sofar.every(({ id }) => id !== party.id))
+            .map((party) => [...sofar, party]),
+        );
+      },
+      leads.map((lead) => [lead]),
+    ),
+  );
+}
+
+function calls({ gravity }: Rule, parties: Party[]) {
+  if (gravity === 'never') return parties.some(({ spans }) => spans.length > 0);
+  if (gravity === 'serious')
+    return parties.some(({ news }) => news !== undefined);
+  return parties.some(({ news }) => news === 'started');
+}
+
+function findingOf(
+  rule: Rule,
+  parties: Party[],
+  managed: boolean,
+): SafetyFinding {
+  const escalate = rule.gravity !== 'minor' && !managed;
+  const [first, ...others] = parties
+    .toSorted(NEWS_FIRST)
+    .map(({ label }) => label);
+  return {
+    flag: 'Dangerous combination',
+    level: !escalate ? 'info' : rule.gravity === 'new' ? 'caution' : 'urgent',
+    escalate,
+    rule: `combination:${parties
+      .map(({ id }) => id)
+      .sort()
+      .join(':')}`,
+    reason: `${capitalised(first!)} with ${others.join(' and ')} risks ${rule.risk}.${managed ? ' The text seems to allow for this.' : ''}`,
+    spans: parties.flatMap(({ spans }) => spans),
+    allergyIds: [],
+    facts: parties.flatMap(({ facts }) => facts),
+  };
+}
+
+function onePerRule(findings: SafetyFinding[]) {
+  const ordered = findings.toSorted(
+    (a, b) => Number(b.escalate) - Number(a.escalate),
+  );
+  return ordered.filter(
+    ({ rule }, at) => ordered.findIndex((other) => other.rule === rule) === at,
+  );
+}
+
+/** Drugs that are dangerous with each other, or with the patient's conditions, results or age. */
+export function checkCombinations(signs: Signs): SafetyFinding[] {
+  const { taken, lingering } = drugsInPlay(signs);
+  const holds = (term: Term) => partiesFor(signs, term, taken).length > 0;
+  const findings = RULES.flatMap((rule) => {
+    const isAbsolute = rule.gravity === 'never';
+    return combinationsOf(
+      signs,
+      rule,
+      isAbsolute ? [...taken, ...lingering] : taken,
+    )
+      .filter((parties) => calls(rule, parties))
+      .map((parties) =>
+        findingOf(
+          rule,
+          parties,
+          !isAbsolute && isManaged(signs, rule, parties, holds),
+        ),
+      );
+  });
+  return onePerRule([...findings, ...checkDoses(usesInNote(signs))]);
+}
+
+/**
+ * What the record alone shows to be dangerous. Two drugs long taken together count only if they
+ * must never be; a result or condition that has overtaken a drug counts also when it is serious.
+ */
+export function checkStandingCombinations(signs: Signs): SafetyFinding[] {
+  const { taken } = drugsInPlay(signs);
+  const stands = ({ gravity }: Rule, parties: Party[]) =>
+    gravity === 'never' ||
+    (gravity === 'serious' && parties.some(({ use }) => !use));
+  return onePerRule(
+    RULES.flatMap((rule) =>
+      combinationsOf(signs, rule, taken)
+        .filter((parties) => stands(rule, parties))
+        .map((parties) => findingOf(rule, parties, false)),
+    ),
+  );
+}

@@ -1,0 +1,28 @@
+/** Sets of drugs that several rules share: name | members. */
+export const GROUPS = `
+oral anticoagulant | vitamin k antagonist, direct oral anticoagulant
+strong cyp3a4 inhibitor | clarithromycin, erythromycin, itraconazole, ketoconazole, voriconazole, posaconazole, ritonavir, cobicistat, nefazodone
+enzyme inducer | rifampicin, rifabutin, carbamazepine, phenytoin, phenobarbital, primidone, st john's wort, enzalutamide, apalutamide
+rate-limiting calcium blocker | verapamil, diltiazem
+irreversible or reversible maoi | monoamine oxidase inhibitor, linezolid, methylthioninium chloride
+serotonin reuptake blocker | ssri, snri, clomipramine, vortioxetine, vilazodone
+strong qt prolonger | amiodarone, dronedarone, sotalol, dofetilide, quinidine, disopyramide, procainamide, methadone, pimozide, thioridazine, arsenic trioxide, vandetanib
+qt prolonger | clarithromycin, erythromycin, azithromycin, moxifloxacin, levofloxacin, citalopram, escitalopram, haloperidol, droperidol, domperidone, ondansetron, chlorpromazine, ziprasidone, hydroxyzine, quinine, chloroquine, fluconazole, flecainide
+lesser qt prolonger | ciprofloxacin, quetiapine, amisulpride, tricyclic antidepressant, hydroxychloroquine, prochlorperazine, levomepromazine
+strong opioid | morphine, diamorphine, oxycodone, hydrocodone, hydromorphone, oxymorphone, fentanyl, methadone, buprenorphine, tapentadol, pethidine
+dopamine blocker | metoclopramide, prochlorperazine, haloperidol, droperidol, chlorpromazine, levomepromazine, risperidone, olanzapine, flupentixol, zuclopenthixol, trifluoperazine, fluphenazine, sulpiride, amisulpride
+strong anticholinergic | bladder antimuscarinic, tricyclic antidepressant, hyoscine hydrobromide, procyclidine, trihexyphenidyl, benzatropine, dicycloverine
+oral contraceptive or implant | combined hormonal contraceptive, progestogen-only pill, desogestrel, etonogestrel, drospirenone, ulipristal
+oral oestrogen | combined hormonal contraceptive, conjugated oestrogens, tibolone, Elleste Solo, Elleste Duet, Femoston, Kliovance, Kliofem, Progynova, Zumenon, Qlaira, Zoely
+systemic retinoid | isotretinoin, acitretin, alitretinoin
+teratogen | valproate, methotrexate, isotretinoin, acitretin, alitretinoin, thalidomide, lenalidomide, pomalidomide, mycophenolate, leflunomide, teriflunomide, vitamin k antagonist, ribavirin, bosentan, ambrisentan, macitentan, fingolimod, cyclophosphamide, finasteride, dutasteride, topiramate
+immune suppression | immunosuppressant, chemotherapy
+ergot | ergotamine, dihydroergotamine
+stimulant | methylphenidate, dexmethylphenidate, lisdexamfetamine, dexamfetamine, phentermine, pseudoephedrine, ephedrine
+`;
+
+/** Days for which a drug still interacts after it is stopped. */
+export const WASHOUT_DAYS = {
+  'monoamine oxidase inhibitor': 14,
+  fluoxetine: 35,
+};

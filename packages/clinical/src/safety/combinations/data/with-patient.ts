@@ -1,0 +1,113 @@
+export const WITH_CONDITIONS = `
+teratogen | pregnancy | never | serious harm to the fetus
+renin-angiotensin blocker | pregnancy | never | serious harm to the fetus
+statin, direct oral anticoagulant, tetracycline antibiotic, fluoroquinolone, sglt2 inhibitor, glp-1 agonist, lithium, carbamazepine, phenytoin, carbimazole, thiamazole, amiodarone, aldosterone antagonist, ergot, chemotherapy, tamoxifen, modafinil, testosterone, tretinoin, live vaccine | pregnancy | serious | harm to the fetus
+nsaid, trimethoprim, fluconazole | pregnancy | new | harm to the fetus
+teratogen, renin-angiotensin blocker | preconception | serious | serious harm to a fetus
+codeine, tetracycline antibiotic, amiodarone, lithium, methotrexate, systemic retinoid, chemotherapy | breastfeeding | new | harm to the infant
+valproate, systemic retinoid, topiramate | may conceive | new | serious birth defects in a pregnancy | pregnancy prevention, contraceptive, contraception, sterilisation, hysterectomy
+non-selective beta blocker | asthma | serious | severe bronchospasm
+beta blocker | asthma | new | bronchospasm
+nsaid, aspirin | aspirin-sensitive asthma | never | severe bronchospasm
+nsaid | ever peptic ulcer, ever gastrointestinal bleeding, oesophageal varices | serious | gastrointestinal bleeding
+aspirin | peptic ulcer, ever gastrointestinal bleeding | new | gastrointestinal bleeding | proton pump inhibitor
+nsaid | heart failure, cirrhosis, acute kidney injury, kidney transplant | new | fluid retention and kidney injury
+nsaid, aspirin | bleeding disorder | new | bleeding
+diclofenac, cox-2 inhibitor | ischaemic heart disease, myocardial infarction, stroke | new | myocardial infarction and stroke
+anticoagulant, thrombolytic, prasugrel, ticagrelor | ever intracranial haemorrhage, ever haemorrhagic stroke, oesophageal varices, haemophilia | new | major bleeding
+prasugrel | stroke, transient ischaemic attack | serious | bleeding in the brain
+direct oral anticoagulant | mechanical heart valve, antiphospholipid syndrome | never | thrombosis, since it does not protect as warfarin does
+direct oral anticoagulant | mitral stenosis | new | stroke, since it does not protect as warfarin does
+heparin product | ever heparin-induced thrombocytopenia | never | thrombocytopenia with thrombosis
+tranexamic acid | ever venous thromboembolism | new | thrombosis
+combined hormonal contraceptive | ever migraine with aura, ever hemiplegic migraine, stroke, transient ischaemic attack, ischaemic heart disease | never | stroke
+oral oestrogen | ever venous thromboembolism, thrombophilia | serious | venous thrombosis
+hormone replacement therapy, raloxifene | ever venous thromboembolism, thrombophilia | new | venous thrombosis | transdermal
+oestrogen | ever breast cancer, endometrial cancer | serious | growth or return of the cancer
+combined hormonal contraceptive | current smoker + age>34, hypertension, blood pressure>159, body mass index>34.9 | new | stroke and thrombosis
+testosterone | prostate cancer | serious | growth of the cancer
+triptan, ergot | ischaemic heart disease, myocardial infarction, stroke, transient ischaemic attack, peripheral arterial disease, hemiplegic migraine | serious | coronary or cerebral vasospasm
+thiazolidinedione, rate-limiting calcium blocker, dronedarone, flecainide, cilostazol | heart failure with reduced ejection fraction, ejection fraction<40 | serious | worsening heart failure
+thiazolidinedione, rate-limiting calcium blocker, dronedarone, flecainide, cilostazol | heart failure | new | worsening heart failure
+flecainide, propafenone | myocardial infarction, ischaemic heart disease, brugada syndrome | new | fatal arrhythmia
+pioglitazone | ever bladder cancer | serious | bladder cancer
+beta blocker, rate-limiting calcium blocker, digoxin, ivabradine, amiodarone, cholinesterase inhibitor | complete heart block, sick sinus syndrome, heart rate<50 | new | severe bradycardia | pacemaker
+rate-limiting calcium blocker, digoxin | wolff-parkinson-white syndrome | serious | ventricular fibrillation
+strong qt prolonger, qt prolonger, lesser qt prolonger | long qt syndrome, qt interval>499 | serious | torsades de pointes
+strong qt prolonger, qt prolonger | qt interval>469 | new | torsades de pointes
+ace inhibitor, sacubitril | ever angioedema, hereditary angioedema | serious | angioedema
+renin-angiotensin blocker | renal artery stenosis | new | acute kidney injury
+fluoroquinolone | aortic aneurysm, marfan syndrome, ever achilles tendon rupture, epilepsy | new | aortic or tendon rupture, or seizures
+fluoroquinolone, aminoglycoside, macrolide, magnesium sulfate, quinine, botulinum toxin, benzodiazepine, beta blocker | myasthenia gravis | new | a myasthenic crisis
+dopamine blocker | parkinsonism, lewy body dementia | serious | severe worsening of parkinsonism
+metoclopramide | bowel obstruction, phaeochromocytoma | serious | perforation or a hypertensive crisis
+bupropion, tramadol, mefloquine | epilepsy | new | seizures
+bupropion | eating disorder | new | seizures
+mefloquine | depression, psychosis, bipolar disorder | new | severe psychiatric reactions
+strong anticholinergic | acute angle-closure glaucoma, urinary retention, myasthenia gravis, dementia | new | dangerous anticholinergic effects
+benzodiazepine, strong opioid | respiratory failure, obesity hypoventilation syndrome | new | respiratory depression
+nitrofurantoin, sulfonamide, dapsone, primaquine, rasburicase, fluoroquinolone, methylthioninium chloride | g6pd deficiency | serious | haemolysis
+fluoropyrimidine | dihydropyrimidine dehydrogenase deficiency | never | fatal toxicity
+suxamethonium, volatile anaesthetic | ever malignant hyperthermia | never | malignant hyperthermia
+suxamethonium | ever suxamethonium apnoea | never | prolonged paralysis
+barbiturate, carbamazepine, phenytoin, sulfonamide, nitrofurantoin, rifampicin | porphyria | new | an acute attack
+methotrexate, valproate, leflunomide, terbinafine, ketoconazole | cirrhosis, liver failure | serious | liver failure
+glp-1 agonist | ever pancreatitis, multiple endocrine neoplasia | new | pancreatitis or medullary thyroid cancer
+sglt2 inhibitor | type 1 diabetes, ever diabetic ketoacidosis | new | ketoacidosis
+metformin | lactic acidosis, acute kidney injury | serious | lactic acidosis
+alendronic acid, risedronate, ibandronic acid | oesophageal stricture, achalasia, barrett's oesophagus | new | oesophageal ulceration
+loperamide | clostridioides difficile | new | toxic megacolon
+tnf inhibitor, jak inhibitor | tuberculosis, multiple sclerosis | new | reactivation of the disease
+live vaccine | immunodeficiency, transplant, leukaemia, lymphoma | serious | infection from the vaccine
+`;
+
+export const WITH_RESULTS = `
+metformin | egfr<30 | never | lactic acidosis
+nitrofurantoin | egfr<45 | new | toxicity, and failure to treat the infection
+nsaid | egfr<30 | serious | kidney failure
+nsaid | egfr<45 | new | kidney injury | kidney function
+nsaid | chronic kidney disease, egfr<60 | minor | kidney injury
+dabigatran, methotrexate, lithium, glibenclamide, aldosterone antagonist, amiloride, bisphosphonate, fibrate, baclofen | egfr<30 | serious | build-up and toxicity
+rivaroxaban, edoxaban | egfr<15 | serious | build-up and bleeding
+morphine, codeine, dihydrocodeine, pethidine, digoxin, colchicine, aminoglycoside, sulfamethoxazole, trimethoprim, gabapentinoid, valaciclovir, duloxetine, sotalol, potassium chloride, phosphate enema, gadolinium contrast, iodinated contrast | egfr<30 | new | toxicity in kidney failure
+potassium-sparing diuretic, potassium chloride, potassium citrate | potassium>5.5 | serious | dangerous hyperkalaemia
+renin-angiotensin blocker, trimethoprim | potassium>5.9 | serious | dangerous hyperkalaemia
+potassium-sparing diuretic, potassium chloride, renin-angiotensin blocker, trimethoprim | potassium>5.4 | new | dangerous hyperkalaemia
+potassium-sparing diuretic | potassium>5 | new | hyperkalaemia | potassium
+digoxin, strong qt prolonger, thiazide | potassium<3 | serious | arrhythmia | potassium chloride
+thiazide, desmopressin, ssri, carbamazepine | sodium<130 | new | severe hyponatraemia
+thiazide, desmopressin | sodium<126 | serious | severe hyponatraemia
+vitamin k antagonist | inr>5 | serious | bleeding
+anticoagulant, antiplatelet, nsaid | platelets<50 | serious | bleeding
+clozapine, carbimazole, thiamazole, propylthiouracil | neutrophils<1.5 | never | agranulocytosis
+methotrexate, thiopurine, sulfasalazine, leflunomide, mycophenolate | neutrophils<1, platelets<75 | serious | bone marrow failure
+methotrexate, leflunomide, isoniazid, statin, terbinafine, valproate | alanine aminotransferase>150 | serious | liver injury
+`;
+
+export const WITH_AGE = `
+aspirin | age<16 | serious | Reye's syndrome | kawasaki disease
+codeine, tramadol | age<12 | serious | fatal respiratory depression in children
+tetracycline antibiotic | age<8 | new | damage to growing teeth
+promethazine, loperamide | age<2 | serious | serious harm in infants
+`;
+
+/** States that pass: the days for which a mention or a result still counts. Others do not lapse. */
+export const LASTS_DAYS: Record<string, number> = {
+  pregnancy: 270,
+  preconception: 365,
+  breastfeeding: 365,
+  'acute kidney injury': 30,
+  'lactic acidosis': 30,
+  'bowel obstruction': 14,
+  'urinary retention': 90,
+  'respiratory failure': 365,
+  'clostridioides difficile': 60,
+  'heart rate': 30,
+  'blood pressure': 180,
+  potassium: 90,
+  sodium: 90,
+  inr: 7,
+  platelets: 90,
+  neutrophils: 30,
+  'alanine aminotransferase': 90,
+};

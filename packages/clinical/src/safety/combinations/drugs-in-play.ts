@@ -1,0 +1,92 @@
+import {
+  isAny,
+  isInUse,
+  isNamedBy,
+  useInRecord,
+  usesInNote,
+  type Use,
+} from '../drug-use/index.ts';
+import type { Signs } from '../signs/index.ts';
+import { WASHOUT_DAYS } from './data/groups.ts';
+import { daysSince, type Party } from './party.ts';
+
+export type DrugParty = Party & { use: Use };
+
+/** These act on the whole body even as drops or gel. */
+const ABSORBED = [
+  'beta blocker',
+  'miconazole',
+  'oestrogen',
+  'testosterone',
+  'nitrate',
+];
+const SELF_STARTED =
+  /\b(?:otc|over.the.counter|bought|buying|self.(?:medicat|treat)\w+|borrow\w+)\b/i;
+const WASHOUT =
+  /wash.?out|drug.free|\b(?:after|wait|in) (?:\d+|two|three|five|six) (?:weeks|days)|\b(?:weeks|months) (?:ago|later|after)/i;
+
+const isSystemic = (use: Use) => !use.isLocal || isAny(use, ABSORBED);
+
+const washoutDays = (use: Use) =>
+  Object.entries(WASHOUT_DAYS).find(([name]) => use.keys.has(name))?.[1] ?? 0;
+
+function partyOf(uses: Use[], recorded: Use | undefined): DrugParty {
+  const use = uses.find(({ intent }) => intent === 'new') ?? uses[0]!;
+  const isStarted =
+    use.intent === 'new' ||
+    (!recorded && uses.some(({ sentence }) => SELF_STARTED.test(sentence)));
+  return {
+    id: use.id,
+    label: use.label,
+    news: isStarted ? 'started' : recorded ? undefined : 'learnt',
+    spans: uses.flatMap(({ spans }) => spans),
+    facts: recorded?.facts ?? [],
+    use,
+  };
+}
+
+/** What the patient will be taking if the text is acted on, and what was stopped but still lingers. */
+export function drugsInPlay(signs: Signs): {
+  taken: DrugParty[];
+  lingering: DrugParty[];
+} {
+  const { medicines, today } = signs.context;
+  const mentioned = usesInNote(signs).filter(isSystemic);
+  const ended = mentioned.filter(({ intent }) => intent === 'ended');
+  const record = medicines.map((medicine) => ({
+    use: useInRecord(medicine),
+    since: medicine.since,
+  }));
+  const current = record
+    .map(({ use }) => use)
+    .filter((use) => isInUse(use) && isSystemic(use));
+
+  const all = [
+    ...mentioned.filter(isInUse),
+    ...current.filter((use) => !ended.some((end) => isNamedBy(use, end))),
+  ];
+  // "On a statin" adds nothing to the statin that is named elsewhere.
+  const specific = all.filter(
+    (use) => !all.some((other) => other.id !== use.id && isNamedBy(other, use)),
+  );
+  const taken = [...new Set(specific.map(({ id }) => id))].map((id) =>
+    partyOf(
+      specific.filter((use) => use.id === id),
+      current.find((use) => use.id === id),
+    ),
+  );
+
+  const lingering = [
+    ...ended.filter((use) => washoutDays(use) > 0 && !WASHOUT.test(signs.text)),
+    ...record
+      .filter(
+        ({ use, since }) =>
+          !isInUse(use) && daysSince(since, today) < washoutDays(use),
+      )
+      .map(({ use }) => use),
+  ].map((use) => ({
+    ...partyOf([use], use),
+    label: `recently stopped ${use.label}`,
+  }));
+  return { taken, lingering };
+}

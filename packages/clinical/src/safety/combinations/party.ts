@@ -1,0 +1,29 @@
+import type { DatedFact } from '../../facts/index.ts';
+import type { Span } from '../../text/index.ts';
+import type { Use } from '../drug-use/index.ts';
+import { LASTS_DAYS } from './data/with-patient.ts';
+
+/** One side of a combination: a drug, a condition, a result or an age. */
+export type Party = {
+  /** Holds no patient text. */
+  id: string;
+  label: string;
+  /** `started`: a drug begun or changed now. `learnt`: the text has it, and the record did not. */
+  news?: 'started' | 'learnt';
+  spans: Span[];
+  facts: DatedFact[];
+  use?: Use;
+};
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const daysSince = (date: string, today: string) =>
+  (Date.parse(today) - Date.parse(date)) / DAY_MS;
+
+export const lapses = (id: string) => id in LASTS_DAYS;
+
+export const stillCounts = (
+  id: string,
+  { statedDate, date }: DatedFact,
+  today: string,
+) => !lapses(id) || daysSince(statedDate ?? date, today) <= LASTS_DAYS[id]!;

@@ -1,0 +1,80 @@
+import { classesOf } from '../../drugs/index.ts';
+import { indexAt, splitSentences, type Span } from '../../text/index.ts';
+import { ancestorsOf, findConcepts, isA } from '../../vocabulary/index.ts';
+import type { Signs } from '../signs/index.ts';
+import type { Use } from './use.ts';
+
+const NEEDS_IODINATED_CONTRAST = [
+  'ct pulmonary angiogram',
+  'ct coronary angiogram',
+  'coronary angiogram',
+];
+const WORN_OR_APPLIED = ['latex', 'adhesive', 'lanolin'];
+const LIVE_BRANDS = /zostavax|fluenz|flumist|laiv/;
+
+const ORDERED =
+  /\b(?:giv(?:e|en|ing)|gave|administer(?:ed)?|book(?:ed)?|arrang(?:e|ed|ing)|request(?:ed)?|order(?:ed)?|schedul(?:e|ed)|plan(?:ned)?|will|today|proceed|us(?:e|ed|ing)|insert(?:ed)?|fit(?:ted)?|appl(?:y|ied)|supplied|can|safe)\b/i;
+const NOT_GOING_AHEAD =
+  /\b(?:avoid(?:ed)?|contra-?indicated|declined?|defer(?:red)?|cancel(?:led)?|withh[eo]ld|cannot|can't|unsuitable|exemption|rather than|instead of|show(?:s|ed))\b/i;
+const ABOUT_THE_ALLERGY =
+  /^[\s-]*(?:free|allerg|anaphyla|sensitiv|precaution|safe)|\bnon[\s-]?$/i;
+const ALLERGY_WORDS = /allerg|anaphyla|react|sensitiv/i;
+
+function keysOf(id: string, written: string): string[] | undefined {
+  if (NEEDS_IODINATED_CONTRAST.includes(id))
+    return ['iodinated contrast', ...classesOf('iodinated contrast')];
+  if (WORN_OR_APPLIED.includes(id)) return [id];
+  if (!isA(id, 'vaccine')) return undefined;
+  return [
+    id,
+    ...ancestorsOf(id),
+    ...(LIVE_BRANDS.test(written) ? ['live vaccine'] : []),
+  ];
+}
+
+/** A use for something that the drug table does not hold, read from the words of its sentence. */
+export function productAt(signs: Signs, span: Span, keys: string[]): Use[] {
+  const { text } = signs;
+  const sentences = splitSentences(text);
+  const around = sentences[indexAt(sentences, span.start)] ?? span;
+  const [before, after] = [
+    text.slice(around.start, span.start),
+    text.slice(span.end, around.end),
+  ];
+  const clause = before.split(/[;,]| so /).at(-1)!;
+  if (
+    ABOUT_THE_ALLERGY.test(after) ||
+    ABOUT_THE_ALLERGY.test(` x ${before}`) ||
+    ALLERGY_WORDS.test(clause)
+  )
+    return [];
+  const sentence = text.slice(around.start, around.end);
+  const { negated, historical, otherPerson } = signs.assertionOf(
+    signs.matchAt(span),
+  );
+  const isOrdered =
+    ORDERED.test(sentence) && !NOT_GOING_AHEAD.test(clause + after);
+  const label = text.slice(span.start, span.end).toLowerCase();
+  return [
+    {
+      id: keys[0]!,
+      label,
+      ingredients: [],
+      keys: new Set([label, ...keys]),
+      intent:
+        isOrdered && !negated && !historical && !otherPerson ? 'new' : 'none',
+      isLocal: false,
+      sentence,
+      spans: [{ start: span.start, end: span.end }],
+      facts: [],
+    },
+  ];
+}
+
+/** Vaccines, scans that need contrast, and materials such as latex. */
+export const productsInNote = (signs: Signs) =>
+  findConcepts(signs.text).flatMap((mention) => {
+    const written = signs.text.slice(mention.start, mention.end).toLowerCase();
+    const keys = keysOf(mention.id, written);
+    return keys ? productAt(signs, mention, keys) : [];
+  });
