@@ -64,6 +64,59 @@ CREATE TABLE "drug_labels" (
 );
 --> statement-breakpoint
 ALTER TABLE "drug_labels" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "chat_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"message" "bytea" NOT NULL,
+	"outcome" "bytea",
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "chat_messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "drafts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"tool" text NOT NULL,
+	"state" text NOT NULL,
+	"dismissed" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"details" "bytea" NOT NULL,
+	"evidence" "bytea",
+	"recording_id" uuid,
+	"entry_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"edited_by" uuid,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "drafts_recording_id_unique" UNIQUE("recording_id")
+);
+--> statement-breakpoint
+ALTER TABLE "drafts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "escalations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"draft_id" uuid,
+	"entry_id" uuid,
+	"from_history" boolean DEFAULT false NOT NULL,
+	"raised_by" uuid NOT NULL,
+	"assigned_to" uuid NOT NULL,
+	"urgency" text NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"details" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"seen_at" timestamp (3) with time zone,
+	"resolved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "escalations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL
@@ -86,21 +139,170 @@ CREATE TABLE "server_keys" (
 );
 --> statement-breakpoint
 ALTER TABLE "server_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"page_count" integer NOT NULL,
+	"state" text NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"details" "bytea" NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "recordings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"upload_id" uuid,
+	"duration_sec" integer NOT NULL,
+	"state" text NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"details" "bytea" NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "recordings_upload_unique" UNIQUE("patient_id","upload_id")
+);
+--> statement-breakpoint
+ALTER TABLE "recordings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "allergies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"details" "bytea" NOT NULL,
+	"position" integer NOT NULL,
+	"recorded_at" timestamp (3) with time zone NOT NULL,
+	"retired_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "allergies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "directories" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"version" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "directories" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'current' NOT NULL,
+	"text" "bytea" NOT NULL,
+	"origin" "bytea" NOT NULL,
+	"correction" "bytea",
+	"day" date NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"filed_in" integer NOT NULL,
+	"changed_in" integer NOT NULL,
+	"approved_by" uuid NOT NULL,
+	"approved_at" timestamp (3) with time zone NOT NULL,
+	"source_draft_id" uuid,
+	"document_id" uuid,
+	"amends" uuid,
+	CONSTRAINT "entries_source_draft_id_unique" UNIQUE("source_draft_id")
+);
+--> statement-breakpoint
+ALTER TABLE "entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "entry_indexes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"extractor" text NOT NULL,
+	"embedder" text NOT NULL,
+	"embedded" boolean NOT NULL,
+	"contents" "bytea" NOT NULL,
+	"vectors" "bytea" NOT NULL,
+	CONSTRAINT "entry_indexes_entry_id_unique" UNIQUE("entry_id")
+);
+--> statement-breakpoint
+ALTER TABLE "entry_indexes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "entry_sources" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "entry_sources" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "patients" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid DEFAULT current_setting('app.practice_id')::uuid NOT NULL,
+	"details" "bytea" NOT NULL,
+	"listed_in" integer NOT NULL,
+	"record_version" integer DEFAULT 0 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "patients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "escalations" ADD CONSTRAINT "escalations_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "escalations" ADD CONSTRAINT "escalations_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recordings" ADD CONSTRAINT "recordings_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recordings" ADD CONSTRAINT "recordings_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allergies" ADD CONSTRAINT "allergies_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allergies" ADD CONSTRAINT "allergies_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "directories" ADD CONSTRAINT "directories_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_indexes" ADD CONSTRAINT "entry_indexes_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_indexes" ADD CONSTRAINT "entry_indexes_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_sources" ADD CONSTRAINT "entry_sources_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_sources" ADD CONSTRAINT "entry_sources_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_sources" ADD CONSTRAINT "entry_sources_source_id_entries_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patients" ADD CONSTRAINT "patients_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_patient_id_id_index" ON "audit_log" USING btree ("patient_id","id");--> statement-breakpoint
 CREATE INDEX "members_practice_id_index" ON "members" USING btree ("practice_id");--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_patient_id_user_id_position_index" ON "chat_messages" USING btree ("patient_id","user_id","position");--> statement-breakpoint
+CREATE INDEX "drafts_patient_id_state_index" ON "drafts" USING btree ("patient_id","state");--> statement-breakpoint
+CREATE INDEX "escalations_patient_id_index" ON "escalations" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "escalations_practice_id_state_index" ON "escalations" USING btree ("practice_id","state");--> statement-breakpoint
+CREATE UNIQUE INDEX "escalations_one_open_per_draft" ON "escalations" USING btree ("draft_id") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "documents_patient_id_index" ON "documents" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "allergies_patient_id_index" ON "allergies" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "entries_patient_id_day_at_filed_in_index" ON "entries" USING btree ("patient_id","day","at","filed_in");--> statement-breakpoint
+CREATE INDEX "entries_patient_id_changed_in_index" ON "entries" USING btree ("patient_id","changed_in");--> statement-breakpoint
+CREATE INDEX "entry_sources_entry_id_index" ON "entry_sources" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "entry_sources_source_id_index" ON "entry_sources" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "patients_practice_id_listed_in_index" ON "patients" USING btree ("practice_id","listed_in");--> statement-breakpoint
 CREATE POLICY "own_practice" ON "audit_log" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "credentials" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "deletion_requests" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "members" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "tokens" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "read_only" ON "drug_labels" AS PERMISSIVE FOR SELECT TO "clinical_record_practice" USING (true);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "chat_messages" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "drafts" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "escalations" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_practice" ON "files" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
-CREATE POLICY "own_practice" ON "practices" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (id = current_setting('app.practice_id')::uuid);
+CREATE POLICY "own_practice" ON "practices" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "documents" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "recordings" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "allergies" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "directories" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "entries" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "entry_indexes" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "entry_sources" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_practice" ON "patients" AS PERMISSIVE FOR ALL TO "clinical_record_practice" USING (practice_id = current_setting('app.practice_id')::uuid);

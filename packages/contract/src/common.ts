@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
 
-export const Id = z.uuid();
+export const Id = z.uuid().toLowerCase();
 export const Instant = z.iso.datetime({ offset: true });
 export const CalendarDate = z.iso.date('Use a real date, as YYYY-MM-DD.');
 

@@ -11,6 +11,8 @@ export interface Line {
 export interface WrittenSection {
   heading: string;
   lines: Line[];
+  /** A checklist item. It starts unticked. */
+  tickable?: true;
 }
 
 export type Written =

@@ -19,7 +19,7 @@ export function buildChartEntry(
     ...fact,
     entryId: entry.id,
     date: entry.date ?? '',
-    excerpt: entry.body.slice(fact.start, fact.end),
+    excerpt: entry.body.slice(fact.sentence.start, fact.sentence.end),
   }));
   return entry;
 }

@@ -1,5 +1,10 @@
 import type { DatedFact, Medicine } from '@clinical-record/clinical/facts';
-import type { Allergy, EntryKind, Patient } from '@clinical-record/contract';
+import type {
+  Allergy,
+  EntryKind,
+  Patient,
+  Vitals,
+} from '@clinical-record/contract';
 import type { IndexedPassage } from '../indexing/index-text.ts';
 
 export interface ChartEntry {
@@ -9,7 +14,10 @@ export interface ChartEntry {
   body: string;
   /** YYYY-MM-DD. Absent on an upload whose date nobody has confirmed. */
   date?: string;
+  /** The record's version when it was filed. */
+  filedIn: number;
   documentId?: string;
+  vitals?: Vitals;
   passages: Passage[];
   facts: DatedFact[];
 }

@@ -1,5 +1,10 @@
 import type { DatedFact } from '@clinical-record/clinical/facts';
-import type { Allergy, Citation, Span } from '@clinical-record/contract';
+import type {
+  Allergy,
+  Citation,
+  Finding,
+  Span,
+} from '@clinical-record/contract';
 import type { Chart, ChartEntry } from './chart.ts';
 
 export const citeEntry = (
@@ -18,7 +23,7 @@ export const citeEntry = (
 });
 
 export const citeFact = (chart: Chart, fact: DatedFact) =>
-  citeEntry(chart.entryById.get(fact.entryId)!, fact);
+  citeEntry(chart.entryById.get(fact.entryId)!, fact.sentence);
 
 type Unfiled = Pick<Citation, 'sourceType' | 'sourceId' | 'title' | 'date'>;
 
@@ -40,3 +45,15 @@ export const citeAllergy = (allergy: Allergy) =>
 
 export const citationKey = ({ sourceId, start, end }: Citation) =>
   `${sourceId}:${start}:${end}`;
+
+export const distinctCitations = (citations: Citation[]) => [
+  ...new Map(citations.map((each) => [citationKey(each), each])).values(),
+];
+
+export const wholeOf = ({ body }: ChartEntry, mostChars = Infinity): Span => ({
+  start: 0,
+  end: Math.min(body.length, mostChars),
+});
+
+export const citeFinding = ({ key, flag, reason }: Finding) =>
+  citeText({ sourceType: 'finding', sourceId: key, title: flag }, reason);

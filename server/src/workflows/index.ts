@@ -1,23 +1,90 @@
 import type { RecordHooks } from '../accounts/index.ts';
+import { quotingWriter } from '../drafting/assignment.ts';
+import { chatRoutes } from '../drafting/chat/routes.ts';
+import { draftWorker } from '../drafting/generate.ts';
+import { draftRoutes } from '../drafting/routes.ts';
+import type { DraftingServices } from '../drafting/services.ts';
+import { chatMessages, drafts } from '../drafting/tables.ts';
+import { handOn } from '../escalation/escalations.ts';
+import { escalationRoutes } from '../escalation/routes.ts';
+import { escalations } from '../escalation/tables.ts';
+import { openModels } from '../models/index.ts';
 import type { Platform, Routes, Schedule, Worker } from '../platform/index.ts';
+import { documents } from '../record/documents/tables.ts';
+import { factRoutes } from '../record/fact-routes.ts';
+import { recordings } from '../record/recordings/tables.ts';
+import { queueReindexing, reindexWorker } from '../record/reindex.ts';
+import { recordServices } from '../record/services.ts';
+import { allergies, entries, patients } from '../record/tables.ts';
+import { timelineRoutes } from '../record/timeline-routes.ts';
+import { searchRoutes } from '../retrieval/routes.ts';
+import { readDocumentWorker } from './documents/read.ts';
+import { documentRoutes } from './documents/routes.ts';
+import { entryRoutes } from './entry-routes.ts';
+import { erasePerson, purgePatients } from './erase.ts';
+import { exportRoutes } from './export-routes.ts';
+import { patientRoutes } from './patient-routes.ts';
+import { recordingRoutes } from './recordings/routes.ts';
+import { transcribeWorker } from './recordings/transcribe.ts';
+import { seedSandbox } from './sandbox/seed.ts';
+
+const routes: Routes<DraftingServices> = {
+  ...chatRoutes,
+  ...documentRoutes,
+  ...draftRoutes,
+  ...entryRoutes,
+  ...escalationRoutes,
+  ...exportRoutes,
+  ...factRoutes,
+  ...patientRoutes,
+  ...recordingRoutes,
+  ...searchRoutes,
+  ...timelineRoutes,
+};
+
+const workers: Worker<DraftingServices>[] = [
+  draftWorker,
+  readDocumentWorker,
+  reindexWorker,
+  transcribeWorker,
+];
+
+const schedules: Schedule<DraftingServices>[] = [
+  purgePatients,
+  { name: 'find-stale-indexes', cron: '*/10 * * * *', run: queueReindexing },
+];
 
 /** Everything above accounts, put together. `report` prints start-up progress. */
 export async function openWorkflows(
   platform: Platform,
-  _report: (line: string) => void,
+  report: (line: string) => void,
 ) {
-  const services = { ...platform };
-  type Services = typeof services;
-
-  const routes: Routes<Services> = {};
-  const workers: Worker<Services>[] = [];
-  const schedules: Schedule<Services>[] = [];
-  const hooks: RecordHooks = {
-    async handOn() {},
-    async erasePerson() {},
-    forgetPractice() {},
-    exported: [],
-    async seedSandbox() {},
+  const { settings } = platform;
+  const models = await openModels({ ...settings.models, onProgress: report });
+  const services: DraftingServices = {
+    ...recordServices(platform, models),
+    writer: quotingWriter,
   };
-  return { services, routes, workers, schedules, hooks, async close() {} };
+
+  const hooks: RecordHooks = {
+    handOn,
+    erasePerson,
+    forgetPractice(practiceId) {
+      services.charts.forgetPractice(practiceId);
+      services.directory.forget(practiceId);
+    },
+    exported: [
+      patients,
+      allergies,
+      entries,
+      drafts,
+      escalations,
+      chatMessages,
+      documents,
+      recordings,
+    ],
+    seedSandbox: (practiceId, adminId) =>
+      seedSandbox(practiceId, adminId, services),
+  };
+  return { services, routes, workers, schedules, hooks, close: models.close };
 }

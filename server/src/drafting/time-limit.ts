@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { limits } from '@clinical-record/contract';
+import { WriterError } from './assignment.ts';
+
+export const TIME_LIMIT_MS = limits.draftingSeconds * 1000;
+export const TOO_SLOW = `Drafting took longer than ${limits.draftingSeconds} seconds.`;
+
+/** Gives up at the limit, whether or not `work` heeds its signal. */
+export async function withinTimeLimit<Result>(
+  outer: AbortSignal,
+  work: (signal: AbortSignal) => Promise<Result>,
+) {
+  const controller = new AbortController();
+  const timer = setTimeout(
+    () => controller.abort(new WriterError(TOO_SLOW)),
+    TIME_LIMIT_MS,
+  );
+  const signal = AbortSignal.any([outer, controller.signal]);
+  const aborted = once(signal, 'abort').then(() => {
+    throw signal.reason;
+  });
+  try {
+    return await Promise.race([aborted, work(signal)]);
+  } finally {
+    clearTimeout(timer);
+  }
+}

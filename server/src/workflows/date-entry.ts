@@ -1,0 +1,42 @@
+import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
+import { extractIndex } from '../indexing/entry-index.ts';
+import { AppError, type Scope } from '../platform/index.ts';
+import { assertCurrent, findEntry, updateEntry } from '../record/entries.ts';
+import type { RecordServices } from '../record/services.ts';
+import { readIndex, storeIndex } from '../record/stored-index.ts';
+
+/** Gives an undated upload its confirmed date, from which its facts begin to count. */
+export async function dateEntry(
+  scope: Scope,
+  { entryId, date, byId }: { entryId: string; date: string; byId: string },
+  { charts, models }: RecordServices,
+) {
+  const { patientId } = await findEntry(scope, entryId);
+  const before = await charts.load(scope, patientId, 'lock');
+  const entry = await findEntry(scope, entryId);
+  assertCurrent(entry);
+  const undated = scope.open(entry.id, entry.text);
+  if (undated.date === date) return;
+  if (undated.date)
+    throw new AppError(
+      'conflict',
+      'This document already has a date. Amend its entry to change it.',
+    );
+
+  const text = { ...undated, date, occurredAt: date };
+  const stored = await readIndex(scope, entry.id);
+  const index = extractIndex(text, models.embedderVersion, stored);
+  await storeIndex(scope, entry, index);
+  await updateEntry(scope, entry, {
+    text: scope.seal(entry.id, text),
+    day: date,
+  });
+
+  const chart = await charts.load(scope, patientId);
+  await followUp(scope, {
+    chart,
+    byId,
+    entry: chart.entryById.get(entry.id),
+    findings: newMedicineConcerns(before, chart),
+  });
+}

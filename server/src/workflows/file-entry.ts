@@ -1,0 +1,85 @@
+import { flaggedBy, type Finding } from '@clinical-record/contract';
+import {
+  checkByMeaning,
+  checkByRules,
+  ranked,
+} from '../escalation/findings.ts';
+import {
+  followUp,
+  isHistory,
+  newMedicineConcerns,
+} from '../escalation/follow-up.ts';
+import { isOvertaken } from '../escalation/overtaken.ts';
+import { prepareIndex } from '../indexing/entry-index.ts';
+import type { Scope } from '../platform/index.ts';
+import { buildChartEntry } from '../record/build-chart.ts';
+import {
+  insertEntry,
+  type EntryRow,
+  type NewEntry,
+} from '../record/entries.ts';
+import type { RecordServices, Transact } from '../record/services.ts';
+import type { EntryOrigin, EntryText } from '../record/tables.ts';
+
+export interface Filing extends Omit<NewEntry, 'text' | 'origin'> {
+  text: Omit<EntryText, 'flags'>;
+  origin?: Omit<EntryOrigin, 'findings'>;
+  /** Findings that a person has already been told of. */
+  known?: Finding[];
+}
+
+/**
+ * Files a person's own text: typed, uploaded or amended. It is checked, indexed
+ * and, where it needs a decision, escalated, in one transaction with `alongside`.
+ */
+export async function fileEntry<Result>(
+  { text, origin, known = [], ...fields }: Filing,
+  inPractice: Transact,
+  services: RecordServices,
+  alongside: (scope: Scope, entry: EntryRow) => Promise<Result>,
+) {
+  const { charts, models } = services;
+  const { patientId, approvedBy: byId } = fields;
+  const read = await inPractice((scope) => charts.load(scope, patientId));
+  const [index, byMeaning] = await Promise.all([
+    prepareIndex(text, models),
+    isHistory(text.date, read.today)
+      ? []
+      : checkByMeaning(read, text.body, services),
+  ]);
+
+  return inPractice(async (scope) => {
+    const before = await charts.load(scope, patientId, 'lock');
+    const unfiled = { ...text, kind: fields.kind, id: '', filedIn: Infinity };
+    const asEntry = buildChartEntry(unfiled, index, []);
+    const all = ranked([...checkByRules(before, text.body), ...byMeaning]);
+    const findings = all.filter((each) => !isOvertaken(before, asEntry, each));
+    const entry = await insertEntry(
+      scope,
+      {
+        ...fields,
+        text: { ...text, flags: flaggedBy(findings).flags },
+        origin: { statements: [], citations: [], ...origin, findings },
+      },
+      index,
+    );
+    const result = await alongside(scope, entry);
+
+    const after = await charts.load(scope, patientId);
+    const filed = after.entryById.get(entry.id)!;
+    const isNew = ({ key, reason }: Finding) =>
+      !known.some((other) => other.key === key && other.reason === reason);
+    await followUp(scope, {
+      chart: after,
+      byId,
+      entry: filed,
+      findings: [
+        ...all.filter(
+          (each) => isNew(each) && !isOvertaken(after, filed, each),
+        ),
+        ...newMedicineConcerns(before, after, all),
+      ],
+    });
+    return result;
+  });
+}
