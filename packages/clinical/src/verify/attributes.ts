@@ -1,0 +1,97 @@
+import { quoted, type Attribute, type Read } from './read.ts';
+import { sameSubject } from './subjects.ts';
+
+/** A frequency on the left is borne out by those on the right. */
+const IMPLIED_BY: Record<string, string[]> = {
+  'once daily': ['at night', 'in the morning'],
+};
+const PERCENTAGES = /saturation|fraction|haematocrit/;
+
+function agrees(claimed: Attribute, found: Attribute): boolean {
+  if (claimed.kind === 'number' && found.kind === 'number') {
+    if (claimed.unit && found.unit)
+      return claimed.unit === found.unit && claimed.amount === found.amount;
+    const inventsPercent =
+      claimed.unit === '%' &&
+      claimed.owner &&
+      !PERCENTAGES.test(String(claimed.owner.ids));
+    return claimed.figure === found.figure && !inventsPercent;
+  }
+  if (
+    claimed.kind === 'number' ||
+    found.kind === 'number' ||
+    claimed.kind !== found.kind
+  )
+    return false;
+  return (
+    claimed.value === found.value ||
+    (IMPLIED_BY[claimed.value]?.includes(found.value) ?? false)
+  );
+}
+
+function sharesOwner(
+  { owner, kind }: Attribute,
+  found: Attribute,
+  source: Read,
+): boolean {
+  if (!owner || kind === 'period') return true;
+  if (found.owner) {
+    // "Left knee pain" and "pain in the left knee" differ only in where the side stands.
+    return (
+      sameSubject(owner, found.owner) ||
+      (kind === 'side' &&
+        !source.attributes.some(
+          (other) =>
+            other.kind === 'side' &&
+            other.owner &&
+            sameSubject(owner, other.owner),
+        ))
+    );
+  }
+  return (
+    kind === 'side' ||
+    source.subjects.some((subject) => sameSubject(subject, owner))
+  );
+}
+
+/** "Aged 58" and "58 years" are the same figure. */
+function isSameFigure(
+  statement: Read,
+  claimed: Attribute,
+  source: Read,
+): boolean {
+  const figureIn = ({ text }: Read, { start, end }: Attribute) =>
+    /^\d+(?=[\s-]?y)|^\d+$/.exec(text.slice(start, end))?.[0];
+  const figure = figureIn(statement, claimed);
+  const other = claimed.kind === 'period' ? 'number' : 'period';
+  return (
+    figure !== undefined &&
+    source.attributes.some(
+      (found) => found.kind === other && figureIn(source, found) === figure,
+    )
+  );
+}
+
+/** Each number, length of time, frequency, route and side is in a source, and belongs there to the same thing. */
+export function checkAttributes(statement: Read, sources: Read[]): string[] {
+  return statement.attributes.flatMap((claimed) => {
+    const written = quoted(statement, claimed);
+    const isPronoun = written.toLowerCase() === '“one”';
+    // A tablet is taken by mouth unless the source says otherwise.
+    const isUsualRoute =
+      claimed.kind === 'route' &&
+      claimed.value === 'oral' &&
+      !sources.some(({ attributes }) =>
+        attributes.some(({ kind }) => kind === 'route'),
+      );
+    const isBorneOut = sources.some(
+      (source) =>
+        source.attributes.some(
+          (found) =>
+            agrees(claimed, found) && sharesOwner(claimed, found, source),
+        ) || isSameFigure(statement, claimed, source),
+    );
+    if (isBorneOut || isPronoun || isUsualRoute) return [];
+    return `The sources do not give ${written}${claimed.owner ? ` for ${quoted(statement, claimed.owner)}` : ''}.`;
+  });
+}

@@ -1,0 +1,77 @@
+import type { Fact } from '../facts/index.ts';
+import type { FoundDate } from '../text/index.ts';
+import { quoted, type Read } from './read.ts';
+
+const readings = ({ date, alternative }: FoundDate) =>
+  alternative ? [date, alternative] : [date];
+
+/** A statement may be vaguer than its source, but not more exact. */
+const covers = (claimed: string[], known: (string | undefined)[]) =>
+  claimed.some((date) => known.some((other) => other?.startsWith(date)));
+
+const DATED_ACTIONS = new Set([
+  'started',
+  'stopped',
+  'changed',
+  'held',
+  'restarted',
+]);
+
+function isSameEvent(claimed: Fact, found: Fact): boolean {
+  if (claimed.kind === 'result' && found.kind === 'result')
+    return claimed.id === found.id && claimed.value === found.value;
+  if (claimed.kind === 'problem' && found.kind === 'problem')
+    return claimed.id === found.id;
+  if (claimed.kind !== 'medicine' || found.kind !== 'medicine') return false;
+  return (
+    DATED_ACTIONS.has(claimed.action) &&
+    claimed.action === found.action &&
+    String(claimed.ingredients) === String(found.ingredients)
+  );
+}
+
+const SAYS_WHEN = /\w (?:in|on|since) $/;
+
+/** Each date is in a source, or is a source's own, and goes there with the same event. */
+export function checkDates(statement: Read, sources: Read[]): string[] {
+  return statement.dates.flatMap((date) => {
+    const claimed = readings(date);
+    const written = quoted(statement, date);
+    if (
+      !sources.some((source) =>
+        covers(claimed, [source.date, ...source.dates.flatMap(readings)]),
+      )
+    )
+      return `The sources do not give the date ${written}.`;
+
+    // A date in brackets or at the head of a line says when it was written, not when it happened.
+    const saysWhen = SAYS_WHEN.test(statement.text.slice(0, date.start));
+    const isMisplaced = (fact: Fact) => {
+      const known = sources.flatMap((source) =>
+        source.facts
+          .filter((found) => isSameEvent(fact, found))
+          .flatMap((found) => {
+            const isElsewhen =
+              found.statedDate !== undefined ||
+              (found.kind === 'result' && found.earlier);
+            const inSentence = source.dates.filter(
+              ({ start }) =>
+                start >= found.sentence.start && start < found.sentence.end,
+            );
+            return [
+              ...(isElsewhen ? inSentence : source.dates).flatMap(readings),
+              found.statedDate,
+              isElsewhen && saysWhen ? undefined : source.date,
+            ];
+          }),
+      );
+      return known.length > 0 && !covers(claimed, known);
+    };
+    const misplaced = statement.facts.find(
+      (fact) => fact.statedDate === date.date && isMisplaced(fact),
+    );
+    return misplaced
+      ? `The sources give another date than ${written} for ${quoted(statement, misplaced)}.`
+      : [];
+  });
+}

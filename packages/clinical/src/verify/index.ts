@@ -1,0 +1,1 @@
+export { verifyStatement, type Source } from './verify-statement.ts';

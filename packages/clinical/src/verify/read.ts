@@ -1,0 +1,176 @@
+import { readContext, type Assertion } from '../context/index.ts';
+import { drugIdsOf, findDrugs } from '../drugs/index.ts';
+import { extractFacts, findDetails, type Fact } from '../facts/index.ts';
+import {
+  findDates,
+  indexAt,
+  overlaps,
+  splitSentences,
+  tidy,
+  within,
+  words,
+  type FoundDate,
+  type Span,
+  type Word,
+} from '../text/index.ts';
+import { conceptOf, findConcepts } from '../vocabulary/index.ts';
+import { findQuantities, type Quantity } from './quantities.ts';
+
+/** A drug or a concept. A term with several meanings, or a product with several ingredients, has several ids. */
+export type Subject = Span & { ids: string[]; kind: string };
+
+/** A number, frequency, route or side, with the drug, test or part that it belongs to. */
+export type Attribute = Span & { owner?: Subject } & (
+    | ({ kind: 'number' } & Quantity)
+    | { kind: 'period' | 'frequency' | 'route' | 'side'; value: string }
+  );
+
+/** A statement or a source, read in the same way so that they can be compared. */
+export type Read = {
+  text: string;
+  date?: string;
+  sentences: Span[];
+  words: Word[];
+  subjects: Subject[];
+  attributes: Attribute[];
+  dates: FoundDate[];
+  facts: Fact[];
+  assertionOf: (span: Span) => Assertion;
+};
+
+const SIDES = new Map(
+  Object.entries({
+    left: 'left',
+    lt: 'left',
+    right: 'right',
+    rt: 'right',
+    bilateral: 'both',
+    bilat: 'both',
+    bilaterally: 'both',
+  }),
+);
+const SIDE_LETTER = /(?<![\w/.]|\d )[LR](?=\)? \p{L}|[UL][QL]\b|IF\b)/gu;
+// A value that fell is not a fall.
+const TREND = /^(?:fell|fallen|fall) (?:from|to|by) \d/i;
+const TREND_WINDOW = 8;
+const FURTHEST_PART = 25;
+
+function findSubjects(text: string): Subject[] {
+  const drugs = findDrugs(text).map((drug) => ({
+    start: drug.start,
+    end: drug.end,
+    ids: drugIdsOf(drug),
+    kind: 'drug',
+  }));
+  const concepts = new Map<number, Subject>();
+  for (const { start, end, id } of findConcepts(text)) {
+    if (
+      drugs.some((drug) => drug.start <= start && end <= drug.end) ||
+      TREND.test(text.slice(start, end + TREND_WINDOW))
+    )
+      continue;
+    if (!concepts.has(start))
+      concepts.set(start, { start, end, ids: [], kind: conceptOf(id)!.kind });
+    concepts.get(start)!.ids.push(id);
+  }
+  return [...drugs, ...concepts.values()].sort((a, b) => a.start - b.start);
+}
+
+const LEADS_TO_OWNER = /^(?: of)? (?:oral |iv )?$/i;
+
+function ownerOf(
+  attribute: Attribute,
+  { text, sentences, subjects }: Omit<Read, 'attributes'>,
+): Subject | undefined {
+  const sentence = sentences[indexAt(sentences, attribute.start)];
+  const near = sentence ? within(subjects, sentence) : [];
+  if (attribute.kind === 'side') {
+    const parts = near.filter(
+      ({ kind }) => kind !== 'drug' && kind !== 'topic',
+    );
+    return parts.find(
+      ({ start, end }) =>
+        end > attribute.end &&
+        start - attribute.end <= FURTHEST_PART &&
+        !/[,;]/.test(text.slice(attribute.end, start)),
+    );
+  }
+  const isMeasure = attribute.kind === 'number';
+  const owners = near.filter(
+    ({ kind }) => kind === 'drug' || (isMeasure && kind === 'test'),
+  );
+  const previous = owners.findLast(({ end }) => end <= attribute.start);
+  const next = owners.find(({ start }) => start >= attribute.end);
+  const gap = next ? text.slice(attribute.end, next.start) : '';
+  const isLeading =
+    next?.kind === 'drug' &&
+    LEADS_TO_OWNER.test(gap) &&
+    (!previous || gap.includes('of') || attribute.start - previous.end > 2);
+  return isLeading ? next : previous;
+}
+
+function findAttributes(read: Omit<Read, 'attributes'>): Attribute[] {
+  const { text, dates, subjects } = read;
+  const { frequencies, routes, periods } = findDetails(text, {
+    start: 0,
+    end: text.length,
+  });
+  const taken = [...dates, ...frequencies, ...periods, ...subjects];
+  const attributes: Attribute[] = [
+    ...findQuantities(text)
+      .filter(
+        (quantity) =>
+          !taken.some(
+            (span) => span.start <= quantity.start && quantity.start < span.end,
+          ),
+      )
+      .map((quantity) => ({ ...quantity, kind: 'number' as const })),
+    ...periods.map(({ start, end, days }) => ({
+      start,
+      end,
+      kind: 'period' as const,
+      value: String(days),
+    })),
+    ...frequencies.map((found) => ({ ...found, kind: 'frequency' as const })),
+    ...routes
+      .filter(
+        (found) =>
+          !subjects.some(
+            (subject) => subject.kind !== 'drug' && overlaps(subject, found),
+          ),
+      )
+      .map((found) => ({ ...found, kind: 'route' as const })),
+    ...read.words.flatMap(({ start, end, word }) =>
+      SIDES.has(word)
+        ? { start, end, kind: 'side' as const, value: SIDES.get(word)! }
+        : [],
+    ),
+    ...Array.from(text.matchAll(SIDE_LETTER), ({ 0: letter, index }) => ({
+      start: index,
+      end: index + 1,
+      kind: 'side' as const,
+      value: letter === 'L' ? 'left' : 'right',
+    })),
+  ];
+  return attributes.map((attribute) => ({
+    ...attribute,
+    owner: ownerOf(attribute, read),
+  }));
+}
+
+export function read(text: string, date?: string): Read {
+  const parts = {
+    text,
+    date,
+    sentences: splitSentences(text),
+    words: words(text),
+    subjects: findSubjects(text),
+    dates: findDates(text),
+    facts: extractFacts(text, { date }),
+    assertionOf: readContext(text, { date }),
+  };
+  return { ...parts, attributes: findAttributes(parts) };
+}
+
+export const quoted = ({ text }: Read, { start, end }: Span) =>
+  `“${tidy(text.slice(start, end))}”`;
