@@ -1,0 +1,60 @@
+import { useState, type PropsWithChildren } from 'react';
+import type { z } from 'zod';
+import type { Tone } from '@/constants/theme';
+import { Button } from './Button';
+import { Field } from './Field';
+import { Failure } from './Notice';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+type Props = PropsWithChildren<{
+  title: string;
+  message?: string;
+  label: string;
+  /** The contract's rule for the text. */
+  rule: z.ZodType<string>;
+  submitLabel: string;
+  tone?: Tone;
+  action: { isPending: boolean; error: Error | null };
+  onSubmit: (text: string) => void;
+  onClose: () => void;
+}>;
+
+/** A sheet that asks for one piece of text, such as a reason or a note. */
+export function TextSheet({
+  title,
+  message,
+  label,
+  rule,
+  action,
+  children,
+  ...props
+}: Props) {
+  const [text, setText] = useState('');
+  const [tried, setTried] = useState(false);
+  const checked = rule.safeParse(text);
+
+  return (
+    <Sheet title={title} onClose={props.onClose} sticky={text !== ''}>
+      {message && <Text tone="muted">{message}</Text>}
+      {children}
+      <Field
+        multiline
+        required
+        label={label}
+        // Uncontrolled: a sheet's contents update a beat late, which would move the caret.
+        onChangeText={setText}
+        error={tried ? checked.error?.issues[0]?.message : undefined}
+      />
+      <Failure error={action.error} />
+      <Button
+        label={props.submitLabel}
+        tone={props.tone}
+        busy={action.isPending}
+        onPress={() =>
+          checked.success ? props.onSubmit(checked.data) : setTried(true)
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { makeStyles } from '@/constants/styles';
+import { radius, space } from '@/constants/theme';
+import { IconTile } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+  const styles = useStyles();
+  const done = type === 'success';
+  if (!isVisible) return null;
+  return (
+    <Row role="alert" gap="md" style={styles.toast}>
+      <IconTile
+        round
+        size={36}
+        icon={done ? CircleCheck : CircleAlert}
+        tone={done ? 'success' : 'warning'}
+      />
+      <Text variant="label">{text1}</Text>
+    </Row>
+  );
+}
+
+const render = (params: ToastConfigParams<unknown>) => (
+  <ToastCard {...params} />
+);
+
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={{ success: render, error: render }}
+      topOffset={top + 64}
+      swipeable={false}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  toast: {
+    maxWidth: '90%',
+    padding: space.md,
+    paddingRight: space.lg,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+}));

@@ -1,0 +1,36 @@
+import clsx from 'clsx';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { usePreferences } from '@/store/preferences';
+import { themes, type Theme } from './theme';
+
+export function useTheme(): Theme {
+  const system = useColorScheme();
+  const appearance = usePreferences((state) => state.appearance);
+  const scheme = appearance === 'system' ? system : appearance;
+  return scheme === 'dark' ? themes.dark : themes.light;
+}
+
+/** Builds a style sheet once per theme, and returns the hook that picks one. */
+export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
+  build: (theme: Theme) => Sheet,
+) {
+  const light = StyleSheet.create(build(themes.light) as Sheet & {});
+  const dark = StyleSheet.create(build(themes.dark) as Sheet & {});
+  return function useStyles(): Sheet {
+    return useTheme().dark ? dark : light;
+  };
+}
+
+type Choice<Sheet> =
+  (keyof Sheet & string) | { [Name in keyof Sheet]?: boolean };
+type NameIn<One> = One extends string ? One : keyof One;
+
+/** `pick(styles, 'chip', { chosen })` is the chip, plus `chosen` when true. */
+export function pick<Sheet, Names extends Choice<Sheet>[]>(
+  sheet: Sheet,
+  ...names: Names
+) {
+  return clsx(names)
+    .split(' ')
+    .map((name) => sheet[name as NameIn<Names[number]> & keyof Sheet]);
+}

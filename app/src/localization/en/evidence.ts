@@ -1,0 +1,23 @@
+export const evidence = {
+  sources: 'Sources',
+  source: 'Source {{number}}',
+  flags: 'Flags',
+  undated: 'Undated',
+  page: 'Page {{page}}',
+  unsupported: 'Not borne out by its sources',
+  level: { urgent: 'Urgent', caution: 'Caution', info: 'Note' },
+  refused: 'Not supported by record',
+  read: {
+    title: 'What was read',
+    hint: 'The evidence behind this text',
+    history_zero: 'The record had no entries.',
+    history_one: 'Searched the whole record: 1 entry.',
+    history_other: 'Searched the whole record: {{count}} entries.',
+    span: 'It runs from {{from}} to {{to}}.',
+    leftOut: 'Left out for lack of room',
+    allergies: 'Allergies',
+    facts: 'Medicines, problems and results',
+    passages: 'Best-matching passages',
+    recentEntries: 'Most recent entries',
+  },
+} as const;

@@ -1,0 +1,47 @@
+import type { Span } from '@clinical-record/contract';
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { createContext, useContext } from 'react';
+
+export type TabRoutes = {
+  Record: undefined;
+  Scribe: undefined;
+  Assistant: undefined;
+  Documents: undefined;
+  Reports: undefined;
+  Checklist: undefined;
+  Vitals: undefined;
+};
+
+type OfPatient = { patientId: string };
+
+export type StackRoutes = {
+  Patients: undefined;
+  PatientForm: Partial<OfPatient> | undefined;
+  Patient: OfPatient & Partial<NavigatorScreenParams<TabRoutes>>;
+  PendingDrafts: OfPatient;
+  DraftReview: OfPatient & { draftId: string };
+  Entry: OfPatient & { entryId: string; highlight?: Span };
+  EntryForm: OfPatient & { amends?: string };
+  Escalations: Partial<OfPatient> | undefined;
+  Settings: undefined;
+  Subscription: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+/** The stack, from any of its screens or a patient's tabs. Not from inside a sheet or dialog. */
+export const useStack = () =>
+  useNavigation<NativeStackNavigationProp<StackRoutes>>();
+
+export const PatientIdContext = createContext('');
+
+/** The patient that this screen or tab is about. */
+export const usePatientId = () => useContext(PatientIdContext);

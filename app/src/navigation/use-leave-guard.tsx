@@ -1,0 +1,53 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '@/components/Dialog';
+
+type Options = Partial<
+  Record<'title' | 'message' | 'confirmLabel' | 'cancelLabel', string>
+> & {
+  beforeLeaving?: () => Promise<unknown>;
+};
+
+/**
+ * Asks before typed text is lost. Render `question`, and call `allowLeaving`
+ * once the text is saved.
+ */
+export function useLeaveGuard(
+  unsaved: boolean,
+  { beforeLeaving, ...wording }: Options = {},
+) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+  const [blocked, setBlocked] = useState<NavigationAction>();
+
+  usePreventRemove(unsaved, ({ data: { action } }) =>
+    allowed.current ? navigation.dispatch(action) : setBlocked(action),
+  );
+
+  return {
+    allowLeaving() {
+      allowed.current = true;
+    },
+    question: blocked && (
+      <Dialog
+        destructive
+        title={t('common.unsaved.title')}
+        message={t('common.unsaved.message')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.unsaved.stay')}
+        {...wording}
+        onConfirm={async () => {
+          await beforeLeaving?.();
+          navigation.dispatch(blocked);
+        }}
+        onCancel={() => setBlocked(undefined)}
+      />
+    ),
+  };
+}

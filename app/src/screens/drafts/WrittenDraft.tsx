@@ -1,0 +1,132 @@
+import { draftAllows, type Draft } from '@clinical-record/contract';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Disclosure, Divider, ListCard } from '@/components/Card';
+import { describeDraft, StateBadge } from '@/components/draft/DraftCard';
+import { DraftSection } from '@/components/draft/DraftSection';
+import { Findings } from '@/components/evidence/Findings';
+import { MarkedText } from '@/components/evidence/MarkedText';
+import { fromRecord } from '@/components/evidence/marks';
+import { Refusal } from '@/components/evidence/Refusal';
+import { Sources, useOpenSource } from '@/components/evidence/Sources';
+import { WhatWasRead } from '@/components/evidence/WhatWasRead';
+import { IconTile } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { Body } from '@/components/Screen';
+import { Row, Stack } from '@/components/Stack';
+import { Heading, Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useReadOnly } from '@/services/access';
+import { DraftActions } from './DraftActions';
+import { ColleagueChange, Decision, OpenEscalation } from './DraftNotices';
+import { useDraftEditor } from './use-draft-editor';
+
+/** A draft that has its text or its refusal, whether or not it has been decided. */
+export function WrittenDraft({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const opener = useOpenSource();
+  const editor = useDraftEditor(draft);
+  const [showingEvidence, setShowingEvidence] = useState(false);
+  const { state, transcript } = draft;
+  const undecided = draftAllows(state, 'edit');
+  const editable = !useReadOnly() && undecided;
+
+  return (
+    <Body
+      footer={
+        draftAllows(state, 'escalate') && (
+          <DraftActions draft={draft} editor={editor} />
+        )
+      }
+    >
+      <Stack gap="xs">
+        <Row spread top>
+          <Heading variant="title">{draft.title}</Heading>
+          <StateBadge state={state} />
+        </Row>
+        <Text variant="supporting" tone="muted">
+          {describeDraft(draft)}
+        </Text>
+      </Stack>
+      <Decision draft={draft} />
+      {editor.changedByOther && (
+        <ColleagueChange draft={draft} editor={editor} />
+      )}
+      {draft.escalationId && <OpenEscalation id={draft.escalationId} />}
+      <Findings findings={draft.findings} />
+      {undecided && draft.newInRecord.length > 0 && (
+        <Notice tone="info" title={t('drafts.newInRecord')}>
+          <Sources
+            onTint
+            citations={draft.newInRecord}
+            opener={opener}
+            first={Infinity}
+          />
+        </Notice>
+      )}
+      {state === 'refused' ? (
+        <Refusal reason={draft.refusalReason} />
+      ) : (
+        <Card style={editable && { paddingTop: space.xs, gap: 0 }}>
+          {editor.content.sections.map((section, index) => (
+            <Fragment key={index}>
+              {index > 0 && (
+                <Divider style={editable && { marginTop: space.md }} />
+              )}
+              <DraftSection
+                section={section}
+                index={index}
+                cited={draft}
+                onChange={
+                  editable
+                    ? (changed) => editor.change(index, changed)
+                    : undefined
+                }
+              />
+            </Fragment>
+          ))}
+        </Card>
+      )}
+      <Sources
+        numbered
+        title={t('evidence.sources')}
+        citations={fromRecord(draft.citations)}
+        opener={opener}
+      />
+      <Stack gap="sm">
+        {transcript && transcript.text !== '' && (
+          <Disclosure
+            icon={AudioLines}
+            title={t('drafts.transcript.title')}
+            detail={t('drafts.transcript.doubtful', {
+              count: transcript.doubtful.length,
+            })}
+          >
+            <MarkedText
+              text={transcript.text}
+              marks={transcript.doubtful.map((span) => ({
+                ...span,
+                tone: 'warning',
+              }))}
+            />
+          </Disclosure>
+        )}
+        <ListCard
+          title={t('evidence.read.title')}
+          detail={t('evidence.read.hint')}
+          leading={<IconTile icon={BookOpen} size={32} />}
+          onPress={() => setShowingEvidence(true)}
+        />
+      </Stack>
+      {showingEvidence && (
+        <WhatWasRead
+          endpoint="getDraftEvidence"
+          id={draft.id}
+          onClose={() => setShowingEvidence(false)}
+        />
+      )}
+    </Body>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  draftAllows,
+  type Draft,
+  type DraftContent,
+  type Section,
+} from '@clinical-record/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+import { t } from '@/localization';
+import { call } from '@/services/api';
+import { draftKey, showDraft } from '@/services/drafts';
+import { failedWith } from '@/services/failure';
+import { refreshAll } from '@/services/hooks';
+import { queryClient } from '@/services/query-client';
+import { useOnline } from '@/store/connection';
+import { useSession } from '@/store/session';
+
+const AUTOSAVE_MS = 700;
+
+export const sameSection = (a: Section, b?: Section) =>
+  a.heading === b?.heading && a.text === b.text && a.ticked === b.ticked;
+
+const same = (a: DraftContent, b: DraftContent) =>
+  a.sections.length === b.sections.length &&
+  a.sections.every((one, index) => sameSection(one, b.sections[index]));
+
+/**
+ * A draft's text as this clinician has it. Each keystroke goes to the device,
+ * and after a pause to the server, which checks the text again.
+ */
+export function useDraftEditor(draft: Draft) {
+  const { id } = draft;
+  const { draftEdits } = useSession();
+  const online = useOnline();
+  const edit = useStore(draftEdits, (edits) => edits[id]);
+  const [lastSeen, setLastSeen] = useState(draft.content);
+  const undecided = draftAllows(draft.state, 'edit');
+
+  const saving = useMutation({
+    // One save at a time, each reading the newest text when its turn comes.
+    scope: { id },
+    async mutationFn() {
+      const latest = queryClient.getQueryData<Draft>(draftKey(id)) ?? draft;
+      const sent = draftEdits.getState()[id];
+      if (!sent) return latest;
+      if (!same(latest.content, sent.base) && !same(latest.content, sent.mine))
+        return undefined;
+
+      const saved = await call('editDraft', {
+        params: { id },
+        body: { content: sent.mine, version: latest.version },
+      });
+      setLastSeen(saved.content);
+      await showDraft(saved);
+      const { mine } = draftEdits.getState()[id] ?? sent;
+      await (mine === sent.mine
+        ? draftEdits.remove(id)
+        : draftEdits.put(id, { base: saved.content, mine }));
+      return saved;
+    },
+    onError: (error) =>
+      failedWith(error, 'draft_changed', 'already_decided') && refreshAll(),
+  });
+
+  const base = edit?.base ?? lastSeen;
+  const content = (undecided && edit?.mine) || draft.content;
+  const changedByOther =
+    undecided &&
+    !saving.isPending &&
+    !same(draft.content, base) &&
+    !(edit && same(draft.content, edit.mine));
+
+  const save = useEffectEvent(() => saving.mutate());
+  useEffect(() => {
+    if (!edit || !online || changedByOther) return;
+    if (!undecided) return void draftEdits.remove(id);
+    const timer = setTimeout(save, AUTOSAVE_MS);
+    return () => clearTimeout(timer);
+  }, [edit, online, changedByOther, undecided, draftEdits, id]);
+  useEffect(() => () => save(), []);
+
+  return {
+    content,
+    unsaved: edit !== undefined,
+    saveError: saving.error,
+    changedByOther,
+    base,
+    change(index: number, section: Section) {
+      const sections = content.sections.map((old, at) =>
+        at === index ? section : old,
+      );
+      void draftEdits.put(id, { base, mine: { sections } });
+    },
+    takeTheirs() {
+      setLastSeen(draft.content);
+      void draftEdits.remove(id);
+    },
+    keepMine() {
+      // Sections that only they changed keep their change.
+      const sections = content.sections.map((mine, index) =>
+        sameSection(mine, base.sections[index])
+          ? (draft.content.sections[index] ?? mine)
+          : mine,
+      );
+      void draftEdits.put(id, { base: draft.content, mine: { sections } });
+    },
+    /** Saves now. The result is the draft with exactly the text on screen. */
+    async flush() {
+      const saved = await saving.mutateAsync();
+      if (!saved || !same(saved.content, content))
+        throw new Error(t('drafts.changed.settleFirst'));
+      return saved;
+    },
+  };
+}
+
+export type DraftEditor = ReturnType<typeof useDraftEditor>;

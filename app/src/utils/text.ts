@@ -1,0 +1,17 @@
+/** Joins the parts of a supporting line, leaving out the missing ones. */
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+export const capitalised = (text: string) =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
+const MARKDOWN_MARKS = /^#+ |\*\*|\\(?=[^\w\s])/gm;
+const PREVIEW_CHARS = 400;
+
+/** The start of a text on one line, for a row that opens the whole of it. */
+export const preview = (text: string) =>
+  text
+    .slice(0, PREVIEW_CHARS)
+    .replace(MARKDOWN_MARKS, '')
+    .replace(/\s+/g, ' ')
+    .trim();
