@@ -9,7 +9,10 @@ import { findConcepts } from '@clinical-record/clinical/vocabulary';
 /** What a stretch of text can be found by. A word's key is its stem. */
 export type Term = Span & { key: string };
 
-export const conceptKey = (id: string) => `concept:${id}`;
+const CONCEPT = 'concept:';
+export const conceptKey = (id: string) => CONCEPT + id;
+export const conceptIdOf = (key: string) =>
+  key.startsWith(CONCEPT) ? key.slice(CONCEPT.length) : undefined;
 /** A medicine, or a class that is named itself. */
 export const drugKey = (id: string) => `drug:${id}`;
 /** Any medicine of the class. */

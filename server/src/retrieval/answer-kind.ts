@@ -1,79 +1,108 @@
-import { conceptOf } from '@clinical-record/clinical/vocabulary';
-import type { Mention, SentenceMatch } from './match-sentence.ts';
-import { SYNONYM, type Need } from './question/needs.ts';
-import { isSubject, type Query } from './question/parse-question.ts';
+import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
+import {
+  conceptIdOf,
+  conceptKey,
+  drugKey,
+  type Term,
+} from '../indexing/terms.ts';
+import { mentionOf, type SentenceMatch } from './match-sentence.ts';
+import { isKind, RELATED, SYNONYM } from './question/need.ts';
+import type { Query } from './question/parse-question.ts';
+import type { RecordSentence } from './sentences.ts';
 
-const DOSE =
-  /\d\s?(?:[mµμ]?g|mcg|micrograms?|milligrams?|units?|i\.?u|ml|gy|%|puffs?|drops?|tablets?|capsules?)(?![a-z])|\b(?:one|two|three|four|half a) (?:puffs?|drops?|tablets?|capsules?)/i;
+const AMOUNT = '(?:\\d\\s?|\\b(?:one|two|three|four|half a) )';
+const DOSE = new RegExp(
+  `${AMOUNT}(?:[mµμ]?g|mcg|mi(?:cro|lli)grams?|units?|i\\.?u|ml|gy|%|puffs?|drops?|tablets?|capsules?|od|bd|tds|daily)(?![a-z])`,
+  'i',
+);
 const NUMBER =
-  /(?<![\p{L}\d/.-])(?!(?:19|20)\d\d\b|\d+\/\d+\/\d)\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|twice|single)\b/iu;
+  /(?<![\p{L}\d/.+-])(?!(?:19|20)\d\d\b|\d+\/\d+\/\d|\d\d?(?:, \d{4}|\. ))\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|twice|single|half)\b/iu;
 const VERDICT =
-  /\b(?:normal|negative|positive|neg|pos|detected|undetectable|raised|elevated|low|high|clear|unremarkable|nad|stable|satisfactory|(?:non-?)?reactive|in range)\b/i;
+  /\b(?:normal|negative|positive|neg|pos|detected|undetectable|raised|elevated|low|high|clear|unremarkable|nad|stable|satisfactory|(?:non-?)?reactive|in range|show(?:s|ed|n)?|found|reveal(?:s|ed))\b/i;
 const REASON =
   /\b(?:because|due to|owing to|as|since|secondary to|2ary|caused?|related|induced|given|so|for|after|reason|source|likely|attributed|provoked|triggered)\b/i;
 const ONLY_ARRANGED =
-  /\b(?:order(?:ed)?|request(?:ed)?|arranged?|book(?:ed)?|due|overdue|await(?:ed|ing)|pending|scheduled|planned|recommend(?:ed)?|consider(?:ed)?|offered|declined|send|sent|will|to be|not indicated|monitor(?:ing)?|check|recheck)\b/i;
+  /\b(?:order(?:ed)?|request(?:ed)?|arranged?|book(?:ed)?|due(?! to)|overdue|await(?:ed|ing)|pending|scheduled|planned|recommend(?:ed)?|advised|consider(?:ed)?|offered|declined|send|sent|will|to be|if|monitor(?:ing)?|recheck|refer(?:red)?)\b/i;
 /** A value stands within this many characters of its name. */
 const VALUE_REACH = 45;
 
-export const isKind = (need: Need, ...kinds: string[]) =>
-  need.concepts.some((id) => kinds.includes(conceptOf(id)!.kind));
-
-/** What a query is about. A clause such as "and why?" is about what came before it. */
-export function subjectsOf({ needs, background }: Query) {
-  const own = needs.filter(isSubject);
-  return own.length > 0 ? own : background;
+/** The particular things of the category asked for: "ramipril" for "Which ACE inhibitor?", but not "ACEi". */
+export function membersIn(
+  { category }: Query,
+  { terms }: RecordSentence,
+): Term[] {
+  if (!category) return [];
+  const ownNames = [
+    ...category.concepts.map(conceptKey),
+    ...category.drugs.map(drugKey),
+  ];
+  return terms.filter(
+    ({ key }) =>
+      key.includes(':') &&
+      !ownNames.includes(key) &&
+      !key.startsWith('treats:') &&
+      (category.keys.get(key) ?? 0) >= SYNONYM,
+  );
 }
 
-/** The thing asked about comes first in a question, and what narrows it down comes after. */
-export const headOf = (query: Query): Need | undefined =>
-  subjectsOf(query).find(({ role }) => role === 'term') ?? subjectsOf(query)[0];
+const EXAMINATIONS = ['endoscopy', 'biopsy', 'physical examination'];
 
-export type AnswerKind = 'dose' | 'quantity' | 'result' | 'reason';
-
-export function answerKindOf(query: Query): AnswerKind | undefined {
-  const head = headOf(query);
-  if (query.asks.has('reason')) return 'reason';
-  if (query.asks.has('dose')) return 'dose';
-  if (query.asks.has('quantity')) return 'quantity';
-  const isAboutTest =
-    head &&
-    isKind(head, 'test') &&
-    !query.asks.has('yesOrNo') &&
-    !query.asks.has('date');
-  return isAboutTest ? 'result' : undefined;
+function isTreatment({ key }: Term) {
+  const id = conceptIdOf(key);
+  if (!id) return key.startsWith('drug:');
+  return (
+    conceptOf(id)!.kind === 'procedure' &&
+    !EXAMINATIONS.some((kind) => isA(id, kind))
+  );
 }
 
-function textAround({ sentence }: SentenceMatch, { terms }: Mention) {
+function textAround(sentence: RecordSentence, terms: Term[]) {
   const { body } = sentence.passage.entry;
-  return terms
-    .map(({ start, end }) =>
-      [
-        body.slice(Math.max(sentence.start, start - VALUE_REACH), start),
-        body
-          .slice(end, sentence.end)
-          .replace(/\s+/g, ' ')
-          .slice(0, VALUE_REACH),
-      ].join(' '),
-    )
-    .join(' ');
+  const around = ({ start, end }: Term) => [
+    body.slice(Math.max(sentence.start, start - VALUE_REACH), start),
+    body.slice(end, sentence.end).replace(/\s+/g, ' ').slice(0, VALUE_REACH),
+  ];
+  return terms.flatMap(around).join(' ');
 }
+
+/** "Complications:" answers "Which complications…?" with whatever follows it. */
+export const introducesList = (query: Query, match: SentenceMatch) =>
+  query.asks.has('list') &&
+  match.sentence.leadsIn &&
+  match.mentions.some(
+    ({ need, own }) =>
+      own >= SYNONYM &&
+      need.start <= (query.category ?? query.subject ?? need).start,
+  );
 
 /** Whether a sentence holds the kind of answer that is asked for, and does not only name the subject. */
 export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
-  const head = match.mentions.find(({ need }) => need === headOf(query));
-  const { text } = match.sentence;
-  const near = head && head.own >= SYNONYM ? textAround(match, head) : text;
-  switch (answerKindOf(query)) {
+  const { sentence } = match;
+  const subject = mentionOf(match, query.subject);
+  const names = subject && subject.own >= SYNONYM;
+  const near =
+    names && (query.answerKind !== 'quantity' || isKind(subject.need, 'test'))
+      ? textAround(sentence, subject.terms)
+      : sentence.text;
+  // A number that stands beside something else is not the subject's, unless the heading names the subject.
+  const isSubjects =
+    !subject || subject.own >= RELATED || subject.label >= SYNONYM;
+  if (introducesList(query, match)) return true;
+  switch (query.answerKind) {
     case 'dose':
-      return DOSE.test(near);
+      return isSubjects && DOSE.test(near);
     case 'quantity':
-      return NUMBER.test(near) || VERDICT.test(near);
+      return (
+        isSubjects &&
+        (NUMBER.test(near) || (VERDICT.test(near) && !/^how/i.test(query.text)))
+      );
     case 'result':
-      return VERDICT.test(near) || !ONLY_ARRANGED.test(near);
+      return isSubjects && (VERDICT.test(near) || !ONLY_ARRANGED.test(near));
     case 'reason':
-      return REASON.test(text);
+      return REASON.test(sentence.text);
+    case 'treatment':
+      return sentence.terms.some(isTreatment);
     default:
-      return true;
+      return !query.category || membersIn(query, sentence).length > 0;
   }
 }

@@ -1,5 +1,5 @@
 import type { Chart, Passage } from '../record/chart.ts';
-import type { Need } from './question/needs.ts';
+import type { Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { spreadOf, type Spread } from './term-index.ts';
 
@@ -21,9 +21,34 @@ export const T = {
   pl: 0.35,
   fact: 3,
   follow: 2,
+  neg: 0.7,
+  head: 1.3,
+  a: 3,
+  b: 2,
+  c: 1,
+  d: 1,
+  e: 2,
+  g: 2,
+  r: 0.08,
+  th: -1.2,
+  margin: 1,
+  room: 330,
+  lroom: 650,
+  lm: 0.75,
+  lroom2: 450,
+  lm2: 0.95,
+  rel: 0.7,
+  far: 0.25,
+  dep: 0.5,
+  near: 1.5,
+  lead: 2,
+  old: 1,
+  fw: 0.6,
+  fade: 0.85,
+  bw: 0.4,
   cov: 10,
   kind: 2,
-  time: 3,
+  time: 5,
   sim: 0,
   doubt: 1.5,
   corr: 2,
@@ -36,7 +61,7 @@ export const T = {
 /** Weights add up to 1. */
 export function weighNeeds(
   chart: Chart,
-  { needs, background }: Query,
+  { needs, background, subject }: Query,
 ): WeighedNeed[] {
   const weighed = [...needs, ...background].map((need) => {
     const spread = spreadOf(chart, need);
@@ -44,7 +69,8 @@ export function weighNeeds(
     const weight =
       Math.sqrt(spread.rarity) *
       T[need.role] *
-      (isBackground ? T.background : 1);
+      (isBackground ? T.background : 1) *
+      (need === subject ? T.head : 1);
     return { ...spread, need, weight, isBackground };
   });
   const total = weighed.reduce((sum, { weight }) => sum + weight, 0);

@@ -6,9 +6,8 @@ import {
 } from '@clinical-record/clinical/facts';
 import { medicineKeys } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
-import { subjectsOf } from './answer-kind.ts';
-import { SAME, strengthAmong } from './question/needs.ts';
-import { overviewOf, type Overview } from './question/overview.ts';
+import { isSubject, SAME, strengthAmong } from './question/need.ts';
+import type { Overview } from './question/overview.ts';
 import type { Query } from './question/parse-question.ts';
 import {
   dateOfReading,
@@ -33,7 +32,9 @@ export const isTaken = ({ status }: Medicine) =>
 /** The medicines whose present state is asked for: "Is she still on it?", "What dose?". */
 function medicinesFor(chart: Chart, query: Query): Medicine[] {
   const { text, asks, periods, order } = query;
-  const subjects = subjectsOf(query);
+  const subjects = [
+    ...new Set([query.subject ?? [], query.needs.filter(isSubject)].flat()),
+  ];
   const isAboutNow =
     (asks.has('dose') || ABOUT_TAKING.test(text)) &&
     !ABOUT_THE_PAST.test(text) &&
@@ -89,6 +90,8 @@ export function factsBehind(chart: Chart, answer: FactAnswer): DatedFact[] {
       );
     case 'results':
       return latestResults(chart);
+    case 'events':
+      return [];
     case 'summary':
       return (['problems', 'medicines', 'allergies'] as const).flatMap((kind) =>
         factsBehind(chart, { kind }),
@@ -99,10 +102,10 @@ export function factsBehind(chart: Chart, answer: FactAnswer): DatedFact[] {
 export function factAnswerTo(
   chart: Chart,
   query: Query,
+  after?: string,
 ): FactAnswer | undefined {
-  const overview = overviewOf(query);
-  if (overview) return { kind: overview };
-  const series = readingsFor(chart, query);
+  if (query.overview) return { kind: query.overview };
+  const series = readingsFor(chart, query, after);
   if (series.length > 0) return { kind: 'readings', series };
   const medicines = medicinesFor(chart, query);
   return medicines.length > 0 ? { kind: 'status', medicines } : undefined;

@@ -4,7 +4,7 @@ import type {
 } from '@clinical-record/clinical/facts';
 import { conceptKey, medicineKeys } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
-import { SAME, strengthAmong, type Need } from './question/needs.ts';
+import { SAME, strengthAmong, type Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 
 const keysOf = (fact: DatedFact) =>
@@ -50,9 +50,12 @@ export function factsThatTell(chart: Chart, query: Query): DatedFact[] {
   if (!query.asks.has('reason') && !query.asks.has('date')) return [];
   const actions = EVENTS.find(([asked]) => asked.test(query.whole))?.[1] ?? [];
   const drugs = termsIn(query).filter(({ drugs }) => drugs.length > 0);
-  const events = factsNaming(chart, drugs.slice(0, 1)).filter(
-    (fact) => fact.kind === 'medicine' && actions.includes(fact.action),
+  const mentions = factsNaming(chart, drugs.slice(0, 1)).filter(
+    (fact) => fact.kind === 'medicine',
   );
+  const events = mentions.filter(({ action }) => actions.includes(action));
+  if (events.length === 0 && actions.includes('started'))
+    return mentions.slice(0, 1);
   return query.order === 'latest' || /\b(?:now|current)/i.test(query.whole)
     ? events.slice(-1)
     : events.slice(-MOST_EVENTS);

@@ -8,7 +8,11 @@ import {
   parseTopic,
   type Query,
 } from './question/parse-question.ts';
-import { rankSentences, type SearchModels } from './rank-sentences.ts';
+import {
+  rankSentences,
+  type Hit,
+  type SearchModels,
+} from './rank-sentences.ts';
 
 export interface Request {
   /** One question, or the subjects of a dictation or of a report's sections. */
@@ -29,25 +33,60 @@ const interleave = <T>(lists: T[][]) =>
     (_, rank) => lists.flatMap((list) => list.slice(rank, rank + 1)),
   ).flat();
 
+const AFTERWARDS =
+  /\b(?:after(?:wards?)?(?! [a-z])|later|subsequently|then|recover\w*)\b/i;
+
+/** A later clause is about the occasion that answered the one before, or about what came of it. */
+function carryOn(
+  chart: Chart,
+  before: Inquiry,
+  { query, hits }: Inquiry,
+): Inquiry {
+  const occasion = before.hits[0]?.sentence.passage;
+  const at = occasion ? chart.entries.indexOf(occasion.entry) : NaN;
+  const nearness = ({ sentence: { passage } }: Hit) => {
+    const later = chart.entries.indexOf(passage.entry) - at;
+    return passage === occasion ? 1 : later >= 0 ? 0.7 * 0.7 ** later : 0;
+  };
+  const isOwnOccasion = query.periods.length > 0 || query.order;
+  return {
+    query,
+    hits: isOwnOccasion
+      ? hits
+      : hits
+          .map((hit) => ({
+            ...hit,
+            score: hit.score + T.follow * nearness(hit),
+          }))
+          .sort((a, b) => b.score - a.score),
+    fromFacts: factAnswerTo(
+      chart,
+      query,
+      !isOwnOccasion && AFTERWARDS.test(query.text)
+        ? occasion?.entry.date
+        : undefined,
+    ),
+  };
+}
+
 async function inquire(chart: Chart, queries: Query[], models: SearchModels) {
   const count = Math.max(
     FEWEST_RERANKED,
     Math.ceil(T.n / queries.length ** 0.75),
   );
-  const inquiries = await Promise.all(
-    queries.map(async (query): Promise<Inquiry> => ({
-      query,
-      hits: await rankSentences(chart, query, models, count),
-      fromFacts: factAnswerTo(chart, query),
-    })),
+  const ranked = await Promise.all(
+    queries.map((query) => rankSentences(chart, query, models, count)),
   );
-  inquiries.forEach((inquiry, i) => {
-    const before = inquiries[i - 1]?.hits[0]?.sentence.passage;
-    if (!before || inquiry.query.background.length === 0) return;
-    for (const hit of inquiry.hits)
-      if (hit.sentence.passage === before) hit.score += T.follow;
-    inquiry.hits.sort((a, b) => b.score - a.score);
-  });
+  const inquiries: Inquiry[] = [];
+  for (const [i, query] of queries.entries()) {
+    const before = query.background.length > 0 && inquiries.at(-1);
+    const alone = { query, hits: ranked[i]! };
+    inquiries.push(
+      before
+        ? carryOn(chart, before, alone)
+        : { ...alone, fromFacts: factAnswerTo(chart, query) },
+    );
+  }
   return inquiries;
 }
 

@@ -1,22 +1,31 @@
-import type { Span } from '@clinical-record/clinical/text';
-import type { Term } from '../indexing/terms.ts';
+import { contains, type Span } from '@clinical-record/clinical/text';
+import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
+import { conceptIdOf, type Term } from '../indexing/terms.ts';
 import { T, type Candidate, type WeighedNeed } from './candidates.ts';
-import { RELATED, type Need } from './question/needs.ts';
+import {
+  isBroad,
+  isKind,
+  phraseStrength,
+  RELATED,
+  strengthAmong,
+  SYNONYM,
+  type Need,
+} from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { contextOf, sentencesOf, type RecordSentence } from './sentences.ts';
-import { phraseStrength } from './term-index.ts';
 
-/** How a sentence bears on one need. */
+/** How strongly a sentence, and what surrounds it, names one need. */
 export interface Mention {
   need: Need;
   weight: number;
-  /** The terms that stand for the need, if the sentence itself has any. */
+  /** The sentence's terms that stand for the need. */
   terms: Term[];
   own: number;
-  /** In its heading, or its entry's title or date. */
+  /** Its heading, and its entry's title and date. */
   label: number;
   inPassage: number;
   nearby: number;
+  anywhere: number;
 }
 
 export interface SentenceMatch {
@@ -25,26 +34,87 @@ export interface SentenceMatch {
   coverage: number;
 }
 
-const SOMEONE_ELSES = 0.4;
-const ONLY_SUPPOSED = 0.7;
+type Discount = (span: Span) => number;
+
+const WRONG_PERSON = 0.4;
+const ONLY_SUPPOSED = 0.8;
+
+const isKin = ({ concepts }: Need) =>
+  concepts.some((id) => isA(id, 'relative') || isA(id, 'family history'));
+
+/** What a mention is worth once it is known whose it is, and whether it happened. */
+function discountOf(
+  query: Query,
+  need: Need,
+  { passage }: RecordSentence,
+): Discount {
+  if (need.role !== 'term' || isKin(need)) return () => 1;
+  const isIllness = isKind(need, 'condition', 'symptom', 'finding');
+  const isAboutKin = query.needs.some(isKin);
+  return (span) => {
+    const { otherPerson, hypothetical, negated } = contextOf(passage.entry)(
+      span,
+    );
+    if (otherPerson ? !isAboutKin : isAboutKin && isIllness)
+      return WRONG_PERSON;
+    if (negated && isIllness && query.asks.has('date')) return T.neg;
+    return hypothetical ? ONLY_SUPPOSED : 1;
+  };
+}
+
+/** The "biopsy" of "liver biopsy" is no half of "kidney biopsy". */
+function termsFreeFor(phrase: Need, terms: Term[]) {
+  const rivals = terms.filter(({ key }) => {
+    const id = conceptIdOf(key);
+    return (
+      id &&
+      (phrase.keys.get(key) ?? 0) < RELATED &&
+      isKind(phrase, conceptOf(id)!.kind)
+    );
+  });
+  return terms.filter(
+    (term) =>
+      !rivals.some((rival) => contains(rival, term) && !contains(term, rival)),
+  );
+}
 
 function strengthIn(
-  sentence: RecordSentence,
+  terms: Term[],
   need: Need,
-  discount: (span: Span) => number,
+  discount: Discount,
 ): Pick<Mention, 'own' | 'terms'> {
-  const terms = sentence.terms.filter(({ key }) => need.keys.has(key));
-  const strengths = terms.map(
+  const named = terms.filter(({ key }) => need.keys.has(key));
+  const strengths = named.map(
     (term) => need.keys.get(term.key)! * discount(term),
   );
-  const pieces = need.pieces.map((piece) =>
-    strengthIn(sentence, piece, discount),
-  );
   const best = Math.max(0, ...strengths);
-  const asPhrase = phraseStrength(pieces.map(({ own }) => own));
+  const free = need.pieces.length > 0 ? termsFreeFor(need, terms) : [];
+  const pieces = need.pieces.map((piece) => strengthIn(free, piece, discount));
+  const asPhrase = phraseStrength(
+    need,
+    pieces.map(({ own }) => own),
+  );
   return asPhrase > best
     ? { own: asPhrase, terms: pieces.flatMap((piece) => piece.terms) }
-    : { own: best, terms: terms.filter((_, i) => strengths[i] === best) };
+    : { own: best, terms: named.filter((_, i) => strengths[i] === best) };
+}
+
+/** Under the heading "MR spine", "MRI" means MRI of the spine. */
+function withHeading(
+  need: Need,
+  { terms, passage }: RecordSentence,
+  discount: Discount,
+) {
+  const free = termsFreeFor(need, terms);
+  return phraseStrength(
+    need,
+    need.pieces.map((piece) =>
+      Math.max(
+        strengthIn(free, piece, discount).own,
+        strengthAmong(piece, passage.labelTerms),
+      ),
+    ),
+  );
 }
 
 export const strengthOf = ({ own, label, inPassage, nearby }: Mention) =>
@@ -56,27 +126,34 @@ export function matchSentences(
   { passage, position }: Candidate,
 ): SentenceMatch[] {
   const sentences = sentencesOf(passage);
-  const discountFor = (need: Need) => (span: Span) => {
-    if (need.role !== 'term') return 1;
-    const { otherPerson, hypothetical } = contextOf(passage.entry)(span);
-    if (otherPerson && !query.asks.has('family')) return SOMEONE_ELSES;
-    return hypothetical ? ONLY_SUPPOSED : 1;
-  };
-  const owns = needs.map(({ need }) =>
-    sentences.map((sentence) => strengthIn(sentence, need, discountFor(need))),
-  );
-
-  return sentences.map((sentence, at) => {
-    const mentions = needs.map(
-      ({ need, weight, label, nearby }, n): Mention => ({
-        need,
-        weight,
-        ...owns[n]![at]!,
-        label: label[position]!,
-        inPassage: Math.max(...owns[n]!.map(({ own }) => own)),
-        nearby: nearby[position]!,
-      }),
+  const byNeed = needs.map(({ need, weight, label, nearby, anywhere }) => {
+    const discounts = sentences.map((sentence) =>
+      discountOf(query, need, sentence),
     );
+    const owns = sentences.map(({ terms }, at) =>
+      strengthIn(terms, need, discounts[at]!),
+    );
+    const inPassage = Math.max(...owns.map(({ own }) => own));
+    const isOfKin = query.needs.some(isKin) && isKind(need, 'condition');
+    return sentences.map((sentence, at): Mention => ({
+      need,
+      weight,
+      ...owns[at]!,
+      label: isOfKin
+        ? 0
+        : Math.max(
+            label[position]!,
+            need.pieces.length > 0
+              ? withHeading(need, sentence, discounts[at]!)
+              : 0,
+          ),
+      inPassage,
+      nearby: nearby[position]!,
+      anywhere,
+    }));
+  });
+  return sentences.map((sentence, at) => {
+    const mentions = byNeed.map((ofNeed) => ofNeed[at]!);
     const coverage = mentions.reduce(
       (sum, mention) => sum + mention.weight * strengthOf(mention),
       0,
@@ -84,6 +161,9 @@ export function matchSentences(
     return { sentence, mentions, coverage };
   });
 }
+
+export const mentionOf = ({ mentions }: SentenceMatch, need?: Need) =>
+  mentions.find((mention) => mention.need === need);
 
 /** The reranker knows no shorthand, so it reads the question's own word beside the record's: "TAH (womb)". */
 export function glossed({ sentence, mentions }: SentenceMatch): string {
@@ -93,7 +173,7 @@ export function glossed({ sentence, mentions }: SentenceMatch): string {
     .filter(
       ({ need, own }) =>
         need.role === 'term' &&
-        own >= RELATED &&
+        own >= (isBroad(need) ? RELATED : SYNONYM) &&
         !lower.includes(need.label.toLowerCase()),
     )
     .map(({ need, terms }) => ({

@@ -2,7 +2,7 @@ import { overlaps, tidy } from '@clinical-record/clinical/text';
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { Models } from '../models/index.ts';
 import type { Chart } from '../record/chart.ts';
-import { holdsAnswerKind } from './answer-kind.ts';
+import { holdsAnswerKind, introducesList } from './answer-kind.ts';
 import { findCandidates, T, weighNeeds } from './candidates.ts';
 import { factsThatTell, passageOf } from './facts-about.ts';
 import {
@@ -10,7 +10,7 @@ import {
   matchSentences,
   type SentenceMatch,
 } from './match-sentence.ts';
-import { SYNONYM } from './question/needs.ts';
+import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { contextOf } from './sentences.ts';
 
@@ -57,7 +57,7 @@ const isOnlySuspected = ({ sentence, mentions }: SentenceMatch) =>
       contextOf(sentence.passage.entry)(terms[0]!).uncertain,
   );
 
-function favourByDate(hits: Hit[], { order }: Query) {
+function favourByDate(hits: Hit[], { order, asks }: Query) {
   const best = Math.max(...hits.map(({ coverage }) => coverage));
   const contenders = hits.filter(
     (hit) =>
@@ -74,7 +74,9 @@ function favourByDate(hits: Hit[], { order }: Query) {
     if (order === 'latest') hit.score += T.time * latest;
     else if (order === 'first') hit.score += T.time * first;
     else if (order === 'trend') hit.score += T.time * Math.max(first, latest);
-    else hit.score += T.rec * latest;
+    else
+      hit.score +=
+        asks.has('reason') || asks.has('date') ? T.old * first : T.rec * latest;
     if (
       CORRECTION.test(
         hit.sentence.passage.entry.title + hit.sentence.passage.text,
@@ -124,6 +126,7 @@ export async function rankSentences(
           ? T.fact
           : 0) +
         T.cov * match.coverage +
+        (introducesList(query, match) ? T.lead : 0) +
         (holds ? T.kind * match.coverage : 0) -
         (isOnlySuspected(match) ? T.doubt : 0);
       return {

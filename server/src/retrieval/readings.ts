@@ -4,10 +4,10 @@ import type {
   ResultFact,
 } from '@clinical-record/clinical/facts';
 import type { Chart } from '../record/chart.ts';
-import { isKind } from './answer-kind.ts';
 import { factsNaming } from './facts-about.ts';
 import type { Order } from './question/intent.ts';
-import { isSubject, type Query } from './question/parse-question.ts';
+import { isKind, isSubject } from './question/need.ts';
+import type { Query } from './question/parse-question.ts';
 import { isWithin } from './question/period.ts';
 
 export type Reading = Dated<ResultFact>;
@@ -89,22 +89,33 @@ function orderFor({ order, text, periods, asks }: Query): Order | undefined {
 }
 
 /** The values that a query asks for, when it names only tests and the facts hold them all. */
-export function readingsFor(chart: Chart, query: Query): Series[] {
-  const own = query.needs.filter(isSubject);
-  const subjects = own.length > 0 ? own : query.background;
-  const order = orderFor(query);
+export function readingsFor(
+  chart: Chart,
+  query: Query,
+  after?: string,
+): Series[] {
+  const subjects = [
+    ...new Set([query.subject ?? [], query.needs.filter(isSubject)].flat()),
+  ];
+  const order = after ? 'first' : orderFor(query);
   const tests = subjects.filter((need) => isKind(need, 'test'));
   const isNarrower = subjects.some(
     (need) =>
       !tests.includes(need) &&
       (order !== 'trend' || (need.role === 'term' && !isKind(need, 'topic'))),
   );
-  if (isNarrower || query.asks.has('reason') || query.asks.has('family'))
+  if (
+    isNarrower ||
+    query.answerKind === 'treatment' ||
+    query.asks.has('reason') ||
+    query.asks.has('family')
+  )
     return [];
 
   const inPeriod = (reading: Reading) =>
-    query.periods.length === 0 ||
-    query.periods.some((period) => isWithin(dateOfReading(reading), period));
+    dateOfReading(reading) > (after ?? '') &&
+    (query.periods.length === 0 ||
+      query.periods.some((period) => isWithin(dateOfReading(reading), period)));
   const found = tests.map((need) => {
     const all = seriesIn(factsNaming(chart, [need]))
       .map((series) => series.filter(inPeriod))

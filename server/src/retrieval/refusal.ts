@@ -1,66 +1,68 @@
-import { isOrdinaryWord } from '@clinical-record/clinical/drugs';
 import type { Chart } from '../record/chart.ts';
-import { answerKindOf, headOf, isKind } from './answer-kind.ts';
+import { allergiesAsked, asksAboutAllergy } from './allergies-asked.ts';
 import type { Evidence, Inquiry } from './evidence.ts';
 import { factsBehind } from './fact-answer.ts';
-import type { Mention } from './match-sentence.ts';
-import { RELATED, SYNONYM, type Need } from './question/needs.ts';
-import { isSubject } from './question/parse-question.ts';
-import type { Hit } from './rank-sentences.ts';
+import { mentionOf } from './match-sentence.ts';
+import type { AnswerKind } from './question/focus.ts';
+import { isSubject, type Need } from './question/need.ts';
+import { lackOf, supportingHits } from './support.ts';
 
 export const EMPTY_RECORD = 'Nothing is recorded for this patient yet.';
 const NOTHING_NEAR = 'Nothing in the record bears on this question.';
+const UNRECORDED_ALLERGY = 'An allergy may be unrecorded: ask the patient.';
+const WANTED: Partial<Record<AnswerKind, string>> = {
+  dose: 'gives no dose',
+  quantity: 'gives no figure',
+  result: 'gives no result',
+  medicine: 'does not name the medicine',
+};
+/** What a chart with entries or allergies can always say. */
+const ALWAYS_ANSWERED = ['summary', 'allergies', 'events'];
+const NAMED = 0.2;
+const MOST_NAMED = 4;
 
-const isBroad = (need: Need) => isKind(need, 'anatomy', 'topic', 'social');
-
-function isNamed({ need, own, label, inPassage }: Mention) {
-  return Math.max(own, label, inPassage) >= (isBroad(need) ? RELATED : SYNONYM);
-}
-
-const isEssential = (need: Need) =>
-  need.role === 'term' || (need.role === 'word' && !isOrdinaryWord(need.label));
-
-export function supportingHits({ query, hits }: Inquiry): Hit[] {
-  const head = headOf(query);
-  return hits.filter(
-    (hit) =>
-      (hit.holdsAnswerKind || answerKindOf(query) === 'reason') &&
-      hit.mentions.every((m) =>
-        m.need === head
-          ? isNamed(m)
-          : !query.needs.includes(m.need) ||
-            !isEssential(m.need) ||
-            isNamed(m) ||
-            m.nearby > 0.2,
-      ),
+const listed = (needs: Need[], type: 'conjunction' | 'disjunction') =>
+  new Intl.ListFormat('en-GB', { type }).format(
+    needs.slice(0, MOST_NAMED).map(({ label }) => `"${label}"`),
   );
+
+export const notMentioned = (needs: Need[]) =>
+  `The record does not mention ${listed(needs, 'disjunction')}.`;
+
+function describeGap({ query, hits }: Inquiry) {
+  const subjects = [
+    ...new Set([query.subject ?? [], query.needs.filter(isSubject)].flat()),
+  ];
+  if (subjects.length === 0) return NOTHING_NEAR;
+  const missing = subjects.filter(
+    (need) => !hits.some((hit) => lackOf(mentionOf(hit, need)!) <= NAMED),
+  );
+  if (missing.length > 0) return notMentioned(missing);
+
+  const period = query.needs.find(({ role }) => role === 'period');
+  const wanted =
+    (query.answerKind && WANTED[query.answerKind]) ?? 'does not answer this';
+  return `The record mentions ${listed(subjects, 'conjunction')}, but ${wanted}${period ? ` for ${period.label}` : ''}.`;
 }
 
 /** What the record lacks to answer one query, if anything. */
 export function gapIn(inquiry: Inquiry, chart: Chart): string | undefined {
-  const { fromFacts, query, hits } = inquiry;
-  if (
-    fromFacts &&
-    (fromFacts.kind === 'allergies' ||
-      fromFacts.kind === 'summary' ||
-      factsBehind(chart, fromFacts).length > 0)
-  )
-    return undefined;
-  if (supportingHits(inquiry).length > 0) return undefined;
-  const missing = query.needs
-    .filter(isSubject)
-    .filter(
-      (need) =>
-        !hits.some(({ mentions }) =>
-          mentions.some((m) => m.need === need && isNamed(m)),
-        ),
-    );
-  return missing.length > 0
-    ? `The record does not mention ${missing.map(({ label }) => label).join(' or ')}.`
-    : NOTHING_NEAR;
+  const { fromFacts, query } = inquiry;
+  const isAnswered =
+    (fromFacts &&
+      (ALWAYS_ANSWERED.includes(fromFacts.kind) ||
+        factsBehind(chart, fromFacts).length > 0)) ||
+    supportingHits(inquiry).length > 0 ||
+    allergiesAsked(chart, query).length > 0;
+  if (isAnswered) return undefined;
+  // Silence about an allergy must not be read as its absence.
+  return (
+    describeGap(inquiry) +
+    (asksAboutAllergy(query) ? ` ${UNRECORDED_ALLERGY}` : '')
+  );
 }
 
-/** Why a question must be refused, or nothing when the record answers at least part of it. */
+/** Why a question must be refused, or nothing when the record answers at least a part of it. */
 export function refusalOf(
   evidence: Evidence,
   chart: Chart,
@@ -68,5 +70,12 @@ export function refusalOf(
   if (chart.entries.length === 0 && chart.allergies.length === 0)
     return EMPTY_RECORD;
   const gaps = evidence.inquiries.map((inquiry) => gapIn(inquiry, chart));
-  return gaps.every(Boolean) ? [...new Set(gaps)].join(' ') : undefined;
+  // "What did the scan show, and when was it?" falls with its first clause.
+  const standsAlone = ({ query }: Inquiry, i: number) =>
+    i === 0 ||
+    (query.subject?.role === 'term' && query.needs.includes(query.subject));
+  const isAnswered = evidence.inquiries.some(
+    (inquiry, i) => !gaps[i] && standsAlone(inquiry, i),
+  );
+  return isAnswered ? undefined : [...new Set(gaps)].filter(Boolean).join(' ');
 }

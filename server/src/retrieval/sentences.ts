@@ -14,7 +14,11 @@ export type RecordSentence = Sentence & {
   passage: Passage;
   text: string;
   terms: Term[];
+  /** It is a heading, or introduces a list. */
+  leadsIn: boolean;
 };
+
+const ENDS_IN_COLON = /:[\s*]{0,4}$/;
 
 /** Entries and passages outlive a version of the chart, and so does what is worked out from them. */
 function once<K extends object, V>(work: (key: K) => V) {
@@ -22,7 +26,18 @@ function once<K extends object, V>(work: (key: K) => V) {
   return (key: K) => done.get(key) ?? done.set(key, work(key)).get(key)!;
 }
 
-const spansOf = once(({ body }: ChartEntry) => splitSentences(body));
+const spansOf = once(({ body }: ChartEntry) =>
+  splitSentences(body).map((sentence, i, all) => ({
+    ...sentence,
+    leadsIn:
+      sentence.kind === 'heading' ||
+      ENDS_IN_COLON.test(body.slice(sentence.start, sentence.end)) ||
+      (sentence.kind === 'prose' &&
+        all[i + 1]?.kind === 'item' &&
+        !!all[i + 1]!.opens &&
+        !!sentence.opens),
+  })),
+);
 
 export const contextOf = once(({ body, date }: ChartEntry) =>
   readContext(body, { date }),

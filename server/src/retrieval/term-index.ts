@@ -1,5 +1,6 @@
 import type { Chart, Passage } from '../record/chart.ts';
-import { SAME, SYNONYM, type Need } from './question/needs.ts';
+import { phraseStrength, SYNONYM, type Need } from './question/need.ts';
+import { T } from './candidates.ts';
 
 type Postings = Map<string, number[]>;
 
@@ -26,15 +27,6 @@ function indexOf(chart: Chart) {
   return indexes.get(chart)!;
 }
 
-/** Part of a phrase is a faint sign of it; all of its words are a good one. */
-export const phraseStrength = (pieces: number[]) =>
-  pieces.length === 0
-    ? 0
-    : SYNONYM *
-      (pieces.reduce((sum, piece) => sum + Math.min(piece / SYNONYM, SAME), 0) /
-        pieces.length) **
-        2;
-
 function strengthsIn(
   postings: Postings,
   need: Need,
@@ -44,7 +36,10 @@ function strengthsIn(
     strengthsIn(postings, piece, count),
   );
   const strengths = new Float64Array(count).map((_, position) =>
-    phraseStrength(pieces.map((piece) => piece[position]!)),
+    phraseStrength(
+      need,
+      pieces.map((piece) => piece[position]!),
+    ),
   );
   for (const [key, strength] of need.keys)
     for (const position of postings.get(key) ?? [])
@@ -67,7 +62,10 @@ function carried(passages: Passage[], strengths: Float64Array) {
     ) {
       if (passages[at]!.entry !== passages[at - step]?.entry) carry = 0;
       nearby[at] = Math.max(nearby[at]!, carry);
-      carry = Math.max(carry * FADING, strengths[at]! * NEXT_PASSAGE);
+      carry = Math.max(
+        carry * T.fade,
+        strengths[at]! * (step > 0 ? T.fw : T.bw),
+      );
     }
   }
   return nearby;
@@ -80,6 +78,8 @@ export interface Spread {
   nearby: Float64Array;
   /** Inverse document frequency, as in BM25. */
   rarity: number;
+  /** In the passage that names it best. */
+  anywhere: number;
 }
 
 export function spreadOf(chart: Chart, need: Need): Spread {
@@ -92,6 +92,7 @@ export function spreadOf(chart: Chart, need: Need): Spread {
   return {
     body,
     label,
+    anywhere: either.reduce((a, b) => Math.max(a, b), 0),
     nearby: carried(chart.passages, either),
     rarity: Math.log(1 + (count - holders + 0.5) / (holders + 0.5)),
   };

@@ -30,12 +30,11 @@ export function factLines(chart: Chart, answer: FactAnswer): Line[] {
         'Latest results',
         latestResultLines(chart, latestResults(chart).slice(0, RESULTS_SHOWN)),
       );
+    case 'events':
+      return under('Recent events', recentEventLines(chart));
     case 'summary':
-      return [
-        ...(['problems', 'medicines', 'allergies'] as const).flatMap((kind) =>
-          factLines(chart, { kind }),
-        ),
-        ...under('Recent events', recentEventLines(chart)),
-      ];
+      return (
+        ['problems', 'medicines', 'allergies', 'events'] as const
+      ).flatMap((kind) => factLines(chart, { kind }));
   }
 }

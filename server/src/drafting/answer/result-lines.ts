@@ -1,3 +1,4 @@
+import { contains } from '@clinical-record/clinical/text';
 import type { Chart } from '../../record/chart.ts';
 import { citeFact } from '../../record/cite.ts';
 import { latestResults } from '../../retrieval/fact-answer.ts';
@@ -9,16 +10,38 @@ import {
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
-import { asItem, framing } from './quote-lines.ts';
-import { capitalise } from './quote-lines.ts';
+import { asItem, capitalise, framing, quotation } from './quote-lines.ts';
+
+const SHORT_SENTENCE = 90;
+/** "K" and "P" are spelt out. */
+const SHORTHAND = 1;
 
 const nameOf = ({ id }: Reading) => conceptOf(id)!.name;
 
+/** A short sentence about one value is quoted whole, which keeps its flag, range or comment. */
+function wordingOf(chart: Chart, reading: Reading): Line {
+  const entry = chart.entryById.get(reading.entryId)!;
+  const quoted = quotation(entry, [reading.sentence]);
+  const isAlone = !entry.facts.some(
+    (fact) =>
+      fact.kind === 'result' &&
+      fact.id !== reading.id &&
+      contains(reading.sentence, fact),
+  );
+  if (isAlone && quoted.text.length <= SHORT_SENTENCE)
+    return { ...quoted, text: quoted.text.replace(/\.$/, '') };
+  const name = reading.name.length > SHORTHAND ? reading.name : nameOf(reading);
+  return {
+    text: `${capitalise(name)} ${reading.display}`,
+    sources: [citeFact(chart, reading)],
+  };
+}
+
 /** "eGFR 26 mL/min (18 Aug 2026)" */
-export const readingLine = (chart: Chart, reading: Reading): Line => ({
-  text: `${capitalise(nameOf(reading))} ${reading.display} (${formatDate(dateOfReading(reading))})`,
-  sources: [citeFact(chart, reading)],
-});
+export function readingLine(chart: Chart, reading: Reading): Line {
+  const { text, sources } = wordingOf(chart, reading);
+  return { text: `${text} (${formatDate(dateOfReading(reading))})`, sources };
+}
 
 /** List items with each test's latest value, newest first. */
 export const latestResultLines = (

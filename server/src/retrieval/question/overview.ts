@@ -1,5 +1,4 @@
 import { words, wordSet } from '@clinical-record/clinical/text';
-import type { Query } from './parse-question.ts';
 import { FUNCTION_WORDS } from './wording.ts';
 
 export type Overview = keyof typeof OVERVIEWS;
@@ -26,6 +25,10 @@ const OVERVIEWS = {
     'problem problems condition conditions diagnoses comorbidities morbidities pmh pmhx illnesses',
     'health co diagnosed suffer',
   ],
+  events: [
+    'happened happening events new news',
+    'visit visits appointment appointments consultation consultations lately',
+  ],
   results: ['results bloods labs', 'blood lab laboratory test tests work'],
 } as const;
 
@@ -43,22 +46,12 @@ const BY_OTHER_WORDS: [RegExp, Overview][] = [
     'summary',
   ],
 ];
+const NARROWER = /\b(?:why|when|who|it|its|that|them|those|not|no)\b|n't/i;
 const IN_THE_PAST = /\b(?:was|were|did|had|previous(?:ly)?|ever|first)\b/i;
 
 /** Whether a query asks for a whole list, such as every current medicine, and for nothing narrower. */
-export function overviewOf({
-  text,
-  periods,
-  background,
-  asks,
-}: Query): Overview | undefined {
-  if (
-    periods.length > 0 ||
-    asks.has('reason') ||
-    asks.has('family') ||
-    background.length > 0
-  )
-    return undefined;
+export function overviewOf(text: string): Overview | undefined {
+  if (NARROWER.test(text)) return undefined;
   const content = words(text)
     .map(({ word }) => word)
     .filter((word) => !FUNCTION_WORDS.has(word) && !FILLER.has(word));

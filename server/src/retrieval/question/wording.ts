@@ -1,4 +1,5 @@
 import { words, wordSet } from '@clinical-record/clinical/text';
+import type { ConceptKind } from '@clinical-record/clinical/vocabulary';
 
 const stemsOf = (text: string) => words(text).map(({ stem }) => stem);
 
@@ -15,7 +16,7 @@ patient patients many long often far well now today currently current present pr
 previous previously prior past earlier later afterwards afterward originally initially eventually finally subsequently actually exactly really
 tell show shows showed shown showing list give get gets got getting go goes going gone went make makes made come comes came put
 know known say says said mention mentions mentioned record records recorded documented note notes noted chart file available
-history hx kind kinds type types sort name names thing things anymore else time times date dates year years month months
+history hx kind kinds type types sort name names thing things anymore else time times date dates year years month months day days moment
 `);
 
 /**
@@ -126,4 +127,15 @@ export const withPlainVerbs = (text: string) =>
 
 export const MEDICINE_WORDS = new Set(
   stemsOf('drug medication medicine med meds tablet pill'),
+);
+
+/** Words that stand for any concept of a kind. */
+export const KIND_WORDS = new Map(
+  Object.entries({
+    symptom: 'symptom complaint',
+    organism: 'bug pathogen germ',
+    procedure: 'procedure intervention',
+  }).flatMap(([kind, names]) =>
+    stemsOf(names).map((stem) => [stem, kind as ConceptKind]),
+  ),
 );

@@ -1,0 +1,114 @@
+import { isDrugClass } from '@clinical-record/clinical/drugs';
+import { words } from '@clinical-record/clinical/text';
+import { descendantsOf } from '@clinical-record/clinical/vocabulary';
+import { ANY_MEDICINE } from '../../indexing/terms.ts';
+import { runsOf } from './find-needs.ts';
+import type { Ask } from './intent.ts';
+import { isKind, isSubject, type Need } from './need.ts';
+import { KIND_WORDS } from './wording.ts';
+
+export type AnswerKind =
+  'dose' | 'quantity' | 'result' | 'reason' | 'medicine' | 'treatment';
+
+/** What a query is about, as its grammar shows it. */
+export interface Focus {
+  subject?: Need;
+  /** The other needs of the subject's noun phrase: "protein" in "CSF protein". */
+  describers: Need[];
+  /** Further subjects in their own right: "ferritin" in "Hb and ferritin". */
+  alongside: Need[];
+  /** What the answer is one of: "statins" in "Which statins…?". */
+  category?: Need;
+  answerKind?: AnswerKind;
+}
+
+const SAME_PHRASE = /^(?: |-|'s )$/;
+const COORDINATED = /^(?:,|,? and| [&+]) (?:(?:his|her|their|the|an?) )?$/i;
+const CHOICE =
+  /\b(?:which|what|list|name)(?: (?:kind|type|sort)s? of| (?:are|were))?(?: all)?(?: (?:of )?(?:his|her|their|the))? (?:(?:other|previous|current|first|last) )?$/i;
+const AFTER_SETTING =
+  /(?<=^(?:on|in|at|after|before|during|given|for)\b.*), (?:what|which|how|was|were|did|is|has)\b/i;
+const LIKE_A_VERB = /(?:ing|ed|ly)$/;
+const TREATMENT =
+  /\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed)\b|\bwhat .*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
+
+const isMedicines = ({ keys, drugs }: Need) =>
+  keys.has(ANY_MEDICINE) || drugs.some(isDrugClass);
+
+const hasMembers = (need: Need) =>
+  isMedicines(need) ||
+  (need.role === 'hint' && KIND_WORDS.has(words(need.label)[0]!.stem)) ||
+  (!isKind(need, 'anatomy', 'condition') &&
+    need.concepts.some((id) => descendantsOf(id).size > 0));
+
+function answerKindOf(
+  text: string,
+  asks: ReadonlySet<Ask>,
+  { subject, category }: Omit<Focus, 'answerKind'>,
+): AnswerKind | undefined {
+  if (category && isMedicines(category)) return 'medicine';
+  if (asks.has('dose')) return 'dose';
+  if (asks.has('reason') && !category) return 'reason';
+  if (asks.has('quantity')) return 'quantity';
+  if (asks.has('yesOrNo') || asks.has('date')) return undefined;
+  if (TREATMENT.test(text)) return 'treatment';
+  const isTest =
+    subject &&
+    (isKind(subject, 'test') ||
+      (asks.has('result') && isKind(subject, 'procedure')));
+  return isTest && !category ? 'result' : undefined;
+}
+
+/** The thing asked about comes first and ends its noun phrase; what narrows it down comes after. */
+export function focusOf(
+  text: string,
+  needs: Need[],
+  asks: ReadonlySet<Ask>,
+): Focus {
+  const phrases = runsOf(
+    text,
+    needs.filter(({ role }) => role !== 'period'),
+    SAME_PHRASE,
+  );
+  const nounOf = (phrase: Need[]) =>
+    phrase.findLast(({ role }) => role === 'term') ??
+    phrase.findLast(isSubject);
+  const category = phrases
+    .find(([first]) => CHOICE.test(text.slice(0, first!.start)))
+    ?.findLast(hasMembers);
+  // "On examination, what…" sets the scene before it asks.
+  const askedAt = Math.max(0, text.search(AFTER_SETTING));
+  const withTerm = phrases
+    .filter(([first]) => first!.start >= askedAt)
+    .find((phrase) => phrase.some(({ role }) => role === 'term'));
+  const phrase =
+    withTerm ??
+    phrases.find((each) => each[0]!.start >= askedAt && nounOf(each)) ??
+    phrases.find(nounOf) ??
+    [];
+  const subject = nounOf(phrase);
+
+  const ends = phrases.map((needs) => ({
+    needs,
+    start: needs[0]!.start,
+    end: needs.at(-1)!.end,
+  }));
+  const list =
+    runsOf(text, ends, COORDINATED).find((run) =>
+      run.some(({ needs }) => needs === phrase),
+    ) ?? [];
+  const focus = {
+    subject,
+    category,
+    describers: phrase.filter(
+      (need) =>
+        need !== subject &&
+        need.role === 'word' &&
+        !LIKE_A_VERB.test(need.label),
+    ),
+    alongside: list.flatMap(({ needs }) =>
+      needs === phrase ? [] : (nounOf(needs) ?? []),
+    ),
+  };
+  return { ...focus, answerKind: answerKindOf(text, asks, focus) };
+}

@@ -1,0 +1,69 @@
+import { classesOf } from '@clinical-record/clinical/drugs';
+import {
+  allConcepts,
+  conceptOf,
+  descendantsOf,
+  relatedFrom,
+  type ConceptKind,
+} from '@clinical-record/clinical/vocabulary';
+import dayjs from 'dayjs';
+import {
+  conceptKey,
+  dateKey,
+  drugKey,
+  memberKey,
+  treatsKey,
+} from '../../indexing/terms.ts';
+import { BROADER, RELATED, SAME, SYNONYM, type KeyGroup } from './need.ts';
+import { datesOf, type Period } from './period.ts';
+
+/** A letter is often written some weeks after what it describes. */
+const MONTHS_TO_WRITE = 2;
+
+const isCondition = (id: string) => conceptOf(id)!.kind === 'condition';
+const withKinds = (id: string) => [id, ...descendantsOf(id)];
+
+export function conceptKeys(id: string): KeyGroup[] {
+  const { related, parents } = conceptOf(id)!;
+  const kinds = withKinds(id);
+  const neighbours = [...related, ...kinds.flatMap(relatedFrom)];
+  return [
+    [kinds.map(conceptKey), SAME],
+    [neighbours.flatMap(withKinds).map(conceptKey), RELATED],
+    [kinds.map(treatsKey), RELATED],
+    [parents.map(conceptKey), BROADER],
+  ];
+}
+
+export const keysOfKind = (kind: ConceptKind) =>
+  allConcepts()
+    .filter((concept) => concept.kind === kind)
+    .map(({ id }) => conceptKey(id));
+
+export const drugKeys = (id: string): KeyGroup[] => [
+  [[drugKey(id), memberKey(id)], SAME],
+  [[...classesOf(id)].slice(0, 1).map(drugKey), BROADER],
+];
+
+export function periodKeys(period: Period): KeyGroup[] {
+  const end = dayjs(period.to).endOf(
+    period.to.includes('-') ? 'month' : 'year',
+  );
+  const soonAfter = Array.from({ length: MONTHS_TO_WRITE + 1 }, (_, months) =>
+    end.add(months, 'month').format('YYYY-MM'),
+  );
+  return [
+    [datesOf(period).map(dateKey), SAME],
+    [soonAfter.map(dateKey), RELATED],
+  ];
+}
+
+/** Asked what is given for a condition, a drug for it is as good as its name. */
+export const treatmentKeys = (id: string): KeyGroup[] => [
+  [
+    [id, ...conceptOf(id)!.related, ...relatedFrom(id).filter(isCondition)]
+      .flatMap(withKinds)
+      .map(treatsKey),
+    SYNONYM,
+  ],
+];

@@ -1,0 +1,61 @@
+import type { Span } from '@clinical-record/clinical/text';
+import {
+  conceptOf,
+  type ConceptKind,
+} from '@clinical-record/clinical/vocabulary';
+
+/** One thing that a question names, with every way in which a record might name it. */
+export interface Need extends Span {
+  /** As typed. */
+  label: string;
+  /** A `term` is in the clinical vocabulary, a `word` is not, and a `hint` is everyday wording. */
+  role: 'term' | 'word' | 'hint' | 'period';
+  concepts: string[];
+  drugs: string[];
+  /** How well each key of the index stands for it. */
+  keys: Map<string, number>;
+  /** For a phrase, its words: a sentence that has them all names it too. */
+  pieces: Need[];
+}
+
+export const SAME = 1;
+/** The least that counts as naming a need. */
+export const SYNONYM = 0.8;
+export const RELATED = 0.5;
+export const BROADER = 0.3;
+
+export type KeyGroup = [keys: Iterable<string>, strength: number];
+
+export function strongest(...groups: KeyGroup[]) {
+  const keys = new Map<string, number>();
+  for (const [group, strength] of groups)
+    for (const key of group)
+      keys.set(key, Math.max(strength, keys.get(key) ?? 0));
+  return keys;
+}
+
+export const strengthAmong = (need: Need, keys: string[]) =>
+  Math.max(0, ...keys.map((key) => need.keys.get(key) ?? 0));
+
+export const isSubject = ({ role }: Need) => role === 'term' || role === 'word';
+
+export const isKind = (need: Need, ...kinds: ConceptKind[]) =>
+  need.concepts.some((id) => kinds.includes(conceptOf(id)!.kind));
+
+/** An organ or a side of life is seldom named itself: the record speaks of what belongs to it. */
+export const isBroad = (need: Need) =>
+  isKind(need, 'anatomy', 'topic', 'social');
+
+const HINT_IN_PHRASE = 0.3;
+
+/** All the words of a phrase are a good sign of it, and some of them a faint one. */
+export function phraseStrength({ pieces }: Need, strengths: number[]) {
+  let found = 0;
+  let whole = 0;
+  pieces.forEach((piece, i) => {
+    const weight = piece.role === 'hint' ? HINT_IN_PHRASE : 1;
+    found += weight * Math.min(strengths[i]! / SYNONYM, SAME);
+    whole += weight;
+  });
+  return found && SYNONYM * (found / whole) ** 2;
+}
