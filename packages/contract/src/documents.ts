@@ -18,6 +18,8 @@ export const Document = z.object({
   unreadPages: z.array(z.int()),
   /** Read from the text. It counts only once confirmed as `date`. */
   proposedDate: z.string().optional(),
+  /** The same with day and month swapped, where the text leaves their order open. */
+  alternativeDate: z.string().optional(),
   date: z.string().optional(),
   entryId: Id.optional(),
   uploadedBy: Person,

@@ -41,7 +41,7 @@ const REACH = 60;
 
 /** Words that carry the meaning of an order, and so are never folded into a name. */
 export const PROTECTED_WORD = new RegExp(
-  `^(?:${ACTIONS}|${STRENGTH_UNITS}|${NUMBER_WORDS}|no|not|never|without|denies|left|right|the|or|for|with)$`,
+  `^(?:${ACTIONS}|${STRENGTH_UNITS}|${NUMBER_WORDS}|dr|mrs?|ms|miss|no|not|never|without|denies|left|right|the|or|for|with)$`,
   'i',
 );
 

@@ -27,7 +27,11 @@ type Finding = Span & { rank: number; name?: string; reason?: string };
 const WORD = /[\p{L}\d]+(?:['’]\p{L}+)?/gu;
 const MOST_WORDS = 4;
 const SHORTEST_STRANGE_WORD = 5;
+const LONG_NAME = 9;
 const BEYOND_DOUBT = 0.9;
+const BRAND_CAUTION = 0.08;
+const CALENDAR_WORD =
+  /^(?:\p{L}{3,6}days?|january|february|april|august|(?:septem|octo|novem|decem)ber)$/iu;
 
 /**
  * Puts misheard drug names right, and marks each that is not beyond doubt. Where it is unsure that a
@@ -117,18 +121,28 @@ function suspectsIn(text: string) {
 const isStrange = (word: string) =>
   word.length >= SHORTEST_STRANGE_WORD &&
   !/['’]/.test(word) &&
-  !isOrdinaryWord(word);
+  !isOrdinaryWord(word) &&
+  !CALENDAR_WORD.test(word);
 
-/** How alike it must sound to be replaced: the less else points to a drug, the more. */
+/** How alike it must sound to be marked, and to be replaced. The less else points to a drug, the more. */
 function likenessNeeded({
+  start,
+  end,
   hasStrangeWord,
   dosed,
   suggested,
   wordCount,
 }: Suspect) {
-  if (hasStrangeWord) return dosed || suggested ? 0.7 : 0.8;
-  if (dosed) return 0.75;
-  return suggested && wordCount > 1 ? 0.85 : Infinity;
+  const isLong = end - start >= LONG_NAME;
+  if (dosed) return { mark: 0.7, replace: hasStrangeWord ? 0.7 : 0.78 };
+  if (hasStrangeWord && suggested)
+    return { mark: 0.7, replace: isLong ? 0.7 : 0.8 };
+  if (hasStrangeWord)
+    return isLong
+      ? { mark: 0.72, replace: 0.8 }
+      : { mark: 0.85, replace: 0.95 };
+  if (wordCount === 1 || !isLong) return undefined;
+  return suggested ? { mark: 0.8, replace: 0.93 } : undefined;
 }
 
 function judge(
@@ -138,33 +152,36 @@ function judge(
 ): Finding | undefined {
   const { start, end, hasStrangeWord, dosed, suggested, wordCount } = suspect;
   const needed = likenessNeeded(suspect);
-  if (needed > 1) return undefined;
+  if (!needed) return undefined;
   const heard = text.slice(start, end);
   const match = soundsLikeDrug(heard, own);
-  if (match && match.confidence >= needed) {
-    const isSure =
-      match.confidence >= BEYOND_DOUBT && !match.rival && hasStrangeWord;
-    return {
-      start,
-      end,
-      rank: 1 + match.confidence,
-      name: match.name,
-      reason: isSure ? undefined : whyChanged(heard, match),
-    };
+  if (match) {
+    // Brands are made to sound like words and people's names.
+    const isBrand = match.name !== match.name.toLowerCase();
+    const likeness = match.confidence - (isBrand && !dosed ? BRAND_CAUTION : 0);
+    if (likeness >= needed.replace) {
+      const isSure = likeness >= BEYOND_DOUBT && !match.rival && hasStrangeWord;
+      return {
+        start,
+        end,
+        rank: 1 + likeness,
+        name: match.name,
+        reason: isSure ? undefined : whyChanged(heard, match),
+      };
+    }
+    if (likeness >= needed.mark)
+      return {
+        start,
+        end,
+        rank: likeness,
+        reason: `This may be ${match.name}.`,
+      };
   }
-  if (match && hasStrangeWord) {
+  if (hasStrangeWord && (dosed || suggested) && wordCount === 1) {
     return {
       start,
       end,
-      rank: match.confidence,
-      reason: `This may be ${match.name}.`,
-    };
-  }
-  if (hasStrangeWord && (dosed || (suggested && wordCount === 1))) {
-    return {
-      start,
-      end,
-      rank: -wordCount,
+      rank: 0,
       reason: 'This may be a medicine, but its name was not recognised.',
     };
   }

@@ -14,6 +14,10 @@ export interface ReadDocument {
 
 const script = new URL('worker.ts', import.meta.url);
 const OCR_PROCESSES = availableParallelism() >= 4 ? 2 : 1;
+/** Typed text is exact, so it gives way only to a picture that holds this much more. */
+const CLEARLY_MORE = 1.25;
+/** Twice what 200 full pages hold. */
+const MAX_CHARACTERS = 2_000_000;
 
 export function openDocuments() {
   // Apart, so that an upload or the viewer never waits for a scan.
@@ -24,7 +28,7 @@ export function openDocuments() {
   });
   const ocr = processPool<DocumentWorker>(script, {
     size: OCR_PROCESSES,
-    timeoutMs: 300_000,
+    timeoutMs: 600_000,
     restAfterMs: 5_000,
   });
 
@@ -33,14 +37,10 @@ export function openDocuments() {
     async inspectDocument(bytes: Uint8Array) {
       const mimeType = await documentTypeOf(bytes);
       try {
-        if (mimeType === 'application/pdf') {
-          return {
-            mimeType,
-            pageCount: await quick.run('countPdfPages', [bytes]),
-          };
-        }
-        await quick.run('checkPhotoSize', [bytes]);
-        return { mimeType, pageCount: 1 };
+        return {
+          mimeType,
+          pageCount: await quick.run('countPages', [bytes, mimeType]),
+        };
       } catch (error) {
         if (error instanceof UnreadableFile && error.fault === 'damaged')
           return { mimeType, pageCount: 0 };
@@ -53,34 +53,37 @@ export function openDocuments() {
       { onProgress, signal }: JobOptions = {},
     ): Promise<ReadDocument> {
       const type = await documentTypeOf(bytes);
-      const layers =
-        type === 'application/pdf'
-          ? await quick.run('readTextLayers', [bytes], { signal })
-          : [{ text: '', needsOcr: true }];
+      const layers = await quick.run('readTextLayers', [bytes, type], {
+        signal,
+      });
       const pages = layers.map(({ text }) => text);
+      if (pages.join('').length > MAX_CHARACTERS) {
+        throw new UnreadableFile(
+          'too_large',
+          'This PDF holds too much text. Split it and upload the parts.',
+        );
+      }
+
       const scanned = layers.flatMap(({ needsOcr }, index) =>
         needsOcr ? [index + 1] : [],
       );
       const unreadPages: number[] = [];
-      let done = 0;
-
-      await Promise.all(
-        scanned.map(async (page, position) => {
-          const seen = await ocr
-            .run('recognisePage', [bytes, type, page], {
-              priority: takingTurns(position),
-              signal,
-            })
-            .catch((error) => {
-              if (layers.length === 1 || signal?.aborted) throw error;
-            });
-          const typed = pages[page - 1]!;
+      for (let done = 0; done < scanned.length; done += OCR_PROCESSES) {
+        const turn = { priority: takingTurns(done), signal };
+        const batch = scanned.slice(done, done + OCR_PROCESSES);
+        const results = await Promise.all(
+          batch.map((page) =>
+            ocr.run('recognisePage', [bytes, type, page], turn),
+          ),
+        );
+        batch.forEach((page, index) => {
+          const [seen, typed] = [results[index], pages[page - 1]!];
           if (seen === undefined && !typed) unreadPages.push(page);
-          // Typed text is exact, so it gives way only where the picture holds clearly more.
-          if (seen && seen.length > typed.length * 1.25) pages[page - 1] = seen;
-          await onProgress?.(++done / scanned.length);
-        }),
-      );
+          if (seen && seen.length > typed.length * CLEARLY_MORE)
+            pages[page - 1] = seen;
+        });
+        await onProgress?.((done + batch.length) / scanned.length);
+      }
 
       if (!pages.some(Boolean)) {
         throw new UnreadableFile(
@@ -88,10 +91,7 @@ export function openDocuments() {
           'No text could be read. Handwriting cannot be read; for a printed page, take a sharper picture in good light.',
         );
       }
-      return {
-        pages: pages.map(mendWords),
-        unreadPages: unreadPages.sort((a, b) => a - b),
-      };
+      return { pages: pages.map(mendWords), unreadPages };
     },
 
     /** A JPEG of the page, counted from 1. */

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { constants, getPriority, setPriority } from 'node:os';
 import { dirname } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
@@ -7,6 +8,8 @@ import { textOfBlocks } from './ocr-text.ts';
 /** Below this, a page is taken to be on its side, handwritten or no document at all. */
 const LEGIBLE = 60;
 const UPRIGHT_FOR_SURE = 75;
+/** A letter or two is what Tesseract makes of any picture. */
+const SOME_WORDS = /\p{L}{3}\s[\p{L}\d]/u;
 const TURNS = [0, 90, 270, 180];
 const BACKGROUND_SCALE = 16;
 const INK = 160;
@@ -15,6 +18,10 @@ const LEAST_INK = 0.0001;
 let tesseract: Promise<Worker> | undefined;
 
 async function startTesseract() {
+  // A scan can wait; a question cannot.
+  setPriority(
+    Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
+  );
   const data = createRequire(import.meta.url).resolve(
     '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
   );
@@ -49,7 +56,7 @@ export async function recognise(image: Sharp) {
       { blocks: true },
     );
     const text = textOfBlocks(data.blocks ?? []);
-    if (text && data.confidence > best.confidence)
+    if (SOME_WORDS.test(text) && data.confidence > best.confidence)
       best = { text, confidence: data.confidence };
     if (best.confidence >= UPRIGHT_FOR_SURE) break;
   }

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import workerpool from 'workerpool';
+import { UnreadableFile } from '../unreadable-file.ts';
 import type { DocumentType } from './document-type.ts';
 import { recognise } from './ocr.ts';
 import { countPdfPages, readTextLayers, renderPdfPage } from './pdf.ts';
@@ -23,12 +24,23 @@ const render = (
     : renderPhoto(bytes, type, size);
 
 const methods = {
-  countPdfPages,
-  checkPhotoSize,
-  readTextLayers,
+  async countPages(bytes: Uint8Array, type: DocumentType) {
+    if (type === 'application/pdf') return countPdfPages(bytes);
+    await checkPhotoSize(bytes);
+    return 1;
+  },
+
+  readTextLayers: (bytes: Uint8Array, type: DocumentType) =>
+    type === 'application/pdf'
+      ? readTextLayers(bytes)
+      : [{ text: '', needsOcr: true }],
 
   async recognisePage(bytes: Uint8Array, type: DocumentType, page: number) {
-    return recognise(await render(bytes, type, page, OCR_SIZE));
+    // One broken page of a PDF is unread; it does not cost the others.
+    const image = await render(bytes, type, page, OCR_SIZE).catch((error) => {
+      if (error instanceof UnreadableFile) throw error;
+    });
+    return image ? recognise(image) : undefined;
   },
 
   async renderPage(bytes: Uint8Array, type: DocumentType, page: number) {

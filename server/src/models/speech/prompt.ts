@@ -10,11 +10,16 @@ const OFTEN_PRESCRIBED = `
 /** Whisper reads 224 tokens of prompt, and a drug's name takes about five. */
 const MOST_NAMES = 40;
 
-/** Whisper spells a name rightly once it has read it. It heeds the end most, so the patient's own come last. */
+/**
+ * Whisper spells a name rightly once it has read it. It takes the prompt for what was said just
+ * before, and skips ahead to wherever the prompt's last words are spoken, so those are never a drug.
+ */
 export function whisperPrompt(medicines: string[]) {
   const names = [...new Set([...medicines, ...OFTEN_PRESCRIBED])].slice(
     0,
     MOST_NAMES,
   );
-  return `Clinical dictation. Medicines: ${names.toReversed().join(', ')}.`;
+  return `Glossary: ${names.join(', ')}. That completes the glossary.`;
 }
+
+export const readsPromptBack = (text: string) => /\bglossary\b/i.test(text);

@@ -4,6 +4,7 @@ import {
   type Doubt,
 } from '@clinical-record/clinical/dictation';
 import type { Piece } from './pieces.ts';
+import { readsPromptBack } from './prompt.ts';
 
 /** `text` is absent where the piece held no speech, so that Whisper never heard it. */
 export type HeardPiece = Omit<Piece, 'samples'> & { text?: string };
@@ -13,7 +14,7 @@ export interface Transcript {
   text: string;
   doubtful: Doubt[];
   /** What may be missing, and where in the recording, in words for the clinician. */
-  warnings: string[];
+  notices: string[];
 }
 
 /** Whisper learnt from subtitles, and writes their sound effects and sign-offs over noise. */
@@ -22,8 +23,6 @@ const SIGN_OFF =
   /\b(?:(?:thanks|thank you)(?: so much| very much)? for watching|(?:please|like and) subscribe|subtitles by|transcri(?:bed|ption) by)\b[^.!?]*[.!?]*/gi;
 const NOISE_AS_WORDS =
   /^(?:\W|\b(?:thanks|thank|very|much|you|bye|okay|so|the|oh|uh|um|hm+|mm+)\b)*$/i;
-const PROMPT_READ_BACK =
-  /^Clinical dictation\. Medicines:|^Medicines:(?: [\w-]+,){5}/;
 
 /** People speak about three words in a second of sound. */
 const FEWEST_WORDS_A_SECOND = 1.2;
@@ -45,7 +44,7 @@ const isSparse = (text: string, { speechSeconds }: HeardPiece) =>
 export function seemsIncomplete(piece: HeardPiece) {
   if (piece.text === undefined) return false;
   const { text, looped } = spokenWords(piece);
-  return looped || isSparse(text, piece) || PROMPT_READ_BACK.test(text);
+  return looped || isSparse(text, piece) || readsPromptBack(text);
 }
 
 export function assembleTranscript(
@@ -53,7 +52,7 @@ export function assembleTranscript(
   medicines: string[],
 ): Transcript {
   const said: string[] = [];
-  const warnings: string[] = [];
+  const notices: string[] = [];
   const gaps: { start: number; end: number }[] = [];
 
   for (const piece of pieces) {
@@ -66,17 +65,17 @@ export function assembleTranscript(
     }
     said.push(text);
     if (looped)
-      warnings.push(
+      notices.push(
         `Repeated words were cut ${between(piece)}, and some speech may be missing.`,
       );
     else if (isSparse(text, piece))
-      warnings.push(`Some speech may be missing ${between(piece)}.`);
+      notices.push(`Some speech may be missing ${between(piece)}.`);
   }
-  if (said.length === 0) return { text: '', doubtful: [], warnings: [] };
+  if (said.length === 0) return { text: '', doubtful: [], notices: [] };
 
   for (const gap of gaps) {
     if (gap.end - gap.start >= SHORTEST_GAP_NAMED)
-      warnings.push(`No speech was heard ${between(gap)}.`);
+      notices.push(`No speech was heard ${between(gap)}.`);
   }
 
   const { text, doubtful } = correctDrugNames(said.join(' '), medicines);
@@ -87,9 +86,9 @@ export function assembleTranscript(
       'The recording stops in mid-speech, so its last words may be wrong.';
     const start = Math.max(text.search(LAST_WORDS), doubtful.at(-1)?.end ?? 0);
     if (start < text.length) doubtful.push({ start, end: text.length, reason });
-    warnings.push(reason);
+    notices.push(reason);
   }
-  return { text, doubtful, warnings };
+  return { text, doubtful, notices };
 }
 
 const clock = (seconds: number) =>
