@@ -38,25 +38,34 @@ function merge(spans: Span[]): Span[] {
   return merged;
 }
 
-function findingOf(rule: Rule, met: Met[]): SafetyFinding {
-  const names = new Set(met.flatMap(({ name }) => name ?? []));
-  return {
-    flag: 'Red flag',
-    level: rule.level,
-    escalate: true,
-    rule: redFlagKey(rule.name),
-    reason: `${rule.name}. ${rule.reason} Found: ${[...names].join(', ')}.`,
-    spans: merge(met.flatMap(({ spans }) => spans)),
-    allergyIds: [],
-    facts: [...new Set(met.flatMap(({ facts }) => facts))],
-  };
-}
-
-export const redFlagKey = (name: string) => `red-flag:${name.toLowerCase()}`;
+const findingOf = (
+  rule: Rule,
+  reason: string,
+  evidence: Evidence[],
+): SafetyFinding => ({
+  flag: 'Red flag',
+  level: rule.level,
+  escalate: true,
+  rule: `red-flag:${rule.name.toLowerCase()}`,
+  reason,
+  spans: merge(evidence.flatMap(({ spans }) => spans)),
+  allergyIds: [],
+  facts: [...new Set(evidence.flatMap(({ facts }) => facts))],
+});
 
 export function checkRedFlags(signs: Signs): SafetyFinding[] {
   return RULES.flatMap((rule) => {
     const met = rule.ways.flatMap((way) => meetAll(way, signs) ?? []);
-    return met.length > 0 ? findingOf(rule, met) : [];
+    if (met.length === 0) return [];
+    const found = [...new Set(met.flatMap(({ name }) => name ?? []))];
+    const reason = `${rule.name}. ${rule.reason} Found: ${found.join(', ')}.`;
+    return findingOf(rule, reason, met);
   });
+}
+
+/** The finding for words that resemble what a rule describes, although they do not meet it. */
+export function redFlagLike(name: string, spans: Span[]): SafetyFinding {
+  const rule = RULES.find((each) => each.name === name)!;
+  const reason = `${rule.name}? The wording resembles this, although no rule was met. ${rule.reason}`;
+  return findingOf(rule, reason, [{ spans, facts: [] }]);
 }

@@ -20,7 +20,7 @@ export type Rule = {
 const TITLE = /^(.+) \[(urgent|caution)\]$/;
 const CONDITION = /^(without )?(?:(\d) of )?\(?(.+?)\)?$/;
 const AGE = /^age (?:(\d+)\+|under ([\d.]+))$/;
-const SIGN = /^(?:(diagnosed|passing) )?(.+)$/;
+const SIGN = /^(?:(diagnosed|suspected|passing) )?(.+)$/;
 
 function parseNeed(source: string): Need {
   const age = AGE.exec(source);

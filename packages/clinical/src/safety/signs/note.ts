@@ -56,7 +56,7 @@ export function readNote(text: string, context: SafetyContext): Note {
     context,
     age: statedAge(text, terms) ?? context.age,
     terms,
-    facts: extractFacts(text, { date: context.today }),
+    facts: extractFacts(text, { date: context.today, fuzzy: true }),
     find,
     findBeside: (name, { start }) =>
       find(name).filter(

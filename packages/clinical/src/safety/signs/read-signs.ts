@@ -8,11 +8,11 @@ import {
   spanOfReading,
   type Reading,
 } from './readings.ts';
-import { isDiagnosed, isPresent, isRecent } from './standing.ts';
+import { isDiagnosed, isPresent, isRecent, isSuspected } from './standing.ts';
 import { cellsOf, parseLimit } from './table.ts';
 
-/** `diagnosed` asks for a diagnosis being made or suspected now; `passing` also takes a sign that has gone. */
-export type Tense = 'present' | 'diagnosed' | 'passing';
+/** `diagnosed` asks for a diagnosis being made or suspected now, `suspected` for one in doubt; `passing` also takes a sign that has gone. */
+export type Tense = 'present' | 'diagnosed' | 'suspected' | 'passing';
 
 export type Signs = Note & {
   readings: Reading[];
@@ -29,6 +29,7 @@ export const MEASURED = cellsOf(MEASURED_SIGNS).map(([name, test, limit]) => ({
 const STANDS = {
   present: isPresent,
   passing: isRecent,
+  suspected: isSuspected,
   diagnosed: isDiagnosed,
 };
 

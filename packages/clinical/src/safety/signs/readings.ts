@@ -1,9 +1,9 @@
 import type { ResultFact } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
-import { conceptOf } from '../../vocabulary/index.ts';
+import { conceptOf, isA } from '../../vocabulary/index.ts';
 import type { Note } from './note.ts';
 import type { Match } from './proximity.ts';
-import { isRecent } from './standing.ts';
+import { isAffirmed, isRecent } from './standing.ts';
 import type { Limit } from './table.ts';
 import { hasUnits, inStandardUnit } from './units.ts';
 
@@ -56,6 +56,13 @@ function readingsIn(note: Note, fact: ResultFact): Reading[] {
     ['another sample', 'a limit'].some((cue) => isQualified(note, cue, match))
   )
     return [];
+  if (
+    note
+      .findBeside('another fluid', match)
+      .some((cue) => cue.start <= match.start) &&
+    !isA(test, 'vital signs')
+  )
+    return [];
   const isUsual = note
     .findBeside('usual for the patient', match)
     .some((cue) => isRecent(note, cue));
@@ -79,12 +86,21 @@ export function currentReadings(note: Note): Reading[] {
     ({ fact }) =>
       note.findBeside('measured again', note.matchAt(fact)).length > 0,
   );
-  return readings.filter(
-    ({ test, fact }) =>
-      !repeats.some(
-        (later) => later.test === test && later.fact.end > fact.end,
-      ),
-  );
+  const wasSpurious = ({ fact }: Reading) =>
+    note
+      .findBeside('spurious sample', note.matchAt(fact))
+      .some((cue) => isAffirmed(note, cue)) &&
+    note
+      .find('repeat was normal')
+      .some((repeat) => note.spanOf(repeat).start > fact.end);
+  return readings
+    .filter((reading) => !wasSpurious(reading))
+    .filter(
+      ({ test, fact }) =>
+        !repeats.some(
+          (later) => later.test === test && later.fact.end > fact.end,
+        ),
+    );
 }
 
 export const spanOfReading = ({ fact: { start, end } }: Reading): Span => ({

@@ -27,7 +27,7 @@ const TYPICAL_AGES = new Map([
 const OPENING_TERMS = 3;
 const OPENING_SENTENCES = 2;
 const OLDEST = 115;
-const AFTER_AGE = /^(?:old|o|of)$/;
+const AFTER_AGE = /^(?:old|o|of|baby|infant|well)$/;
 const YEARS_OLD = /^(?:yo|yof|yom|m|f|male|female|man|woman)$/;
 const PERSON =
   /^(?:man|woman|male|female|m|f|boy|girl|child|baby|infant|toddler|lady|gentleman|patient)$/;

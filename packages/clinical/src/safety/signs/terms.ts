@@ -14,10 +14,14 @@ export type Term = Span & {
 const FILLERS = wordSet(
   'the a an his her my their your its is are was were am be been has have had having does do did very really quite also',
 );
-const NOT = wordSet(
-  'hasnt havent hadnt isnt wasnt arent werent didnt doesnt dont',
+const SPELT_OUT = new Map(
+  Object.entries({
+    not: 'hasnt havent hadnt isnt wasnt arent werent didnt doesnt dont',
+    cannot: 'cant couldnt wont wouldnt',
+    left: 'lt L',
+    right: 'rt R',
+  }).flatMap(([word, short]) => short.split(' ').map((each) => [each, word])),
 );
-const CANNOT = wordSet('cant couldnt wont wouldnt');
 
 const COUNTING =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty';
@@ -30,6 +34,10 @@ const NUMBER_WORDS = new Map([
 ]);
 
 const PHRASE_END = /[,;]/;
+
+/** Keeps "severe" from "several" and "ejected" from "ejection", which share a stem. */
+const DERIVED =
+  /(?:ion|it(?=y|ies)|itis|ism|ic|al|ive|ant|ment|ness|ly|ous|ence|able)(?=(?:y|ies|s)?$)/;
 
 const numberIn = (word: string) =>
   /^\d/.test(word) ? Number(word) : NUMBER_WORDS.get(word);
@@ -48,17 +56,14 @@ export function termsOf(text: string, sentences: Span[]): Term[] {
       PHRASE_END.test(text.slice(previous.end, start))
     )
       phrase++;
-    const expanded = NOT.has(found.word)
-      ? 'not'
-      : CANNOT.has(found.word)
-        ? 'cannot'
-        : undefined;
+    const written = text.slice(start, end);
+    const expanded = SPELT_OUT.get(found.word) ?? SPELT_OUT.get(written);
     terms.push({
       start,
       end,
-      written: text.slice(start, end),
+      written,
       word: expanded ?? found.word,
-      stem: expanded ?? found.stem,
+      stem: expanded ?? found.stem + (DERIVED.exec(found.word)?.[0] ?? ''),
       value: numberIn(found.word),
       sentence,
       phrase,

@@ -13,14 +13,14 @@ Appendicitis [urgent]
   Pain that settles in the right lower abdomen may be appendicitis.
   named: appendicitis
   when: abdominal pain + pain moving to the right lower abdomen
-  when: right lower abdominal pain + (guarding, fever, vomiting)
+  when: right lower abdominal pain + (guarding, fever, vomiting) + without (kidney stone, flank pain)
 
 Bowel obstruction [urgent]
   Vomiting with a swollen abdomen and no stool or wind may be a blocked bowel.
   named: bowel obstruction
   when: no stool or wind + vomiting + (distended abdomen, abdominal pain)
   when: distended abdomen + green or faecal vomit
-  when: distended abdomen + vomiting + abdominal pain
+  when: distended abdomen + repeated vomiting + (severe abdominal pain, constipation)
 
 Trapped hernia [urgent]
   A painful hernia that will not go back may have lost its blood supply.
@@ -118,4 +118,8 @@ Problem on dialysis [urgent]
   when: missed dialysis + (breathlessness, palpitations, limb weakness, confusion, nausea, tiredness)
   when: cloudy dialysis fluid
   when: on dialysis + fever
+
+Severe renal colic [urgent]
+  Pain like this needs strong relief and a scan today; in older people it may be the aorta.
+  when: (flank pain, pain spreading to the groin) + severe pain + (vomiting, nausea, cannot keep still)
 `;

@@ -1,7 +1,7 @@
 export const CANCER_RULES = `
 Suspected cancer [caution]
   A finding that may be cancer needs a decision on urgent referral.
-  when: (suspicious finding, urgent cancer referral)
+  when: (suspected cancer, suspicious finding, urgent cancer referral)
 
 Possible lung cancer [caution]
   Coughing blood, or a lasting cough with these features, needs an urgent chest X-ray or referral.
@@ -39,7 +39,7 @@ Abdominal mass [caution]
 Possible breast cancer [caution]
   This lump or skin change needs the urgent breast clinic.
   when: (suspicious breast lump, breast skin or nipple change)
-  when: breast lump + age 30+ + without harmless lump
+  when: breast lump + age 30+ + without (harmless lump, recent operation)
 
 Bleeding after the menopause [caution]
   This is cancer of the womb until shown otherwise.
@@ -81,6 +81,7 @@ Possible cancer of the head or neck [caution]
 Possible leukaemia [urgent]
   Bruising with pallor, fever or bone pain needs a blood count today.
   when: (easy bruising, non-blanching rash) + 2 of (pallor, tiredness, fever, swollen glands, limb pain, splenomegaly)
+  when: age under 18 + pallor + tiredness + (bruise or injury, limb pain, swollen glands, splenomegaly)
 
 Possible lymphoma [caution]
   Night sweats with swollen glands or weight loss need urgent investigation.

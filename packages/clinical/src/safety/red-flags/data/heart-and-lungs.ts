@@ -10,6 +10,7 @@ Chest pain that may be cardiac [urgent]
   when: chest pain + (sweating, spread to arm or jaw, no relief from nitrate, collapse)
   when: chest pressure + (chest pain at rest, long-lasting chest pain, sudden chest pain, nausea, vomiting) + age 30+
   when: (severe chest pain, sudden chest pain, chest pain at rest) + (breathlessness, nausea, vomiting, pallor, faintness, heart risk) + age 30+
+  when: arm and jaw ache + (sweating, nausea, breathlessness, pallor) + age 40+
   unless: harmless cause of chest pain
 
 Crushing chest pain with sweating [urgent]
@@ -38,6 +39,7 @@ Aortic dissection [urgent]
   when: tearing pain + (chest pain, back pain, pain through to the back, abdominal pain)
   when: (chest pain, back pain) + unequal pulses
   when: sudden chest pain + (pain through to the back, known aneurysm)
+  when: tearing pain + sudden onset + without injury
 
 Ruptured aortic aneurysm [urgent]
   Abdominal or back pain with an aneurysm or with collapse may be a leak from the aorta.
@@ -59,7 +61,7 @@ Pulmonary embolism [urgent]
 
 Deep vein thrombosis [urgent]
   One swollen, painful calf may be a clot, which needs testing or treatment today.
-  named: deep vein thrombosis
+  named: deep vein thrombosis, clot on a scan
   when: swollen calf + painful calf + without (both legs swollen, other cause of a swollen leg, injury)
   when: swollen calf + (clot risk, recent operation, recent birth, pregnant, known cancer) + without (both legs swollen, other cause of a swollen leg)
 
@@ -85,6 +87,7 @@ Collapse that may be cardiac [urgent]
   Collapse on exertion, without warning or with heart disease carries a risk of sudden death.
   when: collapse on exertion
   when: collapse + (collapse without warning, sudden death in the family, heart murmur, known heart disease, chest pain) + without simple faint
+  when: collapse + slow pulse
 
 Defibrillator shock [urgent]
   An implanted defibrillator has fired and needs checking today.
@@ -96,6 +99,7 @@ Acute heart failure [urgent]
   when: breathlessness + frothy sputum
   when: (breathless at rest, sudden breathlessness) + (breathless lying flat, wet lungs)
   when: breathless lying flat + wet lungs + (low oxygen, very fast breathing, sweating)
+  when: breathless lying flat + wet lungs + (struggling to breathe, sudden onset)
 
 Cardiac tamponade [urgent]
   Fluid around the heart may be stopping it from filling.
@@ -136,6 +140,7 @@ Anaphylaxis [urgent]
   when: hives + (stridor, low blood pressure, collapse, swollen tongue or throat)
   when: allergen exposure + (hives, rash, swollen face or hands) + (wheeze, breathlessness, faintness)
   when: allergen exposure + (stridor, swollen tongue or throat, low blood pressure, collapse)
+  when: hives + (wheeze, breathlessness) + (vomiting, faintness, swollen face or hands, sudden onset)
 
 Swelling of the airway [urgent]
   Swelling of the tongue or throat can close the airway quickly.

@@ -38,6 +38,7 @@ Broken hip [urgent]
   An older person who cannot stand after a fall may have broken the hip.
   when: injury + shortened rotated leg
   when: injury + hip pain + cannot bear weight + age 60+
+  when: injury + hip pain + deformed limb
 
 Compartment syndrome [urgent]
   Rising pain in a tense limb means that the muscle is losing its blood supply.

@@ -45,11 +45,13 @@ Alcohol withdrawal with danger signs [urgent]
 Overdose [urgent]
   An overdose needs assessment now, even if the person feels well.
   when: overdose
+  when: took extra paracetamol + (confusion, drowsiness, jaundice, vomiting, upper abdominal pain)
 
 Poisoning [urgent]
   What was swallowed can do serious harm before any symptom shows.
   when: swallowed poison
   when: swallowed someone's tablets + age under 12
+  when: swallowed someone's tablets + known dementia
 
 Swallowed battery or magnets [urgent]
   These can burn through the gullet or bowel within hours.

@@ -9,6 +9,7 @@ Stroke or TIA [urgent]
   when: passing speech disturbance + (sudden onset, brief episode, passing limb weakness, passing one-sided numbness, started recently) + without drunk
   when: passing sudden limb weakness + without injury
   when: passing one-sided numbness + sudden onset + without ordinary headache
+  when: passing limb weakness + passing speech disturbance
   unless: long-standing deficit
 
 New deficit after an earlier stroke [urgent]
@@ -81,6 +82,7 @@ Delirium [urgent]
   named: delirium
   when: sudden confusion
   when: new confusion + (drowsiness, signs of infection, dehydration, agitation, psychotic symptoms)
+  when: confusion + drowsiness + without known dementia
 
 Cauda equina syndrome [urgent]
   Back pain with saddle numbness or bladder trouble needs a scan today to prevent lasting damage.

@@ -1,7 +1,7 @@
 export const PREGNANCY_AND_CHILD_RULES = `
 Ectopic pregnancy [urgent]
   Pain or faintness in early pregnancy is an ectopic until a scan shows otherwise.
-  named: ectopic pregnancy
+  named: ectopic pregnancy, an ectopic
   when: (pregnant, late period) + (one-sided pelvic pain, shoulder-tip pain, severe abdominal pain) + without second half of pregnancy
   when: (pregnant, late period) + (abdominal pain, lower abdominal pain) + (any bleeding, faintness, collapse) + without second half of pregnancy
   unless: pregnancy not confirmed, pregnancy in the womb

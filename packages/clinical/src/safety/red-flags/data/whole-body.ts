@@ -5,6 +5,7 @@ Sepsis [urgent]
   when: signs of infection + (new confusion, poor circulation, low blood pressure) + (fever, fast pulse, fast breathing, low temperature) + age 12+
   when: signs of infection + 2 of (confusion, drowsiness, fast breathing, low blood pressure, no urine, poor circulation) + age 12+
   when: fever + (looks very ill, shaking chills) + (very fast pulse, fast breathing, drowsiness) + age 12+
+  when: high fever + (drowsiness, confusion) + age 12+
 
 Rash that does not fade [urgent]
   A rash that does not fade under pressure in someone unwell may be meningococcal sepsis.
@@ -87,6 +88,7 @@ Diabetic ketoacidosis [urgent]
   when: (high glucose, thirst and passing much urine) + vomiting + (abdominal pain, fast breathing, drowsiness, known diabetes)
   when: (high glucose, thirst and passing much urine) + fast breathing
   when: type 1 diabetes or insulin + vomiting + (abdominal pain, fast breathing, drowsiness, missed doses, repeated vomiting)
+  when: (high glucose, thirst and passing much urine) + weight loss + (vomiting, drowsiness)
 
 Ketoacidosis on an SGLT2 inhibitor [urgent]
   On this medicine ketoacidosis can occur with a normal glucose.
@@ -109,6 +111,7 @@ Adrenal crisis [urgent]
   when: steroid dependence + (vomiting, collapse, low blood pressure, drowsiness, new confusion)
   when: steroid dependence + (diarrhoea, fever, missed doses) + (faintness, abdominal pain, unwell)
   when: on steroids + missed doses + (vomiting, low blood pressure, collapse)
+  when: on steroids + (missed doses, vomiting) + faintness + low blood pressure
 
 Thyroid storm [urgent]
   Fever, agitation and a racing heart with an overactive thyroid can be fatal.
@@ -125,6 +128,7 @@ Salt or calcium disturbance with symptoms [urgent]
   when: (low sodium, high calcium) + (confusion, drowsiness, seizure, vomiting)
   when: tetany + without panic disorder
   when: recent neck operation + tingling around the mouth
+  when: known cancer + confusion + (thirst and passing much urine, constipation)
 
 Sickle cell crisis [urgent]
   Chest symptoms or severe pain in sickle cell disease need hospital treatment.
@@ -166,8 +170,21 @@ Complication of an operation [urgent]
   when: recent operation + fever + (infected wound, shaking chills)
   when: recent neck operation + neck swelling + (breathlessness, stridor, trouble swallowing, worsening)
   when: recent tonsillectomy + (any bleeding, coughing blood)
+  when: recent neck operation + (stridor, breathlessness)
 
 Emergency care called for [urgent]
   The text says that emergency help or admission is needed now.
   when: (emergency help, sent to hospital now)
+
+Fever and rash after a tick bite [urgent]
+  Spotted fevers can be fatal unless treated before tests come back.
+  when: fever + rash + tick exposure + (headache, unwell, muscle pain, rash on wrists or palms)
+
+Other emergency diagnosis [urgent]
+  This diagnosis needs hospital care now.
+  named: ventricular fibrillation, respiratory arrest, stent thrombosis, haemothorax, empyema, pulmonary haemorrhage, acute respiratory distress syndrome
+  named: oesophageal perforation, food bolus obstruction, variceal bleeding, liver abscess, psoas abscess, intra-abdominal abscess, splenic rupture, bile leak
+  named: brain abscess, transverse myelitis, vitreous haemorrhage, scleritis, lemierre syndrome, viral haemorrhagic fever, mucormycosis, malignant hyperthermia
+  named: antepartum haemorrhage, chorioamnionitis, uterine rupture, cord prolapse, amniotic fluid embolism, necrotising enterocolitis, infantile spasms
+  named: disseminated intravascular coagulation, thrombotic thrombocytopenic purpura, heparin-induced thrombocytopenia, tumour lysis syndrome, transfusion reaction
 `;

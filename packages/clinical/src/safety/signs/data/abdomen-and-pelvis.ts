@@ -5,38 +5,38 @@ sudden abdominal pain: <abdominal pain> ~ sudden/suddenly/abrupt/abruptly
 lower abdominal pain: $pain @ $lower-abdomen | cramping/cramps
 one-sided pelvic pain: $pain ~ iliac-fossa/rif/lif/rlq/llq/adnexal/adnexa/lower-quadrant | <lower abdominal pain> ~ left/right/one-sided/unilateral/one-side
 right lower abdominal pain: $pain/guarding ~ $lower-right
-pain moving to the right lower abdomen: moved/migrated/migrating/shifted/localised/localising/settled/now/then ~ $lower-right | rovsing/rovsings/psoas-sign | mcburney/mcburneys ~ tender/tenderness/positive
+pain moving to the right lower abdomen: moved/migrated/migrating/shifted/localised/localising/settled/now/then ~ $lower-right | rovsing/rovsings/psoas-sign | mcburney/mcburneys ~ tender/tenderness/positive | $pain ~~ moved/migrated/shifted/settled/now ~ low/lower/down/bottom ~ right
 upper abdominal pain: $pain ~ $upper-right/epigastric/epigastrium/upper-abdomen/upper-abdominal/upper-belly/under-right-ribs/under-ribs/below-ribs
 Murphy's sign: murphy/murphys ~ positive
 rigid abdomen: peritonism/peritonitic/peritoneal-signs/board-like/rebound-tenderness/involuntary-guarding/percussion-tenderness | rigid/rigidity/rock-hard/hard-as-board @ $abdomen | guarding ~ rebound | free air/gas ~ diaphragm/abdomen/intraperitoneal | pneumoperitoneum | air/gas under diaphragm
-guarding: guarding/guarded/rebound | -prognosis .. guarded | -guarded prognosis
-distended abdomen: distended/distension/distention/swollen/tympanitic/tympanic @ $abdomen | tinkling
-no stool or wind: obstipation/absolute-constipation | $not .. flatus/wind/gas | $not .. opened/open/opening bowels | bowels not open/opened | absent/no bowel-sounds | stoma .. $not .. working/output
-green or faecal vomit: $vomit ~ bilious/green/bile-stained/faeculent/feculent/faecal
+guarding: guarding/guarded!/rebound | -prognosis .. guarded! | -guarded prognosis
+distended abdomen: distended/distension/distention/swollen/tympanitic/tympanic @ $abdomen | tinkling | blown-up/bloated/drum/tight/huge @ $abdomen | distended | -distended bladder/neck/veins/jugular | -bladder/veins .. distended
+no stool or wind: obstipation/absolute-constipation | $not .. flatus/wind/gas | $not .. opened/open/opening bowels | bowels not open/opened | absent/no bowel-sounds | stoma .. $not .. working/output | not-even/nor/or wind/gas/flatus ~~ $not/nothing | nothing .. passed/passing ~ below/rectum/days | no bowel-movement/stool/BM ~ days
+green or faecal vomit: $vomit ~ bilious/green/bile-stained/faeculent/feculent/faecal | $vomit .. brown/foul/foul-smelling | $vomit ~ bright-green/dark-green
 trapped hernia: hernia/groin-lump/bulge/lump-in-groin ~ irreducible/incarcerated/strangulated/non-reducible/not-reducible/cannot-reduce/not-go-back/cannot-push/no-longer-reduce/no-longer-reducible/no-longer-goes/stuck
 any pain: $pain
-vomiting blood: haematemesis/coffee-ground/coffee-grounds | $vomit .. $blood | $blood ~ in .. vomit/vomitus/emesis | bloody $vomit
+vomiting blood: haematemesis/coffee-ground/coffee-grounds | $vomit .. $blood | $blood ~ in .. vomit/vomitus/emesis | bloody $vomit | brought-up/bringing-up/threw-up/thrown-up/vomited/vomiting ~ blood
 black stool: melaena | tarry/tar-like/like-tar ~ $stool | black ~ $stool ~ sticky/offensive/foul/smelly
 dark stool: black ~ $stool
-rectal bleeding: haematochezia/brbpr/pr-bleeding/pr-bleed/pr-blood | $blood ~ rectal/rectum/back-passage/$stool/per-rectum/PR/anus/toilet-bowl
+rectal bleeding: haematochezia/brbpr/pr-bleeding/pr-bleed/pr-blood | $blood ~ rectal/rectum/back-passage/$stool/per-rectum/PR/anus/toilet-bowl | $blood .. mixed | $blood ~ on-wiping/toilet-paper/in-pan
 heavy rectal bleeding: <rectal bleeding> ~ $heavy/clots/maroon/filling
 piles or fissure: haemorrhoid/haemorrhoids/piles/fissure
-bloody diarrhoea: $blood ~ diarrhoea/loose-stools | bloody stools
-frequent stools: 6+ .. times/stools/motions/episodes ~ day/daily/24
-changed bowel habit: change/changed/altered/changes ~ bowel-habit/bowel-habits/bowels | looser/loose/narrow/pencil .. $stool ~ $lasting | tenesmus
+bloody diarrhoea: $blood ~ diarrhoea/loose-stools | bloody stools | bowels/stools/motions ~ times ~ $blood
+frequent stools: 6+ .. times/stools/motions/episodes ~ day/daily/24 | 6+ .. stools/motions | x6/x7/x8/x9/x10/x12 ~ day/daily
+changed bowel habit: change/changed/altered/changes ~ bowel-habit/bowel-habits/bowels | looser/loose/narrow/pencil .. $stool ~ $lasting | tenesmus | looser/more-frequent/narrower/thinner ~ $stool/bowels | diarrhoea/constipation ~ 6+ weeks/52 | diarrhoea ~ months
 iron deficiency anaemia: iron-deficiency-anaemia/iron-deficient-anaemia/microcytic-anaemia/IDA
 newly found anaemia: <iron deficiency anaemia> ~ new/newly/unexplained/shows/show/showed/found
 positive stool blood test: FIT/qfit/fobt/cologuard/faecal-occult/faecal-immunochemical ~ positive/raised/elevated | FIT/qfit 10+
 abdominal mass: $lump @ $abdomen/rectal/rectum/ovarian/pancreatic/pancreas/liver/renal/kidney
-lasting bloating: bloating/bloated/distension/abdominal-girth ~ $lasting/$worse
+lasting bloating: bloating/bloated/distension/abdominal-girth ~ $lasting/$worse | bloating/bloated ~ every-day/daily/constant/constantly/all-time
 painless jaundice: painless ~ <jaundice>
-liver flap: asterixis/liver-flap/flapping-tremor
+liver flap: asterixis/liver-flap/flapping-tremor | flap ~~ cirrhosis/cirrhotic/liver/jaundice/jaundiced
 ascites: ascites/ascitic/shifting-dullness
-flank pain: $pain/colic @ $flank | renal-colic/ureteric-colic
+flank pain: $pain/colic @ $flank | renal-colic/ureteric-colic | loin-to-groin
 kidney stone: kidney/renal/ureteric/ureteral/obstructing stone/stones/calculus/colic | hydronephrosis/loin-to-groin/nephrolithiasis
 cannot pass urine: $cannot $urinate | acute retention/urinary-retention | in retention/urinary-retention | clot retention
 full bladder: bladder ~ palpable/distended/tense | bladder-scan/residual ~ 600+ ml
-visible blood in urine: visible/frank/gross/macroscopic/painless .. haematuria | $blood .. in .. $urine | passing/passed/peeing/urinating blood/clots ~ $urine | peeing/urinating blood | red/bloody urine | -non-visible/microscopic/dipstick/trace .. haematuria/blood
+visible blood in urine: visible/frank/gross/macroscopic/painless .. haematuria | $blood .. in .. $urine | passing/passed/peeing/urinating blood/clots ~ $urine | peeing/urinating blood | red/bloody urine | -non-visible/microscopic/dipstick/trace .. haematuria/blood | $urine ~ red/bloody/pink/rose/claret/port-wine | frank/visible/frankly blood ~ $urine | -red cells/blood-cells/flags | -$urine ~ beetroot/beets/rifampicin
 urine infection: uti/cystitis/dysuria/urinary-tract-infection/urine-infection/nitrites/nitrite
 cola-coloured urine: cola/coke/tea/brown/dark ~ $urine | myoglobinuria
 muscle pain: myalgia | $pain/weakness/swollen @ muscle/muscles/thighs
@@ -46,25 +46,25 @@ twisted testicle sign: high-riding/riding-high/horizontal-lie/transverse-lie/lyi
 testicular infection: epididymitis/epididymo-orchitis/orchitis
 testicular lump: $lump/hard/firm @ testicle/testis/testicular
 harmless scrotal swelling: epididymal-cyst/hydrocele/varicocele/spermatocele/transilluminates/separate-from
-long erection: priapism | erection ~ 3+ hours/hrs/h
+long erection: priapism | erection ~ 3+ hours/hrs/h | erection ~~ $pain ~~ since/hours/cannot-go-down/not-go-down/persistent/prolonged
 trapped foreskin: paraphimosis | foreskin ~ stuck/trapped
 hard prostate: hard/craggy/nodular/irregular/nodule/malignant @ prostate
-vaginal bleeding: pv-bleed/pv-bleeding/pvb/spotting/pv-loss/pv-spotting | $blood ~ vaginal/vagina/vaginally/PV/pad/pads/down-below | brown .. discharge
+vaginal bleeding: pv-bleed/pv-bleeding/pvb/spotting!/pv-loss/pv-spotting | $blood ~ vaginal/vagina/vaginally/PV/pad/pads/down-below | brown .. discharge
 any bleeding: bleeding/bleed/bled | <vaginal bleeding> | -gums/nose .. bleeding | -bleeding gums
 heavy vaginal bleeding: soaking/soaked/soaks/saturating/changing/through/filling .. pad/pads/tampon/tampons/towel ~ hour/hourly/minutes/hours | $heavy/large-clots ~ <vaginal bleeding>/lochia | clots ~ golf/fist/egg/large/plum
-bleeding after the menopause: pmb | postmenopausal/post-menopausal ~ bleeding/bleed/spotting | bleeding/spotting/bleed ~ after/since .. menopause
-years since the menopause: postmenopausal/post-menopausal | menopause/last-period/lmp/periods-stopped/periods-ended/no-periods ~ years/aged/age
+bleeding after the menopause: pmb | postmenopausal/post-menopausal ~ bleeding/bleed/spotting! | bleeding/spotting!/bleed ~ after/since .. menopause
+years since the menopause: postmenopausal/post-menopausal | menopause/last-period/lmp/periods-stopped/periods-ended/no-periods ~ years/aged/age | menopause/last-period/lmp/periods-stopped/periods-ended/periods-finished .. at/aged/age 40-60 | menopause/last-period/lmp .. 1990-2100
 bleeding after sex: postcoital/post-coital ~ bleeding/bleed | bleeding/bleeds after sex/intercourse
 abnormal cervix: cervix/cervical ~ friable/ulcerated/craggy/suspicious/fungating/irregular-mass
 late period: amenorrhoea | missed/late/overdue ~ period/periods/menses | lmp/last-period/last-menstrual-period .. 5-12 weeks/wks/52
 pregnancy not confirmed: pregnancy-test/hcg/upt/bhcg ~ negative/neg | not pregnant
 pregnancy in the womb: intrauterine-pregnancy/iup/viable-intrauterine/intrauterine-gestation
 shoulder-tip pain: shoulder-tip/tip-of-shoulder
-second half of pregnancy: 20-42 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-42 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-42 weeks/wks | 5-9 months pregnant | third-trimester
-before 37 weeks: 20-36 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-36 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-36 weeks/wks | 5-8 months pregnant | preterm
+second half of pregnancy: 20-42 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-42 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-42 weeks/wks | 5-9 months pregnant | third-trimester | 20-41 0-6 weeks/wks/40 | 20-42 weeks/wks ~~ fetal/baby/midwife/antenatal/sfh/fm/fundal/bump/placenta/contractions/tightenings/waters | -vision/acuity/va/od/os/born/ex ~ 20-42 40 | -born/ex/prem/premature .. 20-42 weeks | -20-42 weeks old/ago | 20-42 weeks/wks ~~ kicks/kick/movements
+before 37 weeks: 20-36 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-36 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-36 weeks/wks | 5-8 months pregnant | preterm | 20-36 0-6 weeks/wks/40 | 20-36 weeks/wks ~~ fetal/baby/midwife/antenatal/sfh/fm/contractions/tightenings/waters
 protein in urine: proteinuria | protein ~ urine/dipstick/dip/urinalysis | 1-4 protein | protein 1-4
 swollen face or hands: $swollen @ face/facial/hands/fingers
-fewer baby movements: rfm | reduced/decreased/fewer/less/absent/no .. fetal-movement/fetal-movements/baby-movements/kicks/fm | baby/fetus .. $not .. moving/moved/move/kicking/kicked | $not .. baby/fetus move/moving/kick/kicking | baby/fetus .. moving/moved/kicking/active .. less | baby .. less-active/quieter | fetal-movements/fetal-movement/baby-movements/kicks .. reduced/decreased/less/absent/stopped/slowed | no fetal-heart/fetal-heartbeat | -no .. concerns/change/reduction/reduced/decreased .. fetal-movements/movements
+fewer baby movements: rfm | reduced/decreased/fewer/less/absent/no .. fetal-movement/fetal-movements/baby-movements/kicks/fm | baby/fetus .. $not .. moving/moved/move/kicking/kicked | $not .. baby/fetus move/moving/kick/kicking | baby/fetus .. moving/moved/kicking/active .. less | baby .. less-active/quieter | fetal-movements/fetal-movement/baby-movements/kicks .. reduced/decreased/less/absent/stopped/slowed | no fetal-heart/fetal-heartbeat | -no .. concerns/change/reduction/reduced/decreased .. fetal-movements/movements | only/just/hardly/barely/few/fewer .. kicks/kick/kicked | rfms/dfm | movements ~ reduced/less/slowed/stopped/quieter/fewer ~~ weeks/wks/40/pregnant/baby
 contractions: contractions/tightenings/contracting/in-labour | -braxton-hicks contractions/tightenings | -ventricular/atrial/muscle contractions
 waters broken: pprom/srom/ruptured-membranes/rupture-of-membranes | waters/water .. broke/broken/gone/went | gush/leaking/leak/trickle .. fluid/liquor/water
 cord visible: cord ~ prolapse/prolapsed/protruding/hanging/vagina/introitus
@@ -76,7 +76,7 @@ suspicious breast lump: <breast lump> ~ $suspicious
 breast skin or nipple change: peau-d-orange/orange-peel | dimpling/tethering/puckering/dimpled/puckered ~ skin/breast | nipple ~ retraction/retracted/inversion/bloody/bloodstained/blood-stained/pulled-in/newly-inverted
 harmless lump: fibroadenoma/cyst/lipoma/abscess/mastitis/benign/reactive/fibrocystic/ganglion/hernia/galactocele/fibroid/fibroids/stool/faecal
 suspicious lump: $lump/node/nodes/lymphadenopathy/gland ~ $suspicious
-neck lump: $lump @ $neck | supraclavicular/virchow/virchows ~ node/nodes/lymphadenopathy
+neck lump: $lump @ $neck | supraclavicular/virchow/virchows ~ node/nodes/lymphadenopathy | $lump/node/nodes ~ collarbone/clavicle/cervical
 lasting neck lump: <neck lump> ~ $lasting/$suspicious/supraclavicular
 suspicious finding: suspicious/concerning/worrying/worrisome/suggestive/suspected/likely/probable/possible/consistent-with .. malignancy/cancer/carcinoma/metastases/metastasis/metastatic/neoplasm/lymphoma/leukaemia/myeloma/melanoma/sarcoma/malignant | spiculated/bi-rads-5/birads-5/bi-rads-4/pi-rads-5/pi-rads-4/lytic-lesions/blast-cells/blasts! | new/hilar/lung/pulmonary/lobe/pancreatic/brain/mediastinal mass | space-occupying lesion
 mole: mole/naevus/pigmented/freckle | dark/black/brown .. lesion/spot/patch/streak
@@ -85,4 +85,7 @@ irregular mole: <mole> ~~ irregular/asymmetric/asymmetrical/asymmetry/ragged/not
 mole of several colours: <mole> ~~ colours!/shades/variegated/multicoloured/variation
 bleeding mole: <mole> ~~ bleeding/bleeds/bled/ulcerated/oozing/crusting
 mouth ulcer that does not heal: <mouth ulcers> ~ 3+ weeks/week/52 | <mouth ulcers> ~ non-healing/not-healing/not-healed/indurated/month/months | erythroplakia/erythroleukoplakia
+pain spreading to the groin: $pain ~~ to/into/towards groin/testicle
+cannot keep still: writhing/squirming/rolling-around/pacing | $cannot .. comfortable/still
+an ectopic: ectopic! | -ectopic! beat/beats/atrial/ventricular/kidney/ureter/acth/tissue | -ventricular/atrial/occasional/supraventricular ectopic!
 `;

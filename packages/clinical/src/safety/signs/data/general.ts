@@ -1,64 +1,64 @@
 export const GENERAL_SIGNS = `
-fever: fever/febrile/feverish/pyrexia/pyrexial/rigors/rigor/shaking-chills/burning-up/running-temperature | high/raised/spiking .. temperature/temp/temps | hot and shivery | -hay/glandular/rheumatic/yellow fever | -low-grade fever
+fever: fever/febrile/feverish/pyrexia/pyrexial/rigors/rigor/shaking-chills/burning-up/running-temperature | high/raised/spiking .. temperature/temp/temps | hot and shivery | -hay/glandular/rheumatic/yellow fever | -low-grade fever | feels/feeling/felt hot | boiling/roasting-hot | temperature/temp ~ through-roof
 shaking chills: rigor/rigors/rigoring/shaking-chills/uncontrollable-shivering/shivering-uncontrollably/teeth-chattering/shaking-uncontrollably
 chills: chills/shivery/shivering/shivers/hot-and-cold | <shaking chills>
 looks very ill: looks/looking/appears/appearing/seems .. toxic/septic/ill/moribund/unwell/awful/terrible/dreadful | toxic/ill appearing/looking | systemically/critically/acutely/seriously/extremely unwell/ill | in-extremis/peri-arrest
 unwell: unwell/malaise/flu-like/poorly! | <looks very ill>
 poor circulation: mottled/mottling/ashen/clammy/shut-down/thready/cold-peripheries/cool-peripheries/cold-extremities/cool-extremities/cold-hands-and-feet/poorly-perfused | hands-and-feet .. cold | crt/capillary-refill/cap-refill .. 3-10/prolonged/delayed/slow | prolonged/delayed crt/capillary-refill/cap-refill
 pallor: pale/pallor/grey/gray/ashen/white-as-sheet | -pale stool/stools/conjunctiva | -grey/gray matter/discharge/hair
-sweating: sweating/sweaty/sweat/diaphoresis/diaphoretic/clammy/perspiring | -night sweats
-night sweats: night sweats/sweating | sweats/sweating .. night | drenching sweats
+sweating: sweating/sweaty/sweat/diaphoresis/diaphoretic/clammy/perspiring | -night sweats | drenched/dripping/cold-sweat/sweatiness | sweat pouring
+night sweats: night sweats/sweating | sweats/sweating .. night | drenching sweats | soaking/soaks/drenching/drenched/changing/change .. sheets/pyjamas/bedclothes/nightclothes
 fast pulse: tachycardia/tachycardic/tachy | racing/pounding/fast/rapid ~ heart/pulse/heartbeat
 low blood pressure: hypotension/hypotensive/shocked | low/unrecordable bp/blood-pressure | -postural/orthostatic hypotension
-fast breathing: tachypnoea/tachypnoeic/kussmaul/panting | fast/rapid/rapidly/quickly/deep/deeply/sighing ~ breathing/respirations | -deep breathing exercises | -on/with deep breathing
+fast breathing: tachypnoea/tachypnoeic/kussmaul/panting | fast/rapid/rapidly/quickly/deep/deeply/sighing ~ breathing/respirations | -deep breathing exercises | -on/with deep breathing | deep/sighing/heavy .. breaths/respirations ~ sighing/rapid/fast/deep | air-hunger
 low oxygen: hypoxia/hypoxic/hypoxaemia/hypoxaemic/desaturating
-faintness: dizzy/dizziness/lightheaded/lightheadedness/light-headed/faint/presyncope/presyncopal/pre-syncope/near-syncope/woozy/nearly-fainted/postural-drop | -faint rash/line/murmur/wheeze/crackles
-collapse: syncope/syncopal/collapse/collapsed/fainted/blackout/blacked-out/blacking-out/passed-out/passing-out/loss-of-consciousness/lost-consciousness/LOC/TLOC/knocked-out/keeled-over | -lobe/lung/vertebral/arch/lobar collapse | -near/pre syncope
+faintness: dizzy/dizziness/lightheaded/lightheadedness/light-headed/faint!/presyncope/presyncopal/pre-syncope/near-syncope/woozy/nearly-fainted/postural-drop | -faint rash/line/murmur/wheeze/crackles
+collapse: syncope/syncopal/collapse/collapsed/fainted!/blackout/blacked-out/blacking-out/passed-out/passing-out/loss-of-consciousness/lost-consciousness/LOC/TLOC/knocked-out/keeled-over | -lobe/lung/vertebral/arch/lobar collapse | -near/pre syncope | faints!/fainting/faint! ~ two/three/first/another/episode | dropped/slumped .. floor/ground ~~ unconscious/unresponsive/came-round
 simple faint: vasovagal/simple-faint/prolonged-standing/hot-room/sight-of-blood/venepuncture/blood-draw
-drowsiness: drowsy/drowsiness/lethargic/obtunded/somnolent/stuporous/listless/unusually-sleepy/increasingly-sleepy/more-sleepy/sleepier/too-sleepy | $trouble .. wake/waking/rouse/rousing/arouse/stay-awake/keep-awake | reduced/decreased/altered/depressed/fluctuating .. consciousness/gcs/responsiveness | less responsive/alert | -non drowsy | -cause/causes/make drowsiness/drowsy
+drowsiness: drowsy/drowsiness/lethargic/obtunded/somnolent/stuporous/listless/unusually-sleepy/increasingly-sleepy/more-sleepy/sleepier/too-sleepy | $trouble .. wake/waking/rouse/rousing/arouse/stay-awake/keep-awake | reduced/decreased/altered/depressed/fluctuating .. consciousness/gcs/responsiveness | less responsive/alert | -non drowsy | -cause/causes/make drowsiness/drowsy | sleeping .. all-day/all-time/most-of-day/constantly | falls/falling/drifts/drifting asleep/off .. mid-sentence/conversation/talking | -sleeping .. well
 unresponsive: unresponsive/unconscious/unrousable/unarousable/comatose/barely-responsive/barely-rousable/barely-conscious | $not wake-up/waking-up/rousable/responsive | responds/responding/responsive/rousable/rouses .. to pain/voice | only responds/responding/rousable/rouses | $cannot .. woken/roused | -unresponsive to | -not responsive to
-confusion: confused/confusion/disoriented/disorientated/disorientation/delirious/delirium/muddled/incoherent/altered-mental-status/altered-mental-state/AMS/encephalopathic/not-making-sense/talking-nonsense/acting-strangely | $not recognise/recognising | -confused/confusion about/over/regarding/by/as-to
+confusion: confused/confusion/disoriented/disorientated/disorientation/delirious/delirium/muddled/incoherent/altered-mental-status/altered-mental-state/AMS/encephalopathic/not-making-sense/talking-nonsense/acting-strangely | $not recognise/recognising .. family/wife/husband/daughter/son/anyone/people/me/mum | $cannot/not ~ where-she/where-he/own-name/what-day | -confused/confusion about/over/regarding/by/as-to | not know/knowing .. wife/husband/family/daughter/son/where/who/name | talking rubbish/gibberish | rambling/vague-and/not-with-it/mixed-up/away-with
 new confusion: <confusion> ~ $new/$worse/more
 vomiting: $vomit
-repeated vomiting: $vomit ~ persistent/persistently/repeated/repeatedly/constant/constantly/intractable/continuous/profuse/everything/twice/all-day/all-night/non-stop | $vomit .. 2+ times/episodes | $vomit x2/x3/x4/x5/x6 | 2+ vomits! | 2+ episodes .. $vomit | $not keep/keeping/kept/hold/holding .. down | $not tolerate/tolerating .. fluids/liquids/oral
+repeated vomiting: $vomit ~ persistent/persistently/repeated/repeatedly/constant/constantly/intractable/continuous/profuse/everything/twice/all-day/all-night/non-stop | $vomit .. 2+ times/episodes | $vomit x2/x3/x4/x5/x6 | 2+ vomits! | 2+ episodes .. $vomit | $not keep/keeping/kept/hold/holding .. down | $not tolerate/tolerating .. fluids/liquids/oral | $not .. kept/keep .. down
 nausea: nausea/nauseous/nauseated/feels-sick/feeling-sick/felt-sick/queasy
 diarrhoea: diarrhoea/loose-stools/watery-stools/d-v/d-and-v/gastroenteritis
 no urine: anuria/anuric/oliguria/oliguric | $not .. $urinate ~ hours/hrs/h/since/day/today/days/overnight | no/little/minimal/reduced/decreased/poor urine-output | no urine .. hours/since/day | -$not .. difficulty/pain/problems/trouble/burning/blood/stinging .. $urinate
 dehydration: dehydrated/dehydration/sunken-eyes/sunken-fontanelle/dry-mucous-membranes/dry-mucosae/dry-tongue/no-tears/without-tears/reduced-skin-turgor/poor-skin-turgor/skin-tenting | eyes/fontanelle .. sunken | mucous-membranes dry | -mild/mildly/slightly dehydrated/dehydration
 severe dehydration: $severe dehydrated/dehydration
-weight loss: weight-loss/losing-weight/lost-weight/wt-loss/cachexia/cachectic/clothes-loose/clothes-looser | lost/losing/dropped/down .. kg/kilos/kilograms/lb/lbs/pounds/stone | 1+ kg/lb/lbs/pounds/stone loss | weight .. dropped/fallen/falling/down | -advised/advice/encourage/encouraged/recommend/recommended/discussed/counselled/continue/aim/goal .. weight-loss | -weight-loss advice/programme/program/surgery/goal/plan/clinic/medication/injection
+weight loss: weight-loss/losing!-weight/lost-weight/wt-loss/cachexia/cachectic/clothes-loose/clothes-looser | lost/losing/dropped/down .. kg/kilos/kilograms/lb/lbs/pounds/stone | 1+ kg/lb/lbs/pounds/stone loss | weight .. dropped/fallen/falling/down | -advised/advice/encourage/encouraged/recommend/recommended/discussed/counselled/continue/aim/goal .. weight-loss | -weight-loss advice/programme/program/surgery/goal/plan/clinic/medication/injection | clothes/trousers/skirts/belt/jeans/pants .. hanging/loose/looser/baggy/falling | 3+ kg/lb/lbs/pounds lighter/down/lost | 0+ stone lighter/down/lost | dropped .. dress-size/dress-sizes | getting/looks/looking thinner | lost half-stone/stone
 unexplained weight loss: <weight loss> ~ unexplained/unintentional/unintentionally/unintended/involuntary/without-trying/without-dieting/not-trying/not-dieting
-dieting: intentional/intentionally/deliberate/deliberately/on-purpose/dieting/slimming/diet-and-exercise/with-diet/through-diet/semaglutide/tirzepatide/ozempic/wegovy/mounjaro/bariatric/congratulated/lifestyle-changes
-poor appetite: anorexia/early-satiety/off-food/full-quickly | poor/reduced/loss-of/lost/decreased appetite
+dieting: intentional/intentionally/deliberate/deliberately/on-purpose/dieting!/slimming/diet-and-exercise/with-diet/through-diet/semaglutide/tirzepatide/ozempic/wegovy/mounjaro/bariatric/congratulated/lifestyle-changes
+poor appetite: anorexia/early-satiety/off-food/full-quickly | poor/reduced/loss-of/lost/decreased appetite | full .. after .. mouthfuls/bites/small/little | early fullness
 tiredness: fatigue/tired/tiredness/exhausted/exhaustion/lethargy/tatt
 severe pain: $severe ~ $pain
 pain out of proportion: $pain ~ out-of-proportion/disproportionate/disproportionately/far-worse-than/much-worse-than/far-beyond/far-exceeds | $pain ~ despite .. morphine/opioids/opiates/oxycodone
 night pain: $pain ~ wakes/waking/woken/keeps-awake/unremitting/unrelenting | night/nocturnal/night-time pain | $pain .. at-night
-injury: injury/injured/trauma/fell/fall/fallen/twisted/sprain/sprained/accident/crash/collision/tackle/tackled/assault/assaulted/kicked/RTC/RTA/MVA/MVC | -kidney injury | -fell/fall asleep
+injury: injury/injured/trauma/fell/fall/fallen/twisted/sprain/sprained/accident/crash/collision/tackle/tackled/assault/assaulted/kicked/RTC/RTA/MVA/MVC | -kidney injury | -fell/fall asleep | came-off/slipped/tripped/crashed
 sudden onset: $sudden
 worsening: $worse
 signs of infection: <fever>/<infection>/infected/pneumonia/cellulitis/uti/urosepsis/pyelonephritis/abscess/purulent/pus/dysuria/productive-cough/green-sputum
 sore throat: sore throat | throat .. $pain | pharyngitis/tonsillitis/odynophagia
-mouth ulcers: ulcer/ulcers/ulceration/erosions/sores!/blisters/blistering/crusting @ $mouth | mucositis/stomatitis | mucosal involvement/erosions/ulceration/lesions
-rash: rash/spots/hives/urticaria/eruption/blotches
+mouth ulcers: ulcer/ulcers/ulceration/erosions/sores!/blisters/blistering/crusting @ $mouth | mucositis/stomatitis | mucosal involvement/erosions/ulceration/lesions | crusted/raw/eroded/bleeding/blistered @ lips/mouth
+rash: rash/spots!/hives/urticaria/eruption/blotches
 non-blanching rash: non-blanching/nonblanching/non-blanchable/petechiae/petechial/purpura/purpuric | rash/spots/marks/dots ~ not/fail/fails .. blanch/fade/disappear | purple/purplish .. rash/spots/blotches | glass/tumbler test .. positive | rash/spots ~ stays/remain .. glass/pressed | -senile/actinic/solar purpura | -palatal petechiae
-easy bruising: easy/easily/unexplained/spontaneous/widespread/extensive/multiple ~ bruising/bruises | bleeding gums | gums .. bleed
+easy bruising: easy/easily/unexplained/spontaneous/widespread/extensive/multiple ~ bruising/bruises | bleeding gums | gums .. bleed | bruises/bruising ~ all-over/everywhere/back/trunk/without-injury/no-injury/no-reason
 swollen glands: lymphadenopathy | enlarged/swollen/palpable .. node/nodes/glands
-thirst and passing much urine: polyuria/polydipsia/thirsty/thirst/drinking-lots/drinking-constantly/osmotic-symptoms | new/started .. bedwetting/wetting-bed
+thirst and passing much urine: polyuria/polydipsia/thirsty/thirst/drinking-lots/drinking-constantly/osmotic-symptoms | new/started .. bedwetting/wetting-bed | drinking .. loads/lots/constantly/all-time/litres/gallons/excessively/more-than-usual | wetting bed | weeing/peeing/urinating .. lots/loads/constantly/all-time/more/all-night
 raised ketones: ketotic/ketonuria/ketonaemia/pear-drops/fruity-breath/acetone | breath .. fruity | ketones ~ large/moderate/high/raised/strongly | ketones/ketone 2-9 | 2-4 ketones
 high glucose: hyperglycaemia/hyperglycaemic | glucose/sugar/sugars/meter/bm/cbg .. high/hi
 low glucose: hypoglycaemia/hypoglycaemic/hypo/hypos | low blood-sugar/glucose
-missed doses: missed/missing/omitted/skipped/run-out/ran-out/stopped-taking/not-taken/not-taking/stopped-abruptly/abruptly-stopped
+missed doses: missed/missing/omitted/skipped/run-out/ran-out/stopped-taking/not-taken/not-taking/stopped-abruptly/abruptly-stopped | $not keep/kept/keeping .. down
 agitation: agitated/agitation/restless/restlessness/combative
 tremor: tremor/tremulous/shaking/shaky/shakes
-jaundice: jaundice/jaundiced/icteric/icterus | yellow/yellowing/yellowish ~ skin/eyes/sclera/sclerae/whites | turned/gone/looks/looking yellow
+jaundice: jaundice/jaundiced/icteric/icterus | yellow/yellowing/yellowish @ skin/eyes/sclera/sclerae/whites | -yellow .. discharge/drainage/crust/crusting/pus/sputum/slough | turned/gone/looks/looking yellow | still/more/deeply/increasingly/bit/turning/going yellow
 recent travel to a malaria area: returned/back-from/travel/travelled/trip/visit/visited/holiday/vacation/arrived ~ africa/nigeria/ghana/kenya/uganda/tanzania/malawi/zambia/cameroon/sierra-leone/gambia/congo/sudan/ethiopia/mozambique/senegal/zimbabwe/liberia/somalia/angola/ivory-coast/india/pakistan/bangladesh/papua/amazon/cambodia/myanmar/indonesia/haiti/malarial/malaria/endemic/tropics
-emergency help: called/calling/rang/phoned/dialled/requested/summoned/arranged/activated/awaiting .. 999/911/ambulance/EMS/paramedics/crash-team/rapid-response | 999/911/ambulance/EMS .. called/requested/en-route/on-way/arranged/activated/dispatched/now | blue-light/blue-lighted/emergency-ambulance/999-ambulance/code-blue/code-stroke
+emergency help: called/calling/rang/phoned/dialled/requested/summoned/arranged/activated/awaiting .. 999/911/ambulance/EMS/paramedics/crash-team/rapid-response | 999/911/ambulance/EMS .. called/requested/en-route/on-way/arranged/activated/dispatched/now | blue-light/blue-lighted/emergency-ambulance/999-ambulance/code-blue/code-stroke | -to/then/should/will/must call/ring/phone/dial 999/911 ~~ if/for/when/should/any
 sent to hospital now: send/sent/sending/refer/referred/referring/transfer/transferring/go/attend/direct/directed/straight/needs .. $emergency-department ~ now/immediately/today/straight/directly/urgently/stat/right-away/emergently/tonight | emergency/immediate/urgent/same-day/emergent admission/transfer/hospital-admission/laparotomy | admit/admitting .. immediately/urgently/now/today/as-emergency | needs/requires/arrange/arranging .. admission ~ today/now
-urgent cancer referral: 2ww/two-week-wait/2-week-wait/2-wk-wait/urgent-suspected-cancer/suspected-cancer-pathway/fast-track-referral/USC
-started recently: today/this-morning/this-afternoon/this-evening/tonight/last-night/yesterday/new/new-onset/overnight/on-waking | minutes/mins/hour/hours ago | since .. breakfast/lunch/lunchtime/morning/waking
+urgent cancer referral: 2ww/two-week-wait/2-week-wait/2-wk-wait/urgent-suspected-cancer/suspected-cancer-pathway/fast-track-referral/USC | -back-from/seen-in/seen-at/attended/discharged-from/outcome-of/after/following .. 2ww/two-week-wait/2-week-wait | -2ww/two-week-wait .. clinic/outcome/result/letter
+started recently: today/this-morning/this-afternoon/this-evening/tonight/last-night/yesterday/new/new-onset/overnight/on-waking | minutes/mins/hour/hours ago | since .. breakfast/lunch/lunchtime/morning/waking | for/past/last 1+ minutes/min/mins/hour/hours/hrs | for several/few hours
 hard to wake: $trouble .. wake/rouse/rousing/arouse | -$trouble .. wake/waking .. morning/mornings/school/work/alarm/night
-sudden confusion: <confusion> ~ $sudden/new/newly/new-onset/today/this-morning/since-yesterday/overnight/last-night
+sudden confusion: <confusion> ~ $sudden/new/newly/new-onset/today/this-morning/since-yesterday/overnight/last-night | <confusion> ~ hours/hour | <confusion> ~~ normally/usually .. sharp/independent/oriented/lucid/alert/can | not .. usual-self ~~ <confusion>
 hot dry skin: hot .. dry skin | skin .. hot .. dry | $not sweating
 heavy bleeding: $heavy ~ bleeding/haemorrhage/<nosebleed> | <nosebleed> ~ 20+ minutes/min/mins | <nosebleed> ~ hour/hours | -$heavy menstrual/periods
 stiffness: stiff/stiffness/rigid
@@ -66,4 +66,6 @@ organism in the blood: blood-culture/blood-cultures/csf ~ positive/growing/grew/
 contaminant: contaminant/contamination
 raised D-dimer: d-dimer ~ $raised
 clot ruled out: ctpa/doppler/ultrasound/duplex/scan/cta ~ negative/normal/clear | no pe/dvt/pulmonary-embolism/embolus/thrombus/clot | age-adjusted
+tick exposure: tick/ticks/camping/hiking/woods
+rash on wrists or palms: <rash> ~ wrists/ankles/palms/soles
 `;

@@ -1,5 +1,5 @@
 export const HEART_AND_LUNG_SIGNS = `
-chest pain: $pain/$pressure/burning @ $chest | CP/angina-pain
+chest pain: $pain/$pressure/burning @ $chest | CP/angina-pain | $pressure ~ round/around/across chest
 chest pressure: $pressure @ $chest | <chest pain> ~ crushing/squeezing/heavy/vice-like/pressure-like/gripping | band .. across/around/round chest | sitting/standing/sat on chest
 crushing chest pain: <chest pain> ~ crushing/vice-like/vise-like/elephant | sitting/standing/sat on chest
 severe chest pain: <chest pain> ~ $severe
@@ -7,47 +7,47 @@ sudden chest pain: <chest pain> ~ sudden/suddenly/abrupt/abruptly
 chest pain at rest: <chest pain>/angina ~ at-rest/resting/while-sitting/watching-tv/woke/woken/waking/minimal-exertion/less-exertion/less-effort | rest pain/angina ~~ chest/angina
 long-lasting chest pain: <chest pain> ~ 15+ minutes/min/mins | <chest pain> ~ hour/ongoing/still-present
 chest pain on effort: <chest pain> ~ exertion/exertional/walking/stairs/uphill/hills/climbing/effort/exercise
-worsening angina: angina/<chest pain on effort> ~ $worse/crescendo/more-frequent/more-often/new-onset/unstable
+worsening angina: angina/<chest pain on effort> ~ $worse/crescendo/more-frequent/more-often/new-onset/unstable | angina ~ at-night/at-rest/now-coming/now-on/now-with/minimal/less
 no relief from nitrate: $not/despite/unrelieved/unresponsive .. gtn/nitroglycerin/nitro/nitrate/glyceryl ~~ $pain/$pressure/relief/relieved/helped | gtn/nitroglycerin/nitro ~ $not help/helped/helping/work/working/relieve/relief/effect/ease
-spread to arm or jaw: radiating/radiates/radiation/spreading/going/goes/travelling/moving/shooting/into/down .. arm/arms/jaw/shoulders/left-shoulder/neck | $pain/heavy/heaviness @ jaw | $pain/heavy/heaviness ~ left-arm
+spread to arm or jaw: radiating/radiates/radiation/spreading/going/goes/travelling/moving/shooting/into/down .. arm/arms/jaw/shoulders/left-shoulder/neck | $pain/heavy/heaviness @ jaw | $pain/heavy/heaviness ~ left-arm | $pain/heavy/heaviness ~ both-arms
 upper abdominal discomfort: epigastric/indigestion/heartburn
 chest wall pain: costochondritis/musculoskeletal/msk/muscular/reproducible/reproduced/pulled-muscle/muscle-strain/chest-wall-pain/chest-wall-tenderness/chest-wall-strain/non-cardiac/noncardiac/tietze
 harmless cause of chest pain: <chest wall pain> | panic-attack/panic-attacks/panic-disorder/stable-angina/gord/gerd/reflux
-tearing pain: tearing/ripping ~ $pain/$chest/$back/sensation | -tearing ~ eye/eyes
-pain through to the back: radiating/radiates/going/goes/through/spreading/boring .. $back | between shoulder-blades/scapulae | interscapular | to-back
+tearing pain: tearing/ripping ~ $pain/$chest/$back/sensation | -tearing ~ eye/eyes | ripped/torn/tear!/rip ~ like/feels/felt/as-if/describes/apart/inside
+pain through to the back: radiating/radiates/going/goes/through/spreading/boring .. $back | between shoulder-blades/scapulae | interscapular | to-back | $pain ~ shoulder-blades
 unequal pulses: unequal/asymmetric/difference/differential/discrepancy/differs ~ pulses/arms/bp/blood-pressure | radio-radial/radio-femoral/radioradial delay | pulse deficit | widened/wide mediastinum
 pulsating mass: pulsatile/pulsating/expansile/pulsing ~ $lump/swelling/$abdomen/aorta
 heart attack on ECG: st/st-segment elevation/depression | st .. elevated | new lbbb/left-bundle-branch-block | hyperacute t | dynamic .. ecg/st/t-wave changes | wellens/tombstoning | new .. t-wave-inversion/twi
 raised troponin: troponin/trop/tnt/tni/hs-tnt ~ $raised
-dangerous rhythm: complete-heart-block/third-degree/3rd-degree/mobitz-ii/mobitz-2/mobitz-type-ii/mobitz-type-2/torsades/ventricular-tachycardia/ventricular-fibrillation/broad-complex-tachycardia/wide-complex-tachycardia/VT/VF/av-dissociation/peaked-t/tented-t/sine-wave | -third-degree/3rd-degree tear/burn/burns/perineal/sprain/haemorrhoids | pause/pauses .. 3+ seconds/s
+dangerous rhythm: complete-heart-block/third-degree/3rd-degree/mobitz-ii/mobitz-2/mobitz-type-ii/mobitz-type-2/torsades/ventricular-tachycardia/ventricular-fibrillation/broad-complex-tachycardia/wide-complex-tachycardia/VT/VF/av-dissociation/peaked-t/tented-t/sine-wave | -third-degree/3rd-degree tear/burn/burns/perineal/sprain/haemorrhoids | pause/pauses .. 3+ seconds/s | broad-complex/wide-complex/chb/v-tach/vtach
 fast irregular rhythm: fast/rapid/uncontrolled af/atrial-fibrillation/afib | af/atrial-fibrillation/afib/flutter .. rvr/rapid-ventricular/fast-ventricular
 palpitations: palpitations/fluttering | heart .. racing/pounding/thumping | racing/pounding heart
-on exertion: during/while/whilst/on/mid .. exercise/exertion/running/sprinting/swimming/training/football/soccer/basketball/match/game/race/cycling/stairs/rowing/treadmill/gym | exertional
+on exertion: during/while/whilst/on/mid .. exercise/exertion/running/sprinting/swimming/training/football/soccer/basketball/match/game/race/cycling/stairs/rowing/treadmill/gym | exertional | climbing/walking/running .. stairs/hill/uphill
 collapse on exertion: <collapse> ~ <on exertion>
 collapse without warning: <collapse> ~~ without-warning/no-warning/no-prodrome/without-prodrome/without-any-warning/while-lying/while-seated/while-sitting/while-driving/supine/at-wheel
 heart murmur: murmur | -innocent/flow/benign murmur
 sudden death in the family: sudden/suddenly ~ death/died/dead
 defibrillator shock: icd/defibrillator ~ fired/shock/shocks/shocked/discharged/went-off
-no pulse or breathing: cpr/chest-compressions ~ started/commenced/in-progress/ongoing | stopped-breathing/not-breathing/pulseless-and/agonal | -not-breathing well/through/properly/fast | -stops/stopped breathing ~ sleep/asleep/snoring/night
+no pulse or breathing: cpr/chest-compressions ~ started/commenced/in-progress/ongoing | stopped-breathing/not-breathing/pulseless-and/agonal | -not-breathing well/through/properly/fast | -stops/stopped breathing ~ sleep/asleep/snoring/night | -would stop breathing
 breathlessness: breathless/breathlessness/dyspnoea/dyspnoeic/sob/soboe/short-of-breath/shortness-of-breath/out-of-breath/winded/gasping | $trouble .. breathe/breathing/catch-breath/get-breath/get-air | breathing .. difficult/difficulty/laboured/hard
 sudden breathlessness: <breathlessness> ~ sudden/suddenly/abrupt/abruptly/acute/acutely
 breathless at rest: <breathlessness> ~ at-rest/resting/sitting-still/talking/speaking/$severe
-breathless lying flat: orthopnoea/pnd/paroxysmal-nocturnal-dyspnoea | $cannot lie .. flat/down | sleeping/sleeps .. upright/chair | <breathlessness> ~ lying/lies
+breathless lying flat: orthopnoea/pnd/paroxysmal-nocturnal-dyspnoea | $cannot lie .. flat/down | sleeping/sleeps .. upright/chair | <breathlessness> ~ lying/lies | slept .. chair/upright/sitting-up | propped-up/extra-pillows | 3-6 pillows
 frothy sputum: frothy/foamy/froth ~ sputum/phlegm/pink
-wet lungs: crackles/crepitations/creps/rales ~ bilateral/bibasal/bibasilar/both/throughout/widespread/mid-zones
-struggling to breathe: respiratory-distress/gasping/tripod/tripoding/fighting-for-breath/struggling-to-breathe/air-hunger/laboured-breathing | accessory muscle/muscles | $cannot .. sentences/sentence | speaking/talking/speaks/talks .. single-words/words-only/short-phrases/one-word/few-words/broken-sentences | too-breathless-to speak/talk/feed/eat | silent chest | chest silent | poor respiratory-effort | $cannot breathe | -$cannot breathe through
+wet lungs: crackles/crepitations/creps/rales ~ bilateral/bibasal/bibasilar/both/throughout/widespread/mid-zones | crackles/crepitations/creps/rales ~ mid-zone
+struggling to breathe: respiratory-distress/gasping/tripod/tripoding/fighting-for-breath/struggling-to-breathe/air-hunger/laboured-breathing | accessory muscle/muscles | $cannot .. sentences/sentence | speaking/talking/speaks/talks .. single-words/words-only/short-phrases/one-word/few-words/broken-sentences | too-breathless-to speak/talk/feed/eat | silent chest | chest silent | poor respiratory-effort | $cannot breathe | -$cannot breathe through | only/just .. few-words/single-words/couple-of-words/word-or-two/two-words/2-3-words/3-4-words | words at time | $trouble .. finish/complete .. sentence/sentences | too breathless to | chest .. quiet ~~ asthma/asthmatic/wheeze/exhausted | <breathlessness>/<wheeze> ~~ exhausted/tiring ~~ asthma/asthmatic
 blue lips or skin: cyanosis/cyanosed/cyanotic | $colour @ lips/tongue/face/mouth | turned/turning/went/going/goes/gone blue/grey/dusky | -peripheral cyanosis
 wheeze: wheeze/wheezing/wheezy/bronchospasm
 asthma symptoms: asthma/asthmatic/<wheeze>
-reliever not working: inhaler/inhalers/salbutamol/albuterol/ventolin/reliever/nebuliser/nebs/puffs ~ $not .. help/helping/helped/work/working/relief/relieving/improvement/improve/lasting/response/better/effect/responding/responsive | despite/unresponsive-to .. salbutamol/albuterol/ventolin/reliever/nebuliser/nebs/puffs
+reliever not working: inhaler/inhalers/salbutamol/albuterol/ventolin/reliever/nebuliser/nebs/puffs ~ $not .. help/helping/helped/work/working/relief/relieving/improvement/improve/lasting/response/better/effect/responding/responsive | despite/unresponsive-to .. salbutamol/albuterol/ventolin/reliever/nebuliser/nebs/puffs | inhaler/inhalers/salbutamol/albuterol/ventolin/reliever/puffs ~~ little/no/minimal/without .. benefit/relief/effect/improvement | inhaler/salbutamol/albuterol/ventolin/reliever ~ hourly/every-hour
 very low peak flow: pef/pefr/peak-flow ~ 10-49 .. predicted/best | pef/pefr/peak-flow ~ less-than-half/under-half/third-of
-stridor: stridor/stridulous | high-pitched/harsh/noisy .. breathing-in/inspiration/inspiratory
-stridor at rest: <stridor> ~ at-rest/resting/biphasic/calm/constant/$severe
-drooling: drooling/drool/dribbling-saliva/pooling-saliva | $cannot swallow .. saliva/secretions/spit/anything/fluids/liquids/water
+stridor: stridor/stridulous | high-pitched/harsh/noisy .. breathing-in/inspiration/inspiratory | noise/noisy/squeak/squeaking/crowing/rasping ~ breathing-in/inspiration/breath-in
+stridor at rest: <stridor> ~ at-rest/resting/biphasic/calm/constant/$severe | <stridor> ~ quietly/sitting/asleep/settled/loud
+drooling: drooling/drool/dribbling-saliva/pooling-saliva | $cannot swallow .. saliva/secretions/spit/anything/fluids/liquids/water | dribbling ~~ swallow/throat/forward/stridor/saliva | sitting/leaning/sat forward ~~ dribbling | spitting .. saliva
 muffled voice: muffled/hot-potato ~ voice/speech
 cannot open mouth: trismus | $trouble .. open/opening mouth/jaw
 pushed-over uvula: uvula/uvular ~ deviated/deviation/displaced/pushed | peritonsillar swelling/bulge/bulging
-swelling under the tongue: $swollen/raised/woody/elevated ~ floor-of-mouth/under-tongue/sublingual | woody/brawny/bilateral ~ submandibular
+swelling under the tongue: $swollen/raised/woody/elevated ~ floor-of-mouth/under-tongue/sublingual | woody/brawny/bilateral ~ submandibular | tongue ~ pushed-up/raised/elevated/lifted/displaced | hard/firm/woody/tense .. swelling ~ under-jaw/under-chin/submandibular/submental
 coughing blood: haemoptysis | cough/coughing/coughed/spitting/spat .. $blood | $blood ~ sputum/phlegm
 coughing much blood: <coughing blood> ~ $heavy/frank/cup/clots/mouthfuls
 pleuritic pain: pleuritic/pleurisy | $pain/sharp/stabbing ~ inspiration/breathing-in/breathe-in/breathes-in/deep-breath/deep-breaths/deep-breathing/when-breathing/breathes/inhaling
@@ -55,12 +55,12 @@ absent breath sounds: absent/no/reduced/decreased/diminished .. breath-sounds/ai
 shifted windpipe: trachea/tracheal ~ deviated/deviation/shifted/shift
 muffled heart sounds: muffled/distant/quiet heart-sounds | heart-sounds muffled | pulsus paradoxus
 raised neck veins: jvd | jvp/neck-veins/jugular ~ raised/elevated/distended/engorged/distension | dilated/distended/prominent .. veins ~ chest/neck
-swollen calf: $swollen @ calf/calves | $swollen @ $calf ~ left/right/unilateral/one/unilaterally
-painful calf: $pain/$hot @ calf/calves | $pain ~ deep-veins/deep-venous
+swollen calf: $swollen @ calf/calves | $swollen @ $calf ~ left/right/unilateral/one/unilaterally | $swollen @ leg ~ to-knee/to-thigh/to-groin/whole/cm | 2-9 cm larger/bigger/greater/wider/difference
+painful calf: $pain/$hot @ calf/calves | $pain ~ deep-veins/deep-venous | $pain @ $calf ~~ $swollen | <swollen calf> ~~ $pain/$hot
 both legs swollen: bilateral/bilaterally/both/symmetrical ~ $swollen
 other cause of a swollen leg: cellulitis/sprain/strain/gout/fracture/bite/contusion/bruise/lymphoedema/bakers-cyst/baker-cyst/osteoarthritis/muscle-tear/gastrocnemius | doppler/ultrasound/duplex/d-dimer .. negative/normal | negative/normal .. doppler/duplex/d-dimer
 long journey or immobility: long-haul/immobile/immobility/immobilised/bedbound/bed-bound/bedridden/bed-rest/plaster-cast/in-cast/leg-cast | long/hour/hours/transatlantic/overnight .. flight/drive/journey/coach/car-ride/trip/plane | flew/flown/flight .. from/back/home
-cold pale limb: cold/pale/white/mottled/blue/dusky/cool/pallor/marble @ $limb | -cold hands-and-feet | -hands-and-feet .. cold
+cold pale limb: cold/pale/white/mottled/blue/dusky/cool/pallor/marble @ $limb | -cold hands-and-feet | -hands-and-feet .. cold | cold/cool/white/marble/pale ~ to-knee/to-ankle/to-mid/to-elbow/to-touch ~~ $limb/knee/pulses | $limb ~~ cold/cool ~ white/pale/mottled/blue
 no pulse in the limb: pulseless | absent/no/impalpable/cannot/not .. pulse/pulses | pulse/pulses .. absent/impalpable/not-palpable/not-felt | no doppler signal | -no .. pulse deficit
 limb pain: $pain @ $limb
 foot pain at rest: rest-pain | $pain ~~ hangs/hanging/dangling/dangles .. bed
@@ -70,11 +70,13 @@ signs of organ damage: papilloedema/retinal-haemorrhages/flame-haemorrhages/ence
 cough: cough/coughing
 lasting cough: cough ~ $lasting
 lasting hoarseness: hoarse/hoarseness/dysphonia/voice-change/husky ~ $lasting
-finger clubbing: clubbing/clubbed
+finger clubbing: clubbing!/clubbed!
 choking: choking/choked ~ food/toy/peanut/nut/grape/meat/sweet/bead/coin | inhaled/aspirated .. foreign-body/peanut/nut/object/bead/toy
-swollen airway: $swollen/closing/tight/tightness/tightening/constriction @ $airway | angioedema
+swollen airway: $swollen/closing/tight/tightness/tightening/constriction @ $airway | angioedema | -$red ~ throat/pharynx/tonsils
 swollen tongue or throat: $swollen @ tongue/larynx/laryngeal/airway | throat .. closing/closed/swelling-up/swelling-shut
-hives: hives/urticaria/urticarial/wheals/weals/welts/nettle-rash | widespread/generalised/all-over ~ flushing/itching/itchy/flushed
-allergen exposure: sting/stung/peanut/peanuts/nuts/cashew/shellfish/prawns/shrimp/sesame/wasp/bee/allergic-reaction | minutes/shortly/soon after/of .. eating/dose/injection/infusion/taking/vaccine/vaccination/contrast
+hives: hives/urticaria/urticarial/wheals/weals/welts/nettle-rash | widespread/generalised/all-over ~ flushing/itching/itchy/flushed | welts
+allergen exposure: sting/stung/peanut/peanuts/nuts/cashew/shellfish/prawns/shrimp/sesame/wasp/bee/allergic-reaction | minutes/shortly/soon after/of .. eating/dose/injection/infusion/taking/vaccine/vaccination/contrast | ate/eating/eaten ~~ <hives>
 adrenaline used: epipen/auto-injector/autoinjector/im-adrenaline/im-epinephrine ~ used/given/administered
+arm and jaw ache: $pain/heavy/heaviness ~ arm/arms ~ jaw
+clot on a scan: thrombus/thrombosis/clot/non-compressible/filling-defect ~ femoral/popliteal/iliac/deep-vein/pulmonary-artery/pulmonary-arteries/segmental/lobar/saddle
 `;

@@ -24,7 +24,7 @@ low glucose | glucose | < 4
 raised ketones | ketones | >= 1.5
 low sodium | sodium | < 128
 high calcium | calcium | >= 2.9
-severe anaemia | haemoglobin | < 85
+severe anaemia | haemoglobin | < 80
 low neutrophils | neutrophils | < 1.5
 very low neutrophils | neutrophils | < 1
 raised D-dimer | d-dimer | >= 750
