@@ -22,7 +22,9 @@ const VERDICT =
 const REASON =
   /\b(?:because|due to|owing to|as|since|secondary to|2ary|caused?|related|induced|given|so|for|after|reason|source|likely|attributed|provoked|triggered)\b/i;
 const ONLY_ARRANGED =
-  /\b(?:order(?:ed)?|request(?:ed)?|arranged?|book(?:ed)?|due(?! to)|overdue|await(?:ed|ing)|pending|scheduled|planned|recommend(?:ed)?|advised|consider(?:ed)?|offered|declined|send|sent|will|to be|if|monitor(?:ing)?|recheck|refer(?:red)?)\b/i;
+  /\b(?:order(?:ed)?|request(?:ed)?|arranged?|book(?:ed)?|due(?! to)|overdue|await(?:ed|ing)|pending|scheduled|planned|recommend(?:ed)?|advised|consider(?:ed)?|offered|declined|send|sent|will|to be|if|monitor(?:ing)?|recheck|repeat .*\bin|refer(?:red)?)\b/i;
+const CONCLUSION =
+  /\b(?:conclusion|impression|imp|interpretation|diagnosis|dx|pathology|histology|summary|rul(?:ed|ing) out|excluded|confirmed)\b/i;
 /** A value stands within this many characters of its name. */
 const VALUE_REACH = 45;
 
@@ -74,6 +76,12 @@ export const introducesList = (query: Query, match: SentenceMatch) =>
       own >= SYNONYM &&
       need.start <= (query.category ?? query.subject ?? need).start,
   );
+
+export const isConclusion = (query: Query, { sentence }: SentenceMatch) =>
+  (query.answerKind === 'result' ||
+    query.answerKind === 'reason' ||
+    query.asks.has('yesOrNo')) &&
+  CONCLUSION.test(sentence.text);
 
 /** Whether a sentence holds the kind of answer that is asked for, and does not only name the subject. */
 export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {

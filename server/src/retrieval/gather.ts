@@ -42,7 +42,7 @@ function carryOn(
   before: Inquiry,
   { query, hits }: Inquiry,
 ): Inquiry {
-  const occasion = before.hits[0]?.sentence.passage;
+  const occasion = passagesOf(chart, before)[0];
   const at = occasion ? chart.entries.indexOf(occasion.entry) : NaN;
   const nearness = ({ sentence: { passage } }: Hit) => {
     const later = chart.entries.indexOf(passage.entry) - at;

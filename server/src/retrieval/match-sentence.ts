@@ -155,15 +155,25 @@ export function matchSentences(
   return sentences.map((sentence, at) => {
     const mentions = byNeed.map((ofNeed) => ofNeed[at]!);
     const coverage = mentions.reduce(
-      (sum, mention) => sum + mention.weight * strengthOf(mention),
+      (sum, mention) =>
+        sum +
+        mention.weight *
+          Math.max(
+            strengthOf(mention),
+            query.background.includes(mention.need)
+              ? T.bgp * mention.inPassage
+              : 0,
+          ),
       0,
     );
     return { sentence, mentions, coverage };
   });
 }
 
-export const mentionOf = ({ mentions }: SentenceMatch, need?: Need) =>
-  mentions.find((mention) => mention.need === need);
+export const mentionOf = (
+  { mentions }: Pick<SentenceMatch, 'mentions'>,
+  need?: Need,
+) => mentions.find((mention) => mention.need === need);
 
 /** The reranker knows no shorthand, so it reads the question's own word beside the record's: "TAH (womb)". */
 export function glossed({ sentence, mentions }: SentenceMatch): string {

@@ -2,7 +2,11 @@ import { overlaps, tidy } from '@clinical-record/clinical/text';
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { Models } from '../models/index.ts';
 import type { Chart } from '../record/chart.ts';
-import { holdsAnswerKind, introducesList } from './answer-kind.ts';
+import {
+  holdsAnswerKind,
+  introducesList,
+  isConclusion,
+} from './answer-kind.ts';
 import { findCandidates, T, weighNeeds } from './candidates.ts';
 import { factsThatTell, passageOf } from './facts-about.ts';
 import {
@@ -63,7 +67,7 @@ function favourByDate(hits: Hit[], { order, asks }: Query) {
     (hit) =>
       hit.holdsAnswerKind &&
       !hit.sentence.passage.restated &&
-      hit.coverage >= CONTENDER * best,
+      hit.coverage >= T.cont * best,
   );
   const dateOf = (hit: Hit) => hit.sentence.passage.entry.date ?? '';
   const dates = [...new Set(contenders.map(dateOf))].filter(Boolean).sort();
@@ -126,6 +130,7 @@ export async function rankSentences(
           ? T.fact
           : 0) +
         T.cov * match.coverage +
+        (isConclusion(query, match) ? T.concl : 0) +
         (introducesList(query, match) ? T.lead : 0) +
         (holds ? T.kind * match.coverage : 0) -
         (isOnlySuspected(match) ? T.doubt : 0);

@@ -5,6 +5,7 @@ import { factsBehind } from './fact-answer.ts';
 import { mentionOf } from './match-sentence.ts';
 import type { AnswerKind } from './question/focus.ts';
 import { isSubject, type Need } from './question/need.ts';
+import type { Hit } from './rank-sentences.ts';
 import { lackOf, supportingHits } from './support.ts';
 
 export const EMPTY_RECORD = 'Nothing is recorded for this patient yet.';
@@ -26,23 +27,30 @@ const listed = (needs: Need[], type: 'conjunction' | 'disjunction') =>
     needs.slice(0, MOST_NAMED).map(({ label }) => `"${label}"`),
   );
 
-export const notMentioned = (needs: Need[]) =>
+const notMentioned = (needs: Need[]) =>
   `The record does not mention ${listed(needs, 'disjunction')}.`;
+
+const isMissing = (need: Need, hits: Hit[]) =>
+  !hits.some((hit) => lackOf(mentionOf(hit, need)!) <= NAMED);
 
 function describeGap({ query, hits }: Inquiry) {
   const subjects = [
     ...new Set([query.subject ?? [], query.needs.filter(isSubject)].flat()),
   ];
   if (subjects.length === 0) return NOTHING_NEAR;
-  const missing = subjects.filter(
-    (need) => !hits.some((hit) => lackOf(mentionOf(hit, need)!) <= NAMED),
-  );
+  const missing = subjects.filter((need) => isMissing(need, hits));
   if (missing.length > 0) return notMentioned(missing);
 
   const period = query.needs.find(({ role }) => role === 'period');
   const wanted =
     (query.answerKind && WANTED[query.answerKind]) ?? 'does not answer this';
   return `The record mentions ${listed(subjects, 'conjunction')}, but ${wanted}${period ? ` for ${period.label}` : ''}.`;
+}
+
+/** For "Hb and ferritin?" when only one was ever measured. */
+export function unansweredIn({ query, hits }: Inquiry): string[] {
+  const missing = query.alongside.filter((need) => isMissing(need, hits));
+  return missing.length > 0 ? [notMentioned(missing)] : [];
 }
 
 /** What the record lacks to answer one query, if anything. */

@@ -1,27 +1,26 @@
 import type { Chart } from '../../record/chart.ts';
 import { allergiesAsked } from '../../retrieval/allergies-asked.ts';
 import type { Evidence, Inquiry } from '../../retrieval/evidence.ts';
-import { gapIn, refusalOf } from '../../retrieval/refusal.ts';
-import type { RecordSentence } from '../../retrieval/sentences.ts';
+import { gapIn, refusalOf, unansweredIn } from '../../retrieval/refusal.ts';
 import type { Line, Written } from '../written.ts';
-import { quotedAnswer } from './quoted-answer.ts';
 import { listedLine } from './allergy-lines.ts';
 import { factLines } from './fact-lines.ts';
 import { framing } from './quote-lines.ts';
+import { arrange, quotesFor, type Quote } from './quoted-answer.ts';
 
-function linesFor(
+function piecesFor(
   inquiry: Inquiry,
   chart: Chart,
-  share: number,
-  said: Set<RecordSentence>,
-): Line[] {
+  isAlone: boolean,
+): (Line | Quote)[] {
   const gap = gapIn(inquiry, chart);
   if (gap) return [framing(gap)];
   const stated = inquiry.fromFacts ? factLines(chart, inquiry.fromFacts) : [];
   if (stated.length > 0) return stated;
   return [
     ...allergiesAsked(chart, inquiry.query).map(listedLine),
-    ...quotedAnswer(inquiry, share, said),
+    ...quotesFor(inquiry, isAlone),
+    ...unansweredIn(inquiry).map(framing),
   ];
 }
 
@@ -29,13 +28,11 @@ function linesFor(
 export function answerQuestion(evidence: Evidence, chart: Chart): Written {
   const refusal = refusalOf(evidence, chart);
   if (refusal) return { refusal };
-  const share = 1 / Math.sqrt(evidence.inquiries.length);
-  const said = new Set<RecordSentence>();
-  const lines = evidence.inquiries.flatMap((inquiry) =>
-    linesFor(inquiry, chart, share, said),
+  const { inquiries } = evidence;
+  const lines = arrange(
+    inquiries.flatMap((inquiry) =>
+      piecesFor(inquiry, chart, inquiries.length === 1),
+    ),
   );
-  const distinct = [
-    ...new Map(lines.map((line) => [line.text, line])).values(),
-  ];
-  return { sections: [{ heading: '', lines: distinct }] };
+  return { sections: [{ heading: '', lines }] };
 }

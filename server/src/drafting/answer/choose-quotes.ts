@@ -68,7 +68,10 @@ function bothEnds([best, ...rest]: Hit[]) {
 }
 
 /** The sentences that answer a query, the best first. */
-export function keySentences(inquiry: Inquiry): RecordSentence[] {
+export function keySentences(
+  inquiry: Inquiry,
+  isAlone: boolean,
+): RecordSentence[] {
   const { query, hits } = inquiry;
   const supporting = supportingHits(inquiry);
   const [best] = supporting;
@@ -79,7 +82,7 @@ export function keySentences(inquiry: Inquiry): RecordSentence[] {
     if (!chosen.some(names)) chosen.push(...hits.filter(names).slice(0, 1));
   }
   if (query.asks.has('list')) chosen.push(...listed(inquiry, supporting));
-  else if (query.order !== 'trend') {
+  else if (!query.order && isAlone) {
     const rival = supporting.find(
       (hit) => hit.sentence.passage !== best.sentence.passage,
     );

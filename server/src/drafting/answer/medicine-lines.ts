@@ -47,7 +47,12 @@ export function statusLines(chart: Chart, medicines: Medicine[]): Line[] {
     const line = medicineLine(chart, medicine);
     const deciding = medicine.sources[0]!;
     return [
-      { ...line, text: `${line.text}.` },
+      {
+        ...line,
+        text: isTaken(medicine)
+          ? `${line.text}.`
+          : `${capitalise(medicine.name)} was ${medicine.status} (${formatDate(medicine.since)}).`,
+      },
       quoteLine(chart.entryById.get(deciding.entryId)!, [deciding.sentence]),
       ...conflictLines(chart, medicine),
     ];

@@ -1,77 +1,127 @@
+import { contains } from '@clinical-record/clinical/text';
+import type { ChartEntry } from '../../record/chart.ts';
 import { T } from '../../retrieval/candidates.ts';
 import type { Inquiry } from '../../retrieval/evidence.ts';
 import type { RecordSentence } from '../../retrieval/sentences.ts';
 import type { Line } from '../written.ts';
 import { keySentences } from './choose-quotes.ts';
 import { asItem, quotation, quoteLine } from './quote-lines.ts';
-import { introducedBy, neighboursOf } from './surroundings.ts';
+import { introducedBy, neighboursOf, type Neighbour } from './surroundings.ts';
 
-const lengthOf = (sentences: RecordSentence[]) =>
-  sentences.reduce((sum, { text }) => sum + text.length, 0);
-const entryOf = ([first]: RecordSentence[]) => first!.passage.entry;
+/** A sentence that answers, or a lead-in with what it introduces. */
+export interface Quote {
+  entry: ChartEntry;
+  sentences: RecordSentence[];
+  neighbours: Neighbour[];
+  isItem: boolean;
+}
 
-/** Each quotation is a key sentence, or a lead-in with what it introduces. `said` gains what is quoted. */
-export function quotedAnswer(
-  inquiry: Inquiry,
-  share: number,
-  said: Set<RecordSentence>,
-): Line[] {
-  const isList = inquiry.query.asks.has('list');
-  const most = share * T.lroom;
-  const quotes: RecordSentence[][] = [];
-  for (const key of keySentences(inquiry)) {
-    const used = lengthOf(quotes.flat());
-    const quote = [
+const lengthOf = (quoted: { text: string }[]) =>
+  quoted.reduce((sum, { text }) => sum + text.length, 0);
+const isQuote = (piece: Line | Quote) => 'entry' in piece;
+const inOrder = (sentences: RecordSentence[]) =>
+  sentences.toSorted((a, b) => a.start - b.start);
+
+export function quotesFor(inquiry: Inquiry, isAlone: boolean): Quote[] {
+  const keys = keySentences(inquiry, isAlone);
+  const isItem =
+    keys.length > 1 &&
+    (inquiry.query.asks.has('list') || inquiry.query.order === 'trend');
+  let room = T.lroom;
+  return keys.flatMap((key, rank) => {
+    const sentences = [
       key,
-      ...(key.leadsIn
-        ? introducedBy(key, (isList ? most : T.room) - used)
-        : []),
-    ].filter((each) => !said.has(each));
-    if (quote.length === 0 || (used > 0 && used + lengthOf(quote) > most))
-      continue;
-    quote.forEach((sentence) => said.add(sentence));
-    quotes.push(quote);
-  }
+      ...(key.leadsIn ? introducedBy(key, Math.min(room, T.block)) : []),
+    ];
+    if (rank > 0 && lengthOf(sentences) > room) return [];
+    room -= lengthOf(sentences);
+    const neighbours = neighboursOf(key, inquiry).map((each) => ({
+      ...each,
+      distance: each.distance * (1 + rank) * (isItem ? T.item : 1),
+    }));
+    return { entry: key.passage.entry, sentences, neighbours, isItem };
+  });
+}
 
-  let room = share * (isList ? T.lroom2 : T.room) - lengthOf(quotes.flat());
-  const keys = quotes.length > 2 ? [] : keySentences(inquiry).slice(0, 2);
-  const context = new Map<RecordSentence, RecordSentence[]>(
-    keys.map((key) => [key, []]),
-  );
-  const near = keys
-    .flatMap((key, rank) =>
-      neighboursOf(key, inquiry).map((n) => ({
-        ...n,
-        key,
-        distance: n.distance * (1 + rank),
-      })),
-    )
+/** The nearest sentences around the quotes, while the answer stays short. */
+function contextFor(quotes: Quote[], said: Set<RecordSentence>, room: number) {
+  const context = new Set<RecordSentence>();
+  const nearestFirst = quotes
+    .flatMap(({ neighbours }) => neighbours)
     .sort((a, b) => a.distance - b.distance);
-  for (const { sentence, key } of near) {
-    if (said.has(sentence) || sentence.text.length > room) continue;
+  for (const { sentence, distance } of nearestFirst) {
+    if (
+      distance > T.farthest ||
+      sentence.text.length > room ||
+      said.has(sentence) ||
+      context.has(sentence)
+    )
+      continue;
     room -= sentence.text.length;
-    said.add(sentence);
-    context.get(key)!.push(sentence);
+    context.add(sentence);
   }
+  return [...context];
+}
 
-  const beside = (key: RecordSentence): Line[] => {
-    const sentences = context.get(key)?.sort((a, b) => a.start - b.start) ?? [];
-    context.delete(key);
-    if (sentences.length === 0) return [];
-    const line = quotation(entryOf(sentences), sentences);
-    return [{ ...line, text: `Same entry: ${line.text}` }];
-  };
-  const repeated = keys
-    .filter((key) => !quotes.flat().includes(key))
-    .flatMap(beside);
-  return [
-    ...repeated,
-    ...quotes.flatMap((quote) => {
-      const line = quoteLine(entryOf(quote), quote);
-      return [
-        isList && quotes.length > 1 ? asItem(line) : line,
-        ...beside(quote[0]!),
-      ];
-    }),
-  ];
+/** Says nothing twice, and follows the last quote of each entry with the context that it needs. */
+export function arrange(pieces: (Line | Quote)[]): Line[] {
+  const stated = pieces.filter((piece): piece is Line => !isQuote(piece));
+  const quotes = pieces.filter(isQuote);
+  const isStated = (sentence: RecordSentence) =>
+    stated.some(({ sources }) =>
+      sources.some(
+        (source) =>
+          source.entryId === sentence.passage.entry.id &&
+          contains(source, sentence),
+      ),
+    );
+  const said = new Set(
+    quotes
+      .flatMap(({ sentences, neighbours }) => [
+        ...sentences,
+        ...neighbours.map(({ sentence }) => sentence),
+      ])
+      .filter(isStated),
+  );
+  const fresh = new Map(
+    quotes.map((quote) => [
+      quote,
+      quote.sentences.filter(
+        (sentence) => !said.has(sentence) && said.add(sentence),
+      ),
+    ]),
+  );
+  const context = contextFor(
+    quotes,
+    said,
+    T.room * (1 + T.more * (quotes.length > 1 ? 1 : 0)) - lengthOf([...said]),
+  );
+
+  const lines = pieces.flatMap((piece): Line[] => {
+    if (!isQuote(piece)) return [piece];
+    const { entry, isItem } = piece;
+    const own = fresh.get(piece)!;
+    const isLast =
+      quotes.findLast(
+        (quote) => quote.entry === entry && fresh.get(quote)!.length > 0,
+      ) === piece;
+    const isOnly =
+      !quotes.some(
+        (quote) => quote.entry === entry && fresh.get(quote)!.length > 0,
+      ) && quotes.find((quote) => quote.entry === entry) === piece;
+    const around =
+      isLast || isOnly
+        ? inOrder(context.filter(({ passage }) => passage.entry === entry))
+        : [];
+    if (own.length === 0)
+      return around.length > 0 ? [quoteLine(entry, around)] : [];
+    if (isItem) return [asItem(quoteLine(entry, inOrder([...own, ...around])))];
+    if (around.length === 0) return [quoteLine(entry, own)];
+    const added = quotation(entry, around);
+    return [
+      quoteLine(entry, own),
+      { ...added, text: `Same entry: ${added.text}` },
+    ];
+  });
+  return [...new Map(lines.map((line) => [line.text, line])).values()];
 }

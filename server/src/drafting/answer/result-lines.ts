@@ -12,9 +12,11 @@ import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
 import { asItem, capitalise, framing, quotation } from './quote-lines.ts';
 
-const SHORT_SENTENCE = 90;
+const SHORT_SENTENCE = 110;
 /** "K" and "P" are spelt out. */
 const SHORTHAND = 1;
+
+const FEW_VALUES = 2;
 
 const nameOf = ({ id }: Reading) => conceptOf(id)!.name;
 
@@ -22,12 +24,10 @@ const nameOf = ({ id }: Reading) => conceptOf(id)!.name;
 function wordingOf(chart: Chart, reading: Reading): Line {
   const entry = chart.entryById.get(reading.entryId)!;
   const quoted = quotation(entry, [reading.sentence]);
-  const isAlone = !entry.facts.some(
-    (fact) =>
-      fact.kind === 'result' &&
-      fact.id !== reading.id &&
-      contains(reading.sentence, fact),
+  const values = entry.facts.filter(
+    (fact) => fact.kind === 'result' && contains(reading.sentence, fact),
   );
+  const isAlone = values.length <= FEW_VALUES;
   if (isAlone && quoted.text.length <= SHORT_SENTENCE)
     return { ...quoted, text: quoted.text.replace(/\.$/, '') };
   const name = reading.name.length > SHORTHAND ? reading.name : nameOf(reading);

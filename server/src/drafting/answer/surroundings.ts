@@ -1,13 +1,21 @@
 import { contains } from '@clinical-record/clinical/text';
+import { conceptOf } from '@clinical-record/clinical/vocabulary';
+import { conceptIdOf } from '../../indexing/terms.ts';
+import { T } from '../../retrieval/candidates.ts';
+import { mentionOf } from '../../retrieval/match-sentence.ts';
 import type { Inquiry } from '../../retrieval/evidence.ts';
 import { sentencesOf, type RecordSentence } from '../../retrieval/sentences.ts';
+
+export interface Neighbour {
+  sentence: RecordSentence;
+  distance: number;
+}
 
 const SIGNATURE =
   /^(?:Dr\.? )?(?:\p{Lu}[\p{L}'-]*\.? ?){1,3}(?:[,(][\p{L} ()-]{2,25})?\)?$|^(?:\w+ regards|(?:yours )?(?:sincerely|faithfully)),?$/iu;
 const STEP = 1;
 const STEP_BACK = 1.4;
 const NEW_PARAGRAPH = 1.5;
-const FARTHEST = 8;
 
 function around({ passage }: RecordSentence) {
   const { passages } = passage.entry;
@@ -43,6 +51,20 @@ const isResultRow = (sentence: RecordSentence) =>
     (fact) => fact.kind === 'result' && contains(sentence, fact),
   );
 
+const thingsIn = ({ terms }: RecordSentence) =>
+  terms.flatMap(({ key }) => {
+    const id = conceptIdOf(key) ?? /^treats:(.*)/.exec(key)?.[1];
+    return id
+      ? [id, ...(conceptOf(id)?.related ?? [])]
+      : key.startsWith('drug:')
+        ? key
+        : [];
+  });
+
+/** Two sentences speak of the same thing, or of a condition and its test or treatment. */
+const isLinked = (a: RecordSentence, b: RecordSentence) =>
+  thingsIn(a).some((thing) => thingsIn(b).includes(thing));
+
 /** The sentences of its section that a key sentence is best read with, each with how far off it is. */
 export function neighboursOf(key: RecordSentence, { query, hits }: Inquiry) {
   const all = around(key);
@@ -50,8 +72,13 @@ export function neighboursOf(key: RecordSentence, { query, hits }: Inquiry) {
   const hitOf = (sentence: RecordSentence) =>
     hits.find((hit) => hit.sentence === sentence);
   const isWanted = (sentence: RecordSentence) =>
-    query.answerKind && hitOf(sentence)?.holdsAnswerKind;
-  const found: { sentence: RecordSentence; distance: number }[] = [];
+    (query.answerKind &&
+      query.answerKind !== 'result' &&
+      hitOf(sentence)?.holdsAnswerKind) ||
+    (query.answerKind === 'result' &&
+      (mentionOf(hitOf(sentence) ?? { mentions: [] }, query.subject)?.label ??
+        0) >= 0.8);
+  const found: Neighbour[] = [];
   for (const step of [1, -1]) {
     let distance = 0;
     for (let i = at + step; all[i] && all[i]!.kind !== 'heading'; i += step) {
@@ -74,9 +101,13 @@ export function neighboursOf(key: RecordSentence, { query, hits }: Inquiry) {
         continue;
       found.push({
         sentence,
-        distance: distance * (1 - named) ** 2 * (isWanted(sentence) ? 0.4 : 1),
+        distance:
+          distance *
+          (1 - named) ** 2 *
+          (isWanted(sentence) ? T.want : 1) *
+          (isLinked(key, sentence) ? T.link : 1),
       });
     }
   }
-  return found.filter(({ distance }) => distance <= FARTHEST);
+  return found;
 }

@@ -30,7 +30,7 @@ const AFTER_SETTING =
   /(?<=^(?:on|in|at|after|before|during|given|for)\b.*), (?:what|which|how|was|were|did|is|has)\b/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
 const TREATMENT =
-  /\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed)\b|\bwhat .*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
+  /\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed|replaced|instead|worked|helped)\b|\bwhat .*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
 
 const isMedicines = ({ keys, drugs }: Need) =>
   keys.has(ANY_MEDICINE) || drugs.some(isDrugClass);
