@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
-  cleanup,
-  fireEvent,
+  fireEventAsync,
   render,
   screen,
   userEvent,
 } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import { App } from '@/App';
 import { queryClient } from '@/services/query-client';
 import { activity, useRecording } from '@/store/activity';
@@ -20,9 +20,11 @@ export const user = userEvent.setup({
 });
 
 /** Starts the app with only what the phone has stored, as after a restart. */
-export async function launch() {
-  cleanup();
+export async function launch({ crashed = false } = {}) {
+  phone.recorderGone = crashed;
+  if (!screen.isDetached) screen.unmount();
   await wait(0);
+  phone.recorderGone = false;
   useSessionState.setState({}, true);
   useRecording.setState({}, true);
   queryClient.clear();
@@ -36,6 +38,16 @@ export async function launchSignedIn() {
   await launch();
 }
 
+export async function signInThroughBrowser(state?: string) {
+  jest
+    .mocked(openAuthSessionAsync)
+    .mockImplementation(async (url, redirect) => ({
+      type: 'success',
+      url: `${redirect}?code=one-time&state=${state ?? new URL(url).searchParams.get('state')}`,
+    }));
+  await tap('Sign in');
+}
+
 export const wait = (ms: number) =>
   act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -45,7 +57,10 @@ export const tap = async (name: string | RegExp, role: Role = 'button') =>
   user.press((await screen.findAllByRole(role, { name })).at(-1)!);
 
 export const fill = async (label: string, text: string) =>
-  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1)!, text);
+  fireEventAsync.changeText(
+    (await screen.findAllByLabelText(label)).at(-1)!,
+    text,
+  );
 
 export const sees = async (text: string | RegExp) =>
   expect(await screen.findAllByText(text)).not.toHaveLength(0);

@@ -1,6 +1,11 @@
 /* Stand-ins for the native modules, all driven by `phone`. */
 import { phone as mockPhone } from './phone';
 
+// React Native's own FormData, which keeps a file's address as an object.
+globalThis.FormData = jest.requireActual(
+  'react-native/Libraries/Network/FormData',
+).default;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
     '@react-native-async-storage/async-storage/jest/async-storage-mock',
@@ -130,7 +135,10 @@ jest.mock('expo-audio', () => {
     },
     record: () => (mockPhone.microphone.on = true),
     pause: () => (mockPhone.microphone.on = false),
-    stop: async () => recorder.pause(),
+    async stop() {
+      recorder.pause();
+      if (mockPhone.recorderGone) throw new Error('The recorder was released.');
+    },
     getStatus: () => ({
       isRecording: mockPhone.microphone.on,
       durationMillis: mockPhone.microphone.millis,

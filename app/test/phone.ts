@@ -8,6 +8,7 @@ const defaults = () => ({
   /** What the microphone hears. It becomes the bytes of the recorded file. */
   speech: 'Sore throat for three days.',
   microphone: { on: false, millis: 0 },
+  recorderGone: false,
   hasPasscode: true,
   passesUnlock: true,
 });

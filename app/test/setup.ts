@@ -13,10 +13,6 @@ http.defaults.adapter = fakeAdapter;
 AppState.currentState = 'active';
 configure({ asyncUtilTimeout: 5_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
-// React Native's own FormData, which keeps a file's address as an object.
-globalThis.FormData = jest.requireActual(
-  'react-native/Libraries/Network/FormData',
-).default;
 
 jest.useFakeTimers();
 

@@ -21,6 +21,7 @@ const MONTHS =
 const ORDINAL_ENDING = /(\d)(?:st|nd|rd|th)\b|\bof\b/g;
 const NUMBER_OR_WORD = /\d+|[a-z]+/g;
 const UNSEPARATED = /^(\d{6}|\d{8})$/;
+const YEAR_FIRST = /^\d{4}(\D|\d{4})/;
 const PLAUSIBLE_YEAR = /^(18|19|20)/;
 
 function split(text: string, order: DateOrder) {
@@ -61,10 +62,10 @@ function readAs(text: string, order: DateOrder) {
  */
 export function readDate(typed: string, local = localDateOrder()) {
   const text = typed.normalize('NFKC').trim().toLowerCase();
-  const readings = ([local, 'dmy', 'mdy', 'ymd'] as const).map((order) =>
-    readAs(text, order),
-  );
-  return readings.find(Boolean);
+  const others: DateOrder[] = YEAR_FIRST.test(text)
+    ? ['dmy', 'mdy', 'ymd']
+    : ['dmy', 'mdy'];
+  return [local, ...others].map((order) => readAs(text, order)).find(Boolean);
 }
 
 /** For forms: typed text in, a past date as YYYY-MM-DD out. */

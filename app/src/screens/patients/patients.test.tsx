@@ -80,6 +80,7 @@ test('search narrows the list, and says when nothing matches', async () => {
   await launchSignedIn();
   await fill('Search by name or identifier', 'marsh zoe');
   await wait(500);
+  await wait(0);
   await sees('Zoë Marsh');
   doesNotSee('Ada Brook');
 

@@ -3,7 +3,7 @@ import { openSettings } from 'expo-linking';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
@@ -32,13 +32,14 @@ export function ScribeScreen() {
   const patientId = usePatientId();
   const mode = usePreferences((state) => state.recordButton);
   const [sendingId, setSendingId] = useState('');
+  const leaving = useRef(false);
   const progress = useUploads((uploads) => uploads[sendingId]);
 
   async function send(id: string) {
     setSendingId(id);
     const draftId = await sendDictation(session, id);
     if (!draftId) return;
-    if (stack.isFocused())
+    if (stack.isFocused() && !leaving.current)
       stack.navigate('DraftReview', { patientId, draftId });
     else toast.done(t('scribe.sent'));
   }
@@ -49,7 +50,10 @@ export function ScribeScreen() {
     message: t('scribe.leave.message'),
     confirmLabel: t('scribe.leave.confirm'),
     cancelLabel: t('scribe.leave.stay'),
-    beforeLeaving: recorder.stop,
+    beforeLeaving() {
+      leaving.current = true;
+      return recorder.stop();
+    },
   });
 
   if (progress !== undefined) {

@@ -1,0 +1,236 @@
+import { screen } from '@testing-library/react-native';
+import {
+  doesNotSee,
+  fill,
+  launch,
+  openPatient,
+  sees,
+  setAirplaneMode,
+  tap,
+  wait,
+} from '../../../test/app';
+import {
+  addDraft,
+  addEntry,
+  addPatient,
+  allergyConflict,
+  cite,
+} from '../../../test/fake-api/samples';
+import { callsTo, colleague, server } from '../../../test/fake-api/server';
+
+async function openPendingDraft() {
+  await tap(/Pending drafts/);
+  await tap(/Consultation note/);
+}
+
+async function review(state, changes = {}, patient = addPatient()) {
+  const draft = addDraft(patient.id, state, changes);
+  await openPatient(patient);
+  await openPendingDraft();
+  return draft;
+}
+
+async function editPlan(text) {
+  await tap('Edit Plan');
+  await fill('Plan', text);
+}
+
+function colleagueRewrites(draft, index, text) {
+  const sections = draft.content.sections.map((section, at) =>
+    at === index ? { ...section, text } : section,
+  );
+  Object.assign(draft, {
+    content: { sections },
+    version: draft.version + 1,
+    editedBy: colleague,
+  });
+}
+
+const hasButton = (name) => screen.queryByRole('button', { name }) !== null;
+
+test('approving files exactly the edited text, even before the autosave', async () => {
+  await review('ready');
+  await editPlan('Review in two days.');
+  await tap('Approve');
+  await sees(/Review in two days/);
+  await sees('Timeline');
+  expect(server.entries).toMatchObject([
+    { body: expect.stringContaining('Plan\nReview in two days.') },
+  ]);
+});
+
+test('rejecting needs a reason and leaves the record alone', async () => {
+  const draft = await review('ready');
+  await tap('Reject');
+  await tap('Reject draft');
+  await sees('Give a reason.');
+  await fill('Reason', 'inaccurate');
+  await tap('Reject draft');
+  await sees('Rejected by Dr Imogen Vale');
+  expect(draft).toMatchObject({
+    state: 'rejected',
+    rejectReason: 'inaccurate',
+  });
+  expect(server.entries).toEqual([]);
+  expect(hasButton('Approve')).toBe(false);
+});
+
+test('a flag raised by the last edit is shown before approval goes through', async () => {
+  await review('ready');
+  await editPlan('Start amoxicillin.');
+  await tap('Approve');
+  await sees('Allergy conflict');
+  await sees(/Something new matters/);
+  expect(hasButton('Escalate (recommended)')).toBe(true);
+  expect(server.entries).toEqual([]);
+
+  await tap('Approve');
+  await sees('Timeline');
+  expect(server.entries).toHaveLength(1);
+});
+
+test('escalating sends the colleague, urgency and note, after saving edits', async () => {
+  const draft = await review('ready', { findings: [allergyConflict] });
+  await editPlan('Amoxicillin or not?');
+  await tap(/^Escalate/);
+  await sees(/If it cannot wait, phone them/);
+  await fill('Note', 'Is this safe?');
+  await tap('Send escalation');
+  await sees('Choose who should decide.');
+
+  await tap(/Dr Tomas Reyes/, 'radio');
+  await tap('Send escalation');
+  await sees('Dr Imogen Vale escalated this to Dr Tomas Reyes');
+  expect(server.escalations).toMatchObject([
+    { urgency: 'now', note: 'Is this safe?' },
+  ]);
+  expect(draft.content.sections[3].text).toBe('Amoxicillin or not?');
+});
+
+test('edits made offline survive a closed app, and are saved later', async () => {
+  const draft = await review('ready');
+  await sees('Fluids and rest.');
+  await setAirplaneMode(true);
+  await editPlan('Throat swab.');
+  await tap('Approve');
+  await sees(/This needs a connection/);
+
+  await launch();
+  await tap(/Marta/);
+  await openPendingDraft();
+  await sees('Throat swab.');
+  await setAirplaneMode(false);
+  await wait(2_000);
+  expect(draft.content.sections[3].text).toBe('Throat swab.');
+});
+
+test("a colleague's change is shown before approval", async () => {
+  const draft = await review('ready');
+  await sees('Fluids and rest.');
+  colleagueRewrites(draft, 3, 'Refer to ENT.');
+  await tap('Approve');
+  await sees('Dr Tomas Reyes changed this draft');
+  await tap('Approve');
+  expect(server.entries).toEqual([]);
+
+  await tap('I have read it');
+  await tap('Approve');
+  await sees('Timeline');
+  expect(server.entries[0].body).toContain('Refer to ENT.');
+});
+
+test('when both edited, keeping mine keeps their other sections', async () => {
+  const draft = await review('ready');
+  await sees('Fluids and rest.');
+  colleagueRewrites(draft, 2, 'Tonsillitis.');
+  await editPlan('Throat swab.');
+  await tap('Keep mine');
+  await wait(2_000);
+  expect(draft.content.sections.slice(2).map(({ text }) => text)).toEqual([
+    'Tonsillitis.',
+    'Throat swab.',
+  ]);
+});
+
+test('the second of two people deciding is told who was first', async () => {
+  const draft = await review('ready');
+  await sees('Fluids and rest.');
+  Object.assign(draft, {
+    state: 'approved',
+    decidedBy: colleague,
+    entryId: addEntry(draft.patientId).id,
+  });
+  await tap('Approve');
+  await sees('Approved by Dr Tomas Reyes');
+});
+
+test('a refused draft offers only Escalate and Dismiss', async () => {
+  await review('refused');
+  await sees('Not supported by record');
+  expect(['Approve', 'Reject', 'Escalate'].map(hasButton)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+  await tap('Dismiss');
+  await sees(/No drafts are waiting/);
+});
+
+test('a failed draft can be retried, and is polled until it is ready', async () => {
+  await review('failed');
+  await sees('Drafting took longer than 60 seconds.');
+  await tap('Retry');
+  await sees('Drafting…');
+  await wait(4_000);
+  await sees('Viral pharyngitis.');
+});
+
+test('a doubted statement says why, and a source opens at its words', async () => {
+  const patient = addPatient();
+  const citation = cite(
+    addEntry(patient.id),
+    'Started metformin 500 mg twice daily.',
+  );
+  const text = 'Takes metformin 1 g.';
+  await review(
+    'ready',
+    {
+      content: { sections: [{ heading: 'History', text }] },
+      citations: [citation],
+      statements: [
+        {
+          text,
+          section: 0,
+          citations: [0],
+          doubts: ['The source gives another dose.'],
+        },
+      ],
+    },
+    patient,
+  );
+  await sees(/The source gives another dose/);
+  await tap(/What was read/);
+  await sees(/from 2 Jun 2019 to 1 May 2026/);
+  await tap('Close');
+
+  await tap('Source 1', 'link');
+  await sees('Provenance');
+  expect(screen.getByText(citation.excerpt)).toHaveStyle({
+    textDecorationLine: 'underline',
+  });
+});
+
+test('checklist ticks are saved with the draft', async () => {
+  await review('ready', {
+    tool: 'checklist',
+    content: {
+      sections: [{ heading: 'Renal', text: 'Stable.', ticked: false }],
+    },
+  });
+  await tap('Renal', 'checkbox');
+  await wait(2_000);
+  expect(callsTo('editDraft')).toMatchObject([
+    { body: { content: { sections: [{ ticked: true }] } } },
+  ]);
+  doesNotSee(/Saving/);
+});
