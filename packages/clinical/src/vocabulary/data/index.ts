@@ -21,6 +21,7 @@ import { ONCOLOGY } from './oncology.ts';
 import { PAEDIATRICS } from './paediatrics.ts';
 import { PROCEDURES } from './procedures.ts';
 import { RENAL } from './renal.ts';
+import { REPORT_WORDING } from './report-wording.ts';
 import { REPRODUCTIVE } from './reproductive.ts';
 import { RESPIRATORY } from './respiratory.ts';
 import { SKIN } from './skin.ts';
@@ -59,4 +60,5 @@ export const TABLES: Record<string, string> = {
   care: CARE,
   social: SOCIAL,
   'warning-signs': WARNING_SIGNS,
+  reports: REPORT_WORDING,
 };

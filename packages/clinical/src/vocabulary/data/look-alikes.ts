@@ -10,6 +10,7 @@ non alcoholic, alcohol gel, alcohol wipe, alcohol swab, coffee ground, smoke ala
 depressed ejection fraction, depressed ef, depressed lv, cns depression, segment depression, pr depression, malignant features
 icd 10, icd 9, icd 11, icd code, ms contin, mg dl, dna test, cell free dna, tumour necrosis factor
 metformin xr, glucophage xr, venlafaxine xr, effexor xr, quetiapine xr, seroquel xr, adderall xr, keppra xr
+old surgery, gp surgery, at the surgery, to the surgery, ring the surgery, morning surgery, evening surgery, branch surgery
 piles of, hearing from, hearing about, hearing back, on hearing, in sight, sight of, tired of, stressed the, stressed that, stressed to, admitted that, admitted he, admitted she, discharged pus
 `;
 

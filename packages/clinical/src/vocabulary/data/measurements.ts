@@ -204,7 +204,7 @@ autoantibodies, autoantibody, autoimmune screen
  anti-GBM
 direct antiglobulin test, coombs test, coombs
 haemoglobin electrophoresis, haemoglobinopathy screen > haemoglobinopathy
-blood group, blood type, abo, group and save, group and screen, type and screen, crossmatch, o positive, o negative, o pos, o neg, ab positive, ab negative, group a positive, group a negative, group b positive, group b negative
+blood group, blood type, abo, group and save, group and screen, type and screen, crossmatch, o positive, o negative, o pos, o neg, AB positive, AB negative, group a positive, group a negative, group b positive, group b negative
  rhesus status, rhesus, rhd, rh negative, rh positive, rhesus negative, rhesus positive
 drug level, trough level, trough, therapeutic drug monitoring
  lithium level, serum lithium, lithium #

@@ -57,11 +57,11 @@ alcohol withdrawal, delirium tremens > alcohol dependence
 drug withdrawal, opioid withdrawal, withdrawal symptoms, discontinuation syndrome
 intoxication, intoxicated
 # condition, major-event
-suicide attempt, attempted suicide, parasuicide < suicide risk, self-harm
+suicide attempt, attempted suicide, parasuicide < suicide risk, self-harm > overdose
 # symptom
 suicide risk, suicide, suicidality < mental health
  suicidal thoughts, suicidal ideation, suicidal, thoughts of suicide, SI, better off dead
-self-harm, self harming, self harmed, dsh, deliberate self harm, self injury, nssi, ?harm herself, ?harm himself, ?hurt herself, ?hurt himself > suicide risk
+self-harm, self harming, self harmed, dsh, deliberate self harm, self injury, nssi, ?harm herself, ?harm himself, ?hurt herself, ?hurt himself > suicide risk, overdose
 homicidal thoughts, homicidal ideation
 # test
 PHQ-9, phq9, phq, phq 2, phq2, depression score, depression screen, patient health questionnaire > depression
