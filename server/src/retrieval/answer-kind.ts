@@ -71,11 +71,7 @@ function textAround(sentence: RecordSentence, terms: Term[]) {
 export const introducesList = (query: Query, match: SentenceMatch) =>
   query.asks.has('list') &&
   match.sentence.leadsIn &&
-  match.mentions.some(
-    ({ need, own }) =>
-      own >= SYNONYM &&
-      need.start <= (query.category ?? query.subject ?? need).start,
-  );
+  (mentionOf(match, query.asked ?? query.subject)?.own ?? 0) >= SYNONYM;
 
 export const isConclusion = (query: Query, { sentence }: SentenceMatch) =>
   (query.answerKind === 'result' ||

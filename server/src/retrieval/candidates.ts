@@ -42,6 +42,10 @@ export const T = {
   dep: 0.5,
   near: 1.5,
   lead: 2,
+  dm: 1,
+  kinds: ['test', 'condition', 'procedure'],
+  asked: 2,
+  later: 0.7,
   bgp: 0.85,
   block: 450,
   item: 2,
@@ -70,14 +74,14 @@ export const T = {
 /** Weights add up to 1. */
 export function weighNeeds(
   chart: Chart,
-  { needs, background, subject }: Query,
+  { needs, background, subject, asked }: Query,
 ): WeighedNeed[] {
   const weighed = [...needs, ...background].map((need) => {
     const spread = spreadOf(chart, need);
     const isBackground = background.includes(need);
     const weight =
       Math.sqrt(spread.rarity) *
-      T[need.role] *
+      (need === asked ? T.term : T[need.role]) *
       (isBackground ? T.background : 1) *
       (need === subject ? T.head : 1);
     return { ...spread, need, weight, isBackground };

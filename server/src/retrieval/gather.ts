@@ -34,7 +34,7 @@ const interleave = <T>(lists: T[][]) =>
   ).flat();
 
 const AFTERWARDS =
-  /\b(?:after(?:wards?)?(?! [a-z])|later|subsequently|then|recover\w*)\b/i;
+  /\b(?:after(?:wards?)?(?! [a-z])|later|eventually|found to be|outcome|subsequently|then|recover\w*)\b/i;
 
 /** A later clause is about the occasion that answered the one before, or about what came of it. */
 function carryOn(
@@ -44,9 +44,16 @@ function carryOn(
 ): Inquiry {
   const occasion = passagesOf(chart, before)[0];
   const at = occasion ? chart.entries.indexOf(occasion.entry) : NaN;
+  const asksWhatFollowed =
+    query.asks.has('yesOrNo') || AFTERWARDS.test(query.text);
   const nearness = ({ sentence: { passage } }: Hit) => {
     const later = chart.entries.indexOf(passage.entry) - at;
-    return passage === occasion ? 1 : later >= 0 ? 0.7 * 0.7 ** later : 0;
+    return passage === occasion && !asksWhatFollowed
+      ? 1
+      : later >= 0
+        ? (asksWhatFollowed ? 1.2 : T.later) *
+          0.7 ** Math.abs(later - Number(asksWhatFollowed))
+        : 0;
   };
   const isOwnOccasion = query.periods.length > 0 || query.order;
   return {

@@ -26,6 +26,8 @@ export interface Mention {
   inPassage: number;
   nearby: number;
   anywhere: number;
+  /** The kinds of related thing that its passage names. */
+  related: string[];
 }
 
 export interface SentenceMatch {
@@ -134,6 +136,9 @@ export function matchSentences(
       strengthIn(terms, need, discounts[at]!),
     );
     const inPassage = Math.max(...owns.map(({ own }) => own));
+    const related = owns
+      .flatMap(({ terms, own }) => (own === RELATED ? terms : []))
+      .map(({ key }) => conceptOf(conceptIdOf(key) ?? '')?.kind ?? 'medicine');
     const isOfKin = query.needs.some(isKin) && isKind(need, 'condition');
     return sentences.map((sentence, at): Mention => ({
       need,
@@ -150,6 +155,7 @@ export function matchSentences(
       inPassage,
       nearby: nearby[position]!,
       anywhere,
+      related,
     }));
   });
   return sentences.map((sentence, at) => {

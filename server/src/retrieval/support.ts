@@ -19,12 +19,13 @@ const isTechnical = ({ role, label }: Need) =>
   (role === 'word' &&
     (!label.split('-').every(isOrdinaryWord) || /\p{Lu}{2}/u.test(label)));
 
-/** An organ is answered by what was done to it, and "does he have it?" by the test for it. */
-function isAnsweredByRelated({ need, terms }: Mention) {
-  const isTest = terms.some(
-    ({ key }) => conceptOf(conceptIdOf(key) ?? '')?.kind === 'test',
+/** An organ is answered by what was done to it, and "does he have it?" by the test or the treatment for it. */
+function isAnsweredByRelated({ need, related }: Mention) {
+  return (
+    isBroad(need) ||
+    (isKind(need, 'condition', 'symptom', 'organism') &&
+      related.some((kind) => T.kinds.includes(kind)))
   );
-  return isBroad(need) || (isTest && isKind(need, 'condition', 'organism'));
 }
 
 /** From 0, when the need is named at the sentence or around it, to 1, when it is nowhere in the record. */

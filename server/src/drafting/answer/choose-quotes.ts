@@ -82,14 +82,14 @@ export function keySentences(
     if (!chosen.some(names)) chosen.push(...hits.filter(names).slice(0, 1));
   }
   if (query.asks.has('list')) chosen.push(...listed(inquiry, supporting));
-  else if (!query.order && isAlone) {
+  else if (!query.order && (isAlone || query.background.length > 0)) {
     const rival = supporting.find(
       (hit) => hit.sentence.passage !== best.sentence.passage,
     );
     if (
       rival &&
       best.score - rival.score <
-        (entryOf(rival) === entryOf(best) ? T.near : T.margin)
+        (!isAlone ? T.dm : entryOf(rival) === entryOf(best) ? T.near : T.margin)
     )
       chosen.push(rival);
   }

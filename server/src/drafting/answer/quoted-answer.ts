@@ -31,7 +31,14 @@ export function quotesFor(inquiry: Inquiry, isAlone: boolean): Quote[] {
   return keys.flatMap((key, rank) => {
     const sentences = [
       key,
-      ...(key.leadsIn ? introducedBy(key, Math.min(room, T.block)) : []),
+      ...(key.leadsIn
+        ? introducedBy(
+            key,
+            keys.filter(({ leadsIn }) => leadsIn).length > 2
+              ? 0
+              : Math.min(room, T.block),
+          )
+        : []),
     ];
     if (rank > 0 && lengthOf(sentences) > room) return [];
     room -= lengthOf(sentences);

@@ -29,11 +29,16 @@ export function introducedBy(
   room: number,
 ): RecordSentence[] {
   const all = around(leadIn);
+  const isBare = room === 0;
   const block: RecordSentence[] = [];
   for (const sentence of all.slice(all.indexOf(leadIn) + 1)) {
     room -= sentence.text.length;
     const hasBody = block.some((each) => !each.leadsIn);
-    if (hasBody && (room < 0 || sentence.kind === 'heading')) break;
+    if (
+      (room < 0 && (hasBody || isBare)) ||
+      (hasBody && sentence.kind === 'heading')
+    )
+      break;
     block.push(sentence);
   }
   return block;

@@ -1,4 +1,8 @@
-import { drugIdsOf, findDrugs } from '@clinical-record/clinical/drugs';
+import {
+  drugIdsOf,
+  findDrugs,
+  isDrugClass,
+} from '@clinical-record/clinical/drugs';
 import {
   contains,
   overlaps,
@@ -115,16 +119,31 @@ function findNames(text: string): Named[] {
   return names;
 }
 
-function termNeed(text: string, { concepts, drugs, ...span }: Named): Need {
+function termNeed(
+  text: string,
+  { concepts, drugs, ...span }: Named,
+  isPiece = false,
+): Need {
   const content = words(text.slice(span.start, span.end)).filter(isContent);
   const isPhrase = content.length > 1;
   const keys = strongest(
     [isPhrase ? [] : content.map(({ stem }) => stem), SYNONYM],
     ...concepts.flatMap(conceptKeys),
-    ...drugs.flatMap(drugKeys),
+    ...[...drugs, ...concepts.filter(isDrugClass)].flatMap(drugKeys),
   );
-  const pieces = isPhrase ? content.flatMap(({ word }) => findNeeds(word)) : [];
+  // Shorthand such as "CXR" may be spelt out in the record, and in another order.
+  const spelt =
+    isPhrase || !concepts[0] ? content : words(concepts[0]).filter(isContent);
+  const pieces =
+    spelt.length > 1 && !isPiece
+      ? spelt.map(({ word }) => pieceNeed(word))
+      : [];
   return { ...needAt(text, span, 'term', keys), concepts, drugs, pieces };
+}
+
+function pieceNeed(word: string): Need {
+  const [name] = findNames(word);
+  return name ? termNeed(word, name, true) : wordNeed(word, words(word)[0]!);
 }
 
 /** "Period" and "therapy" are in the vocabulary, but beside another subject they have their everyday sense. */

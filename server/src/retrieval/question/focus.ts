@@ -19,6 +19,8 @@ export interface Focus {
   alongside: Need[];
   /** What the answer is one of: "statins" in "Which statins…?". */
   category?: Need;
+  /** The noun after "which", whether or not its kinds are known. */
+  asked?: Need;
   answerKind?: AnswerKind;
 }
 
@@ -73,9 +75,9 @@ export function focusOf(
   const nounOf = (phrase: Need[]) =>
     phrase.findLast(({ role }) => role === 'term') ??
     phrase.findLast(isSubject);
-  const category = phrases
-    .find(([first]) => CHOICE.test(text.slice(0, first!.start)))
-    ?.findLast(hasMembers);
+  const chosen =
+    phrases.find(([first]) => CHOICE.test(text.slice(0, first!.start))) ?? [];
+  const category = chosen.findLast(hasMembers);
   // "On examination, what…" sets the scene before it asks.
   const askedAt = Math.max(0, text.search(AFTER_SETTING));
   const withTerm = phrases
@@ -100,6 +102,7 @@ export function focusOf(
   const focus = {
     subject,
     category,
+    asked: category ?? chosen.findLast(({ label }) => !LIKE_A_VERB.test(label)),
     describers: phrase.filter(
       (need) =>
         need !== subject &&
