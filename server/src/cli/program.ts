@@ -10,11 +10,13 @@ import {
 } from '../accounts/operator.ts';
 import { createPractice } from '../accounts/practices.ts';
 import { importLabels } from '../drafting/labels/index.ts';
+import { openModels } from '../models/index.ts';
 import {
   OperatorError,
   readSettings,
   type Platform,
 } from '../platform/index.ts';
+import { verifyIndex } from '../record/verify-index.ts';
 import { backUp, restore } from './backup.ts';
 import { moveToPostgres } from './move-to-postgres.ts';
 import { rotateKey } from './rotate-key.ts';
@@ -87,6 +89,22 @@ export function createProgram(
     .action(async (id, email) =>
       print(await run((platform) => issueResetLink(platform, id, email))),
     );
+
+  program
+    .command('verify-index')
+    .description('check that entries, passages and facts agree')
+    .action(async () => {
+      const { embedderVersion, close } = await openModels(settings().models);
+      await close();
+      const { checked, disagreements } = await run((platform) =>
+        verifyIndex(platform, embedderVersion),
+      );
+      print(`${checked - disagreements.length} of ${checked} entries agree.`);
+      if (disagreements.length > 0)
+        throw new OperatorError(
+          disagreements.map((d) => `${d.entryId}: ${d.fault}`).join('\n'),
+        );
+    });
 
   program
     .command('backup <folder>')

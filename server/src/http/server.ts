@@ -34,6 +34,7 @@ export async function startServer(
       { services, workers, schedules },
       platform.inPractice,
     );
+    await workflows.started();
 
     const routes = { ...accountRoutes, ...workflows.routes };
     const app = await buildApp<typeof services>(routes, services);

@@ -6,7 +6,7 @@ const asset = (name: string) =>
   readFileSync(new URL(name, import.meta.url), 'utf8');
 
 const style = new Markup(`<style>${asset('style.css')}</style>`);
-const mark = new Markup(asset('mark.svg'));
+const mark = new Markup(asset('../../../../app/assets/mark.svg'));
 
 export const page = (title: string, content: Markup) =>
   html`<!doctype html>
@@ -19,7 +19,7 @@ export const page = (title: string, content: Markup) =>
       </head>
       <body>
         <header>
-          ${mark}
+          <div aria-hidden="true">${mark}</div>
           <p>Clinical Record<br />Assistant</p>
         </header>
         <main>
