@@ -59,7 +59,7 @@ function entryTextOf({ details }: OpenDraft, body: string, kept: Kept) {
     body,
     occurredAt,
     date: dayOf(occurredAt),
-    restated: kept.restated.map(({ start, end }) => ({ start, end })),
+    restated: kept.restatements,
     reportFormat: request.tool === 'report' ? request.input.format : undefined,
     vitals: request.tool === 'vitals' ? request.input : undefined,
   };

@@ -27,6 +27,7 @@ export interface Assignment {
   /** For a language model: the task, and the sections to fill. */
   brief: string;
   headings: string[];
+  tickable?: true;
   /** The clinician's own words of request: a question, or a letter's purpose. */
   question?: string;
   /** Decided before either writer is called. */
@@ -42,13 +43,10 @@ export interface Writer {
     assignment: Assignment,
     reading: Reading,
     signal: AbortSignal,
-  ): Promise<Written & { leftOut?: Citation[] }>;
+  ): Promise<Written>;
 }
 
 export const quotingWriter: Writer = {
   name: 'Quoting writer',
   write: async (assignment, reading) => assignment.quote(reading),
 };
-
-/** A writer's failure whose message, free of record text, is shown to the clinician. */
-export class WriterError extends Error {}

@@ -7,14 +7,13 @@ import {
 } from '../platform/index.ts';
 import type { Chart } from '../record/chart.ts';
 import { findRecording } from '../record/recordings/index.ts';
-import { WriterError } from './assignment.ts';
 import { lockDraft, moveDraft, updateDraft, type OpenDraft } from './drafts.ts';
 import { runPath, type Outcome } from './path.ts';
 import { failDraft, isOutOfTime } from './refresh.ts';
 import { review } from './review.ts';
 import type { DraftingServices } from './services.ts';
 import { drafts } from './tables.ts';
-import { TOO_SLOW, withinTimeLimit } from './time-limit.ts';
+import { explanationOf, TOO_SLOW, withinTimeLimit } from './time-limit.ts';
 import { assignmentFor } from './tools/index.ts';
 
 export const draftJob = defineJob<{ draftId: string }>('draft', {
@@ -104,7 +103,8 @@ export const draftWorker: Worker<DraftingServices, { draftId: string }> = {
     ).catch((err: unknown) => {
       // At shutdown the job goes back to the queue.
       signal.throwIfAborted();
-      if (err instanceof WriterError) return err.message;
+      const explanation = explanationOf(err);
+      if (explanation) return explanation;
       services.log.error({ err, draftId }, 'drafting failed');
       return WENT_WRONG;
     });

@@ -40,6 +40,11 @@ export function whatWasKept(
     statements,
     citations,
     restated,
+    restatements: restated.map(({ start, end, sources }) => ({
+      start,
+      end,
+      of: sources.flatMap(({ entryId }) => entryId ?? []),
+    })),
     removed: [...before].filter((text) => !now.has(text)),
     added: [...now].filter((text) => !before.has(text)),
   };

@@ -13,6 +13,7 @@ import { basisOf } from './new-in-record.ts';
 import type { Manuscript } from './review.ts';
 import type { DraftingServices } from './services.ts';
 import { whatWasRead } from './what-was-read.ts';
+import type { Written } from './written.ts';
 
 export interface Outcome {
   writer: string;
@@ -45,16 +46,17 @@ export async function runPath(
   const reading = { chart, evidence, findings, models };
 
   const declined = await assignment.refusal?.(reading);
-  const result = declined
-    ? { refusal: declined, leftOut: [] }
+  const result: Written = declined
+    ? { refusal: declined }
     : await writer.write(assignment, reading, signal);
+
+  if (result.escalate)
+    standing.push(notice('Model escalation', 'urgent', result.escalate));
 
   let refusal = 'refusal' in result ? result.refusal : undefined;
   let written = NOTHING_COMPOSED;
   if ('sections' in result) {
     written = compose(result.sections, chart);
-    if (result.escalate)
-      standing.push(notice('Model escalation', 'urgent', result.escalate));
     // A dictation is worth keeping even when every line of its note is flagged.
     if (!assignment.input && isUnfounded(written))
       [refusal, written] = [NOTHING_VERIFIED, NOTHING_COMPOSED];

@@ -1,9 +1,17 @@
 import { once } from 'node:events';
 import { limits } from '@clinical-record/contract';
-import { WriterError } from './assignment.ts';
+import { LanguageModelError } from '../models/language-model.ts';
 
 export const TIME_LIMIT_MS = limits.draftingSeconds * 1000;
 export const TOO_SLOW = `Drafting took longer than ${limits.draftingSeconds} seconds.`;
+
+class OutOfTime extends Error {}
+
+/** What the clinician is told of a failure that is no fault in this program. */
+export const explanationOf = (error: unknown) =>
+  error instanceof OutOfTime || error instanceof LanguageModelError
+    ? error.message
+    : undefined;
 
 /** Gives up at the limit, whether or not `work` heeds its signal. */
 export async function withinTimeLimit<Result>(
@@ -12,7 +20,7 @@ export async function withinTimeLimit<Result>(
 ) {
   const controller = new AbortController();
   const timer = setTimeout(
-    () => controller.abort(new WriterError(TOO_SLOW)),
+    () => controller.abort(new OutOfTime(TOO_SLOW)),
     TIME_LIMIT_MS,
   );
   const signal = AbortSignal.any([outer, controller.signal]);

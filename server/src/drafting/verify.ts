@@ -1,22 +1,42 @@
+import { extractFacts } from '@clinical-record/clinical/facts';
+import { findDates } from '@clinical-record/clinical/text';
 import { verifyStatement } from '@clinical-record/clinical/verify';
 import type { Citation } from '@clinical-record/contract';
 import type { Chart } from '../record/chart.ts';
 import type { Line } from './written.ts';
 
 /** An excerpt is read under its entry's title and its section's heading. */
-export function inContext(source: Citation, chart: Chart) {
+function inContext(source: Citation, chart: Chart) {
   const { entryId = '', start, excerpt, title, date } = source;
   const passages = chart.entryById.get(entryId)?.passages;
   const heading = passages?.find(({ end }) => end > start)?.heading;
   return { text: excerpt, title, heading, date };
 }
 
+/** An old entry can bear out "takes ramipril" although a later one stopped it. */
+function endedSince(text: string, { medicines }: Chart) {
+  if (findDates(text).length > 0) return [];
+  const taken = extractFacts(text, {}).flatMap((fact) =>
+    fact.kind === 'medicine' && fact.action === 'taking'
+      ? fact.ingredients
+      : [],
+  );
+  return [...new Set(taken)].flatMap((ingredient) => {
+    const known = medicines.filter((m) => m.ingredients.includes(ingredient));
+    return known.length > 0 && known.every(({ status }) => status !== 'current')
+      ? `The record has ${ingredient} as ${known[0]!.status}.`
+      : [];
+  });
+}
+
 /** Why a line's sources do not bear it out. */
 export function doubtsAbout({ text, sources, framing }: Line, chart: Chart) {
   if (framing) return [];
   if (sources.length === 0) return ['It cites nothing that was read.'];
-  return verifyStatement(
-    text,
-    sources.map((source) => inContext(source, chart)),
-  );
+  const inPlace = sources.map((source) => inContext(source, chart));
+  const isOfRecord = sources.every(({ sourceType }) => sourceType === 'entry');
+  return [
+    ...verifyStatement(text, inPlace),
+    ...(isOfRecord ? endedSince(text, chart) : []),
+  ];
 }

@@ -15,10 +15,9 @@ export interface WrittenSection {
   tickable?: true;
 }
 
-export type Written =
-  | { refusal: string }
-  | {
-      sections: WrittenSection[];
-      /** The writer's own reason for asking that a colleague decide. */
-      escalate?: string;
-    };
+export type Written = ({ refusal: string } | { sections: WrittenSection[] }) & {
+  /** The writer's own reason for asking that a colleague decide. */
+  escalate?: string;
+  /** Evidence that did not fit the writer's budget. */
+  leftOut?: Citation[];
+};

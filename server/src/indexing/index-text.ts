@@ -1,5 +1,11 @@
 import { extractFacts, type Fact } from '@clinical-record/clinical/facts';
-import { splitPassages, tidy, type Span } from '@clinical-record/clinical/text';
+import {
+  overlaps,
+  splitPassages,
+  tidy,
+  type Span,
+} from '@clinical-record/clinical/text';
+import { partByOrigin, type Restatement } from './restated.ts';
 import { dateKeys, termsOf } from './terms.ts';
 
 export interface IndexableText {
@@ -7,8 +13,7 @@ export interface IndexableText {
   body: string;
   date?: string;
   pages?: (Span & { page: number })[];
-  /** Parts that only repeat earlier entries. */
-  restated?: Span[];
+  restated?: Restatement[];
 }
 
 export interface IndexedPassage extends Span {
@@ -18,15 +23,14 @@ export interface IndexedPassage extends Span {
   /** The terms of its heading, and of its entry's title and date. */
   labelTerms: string[];
   restated: boolean;
+  /** The entries that it repeats. */
+  restates?: string[];
 }
 
 export interface TextIndex {
   passages: IndexedPassage[];
   facts: Fact[];
 }
-
-const overlap = (a: Span, b: Span) =>
-  Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
 
 function passagesOf({
   title,
@@ -38,27 +42,28 @@ function passagesOf({
   const entryTerms = [...termsOf(title), ...dateKeys(date)];
   const parts = pages ?? [{ start: 0, end: body.length, page: undefined }];
   return parts.flatMap(({ start: offset, end, page }) =>
-    splitPassages(body.slice(offset, end)).map((found): IndexedPassage => {
-      const span = { start: offset + found.start, end: offset + found.end };
-      const repeated = restated.reduce((sum, s) => sum + overlap(s, span), 0);
-      return {
-        ...found,
-        ...span,
-        page,
-        terms: termsOf(body.slice(span.start, span.end)),
-        labelTerms: [...entryTerms, ...termsOf(found.heading ?? '')],
-        restated: repeated > (span.end - span.start) / 2,
-      };
+    splitPassages(body.slice(offset, end)).flatMap(({ heading, ...found }) => {
+      const whole = { start: offset + found.start, end: offset + found.end };
+      return partByOrigin(body, whole, restated).map(
+        (piece): IndexedPassage => ({
+          ...piece,
+          heading,
+          page,
+          terms: termsOf(body.slice(piece.start, piece.end)),
+          labelTerms: [...entryTerms, ...termsOf(heading ?? '')],
+          restated: piece.restates !== undefined,
+        }),
+      );
     }),
   );
 }
 
 /** A restated fact belongs to its original, and an undated text can vouch only for an allergy. */
 const factsOf = ({ body, date, restated = [] }: IndexableText) =>
-  extractFacts(body, { date }).filter(
+  extractFacts(body, { date, fuzzy: true }).filter(
     (fact) =>
       (date !== undefined || fact.kind === 'allergy') &&
-      !restated.some((span) => overlap(span, fact) > 0),
+      !restated.some((span) => overlaps(span, fact)),
   );
 
 export const indexText = (text: IndexableText): TextIndex => ({

@@ -28,10 +28,16 @@ export function buildChart(
   parts: Pick<Chart, 'patient' | 'version' | 'today' | 'allergies' | 'entries'>,
 ): Chart {
   const facts = parts.entries.flatMap((entry) => entry.facts);
+  const entryById = new Map(parts.entries.map((entry) => [entry.id, entry]));
   return {
     ...parts,
-    entryById: new Map(parts.entries.map((entry) => [entry.id, entry])),
-    passages: parts.entries.flatMap((entry) => entry.passages),
+    entryById,
+    // Corrected text must not come back through a letter that repeated it.
+    passages: parts.entries
+      .flatMap((entry) => entry.passages)
+      .filter(
+        ({ restates }) => restates?.every((id) => entryById.has(id)) ?? true,
+      ),
     facts,
     medicines: reconcileMedicines(facts, parts.today),
   };

@@ -1,8 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { extractIndex, type EntryIndex } from '../indexing/entry-index.ts';
-import { listPracticeIds, type Scope } from '../platform/index.ts';
-import type { RecordServices } from './services.ts';
+import {
+  listPracticeIds,
+  type Platform,
+  type Scope,
+} from '../platform/index.ts';
 import { openIndex } from './stored-index.ts';
 import { entries, entryIndexes, patients } from './tables.ts';
 
@@ -33,7 +36,7 @@ function faultOf(
 }
 
 /** Reads every entry again and compares the result with its stored index. */
-export async function verifyIndex(services: RecordServices) {
+export async function verifyIndex(platform: Platform, embedder: string) {
   const disagreements: Disagreement[] = [];
   let checked = 0;
 
@@ -44,18 +47,18 @@ export async function verifyIndex(services: RecordServices) {
       .leftJoin(entryIndexes, eq(entryIndexes.entryId, entries.id))
       .where(eq(entries.patientId, patientId));
     for (const { entry, row } of rows) {
-      const fault = faultOf(scope, entry, row, services.models.embedderVersion);
+      const fault = faultOf(scope, entry, row, embedder);
       if (fault) disagreements.push({ entryId: entry.id, fault });
     }
     checked += rows.length;
   }
 
-  for (const practiceId of await listPracticeIds(services)) {
-    const all = await services.inPractice(practiceId, async ({ tx }) =>
+  for (const practiceId of await listPracticeIds(platform)) {
+    const all = await platform.inPractice(practiceId, async ({ tx }) =>
       tx.select({ id: patients.id }).from(patients),
     );
     for (const { id } of all)
-      await services.inPractice(practiceId, (scope) =>
+      await platform.inPractice(practiceId, (scope) =>
         verifyPatient(scope, id),
       );
   }

@@ -23,7 +23,7 @@ async function amendmentOf(
   assertCurrent(amends);
   const old = scope.open(amends.id, amends.text);
   const origin = scope.open(amends.id, amends.origin);
-  const { statements, citations, restated } = whatWasKept(origin, {
+  const { statements, citations, restatements } = whatWasKept(origin, {
     sections: [{ heading: '', text: body }],
   });
   const sameText = body === old.body.trim();
@@ -40,7 +40,7 @@ async function amendmentOf(
       occurredAt: occurredAt ?? old.occurredAt,
       date: occurredAt ? dayOf(occurredAt) : old.date,
       reportFormat: old.reportFormat,
-      restated: restated.map(({ start, end }) => ({ start, end })),
+      restated: restatements,
       ...(sameText && { pages: old.pages, vitals: old.vitals }),
     },
   };

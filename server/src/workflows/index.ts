@@ -2,6 +2,7 @@ import type { RecordHooks } from '../accounts/index.ts';
 import { quotingWriter } from '../drafting/assignment.ts';
 import { chatRoutes } from '../drafting/chat/routes.ts';
 import { draftWorker } from '../drafting/generate.ts';
+import { modelWriter } from '../drafting/model-writer/index.ts';
 import { draftRoutes } from '../drafting/routes.ts';
 import type { DraftingServices } from '../drafting/services.ts';
 import { chatMessages, drafts } from '../drafting/tables.ts';
@@ -63,7 +64,7 @@ export async function openWorkflows(
   const models = await openModels({ ...settings.models, onProgress: report });
   const services: DraftingServices = {
     ...recordServices(platform, models),
-    writer: quotingWriter,
+    writer: settings.writer ? modelWriter(settings.writer) : quotingWriter,
   };
 
   const hooks: RecordHooks = {
@@ -86,5 +87,13 @@ export async function openWorkflows(
     seedSandbox: (practiceId, adminId) =>
       seedSandbox(practiceId, adminId, services),
   };
-  return { services, routes, workers, schedules, hooks, close: models.close };
+  return {
+    services,
+    routes,
+    workers,
+    schedules,
+    hooks,
+    started: () => queueReindexing(services),
+    close: models.close,
+  };
 }

@@ -3,13 +3,12 @@ import { audit } from '../../accounts/index.ts';
 import { AppError, type Routes } from '../../platform/index.ts';
 import { pageOf, readCursor } from '../../platform/paging.ts';
 import { findPatient } from '../../record/patients.ts';
-import { WriterError } from '../assignment.ts';
 import { bodyOf } from '../body.ts';
 import { labelsFor } from '../labels/index.ts';
 import { runPath } from '../path.ts';
 import { review } from '../review.ts';
 import type { DraftingServices } from '../services.ts';
-import { withinTimeLimit } from '../time-limit.ts';
+import { explanationOf, withinTimeLimit } from '../time-limit.ts';
 import { assistant } from '../tools/assistant.ts';
 import {
   findOutcome,
@@ -30,8 +29,9 @@ export const chatRoutes: Routes<DraftingServices> = {
     const outcome = await withinTimeLimit(signal, (limited) =>
       runPath(assistant(question, previous), chart, services, limited),
     ).catch((error: unknown) => {
-      if (error instanceof WriterError)
-        throw new AppError('unavailable', `${error.message} Ask again.`);
+      const explanation = explanationOf(error);
+      if (explanation)
+        throw new AppError('unavailable', `${explanation} Ask again.`);
       if (signal.aborted)
         throw new AppError('invalid', 'The question was withdrawn.');
       throw error;
