@@ -1,9 +1,11 @@
 import {
+  checkText,
   currentPassages,
   redFlagLike,
   type SafetyContext,
   type SafetyFinding,
 } from '@clinical-record/clinical/safety';
+import { overlaps } from '@clinical-record/clinical/text';
 import type { Models } from '../models/index.ts';
 import { EMERGENCIES } from './data/emergencies.ts';
 import { ORDINARY_VISITS } from './data/ordinary-visits.ts';
@@ -11,8 +13,8 @@ import { ORDINARY_VISITS } from './data/ordinary-visits.ts';
 type Embedder = Pick<Models, 'embedPassages'>;
 
 /** How like an emergency a passage must be, and by how much more than like any ordinary visit. */
-const LEAST_LIKENESS = 0.35;
-const LEAST_LEAD = 0.17;
+const LEAST_LIKENESS = 0.38;
+const LEAST_LEAD = 0.15;
 /** Bounds the wait on a long document. The rules read all of it. */
 const MOST_PASSAGES = 24;
 
@@ -69,13 +71,21 @@ export function prepareMeanings(models: Embedder) {
   return learnt.get(models)!;
 }
 
-/** Red flags in words that no rule foresaw. Each shares its rule's key, so one that the rules found too shows once. */
+/** Red flags in words that no rule foresaw. It only ever adds to what the rules find. */
 export async function findByMeaning(
   text: string,
   context: SafetyContext,
   models: Embedder,
 ): Promise<SafetyFinding[]> {
-  const passages = currentPassages(text, context).slice(0, MOST_PASSAGES);
+  const flagged = checkText(text, context)
+    .filter(({ flag }) => flag === 'Red flag')
+    .flatMap(({ spans }) => spans);
+  const passages = currentPassages(text, context)
+    .filter(
+      ({ spans }) =>
+        !spans.some((span) => flagged.some((other) => overlaps(span, other))),
+    )
+    .slice(0, MOST_PASSAGES);
   if (passages.length === 0) return [];
   const [emergencyIn, vectors] = await Promise.all([
     prepareMeanings(models),

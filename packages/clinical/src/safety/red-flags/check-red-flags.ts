@@ -1,10 +1,19 @@
 import type { Span } from '../../text/index.ts';
 import type { Evidence, Signs } from '../signs/index.ts';
 import type { SafetyFinding } from '../types.ts';
-import { RULES, type Condition, type Need, type Rule } from './rules.ts';
+import {
+  FALLBACK_RULES,
+  RULES,
+  type Condition,
+  type Need,
+  type Rule,
+} from './rules.ts';
 
 /** A need that is met. An age has no name, as it goes without saying in a reason. */
 type Met = Evidence & { name?: string };
+
+const NEAR_CHARACTERS = 120;
+const MOST_PLACES = 200;
 
 function meet(need: Need, signs: Signs): Met[] {
   if (need.kind === 'sign') {
@@ -18,14 +27,38 @@ function meet(need: Need, signs: Signs): Met[] {
     : [];
 }
 
-function meetAll(conditions: Condition[], signs: Signs): Met[] | undefined {
+function meetAll(
+  conditions: Condition[],
+  meetNeed: (need: Need) => Met[],
+): Met[] {
   const all: Met[] = [];
   for (const { needs, count, without } of conditions) {
-    const met = needs.flatMap((need) => meet(need, signs));
-    if (without ? met.length > 0 : met.length < count) return undefined;
+    const met = needs.flatMap(meetNeed);
+    if (without ? met.length > 0 : met.length < count) return [];
     all.push(...met);
   }
   return all;
+}
+
+/** Met around the first place where it can be, so that signs far apart in a long note do not add up. */
+function meetTogether(conditions: Condition[], signs: Signs): Met[] {
+  const anywhere = meetAll(conditions, (need) => meet(need, signs));
+  for (const anchor of anywhere
+    .flatMap(({ spans }) => spans)
+    .slice(0, MOST_PLACES)) {
+    const isNear = ({ start }: Span) =>
+      Math.abs(start - anchor.start) <= NEAR_CHARACTERS;
+    const met = meetAll(conditions, (need) =>
+      meet(need, signs).flatMap((each) => {
+        const spans = each.spans.filter(isNear);
+        return spans.length > 0 || each.spans.length === 0
+          ? { ...each, spans }
+          : [];
+      }),
+    );
+    if (met.length > 0) return met;
+  }
+  return [];
 }
 
 function merge(spans: Span[]): Span[] {
@@ -53,19 +86,30 @@ const findingOf = (
   facts: [...new Set(evidence.flatMap(({ facts }) => facts))],
 });
 
+function check(rule: Rule, signs: Signs): SafetyFinding[] {
+  const met = [
+    ...rule.ways.flatMap((way) => meetAll(way, (need) => meet(need, signs))),
+    ...rule.together.flatMap((way) => meetTogether(way, signs)),
+  ];
+  if (met.length === 0) return [];
+  const found = [...new Set(met.flatMap(({ name }) => name ?? []))];
+  const reason = `${rule.name}. ${rule.reason} Found: ${found.join(', ')}.`;
+  return [findingOf(rule, reason, met)];
+}
+
 export function checkRedFlags(signs: Signs): SafetyFinding[] {
-  return RULES.flatMap((rule) => {
-    const met = rule.ways.flatMap((way) => meetAll(way, signs) ?? []);
-    if (met.length === 0) return [];
-    const found = [...new Set(met.flatMap(({ name }) => name ?? []))];
-    const reason = `${rule.name}. ${rule.reason} Found: ${found.join(', ')}.`;
-    return findingOf(rule, reason, met);
-  });
+  const found = RULES.flatMap((rule) => check(rule, signs));
+  return found.some(({ level }) => level === 'urgent')
+    ? found
+    : [
+        ...FALLBACK_RULES.flatMap((rule) => check(rule, signs)).slice(0, 1),
+        ...found,
+      ];
 }
 
 /** The finding for words that resemble what a rule describes, although they do not meet it. */
 export function redFlagLike(name: string, spans: Span[]): SafetyFinding {
   const rule = RULES.find((each) => each.name === name)!;
-  const reason = `${rule.name}? The wording resembles this, although no rule was met. ${rule.reason}`;
+  const reason = `These words read like a description of something serious, although they meet no rule. The closest is: ${rule.name}.`;
   return findingOf(rule, reason, [{ spans, facts: [] }]);
 }

@@ -1,3 +1,4 @@
+import { FALLBACK_TABLE } from './data/fallbacks.ts';
 import type { Tense } from '../signs/index.ts';
 import type { SafetyLevel } from '../types.ts';
 import { RULE_TABLE } from './data/index.ts';
@@ -15,6 +16,8 @@ export type Rule = {
   reason: string;
   /** The rule holds when every condition of any one of these does. */
   ways: Condition[][];
+  /** The same, for signs that must be written close to one another. */
+  together: Condition[][];
 };
 
 const TITLE = /^(.+) \[(urgent|caution)\]$/;
@@ -49,17 +52,23 @@ function parseRule(block: string): Rule {
       .filter((line) => line.startsWith(label))
       .map((line) => line.slice(label.length));
   const unless = labelled('unless: ').map((list) => `without ${list}`);
+  const conditionsOf = (line: string) =>
+    [...line.split(' + '), ...unless].map(parseCondition);
+  const named = labelled('named: ').map((list) => [
+    parseCondition(list.replaceAll(/^|(?<=, )/g, 'diagnosed ')),
+  ]);
   return {
     name: name!,
     level: level as SafetyLevel,
     reason: reason!,
-    ways: [
-      ...labelled('named: ').map((list) => [
-        list.replaceAll(/^|(?<=, )/g, 'diagnosed '),
-      ]),
-      ...labelled('when: ').map((line) => [...line.split(' + '), ...unless]),
-    ].map((conditions) => conditions.map(parseCondition)),
+    ways: [...named, ...labelled('when: ').map(conditionsOf)],
+    together: labelled('together: ').map(conditionsOf),
   };
 }
 
-export const RULES = RULE_TABLE.trim().split('\n\n').map(parseRule);
+const parseRules = (table: string) => table.trim().split('\n\n').map(parseRule);
+
+export const RULES = parseRules(RULE_TABLE);
+
+/** Tried only when no urgent rule holds. */
+export const FALLBACK_RULES = parseRules(FALLBACK_TABLE);

@@ -1,48 +1,11 @@
-import type { Dated, ResultFact } from '../../facts/index.ts';
-import { conceptOf } from '../../vocabulary/index.ts';
-import {
-  cellsOf,
-  inStandardUnit,
-  isPast,
-  parseLimit,
-  testOf,
-  type Reading,
-  type Signs,
-} from '../signs/index.ts';
+import { isPast, type Reading, type Signs } from '../signs/index.ts';
 import type { SafetyFinding } from '../types.ts';
-import { DANGEROUS_CHANGES } from './data/limits.ts';
+import { checkChange } from './changes.ts';
 import { checkEarlyWarning } from './early-warning.ts';
-import { criticalResult } from './finding.ts';
+import { criticalResult, labelOf } from './finding.ts';
 import { limitsFor } from './limits.ts';
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
-/** Not that of eGFR or pH. */
-const FIRST_LETTER = /^[a-z](?![A-Z])/;
 const LOWEST_OXYGEN_TARGET = 88;
-
-const CHANGES = cellsOf(DANGEROUS_CHANGES).map(([test, ratio, level, why]) => ({
-  test: test!,
-  ratio: parseLimit(ratio!),
-  level: parseLimit(level!),
-  why: why!,
-}));
-
-/** The record's last value of the same test in the past year, and how today's compares with it. */
-function lastRecorded({ test, values }: Reading, { context }: Signs) {
-  const fact = context.facts.findLast(
-    (each): each is Dated<ResultFact> =>
-      each.kind === 'result' &&
-      !each.earlier &&
-      !each.restated &&
-      each.date < context.today &&
-      testOf(each.id) === test,
-  );
-  if (!fact) return undefined;
-  const ageMs = Date.parse(context.today) - Date.parse(fact.date);
-  const [value] = inStandardUnit(test, fact.value, fact.unit);
-  if (!value || !(ageMs <= YEAR_MS)) return undefined;
-  return { fact, ratio: values[0]! / value };
-}
 
 function isExpected(reading: Reading, excuse: string, signs: Signs): boolean {
   if (excuse === 'low oxygen expected')
@@ -54,9 +17,6 @@ function isExpected(reading: Reading, excuse: string, signs: Signs): boolean {
     ? reading.isUsual
     : signs.evidenceOf(excuse) !== undefined;
 }
-
-const labelOf = ({ fact }: Reading) =>
-  `${conceptOf(fact.id)!.name.replace(FIRST_LETTER, (letter) => letter.toUpperCase())} ${fact.display}`;
 
 function checkLimits(reading: Reading, signs: Signs): SafetyFinding[] {
   const row = limitsFor(reading.test, signs.age);
@@ -84,29 +44,6 @@ function checkLimits(reading: Reading, signs: Signs): SafetyFinding[] {
       escalate: false,
       reason: `${labelOf(reading)} is very ${direction}, but seems to be expected for this patient.`,
     },
-  ];
-}
-
-function checkChange(reading: Reading, signs: Signs): SafetyFinding[] {
-  const change = CHANGES.find(({ test }) => test === reading.test);
-  if (!change || reading.isUsual || !isPast(reading, change.level)) return [];
-  const last = lastRecorded(reading, signs);
-  if (
-    !last ||
-    !change.ratio.holds(last.ratio) ||
-    signs.evidenceOf('on dialysis')
-  )
-    return [];
-  const [direction, moved] = change.ratio.isLow
-    ? ['low', 'fallen']
-    : ['high', 'risen'];
-  return [
-    criticalResult({
-      rule: `${reading.test}:${direction}`,
-      reason: `${labelOf(reading)} has ${moved} from ${last.fact.display} on ${last.fact.date}. ${change.why}`,
-      readings: [reading],
-      facts: [last.fact],
-    }),
   ];
 }
 

@@ -12,6 +12,7 @@ export type Evidence = { spans: Span[]; facts: DatedFact[] };
 type Background = { days: number; conditions: string[]; drugs: string[] };
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const MENTION_DAYS = 180;
 const TAKING = new Set(['started', 'taking', 'changed', 'restarted', 'given']);
 const HAD = new Set(['active', 'past', 'resolved']);
 
@@ -79,7 +80,19 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
       (each.status === 'current' ||
         isWithin(each.since, days === Infinity ? 30 : days)),
   );
-  return [problem, medicine?.sources[0]].filter((fact) => fact !== undefined);
+  // "Mechanical valve, warfarin" never says that the drug is taken, and nothing says otherwise.
+  const mention = medicines.some((each) => isAmong(each, drugs))
+    ? undefined
+    : facts.findLast(
+        (fact) =>
+          fact.kind === 'medicine' &&
+          fact.action === 'mentioned' &&
+          isAmong(fact, drugs) &&
+          isWithin(fact.date, MENTION_DAYS),
+      );
+  return [problem, medicine?.sources[0] ?? mention].filter(
+    (fact) => fact !== undefined,
+  );
 }
 
 export function findBackground(note: Note, background: Background): Evidence {

@@ -18,6 +18,8 @@ export const DEFINITIONS = new Map([
 
 const LONGEST_GAP = 3;
 const FARTHEST_LINK = 30;
+/** "32F, 35 weeks" still opens with the weeks. */
+const OPENING = 2;
 
 const whole = (start: number, end: number): Match => ({
   start,
@@ -94,8 +96,10 @@ export function createFinder(text: string, terms: Term[]) {
     return matches;
   }
 
-  function matchWording({ first, linked }: Wording): Match[] {
-    let matches = matchSlots(first);
+  function matchWording({ opensText, first, linked }: Wording): Match[] {
+    let matches = matchSlots(first).filter(
+      ({ start }) => !opensText || start <= OPENING,
+    );
     for (const { link, slots } of linked) {
       if (matches.length === 0) break;
       const others = inOrder(matchSlots(slots));

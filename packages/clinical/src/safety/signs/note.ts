@@ -18,6 +18,7 @@ export type Note = {
   find: (name: string) => Match[];
   /** Matches of a sign in the sentence of another match. */
   findBeside: (name: string, match: Span) => Match[];
+  sharesPhrase: (a: Span, b: Span) => boolean;
   assertionOf: (match: Match) => Assertion;
   /** From terms to characters. */
   spanOf: (match: Span) => Span;
@@ -62,6 +63,7 @@ export function readNote(text: string, context: SafetyContext): Note {
       find(name).filter(
         (other) => terms[other.start]!.sentence === terms[start]!.sentence,
       ),
+    sharesPhrase: (a, b) => terms[a.start]!.phrase === terms[b.start]!.phrase,
     assertionOf,
     spanOf,
     matchAt: (span) => matchAt(terms, span),

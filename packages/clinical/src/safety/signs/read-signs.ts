@@ -20,11 +20,14 @@ export type Signs = Note & {
   evidenceOf: (name: string, tense?: Tense) => Evidence | undefined;
 };
 
-export const MEASURED = cellsOf(MEASURED_SIGNS).map(([name, test, limit]) => ({
-  name: name!,
-  test: test!,
-  limit: parseLimit(limit!),
-}));
+export const MEASURED = cellsOf(MEASURED_SIGNS).map(
+  ([name, test, limit, fromAge = 0]) => ({
+    name: name!,
+    test: test!,
+    limit: parseLimit(limit!),
+    fromAge: Number(fromAge),
+  }),
+);
 
 const STANDS = {
   present: isPresent,
@@ -44,11 +47,12 @@ export function readSigns(text: string, context: SafetyContext): Signs {
     const worded = note
       .find(name)
       .filter((match) => STANDS[tense](note, match, name));
-    const measured = MEASURED.filter((sign) => sign.name === name).flatMap(
-      ({ test, limit }) =>
-        readings.filter(
-          (each) => each.test === test && !each.isUsual && isPast(each, limit),
-        ),
+    const measured = MEASURED.filter(
+      (sign) => sign.name === name && (note.age ?? Infinity) >= sign.fromAge,
+    ).flatMap(({ test, limit }) =>
+      readings.filter(
+        (each) => each.test === test && !each.isUsual && isPast(each, limit),
+      ),
     );
     return {
       spans: [...worded.map(note.spanOf), ...measured.map(spanOfReading)],

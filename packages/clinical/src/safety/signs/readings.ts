@@ -2,8 +2,8 @@ import type { ResultFact } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
 import { conceptOf, isA } from '../../vocabulary/index.ts';
 import type { Note } from './note.ts';
-import type { Match } from './proximity.ts';
-import { isAffirmed, isRecent } from './standing.ts';
+import { distance, type Match } from './proximity.ts';
+import { isAffirmed } from './standing.ts';
 import type { Limit } from './table.ts';
 import { hasUnits, inStandardUnit } from './units.ts';
 
@@ -35,37 +35,53 @@ function isOld({ earlier, statedDate }: ResultFact, today: string): boolean {
   return !isThisPeriod && Date.parse(today) - Date.parse(statedDate) > FRESH_MS;
 }
 
-function isQualified(note: Note, cue: string, match: Match): boolean {
-  const phraseOf = (at: number) => note.terms[at]!.phrase;
-  return note
-    .findBeside(cue, match)
-    .some(
-      ({ start, end }) =>
-        start < match.end &&
-        match.start - end <= LONGEST_QUALIFIER &&
-        phraseOf(start) === phraseOf(match.start),
-    );
+/** A fetal heart rate, a target or a urine pH is no reading of the patient's own blood or vital signs. */
+function isAnotherMeasure(note: Note, test: string, match: Match): boolean {
+  const cues = (name: string) => note.findBeside(name, match);
+  const qualifies = (cue: Span) =>
+    cue.start < match.end &&
+    match.start - cue.end <= LONGEST_QUALIFIER &&
+    note.sharesPhrase(cue, match);
+  return (
+    [...cues('another sample'), ...cues('a limit')].some(qualifies) ||
+    cues('provoked value').length > 0 ||
+    (!isA(test, 'vital signs') &&
+      cues('another fluid').some((cue) => cue.start <= match.start))
+  );
+}
+
+function isCurrent(note: Note, fact: ResultFact, match: Match): boolean {
+  const isAttached = (cue: Span) =>
+    note.sharesPhrase(cue, match) && distance(cue, match) <= LONGEST_QUALIFIER;
+  return (
+    !isOld(fact, note.context.today) &&
+    isAffirmed(note, match) &&
+    !note.assertionOf(match).historical &&
+    !note.findBeside('told as past', match).some(isAttached)
+  );
+}
+
+/** "eGFR 13, stable" is usual; "stable until now, today 13" is not. */
+function isCalledUsual(note: Note, match: Match): boolean {
+  const isChanged = note.findBeside('unlike before', match).length > 0;
+  return (
+    !isChanged &&
+    note
+      .findBeside('usual for the patient', match)
+      .some((cue) => isAffirmed(note, cue))
+  );
 }
 
 function readingsIn(note: Note, fact: ResultFact): Reading[] {
   const test = testOf(fact.id);
   const match = note.matchAt(fact);
-  if (!test || isOld(fact, note.context.today) || !isRecent(note, match))
-    return [];
   if (
-    ['another sample', 'a limit'].some((cue) => isQualified(note, cue, match))
+    !test ||
+    !isCurrent(note, fact, match) ||
+    isAnotherMeasure(note, test, match)
   )
     return [];
-  if (
-    note
-      .findBeside('another fluid', match)
-      .some((cue) => cue.start <= match.start) &&
-    !isA(test, 'vital signs')
-  )
-    return [];
-  const isUsual = note
-    .findBeside('usual for the patient', match)
-    .some((cue) => isRecent(note, cue));
+  const isUsual = isCalledUsual(note, match);
   const measured: [string, number | undefined][] = [
     [test, fact.value],
     ['diastolic blood pressure', fact.diastolic],

@@ -25,16 +25,25 @@ export function isAffirmed(note: Note, match: Match): boolean {
 /** "Admitted last month with chest pain" tells of something dealt with; "…, now breathless" does not. */
 function isToldAsPast(note: Note, match: Span): boolean {
   const present = note.findBeside('told as present', match);
-  const phraseOf = ({ start }: Span) => note.terms[start]!.phrase;
-  return note.findBeside('told as past', match).some((past) => {
-    if (overlaps(past, match)) return false;
-    if (past.start < match.start)
-      return !present.some((now) => now.start >= past.end);
-    return (
-      phraseOf(past) === phraseOf(match) &&
-      !present.some((now) => now.start < past.start)
+  const reasons = note
+    .findBeside('reason for review', match)
+    .filter(
+      (cue) =>
+        cue.end <= match.start &&
+        match.start - cue.end <= BESIDE + 1 &&
+        note.sharesPhrase(cue, match),
     );
-  });
+  return [...reasons, ...note.findBeside('told as past', match)].some(
+    (past) => {
+      if (overlaps(past, match)) return false;
+      if (past.start < match.start)
+        return !present.some((now) => now.start >= past.end);
+      return (
+        note.sharesPhrase(past, match) &&
+        !present.some((now) => now.start < past.start)
+      );
+    },
+  );
 }
 
 /** Part of what is happening now, even if it has since eased. */

@@ -11,6 +11,7 @@ export type Slot = { choices: Choice[]; afterGap: boolean };
 export type Link = '~' | '~~' | '@';
 
 export type Wording = {
+  opensText: boolean;
   first: Slot[];
   linked: { link: Link; slots: Slot[] }[];
 };
@@ -52,11 +53,15 @@ function parseSlots(source: string): Slot[] {
 }
 
 function parseWording(source: string): Wording {
-  const [first, ...rest] = source.split(LINK);
+  const [first, ...rest] = source.replace(/^\^/, '').split(LINK);
   const linked: Wording['linked'] = [];
   for (let i = 0; i < rest.length; i += 2)
     linked.push({ link: rest[i] as Link, slots: parseSlots(rest[i + 1]!) });
-  return { first: parseSlots(first!), linked };
+  return {
+    opensText: source.startsWith('^'),
+    first: parseSlots(first!),
+    linked,
+  };
 }
 
 /** Reads rows of `name: wording | wording | -exception`. Rows with the same name add up. */

@@ -30,4 +30,17 @@ serotonin syndrome, serotonin toxicity
 thyroid storm, thyrotoxic crisis
 cauda equina syndrome, CES
 upper gastrointestinal bleeding, ugib, upper gi bleed
+# test
+glucose, sugar #, sugars #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads #
+magnesium, mag #
+troponin, trop t, trop i
+lithium level, Li #, li level
+digoxin level, dig level
+vancomycin level, vanc trough, vanc level, vancomycin trough
+paracetamol level, apap level
+heart rate, tachy at #, tachy to #, tachycardic at #, tachycardic to #, brady to #, bradycardic at #, bradycardic to #
+respiratory rate, breathing at #, tachypnoeic at #, tachypnoeic to #
+oxygen saturation, satting #, saturating #, saturating at #, desaturated to #, desaturating to #, desat to #, desats to #, O2 #
+temperature, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, spiked to #, spiking to #
+fever, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #
 `;

@@ -98,6 +98,7 @@ Unexplained weight loss [caution]
 Bone pain at night [caution]
   Pain that wakes the patient, with weight loss, may come from a tumour.
   when: night pain + weight loss + without dieting
+  when: night pain + (suspicious lump, known cancer)
 
 White pupil in a child [urgent]
   A white pupil may be a tumour of the eye.

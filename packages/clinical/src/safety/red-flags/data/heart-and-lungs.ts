@@ -131,6 +131,7 @@ Shock [urgent]
   named: circulatory shock
   when: low blood pressure + poor circulation
   when: low blood pressure + fast pulse + (faintness, collapse, confusion, drowsiness, pallor, any bleeding) + age 12+
+  when: unrecordable blood pressure
 
 Anaphylaxis [urgent]
   An allergic reaction that affects breathing or circulation needs adrenaline now.
@@ -182,6 +183,7 @@ Severe flare of lung disease [urgent]
   Drowsiness or fast breathing in lung disease may mean that carbon dioxide is building up.
   when: known lung disease + (breathlessness, wheeze, cough, liver flap) + (drowsiness, new confusion, very fast breathing)
   when: known lung disease + breathless at rest + (worsening, reliever not working)
+  when: known lung disease + drowsiness + (headache, liver flap)
 
 Pneumothorax [urgent]
   Sudden chest pain with quiet breath sounds on one side may be a collapsed lung.

@@ -8,6 +8,7 @@ Head injury with danger signs [urgent]
   when: head injury + (repeated vomiting, drowsiness, confusion, seizure, unequal pupils, skull fracture sign, one-sided weakness, severe headache, speech disturbance)
   when: head injury + (collapse, memory gap) + (vomiting, new headache, high-energy injury, age 65+)
   when: injury + skull fracture sign
+  when: high-energy injury + (memory gap, repeated vomiting, drowsiness)
 
 Slow bleed after a head injury [urgent]
   Growing confusion or headache in the weeks after a fall may be a subdural bleed.

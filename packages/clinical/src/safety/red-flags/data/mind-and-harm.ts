@@ -3,6 +3,7 @@ Risk of suicide [urgent]
   Suicidal intent, a plan or preparations need a decision on safety today.
   when: (active suicidal thoughts, suicide plan, suicide attempt)
   when: suicidal thoughts + (means or preparations, psychotic symptoms, recent birth)
+  when: hopelessness + means or preparations
 
 Suicidal thoughts [caution]
   Thoughts of suicide are recorded with nothing to show that intent and plans were ruled out.
@@ -28,6 +29,7 @@ Acute psychosis or mania [urgent]
   when: new psychosis
   when: psychotic symptoms + (not eating or drinking, agitation, reckless or sleepless)
   when: mania + reckless or sleepless
+  when: psychotic symptoms + mania
 
 Eating disorder with physical risk [urgent]
   These signs mean a risk of cardiac arrest.

@@ -109,6 +109,7 @@ Guillain-Barré syndrome [urgent]
   named: guillain-barre syndrome
   when: ascending weakness + (limb weakness, absent reflexes)
   when: weakness of both legs + absent reflexes
+  when: numb or weak limbs + absent reflexes + worsening + without known diabetes
 
 Myasthenic crisis [urgent]
   Trouble breathing or swallowing in myasthenia can turn into respiratory failure.

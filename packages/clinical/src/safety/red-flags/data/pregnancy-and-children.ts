@@ -23,7 +23,7 @@ Bleeding in later pregnancy [urgent]
 
 Reduced fetal movements [urgent]
   A baby who moves less needs checking today.
-  when: fewer baby movements
+  when: fewer baby movements + without back to normal
 
 Preterm labour or broken waters [urgent]
   Labour or leaking fluid before 37 weeks needs the maternity unit now.

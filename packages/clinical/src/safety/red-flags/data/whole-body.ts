@@ -87,7 +87,8 @@ Diabetic ketoacidosis [urgent]
   when: raised ketones + (high glucose, known diabetes, thirst and passing much urine)
   when: (high glucose, thirst and passing much urine) + vomiting + (abdominal pain, fast breathing, drowsiness, known diabetes)
   when: (high glucose, thirst and passing much urine) + fast breathing
-  when: type 1 diabetes or insulin + vomiting + (abdominal pain, fast breathing, drowsiness, missed doses, repeated vomiting)
+  when: type 1 diabetes or insulin + 2 of (vomiting, abdominal pain, fast breathing, drowsiness, missed doses)
+  when: type 1 diabetes or insulin + repeated vomiting
   when: (high glucose, thirst and passing much urine) + weight loss + (vomiting, drowsiness)
 
 Ketoacidosis on an SGLT2 inhibitor [urgent]

@@ -17,6 +17,7 @@ creatinine | | >= 354 | The kidneys are failing. | usual, on dialysis
 urea | | >= 35 | The kidneys are failing. | usual, on dialysis
 egfr | < 15 | | The kidneys are failing. | usual, on dialysis
 haemoglobin | <= 72 | | A transfusion may be needed. | usual
+haematocrit | <= 20 | | A transfusion may be needed. | usual
 white cell count | <= 1.2 | >= 35 | This may be marrow failure, leukaemia or overwhelming infection. | usual
 neutrophils | <= 0.5 | | Any infection could be fatal. |
 platelets | <= 30 | >= 1000 | There is a risk of serious bleeding or clots. | usual

@@ -11,9 +11,9 @@ Murphy's sign: murphy/murphys ~ positive
 rigid abdomen: peritonism/peritonitic/peritoneal-signs/board-like/rebound-tenderness/involuntary-guarding/percussion-tenderness | rigid/rigidity/rock-hard/hard-as-board @ $abdomen | guarding ~ rebound | free air/gas ~ diaphragm/abdomen/intraperitoneal | pneumoperitoneum | air/gas under diaphragm
 guarding: guarding/guarded!/rebound | -prognosis .. guarded! | -guarded prognosis
 distended abdomen: distended/distension/distention/swollen/tympanitic/tympanic @ $abdomen | tinkling | blown-up/bloated/drum/tight/huge @ $abdomen | distended | -distended bladder/neck/veins/jugular | -bladder/veins .. distended
-no stool or wind: obstipation/absolute-constipation | $not .. flatus/wind/gas | $not .. opened/open/opening bowels | bowels not open/opened | absent/no bowel-sounds | stoma .. $not .. working/output | not-even/nor/or wind/gas/flatus ~~ $not/nothing | nothing .. passed/passing ~ below/rectum/days | no bowel-movement/stool/BM ~ days
+no stool or wind: obstipation/absolute-constipation | $not .. flatus/wind/gas | $not .. opened/open/opening bowels | bowels not open/opened | absent/no bowel-sounds | stoma .. $not .. working/output | not-even/nor/or wind/gas/flatus ~~ $not/nothing | nothing .. passed/passing ~ below/rectum/days | no bowel-movement/stool/BM ~ days | bowels not moved/moving/worked | BNO
 green or faecal vomit: $vomit ~ bilious/green/bile-stained/faeculent/feculent/faecal | $vomit .. brown/foul/foul-smelling | $vomit ~ bright-green/dark-green
-trapped hernia: hernia/groin-lump/bulge/lump-in-groin ~ irreducible/incarcerated/strangulated/non-reducible/not-reducible/cannot-reduce/not-go-back/cannot-push/no-longer-reduce/no-longer-reducible/no-longer-goes/stuck
+trapped hernia: hernia/groin-lump/bulge/lump-in-groin ~ irreducible/incarcerated/strangulated/non-reducible/not-reducible/cannot-reduce/not-go-back/cannot-push/no-longer-reduce/no-longer-reducible/no-longer-goes/stuck | tender/hard/painful/tense .. lump/swelling/hernia ~ groin/femoral/inguinal/umbilical/umbilicus ~~ $vomit
 any pain: $pain
 vomiting blood: haematemesis/coffee-ground/coffee-grounds | $vomit .. $blood | $blood ~ in .. vomit/vomitus/emesis | bloody $vomit | brought-up/bringing-up/threw-up/thrown-up/vomited/vomiting ~ blood
 black stool: melaena | tarry/tar-like/like-tar ~ $stool | black ~ $stool ~ sticky/offensive/foul/smelly
@@ -30,7 +30,7 @@ positive stool blood test: FIT/qfit/fobt/cologuard/faecal-occult/faecal-immunoch
 abdominal mass: $lump @ $abdomen/rectal/rectum/ovarian/pancreatic/pancreas/liver/renal/kidney
 lasting bloating: bloating/bloated/distension/abdominal-girth ~ $lasting/$worse | bloating/bloated ~ every-day/daily/constant/constantly/all-time
 painless jaundice: painless ~ <jaundice>
-liver flap: asterixis/liver-flap/flapping-tremor | flap ~~ cirrhosis/cirrhotic/liver/jaundice/jaundiced
+liver flap: asterixis/liver-flap/flapping-tremor | flap ~~ cirrhosis/cirrhotic/liver/jaundice/jaundiced | hands flapping | flapping hands
 ascites: ascites/ascitic/shifting-dullness
 flank pain: $pain/colic @ $flank | renal-colic/ureteric-colic | loin-to-groin
 kidney stone: kidney/renal/ureteric/ureteral/obstructing stone/stones/calculus/colic | hydronephrosis/loin-to-groin/nephrolithiasis
@@ -50,9 +50,9 @@ long erection: priapism | erection ~ 3+ hours/hrs/h | erection ~~ $pain ~~ since
 trapped foreskin: paraphimosis | foreskin ~ stuck/trapped
 hard prostate: hard/craggy/nodular/irregular/nodule/malignant @ prostate
 vaginal bleeding: pv-bleed/pv-bleeding/pvb/spotting!/pv-loss/pv-spotting | $blood ~ vaginal/vagina/vaginally/PV/pad/pads/down-below | brown .. discharge
-any bleeding: bleeding/bleed/bled | <vaginal bleeding> | -gums/nose .. bleeding | -bleeding gums
+any bleeding: bleeding/bleed/bled | <vaginal bleeding> | -gums/nose .. bleeding | -bleeding gums | pool/gush/trickle/loss/losing/passing/passed .. blood/clots
 heavy vaginal bleeding: soaking/soaked/soaks/saturating/changing/through/filling .. pad/pads/tampon/tampons/towel ~ hour/hourly/minutes/hours | $heavy/large-clots ~ <vaginal bleeding>/lochia | clots ~ golf/fist/egg/large/plum
-bleeding after the menopause: pmb | postmenopausal/post-menopausal ~ bleeding/bleed/spotting! | bleeding/spotting!/bleed ~ after/since .. menopause
+bleeding after the menopause: pmb | postmenopausal/post-menopausal ~ bleeding/bleed/spotting! | bleeding/spotting!/bleed ~ after/since .. menopause | bleed/bleeding/spotting/period ~~ first .. 2-40 years | bleed/bleeding/spotting ~~ 2-40 years .. since/after .. period/periods/lmp
 years since the menopause: postmenopausal/post-menopausal | menopause/last-period/lmp/periods-stopped/periods-ended/no-periods ~ years/aged/age | menopause/last-period/lmp/periods-stopped/periods-ended/periods-finished .. at/aged/age 40-60 | menopause/last-period/lmp .. 1990-2100
 bleeding after sex: postcoital/post-coital ~ bleeding/bleed | bleeding/bleeds after sex/intercourse
 abnormal cervix: cervix/cervical ~ friable/ulcerated/craggy/suspicious/fungating/irregular-mass
@@ -60,11 +60,11 @@ late period: amenorrhoea | missed/late/overdue ~ period/periods/menses | lmp/las
 pregnancy not confirmed: pregnancy-test/hcg/upt/bhcg ~ negative/neg | not pregnant
 pregnancy in the womb: intrauterine-pregnancy/iup/viable-intrauterine/intrauterine-gestation
 shoulder-tip pain: shoulder-tip/tip-of-shoulder
-second half of pregnancy: 20-42 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-42 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-42 weeks/wks | 5-9 months pregnant | third-trimester | 20-41 0-6 weeks/wks/40 | 20-42 weeks/wks ~~ fetal/baby/midwife/antenatal/sfh/fm/fundal/bump/placenta/contractions/tightenings/waters | -vision/acuity/va/od/os/born/ex ~ 20-42 40 | -born/ex/prem/premature .. 20-42 weeks | -20-42 weeks old/ago | 20-42 weeks/wks ~~ kicks/kick/movements
-before 37 weeks: 20-36 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-36 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-36 weeks/wks | 5-8 months pregnant | preterm | 20-36 0-6 weeks/wks/40 | 20-36 weeks/wks ~~ fetal/baby/midwife/antenatal/sfh/fm/contractions/tightenings/waters
+second half of pregnancy: 20-42 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-42 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-42 weeks/wks | 5-9 months pregnant | third-trimester | 20-41 0-6 weeks/wks/40 | 20-42 weeks/wks ~~ fetal/baby/midwife/antenatal/sfh/fm/fundal/bump/placenta/contractions/tightenings/waters | -vision/acuity/va/od/os/born/ex ~ 20-42 40 | -born/ex/prem/premature .. 20-42 weeks | -20-42 weeks old/ago | 20-42 weeks/wks ~~ kicks/kick/movements | ^20-42 weeks/wks | -20-42 weeks/wks of/history/after/post/since
+before 37 weeks: 20-36 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-36 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-36 weeks/wks | 5-8 months pregnant | preterm | 20-36 0-6 weeks/wks/40 | 20-36 weeks/wks ~~ fetal/baby/midwife/antenatal/sfh/fm/contractions/tightenings/waters | ^20-36 weeks/wks | -20-36 weeks/wks old/ago/of/history/after/post/since
 protein in urine: proteinuria | protein ~ urine/dipstick/dip/urinalysis | 1-4 protein | protein 1-4
 swollen face or hands: $swollen @ face/facial/hands/fingers
-fewer baby movements: rfm | reduced/decreased/fewer/less/absent/no .. fetal-movement/fetal-movements/baby-movements/kicks/fm | baby/fetus .. $not .. moving/moved/move/kicking/kicked | $not .. baby/fetus move/moving/kick/kicking | baby/fetus .. moving/moved/kicking/active .. less | baby .. less-active/quieter | fetal-movements/fetal-movement/baby-movements/kicks .. reduced/decreased/less/absent/stopped/slowed | no fetal-heart/fetal-heartbeat | -no .. concerns/change/reduction/reduced/decreased .. fetal-movements/movements | only/just/hardly/barely/few/fewer .. kicks/kick/kicked | rfms/dfm | movements ~ reduced/less/slowed/stopped/quieter/fewer ~~ weeks/wks/40/pregnant/baby
+fewer baby movements: rfm | reduced/decreased/fewer/less/absent/no .. fetal-movement/fetal-movements/baby-movements/kicks/fm | baby/fetus .. $not .. moving/moved/move/kicking/kicked | $not .. baby/fetus move/moving/kick/kicking | baby/fetus .. moving/moved/kicking/active .. less | baby .. less-active/quieter | fetal-movements/fetal-movement/baby-movements/kicks .. reduced/decreased/less/absent/stopped/slowed | no fetal-heart/fetal-heartbeat | -no .. concerns/change/reduction/reduced/decreased .. fetal-movements/movements | only/just/hardly/barely/few/fewer .. kicks/kick/kicked | rfms/dfm | movements ~ reduced/less/slowed/stopped/quieter/fewer ~~ weeks/wks/40/pregnant/baby | $not .. find/hear/heard/detect/locate .. fetal-heart/fh/heartbeat | no movements/kicks .. since/for/today
 contractions: contractions/tightenings/contracting/in-labour | -braxton-hicks contractions/tightenings | -ventricular/atrial/muscle contractions
 waters broken: pprom/srom/ruptured-membranes/rupture-of-membranes | waters/water .. broke/broken/gone/went | gush/leaking/leak/trickle .. fluid/liquor/water
 cord visible: cord ~ prolapse/prolapsed/protruding/hanging/vagina/introitus
@@ -75,7 +75,7 @@ breast lump: $lump @ breast
 suspicious breast lump: <breast lump> ~ $suspicious
 breast skin or nipple change: peau-d-orange/orange-peel | dimpling/tethering/puckering/dimpled/puckered ~ skin/breast | nipple ~ retraction/retracted/inversion/bloody/bloodstained/blood-stained/pulled-in/newly-inverted
 harmless lump: fibroadenoma/cyst/lipoma/abscess/mastitis/benign/reactive/fibrocystic/ganglion/hernia/galactocele/fibroid/fibroids/stool/faecal
-suspicious lump: $lump/node/nodes/lymphadenopathy/gland ~ $suspicious
+suspicious lump: $lump/node/nodes/lymphadenopathy/gland ~ $suspicious | firm/hard/bony swelling ~~ getting-bigger/growing/enlarging
 neck lump: $lump @ $neck | supraclavicular/virchow/virchows ~ node/nodes/lymphadenopathy | $lump/node/nodes ~ collarbone/clavicle/cervical
 lasting neck lump: <neck lump> ~ $lasting/$suspicious/supraclavicular
 suspicious finding: suspicious/concerning/worrying/worrisome/suggestive/suspected/likely/probable/possible/consistent-with .. malignancy/cancer/carcinoma/metastases/metastasis/metastatic/neoplasm/lymphoma/leukaemia/myeloma/melanoma/sarcoma/malignant | spiculated/bi-rads-5/birads-5/bi-rads-4/pi-rads-5/pi-rads-4/lytic-lesions/blast-cells/blasts! | new/hilar/lung/pulmonary/lobe/pancreatic/brain/mediastinal mass | space-occupying lesion

@@ -32,7 +32,7 @@ heart risk | always | ischaemic heart disease, myocardial infarction, diabetes, 
 known heart disease | always | heart failure, cardiomyopathy, aortic stenosis, myocardial infarction, long qt syndrome |
 known atrial fibrillation | always | atrial fibrillation |
 known aneurysm | always | aortic aneurysm, marfan syndrome |
-heart valve or injecting | always | valve replacement, injects drugs |
+heart valve or injecting | always | valve replacement, mechanical heart valve, injects drugs |
 injects drugs or immunosuppressed | always | injects drugs, immunosuppressed | immunosuppressant
 artificial joint | always | joint replacement |
 known asthma | always | asthma |

@@ -32,10 +32,10 @@ eczema: eczema/atopic-dermatitis
 foot ulcer: ulcer/wound/sore!/ulceration @ foot/toe/heel/forefoot/hallux/metatarsal/plantar/sole
 spreading infection: spreading/tracking/ascending ~ $red/cellulitis/infection | pus/purulent/foul/malodorous/lymphangitis/red-streaks | probes/probing/probe .. bone | exposed/visible bone
 hot swollen foot: $hot @ foot/midfoot ~~ $swollen
-head injury: $hit @ $head | head-injury/head-strike/headstrike/concussion | hit/struck/banged/bumped/knocked .. head | $hit .. back/side/top/front of head | hit/struck/banged/bumped/knocked/cracked/smacked/whacked .. head/forehead | -like/as-if/as-though ~ hit/struck/smacked/kicked/whacked
+head injury: $hit @ $head | head-injury/head-strike/headstrike/concussion | hit/struck/banged/bumped/knocked .. head | $hit .. back/side/top/front of head | hit/struck/banged/bumped/knocked/cracked/smacked/whacked .. head/forehead | -like/as-if/as-though ~ hit/struck/smacked/kicked/whacked | no-helmet/without-helmet/helmet-cracked/cracked-helmet
 memory gap: amnesia/amnesic | $not remember/recall/memory/recollection
-skull fracture sign: battle-sign/battles-sign/panda-eyes/raccoon-eyes/haemotympanum/csf-leak/csf-rhinorrhoea/csf-otorrhoea/depressed-skull/boggy-swelling | clear .. fluid ~ ear/nose | bruising behind .. ear
-high-energy injury: high-speed/rollover/ejected/run-over/thrown-from/crushed-by/trapped-under/pinned! | hit/struck/knocked .. by .. car/van/bus/truck/lorry/vehicle | fell/fall/fallen .. roof/scaffolding/scaffold/balcony/ladder/horse/window/flight-of-stairs | fell/fall/fallen .. 2-50 metres/meters | fell/fall/fallen .. 8-99 feet/ft | dived/diving .. shallow | came-off/thrown-off/knocked-off .. motorbike/motorcycle/bike/horse/scooter/quad | head-on/t-boned/airbags/airbag/car-crash/car-accident | fell/fall/fallen down .. stairs/steps
+skull fracture sign: battle-sign/battles-sign/panda-eyes/raccoon-eyes/haemotympanum/csf-leak/csf-rhinorrhoea/csf-otorrhoea/depressed-skull/boggy-swelling | clear .. fluid ~ ear/nose | bruising behind .. ear | fluid ~ dripping/leaking/running/draining ~ nose/ear
+high-energy injury: high-speed/rollover/ejected/run-over/thrown-from/crushed-by/trapped-under/pinned! | hit/struck/knocked .. by .. car/van/bus/truck/lorry/vehicle | fell/fall/fallen .. roof/scaffolding/scaffold/balcony/ladder/horse/window/flight-of-stairs | fell/fall/fallen .. 2-50 metres/meters | fell/fall/fallen .. 8-99 feet/ft | dived/diving .. shallow | came-off/thrown-off/knocked-off .. motorbike/motorcycle/bike/horse/scooter/quad | head-on/t-boned/airbags/airbag/car-crash/car-accident | fell/fall/fallen down .. stairs/steps | knocked off .. bike/bicycle
 tender neck bones: midline/spinous/bony ~ $neck ~ tender/tenderness/pain
 numb or weak limbs: $numb/$weak @ $limb
 penetrating wound: stabbed!/stab-wound/stab-wounds/gunshot/impaled/knife-wound/gsw | shot/penetrating .. $chest/$abdomen/$neck/$head
@@ -43,7 +43,7 @@ bone through the skin: open/compound .. fracture | bone .. protruding/sticking-o
 shortened rotated leg: shortened/shortening/shorter/short ~ externally-rotated/external-rotation/turned-out/rotated | leg ~ short/shortened/shorter ~ outwards/outward/rotated/out
 hip pain: $pain @ hip/groin
 deformed limb: deformity/deformed/angulated/dislocated/dislocation
-pain on stretching: $pain ~ passive-stretch/passive-stretching/passive-extension/passive-dorsiflexion/passively/passive-toe/passive-finger
+pain on stretching: $pain ~ passive-stretch/passive-stretching/passive-extension/passive-dorsiflexion/passively/passive-toe/passive-finger | $pain/screams/screaming ~ when/on .. straighten/straightened/stretch/stretched/extend/extended/moved .. fingers/toes/them
 tense limb: tense/woody/rock-hard/tight @ calf/forearm/compartment/compartments/leg/shin
 fracture or cast: fracture/fractured/cast/plaster/crush/crushed/broken/broke
 severed part: amputated/severed!/degloving/degloved/cut-off ~ finger/thumb/hand/toe/arm/fingertip/saw | traumatic amputation

@@ -7,9 +7,9 @@ sudden chest pain: <chest pain> ~ sudden/suddenly/abrupt/abruptly
 chest pain at rest: <chest pain>/angina ~ at-rest/resting/while-sitting/watching-tv/woke/woken/waking/minimal-exertion/less-exertion/less-effort | rest pain/angina ~~ chest/angina
 long-lasting chest pain: <chest pain> ~ 15+ minutes/min/mins | <chest pain> ~ hour/ongoing/still-present
 chest pain on effort: <chest pain> ~ exertion/exertional/walking/stairs/uphill/hills/climbing/effort/exercise
-worsening angina: angina/<chest pain on effort> ~ $worse/crescendo/more-frequent/more-often/new-onset/unstable | angina ~ at-night/at-rest/now-coming/now-on/now-with/minimal/less
+worsening angina: angina/<chest pain on effort> ~ $worse/crescendo/more-frequent/more-often/new-onset/unstable | angina ~ at-night/at-rest/now-coming/now-on/now-with/minimal/less | <chest pain on effort> ~~ new/easier/shorter/less-distance/more-easily/sitting/at-night
 no relief from nitrate: $not/despite/unrelieved/unresponsive .. gtn/nitroglycerin/nitro/nitrate/glyceryl ~~ $pain/$pressure/relief/relieved/helped | gtn/nitroglycerin/nitro ~ $not help/helped/helping/work/working/relieve/relief/effect/ease
-spread to arm or jaw: radiating/radiates/radiation/spreading/going/goes/travelling/moving/shooting/into/down .. arm/arms/jaw/shoulders/left-shoulder/neck | $pain/heavy/heaviness @ jaw | $pain/heavy/heaviness ~ left-arm | $pain/heavy/heaviness ~ both-arms
+spread to arm or jaw: radiating/radiates/radiation/spreading/going/goes/travelling/moving/shooting/into/down .. arm/arms/jaw/shoulders/left-shoulder/neck | $pain/heavy/heaviness @ jaw | $pain/heavy/heaviness ~ left-arm | $pain/heavy/heaviness ~ both-arms | ache/aching/heavy/heaviness/tight ~ throat ~~ shoulders/arm/arms/jaw
 upper abdominal discomfort: epigastric/indigestion/heartburn
 chest wall pain: costochondritis/musculoskeletal/msk/muscular/reproducible/reproduced/pulled-muscle/muscle-strain/chest-wall-pain/chest-wall-tenderness/chest-wall-strain/non-cardiac/noncardiac/tietze
 harmless cause of chest pain: <chest wall pain> | panic-attack/panic-attacks/panic-disorder/stable-angina/gord/gerd/reflux
@@ -18,7 +18,7 @@ pain through to the back: radiating/radiates/going/goes/through/spreading/boring
 unequal pulses: unequal/asymmetric/difference/differential/discrepancy/differs ~ pulses/arms/bp/blood-pressure | radio-radial/radio-femoral/radioradial delay | pulse deficit | widened/wide mediastinum
 pulsating mass: pulsatile/pulsating/expansile/pulsing ~ $lump/swelling/$abdomen/aorta
 heart attack on ECG: st/st-segment elevation/depression | st .. elevated | new lbbb/left-bundle-branch-block | hyperacute t | dynamic .. ecg/st/t-wave changes | wellens/tombstoning | new .. t-wave-inversion/twi
-raised troponin: troponin/trop/tnt/tni/hs-tnt ~ $raised
+raised troponin: troponin/trop/tnt/tni/hs-tnt ~ $raised | -chronically/persistently/always/flat ~ troponin/trop
 dangerous rhythm: complete-heart-block/third-degree/3rd-degree/mobitz-ii/mobitz-2/mobitz-type-ii/mobitz-type-2/torsades/ventricular-tachycardia/ventricular-fibrillation/broad-complex-tachycardia/wide-complex-tachycardia/VT/VF/av-dissociation/peaked-t/tented-t/sine-wave | -third-degree/3rd-degree tear/burn/burns/perineal/sprain/haemorrhoids | pause/pauses .. 3+ seconds/s | broad-complex/wide-complex/chb/v-tach/vtach
 fast irregular rhythm: fast/rapid/uncontrolled af/atrial-fibrillation/afib | af/atrial-fibrillation/afib/flutter .. rvr/rapid-ventricular/fast-ventricular
 palpitations: palpitations/fluttering | heart .. racing/pounding/thumping | racing/pounding heart
@@ -29,19 +29,19 @@ heart murmur: murmur | -innocent/flow/benign murmur
 sudden death in the family: sudden/suddenly ~ death/died/dead
 defibrillator shock: icd/defibrillator ~ fired/shock/shocks/shocked/discharged/went-off
 no pulse or breathing: cpr/chest-compressions ~ started/commenced/in-progress/ongoing | stopped-breathing/not-breathing/pulseless-and/agonal | -not-breathing well/through/properly/fast | -stops/stopped breathing ~ sleep/asleep/snoring/night | -would stop breathing
-breathlessness: breathless/breathlessness/dyspnoea/dyspnoeic/sob/soboe/short-of-breath/shortness-of-breath/out-of-breath/winded/gasping | $trouble .. breathe/breathing/catch-breath/get-breath/get-air | breathing .. difficult/difficulty/laboured/hard
+breathlessness: breathless/breathlessness/dyspnoea/dyspnoeic/sob/soboe/short-of-breath/shortness-of-breath/out-of-breath/winded/gasping | $trouble .. breathe/breathing/catch-breath/get-breath/get-air | breathing .. difficult/difficulty/laboured/hard | breath short
 sudden breathlessness: <breathlessness> ~ sudden/suddenly/abrupt/abruptly/acute/acutely
 breathless at rest: <breathlessness> ~ at-rest/resting/sitting-still/talking/speaking/$severe
 breathless lying flat: orthopnoea/pnd/paroxysmal-nocturnal-dyspnoea | $cannot lie .. flat/down | sleeping/sleeps .. upright/chair | <breathlessness> ~ lying/lies | slept .. chair/upright/sitting-up | propped-up/extra-pillows | 3-6 pillows
 frothy sputum: frothy/foamy/froth ~ sputum/phlegm/pink
 wet lungs: crackles/crepitations/creps/rales ~ bilateral/bibasal/bibasilar/both/throughout/widespread/mid-zones | crackles/crepitations/creps/rales ~ mid-zone
-struggling to breathe: respiratory-distress/gasping/tripod/tripoding/fighting-for-breath/struggling-to-breathe/air-hunger/laboured-breathing | accessory muscle/muscles | $cannot .. sentences/sentence | speaking/talking/speaks/talks .. single-words/words-only/short-phrases/one-word/few-words/broken-sentences | too-breathless-to speak/talk/feed/eat | silent chest | chest silent | poor respiratory-effort | $cannot breathe | -$cannot breathe through | only/just .. few-words/single-words/couple-of-words/word-or-two/two-words/2-3-words/3-4-words | words at time | $trouble .. finish/complete .. sentence/sentences | too breathless to | chest .. quiet ~~ asthma/asthmatic/wheeze/exhausted | <breathlessness>/<wheeze> ~~ exhausted/tiring ~~ asthma/asthmatic
+struggling to breathe: respiratory-distress/gasping/tripod/tripoding/fighting-for-breath/struggling-to-breathe/air-hunger/laboured-breathing | accessory muscle/muscles | $cannot .. sentences/sentence | speaking/talking/speaks/talks .. single-words/words-only/short-phrases/one-word/few-words/broken-sentences | too-breathless-to speak/talk/feed/eat | silent chest | chest silent | poor respiratory-effort | $cannot breathe | -$cannot breathe through | only/just .. few-words/single-words/couple-of-words/word-or-two/two-words/2-3-words/3-4-words | words at time | $trouble .. finish/complete .. sentence/sentences | too breathless to | chest .. quiet ~~ asthma/asthmatic/wheeze/exhausted | <breathlessness>/<wheeze> ~~ exhausted/tiring ~~ asthma/asthmatic | without fighting/gasping/struggling .. breath/air/breathe
 blue lips or skin: cyanosis/cyanosed/cyanotic | $colour @ lips/tongue/face/mouth | turned/turning/went/going/goes/gone blue/grey/dusky | -peripheral cyanosis
 wheeze: wheeze/wheezing/wheezy/bronchospasm
 asthma symptoms: asthma/asthmatic/<wheeze>
 reliever not working: inhaler/inhalers/salbutamol/albuterol/ventolin/reliever/nebuliser/nebs/puffs ~ $not .. help/helping/helped/work/working/relief/relieving/improvement/improve/lasting/response/better/effect/responding/responsive | despite/unresponsive-to .. salbutamol/albuterol/ventolin/reliever/nebuliser/nebs/puffs | inhaler/inhalers/salbutamol/albuterol/ventolin/reliever/puffs ~~ little/no/minimal/without .. benefit/relief/effect/improvement | inhaler/salbutamol/albuterol/ventolin/reliever ~ hourly/every-hour
 very low peak flow: pef/pefr/peak-flow ~ 10-49 .. predicted/best | pef/pefr/peak-flow ~ less-than-half/under-half/third-of
-stridor: stridor/stridulous | high-pitched/harsh/noisy .. breathing-in/inspiration/inspiratory | noise/noisy/squeak/squeaking/crowing/rasping ~ breathing-in/inspiration/breath-in
+stridor: stridor/stridulous | high-pitched/harsh/noisy .. breathing-in/inspiration/inspiratory | noise/noisy/squeak/squeaking/crowing/rasping ~ breathing-in/inspiration/breath-in | noisy breathing ~~ neck/throat/voice/drooling/swelling
 stridor at rest: <stridor> ~ at-rest/resting/biphasic/calm/constant/$severe | <stridor> ~ quietly/sitting/asleep/settled/loud
 drooling: drooling/drool/dribbling-saliva/pooling-saliva | $cannot swallow .. saliva/secretions/spit/anything/fluids/liquids/water | dribbling ~~ swallow/throat/forward/stridor/saliva | sitting/leaning/sat forward ~~ dribbling | spitting .. saliva
 muffled voice: muffled/hot-potato ~ voice/speech

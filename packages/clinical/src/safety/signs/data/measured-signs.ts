@@ -1,20 +1,20 @@
-/** Signs that a number shows. Sign | test | limit, in the unit of ./units.ts */
+/** Signs that a number shows. Sign | test | limit, in the unit of ./units.ts | the age from which it holds */
 export const MEASURED_SIGNS = `
 fever | temperature | >= 38
 high fever | temperature | >= 39
 low temperature | temperature | < 36
-fast pulse | heart rate | > 100
-very fast pulse | heart rate | >= 120
+fast pulse | heart rate | > 100 | 12
+very fast pulse | heart rate | >= 120 | 12
 slow pulse | heart rate | < 50
-low blood pressure | blood pressure | < 100
+low blood pressure | blood pressure | < 100 | 12
 raised blood pressure | blood pressure | >= 140
 raised blood pressure | diastolic blood pressure | >= 90
 severely raised blood pressure | blood pressure | >= 160
 severely raised blood pressure | diastolic blood pressure | >= 110
 very high blood pressure | blood pressure | >= 180
 very high blood pressure | diastolic blood pressure | >= 120
-fast breathing | respiratory rate | >= 22
-very fast breathing | respiratory rate | >= 25
+fast breathing | respiratory rate | >= 22 | 12
+very fast breathing | respiratory rate | >= 25 | 12
 slow breathing | respiratory rate | <= 10
 low oxygen | oxygen saturation | <= 93
 drowsiness | glasgow coma scale | <= 14
@@ -32,5 +32,5 @@ raised CA-125 | ca-125 | >= 35
 high PSA | prostate-specific antigen | >= 20
 raised inflammatory markers | erythrocyte sedimentation rate | >= 50
 borderline fever | temperature | >= 37.6
-very low weight | body mass index | < 14
+very low weight | body mass index | < 14 | 12
 `;

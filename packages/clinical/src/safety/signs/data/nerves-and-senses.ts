@@ -8,22 +8,22 @@ pressure headache: <headache> ~~ worse/worst .. lying/coughing/straining/bending
 ordinary headache: migraine/migraines/tension-type/tension-headache/sinusitis/cluster-headache/hangover
 stiff neck: meningism/meningismus/kernig/kernigs/brudzinski/nuchal-rigidity | stiff/stiffness/rigid/rigidity @ $neck | $cannot .. chin .. chest | $cannot bend/flex neck | neck .. $pain .. bend/flex/bending/flexion | $pain .. neck-flexion
 dislike of light: photophobia/photophobic | light/lights .. hurts/hurt/hurting/bothers | sensitive/sensitivity/dislike/dislikes/intolerance/cannot-stand/cannot-bear/cannot-tolerate .. light/lights | light sensitivity | light bothers | lights/curtains off/drawn/closed ~~ <headache> | shielding/covering eyes
-facial droop: droop/drooping/droopy/drooped/dropped/lopsided/asymmetry/weakness/weak/palsy/twisted/fallen/sagging/crooked/uneven @ $face | lopsided/wonky/dropped/drooped ~ face/mouth/smile
+facial droop: droop/drooping/droopy/drooped/dropped/lopsided/asymmetry/weakness/weak/palsy/twisted/fallen/sagging/crooked/uneven @ $face | lopsided/wonky/dropped/drooped ~ face/mouth/smile | mouth/face/smile ~ pulled/twisted/dragged/down ~ side/left/right
 facial nerve palsy: bells-palsy/bell-palsy/lower-motor-neurone/lmn/ramsay-hunt | forehead .. involved | including/involving/involves forehead
-one-sided weakness: hemiparesis/hemiplegia/hemiparetic/pronator-drift/arm-drift | $weak ~ one-side/one-sided/unilateral/left-side/right-side/left-sided/right-sided | $weak @ arm-and-leg/face-and-arm/arm-and-face/leg-and-arm | $cannot use/move/lift/raise .. right/left arm/leg/hand/side | leaning/slumped/slumping .. to right/left/one-side
+one-sided weakness: hemiparesis/hemiplegia/hemiparetic/pronator-drift/arm-drift | $weak ~ one-side/one-sided/unilateral/left-side/right-side/left-sided/right-sided | $weak @ arm-and-leg/face-and-arm/arm-and-face/leg-and-arm | $cannot use/move/lift/raise .. right/left arm/leg/hand/side | leaning/slumped/slumping .. to right/left/one-side | left/right arm-and-leg/face-and-arm/arm-and-face/side ~ $weak
 limb weakness: $weak @ $limb
 sudden limb weakness: <limb weakness> ~ sudden/suddenly/abrupt/abruptly/woke-with/woke-up-with/this-morning/minutes-ago/hour-ago/hours-ago/acute-onset | <limb weakness> ~ went-dead/went-weak/went-limp/went-floppy | $limb went dead/weak/limp/floppy | <limb weakness> ~~ for/lasted/lasting .. 0+ minutes/min/mins | dropped/dropping .. cup/mug/kettle/fork ~~ $weak
 one-sided numbness: hemisensory | $numb ~ one-side/one-sided/left-side/right-side/left-sided/right-sided/face-and-arm/arm-and-leg
 speech disturbance: dysarthria/dysarthric/dysphasia/dysphasic/aphasia/aphasic/slurring/word-finding | slurred/garbled/jumbled/muddled/nonsensical/gibberish ~ speech/words/speaking | $trouble .. speaking/speak/finding-words/find-words/get-words/getting-words | words .. wrong/not-come-out | -$cannot speak .. sentences/sentence/english | speech/words ~ thick/funny/strange/slurry/incomprehensible/unintelligible/gone/scrambled/mixed-up | $trouble find/finding .. words | talking gibberish | lost speech
 FAST positive: FAST positive/pos/ve
-long-standing deficit: residual/longstanding/long-standing/baseline/unchanged/since-stroke/chronic/post-stroke/improving/years ~ $weak/hemiparesis/hemiplegia/speech/dysarthria/dysphasia/aphasia/deficit/dysphagia/floaters
+long-standing deficit: residual/longstanding/long-standing/baseline/unchanged/since-stroke/chronic/post-stroke/improving ~ $weak/hemiparesis/hemiplegia/speech/dysarthria/dysphasia/aphasia/deficit/dysphagia/floaters | $weak/floaters/dysarthria/dysphasia .. for .. years/months
 drunk: intoxicated/drunk/inebriated
 brief episode: transient/resolved/lasted!/lasting/episode/recovered/back-to-normal
 unsteadiness: ataxia/ataxic/unsteady/unsteadiness/incoordination/dysmetria/past-pointing/staggering/veering/loss-of-balance/off-balance | $cannot stand/walk | falls/falling/veers/listing/leaning to left/right/one-side | $cannot sit .. unsupported/up | walking like drunk | broad-based/wide-based gait
 vertigo: vertigo/spinning
 brainstem sign: dysmetria/past-pointing/skew-deviation/vertical-nystagmus/direction-changing/truncal-ataxia/horner/horners | <double vision> | <speech disturbance>
 double vision: diplopia/double-vision/seeing-double/sees-double | seeing/sees two
-unequal pupils: anisocoria | pupil ~ blown/unequal/fixed/unreactive/non-reactive/larger-than/bigger-than | right/left/one pupil .. dilated | dilated right/left pupil
+unequal pupils: anisocoria | pupil ~ blown/unequal/fixed/unreactive/non-reactive/larger-than/bigger-than | right/left/one pupil .. dilated | dilated right/left pupil | big/large/dilated/wide/enlarged pupil! | pupil! .. big/larger/bigger/dilated | down-and-out
 droopy eyelid: ptosis | droop/drooping/droopy @ $eyelid | droopy/heavy/drooping lids/eyelids
 neck pain: $pain @ $neck
 seizure: seizure/seizures/seizing/convulsion/convulsions/convulsing/fitting!/tonic-clonic/grand-mal/postictal/post-ictal | first/epileptic/witnessed/another/further/generalised fit! | fit! .. lasting/lasted! | jerking ~ limbs/arms-and-legs/all-four/rhythmic | -seizure free/control/frequency/diary/threshold/medication/disorder/precautions/prophylaxis | -coil/iud/ius/lens/implant/aid/ill/loose/tight/well/pessary fitting! | -fitting! with/of/for/appointment | -last seizure | jerking/shaking .. episode/attack ~~ unresponsive/tongue/incontinent/febrile/fever | bit/bitten tongue ~~ jerking/shaking/stiff/collapsed/wet
@@ -36,11 +36,11 @@ saddle numbness: $numb ~ $saddle
 sciatica in both legs: bilateral sciatica/radicular/radiculopathy/leg-pain | sciatica/radiating/shooting/down ~ both-legs
 loss of bladder or bowel control: incontinence/incontinent/wet-himself/wet-herself/wet-myself/soiled/soiling/retention | loss-of/lost/losing/cannot .. bladder/bowel/bowels/sphincter control | $cannot control/feel .. bladder/bowel/bowels/urine | $trouble .. $urinate | $trouble starting/initiating .. urine/micturition/stream/urination | reduced/lax/poor/absent/decreased anal/rectal tone | -stress/urge incontinence | -fluid/water retention | strain/straining/push/pushing .. $urinate | $not .. feel/felt/sense/sensation/aware .. bladder | leaking/dribbling/dribbled .. urine | wetting himself/herself/myself
 leg weakness: $weak/buckling/heavy @ leg/legs/lower-limb/lower-limbs/lower-extremities | paraparesis/paraplegia/foot-drop/off-legs
-weakness of both legs: paraparesis/paraplegia | <leg weakness> ~ both/bilateral/legs!
+weakness of both legs: paraparesis/paraplegia | <leg weakness> ~ both/bilateral/legs! | $cannot .. rise/stand/get-up/climb .. chair/stairs/squat ~~ tingling/pins-and-needles/numb/reflexes
 spinal cord sign: sensory-level/upgoing-plantars/upgoing-plantar/extensor-plantars/band-like | plantars upgoing | babinski positive | positive babinski
 tender spine: midline/spinous/vertebral/bony/percussion ~ tender/tenderness
 ascending weakness: weakness/paralysis/numbness/tingling ~ ascending/spreading-up/moving-up/climbing/creeping-up/spread-up/moved-up/progressing-up
-absent reflexes: areflexia/areflexic | absent/lost/no .. reflexes | reflexes .. absent
+absent reflexes: areflexia/areflexic | absent/lost/no .. reflexes | reflexes .. absent | reflexes/jerks ~ cannot/not .. elicited/elicit/obtained/present | reflexes/jerks .. gone/lost/absent
 trouble swallowing: dysphagia | $trouble .. swallow/swallowing | food/solids/bread/meat .. sticking/sticks/stuck/catching | swallowing .. difficult/difficulty/harder | choking/chokes/coughing/coughs on .. drinks/fluids/liquids/food/saliva
 muscle rigidity: rigidity/lead-pipe/rigid-muscles/rigid-limbs/muscle-stiffness | stiff/rigid all-over | -abdominal/neck/nuchal rigidity
 clonus: clonus/hyperreflexia/hyper-reflexia/hyperreflexic/myoclonus/brisk-reflexes/twitching/jerks!

@@ -7,6 +7,7 @@ potassium | mmol/L [1-12] | mEq/L 1
 sodium | mmol/L [90-200] | mEq/L 1
 bicarbonate | mmol/L [2-60] | mEq/L 1
 calcium | mmol/L [0.9-5] | mg/dL 0.2495 [3.6-22] | mEq/L 0.5
+haematocrit | % [8-70] | L/L 100 [0.05-0.7]
 ionised calcium | mmol/L [0.3-2.4] | mg/dL 0.2495 [2.5-9]
 magnesium | mmol/L [0.1-1.25] | mg/dL 0.4114 [1.26-12] | mEq/L 0.5
 phosphate | mmol/L [0.05-1.9] | mg/dL 0.3229 [2-20]
