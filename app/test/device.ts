@@ -155,3 +155,101 @@ jest.mock('expo-audio', () => {
     }),
   };
 });
+
+const mockFiles = {
+  write(name: string, contents: string | Uint8Array) {
+    const { File, Paths } = jest.requireActual('expo-file-system');
+    const file = new File(Paths.cache, `${Math.random()}-${name}`);
+    file.create();
+    file.write(contents);
+    return file.uri as string;
+  },
+  open: (uri: string) => new (jest.requireActual('expo-file-system').File)(uri),
+  /** A picked file's bytes are its description, which the image mock reads back. */
+  pick: () =>
+    mockPhone.picked.map((one) => ({
+      ...one,
+      uri: mockFiles.write('picked', JSON.stringify(one)),
+    })),
+  handOver(by: 'save' | 'share', uri: string) {
+    const file = mockFiles.open(uri);
+    return [
+      mockPhone.handedOver.push({
+        by,
+        name: decodeURIComponent(file.name),
+        bytes: file.bytesSync(),
+      }),
+    ];
+  },
+};
+
+jest.mock('@react-native-documents/picker', () => ({
+  types: {},
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error: object) => 'code' in error,
+  pick: async () =>
+    mockPhone.picked.length > 0
+      ? mockFiles.pick()
+      : Promise.reject({ code: 'OPERATION_CANCELED' }),
+  saveDocuments: async ({ sourceUris: [uri] }: { sourceUris: [string] }) =>
+    mockFiles.handOver('save', uri),
+}));
+
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: async () =>
+    mockPhone.cameraAllowed
+      ? { assets: mockFiles.pick() }
+      : { errorCode: 'permission' },
+  launchImageLibrary: async () => ({ assets: mockFiles.pick() }),
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+  ImageManipulator: {
+    manipulate(uri: string) {
+      const context = ({
+        width,
+        height,
+      }: {
+        width: number;
+        height: number;
+      }) => ({
+        resize: (to: { width: number }) =>
+          context({ ...to, height: Math.round((height * to.width) / width) }),
+        renderAsync: async () => ({
+          width,
+          height,
+          saveAsync: async ({ format }: { format: string }) => ({
+            uri: mockFiles.write(
+              'saved',
+              JSON.stringify({ format, width, height }),
+            ),
+          }),
+        }),
+      });
+      return context(JSON.parse(mockFiles.open(uri).textSync()));
+    },
+  },
+}));
+
+jest.mock('expo-print', () => ({
+  async printToFileAsync({ html }: { html: string }) {
+    mockPhone.printedHtml.push(html);
+    const pdf = await jest.requireActual('pdf-lib').PDFDocument.create();
+    pdf.addPage();
+    pdf.addPage();
+    return {
+      uri: mockFiles.write(
+        'printed.pdf',
+        await pdf.save({ objectsPerTick: Infinity }),
+      ),
+    };
+  },
+}));
+
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri: string) => mockFiles.handOver('share', uri),
+}));
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: jest.fn(async () => true),
+}));

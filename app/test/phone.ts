@@ -9,6 +9,18 @@ const defaults = () => ({
   speech: 'Sore throat for three days.',
   microphone: { on: false, millis: 0 },
   recorderGone: false,
+  cameraAllowed: true,
+  /** What the user chooses in the next picker. `width` and `height` make it a picture. */
+  picked: [] as {
+    name: string;
+    type: string;
+    size?: number;
+    width?: number;
+    height?: number;
+  }[],
+  printedHtml: [] as string[],
+  /** Files that have left the app. */
+  handedOver: [] as { by: 'save' | 'share'; name: string; bytes: Uint8Array }[],
   hasPasscode: true,
   passesUnlock: true,
 });

@@ -40,7 +40,7 @@ export function TextSheet({
       {children}
       <Field
         multiline
-        required
+        required={!rule.safeParse('').success}
         label={label}
         // Uncontrolled: a sheet's contents update a beat late, which would move the caret.
         onChangeText={setText}

@@ -24,12 +24,19 @@ const linking: LinkingOptions<StackRoutes> = {
   getStateFromPath: () => undefined,
 };
 
-type Subject = { patientId?: string; entryId?: string; draftId?: string };
+type Subject = {
+  patientId?: string;
+  entryId?: string;
+  draftId?: string;
+  documentId?: string;
+  escalationId?: string;
+};
 
 /** A screen belongs to one subject, so another patient never inherits its state. */
 function subjectOf({ params }: { params?: object }) {
-  const { patientId, entryId, draftId }: Subject = params ?? {};
-  return [patientId, entryId, draftId].join();
+  const { patientId, entryId, draftId, documentId, escalationId }: Subject =
+    params ?? {};
+  return [patientId, entryId, draftId, documentId, escalationId].join();
 }
 
 export function RootStack() {

@@ -30,7 +30,15 @@ export type StackRoutes = {
   Entry: OfPatient & { entryId: string; highlight?: Span };
   EntryForm: OfPatient & { amends?: string };
   Escalations: Partial<OfPatient> | undefined;
+  Escalation: OfPatient & { escalationId: string };
+  Document: OfPatient & {
+    documentId: string;
+    found?: { page: number; text: string; search: string };
+  };
+  Report: OfPatient & { entryId: string };
+  AccessLog: OfPatient;
   Settings: undefined;
+  Team: undefined;
   Subscription: undefined;
 };
 

@@ -1,6 +1,7 @@
 import { ApiError, type ErrorCode } from '@clinical-record/contract';
 import { AxiosError, isAxiosError } from 'axios';
 import { t } from '@/localization';
+import { decodeJson } from '@/utils/storage/vault';
 
 type OwnCode = 'offline' | 'timeout' | 'unexpected' | 'unsafe_server';
 
@@ -26,13 +27,24 @@ export const serverUnreached = (error: unknown) =>
 
 const GATEWAY_ERRORS = [502, 503, 504];
 
+/** A call that asked for a file gets its error as bytes too. */
+function jsonIn(bytes: ArrayBuffer) {
+  try {
+    return decodeJson(new Uint8Array(bytes));
+  } catch {
+    return undefined;
+  }
+}
+
 export function toFailure(error: unknown) {
   if (!isAxiosError(error)) return ownFailure('unexpected');
   if (error.code === AxiosError.ETIMEDOUT) return ownFailure('timeout');
   if (!error.response) return ownFailure('offline');
 
   const { status, data } = error.response;
-  const reply = ApiError.safeParse(data).data;
+  const reply = ApiError.safeParse(
+    data instanceof ArrayBuffer ? jsonIn(data) : data,
+  ).data;
   if (status === 401)
     return new ApiFailure(
       'signed_out',

@@ -11,13 +11,19 @@ import {
 } from 'axios';
 import { phone } from '../phone';
 import { accountHandlers } from './accounts';
+import { documentHandlers } from './documents';
 import { draftHandlers } from './drafts';
+import { escalationHandlers } from './escalations';
 import { recordHandlers } from './record';
 import { Refusal, server, type Handlers } from './server';
+import { teamHandlers } from './team';
 
 const handlers: Handlers = {
   ...accountHandlers,
+  ...documentHandlers,
   ...draftHandlers,
+  ...escalationHandlers,
+  ...teamHandlers,
   ...recordHandlers,
 };
 
@@ -70,7 +76,8 @@ function answer(config: InternalAxiosRequestConfig) {
   ) {
     throw new Refusal('subscription_inactive', 'The subscription is inactive.');
   }
-  return JSON.parse(JSON.stringify(handlers[name]!(request as never)));
+  const reply = handlers[name]!(request as never);
+  return endpoint.produces ? reply : JSON.parse(JSON.stringify(reply));
 }
 
 export const fakeAdapter: AxiosAdapter = async (config) => {

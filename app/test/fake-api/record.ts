@@ -90,6 +90,14 @@ export const recordHandlers: Handlers = {
       status: 'entered_in_error' as const,
       correction: { ...body, by: me, at: now() },
     }),
+  exportRecord: ({ params, query }) => ({
+    practiceName: server.profile.practiceName,
+    patient: find(server.patients, params.id),
+    entries: entriesOf(params.id).filter(
+      ({ id }) => id === (query.entryId ?? id),
+    ),
+  }),
+  listVitals: () => ({ items: server.vitals }),
   listMedications: () => ({ items: server.medications }),
   listProblems: () => ({ items: server.problems }),
   listWrittenAllergies: () => ({ items: [] }),

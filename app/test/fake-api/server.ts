@@ -1,5 +1,7 @@
 import type {
+  AccessEvent,
   ChatMessage,
+  Document,
   Draft,
   EndpointName,
   EntryDetail,
@@ -11,9 +13,10 @@ import type {
   Patient,
   Problem,
   Profile,
-  ReplyOf,
+  VitalsSet,
 } from '@clinical-record/contract';
 import { randomUUID } from 'node:crypto';
+import type { Reply } from '@/services/api';
 
 export const me = { id: randomUUID(), displayName: 'Dr Imogen Vale' };
 export const colleague = { id: randomUUID(), displayName: 'Dr Tomas Reyes' };
@@ -48,6 +51,11 @@ const fresh = () => ({
   drafts: [] as Draft[],
   messages: [] as (ChatMessage & { patientId: string })[],
   escalations: [] as Escalation[],
+  documents: [] as Document[],
+  /** The bytes of each uploaded file, as text. */
+  uploads: [] as string[],
+  vitals: [] as VitalsSet[],
+  access: [] as AccessEvent[],
   recordings: new Map<string, { id: string; audio: string }>(),
   /** What the next draft turns into once it has been generated. */
   nextDraft: {} as Partial<Draft>,
@@ -97,5 +105,5 @@ export function pageOf<Item>(
 export type Handlers = {
   [Name in EndpointName]?: (
     request: ParsedRequestOf<Name> & { file: { uri: string; name: string } },
-  ) => ReplyOf<Name>;
+  ) => Reply<Name>;
 };

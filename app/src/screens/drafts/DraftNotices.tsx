@@ -55,9 +55,10 @@ export function Decision({
 /** What was asked of whom. Reading it marks the escalation as seen by its assignee. */
 export function OpenEscalation({ id }: { id: string }) {
   const { t } = useTranslation();
+  const stack = useStack();
   const escalation = useRead('getEscalation', { params: { id } }).data;
   if (!escalation) return null;
-  const { raisedBy, assignedTo, urgency, note } = escalation;
+  const { patientId, raisedBy, assignedTo, urgency, note } = escalation;
   return (
     <Notice
       tone="info"
@@ -68,7 +69,20 @@ export function OpenEscalation({ id }: { id: string }) {
       })}
       aside={t(`drafts.escalate.urgencies.${urgency}`)}
       message={note}
-    />
+    >
+      <Button
+        variant="plain"
+        tone="info"
+        label={t('escalations.open')}
+        onPress={() =>
+          stack.navigate(
+            'Escalation',
+            { patientId, escalationId: id },
+            { pop: true },
+          )
+        }
+      />
+    </Notice>
   );
 }
 

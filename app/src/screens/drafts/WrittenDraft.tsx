@@ -4,8 +4,10 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Disclosure, Divider, ListCard } from '@/components/Card';
+import { ChecklistTally } from '@/components/draft/ChecklistTally';
 import { describeDraft, StateBadge } from '@/components/draft/DraftCard';
 import { DraftSection } from '@/components/draft/DraftSection';
+import { Verdict } from '@/components/draft/VitalsScore';
 import { Findings } from '@/components/evidence/Findings';
 import { MarkedText } from '@/components/evidence/MarkedText';
 import { fromRecord } from '@/components/evidence/marks';
@@ -55,6 +57,12 @@ export function WrittenDraft({ draft }: { draft: Draft }) {
         <ColleagueChange draft={draft} editor={editor} />
       )}
       {draft.escalationId && <OpenEscalation id={draft.escalationId} />}
+      {draft.vitals && (
+        <Verdict score={draft.vitals} takenAt={draft.createdAt} />
+      )}
+      {draft.tool === 'checklist' && state !== 'refused' && (
+        <ChecklistTally content={editor.content} findings={draft.findings} />
+      )}
       <Findings findings={draft.findings} />
       {undecided && draft.newInRecord.length > 0 && (
         <Notice tone="info" title={t('drafts.newInRecord')}>

@@ -27,6 +27,7 @@ import { useEntry } from '@/services/record';
 import { formatDate, formatInstant } from '@/utils/dates';
 import { toast } from '@/utils/toast';
 import { EntryText } from './EntryText';
+import { PaperLink } from './PaperLink';
 import { Provenance } from './Provenance';
 
 export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>) {
@@ -98,6 +99,7 @@ function EntryView({
           {links(entry.correctedSources)}
         </Notice>
       )}
+      <PaperLink entry={entry} />
       <Card>
         <EntryText entry={entry} highlight={highlight} />
       </Card>

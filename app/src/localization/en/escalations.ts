@@ -1,0 +1,51 @@
+export const escalations = {
+  one: 'Escalation',
+  boxes: 'Whose escalations',
+  box: { assigned: 'Assigned to me', raised: 'Raised by me' },
+  states: 'Open or resolved',
+  state: { open: 'Open', resolved: 'Resolved' },
+  empty: {
+    open: {
+      assigned:
+        'Nothing is waiting for you. What colleagues escalate to you appears here.',
+      raised: 'You have no open escalations. Raise one from Draft review.',
+      all: 'No open escalations about this patient.',
+    },
+    resolved: {
+      assigned: 'None of those assigned to you has been resolved yet.',
+      raised: 'None of those you raised has been resolved yet.',
+      all: 'No resolved escalations about this patient.',
+    },
+  },
+  overdue: 'Overdue',
+  seen: 'Seen',
+  unseen: 'Not seen',
+  route: 'From {{from}} to {{to}}',
+  own: 'With {{name}}',
+  assignedTo: 'Assigned to',
+  due: 'Due',
+  history: 'History',
+  event: {
+    raised: '{{by}} escalated it to {{to}}',
+    own: 'Opened for {{to}}',
+    reassigned: '{{by}} passed it to {{to}}',
+    handed_on: '{{by}} left, so it went to {{to}}',
+    resolved: '{{by}} resolved it',
+  },
+  open: 'Open the escalation',
+  openDraft: 'Open draft',
+  openEntry: 'Open entry',
+  openRecord: 'Open record',
+  comment: 'Comment',
+  reassign: {
+    label: 'Reassign',
+    title: 'Reassign escalation',
+    done: 'Reassigned to {{name}}',
+  },
+  resolve: {
+    label: 'Resolve',
+    title: 'Resolve escalation',
+    draftStays: 'A draft that is still undecided stays in Pending drafts.',
+    done: 'Escalation resolved',
+  },
+} as const;
