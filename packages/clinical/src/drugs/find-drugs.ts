@@ -1,6 +1,6 @@
 import { words, type Span } from '../text/index.ts';
 import { createPhraseMatcher } from '../vocabulary/index.ts';
-import { correctDrugSlip } from './slips.ts';
+import { correctDrugSlip, joinSplitName } from './slips.ts';
 import { endWithSalt, meansMedicine } from './surroundings.ts';
 import { classesOf, DRUG_NAMES, isDrugClass, type DrugName } from './table.ts';
 
@@ -24,6 +24,16 @@ export type FindDrugsOptions = {
 };
 
 const FORMS = new Set(['inhaler', 'eye drops']);
+
+const DOSE_FOLLOWS =
+  /^ (?:\d|(?:one|two|three|four|five|six|eight|ten|twenty|forty|fifty) )/i;
+const PRODUCT_JOINER = /^(?: ?\/ ?|-)$/;
+const PRODUCTS = new Map(
+  DRUG_NAMES.filter(({ ids }) => ids.length > 1).map(({ ids }) => [
+    ids.toSorted().join(),
+    ids,
+  ]),
+);
 
 const findNames = createPhraseMatcher(
   DRUG_NAMES.map((drug) => ({ text: drug.name, value: drug })),
@@ -50,12 +60,50 @@ function mentionOf(
   };
 }
 
+/** Misspelt words, and names that dictation has split: "a moxicillin", "co amoxi clav". */
 function findMisspelt(text: string, named: Span[]) {
   const covered = new Uint8Array(text.length);
   for (const { start, end } of named) covered.fill(1, start, end);
-  return words(text).flatMap((word) => {
-    const drug = covered[word.start] ? undefined : correctDrugSlip(word.word);
-    return drug ? [{ ...word, drug, exact: false }] : [];
+  const free = words(text).filter(({ start }) => !covered[start]);
+  return free.flatMap((first, at) => {
+    const runs = [1, 2, 3].map((length) => free.slice(at, at + length));
+    for (const run of runs) {
+      const [start, end] = [first.start, run.at(-1)!.end];
+      const parts = run.map(({ word }) => word);
+      const isUnbroken =
+        end - start === parts.join(' ').length &&
+        !/[.,;:\n]/.test(text.slice(start, end));
+      if (!isUnbroken) continue;
+      const drug =
+        run.length > 1
+          ? joinSplitName(parts, DOSE_FOLLOWS.test(text.slice(end, end + 12)))
+          : correctDrugSlip(first.word);
+      if (drug) return { start, end, drug, exact: false };
+    }
+    return [];
+  });
+}
+
+/** "Budesonide/formoterol" is one inhaler, since a product holds just those; "aspirin/statin" is not. */
+function joinProducts(text: string, mentions: DrugMention[]) {
+  const runs: DrugMention[][] = [];
+  for (const mention of mentions) {
+    const last = runs.at(-1)?.at(-1);
+    if (last && PRODUCT_JOINER.test(text.slice(last.end, mention.start)))
+      runs.at(-1)!.push(mention);
+    else runs.push([mention]);
+  }
+  return runs.flatMap((run) => {
+    const ids =
+      run.length > 1 && PRODUCTS.get(run.flatMap(drugIdsOf).sort().join());
+    if (!ids) return run;
+    const name = run.map((part) => part.name).join('/');
+    const exact = run.every((part) => part.exact);
+    return mentionOf(
+      { start: run[0]!.start, end: run.at(-1)!.end },
+      { name, ids, isBrand: false },
+      exact,
+    );
   });
 }
 
@@ -99,10 +147,10 @@ export function findDrugs(
       mentionOf({ start, end: endWithSalt(text, end) }, drug, exact),
     );
   }
-  return mentions.filter(
-    (mention, at) =>
-      !describes(text, mention, mentions[at - 1]) &&
-      !describes(text, mention, mentions[at + 1]),
+  return joinProducts(text, mentions).filter(
+    (mention, at, all) =>
+      !describes(text, mention, all[at - 1]) &&
+      !describes(text, mention, all[at + 1]),
   );
 }
 

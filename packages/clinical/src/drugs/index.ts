@@ -1,6 +1,6 @@
 export { drugIdsOf, findDrugs, type DrugMention } from './find-drugs.ts';
 export { soundsLikeDrug, type SoundMatch } from './sounds-like.ts';
-export { isOrdinaryWord } from './spelling.ts';
+export { isOrdinaryWord } from '../vocabulary/index.ts';
 export {
   classesOf,
   isDrugA,

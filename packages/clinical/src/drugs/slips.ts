@@ -1,12 +1,17 @@
 import { distance } from 'fastest-levenshtein';
-import { isOrdinaryWord, respell } from './spelling.ts';
+import { isOrdinaryWord } from '../vocabulary/index.ts';
+import { respell } from './spelling.ts';
 import { DRUG_NAMES, type DrugName } from './table.ts';
 
 const SHORTEST_WORD = 6;
+const SHORTEST_PIECE = 3;
 const LONG_NAME = 9;
 const VERY_LONG_NAME = 12;
 
 type Candidate = DrugName & { written: string; said: string };
+
+const firstSound = (said: string) =>
+  /[^aeiou]/.exec(said)?.[0].replace('k', 's');
 
 const byFirstSound = new Map<string | undefined, Candidate[]>();
 for (const drug of DRUG_NAMES) {
@@ -18,8 +23,9 @@ for (const drug of DRUG_NAMES) {
     continue;
   const said = respell(drug.name);
   const written = drug.name.toLowerCase().replaceAll('-', '');
-  if (!byFirstSound.has(said[0])) byFirstSound.set(said[0], []);
-  byFirstSound.get(said[0])!.push({ ...drug, written, said });
+  if (!byFirstSound.has(firstSound(said)))
+    byFirstSound.set(firstSound(said), []);
+  byFirstSound.get(firstSound(said))!.push({ ...drug, written, said });
 }
 
 const letters = (word: string) => [...word].sort().join('');
@@ -49,7 +55,7 @@ export function correctDrugSlip(word: string): DrugName | undefined {
   if (word.length < SHORTEST_WORD || /\d/.test(word) || isOrdinaryWord(word))
     return undefined;
   const said = respell(word);
-  const [best, ...others] = (byFirstSound.get(said[0]) ?? [])
+  const [best, ...others] = (byFirstSound.get(firstSound(said)) ?? [])
     .map((name) => ({ name, size: slipSize(word, said, name) }))
     .filter(({ size }) => size < Infinity)
     .sort((a, b) => a.size - b.size);
@@ -58,4 +64,26 @@ export function correctDrugSlip(word: string): DrugName | undefined {
       size === best!.size && name.ids.join() !== best!.name.ids.join(),
   );
   return tied ? undefined : best?.name;
+}
+
+/** The drug that several pieces spell when run together. Ordinary words do so only before a dose. */
+export function joinSplitName(
+  pieces: string[],
+  isBeforeDose: boolean,
+): DrugName | undefined {
+  const isWord = (piece: string) =>
+    piece.length < SHORTEST_PIECE || isOrdinaryWord(piece);
+  if (
+    pieces.some((piece) => /\d/.test(piece)) ||
+    (!isBeforeDose && pieces.every(isWord))
+  )
+    return undefined;
+  const said = respell(pieces.join(''));
+  return byFirstSound
+    .get(firstSound(said))
+    ?.find(
+      (name) =>
+        name.written.length >= LONG_NAME - 1 &&
+        distance(name.said, said) <= Number(said.length > LONG_NAME),
+    );
 }

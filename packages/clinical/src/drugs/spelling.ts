@@ -1,15 +1,3 @@
-import ENGLISH from 'an-array-of-english-words' with { type: 'json' };
-import { allConcepts } from '../vocabulary/index.ts';
-
-const ordinaryWords = new Set<string>(ENGLISH);
-for (const term of allConcepts().flatMap(({ terms }) => terms))
-  for (const word of term.toLowerCase().split(/[^a-z]+/))
-    ordinaryWords.add(word);
-
-/** Whether a word is in the dictionary or the clinical vocabulary, and so is no misspelling. */
-export const isOrdinaryWord = (word: string) =>
-  ordinaryWords.has(word.toLowerCase());
-
 const RESPELLINGS: [RegExp, string][] = [
   [/[^a-z]/g, ''],
   [/ph/g, 'f'],

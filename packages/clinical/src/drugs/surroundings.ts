@@ -11,14 +11,14 @@ const TAKING = anyOf(`
 const FORM_OR_TIMING = anyOf(`
   tab(?:let)?s?, caps?(?:ules?)?, pills?, supplement(?:s|ation)?, replacement, injections?,
   infusion, spray, gel, patch(?:es)?, pessar(?:y|ies), inhaler, nebs?, daily, weekly, od, bd, bid,
-  tds, tid, qds, qid, prn, po, iv`);
+  tds, tid, qds, qid, prn, po, iv, sl`);
 const AMOUNT = String.raw`\d[\d.,]*\s?`;
 const DOSE = String.raw`${AMOUNT}(?:mg|mcg|micrograms?|[µμ]g|g|iu|units)\b(?!\s?/\s?[dm]?l)`;
 const REPEATED_SALT_DOSE = String.raw`${AMOUNT}(?:meq|mmol) ${FORM_OR_TIMING}\b`;
 const NOT_A_MEDICINE = anyOf(`
-  levels?, trough, concentrations?, assay, screen, resistan(?:t|ce), sensitive, susceptible,
+  levels?, exacerbated, mic, trough, concentrations?, assay, screen, resistan(?:t|ce), sensitive, susceptible,
   receptors?, deficien(?:t|cy), stud(?:y|ies), stores, saturation, antibod(?:y|ies), positive,
-  negative, pos, neg, like, naive, dependence, use disorder, deaminase, battery, diet, sparing`);
+  negative, pos, neg, like, naive, dependence, use disorder, deaminase, battery, diet, sparing, free(?! of)`);
 const SALT = anyOf(`
   hydrochloride, hcl, hydrobromide, sodium, potassium, calcium, magnesium, sulph?ate, sulfate,
   phosphate, acetate, citrate, tartrate, succinate, fumarate, maleate, bes[iy]late, mes[iy]late,
@@ -31,9 +31,10 @@ const USE_AFTER = new RegExp(
   'i',
 );
 const ALLERGY_BEFORE =
-  /\b(?:allerg(?:y|ic|ies)|reaction|anaphylaxis)(?: to|:| -)? $/i;
+  /\b(?:allerg(?:y|ic|ies)|reaction|anaphylaxis)(?: to| to the|:| -)? $/i;
 const ALLERGY_AFTER = /^[ -](?:allerg|anaphyla)/i;
-const OTHER_MEANING_BEFORE = /\b(?:serum|plasma|lupus|silver|urinary) $/i;
+const OTHER_MEANING_BEFORE =
+  /\b(?:serum|plasma|lupus|silver|urinary|hair|food) $|\bnon[ -]?$/i;
 const OTHER_MEANING_AFTER = new RegExp(`^[ -]${NOT_A_MEDICINE}\\b`, 'i');
 const SALT_AFTER = new RegExp(
   `^ ${SALT}\\b(?![ :]*\\d+\\.\\d(?!\\d* ?m?g))`,

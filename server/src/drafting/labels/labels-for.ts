@@ -1,4 +1,5 @@
-import { findDrugs, isOrdinaryWord } from '@clinical-record/clinical/drugs';
+import { findDrugs } from '@clinical-record/clinical/drugs';
+import { isOrdinaryWord } from '@clinical-record/clinical/vocabulary';
 import { contains, words } from '@clinical-record/clinical/text';
 import type { DrugLabel } from '@clinical-record/contract';
 import { inArray } from 'drizzle-orm';

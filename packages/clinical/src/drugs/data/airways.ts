@@ -1,6 +1,6 @@
 export const AIRWAYS = `
-# inhaler, puffer, inhaled therapy | | asthma, chronic obstructive pulmonary disease
-# bronchodilator | | asthma, chronic obstructive pulmonary disease
+# inhaler, puffer, inhaled therapy | | asthma, copd
+# bronchodilator | | asthma, copd
 theophylline, Uniphyllin, Nuelin, Theo-24
 aminophylline, Phyllocontin
 # short-acting beta agonist, saba?, reliever inhaler, blue inhaler, rescue inhaler, reliever | inhaler, bronchodilator
@@ -35,14 +35,14 @@ nasal budesonide, budesonide nasal spray, Rhinocort
 montelukast, Singulair
 zafirlukast, Accolate
 # respiratory medicine
-roflumilast, Daxas, Daliresp | | chronic obstructive pulmonary disease
+roflumilast, Daxas, Daliresp | | copd
 pirfenidone, Esbriet | | pulmonary fibrosis
 nintedanib, Ofev | | pulmonary fibrosis
 ivacaftor, Kalydeco | | cystic fibrosis
 tezacaftor | | cystic fibrosis
 elexacaftor | | cystic fibrosis
 # mucolytic, expectorant | | cough
-carbocisteine, Mucodyne | | chronic obstructive pulmonary disease
+carbocisteine, Mucodyne | | copd
 acetylcysteine, n-acetylcysteine, nac?, Parvolex, Mucomyst, Fluimucil
 dornase alfa, Pulmozyme | | cystic fibrosis
 guaifenesin, Mucinex | | | short
@@ -51,7 +51,7 @@ ambroxol, Mucosolvan | | | short
 dextromethorphan, Delsym, Robitussin
 benzonatate, Tessalon
 pholcodine
-# decongestant | | nasal congestion | short
+# decongestant | | blocked nose | short
 pseudoephedrine, Sudafed
 phenylephrine
 xylometazoline, Otrivine, Otrivin | topical preparation

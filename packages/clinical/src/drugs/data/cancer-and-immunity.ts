@@ -58,7 +58,7 @@ tegafur, Teysuno
 # chemotherapy support
 folinic acid, leucovorin, calcium folinate
 mesna, Uromitexan | | | once
-anagrelide, Xagrid, Agrylin | | thrombocythaemia
+anagrelide, Xagrid, Agrylin | | essential thrombocythaemia
 # targeted cancer therapy, targeted therapy | anticancer drug
 trastuzumab, Herceptin
 trastuzumab emtansine, Kadcyla
@@ -175,7 +175,7 @@ tioguanine, thioguanine
 # disease-modifying antirheumatic drug, dmard | | rheumatoid arthritis
 methotrexate, mtx, Metoject, Maxtrex, Trexall, Otrexup, Rasuvo, Nordimet | immunosuppressant | psoriasis
 leflunomide, Arava | immunosuppressant
-hydroxychloroquine, hcq, Plaquenil, Quensyl | | systemic lupus erythematosus
+hydroxychloroquine, hcq, Plaquenil, Quensyl | | lupus
 penicillamine, Cuprimine, d-penicillamine
 apremilast, Otezla | | psoriasis
 # jak inhibitor, janus kinase inhibitor | immunosuppressant | rheumatoid arthritis
@@ -196,7 +196,7 @@ tocilizumab, RoActemra, Actemra | | rheumatoid arthritis, giant cell arteritis
 sarilumab, Kevzara | | rheumatoid arthritis
 abatacept, Orencia | | rheumatoid arthritis
 anakinra, Kineret | | rheumatoid arthritis
-belimumab, Benlysta | | systemic lupus erythematosus
+belimumab, Benlysta | | lupus
 ustekinumab, Stelara | | psoriasis, crohn's disease
 secukinumab, Cosentyx | | psoriasis, ankylosing spondylitis
 ixekizumab, Taltz | | psoriasis

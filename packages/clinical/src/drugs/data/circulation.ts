@@ -1,7 +1,7 @@
 export const CIRCULATION = `
 # antihypertensive, anti-hypertensive, bp tablet, blood pressure tablet, bp medication, blood pressure medication, blood pressure medicine, blood pressure pill, bp med, blood pressure med | | hypertension
 hydralazine, Apresoline | | heart failure
-minoxidil, Loniten, Regaine, Rogaine | | alopecia
+minoxidil, Loniten, Regaine, Rogaine | | hair loss
 methyldopa, Aldomet
 clonidine, Catapres, Dixarit
 moxonidine, Physiotens
@@ -32,7 +32,7 @@ azilsartan, Edarbi
 # neprilysin inhibitor, arni | | heart failure
 sacubitril
 # beta blocker, betablocker, b-blocker, β-blocker, ß-blocker, beta blockade
-# cardioselective beta blocker | beta blocker, antihypertensive | angina, atrial fibrillation, myocardial infarction
+# cardioselective beta blocker | beta blocker, antihypertensive | angina, atrial fibrillation, myocardial infarction, rate control
 bisoprolol, Cardicor, Emcor, Concor, Zebeta | | heart failure
 atenolol, Tenormin
 metoprolol, Lopresor, Lopressor, Toprol, Betaloc, Beloc, Beloc-Zok, Seloken | | heart failure
@@ -51,8 +51,8 @@ timolol, Timoptol, Timoptic, Tiopex | eye drops | glaucoma
 levobunolol, Betagan | eye drops | glaucoma
 carteolol | eye drops | glaucoma
 # calcium channel blocker, ccb, calcium antagonist, calcium blocker | antihypertensive | angina
-verapamil, Securon, Calan, Isoptin, Verelan | | atrial fibrillation
-diltiazem, Tildiem, Adizem, Cardizem, Slozem, Zemtard, Tiazac, Cartia, Angitil, Viazem | | atrial fibrillation
+verapamil, Securon, Calan, Isoptin, Verelan | | atrial fibrillation, rate control
+diltiazem, Tildiem, Adizem, Cardizem, Slozem, Zemtard, Tiazac, Cartia, Angitil, Viazem | | atrial fibrillation, rate control
 # dihydropyridine | calcium channel blocker
 amlodipine, Istin, Norvasc
 nifedipine, Adalat, Procardia, Coracten, Adipine | | raynaud's phenomenon
@@ -65,7 +65,7 @@ nitrendipine
 isradipine
 nisoldipine
 clevidipine
-# alpha blocker, α-blocker | | benign prostatic hyperplasia
+# alpha blocker, α-blocker | | benign prostatic hyperplasia, urinary symptoms
 doxazosin, Cardura | antihypertensive
 prazosin, Hypovase, Minipress | antihypertensive
 terazosin, Hytrin | antihypertensive
@@ -115,7 +115,7 @@ mexiletine
 quinidine
 procainamide
 adenosine, Adenocor, Adenocard | | supraventricular tachycardia | once
-# cardiac glycoside, digitalis | | atrial fibrillation, heart failure
+# cardiac glycoside, digitalis | | atrial fibrillation, heart failure, rate control
 digoxin, Lanoxin, Digitek, dig?
 digitoxin, Digimerck
 # vasopressor, inotrope, pressor | | | once
@@ -171,8 +171,8 @@ ciprofibrate
 evolocumab, Repatha
 alirocumab, Praluent
 # blood thinner, antithrombotic, blood-thinning medication, blood-thinning tablet
-# anticoagulant, anticoagulation, anticoag, anti-coagulant | blood thinner | atrial fibrillation, deep vein thrombosis, pulmonary embolism
-fondaparinux, Arixtra | | | short
+# anticoagulant, anticoagulation, anticoag, anti-coagulant, anticoagulated | blood thinner | atrial fibrillation, deep vein thrombosis, pulmonary embolism
+fondaparinux, Arixtra | | thromboprophylaxis | short
 argatroban | | | short
 bivalirudin, Angiox, Angiomax | | | once
 danaparoid, Orgaran | | | short
@@ -181,12 +181,12 @@ warfarin, Coumadin, Jantoven, Marevan
 acenocoumarol, Sinthrome, Sintrom
 phenprocoumon, Marcumar, Marcoumar, Falithrom
 phenindione
-# direct oral anticoagulant, doac, noac, factor xa inhibitor | anticoagulant
+# direct oral anticoagulant, doac, noac, factor xa inhibitor | anticoagulant | thromboprophylaxis
 apixaban, Eliquis
 rivaroxaban, Xarelto
 edoxaban, Lixiana, Savaysa
 dabigatran, Pradaxa
-# heparin product | anticoagulant | | short
+# heparin product | anticoagulant | thromboprophylaxis | short
 heparin, unfractionated heparin, ufh
 # low molecular weight heparin, lmwh | heparin product
 enoxaparin, Clexane, Lovenox, Inhixa, Arovi
@@ -212,7 +212,7 @@ tenecteplase, Metalyse, TNKase
 streptokinase
 urokinase
 # haemostatic | | bleeding | short
-tranexamic acid, txa, Cyklokapron, Lysteda | | menorrhagia
+tranexamic acid, txa, Cyklokapron, Lysteda | | heavy periods
 phytomenadione, phytonadione, vitamin k?, Konakion | | | once
 protamine | | | once
 idarucizumab, Praxbind | | | once
@@ -223,14 +223,14 @@ emicizumab, Hemlibra | | haemophilia | long
 epoetin, epoetin alfa, erythropoietin?, epo?, Eprex, Epogen, Procrit, NeoRecormon, Retacrit
 darbepoetin, darbepoetin alfa, Aranesp
 roxadustat, Evrenzo
-# colony-stimulating factor, g-csf, gcsf | | neutropenia | short
+# colony-stimulating factor, g-csf, gcsf, white cell growth factor | | neutropenia | short
 filgrastim, Neupogen, Zarzio, Accofil, Zarxio
 pegfilgrastim, Neulasta
 lenograstim, Granocyte
 # thrombopoietin agonist | | thrombocytopenia
 eltrombopag, Revolade, Promacta
 romiplostim, Nplate
-# iron chelator | | iron overload
+# iron chelator | | haemochromatosis
 deferasirox, Exjade, Jadenu
 desferrioxamine, deferoxamine, Desferal
 deferiprone, Ferriprox

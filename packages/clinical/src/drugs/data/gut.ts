@@ -1,5 +1,5 @@
 export const GUT = `
-# acid suppressant, acid suppression, stomach protection, gastroprotection, stomach protector, indigestion tablet, reflux medication | | gastro-oesophageal reflux disease, dyspepsia, peptic ulcer
+# acid suppressant, acid suppression, stomach protection, gastroprotection, stomach protector, indigestion tablet, reflux medication | | gastro-oesophageal reflux disease, indigestion, peptic ulcer
 sucralfate, Carafate, Antepsin
 vonoprazan, Voquezna
 # proton pump inhibitor, ppi | acid suppressant
@@ -14,7 +14,7 @@ famotidine, Pepcid
 ranitidine, Zantac
 cimetidine, Tagamet
 nizatidine, Axid
-# antacid | | gastro-oesophageal reflux disease, dyspepsia
+# antacid | | gastro-oesophageal reflux disease, indigestion
 alginate, sodium alginate, Gaviscon, Peptac
 co-magaldrox, Maalox, Mucogel, Mylanta
 bismuth subsalicylate, Pepto-Bismol | salicylate | | short
@@ -72,7 +72,7 @@ potassium chloride, potassium?, potassium supplement, kcl, Sando-K, Slow-K, Klor
 magnesium?, magnesium supplement, magnesium oxide, magnesium citrate, magnesium glycerophosphate, magnesium aspartate, Magnaspartate | | hypomagnesaemia
 magnesium sulfate, magnesium sulphate, mgso4 | | | once
 zinc sulfate, zinc sulphate, zinc?
-sodium bicarbonate, sodium hydrogen carbonate | | metabolic acidosis
+sodium bicarbonate, sodium hydrogen carbonate | | acidosis
 phosphate supplement, Phosphate-Sandoz | | hypophosphataemia | short
 glucosamine | | osteoarthritis
 chondroitin | | osteoarthritis

@@ -87,7 +87,7 @@ ethinylestradiol, ethinyl estradiol, ethinyloestradiol
 estetrol
 # progestogen, progestin
 progesterone?, micronised progesterone, Utrogestan, Prometrium, Cyclogest
-norethisterone, norethindrone, Primolut, Utovlan, Noriday, Micronor, Aygestin | | menorrhagia, contraception
+norethisterone, norethindrone, Primolut, Utovlan, Noriday, Micronor, Aygestin | | heavy periods, contraception
 medroxyprogesterone, dmpa, Provera, Depo-Provera, Sayana Press | contraceptive
 dydrogesterone, Duphaston
 dienogest, Visanne | | endometriosis
@@ -96,7 +96,7 @@ gestodene
 norgestimate
 norelgestromin
 nomegestrol
-levonorgestrel, Mirena, Kyleena, Jaydess, Levosert, Benilexa, Liletta, Skyla, Levonelle, Norgeston | contraceptive | menorrhagia
+levonorgestrel, Mirena, Kyleena, Jaydess, Levosert, Benilexa, Liletta, Skyla, Levonelle, Norgeston | contraceptive | heavy periods
 desogestrel, Cerazette, Cerelle, Zelleta, Feanolla | contraceptive
 drospirenone, Slynd | contraceptive
 etonogestrel, Nexplanon, Implanon | contraceptive
@@ -119,7 +119,7 @@ dinoprostone, Propess, Prostin
 atosiban, Tractocile
 anti-d immunoglobulin, anti-d, Rhophylac, RhoGAM
 clomifene, clomiphene, Clomid | | infertility | short
-# bladder medicine, bladder medication | | overactive bladder, urinary incontinence
+# bladder medicine, bladder medication | | overactive bladder, urinary incontinence, urinary symptoms
 mirabegron, Betmiga, Myrbetriq
 vibegron, Obgemsa, Gemtesa
 # bladder antimuscarinic | bladder medicine
@@ -129,7 +129,7 @@ solifenacin, Vesicare
 trospium, Regurin, Sanctura
 fesoterodine, Toviaz
 darifenacin, Emselex, Enablex
-# 5-alpha reductase inhibitor | | benign prostatic hyperplasia
+# 5-alpha reductase inhibitor | | benign prostatic hyperplasia, urinary symptoms
 finasteride, Proscar, Propecia
 dutasteride, Avodart
 # pde5 inhibitor, pde-5 inhibitor, pde5i, phosphodiesterase-5 inhibitor | | erectile dysfunction

@@ -11,7 +11,7 @@ bacitracin | topical preparation
 daptomycin, Cubicin
 colistin, colistimethate, Colomycin
 polymyxin b, polymyxin
-fidaxomicin, Dificlir, Dificid | | clostridioides difficile infection
+fidaxomicin, Dificlir, Dificid | | clostridioides difficile
 dapsone | | | long
 # beta-lactam, β-lactam, betalactam, beta-lactam antibiotic | antibiotic
 aztreonam, Azactam
@@ -21,12 +21,12 @@ tazobactam
 sulbactam
 avibactam
 # penicillin, pcn?, penicillin antibiotic, pen!, pnc! | beta-lactam
-amoxicillin, amoxycillin, amox, Amoxil, Trimox, Moxatag, Clamoxyl
+amoxicillin, amoxycillin, amox, Amoxil, Trimox, Moxatag, Clamoxyl | | chest infection, otitis media, sinusitis, helicobacter pylori
 ampicillin, Penbritin
 phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pcn vk, penv, pen-vee, phenoxymethyl penicillin | | tonsillitis
 benzylpenicillin, penicillin g, pen g, benpen, ben pen, benzyl penicillin, Crystapen
 benzathine benzylpenicillin, benzathine penicillin, Bicillin | | syphilis
-flucloxacillin, fluclox, floxacillin, Floxapen | | cellulitis
+flucloxacillin, fluclox, floxacillin, Floxapen | | cellulitis, skin infection
 dicloxacillin | | cellulitis
 cloxacillin
 oxacillin
@@ -39,7 +39,7 @@ mezlocillin
 temocillin, Negaban
 pivmecillinam, mecillinam, Selexid, Pivya, amdinocillin | | urinary tract infection
 # cephalosporin, ceph!, cef! | beta-lactam
-cefalexin, cephalexin, Keflex, Ceporex, cefalex, cephalex
+cefalexin, cephalexin, Keflex, Ceporex, cefalex, cephalex | | urinary tract infection, skin infection
 cefadroxil, Duricef
 cefradine, cephradine
 cefazolin, cephazolin, Ancef, Kefzol
@@ -70,14 +70,14 @@ ertapenem, Invanz
 imipenem, Primaxin, Zienam
 doripenem
 # macrolide | antibiotic
-clarithromycin, clari, clarith, clarithro, Klaricid, Biaxin, Klacid
+clarithromycin, clari, clarith, clarithro, Klaricid, Biaxin, Klacid | | chest infection, helicobacter pylori
 erythromycin, Erythrocin, Erythroped, Ery-Tab, Erymax
-azithromycin, azithro, Zithromax, Z-Pak, Z-pack, Zpack, Zpak
+azithromycin, azithro, Zithromax, Z-Pak, Z-pack, Zpack, Zpak | | chest infection, chlamydia
 roxithromycin, Rulid
 spiramycin
 # fluoroquinolone, quinolone | antibiotic
-ciprofloxacin, Cipro, Ciproxin, Ciloxan, Ciprobay, Cetraxal
-levofloxacin, Levaquin, Tavanic
+ciprofloxacin, Cipro, Ciproxin, Ciloxan, Ciprobay, Cetraxal | | urinary tract infection
+levofloxacin, Levaquin, Tavanic | | chest infection
 moxifloxacin, Avelox, Vigamox, Avalox
 ofloxacin, Tarivid, Floxin, Exocin, Ocuflox
 norfloxacin, Noroxin
@@ -86,7 +86,7 @@ gemifloxacin
 gatifloxacin
 besifloxacin | eye drops
 # tetracycline antibiotic, tetracyclines | antibiotic
-doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea
+doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea | | chest infection, chlamydia, acne
 tetracycline, Sumycin
 lymecycline, Tetralysal | | acne | long
 minocycline, Minocin, Solodyn | | acne
@@ -107,16 +107,16 @@ vancomycin, vanc, vanco, Vancocin
 teicoplanin, teic, Targocid
 dalbavancin, Xydalba, Dalvance
 # lincosamide | antibiotic
-clindamycin, clinda, Dalacin, Cleocin
+clindamycin, clinda, Dalacin, Cleocin | | skin infection
 lincomycin
 # oxazolidinone | antibiotic
 linezolid, Zyvox
 tedizolid, Sivextro
 # nitroimidazole | antibiotic
-metronidazole, Flagyl, Metrogel, Rozex, metro?
+metronidazole, Flagyl, Metrogel, Rozex, metro? | | bacterial vaginosis, helicobacter pylori
 tinidazole, Fasigyn, Tindamax
 # sulfonamide, sulphonamide, sulfa, sulpha, sulfa drug, sulpha drug, sulfur drug, sulphur drug, sulfa antibiotic, sulfur!, sulphur! | antibiotic
-sulfamethoxazole, sulphamethoxazole
+sulfamethoxazole, sulphamethoxazole | | urinary tract infection, pneumocystis pneumonia
 sulfadiazine, sulphadiazine
 silver sulfadiazine, Flamazine, Silvadene | topical preparation
 sulfacetamide | eye drops
@@ -153,14 +153,15 @@ terconazole | topical preparation
 caspofungin, Cancidas
 micafungin, Mycamine
 anidulafungin, Ecalta, Eraxis
-# antiviral, anti-viral | | | short
+# antiviral, anti-viral | | viral infection | short
 aciclovir, acyclovir, Zovirax | | shingles, herpes simplex
 valaciclovir, valacyclovir, Valtrex | | shingles, herpes simplex
 famciclovir, Famvir | | shingles
-ganciclovir, Cymevene
-valganciclovir, Valcyte
-letermovir, Prevymis
+ganciclovir, Cymevene | | cytomegalovirus
+valganciclovir, Valcyte | | cytomegalovirus
+letermovir, Prevymis | | cytomegalovirus
 foscarnet, Foscavir
+brivudine, Zostex | | shingles
 oseltamivir, Tamiflu | | influenza
 zanamivir, Relenza | | influenza
 baloxavir, Xofluza | | influenza
@@ -174,7 +175,7 @@ velpatasvir | | hepatitis c
 glecaprevir | | hepatitis c
 pibrentasvir | | hepatitis c
 ribavirin, Copegus, Rebetol | | hepatitis c
-# antiretroviral, haart, arv, hiv medication | antiviral | hiv infection | long
+# antiretroviral, haart, arv, hiv medication | antiviral | hiv | long
 tenofovir, tenofovir disoproxil, tenofovir alafenamide, Viread, Vemlidy | | hepatitis b
 emtricitabine, Emtriva
 lamivudine, Epivir, Zeffix
@@ -196,11 +197,11 @@ darunavir, Prezista
 atazanavir, Reyataz
 lopinavir
 # antimalarial | | malaria | short
-quinine, Qualaquin | | muscle cramp | long
+quinine, Qualaquin | | muscle cramps | long
 chloroquine, Avloclor
 mefloquine, Lariam
 primaquine
-atovaquone, Wellvone, Mepron
+atovaquone, Wellvone, Mepron | | pneumocystis pneumonia
 proguanil, Paludrine
 artemether
 lumefantrine
@@ -213,7 +214,7 @@ ivermectin, Stromectol, Soolantra | | scabies
 praziquantel, Biltricide
 permethrin, Lyclear, Elimite | topical preparation | scabies
 malathion, Derbac | topical preparation | scabies
-pentamidine, Pentacarinat
+pentamidine, Pentacarinat | | pneumocystis pneumonia
 # antiseptic | topical preparation | | once
 chlorhexidine, chg?, Hibiscrub, Hibiclens, Corsodyl, ChloraPrep, Peridex, Savlon
 povidone-iodine, povidone, iodine!, Betadine, Videne, Inadine

@@ -2,7 +2,7 @@ export const MIND = `
 # antidepressant, anti-depressant | | depression
 mirtazapine, Zispin, Remeron, Remergil
 trazodone, Molipaxin, Desyrel | | insomnia
-bupropion, Wellbutrin, Zyban | | smoking
+bupropion, Wellbutrin, Zyban | | smoking, smoking cessation
 vortioxetine, Brintellix, Trintellix
 vilazodone, Viibryd
 agomelatine, Valdoxan
@@ -21,11 +21,11 @@ fluvoxamine, Faverin, Luvox
 # snri | antidepressant | anxiety
 venlafaxine, Efexor, Effexor, Vensir, Trevilor
 desvenlafaxine, Pristiq
-duloxetine, Cymbalta, Yentreve | | neuropathic pain
+duloxetine, Cymbalta, Yentreve | | nerve pain
 milnacipran, Savella
 # tricyclic antidepressant, tricyclic, tca? | antidepressant
-amitriptyline, Elavil, Tryptizol, Saroten | | neuropathic pain, migraine
-nortriptyline, Allegron, Pamelor | | neuropathic pain
+amitriptyline, Elavil, Tryptizol, Saroten | | nerve pain, migraine
+nortriptyline, Allegron, Pamelor | | nerve pain
 imipramine, Tofranil
 clomipramine, Anafranil
 dosulepin, dothiepin, Prothiaden
@@ -79,7 +79,7 @@ lithium, lithium carbonate, lithium citrate, Priadel, Camcolit, Liskonum, Lithob
 buspirone, Buspar | | anxiety
 clomethiazole, Heminevrin
 # benzodiazepine, benzo, bzd | sedative
-diazepam, Valium, Diazemuls, Stesolid, Diastat | | anxiety, muscle spasm
+diazepam, Valium, Diazemuls, Stesolid, Diastat | | anxiety, muscle cramps
 lorazepam, Ativan, Tavor | | anxiety
 alprazolam, Xanax | | anxiety
 clonazepam, Rivotril, Klonopin | | anxiety, epilepsy
@@ -129,7 +129,7 @@ tiagabine
 rufinamide
 cenobamate, Ontozry, Xcopri
 cannabidiol, Epidyolex, Epidiolex
-# gabapentinoid | antiepileptic, analgesic | neuropathic pain
+# gabapentinoid | antiepileptic, analgesic | nerve pain
 gabapentin, Neurontin
 pregabalin, Lyrica, Alzain | | anxiety
 # antiparkinsonian drug, parkinson's medication, parkinsons medication | | parkinson's disease
@@ -168,9 +168,9 @@ dexamfetamine, dextroamphetamine, dexamphetamine, Amfexa, Dexedrine, Adderall
 atomoxetine, Strattera
 guanfacine, Intuniv
 # addiction medicine
-nicotine replacement therapy, nicotine replacement, nrt, nicotine patch, nicotine gum, nicotine lozenge, Nicorette, NiQuitin, Nicotinell, Nicoderm | | smoking | short
-varenicline, Champix, Chantix | | smoking | short
-cytisinicline, cytisine | | smoking | short
+nicotine replacement therapy, nicotine replacement, nrt, nicotine patch, nicotine gum, nicotine lozenge, Nicorette, NiQuitin, Nicotinell, Nicoderm | | smoking, smoking cessation | short
+varenicline, Champix, Chantix | | smoking, smoking cessation | short
+cytisinicline, cytisine | | smoking, smoking cessation | short
 acamprosate, Campral | | alcohol dependence
 disulfiram, Antabuse | | alcohol dependence
 naltrexone, Vivitrol, Revia, Nalorex | | alcohol dependence, opioid dependence

@@ -12,7 +12,7 @@ naproxen, Naprosyn, Aleve, Anaprox, Naprelan
 diclofenac, Voltarol, Voltaren, Cataflam, Diclomax, Solaraze, Pennsaid
 indometacin, indomethacin, Indocid, Indocin
 meloxicam, Mobic
-mefenamic acid, Ponstan, Ponstel | | dysmenorrhoea, menorrhagia
+mefenamic acid, Ponstan, Ponstel | | painful periods, heavy periods
 ketorolac, Toradol, Acular | | | short
 ketoprofen, Oruvail, Orudis
 dexketoprofen, Keral, Enantyum
@@ -76,7 +76,7 @@ atogepant, Aquipta, Qulipta
 erenumab, Aimovig
 fremanezumab, Ajovy
 galcanezumab, Emgality
-# muscle relaxant | | muscle spasm
+# muscle relaxant | | muscle cramps
 baclofen, Lioresal
 tizanidine, Zanaflex, Sirdalud
 methocarbamol, Robaxin
@@ -121,7 +121,7 @@ benzocaine, Orajel
 chloroprocaine
 oxybuprocaine | eye drops
 proxymetacaine, proparacaine | eye drops
-# general anaesthetic agent, anaesthetic agent | | | once
+# general anaesthetic agent, anaesthetic agent, anaesthetic drug | | | once
 propofol, Diprivan
 ketamine, Ketalar
 etomidate
@@ -149,7 +149,7 @@ atropine
 activated charcoal
 fomepizole
 methylthioninium chloride, methylene blue
-# contrast medium, contrast media, contrast agent, contrast dye, iv contrast, intravenous contrast, with contrast, contrast?, iv dye | | | once
+# contrast medium, contrast media, contrast agent, contrast dye, iv contrast, intravenous contrast, with contrast, w/ contrast, w/wo contrast, contrast-enhanced, contrast?, iv dye, dye! | | | once
 barium sulfate, barium?
 fluorescein
 # iodinated contrast, iodine contrast, iodinated contrast media, iodinated contrast medium, iodine-based contrast, ct contrast, x-ray dye, radiocontrast, ct with contrast, contrast ct, contrast-enhanced ct | contrast medium

@@ -3,6 +3,7 @@ import {
   reconcileAllergies,
   type AllergyFact,
   type DatedFact,
+  type ProseAllergy,
 } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
 import type { SafetyContext } from '../types.ts';
@@ -79,10 +80,28 @@ export const recordedAllergens = ({ allergies }: SafetyContext): Allergen[] =>
     facts: [],
   }));
 
+const RETRACTED =
+  /wrong (?:patient|record|chart)|(?:entered|recorded|added) in error/i;
+const CLEARED =
+  /\bcan (?:now |safely )?(?:have|take|receive)|safe to|confirm|\btest|challenge/i;
+
+/** A bare denial cancels nothing, but a later "not allergic, and can have it" does. */
+const isCleared = ({ substance, sources }: ProseAllergy, facts: DatedFact[]) =>
+  RETRACTED.test(sources.at(-1)!.excerpt) ||
+  facts.some(
+    (fact) =>
+      fact.kind === 'allergy' &&
+      fact.date > sources.at(-1)!.date &&
+      (fact.status === 'disproved' ||
+        (fact.status === 'denied' && CLEARED.test(fact.excerpt))) &&
+      concernsSame(readSubstance(substance), fact.substance),
+  );
+
 export const allergensInProse = ({ facts }: SafetyContext): Allergen[] =>
   reconcileAllergies(facts).flatMap((allergy) => {
     const [first] = allergy.sources;
-    if (allergy.status === 'disproved' || !first) return [];
+    if (allergy.status === 'disproved' || !first || isCleared(allergy, facts))
+      return [];
     const where = `noted ${first.date ? `on ${first.date}` : 'in a document'}`;
     return {
       ...fromProse(allergy, where, first.excerpt),

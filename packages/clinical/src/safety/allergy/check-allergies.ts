@@ -20,6 +20,7 @@ import {
 import { findConflicts } from './conflict.ts';
 import { disproves, doubtsIn } from './doubts.ts';
 import { tellingWords } from './read-substance.ts';
+import { suspectedAllergens } from './suspected.ts';
 
 const currentMedicines = ({ medicines }: SafetyContext) =>
   medicines.map(useInRecord).filter(isInUse);
@@ -53,9 +54,10 @@ function notChecked({ unknown, allergyIds }: Allergen): SafetyFinding[] {
 export function checkAllergies(signs: Signs): SafetyFinding[] {
   const { text, context, facts } = signs;
   const recorded = recordedAllergens(context);
-  const earlier = allergensInProse(context).filter(
-    (allergen) => !facts.some((fact) => disproves(fact, allergen)),
-  );
+  const earlier = [
+    ...allergensInProse(context),
+    ...suspectedAllergens(context),
+  ].filter((allergen) => !facts.some((fact) => disproves(fact, allergen)));
   const known = [...recorded, ...earlier];
   const stated = facts
     .filter((fact) => fact.kind === 'allergy')

@@ -52,16 +52,14 @@ export function findConflicts(
   doubtOf: Doubter,
 ) {
   const byDrug = new Map<string, SafetyFinding>();
+  const doubts = new Map<string, Doubt | undefined>();
   for (const use of uses)
     for (const allergen of allergens) {
       const kinship = findKinship(allergen, use);
       if (!kinship) continue;
-      const found = findingOf(
-        allergen,
-        use,
-        kinship,
-        doubtOf(allergen, use, kinship),
-      );
+      const pair = `${allergen.label} ${use.id}`;
+      if (!doubts.has(pair)) doubts.set(pair, doubtOf(allergen, use, kinship));
+      const found = findingOf(allergen, use, kinship, doubts.get(pair));
       const lead = byDrug.get(use.id);
       if (!lead || (found.escalate && !lead.escalate))
         byDrug.set(use.id, found);

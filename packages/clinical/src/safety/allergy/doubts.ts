@@ -15,6 +15,9 @@ const saysTolerated = (sentence: string, name: string) =>
       (clause) => clause.toLowerCase().includes(name) && TOLERATED.test(clause),
     );
 
+const isOnlyMildProse = ({ facts, reaction }: Allergen) =>
+  facts.length > 0 && reaction !== 'severe';
+
 export const disproves = (
   fact: Fact,
   allergen: Allergen,
@@ -43,7 +46,10 @@ export function doubtsIn(
     };
   }
 
-  function tolerance(use: Use): Doubt | undefined {
+  function tolerance(
+    { facts: [noted] }: Allergen,
+    use: Use,
+  ): Doubt | undefined {
     const shows = (fact: Fact, sentence: string) =>
       fact.kind === 'medicine' &&
       fact.action !== 'other-person' &&
@@ -51,8 +57,9 @@ export function doubtsIn(
         ? use.keys.has(fact.classes[0]!)
         : fact.ingredients.toSorted().join('+') === use.id) &&
       saysTolerated(sentence, fact.name);
-    const earlier = context.facts.findLast((fact: DatedFact) =>
-      shows(fact, fact.excerpt),
+    const earlier = context.facts.findLast(
+      (fact: DatedFact) =>
+        fact.date > (noted?.date ?? '') && shows(fact, fact.excerpt),
     );
     const here = stated.some((fact) =>
       shows(fact, text.slice(fact.sentence.start, fact.sentence.end)),
@@ -67,5 +74,7 @@ export function doubtsIn(
 
   return (allergen, use, { closeness }) =>
     (allergen.allergyIds.length > 0 ? disproof(allergen) : undefined) ??
-    (closeness === 'cross' ? tolerance(use) : undefined);
+    (closeness === 'cross' || isOnlyMildProse(allergen)
+      ? tolerance(allergen, use)
+      : undefined);
 }

@@ -1,11 +1,10 @@
-import {
-  classesOf,
-  drugIdsOf,
-  findDrugs,
-  isOrdinaryWord,
-} from '../../drugs/index.ts';
+import { classesOf, drugIdsOf, findDrugs } from '../../drugs/index.ts';
 import { contains, words, type Span } from '../../text/index.ts';
-import { conceptOf, findConcepts } from '../../vocabulary/index.ts';
+import {
+  conceptOf,
+  findConcepts,
+  isOrdinaryWord,
+} from '../../vocabulary/index.ts';
 
 /** What an allergy is to, as far as its loosely typed name can be understood. */
 export type Substance = {

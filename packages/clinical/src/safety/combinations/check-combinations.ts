@@ -4,12 +4,16 @@ import type { SafetyFinding } from '../types.ts';
 import { findCondition } from './conditions.ts';
 import { checkDoses } from './doses.ts';
 import { drugsInPlay, type DrugParty } from './drugs-in-play.ts';
-import { isManaged } from './management.ts';
+import { isDuplication, isManaged } from './management.ts';
 import type { Party } from './party.ts';
 import { findPastLimit } from './results.ts';
 import { RULES, type Rule, type Term } from './rules.ts';
 
-const NEWS_FIRST = (a: Party, b: Party) =>
+const KEEPS_BOTH =
+  /\b(?:continu\w+|carry on|add|added|adding|also tak\w+|as well|alongside|on top|together)\b/i;
+const ALREADY_TRIED = /\b(?:took|tried|had|has taken|been)\b/i;
+
+const startedFirst = (a: Party, b: Party) =>
   Number(b.news === 'started') - Number(a.news === 'started');
 
 function partiesFor(signs: Signs, term: Term, drugs: DrugParty[]): Party[] {
@@ -45,11 +49,33 @@ function combinationsOf(
   );
 }
 
-function calls({ gravity }: Rule, parties: Party[]) {
-  if (gravity === 'never') return parties.some(({ spans }) => spans.length > 0);
-  if (gravity === 'serious')
-    return parties.some(({ news }) => news !== undefined);
-  return parties.some(({ news }) => news === 'started');
+/** Of two drugs of one kind that only the text names, one was merely tried or weighed, unless the text keeps both. */
+function isReplacement(rule: Rule, parties: Party[]) {
+  if (
+    !isDuplication(rule, parties) ||
+    parties.some(({ facts }) => facts.length > 0)
+  )
+    return false;
+  const uses = parties.flatMap(({ use }) => use ?? []);
+  if (uses.some(({ sentence }) => KEEPS_BOTH.test(sentence))) return false;
+  return uses.some(
+    ({ isTentative, isHabit, sentence }) =>
+      isTentative ||
+      (rule.gravity === 'new' && (isHabit || ALREADY_TRIED.test(sentence))),
+  );
+}
+
+function calls(rule: Rule, parties: Party[]) {
+  if (isReplacement(rule, parties)) return false;
+  if (parties.some(({ news }) => news === 'started')) return true;
+
+  if (rule.gravity === 'never')
+    return parties.some(({ spans }) => spans.length > 0);
+  return (
+    rule.gravity === 'serious' &&
+    parties.some(({ news }) => news) &&
+    !parties.some(({ use }) => use?.isStale)
+  );
 }
 
 function findingOf(
@@ -59,7 +85,7 @@ function findingOf(
 ): SafetyFinding {
   const escalate = rule.gravity !== 'minor' && !managed;
   const [first, ...others] = parties
-    .toSorted(NEWS_FIRST)
+    .toSorted(startedFirst)
     .map(({ label }) => label);
   return {
     flag: 'Dangerous combination',

@@ -1,98 +1,83 @@
 import type { Dated, ProblemFact } from '../../facts/index.ts';
-import { isA } from '../../vocabulary/index.ts';
+import { conceptOf } from '../../vocabulary/index.ts';
+import { daysSince } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
 import { lapses, stillCounts, type Party } from './party.ts';
+import { ENDS_PREGNANCY, mayConceive, pregnancyMentions } from './pregnancy.ts';
+import { factsAbout } from './record-index.ts';
 
-/** The bare word "pregnancy" is mostly advice, so only these signs and words count. */
-const STRICTER_SIGNS: Record<string, string> = { pregnancy: 'in pregnancy' };
-const SAYS_PREGNANT =
-  /pregnant|gestation|trimester|antenatal|booking|\b\d\d?(?:\+\d)?\/40\b|test (?:is |was )?positive|positive .{0,12}test|\bEDD\b/i;
-const ENDS_PREGNANCY = [
-  'childbirth',
-  'pregnancy loss',
-  'termination of pregnancy',
-];
-
-const SAYS_FEMALE = /\b(?:she|her|woman|female|girl|lady|\d\d ?F)\b/i;
-const FERTILE_AGES = { from: 12, to: 50 };
+const SUSPICION_DAYS = 60;
 
 function inNote(signs: Signs, id: string, ever: boolean) {
-  const mentions = signs
-    .find(STRICTER_SIGNS[id] ?? id)
+  const mentions = (
+    id === 'pregnancy' ? pregnancyMentions(signs) : signs.find(id)
+  )
     .map((match) => ({
       span: signs.spanOf(match),
       ...signs.assertionOf(match),
     }))
     .filter(({ hypothetical, otherPerson }) => !hypothetical && !otherPerson);
-  const isOver = (mention: (typeof mentions)[number]) =>
-    !ever && (mention.resolved || (lapses(id) && mention.historical));
+  const isOver = ({ resolved, historical }: (typeof mentions)[number]) =>
+    !ever && (resolved || (lapses(id) && historical));
   return {
     spans: mentions
-      .filter((mention) => !mention.negated && !isOver(mention))
+      .filter((each) => !each.negated && !isOver(each))
       .map(({ span }) => span),
     isEnded: mentions.some(
-      (mention) => isOver(mention) || (lapses(id) && mention.negated),
+      (each) => isOver(each) || (lapses(id) && each.negated),
     ),
   };
 }
 
-function inRecord(
-  { context: { facts, today } }: Signs,
-  id: string,
-  ever: boolean,
-) {
-  const problems = facts.filter(
+const problemsAbout = ({ context }: Signs, ids: string[]) =>
+  factsAbout(context.facts, ids).filter(
     (fact): fact is Dated<ProblemFact> =>
-      fact.kind === 'problem' && fact.status !== 'family' && !fact.restated,
+      fact.kind === 'problem' && fact.status !== 'family',
   );
-  const mentions = problems.filter(
-    (fact) =>
-      isA(fact.id, id) &&
-      (id !== 'pregnancy' ||
-        fact.status !== 'active' ||
-        SAYS_PREGNANT.test(fact.excerpt)),
+
+function inRecord(signs: Signs, id: string, ever: boolean) {
+  const mentions = problemsAbout(signs, [id]);
+  const at = mentions.findLastIndex(
+    ({ status, date }) =>
+      status !== 'ruled-out' &&
+      !(
+        status === 'suspected' &&
+        daysSince(date, signs.context.today) > SUSPICION_DAYS
+      ) &&
+      (ever || status !== 'resolved'),
   );
-  const had = mentions.findLast(
-    ({ status }) => status !== 'ruled-out' && (ever || status !== 'resolved'),
-  );
+  const had = mentions[at];
+  if (!had || !stillCounts(id, had, signs.context.today)) return undefined;
   if (
-    !had ||
-    !stillCounts(id, had, today) ||
-    (lapses(id) && had.status === 'past')
+    lapses(id) &&
+    had.status === 'past' &&
+    conceptOf(id)?.kind !== 'procedure'
   )
     return undefined;
-  const isUndoneBy = (later: Dated<ProblemFact>) =>
-    id === 'pregnancy' &&
-    later.date > had.date &&
-    ENDS_PREGNANCY.some((end) => isA(later.id, end))
-      ? later.status !== 'ruled-out' && later.status !== 'suspected'
-      : later.id === had.id &&
-        (later.status === 'resolved'
-          ? !ever
-          : later.status === 'ruled-out' &&
-            (had.status === 'suspected' || lapses(id)));
-  return problems.slice(problems.indexOf(had) + 1).some(isUndoneBy)
-    ? undefined
-    : had;
+  const isUndone = mentions
+    .slice(at + 1)
+    .filter((later) => later.id === had.id)
+    .some(({ status, firm }) =>
+      status === 'ruled-out'
+        ? firm || had.status === 'suspected' || lapses(id)
+        : status === 'resolved',
+    );
+  return isUndone ? undefined : had;
 }
 
-function mayConceive({ age, text, context }: Signs): Party | undefined {
-  const isFemale =
-    context.sex === 'female' ||
-    (context.sex !== 'male' && SAYS_FEMALE.test(text));
-  if (
-    !isFemale ||
-    age === undefined ||
-    age < FERTILE_AGES.from ||
-    age > FERTILE_AGES.to
-  )
-    return undefined;
-  return {
-    id: 'may conceive',
-    label: 'childbearing potential and no contraception on record',
-    spans: [],
-    facts: [],
-  };
+function hasPregnancyEnded(signs: Signs, since: string) {
+  const isToldHere = [...ENDS_PREGNANCY, 'after giving birth'].some((id) =>
+    signs
+      .find(id)
+      .some((match) => !Object.values(signs.assertionOf(match)).includes(true)),
+  );
+  return (
+    isToldHere ||
+    problemsAbout(signs, ENDS_PREGNANCY).some(
+      ({ date, status }) =>
+        date > since && status !== 'ruled-out' && status !== 'suspected',
+    )
+  );
 }
 
 /** A condition that the patient has, by the text or the record. With `ever`, one that has healed counts too. */
@@ -103,10 +88,11 @@ export function findCondition(
 ): Party | undefined {
   if (id === 'may conceive') return mayConceive(signs);
   const { spans, isEnded } = inNote(signs, id, ever);
-  const hasDelivered =
-    id === 'pregnancy' &&
-    inNote(signs, 'after giving birth', false).spans.length > 0;
-  const fact = isEnded || hasDelivered ? undefined : inRecord(signs, id, ever);
+  const recorded = isEnded ? undefined : inRecord(signs, id, ever);
+  const fact =
+    recorded && id === 'pregnancy' && hasPregnancyEnded(signs, recorded.date)
+      ? undefined
+      : recorded;
   if (spans.length === 0 && !fact) return undefined;
   return {
     id,

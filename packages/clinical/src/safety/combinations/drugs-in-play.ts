@@ -1,14 +1,16 @@
 import {
+  daysSince,
   isAny,
   isInUse,
   isNamedBy,
   useInRecord,
   usesInNote,
+  usesInRecord,
   type Use,
 } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
 import { WASHOUT_DAYS } from './data/groups.ts';
-import { daysSince, type Party } from './party.ts';
+import type { Party } from './party.ts';
 
 export type DrugParty = Party & { use: Use };
 
@@ -27,6 +29,12 @@ const WASHOUT =
 
 const isSystemic = (use: Use) => !use.isLocal || isAny(use, ABSORBED);
 
+/** "Avoid further anticoagulants" does not stop the one being taken. */
+const isAboutOthers = (use: Use, { id, intent, sentence }: Use) =>
+  intent === 'avoided' &&
+  id !== use.id &&
+  /\b(?:other|further|additional|more|extra)\b/i.test(sentence);
+
 const washoutDays = (use: Use) =>
   Object.entries(WASHOUT_DAYS).find(([name]) => use.keys.has(name))?.[1] ?? 0;
 
@@ -34,7 +42,9 @@ function partyOf(uses: Use[], recorded: Use | undefined): DrugParty {
   const use = uses.find(({ intent }) => intent === 'new') ?? uses[0]!;
   const isStarted =
     use.intent === 'new' ||
-    (!recorded && uses.some(({ sentence }) => SELF_STARTED.test(sentence)));
+    (!recorded &&
+      (!uses.some(({ isHabit }) => isHabit) ||
+        uses.some(({ sentence }) => SELF_STARTED.test(sentence))));
   return {
     id: use.id,
     label: use.label,
@@ -53,25 +63,33 @@ export function drugsInPlay(signs: Signs): {
   const { medicines, today } = signs.context;
   const mentioned = usesInNote(signs).filter(isSystemic);
   const ended = mentioned.filter(({ intent }) => intent === 'ended');
+  const dropped = [
+    ...ended,
+    ...mentioned.filter(({ intent }) => intent === 'avoided'),
+  ];
   const record = medicines.map((medicine) => ({
     use: useInRecord(medicine),
     since: medicine.since,
   }));
-  const current = record
-    .map(({ use }) => use)
-    .filter((use) => isInUse(use) && isSystemic(use));
+  const current = usesInRecord(signs.context).filter(isSystemic);
 
   const all = [
     ...mentioned.filter(isInUse),
-    ...current.filter((use) => !ended.some((end) => isNamedBy(use, end))),
+    ...current.filter(
+      (use) =>
+        !dropped.some(
+          (drop) => isNamedBy(use, drop) && !isAboutOthers(use, drop),
+        ),
+    ),
   ];
   // "On a statin" adds nothing to the statin that is named elsewhere.
-  const specific = all.filter(
-    (use) => !all.some((other) => other.id !== use.id && isNamedBy(other, use)),
+  const distinct = [...new Map(all.map((use) => [use.id, use])).values()];
+  const specific = distinct.filter(
+    (use) => !distinct.some((other) => other !== use && isNamedBy(other, use)),
   );
-  const taken = [...new Set(specific.map(({ id }) => id))].map((id) =>
+  const taken = specific.map(({ id }) =>
     partyOf(
-      specific.filter((use) => use.id === id),
+      all.filter((use) => use.id === id),
       current.find((use) => use.id === id),
     ),
   );

@@ -1,6 +1,6 @@
 import type { DatedFact } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
-import type { Use } from '../drug-use/index.ts';
+import { daysSince, type Use } from '../drug-use/index.ts';
 import { LASTS_DAYS } from './data/with-patient.ts';
 
 /** One side of a combination: a drug, a condition, a result or an age. */
@@ -14,11 +14,6 @@ export type Party = {
   facts: DatedFact[];
   use?: Use;
 };
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export const daysSince = (date: string, today: string) =>
-  (Date.parse(today) - Date.parse(date)) / DAY_MS;
 
 export const lapses = (id: string) => id in LASTS_DAYS;
 

@@ -8,6 +8,7 @@ import {
 } from '../signs/index.ts';
 import { findCondition } from './conditions.ts';
 import { stillCounts, type Party } from './party.ts';
+import { factsAbout } from './record-index.ts';
 
 const SAME_AS: Record<string, string> = { 'creatinine clearance': 'egfr' };
 const KIDNEY_STAGE =
@@ -26,12 +27,12 @@ const isResultOf =
     fact.kind === 'result' && (isA(fact.id, test) || SAME_AS[fact.id] === test);
 
 function isPastLimit(
-  { id, value, unit, comparator = '' }: ResultFact,
+  { id, value, unit, comparator }: ResultFact,
   limit: Limit,
 ) {
   const test = testOf(id);
   const values = test ? inStandardUnit(test, value, unit) : [value];
-  const pointsAway = (limit.isLow ? /[>≥]/ : /[<≤]/).test(comparator);
+  const pointsAway = (limit.isLow ? /[>≥]/ : /[<≤]/).test(comparator ?? '');
   const nudge = comparator === '<' ? -0.01 : comparator === '>' ? 0.01 : 0;
   return (
     values.length > 0 &&
@@ -50,7 +51,7 @@ function kidneyFailure(signs: Signs, limit: Limit): Party | undefined {
     return { ...disease, label: `stage ${stage} kidney disease` };
   return (
     findCondition(signs, 'end-stage kidney disease', false) ??
-    findCondition(signs, 'haemodialysis', false)
+    findCondition(signs, 'dialysis', false)
   );
 }
 
@@ -72,11 +73,13 @@ export function findPastLimit(
       : undefined;
 
   const stated = signs.facts.filter(isResultOf(test));
-  const recorded = context.facts.findLast(
+  const recorded = factsAbout(context.facts, [
+    test,
+    ...Object.keys(SAME_AS),
+  ]).findLast(
     (fact): fact is Dated<ResultFact> =>
       isResultOf(test)(fact) &&
       !fact.earlier &&
-      !fact.restated &&
       stillCounts(test, fact, context.today),
   );
   const here =

@@ -1,4 +1,5 @@
-export { productAt } from './products.ts';
+export { oncePer } from './once.ts';
+export { productAt, sentencesOf } from './products.ts';
 export {
   isAny,
   isInUse,
@@ -7,5 +8,7 @@ export {
   useInRecord,
   type Use,
 } from './use.ts';
+export { usesInRecord } from './uses-in-record.ts';
 export { usesInNote } from './uses-in-note.ts';
-export { capitalised, listOf } from './wording.ts';
+export { anyOf, capitalised, listOf, patternOf } from './wording.ts';
+export { daysSince } from './days.ts';

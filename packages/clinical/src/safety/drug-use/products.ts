@@ -1,7 +1,13 @@
 import { classesOf } from '../../drugs/index.ts';
-import { indexAt, splitSentences, type Span } from '../../text/index.ts';
+import {
+  indexAt,
+  spanOf,
+  splitSentences,
+  type Span,
+} from '../../text/index.ts';
 import { ancestorsOf, findConcepts, isA } from '../../vocabulary/index.ts';
 import type { Signs } from '../signs/index.ts';
+import { oncePer } from './once.ts';
 import type { Use } from './use.ts';
 
 const NEEDS_IODINATED_CONTRAST = [
@@ -10,15 +16,19 @@ const NEEDS_IODINATED_CONTRAST = [
   'coronary angiogram',
 ];
 const WORN_OR_APPLIED = ['latex', 'adhesive', 'lanolin'];
+const PARTLY_WITH_CONTRAST =
+  /\b(?:with (?:and|&) without|without (?:and|&) with) (?:iv )?contrast/gi;
 const LIVE_BRANDS = /zostavax|fluenz|flumist|laiv/;
 
 const ORDERED =
-  /\b(?:giv(?:e|en|ing)|gave|administer(?:ed)?|book(?:ed)?|arrang(?:e|ed|ing)|request(?:ed)?|order(?:ed)?|schedul(?:e|ed)|plan(?:ned)?|will|today|proceed|us(?:e|ed|ing)|insert(?:ed)?|fit(?:ted)?|appl(?:y|ied)|supplied|can|safe)\b/i;
+  /\b(?:giv(?:e|en|ing)|gave|administer(?:ed)?|book(?:ed)?|arrang(?:e|ed|ing)|request(?:ed)?|order(?:ed)?|schedul(?:e|ed)|plan(?:ned)?|will|today|tomorrow|consented|listed|proceed|us(?:e|ed|ing)|insert(?:ed)?|fit(?:ted)?|appl(?:y|ied)|supplied|can|safe|start(?:ed)?|prescribed?|continue|tak(?:e|es|ing)|mg|daily)\b/i;
 const NOT_GOING_AHEAD =
   /\b(?:avoid(?:ed)?|contra-?indicated|declined?|defer(?:red)?|cancel(?:led)?|withh[eo]ld|cannot|can't|unsuitable|exemption|rather than|instead of|show(?:s|ed))\b/i;
 const ABOUT_THE_ALLERGY =
   /^[\s-]*(?:free|allerg|anaphyla|sensitiv|precaution|safe)|\bnon[\s-]?$/i;
 const ALLERGY_WORDS = /allerg|anaphyla|react|sensitiv/i;
+
+export const sentencesOf = oncePer(({ text }: Signs) => splitSentences(text));
 
 function keysOf(id: string, written: string): string[] | undefined {
   if (NEEDS_IODINATED_CONTRAST.includes(id))
@@ -35,7 +45,7 @@ function keysOf(id: string, written: string): string[] | undefined {
 /** A use for something that the drug table does not hold, read from the words of its sentence. */
 export function productAt(signs: Signs, span: Span, keys: string[]): Use[] {
   const { text } = signs;
-  const sentences = splitSentences(text);
+  const sentences = sentencesOf(signs);
   const around = sentences[indexAt(sentences, span.start)] ?? span;
   const [before, after] = [
     text.slice(around.start, span.start),
@@ -71,10 +81,17 @@ export function productAt(signs: Signs, span: Span, keys: string[]): Use[] {
   ];
 }
 
-/** Vaccines, scans that need contrast, and materials such as latex. */
-export const productsInNote = (signs: Signs) =>
+const conceptsInNote = (signs: Signs) =>
   findConcepts(signs.text).flatMap((mention) => {
     const written = signs.text.slice(mention.start, mention.end).toLowerCase();
     const keys = keysOf(mention.id, written);
     return keys ? productAt(signs, mention, keys) : [];
   });
+
+/** Vaccines, scans that need contrast, and materials such as latex. */
+export const productsInNote = (signs: Signs) => [
+  ...conceptsInNote(signs),
+  ...[...signs.text.matchAll(PARTLY_WITH_CONTRAST)].flatMap((match) =>
+    productAt(signs, spanOf(match), ['contrast medium']),
+  ),
+];

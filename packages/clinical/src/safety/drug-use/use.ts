@@ -4,9 +4,9 @@ import type { Span } from '../../text/index.ts';
 
 /**
  * `new`: started, changed, given, planned or asked about. `ongoing`: taken already.
- * `ended`: stopped or held. `none`: avoided, long past or someone else's.
+ * `ended`: stopped or held. `none`: long past or someone else's.
  */
-export type Intent = 'new' | 'ongoing' | 'ended' | 'none';
+export type Intent = 'new' | 'ongoing' | 'ended' | 'avoided' | 'none';
 
 /** A medicine, vaccine or product as the checks see it, from the text or from the record. */
 export type Use = Dosage & {
@@ -18,6 +18,12 @@ export type Use = Dosage & {
   /** Everything that a rule may call it: its name, ingredients and classes. */
   keys: ReadonlySet<string>;
   intent: Intent;
+  /** The text says that it is already taken, where "naproxen 500 mg bd" may be a prescription. */
+  isHabit?: boolean;
+  /** Only named or being weighed. */
+  isTentative?: boolean;
+  /** The record last showed it years ago, and has listed other medicines since. */
+  isStale?: boolean;
   /** On the skin or in the eye, with little absorbed. */
   isLocal: boolean;
   /** The words around it. */
@@ -34,6 +40,8 @@ const LOCAL_BEFORE = new RegExp(String.raw`\b(?:topical|vaginal|nasal) $`);
 const LOCAL_AFTER = new RegExp(
   String.raw`^[\s(\d.%]*(?:emul|oral )?${LOCAL_FORM}`,
 );
+const SHORT_NAME =
+  /\b(?:nsaid|ssri|snri|ace|acei|arb|ppi|doac|maoi|lmwh|hrt|cocp|pcn|iv|ct|mri)\b/;
 const ORAL_TOO = /\boral (?!gel)|\btablets?\b|\d ?mg\b/;
 
 function isLocal(
@@ -60,7 +68,9 @@ export function describeDrug(drug: Drug, sentence: string) {
   const written = name.toLowerCase();
   const isPlain = ingredients.every((id) => written.includes(id));
   return {
-    label: isPlain ? written : `${written} (${ingredients.join(' with ')})`,
+    label: isPlain
+      ? written.replace(SHORT_NAME, (short) => short.toUpperCase())
+      : `${written} (${ingredients.join(' with ')})`,
     id: ingredients.toSorted().join('+') || (classes[0] ?? written),
     ingredients,
     keys: new Set([written, ...ingredients, ...classes]),
@@ -85,7 +95,7 @@ export const isAny = (use: Pick<Use, 'keys'>, names: readonly string[]) =>
 export const isInUse = ({ intent }: Use) =>
   intent === 'new' || intent === 'ongoing';
 
-export const isShortCourse = ({ ingredients }: Use) =>
+export const isShortCourse = ({ ingredients }: Pick<Use, 'ingredients'>) =>
   ingredients.some((id) => usualCourseOf(id) !== 'long');
 
 /** Whether `use` is the product that `other` names, or one of the class that it names. */

@@ -1,9 +1,13 @@
-import type { MedicineAction, MedicineFact } from '../../facts/index.ts';
+import type { MedicineFact } from '../../facts/index.ts';
+import type { Span } from '../../text/index.ts';
 import type { Signs } from '../signs/index.ts';
+import { oncePer } from './once.ts';
 import { productsInNote } from './products.ts';
+import { reviseAction, type RevisedAction } from './revise-action.ts';
+import { surroundingsOf } from './ruled-out.ts';
 import { describeDrug, isNamedBy, type Intent, type Use } from './use.ts';
 
-const INTENTS: Record<MedicineAction, Intent | 'unclear'> = {
+const INTENTS: Record<RevisedAction, Intent> = {
   started: 'new',
   changed: 'new',
   restarted: 'new',
@@ -14,34 +18,45 @@ const INTENTS: Record<MedicineAction, Intent | 'unclear'> = {
   held: 'ended',
   stopped: 'ended',
   completed: 'ended',
-  'not-taking': 'ended',
+  'not-taking': 'avoided',
+  'spoken-of': 'none',
   past: 'none',
-  avoided: 'none',
+  avoided: 'avoided',
   allergy: 'none',
   'other-person': 'none',
-  mentioned: 'unclear',
+  // A bare name is taken to be in use: a needless alert costs less than a missed one.
+  mentioned: 'ongoing',
 };
 
 /** Only being weighed, so a refusal anywhere in the text settles it. */
-const TENTATIVE = new Set<MedicineAction>(['considered', 'mentioned']);
-const REFUSALS = new Set<MedicineAction>(['avoided', 'stopped', 'held']);
-const ASKS_TO_GIVE =
-  /\b(?:can|could|should|may|shall|safe|ok|okay|suitable|fine|what about|how about|start|give|prescribe|try|add)\b/i;
+const TENTATIVE = new Set<RevisedAction>(['considered', 'mentioned']);
 
-type Mention = { action: MedicineAction; use: Use };
+const SAYS_ALREADY_TAKEN =
+  /\b(?:on|takes|taking|uses|using|cont\w*|remains?|repeats?|refill\w*|renew\w*|meds|medications?|medicines|dh|dhx|unchanged|stable|controlled|managed|usual|long.term|since|currently|regular\w*)\b/i;
+const REFUSALS = new Set<RevisedAction>(['avoided', 'stopped', 'held']);
 
-function mentionOf(fact: MedicineFact, text: string): Mention {
+type Mention = { action: RevisedAction; use: Use };
+
+function mentionOf(
+  fact: MedicineFact,
+  { text, context }: Signs,
+  drugs: Span[],
+): Mention {
   const sentence = text.slice(fact.sentence.start, fact.sentence.end);
-  const isQuestion = sentence.endsWith('?');
-  const asksToGive = isQuestion && ASKS_TO_GIVE.test(sentence);
-  const stated = INTENTS[fact.action];
-  // A bare name is taken to be in use: a needless alert costs less than a missed one.
-  const unclear = asksToGive ? 'new' : isQuestion ? 'none' : 'ongoing';
+  const around = surroundingsOf(text, fact, fact.sentence, drugs);
+  const action = reviseAction(fact, around, context.today);
+  const isListed = fact.list !== undefined || fact.confirmed === true;
   return {
-    action: fact.action,
+    action,
     use: {
       ...describeDrug(fact, sentence),
-      intent: stated === 'unclear' ? unclear : stated,
+      intent: INTENTS[action],
+      isHabit:
+        INTENTS[action] === 'ongoing' &&
+        (isListed ||
+          fact.statedDate !== undefined ||
+          SAYS_ALREADY_TAKEN.test(sentence)),
+      isTentative: TENTATIVE.has(action),
       spans: [{ start: fact.start, end: fact.end }],
       facts: [],
     },
@@ -72,12 +87,12 @@ function settle(
 }
 
 /** Every mention of a medicine or product in the text, bar the restating of an allergy. */
-export function usesInNote(signs: Signs): Use[] {
-  const mentions = signs.facts.flatMap((fact) =>
-    fact.kind === 'medicine' ? mentionOf(fact, signs.text) : [],
-  );
+export const usesInNote = oncePer((signs: Signs): Use[] => {
+  const medicineFacts = signs.facts.filter((fact) => fact.kind === 'medicine');
+  const drugs = [...medicineFacts].sort((a, b) => a.start - b.start);
+  const mentions = medicineFacts.map((fact) => mentionOf(fact, signs, drugs));
   const medicines = mentions
     .map(settle)
     .filter((_, at) => mentions[at]!.action !== 'allergy');
   return [...medicines, ...productsInNote(signs)];
-}
+});

@@ -29,7 +29,8 @@ arrhythmia, dysrhythmia, irregular heartbeat, abnormal heart rhythm, heart rhyth
  long QT syndrome, long qt, prolonged qt, qt prolongation, prolonged qtc
  Brugada syndrome, brugada
  sick sinus syndrome, tachy brady syndrome, sinus node dysfunction
- heart block, av block, atrioventricular block, mobitz, wenckebach
+ heart block, av block, atrioventricular block, wenckebach
+  second-degree heart block, second degree av block, 2nd degree heart block, 2nd degree av block, mobitz
   complete heart block, third degree heart block, chb
  bundle branch block, lbbb, rbbb
 valve disease, valvular heart disease, heart valve disease, valve problem, leaky valve > heart valve, echocardiogram

@@ -29,7 +29,7 @@ visual impairment, sight impaired, partially sighted, blindness, registered blin
 colour blindness, colour blind > vision
 # condition, major-event < eye disease
 retinal detachment, detached retina, retinal tear > retina
-acute angle-closure glaucoma, angle closure, acute glaucoma < glaucoma
+acute angle-closure glaucoma, angle closure, acute glaucoma, narrow angle glaucoma, closed angle glaucoma < glaucoma
 retinal vein occlusion, crvo, brvo > retina
 retinal artery occlusion, crao > retina
 vitreous haemorrhage

@@ -195,7 +195,9 @@ autoantibodies, autoantibody, autoimmune screen
  ANCA, p anca, c anca, pr3, mpo > vasculitis
  antiphospholipid antibodies, lupus anticoagulant, anticardiolipin > antiphospholipid syndrome
  coeliac serology, ttg, tissue transglutaminase, coeliac screen, endomysial antibodies > coeliac disease
- thyroid antibodies, tpo, anti tpo, thyroid peroxidase, trab, tsh receptor antibodies > thyroid gland
+ thyroid antibodies > thyroid gland
+  thyroid peroxidase antibodies, tpo, anti tpo, tpo antibodies, thyroid peroxidase
+  TSH receptor antibodies, trab
  intrinsic factor antibodies, intrinsic factor, parietal cell antibodies > pernicious anaemia
  islet antibodies, gad antibodies, anti gad, gad65 > type 1 diabetes
  antimitochondrial antibody > primary biliary cholangitis
@@ -243,7 +245,7 @@ urine cytology
 urine osmolality
 urine sodium
 Bence Jones protein, bence jones > myeloma
-pregnancy test, upt, urine hcg > pregnancy
+pregnancy test, positive pregnancy test, pregnancy test positive, upt, urine hcg > pregnancy
 drug screen, toxicology, tox screen, urine drug screen, uds, drug test > recreational drug use
 # test < stool test
 faecal immunochemical test, FIT, fit test, qfit, fob, fobt, faecal occult blood, occult blood, cologuard > bowel screening

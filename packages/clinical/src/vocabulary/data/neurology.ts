@@ -21,7 +21,7 @@ transverse myelitis > spinal cord
 optic neuritis > optic nerve
 cauda equina syndrome, cauda equina > spine
 spinal cord compression, cord compression, mscc > spinal cord
-seizure, convulsion, fitting episode, ?fits, ?a fit, had a fit, postictal, post ictal > epilepsy = a fit
+seizure, convulsion, fitting episode, ?fits, ?a fit, ?last fit, ?first fit, ?recent fit, had a fit, postictal, post ictal > epilepsy = a fit
  tonic-clonic seizure, tonic clonic, grand mal, gtcs
  focal seizure, partial seizure
  absence seizure, petit mal
@@ -39,7 +39,7 @@ epilepsy, epileptic, seizure disorder > seizure
 functional neurological disorder, fnd, conversion disorder
  non-epileptic attacks, nead, pnes, dissociative seizures, non epileptic seizures
 migraine, migrainous < headache
- migraine with aura
+ migraine with aura, migraine with visual aura, migraines with aura, migraines with visual aura, migraine with typical aura, migraine with sensory aura, classical migraine, focal migraine
  migraine without aura
  hemiplegic migraine
  vestibular migraine

@@ -1,6 +1,6 @@
 export const REPRODUCTIVE = `
 # topic
-pregnancy, pregnant, gestation, gravid, ?expecting
+pregnancy, pregnant, positive pregnancy test, pregnancy test positive, gestation, gravid, ?expecting
  multiple pregnancy, twin pregnancy, twins, triplets
  trimester
 obstetric history, gravida, parity, nulliparous, multiparous, primigravida, primip, multip > pregnancy, childbirth

@@ -2,7 +2,7 @@ export const SOCIAL = `
 # social
 social history, lifestyle, social circumstances, social situation
 smoking, smoker, smoke, smoked, smoking status, smoking history, tobacco, cigarette, cigs, roll ups, cigar, nicotine dependence, tobacco use < social history
- current smoker
+ current smoker, smokes, smoker #, heavy smoker, active smoker, still smoking
  ex-smoker, former smoker, exsmoker, quit smoking, stopped smoking, gave up smoking
  never smoked, non smoker, nonsmoker, never smoker
  pack years, pack year, ppd #, packs per day, pack a day

@@ -61,7 +61,7 @@ leflunomide, teriflunomide | leflunomide, teriflunomide | always | one becomes t
 metoclopramide, prochlorperazine | metoclopramide, prochlorperazine, haloperidol, droperidol | severe | both can cause dystonia
 fluticasone, beclometasone, budesonide | nasal fluticasone, nasal beclometasone, nasal budesonide | severe | they are the same or related steroids
 povidone-iodine, iodinated contrast | povidone-iodine, iodinated contrast, amiodarone | severe | it contains iodine
-peanut, nuts | arachis oil, Naseptin, Cerumol, Abidec | always | it may contain peanut oil
+peanut, nuts | arachis oil, Naseptin | always | it may contain peanut oil
 peanut, soya | isotretinoin, alitretinoin, Utrogestan, intralipid | allergic | it contains soya oil, which its makers bar in peanut or soya allergy
 soya | arachis oil, Naseptin | allergic | it may contain peanut oil, which its makers bar in soya allergy
 egg | yellow fever vaccine, intralipid | allergic | it contains egg protein

@@ -1,21 +1,29 @@
+/**
+ * Model-written; not reviewed by a clinician.
+ *
+ * drugs | with | gravity | what it risks | what shows it to be managed
+ *
+ * A comma means "or", and + means "and". A name is an ingredient, class, brand or group
+ * (groups.ts), or a concept of the vocabulary. The gravities are explained in ../rules.ts.
+ */
 export const WITH_DRUGS = `
-anticoagulant | nsaid | serious | a high risk of bleeding
-oral anticoagulant | oral anticoagulant | never | double anticoagulation, with a high risk of bleeding
-direct oral anticoagulant | heparin product, fondaparinux | serious | double anticoagulation, with a high risk of bleeding
-anticoagulant | aspirin, p2y12 inhibitor | new | a high risk of bleeding
-oral anticoagulant | thrombolytic | serious | a high risk of bleeding
+anticoagulant | nsaid | serious | major bleeding
+oral anticoagulant | oral anticoagulant | serious | major bleeding from double anticoagulation
+direct oral anticoagulant | heparin product, fondaparinux | serious | major bleeding from double anticoagulation
+oral anticoagulant | aspirin, p2y12 inhibitor | new | major bleeding
+oral anticoagulant | thrombolytic | serious | major bleeding
 vitamin k antagonist | miconazole | never | a steep rise in INR, even from the gel
 vitamin k antagonist | metronidazole, tinidazole, fluconazole, voriconazole, itraconazole, ketoconazole, sulfamethoxazole, clarithromycin, erythromycin, ciprofloxacin, levofloxacin, moxifloxacin, ofloxacin, amiodarone, fluoropyrimidine | serious | a steep rise in INR, and bleeding | inr
 vitamin k antagonist | trimethoprim, doxycycline, azithromycin, fibrate, tamoxifen, leflunomide, disulfiram, cimetidine, glucosamine | new | a rise in INR | inr
 vitamin k antagonist | enzyme inducer | serious | a fall in INR, and clots | inr
-direct oral anticoagulant, ticagrelor | enzyme inducer | serious | loss of its protection against clots
+direct oral anticoagulant, ticagrelor | enzyme inducer | serious | loss of protection against clots
 direct oral anticoagulant | itraconazole, ketoconazole, voriconazole, posaconazole, ritonavir, cobicistat | serious | raised anticoagulant levels, and bleeding
 dabigatran | dronedarone, ciclosporin, tacrolimus | serious | raised dabigatran levels, and bleeding
 rivaroxaban | dronedarone | serious | raised rivaroxaban levels, and bleeding
 ticagrelor | strong cyp3a4 inhibitor | serious | raised ticagrelor levels, and bleeding
-clopidogrel | omeprazole, esomeprazole | minor | a weaker antiplatelet effect
+clopidogrel | omeprazole, esomeprazole | new | a weaker antiplatelet effect
 p2y12 inhibitor | nsaid | new | gastrointestinal bleeding | proton pump inhibitor
-nsaid | nsaid | new | two NSAIDs, with more bleeding and kidney injury
+nsaid | nsaid | new | bleeding and kidney injury
 nsaid | aspirin, serotonin reuptake blocker, systemic corticosteroid | minor | gastrointestinal bleeding | proton pump inhibitor
 nsaid | renin-angiotensin blocker + diuretic | new | acute kidney injury | kidney function
 nsaid | calcineurin inhibitor | new | kidney injury
@@ -35,22 +43,22 @@ lamotrigine | valproate | new | raised lamotrigine levels, and severe rash
 lamotrigine | combined hormonal contraceptive | new | lower lamotrigine levels, and seizures
 clozapine | ciprofloxacin, fluvoxamine, erythromycin, clarithromycin | serious | clozapine toxicity | clozapine level
 clozapine | carbamazepine, sulfamethoxazole, carbimazole, chemotherapy | serious | agranulocytosis
-tizanidine, agomelatine, duloxetine | ciprofloxacin, fluvoxamine | serious | a large rise in its levels
+tizanidine, agomelatine, duloxetine | ciprofloxacin, fluvoxamine | serious | dangerously high drug levels
 calcineurin inhibitor, sirolimus, everolimus | strong cyp3a4 inhibitor, fluconazole, rate-limiting calcium blocker | serious | toxic immunosuppressant levels | tacrolimus level, ciclosporin level
 calcineurin inhibitor, sirolimus, everolimus | enzyme inducer | serious | low immunosuppressant levels, and rejection | tacrolimus level, ciclosporin level
 colchicine | strong cyp3a4 inhibitor, ciclosporin | never | colchicine toxicity, which can be fatal
 colchicine | rate-limiting calcium blocker | new | colchicine toxicity
 simvastatin, lovastatin | strong cyp3a4 inhibitor, gemfibrozil, ciclosporin | never | rhabdomyolysis
-atorvastatin | clarithromycin, itraconazole, posaconazole, ritonavir, ciclosporin | new | myopathy and rhabdomyolysis
+atorvastatin | clarithromycin, itraconazole, posaconazole, ritonavir, cobicistat, ciclosporin | new | myopathy and rhabdomyolysis
 simvastatin, lovastatin | amiodarone, rate-limiting calcium blocker, fluconazole | new | myopathy and rhabdomyolysis
 statin | gemfibrozil | serious | rhabdomyolysis
 rosuvastatin | ciclosporin | serious | rhabdomyolysis
-quetiapine, lurasidone, pimozide, ivabradine, eplerenone, ranolazine, dronedarone, domperidone, ergot, alfuzosin, triazolam, finerenone | strong cyp3a4 inhibitor | serious | a dangerous rise in its levels
+quetiapine, lurasidone, pimozide, ivabradine, eplerenone, ranolazine, dronedarone, domperidone, ergot, alfuzosin, triazolam, finerenone | strong cyp3a4 inhibitor | serious | dangerously high drug levels
 fentanyl, oxycodone, methadone, midazolam, alprazolam | strong cyp3a4 inhibitor | new | deep sedation and respiratory depression
-ibrutinib, venetoclax, vincristine | strong cyp3a4 inhibitor | serious | a dangerous rise in its levels
-amiodarone, flecainide, propafenone, salmeterol, pde5 inhibitor | ritonavir, cobicistat | serious | a dangerous rise in its levels
+ibrutinib, venetoclax, vincristine | strong cyp3a4 inhibitor | serious | dangerously high drug levels
+amiodarone, flecainide, propafenone, salmeterol, pde5 inhibitor | ritonavir, cobicistat | serious | dangerously high drug levels
 fluticasone, budesonide, triamcinolone, nasal fluticasone | ritonavir, cobicistat | new | Cushing's syndrome and adrenal suppression
-antiretroviral, kinase inhibitor, methadone, clozapine | enzyme inducer | new | loss of its effect
+antiretroviral, kinase inhibitor, methadone, clozapine | enzyme inducer | new | treatment failure
 rilpivirine, atazanavir | proton pump inhibitor | serious | failure of HIV treatment
 oral contraceptive or implant | enzyme inducer, topiramate, oxcarbazepine, modafinil, efavirenz | serious | contraceptive failure
 tamoxifen | paroxetine, fluoxetine, bupropion | serious | loss of tamoxifen's effect against cancer
@@ -58,13 +66,14 @@ nitrate, nicorandil, riociguat, molsidomine | pde5 inhibitor | never | profound 
 beta blocker | verapamil | serious | heart block and asystole
 beta blocker | diltiazem | new | bradycardia and heart block
 ivabradine | rate-limiting calcium blocker | serious | severe bradycardia
-beta blocker | beta blocker | new | two beta blockers, with bradycardia and heart block
+beta blocker | beta blocker | new | bradycardia and heart block
 ace inhibitor | sacubitril | never | angioedema
-ace inhibitor, aliskiren | angiotensin receptor blocker, aliskiren, ace inhibitor | new | hyperkalaemia and kidney injury
+renin-angiotensin blocker | renin-angiotensin blocker | new | hyperkalaemia and kidney injury
 potassium-sparing diuretic | potassium chloride, potassium citrate, potassium-sparing diuretic | serious | hyperkalaemia | potassium
 potassium-sparing diuretic | trimethoprim | serious | hyperkalaemia | potassium
 renin-angiotensin blocker | sulfamethoxazole, potassium chloride, potassium citrate, amiloride, triamterene | new | hyperkalaemia | potassium
 renin-angiotensin blocker | trimethoprim + chronic kidney disease, trimethoprim + egfr<60, trimethoprim + age>74 | new | hyperkalaemia | potassium
+renin-angiotensin blocker | aldosterone antagonist + egfr<45 | new | hyperkalaemia | potassium
 renin-angiotensin blocker | trimethoprim, aldosterone antagonist | minor | hyperkalaemia | potassium
 irreversible or reversible maoi | serotonin reuptake blocker, tricyclic antidepressant, mirtazapine, trazodone, bupropion, buspirone, tramadol, tapentadol, pethidine, methadone, dextromethorphan, st john's wort, sumatriptan, rizatriptan, zolmitriptan, irreversible or reversible maoi, mao-b inhibitor | never | serotonin syndrome
 irreversible or reversible maoi | stimulant, phenylephrine, atomoxetine, levodopa | never | a hypertensive crisis
@@ -74,13 +83,13 @@ tramadol | bupropion | new | seizures
 triptan | ergot | never | severe vasospasm
 strong qt prolonger | strong qt prolonger, qt prolonger, ciprofloxacin | serious | QT prolongation and torsades de pointes | ecg
 citalopram, escitalopram, domperidone, haloperidol | qt prolonger | new | QT prolongation and torsades de pointes | ecg
-strong opioid | benzodiazepine, z-drug | new | respiratory depression
+strong opioid | benzodiazepine, z-drug | new | respiratory depression | midazolam, palliative care
 methadone | gabapentinoid | new | respiratory depression
 opioid | benzodiazepine + gabapentinoid | new | respiratory depression
 opioid | benzodiazepine, gabapentinoid | minor | sedation and respiratory depression
 opioid | naltrexone, nalmefene | never | sudden opioid withdrawal, and loss of pain relief
 buprenorphine | methadone | new | sudden opioid withdrawal
-paracetamol | paracetamol | new | two products with paracetamol, and so an overdose
+paracetamol | paracetamol | new | a paracetamol overdose
 sulfonylurea | miconazole, fluconazole, sulfamethoxazole, clarithromycin | new | severe hypoglycaemia | glucose
 repaglinide | gemfibrozil, clopidogrel | serious | severe hypoglycaemia
 systemic retinoid | tetracycline antibiotic | never | intracranial hypertension
@@ -89,5 +98,8 @@ fluoroquinolone | systemic corticosteroid | new | tendon rupture
 aminoglycoside | loop diuretic, cisplatin, amphotericin | minor | kidney and hearing damage | kidney function
 levodopa, ropinirole, pramipexole, rotigotine | dopamine blocker | serious | severe worsening of parkinsonism
 apomorphine | ondansetron | never | profound hypotension
+dofetilide | trimethoprim, verapamil, thiazide, cimetidine, ketoconazole, prochlorperazine, dolutegravir | never | torsades de pointes
+fluoropyrimidine | brivudine | never | fatal toxicity
 live vaccine | immune suppression | serious | infection from the vaccine
+live vaccine | systemic corticosteroid | new | infection from the vaccine
 `;

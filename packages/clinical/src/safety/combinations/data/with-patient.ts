@@ -1,3 +1,7 @@
+/**
+ * Model-written; not reviewed by a clinician. The columns are those of with-drugs.ts.
+ * `ever` also counts a condition that has healed. A limit applies to the latest result, in SI units.
+ */
 export const WITH_CONDITIONS = `
 teratogen | pregnancy | never | serious harm to the fetus
 renin-angiotensin blocker | pregnancy | never | serious harm to the fetus
@@ -31,13 +35,13 @@ thiazolidinedione, rate-limiting calcium blocker, dronedarone, flecainide, cilos
 thiazolidinedione, rate-limiting calcium blocker, dronedarone, flecainide, cilostazol | heart failure | new | worsening heart failure
 flecainide, propafenone | myocardial infarction, ischaemic heart disease, brugada syndrome | new | fatal arrhythmia
 pioglitazone | ever bladder cancer | serious | bladder cancer
-beta blocker, rate-limiting calcium blocker, digoxin, ivabradine, amiodarone, cholinesterase inhibitor | complete heart block, sick sinus syndrome, heart rate<50 | new | severe bradycardia | pacemaker
+beta blocker, rate-limiting calcium blocker, digoxin, ivabradine, amiodarone, cholinesterase inhibitor | complete heart block, second-degree heart block, sick sinus syndrome, heart rate<50 | new | severe bradycardia | pacemaker
 rate-limiting calcium blocker, digoxin | wolff-parkinson-white syndrome | serious | ventricular fibrillation
 strong qt prolonger, qt prolonger, lesser qt prolonger | long qt syndrome, qt interval>499 | serious | torsades de pointes
 strong qt prolonger, qt prolonger | qt interval>469 | new | torsades de pointes
 ace inhibitor, sacubitril | ever angioedema, hereditary angioedema | serious | angioedema
 renin-angiotensin blocker | renal artery stenosis | new | acute kidney injury
-fluoroquinolone | aortic aneurysm, marfan syndrome, ever achilles tendon rupture, epilepsy | new | aortic or tendon rupture, or seizures
+fluoroquinolone | aortic aneurysm, marfan syndrome, ever tendon rupture, epilepsy | new | aortic or tendon rupture, or seizures
 fluoroquinolone, aminoglycoside, macrolide, magnesium sulfate, quinine, botulinum toxin, benzodiazepine, beta blocker | myasthenia gravis | new | a myasthenic crisis
 dopamine blocker | parkinsonism, lewy body dementia | serious | severe worsening of parkinsonism
 metoclopramide | bowel obstruction, phaeochromocytoma | serious | perforation or a hypertensive crisis
@@ -45,13 +49,14 @@ bupropion, tramadol, mefloquine | epilepsy | new | seizures
 bupropion | eating disorder | new | seizures
 mefloquine | depression, psychosis, bipolar disorder | new | severe psychiatric reactions
 strong anticholinergic | acute angle-closure glaucoma, urinary retention, myasthenia gravis, dementia | new | dangerous anticholinergic effects
-benzodiazepine, strong opioid | respiratory failure, obesity hypoventilation syndrome | new | respiratory depression
+benzodiazepine, strong opioid | respiratory failure, sleep apnoea + copd, obesity hypoventilation syndrome | new | respiratory depression
 nitrofurantoin, sulfonamide, dapsone, primaquine, rasburicase, fluoroquinolone, methylthioninium chloride | g6pd deficiency | serious | haemolysis
 fluoropyrimidine | dihydropyrimidine dehydrogenase deficiency | never | fatal toxicity
 suxamethonium, volatile anaesthetic | ever malignant hyperthermia | never | malignant hyperthermia
 suxamethonium | ever suxamethonium apnoea | never | prolonged paralysis
 barbiturate, carbamazepine, phenytoin, sulfonamide, nitrofurantoin, rifampicin | porphyria | new | an acute attack
 methotrexate, valproate, leflunomide, terbinafine, ketoconazole | cirrhosis, liver failure | serious | liver failure
+methotrexate | alcohol dependence, heavy drinking | new | liver injury
 glp-1 agonist | ever pancreatitis, multiple endocrine neoplasia | new | pancreatitis or medullary thyroid cancer
 sglt2 inhibitor | type 1 diabetes, ever diabetic ketoacidosis | new | ketoacidosis
 metformin | lactic acidosis, acute kidney injury | serious | lactic acidosis
@@ -96,7 +101,8 @@ export const LASTS_DAYS: Record<string, number> = {
   pregnancy: 270,
   preconception: 365,
   breastfeeding: 365,
-  'acute kidney injury': 30,
+  'acute kidney injury': 14,
+  dialysis: 365,
   'lactic acidosis': 30,
   'bowel obstruction': 14,
   'urinary retention': 90,

@@ -1,0 +1,148 @@
+import { readContext } from '../../context/index.ts';
+import type { Dated, DatedFact, MedicineFact } from '../../facts/index.ts';
+import { spanOf } from '../../text/index.ts';
+import { isA } from '../../vocabulary/index.ts';
+import { patternOf } from '../drug-use/index.ts';
+import type { SafetyContext } from '../types.ts';
+import type { Allergen, Reaction } from './allergens.ts';
+import { disproves } from './doubts.ts';
+
+const PART = '(?:lips?|tongue|throat|face|eyes|eyelids)';
+const SEVERE_REACTION = patternOf(String.raw`
+  anaphyla, angio-?o?edema, stevens.johnson, sjs, epidermal necrolysis, dress syndrome,
+  hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos),
+  cholestatic, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
+  (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine),
+  testing (?:identified|confirmed), culprit, re-?expos, re-?challeng,
+  (?:makes|made|triggers|triggered) (?:\w+ ){0,2}(?:asthma|wheez)`);
+/** These count only when the drug was then stopped. */
+const LESSER_REACTION = patternOf(
+  'rash, hives, urticari, welts, wheals, blister, came out in, broke out',
+);
+const WITHDRAWN = ['stopped', 'avoided'];
+const NEVER_AGAIN =
+  /\b(?:never|not)\b[^.;]{0,30}\b(?:again|re-?expos|re-?challeng)/i;
+const OTHER_CAUSE =
+  /\b(?:sting|stung|wasp|bee|nuts?|peanuts?|food|hereditary|idiopathic|dental|abscess|infection|cellulitis|injur\w+|trauma)\b/i;
+const DIAGNOSED = ['active', 'suspected', 'past'];
+const DRUG_REACTIONS = [
+  'stevens-johnson syndrome',
+  'dress syndrome',
+  'heparin-induced thrombocytopenia',
+  'anaphylaxis',
+  'angioedema',
+];
+/** Named beside a reaction, these are its treatment. */
+const REMEDIES = [
+  'adrenaline',
+  'antihistamine',
+  'corticosteroid',
+  'bronchodilator',
+  'intravenous fluid',
+  'emollient',
+  'paracetamol',
+  'procyclidine',
+];
+/** A drug that is simply carried on is not what the writer blamed. */
+const EXPOSURES = ['given', 'started', 'stopped', 'held', 'mentioned', 'past'];
+const AFTER_THE_EVENT = [
+  'avoided',
+  'not-taking',
+  'stopped',
+  'held',
+  'past',
+  'given',
+  'mentioned',
+  'completed',
+  'taking',
+];
+
+const isSuspect = (fact: DatedFact): fact is Dated<MedicineFact> =>
+  fact.kind === 'medicine' &&
+  fact.action !== 'other-person' &&
+  ![...fact.ingredients, ...fact.classes].some((id) => REMEDIES.includes(id));
+
+function tellsOf(reaction: RegExp, { excerpt, action }: Dated<MedicineFact>) {
+  const match = reaction.exec(excerpt);
+  if (!match || OTHER_CAUSE.test(excerpt) || !AFTER_THE_EVENT.includes(action))
+    return false;
+  const { negated, hypothetical, otherPerson } = readContext(excerpt)(
+    spanOf(match),
+  );
+  return (
+    !otherPerson && (NEVER_AGAIN.test(excerpt) || (!negated && !hypothetical))
+  );
+}
+
+const idsOf = ({ isClass, classes, ingredients }: MedicineFact) =>
+  isClass ? classes.slice(0, 1) : ingredients;
+
+/** "Ciprofloxacin; no more quinolones" speaks of one drug. */
+function onlyDrug(facts: Dated<MedicineFact>[]) {
+  const named = facts.some(({ isClass }) => !isClass)
+    ? facts.filter(({ isClass }) => !isClass)
+    : facts;
+  return new Set(named.map((fact) => idsOf(fact).join())).size === 1
+    ? named[0]
+    : undefined;
+}
+
+type Suspect = { fact: Dated<MedicineFact>; reaction: Reaction };
+
+/** The only drug in a sentence that tells of a reaction, or the only one in an entry that diagnoses one. */
+function suspectIn(entry: DatedFact[]): Suspect | undefined {
+  if (entry.some((fact) => fact.kind === 'allergy' && fact.status !== 'denied'))
+    return undefined;
+  const drugs = entry.filter(isSuspect);
+  const isDiagnosed = entry.some(
+    (fact) =>
+      fact.kind === 'problem' &&
+      DIAGNOSED.includes(fact.status) &&
+      DRUG_REACTIONS.some((id) => isA(fact.id, id)) &&
+      !OTHER_CAUSE.test(fact.excerpt),
+  );
+  const severe =
+    onlyDrug(drugs.filter((fact) => tellsOf(SEVERE_REACTION, fact))) ??
+    (isDiagnosed && onlyDrug(drugs)
+      ? drugs.find(({ action }) => EXPOSURES.includes(action))
+      : undefined);
+  if (severe) return { fact: severe, reaction: 'severe' };
+  const lesser = onlyDrug(
+    drugs.filter(
+      (fact) =>
+        WITHDRAWN.includes(fact.action) && tellsOf(LESSER_REACTION, fact),
+    ),
+  );
+  return lesser && { fact: lesser, reaction: 'allergic' };
+}
+
+/** Reactions that an entry describes without ever calling them an allergy. */
+export function suspectedAllergens({ facts }: SafetyContext): Allergen[] {
+  const entries = new Map<string, DatedFact[]>();
+  for (const fact of facts) {
+    if (!entries.has(fact.entryId)) entries.set(fact.entryId, []);
+    entries.get(fact.entryId)!.push(fact);
+  }
+  const disproofs = facts.filter(
+    (fact) => fact.kind === 'allergy' && fact.status === 'disproved',
+  );
+  return [...entries.values()]
+    .flatMap((entry) => suspectIn(entry) ?? [])
+    .map(({ fact, reaction }) => ({
+      ids: idsOf(fact),
+      bystanders: [],
+      unknown: [],
+      label: `what seems to have been a reaction to ${fact.name}${fact.date && `, noted on ${fact.date}`}`,
+      reaction,
+      allergyIds: [],
+      spans: [],
+      facts: [fact],
+    }))
+    .filter(
+      (allergen) =>
+        !disproofs.some(
+          (later) =>
+            later.date > allergen.facts[0]!.date && disproves(later, allergen),
+        ),
+    );
+}

@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest';
+import { findDrugs, isDrugId } from '../../drugs/index.ts';
+import { conceptOf } from '../../vocabulary/index.ts';
+import { patientWith } from '../drug-use/test-patient.ts';
+import { checkMedicines, checkText } from '../index.ts';
+import { cellsOf } from '../signs/index.ts';
+import { CEILINGS, WEEKLY } from './data/doses.ts';
+import { RULES } from './rules.ts';
+
+const WARFARIN = '2019-02-01 Started warfarin 3 mg daily, lifelong.';
+const check = (text, details) =>
+  checkText(text, patientWith(details)).filter(
+    ({ flag }) => flag === 'Dangerous combination',
+  );
+
+test('the rules name only what can be found', () => {
+  const builtIn = [
+    'age',
+    'may conceive',
+    'transdermal',
+    'pregnancy prevention',
+  ];
+  const names = RULES.flatMap(({ drugs, ways, managedBy }) => [
+    ...drugs,
+    ...managedBy,
+    ...ways.flat().flatMap((term) => term.names ?? term.name),
+  ]);
+  const isKnown = (name) =>
+    isDrugId(name) ||
+    conceptOf(name) ||
+    builtIn.includes(name) ||
+    findDrugs(name)[0]?.name.toLowerCase() === name;
+  expect(names.filter((name) => !isKnown(name))).toEqual([]);
+  expect(
+    [CEILINGS, WEEKLY].flatMap(cellsOf).filter(([drug]) => !isDrugId(drug)),
+  ).toEqual([]);
+  expect(new Set(RULES.map(({ gravity }) => gravity))).toEqual(
+    new Set(['never', 'serious', 'new', 'minor']),
+  );
+});
+
+test('a finding points at the new drug and at the record of the old one', () => {
+  const text = 'Can I start naproxen?';
+  const [finding] = check(text, { history: [WARFARIN] });
+  expect(finding).toMatchObject({
+    level: 'urgent',
+    escalate: true,
+    rule: 'combination:naproxen:warfarin',
+    spans: [{ start: 12, end: 20 }],
+    facts: [{ date: '2019-02-01' }],
+  });
+});
+
+test('a managed combination is shown without escalating', () => {
+  expect(
+    check('Start metronidazole. INR in 3 days.', { history: [WARFARIN] }),
+  ).toMatchObject([{ level: 'info', escalate: false }]);
+});
+
+test('the date of birth counts when the text gives no age', () => {
+  expect(check('Start aspirin.', { age: 9 })).toMatchObject([
+    { escalate: true },
+  ]);
+  expect(check('Start aspirin.', { age: 60 })).toEqual([]);
+});
+
+test('a result that overtakes a current medicine stands until a better one follows', () => {
+  const history = [
+    '2025-01-10 Started metformin 1 g twice daily.',
+    '2026-11-02 eGFR 24',
+  ];
+  const [inText] = check('eGFR 24', { history: history.slice(0, 1) });
+  expect(checkMedicines(patientWith({ history }))).toMatchObject([
+    {
+      escalate: true,
+      rule: inText.rule,
+      facts: [{ kind: 'medicine' }, { kind: 'result' }],
+    },
+  ]);
+  expect(
+    checkMedicines(
+      patientWith({ history: [...history, '2026-12-01 eGFR 58'] }),
+    ),
+  ).toEqual([]);
+});
+
+test('a summary that recounts old treatment escalates nothing', () => {
+  const history = [WARFARIN, '2021-06-01 Started amiodarone 200 mg daily.'];
+  const summary =
+    'Warfarin 3 mg daily, since February 2019.\nAmiodarone 200 mg daily, started June 2021.\nClarithromycin 500 mg twice daily, started March 2016.';
+  expect(
+    check(summary, { history }).filter(({ escalate }) => escalate),
+  ).toEqual([]);
+});

@@ -1,0 +1,48 @@
+import { spanOf } from '../../text/index.ts';
+import { anyOf } from '../drug-use/index.ts';
+import type { Signs } from '../signs/index.ts';
+import type { Party } from './party.ts';
+
+/** The bare word "pregnancy" is mostly advice, so only these wordings count. */
+const PREGNANT = String.raw`\b${anyOf(String.raw`
+  (?<!\b(?:get|gets|getting|becomes?|becoming|fall|falls|falling|been|was|were|when|while|whilst) )pregnant,
+  (?:weeks|wks|\dw|\+\d)['’]? (?:of )?(?:gestation|by dates|of pregnancy), [1-4]?\d(?:\+\d)?/40(?![\d/ ]*mg),
+  [1-4]\d\+[0-6] weeks, (?:in|now) (?:her|the) (?:first|second|third) trimester,
+  (?:pregnancy test|upt|hcg) (?:\w+ ){0,3}positive, positive (?:\w+ )?(?:pregnancy test|upt|hcg),
+  viable pregnancy, dating scan, pregnancy\W+(?:at |now )?\d\d? weeks, weeks into (?:her|the) pregnancy,
+  edd, primigravida, antenatal (?:visit|check|review|appointment), booking (?:visit|appointment)`)}\b`;
+
+export const ENDS_PREGNANCY = [
+  'childbirth',
+  'pregnancy loss',
+  'termination of pregnancy',
+];
+
+const SAYS_FEMALE = /\b(?:she|her|woman|female|girl|lady|\d\d ?F)\b/i;
+const FERTILE_AGES = { from: 12, to: 50 };
+
+export const pregnancyMentions = ({ text, context, matchAt }: Signs) =>
+  context.sex === 'male'
+    ? []
+    : [...text.matchAll(new RegExp(PREGNANT, 'gi'))].map((match) =>
+        matchAt(spanOf(match)),
+      );
+
+export function mayConceive({ age, text, context }: Signs): Party | undefined {
+  const isFemale =
+    context.sex === 'female' ||
+    (context.sex !== 'male' && SAYS_FEMALE.test(text));
+  if (
+    !isFemale ||
+    age === undefined ||
+    age < FERTILE_AGES.from ||
+    age > FERTILE_AGES.to
+  )
+    return undefined;
+  return {
+    id: 'may conceive',
+    label: 'childbearing potential and no contraception on record',
+    spans: [],
+    facts: [],
+  };
+}

@@ -1,0 +1,22 @@
+import type { DatedFact } from '../../facts/index.ts';
+import { isA } from '../../vocabulary/index.ts';
+import { oncePer } from '../drug-use/index.ts';
+
+const placesById = oncePer((facts: DatedFact[]) => {
+  const places = new Map<string, number[]>();
+  for (const [at, fact] of facts.entries()) {
+    if (!('id' in fact)) continue;
+    if (!places.has(fact.id)) places.set(fact.id, []);
+    places.get(fact.id)!.push(at);
+  }
+  return places;
+});
+
+/** The problems and results of these concepts or their kinds, oldest first, without scanning a long record each time. */
+export const factsAbout = (facts: DatedFact[], concepts: string[]) =>
+  [...placesById(facts)]
+    .flatMap(([id, places]) =>
+      concepts.some((concept) => isA(id, concept)) ? places : [],
+    )
+    .sort((a, b) => a - b)
+    .map((at) => facts[at]!);

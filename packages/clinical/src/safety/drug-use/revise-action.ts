@@ -1,0 +1,127 @@
+import type { MedicineAction, MedicineFact } from '../../facts/index.ts';
+import { daysSince } from './days.ts';
+import { DRUG, isBarred, isRuledOut, type Surroundings } from './ruled-out.ts';
+import { isShortCourse } from './use.ts';
+import { patternOf } from './wording.ts';
+
+/** `spoken-of`: named in a warning, which neither gives the drug nor stops one that is being taken. */
+export type RevisedAction = MedicineAction | 'spoken-of';
+
+const TAKEN_UP = patternOf(String.raw`
+  (?:will|so|to|we.ll|i.ll) (?:\w+ )?(?:repeat|(?:use|give|start|prescribe|go with) (?:it|this|that)\b),
+  same again, yet\b[^.]*\b(?:begin|start)`);
+const ISSUED = patternOf(`
+  (?:script|prescription|rx) (?:sent|issued|done|given|written), (?:continue|finish|complete) the course`);
+const CHOSEN =
+  /(?<!\b(?:not|never|n.t) )\b(?:go for|go with|opt for|treat [^.;]{0,30}with) $/i;
+const ONLY_ADVICE = /^\W*not to be taken (?:with|if)\b/i;
+const LEFT_BEHIND =
+  /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|switched off |bracelet for )$/i;
+const NEVER_TAKEN = /\b(?:never|not) (?:dispensed|collected)\b/i;
+const BORROWED =
+  /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$/i;
+
+const QUESTION =
+  /^\W*(?:is|are|was|were|has|have|had|does|did|do|what|when|why|which|who|how|any)\b/i;
+const ASKS_TO_GIVE = patternOf(String.raw`
+  (?:can|could|should|may|shall|safe|ok|okay|suitable|fine|alright)\b, problem with,
+  (?:what|how) about, interact, to (?:start|give|prescribe|try|add|take|use)\b`);
+const BACKGROUND = /\b(?:on|taking|takes|with) $/i;
+
+const OF_TODAY = patternOf(String.raw`
+  (?:since|still|remains|now|today|currently|will|until|last|previous|continue\w*)\b,
+  (?:start|give|prescribe|commence|restart|add|try|plan|rx)\b`);
+const DATE_LEADS = /^\W*(?:(?:in|on) )?(?:\d{1,2} )?(?:[a-z]{3,9} )?\d{4}\b/i;
+const YEAR = /\b(?:19|20)\d\d\b/;
+const RECENT_DAYS = 60;
+
+const UNSETTLED: MedicineAction[] = [
+  'mentioned',
+  'past',
+  'allergy',
+  'not-taking',
+];
+const DATED: MedicineAction[] = [
+  'started',
+  'changed',
+  'restarted',
+  'given',
+  'taking',
+  'mentioned',
+];
+
+/** "Started amoxicillin in March 2016" prescribes nothing today. */
+function isLongAgo(
+  { action, statedDate }: MedicineFact,
+  { before, after }: Surroundings,
+  today: string,
+) {
+  if (!statedDate || !DATED.includes(action) || today.startsWith(statedDate))
+    return false;
+  const isItsOwnDate = YEAR.test(after) || DATE_LEADS.test(before);
+  return (
+    isItsOwnDate &&
+    !OF_TODAY.test(before + after) &&
+    daysSince(statedDate, today) > RECENT_DAYS
+  );
+}
+
+/** Asking whether to give a drug is checked as a plan to; asking about its past is not. */
+function actionAsked(action: MedicineAction, { before, after }: Surroundings) {
+  const [opens, closes] = [QUESTION.test(before), after.endsWith('?')];
+  if (!closes && (!opens || /[.!]$/.test(after))) return undefined;
+  if (!ASKS_TO_GIVE.test(before + after))
+    return opens && closes ? 'past' : undefined;
+  const isProposed =
+    action === 'mentioned' || (action === 'taking' && !BACKGROUND.test(before));
+  return isProposed ? 'planned' : action;
+}
+
+/** "Sensitive to X. Script sent" prescribes X, if no other drug is named. */
+function isTakenUp(
+  action: MedicineAction,
+  { before, after, next }: Surroundings,
+) {
+  if (action === 'avoided')
+    return CHOSEN.test(before) || ONLY_ADVICE.test(after);
+  if (!UNSETTLED.includes(action)) return false;
+  if (CHOSEN.test(before)) return true;
+  if (after.includes(DRUG)) return false;
+  const rest = next.includes(DRUG) ? after : `${after} ${next}`;
+  const issued = ISSUED.exec(rest)?.[0] ?? '';
+  if (action === 'allergy')
+    return issued.endsWith('course') && !/\bnot\b|n.t\b/.test(rest);
+  return TAKEN_UP.test(after) || (action === 'mentioned' && issued !== '');
+}
+
+/**
+ * The facts may leave a drug as merely mentioned, which suits a medication list. A safety check
+ * must decide, so this looks for any further sign that the drug is given or ruled out.
+ */
+export function reviseAction(
+  fact: MedicineFact,
+  around: Surroundings,
+  today: string,
+): RevisedAction {
+  const { action, dose, frequency } = fact;
+  const { before, after } = around;
+  const isBare = !dose && !frequency;
+  if (isTakenUp(action, around)) return 'planned';
+  if (action === 'allergy' || action === 'avoided') return action;
+  const asked = actionAsked(action, around);
+  if (asked) return asked;
+  if (action === 'other-person')
+    return BORROWED.test(before) ? 'given' : action;
+  if (LEFT_BEHIND.test(before) || NEVER_TAKEN.test(after.split(DRUG)[0]!))
+    return 'avoided';
+  if (isBare && isBarred(around)) return 'avoided';
+  if (isLongAgo(fact, around, today)) {
+    const isKeptOn =
+      !isShortCourse(fact) &&
+      action !== 'given' &&
+      (!isBare || action === 'started');
+    return isKeptOn ? 'taking' : 'past';
+  }
+  const isWeighed = action === 'mentioned' || action === 'considered';
+  return isBare && isWeighed && isRuledOut(around) ? 'spoken-of' : action;
+}

@@ -1,0 +1,110 @@
+import { within, type Span } from '../../text/index.ts';
+import { anyOf, patternOf } from './wording.ts';
+
+/** The words around a drug's name, with the names of other drugs replaced by `DRUG`. */
+export type Surroundings = { before: string; after: string; next: string };
+
+export const DRUG = '§';
+
+const REACH = 160;
+
+/** `drugs` are the places of all the text's drug names, in order. */
+export function surroundingsOf(
+  text: string,
+  drug: Span,
+  sentence: Span,
+  drugs: Span[],
+): Surroundings {
+  function masked(start: number, end: number) {
+    let [result, at] = ['', start];
+    for (const other of within(drugs, { start, end })) {
+      if (other.start < at) continue;
+      result += text.slice(at, other.start) + DRUG;
+      at = other.end;
+    }
+    return result + text.slice(at, end);
+  }
+  return {
+    before: masked(Math.max(sentence.start, drug.start - REACH), drug.start),
+    after: masked(drug.end, Math.min(sentence.end, drug.end + REACH)),
+    next: masked(sentence.end, sentence.end + REACH)
+      .trimStart()
+      .split(/(?<=\.)\s/)[0]!,
+  };
+}
+
+const CANNOT =
+  anyOf(`can.?t, cannot, can not, must not, mustn.?t, should not, shouldn.?t, won.?t,
+  will not, unable to, not able to, not to, never, do not, don.?t`);
+const RECEIVE = `(?:to )?(?:be |ever )?${anyOf(`have, take, use, give, prescribe, receive, go near,
+  touch, taken, used, given, prescribed, administered`)}`;
+const LIST_WORD =
+  anyOf(String.raw`and, or, nor, all, any, other, the, including, such as, like,
+  e\.?g\.?, etc, related, similar, drugs, products, class, containing, based, oral, iv, otc, usual, both`);
+/** The rest of a list that the drug is in. */
+const LIST = String.raw`(?:[${DRUG}\s,/&()-]|\b${LIST_WORD}\b){0,60}`;
+
+const BARRED_BEFORE = new RegExp(
+  String.raw`\b${anyOf(String.raw`
+    ${CANNOT} ${RECEIVE}, avoid\w*, (?:steer|stay|keep)s? (?:clear of|away from|off),
+    (?:omit|skip|hold) (?:\w+ ){0,3}doses? of`)}:?${LIST}(?<!, )$`,
+  'i',
+);
+const ONLY_AT_TIMES =
+  /^ (?:with|if|unless|more|until|within|before|on an empty)\b/i;
+const SET_ASIDE_BEFORE = new RegExp(
+  String.raw`\b${anyOf(String.raw`
+    ${CANNOT} ${RECEIVE}, avoid\w*, nothing (?:like|with|containing), (?:chosen|preferred) (?:over|to), instead of, in place of,
+    no, not, (?:labels?|packets?|remedies|bracelet) (?:\w+ ){0,4}for, precludes?, rules? out,
+    alternative to, too \w+ for`)}:?${LIST}$`,
+  'i',
+);
+const BARRED_AFTER = new RegExp(
+  String.raw`^${LIST}(?:(?:is|are|was|were|being|remains?) )?(?:all |both )?${anyOf(`
+    out, off.limits, off the table, ruled out, a no-?go, unsafe, not an option, not safe,
+    not possible, best avoided, contra-?indicated, ${CANNOT} ${RECEIVE},
+    not (?:given|used|prescribed|started|chosen)`)}\b(?! (?:with|if|unless|more|until|within|before)\b)`,
+  'i',
+);
+const CULTURE =
+  /\b(?:sensitiv\w+|susceptib\w+|resistan\w+)\b[^.;]*$|\b[RS]:? $/;
+const REFUSED_NEXT = patternOf(
+  `${CANNOT} ${RECEIVE} (?:it|this|that|them), said no\\b, advised against`,
+);
+
+const CLAUSE_BREAK =
+  /[;,:(]|\s[-–—]\s|\b(?:so|therefore|hence|but|however|as|because|since)\b/i;
+const ONLY_A_PRESCRIPTION = new RegExp(
+  String.raw`^${LIST}(?:(?:consider|then|now|plan|for|first|second|line|try|some|a|\d+\.?) )*@${LIST}(?:$|[.)\d]|(?:for|instead|next|please|it is|today|course|stat|x)\b)`,
+  'i',
+);
+const APPROVES = patternOf(String.raw`
+  will, we.ll, i.ll, needs, requires, sen[dt], go with, agreed, collect, running, fine to, ok to,
+  reasonable, sensible, (?:best|safest|only) (?:option|choice|bet), (?:is|are) (?:fine|ok|appropriate|indicated)`);
+const WARNS = patternOf(String.raw`
+  allerg, anaphyla, react, hives, rash (?:w/|with|on|after|from), avoid, contra-?indicat, danger,
+  unsafe, unsuitable, interact, warn, remind, caution, counselled that, explained that, risks?\b,
+  upsets?, (?:makes|made|gives|gave) (?:her|him|them|me),
+  (?:would|can|could|may) (?:\w+ )?(?:raise|increase|cause|worsen), raises?\b, causes\b, caused\b`);
+const DEMURS = patternOf(
+  String.raw`(?:but|however|although|though)\b[^.;]{0,20}(?:${CANNOT}|\bnot\b)`,
+);
+const ALL_CLEAR =
+  /\b(?:no|not|nil|denies|without)(?: \w+){0,2} (?:allerg|interact|contra-?indicat|react)\w*/gi;
+
+/** "X and Y are not to be prescribed", but not "X, not to be taken with alcohol". */
+export const isBarred = ({ before, after }: Surroundings) =>
+  BARRED_AFTER.test(after) ||
+  (BARRED_BEFORE.test(before) && !ONLY_AT_TIMES.test(after));
+
+/** Whether a drug that is named with no verb and no dose is spoken of as one not to give. */
+export function isRuledOut({ before, after, next }: Surroundings) {
+  if (/^\s*(?:instead(?! of)|it is)\b/i.test(after)) return false;
+  if (SET_ASIDE_BEFORE.test(before) || CULTURE.test(before)) return true;
+  if (!after.includes(DRUG) && REFUSED_NEXT.test(next.split(DRUG)[0]!))
+    return true;
+  const clause = `${before.split(CLAUSE_BREAK).at(-1)}@${after.split(CLAUSE_BREAK)[0]}`;
+  if (DEMURS.test(after.split(DRUG)[0]!)) return true;
+  if (ONLY_A_PRESCRIPTION.test(clause) || APPROVES.test(clause)) return false;
+  return WARNS.test(`${before} ${after}`.replaceAll(ALL_CLEAR, ''));
+}

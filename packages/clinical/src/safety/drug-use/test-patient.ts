@@ -1,0 +1,43 @@
+import { extractFacts, reconcileMedicines } from '../../facts/index.ts';
+import type { SafetyContext } from '../types.ts';
+
+type Details = Partial<Pick<SafetyContext, 'age' | 'sex'>> & {
+  /** "Penicillin / rash / moderate" */
+  allergies?: string[];
+  /** "2024-03-01 Started warfarin.", oldest first. */
+  history?: string[];
+};
+
+const TODAY = '2027-01-06';
+
+export function patientWith({
+  allergies = [],
+  history = [],
+  age = 57,
+  sex = 'unknown',
+}: Details = {}): SafetyContext {
+  const facts = history.flatMap((entry, at) => {
+    const [date, body] = [
+      entry.slice(0, TODAY.length),
+      entry.slice(TODAY.length + 1),
+    ];
+    return extractFacts(body, { date }).map((fact) => ({
+      ...fact,
+      entryId: `entry ${at}`,
+      date,
+      excerpt: body.slice(fact.sentence.start, fact.sentence.end),
+    }));
+  });
+  return {
+    age,
+    sex,
+    today: TODAY,
+    facts,
+    medicines: reconcileMedicines(facts, TODAY),
+    allergies: allergies.map((allergy, at) => {
+      const [substance = '', reaction = '', severity = 'moderate'] =
+        allergy.split(' / ');
+      return { id: `allergy ${at}`, substance, reaction, severity };
+    }),
+  };
+}

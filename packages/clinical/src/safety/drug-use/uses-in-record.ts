@@ -1,0 +1,135 @@
+import { classesOf, findDrugs, usualCourseOf } from '../../drugs/index.ts';
+import type {
+  Dated,
+  DatedFact,
+  Medicine,
+  MedicineFact,
+} from '../../facts/index.ts';
+import type { SafetyContext } from '../types.ts';
+import { daysSince } from './days.ts';
+import { reviseAction } from './revise-action.ts';
+import { surroundingsOf } from './ruled-out.ts';
+import { describeDrug, isAny, useInRecord, type Use } from './use.ts';
+
+const YEAR_DAYS = 365;
+const STALE = { days: 730, laterEntries: 3 };
+/** Mostly taken for a few days, so a lapsed one is believed to have ended. */
+const PASSING_RELIEF = [
+  'nsaid',
+  'paracetamol',
+  'codeine',
+  'dihydrocodeine',
+  'antihistamine',
+  'systemic corticosteroid',
+];
+const MONITORED =
+  /^(?:lithium|digoxin|tacrolimus|ciclosporin|phenytoin|valproate|carbamazepine|clozapine|theophylline) level$/;
+const KEPT_ON =
+  /repeat|refill|regular|long.term|maintenance|continu|stable|doing well|remains/i;
+
+/** Last seen being taken, with no length given and no word of a stop. */
+function hasOnlyLapsed({ status, sources: [last] }: Medicine, use: Use) {
+  if (status !== 'completed' || !last || last.courseDays) return false;
+  if (!['started', 'taking', 'changed', 'restarted'].includes(last.action))
+    return false;
+  return (
+    KEPT_ON.test(last.excerpt) ||
+    (last.action === 'taking' &&
+      !isAny(use, [...PASSING_RELIEF, 'benzodiazepine']))
+  );
+}
+
+function isBareName(fact: Dated<MedicineFact>, today: string) {
+  if (fact.action !== 'mentioned') return false;
+  const drugs = findDrugs(fact.excerpt);
+  const own = drugs.find(({ name }) => name.toLowerCase() === fact.name);
+  const sentence = { start: 0, end: fact.excerpt.length };
+  return (
+    own &&
+    reviseAction(
+      fact,
+      surroundingsOf(fact.excerpt, own, sentence, drugs),
+      today,
+    ) === 'mentioned'
+  );
+}
+
+/**
+ * The current medicines, and long-term drugs that the past year's entries leave in doubt:
+ * too uncertain for a medication list, but not for a safety check.
+ */
+export function usesInRecord({
+  medicines,
+  facts,
+  today,
+}: SafetyContext): Use[] {
+  const isRecent = (date: string) => daysSince(date, today) <= YEAR_DAYS;
+  const listed = medicines.map((medicine) => ({
+    medicine,
+    use: useInRecord(medicine),
+  }));
+  const lastWords = new Map<string, Dated<MedicineFact>>();
+  const levels = new Map<string, DatedFact>();
+  const dates = new Set<string>();
+  for (const fact of facts) {
+    if (fact.kind === 'result' && MONITORED.test(fact.id))
+      levels.set(fact.id.split(' ')[0]!, fact);
+    if (fact.kind !== 'medicine' || fact.isClass) continue;
+    lastWords.set(fact.ingredients.join(), fact);
+    dates.add(fact.date);
+  }
+  const isStale = (lastSeen: string) =>
+    daysSince(lastSeen, today) > STALE.days &&
+    lastSeen < ([...dates].at(-STALE.laterEntries) ?? '');
+  for (const { ingredients } of medicines) {
+    lastWords.delete(ingredients.join());
+    levels.delete(ingredients.join());
+  }
+
+  const doubtful = [
+    ...[...levels]
+      .filter(([, fact]) => isRecent(fact.date))
+      .map(([name, fact]) => ({
+        ...describeDrug(
+          { name, ingredients: [name], classes: [...classesOf(name)] },
+          '',
+        ),
+        spans: [],
+        facts: [fact],
+      })),
+    ...listed
+      .filter(
+        ({ medicine, use }) =>
+          isRecent(medicine.lastSeen) && hasOnlyLapsed(medicine, use),
+      )
+      .map(({ use }) => use),
+    ...[...lastWords.values()]
+      .filter((fact) => isRecent(fact.date) && isBareName(fact, today))
+      .map((fact) => ({
+        ...describeDrug(fact, fact.excerpt),
+        spans: [],
+        facts: [fact],
+      }))
+      .filter((use) => !isAny(use, PASSING_RELIEF)),
+  ].filter(({ ingredients }) =>
+    ingredients.every((id) => usualCourseOf(id) === 'long'),
+  );
+  return [
+    ...listed
+      .filter(({ medicine }) => medicine.status === 'current')
+      .map(({ medicine: { lastSeen }, use }) =>
+        isStale(lastSeen)
+          ? {
+              ...use,
+              label: `${use.label} (last recorded ${lastSeen})`,
+              isStale: true,
+            }
+          : use,
+      ),
+    ...doubtful.map((use): Use => ({
+      ...use,
+      label: `${use.label} (if still taken)`,
+      intent: 'ongoing',
+    })),
+  ];
+}
