@@ -9,10 +9,10 @@ import { findConcepts } from '@clinical-record/clinical/vocabulary';
 /** What a stretch of text can be found by. A word's key is its stem. */
 export type Term = Span & { key: string };
 
-const CONCEPT = 'concept:';
-export const conceptKey = (id: string) => CONCEPT + id;
-export const conceptIdOf = (key: string) =>
-  key.startsWith(CONCEPT) ? key.slice(CONCEPT.length) : undefined;
+const idAfter = (prefix: string) => (key: string) =>
+  key.startsWith(prefix) ? key.slice(prefix.length) : undefined;
+
+export const conceptKey = (id: string) => `concept:${id}`;
 /** A medicine, or a class that is named itself. */
 export const drugKey = (id: string) => `drug:${id}`;
 /** Any medicine of the class. */
@@ -21,6 +21,11 @@ export const memberKey = (drugClass: string) => `member:${drugClass}`;
 export const treatsKey = (id: string) => `treats:${id}`;
 export const dateKey = (date: string) => `date:${date}`;
 export const ANY_MEDICINE = memberKey('*');
+
+export const conceptIdOf = idAfter(conceptKey(''));
+export const drugIdOf = idAfter(drugKey(''));
+export const treatedIdOf = idAfter(treatsKey(''));
+export const isDateKey = (key: string) => key.startsWith(dateKey(''));
 
 const DATE_PRECISIONS = ['YYYY', 'YYYY-MM', 'YYYY-MM-DD'];
 /** "03/15" in a treatment timeline. Without the leading zero it is more likely a score. */

@@ -1,70 +1,102 @@
+import { overlaps, type Span } from '@clinical-record/clinical/text';
 import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
 import {
+  ANY_MEDICINE,
   conceptIdOf,
-  conceptKey,
-  drugKey,
+  drugIdOf,
+  isDateKey,
   type Term,
 } from '../indexing/terms.ts';
-import { mentionOf, type SentenceMatch } from './match-sentence.ts';
+import {
+  mentionOf,
+  type Mention,
+  type SentenceMatch,
+} from './match-sentence.ts';
+import { isMember } from './question/need-keys.ts';
 import { isKind, RELATED, SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import type { RecordSentence } from './sentences.ts';
+import { CUES } from './cues.ts';
+import { T } from './candidates.ts';
 
-const AMOUNT = '(?:\\d\\s?|\\b(?:one|two|three|four|half a) )';
-const DOSE = new RegExp(
-  `${AMOUNT}(?:[mµμ]?g|mcg|mi(?:cro|lli)grams?|units?|i\\.?u|ml|gy|%|puffs?|drops?|tablets?|capsules?|od|bd|tds|daily)(?![a-z])`,
-  'i',
-);
-const NUMBER =
-  /(?<![\p{L}\d/.+-])(?!(?:19|20)\d\d\b|\d+\/\d+\/\d|\d\d?(?:, \d{4}|\. ))\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|twice|single|half)\b/iu;
-const VERDICT =
-  /\b(?:normal|negative|positive|neg|pos|detected|undetectable|raised|elevated|low|high|clear|unremarkable|nad|stable|satisfactory|(?:non-?)?reactive|in range|show(?:s|ed|n)?|found|reveal(?:s|ed))\b/i;
-const REASON =
-  /\b(?:because|due to|owing to|as|since|secondary to|2ary|caused?|related|induced|given|so|for|after|reason|source|likely|attributed|provoked|triggered)\b/i;
-const ONLY_ARRANGED =
-  /\b(?:order(?:ed)?|request(?:ed)?|arranged?|book(?:ed)?|due(?! to)|overdue|await(?:ed|ing)|pending|scheduled|planned|recommend(?:ed)?|advised|consider(?:ed)?|offered|declined|send|sent|will|to be|if|monitor(?:ing)?|recheck|repeat .*\bin|refer(?:red)?)\b/i;
-const CONCLUSION =
-  /\b(?:conclusion|impression|imp|interpretation|diagnosis|dx|pathology|histology|summary|rul(?:ed|ing) out|excluded|confirmed)\b/i;
 /** A value stands within this many characters of its name. */
 const VALUE_REACH = 45;
+const EXAMINATIONS = ['endoscopy', 'biopsy', 'physical examination'];
+const NEVER_TAKEN = ['avoided', 'considered', 'other-person'];
 
-/** The particular things of the category asked for: "ramipril" for "Which ACE inhibitor?", but not "ACEi". */
-export function membersIn(
-  { category }: Query,
-  { terms }: RecordSentence,
-): Term[] {
-  if (!category) return [];
-  const ownNames = [
-    ...category.concepts.map(conceptKey),
-    ...category.drugs.map(drugKey),
-  ];
-  return terms.filter(
-    ({ key }) =>
-      key.includes(':') &&
-      !ownNames.includes(key) &&
-      !key.startsWith('treats:') &&
-      (category.keys.get(key) ?? 0) >= SYNONYM,
+const actionAt = ({ passage }: RecordSentence, span: Span) =>
+  passage.entry.facts.flatMap((fact) =>
+    fact.kind === 'medicine' && overlaps(fact, span) ? fact.action : [],
+  );
+
+const isUntaken = ({ text }: Query, sentence: RecordSentence, term: Term) =>
+  !CUES.notTaking.test(text) &&
+  actionAt(sentence, term).some((action) => NEVER_TAKEN.includes(action));
+
+const membersIn = (query: Query, sentence: RecordSentence) =>
+  sentence.terms.filter(
+    (term) =>
+      isMember(query.category!, term.key) && !isUntaken(query, sentence, term),
+  );
+
+/** "Mastitis. Flucloxacillin 500 mg." tells the treatment without naming what it is for. */
+export const prescribesFor = (query: Query, match: SentenceMatch) =>
+  (query.answerKind === 'treatment' || query.answerKind === 'medicine') &&
+  (mentionOf(match, query.subject)?.inPassage ?? 0) >= SYNONYM &&
+  actionAt(match.sentence, match.sentence).some(
+    (action) => action === 'started' || action === 'given',
+  );
+
+/** What a sentence adds to a list: dates, members of the category asked for, or else whatever it names. */
+export function itemsIn(
+  query: Query,
+  { sentence, mentions }: SentenceMatch,
+): string[] {
+  if (query.category) return membersIn(query, sentence).map(({ key }) => key);
+  const keys = sentence.terms.map(({ key }) => key);
+  if (query.answerKind === 'date') return keys.filter(isDateKey);
+  const asked = mentions.flatMap(({ need, terms }) =>
+    need.role === 'term' ? terms.map(({ key }) => key) : [],
+  );
+  return keys.filter(
+    (key) => (conceptIdOf(key) ?? drugIdOf(key)) && !asked.includes(key),
   );
 }
 
-const EXAMINATIONS = ['endoscopy', 'biopsy', 'physical examination'];
-
 function isTreatment({ key }: Term) {
   const id = conceptIdOf(key);
-  if (!id) return key.startsWith('drug:');
+  if (!id) return key === ANY_MEDICINE || !!drugIdOf(key);
   return (
     conceptOf(id)!.kind === 'procedure' &&
     !EXAMINATIONS.some((kind) => isA(id, kind))
   );
 }
 
-function textAround(sentence: RecordSentence, terms: Term[]) {
-  const { body } = sentence.passage.entry;
+function textAround(
+  { passage, ...sentence }: RecordSentence,
+  { terms }: Mention,
+) {
+  const { body } = passage.entry;
   const around = ({ start, end }: Term) => [
     body.slice(Math.max(sentence.start, start - VALUE_REACH), start),
     body.slice(end, sentence.end).replace(/\s+/g, ' ').slice(0, VALUE_REACH),
   ];
   return terms.flatMap(around).join(' ');
+}
+
+/** A test that was asked for has no result yet. */
+function reportsResult(
+  sentence: RecordSentence,
+  subject: Mention,
+  near: string,
+) {
+  if (subject.label >= SYNONYM && subject.own < SYNONYM)
+    return !CUES.arranged.test(sentence.text);
+  if (CUES.verdict.test(near)) return true;
+  const isArranged =
+    CUES.arranged.test(sentence.text) ||
+    CUES.plans.test(sentence.heading ?? '');
+  return !isArranged || (CUES.number.test(near) && !CUES.arranged.test(near));
 }
 
 /** "Complications:" answers "Which complications…?" with whatever follows it. */
@@ -73,39 +105,59 @@ export const introducesList = (query: Query, match: SentenceMatch) =>
   match.sentence.leadsIn &&
   (mentionOf(match, query.asked ?? query.subject)?.own ?? 0) >= SYNONYM;
 
-export const isConclusion = (query: Query, { sentence }: SentenceMatch) =>
-  (query.answerKind === 'result' ||
-    query.answerKind === 'reason' ||
-    query.asks.has('yesOrNo')) &&
-  CONCLUSION.test(sentence.text);
+export const isConclusion = (
+  { answerKind, asks }: Query,
+  { sentence }: SentenceMatch,
+) =>
+  (answerKind === 'result' || answerKind === 'reason' || asks.has('yesOrNo')) &&
+  CUES.conclusion.test(sentence.text);
 
 /** Whether a sentence holds the kind of answer that is asked for, and does not only name the subject. */
 export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
+  if (introducesList(query, match)) return true;
   const { sentence } = match;
-  const subject = mentionOf(match, query.subject);
-  const names = subject && subject.own >= SYNONYM;
+  const subject = mentionOf(
+    match,
+    (query.answerKind === 'quantity' && query.counted) || query.subject,
+  );
+  const isNamed = subject && subject.own >= SYNONYM;
   const near =
-    names && (query.answerKind !== 'quantity' || isKind(subject.need, 'test'))
-      ? textAround(sentence, subject.terms)
+    isNamed && (query.answerKind !== 'quantity' || isKind(subject.need, 'test'))
+      ? textAround(sentence, subject)
       : sentence.text;
   // A number that stands beside something else is not the subject's, unless the heading names the subject.
   const isSubjects =
     !subject || subject.own >= RELATED || subject.label >= SYNONYM;
-  if (introducesList(query, match)) return true;
   switch (query.answerKind) {
     case 'dose':
-      return isSubjects && DOSE.test(near);
+      return isSubjects && CUES.dose.test(near);
     case 'quantity':
       return (
         isSubjects &&
-        (NUMBER.test(near) || (VERDICT.test(near) && !/^how/i.test(query.text)))
+        (CUES.number.test(near) ||
+          (CUES.verdict.test(near) && !/^how/i.test(query.text)))
+      );
+    case 'level':
+      return (
+        isSubjects &&
+        CUES.level.test(sentence.text) &&
+        CUES.number.test(sentence.text)
       );
     case 'result':
-      return isSubjects && (VERDICT.test(near) || !ONLY_ARRANGED.test(near));
+      return isSubjects && reportsResult(sentence, subject!, near);
+    case 'duration':
+      return CUES.duration.test(sentence.text);
+    case 'date':
+      return (
+        sentence.passage.entry.passages.length <= T.short ||
+        sentence.terms.some(({ key }) => isDateKey(key))
+      );
     case 'reason':
-      return REASON.test(sentence.text);
+      return CUES.reason.test(sentence.text);
     case 'treatment':
-      return sentence.terms.some(isTreatment);
+      return sentence.terms.some(
+        (term) => isTreatment(term) && !isUntaken(query, sentence, term),
+      );
     default:
       return !query.category || membersIn(query, sentence).length > 0;
   }

@@ -1,4 +1,5 @@
 import type { Chart, Passage } from '../record/chart.ts';
+import { isMember } from './question/need-keys.ts';
 import type { Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { spreadOf, type Spread } from './term-index.ts';
@@ -42,6 +43,13 @@ export const T = {
   dep: 0.5,
   near: 1.5,
   lead: 2,
+  other: 0.5,
+  rx: 3,
+  rp: 0,
+  short: 3,
+  rivals: 1,
+  tr: 0.8,
+  trn: 4,
   dm: 1,
   kinds: ['test', 'condition', 'procedure'],
   asked: 2,
@@ -138,6 +146,20 @@ function endsOf(byWords: Candidate[], { order }: Query) {
   ];
 }
 
+/** For a list to be complete, each member of its category needs a passage, however it ranks. */
+function newMembers(byWords: Candidate[], { category, asks }: Query) {
+  if (!category || !asks.has('list')) return [];
+  const seen = new Set<string>();
+  return byWords
+    .filter(({ coverage }) => coverage >= GOOD_MATCH * byWords[0]!.coverage)
+    .filter(({ passage }) => {
+      const before = seen.size;
+      for (const key of passage.terms)
+        if (!seen.has(key) && isMember(category, key)) seen.add(key);
+      return seen.size > before;
+    });
+}
+
 /** Text that is pasted from note to note is read once, unless a copy names more of what is asked. */
 function withoutCopies(ranked: Candidate[], count: number) {
   const kept: { candidate: Candidate; terms: Set<string> }[] = [];
@@ -192,6 +214,7 @@ export function findCandidates(
     ...new Set([
       ...all.filter(({ passage }) => pinned.includes(passage)),
       ...endsOf(byWords, query),
+      ...newMembers(byWords, query).slice(0, count / 2),
       ...fuse([byWords, byMeaning]),
     ]),
   ];

@@ -4,6 +4,7 @@ import type { ChartEntry, Passage } from '../record/chart.ts';
 import type { FactAnswer } from './fact-answer.ts';
 import type { Query } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
+import type { RecordSentence } from './sentences.ts';
 
 export interface ScoredPassage {
   passage: Passage;
@@ -15,6 +16,8 @@ export interface Inquiry {
   query: Query;
   /** Best first. */
   hits: Hit[];
+  /** Those that answer it, in the order to tell them. */
+  keySentences: RecordSentence[];
   /** Set when the facts answer it better than a quotation would. */
   fromFacts?: FactAnswer;
 }

@@ -4,7 +4,7 @@ import type {
 } from '@clinical-record/clinical/facts';
 import { conceptKey, medicineKeys } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
-import { SAME, strengthAmong, type Need } from './question/need.ts';
+import { SAME, strengthAmong, SYNONYM, type Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 
 const keysOf = (fact: DatedFact) =>
@@ -47,14 +47,21 @@ const MOST_EVENTS = 4;
 
 /** The starts, changes and stops of a medicine that "why?" or "when?" asks about, however they are worded. */
 export function factsThatTell(chart: Chart, query: Query): DatedFact[] {
-  if (!query.asks.has('reason') && !query.asks.has('date')) return [];
+  const asksWhich =
+    query.answerKind === 'medicine' &&
+    (query.subject ?? query.category) === query.category &&
+    query.periods.length === 0;
+  if (!query.asks.has('reason') && !query.asks.has('date') && !asksWhich)
+    return [];
   const actions = EVENTS.find(([asked]) => asked.test(query.whole))?.[1] ?? [];
   const drugs = termsIn(query).filter(({ drugs }) => drugs.length > 0);
-  const mentions = factsNaming(chart, drugs.slice(0, 1)).filter(
-    (fact) => fact.kind === 'medicine',
-  );
+  const mentions = factsNaming(
+    chart,
+    asksWhich ? [query.category!] : drugs.slice(0, 1),
+    SYNONYM,
+  ).filter((fact) => fact.kind === 'medicine');
   const events = mentions.filter(({ action }) => actions.includes(action));
-  if (events.length === 0 && actions.includes('started'))
+  if (events.length === 0 && !asksWhich && actions.includes('started'))
     return mentions.slice(0, 1);
   return query.order === 'latest' || /\b(?:now|current)/i.test(query.whole)
     ? events.slice(-1)

@@ -1,6 +1,6 @@
 import { contains, type Span } from '@clinical-record/clinical/text';
 import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
-import { conceptIdOf, type Term } from '../indexing/terms.ts';
+import { conceptIdOf, isDateKey, type Term } from '../indexing/terms.ts';
 import { T, type Candidate, type WeighedNeed } from './candidates.ts';
 import {
   isBroad,
@@ -140,23 +140,41 @@ export function matchSentences(
       .flatMap(({ terms, own }) => (own === RELATED ? terms : []))
       .map(({ key }) => conceptOf(conceptIdOf(key) ?? '')?.kind ?? 'medicine');
     const isOfKin = query.needs.some(isKin) && isKind(need, 'condition');
-    return sentences.map((sentence, at): Mention => ({
-      need,
-      weight,
-      ...owns[at]!,
-      label: isOfKin
-        ? 0
-        : Math.max(
-            label[position]!,
-            need.pieces.length > 0
-              ? withHeading(need, sentence, discounts[at]!)
-              : 0,
-          ),
-      inPassage,
-      nearby: nearby[position]!,
-      anywhere,
-      related,
-    }));
+    const isOfAnotherTime = ({ terms }: RecordSentence, at: number) =>
+      need.role === 'period' &&
+      owns[at]!.own === 0 &&
+      terms.some(({ key }) => isDateKey(key));
+    return sentences.map((sentence, at): Mention =>
+      isOfAnotherTime(sentence, at)
+        ? {
+            need,
+            weight,
+            terms: [],
+            own: 0,
+            label: T.other * label[position]!,
+            inPassage: 0,
+            nearby: 0,
+            anywhere: 0,
+            related: [],
+          }
+        : {
+            need,
+            weight,
+            ...owns[at]!,
+            label: isOfKin
+              ? 0
+              : Math.max(
+                  label[position]!,
+                  need.pieces.length > 0
+                    ? withHeading(need, sentence, discounts[at]!)
+                    : 0,
+                ),
+            inPassage,
+            nearby: nearby[position]!,
+            anywhere: need.role === 'period' ? 0 : anywhere,
+            related,
+          },
+    );
   });
   return sentences.map((sentence, at) => {
     const mentions = byNeed.map((ofNeed) => ofNeed[at]!);

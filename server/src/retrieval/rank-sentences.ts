@@ -6,8 +6,10 @@ import {
   holdsAnswerKind,
   introducesList,
   isConclusion,
+  prescribesFor,
 } from './answer-kind.ts';
 import { findCandidates, T, weighNeeds } from './candidates.ts';
+import { isCorrection } from './corrections.ts';
 import { factsThatTell, passageOf } from './facts-about.ts';
 import {
   glossed,
@@ -28,8 +30,6 @@ export interface Hit extends SentenceMatch {
   score: number;
 }
 
-const CORRECTION =
-  /\b(?:correct(?:ion|ed)s?|amend(?:ed|ment)|addendum|erratum|in error|error in|relabell?ed|revised)\b/i;
 const NEXT_IN_TIME = 0.4;
 const CONTENDER = 0.8;
 
@@ -81,12 +81,7 @@ function favourByDate(hits: Hit[], { order, asks }: Query) {
     else
       hit.score +=
         asks.has('reason') || asks.has('date') ? T.old * first : T.rec * latest;
-    if (
-      CORRECTION.test(
-        hit.sentence.passage.entry.title + hit.sentence.passage.text,
-      )
-    )
-      hit.score += T.corr;
+    if (isCorrection(hit.sentence.passage)) hit.score += T.corr;
   }
 }
 
@@ -130,6 +125,7 @@ export async function rankSentences(
           ? T.fact
           : 0) +
         T.cov * match.coverage +
+        (holds && prescribesFor(query, match) ? T.rx : 0) +
         (isConclusion(query, match) ? T.concl : 0) +
         (introducesList(query, match) ? T.lead : 0) +
         (holds ? T.kind * match.coverage : 0) -

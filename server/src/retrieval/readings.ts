@@ -99,11 +99,10 @@ export function readingsFor(
   ];
   const order = after ? 'first' : orderFor(query);
   const tests = subjects.filter((need) => isKind(need, 'test'));
-  const isNarrower = subjects.some(
-    (need) =>
-      !tests.includes(need) &&
-      (order !== 'trend' || (need.role === 'term' && !isKind(need, 'topic'))),
-  );
+  const isNarrower =
+    order === 'trend'
+      ? !query.subject || !tests.includes(query.subject)
+      : tests.length < subjects.length;
   if (
     isNarrower ||
     query.answerKind === 'treatment' ||

@@ -6,7 +6,7 @@ import { mentionOf } from './match-sentence.ts';
 import type { AnswerKind } from './question/focus.ts';
 import { isSubject, type Need } from './question/need.ts';
 import type { Hit } from './rank-sentences.ts';
-import { lackOf, supportingHits } from './support.ts';
+import { lackOf } from './support.ts';
 
 export const EMPTY_RECORD = 'Nothing is recorded for this patient yet.';
 const NOTHING_NEAR = 'Nothing in the record bears on this question.';
@@ -14,6 +14,7 @@ const UNRECORDED_ALLERGY = 'An allergy may be unrecorded: ask the patient.';
 const WANTED: Partial<Record<AnswerKind, string>> = {
   dose: 'gives no dose',
   quantity: 'gives no figure',
+  level: 'gives no level',
   result: 'gives no result',
   medicine: 'does not name the medicine',
 };
@@ -60,7 +61,7 @@ export function gapIn(inquiry: Inquiry, chart: Chart): string | undefined {
     (fromFacts &&
       (ALWAYS_ANSWERED.includes(fromFacts.kind) ||
         factsBehind(chart, fromFacts).length > 0)) ||
-    supportingHits(inquiry).length > 0 ||
+    inquiry.keySentences.length > 0 ||
     allergiesAsked(chart, query).length > 0;
   if (isAnswered) return undefined;
   // Silence about an allergy must not be read as its absence.

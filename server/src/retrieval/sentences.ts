@@ -18,12 +18,15 @@ export type RecordSentence = Sentence & {
   leadsIn: boolean;
 };
 
+/** A letter's greeting or a bullet is no part of what is said. */
+const OPENING = /^(?:Dear [^,\n]{1,40},\s+|\\?-(?=\p{L}|\d\d?\/))(?=\S)/u;
 const ENDS_IN_COLON = /:[\s*]{0,4}$/;
 
 /** Entries and passages outlive a version of the chart, and so does what is worked out from them. */
-function once<K extends object, V>(work: (key: K) => V) {
+export function once<K extends object, V>(work: (key: K) => V) {
   const done = new WeakMap<K, V>();
-  return (key: K) => done.get(key) ?? done.set(key, work(key)).get(key)!;
+  return (key: K) =>
+    (done.has(key) ? done : done.set(key, work(key))).get(key)!;
 }
 
 const spansOf = once(({ body }: ChartEntry) =>
@@ -53,7 +56,11 @@ export const sentencesOf = once((passage: Passage): RecordSentence[] =>
   spansOf(passage.entry)
     .filter((sentence) => overlaps(sentence, passage))
     .map((sentence) => {
-      const start = Math.max(sentence.start, passage.start);
+      const from = Math.max(sentence.start, passage.start);
+      const start =
+        from +
+        (OPENING.exec(passage.entry.body.slice(from, sentence.end))?.[0]
+          .length ?? 0);
       const end = Math.min(sentence.end, passage.end);
       const written = passage.entry.body.slice(start, end);
       const terms = findTerms(written).map((term) => shift(term, start));

@@ -1,4 +1,3 @@
-import { isOrdinaryWord } from '@clinical-record/clinical/drugs';
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import { conceptIdOf } from '../indexing/terms.ts';
 import { T } from './candidates.ts';
@@ -7,17 +6,13 @@ import type { Mention } from './match-sentence.ts';
 import {
   isBroad,
   isKind,
+  isTechnical,
   RELATED,
   SYNONYM,
   type Need,
 } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
-
-const isTechnical = ({ role, label }: Need) =>
-  role === 'term' ||
-  (role === 'word' &&
-    (!label.split('-').every(isOrdinaryWord) || /\p{Lu}{2}/u.test(label)));
 
 /** An organ is answered by what was done to it, and "does he have it?" by the test or the treatment for it. */
 function isAnsweredByRelated({ need, related }: Mention) {
@@ -49,7 +44,8 @@ export function featuresOf(query: Query, hit: Hit) {
   const worst = (test: (need: Need) => boolean) =>
     Math.max(0, ...own.filter(({ need }) => test(need)).map(lackOf));
   const isRequired =
-    query.answerKind && !['reason', 'treatment'].includes(query.answerKind);
+    query.answerKind &&
+    !['reason', 'treatment', 'date', 'duration'].includes(query.answerKind);
   const isPlain = (need: Need) =>
     need !== query.subject && need.role === 'word' && !isTechnical(need);
   return {
@@ -75,9 +71,16 @@ export function supportOf(query: Query, hit: Hit) {
     T.d * f.plain +
     T.e * f.period +
     T.g * f.kind;
-  return T.r * hit.relevance - lack * (query.background.length > 0 ? T.dep : 1);
+  return (
+    T.r * hit.relevance +
+    T.rp * Math.max(0, hit.relevance) -
+    lack * (query.background.length > 0 ? T.dep : 1)
+  );
 }
 
 /** The hits that hold what is asked about, and the kind of answer that is asked for. Best first. */
-export const supportingHits = ({ query, hits }: Inquiry): Hit[] =>
+export const supportingHits = ({
+  query,
+  hits,
+}: Pick<Inquiry, 'query' | 'hits'>): Hit[] =>
   hits.filter((hit) => supportOf(query, hit) >= T.th);

@@ -8,18 +8,14 @@ import { factLines } from './fact-lines.ts';
 import { framing } from './quote-lines.ts';
 import { arrange, quotesFor, type Quote } from './quoted-answer.ts';
 
-function piecesFor(
-  inquiry: Inquiry,
-  chart: Chart,
-  isAlone: boolean,
-): (Line | Quote)[] {
+function piecesFor(inquiry: Inquiry, chart: Chart): (Line | Quote)[] {
   const gap = gapIn(inquiry, chart);
   if (gap) return [framing(gap)];
   const stated = inquiry.fromFacts ? factLines(chart, inquiry.fromFacts) : [];
   if (stated.length > 0) return stated;
   return [
     ...allergiesAsked(chart, inquiry.query).map(listedLine),
-    ...quotesFor(inquiry, isAlone),
+    ...quotesFor(inquiry),
     ...unansweredIn(inquiry).map(framing),
   ];
 }
@@ -30,9 +26,8 @@ export function answerQuestion(evidence: Evidence, chart: Chart): Written {
   if (refusal) return { refusal };
   const { inquiries } = evidence;
   const lines = arrange(
-    inquiries.flatMap((inquiry) =>
-      piecesFor(inquiry, chart, inquiries.length === 1),
-    ),
+    chart,
+    inquiries.flatMap((inquiry) => piecesFor(inquiry, chart)),
   );
   return { sections: [{ heading: '', lines }] };
 }

@@ -1,11 +1,11 @@
 import { contains } from '@clinical-record/clinical/text';
-import type { ChartEntry } from '../../record/chart.ts';
+import type { Chart, ChartEntry } from '../../record/chart.ts';
 import { T } from '../../retrieval/candidates.ts';
+import { correctionsOf } from '../../retrieval/corrections.ts';
 import type { Inquiry } from '../../retrieval/evidence.ts';
 import type { RecordSentence } from '../../retrieval/sentences.ts';
 import type { Line } from '../written.ts';
-import { keySentences } from './choose-quotes.ts';
-import { asItem, quotation, quoteLine } from './quote-lines.ts';
+import { asItem, framing, quotation, quoteLine } from './quote-lines.ts';
 import { introducedBy, neighboursOf, type Neighbour } from './surroundings.ts';
 
 /** A sentence that answers, or a lead-in with what it introduces. */
@@ -22,8 +22,8 @@ const isQuote = (piece: Line | Quote) => 'entry' in piece;
 const inOrder = (sentences: RecordSentence[]) =>
   sentences.toSorted((a, b) => a.start - b.start);
 
-export function quotesFor(inquiry: Inquiry, isAlone: boolean): Quote[] {
-  const keys = keySentences(inquiry, isAlone);
+export function quotesFor(inquiry: Inquiry): Quote[] {
+  const keys = inquiry.keySentences;
   const isItem =
     keys.length > 1 &&
     (inquiry.query.asks.has('list') || inquiry.query.order === 'trend');
@@ -71,7 +71,7 @@ function contextFor(quotes: Quote[], said: Set<RecordSentence>, room: number) {
 }
 
 /** Says nothing twice, and follows the last quote of each entry with the context that it needs. */
-export function arrange(pieces: (Line | Quote)[]): Line[] {
+export function arrange(chart: Chart, pieces: (Line | Quote)[]): Line[] {
   const stated = pieces.filter((piece): piece is Line => !isQuote(piece));
   const quotes = pieces.filter(isQuote);
   const isStated = (sentence: RecordSentence) =>
@@ -130,5 +130,17 @@ export function arrange(pieces: (Line | Quote)[]): Line[] {
       { ...added, text: `Same entry: ${added.text}` },
     ];
   });
+  // A correction comes before the words that it corrects.
+  const corrections = [
+    ...new Set(
+      [...said, ...context].flatMap((sentence) =>
+        correctionsOf(chart, sentence),
+      ),
+    ),
+  ]
+    .filter((sentence) => !said.has(sentence) && !context.includes(sentence))
+    .map((sentence) => quoteLine(sentence.passage.entry, [sentence]));
+  if (corrections.length > 0)
+    lines.unshift(...corrections, framing('That corrects an earlier entry:'));
   return [...new Map(lines.map((line) => [line.text, line])).values()];
 }

@@ -1,5 +1,8 @@
-import { findDrugs, isOrdinaryWord } from '@clinical-record/clinical/drugs';
-import { correctSlip } from '@clinical-record/clinical/vocabulary';
+import { findDrugs } from '@clinical-record/clinical/drugs';
+import {
+  correctSlip,
+  isOrdinaryWord,
+} from '@clinical-record/clinical/vocabulary';
 import { withPlainVerbs } from './wording.ts';
 
 /** The models read no more than this, and nobody asks more at once. */

@@ -2,13 +2,27 @@ import { isDrugClass } from '@clinical-record/clinical/drugs';
 import { words } from '@clinical-record/clinical/text';
 import { descendantsOf } from '@clinical-record/clinical/vocabulary';
 import { ANY_MEDICINE } from '../../indexing/terms.ts';
-import { runsOf } from './find-needs.ts';
 import type { Ask } from './intent.ts';
-import { isKind, isSubject, type Need } from './need.ts';
+import {
+  isBroad,
+  isKind,
+  isSubject,
+  isTechnical,
+  runsOf,
+  type Need,
+} from './need.ts';
 import { KIND_WORDS } from './wording.ts';
 
 export type AnswerKind =
-  'dose' | 'quantity' | 'result' | 'reason' | 'medicine' | 'treatment';
+  | 'date'
+  | 'duration'
+  | 'level'
+  | 'dose'
+  | 'quantity'
+  | 'result'
+  | 'reason'
+  | 'medicine'
+  | 'treatment';
 
 /** What a query is about, as its grammar shows it. */
 export interface Focus {
@@ -21,6 +35,8 @@ export interface Focus {
   category?: Need;
   /** The noun after "which", whether or not its kinds are known. */
   asked?: Need;
+  /** The noun after "how many". */
+  counted?: Need;
   answerKind?: AnswerKind;
 }
 
@@ -30,9 +46,18 @@ const CHOICE =
   /\b(?:which|what|list|name)(?: (?:kind|type|sort)s? of| (?:are|were))?(?: all)?(?: (?:of )?(?:his|her|their|the))? (?:(?:other|previous|current|first|last) )?$/i;
 const AFTER_SETTING =
   /(?<=^(?:on|in|at|after|before|during|given|for)\b.*), (?:what|which|how|was|were|did|is|has)\b/i;
+const HOW_MUCH = /\bhow (?:much|many) $/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
 const TREATMENT =
   /\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed|replaced|instead|worked|helped)\b|\bwhat .*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
+
+/** The likelier a need is to be what the question is about, the earlier the test that it passes. */
+const SUBJECTS = [
+  (need: Need) => isTechnical(need) && !isBroad(need),
+  isTechnical,
+  (need: Need) => isSubject(need) && !LIKE_A_VERB.test(need.label),
+  isSubject,
+];
 
 const isMedicines = ({ keys, drugs }: Need) =>
   keys.has(ANY_MEDICINE) || drugs.some(isDrugClass);
@@ -50,9 +75,17 @@ function answerKindOf(
 ): AnswerKind | undefined {
   if (category && isMedicines(category)) return 'medicine';
   if (asks.has('dose')) return 'dose';
+  if (
+    subject?.drugs.length &&
+    subject.concepts.length === 0 &&
+    /\blevels?\b/i.test(text)
+  )
+    return 'level';
   if (asks.has('reason') && !category) return 'reason';
   if (asks.has('quantity')) return 'quantity';
-  if (asks.has('yesOrNo') || asks.has('date')) return undefined;
+  if (asks.has('duration')) return 'duration';
+  if (asks.has('date')) return 'date';
+  if (asks.has('yesOrNo')) return undefined;
   if (TREATMENT.test(text)) return 'treatment';
   const isTest =
     subject &&
@@ -73,21 +106,19 @@ export function focusOf(
     SAME_PHRASE,
   );
   const nounOf = (phrase: Need[]) =>
-    phrase.findLast(({ role }) => role === 'term') ??
-    phrase.findLast(isSubject);
+    SUBJECTS.map((test) => phrase.findLast(test)).find(Boolean);
   const chosen =
     phrases.find(([first]) => CHOICE.test(text.slice(0, first!.start))) ?? [];
   const category = chosen.findLast(hasMembers);
   // "On examination, what…" sets the scene before it asks.
   const askedAt = Math.max(0, text.search(AFTER_SETTING));
-  const withTerm = phrases
-    .filter(([first]) => first!.start >= askedAt)
-    .find((phrase) => phrase.some(({ role }) => role === 'term'));
+  const asking = phrases.filter(([first]) => first!.start >= askedAt);
   const phrase =
-    withTerm ??
-    phrases.find((each) => each[0]!.start >= askedAt && nounOf(each)) ??
-    phrases.find(nounOf) ??
-    [];
+    [asking, phrases]
+      .flatMap((among) =>
+        SUBJECTS.map((test) => among.find((each) => each.some(test))),
+      )
+      .find(Boolean) ?? [];
   const subject = nounOf(phrase);
 
   const ends = phrases.map((needs) => ({
@@ -102,6 +133,9 @@ export function focusOf(
   const focus = {
     subject,
     category,
+    counted: phrases
+      .find(([first]) => HOW_MUCH.test(text.slice(0, first!.start)))
+      ?.findLast(isSubject),
     asked: category ?? chosen.findLast(({ label }) => !LIKE_A_VERB.test(label)),
     describers: phrase.filter(
       (need) =>

@@ -1,15 +1,8 @@
+import { anyOf } from './wording.ts';
+
 /** Which of several dated mentions are wanted. */
 export type Order = 'latest' | 'first' | 'highest' | 'lowest' | 'trend';
 export type Ask = keyof typeof ASKS;
-
-const anyOf = (phrases: string) =>
-  new RegExp(
-    String.raw`\b(?:${phrases
-      .trim()
-      .split(/\s*[|\n]\s*/)
-      .join('|')})\b`,
-    'i',
-  );
 
 const ORDERS = {
   latest: anyOf(`
@@ -23,7 +16,7 @@ const ORDERS = {
     trend(?:s|ing|ed)? | trajectory | over (?:time|the years) | compared? | comparison | versus | vs | worst | serial
     how (?:has|have|did|is|are) .*(?:chang|evolv|progress|mov|go|do|respond|vari|develop|track)\\w*
     (?:better|worse|improving|worsening|rising|falling|declining|stable|going up|going down)(?=\\W*$| or )
-    before and after`),
+    before,? (?:during,? )?and after | course of (?:therapy|treatment|the illness) | how .* (?:changed?|evolved?) | levels(?= *\\?)`),
 };
 
 const ASKS = {
@@ -33,8 +26,9 @@ const ASKS = {
   date: anyOf(
     '^when | and when | (?:what|which) (?:date|year|month|day)s? | how long ago | since when',
   ),
+  duration: anyOf('how long(?! ago) | duration'),
   dose: anyOf(
-    'dos(?:e|es|age|ing) | strength | how much .* (?:tak\\w+|on|given|prescribed)',
+    'dos(?:e|es|age|ing) | strength | how (?:much|many units) .* (?:tak\\w+|on|given|prescribed)',
   ),
   quantity: anyOf(`
     levels? | values? | scores? | readings? | counts? | index | percent(?:age)? | size | titres? | titers? | nadir | peak
@@ -46,7 +40,7 @@ const ASKS = {
     family | familial | fhx? | relatives? | hereditary | mother | father | mum | mom | dad | parents? | sisters? | brothers? | siblings?
     sons? | daughters? | children | wife | husband | partner | aunt | uncle | cousin | grand(?:mother|father|parents?)`),
   list: anyOf(`
-    list | all | ^(?:\\w+ )?(?:which|what) (?!(?:is|was|has|does|his|its|status|diagnosis)\\b)(?:[\\w-]+ ){0,3}?(?!(?:is|was|has|does|his|as)\\b)[\\w-]+[^\\Wsiu]s
+    list | all | (?:which|^(?:\\w+ )?what) (?!(?:is|was|has|does|his|its|status|diagnosis)\\b)(?:[\\w-]+ ){0,3}?(?!(?:is|was|has|does|his|as)\\b)[\\w-]+[^\\Wsiu]s
     what (?:are|were) | (?:what|which) .* (?:has|have) (?:he|she|they|we|been|the patient)`),
   yesOrNo: anyOf(
     `^(?:is|are|was|were|has|have|had|does|do|did|can|could|any|ever)`,

@@ -1,4 +1,4 @@
-import { classesOf } from '@clinical-record/clinical/drugs';
+import { classesOf, isDrugClass } from '@clinical-record/clinical/drugs';
 import {
   allConcepts,
   conceptOf,
@@ -8,13 +8,23 @@ import {
 } from '@clinical-record/clinical/vocabulary';
 import dayjs from 'dayjs';
 import {
+  ANY_MEDICINE,
+  conceptIdOf,
+  drugIdOf,
   conceptKey,
   dateKey,
   drugKey,
   memberKey,
   treatsKey,
 } from '../../indexing/terms.ts';
-import { BROADER, RELATED, SAME, SYNONYM, type KeyGroup } from './need.ts';
+import {
+  BROADER,
+  RELATED,
+  SAME,
+  SYNONYM,
+  type KeyGroup,
+  type Need,
+} from './need.ts';
 import { datesOf, type Period } from './period.ts';
 
 /** A letter is often written some weeks after what it describes. */
@@ -67,3 +77,20 @@ export const treatmentKeys = (id: string): KeyGroup[] => [
     SYNONYM,
   ],
 ];
+
+/** "Ramipril" is one of the ACE inhibitors; "ACEi" is not. */
+export function isMember(category: Need, key: string) {
+  const drug = drugIdOf(key);
+  if (drug)
+    return (
+      !isDrugClass(drug) &&
+      (category.keys.has(ANY_MEDICINE) ||
+        [...classesOf(drug)].some((id) => category.keys.has(memberKey(id))))
+    );
+  const id = conceptIdOf(key);
+  return (
+    !!id &&
+    !category.concepts.includes(id) &&
+    (category.keys.get(key) ?? 0) >= SYNONYM
+  );
+}

@@ -1,6 +1,7 @@
 import type { Span } from '@clinical-record/clinical/text';
 import {
   conceptOf,
+  isOrdinaryWord,
   type ConceptKind,
 } from '@clinical-record/clinical/vocabulary';
 
@@ -46,6 +47,7 @@ export const isKind = (need: Need, ...kinds: ConceptKind[]) =>
 export const isBroad = (need: Need) =>
   isKind(need, 'anatomy', 'topic', 'social');
 
+const SHORTHAND = /\p{Lu}{2}/u;
 const HINT_IN_PHRASE = 0.3;
 
 /** All the words of a phrase are a good sign of it, and some of them a faint one. */
@@ -58,4 +60,47 @@ export function phraseStrength({ pieces }: Need, strengths: number[]) {
     whole += weight;
   });
   return found && SYNONYM * (found / whole) ** 2;
+}
+
+/** A name that cannot be mere wording: a term of the vocabulary, shorthand, or a word that no dictionary has. */
+export const isTechnical = ({ role, label }: Need) =>
+  role === 'term' ||
+  (role === 'word' &&
+    (!label.replace(/'s$/, '').split('-').every(isOrdinaryWord) ||
+      SHORTHAND.test(label)));
+
+export const needAt = (
+  text: string,
+  { start, end }: Span,
+  role: Need['role'],
+  keys: Need['keys'],
+): Need => ({
+  start,
+  end,
+  label: text.slice(start, end),
+  role,
+  keys,
+  concepts: [],
+  drugs: [],
+  pieces: [],
+});
+
+export const spanning = (spans: Span[]) => ({
+  start: spans[0]!.start,
+  end: spans.at(-1)!.end,
+});
+
+/** Splits ordered spans into runs, in which the text between neighbours matches `link`. */
+export function runsOf<T extends Span>(
+  text: string,
+  spans: T[],
+  link: RegExp,
+): T[][] {
+  const runs: T[][] = [];
+  spans.forEach((span, i) => {
+    if (i > 0 && link.test(text.slice(spans[i - 1]!.end, span.start)))
+      runs.at(-1)!.push(span);
+    else runs.push([span]);
+  });
+  return runs;
 }

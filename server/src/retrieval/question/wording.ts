@@ -1,4 +1,4 @@
-import { words, wordSet } from '@clinical-record/clinical/text';
+import { words, wordSet, type Word } from '@clinical-record/clinical/text';
 import type { ConceptKind } from '@clinical-record/clinical/vocabulary';
 
 const stemsOf = (text: string) => words(text).map(({ stem }) => stem);
@@ -35,7 +35,12 @@ decline refuse reject unwilling
 offer propose discuss suggest
 recommend advise suggest plan advice recommendation decision decide agree conclusion
 prescribe prescription rx given gave receive administer start issued sent commence treat
-take taking took taken use using
+take taking took taken use using employ apply
+schedule plan book arrange appointment set
+end finish final eventually rest
+lead led result prompt
+protect protection
+according
 treat treatment therapy manage management regimen rx course protocol
 try tried trial
 cause due secondary reason source trigger provoke attribute related induced aetiology resulted led precipitated
@@ -139,3 +144,41 @@ export const KIND_WORDS = new Map(
     stemsOf(names).map((stem) => [stem, kind as ConceptKind]),
   ),
 );
+
+const IRREGULAR_FORMS = `
+lose loses lost loss
+bleed bled bleeding
+break broke broken
+born birth
+die died death
+grow grew grown growth
+fall fell fallen
+eat ate eaten
+sleep slept
+feed fed
+see saw sight
+weigh weight
+second 2nd
+third 3rd
+fourth 4th
+fifth 5th
+sixth 6th
+`
+  .trim()
+  .split('\n')
+  .map((line) => line.split(' '));
+
+export const irregularFormsOf = (word: string) =>
+  IRREGULAR_FORMS.find((forms) => forms.includes(word)) ?? [];
+
+export const isContent = ({ word }: Word) => !FUNCTION_WORDS.has(word);
+
+/** Matches any of these patterns, which are parted by bars or lines, as whole words. */
+export const anyOf = (phrases: string) =>
+  new RegExp(
+    String.raw`\b(?:${phrases
+      .trim()
+      .split(/\s*[|\n]\s*/)
+      .join('|')})\b`,
+    'i',
+  );

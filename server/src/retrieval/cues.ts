@@ -1,0 +1,38 @@
+import { anyOf } from './question/wording.ts';
+
+const SPELT_NUMBER = 'one|two|three|four|five|six|seven|eight|nine|ten|twelve';
+const AMOUNT = String.raw`(?:\d\s?|\b(?:${SPELT_NUMBER}|half a|an?|several|few) )`;
+const DOSE_UNIT = String.raw`[mµμ]?g|mcg|mi(?:cro|lli)grams?|units?|i\.?u|ml|gy|%|puffs?|drops?|tablets?|capsules?|od|bd|tds|daily`;
+const NOT_A_DATE = String.raw`(?!(?:19|20)\d\d\b|\d+\/\d+\/\d|\d\d?(?:, \d{4}|\. ))`;
+
+/** Signs, in a sentence of the record, of the kind of thing that it says. */
+export const CUES = {
+  dose: new RegExp(`${AMOUNT}(?:${DOSE_UNIT})(?![a-z])`, 'i'),
+  number: new RegExp(
+    String.raw`(?<![\p{L}\d/.+-])${NOT_A_DATE}\d|\b(?:${SPELT_NUMBER}|twice|single|half)\b`,
+    'iu',
+  ),
+  duration: new RegExp(
+    String.raw`${AMOUNT}-?(?:min|hour|hr|day|night|week|wk|month|year|yr)|\d/(?:7|52|12)\b|\b(?:duration|until|lifelong|for life|indefinitely|long.term)\b`,
+    'i',
+  ),
+  verdict: anyOf(`
+    normal | abnormal | negative | positive | neg | pos | detected | undetectable | raised | elevated | low | high | clear
+    unremarkable | nad | stable | satisfactory | (?:non-?)?reactive | in range | show(?:s|ed|n)? | found | reveal(?:s|ed) | grew | confirm(?:s|ed)`),
+  arranged: anyOf(`
+    order(?:ed)? | request(?:ed)? | arranged? | book(?:ed)? | due(?! to) | overdue | await(?:ed|ing) | pending | scheduled? | plan(?:ned)?
+    recommend(?:ed)? | advised? | ask(?:ed)? for | please | should | needs? | consider(?:ed)? | offered | declined | send | sent | will | to be | if
+    monitor(?:ing)? | recheck | ^check | repeat .*\\bin | refer(?:red)? | not (?:done|indicated|processed|performed)`),
+  level: anyOf('levels? | trough | concentration | serum | plasma'),
+  plans: anyOf('plan(?:ned)? | next steps | recommendations? | follow-up'),
+  reason: anyOf(`
+    because | due to | owing to | as | since | secondary to | 2ary | caused? | related | induced | given | so | for | after
+    reason | source | likely | attributed | provoked | triggered | responsible | in view of`),
+  conclusion: anyOf(`
+    conclusion | impression | imp | interpretation | diagnosis | dx | pathology | histology | summary
+    rul(?:ed|ing) out | excluded | confirmed`),
+  /** In a question: it asks about medicines that were not taken. */
+  notTaking: anyOf(
+    'declin\\w+ | refus\\w+ | avoid\\w* | consider\\w* | offer\\w* | recommend\\w* | suggest\\w* | advis\\w+ | allerg\\w+ | contraindicat\\w+ | not',
+  ),
+};

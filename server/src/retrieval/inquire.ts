@@ -1,0 +1,103 @@
+import type { Chart, Passage } from '../record/chart.ts';
+import { T } from './candidates.ts';
+import type { Inquiry } from './evidence.ts';
+import { factAnswerTo, factsBehind } from './fact-answer.ts';
+import { passageOf } from './facts-about.ts';
+import { keySentences } from './key-sentences.ts';
+import type { Query } from './question/parse-question.ts';
+import { anyOf } from './question/wording.ts';
+import {
+  rankSentences,
+  type Hit,
+  type SearchModels,
+} from './rank-sentences.ts';
+
+const FEWEST_RERANKED = 4;
+const WHAT_FOLLOWED = anyOf(
+  'after(?:wards?)?(?! [a-z]) | later | eventually | found to be | outcome | subsequently | then | recover\\w*',
+);
+const PAST_TENSE = anyOf('was | were | did');
+const ENTRY_BY_ENTRY = 0.7;
+
+/** The passages behind an inquiry's answer, then the rest by rank. */
+export function passagesOf(
+  chart: Chart,
+  { hits, keySentences, fromFacts }: Inquiry,
+): Passage[] {
+  const facts = fromFacts ? factsBehind(chart, fromFacts) : [];
+  const sentences = [...keySentences, ...hits.map(({ sentence }) => sentence)];
+  return [
+    ...new Set([
+      ...facts.map((fact) => passageOf(chart, fact)),
+      ...sentences.map(({ passage }) => passage),
+    ]),
+  ];
+}
+
+/** A later clause is about the occasion that answered the one before it, or about what came of that. */
+function nearestFirst(
+  chart: Chart,
+  query: Query,
+  hits: Hit[],
+  occasion: Passage,
+) {
+  const wanted =
+    query.asks.has('yesOrNo') || WHAT_FOLLOWED.test(query.text) ? 1 : 0;
+  const at = chart.entries.indexOf(occasion.entry);
+  const nearness = ({ sentence: { passage } }: Hit) => {
+    const later = chart.entries.indexOf(passage.entry) - at;
+    if (later < 0) return 0;
+    const steps =
+      Math.abs(later - wanted) + (wanted || passage === occasion ? 0 : 1);
+    return ENTRY_BY_ENTRY ** steps;
+  };
+  return hits
+    .map((hit) => ({ ...hit, score: hit.score + T.follow * nearness(hit) }))
+    .sort((a, b) => b.score - a.score);
+}
+
+function conclude(
+  chart: Chart,
+  query: Query,
+  ranked: Hit[],
+  before?: Inquiry,
+): Inquiry {
+  const carriesOn =
+    before &&
+    query.background.length > 0 &&
+    query.periods.length === 0 &&
+    !query.order;
+  const occasion = carriesOn ? passagesOf(chart, before)[0] : undefined;
+  const hits = occasion ? nearestFirst(chart, query, ranked, occasion) : ranked;
+  const after = WHAT_FOLLOWED.test(query.text)
+    ? occasion?.entry.date
+    : undefined;
+  // "…and what did she weigh?" is about that occasion, where the facts would give today's weight.
+  const isOfThatDay = occasion && !after && PAST_TENSE.test(query.text);
+  return {
+    query,
+    hits,
+    keySentences: keySentences(query, hits),
+    fromFacts: isOfThatDay ? undefined : factAnswerTo(chart, query, after),
+  };
+}
+
+/** Several queries share the reranker's time, so that together they cost little more than one. */
+export async function inquire(
+  chart: Chart,
+  queries: Query[],
+  models: SearchModels,
+) {
+  const count = Math.max(
+    FEWEST_RERANKED,
+    Math.ceil(T.n / queries.length ** 0.75),
+  );
+  const ranked = await Promise.all(
+    queries.map((query) => rankSentences(chart, query, models, count)),
+  );
+  const inquiries: Inquiry[] = [];
+  queries.forEach((query, i) =>
+    inquiries.push(conclude(chart, query, ranked[i]!, inquiries.at(-1))),
+  );
+  return inquiries;
+}

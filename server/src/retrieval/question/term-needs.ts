@@ -1,0 +1,133 @@
+import {
+  drugIdsOf,
+  findDrugs,
+  isDrugClass,
+} from '@clinical-record/clinical/drugs';
+import {
+  contains,
+  overlaps,
+  words,
+  type Span,
+} from '@clinical-record/clinical/text';
+import { findConcepts } from '@clinical-record/clinical/vocabulary';
+import { conceptKeys, drugKeys } from './need-keys.ts';
+import { needAt, strongest, SYNONYM, type Need } from './need.ts';
+import { wordNeed } from './word-needs.ts';
+import { isContent } from './wording.ts';
+
+export type Name = Span & Pick<Need, 'concepts' | 'drugs'>;
+
+const GENERIC_NOUNS = [
+  'medication',
+  'drug',
+  'medicine',
+  'tablet',
+  'therapy',
+  'agent',
+  'injection',
+  'inhibitor',
+];
+const BEFORE_GENERIC_NOUN = new RegExp(
+  String.raw`([\w-]+) (?:${GENERIC_NOUNS.join('|')}|med|pill)s?\b`,
+  'gi',
+);
+const LEVEL = /\b(?:trough|levels?|concentrations?)\b/gi;
+/** "Fitted" shares a stem with "fit", so a stem alone counts for less than the concept. */
+const SAME_STEM = 0.7;
+
+/** In a note "lithium level" names no medicine that is taken, but in a question it is the subject. */
+const drugsIn = (text: string) =>
+  findDrugs(
+    text.replace(LEVEL, ({ length }) => ' '.repeat(length)),
+    { fuzzy: true, loose: true },
+  );
+
+/** The drug table has "antiseizure medication"; a question may say "antiseizure drugs". */
+function classesInOtherWords(text: string): Name[] {
+  return [...text.matchAll(BEFORE_GENERIC_NOUN)].flatMap(
+    ({ 0: phrase, 1: modifier, index: start }) => {
+      const named = GENERIC_NOUNS.flatMap((noun) =>
+        findDrugs(`${modifier} ${noun}`),
+      ).find(
+        (drug) =>
+          drug.isClass && drug.start === 0 && drug.end > modifier!.length,
+      );
+      return named
+        ? {
+            start,
+            end: start + phrase.length,
+            concepts: [],
+            drugs: drugIdsOf(named),
+          }
+        : [];
+    },
+  );
+}
+
+/** The longest name wins. One that is both a concept and a drug, such as vitamin D, keeps both meanings. */
+export function findNames(text: string): Name[] {
+  const found: Name[] = [
+    ...findConcepts(text, { question: true }).map(({ id, ...span }) => ({
+      ...span,
+      concepts: [id],
+      drugs: [],
+    })),
+    ...drugsIn(text).map((drug) => ({
+      ...drug,
+      concepts: [],
+      drugs: drugIdsOf(drug),
+    })),
+    ...classesInOtherWords(text),
+  ].sort((a, b) => b.end - b.start - (a.end - a.start));
+
+  const names: Name[] = [];
+  for (const name of found) {
+    const rival = names.find((other) => overlaps(other, name));
+    if (!rival) names.push(name);
+    else if (contains(name, rival)) {
+      rival.concepts.push(...name.concepts);
+      rival.drugs.push(...name.drugs);
+    }
+  }
+  return names;
+}
+
+function namedBy(
+  text: string,
+  { concepts, drugs, ...span }: Name,
+  stems: string[],
+  stemStrength: number,
+): Need {
+  const keys = strongest(
+    [stems, stemStrength],
+    ...concepts.flatMap(conceptKeys),
+    ...[...drugs, ...concepts.filter(isDrugClass)].flatMap(drugKeys),
+  );
+  return { ...needAt(text, span, 'term', keys), concepts, drugs };
+}
+
+function pieceOf(text: string): Need {
+  const [word] = words(text);
+  const [name] = findNames(text);
+  return name
+    ? namedBy(text, name, [word!.stem], SYNONYM)
+    : wordNeed(text, word!);
+}
+
+export function termNeed(text: string, name: Name): Need {
+  const typed = words(text.slice(name.start, name.end)).filter(isContent);
+  const isPhrase = typed.length > 1;
+  // Shorthand such as "CXR" may be spelt out in the record, and in another order.
+  const spelt = isPhrase
+    ? typed
+    : words(name.concepts[0] ?? '').filter(isContent);
+  return {
+    ...namedBy(
+      text,
+      name,
+      isPhrase ? [] : typed.map(({ stem }) => stem),
+      name.drugs.length > 0 ? SYNONYM : SAME_STEM,
+    ),
+    pieces: spelt.length > 1 ? spelt.map(({ word }) => pieceOf(word)) : [],
+  };
+}

@@ -1,0 +1,82 @@
+import { words, type Span, type Word } from '@clinical-record/clinical/text';
+import {
+  findConcepts,
+  isOrdinaryWord,
+} from '@clinical-record/clinical/vocabulary';
+import { ANY_MEDICINE, conceptKey } from '../../indexing/terms.ts';
+import { keysOfKind } from './need-keys.ts';
+import {
+  isSubject,
+  needAt,
+  SAME,
+  spanning,
+  strongest,
+  SYNONYM,
+  type Need,
+} from './need.ts';
+import {
+  familyOf,
+  irregularFormsOf,
+  KIND_WORDS,
+  MEDICINE_WORDS,
+} from './wording.ts';
+
+const INFLECTION = /(?:e|ed|es|ing|s|ly|al|ic|ical)$/;
+const ENDINGS = [
+  '',
+  'e',
+  'ure',
+  'ion',
+  'ation',
+  'ment',
+  'ance',
+  'ence',
+  'al',
+  'ic',
+  'y',
+  'ia',
+  'ery',
+  'ness',
+  'th',
+];
+const SHORTEST_ROOT = 4;
+
+/** The stemmer leaves "seize" apart from "seizure", and "lose" from "loss". */
+function formsOf({ word }: Word) {
+  const root = word.replace(INFLECTION, '');
+  const derived =
+    root.length < SHORTEST_ROOT ? [] : ENDINGS.map((ending) => root + ending);
+  const forms = [...derived.filter(isOrdinaryWord), ...irregularFormsOf(word)];
+  return forms.flatMap((form) => [
+    words(form)[0]!.stem,
+    ...findConcepts(form).map(({ id }) => conceptKey(id)),
+  ]);
+}
+
+export function wordNeed(text: string, word: Word): Need {
+  const kind = KIND_WORDS.get(word.stem);
+  const family = [
+    ...familyOf(word.stem),
+    ...(MEDICINE_WORDS.has(word.stem) ? [ANY_MEDICINE, ...MEDICINE_WORDS] : []),
+    ...(kind ? keysOfKind(kind) : []),
+  ];
+  const isHint = family.length > 0;
+  return needAt(
+    text,
+    word,
+    isHint ? 'hint' : 'word',
+    strongest([[word.stem], SAME], [isHint ? family : formsOf(word), SYNONYM]),
+  );
+}
+
+/** Words with no space between them, as in "HLA-B27", are one name. */
+export function compoundNeed(text: string, run: Word[]): Need {
+  const pieces = run.map((word) => wordNeed(text, word));
+  if (pieces.length === 1) return pieces[0]!;
+  const closedUp = words(run.map(({ word }) => word).join(''))[0]!.stem;
+  const role = pieces.some(isSubject) ? 'word' : 'hint';
+  return {
+    ...needAt(text, spanning(run), role, strongest([[closedUp], SAME])),
+    pieces,
+  };
+}
