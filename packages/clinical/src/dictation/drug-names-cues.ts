@@ -21,7 +21,7 @@ const NUMBER_WORDS = anyOf(`
   eighty ninety hundred thousand point and
 `);
 const DIRECTIONS = anyOf(`
-  (?:once|twice|three_times|four_times)_(?:a_day|daily|a_week) as_(?:needed|required)
+  (?:once|twice|three_times|four_times)_(?:a_day|daily|a_week) (?:as|if|when)_(?:needed|required)
   cream ointment gel inhaler tablets? capsules? patch(?:es)? injections? (?:nasal_)?spray
 `);
 
@@ -37,13 +37,17 @@ const DIRECTED = new RegExp(`^ ${DIRECTIONS}\\b`, 'i');
 const TITLED =
   /\b(?:Mr|Mrs|Ms|Miss|Dr|Doctor|Nurse|Professor|St)\.? (?:\p{Lu}\p{Ll}+ )?$/u;
 const LIST_GAP = /^(?:,? (?:and|or|with|plus|then)|,) $/;
+const NEW_ORDER = /\b(?:try|start|add|give|prescribe)/i;
 const REACH = 60;
 
 /** Words that carry the meaning of an order, and so are never folded into a name. */
 export const PROTECTED_WORD = new RegExp(
-  `^(?:${ACTIONS}|${STRENGTH_UNITS}|${NUMBER_WORDS}|dr|mrs?|ms|miss|no|not|never|without|denies|left|right|the|or|for|with)$`,
+  `^(?:${ACTIONS}|${STRENGTH_UNITS}|${NUMBER_WORDS}|medications?|medicines?|doses?|about|dr|mrs?|ms|miss|no|not|never|without|denies|left|right|with)$`,
   'i',
 );
+
+/** May be a syllable within a name ("met for men"), but never its first or last. */
+export const LINKING_WORD = /^(?:the|or|for)$/i;
 
 /** An order run into the name that follows it: "startylendronate". */
 export const RUN_ON_ACTION = /^(?:start|stop|hold|avoid)(?=\p{L}{6})/iu;
@@ -61,6 +65,12 @@ export function cuesAround(text: string, { start, end }: Span, drugs: Span[]) {
     dosed: DOSED.test(after),
     suggested:
       ORDERED.test(before) || DIRECTED.test(after) || drugs.some(isListedWith),
+    afterDrug: drugs.some(
+      (drug) =>
+        drug.start < start &&
+        start - drug.end < 2 * REACH &&
+        !NEW_ORDER.test(text.slice(drug.end, start)),
+    ),
     person: TITLED.test(before),
   };
 }

@@ -8,6 +8,7 @@ import { overlaps, spanOf, type Span } from '../text/index.ts';
 import { findConcepts } from '../vocabulary/index.ts';
 import {
   cuesAround,
+  LINKING_WORD,
   PROTECTED_WORD,
   RUN_ON_ACTION,
 } from './drug-names-cues.ts';
@@ -96,6 +97,7 @@ function suspectsIn(text: string) {
   );
   const suspects: Suspect[] = [];
   words.forEach((first, index) => {
+    if (LINKING_WORD.test(first.word)) return;
     const runOn = isStrange(first.word) && RUN_ON_ACTION.exec(first.word);
     const start = first.start + (runOn ? runOn[0].length : 0);
     let hasStrangeWord = false;
@@ -105,6 +107,7 @@ function suspectsIn(text: string) {
       .entries()) {
       if (word.start !== end + 1) break;
       end = word.end;
+      if (LINKING_WORD.test(word.word)) continue;
       hasStrangeWord ||= isStrange(word.word);
       suspects.push({
         start,
@@ -150,7 +153,7 @@ function judge(
   suspect: Suspect,
   own: string[],
 ): Finding | undefined {
-  const { start, end, hasStrangeWord, dosed, suggested, wordCount } = suspect;
+  const { start, end, hasStrangeWord, dosed } = suspect;
   const needed = likenessNeeded(suspect);
   if (!needed) return undefined;
   const heard = text.slice(start, end);
@@ -160,7 +163,7 @@ function judge(
     const isBrand = match.name !== match.name.toLowerCase();
     const likeness = match.confidence - (isBrand && !dosed ? BRAND_CAUTION : 0);
     if (likeness >= needed.replace) {
-      const isSure = likeness >= BEYOND_DOUBT && !match.rival && hasStrangeWord;
+      const isSure = hasStrangeWord && isBeyondDoubt(heard, match, own);
       return {
         start,
         end,
@@ -177,15 +180,39 @@ function judge(
         reason: `This may be ${match.name}.`,
       };
   }
-  if (hasStrangeWord && (dosed || suggested) && wordCount === 1) {
+  return unrecognised(suspect);
+}
+
+/** No drug sounds like it, yet it stands where one would. */
+function unrecognised(suspect: Suspect): Finding | undefined {
+  const { start, end, hasStrangeWord, dosed, suggested, afterDrug, wordCount } =
+    suspect;
+  const isUnnamedDose = dosed && !afterDrug && wordCount === 2;
+  const isMisheard = hasStrangeWord && wordCount === 1 && (dosed || suggested);
+  if (isMisheard || isUnnamedDose) {
     return {
       start,
       end,
-      rank: 0,
+      rank: Number(isMisheard) / 2,
       reason: 'This may be a medicine, but its name was not recognised.',
     };
   }
   return undefined;
+}
+
+/** Said exactly alike; or very nearly, and either spelt nearly alike too or a drug that the patient takes. */
+function isBeyondDoubt(
+  heard: string,
+  { name, ingredients, confidence, rival }: SoundMatch,
+  own: string[],
+) {
+  if (rival || confidence < BEYOND_DOUBT) return false;
+  const isMisspelt = findDrugs(heard, { fuzzy: true }).some(
+    (drug) => drug.name === name,
+  );
+  return (
+    confidence === 1 || isMisspelt || ingredients.some((id) => own.includes(id))
+  );
 }
 
 const whyChanged = (heard: string, { rival }: SoundMatch) =>

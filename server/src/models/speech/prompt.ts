@@ -12,14 +12,20 @@ const MOST_NAMES = 40;
 
 /**
  * Whisper spells a name rightly once it has read it. It takes the prompt for what was said just
- * before, and skips ahead to wherever the prompt's last words are spoken, so those are never a drug.
+ * before, and may skip ahead to where its last words are spoken, so the likeliest names come first.
  */
 export function whisperPrompt(medicines: string[]) {
   const names = [...new Set([...medicines, ...OFTEN_PRESCRIBED])].slice(
     0,
     MOST_NAMES,
   );
-  return `Glossary: ${names.join(', ')}. That completes the glossary.`;
+  return `Medicines: ${names.join(', ')}.`;
 }
 
-export const readsPromptBack = (text: string) => /\bglossary\b/i.test(text);
+/** Nobody dictates four of these in the order of the list. */
+export function readsPromptBack(text: string) {
+  const said = text.toLowerCase().replace(/[.,]/g, '');
+  return OFTEN_PRESCRIBED.slice(0, -3).some((_, at) =>
+    said.includes(OFTEN_PRESCRIBED.slice(at, at + 4).join(' ')),
+  );
+}

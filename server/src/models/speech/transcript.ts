@@ -25,7 +25,7 @@ const NOISE_AS_WORDS =
   /^(?:\W|\b(?:thanks|thank|very|much|you|bye|okay|so|the|oh|uh|um|hm+|mm+)\b)*$/i;
 
 /** People speak about three words in a second of sound. */
-const FEWEST_WORDS_A_SECOND = 1.2;
+const FEWEST_WORDS_A_SECOND = 1.5;
 const SHORTEST_GAP_NAMED = 10;
 const LAST_WORDS = /(?:\S+ ){0,3}\S+$/;
 

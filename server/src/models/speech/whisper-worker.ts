@@ -6,7 +6,7 @@ import {
   type Session,
 } from 'transcribe-cpp';
 import workerpool from 'workerpool';
-import { FULL_SCALE } from './pieces.ts';
+import { FULL_SCALE, SAMPLE_RATE } from './pieces.ts';
 
 /** Its threads spin while they wait for each other, so a core is left free where there is one to spare. */
 const cores = availableParallelism();
@@ -17,19 +17,24 @@ setLogHandler(() => {});
 
 let session: Session | undefined;
 
+/** Whisper tends to drop a first sentence that starts on the very first sample. */
+function withLeadIn(samples: Int16Array) {
+  const leadIn = 0.3 * SAMPLE_RATE;
+  const padded = new Float32Array(leadIn + samples.length);
+  padded.set(samples, leadIn);
+  return padded.map((sample) => sample / FULL_SCALE);
+}
+
 async function hear(modelFile: string, samples: Int16Array, prompt: string) {
   session ??= (await TranscribeModel.load(modelFile)).createSession({
     nThreads: THREADS,
   });
   try {
-    const { text } = await session.run(
-      new Float32Array(samples).map((sample) => sample / FULL_SCALE),
-      {
-        language: 'en',
-        timestamps: 'none',
-        family: { kind: 'whisper', temperatureInc: 0, initialPrompt: prompt },
-      },
-    );
+    const { text } = await session.run(withLeadIn(samples), {
+      language: 'en',
+      timestamps: 'segment',
+      family: { kind: 'whisper', temperatureInc: 0, initialPrompt: prompt },
+    });
     return text;
   } catch (error) {
     if (!(error instanceof OutputTruncated)) throw error;

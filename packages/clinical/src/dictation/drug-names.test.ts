@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+import { correctDrugNames } from './drug-names.ts';
+
+/** The corrected text, with doubtful words in brackets. */
+function corrected(heard, medicines = []) {
+  const { text, doubtful } = correctDrugNames(heard, medicines);
+  return doubtful.reduceRight(
+    (shown, { start, end }) =>
+      `${shown.slice(0, start)}[${shown.slice(start, end)}]${shown.slice(end)}`,
+    text,
+  );
+}
+
+test.each([
+  ['Start amoxacillin today.', 'Start amoxicillin today.'],
+  [
+    'Rash. Sertralene is the likely cause.',
+    'Rash. Sertraline is the likely cause.',
+  ],
+  ['Start a moxy sillin 500 mg.', 'Start amoxicillin 500 mg.'],
+  ['Add met for men 500 mg daily.', 'Add [metformin] 500 mg daily.'],
+  [
+    'Cover with lancerprasyl 15 mg, not naproxin.',
+    'Cover with [lansoprazole] 15 mg, not naproxen.',
+  ],
+  [
+    'Bones are thin, so startalendronate.',
+    'Bones are thin, so start alendronate.',
+  ],
+])('corrects %j', (heard, expected) => expect(corrected(heard)).toBe(expected));
+
+test.each([
+  ['Start brobdangle 20 mg.', 'Start [brobdangle] 20 mg.'],
+  [
+    'We will try purple window thirty milligrams.',
+    'We will try [purple window] thirty milligrams.',
+  ],
+])('marks, and leaves as heard, %j', (heard, expected) =>
+  expect(corrected(heard)).toBe(expected),
+);
+
+test.each([
+  'She met four men at the station on Saturday.',
+  'Seen by Dr Lisino in April, with her daughter Karen.',
+  'Continue hydroxyzine 25 mg, and stop hydralazine.',
+  'Ramipril is well tolerated. Increase it to 10 mg.',
+  'Her creatinine is 1.4 mg/dL and the swelling is less.',
+  'No chest pain. Continue the current treatment, and take a walk daily.',
+])('leaves %j alone', (heard) =>
+  expect(corrected(heard, ['hydralazine'])).toBe(heard),
+);
+
+test('says what was heard', () => {
+  const { doubtful } = correctDrugNames('Add met for men 500 mg.', []);
+  expect(doubtful[0].reason).toContain('Heard as “met for men”');
+});
