@@ -214,11 +214,13 @@ jest.mock('expo-image-manipulator', () => ({
         width: number;
         height: number;
       }) => ({
+        release() {},
         resize: (to: { width: number }) =>
           context({ ...to, height: Math.round((height * to.width) / width) }),
         renderAsync: async () => ({
           width,
           height,
+          release() {},
           saveAsync: async ({ format }: { format: string }) => ({
             uri: mockFiles.write(
               'saved',

@@ -83,7 +83,7 @@ export function Disclosure({
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
         <TitledRow
           title={title}
-          detail={detail}
+          detail={open ? undefined : detail}
           leading={<IconTile icon={icon} size={32} />}
           trailing={<Icon icon={open ? ChevronUp : ChevronDown} />}
         />

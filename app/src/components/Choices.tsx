@@ -67,6 +67,10 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.row,
   },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
-  chip: { paddingHorizontal: 14, backgroundColor: colors.quiet },
+  chip: {
+    paddingHorizontal: space.lg,
+    borderRadius: 22,
+    backgroundColor: colors.quiet,
+  },
   chosen: { backgroundColor: colors.accentFill },
 }));

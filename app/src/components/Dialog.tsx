@@ -7,6 +7,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { makeStyles, useTheme } from '@/constants/styles';
 import { radius, space } from '@/constants/theme';
 
+import { useDialogFocus } from '@/utils/use-dialog-focus';
 import { Button } from './Button';
 import { Field } from './Field';
 import { Failure } from './Notice';
@@ -39,6 +40,7 @@ export function Dialog({
   const styles = useStyles();
   const { colors } = useTheme();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const focus = useDialogFocus(action.onCancel);
   const [typed, setTyped] = useState('');
 
   return (
@@ -53,6 +55,7 @@ export function Dialog({
       >
         <ScrollView keyboardShouldPersistTaps="handled">
           <Stack
+            {...focus}
             role="dialog"
             aria-modal
             aria-label={title}
@@ -103,5 +106,5 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  content: { padding: space.xl },
+  content: { padding: space.xl, outlineWidth: 0, outlineStyle: 'solid' },
 }));

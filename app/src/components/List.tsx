@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl, type FlatListProps } from 'react-native';
 import { useTheme } from '@/constants/styles';
 import { space } from '@/constants/theme';
+import { queryClient } from '@/services/query-client';
 import { Loading, Unloaded, type QueryState } from './States';
 
 type Props<Item> = Partial<Omit<FlatListProps<Item>, 'data' | 'renderItem'>> & {
@@ -32,7 +33,7 @@ export function List<Item extends { id: string }>({
 
   async function refresh() {
     setRefreshing(true);
-    await query.refetch();
+    await queryClient.invalidateQueries();
     setRefreshing(false);
   }
 

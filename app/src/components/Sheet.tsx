@@ -12,10 +12,17 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/constants/styles';
-import { radius, space } from '@/constants/theme';
+import { MAX_PAGE_WIDTH, radius, space } from '@/constants/theme';
+import { useDialogFocus } from '@/utils/use-dialog-focus';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
 import { Heading } from './Text';
@@ -39,9 +46,17 @@ export function Sheet({ title, onClose, sticky = false, children }: Props) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
 
+  const { width } = useWindowDimensions();
+  const mounted = useRef(false);
+  const focus = useDialogFocus(() => sticky || onClose());
+
   useEffect(() => {
+    mounted.current = true;
     Keyboard.dismiss();
     sheet.current?.present();
+    return () => {
+      mounted.current = false;
+    };
   }, []);
 
   useEffect(() => {
@@ -59,6 +74,7 @@ export function Sheet({ title, onClose, sticky = false, children }: Props) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_PAGE_WIDTH) / 2) }}
       topInset={insets.top + space.xl}
       enablePanDownToClose={!sticky}
       keyboardBlurBehavior="restore"
@@ -67,10 +83,12 @@ export function Sheet({ title, onClose, sticky = false, children }: Props) {
         <View style={[style, styles.background]} />
       )}
       handleComponent={Handle}
-      onDismiss={onClose}
+      // It also reports the end of its closing slide, by when another may be open.
+      onDismiss={() => mounted.current && onClose()}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Stack
+          {...focus}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -125,6 +143,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: 2,
     backgroundColor: colors.outline,
   },
-  content: { paddingHorizontal: 20 },
+  content: { paddingHorizontal: 20, outlineWidth: 0, outlineStyle: 'solid' },
   title: { marginRight: -space.md, marginBottom: -space.sm },
 }));

@@ -3,8 +3,9 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Dialog } from '@/components/Dialog';
 
 type Options = Partial<
@@ -29,6 +30,13 @@ export function useLeaveGuard(
   usePreventRemove(unsaved, ({ data: { action } }) =>
     allowed.current ? navigation.dispatch(action) : setBlocked(action),
   );
+
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
 
   return {
     allowLeaving() {

@@ -86,7 +86,10 @@ export async function sendDictation(session: Session, id: string) {
       'unavailable',
       'too_many_requests',
     );
-    if (!passing)
+    if (failedWith(error, 'not_found')) {
+      await discardDictation(session, queued);
+      toast.problem(t('scribe.patientGone'));
+    } else if (!passing)
       await dictations.put(id, {
         ...queued,
         failure: (error as Error).message,

@@ -17,7 +17,7 @@ import { Button, IconButton } from '../Button';
 import { Card } from '../Card';
 import { EscalateSheet } from '../draft/EscalateSheet';
 import { Findings } from '../evidence/Findings';
-import { CitedText } from '../evidence/MarkedText';
+import { CitedText } from '../evidence/CitedText';
 import { fromRecord } from '../evidence/marks';
 import { Refusal } from '../evidence/Refusal';
 import { Sources, useOpenSource } from '../evidence/Sources';

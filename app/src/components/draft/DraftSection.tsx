@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { makeStyles, useTheme } from '@/constants/styles';
 import { radius, space } from '@/constants/theme';
 import { Button } from '../Button';
-import { CitedText } from '../evidence/MarkedText';
+import { CitedText } from '../evidence/CitedText';
 import type { Cited } from '../evidence/marks';
 import { GrowingInput } from '../Field';
 import { Row, Stack } from '../Stack';

@@ -1,18 +1,11 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as Inline } from 'react-native';
+import { Text as Inline, StyleSheet } from 'react-native';
 import { useTheme } from '@/constants/styles';
-import { Notice } from '../Notice';
-import { Stack } from '../Stack';
+import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
-import {
-  annotate,
-  splitAtMarks,
-  type Cited,
-  type Mark,
-  type Reference,
-} from './marks';
-import { useOpenSource } from './Sources';
+import { splitBlocks } from './blocks';
+import { splitAtMarks, type Mark, type Reference } from './marks';
 
 type Props = {
   text: string;
@@ -24,84 +17,83 @@ type Props = {
 
 /** Plain text with highlights, and source numbers after its statements. */
 export function MarkedText({ text, marks, references = [], opener }: Props) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  return (
-    <Text selectable style={{ lineHeight: 24 }}>
-      {splitAtMarks(text, marks, references).map(
-        ({ start, text, tone, numbers }) => (
-          <Fragment key={start}>
-            {tone ? (
-              <Inline
-                style={{
-                  backgroundColor: colors[`${tone}Tint`],
-                  textDecorationLine: 'underline',
-                  textDecorationColor: colors[tone],
-                }}
-              >
-                {text}
-              </Inline>
-            ) : (
-              text
-            )}
-            {numbers.map((number) => {
-              const open = opener?.(number);
-              return (
-                <Text
-                  key={number}
-                  variant="caption"
-                  tone="accent"
-                  style={{ lineHeight: 24 }}
-                  {...(open && {
-                    role: 'link',
-                    'aria-label': t('evidence.source', { number }),
-                    onPress: open,
-                  })}
-                >
-                  {`\u00a0[${number}]`}
-                </Text>
-              );
-            })}
-          </Fragment>
-        ),
-      )}
-    </Text>
-  );
-}
 
-/** AI text with its source numbers, its flagged words, and why a statement is doubted. */
-export function CitedText({
-  text,
-  cited,
-  section,
-}: {
-  text: string;
-  cited: Cited;
-  section?: number;
-}) {
-  const { t } = useTranslation();
-  const openSource = useOpenSource();
-  const { marks, references, doubted, sources } = annotate(
-    text,
-    cited,
-    section,
-  );
   return (
-    <Stack gap="sm">
-      <MarkedText
-        text={text}
-        marks={marks}
-        references={references}
-        opener={(number) => openSource(sources[number - 1]!)}
-      />
-      {doubted.map((statement, index) => (
-        <Notice
-          key={index}
-          tone="warning"
-          title={t('evidence.unsupported')}
-          message={`“${statement.text}”\n${statement.doubts.join(' ')}`}
-        />
+    <Stack style={styles.blocks}>
+      {splitBlocks(text).map((block) => (
+        <Row key={block.start} top>
+          {block.kind === 'bullet' && (
+            <Text aria-hidden tone="muted" style={styles.bullet}>
+              •
+            </Text>
+          )}
+          <Text
+            selectable
+            variant={block.kind === 'leadIn' ? 'strong' : 'body'}
+            style={styles.text}
+          >
+            {splitAtMarks(block, marks, references).map(
+              ({ start, end, tone, numbers }) => (
+                <Fragment key={start}>
+                  <Inline
+                    style={
+                      tone && [
+                        styles.marked,
+                        {
+                          backgroundColor: colors[`${tone}Tint`],
+                          textDecorationColor: colors[tone],
+                        },
+                      ]
+                    }
+                  >
+                    {text.slice(start, end)}
+                  </Inline>
+                  {numbers.map((number) => (
+                    <SourceNumber
+                      key={number}
+                      number={number}
+                      onPress={opener?.(number)}
+                    />
+                  ))}
+                </Fragment>
+              ),
+            )}
+          </Text>
+        </Row>
       ))}
     </Stack>
   );
 }
+
+function SourceNumber({
+  number,
+  onPress,
+}: {
+  number: number;
+  onPress?: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Text
+      variant="caption"
+      tone="accent"
+      style={styles.number}
+      {...(onPress && {
+        role: 'link',
+        'aria-label': t('evidence.source', { number }),
+        onPress,
+      })}
+    >
+      {`\u00a0[${number}]`}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: { gap: 6 },
+  bullet: { flexShrink: 0 },
+  text: { flex: 1 },
+  marked: { textDecorationLine: 'underline' },
+  number: { lineHeight: 22, fontWeight: '600' },
+});

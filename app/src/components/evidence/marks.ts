@@ -17,9 +17,9 @@ export const toneOfLevel = {
   info: 'info',
 } as const;
 
-/** Cuts a text at every mark and reference. Where marks overlap, the first wins. */
+/** Cuts a span at every mark and reference. Where marks overlap, the first wins. */
 export function splitAtMarks(
-  text: string,
+  span: Span,
   marks: Mark[],
   references: Reference[],
 ) {
@@ -27,14 +27,15 @@ export function splitAtMarks(
     ...marks.flatMap(({ start, end }) => [start, end]),
     ...references.map(({ at }) => at),
   ];
-  const cuts = [...new Set([0, ...edges, text.length])]
-    .filter((cut) => cut <= text.length)
-    .sort((a, b) => a - b);
+  const inside = edges.filter((edge) => edge > span.start && edge < span.end);
+  const cuts = [...new Set([span.start, ...inside, span.end])].sort(
+    (a, b) => a - b,
+  );
   return cuts.slice(1).map((end, index) => {
     const start = cuts[index]!;
     return {
       start,
-      text: text.slice(start, end),
+      end,
       tone: marks.find((mark) => mark.start <= start && end <= mark.end)?.tone,
       numbers: references.find(({ at }) => at === end)?.numbers ?? [],
     };
@@ -87,7 +88,10 @@ export function annotate(
     const numbers = statement.citations.map(
       (index) => sources.indexOf(citations[index]!) + 1,
     );
-    references.push({ at: from, numbers: numbers.filter(Boolean) });
+    references.push({
+      at: from,
+      numbers: numbers.filter(Boolean).sort((a, b) => a - b),
+    });
     if (statement.doubts.length > 0) {
       marks.push({ start, end: from, tone: 'warning' });
       doubted.push(statement);

@@ -20,6 +20,8 @@ export const scribe = {
   failed:
     'The microphone could not record. Check that no other app is using it.',
   lost: 'The recording is no longer on this device.',
+  patientGone:
+    'A dictation was erased unsent, because its patient has been deleted.',
   denied: {
     title: 'Microphone access needed',
     message: 'Allow this app to use the microphone, then try again.',

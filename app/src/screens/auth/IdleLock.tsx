@@ -20,6 +20,14 @@ const CHECK_MS = 5_000;
 const idleTooLong = () =>
   Date.now() - activity.getState().at > deviceLock.idleMinutes * 60_000;
 
+async function passLock(prompt: string) {
+  const lockable = await deviceLock.isSet();
+  if (!lockable) await signOut('idle');
+  const passed = lockable && (await deviceLock.unlock(prompt));
+  if (passed) noteActivity();
+  return passed;
+}
+
 /**
  * Covers the app after idle time until the device's own unlock passes. What is
  * beneath stays mounted, so typed text and a recording carry on.
@@ -29,16 +37,12 @@ export function IdleLock({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const [locked, setLocked] = useState(idleTooLong);
 
-  async function unlock() {
-    if (!(await deviceLock.isSet())) return signOut('idle');
-    if (!(await deviceLock.unlock(t('auth.lock.prompt')))) return;
-    noteActivity();
-    setLocked(false);
-  }
+  const unlock = () =>
+    void passLock(t('auth.lock.prompt')).then((passed) => setLocked(!passed));
 
   const onLocked = useEffectEvent(() => {
     Keyboard.dismiss();
-    if (AppState.currentState === 'active') void unlock();
+    if (AppState.currentState === 'active') unlock();
   });
 
   useEffect(() => {

@@ -27,6 +27,7 @@ import { BADGE_POLL_MS, usePatients } from '@/services/patients';
 import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
 import { useDebounced } from '@/utils/use-debounced';
+import { UnsentDictations } from './UnsentDictations';
 
 export function PatientListScreen({ navigation }: ScreenProps<'Patients'>) {
   const { t } = useTranslation();
@@ -77,6 +78,7 @@ export function PatientListScreen({ navigation }: ScreenProps<'Patients'>) {
           message={t('patients.sandbox')}
         />
       )}
+      <UnsentDictations />
       <View style={styles.search}>
         <SearchBox
           label={t('patients.search')}

@@ -1,4 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Pill from 'lucide-react-native/icons/pill';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { Disclosure, ListCard } from '@/components/Card';
 import { Sources, useOpenSource } from '@/components/evidence/Sources';
-import { IconTile, type Glyph } from '@/components/Icon';
+import { Icon, IconTile, type Glyph } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Row, Stack } from '@/components/Stack';
 import { Unloaded, type QueryState } from '@/components/States';
@@ -122,6 +123,7 @@ function Facts({ icon, title, query, items }: FactsProps) {
                   label={item.status}
                 />
               )}
+              <Icon icon={ChevronRight} size={16} />
             </Row>
           </Touchable>
         ))}

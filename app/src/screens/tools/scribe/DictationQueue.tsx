@@ -17,13 +17,9 @@ import { useSession } from '@/store/session';
 import { formatClock, formatInstant } from '@/utils/dates';
 import { dotted } from '@/utils/text';
 
-export function DictationQueue({
-  patientId,
-  onRetry,
-}: {
-  patientId: string;
-  onRetry: (id: string) => void;
-}) {
+type Props = { patientId: string; onRetry: (id: string) => void };
+
+export function DictationQueue({ patientId, onRetry }: Props) {
   const { t } = useTranslation();
   const session = useSession();
   const uploads = useUploads();

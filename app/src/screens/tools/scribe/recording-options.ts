@@ -17,5 +17,6 @@ export const recordingOptions: RecordingOptions = {
     outputFormat: IOSOutputFormat.MPEG4AAC,
     audioQuality: AudioQuality.HIGH,
   },
-  web: { mimeType: 'audio/webm', bitsPerSecond: 32_000 },
+  // No `bitsPerSecond`: Chromium would set nine tenths of it aside for video.
+  web: { mimeType: 'audio/webm' },
 };
