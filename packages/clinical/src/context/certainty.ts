@@ -66,7 +66,18 @@ export const isUncertain = (place: Place) =>
     const hasObject =
       cue.roles.includes('doubt') &&
       after !== undefined &&
-      ![',', ';', ')', 'given', 'as', 'but'].includes(after);
+      ![
+        ',',
+        ';',
+        ')',
+        'given',
+        'as',
+        'but',
+        'because',
+        'and',
+        'so',
+        'on',
+      ].includes(after);
     const isComparison = ['vs', 'versus'].includes(
       place.tokens[cue.first]!.word,
     );

@@ -1,2 +1,2 @@
 export { readContext, type Assertion } from './read-context.ts';
-export { labelSentences, type LabelledSentence } from './sections.ts';
+export { readSentences, type ReadSentence } from './sections.ts';

@@ -1,4 +1,4 @@
-import { LINKING_WORDS } from './data/words.ts';
+import { LINKING_WORDS, TEST_WORDS } from './data/words.ts';
 import {
   cuesAfter,
   cuesBefore,
@@ -57,7 +57,9 @@ function isDeniedAfter(place: Place, cue: ContextCue): boolean {
     return endsPhrase(place, cue) && isSubjectOf(place, cue);
   // In "cough, denied fever" and "chest pain - negative troponin" the cue has an object of its own.
   const isAdjacent = wordsIn(place, place.next, cue.first).every(
-    (between) => LINKING_WORDS.has(between) && between !== '-',
+    (between) =>
+      (LINKING_WORDS.has(between) || TEST_WORDS.has(between)) &&
+      between !== '-',
   );
   const takesObject = plays(cue, 'denies', 'no') && !looksBack(place, cue);
   return (

@@ -20,6 +20,7 @@ import {
 
 const VERB_WINDOW = 4;
 const CLOSE = 2;
+const RETURNING = new Set(['so', 'since', 'now', 'presents', 'today']);
 
 const wordBefore = (place: Place, cue: ContextCue) =>
   wordsIn(place, cue.first - VERB_WINDOW, cue.first).findLast(
@@ -49,16 +50,19 @@ function returnsToPatient(place: Place, cue: ContextCue): boolean {
     between.some(
       (word, i) => PATIENT_WORDS.has(word) && between[i - 1] !== 'when',
     ) ||
-    between.some((word) =>
-      ['so', 'since', 'now', 'presents', 'today'].includes(word),
-    )
+    between.some((word, i) => RETURNING.has(word) && (word !== 'now' || i > 1))
   );
 }
 
 function isToldOf(place: Place, cue: ContextCue): boolean {
   if (returnsToPatient(place, cue)) return false;
-  if (plays(cue, 'family'))
-    return place.tokens[cue.next]?.word === ':' || reaches(place, cue, 'any');
+  if (plays(cue, 'family')) {
+    const after = place.tokens[cue.next]?.word;
+    return (
+      after === ':' ||
+      (after !== 'and' && after !== ',' && reaches(place, cue, 'any'))
+    );
+  }
   if (plays(cue, 'owner'))
     return place.first - cue.next <= CLOSE && sharesPhrase(place, cue);
   return (

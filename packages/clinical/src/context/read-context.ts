@@ -1,20 +1,11 @@
-import {
-  cueFinder,
-  findDates,
-  indexAt,
-  splitSentences,
-  tokenize,
-  within,
-  type Span,
-  type Token,
-} from '../text/index.ts';
+import { cueFinder, indexAt, type Span, type Token } from '../text/index.ts';
 import { isHypothetical, isUncertain } from './certainty.ts';
 import { CONTEXT_CUES } from './data/cues.ts';
 import { NO_WORDS, QUESTION_OPENERS, YES_WORDS } from './data/words.ts';
 import { isNegated, isResolved } from './negation.ts';
 import { isOtherPerson } from './person.ts';
 import type { ContextCue, Place } from './scope.ts';
-import { labelSentences } from './sections.ts';
+import { readSentences, type ReadSentence } from './sections.ts';
 import { isHistorical } from './time.ts';
 
 export type Assertion = {
@@ -56,39 +47,38 @@ const SPEAKER_AND_FILLERS = new Set([
 const firstSpoken = (tokens: Token[]) =>
   tokens.find(({ word }) => !SPEAKER_AND_FILLERS.has(word))?.word ?? '';
 
-/** Reads a text once, then says how each mention in it is meant. `date` is the day the text was written. */
+type Options = {
+  /** The day the text was written. */
+  date?: string;
+  /** For a caller that has already read them. */
+  sentences?: ReadSentence[];
+};
+
+/** Reads a text once, then says how each mention in it is meant. */
 export function readContext(
   text: string,
-  { date }: { date?: string } = {},
+  { date, sentences = readSentences(text) }: Options = {},
 ): (span: Span) => Assertion {
-  const sentences = labelSentences(text, splitSentences(text));
-  const dates = findDates(text);
-  const parsed: { tokens: Token[]; cues: ContextCue[] }[] = [];
-
-  function parse(index: number) {
-    if (!parsed[index]) {
-      const tokens = sentences[index] ? tokenize(text, sentences[index]) : [];
-      parsed[index] = { tokens, cues: findCues(tokens) };
-    }
-    return parsed[index];
-  }
+  const cuesOf: ContextCue[][] = [];
+  const tokensOf = (index: number) => sentences[index]?.tokens ?? [];
 
   /** In a dialogue, "Any chest pain?" means whatever the reply says. */
   function replyTo(index: number): 'yes' | 'no' | 'open' | undefined {
-    const { tokens } = parse(index);
+    const tokens = tokensOf(index);
     if (tokens.at(-1)?.word !== '?') return undefined;
-    const reply = firstSpoken(parse(index + 1).tokens);
+    const reply = firstSpoken(tokensOf(index + 1));
     if (YES_WORDS.has(reply)) return 'yes';
     if (!QUESTION_OPENERS.has(firstSpoken(tokens))) return undefined;
     return NO_WORDS.has(reply) ? 'no' : 'open';
   }
 
-  return (span) => {
+  function assess(span: Span): Assertion {
     const index = Math.max(0, indexAt(sentences, span.start));
     const sentence = sentences[index];
     const section =
       sentence?.kind === 'heading' ? '' : (sentence?.section ?? '');
-    const { tokens, cues } = parse(index);
+    const tokens = tokensOf(index);
+    const cues = (cuesOf[index] ??= findCues(tokens));
     const first = indexAt(tokens, span.start - 1) + 1;
     const place: Place = {
       tokens,
@@ -107,9 +97,16 @@ export function readContext(
       otherPerson: FAMILY_SECTION.test(section) || isOtherPerson(place),
       historical:
         PAST_SECTION.test(section) ||
-        isHistorical(place, sentence ? within(dates, sentence) : [], date),
+        isHistorical(place, sentence?.dates ?? [], date),
       uncertain: DOUBT_SECTION.test(section) || isUncertain(place),
       resolved: isResolved(place),
     };
+  }
+
+  const assessed = new Map<number, Assertion>();
+  return (span) => {
+    const key = span.start * (text.length + 1) + span.end;
+    if (!assessed.has(key)) assessed.set(key, assess(span));
+    return assessed.get(key)!;
   };
 }

@@ -1,6 +1,11 @@
 import { isNumber, type Cue, type Token } from '../text/index.ts';
 import type { ContextRole } from './data/cues.ts';
-import { ASSERTING_WORDS, CLAUSE_WORDS, LINKING_WORDS } from './data/words.ts';
+import {
+  ASSERTING_WORDS,
+  CLAUSE_WORDS,
+  LINKING_WORDS,
+  TEST_WORDS,
+} from './data/words.ts';
 
 export type ContextCue = Cue<ContextRole>;
 
@@ -144,7 +149,9 @@ const LONGEST_SUBJECT_LIST = 8;
 /** Whether the mention is what a later cue speaks of: "DVT was ruled out", "DVT and PE excluded". */
 export function isSubjectOf(place: Place, cue: ContextCue): boolean {
   const between = wordsIn(place, place.next, cue.first);
-  const others = between.filter((word) => !LINKING_WORDS.has(word));
+  const others = between.filter(
+    (word) => !LINKING_WORDS.has(word) && !TEST_WORDS.has(word),
+  );
   if (others.length === 0) return true;
   if (
     others.length > LONGEST_SUBJECT_LIST ||
@@ -152,8 +159,10 @@ export function isSubjectOf(place: Place, cue: ContextCue): boolean {
   )
     return false;
   if (isCutOff(place, cue, 'turn', 'aside')) return false;
-  const isPlural = between.some((word) =>
-    ['were', 'are', 'have', 'both', 'all'].includes(word),
+  const isPlural = between.some(
+    (word) =>
+      ['were', 'are', 'have', 'both', 'all', ':'].includes(word) ||
+      TEST_WORDS.has(word),
   );
   const [joiner] = between;
   if (joiner === ',')

@@ -1,16 +1,31 @@
-import { tidy, type Sentence } from '../text/index.ts';
+import {
+  findDates,
+  splitSentences,
+  tokenize,
+  within,
+  type FoundDate,
+  type Sentence,
+  type Token,
+} from '../text/index.ts';
 
 /** A sentence with the label that governs it: its own ("PMH: …") or that of the section it is in. */
-export type LabelledSentence = Sentence & { label: string; section: string };
+export type ReadSentence = Sentence & {
+  label: string;
+  section: string;
+  tokens: Token[];
+  dates: FoundDate[];
+};
 
 const OWN_LABEL = /^[-*•\s]*(\p{L}[\p{L}/&()' -]{0,45}?)\**:/u;
+const SECTION_LABEL =
+  /^(?:[soap]|pc|hpc|hpi|cc|pmhx?|dhx?|shx?|fhx?|o\/e|oe|ros|imp|dx|rx|obs|vitals|bloods)$|histor|exam|plan|assess|impression|allerg|medic|meds|social|diagnos|result|complaint|subjective|objective/;
 const LABEL_WINDOW = 60;
+const LONGEST_ITEM = 200;
 
 /** A section runs from its heading to the next heading, labelled line, or paragraph that follows a list. */
-export function labelSentences(
-  text: string,
-  sentences: Sentence[],
-): LabelledSentence[] {
+export function readSentences(text: string): ReadSentence[] {
+  const sentences = splitSentences(text);
+  const dates = findDates(text);
   let section = '';
   return sentences.map((sentence, i) => {
     const opening = text.slice(
@@ -25,11 +40,25 @@ export function labelSentences(
         own &&
         sentence.opens &&
         (opening.startsWith('**') || SECTION_LABEL.test(own));
-      if (isNewLabel || sentence.opens === 'paragraph') section = '';
+      // Markdown often sets the items of a list apart as short paragraphs without a full stop.
+      const isLooseItem =
+        sentence.end - sentence.start <= LONGEST_ITEM &&
+        text[sentence.end - 1] !== '.' &&
+        /\d/.test(opening);
+      if (isNewLabel || (sentence.opens === 'paragraph' && !isLooseItem))
+        section = '';
     }
-    return { ...sentence, section, label: own ? tidy(own) : section };
+    const { start, end, kind, opens, heading } = sentence;
+    return {
+      start,
+      end,
+      kind,
+      opens,
+      heading,
+      section,
+      label: own ?? section,
+      tokens: tokenize(text, sentence),
+      dates: within(dates, sentence),
+    };
   });
 }
-
-const SECTION_LABEL =
-  /^(?:[soap]|pc|hpc|hpi|cc|pmhx?|dhx?|shx?|fhx?|o\/e|oe|ros|imp|dx|rx|obs|vitals|bloods)$|histor|exam|plan|assess|impression|allerg|medic|meds|social|diagnos|result|complaint|subjective|objective/;

@@ -1,6 +1,6 @@
-export { reconcileAllergies } from './allergies.ts';
+export { reconcileAllergies } from './reconcile-allergies.ts';
 export { extractFacts } from './extract-facts.ts';
 export { findDetails } from './medicines/dosage.ts';
 export { reconcileMedicines } from './medicines/reconcile.ts';
-export { reconcileProblems } from './problems.ts';
+export { reconcileProblems } from './reconcile-problems.ts';
 export type * from './types.ts';

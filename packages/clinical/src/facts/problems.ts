@@ -1,8 +1,7 @@
-import { cueFinder, within, type Span } from '../text/index.ts';
+import { cueFinder, within, wordSet, type Span } from '../text/index.ts';
 import { conceptOf, isA, type Concept } from '../vocabulary/index.ts';
 import {
   bounds,
-  daysBetween,
   quote,
   rangeOf,
   statedDateOf,
@@ -10,19 +9,13 @@ import {
   type Reading,
   type ReadSentence,
 } from './reading.ts';
-import type {
-  Dated,
-  DatedFact,
-  Problem,
-  ProblemFact,
-  ProblemStatus,
-} from './types.ts';
+import type { ProblemFact } from './types.ts';
 
 const findCues = cueFinder({
   intended: `
     refer|referred|referral|referring|listed|list|booked|scheduled|candidate|due|consented|waiting|assessment|plan|plans [her|him] for,
     awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|recommend|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options`,
-  intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered`,
+  intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts, not indicated|required|needed|necessary`,
   topic: `clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
   dismissed: `
     ruled|rules out, excluded, disproved|disproven|refuted, misdiagnosed|misdiagnosis, not, doesnt|does_not|did_not have, never had, rather than`,
@@ -42,7 +35,47 @@ const SIDES: Record<string, ProblemFact['side']> = {
   both: 'bilateral',
 };
 const PROBLEM_KINDS = new Set(['condition', 'procedure', 'device']);
+const NOT_BLOOD = wordSet(
+  'wife husband spouse partner boyfriend girlfriend friend neighbour neighbor colleague coworker contact',
+);
+const SIGNING = wordSet('filed signed dr by per initials');
 const NEAR = 3;
+
+/** Pregnancy is far more often a topic than a finding, so it needs "is pregnant" or a number of weeks. */
+function isUnderWay(around: string[]): boolean {
+  const phrase = around.join(' ');
+  if (
+    /\b(?:get|getting|become|becomes|becoming|fall|falls|be|future|planning|previous|last|first)\b/.test(
+      phrase,
+    )
+  )
+    return false;
+  return /\bpregnant\b|\d (?:weeks?|wks?|\/ 40)\b|\b(?:ongoing|confirmed|resolved|ruled)\b/.test(
+    phrase,
+  );
+}
+
+/** "Filed RA:" and a last "AF" on its own are someone's initials. */
+function isSignature(
+  { text, sentences }: Reading,
+  sentence: ReadSentence,
+  mention: Span,
+): boolean {
+  if (!/^[A-Z]{2,3}$/.test(text.slice(mention.start, mention.end)))
+    return false;
+  const { tokens } = sentence;
+  const { first, next } = rangeOf(tokens, mention);
+  const isSignedOff =
+    tokens.length === 1 &&
+    mention.end === sentence.end &&
+    !sentence.opens &&
+    sentence === sentences.at(-1);
+  return (
+    isSignedOff ||
+    (SIGNING.has(tokens[first - 1]?.word ?? '') &&
+      [':', undefined].includes(tokens[next]?.word))
+  );
+}
 
 function readStatus(
   reading: Reading,
@@ -64,22 +97,46 @@ function readStatus(
     cues.some((cue) => cue.roles[0] === role && test(cue));
   const isEvent = concept.kind !== 'condition' || isA(concept.id, 'pregnancy');
 
-  if (assertion.hypothetical) return undefined;
-  if (assertion.otherPerson)
-    return assertion.negated ? undefined : { status: 'family' };
+  if (
+    assertion.hypothetical ||
+    mention.end > sentence.end ||
+    isSignature(reading, sentence, mention)
+  )
+    return undefined;
+  if (
+    concept.id === 'pregnancy' &&
+    !isUnderWay(wordsBetween(tokens, first - 2 * NEAR, next + NEAR))
+  )
+    return undefined;
+  if (assertion.otherPerson) {
+    const isUnrelated = wordsBetween(tokens, 0, first).some((word) =>
+      NOT_BLOOD.has(word),
+    );
+    return assertion.negated || isUnrelated || concept.kind !== 'condition'
+      ? undefined
+      : { status: 'family' };
+  }
   if (has('retracted', (cue) => isClose(next, cue.first)))
     return { status: 'ruled-out', firm: true };
   if (assertion.negated) {
-    if (concept.kind !== 'condition') return undefined;
+    const isFirm = has(
+      'dismissed',
+      (cue) =>
+        cue.next === first ||
+        (cue.first >= next && tokens[cue.first]!.word !== 'not'),
+    );
+    // "No dialysis" does not undo an earlier one.
+    if (
+      concept.kind !== 'condition' &&
+      !has(
+        'dismissed',
+        (cue) => cue.first >= next && tokens[cue.first]!.word === 'ruled',
+      )
+    )
+      return undefined;
     return {
       status: 'ruled-out',
-      firm:
-        has(
-          'dismissed',
-          (cue) =>
-            cue.next === first ||
-            (cue.first >= next && tokens[cue.first]!.word !== 'not'),
-        ) || undefined,
+      firm: isFirm || undefined,
     };
   }
   if (
@@ -99,7 +156,7 @@ function readStatus(
     )
   )
     return undefined;
-  if (concept.kind === 'procedure')
+  if (concept.kind === 'procedure' && tokens[first - 1]?.word !== 'ongoing')
     return /\bplan\b/.test(sentence.label) && !assertion.historical
       ? undefined
       : { status: 'past' };
@@ -130,8 +187,20 @@ export function extractProblems(
   reading: Reading,
   concepts: (Span & { id: string })[],
 ): ProblemFact[] {
-  const problems = concepts.filter(
-    ({ id }) => PROBLEM_KINDS.has(conceptOf(id)!.kind) && !isA(id, 'allergy'),
+  const named = concepts.filter(
+    ({ id }) =>
+      (PROBLEM_KINDS.has(conceptOf(id)!.kind) || id === 'pregnancy') &&
+      !isA(id, 'allergy'),
+  );
+  // Shorthand with two meanings, such as ASD, is left to the passages.
+  const problems = named.filter(
+    (one, i) =>
+      ![named[i - 1], named[i + 1]].some(
+        (other) =>
+          other?.start === one.start &&
+          !isA(one.id, other.id) &&
+          !isA(other.id, one.id),
+      ),
   );
   return reading.sentences.flatMap((sentence) =>
     within(problems, sentence).flatMap((mention): ProblemFact | [] => {
@@ -148,109 +217,11 @@ export function extractProblems(
         sentence: bounds(sentence),
         statedDate: statedDateOf(sentence, mention),
         name: quote(reading.text, mention),
-        side: sideOf(sentence, mention),
+        side: /left|right/.test(mention.id)
+          ? undefined
+          : sideOf(sentence, mention),
         ...status,
       };
     }),
   );
-}
-
-const DAYS_ACTIVE = {
-  'long-term': Infinity,
-  'major-event': 90,
-  'self-limiting': 42,
-  unknown: 365,
-};
-const DAYS_PREGNANT = 280;
-const DAYS_SUSPECTED = 365;
-const STATUS_ORDER: ProblemStatus[] = [
-  'active',
-  'suspected',
-  'past',
-  'resolved',
-  'family',
-  'ruled-out',
-];
-
-/** Whether a fact overrules what was known. Doubt does not undo a diagnosis, and neither does "no angina" at a review. */
-function overrules(fact: ProblemFact, known: ProblemStatus): boolean {
-  if (fact.status === 'ruled-out')
-    return known === 'suspected' || fact.firm === true;
-  if (fact.status === 'suspected') return known === 'ruled-out';
-  if (fact.status === 'past')
-    return known === 'suspected' || known === 'ruled-out';
-  return fact.status !== known;
-}
-
-function afterLapse(problem: Problem, today: string): Problem | [] {
-  const concept = conceptOf(problem.id);
-  const age = daysBetween(problem.lastSeen, today);
-  if (problem.status === 'suspected' && age > DAYS_SUSPECTED) return [];
-  const limit = isA(problem.id, 'pregnancy')
-    ? DAYS_PREGNANT
-    : DAYS_ACTIVE[concept?.course ?? 'unknown'];
-  return problem.status === 'active' && age > limit
-    ? { ...problem, status: 'past' }
-    : problem;
-}
-
-/** Each problem's state, active ones first. An illness that passes by itself lapses to `past`. */
-export function reconcileProblems(
-  facts: DatedFact[],
-  today = facts.at(-1)?.date ?? '',
-): Problem[] {
-  const problems = new Map<string, Problem>();
-  for (const fact of facts.filter(
-    (each): each is Dated<ProblemFact> =>
-      each.kind === 'problem' && each.date !== '' && !each.restated,
-  )) {
-    const { id, status, side, date } = fact;
-    const key = status === 'family' ? `family ${id}` : id;
-    const known = problems.get(key);
-    const since =
-      fact.statedDate && fact.statedDate < date ? fact.statedDate : date;
-    const isRecounted =
-      known?.status === 'resolved' &&
-      status === 'active' &&
-      (since < known.since || known.sources[0]!.entryId === fact.entryId);
-    if (!known || (overrules(fact, known.status) && !isRecounted)) {
-      if (known || status !== 'ruled-out' || fact.firm) {
-        problems.set(key, {
-          id,
-          name: conceptOf(id)?.name ?? fact.name,
-          status,
-          side: side ?? known?.side,
-          since,
-          lastSeen: date,
-          sources: [fact],
-        });
-      }
-    } else if (status === known.status) {
-      Object.assign(known, {
-        lastSeen: date,
-        since: since < known.since ? since : known.since,
-        side: known.side ?? side,
-      });
-      if (known.sources[0]!.entryId !== fact.entryId) known.sources[1] = fact;
-    }
-  }
-  const all = [...problems.values()].flatMap((problem) =>
-    afterLapse(problem, today),
-  );
-  // "Diabetes" adds nothing beside "type 2 diabetes".
-  const isImplied = (problem: Problem) =>
-    all.some(
-      (other) =>
-        other.id !== problem.id &&
-        isA(other.id, problem.id) &&
-        (other.status === problem.status ||
-          (other.status === 'active' && problem.status !== 'family')),
-    );
-  return all
-    .filter((problem) => !isImplied(problem))
-    .sort(
-      (a, b) =>
-        STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status) ||
-        b.lastSeen.localeCompare(a.lastSeen),
-    );
 }

@@ -1,25 +1,18 @@
 import {
-  labelSentences,
   readContext,
+  readSentences,
   type Assertion,
-  type LabelledSentence,
+  type ReadSentence,
 } from '../context/index.ts';
 import {
-  findDates,
   indexAt,
-  splitSentences,
   tidy,
-  tokenize,
-  within,
   type FoundDate,
   type Span,
   type Token,
 } from '../text/index.ts';
 
-export type ReadSentence = LabelledSentence & {
-  tokens: Token[];
-  dates: FoundDate[];
-};
+export type { ReadSentence };
 
 /** One text, parsed once for all the kinds of fact. */
 export type Reading = {
@@ -34,15 +27,13 @@ export type Reading = {
 export type TokenRange = { first: number; next: number };
 
 export function readText(text: string, date?: string): Reading {
-  const dates = findDates(text);
-  const sentences = labelSentences(text, splitSentences(text)).map(
-    (sentence) => ({
-      ...sentence,
-      tokens: tokenize(text, sentence),
-      dates: within(dates, sentence),
-    }),
-  );
-  return { text, date, sentences, assertionOf: readContext(text, { date }) };
+  const sentences = readSentences(text);
+  return {
+    text,
+    date,
+    sentences,
+    assertionOf: readContext(text, { date, sentences }),
+  };
 }
 
 export const rangeOf = (tokens: Token[], span: Span): TokenRange => ({
@@ -79,6 +70,7 @@ export function statedDateOf(
   { tokens, dates }: ReadSentence,
   mention: Span,
 ): string | undefined {
+  if (!dates.length) return undefined;
   const { first, next } = rangeOf(tokens, mention);
   const gapTo = (date: FoundDate) => {
     const range = rangeOf(tokens, date);
@@ -86,9 +78,11 @@ export function statedDateOf(
       ? wordsBetween(tokens, next, range.first)
       : wordsBetween(tokens, range.next, first);
   };
-  const candidates = dates.filter((date) => {
-    const at = rangeOf(tokens, date).first;
-    return !wordsBetween(tokens, at - 2, at).some((word) =>
+  const at = indexAt(dates, mention.start);
+  const nearest = new Set([dates[0]!, ...dates.slice(Math.max(0, at), at + 3)]);
+  const candidates = [...nearest].filter((date) => {
+    const place = rangeOf(tokens, date).first;
+    return !wordsBetween(tokens, place - 2, place).some((word) =>
       ANOTHER_DATE.has(word),
     );
   });

@@ -56,6 +56,8 @@ export type MedicineFact = Found &
     indication?: string;
     /** Set when it is a course that ends by itself. */
     courseDays?: number;
+    /** The text says to stop at the end of the course, so even long-term use ends then. */
+    setEnd?: boolean;
     /** Set when it is an item of a medication list; all but a `partial` list name everything taken. */
     list?: 'discharge' | 'complete' | 'partial';
     /** The text says that it is for the long term. */
@@ -124,8 +126,6 @@ export type Dated<F extends Fact> = F & {
   /** The entry's date, YYYY-MM-DD. Empty for an undated document, which never changes a status. */
   date: string;
   excerpt: string;
-  /** The text repeats an earlier entry, as a generated letter does, so it changes nothing. */
-  restated?: boolean;
 };
 
 export type DatedFact = Dated<Fact>;

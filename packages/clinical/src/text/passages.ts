@@ -1,28 +1,11 @@
-import { splitSentences, type Sentence } from './sentences.ts';
-import { trimSpan, type Span } from './span.ts';
+import { cutLong, splitSentences } from './sentences.ts';
+import type { Span } from './span.ts';
 
 export type Passage = Span & { heading?: string };
 
 const TARGET_LENGTH = 420;
 const LONGEST = 560;
 const SHORTEST = 120;
-
-/** Speech and OCR can run on without a full stop. */
-function cutLong(text: string, sentence: Sentence): Sentence[] {
-  const pieces: Sentence[] = [];
-  let { start } = sentence;
-  while (sentence.end - start > LONGEST) {
-    const window = text.slice(start, start + TARGET_LENGTH);
-    const pause = ['; ', ', ', ' ']
-      .map((mark) => window.lastIndexOf(mark))
-      .find((at) => at > SHORTEST);
-    const end = start + (pause === undefined ? TARGET_LENGTH : pause + 1);
-    pieces.push({ ...sentence, ...trimSpan(text, { start, end }) });
-    start = end;
-  }
-  pieces.push({ ...sentence, ...trimSpan(text, { start, end: sentence.end }) });
-  return pieces.filter((piece) => piece.end > piece.start);
-}
 
 // Padding between table cells takes no room in a quotation.
 const lengthOf = (text: string, span: Span) =>
@@ -34,7 +17,7 @@ export function splitPassages(text: string): Passage[] {
   let length = 0;
   let hasBody = false;
   for (const sentence of splitSentences(text).flatMap((whole) =>
-    cutLong(text, whole),
+    cutLong(text, whole, LONGEST),
   )) {
     const { start, end, heading, kind, opens } = sentence;
     const added = lengthOf(text, sentence);

@@ -19,6 +19,8 @@ const SHORTENED =
   /(?:^|[\s(.])(?:\p{L}|no|ca|pt|tab|tabs|cap|caps|inj|etc|max|min|hr|hrs|wk|wks|yr|yrs|mg|ref|susp|abd|resp|temp|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)$/iu;
 const CARRIES_ON = /^\s*[\p{Ll}\d(]/u;
 const LOOK_AROUND = 12;
+const LONGEST_SENTENCE = 1000;
+const PIECE_SHARE = 0.75;
 
 function endsSentence(before: string, stop: string, after: string): boolean {
   // "?angina" and "chest pain ? cause" use the mark for doubt.
@@ -50,6 +52,30 @@ function splitBlock(text: string, block: Block): Span[] {
     .filter((span) => span.end > span.start);
 }
 
+/** Speech and OCR can run on without a full stop, so a long sentence is cut at its pauses. */
+export function cutLong(
+  text: string,
+  sentence: Sentence,
+  longest: number,
+): Sentence[] {
+  if (sentence.end - sentence.start <= longest) return [sentence];
+  const pieces: Sentence[] = [];
+  let { start } = sentence;
+  while (sentence.end - start > longest) {
+    const window = text.slice(start, start + Math.floor(longest * PIECE_SHARE));
+    const pause = ['; ', ', ', ' ']
+      .map((mark) => window.lastIndexOf(mark))
+      .find((at) => at > window.length / 3);
+    const end = start + (pause === undefined ? window.length : pause + 1);
+    pieces.push({ ...sentence, ...trimSpan(text, { start, end }) });
+    start = end;
+  }
+  pieces.push({ ...sentence, ...trimSpan(text, { start, end: sentence.end }) });
+  return pieces
+    .filter(({ start, end }) => end > start)
+    .map((piece, i) => (i ? { ...piece, opens: undefined } : piece));
+}
+
 /** Hard wraps are joined. Headings, list items and table rows are sentences of their own. */
 export function splitSentences(text: string): Sentence[] {
   let heading: string | undefined;
@@ -61,12 +87,18 @@ export function splitSentences(text: string): Sentence[] {
       );
     }
     const opens = block.afterGap ? 'paragraph' : 'line';
-    return splitBlock(text, block).map(({ start, end }, i): Sentence => ({
-      start,
-      end,
-      kind: block.kind,
-      opens: i === 0 ? opens : undefined,
-      heading,
-    }));
+    return splitBlock(text, block).flatMap(({ start, end }, i) =>
+      cutLong(
+        text,
+        {
+          start,
+          end,
+          kind: block.kind,
+          opens: i === 0 ? opens : undefined,
+          heading,
+        },
+        LONGEST_SENTENCE,
+      ),
+    );
   });
 }

@@ -1,5 +1,5 @@
 import { stemmer } from 'stemmer';
-import { spanOf, type Span } from './span.ts';
+import type { Span } from './span.ts';
 
 export type Word = Span & { word: string; stem: string };
 
@@ -28,19 +28,8 @@ export const usSpelling = (word: string) =>
   US_SPELLINGS.reduce((spelt, [uk, us]) => spelt.replace(uk, us), word);
 
 const LONGEST_ABBREVIATION = 3;
-const STEMS_KEPT = 50_000;
-const stems = new Map<string, string>();
-
-function stemOf(word: string): string {
-  if (word.length <= LONGEST_ABBREVIATION) return word;
-  let stem = stems.get(word);
-  if (stem === undefined) {
-    if (stems.size >= STEMS_KEPT) stems.clear();
-    stem = stemmer(usSpelling(word));
-    stems.set(word, stem);
-  }
-  return stem;
-}
+const FORMS_KEPT = 50_000;
+const forms = new Map<string, Pick<Word, 'word' | 'stem'>>();
 
 const PLAIN = /^[a-z\d.]+$/;
 
@@ -54,11 +43,27 @@ function fold(written: string): string {
     .replaceAll('œ', 'oe');
 }
 
+function formOf(written: string) {
+  let form = forms.get(written);
+  if (!form) {
+    if (forms.size >= FORMS_KEPT) forms.clear();
+    const word = fold(written);
+    form = {
+      word,
+      stem:
+        word.length <= LONGEST_ABBREVIATION ? word : stemmer(usSpelling(word)),
+    };
+    forms.set(written, form);
+  }
+  return form;
+}
+
 /** Words in lower case, without accents or apostrophes. UK and US spellings share a stem. */
 export function words(text: string): Word[] {
-  return Array.from(text.matchAll(WORD), (match) => {
-    const word = fold(match[0]);
-    const { start, end } = spanOf(match);
-    return { start, end, word, stem: stemOf(word) };
-  });
+  const found: Word[] = [];
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    const { word, stem } = formOf(match[0]);
+    found.push({ start: match.index, end: WORD.lastIndex, word, stem });
+  }
+  return found;
 }

@@ -1,5 +1,5 @@
 import type { Fact } from '../facts/index.ts';
-import type { FoundDate } from '../text/index.ts';
+import { within, type FoundDate } from '../text/index.ts';
 import { quoted, type Read } from './read.ts';
 
 const readings = ({ date, alternative }: FoundDate) =>
@@ -30,11 +30,15 @@ function isSameEvent(claimed: Fact, found: Fact): boolean {
   );
 }
 
+const MOST_EVENTS_PER_DATE = 8;
 const SAYS_WHEN = /\w (?:in|on|since) $/;
 
 /** Each date is in a source, or is a source's own, and goes there with the same event. */
 export function checkDates(statement: Read, sources: Read[]): string[] {
-  return statement.dates.flatMap((date) => {
+  const distinct = statement.dates.filter(
+    ({ date }, i, all) => all.findIndex((other) => other.date === date) === i,
+  );
+  return distinct.flatMap((date) => {
     const claimed = readings(date);
     const written = quoted(statement, date);
     if (
@@ -54,10 +58,7 @@ export function checkDates(statement: Read, sources: Read[]): string[] {
             const isElsewhen =
               found.statedDate !== undefined ||
               (found.kind === 'result' && found.earlier);
-            const inSentence = source.dates.filter(
-              ({ start }) =>
-                start >= found.sentence.start && start < found.sentence.end,
-            );
+            const inSentence = within(source.dates, found.sentence);
             return [
               ...(isElsewhen ? inSentence : source.dates).flatMap(readings),
               found.statedDate,
@@ -67,9 +68,10 @@ export function checkDates(statement: Read, sources: Read[]): string[] {
       );
       return known.length > 0 && !covers(claimed, known);
     };
-    const misplaced = statement.facts.find(
-      (fact) => fact.statedDate === date.date && isMisplaced(fact),
+    const dated = statement.facts.filter(
+      ({ statedDate }) => statedDate === date.date,
     );
+    const misplaced = dated.slice(0, MOST_EVENTS_PER_DATE).find(isMisplaced);
     return misplaced
       ? `The sources give another date than ${written} for ${quoted(statement, misplaced)}.`
       : [];

@@ -2,7 +2,7 @@ const RELATIVES = `mother|father|mum|mom|mam|dad|parent|parents|sister|sisters|b
 const OWNERS = `mothers|fathers|mums|moms|dads|wifes|husbands|partners|friends|neighbours|neighbors|grandmothers|grandfathers`;
 const NOT = `not|never|didnt|doesnt|dont|hasnt|havent|hadnt|isnt|wasnt|arent|werent`;
 const EVIDENCE = `evidence|sign|signs|suggestion|indication|indications|features|symptoms|history|hx|h/o|complaints|complaint|episodes|episode|reports|findings`;
-const TOLD = `warned|counselled|counseled|advised|educated|informed|cautioned|advice|warning|warnings|education|leaflet|information`;
+const TOLD = `warned|counselled|counseled|advised|educated|informed|cautioned|advice|warning|warnings|education|leaflet|leaflets|information`;
 const LONG_UNITS = `years|year|yrs|yr|y|decades|decade`;
 const SHORT_UNITS = `minute|minutes|min|hour|hours|hr|hrs|h|day|days|d|week|weeks|wk|wks|month|months|recent|short|brief|sudden|acute`;
 
@@ -13,7 +13,7 @@ export const CONTEXT_CUES = {
     no [significant|real|much|further|interval] change|changes|increase|improvement|better|worse|relief|response|benefit|help|effect|doubt|different|difference|idea,
     no [clear|obvious|known|apparent] cause|reason|explanation|trigger, without fail|delay|doubt|improvement|relief|success|benefit|effect|warning,
     ${NOT} [been|yet|really|much|fully|well|being|getting|any] only|just|improving|improved|improve|better|settling|settled|settle|resolving|resolved|responding|responded|respond|relieved|eased|easing|helped|helping|help|controlled|changed|stop|stopping|stopped|necessarily|tolerate|tolerated|tolerating|go_away|gone,
-    never had|felt|experienced [a] [such|anything_like], never [been] this|so, whether or not, not otherwise specified,
+    never had|felt|experienced [a] such|anything_like, never [been] this|so, whether or not, not otherwise specified,
     gram|rhesus|rh|triple|er|pr|her2|sero|coagulase|node|false negative|neg|-ve,
     as|even|worse|better|only|asked|asks|asking|wonders|wondering|hurts|painful if, if anything|needed|required|necessary|possible|tolerated,
     ${SHORT_UNITS} history|hx|h/o [of], # / # history|hx|h/o [of], history of present|presenting|the_present, prior to,
@@ -60,11 +60,11 @@ export const CONTEXT_CUES = {
   /** What follows is a risk or an aim. */
   risk: `
     risk|risks|chance|fear|prevention of, risk|risks|risk_factors|risk_factor|prophylaxis|screening|screen|screened|vaccinated|vaccination|vaccine for|against,
-    prevent|prevents|preventing, to avoid, protect|protection against|from, afraid|scared|frightened of`,
+    counselled|counseled, prevent|prevents|preventing, to avoid, protect|protection against|from, afraid|scared|frightened of`,
 
   /** What comes just before is a topic of advice, a risk or an aim. */
   advice: `
-    advice, precautions, leaflet, prophylaxis, prevention, screening, risk, vaccine|vaccination|jab|immunisation|immunization, awareness, education,
+    advice, precautions, warning signs, red flags, leaflet, prophylaxis, prevention, screening, risk, vaccine|vaccination|jab|immunisation|immunization, awareness, education,
     signs|symptoms|red_flags|warning_signs|risks|risk [were|was] discussed|explained|covered,
     red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, safety net|netted|netting`,
 
@@ -92,10 +92,10 @@ export const CONTEXT_CUES = {
   doubt: `
     ?, possible|possibly|poss, probable|probably|prob, likely, unlikely [to_be], suspect|suspected|suspicious|susp [of|for], suspicion of|for, query, questionable, presumed|presumptive,
     r/o, rule|ruling out, exclude, suggestive of, concern|concerning|worrisome for, concerned|worried about, question of, possibility of, differential|differentials|ddx|dd [diagnosis|diagnoses],
-    may|might|could be|have|represent, maybe|perhaps, versus|vs, evaluate|assess|test|check|investigate|evaluation|workup|work_up for,
+    may|might|could be|have|represent, thought it was, wonders|wondered|wondering about, maybe|perhaps, versus|vs, evaluate|assess|test|check|investigate|evaluation|workup|work_up for,
     cannot|cant|can_not|could_not|unable_to|not|doesnt [fully|completely] exclude|rule_out, not sure|certain|clear [if|whether], unsure|unclear|uncertain if|whether`,
   doubted: `
-    suspected, possible, probable, likely, unlikely, queried, versus|vs,
+    suspected, possible, probable, likely, unlikely, queried, a concern|possibility, versus|vs,
     not|cannot|cant|can_not [yet] [be|been] [fully|completely|entirely] excluded|ruled_out, to|must|should be excluded|ruled_out`,
 
   /** No cue reaches past these. */

@@ -22,8 +22,12 @@ export const ASSERTING_WORDS = wordSet(`
 export const LINKING_WORDS = wordSet(`
   : - = ( ) ? is was are were has have had been being now since also all both then completely fully largely
   effectively essentially clinically definitively subsequently spontaneously very most thought felt considered deemed
-  to be seems appears remains test tests testing screen swab culture serology result results came back status
+  to be seems appears remains result results came back status
   sign signs symptom symptoms`);
+
+/** The test for a condition speaks for it: "coeliac antibodies negative". */
+export const TEST_WORDS = wordSet(`
+  test tests testing screen swab swabs culture cultures serology serologies antibody antibodies ab antigen pcr igg igm ttg workup`);
 
 /** Before a relative, these make them a companion or an informant. */
 export const COMPANION_WORDS = wordSet(
@@ -33,12 +37,12 @@ export const COMPANION_WORDS = wordSet(
 /** May stand between a preposition and a relative, or a relative and their verb. */
 export const DETERMINERS = wordSet(`
   her his my their your the a an one two both patients pts maternal paternal older younger elder eldest late
-  also who recently currently apparently sadly ( )`);
+  also who recently currently apparently sadly now just still never previously ( )`);
 
 /** After a relative, these make them the subject of what follows. */
 export const SUBJECT_WORDS = wordSet(`
   has had have having is was are were died d dead deceased passed diagnosed dx with suffers suffered takes
-  took taking uses on developed got survived age aged and : - , unwell ill allergic treated started`);
+  took taking uses on developed got survived age aged and : - , unwell ill allergic treated started in`);
 
 /** A relative who does one of these is telling us about the patient, or acting on them. */
 export const INFORMANT_WORDS = wordSet(`

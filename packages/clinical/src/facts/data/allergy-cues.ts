@@ -14,7 +14,7 @@ export const ALLERGY_CUES = {
   noneKnown: `
     nkda|nka|nkma, no|nil [known] [drug|medication|medicine] allergies, no|nil known [drug] allergy, denies [any] [known] [drug] allergies,
     allergies|allergy :|- none|nil|no`,
-  reaction: `${REACTIONS}, ${PARTS} swelling|swelled|swollen|oedema|edema|tightness|closing|closed, swollen|swelling_of [the|her|his] ${PARTS}`,
+  reaction: `${REACTIONS}, ${PARTS} swelling|swell|swelled|swollen|oedema|edema|tightness|closing|closed, swollen|swelling_of [the|her|his] [upper|lower] ${PARTS}`,
   disproved: `
     delabelled|delabeled|de_labelled|de_labeled|delabelling|de_labelling, disproved|disproven|refuted|excluded|outgrown, ruled out,
     allergy|label|alert|record [has_been|was|is|now|can_be|to_be] removed|retired|deleted|withdrawn, remove|removed [the] [allergy] label,
@@ -24,7 +24,7 @@ export const ALLERGY_CUES = {
 
 /** These tie a reaction to the substance after it: "hives after amoxicillin". */
 export const CAUSE_FOLLOWS =
-  /(?:^| )(?:with|after|on|from|following|to|of|since|by)(?: (?:taking|starting|iv|oral|the|a|her|his|first|second|one|dose|doses|course|of|given|being|receiving|using))*$/;
+  /(?:^| )(?:with|after|on|from|following|to|of|since|by)(?: (?:taking|starting|iv|oral|the|a|her|his|first|second|third|one|two|\d+|st|nd|rd|th|day|days|dose|doses|course|of|given|being|receiving|using))*$/;
 
 /** These tie a reaction to the substance before it: "penicillin gave her hives". */
 export const CAUSE_PRECEDES =

@@ -1,5 +1,16 @@
-/** Taken for a symptom and rarely stopped in writing, so they lapse unless the record shows lasting use. */
-export const SYMPTOM_RELIEF = [
+/** Exceptions to the groups below. */
+export const TAKEN_FOR_YEARS = [
+  'methadone',
+  'buprenorphine',
+  'fentanyl',
+  'baclofen',
+  'tizanidine',
+  'clonazepam',
+  'hydrocortisone',
+];
+
+/** Given for one illness and rarely stopped in writing, so they lapse unless the record shows lasting use. */
+export const TAKEN_FOR_A_WHILE = [
   'analgesic',
   'laxative',
   'antihistamine',
@@ -8,7 +19,10 @@ export const SYMPTOM_RELIEF = [
   'antispasmodic',
   'muscle relaxant',
   'benzodiazepine',
-  'hypnotic',
+  'sleeping tablet',
+  'systemic corticosteroid',
+  'chemotherapy',
+  'nicotine replacement therapy',
   'topical preparation',
   'nasal steroid',
 ];

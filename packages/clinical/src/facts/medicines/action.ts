@@ -5,6 +5,13 @@ import type { MedicineSentence, Verb, VerbRole } from './clause.ts';
 type Mood =
   'plain' | 'denied' | 'unwilling' | 'tentative' | 'conditional' | 'later';
 
+export const IN_USE = new Set<MedicineAction>([
+  'started',
+  'taking',
+  'changed',
+  'restarted',
+]);
+
 const BEGINNING = {
   denied: 'avoided',
   unwilling: 'avoided',
@@ -35,12 +42,15 @@ const ACTIONS: Record<
   },
   confirm: { plain: 'taking', denied: 'not-taking' },
   change: { plain: 'changed', ...ENDING, tentative: 'taking', later: 'taking' },
+  step: { plain: 'changed', ...ENDING, later: 'taking' },
+  taper: { plain: 'changed', ...ENDING, later: 'taking' },
   switch: { plain: 'changed', ...ENDING, later: 'mentioned' },
   hold: { plain: 'held', ...ENDING, later: 'taking' },
   stop: { plain: 'stopped', ...ENDING, later: 'taking' },
   complete: { plain: 'completed', ...ENDING, later: 'taking' },
+  forgo: { plain: 'not-taking' },
   avoid: { plain: 'avoided', denied: 'mentioned' },
-  past: { plain: 'past', denied: 'not-taking' },
+  past: { plain: 'past' },
   consider: { plain: 'considered', denied: 'avoided' },
 };
 
@@ -52,7 +62,7 @@ const HABIT_WORDS = new Set([
   'consistently',
   'reliably',
   'properly',
-  'prescribed',
+  'as',
   'every',
   'much',
   'often',
@@ -97,6 +107,8 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
     extent.first - cue.next <= reach &&
     !wordsBetween(tokens, cue.next, extent.first).includes('and') &&
     !mentions.some(({ first }) => first >= cue.next && first < extent.first);
+  const isBareNo = ({ first, next }: TokenRange) =>
+    next - first === 1 && ['no', 'without'].includes(tokens[first]!.word);
   const isInClause = (cue: TokenRange) =>
     cue.first >= clause.first && cue.first < clause.next;
   const governs = (cue: TokenRange) =>
@@ -111,20 +123,15 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
   )
     return 'conditional';
   if (
-    cues('not').some((cue) =>
-      leads(
-        cue,
-        tokens[cue.first]!.word === 'no' && cue.next - cue.first === 1
-          ? 0
-          : LONGEST_DENIAL,
-      ),
-    )
+    tokens[extent.first]?.word !== 'side' &&
+    cues('not').some((cue) => leads(cue, isBareNo(cue) ? 0 : LONGEST_DENIAL))
   ) {
-    return wordsBetween(tokens, clause.first, clause.next).some((word) =>
-      HABIT_WORDS.has(word),
-    )
-      ? 'plain'
-      : 'denied';
+    const isAboutHabit =
+      /^(?:tak|us)/.test(tokens[extent.first]!.word) &&
+      wordsBetween(tokens, clause.first, clause.next).some((word) =>
+        HABIT_WORDS.has(word),
+      );
+    return isAboutHabit ? 'plain' : 'denied';
   }
   if (
     !isPastTense &&
@@ -167,5 +174,13 @@ export function actionOf(
     extent !== verb
   )
     return { action: 'taking', isPlain: false };
-  return { action: actions[mood] ?? actions.plain, isPlain: mood === 'plain' };
+  // A start with its dose is a decision, even when it waits for a day or a result.
+  const isSet =
+    mood === 'later' &&
+    verb.role === 'start' &&
+    sentence.details.doses.some(({ start }) => start > verb.start);
+  return {
+    action: (!isSet && actions[mood]) || actions.plain,
+    isPlain: mood === 'plain',
+  };
 }

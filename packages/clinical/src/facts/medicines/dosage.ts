@@ -20,7 +20,7 @@ export type Details = {
 const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+(?:[.,]\d+)?)`;
 const DOSE_UNIT = String.raw`mg|milligrams?|mcg|micrograms?|[µμu]g|g|grams?|ml|i\.?u|units?|u|meq|mmol|%|puffs?`;
 const DOSE = new RegExp(
-  String.raw`(?<![\d.,])(${NUMBER}(?:\s?[-/–]\s?${NUMBER}){0,2})\s?(${DOSE_UNIT})(?![a-z])(?!\s?/\s?(?:d?l|mol|mmol|min)\b)(/(?:kg|m2|m²|hr?|\d*\s?ml)(?![a-z]))?`,
+  String.raw`(?<![\d.,])(${NUMBER}(?:\s?[-/–]\s?${NUMBER}){0,2}|(?:one|two|four)(?= puff))\s?(${DOSE_UNIT})(?![a-z])(?!\s?/\s?(?:d?l|mol|mmol|min)\b)(/(?:kg|m\^?2|m²|hour|hr?|\d*\s?ml)(?![a-z]))?`,
   'gi',
 );
 

@@ -29,7 +29,7 @@ const LABELS: [RegExp, MedicineAction, MedicineFact['list']?][] = [
     'discharge',
   ],
   [
-    /^(?:current|regular|repeat|active|all) (?:medications?|medicines|meds)(?: list)?$|^(?:medication list|repeats?)$/,
+    /^(?:current|regular|repeat|active|all) (?:medications?|medicines|meds)(?: list)?$|^(?:medications?(?: list)?|repeats?)$/,
     'taking',
     'complete',
   ],

@@ -1,4 +1,4 @@
-import { within, type Span } from '../../text/index.ts';
+import { isNumber, overlaps, within, type Span } from '../../text/index.ts';
 import {
   daysBetween,
   quote,
@@ -7,7 +7,7 @@ import {
   type Reading,
 } from '../reading.ts';
 import type { Dosage, MedicineAction } from '../types.ts';
-import type { MedicineSentence } from './clause.ts';
+import { substanceOf, type MedicineSentence } from './clause.ts';
 import type { Detail } from './dosage.ts';
 
 /** The text that describes one medicine: a little before its name, and what follows up to the next medicine. */
@@ -21,6 +21,33 @@ const wordsBefore = (
   const { first } = rangeOf(tokens, span);
   return wordsBetween(tokens, first - count, first);
 };
+
+const NEAR = 12;
+
+/** "Ramipril 10", "Fostair 100/6": a number straight after the name that is nothing else. */
+function bareDose(
+  { tokens, details, dates }: MedicineSentence,
+  tail: Span,
+): string | undefined {
+  const { first } = rangeOf(tokens, tail);
+  const [number, mark, second] = tokens.slice(first, first + 3);
+  if (!number || !isNumber(number) || number.end > tail.end) return undefined;
+  if (
+    [...details.periods, ...details.frequencies, ...dates].some((span) =>
+      overlaps(span, number),
+    )
+  )
+    return undefined;
+  if (
+    /^(?:times|x|cycles?|doses?|tab|cap|st$|nd$|rd$|th$|am$|pm$)/.test(
+      mark?.word ?? '',
+    )
+  )
+    return undefined;
+  return mark?.word === '/' && isNumber(second)
+    ? `${number.word}/${second!.word}`
+    : number.word;
+}
 
 export function dosageOf(
   sentence: MedicineSentence,
@@ -46,7 +73,13 @@ export function dosageOf(
     first.value !== second.value &&
     second.start - first.end <= 2;
   return {
-    dose: pick(doses)?.value,
+    dose:
+      pick(
+        doses.filter(
+          ({ value, start }) =>
+            !value.endsWith('%') || start - tail.start <= NEAR,
+        ),
+      )?.value ?? bareDose(sentence, after),
     frequency: isPair
       ? `${first.value} ${second.value}`
       : pick(frequencies)?.value,
@@ -97,25 +130,35 @@ const SINGLE_DOSE =
   /\b(?:stat|single dose|one[- ]off|once only|one dose|x ?1(?![\d/]| ?(?:week|wk|month|day|year))|loading dose)\b/i;
 const OPEN_ENDED =
   /\b(?:long[- ]term|life-?long|for life|indefinite(?:ly)?|maintenance|on repeat|to repeats?|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|refills?)\b/i;
-const LONGEST_UNMARKED_GAP = 2;
+const ENDS_THERE =
+  /\b(?:until|till|then (?:stop|discontinue|cease)|stop (?:after|in|on)|(?:more|further) (?:days?|weeks?|months?)|(?:further|another) \w+ (?:days?|weeks?|months?))\b/i;
+const ONE_DAY =
+  /\b(?:(?:morning|day|night) (?:of|before)|(?:today|tonight) only|one dose)\b/i;
+const LONGEST_ASIDE = 4;
 
 export const isOpenEnded = (text: string, { lead, tail }: Stretch) =>
   OPEN_ENDED.test(text.slice(lead.start, tail.end));
+
+/** The text says when to stop, and does not just name a length of time. */
+export const hasSetEnd = (text: string, { tail }: Stretch) =>
+  ENDS_THERE.test(text.slice(tail.start, tail.end));
 
 export const isSingleDose = (text: string, { lead, tail }: Stretch) =>
   SINGLE_DOSE.test(text.slice(lead.start, tail.end));
 
 /** How long a course or a pause lasts: "for 5 days", "7/7", "a two-week course of", "until March 2027". */
 export function lengthOf(
-  { date }: Reading,
+  { text, date }: Reading,
   sentence: MedicineSentence,
   { lead, tail }: Stretch,
+  isPause = false,
 ): number | undefined {
-  const { tokens, details, isFiller } = sentence;
+  const { tokens, details } = sentence;
   const until = within(sentence.dates, tail).find((found) =>
     ['until', 'till'].includes(wordsBefore(sentence, found, 1)[0]!),
   );
   if (until && date) return Math.max(0, daysBetween(date, until.date));
+  if (isPause && ONE_DAY.test(text.slice(tail.start, tail.end))) return 1;
 
   const period = [
     ...within(details.periods, tail),
@@ -130,30 +173,33 @@ export function lengthOf(
       (word) => word !== ',',
     );
     if (
-      (earlier === 'stop' && before === 'after') ||
+      (earlier === 'stop' && ['after', 'in'].includes(before)) ||
       (after === 'then' && later === 'stop')
     )
       return true;
     if (
       NOT_A_LENGTH_BEFORE.has(before) ||
       NOT_A_LENGTH_AFTER.has(after) ||
-      earlier === 'at'
+      earlier === 'at' ||
+      (!isPause && /^h/.test(tokens[next - 1]!.word))
     )
       return false;
-    const from = rangeOf(tokens, tail).first;
-    const strays = isFiller
-      .slice(from, first)
-      .filter((filler) => !filler).length;
-    return (
-      found.start < tail.start ||
-      strays <= LONGEST_UNMARKED_GAP + (before === 'for' ? 2 : 0)
-    );
+    // In "ramipril 5 mg, BP check 2/52" the time belongs to something else.
+    const strays = substanceOf(sentence, rangeOf(tokens, tail).first, first);
+    const ownPhrase = strays.slice(strays.lastIndexOf(',') + 1);
+    const isOwn = strays.includes(',')
+      ? ownPhrase.length <= (before === 'over' ? 1 : 0)
+      : strays.length <= (before === 'for' ? LONGEST_ASIDE : 2);
+    return found.start < tail.start || isOwn || after === 'course';
   });
   return period?.days;
 }
 
-const BECAUSE =
-  /\b(?:due to|because of|because|owing to|secondary to|in view of|on account of|as|given|after|following|for)\s+(?!now\b|\d|a (?:week|month)|before|needed|planned|per\b|the moment)([^;.()]{3,90})|[(:–—-]\s*(\p{L}[^;.()]{2,60})/u;
+const NOT_A_CAUSE = String.raw`(?!\d|(?:now|good|before|needed|planned|per|told|advised|agreed|above|well|the moment|an? (?:week|month|test|trial)|one|two|three|four|five|six)\b)`;
+const BECAUSE = new RegExp(
+  String.raw`\b(?:due to|because of|because|owing to|secondary to|in view of|on account of|as|given|after|following|for)\s+${NOT_A_CAUSE}([^;.()]{3,90})|(?:\(|\s[–—-]|:)\s*(\p{Ll}[^;.()]{2,60})`,
+  'u',
+);
 const PURPOSE =
   /\b(?:for|to treat|to prevent)\s+(?!\d|a (?:week|month|year|few|further)|now\b|life\b|(?:one|two|three|four|five|six|seven|ten|twelve|another|the next|at least)\b)(?:her |his |the |your )?(\p{L}[^;.,()]{1,50})/u;
 const TRAILING_CLAUSE =

@@ -1,8 +1,8 @@
+import { IN_USE } from './action.ts';
 import { LISTED_BY_CLASS, ONE_AT_A_TIME } from '../data/medicine-groups.ts';
 import type { DatedFact, Medicine } from '../types.ts';
 import {
   advance,
-  belongsTo,
   end,
   happenedOn,
   open,
@@ -13,7 +13,7 @@ import {
 
 type Timelines = Map<string, Timeline>;
 
-const USES = new Set(['started', 'taking', 'changed', 'restarted']);
+const NOT_SYSTEMIC = ['inhaler', 'nasal steroid', 'topical preparation'];
 const ENDS: Record<string, Medicine['status']> = {
   held: 'held',
   stopped: 'stopped',
@@ -22,38 +22,50 @@ const ENDS: Record<string, Medicine['status']> = {
 };
 const STATUS_ORDER = ['current', 'held', 'stopped', 'completed'];
 const SHORTEST_FULL_LIST = 3;
+const SHORTEST_TRUSTED_LIST = 5;
 
 const isActive = ({ status }: Timeline) =>
   status === 'current' || status === 'held';
 const keyOf = (fact: Event) =>
   fact.isClass ? fact.classes[0]! : fact.ingredients.toSorted().join('+');
 
-/** "The statin" means the one being taken; failing that, one that was. */
-function membersOf(timelines: Timelines, fact: Event): Timeline[] {
-  const members = [...timelines.values()].filter(({ classes }) =>
-    classes.includes(fact.classes[0]!),
+const belongsTo = ({ classes }: Pick<Medicine, 'classes'>, groups: string[]) =>
+  groups.some((group) => classes.includes(group));
+
+/** "The statin" means the one being taken, if there is just one. "Steroids" does not mean an inhaler or a cream. */
+function subjectsOfClass(
+  timelines: Timelines,
+  fact: Event,
+): Timeline[] | undefined {
+  const named = fact.classes[0]!;
+  const members = [...timelines.values()].filter(
+    (timeline) =>
+      timeline.classes.includes(named) &&
+      !(named === 'corticosteroid' && belongsTo(timeline, NOT_SYSTEMIC)),
   );
   const active = members.filter(isActive);
-  const byRecency = (active.length ? active : members).sort((a, b) =>
-    b.lastSeen.localeCompare(a.lastSeen),
-  );
-  return byRecency.filter(
-    ({ lastSeen }) => lastSeen === byRecency[0]!.lastSeen,
-  );
+  const isSpecific = belongsTo(fact, LISTED_BY_CLASS);
+  if (active.length) {
+    const isMeant =
+      isSpecific ||
+      !ENDS[fact.action] ||
+      (fact.action !== 'not-taking' &&
+        (fact.action !== 'completed' || active[0]!.ends !== undefined));
+    return active.length === 1 && isMeant ? active : [];
+  }
+  if (fact.action === 'restarted' && members.length === 1) return members;
+  const isNew =
+    isSpecific &&
+    IN_USE.has(fact.action) &&
+    (fact.action === 'started' ||
+      members.every(({ ingredients }) => !ingredients.length));
+  return isNew ? undefined : [];
 }
 
 function subjectsOf(timelines: Timelines, fact: Event): Timeline[] {
+  const members = fact.isClass ? subjectsOfClass(timelines, fact) : undefined;
+  if (members) return members;
   const key = keyOf(fact);
-  if (fact.isClass) {
-    const members = membersOf(timelines, fact);
-    if (members.some(isActive)) return members.length === 1 ? members : [];
-    if (fact.action === 'restarted' && members.length === 1) return members;
-    const isWorthListing =
-      belongsTo(fact, LISTED_BY_CLASS) &&
-      USES.has(fact.action) &&
-      (!members.length || fact.action === 'started');
-    if (!isWorthListing) return [];
-  }
   if (!timelines.has(key)) {
     if (fact.action === 'not-taking') return [];
     timelines.set(key, open(fact));
@@ -75,15 +87,20 @@ function displace(timelines: Timelines, timeline: Timeline, fact: Event): void {
     if (!fact.replaces && other.lastUse?.entryId === fact.entryId) continue;
     end(other, 'stopped', fact, `${timeline.name} appears to have replaced it`);
     other.isPresumed = true;
+    if (!fact.replaces)
+      other.conflict = {
+        reason:
+          'A medicine of the same kind was started, and nothing says that this one was stopped.',
+        sources: [other.lastUse ?? other.history[0]!, fact],
+      };
   }
 }
 
 function apply(timelines: Timelines, fact: Event): void {
   const status = ENDS[fact.action];
   const isEarlier = fact.action === 'past' || fact.action === 'given';
-  if (!status && !isEarlier && !USES.has(fact.action)) return;
-  for (const timeline of timelines.values())
-    advance(timeline, happenedOn(fact));
+  if (!status && !isEarlier && !IN_USE.has(fact.action)) return;
+
   for (const timeline of subjectsOf(timelines, fact)) {
     if (status) {
       if (isActive(timeline) || fact.action !== 'not-taking')
@@ -98,7 +115,6 @@ function apply(timelines: Timelines, fact: Event): void {
       });
     } else {
       const wasActive = isActive(timeline);
-      // A dose that is given for "insulin" may not be that of the member.
       use(timeline, fact);
       if (!wasActive && timeline.status === 'current' && !fact.isClass)
         displace(timelines, timeline, fact);
@@ -106,7 +122,7 @@ function apply(timelines: Timelines, fact: Event): void {
   }
 }
 
-/** A discharge list names everything to be taken. Other full lists are trusted only when two agree. */
+/** A tablet left off a discharge list or a long list has ended. Drops, inhalers and injections must be left off twice. */
 function noteOmissions(timelines: Timelines, entry: Event[]): void {
   const listed = entry.filter(
     ({ list }) => list === 'complete' || list === 'discharge',
@@ -121,13 +137,19 @@ function noteOmissions(timelines: Timelines, entry: Event[]): void {
       timeline.status !== 'current' ||
       !lastUse ||
       kept.has(key) ||
-      timeline.endsOn
+      timeline.ends
     )
       continue;
     if (lastUse.entryId === last.entryId && lastUse.start > last.start)
       continue;
-    const isConfirmed =
-      discharged.length > 0 || timeline.conflict?.sources[0] === lastUse;
+    const isOftenLeftOff =
+      (timeline.route ?? 'oral') !== 'oral' ||
+      timeline.frequency?.includes('as needed') ||
+      belongsTo(timeline, NOT_SYSTEMIC);
+    const isTrusted =
+      !isOftenLeftOff &&
+      (discharged.length > 0 || listed.length >= SHORTEST_TRUSTED_LIST);
+    const isConfirmed = isTrusted || timeline.conflict?.sources[0] === lastUse;
     if (isConfirmed) {
       end(timeline, 'stopped', last, 'Missing from a later medication list');
       timeline.isPresumed = true;
@@ -152,8 +174,7 @@ export function reconcileMedicines(
 ): Medicine[] {
   const events = facts
     .filter(
-      (fact): fact is Event =>
-        fact.kind === 'medicine' && fact.date !== '' && !fact.restated,
+      (fact): fact is Event => fact.kind === 'medicine' && fact.date !== '',
     )
     .map((fact) => ({ fact, key: sortKey(fact) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
@@ -162,6 +183,9 @@ export function reconcileMedicines(
   const timelines: Timelines = new Map();
   let entry: Event[] = [];
   events.forEach((fact, i) => {
+    if (!entry.length || fact.statedDate)
+      for (const timeline of timelines.values())
+        advance(timeline, happenedOn(fact));
     apply(timelines, fact);
     entry.push(fact);
     if (events[i + 1]?.entryId === fact.entryId) return;

@@ -31,11 +31,12 @@ export function readSwitches(
       to: number,
       governing: Verb | undefined,
     ) {
-      const isDone =
+      const isDone = ['plain', 'later'].includes(
         moodOf(
           sentence,
           governing ? { first: governing.first, next: mention.next } : mention,
-        ) === 'plain';
+        ),
+      );
       if (from !== undefined && !isSame)
         parts[from] = { action: isDone ? 'stopped' : 'mentioned' };
       if (!isDone) parts[to] = { action: 'considered' };
@@ -61,7 +62,10 @@ export function readSwitches(
       !rest.includes(',') &&
       !parts[i - 1]
     ) {
-      settle(i - 1, i, before[i - 1]);
+      const isReversed =
+        link === 'for' &&
+        tokens[before[i - 1]!.first]!.word.startsWith('substitut');
+      settle(isReversed ? i : i - 1, isReversed ? i - 1 : i, before[i - 1]);
     } else if (verb?.role === 'switch' && verb.first >= (previous?.next ?? 0)) {
       if (
         LEADS_TO_NEW.has(

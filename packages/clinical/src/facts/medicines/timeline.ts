@@ -1,5 +1,5 @@
 import { isDrugA, usualCourseOf } from '../../drugs/index.ts';
-import { SYMPTOM_RELIEF } from '../data/medicine-groups.ts';
+import { TAKEN_FOR_A_WHILE, TAKEN_FOR_YEARS } from '../data/medicine-groups.ts';
 import { addDays, daysBetween } from '../reading.ts';
 import type { Dated, Medicine, MedicineFact } from '../types.ts';
 
@@ -7,24 +7,20 @@ export type Event = Dated<MedicineFact>;
 
 /** A medicine while its history is being read. */
 export type Timeline = Medicine & {
+  /** How long it usually runs when the text gives no length; undefined when it is taken until stopped. */
+  usualDays?: number;
   /** The last fact that showed it being taken. */
   lastUse?: Event;
-  /** When a course or a pause ends by itself. */
-  endsOn?: string;
+  /** When a course or a pause ends by itself, and whether the text said so. */
+  ends?: { on: string; isStated: boolean };
   /** The record shows that it is taken for longer than one illness. */
   isLasting: boolean;
-  /** The stop was inferred, so later use contradicts nothing. */
+  /** Its end was inferred, so later use contradicts nothing. */
   isPresumed: boolean;
 };
 
-const USUAL_COURSE_DAYS = 14;
-const SYMPTOM_RELIEF_DAYS = 90;
-
-export const belongsTo = (
-  drug: Pick<Medicine, 'ingredients' | 'classes'>,
-  groups: string[],
-) => groups.some((group) => drug.classes.includes(group));
-
+const SHORT_COURSE_DAYS = 14;
+const ONE_ILLNESS_DAYS = 90;
 const ACTS_ON_ITS_DATE = new Set([
   'started',
   'restarted',
@@ -46,42 +42,47 @@ export function happenedOn({ statedDate, date, action }: Event): string {
     : date;
 }
 
-function displayName({ name, ingredients }: Event): string {
-  const capital = (text: string) => text[0]!.toUpperCase() + text.slice(1);
-  const [only, second] = ingredients;
+const capital = (text: string) => text[0]!.toUpperCase() + text.slice(1);
+
+function displayName({ name, ingredients: [only, second] }: Event): string {
   return only && !second && !name.includes(only)
     ? `${capital(only)} (${name})`
     : capital(name);
 }
 
+function usualDaysOf({
+  isClass,
+  classes,
+  ingredients,
+  route,
+}: Event): number | undefined {
+  const ids = isClass ? classes.slice(0, 1) : ingredients;
+  const isAmong = (groups: string[]) =>
+    ids.some((id) => groups.some((group) => isDrugA(id, group)));
+  if (ids.some((id) => usualCourseOf(id) !== 'long')) return SHORT_COURSE_DAYS;
+  if (route === 'topical') return ONE_ILLNESS_DAYS;
+  return isAmong(TAKEN_FOR_A_WHILE) &&
+    !isAmong(TAKEN_FOR_YEARS) &&
+    route !== 'eye drops'
+    ? ONE_ILLNESS_DAYS
+    : undefined;
+}
+
 export function open(fact: Event): Timeline {
-  const { ingredients, classes } = fact;
   const since = happenedOn(fact);
   return {
     name: displayName(fact),
-    ingredients,
-    classes,
+    ingredients: fact.ingredients,
+    classes: fact.classes,
     status: 'completed',
     since,
     lastSeen: since,
     sources: [],
     history: [],
+    usualDays: usualDaysOf(fact),
     isLasting: false,
     isPresumed: true,
   };
-}
-
-/** How long it runs when the text gives no length; undefined for a medicine taken until stopped. */
-function usualDays(fact: Event, timeline: Timeline): number | undefined {
-  if (timeline.isLasting) return undefined;
-  const ids = timeline.ingredients.length
-    ? timeline.ingredients
-    : timeline.classes.slice(0, 1);
-  if (ids.some((id) => usualCourseOf(id) !== 'long')) return USUAL_COURSE_DAYS;
-  const isForSymptom =
-    fact.route === 'topical' ||
-    ids.every((id) => SYMPTOM_RELIEF.some((group) => isDrugA(id, group)));
-  return isForSymptom ? SYMPTOM_RELIEF_DAYS : undefined;
 }
 
 export function end(
@@ -90,13 +91,13 @@ export function end(
   fact: Event,
   reason = fact.reason,
 ): void {
-  const isRepeat =
-    timeline.status === status &&
-    timeline.history.length > 0 &&
-    !timeline.isPresumed;
-  if (isRepeat) {
+  const hasRunItsCourse =
+    timeline.status === 'completed' &&
+    timeline.lastUse?.courseDays !== undefined &&
+    !reason;
+  timeline.conflict = undefined;
+  if (hasRunItsCourse || (timeline.status === status && !timeline.isPresumed)) {
     timeline.reason ??= reason;
-    timeline.conflict = undefined;
     return;
   }
   const since = happenedOn(fact);
@@ -105,86 +106,196 @@ export function end(
     since,
     reason,
     sources: [fact],
-    conflict: undefined,
     isPresumed: false,
   });
-  timeline.endsOn =
+  timeline.ends =
     status === 'held' && fact.courseDays
-      ? addDays(since, fact.courseDays)
+      ? { on: addDays(since, fact.courseDays), isStated: true }
       : undefined;
   timeline.history.push(fact);
 }
 
 /** Lets a course run out, or a pause of fixed length end. */
 export function advance(timeline: Timeline, date: string): void {
-  if (!timeline.endsOn || timeline.endsOn >= date) return;
-  if (timeline.status === 'held')
-    Object.assign(timeline, { status: 'current', reason: undefined });
-  else Object.assign(timeline, { status: 'completed', isPresumed: true });
-  timeline.since = timeline.endsOn;
-  timeline.endsOn = undefined;
+  if (!timeline.ends || timeline.ends.on >= date) return;
+  const wasHeld = timeline.status === 'held';
+  timeline.status = wasHeld ? 'current' : 'completed';
+  timeline.reason =
+    wasHeld || timeline.ends.isStated
+      ? undefined
+      : 'Presumed finished: usually a short course, and not mentioned since';
+  timeline.isPresumed = !wasHeld;
+  timeline.since = timeline.ends.on;
+  timeline.ends = undefined;
 }
 
-const sameDose = (a: string, b: string) => parseFloat(a) === parseFloat(b);
+const MILLIGRAMS: Record<string, number> = {
+  g: 1000,
+  mcg: 0.001,
+  microgram: 0.001,
+  micrograms: 0.001,
+  µg: 0.001,
+  μg: 0.001,
+  ug: 0.001,
+};
+const amountOf = (dose: string) =>
+  parseFloat(dose.replace(/,(?=\d{3})/, '').replace(',', '.'));
+const inMilligrams = (dose: string) =>
+  amountOf(dose) * (MILLIGRAMS[dose.split(' ')[1] ?? ''] ?? 1);
+const hasUnit = (dose: string) => /[^\d./]/.test(dose);
+const sameDose = (a: string, b: string) =>
+  hasUnit(a) && hasUnit(b)
+    ? inMilligrams(a) === inMilligrams(b)
+    : amountOf(a) === amountOf(b);
 
 function takeDosage(timeline: Timeline, fact: Event): void {
   const [setBy] = timeline.sources;
+  const { dose } = fact;
+  const isReport = fact.action === 'taking';
   const differs =
-    fact.dose && timeline.dose && !sameDose(fact.dose, timeline.dose);
-  const isOldDose =
-    differs &&
-    timeline.history
-      .slice(0, -1)
-      .some(({ dose }) => dose && sameDose(dose, fact.dose!));
+    dose !== undefined &&
+    timeline.dose !== undefined &&
+    !sameDose(dose, timeline.dose);
   if (
-    fact.action === 'taking' &&
-    !fact.confirmed &&
+    isReport &&
     differs &&
+    !fact.confirmed &&
     setBy &&
     setBy.action !== 'taking'
   ) {
     if (setBy.entryId === fact.entryId) return;
-    if (isOldDose) {
+    if (
+      setBy.action === 'changed' &&
+      timeline.history.some(
+        (earlier) => earlier.dose && sameDose(earlier.dose, dose),
+      )
+    ) {
       timeline.conflict = {
-        reason: `The dose was changed to ${timeline.dose}, but a later entry gives ${fact.dose}.`,
+        reason: `The dose was changed to ${timeline.dose}, but a later entry gives ${dose}.`,
         sources: [setBy, fact],
       };
       return;
     }
   }
-  if (fact.dose || fact.confirmed || fact.action !== 'taking')
-    timeline.conflict = undefined;
-  if (fact.action !== 'taking' || differs || !setBy) {
+  if (dose || fact.confirmed || !isReport) timeline.conflict = undefined;
+  const isRepeat =
+    isReport ||
+    (fact.action === 'started' &&
+      timeline.history.at(-1)?.action === 'started');
+  if (!isRepeat || differs || !setBy) {
     timeline.history.push(fact);
-    timeline.sources =
-      fact.dose || !setBy
-        ? [fact]
-        : [fact, ...timeline.sources.filter(({ dose }) => dose).slice(0, 1)];
-  } else if (fact.dose && !timeline.dose) timeline.sources = [fact];
-  // A change that names no new dose leaves the old one unknown.
-  const keepsDose = fact.action !== 'changed' || fact.frequency;
-  timeline.dose = fact.dose ?? (keepsDose ? timeline.dose : undefined);
-  timeline.frequency = fact.frequency ?? timeline.frequency;
+    timeline.sources = dose
+      ? [fact]
+      : [fact, ...timeline.sources.filter((source) => source.dose).slice(0, 1)];
+  } else if (dose && !timeline.dose) timeline.sources = [fact];
+
+  // A change that names no new dosage leaves the dose unknown.
+  if (fact.action === 'changed' && !dose && !fact.frequency && !fact.courseDays)
+    timeline.dose = undefined;
+  if (dose && (differs || !timeline.dose || hasUnit(dose)))
+    timeline.dose = dose;
+  // "Uses it twice a week" does not change a prescription for use as needed.
+  if (!isReport || dose || !timeline.frequency?.includes('as needed'))
+    timeline.frequency = fact.frequency ?? timeline.frequency;
   timeline.route = fact.route ?? timeline.route;
   timeline.indication = fact.indication ?? timeline.indication;
 }
 
+function resume(timeline: Timeline, fact: Event): void {
+  const isNewCourse = fact.action === 'started' && timeline.status !== 'held';
+  const neverEnded =
+    timeline.status !== 'held' &&
+    timeline.isPresumed &&
+    timeline.lastUse &&
+    !isNewCourse;
+  const began =
+    fact.statedDate && fact.statedDate < fact.date
+      ? fact.statedDate
+      : fact.date;
+  timeline.since = neverEnded
+    ? happenedOn(
+        timeline.history.findLast(({ action }) => action === 'started') ??
+          timeline.history[0]!,
+      )
+    : began;
+  const lastDose = isNewCourse
+    ? undefined
+    : timeline.history.findLast(({ dose }) => dose);
+  timeline.sources = lastDose ? [lastDose] : [];
+  if (isNewCourse)
+    Object.assign(timeline, {
+      dose: undefined,
+      frequency: undefined,
+      route: undefined,
+      indication: undefined,
+      isLasting: false,
+    });
+  Object.assign(timeline, {
+    status: 'current',
+    reason: undefined,
+    ends: undefined,
+    isPresumed: false,
+  });
+}
+
+function showsLastingUse(timeline: Timeline, fact: Event): boolean {
+  const isShort = timeline.usualDays === SHORT_COURSE_DAYS;
+  const gap =
+    timeline.lastUse && timeline.lastUse.courseDays === undefined
+      ? daysBetween(timeline.lastSeen, fact.date)
+      : 0;
+  const isSeenAgain =
+    fact.action !== 'started' &&
+    gap > SHORT_COURSE_DAYS &&
+    (gap <= 2 * 365 || !timeline.ends) &&
+    !isShort;
+  const isOnList =
+    fact.list !== undefined &&
+    !(fact.list === 'discharge' && timeline.usualDays && !timeline.lastUse);
+  return Boolean(fact.longTerm || fact.confirmed) || isOnList || isSeenAgain;
+}
+
+function setEnd(timeline: Timeline, fact: Event, wasOpenEnded: boolean): void {
+  const date = happenedOn(fact);
+  // A short burst does not end a medicine that was being taken anyway.
+  if (wasOpenEnded && !fact.setEnd) return;
+  if (fact.courseDays !== undefined)
+    timeline.ends = { on: addDays(date, fact.courseDays), isStated: true };
+  else if (
+    !timeline.ends?.isStated ||
+    fact.longTerm ||
+    fact.confirmed ||
+    fact.action === 'changed'
+  ) {
+    const days = timeline.isLasting ? undefined : timeline.usualDays;
+    timeline.ends =
+      days === undefined
+        ? undefined
+        : { on: addDays(date, days), isStated: false };
+  }
+}
+
 /** Records that the medicine is being taken. */
 export function use(timeline: Timeline, fact: Event): void {
-  const date = happenedOn(fact);
-  const [stop] = timeline.sources;
-  const wasEnded = timeline.status !== 'current' && !timeline.isPresumed;
-  const isOnlyReported = fact.action === 'taking' && !fact.confirmed;
-  if (wasEnded && isOnlyReported && stop?.entryId === fact.entryId) return;
+  const [ending] = timeline.sources;
+  const wasCurrent = timeline.status === 'current';
+  const isOnlyReported =
+    (fact.action === 'taking' && !fact.confirmed) ||
+    (fact.action === 'changed' && !fact.dose);
+  const isAgainstRecord =
+    !wasCurrent &&
+    !timeline.isPresumed &&
+    isOnlyReported &&
+    ending !== undefined;
+  if (isAgainstRecord && ending.entryId === fact.entryId) return;
 
-  const contradicts =
-    wasEnded && isOnlyReported && timeline.status === 'stopped' && stop;
-  const conflict: Medicine['conflict'] = contradicts
-    ? {
-        reason: 'It was stopped, but a later entry shows it as taken.',
-        sources: [stop, fact],
-      }
-    : undefined;
+  const conflict: Medicine['conflict'] =
+    isAgainstRecord && timeline.status === 'stopped'
+      ? {
+          reason: 'It was stopped, but a later entry shows it as taken.',
+          sources: [ending, fact],
+        }
+      : undefined;
   // Lists are copied forward, so one list alone does not bring a stopped medicine back.
   if (
     conflict &&
@@ -195,66 +306,19 @@ export function use(timeline: Timeline, fact: Event): void {
     return;
   }
 
-  const isSeenAgain =
-    fact.action !== 'started' &&
-    timeline.lastUse &&
-    daysBetween(timeline.lastSeen, date) > USUAL_COURSE_DAYS &&
-    !timeline.lastUse.courseDays;
-  const isShort = fact.ingredients.some((id) => usualCourseOf(id) !== 'long');
-  const isListed = fact.list && !(isShort && fact.list === 'discharge');
-  if (timeline.status !== 'current') {
-    if (timeline.status !== 'held') {
-      if (
-        fact.action === 'started' ||
-        !timeline.history.length ||
-        !timeline.isPresumed
-      ) {
-        Object.assign(timeline, {
-          since:
-            fact.action === 'taking' &&
-            fact.statedDate &&
-            fact.statedDate < date
-              ? fact.statedDate
-              : date,
-          sources: [],
-        });
-        if (fact.action === 'started')
-          Object.assign(timeline, {
-            dose: undefined,
-            frequency: undefined,
-            route: undefined,
-            indication: undefined,
-            isLasting: false,
-          });
-      }
-    } else timeline.since = date;
-    Object.assign(timeline, {
-      status: 'current',
-      reason: undefined,
-      endsOn: undefined,
-      isPresumed: false,
-    });
-    timeline.lastUse = undefined;
+  const wasOpenEnded =
+    wasCurrent && !timeline.ends && timeline.lastUse?.entryId !== fact.entryId;
+  if (!wasCurrent) resume(timeline, fact);
+  timeline.isLasting ||=
+    timeline.usualDays === undefined || showsLastingUse(timeline, fact);
+  if (!fact.isClass || !timeline.ingredients.length) takeDosage(timeline, fact);
+  if (!wasCurrent && !timeline.sources.includes(fact)) {
+    timeline.sources.unshift(fact);
+    timeline.history.push(fact);
   }
-  timeline.isLasting ||= Boolean(
-    fact.longTerm ||
-    fact.confirmed ||
-    isListed ||
-    fact.action === 'changed' ||
-    (isSeenAgain && !isShort),
-  );
-  takeDosage(timeline, fact);
   if (conflict) timeline.conflict = conflict;
-
-  const keepsItsEnd =
-    timeline.endsOn &&
-    timeline.history.some(({ courseDays }) => courseDays) &&
-    !fact.longTerm &&
-    !fact.confirmed &&
-    fact.action !== 'started';
-  const days = fact.courseDays ?? usualDays(fact, timeline);
-  if (fact.courseDays !== undefined || !keepsItsEnd)
-    timeline.endsOn = days === undefined ? undefined : addDays(date, days);
-  timeline.lastSeen = date > timeline.lastSeen ? date : timeline.lastSeen;
+  setEnd(timeline, fact, wasOpenEnded);
+  if (happenedOn(fact) > timeline.lastSeen)
+    timeline.lastSeen = happenedOn(fact);
   timeline.lastUse = fact;
 }

@@ -1,6 +1,6 @@
 import { isNumber } from '../../text/index.ts';
 import { AUXILIARIES, NO_OBJECT } from '../data/medicine-cues.ts';
-import { wordsBetween } from '../reading.ts';
+
 import {
   substanceOf,
   type MedicineSentence,
@@ -30,11 +30,12 @@ const ENDS_USE = new Set([
   'avoid',
   'switch',
   'change',
+  'taper',
   'past',
 ]);
 /** These only ever stand before their medicine. */
 const NEVER_LOOKS_BACK = new Set(
-  'on new despite after following post previous prior past try give rx repeat use take up down back order'.split(
+  'on new despite after following post previous prior past try give rx repeat use take order sent needs used'.split(
     ' ',
   ),
 );
@@ -67,7 +68,14 @@ function takesAsObject(
     verb.first === 0 ||
     CLAUSE_BREAKS.has(sentence.tokens[verb.first - 1]!.word);
   if (gap[0] === ':' || (gap[0] === '-' && opensClause)) gap.shift();
-  if (gap.length === 0) return true;
+  if (verb.role === 'step') return false;
+  if (
+    gap.length === 0 ||
+    (verb.role === 'switch' &&
+      gap.length === 1 &&
+      ['by', 'onto'].includes(gap[0]!))
+  )
+    return true;
   if (ENDS_USE.has(verb.role) || isSingleWord(sentence, verb, NEVER_LOOKS_BACK))
     return false;
   return (
@@ -123,8 +131,7 @@ export function verbsBefore(sentence: MedicineSentence): (Verb | undefined)[] {
       if (
         outer &&
         own.role === 'take' &&
-        own.first - outer.next <= 1 &&
-        takesAsObject(sentence, outer, mention)
+        substanceOf(sentence, outer.next, own.first).length === 0
       )
         own = outer;
       found.push(own);
@@ -148,23 +155,34 @@ export function looksBack(
   from: number,
 ): boolean {
   const { tokens, isFiller } = sentence;
-  const phrase = wordsBetween(tokens, verb.first, verb.next);
+
   const after = tokens[verb.next];
   const isPronoun = after?.word === 'it' || after?.word === 'them';
   if (isSingleWord(sentence, verb, NEVER_LOOKS_BACK) && !isPronoun)
     return false;
+  if (verb.role === 'step') {
+    const followsDose = hasDose(sentence, tokens[from]!.start, verb.start);
+    const isArrow = verb.next - verb.first === 1;
+    if (!isNumber(after) || followsDose !== isArrow) return false;
+  }
   const rest = substanceOf(sentence, verb.next, tokens.length)[0];
   const hasObject =
     after &&
     !NO_OBJECT.has(after.word) &&
+    !after.word.endsWith('ly') &&
     !isNumber(after) &&
     !(isFiller[verb.next] && (!rest || NO_OBJECT.has(rest)));
-  if (hasObject && phrase.at(-1) !== 'to') return false;
+  if (hasObject) return false;
   const before = substanceOf(sentence, from, verb.first);
   const subject = before.slice(
     before.findLastIndex((word) => CLAUSE_BREAKS.has(word)) + 1,
   );
-  return isPronoun || subject.every((word) => AUXILIARIES.has(word));
+  // In a table the verb has a cell to itself.
+  return (
+    isPronoun ||
+    sentence.kind === 'row' ||
+    subject.every((word) => AUXILIARIES.has(word) || word.endsWith('ly'))
+  );
 }
 
 /** For each medicine, the verbs after it that look back to it, directly or through a list. */

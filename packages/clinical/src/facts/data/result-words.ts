@@ -1,0 +1,33 @@
+import { wordSet } from '../../text/index.ts';
+
+const WEEKDAYS = 'monday tuesday wednesday thursday friday saturday sunday';
+
+/** May stand between a test's name and its value. */
+export const LINKS = wordSet(`
+  : ; = - + ( ) , is was were are of at now today then still again only just about around approx approximately over under
+  level levels value reading result count rate score concentration trough
+  measured recorded came come comes back has had have been remains remained stable steady unchanged returned resulted reported reads read found noted phoned rang through called flagged confirmed
+  improved risen rose rising fallen fell falling dropped dropping climbed climbing increased decreased jumped shot spiked crept drifted trended trending plummeted crashed gone went hit reached up down to from
+  high low raised elevated normal reduced critical critically very slightly mildly markedly severely dangerously extremely profoundly borderline peaked as
+  this todays morning mornings afternoon evening am pm overnight on in room air ra repeat repeated recheck sample bloods labs lab gas meter monitor urgent stat
+  serum plasma fasting random corrected adjusted total average mean home clinic sitting standing lying here arrival admission discharge triage rest resting manually
+  the a last previous previously baseline showed shows with week wk month yesterday drawn done taken checked sent
+  doubled tripled halved h hour hours post pre dose ${WEEKDAYS}
+`);
+
+/** May stand between one value of a test and the next. */
+export const FOLLOW_ONS = wordSet(`
+  ( ) , ; - > → = was is from to now then and previously prev previous last baseline up down repeat repeated on recheck rechecked year time vs compared with in there
+  today improved worse risen rising rose fallen falling fell dropped dropping increased decreased a of at arrival admission yesterday this morning his her usual but has ${WEEKDAYS}
+`);
+
+/** The value after one of these replaces the value before. */
+export const ONWARDS = wordSet('to now > →');
+
+export const EARLIER = wordSet(
+  'from previous previously prev baseline last prior vs compared usual usually',
+);
+
+export const AIMS = wordSet(
+  'target aim aiming goal keep maintain threshold if unless until when',
+);

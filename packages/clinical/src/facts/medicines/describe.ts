@@ -1,0 +1,125 @@
+import {
+  drugIdsOf,
+  usualCourseOf,
+  type DrugMention,
+} from '../../drugs/index.ts';
+import type { Span } from '../../text/index.ts';
+import { bounds, statedDateOf, type Reading } from '../reading.ts';
+import type { Dosage, MedicineAction, MedicineFact } from '../types.ts';
+import { IN_USE } from './action.ts';
+import type { MedicineSentence, Verb } from './clause.ts';
+import {
+  dosageOf,
+  hasSetEnd,
+  indicationIn,
+  isOpenEnded,
+  isSingleDose,
+  lengthOf,
+  reasonIn,
+  type Stretch,
+} from './particulars.ts';
+
+/** What a sentence says of one medicine, before its particulars are read. */
+export type Said = {
+  mention: DrugMention;
+  stretch: Stretch;
+  action: MedicineAction;
+  verb?: Verb;
+};
+
+const HAS_REASON = new Set<MedicineAction>([
+  'stopped',
+  'held',
+  'changed',
+  'avoided',
+  'not-taking',
+]);
+const BEDSIDE_ROUTES = new Set([
+  'intravenous',
+  'nebulised',
+  'into the joint',
+  'intrathecal',
+]);
+const FOR_A_TIME =
+  /\b(?:for now|while|whilst|until|pending|temporar)|\bfor \d+ ?[hdw/]/i;
+const SO_FAR = /^(?:been|on|taking|using|takes|uses)\b/i;
+
+/** The particulars can overrule the verb: "give 500 mg stat" is one dose, and "stop while unwell" a pause. */
+function refine(
+  reading: Reading,
+  sentence: MedicineSentence,
+  { mention, stretch, action, verb }: Said,
+  { frequency, route }: Dosage,
+): MedicineAction {
+  const { text } = reading;
+  const isOnce =
+    isSingleDose(text, stretch) ||
+    BEDSIDE_ROUTES.has(route ?? '') ||
+    drugIdsOf(mention).every((id) => usualCourseOf(id) === 'once');
+  if (action === 'stopped')
+    return FOR_A_TIME.test(text.slice(stretch.tail.start, stretch.tail.end))
+      ? 'held'
+      : action;
+  if (action === 'held' && isOnce) return 'avoided';
+  if (IN_USE.has(action) && isOnce && !frequency && verb?.role !== 'confirm')
+    return 'given';
+  const isCourse =
+    !isOnce &&
+    (frequency !== undefined ||
+      lengthOf(reading, sentence, stretch) !== undefined);
+  return action === 'given' &&
+    isCourse &&
+    !reading.assertionOf(mention).historical
+    ? 'started'
+    : action;
+}
+
+function courseOf(
+  reading: Reading,
+  sentence: MedicineSentence,
+  { stretch, verb }: Said,
+  action: MedicineAction,
+) {
+  if (action === 'held')
+    return { courseDays: lengthOf(reading, sentence, stretch, true) };
+  const isWeanedOff =
+    verb?.role === 'taper' &&
+    !/\bto \d/.test(reading.text.slice(stretch.tail.start, stretch.tail.end));
+  const setEnd = isWeanedOff || hasSetEnd(reading.text, stretch);
+  // "On it for 3 years" gives the time so far, and "double it for a week" that of the change.
+  const isOtherTime =
+    action === 'changed' ||
+    (verb !== undefined &&
+      SO_FAR.test(reading.text.slice(verb.start, verb.end)));
+  if (!IN_USE.has(action) || (isOtherTime && !setEnd)) return {};
+  const courseDays = lengthOf(reading, sentence, stretch);
+  return courseDays === undefined ? {} : { courseDays, setEnd };
+}
+
+export function describe(
+  reading: Reading,
+  sentence: MedicineSentence,
+  said: Said,
+): MedicineFact {
+  const { text } = reading;
+  const { mention, stretch, verb } = said;
+  const dosage = dosageOf(sentence, stretch, said.action);
+  const action = refine(reading, sentence, said, dosage);
+  const dated: Span = verb && verb.start > mention.start ? verb : mention;
+  return {
+    kind: 'medicine',
+    ...bounds(mention),
+    sentence: bounds(sentence),
+    statedDate: statedDateOf(sentence, dated),
+    name: mention.name.toLowerCase(),
+    ingredients: mention.ingredients,
+    classes: mention.classes,
+    isClass: mention.isClass,
+    action,
+    ...dosage,
+    ...courseOf(reading, sentence, said, action),
+    reason: HAS_REASON.has(action) ? reasonIn(text, stretch) : undefined,
+    indication: IN_USE.has(action) ? indicationIn(text, stretch) : undefined,
+    longTerm: isOpenEnded(text, stretch) || undefined,
+  };
+}

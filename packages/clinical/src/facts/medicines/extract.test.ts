@@ -1,0 +1,149 @@
+import { describe, expect, it } from 'vitest';
+import { extractFacts } from '../index.ts';
+
+const medicinesIn = (text) =>
+  extractFacts(text, { date: '2026-05-01' }).filter(
+    ({ kind }) => kind === 'medicine',
+  );
+
+/** The last word on each medicine, as "name action". */
+const actionsIn = (text) =>
+  [
+    ...new Map(
+      medicinesIn(text).map(({ name, action }) => [name, `${name} ${action}`]),
+    ).values(),
+  ].join(', ');
+
+const CASES = `
+Start ramipril 2.5 mg od. | ramipril started
+Will start him on lisinopril 10 mg daily. | lisinopril started
+I have taken the liberty of commencing bisoprolol. | bisoprolol started
+We've put her on sertraline. | sertraline started
+Please could you prescribe omeprazole 20 mg daily. | omeprazole started
+I would be grateful if you could start atorvastatin 40 mg. | atorvastatin started
+Plan: amoxicillin, fluids, rest. | amoxicillin started
+Dabigatran was commenced during the admission. | dabigatran started
+Counselled re bleeding, start apixaban 5mg bd. | apixaban started
+Anticoagulation with rivaroxaban was initiated. | rivaroxaban started
+Therapy with methotrexate and folic acid was started. | methotrexate started, folic acid started
+Agreed to start metformin. | metformin started
+Keen to try citalopram, so 20 mg issued. | citalopram started
+Atenolol 50 for HTN. | atenolol taking
+DH ramipril, aspirin and simvastatin. | ramipril taking, aspirin taking, simvastatin taking
+Her medications include digoxin, furosemide and warfarin. | digoxin taking, furosemide taking, warfarin taking
+Her current medication is levothyroxine. | levothyroxine taking
+Diabetes is well controlled on metformin. | metformin taking
+Do not stop clopidogrel. | clopidogrel taking
+No need to stop warfarin. | warfarin taking
+No side effects from sertraline. | sertraline taking
+No problems with amlodipine. | amlodipine taking
+No bleeding on apixaban. | apixaban taking
+Not taking her metformin regularly. | metformin taking
+Stopped smoking on varenicline. | varenicline taking
+The bleeding stopped with tranexamic acid. | tranexamic acid mentioned
+Declined to increase ramipril. | ramipril taking
+Increase ramipril from 5 mg to 10 mg. | ramipril changed
+Gabapentin dose was reduced to 300 mg tds. | gabapentin changed
+Furosemide ↑ 80 mg | furosemide changed
+Sertraline 50 mg -> 100 mg | sertraline changed
+On ramipril 5 mg. Increase to 10 mg. | ramipril changed
+Stop aspirin, clopidogrel and omeprazole. | aspirin stopped, clopidogrel stopped, omeprazole stopped
+Aspirin and clopidogrel were both discontinued. | aspirin stopped, clopidogrel stopped
+Stop ramipril, losartan 50 mg od. | ramipril stopped, losartan taking
+Stop ramipril and continue amlodipine. | ramipril stopped, amlodipine taking
+Ramipril stopped and losartan started. | ramipril stopped, losartan started
+On amlodipine, ramipril stopped. | amlodipine taking, ramipril stopped
+Cough since starting ramipril. Advised to stop it. | ramipril stopped
+Ankle swelling on amlodipine so this has been stopped. | amlodipine stopped
+She stopped taking citalopram in March. | citalopram stopped
+He is no longer on warfarin. | warfarin stopped
+D/C lisinopril. | lisinopril stopped
+Metformin was stopped on admission and should not be restarted. | metformin stopped
+Metformin had to be discontinued. | metformin stopped
+I have asked her to come off the amitriptyline. | amitriptyline stopped
+I took him off the hydrochlorothiazide. | hydrochlorothiazide stopped
+Alendronate 70 mg weekly - STOPPED (five years completed) | alendronate stopped
+Ibuprofen must be stopped. | ibuprofen stopped
+Stopped Salbutamol (ventolin). | salbutamol stopped
+Never started the statin. | statin not-taking
+He has not been taking his tamsulosin. | tamsulosin not-taking
+Consider stopping aspirin. | aspirin mentioned
+Stop metformin if vomiting. | metformin mentioned
+Cough on ramipril. It has now stopped by itself. | ramipril taking
+On warfarin. The nosebleed has stopped. | warfarin taking
+Withhold metformin for 48 hours. | metformin held
+Stop simvastatin while on clarithromycin. | simvastatin held, clarithromycin taking
+Methotrexate is on hold. | methotrexate held
+Ramipril remains on hold. | ramipril held
+Continue to hold furosemide. | furosemide held
+Apixaban resumed. | apixaban restarted
+Switch warfarin to apixaban. | warfarin stopped, apixaban started
+Changed from citalopram to sertraline 50 mg. | citalopram stopped, sertraline started
+Simvastatin was replaced with atorvastatin. | simvastatin stopped, atorvastatin started
+Switched to edoxaban from warfarin. | edoxaban started, warfarin stopped
+Losartan 50 mg instead of ramipril. | losartan started, ramipril stopped
+Omeprazole → lansoprazole | omeprazole stopped, lansoprazole started
+We substituted candesartan for lisinopril. | candesartan started, lisinopril stopped
+Swap the ramipril for candesartan. | ramipril stopped, candesartan started
+Could switch warfarin to apixaban. | warfarin mentioned, apixaban considered
+Completed a course of doxycycline. | doxycycline completed
+Finish the course of doxycycline. | doxycycline taking
+Ceftriaxone 1 g IM stat. | ceftriaxone given
+Was given morphine in the ambulance. | morphine given
+Was on lithium in 2009. | lithium past
+Previously tried gabapentin and amitriptyline. | gabapentin past, amitriptyline past
+If no better, start amoxicillin. | amoxicillin planned
+May need insulin. | insulin considered
+Consider adding gliclazide. | gliclazide considered
+Statin offered but declined. | statin avoided
+Sertraline discussed, not prescribed. | sertraline avoided
+Avoid naproxen and all other NSAIDs. | naproxen avoided, nsaid avoided
+Codeine and tramadol NOT to be prescribed. | codeine avoided, tramadol avoided
+She can't have ibuprofen. | ibuprofen avoided
+Do not take aspirin. | aspirin avoided
+Her husband takes warfarin. | warfarin other-person
+Allergic to penicillin, so start doxycycline. | penicillin allergy, doxycycline started
+Treat the rash with flucloxacillin. | flucloxacillin started
+Medications stopped:\\n- Aspirin 75 mg\\n\\nNew medications:\\n- Apixaban 5 mg bd | aspirin stopped, apixaban started
+Medication\\n| Drug | Dose | Status |\\n|---|---|---|\\n| Digoxin | 125 mcg | Stopped |\\n| Ramipril | 5 mg | Continue | | digoxin stopped, ramipril taking`;
+
+describe('what a mention says of a medicine', () => {
+  const cases = CASES.trim()
+    .split('\n')
+    .map((line) => {
+      const at = line.lastIndexOf(' | ');
+      return [line.slice(0, at).replaceAll('\\n', '\n'), line.slice(at + 3)];
+    });
+  it.each(cases)('%j', (text, expected) =>
+    expect(actionsIn(text).replace(/^anticoagulation \w+, /, '')).toBe(
+      expected,
+    ),
+  );
+});
+
+describe('particulars', () => {
+  it.each([
+    [
+      'Start amoxicillin 500mg tds 7/7',
+      { dose: '500 mg', frequency: 'three times daily', courseDays: 7 },
+    ],
+    ['Given 1 g of paracetamol IV', { dose: '1 g', route: 'intravenous' }],
+    ['Increase ramipril from 5 mg to 10 mg', { dose: '10 mg' }],
+    ['Metoprolol 47,5 mg 1-0-1', { dose: '47,5 mg', frequency: 'twice daily' }],
+    [
+      'Start naproxen 500 mg b.i.d. for gout',
+      { frequency: 'twice daily', indication: 'gout' },
+    ],
+    ['Stopped amlodipine due to ankle swelling.', { reason: 'ankle swelling' }],
+    [
+      'Clopidogrel 75 mg for 12 months then stop.',
+      { courseDays: 360, setEnd: true },
+    ],
+    ['Start ramipril 2.5 mg od, BP check 2/52', { dose: '2.5 mg' }],
+    ['Metformin was started in March 2019.', { statedDate: '2019-03' }],
+  ])('%j', (text, expected) => {
+    const [fact] = medicinesIn(text);
+    expect(fact).toMatchObject(expected);
+    expect(fact.courseDays).toBe(expected.courseDays);
+  });
+});

@@ -1,0 +1,175 @@
+import { overlaps } from '../../text/index.ts';
+import { statedDateOf, wordsBetween, type Reading } from '../reading.ts';
+import type { AllergyFact, MedicineAction, MedicineFact } from '../types.ts';
+import { actionOf, moodOf } from './action.ts';
+import type { MedicineSentence, Mention, Verb } from './clause.ts';
+import { describe } from './describe.ts';
+import { listOf } from './lists.ts';
+import { dosageOf, lengthOf, type Stretch } from './particulars.ts';
+import { readSwitches } from './switches.ts';
+import { verbsAfter, verbsBefore } from './verbs.ts';
+
+type Decision = { verb: Verb; action: MedicineAction };
+
+const WEAK_VERBS = new Set(['take', 'past', 'consider', 'give']);
+const WEAK_ACTIONS = new Set<MedicineAction>([
+  'past',
+  'considered',
+  'mentioned',
+]);
+const PAST_TENSE = new Set(['was', 'were', 'had', 'used']);
+const OWN = new Set(['her', 'his', 'my']);
+
+function stretchOf(sentence: MedicineSentence, index: number): Stretch {
+  const { mentions, tokens, isFiller } = sentence;
+  const [previous, mention, following] = [
+    mentions[index - 1],
+    mentions[index]!,
+    mentions[index + 1],
+  ];
+  function leadStart({ first }: Mention, floor: number) {
+    let at = first;
+    while (at > floor && isFiller[at - 1]) at--;
+    // Details that run straight on from the medicine before are that medicine's.
+    return tokens[at === floor && floor > 0 ? first : at]!.start;
+  }
+  const stop =
+    following &&
+    tokens
+      .slice(mention.next, following.first)
+      .find(({ word }) => word === ';');
+  const end =
+    stop && sentence.kind !== 'row'
+      ? stop.start
+      : following
+        ? leadStart(following, mention.next)
+        : sentence.end;
+  return {
+    lead: {
+      start: leadStart(mention, previous?.next ?? 0),
+      end: mention.start,
+    },
+    tail: { start: mention.end, end },
+  };
+}
+
+/** The verb that has the last word: "started in May, stopped in June" is a stop, but "start 5 mg, increase to 10 mg" a start. */
+function decide(
+  sentence: MedicineSentence,
+  mention: Mention,
+  before: Verb | undefined,
+  after: Verb[],
+): Decision | undefined {
+  let decided = before && {
+    verb: before,
+    ...actionOf(sentence, before, { first: before.first, next: mention.next }),
+  };
+  for (const verb of after) {
+    const next = { verb, ...actionOf(sentence, verb) };
+    const isStrong =
+      !WEAK_VERBS.has(verb.role) ||
+      (decided && WEAK_ACTIONS.has(decided.action) && verb.role !== 'past');
+    const isTitration =
+      decided?.action === 'started' &&
+      next.action === 'changed' &&
+      verb.role !== 'taper' &&
+      !sentence.dates.length;
+    const isRefusal =
+      next.action === 'not-taking' ||
+      (next.action === 'avoided' && decided?.action === 'considered');
+    const staysStopped =
+      decided?.action === 'stopped' &&
+      (next.action === 'avoided' || next.action === 'completed');
+    if (
+      !decided ||
+      isRefusal ||
+      (next.isPlain && isStrong && !isTitration && !staysStopped)
+    )
+      decided = next;
+  }
+  return decided;
+}
+
+/** With no verb, the heading or a dosage has to speak for the medicine. */
+function unspoken(
+  reading: Reading,
+  sentence: MedicineSentence,
+  mention: Mention,
+  stretch: Stretch,
+): MedicineAction {
+  const { negated, historical, hypothetical } = reading.assertionOf(mention);
+  const listed = listOf(sentence)?.action;
+  if (negated) return 'avoided';
+  if (listed && listed !== 'started') return listed;
+  const { dose, frequency } = dosageOf(sentence, stretch, 'taking');
+  const mood = moodOf(sentence, mention);
+  const isDiscussed =
+    sentence.verbs.findLast(({ next }) => next <= mention.first)?.role ===
+    'consider';
+  if (mood === 'tentative' || (isDiscussed && !dose)) return 'considered';
+  if (mood === 'conditional') return 'planned';
+  if (historical) return 'past';
+  if (hypothetical && !dose) return 'mentioned';
+  if (lengthOf(reading, sentence, stretch) !== undefined) return 'started';
+  return listed ?? (dose || frequency ? 'taking' : 'mentioned');
+}
+
+/** Whose medicine it is, and when, can overrule what is done with it. */
+function inContext(
+  reading: Reading,
+  sentence: MedicineSentence,
+  mention: Mention,
+  action: MedicineAction,
+  verb?: Verb,
+): MedicineAction {
+  const { otherPerson, historical } = reading.assertionOf(mention);
+  const before = wordsBetween(sentence.tokens, 0, mention.first);
+  // In "wife stopped his tablets" the relative acts for the patient.
+  if (otherPerson && !(verb && OWN.has(before.at(-1) ?? '')))
+    return 'other-person';
+  if (!historical || listOf(sentence)?.list || verb?.role === 'confirm')
+    return action;
+  const isPastUse =
+    action === 'taking' && before.some((word) => PAST_TENSE.has(word));
+  const isUndatedStart =
+    action === 'started' &&
+    !statedDateOf(sentence, mention) &&
+    before.some((word) => word === 'previously' || word === 'past');
+  return isPastUse || isUndatedStart ? 'past' : action;
+}
+
+export function readSentence(
+  reading: Reading,
+  sentence: MedicineSentence,
+  allergies: AllergyFact[],
+): MedicineFact[] {
+  const before = verbsBefore(sentence);
+  const after = verbsAfter(sentence, before);
+  const switches = readSwitches(sentence, before);
+  return sentence.mentions.map((mention, i) => {
+    const stretch = stretchOf(sentence, i);
+    const decided = decide(sentence, mention, before[i], after[i]!);
+    const verb = decided?.verb;
+    const said =
+      switches[i]?.action ??
+      decided?.action ??
+      unspoken(reading, sentence, mention, stretch);
+    // "Rash on penicillin" and "hives after taking it" tell of the allergy, not of today's medicines.
+    const isOnlyCause =
+      !switches[i] &&
+      (!verb ||
+        ['past', 'give'].includes(verb.role) ||
+        sentence.tokens[verb.first]!.word === 'on');
+    const isAllergy =
+      isOnlyCause && allergies.some((allergy) => overlaps(allergy, mention));
+    const action = isAllergy
+      ? 'allergy'
+      : inContext(reading, sentence, mention, said, verb);
+    return {
+      ...describe(reading, sentence, { mention, stretch, action, verb }),
+      list: action === 'taking' ? listOf(sentence)?.list : undefined,
+      confirmed: (action === 'taking' && verb?.role === 'confirm') || undefined,
+      replaces: switches[i]?.replaces,
+    };
+  });
+}

@@ -1,0 +1,195 @@
+import { describe, expect, it } from 'vitest';
+import { extractFacts, reconcileMedicines } from '../index.ts';
+
+const TODAY = '2026-05-01';
+
+function medicinesAfter(entries) {
+  const facts = Object.entries(entries).flatMap(([date, text]) =>
+    extractFacts(text, { date }).map((fact) => ({
+      ...fact,
+      date,
+      entryId: date,
+      excerpt: text,
+    })),
+  );
+  return reconcileMedicines(facts, TODAY);
+}
+
+const statuses = (entries) =>
+  Object.fromEntries(
+    medicinesAfter(entries).map(({ name, status }) => [name, status]),
+  );
+
+const STARTED = { '2019-03-04': 'Start ramipril 5 mg od.' };
+const STOPPED = {
+  ...STARTED,
+  '2021-06-01': 'Stopped ramipril because of cough.',
+};
+
+describe('reconcileMedicines', () => {
+  it('keeps a long-unmentioned medicine, with the date it was last seen', () => {
+    expect(medicinesAfter(STARTED)).toMatchObject([
+      { status: 'current', dose: '5 mg', lastSeen: '2019-03-04' },
+    ]);
+  });
+
+  it('follows a change of dose and cites it', () => {
+    const [ramipril] = medicinesAfter({
+      ...STARTED,
+      '2020-01-01': 'Increase Tritace to 10 mg.',
+    });
+    expect(ramipril).toMatchObject({
+      dose: '10 mg',
+      frequency: 'once daily',
+      since: '2019-03-04',
+    });
+    expect(ramipril.sources[0].entryId).toBe('2020-01-01');
+  });
+
+  it('tells current, held, stopped and completed apart', () => {
+    expect(
+      statuses({
+        '2024-01-01':
+          'Start metformin 500 mg bd, ramipril 5 mg od and aspirin 75 mg od. Amoxicillin 500 mg tds for 5 days.',
+        '2026-04-20': 'Hold metformin. Stop aspirin.',
+      }),
+    ).toEqual({
+      Ramipril: 'current',
+      Metformin: 'held',
+      Aspirin: 'stopped',
+      Amoxicillin: 'completed',
+    });
+  });
+
+  it('keeps a course current until it ends, and resumes after a pause of fixed length', () => {
+    expect(
+      statuses({ '2026-04-29': 'Doxycycline 100 mg od for 7 days.' }),
+    ).toEqual({ Doxycycline: 'current' });
+    expect(
+      statuses({ ...STARTED, '2026-04-01': 'Hold ramipril for 3 days.' }),
+    ).toEqual({ Ramipril: 'current' });
+  });
+
+  it('lets a painkiller lapse unless the record shows lasting use', () => {
+    const sprain = { '2020-01-01': 'Sprain. Start naproxen 500 mg bd.' };
+    expect(statuses(sprain)).toEqual({ Naproxen: 'completed' });
+    expect(statuses({ ...sprain, '2020-09-01': 'Continue naproxen.' })).toEqual(
+      { Naproxen: 'current' },
+    );
+  });
+
+  it('does not end long-term steroids with a short burst', () => {
+    expect(
+      statuses({
+        '2020-01-01': 'Prednisolone 5 mg od long term.',
+        '2022-01-01': 'Prednisolone 30 mg od for 5 days.',
+      }),
+    ).toEqual({ Prednisolone: 'current' });
+  });
+
+  it('applies a class name to the member being taken', () => {
+    expect(
+      statuses({
+        '2020-01-01': 'Start atorvastatin 20 mg.',
+        '2021-01-01': 'Stop the statin.',
+      }),
+    ).toEqual({ Atorvastatin: 'stopped' });
+    expect(
+      statuses({
+        '2020-01-01': 'Start Fostair 2 puffs bd.',
+        '2021-01-01': 'Finished the steroids.',
+      }),
+    ).toEqual({ Fostair: 'current' });
+  });
+
+  it('is not revived by a letter that recounts the old prescription', () => {
+    expect(
+      medicinesAfter({
+        ...STOPPED,
+        '2025-01-01': 'Ramipril 5 mg was started on 4 Mar 2019.',
+      }),
+    ).toMatchObject([
+      { status: 'stopped', reason: 'cough', conflict: undefined },
+    ]);
+  });
+
+  it('shows a stopped medicine on a later list as a conflict, with both sources', () => {
+    const [ramipril] = medicinesAfter({
+      ...STOPPED,
+      '2025-01-01': 'Medications: ramipril 5 mg od',
+    });
+    expect(ramipril.status).toBe('stopped');
+    expect(ramipril.conflict.sources.map(({ entryId }) => entryId)).toEqual([
+      '2021-06-01',
+      '2025-01-01',
+    ]);
+  });
+
+  it('shows a superseded dose in a later entry as a conflict', () => {
+    const [ramipril] = medicinesAfter({
+      ...STARTED,
+      '2020-01-01': 'Increase ramipril to 10 mg.',
+      '2021-01-01': 'On ramipril 5 mg.',
+    });
+    expect(ramipril).toMatchObject({
+      dose: '10 mg',
+      conflict: { reason: expect.stringContaining('5 mg') },
+    });
+  });
+
+  it('presumes that a second statin replaced the first, and says that it is a presumption', () => {
+    const [, old] = medicinesAfter({
+      '2020-01-01': 'Start simvastatin 40 mg.',
+      '2021-01-01': 'Start atorvastatin 20 mg.',
+    });
+    expect(old).toMatchObject({
+      name: 'Simvastatin',
+      status: 'stopped',
+      conflict: { reason: expect.any(String) },
+    });
+  });
+
+  it('ends a tablet that a discharge list leaves out, but not eye drops', () => {
+    expect(
+      statuses({
+        '2020-01-01':
+          'Start amlodipine 5 mg od. Start latanoprost eye drops nocte.',
+        '2024-01-01':
+          'Discharge medications:\n- Aspirin 75 mg od\n- Bisoprolol 5 mg od\n- Ramipril 5 mg od',
+      }),
+    ).toMatchObject({
+      Amlodipine: 'stopped',
+      Latanoprost: 'current',
+      Aspirin: 'current',
+    });
+  });
+
+  it('takes a correction at its word', () => {
+    expect(
+      medicinesAfter({
+        ...STOPPED,
+        '2025-01-01': 'Currently taking ramipril 2.5 mg once daily.',
+      }),
+    ).toMatchObject([
+      { status: 'current', dose: '2.5 mg', conflict: undefined },
+    ]);
+    expect(
+      statuses({
+        '2020-01-01': 'Doxycycline 100 mg od for 7 days.',
+        '2025-01-01': 'Currently taking Doxycycline.',
+      }),
+    ).toEqual({ Doxycycline: 'current' });
+    expect(
+      statuses({
+        '2020-01-01': 'On insulin.',
+        '2025-01-01': 'Stopped Insulin.',
+      }),
+    ).toEqual({ Insulin: 'stopped' });
+  });
+
+  it('lets no undated document change a status', () => {
+    expect(statuses({ ...STARTED, '': 'Stop ramipril.' })).toEqual({
+      Ramipril: 'current',
+    });
+  });
+});

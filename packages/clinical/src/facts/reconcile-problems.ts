@@ -1,0 +1,189 @@
+import { conceptOf, isA } from '../vocabulary/index.ts';
+import { daysBetween } from './reading.ts';
+import type {
+  Dated,
+  DatedFact,
+  Problem,
+  ProblemFact,
+  ProblemStatus,
+} from './types.ts';
+
+type Event = Dated<ProblemFact>;
+
+const DAYS_ACTIVE = {
+  'long-term': Infinity,
+  'major-event': 90,
+  'self-limiting': 42,
+  unknown: 365,
+};
+const DAYS_PREGNANT = 280;
+const DAYS_SUSPECTED = 365;
+const STATUS_ORDER: ProblemStatus[] = [
+  'active',
+  'suspected',
+  'past',
+  'resolved',
+  'family',
+  'ruled-out',
+];
+
+/** Everyday care and the most general words do not belong on a problem list. */
+const TOO_GENERAL = new Set([
+  'surgery',
+  'infection',
+  'injury',
+  'complication',
+  'adverse drug reaction',
+  'wound',
+  'scar',
+  'implant',
+  'resection',
+]);
+const LISTED_CARE =
+  `pregnancy,surgery,transplant,cancer treatment,angioplasty,ablation,cardioversion,thrombectomy,dialysis,radioiodine,childbirth,termination of pregnancy,blood transfusion,implant,stoma,cpap,insulin pump,arteriovenous fistula`.split(
+    ',',
+  );
+const ENDS_PREGNANCY = [
+  'childbirth',
+  'miscarriage',
+  'termination of pregnancy',
+  'caesarean section',
+];
+
+const belongsOnList = (id: string) =>
+  !TOO_GENERAL.has(id) &&
+  (conceptOf(id)?.kind === 'condition' ||
+    LISTED_CARE.some((care) => isA(id, care)));
+
+/** Whether a fact overrules what was known. Doubt does not undo a diagnosis, and neither does "no angina" at a review. */
+function overrules(fact: Event, known: Problem, since: string): boolean {
+  const wasInDoubt =
+    known.status === 'suspected' || known.status === 'ruled-out';
+  const isSameEntry = known.sources[0]!.entryId === fact.entryId;
+  switch (fact.status) {
+    case known.status:
+      return false;
+    case 'ruled-out':
+      return known.status === 'suspected' || fact.firm === true;
+    case 'suspected':
+      return known.status === 'ruled-out' && !isSameEntry;
+    case 'past':
+      return wasInDoubt && !isSameEntry;
+    case 'active':
+      return (
+        known.status === 'suspected' ||
+        known.status === 'past' ||
+        (!isSameEntry && since >= known.since)
+      );
+    default:
+      return true;
+  }
+}
+
+/** "Diabetes resolved" speaks of the type 2 diabetes on the list, when that is the only kind there. */
+function keyFor(
+  problems: Map<string, Problem>,
+  { id, status, firm }: Event,
+): string {
+  if (status === 'family') return `family ${id}`;
+  if (status !== 'resolved' && !firm) return id;
+  const kinds = [...problems.values()].filter(
+    (problem) =>
+      problem.status === 'active' && problem.id !== id && isA(problem.id, id),
+  );
+  if (kinds.length !== 1 || !namesKindOf(kinds[0]!.id, id)) return id;
+  problems.delete(id);
+  return kinds[0]!.id;
+}
+
+/** "Type 2 diabetes" says all that "diabetes" does; "emphysema" does not stand in for "COPD". */
+const namesKindOf = (id: string, general: string) =>
+  isA(id, general) && id.includes(general.split(' ').at(-1)!);
+
+function record(problems: Map<string, Problem>, fact: Event): void {
+  const key = keyFor(problems, fact);
+  const known = problems.get(key);
+  const { status, side, date } = fact;
+  const since =
+    fact.statedDate && fact.statedDate < date ? fact.statedDate : date;
+  if (
+    known ? overrules(fact, known, since) : status !== 'ruled-out' || fact.firm
+  ) {
+    const id = known?.id ?? fact.id;
+    const began =
+      known?.status === 'past' &&
+      status === 'active' &&
+      conceptOf(id)?.course !== 'self-limiting'
+        ? known.since
+        : since;
+    problems.set(key, {
+      id,
+      name: conceptOf(id)!.name,
+      status,
+      side: side ?? known?.side,
+      since: began,
+      lastSeen: date,
+      sources: [fact],
+    });
+  } else if (known?.status === status) {
+    Object.assign(known, {
+      lastSeen: date,
+      since: since < known.since ? since : known.since,
+      side: known.side ?? side,
+    });
+    if (known.sources[0]!.entryId !== fact.entryId) known.sources[1] = fact;
+  }
+  const pregnancy = problems.get('pregnancy');
+  if (
+    pregnancy?.status === 'active' &&
+    since >= pregnancy.since &&
+    status !== 'family' &&
+    status !== 'ruled-out' &&
+    status !== 'suspected'
+  ) {
+    const isLater = pregnancy.sources.every(
+      ({ entryId }) => entryId !== fact.entryId,
+    );
+    if (isLater && ENDS_PREGNANCY.some((id) => isA(fact.id, id)))
+      pregnancy.status = 'past';
+  }
+}
+
+function asOf(problem: Problem, today: string): Problem | [] {
+  const age = daysBetween(problem.lastSeen, today);
+  if (problem.status === 'suspected' && age > DAYS_SUSPECTED) return [];
+  const limit = isA(problem.id, 'pregnancy')
+    ? DAYS_PREGNANT
+    : DAYS_ACTIVE[conceptOf(problem.id)!.course ?? 'unknown'];
+  return problem.status === 'active' && age > limit
+    ? { ...problem, status: 'past' }
+    : problem;
+}
+
+/** Each problem's state, active ones first. An illness that passes by itself lapses to `past`. */
+export function reconcileProblems(
+  facts: DatedFact[],
+  today = facts.at(-1)?.date ?? '',
+): Problem[] {
+  const problems = new Map<string, Problem>();
+  for (const fact of facts) {
+    if (fact.kind === 'problem' && fact.date !== '' && belongsOnList(fact.id))
+      record(problems, fact);
+  }
+  const all = [...problems.values()].flatMap((problem) => asOf(problem, today));
+  const isImplied = (problem: Problem) =>
+    all.some(
+      (other) =>
+        other.id !== problem.id &&
+        (other.status === problem.status ||
+          (other.status === 'active' && problem.status !== 'family')) &&
+        namesKindOf(other.id, problem.id),
+    );
+  return all
+    .filter((problem) => !isImplied(problem))
+    .sort(
+      (a, b) =>
+        STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status) ||
+        b.lastSeen.localeCompare(a.lastSeen),
+    );
+}

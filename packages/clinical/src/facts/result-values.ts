@@ -1,0 +1,114 @@
+import { spanOf, type Span } from '../text/index.ts';
+import { isA } from '../vocabulary/index.ts';
+import type { ReadSentence } from './reading.ts';
+import { inDigits, SPOKEN_NUMBER } from './spoken-numbers.ts';
+import type { ResultFact } from './types.ts';
+
+export type Value = Span &
+  Pick<ResultFact, 'value' | 'diastolic' | 'comparator' | 'unit' | 'display'>;
+
+const NUMBER = String.raw`\d{1,3}(?:,\d{3})+(?!\d)|\d+(?:\.\d+|,\d\d?(?!\d))?`;
+const AMOUNT = String.raw`[mµμunpfk]?(?:g|mol|eq|iu|u|l|osm)|mcg|micro(?:grams?|mol|g)|units?|cells|copies|mm|[km]|thou|mil`;
+const PER = String.raw`[dmµμunpc]?l|mcl|m?mol|k?g|min|hr?|24\s?h|mm3|mm³|m2|m²|1\.73\s?m[2²]?`;
+export const UNIT = [
+  String.raw`[x×*]?\s?10\s?(?:\\?[\^*e]\s?\d+\^?|[³⁶⁹¹²]+|9|12)\s?/\s?(?:${PER})`,
+  String.raw`(?:${AMOUNT})?(?:\s?/\s?(?:${PER}))+`,
+  String.raw`%|[°º]\s?[cf]?|deg(?:rees)?(?: [cf](?:elsius|ahrenheit)?)?|mm\s?hg|kpa|bpm|kg|kilos?|kilograms|lbs?|pounds|cm|mm|fl|pg|ms|sec(?:onds)?|[cfsmgl]`,
+].join('|');
+const VALUE = new RegExp(
+  String.raw`(?:\\?(?<comparator>(?:<|(?<![-=])>)=?|[≤≥]|less than|(?:greater|more) than)\s*)?(?<![\w.^/])(?<minus>(?<=\s)[-−](?=\d))?(?<first>${NUMBER}|${SPOKEN_NUMBER})(?:(?:\s?/\s?| over )(?<lower>\d{1,3}|${SPOKEN_NUMBER})(?![\d/]))?(?:\s{0,2}(?<written>${UNIT})(?![a-z\d]))?`,
+  'giu',
+);
+const COMPARATORS: Record<string, ResultFact['comparator']> = {
+  '<': '<',
+  '>': '>',
+  '<=': '≤',
+  '>=': '≥',
+  '≤': '≤',
+  '≥': '≥',
+  l: '<',
+  g: '>',
+  m: '>',
+};
+const NOT_A_RESULT_AFTER =
+  /^(?: ?(?:to|or|-) ?\d+)?[\s-]?(?:(?:od|bd|daily|nocte|mane|h|hours?|hrs?|days?|weeks?|wks?|months?|years?|yrs?|monthly|weekly|times|mg|mcg|units?|tablets?|st|nd|rd|th|am|pm)\b|[:/]\d)/i;
+
+const LOOK_AROUND = 24;
+/** "In the 170s" is not in seconds. */
+const DECADE_BEFORE = /\bthe (?:low |mid |high )?$/i;
+
+/** The normal range in "Sodium (135-145): 115". */
+const isInBracketedRange = (before: string, rest: string) =>
+  /^\s*\([^()]*$/.test(before) &&
+  /^(?:[\d.]+ ?[-–] ?)?[\d.]+[^()\d]*\)[\s:=]*\d/.test(rest);
+
+const toNumber = (written: string) =>
+  Number(written.replace(/,(?=\d{3})/g, '').replace(',', '.'));
+
+export function valuesIn(
+  text: string,
+  sentence: ReadSentence,
+  range: Span,
+  id: string,
+): Value[] {
+  const isPressure = isA(id, 'blood pressure');
+  return Array.from(text.slice(range.start, range.end).matchAll(VALUE)).flatMap(
+    (match) => {
+      const { comparator: sign, minus, first, lower, written } = match.groups!;
+      const [number, second] = [first, lower].map((figure) =>
+        figure && /^\D/.test(figure) ? inDigits(figure) : figure,
+      );
+      const span = spanOf(match, range.start);
+      const before = text.slice(
+        Math.max(range.start, span.start - LOOK_AROUND),
+        span.start,
+      );
+      const unit =
+        written === 's' && DECADE_BEFORE.test(before) ? undefined : written;
+      if (
+        isInBracketedRange(
+          before,
+          text.slice(span.start, span.start + LOOK_AROUND),
+        )
+      )
+        return [];
+      const isDate =
+        !unit &&
+        sentence.dates.some(
+          (date) =>
+            date.start < span.end &&
+            span.start < date.end &&
+            (date.date.length > 4 || span.start - range.start > 1),
+        );
+      const isInterval =
+        !isPressure && (second === '52' || second === '12' || second === '7');
+      if (
+        isDate ||
+        isInterval ||
+        (!unit &&
+          NOT_A_RESULT_AFTER.test(text.slice(span.end, span.end + LOOK_AROUND)))
+      )
+        return [];
+      if (id === 'blood pressure' && (!second || Number(second) < 15))
+        return [];
+      const comparator = sign
+        ? (COMPARATORS[sign] ?? COMPARATORS[sign[0]!.toLowerCase()])
+        : undefined;
+      const cleanUnit = unit?.replaceAll('\\', '').replace(/\s+/g, ' ');
+      const figure = `${comparator ?? ''}${minus ? '-' : ''}${number}${second ? `/${second}` : ''}`;
+      const display = cleanUnit
+        ? `${figure}${cleanUnit === '%' ? '' : ' '}${cleanUnit}`
+        : figure;
+      return {
+        ...span,
+        value: toNumber(number!) * (minus ? -1 : 1),
+        diastolic: isPressure && second ? Number(second) : undefined,
+        comparator,
+        unit: cleanUnit,
+        display,
+      };
+    },
+  );
+}
+
+export type Placed = Value & { earlier: boolean; statedDate?: string };
