@@ -31,16 +31,17 @@ thyroid storm, thyrotoxic crisis
 cauda equina syndrome, CES
 upper gastrointestinal bleeding, ugib, upper gi bleed
 # test
-glucose, sugar #, sugars #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads #
-magnesium, mag #
+glucose, sugar of #, sugar was #, sugar reading #, sugar level #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads #
+magnesium, mag #, mg2 #
+calcium, ca2 #
 troponin, trop t, trop i
-lithium level, Li #, li level
-digoxin level, dig level
+lithium level, Li #, li level, lithium concentration, lithium came back, lithium has come back
+digoxin level, dig level, digoxin #, digoxin concentration, digoxin came back, digoxin has come back
 vancomycin level, vanc trough, vanc level, vancomycin trough
 paracetamol level, apap level
 heart rate, tachy at #, tachy to #, tachycardic at #, tachycardic to #, brady to #, bradycardic at #, bradycardic to #
 respiratory rate, breathing at #, tachypnoeic at #, tachypnoeic to #
-oxygen saturation, satting #, saturating #, saturating at #, desaturated to #, desaturating to #, desat to #, desats to #, O2 #
+oxygen saturation, satting #, saturating #, saturating at #, desaturated to #, desaturating to #, desat to #, desats to #
 temperature, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, spiked to #, spiking to #
 fever, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #
 `;
