@@ -5,25 +5,17 @@ import { checkResults } from './results/check-results.ts';
 import { readSigns } from './signs/index.ts';
 import type { SafetyContext, SafetyFinding } from './types.ts';
 
-type Check = (text: string, context: SafetyContext) => SafetyFinding[];
-
-const checkSigns: Check = (text, context) => {
-  const signs = readSigns(text, context);
-  return [
-    ...checkRedFlags(signs),
-    ...checkResults(signs),
-    ...checkAllergies(signs),
-    ...checkCombinations(signs),
-  ];
-};
-
-const CHECKS: Check[] = [checkSigns];
+const CHECKS = [checkRedFlags, checkResults, checkAllergies, checkCombinations];
 
 const LEVEL_ORDER = { urgent: 0, caution: 1, info: 2 };
 
 /** Everything in a text that a person should look at, most pressing first. */
-export function checkText(text: string, context: SafetyContext) {
-  return CHECKS.flatMap((check) => check(text, context)).sort(
+export function checkText(
+  text: string,
+  context: SafetyContext,
+): SafetyFinding[] {
+  const signs = readSigns(text, context);
+  return CHECKS.flatMap((check) => check(signs)).sort(
     (a, b) => LEVEL_ORDER[a.level] - LEVEL_ORDER[b.level],
   );
 }

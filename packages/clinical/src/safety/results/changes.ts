@@ -35,7 +35,6 @@ const lastRecorded = (
     (fact): fact is Dated<ResultFact> =>
       fact.kind === 'result' &&
       !fact.earlier &&
-      !fact.restated &&
       testOf(fact.id) === test &&
       fact.date < today &&
       Date.parse(today) - Date.parse(fact.date) <= YEAR_MS,

@@ -69,7 +69,6 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
     (fact) =>
       fact.kind === 'problem' &&
       fact.status !== 'family' &&
-      !fact.restated &&
       conditions.some((id) => isA(fact.id, id)) &&
       HAD.has(fact.status) &&
       isWithin(fact.statedDate ?? fact.date, days),

@@ -31,6 +31,7 @@ export const matchAt = (terms: Term[], { start, end }: Span) =>
   whole(indexAt(terms, start - 1) + 1, indexAt(terms, end - 1) + 1);
 
 function inOrder(matches: Match[]): Match[] {
+  if (matches.length < 2) return matches;
   const distinct = new Map(matches.map((m) => [`${m.start} ${m.end}`, m]));
   return [...distinct.values()].sort((a, b) => a.start - b.start);
 }
@@ -61,7 +62,8 @@ export function createFinder(text: string, terms: Term[]) {
         .map((i) => whole(i, i + 1));
     }
     const { terms: wanted, compare } = choice;
-    return (places.get(wanted[0]!.stem) ?? [])
+    return places
+      .get(wanted[0]!.stem)!
       .filter((at) =>
         wanted.every((term, i) => {
           const here = terms[at + i];
@@ -74,8 +76,11 @@ export function createFinder(text: string, terms: Term[]) {
       .map((at) => whole(at, at + wanted.length));
   }
 
+  const mayMatch = (choice: Choice) =>
+    choice.kind !== 'words' || places.has(choice.terms[0]!.stem);
+
   const matchSlot = ({ choices }: Slot) =>
-    inOrder(choices.flatMap(matchChoice));
+    inOrder(choices.filter(mayMatch).flatMap(matchChoice));
 
   const follows = (before: Span, after: Span) =>
     terms[before.end - 1]!.phrase === terms[after.start]!.phrase &&

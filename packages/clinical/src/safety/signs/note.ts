@@ -1,6 +1,6 @@
 import { readContext, type Assertion } from '../../context/index.ts';
 import { extractFacts, type Fact } from '../../facts/index.ts';
-import { splitSentences, type Span } from '../../text/index.ts';
+import { splitSentences, within, type Span } from '../../text/index.ts';
 import type { SafetyContext } from '../types.ts';
 import { createFinder, matchAt } from './find-wordings.ts';
 import { NEGATIVES, type Match } from './proximity.ts';
@@ -27,7 +27,9 @@ export type Note = {
 };
 
 export function readNote(text: string, context: SafetyContext): Note {
-  const terms = termsOf(text, splitSentences(text));
+  const sentences = splitSentences(text);
+  const terms = termsOf(text, sentences);
+  const termsOfSentence = sentences.map((sentence) => matchAt(terms, sentence));
   const find = createFinder(text, terms);
   const assertionAt = readContext(text, { date: context.today });
   const spanOf = ({ start, end }: Span) => ({
@@ -60,8 +62,9 @@ export function readNote(text: string, context: SafetyContext): Note {
     facts: extractFacts(text, { date: context.today, fuzzy: true }),
     find,
     findBeside: (name, { start }) =>
-      find(name).filter(
-        (other) => terms[other.start]!.sentence === terms[start]!.sentence,
+      within(
+        find(name),
+        termsOfSentence[terms[start]!.sentence] ?? { start, end: start },
       ),
     sharesPhrase: (a, b) => terms[a.start]!.phrase === terms[b.start]!.phrase,
     assertionOf,

@@ -52,12 +52,16 @@ function isAnotherMeasure(note: Note, test: string, match: Match): boolean {
 
 function isCurrent(note: Note, fact: ResultFact, match: Match): boolean {
   const isAttached = (cue: Span) =>
-    note.sharesPhrase(cue, match) && distance(cue, match) <= LONGEST_QUALIFIER;
+    note.sharesPhrase(cue, match) &&
+    (cue.start < match.start || distance(cue, match) <= LONGEST_QUALIFIER);
   return (
     !isOld(fact, note.context.today) &&
     isAffirmed(note, match) &&
     !note.assertionOf(match).historical &&
-    !note.findBeside('told as past', match).some(isAttached)
+    (note
+      .findBeside('told as present', match)
+      .some((cue) => note.sharesPhrase(cue, match)) ||
+      !note.findBeside('told as past', match).some(isAttached))
   );
 }
 

@@ -1,25 +1,22 @@
 import { overlaps, type Span } from '../../text/index.ts';
 import { isA } from '../../vocabulary/index.ts';
+import { isAdvice, isOfRelative } from './not-meant.ts';
 import type { Note } from './note.ts';
 import { distance, type Match } from './proximity.ts';
 
 const BESIDE = 3;
 const NEARBY = 8;
 
-/** "Knows to go to hospital for X or Y", "X or Y means 999". */
-function isAdvice(note: Note, match: Span): boolean {
-  const cues = (name: string) => note.findBeside(name, match);
-  return (
-    cues('advice to come').some((cue) => cue.start <= match.start) ||
-    cues('list of advice').some((cue) => cue.end >= match.end) ||
-    cues('topic of advice').some((cue) => cue.start === match.end)
-  );
-}
-
 /** True of this patient at some time: not denied, not advice, not a relative's. */
 export function isAffirmed(note: Note, match: Match): boolean {
   const { negated, hypothetical, otherPerson } = note.assertionOf(match);
-  return !negated && !hypothetical && !otherPerson && !isAdvice(note, match);
+  return (
+    !negated &&
+    !hypothetical &&
+    !otherPerson &&
+    !isAdvice(note, match) &&
+    !isOfRelative(note, match)
+  );
 }
 
 /** "Admitted last month with chest pain" tells of something dealt with; "…, now breathless" does not. */

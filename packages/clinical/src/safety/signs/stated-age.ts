@@ -25,7 +25,7 @@ const TYPICAL_AGES = new Map([
 ]);
 
 const OPENING_TERMS = 3;
-const OPENING_SENTENCES = 2;
+const OPENING_SENTENCES = 5;
 const OLDEST = 115;
 const AFTER_AGE = /^(?:old|o|of|baby|infant|well)$/;
 const YEARS_OLD = /^(?:yo|yof|yom|m|f|male|female|man|woman)$/;
@@ -34,7 +34,7 @@ const PERSON =
 const RELATIVE =
   /^(?:son|daughter|grandson|granddaughter|brother|sister|mother|father|wife|husband|twins|children|kids)$/;
 const POSSESSION =
-  /\b(?:her|his|their|has an?|have an?|with an?|to an?|of an?|for an?|at|at the|since|from)\s+(?:age[d]?\s+(?:of\s+)?)?$/i;
+  /\b(?:her|his|their|has an?|have an?|with an?|to an?|of an?|for an?|at|at the|since|from)\s+(?:aged?\s+(?:of\s+)?)?$/i;
 const BROUGHT =
   /\b(?:brings?|brought|bringing|about|re)\s+(?:in\s+)?(?:her|his|their)\s+$/i;
 const LOOK_BACK = 30;
@@ -74,7 +74,7 @@ export function statedAge(text: string, terms: Term[]): number | undefined {
     );
   };
   for (const [i, { sentence }] of terms.entries()) {
-    if (sentence > OPENING_SENTENCES + 2) break;
+    if (sentence >= OPENING_SENTENCES) break;
     const age = ageAt(terms, i);
     if (age !== undefined && !isSomeoneElse(i)) return age;
   }

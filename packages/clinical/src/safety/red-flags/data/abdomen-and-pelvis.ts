@@ -87,6 +87,7 @@ Infected, blocked kidney [urgent]
   Fever with a stone or severe kidney infection can turn into sepsis quickly.
   when: flank pain + fever + (kidney stone, pregnant, repeated vomiting, low blood pressure, very fast pulse)
   when: flank pain + no urine
+  when: flank pain + pregnant + (vomiting, chills, urine infection)
 
 Urinary retention [urgent]
   A bladder that cannot empty needs a catheter now.

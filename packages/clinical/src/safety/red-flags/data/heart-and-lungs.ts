@@ -70,6 +70,7 @@ Acute limb ischaemia [urgent]
   named: acute limb ischaemia
   when: cold pale limb + no pulse in the limb
   when: cold pale limb + limb pain + sudden onset + (numb or weak limbs, known atrial fibrillation)
+  when: cold pale limb + (limb pain, severe pain, any pain) + started recently + (known atrial fibrillation, numb or weak limbs, sudden onset)
 
 Threatened limb [urgent]
   Pain at rest or dead tissue in a foot means that its blood supply is failing.
@@ -142,6 +143,7 @@ Anaphylaxis [urgent]
   when: allergen exposure + (hives, rash, swollen face or hands) + (wheeze, breathlessness, faintness)
   when: allergen exposure + (stridor, swollen tongue or throat, low blood pressure, collapse)
   when: hives + (wheeze, breathlessness) + (vomiting, faintness, swollen face or hands, sudden onset)
+  when: hives + wheeze + (allergen exposure, started recently)
 
 Swelling of the airway [urgent]
   Swelling of the tongue or throat can close the airway quickly.

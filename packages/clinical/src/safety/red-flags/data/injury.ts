@@ -37,7 +37,7 @@ Open or displaced fracture [urgent]
 
 Broken hip [urgent]
   An older person who cannot stand after a fall may have broken the hip.
-  when: injury + shortened rotated leg
+  when: shortened rotated leg
   when: injury + hip pain + cannot bear weight + age 60+
   when: injury + hip pain + deformed limb
 

@@ -10,6 +10,7 @@ Stroke or TIA [urgent]
   when: passing sudden limb weakness + without injury
   when: passing one-sided numbness + sudden onset + without ordinary headache
   when: passing limb weakness + passing speech disturbance
+  when: speech disturbance + (vertigo, unsteadiness, double vision) + without drunk
   unless: long-standing deficit
 
 New deficit after an earlier stroke [urgent]
@@ -25,6 +26,8 @@ Torn neck artery [urgent]
   Neck pain with a droopy eyelid or brainstem signs may be a dissection, which can cause a stroke.
   named: cervical artery dissection
   when: neck pain + (droopy eyelid, brainstem sign) + (headache, sudden onset, injury)
+  when: neck pain + droopy eyelid + (faintness, vertigo, speech disturbance, unequal pupils)
+  when: neck pain + speech disturbance + (faintness, vertigo)
 
 Bleeding in or around the brain [urgent]
   A sudden, severe headache is a bleed until shown otherwise.

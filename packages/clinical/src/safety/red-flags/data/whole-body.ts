@@ -54,6 +54,7 @@ Septic arthritis [urgent]
   named: septic arthritis
   when: (hot joint, swollen joint) + fever + (joint will not move, hot joint, artificial joint)
   when: hot joint + swollen joint + (joint will not move, artificial joint, injects drugs or immunosuppressed) + without (gout, injury)
+  when: artificial joint + fever + (joint will not move, infected wound)
 
 Diabetic foot emergency [urgent]
   Infection or a hot, swollen foot in diabetes can cost the limb.

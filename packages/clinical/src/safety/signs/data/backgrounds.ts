@@ -34,7 +34,7 @@ known atrial fibrillation | always | atrial fibrillation |
 known aneurysm | always | aortic aneurysm, marfan syndrome |
 heart valve or injecting | always | valve replacement, mechanical heart valve, injects drugs |
 injects drugs or immunosuppressed | always | injects drugs, immunosuppressed | immunosuppressant
-artificial joint | always | joint replacement |
+artificial joint | always | joint replacement, prosthesis by name |
 known asthma | always | asthma |
 known lung disease | always | copd, pulmonary fibrosis, bronchiectasis, cystic fibrosis, low oxygen target |
 known epilepsy | always | epilepsy |

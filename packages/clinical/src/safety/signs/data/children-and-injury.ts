@@ -6,8 +6,8 @@ abnormal cry: high-pitched/weak/moaning/continuous/shrill ~ cry/crying | inconso
 bulging fontanelle: bulging/tense/full/swollen ~ fontanelle/fontanel/soft-spot
 hard work breathing: grunting/head-bobbing/nasal-flaring/tracheal-tug/indrawing/see-saw | $severe/moderate/significant/sternal/intercostal/subcostal/suprasternal .. recession/recessions/retractions | ribs/chest/skin .. sucking-in/pulling-in/sucked-in | increased work-of-breathing | -mild/minimal/slight .. recession/retractions/work-of-breathing | sucking-in/pulling-in/drawing-in/tugging ~ neck/ribs/chest/throat | recession/retractions ~ tiring/grunting/marked | working hard ~ breathe/breathing
 pauses in breathing: apnoea/apnoeas/apnoeic/stopped-breathing/stops-breathing | pauses .. breathing | -sleep apnoea
-redcurrant stool: redcurrant/red-currant/currant-jelly/jelly-like/sausage-shaped
-drawing up legs: drawing/draws/pulling/pulls/drew .. legs/knees ~ up
+redcurrant stool: redcurrant/red-currant/currant-jelly/jelly-like/sausage-shaped | blood .. mucus ~ nappy/diaper/stool
+drawing up legs: drawing/draws/pulling/pulls/drew .. legs/knees ~ up | knees/legs up ~ crying/screaming/screams/cries
 projectile vomiting: projectile | olive mass/shaped/sized | forceful/forcefully/across-room/shoots/shooting ~ $vomit
 pale stools: pale/chalky/white/clay/acholic/putty ~ $stool
 first day of life: first-day-of-life/first-24-hours | 1-23 hours .. old/of-age/of-life
@@ -22,7 +22,7 @@ swollen joint: $swollen @ $joint
 joint will not move: $cannot .. move/bend/flex/straighten | $pain ~ any-movement/slightest-movement/passive-movement/minimal-movement/all-movement | <cannot bear weight>
 gout: gout/pseudogout/podagra
 inflamed skin: cellulitis/erythema/redness/wound/abscess/boil/red-area/erysipelas | $swollen/$pain @ perineum/perineal/scrotum
-rapid spread: rapidly/quickly/fast/hours/hourly ~ spreading/spread/advancing/expanding/extending/progressing
+rapid spread: rapidly/quickly/fast/hours/hourly ~ spreading/spread/advancing/expanding/extending/progressing | spreading/spread .. past/beyond .. mark/line/marked/margin ~ hour/hours
 gas or blisters in the skin: crepitus/bullae/crackling!/dusky/violaceous/dishwater/subcutaneous-gas/skin-necrosis | purple/haemorrhagic/black/blood-filled .. blisters/discolouration/patches | -knee/joint/patellofemoral/patellar/shoulder ~ crepitus | crackly/bubble-wrap | black .. patch/area ~~ $pain/$swollen
 peeling or blistering skin: nikolsky/nikolskys/epidermal-detachment/skin-detachment/target-lesions/targetoid | skin ~ peeling/sloughing/blistering/coming-off/shedding | blistering/blisters/bullous ~ rash/widespread/trunk | skin ~ coming-away/slips/sliding/lifting/detaching/in-sheets
 whole skin red: erythroderma/erythrodermic | sunburn-like/diffuse-macular rash/erythema
@@ -59,7 +59,7 @@ needle or sexual exposure: needlestick/needle-stick/sharps-injury/condom-broke/c
 heat exposure: heatwave/heat-wave/marathon/hot-car/in-sun/in-heat/hot-day/hot-weather
 jaw spasm: lockjaw/opisthotonus/risus-sardonicus
 wound opened: dehiscence/dehisced/evisceration/eviscerated | wound/incision .. burst/opened-up/split-open/gaping/come-apart/came-apart | bowel .. visible/protruding
-infected wound: pus/purulent/spreading/foul ~ wound/incision/scar/site
+infected wound: pus/purulent/spreading/foul ~ wound/incision/scar/site | wound/incision ~ leaking/discharging/draining/oozing ~ red/hot/pus
 neck swelling: $swollen/haematoma @ $neck | tight/tense/expanding @ $neck
 tetany: tetany/carpopedal/chvostek/chvosteks/trousseau/trousseaus/laryngospasm
 cloudy dialysis fluid: cloudy/turbid ~ dialysate/effluent/bag/bags/pd-fluid

@@ -9,7 +9,7 @@ pallor: pale/pallor/grey/gray/ashen/white-as-sheet | -pale stool/stools/conjunct
 sweating: sweating/sweaty/sweat/diaphoresis/diaphoretic/clammy/perspiring | -night sweats | drenched/dripping/cold-sweat/sweatiness | sweat pouring
 night sweats: night sweats/sweating | sweats/sweating .. night | drenching sweats | soaking/soaks/drenching/drenched/changing/change .. sheets/pyjamas/bedclothes/nightclothes
 fast pulse: tachycardia/tachycardic/tachy | racing/pounding/fast/rapid ~ heart/pulse/heartbeat
-low blood pressure: hypotension/hypotensive/shocked | low/unrecordable bp/blood-pressure | -postural/orthostatic hypotension
+low blood pressure: hypotension/hypotensive/shocked | low/unrecordable bp/blood-pressure | -postural/orthostatic hypotension | bp/blood-pressure .. dropping/falling/crashing
 fast breathing: tachypnoea/tachypnoeic/kussmaul/panting | fast/rapid/rapidly/quickly/deep/deeply/sighing ~ breathing/respirations | -deep breathing exercises | -on/with deep breathing | deep/sighing/heavy .. breaths/respirations ~ sighing/rapid/fast/deep | air-hunger | breathing .. heavily/hard
 low oxygen: hypoxia/hypoxic/hypoxaemia/hypoxaemic/desaturating
 faintness: dizzy/dizziness/lightheaded/lightheadedness/light-headed/faint!/presyncope/presyncopal/pre-syncope/near-syncope/woozy/nearly-fainted/postural-drop | -faint rash/line/murmur/wheeze/crackles
@@ -26,15 +26,15 @@ diarrhoea: diarrhoea/loose-stools/watery-stools/d-v/d-and-v/gastroenteritis
 no urine: anuria/anuric/oliguria/oliguric | $not .. $urinate ~ hours/hrs/h/since/day/today/days/overnight | no/little/minimal/reduced/decreased/poor urine-output | no urine .. hours/since/day | -$not .. difficulty/pain/problems/trouble/burning/blood/stinging .. $urinate
 dehydration: dehydrated/dehydration/sunken-eyes/sunken-fontanelle/dry-mucous-membranes/dry-mucosae/dry-tongue/no-tears/without-tears/reduced-skin-turgor/poor-skin-turgor/skin-tenting | eyes/fontanelle .. sunken | mucous-membranes dry | -mild/mildly/slightly dehydrated/dehydration
 severe dehydration: $severe dehydrated/dehydration
-weight loss: weight-loss/losing!-weight/lost-weight/wt-loss/cachexia/cachectic/clothes-loose/clothes-looser | lost/losing/dropped/down .. kg/kilos/kilograms/lb/lbs/pounds/stone | 1+ kg/lb/lbs/pounds/stone loss | weight .. dropped/fallen/falling/down | -advised/advice/encourage/encouraged/recommend/recommended/discussed/counselled/continue/aim/goal .. weight-loss | -weight-loss advice/programme/program/surgery/goal/plan/clinic/medication/injection | clothes/trousers/skirts/belt/jeans/pants .. hanging/loose/looser/baggy/falling | 3+ kg/lb/lbs/pounds lighter/down/lost | 0+ stone lighter/down/lost | dropped .. dress-size/dress-sizes | getting/looks/looking thinner | lost half-stone/stone
+weight loss: weight-loss/losing!-weight/lost-weight/wt-loss/cachexia/cachectic/clothes-loose/clothes-looser | lost/losing/dropped/down .. kg/kilos/kilograms/lb/lbs/pounds/stone | 1+ kg/lb/lbs/pounds/stone loss | weight .. dropped/fallen/falling/down | -advised/advice/encourage/encouraged/recommend/recommended/discussed/counselled/continue/aim/goal .. weight-loss | -weight-loss advice/programme/program/surgery/goal/plan/clinic/medication/injection | clothes/trousers/skirts/belt/jeans/pants .. hanging/loose/looser/baggy/falling | 3+ kg/lb/lbs/pounds lighter/down/lost | 0+ stone lighter/down/lost | dropped .. dress-size/dress-sizes | getting/looks/looking thinner | lost half-stone/stone | -to lose/drop
 unexplained weight loss: <weight loss> ~ unexplained/unintentional/unintentionally/unintended/involuntary/without-trying/without-dieting/not-trying/not-dieting
 dieting: intentional/intentionally/deliberate/deliberately/on-purpose/dieting!/slimming/diet-and-exercise/with-diet/through-diet/semaglutide/tirzepatide/ozempic/wegovy/mounjaro/bariatric/congratulated/lifestyle-changes
 poor appetite: anorexia/early-satiety/off-food/full-quickly | poor/reduced/loss-of/lost/decreased appetite | full .. after .. mouthfuls/bites/small/little | early fullness
 tiredness: fatigue/tired/tiredness/exhausted/exhaustion/lethargy/tatt
 severe pain: $severe ~ $pain
-pain out of proportion: $pain ~ out-of-proportion/disproportionate/disproportionately/far-worse-than/much-worse-than/far-beyond/far-exceeds | $pain ~ despite .. morphine/opioids/opiates/oxycodone
+pain out of proportion: $pain ~ out-of-proportion/disproportionate/disproportionately/far-worse-than/much-worse-than/far-beyond/far-exceeds | $pain ~ despite .. morphine/opioids/opiates/oxycodone | $pain ~ beyond/more-than/worse-than/exceeds ~ expect/expected/looks/appearance/signs/findings
 night pain: $pain ~ wakes/waking/woken/keeps-awake/unremitting/unrelenting | night/nocturnal/night-time pain | $pain .. at-night
-injury: injury/injured/trauma/fell/fall/fallen/twisted/sprain/sprained/accident/crash/collision/tackle/tackled/assault/assaulted/kicked/RTC/RTA/MVA/MVC | -kidney injury | -fell/fall asleep | came-off/slipped/tripped/crashed
+injury: injury/injured/trauma/fell/fall/fallen/twisted/sprain/sprained/accident/crash/collision/tackle/tackled/assault/assaulted/kicked/RTC/RTA/MVA/MVC | -kidney injury | -fell/fall asleep | came-off/slipped/tripped/crashed | found on floor/ground
 sudden onset: $sudden
 worsening: $worse
 signs of infection: <fever>/<infection>/infected/pneumonia/cellulitis/uti/urosepsis/pyelonephritis/abscess/purulent/pus/dysuria/productive-cough/green-sputum

@@ -60,22 +60,22 @@ painful calf: $pain/$hot @ calf/calves | $pain ~ deep-veins/deep-venous | $pain 
 both legs swollen: bilateral/bilaterally/both/symmetrical ~ $swollen
 other cause of a swollen leg: cellulitis/sprain/strain/gout/fracture/bite/contusion/bruise/lymphoedema/bakers-cyst/baker-cyst/osteoarthritis/muscle-tear/gastrocnemius | doppler/ultrasound/duplex/d-dimer .. negative/normal | negative/normal .. doppler/duplex/d-dimer
 long journey or immobility: long-haul/immobile/immobility/immobilised/bedbound/bed-bound/bedridden/bed-rest/plaster-cast/in-cast/leg-cast | long/hour/hours/transatlantic/overnight .. flight/drive/journey/coach/car-ride/trip/plane | flew/flown/flight .. from/back/home
-cold pale limb: cold/pale/white/mottled/blue/dusky/cool/pallor/marble @ $limb | -cold hands-and-feet | -hands-and-feet .. cold | cold/cool/white/marble/pale ~ to-knee/to-ankle/to-mid/to-elbow/to-touch ~~ $limb/knee/pulses | $limb ~~ cold/cool ~ white/pale/mottled/blue
+cold pale limb: cold/pale/white/mottled/blue/dusky/cool/pallor/marble @ $limb | -cold hands-and-feet | -hands-and-feet .. cold | cold/cool/white/marble/pale ~ to-knee/to-ankle/to-mid/to-elbow/to-touch ~~ $limb/knee/pulses | $limb ~~ cold/cool ~ white/pale/mottled/blue | $limb ~ cold ~ white/pale/blue/mottled
 no pulse in the limb: pulseless | absent/no/impalpable/cannot/not .. pulse/pulses | pulse/pulses .. absent/impalpable/not-palpable/not-felt | no doppler signal | -no .. pulse deficit
 limb pain: $pain @ $limb
 foot pain at rest: rest-pain | $pain ~~ hangs/hanging/dangling/dangles .. bed
 dead tissue: gangrene/gangrenous/necrotic/necrosis/blackened/eschar | black @ toe/toes/foot/heel/skin/wound/finger | -avascular/fat/tumour/tubular necrosis
 signs of endocarditis: splinter-haemorrhages/janeway/osler/roth-spots/vegetation | new/changing .. murmur
-signs of organ damage: papilloedema/retinal-haemorrhages/flame-haemorrhages/encephalopathy | swollen/blurred optic-disc/optic-discs/disc-margins | optic-disc/optic-discs .. swelling/swollen
+signs of organ damage: papilloedema/retinal-haemorrhages/flame-haemorrhages/encephalopathy | swollen/blurred optic-disc/optic-discs/disc-margins | optic-disc/optic-discs .. swelling/swollen | discs/disc ~ swollen/swelling/blurred ~~ <headache>/fundi/fundoscopy/vision
 cough: cough/coughing
 lasting cough: cough ~ $lasting
 lasting hoarseness: hoarse/hoarseness/dysphonia/voice-change/husky ~ $lasting
 finger clubbing: clubbing!/clubbed!
-choking: choking/choked ~ food/toy/peanut/nut/grape/meat/sweet/bead/coin | inhaled/aspirated .. foreign-body/peanut/nut/object/bead/toy
+choking: choking/choked ~ food/toy/peanut/nut/grape/meat/sweet/bead/coin | inhaled/aspirated .. foreign-body/peanut/nut/object/bead/toy | cough/coughing/spluttering ~ while/whilst/when .. eating/playing ~~ sudden/suddenly
 swollen airway: $swollen/closing/tight/tightness/tightening/constriction @ $airway | angioedema | -$red ~ throat/pharynx/tonsils
 swollen tongue or throat: $swollen @ tongue/larynx/laryngeal/airway | throat .. closing/closed/swelling-up/swelling-shut
 hives: hives/urticaria/urticarial/wheals/weals/welts/nettle-rash | widespread/generalised/all-over ~ flushing/itching/itchy/flushed | welts
-allergen exposure: sting/stung/peanut/peanuts/nuts/cashew/shellfish/prawns/shrimp/sesame/wasp/bee/allergic-reaction | minutes/shortly/soon after/of .. eating/dose/injection/infusion/taking/vaccine/vaccination/contrast | ate/eating/eaten ~~ <hives>
+allergen exposure: sting/stung/peanut/peanuts/nuts/cashew/shellfish/prawns/shrimp/sesame/wasp/bee/allergic-reaction | minutes/shortly/soon after/of .. eating/dose/injection/infusion/taking/vaccine/vaccination/contrast | ate/eating/eaten ~~ <hives> | within/after minutes/seconds of/after | minutes/min/mins after/of/into
 adrenaline used: epipen/auto-injector/autoinjector/im-adrenaline/im-epinephrine ~ used/given/administered
 arm and jaw ache: $pain/heavy/heaviness ~ arm/arms ~ jaw
 clot on a scan: thrombus/thrombosis/clot/non-compressible/filling-defect ~ femoral/popliteal/iliac/deep-vein/pulmonary-artery/pulmonary-arteries/segmental/lobar/saddle

@@ -13,4 +13,5 @@ low oxygen target: 88 92 | 88 to 92 | home-oxygen/ltot/long-term-oxygen
 has a pacemaker: pacemaker/paced!/PPM
 takes iron: ferrous/iron-tablets/iron-supplement/iron-supplements/oral-iron/bismuth/pepto-bismol | on/taking/started/starting iron
 birth injury: forceps/ventouse/vacuum/birthmark/birth-mark/mongolian/blue-spot/melanocytosis/stork/birth-trauma/birth-injury/vaccination/injection-site/heel-prick
+prosthesis by name: prosthetic/artificial hip/knee/shoulder
 `;

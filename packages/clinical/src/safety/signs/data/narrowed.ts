@@ -10,7 +10,7 @@ pyloric stenosis: -pyloromyotomy
 carbon monoxide poisoning: -carbon-monoxide alarm/detector/reading/monitor/level/test
 sepsis: -septic screen/tank/workup/spot
 childbirth: -birth weight/control/plan/history/certificate | -since/at/from birth | -date-of birth | -delivery date/driver/plan/of/device | -delivered by/via/in/to
-cancer: -basal-cell carcinoma | -bcc | -cancer screening/pathway/referral
+cancer: -basal-cell carcinoma | -bcc | -cancer screening/pathway/referral | -routine/screening ~~ rule-out/exclude .. cancer
 ventriculoperitoneal shunt: -right/left/cardiac/portosystemic shunt
 unsteadiness: -balance exercises/training/of/good/normal/intact | -fluid/work-life balance
 drowsiness: -daytime sleepiness | -sleepy ~ daytime/afternoons/driving

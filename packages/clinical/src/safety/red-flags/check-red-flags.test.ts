@@ -1,0 +1,176 @@
+import { describe, expect, test } from 'vitest';
+import { isDrugId } from '../../drugs/index.ts';
+import { conceptOf } from '../../vocabulary/index.ts';
+import { patientWith } from '../drug-use/test-patient.ts';
+import { checkText } from '../index.ts';
+import { BACKGROUNDS } from '../signs/backgrounds.ts';
+import { DEFINITIONS } from '../signs/find-wordings.ts';
+import { MEASURED } from '../signs/read-signs.ts';
+import { FALLBACK_RULES, RULES } from './rules.ts';
+
+const redFlags = (text, details) =>
+  checkText(text, patientWith(details)).filter(
+    ({ flag }) => flag === 'Red flag',
+  );
+const names = (text, details) =>
+  redFlags(text, details).map(({ rule }) => rule.replace('red-flag:', ''));
+
+describe('the tables', () => {
+  const choices = [...DEFINITIONS.values()]
+    .flatMap(({ wordings, exceptions }) => [...wordings, ...exceptions])
+    .flatMap(({ first, linked }) =>
+      [first, ...linked.map(({ slots }) => slots)].flat(),
+    )
+    .flatMap((slot) => slot.choices);
+
+  test('name only what can be found', () => {
+    const used = [
+      ...[...RULES, ...FALLBACK_RULES]
+        .flatMap(({ ways, together }) => [...ways, ...together].flat())
+        .flatMap(({ needs }) => needs),
+      ...choices,
+    ]
+      .flatMap(({ name }) => name ?? [])
+      .concat(
+        [...BACKGROUNDS.values()].flatMap(({ conditions }) => conditions),
+      );
+    const isKnown = (name) =>
+      DEFINITIONS.has(name) ||
+      BACKGROUNDS.has(name) ||
+      conceptOf(name) ||
+      MEASURED.some((sign) => sign.name === name);
+    expect(used.filter((name) => !isKnown(name))).toEqual([]);
+    expect(
+      [...BACKGROUNDS.values()]
+        .flatMap(({ drugs }) => drugs)
+        .filter((id) => !isDrugId(id)),
+    ).toEqual([]);
+  });
+
+  test('hold no choice made only of dropped words', () => {
+    expect(choices.filter(({ terms }) => terms?.length === 0)).toEqual([]);
+  });
+
+  test('give each rule its own name', () => {
+    expect(new Set(RULES.map(({ name }) => name)).size).toBe(RULES.length);
+  });
+});
+
+test.each([
+  [
+    'Chest feels tight since breakfast, going into the jaw. Clammy.',
+    'chest pain that may be cardiac',
+  ],
+  ['R calf is hot and swollen.', 'deep vein thrombosis'],
+  ['Her left arm went dead for 20 minutes, now resolved.', 'stroke or tia'],
+  ['Back pain. Numb when wiping.', 'cauda equina syndrome'],
+  [
+    'Purple spots that do not fade under a glass, feverish.',
+    'rash that does not fade',
+  ],
+  [
+    'Has not passed urine since last night, bladder palpable.',
+    'urinary retention',
+  ],
+  ['33/40, headache and puffy hands. BP 152/98.', 'pre-eclampsia'],
+  ['5-week-old, temp 100.9 F.', 'fever in a young baby'],
+  ['3-month-old with two bruises on the cheek.', 'possible child abuse'],
+  [
+    'Has been putting tablets aside and wants to end it all.',
+    'risk of suicide',
+  ],
+  [
+    'Food sticking for 2 months, down 7 kg.',
+    'possible cancer of the gullet or stomach',
+  ],
+  ['?PE, for bloods.', 'pulmonary embolism'],
+  [
+    'Discharged last week after a hip replacement, now suddenly breathless.',
+    'pulmonary embolism',
+  ],
+  [
+    'Crushing chest pain, no cough or wheeze, ambulance called.',
+    'chest pain that may be cardiac',
+  ],
+  [
+    'Grey, sweating and vomiting, then collapsed.',
+    'several warning signs together',
+  ],
+])('"%s" is flagged as %s', (text, name) => {
+  expect(names(text)).toContain(name);
+});
+
+test.each([
+  'Denies chest pain, sweating or breathlessness.',
+  'Back pain, chest clear, sweaty after the walk here.',
+  'Heart attack in 2016. Annual review, well.',
+  'On apixaban for a DVT, no leg swelling.',
+  'Was admitted in the autumn with sepsis. Fully recovered.',
+  'Her brother collapsed last week. He had crushing chest pain.',
+  'Advised to call 999 if chest pain spreads to the arm.',
+  'Went over the plan: a swollen painful calf or coughing blood needs same-day care.',
+  'Meningitis unlikely.',
+  'Soft systolic ejection murmur. Several days of back pain.',
+  'Stroke in 2021 with residual left-sided weakness, reviewed today.',
+  'Has a 6-week-old at home. Temp 38.2 with a cold.',
+])('"%s" raises nothing', (text) => {
+  expect(names(text)).toEqual([]);
+});
+
+test('a finding gives its reason and the words that caused it', () => {
+  const text = 'Slept badly. Fever and a stiff neck.';
+  const [finding] = redFlags(text);
+  expect(finding).toMatchObject({
+    rule: 'red-flag:meningitis',
+    level: 'urgent',
+    escalate: true,
+  });
+  expect(finding.reason).toContain('Found: fever, stiff neck.');
+  expect(finding.spans.map(({ start, end }) => text.slice(start, end))).toEqual(
+    ['Fever', 'stiff neck'],
+  );
+});
+
+test('the date of birth gives the age unless the text does', () => {
+  expect(names('Temp 38.3.', { age: 0.1 })).toEqual(['fever in a young baby']);
+  expect(names('4-year-old, temp 38.3.', { age: 0.1 })).toEqual([]);
+});
+
+describe('history', () => {
+  const SPLEEN = '2009-05-01 Splenectomy after a road accident.';
+
+  test.each([
+    ['Shivery, temp 38.4.', SPLEEN, 'fever without a spleen'],
+    [
+      'Sore throat.',
+      '2026-12-01 Started carbimazole 20 mg daily.',
+      'possible agranulocytosis',
+    ],
+    [
+      'Banged her head on a shelf.',
+      '2024-01-05 Started apixaban 5 mg twice daily.',
+      'head injury with thin blood',
+    ],
+    [
+      'Vomiting since last night.',
+      "2015-03-01 Addison's disease.",
+      'adrenal crisis',
+    ],
+    [
+      'Back pain, getting worse.',
+      '2024-06-01 Prostate cancer.',
+      'spinal cord compression',
+    ],
+  ])('"%s" after "%s"', (text, entry, name) => {
+    expect(names(text)).toEqual([]);
+    const finding = redFlags(text, { history: [entry] }).find(
+      ({ rule }) => rule === `red-flag:${name}`,
+    );
+    expect(finding.facts).toHaveLength(1);
+  });
+
+  test('treatment that ended long ago no longer counts', () => {
+    const history = ['2019-02-01 Cycle 6 of chemotherapy given, the last.'];
+    expect(names('Temp 38.4 with a cold.', { history })).toEqual([]);
+  });
+});

@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+import { conceptOf } from '../../vocabulary/index.ts';
+import { patientWith } from '../drug-use/test-patient.ts';
+import { checkText } from '../index.ts';
+import { testOf } from '../signs/index.ts';
+import { LIMITS } from './limits.ts';
+
+const critical = (text, details) =>
+  checkText(text, patientWith(details)).filter(
+    ({ flag }) => flag === 'Critical result',
+  );
+const escalated = (text, details) =>
+  critical(text, details)
+    .filter(({ escalate }) => escalate)
+    .map(({ rule }) => rule.replace('result:', ''));
+
+test('every limit is for a known test with known units', () => {
+  expect(
+    LIMITS.filter(({ test }) => !conceptOf(test) || testOf(test) !== test),
+  ).toEqual([]);
+});
+
+test.each([
+  ['K 6.7', 'potassium:high'],
+  ['Potassium 2,4 mmol/l', 'potassium:low'],
+  ['Hb 58', 'haemoglobin:low'],
+  ['Hgb 5.8 g/dL', 'haemoglobin:low'],
+  ['Platelets 9,000/uL', 'platelets:low'],
+  ['Neutrophils 0.3 x10^9/L', 'neutrophils:low'],
+  ['Glucose 640', 'glucose:high'],
+  ['Glucose 1.9', 'glucose:low'],
+  ['Calcium 14.6 mg/dL', 'calcium:high'],
+  ['Troponin I 2.3 ng/mL', 'troponin:high'],
+  ['INR >10', 'inr:high'],
+  ['Temp 104.6 F', 'temperature:high'],
+  ['BP 74/40', 'blood pressure:low'],
+  ['Chronic anaemia, stable until now, Hb 54.', 'haemoglobin:low'],
+  ['K 7.3, repeat 7.1.', 'potassium:high'],
+  ['Creatinine 240 (baseline 80).', 'creatinine:high'],
+  ['RR 22, HR 115, BP 104/60, T 38.6.', 'early warning score:high'],
+])('"%s" is %s', (text, rule) => {
+  expect(escalated(text)).toEqual([rule]);
+});
+
+test.each([
+  'Hemoglobin 13.2, glucose 98, calcium 9.4, creatinine 0.9, Mg 2.0.',
+  'Hb 132, glucose 5.4, calcium 2.3, creatinine 80, Mg 0.9.',
+  'Hb 7.9 mmol/L.',
+  'Potassium was 6.9 in March 2021.',
+  'K 6.8 on a haemolysed sample, repeat 4.4.',
+  'Stop the tablets if potassium goes above 6.',
+  'Troponin <60.',
+  'Urine pH 7.7, WBC 50.',
+  'Fetal heart rate 150.',
+  '2-year-old, HR 135, RR 30, BP 86/54.',
+  'COPD, sats 89% on air.',
+])('"%s" does not escalate', (text) => {
+  expect(escalated(text)).toEqual([]);
+});
+
+test('a number that is critical in either unit says that the unit is missing', () => {
+  expect(critical('Glucose 38')[0].reason).toContain('has no unit');
+});
+
+test('an expected value is shown without escalating', () => {
+  const history = ['2024-01-01 On haemodialysis three times a week.'];
+  expect(critical('Creatinine 720.', { history })).toMatchObject([
+    { level: 'info', escalate: false },
+  ]);
+  expect(escalated('Creatinine 720.')).toEqual(['creatinine:high']);
+});
+
+test('a lower oxygen target has a limit of its own', () => {
+  expect(escalated('COPD, sats 83% on air.')).toEqual([
+    'oxygen saturation:low',
+  ]);
+});
+
+test('a rise is measured against the record, which is cited', () => {
+  const [finding] = critical('Creatinine 2.4 mg/dL.', {
+    history: ['2026-11-02 Creatinine 78.'],
+  });
+  expect(finding.reason).toContain('has risen from 78 on 2026-11-02');
+  expect(finding).toMatchObject({
+    tests: ['creatinine'],
+    facts: [{ value: 78 }],
+  });
+});
