@@ -1,6 +1,6 @@
 import type { Chart, Passage } from '../record/chart.ts';
 import { isMember } from './question/need-keys.ts';
-import type { Need } from './question/need.ts';
+import { isSubject, SYNONYM, type Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { spreadOf, type Spread } from './term-index.ts';
 
@@ -43,6 +43,8 @@ export const T = {
   dep: 0.5,
   near: 1.5,
   lead: 2,
+  adds: 0.3,
+  pres: 2,
   other: 0.5,
   rx: 3,
   rp: 0,
@@ -133,10 +135,7 @@ function fuse(rankings: Candidate[][]) {
 
 function endsOf(byWords: Candidate[], { order }: Query) {
   const good = byWords
-    .filter(
-      ({ coverage, passage }) =>
-        !passage.restated && coverage >= GOOD_MATCH * byWords[0]!.coverage,
-    )
+    .filter(({ coverage }) => coverage >= GOOD_MATCH * byWords[0]!.coverage)
     .sort((a, b) => a.position - b.position);
   return [
     ...(order === 'latest' || order === 'trend'
@@ -158,6 +157,20 @@ function newMembers(byWords: Candidate[], { category, asks }: Query) {
         if (!seen.has(key) && isMember(category, key)) seen.add(key);
       return seen.size > before;
     });
+}
+
+/** An approved letter that repeats older entries is read only for what none of them names. */
+function withoutEchoes(all: Candidate[], needs: WeighedNeed[]) {
+  const originals = all.filter(({ passage }) => !passage.restated);
+  const unmet = needs.filter(
+    ({ need, body }) =>
+      isSubject(need) &&
+      originals.every(({ position }) => body[position]! < SYNONYM),
+  );
+  return all.filter(
+    ({ passage, position }) =>
+      !passage.restated || unmet.some(({ body }) => body[position]! >= SYNONYM),
+  );
 }
 
 /** Text that is pasted from note to note is read once, unless a copy names more of what is asked. */
@@ -186,7 +199,7 @@ export function findCandidates(
   count: number,
   pinned: Passage[],
 ) {
-  const all = chart.passages.map((passage, position): Candidate => ({
+  const scored = chart.passages.map((passage, position): Candidate => ({
     passage,
     position,
     coverage: needs.reduce(
@@ -202,6 +215,7 @@ export function findCandidates(
     ),
     similarity: passage.vector ? dot(passage.vector, vector) : 0,
   }));
+  const all = withoutEchoes(scored, needs);
   const byMeaning = all
     .filter(({ passage }) => passage.vector)
     .reverse()
@@ -218,8 +232,5 @@ export function findCandidates(
       ...fuse([byWords, byMeaning]),
     ]),
   ];
-  const originalsFirst = ranked.sort(
-    (a, b) => Number(a.passage.restated) - Number(b.passage.restated),
-  );
-  return withoutCopies(originalsFirst, count);
+  return withoutCopies(ranked, count);
 }

@@ -6,11 +6,13 @@ import { conceptKey, medicineKeys } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
 import { SAME, strengthAmong, SYNONYM, type Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
+import { once } from './sentences.ts';
 
-const keysOf = (fact: DatedFact) =>
+const keysOf = once((fact: DatedFact) =>
   fact.kind === 'result' || fact.kind === 'problem'
     ? [conceptKey(fact.id)]
-    : medicineKeys(fact);
+    : medicineKeys(fact),
+);
 
 export const termsIn = ({ needs, background }: Query) =>
   [...needs, ...background].filter(({ role }) => role === 'term');
@@ -22,6 +24,16 @@ export function factsNaming(chart: Chart, needs: Need[], atLeast = SAME) {
     const keys = keysOf(fact);
     return needs.some((need) => strengthAmong(need, keys) >= atLeast);
   });
+}
+
+/** Of a sentence that is pasted from note to note, the first and the last say all that there is to know. */
+export function withoutRepeats(facts: DatedFact[]) {
+  const wordingOf = ({ kind, excerpt, start, sentence }: DatedFact) =>
+    `${kind} ${start - sentence.start} ${excerpt}`;
+  const oneOfEach = (ordered: DatedFact[]) =>
+    new Map(ordered.map((fact) => [wordingOf(fact), fact])).values();
+  const ends = new Set([...oneOfEach(facts), ...oneOfEach(facts.toReversed())]);
+  return facts.filter((fact) => fact.kind === 'result' || ends.has(fact));
 }
 
 export const passageOf = (chart: Chart, fact: DatedFact) => {
@@ -63,7 +75,9 @@ export function factsThatTell(chart: Chart, query: Query): DatedFact[] {
   const events = mentions.filter(({ action }) => actions.includes(action));
   if (events.length === 0 && !asksWhich && actions.includes('started'))
     return mentions.slice(0, 1);
-  return query.order === 'latest' || /\b(?:now|current)/i.test(query.whole)
-    ? events.slice(-1)
+  if (query.order === 'latest' || /\b(?:now|current)/i.test(query.whole))
+    return events.slice(-1);
+  return actions.includes('started')
+    ? events.slice(0, asksWhich ? MOST_EVENTS : 1)
     : events.slice(-MOST_EVENTS);
 }

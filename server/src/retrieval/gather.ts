@@ -1,7 +1,7 @@
 import type { Chart } from '../record/chart.ts';
 import type { Evidence } from './evidence.ts';
 import { factsBehind } from './fact-answer.ts';
-import { factsNaming, termsIn } from './facts-about.ts';
+import { factsNaming, termsIn, withoutRepeats } from './facts-about.ts';
 import { inquire, passagesOf } from './inquire.ts';
 import { parseQuestion, parseTopic } from './question/parse-question.ts';
 import type { SearchModels } from './rank-sentences.ts';
@@ -41,20 +41,19 @@ export async function gather(
     ...new Set(
       interleave(inquiries.map((inquiry) => passagesOf(chart, inquiry))),
     ),
-  ]
-    .sort((a, b) => Number(a.restated) - Number(b.restated))
-    .slice(0, Math.max(BEST_PASSAGES, queries.length));
+  ].slice(0, Math.max(BEST_PASSAGES, queries.length));
   const concerned = new Set([
-    ...factsNaming(chart, queries.flatMap(termsIn)),
+    ...withoutRepeats([
+      ...factsNaming(chart, queries.flatMap(termsIn)),
+      ...chart.facts.filter(({ kind }) => kind === 'allergy'),
+    ]),
     ...inquiries.flatMap(({ fromFacts }) =>
       fromFacts ? factsBehind(chart, fromFacts) : [],
     ),
   ]);
   return {
     allergies: chart.allergies,
-    facts: chart.facts.filter(
-      (fact) => concerned.has(fact) || fact.kind === 'allergy',
-    ),
+    facts: chart.facts.filter((fact) => concerned.has(fact)),
     passages: best.map((passage, rank) => ({ passage, score: 1 / (1 + rank) })),
     recentEntries: chart.entries.slice(-NEWEST_ENTRIES).reverse(),
     inquiries,

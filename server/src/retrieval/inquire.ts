@@ -12,7 +12,8 @@ import {
   type SearchModels,
 } from './rank-sentences.ts';
 
-const FEWEST_RERANKED = 4;
+const FEWEST_READ = 6;
+const MOST_RERANKED = 6;
 const WHAT_FOLLOWED = anyOf(
   'after(?:wards?)?(?! [a-z]) | later | eventually | found to be | outcome | subsequently | then | recover\\w*',
 );
@@ -82,18 +83,17 @@ function conclude(
   };
 }
 
-/** Several queries share the reranker's time, so that together they cost little more than one. */
+/** The clauses of a question share the reranker's time. A long dictation's many topics go without it. */
 export async function inquire(
   chart: Chart,
   queries: Query[],
   models: SearchModels,
 ) {
-  const count = Math.max(
-    FEWEST_RERANKED,
-    Math.ceil(T.n / queries.length ** 0.75),
-  );
+  const count = Math.max(FEWEST_READ, Math.ceil(T.n / queries.length ** 0.75));
+  const affordable =
+    queries.length > MOST_RERANKED ? { embedQuery: models.embedQuery } : models;
   const ranked = await Promise.all(
-    queries.map((query) => rankSentences(chart, query, models, count)),
+    queries.map((query) => rankSentences(chart, query, affordable, count)),
   );
   const inquiries: Inquiry[] = [];
   queries.forEach((query, i) =>

@@ -38,6 +38,14 @@ function overTime(supporting: Hit[]) {
   return dated.filter((hit) => [...new Set(told)].indexOf(hit) < T.trn);
 }
 
+function addsTo({ sentence: told }: Hit, { sentence }: Hit) {
+  const known = new Set(told.terms.map(({ key }) => key));
+  return (
+    sentence.terms.filter(({ key }) => !known.has(key)).length >
+    T.adds * sentence.terms.length
+  );
+}
+
 /** When another passage answers about as well, the reader is shown both. */
 function closeRivals(query: Query, [best, ...rest]: Hit[]) {
   const marginFor = (hit: Hit) =>
@@ -49,6 +57,7 @@ function closeRivals(query: Query, [best, ...rest]: Hit[]) {
   const rivals = rest.filter(
     (hit) =>
       hit.sentence.passage !== best!.sentence.passage &&
+      addsTo(best!, hit) &&
       best!.score - hit.score < marginFor(hit),
   );
   return rivals

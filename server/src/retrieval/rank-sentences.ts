@@ -30,6 +30,10 @@ export interface Hit extends SentenceMatch {
   score: number;
 }
 
+const IN_THE_PRESENT =
+  /^(?!.*\bever\b).*?\b(?:is|are|does|do) (?:he|she|they|his|her|the patient)\b/i;
+/** A middling logit. */
+const UNRANKED = -5;
 const NEXT_IN_TIME = 0.4;
 const CONTENDER = 0.8;
 
@@ -61,13 +65,10 @@ const isOnlySuspected = ({ sentence, mentions }: SentenceMatch) =>
       contextOf(sentence.passage.entry)(terms[0]!).uncertain,
   );
 
-function favourByDate(hits: Hit[], { order, asks }: Query) {
+function favourByDate(hits: Hit[], { order, asks, text }: Query) {
   const best = Math.max(...hits.map(({ coverage }) => coverage));
   const contenders = hits.filter(
-    (hit) =>
-      hit.holdsAnswerKind &&
-      !hit.sentence.passage.restated &&
-      hit.coverage >= T.cont * best,
+    (hit) => hit.holdsAnswerKind && hit.coverage >= T.cont * best,
   );
   const dateOf = (hit: Hit) => hit.sentence.passage.entry.date ?? '';
   const dates = [...new Set(contenders.map(dateOf))].filter(Boolean).sort();
@@ -80,7 +81,9 @@ function favourByDate(hits: Hit[], { order, asks }: Query) {
     else if (order === 'trend') hit.score += T.time * Math.max(first, latest);
     else
       hit.score +=
-        asks.has('reason') || asks.has('date') ? T.old * first : T.rec * latest;
+        asks.has('reason') || asks.has('date')
+          ? T.old * first
+          : (IN_THE_PRESENT.test(text) ? T.pres : T.rec) * latest;
     if (isCorrection(hit.sentence.passage)) hit.score += T.corr;
   }
 }
@@ -89,7 +92,7 @@ function favourByDate(hits: Hit[], { order, asks }: Query) {
 export async function rankSentences(
   chart: Chart,
   query: Query,
-  models: SearchModels,
+  models: Pick<SearchModels, 'embedQuery'> & Partial<SearchModels>,
   count: number,
 ): Promise<Hit[]> {
   const pointers = factsThatTell(chart, query);
@@ -105,7 +108,7 @@ export async function rankSentences(
   const matches = candidates.map((candidate) =>
     matchSentences(query, needs, candidate),
   );
-  const relevance = await models.rerank(
+  const relevance = await models.rerank?.(
     withBackground(query),
     matches.map(labelled),
   );
@@ -114,7 +117,7 @@ export async function rankSentences(
     ofPassage.map((match): Hit => {
       const holds = holdsAnswerKind(query, match);
       const score =
-        T.pl * relevance[i]! +
+        T.pl * (relevance?.[i] ?? UNRANKED) +
         T.sim * candidates[i]!.similarity +
         T.pcov * candidates[i]!.coverage +
         (pointers.some(
@@ -132,7 +135,7 @@ export async function rankSentences(
         (isOnlySuspected(match) ? T.doubt : 0);
       return {
         ...match,
-        relevance: relevance[i]!,
+        relevance: relevance?.[i] ?? UNRANKED,
         similarity: candidates[i]!.similarity,
         holdsAnswerKind: holds,
         score,

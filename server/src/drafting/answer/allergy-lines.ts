@@ -3,12 +3,10 @@ import type { Allergy } from '@clinical-record/contract';
 import type { Chart } from '../../record/chart.ts';
 import { citeAllergy, describeAllergy } from '../../record/cite.ts';
 import type { Line } from '../written.ts';
-import { asItem, framing, quoteLine } from './quote-lines.ts';
+import { asItem, framing, quoteFact } from './quote-lines.ts';
 
 const NONE_RECORDED =
   'No allergies are recorded. That is not the same as no known allergies: ask the patient.';
-
-type Written = Chart['facts'][number];
 
 export const listedLine = (allergy: Allergy): Line => ({
   text: `Recorded allergy: ${describeAllergy(allergy)}`,
@@ -17,8 +15,6 @@ export const listedLine = (allergy: Allergy): Line => ({
 
 /** The allergy list, then what the entries say. A note never cancels a listed allergy; it is shown beside it. */
 export function allergyLines(chart: Chart): Line[] {
-  const quote = ({ entryId, sentence }: Written) =>
-    quoteLine(chart.entryById.get(entryId)!, [sentence]);
   const inProse = reconcileAllergies(chart.facts);
   const lines = [
     ...chart.allergies.map(listedLine),
@@ -26,7 +22,7 @@ export function allergyLines(chart: Chart): Line[] {
       .flatMap(({ status, sources }) =>
         status === 'disproved' ? [sources[0]!, sources.at(-1)!] : [sources[0]!],
       )
-      .map(quote),
+      .map((fact) => quoteFact(chart, fact)),
   ];
   if (
     chart.allergies.length === 0 &&
@@ -36,7 +32,7 @@ export function allergyLines(chart: Chart): Line[] {
       (fact) => fact.kind === 'allergy' && fact.status === 'denied',
     );
     if (!denial && lines.length === 0) return [framing(NONE_RECORDED)];
-    if (denial) lines.unshift(quote(denial));
+    if (denial) lines.unshift(quoteFact(chart, denial));
   }
   return [...new Map(lines.map((line) => [line.text, line])).values()].map(
     asItem,

@@ -4,33 +4,47 @@ import { citeFact } from '../../record/cite.ts';
 import { isTaken } from '../../retrieval/fact-answer.ts';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
-import { asItem, capitalise, quoteLine } from './quote-lines.ts';
+import { asItem, capitalise, framing, quoteFact } from './quote-lines.ts';
 
-function stateOf({ status, since, lastSeen }: Medicine) {
-  return status === 'current'
-    ? `last recorded ${formatDate(lastSeen)}`
-    : `${status} ${formatDate(since)}`;
+/** A course that ran out, or a drug missing from a later list, ended on a day that no entry gives. */
+const hasStatedEnd = ({ status, sources }: Medicine) =>
+  sources[0]?.action === status;
+
+function stateOf(medicine: Medicine) {
+  const { status, since, lastSeen } = medicine;
+  const recorded = `last recorded ${formatDate(lastSeen)}`;
+  if (status === 'current') return recorded;
+  return hasStatedEnd(medicine)
+    ? `${status} ${formatDate(since)}`
+    : `${status}, ${recorded}`;
+}
+
+/** The latest mention may name the drug alone, and leave its frequency to an earlier one. */
+function sourcesOf({ sources, history, frequency }: Medicine) {
+  const givesFrequency = (fact: Medicine['sources'][number]) =>
+    fact.frequency === frequency;
+  return !frequency || sources.some(givesFrequency)
+    ? sources
+    : [...sources, ...history.filter(givesFrequency).slice(-1)];
 }
 
 /** "Losartan 25 mg once daily (last recorded 18 Aug 2026)" */
 export function medicineLine(chart: Chart, medicine: Medicine): Line {
-  const { name, dose, frequency, sources } = medicine;
+  const { name, dose, frequency } = medicine;
   const dosage = isTaken(medicine) ? [dose, frequency] : [];
   return {
     text: `${[capitalise(name), ...dosage].filter(Boolean).join(' ')} (${stateOf(medicine)})`,
-    sources: sources.map((fact) => citeFact(chart, fact)),
+    sources: sourcesOf(medicine).map((fact) => citeFact(chart, fact)),
   };
 }
 
-function conflictLines(chart: Chart, { name, conflict }: Medicine): Line[] {
-  if (!conflict) return [];
-  return [
-    { text: `The entries disagree about ${name}:`, sources: [], framing: true },
-    ...conflict.sources.map((fact) =>
-      asItem(quoteLine(chart.entryById.get(fact.entryId)!, [fact.sentence])),
-    ),
-  ];
-}
+const conflictLines = (chart: Chart, { name, conflict }: Medicine): Line[] =>
+  conflict
+    ? [
+        framing(`The entries disagree about ${name}:`),
+        ...conflict.sources.map((fact) => asItem(quoteFact(chart, fact))),
+      ]
+    : [];
 
 /** List items for these medicines; by default, for all that are current or held. */
 export const medicineLines = (
@@ -41,20 +55,22 @@ export const medicineLines = (
   ...medicines.flatMap((medicine) => conflictLines(chart, medicine)),
 ];
 
-/** Where each medicine stands now, then the words that decided it. */
-export function statusLines(chart: Chart, medicines: Medicine[]): Line[] {
-  return medicines.flatMap((medicine) => {
-    const line = medicineLine(chart, medicine);
-    const deciding = medicine.sources[0]!;
-    return [
-      {
+function standingOf(chart: Chart, medicine: Medicine): Line {
+  const { name, status, since } = medicine;
+  const line = medicineLine(chart, medicine);
+  if (isTaken(medicine)) return { ...line, text: `${line.text}.` };
+  return hasStatedEnd(medicine)
+    ? {
         ...line,
-        text: isTaken(medicine)
-          ? `${line.text}.`
-          : `${capitalise(medicine.name)} was ${medicine.status} (${formatDate(medicine.since)}).`,
-      },
-      quoteLine(chart.entryById.get(deciding.entryId)!, [deciding.sentence]),
-      ...conflictLines(chart, medicine),
-    ];
-  });
+        text: `${capitalise(name)} was ${status} on ${formatDate(since)}.`,
+      }
+    : framing(`${capitalise(name)} is no longer among the current medicines.`);
 }
+
+/** Where each medicine stands now, then the words that decided it. */
+export const statusLines = (chart: Chart, medicines: Medicine[]): Line[] =>
+  medicines.flatMap((medicine) => [
+    standingOf(chart, medicine),
+    quoteFact(chart, medicine.sources[0]!),
+    ...conflictLines(chart, medicine),
+  ]);

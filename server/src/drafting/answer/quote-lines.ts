@@ -1,5 +1,6 @@
+import type { DatedFact } from '@clinical-record/clinical/facts';
 import { findDates, tidy, type Span } from '@clinical-record/clinical/text';
-import type { ChartEntry } from '../../record/chart.ts';
+import type { Chart, ChartEntry } from '../../record/chart.ts';
 import { citeEntry } from '../../record/cite.ts';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
@@ -13,13 +14,15 @@ export const capitalise = (text: string) =>
 const wordsAt = (entry: ChartEntry, { start, end }: Span) =>
   tidy(entry.body.slice(start, end)).replace(LIST_NUMBER, '');
 
-/** The entry's own words, with no date. List items and table rows are parted by semicolons. */
+/** The entry's own words, with no date. A list item or a table row becomes a sentence. */
 export function quotation(entry: ChartEntry, spans: Span[]): Line {
-  const text = spans
-    .map((span) => wordsAt(entry, span))
-    .reduce((said, next) => `${said}${CLOSED.test(said) ? '' : ';'} ${next}`);
+  const sentences = spans.map((span) => wordsAt(entry, span));
   return {
-    text: capitalise(CLOSED.test(text) ? text : `${text}.`),
+    text: sentences
+      .map((text) =>
+        capitalise(CLOSED.test(text) ? text : `${text.replace(/[,;]$/, '')}.`),
+      )
+      .join(' '),
     sources: spans.map((span) => citeEntry(entry, span)),
   };
 }
@@ -31,6 +34,18 @@ export function quoteLine(entry: ChartEntry, spans: Span[]): Line {
     entry.date && (findDates(text).length > 0 || entry.passages.length > 3);
   const date = `${mayLookBack ? 'entry of ' : ''}${formatDate(entry.date)}`;
   return { text: `${text.replace(/[.:]$/, '')} (${date}).`, sources };
+}
+
+export const quoteFact = (chart: Chart, { entryId, sentence }: DatedFact) =>
+  quoteLine(chart.entryById.get(entryId)!, [sentence]);
+
+/** What stands around a quotation that has just been given. */
+export function contextLine(entry: ChartEntry, spans: Span[]): Line {
+  const { text, sources } = quotation(entry, spans);
+  return {
+    text: `Also noted${entry.date ? ` on ${formatDate(entry.date)}` : ''}: ${text}`,
+    sources,
+  };
 }
 
 export const framing = (text: string): Line => ({

@@ -5,7 +5,7 @@ import { correctionsOf } from '../../retrieval/corrections.ts';
 import type { Inquiry } from '../../retrieval/evidence.ts';
 import type { RecordSentence } from '../../retrieval/sentences.ts';
 import type { Line } from '../written.ts';
-import { asItem, framing, quotation, quoteLine } from './quote-lines.ts';
+import { asItem, contextLine, framing, quoteLine } from './quote-lines.ts';
 import { introducedBy, neighboursOf, type Neighbour } from './surroundings.ts';
 
 /** A sentence that answers, or a lead-in with what it introduces. */
@@ -123,11 +123,9 @@ export function arrange(chart: Chart, pieces: (Line | Quote)[]): Line[] {
     if (own.length === 0)
       return around.length > 0 ? [quoteLine(entry, around)] : [];
     if (isItem) return [asItem(quoteLine(entry, inOrder([...own, ...around])))];
-    if (around.length === 0) return [quoteLine(entry, own)];
-    const added = quotation(entry, around);
     return [
       quoteLine(entry, own),
-      { ...added, text: `Same entry: ${added.text}` },
+      ...(around.length > 0 ? [contextLine(entry, around)] : []),
     ];
   });
   // A correction comes before the words that it corrects.

@@ -20,7 +20,10 @@ const NEW_PARAGRAPH = 1.5;
 function around({ passage }: RecordSentence) {
   const { passages } = passage.entry;
   const at = passages.indexOf(passage);
-  return passages.slice(Math.max(0, at - 1), at + 3).flatMap(sentencesOf);
+  return passages
+    .slice(Math.max(0, at - 1), at + 3)
+    .filter((each) => each === passage || !each.restated)
+    .flatMap(sentencesOf);
 }
 
 /** What a heading or a line such as "He was given:" introduces. */

@@ -6,7 +6,7 @@ import {
 import { withPlainVerbs } from './wording.ts';
 
 /** The models read no more than this, and nobody asks more at once. */
-export const LONGEST_QUERY = 400;
+export const LONGEST_QUERY = 300;
 const MOST_CLAUSES = 4;
 
 const QUESTION_WORD = '(?:what|which|when|where|why|who|how)\\b';
