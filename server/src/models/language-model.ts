@@ -30,6 +30,11 @@ export const countTokens = (text: string) =>
 /** No tokenizer packs text this much tighter than `countTokens` expects. */
 const LEAST_SHARE_READ = 0.5;
 
+/** Some servers cut a long prompt to their context, usually a power of two, and the model then invents. */
+const wasCut = (read: number, sent: number) =>
+  read < sent * LEAST_SHARE_READ ||
+  (read >= 2048 && Number.isInteger(Math.log2(read)));
+
 const TOO_LONG =
   "The language model's context is too small for the evidence. Ask your operator to raise it, or to lower WRITER_CONTEXT_TOKENS.";
 
@@ -104,9 +109,7 @@ export function languageModel(settings: NonNullable<Settings['writer']>) {
       );
 
     const { choices, usage } = parsed(Completion, text);
-    // Some servers cut a long prompt without a word, and the model then invents.
-    const sent = countTokens(system + user);
-    if (usage && usage.prompt_tokens < sent * LEAST_SHARE_READ)
+    if (usage && wasCut(usage.prompt_tokens, countTokens(system + user)))
       throw new LanguageModelError(TOO_LONG);
     if (choices[0].finish_reason === 'length')
       throw new LanguageModelError("The language model's reply was cut off.");

@@ -1,0 +1,56 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { startTestServer } from '../../testing/index.ts';
+import { newRecord } from '../../testing/record.ts';
+
+const { TEST_WRITER_URL, TEST_WRITER_MODEL } = process.env;
+
+async function recordWith(settings) {
+  const server = await startTestServer({
+    WRITER_URL: TEST_WRITER_URL,
+    WRITER_MODEL: TEST_WRITER_MODEL,
+    ...settings,
+  });
+  onTestFinished(server.close, 60_000);
+  const me = await server.practice();
+  return newRecord(me, {
+    allergies: [{ substance: 'Penicillin', severity: 'severe' }],
+  });
+}
+
+// The server's own context must be 4,096 tokens.
+describe.runIf(TEST_WRITER_URL)('through a real language-model server', () => {
+  test('a dictation becomes a cited draft, and the checks hold whatever it writes', async () => {
+    const record = await recordWith();
+    const draft = await record.dictate(
+      'Sore throat for three days. Start amoxicillin.',
+    );
+    expect(draft).toMatchObject({
+      state: 'ready',
+      writer: TEST_WRITER_MODEL,
+      escalate: true,
+    });
+    expect(draft.flags).toContain('Allergy conflict');
+    expect(draft.statements[0].citations).not.toEqual([]);
+  });
+
+  test('a wrong address fails the draft, and the quoting writer does not stand in', async () => {
+    const record = await recordWith({
+      WRITER_URL: `${TEST_WRITER_URL}/missing`,
+    });
+    expect(await record.dictate('Sore throat.')).toMatchObject({
+      state: 'failed',
+      failureReason: expect.stringContaining('status 404'),
+    });
+  });
+
+  test("a prompt beyond the server's context fails, and is not answered from a part", async () => {
+    const record = await recordWith({ WRITER_CONTEXT_TOKENS: '100000' });
+    const days = Array.from(
+      { length: 900 },
+      (_, day) => `Dry skin was noted on day ${day}.`,
+    );
+    const draft = await record.dictate(days.join(' '));
+    expect(draft.state).toBe('failed');
+    expect(draft.failureReason).toMatch(/context is too small|longer than 60/);
+  });
+});
