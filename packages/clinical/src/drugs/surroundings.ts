@@ -7,7 +7,7 @@ const TAKING = anyOf(`
   on, takes?, taking, took, (?:re)?start(?:ed|ing)?, commenc(?:e|ed|ing), continu(?:e|es|ed|ing),
   stop(?:ped|ping)?, discontinued?, hold, held, give, given, gave, prescribed?, rx, issued?,
   add(?:ed)?, oral, iv, po, im, low[- ]dose, high[- ]dose, course of, switch(?:ed)? to,
-  treat(?:ed)? with`);
+  treat(?:ed)? with, with (?:and|&) without`);
 const FORM_OR_TIMING = anyOf(`
   tab(?:let)?s?, caps?(?:ules?)?, pills?, supplement(?:s|ation)?, replacement, injections?,
   infusion, spray, gel, patch(?:es)?, pessar(?:y|ies), inhaler, nebs?, daily, weekly, od, bd, bid,

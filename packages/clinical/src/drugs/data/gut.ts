@@ -45,6 +45,7 @@ mebeverine, Colofac
 hyoscine butylbromide, hyoscine, butylscopolamine, Buscopan
 dicycloverine, dicyclomine, Bentyl
 hyoscyamine, Levsin
+clidinium
 alverine, Spasmonal
 peppermint oil, Colpermin, Mintec
 # aminosalicylate, 5-asa | salicylate | ulcerative colitis, crohn's disease

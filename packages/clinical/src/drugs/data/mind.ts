@@ -67,7 +67,7 @@ melperone
 pipamperone, Dipiperon
 chlorpromazine, Largactil, Thorazine | phenothiazine
 trifluoperazine, Stelazine | phenothiazine
-pericyazine | phenothiazine
+pericyazine, periciazine | phenothiazine
 fluphenazine, Modecate | phenothiazine
 perphenazine | phenothiazine
 promazine | phenothiazine
@@ -91,6 +91,7 @@ clobazam, Frisium, Onfi | antiepileptic
 temazepam, Restoril | sleeping tablet
 nitrazepam, Mogadon | sleeping tablet
 lormetazepam | sleeping tablet
+loprazolam | sleeping tablet
 triazolam, Halcion | sleeping tablet
 flurazepam | sleeping tablet
 clorazepate | | anxiety
@@ -106,7 +107,7 @@ eszopiclone, Lunesta
 zaleplon
 # barbiturate
 butalbital
-# antiepileptic, anti-epileptic, anticonvulsant, antiseizure medication, anti-seizure medication, seizure medication, epilepsy medication | | epilepsy
+# antiepileptic, aed, anti-epileptic, anticonvulsant, antiseizure medication, anti-seizure medication, seizure medication, epilepsy medication | | epilepsy
 valproate, sodium valproate, valproic acid, divalproex, semisodium valproate, Epilim, Depakote, Depakene, Depakine, Episenta, Orfiril, Depacon | mood stabiliser
 lamotrigine, Lamictal | mood stabiliser
 levetiracetam, Keppra

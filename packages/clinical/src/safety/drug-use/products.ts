@@ -1,10 +1,5 @@
 import { classesOf } from '../../drugs/index.ts';
-import {
-  indexAt,
-  spanOf,
-  splitSentences,
-  type Span,
-} from '../../text/index.ts';
+import { indexAt, splitSentences, type Span } from '../../text/index.ts';
 import { ancestorsOf, findConcepts, isA } from '../../vocabulary/index.ts';
 import type { Signs } from '../signs/index.ts';
 import { oncePer } from './once.ts';
@@ -16,8 +11,6 @@ const NEEDS_IODINATED_CONTRAST = [
   'coronary angiogram',
 ];
 const WORN_OR_APPLIED = ['latex', 'adhesive', 'lanolin'];
-const PARTLY_WITH_CONTRAST =
-  /\b(?:with (?:and|&) without|without (?:and|&) with) (?:iv )?contrast/gi;
 const LIVE_BRANDS = /zostavax|fluenz|flumist|laiv/;
 
 const ORDERED =
@@ -81,17 +74,10 @@ export function productAt(signs: Signs, span: Span, keys: string[]): Use[] {
   ];
 }
 
-const conceptsInNote = (signs: Signs) =>
+/** Vaccines, scans that need contrast, and materials such as latex. */
+export const productsInNote = (signs: Signs) =>
   findConcepts(signs.text).flatMap((mention) => {
     const written = signs.text.slice(mention.start, mention.end).toLowerCase();
     const keys = keysOf(mention.id, written);
     return keys ? productAt(signs, mention, keys) : [];
   });
-
-/** Vaccines, scans that need contrast, and materials such as latex. */
-export const productsInNote = (signs: Signs) => [
-  ...conceptsInNote(signs),
-  ...[...signs.text.matchAll(PARTLY_WITH_CONTRAST)].flatMap((match) =>
-    productAt(signs, spanOf(match), ['contrast medium']),
-  ),
-];

@@ -13,7 +13,7 @@ const TAKEN_UP = patternOf(String.raw`
 const ISSUED = patternOf(`
   (?:script|prescription|rx) (?:sent|issued|done|given|written), (?:continue|finish|complete) the course`);
 const CHOSEN =
-  /(?<!\b(?:not|never|n.t) )\b(?:go for|go with|opt for|treat [^.;]{0,30}with) $/i;
+  /(?<!\b(?:not|never|n.t) )\b(?:go for|go with|opt for|with (?:and|&) without(?: iv)?|treat [^.;]{0,30}with) $/i;
 const ONLY_ADVICE = /^\W*not to be taken (?:with|if)\b/i;
 const LEFT_BEHIND =
   /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|switched off |bracelet for )$/i;

@@ -47,7 +47,7 @@ const LIST = String.raw`(?:[${DRUG}\s,/&()-]|\b${LIST_WORD}\b){0,60}`;
 const BARRED_BEFORE = new RegExp(
   String.raw`\b${anyOf(String.raw`
     ${CANNOT} ${RECEIVE}, avoid\w*, (?:steer|stay|keep)s? (?:clear of|away from|off),
-    (?:omit|skip|hold) (?:\w+ ){0,3}doses? of`)}:?${LIST}(?<!, )$`,
+    (?:omit|skip|hold) (?:\w+ ){0,3}doses? of, skip, leave off`)}:?${LIST}(?<!, )$`,
   'i',
 );
 const ONLY_AT_TIMES =
@@ -85,7 +85,8 @@ const WARNS = patternOf(String.raw`
   allerg, anaphyla, react, hives, rash (?:w/|with|on|after|from), avoid, contra-?indicat, danger,
   unsafe, unsuitable, interact, warn, remind, caution, counselled that, explained that, risks?\b,
   upsets?, (?:makes|made|gives|gave) (?:her|him|them|me),
-  (?:would|can|could|may) (?:\w+ )?(?:raise|increase|cause|worsen), raises?\b, causes\b, caused\b`);
+  (?:would|can|could|may) (?:\w+ )?(?:raise|increase|cause|worsen|send|push|put),
+  thr[eo]wn? (?:away|out), (?:not|n.t) want, raises?\b, causes\b, caused\b`);
 const DEMURS = patternOf(
   String.raw`(?:but|however|although|though)\b[^.;]{0,20}(?:${CANNOT}|\bnot\b)`,
 );

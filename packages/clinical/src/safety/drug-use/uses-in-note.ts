@@ -32,7 +32,7 @@ const INTENTS: Record<RevisedAction, Intent> = {
 const TENTATIVE = new Set<RevisedAction>(['considered', 'mentioned']);
 
 const SAYS_ALREADY_TAKEN =
-  /\b(?:on|takes|taking|uses|using|cont\w*|remains?|repeats?|refill\w*|renew\w*|meds|medications?|medicines|dh|dhx|unchanged|stable|controlled|managed|usual|long.term|since|currently|regular\w*)\b/i;
+  /\b(?:on|takes|taking|uses|using|cont\w*|remains?|repeats?|refill\w*|discontinu\w+|stop\w*|hold\w*|renew\w*|meds|medications?|medicines|dh|dhx|unchanged|stable|controlled|managed|usual|long.term|since|currently|regular\w*)\b/i;
 const REFUSALS = new Set<RevisedAction>(['avoided', 'stopped', 'held']);
 
 type Mention = { action: RevisedAction; use: Use };
@@ -74,6 +74,12 @@ function settle(
       return action === 'mentioned' && !use.dose && other.use.id === use.id;
     if (!REFUSALS.has(other.action) || (place < at && !TENTATIVE.has(action)))
       return false;
+    // A dose that was given stays given, unless that very mention is taken back.
+    if (action === 'given')
+      return (
+        other.action === 'avoided' &&
+        other.use.spans[0]!.start === use.spans[0]!.start
+      );
     const onlyOthersOfItsKind = other.use.id !== use.id && use.intent === 'new';
     return (
       isNamedBy(use, other.use) &&
@@ -81,8 +87,7 @@ function settle(
       other.use.isLocal === use.isLocal
     );
   };
-  const overruling =
-    action !== 'given' && use.intent !== 'none' && mentions.find(isOverruledBy);
+  const overruling = use.intent !== 'none' && mentions.find(isOverruledBy);
   return overruling ? { ...use, intent: overruling.use.intent } : use;
 }
 

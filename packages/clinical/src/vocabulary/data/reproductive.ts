@@ -1,10 +1,10 @@
 export const REPRODUCTIVE = `
 # topic
-pregnancy, pregnant, positive pregnancy test, pregnancy test positive, gestation, gravid, ?expecting
+pregnancy, pregnant, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, booking visit, dating scan, anomaly scan, edd, positive pregnancy test, pregnancy test positive, gestation, gravid, ?expecting
  multiple pregnancy, twin pregnancy, twins, triplets
  trimester
 obstetric history, gravida, parity, nulliparous, multiparous, primigravida, primip, multip > pregnancy, childbirth
-antenatal care, antenatal, prenatal, booking appointment, booking visit > pregnancy
+antenatal care, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, antenatal, prenatal, booking appointment, booking visit > pregnancy
 due date, edd, estimated date of delivery, estimated due date > pregnancy
 postnatal period, postnatal, postpartum, post partum, puerperium > childbirth
 breastfeeding, breast feeding, breastfed, lactation, lactating
