@@ -9,7 +9,7 @@ export const NEGATIVES = wordSet(
   'no not never nil without non denies denied cannot unable',
 );
 
-const NEAR = 6;
+const NEAR = 7;
 const JOINERS = wordSet('and or left right both upper lower');
 
 export const distance = (a: Span, b: Span) =>

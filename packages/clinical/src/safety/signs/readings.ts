@@ -60,7 +60,9 @@ function isCurrent(note: Note, fact: ResultFact, match: Match): boolean {
     !note.assertionOf(match).historical &&
     (note
       .findBeside('told as present', match)
-      .some((cue) => note.sharesPhrase(cue, match)) ||
+      .some(
+        (cue) => note.sharesPhrase(cue, match) && distance(cue, match) <= 1,
+      ) ||
       !note.findBeside('told as past', match).some(isAttached))
   );
 }

@@ -19,6 +19,7 @@ Possible bowel cancer [caution]
   when: rectal bleeding + age 50+ + without (piles or fissure, diarrhoea)
   when: changed bowel habit + (weight loss, iron deficiency anaemia) + age 40+
   when: newly found anaemia + age 60+
+  when: changed bowel habit + anaemia + age 50+
   unless: dieting
 
 Possible cancer of the gullet or stomach [caution]

@@ -101,6 +101,7 @@ Acute heart failure [urgent]
   when: (breathless at rest, sudden breathlessness) + (breathless lying flat, wet lungs)
   when: breathless lying flat + wet lungs + (low oxygen, very fast breathing, sweating)
   when: breathless lying flat + wet lungs + (struggling to breathe, sudden onset)
+  when: breathless at rest + (known heart disease, breathless lying flat) + (swollen legs, weight gain)
 
 Cardiac tamponade [urgent]
   Fluid around the heart may be stopping it from filling.

@@ -2,6 +2,7 @@ export const INJURY_RULES = `
 Head injury with thin blood [urgent]
   Even a mild head injury can bleed inside the skull when the blood is thinned.
   when: head injury + thin blood
+  when: injury + thin blood + headache + (vomiting, drowsiness, confusion)
 
 Head injury with danger signs [urgent]
   These signs after a head injury need a scan now.
@@ -63,4 +64,8 @@ Venomous bite [urgent]
 Deep infection of the hand [urgent]
   Infection of a tendon sheath or knuckle needs washing out today.
   when: infected finger tendon
+
+Decompression illness [urgent]
+  Symptoms soon after a dive need oxygen and a diving doctor now.
+  when: recent dive + (numb or weak limbs, unsteadiness, breathlessness, confusion, joint pain)
 `;

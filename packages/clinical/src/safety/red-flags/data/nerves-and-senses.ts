@@ -113,6 +113,7 @@ Guillain-Barré syndrome [urgent]
   when: ascending weakness + (limb weakness, absent reflexes)
   when: weakness of both legs + absent reflexes
   when: numb or weak limbs + absent reflexes + worsening + without known diabetes
+  when: ascending weakness + (unsteadiness, cannot bear weight)
 
 Myasthenic crisis [urgent]
   Trouble breathing or swallowing in myasthenia can turn into respiratory failure.

@@ -65,6 +65,7 @@ Diabetic foot emergency [urgent]
 Tetanus or rabies risk [urgent]
   These are fatal once established, and prevention cannot wait.
   when: (jaw spasm, rabies exposure)
+  when: cannot open mouth + muscle spasms
 
 Exposure to HIV or hepatitis B [urgent]
   Preventive treatment works only if started within hours to days.

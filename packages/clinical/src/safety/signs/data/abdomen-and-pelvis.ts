@@ -3,7 +3,7 @@ abdominal pain: $pain/colic/colicky @ $abdomen | stomachache/bellyache/tummyache
 severe abdominal pain: <abdominal pain> ~ $severe
 sudden abdominal pain: <abdominal pain> ~ sudden/suddenly/abrupt/abruptly
 lower abdominal pain: $pain @ $lower-abdomen | cramping/cramps
-one-sided pelvic pain: $pain ~ iliac-fossa/rif/lif/rlq/llq/adnexal/adnexa/lower-quadrant | <lower abdominal pain> ~ left/right/one-sided/unilateral/one-side
+one-sided pelvic pain: $pain ~ iliac-fossa/rif/lif/rlq/llq/adnexal/adnexa/lower-quadrant | <lower abdominal pain> ~ left/right/one-sided/unilateral/one-side | $pain ~ low/lower ~ one-side/left-side/right-side | $pain ~ low/lower/down ~ on left/right
 right lower abdominal pain: $pain/guarding ~ $lower-right
 pain moving to the right lower abdomen: moved/migrated/migrating/shifted/localised/localising/settled/now/then ~ $lower-right | rovsing/rovsings/psoas-sign | mcburney/mcburneys ~ tender/tenderness/positive | $pain ~~ moved/migrated/shifted/settled/now ~ low/lower/down/bottom ~ right
 upper abdominal pain: $pain ~ $upper-right/epigastric/epigastrium/upper-abdomen/upper-abdominal/upper-belly/under-right-ribs/under-ribs/below-ribs
@@ -13,7 +13,7 @@ guarding: guarding/guarded!/rebound | -prognosis .. guarded! | -guarded prognosi
 distended abdomen: distended/distension/distention/swollen/tympanitic/tympanic @ $abdomen | tinkling | blown-up/bloated/drum/tight/huge @ $abdomen | distended | -distended bladder/neck/veins/jugular | -bladder/veins .. distended
 no stool or wind: obstipation/absolute-constipation | $not .. flatus/wind/gas | $not .. opened/open/opening bowels | bowels not open/opened | absent/no bowel-sounds | stoma .. $not .. working/output | not-even/nor/or wind/gas/flatus ~~ $not/nothing | nothing .. passed/passing ~ below/rectum/days | no bowel-movement/stool/BM ~ days | bowels not moved/moving/worked | BNO
 green or faecal vomit: $vomit ~ bilious/green/bile-stained/faeculent/feculent/faecal | $vomit .. brown/foul/foul-smelling | $vomit ~ bright-green/dark-green
-trapped hernia: hernia/groin-lump/bulge/lump-in-groin ~ irreducible/incarcerated/strangulated/non-reducible/not-reducible/cannot-reduce/not-go-back/cannot-push/no-longer-reduce/no-longer-reducible/no-longer-goes/stuck | tender/hard/painful/tense .. lump/swelling/hernia ~ groin/femoral/inguinal/umbilical/umbilicus ~~ $vomit
+trapped hernia: hernia/groin-lump/bulge/lump-in-groin ~ irreducible/incarcerated/strangulated/non-reducible/not-reducible/cannot-reduce/not-go-back/cannot-push/no-longer-reduce/no-longer-reducible/no-longer-goes/stuck | tender/hard/painful/tense .. lump/swelling/hernia ~ groin/femoral/inguinal/umbilical/umbilicus ~~ $vomit | hernia ~~ purple/discoloured/dusky/red/hard/tense ~~ $vomit
 any pain: $pain
 vomiting blood: haematemesis/coffee-ground/coffee-grounds | $vomit .. $blood | $blood ~ in .. vomit/vomitus/emesis | bloody $vomit | brought-up/bringing-up/threw-up/thrown-up/vomited/vomiting ~ blood
 black stool: melaena | tarry/tar-like/like-tar ~ $stool | black ~ $stool ~ sticky/offensive/foul/smelly
@@ -23,7 +23,7 @@ heavy rectal bleeding: <rectal bleeding> ~ $heavy/clots/maroon/filling
 piles or fissure: haemorrhoid/haemorrhoids/piles/fissure
 bloody diarrhoea: $blood ~ diarrhoea/loose-stools | bloody stools | bowels/stools/motions ~ times ~ $blood
 frequent stools: 6+ .. times/stools/motions/episodes ~ day/daily/24 | 6+ .. stools/motions | x6/x7/x8/x9/x10/x12 ~ day/daily
-changed bowel habit: change/changed/altered/changes ~ bowel-habit/bowel-habits/bowels | looser/loose/narrow/pencil .. $stool ~ $lasting | tenesmus | looser/more-frequent/narrower/thinner ~ $stool/bowels | diarrhoea/constipation ~ 6+ weeks/52 | diarrhoea ~ months
+changed bowel habit: change/changed/altered/changes ~ bowel-habit/bowel-habits/bowels | looser/loose/narrow/pencil .. $stool ~ $lasting | tenesmus | looser/more-frequent/narrower/thinner ~ $stool/bowels | diarrhoea/constipation ~ 6+ weeks/52 | diarrhoea ~ months | bowels looser
 iron deficiency anaemia: iron-deficiency-anaemia/iron-deficient-anaemia/microcytic-anaemia/IDA
 newly found anaemia: <iron deficiency anaemia> ~ new/newly/unexplained/shows/show/showed/found
 positive stool blood test: FIT/qfit/fobt/cologuard/faecal-occult/faecal-immunochemical ~ positive/raised/elevated | FIT/qfit 10+
@@ -59,7 +59,7 @@ abnormal cervix: cervix/cervical ~ friable/ulcerated/craggy/suspicious/fungating
 late period: amenorrhoea | missed/late/overdue ~ period/periods/menses | lmp/last-period/last-menstrual-period .. 5-12 weeks/wks/52
 pregnancy not confirmed: pregnancy-test/hcg/upt/bhcg ~ negative/neg | not pregnant
 pregnancy in the womb: intrauterine-pregnancy/iup/viable-intrauterine/intrauterine-gestation
-shoulder-tip pain: shoulder-tip/tip-of-shoulder
+shoulder-tip pain: shoulder-tip/tip-of-shoulder | shoulder pain ~ lying/lies
 second half of pregnancy: 20-42 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-42 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-42 weeks/wks | 5-9 months pregnant | third-trimester | 20-41 0-6 weeks/wks/40 | 20-42 weeks/wks ~~ fetal/baby/midwife/antenatal/sfh/fm/fundal/bump/placenta/contractions/tightenings/waters | -vision/acuity/va/od/os/born/ex ~ 20-42 40 | -born/ex/prem/premature .. 20-42 weeks | -20-42 weeks old/ago | 20-42 weeks/wks ~~ kicks/kick/movements | ^20-42 weeks/wks | -20-42 weeks/wks of/history/after/post/since
 before 37 weeks: 20-36 weeks/wks/week/w .. pregnant/gestation/pregnancy/gestational | 20-36 40 | pregnant/gestation/primip/primigravida/multip/antenatal/g1p0/g2p1/g3p2/g1/g2/g3 ~ 20-36 weeks/wks | 5-8 months pregnant | preterm | 20-36 0-6 weeks/wks/40 | 20-36 weeks/wks ~~ fetal/baby/midwife/antenatal/sfh/fm/contractions/tightenings/waters | ^20-36 weeks/wks | -20-36 weeks/wks old/ago/of/history/after/post/since
 protein in urine: proteinuria | protein ~ urine/dipstick/dip/urinalysis | 1-4 protein | protein 1-4

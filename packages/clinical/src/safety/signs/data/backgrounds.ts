@@ -20,7 +20,7 @@ on an SGLT2 inhibitor | 7 | | sglt2 inhibitor
 on a drug that lowers glucose | 7 | type 1 diabetes | insulin, sulfonylurea
 pregnant | 270 | pregnancy, in pregnancy |
 recent birth | 42 | childbirth, caesarean section, after giving birth |
-recent operation | 42 | after an operation, joint replacement |
+recent operation | 42 | after an operation, surgery |
 recent neck operation | 14 | thyroidectomy, parathyroidectomy, carotid endarterectomy |
 recent tonsillectomy | 21 | tonsillectomy |
 recent eye operation | 30 | cataract surgery, intravitreal injection, vitrectomy |

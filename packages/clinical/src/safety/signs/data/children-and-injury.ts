@@ -11,7 +11,7 @@ drawing up legs: drawing/draws/pulling/pulls/drew .. legs/knees ~ up | knees/leg
 projectile vomiting: projectile | olive mass/shaped/sized | forceful/forcefully/across-room/shoots/shooting ~ $vomit
 pale stools: pale/chalky/white/clay/acholic/putty ~ $stool
 first day of life: first-day-of-life/first-24-hours | 1-23 hours .. old/of-age/of-life
-fever for five days: <fever> ~ 5-21 days/day/7 | <fever> ~ day 5-21 | <fever> ~ week
+fever for five days: <fever> ~ 5-21 days/day/7 | <fever> ~ day 5-21 | <fever> ~ week | 5-21 th day ~ <fever> | fifth/sixth/seventh day ~ <fever>
 strawberry tongue or cracked lips: strawberry-tongue | cracked/fissured/red ~ lips
 red eyes: conjunctivitis/conjunctival-injection/conjunctivae | <red eye>
 swollen or peeling hands: $swollen/peeling/$red @ hands/feet/palms/soles/fingers/fingertips
@@ -57,11 +57,13 @@ injection under pressure: high-pressure ~ injection/paint/grease/hydraulic/gun
 infected finger tendon: kanavel/kanavels/fight-bite | flexor ~ sheath ~ tender/tenderness/infection
 needle or sexual exposure: needlestick/needle-stick/sharps-injury/condom-broke/condomless/unprotected ~~ hiv-positive/known-hiv/with-hiv/hepatitis-b-positive
 heat exposure: heatwave/heat-wave/marathon/hot-car/in-sun/in-heat/hot-day/hot-weather
-jaw spasm: lockjaw/opisthotonus/risus-sardonicus
+jaw spasm: lockjaw/opisthotonus/risus-sardonicus | <cannot open mouth> ~~ spasm/spasms | spasm/spasms ~ jaw
 wound opened: dehiscence/dehisced/evisceration/eviscerated | wound/incision .. burst/opened-up/split-open/gaping/come-apart/came-apart | bowel .. visible/protruding
 infected wound: pus/purulent/spreading/foul ~ wound/incision/scar/site | wound/incision ~ leaking/discharging/draining/oozing ~ red/hot/pus
 neck swelling: $swollen/haematoma @ $neck | tight/tense/expanding @ $neck
 tetany: tetany/carpopedal/chvostek/chvosteks/trousseau/trousseaus/laryngospasm
 cloudy dialysis fluid: cloudy/turbid ~ dialysate/effluent/bag/bags/pd-fluid
-missed dialysis: missed/skipped/not-attended .. dialysis/haemodialysis
+missed dialysis: missed/skipped/not-attended .. dialysis/haemodialysis | dialysis/haemodialysis/hd ~ missed/skipped
+recent dive: scuba/diver/dive! ~~ surfaced/ascent/surfacing/hour/hours/today/yesterday
+muscle spasms: spasm/spasms ~ muscle/muscles/painful/back/body/generalised
 `;

@@ -4,7 +4,7 @@ chest pressure: $pressure @ $chest | <chest pain> ~ crushing/squeezing/heavy/vic
 crushing chest pain: <chest pain> ~ crushing/vice-like/vise-like/elephant | sitting/standing/sat on chest
 severe chest pain: <chest pain> ~ $severe
 sudden chest pain: <chest pain> ~ sudden/suddenly/abrupt/abruptly
-chest pain at rest: <chest pain>/angina ~ at-rest/resting/while-sitting/watching-tv/woke/woken/waking/minimal-exertion/less-exertion/less-effort | rest pain/angina ~~ chest/angina
+chest pain at rest: <chest pain>/angina ~ at-rest/resting/while-sitting/watching-tv/woke/woken/waking/minimal-exertion/less-exertion/less-effort | rest pain/angina ~~ chest/angina | -settles/settled/eases/relieved/goes/resolves/stops/better .. rest/resting
 long-lasting chest pain: <chest pain> ~ 15+ minutes/min/mins | <chest pain> ~ hour/ongoing/still-present
 chest pain on effort: <chest pain> ~ exertion/exertional/walking/stairs/uphill/hills/climbing/effort/exercise
 worsening angina: angina/<chest pain on effort> ~ $worse/crescendo/more-frequent/more-often/new-onset/unstable | angina ~ at-night/at-rest/now-coming/now-on/now-with/minimal/less | <chest pain on effort> ~~ new/easier/shorter/less-distance/more-easily/sitting/at-night
@@ -15,7 +15,7 @@ chest wall pain: costochondritis/musculoskeletal/msk/muscular/reproducible/repro
 harmless cause of chest pain: <chest wall pain> | panic-attack/panic-attacks/panic-disorder/stable-angina/gord/gerd/reflux
 tearing pain: tearing/ripping ~ $pain/$chest/$back/sensation | -tearing ~ eye/eyes | ripped/torn/tear!/rip ~ like/feels/felt/as-if/describes/apart/inside
 pain through to the back: radiating/radiates/going/goes/through/spreading/boring .. $back | between shoulder-blades/scapulae | interscapular | to-back | $pain ~ shoulder-blades
-unequal pulses: unequal/asymmetric/difference/differential/discrepancy/differs ~ pulses/arms/bp/blood-pressure | radio-radial/radio-femoral/radioradial delay | pulse deficit | widened/wide mediastinum
+unequal pulses: unequal/asymmetric/difference/differential/discrepancy/differs ~ pulses/arms/bp/blood-pressure | radio-radial/radio-femoral/radioradial delay | pulse deficit | widened/wide mediastinum | arm/arms ~ bp/blood-pressure/pressure ~ lower/higher/different/differ
 pulsating mass: pulsatile/pulsating/expansile/pulsing ~ $lump/swelling/$abdomen/aorta
 heart attack on ECG: st/st-segment elevation/depression | st .. elevated | new lbbb/left-bundle-branch-block | hyperacute t | dynamic .. ecg/st/t-wave changes | wellens/tombstoning | new .. t-wave-inversion/twi
 raised troponin: troponin/trop/tnt/tni/hs-tnt ~ $raised | -chronically/persistently/always/flat ~ troponin/trop
@@ -31,7 +31,7 @@ defibrillator shock: icd/defibrillator ~ fired/shock/shocks/shocked/discharged/w
 no pulse or breathing: cpr/chest-compressions ~ started/commenced/in-progress/ongoing | stopped-breathing/not-breathing/pulseless-and/agonal | -not-breathing well/through/properly/fast | -stops/stopped breathing ~ sleep/asleep/snoring/night | -would stop breathing
 breathlessness: breathless/breathlessness/dyspnoea/dyspnoeic/sob/soboe/short-of-breath/shortness-of-breath/out-of-breath/winded/gasping | $trouble .. breathe/breathing/catch-breath/get-breath/get-air | breathing .. difficult/difficulty/laboured/hard | breath short
 sudden breathlessness: <breathlessness> ~ sudden/suddenly/abrupt/abruptly/acute/acutely
-breathless at rest: <breathlessness> ~ at-rest/resting/sitting-still/talking/speaking/$severe
+breathless at rest: <breathlessness> ~ at-rest/resting/sitting-still/talking/speaking/$severe | <breathlessness> ~ when/while/even .. sitting/still/seated
 breathless lying flat: orthopnoea/pnd/paroxysmal-nocturnal-dyspnoea | $cannot lie .. flat/down | sleeping/sleeps .. upright/chair | <breathlessness> ~ lying/lies | slept .. chair/upright/sitting-up | propped-up/extra-pillows | 3-6 pillows
 frothy sputum: frothy/foamy/froth ~ sputum/phlegm/pink
 wet lungs: crackles/crepitations/creps/rales ~ bilateral/bibasal/bibasilar/both/throughout/widespread/mid-zones | crackles/crepitations/creps/rales ~ mid-zone
@@ -49,7 +49,7 @@ cannot open mouth: trismus | $trouble .. open/opening mouth/jaw
 pushed-over uvula: uvula/uvular ~ deviated/deviation/displaced/pushed | peritonsillar swelling/bulge/bulging
 swelling under the tongue: $swollen/raised/woody/elevated ~ floor-of-mouth/under-tongue/sublingual | woody/brawny/bilateral ~ submandibular | tongue ~ pushed-up/raised/elevated/lifted/displaced | hard/firm/woody/tense .. swelling ~ under-jaw/under-chin/submandibular/submental
 coughing blood: haemoptysis | cough/coughing/coughed/spitting/spat .. $blood | $blood ~ sputum/phlegm
-coughing much blood: <coughing blood> ~ $heavy/frank/cup/clots/mouthfuls
+coughing much blood: <coughing blood> ~ $heavy/frank/cup/clots/mouthfuls | -fleck/flecks/streak/streaks/speck/specks/tinged ~ blood
 pleuritic pain: pleuritic/pleurisy | $pain/sharp/stabbing ~ inspiration/breathing-in/breathe-in/breathes-in/deep-breath/deep-breaths/deep-breathing/when-breathing/breathes/inhaling
 absent breath sounds: absent/no/reduced/decreased/diminished .. breath-sounds/air-entry ~ right/left/side/unilateral | hyperresonant/hyper-resonant/hyperresonance | breath-sounds/air-entry absent
 shifted windpipe: trachea/tracheal ~ deviated/deviation/shifted/shift
@@ -79,4 +79,5 @@ allergen exposure: sting/stung/peanut/peanuts/nuts/cashew/shellfish/prawns/shrim
 adrenaline used: epipen/auto-injector/autoinjector/im-adrenaline/im-epinephrine ~ used/given/administered
 arm and jaw ache: $pain/heavy/heaviness ~ arm/arms ~ jaw
 clot on a scan: thrombus/thrombosis/clot/non-compressible/filling-defect ~ femoral/popliteal/iliac/deep-vein/pulmonary-artery/pulmonary-arteries/segmental/lobar/saddle
+swollen legs: $swollen @ legs/ankles/feet
 `;

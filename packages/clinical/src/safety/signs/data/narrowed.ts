@@ -14,4 +14,5 @@ cancer: -basal-cell carcinoma | -bcc | -cancer screening/pathway/referral | -rou
 ventriculoperitoneal shunt: -right/left/cardiac/portosystemic shunt
 unsteadiness: -balance exercises/training/of/good/normal/intact | -fluid/work-life balance
 drowsiness: -daytime sleepiness | -sleepy ~ daytime/afternoons/driving
+surgery: -in/to/at/gp/morning/evening/attended/rang/phoned/for/before/awaiting/discussed/consider/planned surgery | -surgical history/options/referral/opinion/team
 `;

@@ -39,7 +39,7 @@ leg weakness: $weak/buckling/heavy @ leg/legs/lower-limb/lower-limbs/lower-extre
 weakness of both legs: paraparesis/paraplegia | <leg weakness> ~ both/bilateral/legs! | $cannot .. rise/stand/get-up/climb .. chair/stairs/squat ~~ tingling/pins-and-needles/numb/reflexes
 spinal cord sign: sensory-level/upgoing-plantars/upgoing-plantar/extensor-plantars/band-like | plantars upgoing | babinski positive | positive babinski
 tender spine: midline/spinous/vertebral/bony/percussion ~ tender/tenderness
-ascending weakness: weakness/paralysis/numbness/tingling ~ ascending/spreading-up/moving-up/climbing/creeping-up/spread-up/moved-up/progressing-up
+ascending weakness: weakness/paralysis/numbness/tingling ~ ascending/spreading-up/moving-up/climbing/creeping-up/spread-up/moved-up/progressing-up | weakness/numbness/tingling ~ rising/travelling-up/working-up | weakness/numbness/tingling ~ from feet/toes .. to waist/thighs/hips/knees/chest
 absent reflexes: areflexia/areflexic | absent/lost/no .. reflexes | reflexes .. absent | reflexes/jerks ~ cannot/not .. elicited/elicit/obtained/present | reflexes/jerks .. gone/lost/absent
 trouble swallowing: dysphagia | $trouble .. swallow/swallowing | food/solids/bread/meat .. sticking/sticks/stuck/catching | swallowing .. difficult/difficulty/harder | choking/chokes/coughing/coughs on .. drinks/fluids/liquids/food/saliva
 muscle rigidity: rigidity/lead-pipe/rigid-muscles/rigid-limbs/muscle-stiffness | stiff/rigid all-over | -abdominal/neck/nuchal rigidity
@@ -48,7 +48,7 @@ eye movement palsy: ophthalmoplegia/nystagmus | restricted/limited/reduced .. ey
 loss of vision: amaurosis/hemianopia/gone-blind/went-blind/field-defect/field-loss/hand-movements/counting-fingers/count-fingers | loss/lost/losing ~ vision/sight/visual/eyesight | $cannot see ~ eye | vision/sight/eye .. went/gone/goes .. black/dark/blank/blind | <curtain over vision>
 sudden loss of vision: amaurosis | <loss of vision> ~ $sudden/painless/since-yesterday/this-morning/hours/hour/minutes/yesterday/transient
 reduced vision: <loss of vision> | blurred/blurry/blurring/reduced/decreased/hazy/cloudy/misty/dim/worse/drop/down ~ vision/acuity/sight/VA | visual disturbance/disturbances/changes/symptoms/blurring | seeing spots/stars | flashing lights | scotoma/scotomata | zigzags/zig-zags/sparkles/sparkly/flickering/spots-before ~ vision/eyes
-curtain over vision: curtain/shadow/veil/shade/shutter ~ vision/eye/visual/sight/field | grey/dark/black .. patch/area/blind-spot ~ vision/field/sight ~~ creeping/spreading/growing/bottom/side/corner/edge/top
+curtain over vision: curtain/shadow/veil/shade/shutter ~ vision/eye/visual/sight/field | grey/dark/black .. patch/area/blind-spot ~ vision/field/sight ~~ creeping/spreading/growing/bottom/side/corner/edge/top | curtain/veil/shutter ~~ vision/eye/sight
 flashes: flashes/flashing/photopsia/photopsiae | -hot flashes | flickers/flickering/sparks/sparkles/lightning/streaks ~ light/lights/vision/eye
 floaters seen: floaters/floater/cobwebs/cobweb | black/dark specks/dots/spots ~ vision/eye
 shower of floaters: <floaters seen> ~ shower/sudden/suddenly/new/dozens/increase/many | <floaters seen> ~ swarm/lots/loads/hundreds/burst/cloud/more
@@ -74,7 +74,7 @@ ear pushed forward: pinna/ear/auricle ~ protruding/pushed-forward/sticking-out/d
 ear pain: otalgia/earache/otitis | $pain @ ear
 granulation in the ear: granulation ~ canal/ear
 nosebleed: epistaxis/nosebleed/nose-bleed | $blood @ nose/nostril
-bleeding that will not stop: $blood/<nosebleed> ~ $not .. stop/stopping/stopped/controlled/settle/settling | $blood/<nosebleed> ~ despite .. pressure/packing/pinching | uncontrolled/uncontrollable/spurting/arterial/torrential/catastrophic/pulsatile bleeding/haemorrhage/blood/bleed/epistaxis
+bleeding that will not stop: $blood/<nosebleed> ~ $not .. stop/stopping/stopped/controlled/settle/settling | $blood/<nosebleed> ~ despite .. pressure/packing/pinching | uncontrolled/uncontrollable/spurting/arterial/torrential/catastrophic/pulsatile bleeding/haemorrhage/blood/bleed/epistaxis | pumping/spurting/gushing blood | $blood/soaking .. through .. dressing/dressings/bandage/towels
 sudden speech disturbance: <speech disturbance> ~ $sudden/new/today/this-morning
 sciatica: sciatica/radicular/radiculopathy | down .. leg/legs
 new loss of bladder or bowel control: <loss of bladder or bowel control> ~ $new

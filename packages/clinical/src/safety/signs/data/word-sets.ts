@@ -49,7 +49,7 @@ lower-abdomen: lower-abdomen/lower-abdominal/lower-abdo/lower-belly/lower-tummy/
 lower-right: rif/rlq/right-iliac-fossa/right-lower-quadrant/right-lower-abdomen/right-lower-abdominal/lower-right/mcburney/right-lower-belly/right-lower-side
 upper-right: ruq/right-upper-quadrant/right-hypochondrium/upper-right-abdomen/right-upper-abdomen/right-upper-abdominal
 flank: flank/loin/renal-angle/costovertebral/cva-tenderness
-testicle: testicle/testicles/testis/testes!/testicular/scrotum/scrotal/hemiscrotum/balls!
+testicle: testicle/testicles/testis/testes!/testicular/scrotum/scrotal/hemiscrotum/balls!/ball!-pain/bollock
 saddle: saddle/bottom/bum/groin-area/undercarriage/down-below/down-there/anus/s2/s3/s4/perineal/perineum/perianal/buttocks/genitals/genital/between-legs/around-anus/back-passage/around-bottom/inner-thighs/private-parts/wiping/wipes/toilet-paper
 calf: calf/calves/lower-leg/leg/thigh
 leg: leg/legs/foot/feet/toe/toes/calf/thigh/shin/lower-limb/lower-extremity/heel/forefoot/hallux
