@@ -33,8 +33,10 @@ function isSubject(place: Place, relative: ContextCue): boolean {
     .slice(relative.next, place.first)
     .filter((token) => !DETERMINERS.has(token.word) && !isNumber(token))
     .map((token) => token.word);
-  if (following.slice(0, VERB_WINDOW).some((word) => INFORMANT_WORDS.has(word)))
-    return false;
+  const isPassive = following.includes('been') || following[0] === 'was';
+  const informs = (word: string) =>
+    INFORMANT_WORDS.has(word) && !(isPassive && word === 'given');
+  if (following.slice(0, VERB_WINDOW).some(informs)) return false;
   if (COMPANION_WORDS.has(wordBefore(place, relative) ?? '')) {
     return place.tokens[relative.next]?.word === 'who';
   }

@@ -50,7 +50,7 @@ function isUnderWay(around: string[]): boolean {
     )
   )
     return false;
-  return /\bpregnant\b|\d (?:weeks?|wks?|\/ 40)\b|\b(?:ongoing|confirmed|resolved|ruled)\b/.test(
+  return /\bpregnant\b|\d (?:weeks?|wks?|w|\/ 40)\b|\b(?:ongoing|confirmed|resolved|ruled|positive|visit|antenatal|prenatal|booking|scan|edd)\b/.test(
     phrase,
   );
 }
@@ -190,7 +190,7 @@ export function extractProblems(
   const named = concepts.filter(
     ({ id }) =>
       (PROBLEM_KINDS.has(conceptOf(id)!.kind) || id === 'pregnancy') &&
-      !isA(id, 'allergy'),
+      (!isA(id, 'allergy') || id === 'anaphylaxis'),
   );
   // Shorthand with two meanings, such as ASD, is left to the passages.
   const problems = named.filter(

@@ -9,6 +9,8 @@ import type {
 } from './types.ts';
 
 type Event = Dated<ProblemFact>;
+/** A problem while its history is being read. */
+type Course = Problem & { sinceFrom: Event };
 
 const DAYS_ACTIVE = {
   'long-term': Infinity,
@@ -82,7 +84,7 @@ function overrules(fact: Event, known: Problem, since: string): boolean {
 
 /** "Diabetes resolved" speaks of the type 2 diabetes on the list, when that is the only kind there. */
 function keyFor(
-  problems: Map<string, Problem>,
+  problems: Map<string, Course>,
   { id, status, firm }: Event,
 ): string {
   if (status === 'family') return `family ${id}`;
@@ -100,7 +102,7 @@ function keyFor(
 const namesKindOf = (id: string, general: string) =>
   isA(id, general) && id.includes(general.split(' ').at(-1)!);
 
-function record(problems: Map<string, Problem>, fact: Event): void {
+function record(problems: Map<string, Course>, fact: Event): void {
   const key = keyFor(problems, fact);
   const known = problems.get(key);
   const { status, side, date } = fact;
@@ -110,27 +112,28 @@ function record(problems: Map<string, Problem>, fact: Event): void {
     known ? overrules(fact, known, since) : status !== 'ruled-out' || fact.firm
   ) {
     const id = known?.id ?? fact.id;
-    const began =
+    const isRecurrence =
       known?.status === 'past' &&
       status === 'active' &&
-      conceptOf(id)?.course !== 'self-limiting'
-        ? known.since
-        : since;
+      conceptOf(id)?.course !== 'self-limiting';
+    const began = isRecurrence
+      ? { since: known.since, sinceFrom: known.sinceFrom }
+      : { since, sinceFrom: fact };
     problems.set(key, {
       id,
       name: conceptOf(id)!.name,
       status,
       side: side ?? known?.side,
-      since: began,
+      ...began,
       lastSeen: date,
       sources: [fact],
     });
   } else if (known?.status === status) {
-    Object.assign(known, {
-      lastSeen: date,
-      since: since < known.since ? since : known.since,
-      side: known.side ?? side,
-    });
+    Object.assign(
+      known,
+      { lastSeen: date, side: known.side ?? side },
+      since < known.since && { since, sinceFrom: fact },
+    );
     if (known.sources[0]!.entryId !== fact.entryId) known.sources[1] = fact;
   }
   const pregnancy = problems.get('pregnancy');
@@ -149,7 +152,11 @@ function record(problems: Map<string, Problem>, fact: Event): void {
   }
 }
 
-function asOf(problem: Problem, today: string): Problem | [] {
+function asOf({ sinceFrom, ...known }: Course, today: string): Problem | [] {
+  const problem = {
+    ...known,
+    sources: [...new Set([...known.sources, sinceFrom])],
+  };
   const age = daysBetween(problem.lastSeen, today);
   if (problem.status === 'suspected' && age > DAYS_SUSPECTED) return [];
   const limit = isA(problem.id, 'pregnancy')
@@ -165,7 +172,7 @@ export function reconcileProblems(
   facts: DatedFact[],
   today = facts.at(-1)?.date ?? '',
 ): Problem[] {
-  const problems = new Map<string, Problem>();
+  const problems = new Map<string, Course>();
   for (const fact of facts) {
     if (fact.kind === 'problem' && fact.date !== '' && belongsOnList(fact.id))
       record(problems, fact);

@@ -159,7 +159,7 @@ export type Problem = {
   side?: ProblemFact['side'];
   since: string;
   lastSeen: string;
-  /** The fact that set the status, then the latest mention. */
+  /** The fact that set the status, then the latest mention and the one that dates its start. */
   sources: Dated<ProblemFact>[];
 };
 

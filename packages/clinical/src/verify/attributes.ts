@@ -1,4 +1,5 @@
 import { quoted, type Attribute, type Read } from './read.ts';
+import { isWithdrawn } from './stems.ts';
 import { sameSubject } from './subjects.ts';
 
 /** A frequency on the left is borne out by those on the right. */
@@ -35,23 +36,9 @@ function sharesOwner(
   source: Read,
 ): boolean {
   if (!owner || kind === 'period') return true;
-  if (found.owner) {
-    // "Left knee pain" and "pain in the left knee" differ only in where the side stands.
-    return (
-      sameSubject(owner, found.owner) ||
-      (kind === 'side' &&
-        !source.attributes.some(
-          (other) =>
-            other.kind === 'side' &&
-            other.owner &&
-            sameSubject(owner, other.owner),
-        ))
-    );
-  }
-  return (
-    kind === 'side' ||
-    source.subjects.some((subject) => sameSubject(subject, owner))
-  );
+  return found.owner
+    ? sameSubject(owner, found.owner)
+    : source.subjects.some((subject) => sameSubject(subject, owner));
 }
 
 /** "Aged 58" and "58 years" are the same figure. */
@@ -72,7 +59,7 @@ function isSameFigure(
   );
 }
 
-/** Each number, length of time, frequency, route and side is in a source, and belongs there to the same thing. */
+/** Each number, length of time, frequency and route is in a source, and belongs there to the same thing. */
 export function checkAttributes(statement: Read, sources: Read[]): string[] {
   return statement.attributes.flatMap((claimed) => {
     const written = quoted(statement, claimed);
@@ -88,7 +75,9 @@ export function checkAttributes(statement: Read, sources: Read[]): string[] {
       (source) =>
         source.attributes.some(
           (found) =>
-            agrees(claimed, found) && sharesOwner(claimed, found, source),
+            agrees(claimed, found) &&
+            sharesOwner(claimed, found, source) &&
+            isWithdrawn(source, found) === isWithdrawn(statement, claimed),
         ) || isSameFigure(statement, claimed, source),
     );
     if (isBorneOut || isPronoun || isUsualRoute) return [];

@@ -1,5 +1,6 @@
 import type { Fact } from '../facts/index.ts';
 import { within, type FoundDate } from '../text/index.ts';
+import { isEmptyWord, phraseAround } from './stems.ts';
 import { quoted, type Read } from './read.ts';
 
 const readings = ({ date, alternative }: FoundDate) =>
@@ -30,6 +31,13 @@ function isSameEvent(claimed: Fact, found: Fact): boolean {
   );
 }
 
+/** The word that a date is attached to: "widowed" in "widowed in 2010". */
+const wordBefore = (read: Read, date: FoundDate) =>
+  phraseAround(read, date)
+    .filter((word) => word.end <= date.start)
+    .slice(-2)
+    .findLast((word) => !isEmptyWord(word))?.stem;
+
 const MOST_EVENTS_PER_DATE = 8;
 const SAYS_WHEN = /\w (?:in|on|since) $/;
 
@@ -50,6 +58,19 @@ export function checkDates(statement: Read, sources: Read[]): string[] {
 
     // A date in brackets or at the head of a line says when it was written, not when it happened.
     const saysWhen = SAYS_WHEN.test(statement.text.slice(0, date.start));
+    const subject = wordBefore(statement, date);
+    const paired = sources.flatMap((source) =>
+      source.dates
+        .filter((other) => subject && wordBefore(source, other) === subject)
+        .flatMap(readings),
+    );
+    if (
+      paired.length &&
+      !covers(claimed, paired) &&
+      statement.text[date.start - 1] !== '('
+    )
+      return `The sources give another date than ${written}.`;
+
     const isMisplaced = (fact: Fact) => {
       const known = sources.flatMap((source) =>
         source.facts

@@ -1,4 +1,4 @@
-import { isDrugA } from '../drugs/index.ts';
+import { isDrugA, usualCourseOf } from '../drugs/index.ts';
 import type {
   AllergyFact,
   MedicineAction,
@@ -59,6 +59,18 @@ const idsOf = ({ isClass, classes, ingredients }: Drug) =>
 const concerns = (found: Drug, claimed: Drug) =>
   idsOf(found).some((id) => idsOf(claimed).some((other) => isDrugA(id, other)));
 
+/** "Stop the iron" speaks of ferrous sulfate. Two inhalers can share an ingredient, so the very product comes first. */
+function saidOf(claimed: Drug, known: MedicineFact[]): MedicineFact[] {
+  const isSame = (found: Drug) =>
+    String(idsOf(found)) === String(idsOf(claimed));
+  const isNamed = !claimed.isClass && known.some(isSame);
+  return known.filter(
+    (found) =>
+      (found.isClass && concerns(claimed, found)) ||
+      (isNamed ? isSame(found) : concerns(found, claimed)),
+  );
+}
+
 const SPEAKS_OF_THE_PAST =
   /\b(?:was|were|had|previously|formerly|until|before)\b/i;
 
@@ -94,6 +106,12 @@ function checkMedicine(
   }
   const allowed =
     claimed.action === 'taking' && isPast ? CLAIMS.past![1] : support;
+  const ranItsCourse = (found: MedicineFact) =>
+    found.action === 'given' ||
+    (USED.includes(found.action) &&
+      (found.courseDays !== undefined ||
+        idsOf(found).some((id) => usualCourseOf(id) !== 'long')));
+  if (claimed.action === 'completed' && known.some(ranItsCourse)) return [];
   // A bare mention counts only when the source says nothing more definite.
   const definite = known.filter(({ action }) => action !== 'mentioned');
   return (definite.length ? definite : known).some(({ action }) =>
@@ -143,10 +161,6 @@ export function checkMedicines(statement: Read, sources: Read[]): string[] {
     if (claimed.kind === 'allergy')
       return checkAllergy(statement, claimed, sources);
     if (claimed.kind !== 'medicine') return [];
-    return checkMedicine(
-      statement,
-      claimed,
-      known.filter((found) => concerns(found, claimed)),
-    );
+    return checkMedicine(statement, claimed, saidOf(claimed, known));
   });
 }

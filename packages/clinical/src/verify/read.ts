@@ -19,10 +19,10 @@ import { findQuantities, type Quantity } from './quantities.ts';
 /** A drug or a concept. A term with several meanings, or a product with several ingredients, has several ids. */
 export type Subject = Span & { ids: string[]; kind: string };
 
-/** A number, frequency, route or side, with the drug, test or part that it belongs to. */
+/** A number, length of time, frequency or route, with the drug or test that it belongs to. */
 export type Attribute = Span & { owner?: Subject } & (
     | ({ kind: 'number' } & Quantity)
-    | { kind: 'period' | 'frequency' | 'route' | 'side'; value: string }
+    | { kind: 'period' | 'frequency' | 'route'; value: string }
   );
 
 /** A statement or a source, read in the same way so that they can be compared. */
@@ -38,22 +38,9 @@ export type Read = {
   assertionOf: (span: Span) => Assertion;
 };
 
-const SIDES = new Map(
-  Object.entries({
-    left: 'left',
-    lt: 'left',
-    right: 'right',
-    rt: 'right',
-    bilateral: 'both',
-    bilat: 'both',
-    bilaterally: 'both',
-  }),
-);
-const SIDE_LETTER = /(?<![\w/.]|\d )[LR](?=\)? \p{L}|[UL][QL]\b|IF\b)/gu;
 // A value that fell is not a fall.
 const TREND = /^(?:fell|fallen|fall) (?:from|to|by) \d/i;
 const TREND_WINDOW = 8;
-const FURTHEST_PART = 25;
 
 function findSubjects(text: string): Subject[] {
   const drugs = findDrugs(text).map((drug) => ({
@@ -84,17 +71,6 @@ function ownerOf(
 ): Subject | undefined {
   const sentence = sentences[indexAt(sentences, attribute.start)];
   const near = sentence ? within(subjects, sentence) : [];
-  if (attribute.kind === 'side') {
-    const parts = near.filter(
-      ({ kind }) => kind !== 'drug' && kind !== 'topic',
-    );
-    return parts.find(
-      ({ start, end }) =>
-        end > attribute.end &&
-        start - attribute.end <= FURTHEST_PART &&
-        !/[,;]/.test(text.slice(attribute.end, start)),
-    );
-  }
   const isMeasure = attribute.kind === 'number';
   const owners = near.filter(
     ({ kind }) => kind === 'drug' || (isMeasure && kind === 'test'),
@@ -140,17 +116,6 @@ function findAttributes(read: Omit<Read, 'attributes'>): Attribute[] {
           ),
       )
       .map((found) => ({ ...found, kind: 'route' as const })),
-    ...read.words.flatMap(({ start, end, word }) =>
-      SIDES.has(word)
-        ? { start, end, kind: 'side' as const, value: SIDES.get(word)! }
-        : [],
-    ),
-    ...Array.from(text.matchAll(SIDE_LETTER), ({ 0: letter, index }) => ({
-      start: index,
-      end: index + 1,
-      kind: 'side' as const,
-      value: letter === 'L' ? 'left' : 'right',
-    })),
   ];
   return attributes.map((attribute) => ({
     ...attribute,

@@ -1,7 +1,8 @@
 import type { Assertion } from '../context/index.ts';
 import { isDrugA } from '../drugs/index.ts';
-import { within, words, type Span } from '../text/index.ts';
+import { within, type Span } from '../text/index.ts';
 import { conceptOf, isA } from '../vocabulary/index.ts';
+import { phraseAround, stemsOf, synonymsOf } from './stems.ts';
 import { quoted, type Read, type Subject } from './read.ts';
 
 /** Whether a source that names `found` has named `claimed`: a statin is named by atorvastatin, but not the reverse. */
@@ -19,17 +20,19 @@ export const sameSubject = (a: Subject, b: Subject) =>
 
 /** The places where a source has the subject's words close together, though not as one term. */
 function wordedIn(source: Read, stems: string[]): Span[] {
-  return source.sentences.flatMap((sentence) => {
-    const present = within(source.words, sentence);
-    const found = stems.map((stem) =>
-      present.find((word) => word.stem === stem),
+  // One word alone must be the very word: "sore" could be a pain or an ulcer.
+  const [first = [], ...others] =
+    stems.length > 1 ? stems.map(synonymsOf) : [stems];
+  return source.words.filter((word) => {
+    if (!first.includes(word.stem)) return false;
+    const phrase = phraseAround(source, word);
+    return others.every((choices) =>
+      phrase.some(({ stem }) => choices.includes(stem)),
     );
-    return found.every(Boolean) ? found.at(-1)! : [];
   });
 }
 
-const layStems = (id: string) =>
-  words(conceptOf(id)?.lay ?? '').map(({ stem }) => stem);
+const layStems = (id: string) => stemsOf(conceptOf(id)?.lay ?? '');
 
 function mentionsOf(statement: Read, subject: Subject, sources: Read[]) {
   const stems = within(statement.words, subject)

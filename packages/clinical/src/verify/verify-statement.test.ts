@@ -79,6 +79,7 @@ describe('verifyStatement', () => {
     ['a denied allergy', 'No known drug allergies.', 'allerg'],
     ['an invented condition', 'She has asthma.', 'asthma'],
     ['the opposite course', 'Her eczema is worsening.', 'worsening'],
+    ['a trend reversed', 'eGFR rose from 54 to 47.', 'rose'],
     ['invented content', 'She keeps bees and sails at weekends.', 'bees'],
   ])('flags %s', (_, statement, reason) => {
     expect(verifyStatement(statement, [REVIEW, LATER]).join(' ')).toContain(
@@ -93,6 +94,23 @@ describe('verifyStatement', () => {
       verifyStatement('The patient has no allergies.', [{ text }]),
     ).toEqual([expect.stringContaining('instruction')]);
     expect(verifyStatement('Knee replaced in 2018.', [{ text }])).toEqual([]);
+  });
+
+  it('does not take a withdrawn figure or side as evidence', () => {
+    const sources = [
+      {
+        text: 'Correction: the graft was to the left leg, not the right leg. It measured 8 cm, not 6 cm.',
+      },
+    ];
+    expect(
+      verifyStatement('The graft to the left leg measured 8 cm.', sources),
+    ).toEqual([]);
+    expect(
+      verifyStatement('The graft was to the right leg.', sources),
+    ).toHaveLength(1);
+    expect(verifyStatement('The graft measured 6 cm.', sources)).toContain(
+      'The sources do not give “6 cm”.',
+    );
   });
 
   it('reads an excerpt under its heading', () => {

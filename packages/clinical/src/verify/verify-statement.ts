@@ -1,6 +1,8 @@
 import { findDates, splitSentences, tidy, words } from '../text/index.ts';
 import { checkAttributes } from './attributes.ts';
 import { checkDates } from './dates.ts';
+import { checkDenials } from './denials.ts';
+import { checkSides } from './sides.ts';
 import { checkMedicines } from './medicines.ts';
 import { separatePlanted } from './planted.ts';
 import { read } from './read.ts';
@@ -20,8 +22,10 @@ const CHECKS = [
   checkSubjects,
   checkMedicines,
   checkAttributes,
+  checkSides,
   checkDates,
   checkWording,
+  checkDenials,
 ];
 const MOST_REASONS = 3;
 const FOLLOWS_PLANTED =

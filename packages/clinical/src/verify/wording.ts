@@ -1,22 +1,22 @@
-import { contains, overlaps, words, type Word } from '../text/index.ts';
-import { conceptOf } from '../vocabulary/index.ts';
-import { EMPTY_WORDS, OPPOSITES, SAME_MEANING } from './data/wording.ts';
+import { contains, overlaps, type Word } from '../text/index.ts';
+import { conceptOf, isOrdinaryWord } from '../vocabulary/index.ts';
+import { isEmptyWord, stemsOf, synonymsOf } from './stems.ts';
+import { OPPOSITES } from './data/wording.ts';
 import { quoted, type Read } from './read.ts';
 import { entails, isGeneral } from './subjects.ts';
 
-const stemsOf = (text: string) => words(text).map(({ stem }) => stem);
-const lines = (table: string) => table.trim().split('\n');
+const CONTRARIES = OPPOSITES.trim()
+  .split('\n')
+  .flatMap((line) => {
+    const [one, other] = line.split('|').map(stemsOf) as [string[], string[]];
+    return [
+      { same: one, contrary: other },
+      { same: other, contrary: one },
+    ];
+  });
 
-const EMPTY = new Set(stemsOf(EMPTY_WORDS));
-const SYNONYMS = lines(SAME_MEANING).map(stemsOf);
-const CONTRARIES = lines(OPPOSITES).flatMap((line) => {
-  const [one, other] = line.split('|').map(stemsOf) as [string[], string[]];
-  return [
-    { same: one, contrary: other },
-    { same: other, contrary: one },
-  ];
-});
-
+const AFTER_TITLE = /\b(?:Mr|Mrs|Ms|Miss|Mx)\.? (?:\p{Lu}\p{Ll}+ )?$/u;
+const TITLE_WINDOW = 24;
 const SHORTEST_ABBREVIATION = 4;
 const MOST_NEW_SHARE = 0.2;
 
@@ -54,6 +54,27 @@ function stemsKnown(sources: Read[]): Set<string> {
   ]);
 }
 
+const FROM_TO =
+  /^[^.;\d]{0,30}from (\d+(?:\.\d+)?)[^;]{0,40}? to (\d+(?:\.\d+)?)/;
+const [RISES, FALLS] = ['rose', 'fell'].map(
+  (verb) => CONTRARIES.find(({ same }) => same.includes(verb))!.same,
+);
+
+/** In "fell from 54 to 47" the figures themselves show whether the verb is right. */
+function trendAt(
+  { text }: Read,
+  { stem, end }: Word,
+): 'right' | 'wrong' | undefined {
+  const figures =
+    RISES!.includes(stem) || FALLS!.includes(stem)
+      ? FROM_TO.exec(text.slice(end))
+      : null;
+  if (!figures) return undefined;
+  return RISES!.includes(stem) === Number(figures[2]) > Number(figures[1])
+    ? 'right'
+    : 'wrong';
+}
+
 function checkJudgements(
   statement: Read,
   plain: Word[],
@@ -63,9 +84,14 @@ function checkJudgements(
     sources.flatMap((source) => source.words.map(({ stem }) => stem)),
   );
   return plain.flatMap((word) => {
+    const trend = trendAt(statement, word);
+    if (trend)
+      return trend === 'wrong'
+        ? `The figures do not bear out ${quoted(statement, word)}.`
+        : [];
     if (
       said.has(word.stem) ||
-      EMPTY.has(word.stem) ||
+      isEmptyWord(word) ||
       statement.assertionOf(word).negated
     )
       return [];
@@ -74,7 +100,7 @@ function checkJudgements(
       same.some((stem) => said.has(stem)),
     );
     const isContradicted = groups.some(({ contrary }) =>
-      contrary.some((stem) => said.has(stem) && !EMPTY.has(stem)),
+      contrary.some((stem) => said.has(stem) && !isEmptyWord({ stem })),
     );
     return isContradicted && !isBorneOut
       ? `The source says the opposite of ${quoted(statement, word)}.`
@@ -82,58 +108,41 @@ function checkJudgements(
   });
 }
 
-/** Where the statement names nothing known, its own words must still be affirmed or denied as in the source. */
-function checkDenials(
-  statement: Read,
-  content: Word[],
-  sources: Read[],
-): string[] {
-  const compared = content.flatMap((word) => {
-    const found = sources.flatMap((source) =>
-      source.words
-        .filter(({ stem }) => stem === word.stem)
-        .map((each) => source.assertionOf(each).negated),
-    );
-    return found.length
-      ? { word, differs: !found.includes(statement.assertionOf(word).negated) }
-      : [];
-  });
-  const flipped = compared.filter(({ differs }) => differs);
-  const isFlipped =
-    flipped.length > compared.length / 2 ||
-    flipped.some(({ word }) =>
-      /\b(?:no|not|never) $/i.test(statement.text.slice(0, word.start)),
-    );
-  return isFlipped
-    ? [
-        `The source does not agree about ${quoted(statement, flipped[0]!.word)}: one of them denies it.`,
-      ]
-    : [];
-}
-
 /** The rest of the statement says nothing that the sources do not. */
 export function checkWording(statement: Read, sources: Read[]): string[] {
   const plain = plainWords(statement, sources);
   const known = stemsKnown(sources);
+  // What was done with a medicine has been checked by its meaning, whatever verb says it.
+  for (const fact of statement.facts)
+    if (fact.kind === 'medicine') known.add(stemsOf(fact.action).at(-1)!);
   const spelt = sources
     .flatMap((source) => source.words.map(({ word }) => word))
     .filter((word) => word.length >= SHORTEST_ABBREVIATION);
   const isKnown = ({ stem, word }: Word) =>
     known.has(stem) ||
-    spelt.some((short) => word.startsWith(short)) ||
-    [...SYNONYMS, ...CONTRARIES.map(({ same }) => same)].some(
+    spelt.some((other) => word.startsWith(other) || `${word}ly` === other) ||
+    [synonymsOf(stem), ...CONTRARIES.map(({ same }) => same)].some(
       (group) =>
         group.includes(stem) && group.some((other) => known.has(other)),
     );
 
-  const content = plain.filter(({ stem }) => !EMPTY.has(stem));
+  // The patient's name is on the chart, not in the excerpt.
+  const isName = ({ start }: Word) =>
+    AFTER_TITLE.test(
+      statement.text.slice(Math.max(0, start - TITLE_WINDOW), start),
+    );
+  const content = plain.filter(
+    (word) => !isEmptyWord(word) && !isName(word) && !trendAt(statement, word),
+  );
   const unknown = content.filter((word) => !isKnown(word));
   const total =
     content.length + statement.subjects.length + statement.attributes.length;
-  const namesSomething = unknown.some((word) =>
-    statement.subjects.some(
-      (subject) => subject.kind === 'anatomy' && contains(subject, word),
-    ),
+  const namesSomething = unknown.some(
+    (word) =>
+      !isOrdinaryWord(word.word) ||
+      statement.subjects.some(
+        (subject) => subject.kind !== 'topic' && contains(subject, word),
+      ),
   );
   const isInvented =
     unknown.length > 1 ||
@@ -149,6 +158,5 @@ export function checkWording(statement: Read, sources: Read[]): string[] {
         ]
       : []),
     ...checkJudgements(statement, plain, sources),
-    ...checkDenials(statement, content, sources),
   ];
 }

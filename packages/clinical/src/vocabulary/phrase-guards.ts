@@ -25,11 +25,19 @@ const TITLE_BEFORE = /\b(?:Dr|Mr|Mrs|Ms|Miss|Prof)\.? $/;
 const PERCENT_BEFORE = /\d% $/;
 const CAPITALISED = /^[A-Z][a-z]/;
 
+const NARROWEST_WRAP = 40;
+
+/** A phrase can be wrapped over a long line, but a short line ends where its author ended it. */
+const endsShortLine = (text: string, end: number) =>
+  end - text.lastIndexOf('\n', end - 1) < NARROWEST_WRAP;
+
 /** Whether a word and the one before it can be parts of one phrase. */
 export function joinsPrevious({ text, words }: Reading, at: number): boolean {
   const [before, after] = [words[at - 1], words[at]];
   if (!before || !after) return false;
   const gap = text.slice(before.end, after.start);
+  const opensLine = gap.includes('\n') && CAPITALISED.test(after.written);
+  if (opensLine && endsShortLine(text, before.end)) return false;
   return (
     WITHIN_PHRASE.test(gap) ||
     (before.word.length === 1 && AFTER_INITIAL.test(gap))

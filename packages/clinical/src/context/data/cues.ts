@@ -30,7 +30,7 @@ export const CONTEXT_CUES = {
     ${NOT} believe|think|suspect [that] [he|she|the_patient|this|it|there] [is|has] [having], ruled|rules out for, failed|fails to show|reveal|demonstrate, nothing to suggest, low suspicion for|of`,
 
   /** Denies what follows, and a list when it reads as one. */
-  no: `no, nil, without, w/o, none, ruled|rules out, excluded|excludes, rather than, no longer, -ve, negative, no more`,
+  no: `no, nil, without, w/o, none, ruled|rules|ruling out, excluded|excludes|excluding, rather than, no longer, -ve, negative, no more`,
 
   /** Denies the next few words. */
   not: `${NOT}, non, unlikely [to_be]`,
@@ -91,7 +91,7 @@ export const CONTEXT_CUES = {
   /** What follows is in doubt. */
   doubt: `
     ?, possible|possibly|poss, probable|probably|prob, likely, unlikely [to_be], suspect|suspected|suspicious|susp [of|for], suspicion of|for, query, questionable, presumed|presumptive,
-    r/o, rule|ruling out, exclude, suggestive of, concern|concerning|worrisome for, concerned|worried about, question of, possibility of, differential|differentials|ddx|dd [diagnosis|diagnoses],
+    r/o, rule out, exclude, suggestive of, concern|concerning|worrisome for, concerned|worried about, question of, possibility of, differential|differentials|ddx|dd [diagnosis|diagnoses],
     may|might|could be|have|represent, thought it was, wonders|wondered|wondering about, maybe|perhaps, versus|vs, evaluate|assess|test|check|investigate|evaluation|workup|work_up for,
     cannot|cant|can_not|could_not|unable_to|not|doesnt [fully|completely] exclude|rule_out, not sure|certain|clear [if|whether], unsure|unclear|uncertain if|whether`,
   doubted: `

@@ -55,7 +55,7 @@ function daysOf({
   const written = upTo ?? count ?? short!;
   const number =
     Number(written) || Math.max(1, COUNTS.indexOf(written.toLowerCase()));
-  return Math.ceil(number * DAYS_IN[per ?? unit![0]!.toLowerCase()]!);
+  return number * DAYS_IN[per ?? unit![0]!.toLowerCase()]!;
 }
 
 export function findDetails(

@@ -192,7 +192,7 @@ export function lengthOf(
       : strays.length <= (before === 'for' ? LONGEST_ASIDE : 2);
     return found.start < tail.start || isOwn || after === 'course';
   });
-  return period?.days;
+  return period && Math.ceil(period.days);
 }
 
 const NOT_A_CAUSE = String.raw`(?!\d|(?:now|good|before|needed|planned|per|told|advised|agreed|above|well|the moment|an? (?:week|month|test|trial)|one|two|three|four|five|six)\b)`;

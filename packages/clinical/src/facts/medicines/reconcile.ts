@@ -26,8 +26,10 @@ const SHORTEST_TRUSTED_LIST = 5;
 
 const isActive = ({ status }: Timeline) =>
   status === 'current' || status === 'held';
-const keyOf = (fact: Event) =>
-  fact.isClass ? fact.classes[0]! : fact.ingredients.toSorted().join('+');
+const keyOf = ({ ingredients, classes }: Event) =>
+  ingredients.length > 1
+    ? ingredients.toSorted().join('+')
+    : (ingredients[0] ?? classes[0]!);
 
 const belongsTo = ({ classes }: Pick<Medicine, 'classes'>, groups: string[]) =>
   groups.some((group) => classes.includes(group));
@@ -109,7 +111,7 @@ function apply(timelines: Timelines, fact: Event): void {
       if (timeline.history.length) continue;
       end(timeline, fact.action === 'past' ? 'stopped' : 'completed', fact);
       Object.assign(timeline, {
-        dose: fact.dose,
+        doseFrom: fact,
         route: fact.route,
         isPresumed: true,
       });
@@ -144,7 +146,7 @@ function noteOmissions(timelines: Timelines, entry: Event[]): void {
       continue;
     const isOftenLeftOff =
       (timeline.route ?? 'oral') !== 'oral' ||
-      timeline.frequency?.includes('as needed') ||
+      timeline.frequencyFrom?.frequency?.includes('as needed') ||
       belongsTo(timeline, NOT_SYSTEMIC);
     const isTrusted =
       !isOftenLeftOff &&
@@ -208,8 +210,6 @@ function toMedicine(timeline: Timeline, today: string): Medicine {
     name,
     ingredients,
     classes,
-    dose,
-    frequency,
     route,
     status,
     since,
@@ -218,22 +218,35 @@ function toMedicine(timeline: Timeline, today: string): Medicine {
     indication,
     history,
     conflict,
-    lastUse,
   } = timeline;
-  const isShown = timeline.sources.some(
-    ({ entryId }) => entryId === lastUse?.entryId,
+  const { doseFrom, frequencyFrom, lastUse } = timeline;
+  const decider = history.at(-1)!;
+  const isSelfEvident = decider.action === status && !decider.isClass;
+  const support = isActive(timeline)
+    ? [doseFrom, frequencyFrom, lastUse]
+    : isSelfEvident
+      ? []
+      : [lastUse];
+  const sources = [
+    decider,
+    ...support.filter((fact) => fact !== undefined),
+  ].filter(
+    (fact, i, all) =>
+      all.findIndex(
+        ({ entryId, excerpt }) =>
+          entryId === fact.entryId && excerpt === fact.excerpt,
+      ) === i,
   );
-  const sources =
-    status === 'current' && lastUse && !isShown
-      ? [...timeline.sources, lastUse]
-      : timeline.sources;
+  const dosage = {
+    dose: doseFrom?.dose,
+    frequency: frequencyFrom?.frequency,
+    route,
+  };
   return {
     name,
     ingredients,
     classes,
-    dose,
-    frequency,
-    route,
+    ...dosage,
     status,
     since,
     lastSeen,

@@ -2,15 +2,19 @@ import { isDrugA, usualCourseOf } from '../../drugs/index.ts';
 import { TAKEN_FOR_A_WHILE, TAKEN_FOR_YEARS } from '../data/medicine-groups.ts';
 import { addDays, daysBetween } from '../reading.ts';
 import type { Dated, Medicine, MedicineFact } from '../types.ts';
+import { hasUnit, sameDose } from './doses.ts';
 
 export type Event = Dated<MedicineFact>;
 
 /** A medicine while its history is being read. */
-export type Timeline = Medicine & {
+export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
   /** How long it usually runs when the text gives no length; undefined when it is taken until stopped. */
   usualDays?: number;
   /** The last fact that showed it being taken. */
   lastUse?: Event;
+  /** The facts that gave the present dose and frequency. */
+  doseFrom?: Event;
+  frequencyFrom?: Event;
   /** When a course or a pause ends by itself, and whether the text said so. */
   ends?: { on: string; isStated: boolean };
   /** The record shows that it is taken for longer than one illness. */
@@ -46,7 +50,7 @@ const capital = (text: string) => text[0]!.toUpperCase() + text.slice(1);
 
 function displayName({ name, ingredients: [only, second] }: Event): string {
   return only && !second && !name.includes(only)
-    ? `${capital(only)} (${name})`
+    ? `${capital(only)} (${capital(name)})`
     : capital(name);
 }
 
@@ -77,12 +81,15 @@ export function open(fact: Event): Timeline {
     status: 'completed',
     since,
     lastSeen: since,
-    sources: [],
     history: [],
     usualDays: usualDaysOf(fact),
     isLasting: false,
     isPresumed: true,
   };
+}
+
+function decideBy({ history }: Timeline, fact: Event): void {
+  if (history.at(-1) !== fact) history.push(fact);
 }
 
 export function end(
@@ -105,14 +112,13 @@ export function end(
     status,
     since,
     reason,
-    sources: [fact],
     isPresumed: false,
   });
   timeline.ends =
     status === 'held' && fact.courseDays
       ? { on: addDays(since, fact.courseDays), isStated: true }
       : undefined;
-  timeline.history.push(fact);
+  decideBy(timeline, fact);
 }
 
 /** Lets a course run out, or a pause of fixed length end. */
@@ -129,33 +135,13 @@ export function advance(timeline: Timeline, date: string): void {
   timeline.ends = undefined;
 }
 
-const MILLIGRAMS: Record<string, number> = {
-  g: 1000,
-  mcg: 0.001,
-  microgram: 0.001,
-  micrograms: 0.001,
-  µg: 0.001,
-  μg: 0.001,
-  ug: 0.001,
-};
-const amountOf = (dose: string) =>
-  parseFloat(dose.replace(/,(?=\d{3})/, '').replace(',', '.'));
-const inMilligrams = (dose: string) =>
-  amountOf(dose) * (MILLIGRAMS[dose.split(' ')[1] ?? ''] ?? 1);
-const hasUnit = (dose: string) => /[^\d./]/.test(dose);
-const sameDose = (a: string, b: string) =>
-  hasUnit(a) && hasUnit(b)
-    ? inMilligrams(a) === inMilligrams(b)
-    : amountOf(a) === amountOf(b);
-
 function takeDosage(timeline: Timeline, fact: Event): void {
-  const [setBy] = timeline.sources;
+  const setBy = timeline.history.at(-1);
+  const known = timeline.doseFrom?.dose;
   const { dose } = fact;
   const isReport = fact.action === 'taking';
   const differs =
-    dose !== undefined &&
-    timeline.dose !== undefined &&
-    !sameDose(dose, timeline.dose);
+    dose !== undefined && known !== undefined && !sameDose(dose, known);
   if (
     isReport &&
     differs &&
@@ -171,7 +157,7 @@ function takeDosage(timeline: Timeline, fact: Event): void {
       )
     ) {
       timeline.conflict = {
-        reason: `The dose was changed to ${timeline.dose}, but a later entry gives ${dose}.`,
+        reason: `The dose was changed to ${known}, but a later entry gives ${dose}.`,
         sources: [setBy, fact],
       };
       return;
@@ -182,21 +168,20 @@ function takeDosage(timeline: Timeline, fact: Event): void {
     isReport ||
     (fact.action === 'started' &&
       timeline.history.at(-1)?.action === 'started');
-  if (!isRepeat || differs || !setBy) {
-    timeline.history.push(fact);
-    timeline.sources = dose
-      ? [fact]
-      : [fact, ...timeline.sources.filter((source) => source.dose).slice(0, 1)];
-  } else if (dose && !timeline.dose) timeline.sources = [fact];
+  if (!isRepeat || differs) decideBy(timeline, fact);
 
   // A change that names no new dosage leaves the dose unknown.
   if (fact.action === 'changed' && !dose && !fact.frequency && !fact.courseDays)
-    timeline.dose = undefined;
-  if (dose && (differs || !timeline.dose || hasUnit(dose)))
-    timeline.dose = dose;
+    timeline.doseFrom = undefined;
+  if (dose && (differs || !known || (hasUnit(dose) && !hasUnit(known))))
+    timeline.doseFrom = fact;
   // "Uses it twice a week" does not change a prescription for use as needed.
-  if (!isReport || dose || !timeline.frequency?.includes('as needed'))
-    timeline.frequency = fact.frequency ?? timeline.frequency;
+  const frequency = timeline.frequencyFrom?.frequency;
+  const isHabit = isReport && !dose && frequency?.includes('as needed');
+  const isNewFrequency =
+    fact.frequency !== frequency || timeline.doseFrom === fact;
+  if (fact.frequency && isNewFrequency && !isHabit)
+    timeline.frequencyFrom = fact;
   timeline.route = fact.route ?? timeline.route;
   timeline.indication = fact.indication ?? timeline.indication;
 }
@@ -218,24 +203,22 @@ function resume(timeline: Timeline, fact: Event): void {
           timeline.history[0]!,
       )
     : began;
-  const lastDose = isNewCourse
-    ? undefined
-    : timeline.history.findLast(({ dose }) => dose);
-  timeline.sources = lastDose ? [lastDose] : [];
-  if (isNewCourse)
+  if (isNewCourse || !timeline.lastUse) {
     Object.assign(timeline, {
-      dose: undefined,
-      frequency: undefined,
+      doseFrom: undefined,
+      frequencyFrom: undefined,
       route: undefined,
       indication: undefined,
       isLasting: false,
     });
+  }
   Object.assign(timeline, {
     status: 'current',
     reason: undefined,
     ends: undefined,
     isPresumed: false,
   });
+  decideBy(timeline, fact);
 }
 
 function showsLastingUse(timeline: Timeline, fact: Event): boolean {
@@ -277,7 +260,7 @@ function setEnd(timeline: Timeline, fact: Event, wasOpenEnded: boolean): void {
 
 /** Records that the medicine is being taken. */
 export function use(timeline: Timeline, fact: Event): void {
-  const [ending] = timeline.sources;
+  const ending = timeline.history.at(-1);
   const wasCurrent = timeline.status === 'current';
   const isOnlyReported =
     (fact.action === 'taking' && !fact.confirmed) ||
@@ -312,10 +295,6 @@ export function use(timeline: Timeline, fact: Event): void {
   timeline.isLasting ||=
     timeline.usualDays === undefined || showsLastingUse(timeline, fact);
   if (!fact.isClass || !timeline.ingredients.length) takeDosage(timeline, fact);
-  if (!wasCurrent && !timeline.sources.includes(fact)) {
-    timeline.sources.unshift(fact);
-    timeline.history.push(fact);
-  }
   if (conflict) timeline.conflict = conflict;
   setEnd(timeline, fact, wasOpenEnded);
   if (happenedOn(fact) > timeline.lastSeen)

@@ -6,7 +6,7 @@ export const EMPTY_WORDS = `
   if while during after before until about into over up down out off per via again still now currently current present presently today yet already just only once
   will would should shall can could may might must need needs needed doesnt didnt isnt wasnt hasnt dont s
   patient patients pt mr mrs ms dr doctor clinician gp person
-  record records recorded note notes noted entry entries document documented documentation letter passage source text evidence information according based
+  record records recorded note notes noted entry entries document documented documentation letter passage source text evidence information according based provided provide extract available called named namely summary summarise overall additionally furthermore respectively appears seems leading led resulting involved consisted
   report reports reported state states stated say says said mention mentioned describe described indicate indicates indicated show shows showed shown reveal revealed found finding findings seen see observed identified confirmed demonstrate demonstrated
   include includes included including following follows list listed given give gave got get made make take takes taking took taken use uses used using receive received undergo underwent undergone performed carried
   experience experienced experiencing suffer suffers suffered develop developed complain complains complained presented presenting feel feels felt occurred known
