@@ -36,8 +36,7 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== digest) {
   execSync('npx expo export --platform web --output-dir dist', {
     cwd: join(root, 'app'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    // `npm pack` prints the package's name on standard output, for scripts to read.
-    stdio: ['ignore', process.stderr, process.stderr],
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   writeFileSync(stamp, digest);
 }
