@@ -6,6 +6,7 @@ import {
   type SafetyFinding,
 } from '@clinical-record/clinical/safety';
 import { overlaps } from '@clinical-record/clinical/text';
+import { LONG_TEXT } from '../indexing/long-text.ts';
 import type { Models } from '../models/index.ts';
 import { EMERGENCIES } from './data/emergencies.ts';
 import { ORDINARY_VISITS } from './data/ordinary-visits.ts';
@@ -73,10 +74,11 @@ export function prepareMeanings(models: Embedder) {
 
 /** Red flags in words that no rule foresaw. It only ever adds to what the rules find. */
 export async function findByMeaning(
-  text: string,
+  whole: string,
   context: SafetyContext,
   models: Embedder,
 ): Promise<SafetyFinding[]> {
+  const text = whole.slice(0, LONG_TEXT);
   const flagged = checkText(text, context)
     .filter(({ flag }) => flag === 'Red flag')
     .flatMap(({ spans }) => spans);

@@ -3,6 +3,7 @@ import {
   type SafetyFinding,
 } from '@clinical-record/clinical/safety';
 import type { Finding, Flag } from '@clinical-record/contract';
+import { readAside } from '../indexing/long-text.ts';
 import type { Chart } from '../record/chart.ts';
 import { citeAllergy, citeFact, distinctCitations } from '../record/cite.ts';
 import type { RecordServices } from '../record/services.ts';
@@ -71,6 +72,14 @@ export const checkByRules = (chart: Chart, text: string) =>
   checkText(text, safetyContext(chart)).map((found) =>
     toFinding(chart, text, found),
   );
+
+/** The same outside a transaction, where a long text need not hold up other requests. */
+export async function checkByRulesAside(chart: Chart, text: string) {
+  const { age, sex, today, allergies, facts, medicines } = safetyContext(chart);
+  const context = { age, sex, today, allergies, facts, medicines };
+  const found = await readAside(text, 'checkText', text, context);
+  return found.map((each) => toFinding(chart, text, each));
+}
 
 export async function checkByMeaning(
   chart: Chart,

@@ -7,6 +7,7 @@ import {
   type IndexableText,
   type TextIndex,
 } from './index-text.ts';
+import { readAside } from './long-text.ts';
 
 export interface EntryIndex extends TextIndex {
   extractor: string;
@@ -21,8 +22,8 @@ export function extractIndex(
   text: IndexableText,
   embedder: string,
   earlier?: EntryIndex,
+  index = indexText(text),
 ): EntryIndex {
-  const index = indexText(text);
   const inputs = index.passages.map((passage) =>
     hash('sha1', embeddingInput(text, passage), 'base64'),
   );
@@ -68,7 +69,8 @@ export async function prepareIndex(
   models: Models,
   earlier?: EntryIndex,
 ) {
-  const index = extractIndex(text, models.embedderVersion, earlier);
+  const read = await readAside(text.body, 'indexText', text);
+  const index = extractIndex(text, models.embedderVersion, earlier, read);
   return index.passages.length > MOST_PASSAGES_TO_WAIT_FOR
     ? index
     : embedIndex(text, index, models);

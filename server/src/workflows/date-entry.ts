@@ -1,14 +1,31 @@
 import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
 import { extractIndex } from '../indexing/entry-index.ts';
+import { readAside } from '../indexing/long-text.ts';
 import { AppError, type Scope } from '../platform/index.ts';
 import { assertCurrent, findEntry, updateEntry } from '../record/entries.ts';
-import type { RecordServices } from '../record/services.ts';
+import type { RecordServices, Transact } from '../record/services.ts';
 import { readIndex, storeIndex } from '../record/stored-index.ts';
+
+type Dating = Awaited<ReturnType<typeof prepareDating>>;
+
+/** Reads the entry's facts as of that date, ahead of the transaction that dates it. */
+export async function prepareDating(
+  entryId: string,
+  date: string,
+  inPractice: Transact,
+) {
+  const undated = await inPractice(async (scope) => {
+    const entry = await findEntry(scope, entryId);
+    return scope.open(entry.id, entry.text);
+  });
+  const read = await readAside(undated.body, 'indexText', { ...undated, date });
+  return { entryId, date, read };
+}
 
 /** Gives an undated upload its confirmed date, from which its facts begin to count. */
 export async function dateEntry(
   scope: Scope,
-  { entryId, date, byId }: { entryId: string; date: string; byId: string },
+  { entryId, date, read, byId }: Dating & { byId: string },
   { charts, models }: RecordServices,
 ) {
   const { patientId } = await findEntry(scope, entryId);
@@ -25,7 +42,7 @@ export async function dateEntry(
 
   const text = { ...undated, date, occurredAt: date };
   const stored = await readIndex(scope, entry.id);
-  const index = extractIndex(text, models.embedderVersion, stored);
+  const index = extractIndex(text, models.embedderVersion, stored, read);
   await storeIndex(scope, entry, index);
   await updateEntry(scope, entry, {
     text: scope.seal(entry.id, text),

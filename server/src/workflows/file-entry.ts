@@ -2,6 +2,7 @@ import { flaggedBy, type Finding } from '@clinical-record/contract';
 import {
   checkByMeaning,
   checkByRules,
+  checkByRulesAside,
   ranked,
 } from '../escalation/findings.ts';
 import {
@@ -41,8 +42,9 @@ export async function fileEntry<Result>(
   const { charts, models } = services;
   const { patientId, approvedBy: byId } = fields;
   const read = await inPractice((scope) => charts.load(scope, patientId));
-  const [index, byMeaning] = await Promise.all([
+  const [index, byRules, byMeaning] = await Promise.all([
     prepareIndex(text, models),
+    checkByRulesAside(read, text.body),
     isHistory(text.date, read.today)
       ? []
       : checkByMeaning(read, text.body, services),
@@ -52,7 +54,11 @@ export async function fileEntry<Result>(
     const before = await charts.load(scope, patientId, 'lock');
     const unfiled = { ...text, kind: fields.kind, id: '', filedIn: Infinity };
     const asEntry = buildChartEntry(unfiled, index, []);
-    const all = ranked([...checkByRules(before, text.body), ...byMeaning]);
+    const current =
+      before.version === read.version
+        ? byRules
+        : checkByRules(before, text.body);
+    const all = ranked([...current, ...byMeaning]);
     const findings = all.filter((each) => !isOvertaken(before, asEntry, each));
     const entry = await insertEntry(
       scope,

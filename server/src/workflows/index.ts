@@ -1,3 +1,4 @@
+import { correctSlip } from '@clinical-record/clinical/vocabulary';
 import type { RecordHooks } from '../accounts/index.ts';
 import { quotingWriter } from '../drafting/assignment.ts';
 import { chatRoutes } from '../drafting/chat/routes.ts';
@@ -6,6 +7,7 @@ import { modelWriter } from '../drafting/model-writer/index.ts';
 import { draftRoutes } from '../drafting/routes.ts';
 import type { DraftingServices } from '../drafting/services.ts';
 import { chatMessages, drafts } from '../drafting/tables.ts';
+import { prepareMeanings } from '../escalation/by-meaning.ts';
 import { handOn } from '../escalation/escalations.ts';
 import { escalationRoutes } from '../escalation/routes.ts';
 import { escalations } from '../escalation/tables.ts';
@@ -93,7 +95,12 @@ export async function openWorkflows(
     workers,
     schedules,
     hooks,
-    started: () => queueReindexing(services),
+    started() {
+      // Spares the first check and the first question the wait.
+      void prepareMeanings(models);
+      setImmediate(correctSlip, 'hypertenshun');
+      return queueReindexing(services);
+    },
     close: models.close,
   };
 }

@@ -126,6 +126,31 @@ test('an upload gets the safety checks', async () => {
   expect(entry.flags).toContain('Allergy conflict');
 });
 
+test('a long document, which is read in another process, gets the same checks and facts', async () => {
+  const { doctor, upload, items } = await setUp([
+    { substance: 'Penicillin', reaction: 'Hives', severity: 'severe' },
+  ]);
+  const filler =
+    'The ward round found her comfortable, and she walked to the day room.\n'.repeat(
+      35,
+    );
+  const { id } = await upload(
+    await pdfOf(
+      ...Array(9).fill(filler),
+      'Started flucloxacillin 500 mg four times a day.',
+    ),
+  );
+  expect((await items('listEntries'))[0].flags).toContain('Allergy conflict');
+
+  await doctor.call('confirmDocument', {
+    params: { id },
+    body: { date: '2020-06-14' },
+  });
+  expect(await items('listMedications')).toMatchObject([
+    { name: expect.stringMatching(/flucloxacillin/i) },
+  ]);
+});
+
 test("someone else's letter is held out of the record until it is confirmed or discarded", async () => {
   const { doctor, upload, settled, search, files } = await setUp();
   const held = await upload(

@@ -11,7 +11,7 @@ import {
 } from '../../record/documents/index.ts';
 import { findPatient } from '../../record/patients.ts';
 import type { RecordServices } from '../../record/services.ts';
-import { dateEntry } from '../date-entry.ts';
+import { dateEntry, prepareDating } from '../date-entry.ts';
 import { refuseUpload } from '../refuse-upload.ts';
 
 async function viewerOf(scope: Scope) {
@@ -109,33 +109,33 @@ export const documentRoutes: Routes<RecordServices> = {
       return reply(scope, 'retried', id);
     }),
 
-  confirmDocument: (
+  async confirmDocument(
     { params: { id }, body: { date, rightPatient }, caller, inPractice },
     services,
-  ) =>
-    inPractice(async (scope) => {
+  ) {
+    const { entry } = await inPractice((scope) => findDocument(scope, id));
+    const dating =
+      date && entry && (await prepareDating(entry.id, date, inPractice));
+    return inPractice(async (scope) => {
       const document = await findDocument(scope, id, 'lock');
-      const { state, entry, details } = document;
-      if (state === 'held') {
-        const change = { date: date ?? details.date, rightPatient };
-        if (rightPatient)
-          await updateDocument(scope, document, 'processing', change);
-        else
+      if (document.state === 'held') {
+        if (!rightPatient)
           throw conflict(
             'Confirm first that this document belongs to this patient.',
           );
+        await updateDocument(scope, document, 'processing', {
+          date,
+          rightPatient,
+        });
       } else if (date) {
-        if (!entry)
+        if (!dating)
           throw conflict('Only a document that is in the record can be dated.');
-        await dateEntry(
-          scope,
-          { entryId: entry.id, date, byId: caller.userId },
-          services,
-        );
-        await updateDocument(scope, document, state, { date });
+        await dateEntry(scope, { ...dating, byId: caller.userId }, services);
+        await updateDocument(scope, document, document.state, { date });
       }
       return reply(scope, 'confirmed', id);
-    }),
+    });
+  },
 
   discardDocument: ({ params: { id }, inPractice }) =>
     inPractice(async (scope) => {
