@@ -183,20 +183,18 @@ function judge(
   return unrecognised(suspect);
 }
 
-/** No drug sounds like it, yet it stands where one would. */
+/** No drug sounds like it, yet it stands where one would, or is a long word that does not exist. */
 function unrecognised(suspect: Suspect): Finding | undefined {
   const { start, end, hasStrangeWord, dosed, suggested, afterDrug, wordCount } =
     suspect;
-  const isUnnamedDose = dosed && !afterDrug && wordCount === 2;
-  const isMisheard = hasStrangeWord && wordCount === 1 && (dosed || suggested);
-  if (isMisheard || isUnnamedDose) {
-    return {
-      start,
-      end,
-      rank: Number(isMisheard) / 2,
-      reason: 'This may be a medicine, but its name was not recognised.',
-    };
-  }
+  const isStrangeWord = hasStrangeWord && wordCount === 1;
+  const reason = 'This may be a medicine, but its name was not recognised.';
+  if (isStrangeWord && (dosed || suggested))
+    return { start, end, rank: 0.2, reason };
+  if (dosed && !afterDrug && wordCount === 2)
+    return { start, end, rank: 0.1, reason };
+  if (isStrangeWord && end - start > LONG_NAME)
+    return { start, end, rank: 0, reason: 'This word was not recognised.' };
   return undefined;
 }
 

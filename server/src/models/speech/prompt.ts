@@ -7,8 +7,8 @@ const OFTEN_PRESCRIBED = `
   .trim()
   .split(/\s+/);
 
-/** Whisper reads 224 tokens of prompt, and a drug's name takes about five. */
-const MOST_NAMES = 40;
+/** Whisper reads 224 tokens of prompt, and a drug's name takes up to seven. */
+const MOST_NAMES = 30;
 
 /**
  * Whisper spells a name rightly once it has read it. It takes the prompt for what was said just
@@ -19,12 +19,18 @@ export function whisperPrompt(medicines: string[]) {
     0,
     MOST_NAMES,
   );
-  return `Medicines: ${names.join(', ')}.`;
+  // It copies the prompt's punctuation too: after a list with commas it writes no full stops.
+  return names
+    .map((name, index) =>
+      index % 2 ? `and ${name}.` : name[0]!.toUpperCase() + name.slice(1),
+    )
+    .join(' ')
+    .replace(/(?<!\.)$/, '.');
 }
 
 /** Nobody dictates four of these in the order of the list. */
 export function readsPromptBack(text: string) {
-  const said = text.toLowerCase().replace(/[.,]/g, '');
+  const said = text.toLowerCase().replace(/[.,]| and\b/g, '');
   return OFTEN_PRESCRIBED.slice(0, -3).some((_, at) =>
     said.includes(OFTEN_PRESCRIBED.slice(at, at + 4).join(' ')),
   );

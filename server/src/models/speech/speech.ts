@@ -18,6 +18,9 @@ interface TranscribeOptions extends JobOptions {
   medicines?: string[];
 }
 
+/** A cough or a door may pass for speech, and a prompt would turn it into a drug's name. */
+const BRIEF_SOUND_SECONDS = 2;
+
 export async function openSpeech(model: SpeechModel, options: InstallOptions) {
   const folder = await install(SPEECH_MODELS[model], whisperRepacker, options);
   const decoder = processPool<DecodeWorker>(
@@ -58,9 +61,13 @@ export async function openSpeech(model: SpeechModel, options: InstallOptions) {
             ));
           return { ...piece, text };
         };
-        const prompted = await hear(whisperPrompt(medicines));
+        const prompted =
+          piece.speechSeconds > BRIEF_SOUND_SECONDS &&
+          (await hear(whisperPrompt(medicines)));
         // A prompt now and then makes Whisper skip sentences, loop, or read the prompt back.
-        heard.push(seemsIncomplete(prompted) ? await hear('') : prompted);
+        heard.push(
+          prompted && !seemsIncomplete(prompted) ? prompted : await hear(''),
+        );
         await onProgress?.(heard.length / pieces.length);
       }
       return assembleTranscript(heard, medicines);
