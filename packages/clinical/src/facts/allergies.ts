@@ -3,6 +3,7 @@ import { cueFinder, overlaps, within, type Span } from '../text/index.ts';
 import { conceptOf } from '../vocabulary/index.ts';
 import {
   ALLERGY_CUES,
+  ALLERGY_HEADING,
   CAUSE_FOLLOWS,
   CAUSE_PRECEDES,
 } from './data/allergy-cues.ts';
@@ -25,13 +26,13 @@ type AllergyCue = ReturnType<typeof findCues>[number];
 
 const findCues = cueFinder(ALLERGY_CUES);
 
-const ALLERGY_LABEL = /allerg|^adrs?$|adverse (?:drug )?reactions|intoleran/;
-const NOT_A_LIST_LABEL = /rhinitis|clinic|test|asthma|conjunctivitis|seasonal/;
 const JOINERS = new Set([',', 'and', 'or', '&', '/', '+', ';']);
 const ENDS_LIST =
   /^(?:so|but|therefore|instead|however|tolerat\w+|start\w*|giv\w+|gave|prescrib\w+|us\w+|tak\w+|on|continu\w+|tr(?:y|ied|eat\w*)|switch\w*|chang\w+|for|plan|rx|will|meds|medications?|dh|needs?|has|had|fine|ok)$/;
 const PRESCRIPTION =
   /^[^,;(]{0,12}\d\s?(?:mg|mcg|g|units)\b|^\s+(?:instead|started|given|prescribed|commenced|issued|tds|bd|od|qds|for|is|was|tolerated)\b/i;
+const DOSING =
+  /\d\s?(?:mg|mcg|g|units)\b.{0,20}\b(?:od|bd|tds|qds|bid|tid|daily|nocte|prn)\b/i;
 const LONGEST_GAP = 3;
 const LONGEST_STORY = 9;
 
@@ -187,8 +188,8 @@ function readSentence(
   const cues = findCues(sentence.tokens);
   const isListed =
     sentence.kind !== 'heading' &&
-    ALLERGY_LABEL.test(sentence.section) &&
-    !NOT_A_LIST_LABEL.test(sentence.section);
+    ALLERGY_HEADING.test(sentence.section) &&
+    !DOSING.test(text.slice(sentence.start, sentence.end));
   if (!cues.length && !isListed) return [];
   const substances = substancesIn(reading, sentence, concepts);
   const common = { kind: 'allergy', sentence: bounds(sentence) } as const;

@@ -100,6 +100,9 @@ describe('allergies', () => {
       ['penicillin disproved'],
     ],
     ['Her sister is allergic to penicillin.', []],
+    ['PENICILLIN ALLERGY\nDoxycycline for a week', ['penicillin allergic']],
+    ['Seasonal allergies: loratadine', []],
+    ['Allergies\nNone\nMetformin 500 mg bd', []],
     ['No rash with amoxicillin.', []],
     ['Hives settled with cetirizine.', []],
     ['Warned of rash with lamotrigine.', []],
@@ -184,4 +187,22 @@ describe('problems', () => {
       statuses({ '2026-01-01': 'Filed RA: normal. Seen and well. AF' }),
     ).toEqual([]);
   });
+});
+
+it('reads text as people save it just as it reads clean text', () => {
+  const clean =
+    "Allergies:\n- Penicillin\n\nDoesn't have asthma. K 5.9 mmol/L.\nStop ramipril 5 mg.\nStart amlodipine 5 mg od.";
+  const meaning = (text) =>
+    extractFacts(text).map(({ kind, id, action, status, value, dose }) => [
+      kind,
+      id,
+      action,
+      status,
+      value,
+      dose,
+    ]);
+  const saved = `\uFEFF${clean.replaceAll('\n', '\r\n').replaceAll(' ', '\u00A0').replace("'", '’')}`;
+  expect(meaning(clean)).toHaveLength(6);
+  expect(meaning(saved)).toEqual(meaning(clean));
+  expect(meaning(clean.toUpperCase())).toEqual(meaning(clean));
 });

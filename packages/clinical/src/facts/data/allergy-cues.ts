@@ -11,6 +11,7 @@ export const ALLERGY_CUES = {
   /** The substance comes just before, or just after. */
   allergy: `allergy|allergies|allergic|hypersensitivity [reaction]`,
   intolerance: `intolerance|intolerant, not tolerated`,
+  inert: `seasonal|environmental|nasal|spring allergy|allergies, for allergy|allergies, allergy medication|medicine|tablet|tablets|shots|clinic, allergic rhinitis|conjunctivitis|asthma`,
   noneKnown: `
     nkda|nka|nkma, no|nil [known] [drug|medication|medicine] allergies, no|nil known [drug] allergy, denies [any] [known] [drug] allergies,
     allergies|allergy :|- none|nil|no`,
@@ -21,6 +22,14 @@ export const ALLERGY_CUES = {
     challenge|testing|tests|test [was|were|is] negative|passed|uneventful|tolerated, negative|passed|tolerated|uneventful [a|an|the] [supervised|graded] [oral|skin|drug] challenge|testing,
     not [a] [true|truly|genuine] allergy, not truly|actually|really allergic, no longer allergic`,
 };
+
+const ALLERGY_WORDS =
+  '(?:allerg(?:y|ies)|intolerances?|sensitivities|adrs?|adverse (?:drug )?reactions)';
+
+/** Heads a list of allergies. "Penicillin allergy" and "Seasonal allergies" do not. */
+export const ALLERGY_HEADING = new RegExp(
+  `^(?:(?:known|current|drug|medication) )*${ALLERGY_WORDS}(?: ?(?:and|&|/) ?${ALLERGY_WORDS}| status| list| history)?$`,
+);
 
 /** These tie a reaction to the substance after it: "hives after amoxicillin". */
 export const CAUSE_FOLLOWS =

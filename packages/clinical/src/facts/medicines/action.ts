@@ -1,3 +1,4 @@
+import { isNumber } from '../../text/index.ts';
 import { wordsBetween, type TokenRange } from '../reading.ts';
 import type { MedicineAction } from '../types.ts';
 import type { MedicineSentence, Verb, VerbRole } from './clause.ts';
@@ -48,6 +49,7 @@ const ACTIONS: Record<
   hold: { plain: 'held', ...ENDING, later: 'taking' },
   stop: { plain: 'stopped', ...ENDING, later: 'taking' },
   complete: { plain: 'completed', ...ENDING, later: 'taking' },
+  drop: { plain: 'stopped', ...ENDING, later: 'taking' },
   forgo: { plain: 'not-taking' },
   avoid: { plain: 'avoided', denied: 'mentioned' },
   past: { plain: 'past' },
@@ -58,6 +60,8 @@ const LONGEST_DENIAL = 3;
 const LONGEST_HEDGE = 5;
 const HABIT_WORDS = new Set([
   'regularly',
+  'consistent',
+  'compliant',
   'always',
   'consistently',
   'reliably',
@@ -141,6 +145,7 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
   return !isPastTense && cues('later').some(isInClause) ? 'later' : 'plain';
 }
 
+const PLAIN_USE = /^(?:on$|tak|us|receiv|continu|need)/;
 const NEVER_BEGUN = new Set(['started', 'took', 'taken', 'commenced']);
 
 export function actionOf(
@@ -153,6 +158,9 @@ export function actionOf(
   const word = sentence.tokens[verb.first]!.word;
   if (mood === 'denied' && NEVER_BEGUN.has(word))
     return { action: 'not-taking', isPlain: true };
+  // "Not controlled on" and "not compliant with" still speak of a medicine in use.
+  if (mood === 'denied' && verb.role === 'take' && !PLAIN_USE.test(word))
+    return { action: 'taking', isPlain: false };
   // "Do not take" is advice; "does not take" is a report.
   const isAdvice = wordsBetween(
     sentence.tokens,
@@ -167,6 +175,23 @@ export function actionOf(
       isPlain: true,
     };
   }
+  if (
+    mood === 'denied' &&
+    verb.role === 'restart' &&
+    (!word.endsWith('ed') || sentence.tokens[verb.first - 1]?.word === 'be')
+  )
+    return { action: 'stopped', isPlain: true };
+  if (
+    mood === 'plain' &&
+    verb.role === 'drop' &&
+    sentence.tokens.some(
+      (token, i) =>
+        i >= verb.next &&
+        ['to', 'by'].includes(token.word) &&
+        isNumber(sentence.tokens[i + 1]),
+    )
+  )
+    return { action: 'changed', isPlain: true };
   // "Complete the course" is said of one that is still running.
   if (
     verb.role === 'complete' &&

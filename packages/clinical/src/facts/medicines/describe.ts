@@ -63,6 +63,13 @@ function refine(
   if (action === 'held' && isOnce) return 'avoided';
   if (IN_USE.has(action) && isOnce && !frequency && verb?.role !== 'confirm')
     return 'given';
+  if (
+    action === 'given' &&
+    !isOnce &&
+    isOpenEnded(text, stretch) &&
+    drugIdsOf(mention).every((id) => usualCourseOf(id) === 'long')
+  )
+    return 'taking';
   const isCourse =
     !isOnce &&
     (frequency !== undefined ||

@@ -65,6 +65,20 @@ I took him off the hydrochlorothiazide. | hydrochlorothiazide stopped
 Alendronate 70 mg weekly - STOPPED (five years completed) | alendronate stopped
 Ibuprofen must be stopped. | ibuprofen stopped
 Stopped Salbutamol (ventolin). | salbutamol stopped
+We agreed that she would stop hydroxychloroquine. | hydroxychloroquine stopped
+Sertraline made her sick, so she gave it up. | sertraline stopped
+Dropped doxazosin. | doxazosin stopped
+Drop bisoprolol to 2.5 mg. | bisoprolol changed
+Ramipril will not be restarted. | ramipril stopped
+Dapagliflozin withheld, to be restarted by GP. | dapagliflozin held
+Cross-titrate from olanzapine to aripiprazole. | olanzapine stopped, aripiprazole started
+Completed 6 cycles of carboplatin. | carboplatin completed
+The letter lists warfarin but she does not take this. | warfarin not-taking
+Depo-Provera given, next due in 12 weeks. | depo-provera taking
+Latanoprost one drop at night. | latanoprost taking
+Stop all NSAIDs such as ibuprofen. | nsaid stopped, ibuprofen stopped
+Not compliant with metformin. | metformin taking
+WARFARIN STOPPED\\nApixaban 5 mg bd | warfarin stopped, apixaban taking
 Never started the statin. | statin not-taking
 He has not been taking his tamsulosin. | tamsulosin not-taking
 Consider stopping aspirin. | aspirin mentioned

@@ -1,13 +1,20 @@
+import { ALLERGY_HEADING } from '../data/allergy-cues.ts';
 import type { ReadSentence } from '../reading.ts';
 import type { MedicineAction, MedicineFact } from '../types.ts';
 
 const MEDICINES = String.raw`(?:medications?|medicines?|meds|drugs?|prescriptions?|therapy|treatment|regimen)`;
 
+const AROUND = `(?:${MEDICINES}|the|these|following|taking|to|be|been|have|were|on|in|this|during|admission|hospital|today|temporarily)`;
+
+/** A label made of these verbs and nothing particular: "Medicines stopped", but not "Warfarin stopped". */
+const labelled = (verbs: string) =>
+  new RegExp(`^(?:${AROUND} )*(?:${verbs})(?: ${AROUND})*$`);
+
 /** What a heading or label says of the medicines under it. The first that matches decides. */
 const LABELS: [RegExp, MedicineAction, MedicineFact['list']?][] = [
-  [/allerg|intoleran|adverse|^adrs?$/, 'allergy'],
-  [/stopped|discontinued|ceased|^stop\b/, 'stopped'],
-  [/\b(?:held|hold|withheld|paused|suspended)\b/, 'held'],
+  [ALLERGY_HEADING, 'mentioned'],
+  [labelled('stop|stopped|discontinued?|ceased'), 'stopped'],
+  [labelled('held|hold|withheld|paused|suspended'), 'held'],
   [
     new RegExp(
       `(?:previous|prior|past|former) ${MEDICINES}|(?:therapy|treatment) (?:history|to date)|tried`,

@@ -129,7 +129,7 @@ const NOT_A_LENGTH_AFTER = new Set([
 const SINGLE_DOSE =
   /\b(?:stat|single dose|one[- ]off|once only|one dose|x ?1(?![\d/]| ?(?:week|wk|month|day|year))|loading dose)\b/i;
 const OPEN_ENDED =
-  /\b(?:long[- ]term|life-?long|for life|indefinite(?:ly)?|maintenance|on repeat|to repeats?|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|refills?)\b/i;
+  /\b(?:long[- ]term|life-?long|for life|indefinite(?:ly)?|maintenance|on repeat|to repeats?|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|next (?:dose |injection )?(?:is )?due|(?<!no )refills?)\b/i;
 const ENDS_THERE =
   /\b(?:until|till|then (?:stop|discontinue|cease)|stop (?:after|in|on)|(?:more|further) (?:days?|weeks?|months?)|(?:further|another) \w+ (?:days?|weeks?|months?))\b/i;
 const ONE_DAY =

@@ -80,6 +80,12 @@ function decide(
     const staysStopped =
       decided?.action === 'stopped' &&
       (next.action === 'avoided' || next.action === 'completed');
+    const staysHeld =
+      decided?.action === 'held' &&
+      verb.role === 'restart' &&
+      ['to', 'be'].includes(sentence.tokens[verb.first - 1]!.word) &&
+      next.action !== 'stopped';
+    if (staysHeld) continue;
     if (
       !decided ||
       isRefusal ||

@@ -182,7 +182,7 @@ describe('reconcileMedicines', () => {
     expect(
       statuses({
         '2020-01-01': 'On insulin.',
-        '2025-01-01': 'Stopped Insulin.',
+        '2025-01-01': 'No longer taking Insulin.',
       }),
     ).toEqual({ Insulin: 'stopped' });
   });

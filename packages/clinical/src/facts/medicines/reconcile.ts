@@ -108,6 +108,12 @@ function apply(timelines: Timelines, fact: Event): void {
       if (isActive(timeline) || fact.action !== 'not-taking')
         end(timeline, status, fact);
     } else if (isEarlier) {
+      if (
+        fact.action === 'given' &&
+        timeline.status === 'current' &&
+        !fact.statedDate
+      )
+        Object.assign(timeline, { lastSeen: fact.date, lastUse: fact });
       if (timeline.history.length) continue;
       end(timeline, fact.action === 'past' ? 'stopped' : 'completed', fact);
       Object.assign(timeline, {

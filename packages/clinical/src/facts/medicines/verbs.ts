@@ -25,6 +25,7 @@ const CLAUSE_BREAKS = new Set([
 ]);
 const ENDS_USE = new Set([
   'stop',
+  'drop',
   'hold',
   'complete',
   'avoid',
@@ -35,10 +36,11 @@ const ENDS_USE = new Set([
 ]);
 /** These only ever stand before their medicine. */
 const NEVER_LOOKS_BACK = new Set(
-  'on new despite after following post previous prior past try give rx repeat use take order sent needs used'.split(
+  'on new despite after following post previous prior past try give rx repeat use take order sent needs used final'.split(
     ' ',
   ),
 );
+const FOR_EXAMPLE = /^(?:\(|(?:[,(] )?(?:such as|like|including|e g|eg))$/;
 const LONGEST_ASIDE = 6;
 
 const isSingleWord = (
@@ -90,7 +92,9 @@ function areListed(
   b: Mention,
   isStrict: boolean,
 ): boolean {
-  const gap = withoutBrackets(substanceOf(sentence, a.next, b.first));
+  const between = substanceOf(sentence, a.next, b.first);
+  if (a.isClass && FOR_EXAMPLE.test(between.join(' '))) return true;
+  const gap = withoutBrackets(between);
   if (!JOINERS.has(gap.at(-1) ?? '') || gap.includes(';')) return false;
   return isStrict
     ? gap.every((word) => JOINERS.has(word))
@@ -130,7 +134,8 @@ export function verbsBefore(sentence: MedicineSentence): (Verb | undefined)[] {
       const outer = near.at(-2);
       if (
         outer &&
-        own.role === 'take' &&
+        (own.role === 'take' ||
+          (own.role === 'past' && outer.role === 'complete')) &&
         substanceOf(sentence, outer.next, own.first).length === 0
       )
         own = outer;
@@ -157,7 +162,11 @@ export function looksBack(
   const { tokens, isFiller } = sentence;
 
   const after = tokens[verb.next];
-  const isPronoun = after?.word === 'it' || after?.word === 'them';
+  const isPronoun =
+    after?.word === 'it' ||
+    after?.word === 'them' ||
+    (after?.word === 'this' && verb.next === tokens.length - 1) ||
+    tokens[verb.first + 1]?.word === 'it';
   if (isSingleWord(sentence, verb, NEVER_LOOKS_BACK) && !isPronoun)
     return false;
   if (verb.role === 'step') {
