@@ -10,7 +10,7 @@ import type {
 
 type Event = Dated<ProblemFact>;
 /** A problem while its history is being read. */
-type Course = Problem & { sinceFrom: Event };
+type Course = Omit<Problem, 'isDated'> & { sinceFrom: Event };
 
 const DAYS_ACTIVE = {
   'long-term': Infinity,
@@ -58,7 +58,7 @@ const belongsOnList = (id: string) =>
     LISTED_CARE.some((care) => isA(id, care)));
 
 /** Whether a fact overrules what was known. Doubt does not undo a diagnosis, and neither does "no angina" at a review. */
-function overrules(fact: Event, known: Problem, since: string): boolean {
+function overrules(fact: Event, known: Course, since: string): boolean {
   const wasInDoubt =
     known.status === 'suspected' || known.status === 'ruled-out';
   const isSameEntry = known.sources[0]!.entryId === fact.entryId;
@@ -155,6 +155,7 @@ function record(problems: Map<string, Course>, fact: Event): void {
 function asOf({ sinceFrom, ...known }: Course, today: string): Problem | [] {
   const problem = {
     ...known,
+    isDated: sinceFrom.statedDate === known.since,
     sources: [...new Set([...known.sources, sinceFrom])],
   };
   const age = daysBetween(problem.lastSeen, today);

@@ -137,7 +137,7 @@ export type Medicine = Dosage & {
   status: 'current' | 'held' | 'stopped' | 'completed';
   /** When the present status began; for a current medicine, when it was started or first seen. */
   since: string;
-  /** The last entry that shows it being taken. */
+  /** The last entry that shows it being taken, or that says it has ended. */
   lastSeen: string;
   reason?: string;
   indication?: string;
@@ -158,6 +158,8 @@ export type Problem = {
   status: ProblemStatus;
   side?: ProblemFact['side'];
   since: string;
+  /** The text itself gives `since`; otherwise it is only the day of the first entry that records it. */
+  isDated: boolean;
   lastSeen: string;
   /** The fact that set the status, then the latest mention and the one that dates its start. */
   sources: Dated<ProblemFact>[];

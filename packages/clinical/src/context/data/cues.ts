@@ -85,7 +85,7 @@ export const CONTEXT_CUES = {
     in her|his|my|their teens|twenties|thirties|forties|youth, when younger|young, at [the] age [of] #`,
   lately: `
     in|over|for|during the past|last [few|several|couple_of|#|two|three|four|five|six] ${SHORT_UNITS}|${LONG_UNITS}|year,
-    ${LONG_UNITS}|months|month|weeks|week|days|day old`,
+    ${LONG_UNITS}|${SHORT_UNITS}|mo|mos|mth|mths old, # / # old`,
   present: `now, today, tonight, currently, presents|presenting|presented, this morning|afternoon|evening|week|time, yesterday, again, last night, new`,
 
   /** What follows is in doubt. */

@@ -27,7 +27,10 @@ const LABELS: [RegExp, MedicineAction, MedicineFact['list']?][] = [
     ),
     'given',
   ],
-  [new RegExp(`^new ${MEDICINES}|prescribed|^started|^rx$|^acute`), 'started'],
+  [
+    new RegExp(`^(?:new|acute) ${MEDICINES}|prescribed|^started$|^rx$`),
+    'started',
+  ],
   [
     new RegExp(
       `discharge ${MEDICINES}|${MEDICINES} (?:on|at|upon|for) discharge|^tt[oa]s?$|to take home`,

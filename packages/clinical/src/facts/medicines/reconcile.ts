@@ -6,10 +6,10 @@ import {
   end,
   happenedOn,
   open,
-  use,
   type Event,
   type Timeline,
 } from './timeline.ts';
+import { use } from './use.ts';
 
 type Timelines = Map<string, Timeline>;
 
@@ -219,7 +219,6 @@ function toMedicine(timeline: Timeline, today: string): Medicine {
     route,
     status,
     since,
-    lastSeen,
     reason,
     indication,
     history,
@@ -243,6 +242,10 @@ function toMedicine(timeline: Timeline, today: string): Medicine {
           entryId === fact.entryId && excerpt === fact.excerpt,
       ) === i,
   );
+  const lastSeen =
+    ENDS[decider.action] && decider.date > timeline.lastSeen
+      ? decider.date
+      : timeline.lastSeen;
   const dosage = {
     dose: doseFrom?.dose,
     frequency: frequencyFrom?.frequency,

@@ -1,0 +1,179 @@
+import { addDays, daysBetween } from '../reading.ts';
+import type { Medicine } from '../types.ts';
+import { hasUnit, sameDose } from './doses.ts';
+import {
+  decideBy,
+  happenedOn,
+  SHORT_COURSE_DAYS,
+  type Event,
+  type Timeline,
+} from './timeline.ts';
+
+const LONGEST_GAP_IN_USE = 730;
+
+function takeDosage(timeline: Timeline, fact: Event): void {
+  const setBy = timeline.history.at(-1);
+  const known = timeline.doseFrom?.dose;
+  const { dose } = fact;
+  const isReport = fact.action === 'taking';
+  const differs =
+    dose !== undefined && known !== undefined && !sameDose(dose, known);
+  if (
+    isReport &&
+    differs &&
+    !fact.confirmed &&
+    setBy &&
+    setBy.action !== 'taking'
+  ) {
+    if (setBy.entryId === fact.entryId) return;
+    if (
+      setBy.action === 'changed' &&
+      timeline.history.some(
+        (earlier) => earlier.dose && sameDose(earlier.dose, dose),
+      )
+    ) {
+      timeline.conflict = {
+        reason: `The dose was changed to ${known}, but a later entry gives ${dose}.`,
+        sources: [setBy, fact],
+      };
+      return;
+    }
+  }
+  if (dose || fact.confirmed || !isReport) timeline.conflict = undefined;
+  const isRepeat =
+    isReport ||
+    (fact.action === 'started' &&
+      timeline.history.at(-1)?.action === 'started');
+  if (!isRepeat || differs) decideBy(timeline, fact);
+
+  // A change that names no new dosage leaves the dose unknown.
+  if (fact.action === 'changed' && !dose && !fact.frequency && !fact.courseDays)
+    timeline.doseFrom = undefined;
+  if (dose && (differs || !known || (hasUnit(dose) && !hasUnit(known))))
+    timeline.doseFrom = fact;
+  // "Uses it twice a week" does not change a prescription for use as needed.
+  const frequency = timeline.frequencyFrom?.frequency;
+  const isHabit = isReport && !dose && frequency?.includes('as needed');
+  const isNewFrequency =
+    fact.frequency !== frequency || timeline.doseFrom === fact;
+  if (fact.frequency && isNewFrequency && !isHabit)
+    timeline.frequencyFrom = fact;
+  timeline.route = fact.route ?? timeline.route;
+  timeline.indication = fact.indication ?? timeline.indication;
+}
+
+function resume(timeline: Timeline, fact: Event): void {
+  const isNewCourse = fact.action === 'started' && timeline.status !== 'held';
+  const neverEnded =
+    timeline.status !== 'held' &&
+    timeline.isPresumed &&
+    timeline.lastUse &&
+    !isNewCourse;
+  const began =
+    fact.statedDate && fact.statedDate < fact.date
+      ? fact.statedDate
+      : fact.date;
+  timeline.since = neverEnded
+    ? happenedOn(
+        timeline.history.findLast(({ action }) => action === 'started') ??
+          timeline.history[0]!,
+      )
+    : began;
+  if (isNewCourse || !timeline.lastUse) {
+    Object.assign(timeline, {
+      doseFrom: undefined,
+      frequencyFrom: undefined,
+      route: undefined,
+      indication: undefined,
+      isLasting: false,
+    });
+  }
+  Object.assign(timeline, {
+    status: 'current',
+    reason: undefined,
+    ends: undefined,
+    isPresumed: false,
+  });
+  decideBy(timeline, fact);
+}
+
+function showsLastingUse(timeline: Timeline, fact: Event): boolean {
+  const isShort = timeline.usualDays === SHORT_COURSE_DAYS;
+  const gap =
+    timeline.lastUse && timeline.lastUse.courseDays === undefined
+      ? daysBetween(timeline.lastSeen, fact.date)
+      : 0;
+  const isSeenAgain =
+    fact.action !== 'started' &&
+    gap > SHORT_COURSE_DAYS &&
+    (gap <= LONGEST_GAP_IN_USE || !timeline.ends) &&
+    !isShort;
+  const isOnList =
+    fact.list !== undefined &&
+    !(fact.list === 'discharge' && timeline.usualDays && !timeline.lastUse);
+  return Boolean(fact.longTerm || fact.confirmed) || isOnList || isSeenAgain;
+}
+
+function setEnd(timeline: Timeline, fact: Event, wasOpenEnded: boolean): void {
+  const date = happenedOn(fact);
+  // A short burst does not end a medicine that was being taken anyway.
+  if (wasOpenEnded && !fact.setEnd) return;
+  if (fact.courseDays !== undefined)
+    timeline.ends = { on: addDays(date, fact.courseDays), isStated: true };
+  else if (
+    !timeline.ends?.isStated ||
+    fact.longTerm ||
+    fact.confirmed ||
+    fact.action === 'changed'
+  ) {
+    const days = timeline.isLasting ? undefined : timeline.usualDays;
+    timeline.ends =
+      days === undefined
+        ? undefined
+        : { on: addDays(date, days), isStated: false };
+  }
+}
+
+/** Records that the medicine is being taken. */
+export function use(timeline: Timeline, fact: Event): void {
+  const ending = timeline.history.at(-1);
+  const wasCurrent = timeline.status === 'current';
+  const isOnlyReported =
+    (fact.action === 'taking' && !fact.confirmed) ||
+    (fact.action === 'changed' && !fact.dose);
+  const isAgainstRecord =
+    !wasCurrent &&
+    !timeline.isPresumed &&
+    isOnlyReported &&
+    ending !== undefined;
+  if (isAgainstRecord && ending.entryId === fact.entryId) return;
+
+  const conflict: Medicine['conflict'] =
+    isAgainstRecord && timeline.status === 'stopped'
+      ? {
+          reason: 'It was stopped, but a later entry shows it as taken.',
+          sources: [ending, fact],
+        }
+      : undefined;
+  // Lists are copied forward, so one list alone does not bring a stopped medicine back.
+  if (
+    conflict &&
+    fact.list &&
+    (timeline.conflict?.sources[1].entryId ?? fact.entryId) === fact.entryId
+  ) {
+    timeline.conflict = conflict;
+    return;
+  }
+
+  const wasOpenEnded =
+    wasCurrent && !timeline.ends && timeline.lastUse?.entryId !== fact.entryId;
+  if (!wasCurrent) resume(timeline, fact);
+  timeline.isLasting ||=
+    timeline.usualDays === undefined || showsLastingUse(timeline, fact);
+  if (!fact.isClass || !timeline.ingredients.length) takeDosage(timeline, fact);
+  if (conflict) timeline.conflict = conflict;
+  setEnd(timeline, fact, wasOpenEnded);
+  if (happenedOn(fact) > timeline.lastSeen)
+    timeline.lastSeen = happenedOn(fact);
+  timeline.lastUse = fact;
+}
