@@ -24,7 +24,6 @@ export const ANY_MEDICINE = memberKey('*');
 
 export const conceptIdOf = idAfter(conceptKey(''));
 export const drugIdOf = idAfter(drugKey(''));
-export const treatedIdOf = idAfter(treatsKey(''));
 export const isDateKey = (key: string) => key.startsWith(dateKey(''));
 
 const DATE_PRECISIONS = ['YYYY', 'YYYY-MM', 'YYYY-MM-DD'];

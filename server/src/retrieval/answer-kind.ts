@@ -15,9 +15,8 @@ import {
 import { isMember } from './question/need-keys.ts';
 import { isKind, RELATED, SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
-import type { RecordSentence } from './sentences.ts';
+import { isLetter, type RecordSentence } from './sentences.ts';
 import { CUES } from './cues.ts';
-import { T } from './candidates.ts';
 
 /** A value stands within this many characters of its name. */
 const VALUE_REACH = 45;
@@ -149,7 +148,7 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
       return CUES.duration.test(sentence.text);
     case 'date':
       return (
-        sentence.passage.entry.passages.length <= T.short ||
+        !isLetter(sentence.passage.entry) ||
         sentence.terms.some(({ key }) => isDateKey(key))
       );
     case 'reason':

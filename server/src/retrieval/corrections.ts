@@ -1,7 +1,8 @@
 import { words } from '@clinical-record/clinical/text';
 import type { Chart, Passage } from '../record/chart.ts';
+import { once } from './once.ts';
 import { isContent } from './question/wording.ts';
-import { once, sentencesOf, type RecordSentence } from './sentences.ts';
+import { sentencesOf, type RecordSentence } from './sentences.ts';
 
 const CORRECTION =
   /\b(?:corrections?|correcting|amendment|amended|addendum|erratum|in error|error in|should (?:have )?read|wrongly|incorrectly|mistakenly|de-?labell?ed)\b/i;

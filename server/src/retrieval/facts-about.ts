@@ -4,9 +4,9 @@ import type {
 } from '@clinical-record/clinical/facts';
 import { conceptKey, medicineKeys } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
+import { once } from './once.ts';
 import { SAME, strengthAmong, SYNONYM, type Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
-import { once } from './sentences.ts';
 
 const keysOf = once((fact: DatedFact) =>
   fact.kind === 'result' || fact.kind === 'problem'

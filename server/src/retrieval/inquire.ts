@@ -1,5 +1,4 @@
 import type { Chart, Passage } from '../record/chart.ts';
-import { T } from './candidates.ts';
 import type { Inquiry } from './evidence.ts';
 import { factAnswerTo, factsBehind } from './fact-answer.ts';
 import { passageOf } from './facts-about.ts';
@@ -12,12 +11,15 @@ import {
   type SearchModels,
 } from './rank-sentences.ts';
 
+/** Closely, for one query. */
+const PASSAGES_READ = 20;
 const FEWEST_READ = 6;
 const MOST_RERANKED = 6;
 const WHAT_FOLLOWED = anyOf(
   'after(?:wards?)?(?! [a-z]) | later | eventually | found to be | outcome | subsequently | then | recover\\w*',
 );
 const PAST_TENSE = anyOf('was | were | did');
+const POINTS_FOR_OCCASION = 3;
 const ENTRY_BY_ENTRY = 0.7;
 
 /** The passages behind an inquiry's answer, then the rest by rank. */
@@ -53,7 +55,10 @@ function nearestFirst(
     return ENTRY_BY_ENTRY ** steps;
   };
   return hits
-    .map((hit) => ({ ...hit, score: hit.score + T.follow * nearness(hit) }))
+    .map((hit) => ({
+      ...hit,
+      score: hit.score + POINTS_FOR_OCCASION * nearness(hit),
+    }))
     .sort((a, b) => b.score - a.score);
 }
 
@@ -89,7 +94,10 @@ export async function inquire(
   queries: Query[],
   models: SearchModels,
 ) {
-  const count = Math.max(FEWEST_READ, Math.ceil(T.n / queries.length ** 0.75));
+  const count = Math.max(
+    FEWEST_READ,
+    Math.ceil(PASSAGES_READ / queries.length ** 0.75),
+  );
   const affordable =
     queries.length > MOST_RERANKED ? { embedQuery: models.embedQuery } : models;
   const ranked = await Promise.all(

@@ -1,11 +1,17 @@
 import { itemsIn } from './answer-kind.ts';
-import { T } from './candidates.ts';
 import { mentionOf } from './match-sentence.ts';
 import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
 import type { RecordSentence } from './sentences.ts';
 import { supportingHits } from './support.ts';
+
+/** The share of the best sentence's coverage that another needs to join it. */
+const PEER = { member: 0.75, otherItem: 0.95, inTrend: 0.8 };
+const MOST_IN_A_TREND = 4;
+/** In points of score. A second entry is one more for the reader to open, so it must come closer. */
+const CLOSE = { sameEntry: 3, otherEntry: 1.5 };
+const LEAST_NEW_TERMS = 0.3;
 
 const entryOf = ({ sentence }: Hit) => sentence.passage.entry;
 
@@ -21,7 +27,10 @@ const peersOf = ([best, ...rest]: Hit[], share: number) =>
 /** Each sentence that adds something to the list. */
 function listed(query: Query, supporting: Hit[]) {
   const seen = new Set(itemsIn(query, supporting[0]!));
-  return peersOf(supporting, query.category ? T.lm : T.lm2).filter((hit) => {
+  return peersOf(
+    supporting,
+    query.category ? PEER.member : PEER.otherItem,
+  ).filter((hit) => {
     const before = seen.size;
     itemsIn(query, hit).forEach((item) => seen.add(item));
     return seen.size > before;
@@ -29,45 +38,38 @@ function listed(query: Query, supporting: Hit[]) {
 }
 
 function overTime(supporting: Hit[]) {
-  const dated = [supporting[0]!, ...peersOf(supporting, T.tr)].sort(byDate);
+  const dated = [supporting[0]!, ...peersOf(supporting, PEER.inTrend)].sort(
+    byDate,
+  );
   const told = [
     dated[0],
     dated.at(-1),
     ...supporting.filter((hit) => dated.includes(hit)),
   ];
-  return dated.filter((hit) => [...new Set(told)].indexOf(hit) < T.trn);
+  return dated.filter(
+    (hit) => [...new Set(told)].indexOf(hit) < MOST_IN_A_TREND,
+  );
 }
 
 function addsTo({ sentence: told }: Hit, { sentence }: Hit) {
   const known = new Set(told.terms.map(({ key }) => key));
   return (
     sentence.terms.filter(({ key }) => !known.has(key)).length >
-    T.adds * sentence.terms.length
+    LEAST_NEW_TERMS * sentence.terms.length
   );
 }
 
 /** When another passage answers about as well, the reader is shown both. */
-function closeRivals(query: Query, [best, ...rest]: Hit[]) {
-  const marginFor = (hit: Hit) =>
-    query.background.length > 0
-      ? T.dm
-      : entryOf(hit) === entryOf(best!)
-        ? T.near
-        : T.margin;
-  const rivals = rest.filter(
+function closeRival([best, ...rest]: Hit[]) {
+  const rival = rest.find(
     (hit) =>
-      hit.sentence.passage !== best!.sentence.passage &&
-      addsTo(best!, hit) &&
-      best!.score - hit.score < marginFor(hit),
+      hit.sentence.passage !== best!.sentence.passage && addsTo(best!, hit),
   );
-  return rivals
-    .filter(
-      (hit, i) =>
-        rivals.findIndex(
-          (other) => other.sentence.passage === hit.sentence.passage,
-        ) === i,
-    )
-    .slice(0, T.rivals);
+  const margin =
+    rival && entryOf(rival) === entryOf(best!)
+      ? CLOSE.sameEntry
+      : CLOSE.otherEntry;
+  return rival && best!.score - rival.score < margin ? [rival] : [];
 }
 
 /** The sentences that answer a query, in the order to tell them. None when the record does not answer it. */
@@ -82,6 +84,6 @@ export function keySentences(query: Query, hits: Hit[]): RecordSentence[] {
   }
   if (query.asks.has('list')) chosen.push(...listed(query, supporting));
   else if (query.order !== 'trend' && query.order !== 'latest')
-    chosen.push(...closeRivals(query, supporting));
+    chosen.push(...closeRival(supporting));
   return [...new Set(chosen.map(({ sentence }) => sentence))];
 }

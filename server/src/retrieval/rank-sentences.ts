@@ -1,5 +1,5 @@
-import { overlaps, tidy } from '@clinical-record/clinical/text';
-import { conceptOf } from '@clinical-record/clinical/vocabulary';
+import type { DatedFact } from '@clinical-record/clinical/facts';
+import { overlaps } from '@clinical-record/clinical/text';
 import type { Models } from '../models/index.ts';
 import type { Chart } from '../record/chart.ts';
 import {
@@ -8,53 +8,48 @@ import {
   isConclusion,
   prescribesFor,
 } from './answer-kind.ts';
-import { findCandidates, T, weighNeeds } from './candidates.ts';
+import { findCandidates } from './candidates.ts';
 import { isCorrection } from './corrections.ts';
 import { factsThatTell, passageOf } from './facts-about.ts';
+import { matchSentences, type SentenceMatch } from './match-sentence.ts';
 import {
-  glossed,
-  matchSentences,
-  type SentenceMatch,
-} from './match-sentence.ts';
+  embedderQuery,
+  rerankerPassage,
+  rerankerQuery,
+} from './model-input.ts';
 import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { contextOf } from './sentences.ts';
+import { weighNeeds } from './term-index.ts';
 
 export type SearchModels = Pick<Models, 'embedQuery' | 'rerank'>;
 
 export interface Hit extends SentenceMatch {
   /** The reranker's logit for the sentence's passage. */
   relevance: number;
-  similarity: number;
   holdsAnswerKind: boolean;
   score: number;
 }
 
+/** A sentence that names everything asked has 10 points. The rest choose among those that name about as much. */
+const POINTS = {
+  coverage: 10,
+  relevance: 0.25,
+  /** It holds the kind of answer asked for. Again if the facts show that it tells the event asked about. */
+  answer: 3,
+  /** It introduces the list asked for, or draws a conclusion; less if it only suspects. */
+  form: 1.5,
+  correction: 2,
+  /** For the newest or the oldest: as much as is asked for, implied by the tense, or only a tie-break. */
+  time: { asked: 5, implied: 1.5, tieBreak: 0.5 },
+};
+/** A middling logit, for when the reranker is not run. */
+const UNRANKED = -5;
+/** As a share of the best coverage. */
+const CONTENDER = 0.75;
+const NEXT_IN_TIME = 0.4;
 const IN_THE_PRESENT =
   /^(?!.*\bever\b).*?\b(?:is|are|does|do) (?:he|she|they|his|her|the patient)\b/i;
-/** A middling logit. */
-const UNRANKED = -5;
-const NEXT_IN_TIME = 0.4;
-const CONTENDER = 0.8;
-
-const withBackground = ({ text, background }: Query) =>
-  [...background.map(({ label }) => label), text].join(' ');
-
-const spelledOut = (query: Query) =>
-  [
-    withBackground(query),
-    ...query.needs.flatMap(({ concepts, label }) =>
-      concepts
-        .slice(0, 1)
-        .map((id) => conceptOf(id)!.name)
-        .filter((name) => name.toLowerCase() !== label.toLowerCase()),
-    ),
-  ].join(' ');
-
-const labelled = (matches: SentenceMatch[]) => {
-  const { entry, heading } = matches[0]!.sentence.passage;
-  return `${heading ?? entry.title}: ${matches.map((match) => tidy(glossed(match))).join(' ')}`;
-};
 
 /** "?DVT" is a question that a later entry answers. */
 const isOnlySuspected = ({ sentence, mentions }: SentenceMatch) =>
@@ -65,26 +60,61 @@ const isOnlySuspected = ({ sentence, mentions }: SentenceMatch) =>
       contextOf(sentence.passage.entry)(terms[0]!).uncertain,
   );
 
-function favourByDate(hits: Hit[], { order, asks, text }: Query) {
+function scored(
+  query: Query,
+  match: SentenceMatch,
+  relevance: number,
+  telling: DatedFact[],
+): Hit {
+  const { sentence, coverage } = match;
+  const holds = holdsAnswerKind(query, match);
+  const tellsEvent =
+    (holds && prescribesFor(query, match)) ||
+    telling.some(
+      (fact) =>
+        fact.entryId === sentence.passage.entry.id && overlaps(fact, sentence),
+    );
+  const form =
+    Number(introducesList(query, match) || isConclusion(query, match)) -
+    Number(isOnlySuspected(match));
+  const score =
+    POINTS.coverage * coverage +
+    POINTS.relevance * relevance +
+    POINTS.answer * (Number(holds) * coverage + Number(tellsEvent)) +
+    POINTS.form * form;
+  return { ...match, relevance, holdsAnswerKind: holds, score };
+}
+
+function pointsForTime(
+  { order, asks, text }: Query,
+  oldness: number,
+  newness: number,
+) {
+  const { asked, implied, tieBreak } = POINTS.time;
+  if (order === 'latest') return asked * newness;
+  if (order === 'first') return asked * oldness;
+  if (order === 'trend') return asked * Math.max(oldness, newness);
+  // When and why are told at the time, and only recalled later.
+  if (asks.has('reason') || asks.has('date')) return implied * oldness;
+  return (IN_THE_PRESENT.test(text) ? implied : tieBreak) * newness;
+}
+
+function favourByDate(hits: Hit[], query: Query) {
   const best = Math.max(...hits.map(({ coverage }) => coverage));
+  const dateOf = ({ sentence }: Hit) => sentence.passage.entry.date ?? '';
   const contenders = hits.filter(
-    (hit) => hit.holdsAnswerKind && hit.coverage >= T.cont * best,
+    (hit) =>
+      dateOf(hit) && hit.holdsAnswerKind && hit.coverage >= CONTENDER * best,
   );
-  const dateOf = (hit: Hit) => hit.sentence.passage.entry.date ?? '';
-  const dates = [...new Set(contenders.map(dateOf))].filter(Boolean).sort();
-  for (const hit of contenders.filter(dateOf)) {
-    const first = NEXT_IN_TIME ** dates.indexOf(dateOf(hit));
-    const latest =
-      NEXT_IN_TIME ** (dates.length - 1 - dates.indexOf(dateOf(hit)));
-    if (order === 'latest') hit.score += T.time * latest;
-    else if (order === 'first') hit.score += T.time * first;
-    else if (order === 'trend') hit.score += T.time * Math.max(first, latest);
-    else
-      hit.score +=
-        asks.has('reason') || asks.has('date')
-          ? T.old * first
-          : (IN_THE_PRESENT.test(text) ? T.pres : T.rec) * latest;
-    if (isCorrection(hit.sentence.passage)) hit.score += T.corr;
+  const dates = [...new Set(contenders.map(dateOf))].sort();
+  for (const hit of contenders) {
+    const at = dates.indexOf(dateOf(hit));
+    hit.score += pointsForTime(
+      query,
+      NEXT_IN_TIME ** at,
+      NEXT_IN_TIME ** (dates.length - 1 - at),
+    );
+    if (isCorrection(hit.sentence.passage)) hit.score += POINTS.correction;
   }
 }
 
@@ -92,55 +122,34 @@ function favourByDate(hits: Hit[], { order, asks, text }: Query) {
 export async function rankSentences(
   chart: Chart,
   query: Query,
-  models: Pick<SearchModels, 'embedQuery'> & Partial<SearchModels>,
+  {
+    embedQuery,
+    rerank,
+  }: Pick<SearchModels, 'embedQuery'> & Partial<SearchModels>,
   count: number,
 ): Promise<Hit[]> {
-  const pointers = factsThatTell(chart, query);
+  const vector = await embedQuery(embedderQuery(query));
   const needs = weighNeeds(chart, query);
-  const candidates = findCandidates(
-    chart,
+  const telling = factsThatTell(chart, query);
+  const pinned = telling.map((fact) => passageOf(chart, fact));
+  const byPassage = findCandidates(chart, {
     query,
     needs,
-    await models.embedQuery(spelledOut(query)),
+    vector,
+    pinned,
     count,
-    pointers.map((fact) => passageOf(chart, fact)),
-  );
-  const matches = candidates.map((candidate) =>
-    matchSentences(query, needs, candidate),
-  );
-  const relevance = await models.rerank?.(
-    withBackground(query),
-    matches.map(labelled),
+  })
+    .map((candidate) => matchSentences(query, needs, candidate))
+    .filter((matches) => matches.length > 0);
+  const relevance = await rerank?.(
+    rerankerQuery(query),
+    byPassage.map(rerankerPassage),
   );
 
-  const hits = matches.flatMap((ofPassage, i) =>
-    ofPassage.map((match): Hit => {
-      const holds = holdsAnswerKind(query, match);
-      const score =
-        T.pl * (relevance?.[i] ?? UNRANKED) +
-        T.sim * candidates[i]!.similarity +
-        T.pcov * candidates[i]!.coverage +
-        (pointers.some(
-          (fact) =>
-            fact.entryId === match.sentence.passage.entry.id &&
-            overlaps(fact, match.sentence),
-        )
-          ? T.fact
-          : 0) +
-        T.cov * match.coverage +
-        (holds && prescribesFor(query, match) ? T.rx : 0) +
-        (isConclusion(query, match) ? T.concl : 0) +
-        (introducesList(query, match) ? T.lead : 0) +
-        (holds ? T.kind * match.coverage : 0) -
-        (isOnlySuspected(match) ? T.doubt : 0);
-      return {
-        ...match,
-        relevance: relevance?.[i] ?? UNRANKED,
-        similarity: candidates[i]!.similarity,
-        holdsAnswerKind: holds,
-        score,
-      };
-    }),
+  const hits = byPassage.flatMap((matches, i) =>
+    matches.map((match) =>
+      scored(query, match, relevance?.[i] ?? UNRANKED, telling),
+    ),
   );
   favourByDate(hits, query);
   return hits.sort((a, b) => b.score - a.score);

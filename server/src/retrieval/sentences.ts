@@ -8,6 +8,7 @@ import {
 } from '@clinical-record/clinical/text';
 import { findTerms, type Term } from '../indexing/terms.ts';
 import type { ChartEntry, Passage } from '../record/chart.ts';
+import { once } from './once.ts';
 
 /** Its span, and those of its terms, lie in the entry's body. */
 export type RecordSentence = Sentence & {
@@ -21,13 +22,6 @@ export type RecordSentence = Sentence & {
 /** A letter's greeting or a bullet is no part of what is said. */
 const OPENING = /^(?:Dear [^,\n]{1,40},\s+|\\?-(?=\p{L}|\d\d?\/))(?=\S)/u;
 const ENDS_IN_COLON = /:[\s*]{0,4}$/;
-
-/** Entries and passages outlive a version of the chart, and so does what is worked out from them. */
-export function once<K extends object, V>(work: (key: K) => V) {
-  const done = new WeakMap<K, V>();
-  return (key: K) =>
-    (done.has(key) ? done : done.set(key, work(key))).get(key)!;
-}
 
 const spansOf = once(({ body }: ChartEntry) =>
   splitSentences(body).map((sentence, i, all) => ({
@@ -67,3 +61,6 @@ export const sentencesOf = once((passage: Passage): RecordSentence[] =>
       return { ...sentence, start, end, passage, text: tidy(written), terms };
     }),
 );
+
+/** A short note tells of its own day. A longer text goes back over earlier ones. */
+export const isLetter = ({ passages }: ChartEntry) => passages.length > 3;

@@ -1,11 +1,9 @@
-import { conceptOf } from '@clinical-record/clinical/vocabulary';
-import { conceptIdOf } from '../indexing/terms.ts';
-import { T } from './candidates.ts';
 import type { Inquiry } from './evidence.ts';
 import type { Mention } from './match-sentence.ts';
+import type { AnswerKind } from './question/focus.ts';
 import {
-  isBroad,
   isKind,
+  isSubject,
   isTechnical,
   RELATED,
   SYNONYM,
@@ -14,68 +12,76 @@ import {
 import type { Query } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
 
-/** An organ is answered by what was done to it, and "does he have it?" by the test or the treatment for it. */
-function isAnsweredByRelated({ need, related }: Mention) {
-  return (
-    isBroad(need) ||
-    (isKind(need, 'condition', 'symptom', 'organism') &&
-      related.some((kind) => T.kinds.includes(kind)))
+/** What it costs a sentence to lack each thing. Any of the first four is enough to rule it out. */
+const COST = {
+  subject: 3,
+  name: 2,
+  period: 2,
+  answerKind: 2,
+  describer: 1,
+  otherWords: 1,
+};
+/** The similarity threshold. It is not fixed: the more a sentence lacks, the surer the reranker must be. */
+const LEAST_SUPPORT = -1.2;
+const PER_LOGIT = 0.08;
+const SPOKEN_TO = 0.7;
+/** Any sentence may hold a reason or a date; these can be seen to be missing. */
+const VISIBLE_KINDS: (AnswerKind | undefined)[] = [
+  'dose',
+  'level',
+  'quantity',
+  'result',
+  'medicine',
+];
+
+/** From 0, when the need is named at the sentence or around it, to 1, when its entry has no sign of it. */
+export function lackOf({
+  need,
+  own,
+  label,
+  inPassage,
+  nearby,
+  isSpokenTo,
+}: Mention) {
+  const found = Math.max(
+    own,
+    label,
+    inPassage,
+    nearby,
+    isSpokenTo ? SPOKEN_TO : 0,
   );
+  return Math.max(0, 1 - found / (need.role === 'period' ? RELATED : SYNONYM));
 }
 
-/** From 0, when the need is named at the sentence or around it, to 1, when it is nowhere in the record. */
-export function lackOf(mention: Mention) {
-  const { need, own, label, inPassage, nearby, anywhere } = mention;
-  const here = Math.max(own, label, inPassage);
-  const enough = need.role === 'period' ? RELATED : SYNONYM;
-  const found =
-    here >= RELATED && isAnsweredByRelated(mention)
-      ? Math.max(here, T.rel)
-      : Math.max(here, nearby, T.far * anywhere);
-  return Math.max(0, 1 - found / enough);
-}
+/** "Travel" is in the vocabulary, but a record has many other ways to say it. */
+const isName = (need: Need) =>
+  isTechnical(need) && !isKind(need, 'social', 'topic');
 
-export function featuresOf(query: Query, hit: Hit) {
-  const own = hit.mentions.filter(
+function supportOf(
+  { subject, needs, alongside, describers, answerKind }: Query,
+  hit: Hit,
+) {
+  const others = hit.mentions.filter(
     ({ need }) =>
-      need === query.subject ||
-      (query.needs.includes(need) && !query.alongside.includes(need)),
+      need !== subject && needs.includes(need) && !alongside.includes(need),
   );
   const worst = (test: (need: Need) => boolean) =>
-    Math.max(0, ...own.filter(({ need }) => test(need)).map(lackOf));
-  const isRequired =
-    query.answerKind &&
-    !['reason', 'treatment', 'date', 'duration'].includes(query.answerKind);
-  const isPlain = (need: Need) =>
-    need !== query.subject && need.role === 'word' && !isTechnical(need);
-  return {
-    subject: query.subject
-      ? worst((need) => need === query.subject)
-      : 1 - Math.min(1, 2 * hit.coverage),
-    technical: worst((need) => need !== query.subject && isTechnical(need)),
-    describer: worst((need) => query.describers.includes(need)),
-    plain: own
-      .filter(({ need }) => isPlain(need))
-      .reduce((sum, mention) => sum + mention.weight * lackOf(mention), 0),
-    period: worst(({ role }) => role === 'period'),
-    kind: isRequired && !hit.holdsAnswerKind ? 1 : 0,
-  };
-}
-
-export function supportOf(query: Query, hit: Hit) {
-  const f = featuresOf(query, hit);
-  const lack =
-    T.a * f.subject +
-    T.b * f.technical +
-    T.c * f.describer +
-    T.d * f.plain +
-    T.e * f.period +
-    T.g * f.kind;
-  return (
-    T.r * hit.relevance +
-    T.rp * Math.max(0, hit.relevance) -
-    lack * (query.background.length > 0 ? T.dep : 1)
-  );
+    Math.max(0, ...others.filter(({ need }) => test(need)).map(lackOf));
+  const ofSubject = hit.mentions.find(({ need }) => need === subject);
+  const plain = others.filter(({ need }) => isSubject(need) && !isName(need));
+  const cost =
+    COST.subject *
+      (ofSubject
+        ? lackOf(ofSubject)
+        : Math.max(0, 1 - hit.coverage / RELATED)) +
+    COST.name * worst(isName) +
+    COST.period * worst(({ role }) => role === 'period') +
+    COST.answerKind *
+      Number(VISIBLE_KINDS.includes(answerKind) && !hit.holdsAnswerKind) +
+    COST.describer * worst((need) => describers.includes(need)) +
+    COST.otherWords *
+      plain.reduce((sum, mention) => sum + mention.weight * lackOf(mention), 0);
+  return PER_LOGIT * hit.relevance - cost;
 }
 
 /** The hits that hold what is asked about, and the kind of answer that is asked for. Best first. */
@@ -83,4 +89,4 @@ export const supportingHits = ({
   query,
   hits,
 }: Pick<Inquiry, 'query' | 'hits'>): Hit[] =>
-  hits.filter((hit) => supportOf(query, hit) >= T.th);
+  hits.filter((hit) => supportOf(query, hit) >= LEAST_SUPPORT);

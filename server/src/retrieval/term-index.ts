@@ -1,8 +1,25 @@
 import type { Chart, Passage } from '../record/chart.ts';
+import { once } from './once.ts';
 import { phraseStrength, SYNONYM, type Need } from './question/need.ts';
-import { T } from './candidates.ts';
+import type { Query } from './question/parse-question.ts';
+
+/** A need, and how strongly each passage names it. The arrays follow `chart.passages`. */
+export interface WeighedNeed {
+  need: Need;
+  /** The weights of a query's needs add up to 1. */
+  weight: number;
+  body: Float64Array;
+  /** In the passage's heading, or its entry's title or date. */
+  label: Float64Array;
+  /** Elsewhere in the entry, fading with distance. */
+  nearby: Float64Array;
+}
 
 type Postings = Map<string, number[]>;
+
+const IMPORTANCE = { subject: 1.3, hint: 0.45, background: 0.6 };
+/** A long letter names its subject once and goes on about it, so a mention carries further down than up. */
+const CARRY = { down: 0.6, up: 0.4, fading: 0.85 };
 
 function postingsOf(termLists: string[][]): Postings {
   const postings: Postings = new Map();
@@ -16,16 +33,10 @@ function postingsOf(termLists: string[][]): Postings {
   return postings;
 }
 
-const indexes = new WeakMap<Chart, { body: Postings; label: Postings }>();
-
-function indexOf(chart: Chart) {
-  if (!indexes.has(chart))
-    indexes.set(chart, {
-      body: postingsOf(chart.passages.map(({ terms }) => terms)),
-      label: postingsOf(chart.passages.map(({ labelTerms }) => labelTerms)),
-    });
-  return indexes.get(chart)!;
-}
+const indexOf = once(({ passages }: Chart) => ({
+  body: postingsOf(passages.map(({ terms }) => terms)),
+  label: postingsOf(passages.map(({ labelTerms }) => labelTerms)),
+}));
 
 function strengthsIn(
   postings: Postings,
@@ -35,65 +46,59 @@ function strengthsIn(
   const pieces = need.pieces.map((piece) =>
     strengthsIn(postings, piece, count),
   );
-  const strengths = new Float64Array(count).map((_, position) =>
+  const strengths = new Float64Array(count).map((_, at) =>
     phraseStrength(
       need,
-      pieces.map((piece) => piece[position]!),
+      pieces.map((piece) => piece[at]!),
     ),
   );
   for (const [key, strength] of need.keys)
-    for (const position of postings.get(key) ?? [])
-      strengths[position] = Math.max(strengths[position]!, strength);
+    for (const at of postings.get(key) ?? [])
+      strengths[at] = Math.max(strengths[at]!, strength);
   return strengths;
 }
 
-const NEXT_PASSAGE = 0.5;
-const FADING = 0.8;
-
-/** A long letter names its subject once and goes on about it, so a mention carries to the passages around it. */
 function carried(passages: Passage[], strengths: Float64Array) {
   const nearby = new Float64Array(passages.length);
-  for (const step of [1, -1]) {
+  const sweep = (first: number, step: number, share: number) => {
     let carry = 0;
-    for (
-      let at = step > 0 ? 0 : passages.length - 1;
-      passages[at];
-      at += step
-    ) {
+    for (let at = first; passages[at]; at += step) {
       if (passages[at]!.entry !== passages[at - step]?.entry) carry = 0;
       nearby[at] = Math.max(nearby[at]!, carry);
-      carry = Math.max(
-        carry * T.fade,
-        strengths[at]! * (step > 0 ? T.fw : T.bw),
-      );
+      carry = Math.max(carry * CARRY.fading, strengths[at]! * share);
     }
-  }
+  };
+  sweep(0, 1, CARRY.down);
+  sweep(passages.length - 1, -1, CARRY.up);
   return nearby;
 }
 
-/** How strongly each passage of a chart names a need. The arrays follow `chart.passages`. */
-export interface Spread {
-  body: Float64Array;
-  label: Float64Array;
-  nearby: Float64Array;
-  /** Inverse document frequency, as in BM25. */
-  rarity: number;
-  /** In the passage that names it best. */
-  anywhere: number;
+/** BM25's inverse document frequency. Passages are short and of one size, so its other factors add nothing. */
+function rarityOf(strengths: Float64Array) {
+  const holders = Math.max(
+    1,
+    strengths.filter((strength) => strength >= SYNONYM).length,
+  );
+  return Math.log(
+    1 + (Math.max(0, strengths.length - holders) + 0.5) / (holders + 0.5),
+  );
 }
 
-export function spreadOf(chart: Chart, need: Need): Spread {
+const importanceOf = (need: Need, { subject, asked, background }: Query) =>
+  (need === subject ? IMPORTANCE.subject : 1) *
+  (need.role === 'hint' && need !== asked ? IMPORTANCE.hint : 1) *
+  (background.includes(need) ? IMPORTANCE.background : 1);
+
+export function weighNeeds(chart: Chart, query: Query): WeighedNeed[] {
   const index = indexOf(chart);
-  const count = chart.passages.length;
-  const body = strengthsIn(index.body, need, count);
-  const label = strengthsIn(index.label, need, count);
-  const either = body.map((strength, at) => Math.max(strength, label[at]!));
-  const holders = Math.max(1, either.filter((s) => s >= SYNONYM).length);
-  return {
-    body,
-    label,
-    anywhere: either.reduce((a, b) => Math.max(a, b), 0),
-    nearby: carried(chart.passages, either),
-    rarity: Math.log(1 + (count - holders + 0.5) / (holders + 0.5)),
-  };
+  const { passages } = chart;
+  const weighed = [...query.needs, ...query.background].map((need) => {
+    const body = strengthsIn(index.body, need, passages.length);
+    const label = strengthsIn(index.label, need, passages.length);
+    const either = body.map((strength, at) => Math.max(strength, label[at]!));
+    const weight = Math.sqrt(rarityOf(either)) * importanceOf(need, query);
+    return { need, weight, body, label, nearby: carried(passages, either) };
+  });
+  const total = weighed.reduce((sum, { weight }) => sum + weight, 0);
+  return weighed.map((each) => ({ ...each, weight: each.weight / total }));
 }

@@ -2,20 +2,25 @@ import type { Chart } from '../../record/chart.ts';
 import { allergiesAsked } from '../../retrieval/allergies-asked.ts';
 import type { Evidence, Inquiry } from '../../retrieval/evidence.ts';
 import { gapIn, refusalOf, unansweredIn } from '../../retrieval/refusal.ts';
-import type { Line, Written } from '../written.ts';
+import type { Written } from '../written.ts';
 import { listedLine } from './allergy-lines.ts';
+import { arrange, type Piece } from './arrange.ts';
 import { factLines } from './fact-lines.ts';
 import { framing } from './quote-lines.ts';
-import { arrange, quotesFor, type Quote } from './quoted-answer.ts';
+import { quotesFor } from './quotes.ts';
 
-function piecesFor(inquiry: Inquiry, chart: Chart): (Line | Quote)[] {
+function piecesFor(inquiry: Inquiry, chart: Chart): Piece[] {
   const gap = gapIn(inquiry, chart);
   if (gap) return [framing(gap)];
   const stated = inquiry.fromFacts ? factLines(chart, inquiry.fromFacts) : [];
   if (stated.length > 0) return stated;
+  const { quotes, isCut } = quotesFor(inquiry);
   return [
     ...allergiesAsked(chart, inquiry.query).map(listedLine),
-    ...quotesFor(inquiry),
+    ...quotes,
+    ...(isCut
+      ? [framing('The record has more. Ask about a shorter period to see it.')]
+      : []),
     ...unansweredIn(inquiry).map(framing),
   ];
 }

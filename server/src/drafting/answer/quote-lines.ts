@@ -2,6 +2,7 @@ import type { DatedFact } from '@clinical-record/clinical/facts';
 import { findDates, tidy, type Span } from '@clinical-record/clinical/text';
 import type { Chart, ChartEntry } from '../../record/chart.ts';
 import { citeEntry } from '../../record/cite.ts';
+import { isLetter } from '../../retrieval/sentences.ts';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
 
@@ -31,7 +32,7 @@ export function quotation(entry: ChartEntry, spans: Span[]): Line {
 export function quoteLine(entry: ChartEntry, spans: Span[]): Line {
   const { text, sources } = quotation(entry, spans);
   const mayLookBack =
-    entry.date && (findDates(text).length > 0 || entry.passages.length > 3);
+    entry.date && (findDates(text).length > 0 || isLetter(entry));
   const date = `${mayLookBack ? 'entry of ' : ''}${formatDate(entry.date)}`;
   return { text: `${text.replace(/[.:]$/, '')} (${date}).`, sources };
 }

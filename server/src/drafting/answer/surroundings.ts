@@ -1,56 +1,34 @@
 import { contains } from '@clinical-record/clinical/text';
-import { conceptOf } from '@clinical-record/clinical/vocabulary';
-import { conceptIdOf } from '../../indexing/terms.ts';
-import { T } from '../../retrieval/candidates.ts';
-import { mentionOf } from '../../retrieval/match-sentence.ts';
 import type { Inquiry } from '../../retrieval/evidence.ts';
+import { SYNONYM } from '../../retrieval/question/need.ts';
 import { sentencesOf, type RecordSentence } from '../../retrieval/sentences.ts';
 
 export interface Neighbour {
   sentence: RecordSentence;
+  /** About one for each sentence in between; less for a sentence that bears on the query. */
   distance: number;
 }
 
-const SIGNATURE =
-  /^(?:Dr\.? )?(?:\p{Lu}[\p{L}'-]*\.? ?){1,3}(?:[,(][\p{L} ()-]{2,25})?\)?$|^(?:\w+ regards|(?:yours )?(?:sincerely|faithfully)),?$/iu;
-const STEP = 1;
-const STEP_BACK = 1.4;
-const NEW_PARAGRAPH = 1.5;
+const DISTANCE = { next: 1, previous: 1.4, paragraph: 1.5 };
+const IF_OF_THE_KIND_ASKED = 0.4;
+const PASSAGES_AFTER = 2;
+const NAME_AND_ROLE =
+  /^(?:Dr\.? )?(?:\p{Lu}[\p{L}'-]*\.? ){0,2}\p{Lu}[\p{L}'-]*(?:(?:,| \()[\p{L}\d ()-]{2,30})?$/u;
+const FAREWELL = /^(?:\w+ regards|(?:yours )?(?:sincerely|faithfully))\b/i;
 
-function around({ passage }: RecordSentence) {
+/** A letter's restated parts may repeat an entry that has since been withdrawn. */
+function sentencesAround({ passage }: RecordSentence) {
   const { passages } = passage.entry;
   const at = passages.indexOf(passage);
   return passages
-    .slice(Math.max(0, at - 1), at + 3)
+    .slice(Math.max(0, at - 1), at + 1 + PASSAGES_AFTER)
     .filter((each) => each === passage || !each.restated)
     .flatMap(sentencesOf);
 }
 
-/** What a heading or a line such as "He was given:" introduces. */
-export function introducedBy(
-  leadIn: RecordSentence,
-  room: number,
-): RecordSentence[] {
-  const all = around(leadIn);
-  const isBare = room === 0;
-  const block: RecordSentence[] = [];
-  for (const sentence of all.slice(all.indexOf(leadIn) + 1)) {
-    room -= sentence.text.length;
-    const hasBody = block.some((each) => !each.leadsIn);
-    if (
-      (room < 0 && (hasBody || isBare)) ||
-      (hasBody && sentence.kind === 'heading')
-    )
-      break;
-    block.push(sentence);
-  }
-  return block;
-}
-
 const isSignature = ({ text, end, passage }: RecordSentence) =>
-  end === passage.entry.passages.at(-1)!.end &&
-  !text.endsWith('.') &&
-  SIGNATURE.test(text);
+  FAREWELL.test(text) ||
+  (end === passage.entry.passages.at(-1)!.end && NAME_AND_ROLE.test(text));
 
 const isResultRow = (sentence: RecordSentence) =>
   sentence.opens &&
@@ -59,63 +37,69 @@ const isResultRow = (sentence: RecordSentence) =>
     (fact) => fact.kind === 'result' && contains(sentence, fact),
   );
 
-const thingsIn = ({ terms }: RecordSentence) =>
-  terms.flatMap(({ key }) => {
-    const id = conceptIdOf(key) ?? /^treats:(.*)/.exec(key)?.[1];
-    return id
-      ? [id, ...(conceptOf(id)?.related ?? [])]
-      : key.startsWith('drug:')
-        ? key
-        : [];
-  });
+/** What a heading or a line such as "He was given:" introduces, up to about `room` characters. */
+export function introducedBy(leadIn: RecordSentence, room: number) {
+  const all = sentencesAround(leadIn);
+  const block: RecordSentence[] = [];
+  for (const sentence of all.slice(all.indexOf(leadIn) + 1)) {
+    room -= sentence.text.length;
+    const hasBody = block.some(({ leadsIn }) => !leadsIn);
+    if (
+      hasBody &&
+      (room < 0 || sentence.kind === 'heading' || isSignature(sentence))
+    )
+      break;
+    block.push(sentence);
+  }
+  return block;
+}
 
-/** Two sentences speak of the same thing, or of a condition and its test or treatment. */
-const isLinked = (a: RecordSentence, b: RecordSentence) =>
-  thingsIn(a).some((thing) => thingsIn(b).includes(thing));
+/** How much nearer a sentence seems for what it says. Other tests' rows and signatures are never context. */
+function pullOf(sentence: RecordSentence, { query, hits }: Inquiry) {
+  const { mentions = [], holdsAnswerKind } =
+    hits.find((hit) => hit.sentence === sentence) ?? {};
+  const named = mentions.reduce(
+    (sum, { own, weight }) => sum + own * weight,
+    0,
+  );
+  const isInReport = mentions.some(
+    ({ need, label }) => need.role === 'term' && label >= SYNONYM,
+  );
+  if (
+    isSignature(sentence) ||
+    (isResultRow(sentence) && named === 0 && !isInReport)
+  )
+    return Infinity;
+  const isOfKind =
+    query.answerKind === 'result'
+      ? isInReport
+      : query.answerKind !== 'date' && query.answerKind && holdsAnswerKind;
+  return (1 - named) ** 2 * (isOfKind ? IF_OF_THE_KIND_ASKED : 1);
+}
 
-/** The sentences of its section that a key sentence is best read with, each with how far off it is. */
-export function neighboursOf(key: RecordSentence, { query, hits }: Inquiry) {
-  const all = around(key);
-  const at = all.indexOf(key);
-  const hitOf = (sentence: RecordSentence) =>
-    hits.find((hit) => hit.sentence === sentence);
-  const isWanted = (sentence: RecordSentence) =>
-    (query.answerKind &&
-      query.answerKind !== 'result' &&
-      hitOf(sentence)?.holdsAnswerKind) ||
-    (query.answerKind === 'result' &&
-      (mentionOf(hitOf(sentence) ?? { mentions: [] }, query.subject)?.label ??
-        0) >= 0.8);
-  const found: Neighbour[] = [];
+/** The other sentences of a key sentence's section. */
+export function neighboursOf(
+  key: RecordSentence,
+  inquiry: Inquiry,
+): Neighbour[] {
+  const all = sentencesAround(key);
+  const neighbours: Neighbour[] = [];
   for (const step of [1, -1]) {
     let distance = 0;
-    for (let i = at + step; all[i] && all[i]!.kind !== 'heading'; i += step) {
-      const sentence = all[i]!;
-      const later = step > 0 ? sentence : all[i + 1]!;
-      distance +=
-        (step > 0 ? STEP : STEP_BACK) +
-        (later.opens === 'paragraph' && later.kind === 'prose'
-          ? NEW_PARAGRAPH
-          : 0);
-      const mentions = hitOf(sentence)?.mentions ?? [];
-      const named = mentions.reduce(
-        (sum, { own, weight }) => sum + own * weight,
-        0,
-      );
-      const isAsked =
-        named > 0 ||
-        mentions.some(({ label, need }) => label > 0.7 && need.role === 'term');
-      if (isSignature(sentence) || (isResultRow(sentence) && !isAsked))
-        continue;
-      found.push({
-        sentence,
-        distance:
-          distance *
-          (1 - named) ** 2 *
-          (isWanted(sentence) ? T.want : 1) *
-          (isLinked(key, sentence) ? T.link : 1),
+    for (
+      let at = all.indexOf(key) + step;
+      all[at] && all[at]!.kind !== 'heading';
+      at += step
+    ) {
+      const { opens, kind } = all[step > 0 ? at : at + 1]!;
+      distance += step > 0 ? DISTANCE.next : DISTANCE.previous;
+      if (opens === 'paragraph' && kind === 'prose')
+        distance += DISTANCE.paragraph;
+      neighbours.push({
+        sentence: all[at]!,
+        distance: distance * pullOf(all[at]!, inquiry),
       });
     }
   }
-  return found;
+  return neighbours;
 }

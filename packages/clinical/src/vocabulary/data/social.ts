@@ -93,7 +93,7 @@ safeguarding, child protection, vulnerable adult, social services, adult protect
  self-neglect
  bullying, bullied
 driving, drive, driver, dvla, dmv, driving licence, driver's license, fitness to drive
-travel, travelled, traveled, travelling, traveling, abroad, overseas, holiday, vacation, long haul flight, ?trip, ?flight < social history
+travel, travelled, traveled, travelling, traveling, abroad, overseas, holiday, vacation, long haul flight, trip to, ?trip, ?flight < social history
 diet, dietary, nutrition, eating habits, ?eat < social history
  vegetarian, pescatarian
  vegan, plant based diet

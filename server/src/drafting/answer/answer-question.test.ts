@@ -1,0 +1,282 @@
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { openModels, type Models } from '../../models/index.ts';
+import type { Chart } from '../../record/chart.ts';
+import { gather } from '../../retrieval/gather.ts';
+import { chartOf } from '../../testing/chart.ts';
+import { HISTORY } from '../../testing/history.ts';
+import { doubtsAbout } from '../verify.ts';
+import { answerQuestion } from './answer-question.ts';
+
+let models: Models;
+let history: Chart;
+
+beforeAll(async () => {
+  models = await openModels();
+  history = await chartOf(HISTORY, { models, allergies: ['Penicillin'] });
+});
+afterAll(() => models.close());
+
+async function ask(
+  question: string,
+  chart = history,
+  previousQuestions: string[] = [],
+) {
+  const written = answerQuestion(
+    await gather(chart, { topics: [question], previousQuestions }, models),
+    chart,
+  );
+  const lines = 'refusal' in written ? [] : written.sections[0]!.lines;
+  return {
+    refusal: 'refusal' in written ? written.refusal : undefined,
+    lines: lines.map(({ text }) => text),
+    text: lines.map(({ text }) => text).join('\n'),
+    cited: [
+      ...new Set(
+        lines.flatMap(({ sources }) => sources.map(({ entryId }) => entryId)),
+      ),
+    ],
+    doubts: lines.flatMap((line) => doubtsAbout(line, chart)),
+  };
+}
+
+describe('the answer comes first, dated and borne out by its source', () => {
+  it.each([
+    ['Does she still have her gallbladder?', /lap chole 1999.*4 Mar 2015/],
+    ['Why was the ACE inhibitor stopped?', /angioedema.*\(9 Feb 2016\)/],
+    ['last a1c', /^HbA1c 52 mmol\/mol \(11 Aug 2026\)\.$/],
+    ['First creatinine?', /71 umol\/L \(1 Apr 2015\)/],
+    ['Highest HbA1c?', /79 mmol\/mol/],
+    ['What was her HbA1c in 2018?', /58 mmol\/mol/],
+    ['metfromin dose?', /^Metformin 1 g twice daily/],
+    ['Is she still on pravastatin?', /^Pravastatin was stopped on 14 Jul 2020/],
+    ['Does Mrs. Lindgren use tobacco?', /^Never smoked/],
+    ['Has she ever had a clot in the lung?', /^No pulmonary embolism/],
+    ['Any family history of heart attack?', /brother MI at 50/],
+    ['What was the tonsillitis treated with?', /Clarithromycin/],
+    ['How big was the abscess?', /14 mm/],
+    ['Is she allergic to amoxicillin?', /^Recorded allergy: Penicillin/],
+  ])('%s', async (question, expected) => {
+    const { lines, doubts } = await ask(question);
+    expect(lines[0]).toMatch(expected);
+    expect(doubts).toEqual([]);
+  });
+});
+
+describe('lists', () => {
+  it('has every current medicine and no stopped one', async () => {
+    const { text } = await ask('Current medications?');
+    for (const name of ['Metformin 1 g', 'Indapamide', 'Rosuvastatin'])
+      expect(text).toContain(name);
+    expect(text).not.toMatch(/lisinopril|pravastatin|clarithromycin/i);
+  });
+
+  it('gathers a class from several entries', async () => {
+    const { text } = await ask('Which statins has she tried?');
+    expect(text).toMatch(/pravastatin/);
+    expect(text).toMatch(/rosuvastatin/);
+  });
+
+  it('follows a lead-in or a heading to its items', async () => {
+    expect(
+      (await ask('Which antibiotics did she get for the osteomyelitis?')).text,
+    ).toMatch(/Teicoplanin[^]*Rifampicin/);
+    expect(
+      (await ask('Which complications did she have in March 2024?')).text,
+    ).toMatch(/Pressure ulcer.*Delirium/);
+  });
+
+  it('tells a trend in order, with its extremes', async () => {
+    const { lines } = await ask('How has her HbA1c changed over time?');
+    expect(
+      lines.slice(1).map((line) => /\d\d(?= mmol)/.exec(line)![0]),
+    ).toEqual(['44', '79', '52']);
+  });
+
+  it('summarises problems, medicines, allergies and recent events', async () => {
+    const { text, doubts } = await ask('Summarise this patient');
+    expect(text).toMatch(
+      /Problems:[^]*diabetes[^]*Current medicines:[^]*Metformin[^]*Allergies:[^]*Penicillin[^]*Recent events:[^]*25 Aug 2026/,
+    );
+    expect(doubts).toEqual([]);
+  });
+});
+
+it('puts a later correction before the words that it corrects', async () => {
+  const { lines } = await ask('What did the X-ray show?');
+  expect(lines[0]).toContain('right fibula, not the left');
+});
+
+it('keeps the subject of a follow-up question', async () => {
+  const why = await ask('Why was it stopped?', history, [
+    'Has she had pravastatin?',
+  ]);
+  expect(why.lines[0]).toContain('because of cramps');
+  const again = await ask('And creatinine?', history, ['First HbA1c?']);
+  expect(again.text).toContain('71 umol/L');
+});
+
+it.each([
+  'What was her last TSH, and what did the bone scan show?',
+  'Latest TSH and ferritin?',
+])('gives the half that is recorded, and says so: %s', async (question) => {
+  expect((await ask(question)).text).toMatch(
+    /TSH 2\.2[^]*does not mention "(?:bone scan|ferritin)"/,
+  );
+});
+
+it('answers from a note that was approved a moment ago', async () => {
+  const chart = await chartOf(
+    [
+      ...HISTORY,
+      [
+        '2027-01-06',
+        'Today',
+        'Itchy right forearm since a trip to Madagascar.',
+      ],
+    ],
+    { models },
+  );
+  const { lines, cited } = await ask(
+    'Where had the patient travelled before the forearm began to itch?',
+    chart,
+  );
+  expect(lines[0]).toContain('Madagascar');
+  expect(cited).toEqual(['Today']);
+});
+
+describe('allergies', () => {
+  it('does not turn an empty list into "no known allergies"', async () => {
+    const { text } = await ask(
+      'Any allergies?',
+      await chartOf([['2020-01-01', 'Visit', 'Well.']]),
+    );
+    expect(text).toContain('No allergies are recorded. That is not the same');
+  });
+
+  it('quotes a recorded denial', async () => {
+    const { text } = await ask(
+      'Any allergies?',
+      await chartOf([['2020-01-01', 'Visit', 'NKDA. Well.']]),
+    );
+    expect(text).toContain('NKDA (1 Jan 2020)');
+  });
+
+  it('answers from the list alone', async () => {
+    expect(
+      (await ask('Allergies?', await chartOf([], { allergies: ['Latex'] })))
+        .text,
+    ).toContain('Latex');
+  });
+
+  it('refuses an unmentioned allergy without ruling it out', async () => {
+    expect((await ask('Is she allergic to latex?')).refusal).toMatch(
+      /"latex".*ask the patient/,
+    );
+  });
+});
+
+describe('refusal names what is missing', () => {
+  it.each([
+    ['Last vitamin D level?', 'does not mention "vitamin D'],
+    [
+      'Has she had the shingles vaccine?',
+      'does not mention "shingles vaccine"',
+    ],
+    ['Has she had breast cancer?', 'does not mention "breast cancer"'],
+    ['Any family history of diabetes?', '"diabetes"'],
+    ['What did the colonoscopy show?', 'gives no result'],
+    ['What did the echo show?', 'gives no result'],
+    ['What dose of bisoprolol was started?', 'gives no dose'],
+    ['What was her metformin level?', 'gives no level'],
+    ['What was her TSH in 2022?', 'for 2022'],
+    [
+      'What did the liver biopsy show, and when was it?',
+      'does not mention "liver biopsy"',
+    ],
+  ])('%s', async (question, reason) => {
+    expect((await ask(question)).refusal).toContain(reason);
+  });
+
+  it.each(['Current medications?', 'Any allergies?', 'Summarise this patient'])(
+    'always on an empty record: %s',
+    async (question) => {
+      expect((await ask(question, await chartOf([]))).refusal).toBe(
+        'Nothing is recorded for this patient yet.',
+      );
+    },
+  );
+
+  it.each([
+    '',
+    '???',
+    'zq '.repeat(3400),
+    '¿Ha tenido fiebre alguna vez?',
+    '糖尿病はありますか',
+  ])('of a question that it cannot read (%#)', async (question) => {
+    expect((await ask(question)).refusal).toBeTruthy();
+  });
+});
+
+it('answers or refuses any text, and cites only this chart', async () => {
+  const pieces = [
+    'what',
+    'why',
+    'and',
+    'or',
+    'last',
+    'which',
+    'how much',
+    'dose',
+    'level',
+    'drugs',
+    'it',
+    'HbA1c',
+    'metformin',
+    'in 2019',
+    'since',
+    '31/02/2020',
+    '0000',
+    ',',
+    '?',
+    '.',
+    '-',
+    "'s",
+    'Mrs',
+    '(',
+  ];
+  const question = fc.oneof(
+    fc.string({ unit: 'grapheme' }),
+    fc.array(fc.constantFrom(...pieces)).map((words) => words.join(' ')),
+  );
+  const wordsOnly = {
+    embedQuery: async () => new Float32Array(384),
+    rerank: async (_: string, texts: string[]) => texts.map(() => 0),
+  };
+  await fc.assert(
+    fc.asyncProperty(question, question, async (text, before) => {
+      const written = answerQuestion(
+        await gather(
+          history,
+          { topics: [text], previousQuestions: [before] },
+          wordsOnly,
+        ),
+        history,
+      );
+      if ('refusal' in written) {
+        expect(written.refusal).not.toBe('');
+        return;
+      }
+      const { lines } = written.sections[0]!;
+      expect(lines).not.toEqual([]);
+      for (const { entryId, start, end, excerpt } of lines.flatMap(
+        ({ sources }) => sources,
+      ))
+        if (entryId)
+          expect(history.entryById.get(entryId)!.body.slice(start, end)).toBe(
+            excerpt,
+          );
+    }),
+    { numRuns: 200 },
+  );
+});

@@ -1,0 +1,49 @@
+import type { ChartEntry } from '../../record/chart.ts';
+import type { Inquiry } from '../../retrieval/evidence.ts';
+import type { RecordSentence } from '../../retrieval/sentences.ts';
+import { introducedBy, neighboursOf, type Neighbour } from './surroundings.ts';
+
+/** A sentence that answers, or a lead-in with what it introduces. */
+export interface Quote {
+  entry: ChartEntry;
+  sentences: RecordSentence[];
+  neighbours: Neighbour[];
+  isItem: boolean;
+}
+
+/** In characters. */
+const ROOM = { quotes: 800, block: 450 };
+/** With more headings than this, the headings themselves are the list. */
+const MOST_BLOCKS = 2;
+
+export const lengthOf = (sentences: RecordSentence[]) =>
+  sentences.reduce((sum, { text }) => sum + text.length, 0);
+
+/** The quotes that fit, and whether any had to be left out. */
+export function quotesFor(inquiry: Inquiry) {
+  const { query, keySentences } = inquiry;
+  const isItem =
+    keySentences.length > 1 &&
+    (query.asks.has('list') || query.order === 'trend');
+  const opensBlocks =
+    keySentences.filter(({ leadsIn }) => leadsIn).length <= MOST_BLOCKS;
+  let room = ROOM.quotes;
+  const quotes = keySentences.flatMap((key, rank): Quote[] => {
+    const sentences = [
+      key,
+      ...(key.leadsIn && opensBlocks
+        ? introducedBy(key, Math.min(room, ROOM.block))
+        : []),
+    ];
+    if (rank > 0 && lengthOf(sentences) > room) return [];
+    room -= lengthOf(sentences);
+    const neighbours = neighboursOf(key, inquiry).map(
+      ({ sentence, distance }) => ({
+        sentence,
+        distance: distance * (1 + rank),
+      }),
+    );
+    return [{ entry: key.passage.entry, sentences, neighbours, isItem }];
+  });
+  return { quotes, isCut: isItem && quotes.length < keySentences.length };
+}

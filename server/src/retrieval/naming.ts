@@ -1,0 +1,90 @@
+import { contains, type Span } from '@clinical-record/clinical/text';
+import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
+import { conceptIdOf, type Term } from '../indexing/terms.ts';
+import {
+  isKind,
+  phraseStrength,
+  RELATED,
+  strengthAmong,
+  type Need,
+} from './question/need.ts';
+import type { Query } from './question/parse-question.ts';
+import { contextOf, type RecordSentence } from './sentences.ts';
+
+type Worth = (span: Span) => number;
+
+const WORTH = { wrongPerson: 0.4, neverHappened: 0.7, supposed: 0.8 };
+
+const isKin = ({ concepts }: Need) =>
+  concepts.some((id) => isA(id, 'relative') || isA(id, 'family history'));
+const isIllness = (need: Need) =>
+  isKind(need, 'condition', 'symptom', 'finding');
+
+/** What a mention is worth once it is known whose it is, and whether it happened. */
+function worthIn({ passage }: RecordSentence, need: Need, query: Query): Worth {
+  if (need.role !== 'term' || isKin(need)) return () => 1;
+  const isAboutKin = query.needs.some(isKin);
+  return (span) => {
+    const { otherPerson, hypothetical, negated } = contextOf(passage.entry)(
+      span,
+    );
+    if (otherPerson ? !isAboutKin : isAboutKin && isIllness(need))
+      return WORTH.wrongPerson;
+    if (negated && isIllness(need) && query.asks.has('date'))
+      return WORTH.neverHappened;
+    return hypothetical ? WORTH.supposed : 1;
+  };
+}
+
+/** Another thing of the same kind, as a liver biopsy is to a kidney biopsy. */
+function isRival(phrase: Need, key: string) {
+  const id = conceptIdOf(key);
+  if (!id || strengthAmong(phrase, [key]) >= RELATED) return false;
+  const isPartOfName =
+    phrase.concepts.some((own) => isA(own, id)) ||
+    phrase.pieces.some(({ concepts }) => concepts.includes(id));
+  return isKind(phrase, conceptOf(id)!.kind) && !isPartOfName;
+}
+
+function named(terms: Term[], need: Need, worth: Worth) {
+  const found = terms.filter(({ key }) => need.keys.has(key));
+  const strengths = found.map((term) => need.keys.get(term.key)! * worth(term));
+  const own = Math.max(0, ...strengths);
+  return { own, terms: found.filter((_, i) => strengths[i] === own) };
+}
+
+/** How strongly a sentence names a need and by which terms; `headed` is with the help of its heading. */
+export function namingOf(sentence: RecordSentence, need: Need, query: Query) {
+  const worth = worthIn(sentence, need, query);
+  const whole = named(sentence.terms, need, worth);
+  if (need.pieces.length === 0) return { ...whole, headed: 0 };
+
+  // The "biopsy" of "liver biopsy" is no half of "kidney biopsy".
+  const rivals = sentence.terms.filter(({ key }) => isRival(need, key));
+  const free = sentence.terms.filter(
+    (term) => !rivals.some((rival) => contains(rival, term)),
+  );
+  const pieces = need.pieces.map((piece) => named(free, piece, worth));
+  const own = phraseStrength(
+    need,
+    pieces.map((piece) => piece.own),
+  );
+
+  // Under the heading "MR spine", "MRI" means MRI of the spine.
+  const heading = sentence.passage.labelTerms.filter(
+    (key) => !isRival(need, key),
+  );
+  const headed = phraseStrength(
+    need,
+    need.pieces.map((piece, i) =>
+      Math.max(pieces[i]!.own, strengthAmong(piece, heading)),
+    ),
+  );
+  return own > whole.own
+    ? { own, headed, terms: pieces.flatMap(({ terms }) => terms) }
+    : { ...whole, headed };
+}
+
+/** A title or a heading names the patient's own illness, never a relative's. */
+export const isRelativesIllness = (need: Need, query: Query) =>
+  isIllness(need) && query.needs.some(isKin);
