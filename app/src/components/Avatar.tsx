@@ -2,9 +2,12 @@ import { View } from 'react-native';
 import { useTheme } from '@/constants/styles';
 import { Text } from './Text';
 
+const TITLE = /^(dr|prof|professor|mr|mrs|ms|miss|mx)\.?\s+/i;
+
 function initials(name: string) {
   const letters = name
     .trim()
+    .replace(TITLE, '')
     .split(/\s+/)
     .map((word) => Array.from(word)[0]);
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();

@@ -1,6 +1,6 @@
 export const transit = {
   adopt: (uri: string) => uri,
   remove: (uri: string) => URL.revokeObjectURL(uri),
-  // A browser's copies end with the page.
-  sweep() {},
+  /** A printed frame stays behind where the browser never says that printing has ended. */
+  sweep: () => document.querySelector('iframe.printed')?.remove(),
 };

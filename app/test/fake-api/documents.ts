@@ -57,22 +57,19 @@ export const documentHandlers: Handlers = {
     server.documents = server.documents.filter(({ id }) => id !== params.id);
     return {};
   },
-  /** A form feed in an entry's text starts a page, and each page is a passage. */
-  search: ({ query: { q } }) => ({
+  /** A form feed in an entry's text starts a page, and each page is a passage. All are sent, as the real server sends its best however poor. */
+  search: () => ({
     items: server.entries.flatMap(({ id, documentId, title, body }) =>
-      body
-        .split('\f')
-        .map((text, index) => ({
-          chunkId: `${id}:${index}`,
-          entryId: id,
-          documentId,
-          page: documentId ? index + 1 : undefined,
-          title,
-          text,
-          start: body.indexOf(text),
-          end: body.indexOf(text) + text.length,
-        }))
-        .filter(({ text }) => text.toLowerCase().includes(q.toLowerCase())),
+      body.split('\f').map((text, index) => ({
+        chunkId: `${id}:${index}`,
+        entryId: id,
+        documentId,
+        page: documentId ? index + 1 : undefined,
+        title,
+        text,
+        start: body.indexOf(text),
+        end: body.indexOf(text) + text.length,
+      })),
     ),
   }),
 };

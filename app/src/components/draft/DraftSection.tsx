@@ -1,11 +1,13 @@
-import type { Section } from '@clinical-record/contract';
+import type { Section, Span } from '@clinical-record/contract';
 import { Checkbox } from 'expo-checkbox';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '@/constants/styles';
 import { radius, space } from '@/constants/theme';
-import { Button } from '../Button';
+import { IconButton } from '../Button';
 import { CitedText } from '../evidence/CitedText';
 import type { Cited } from '../evidence/marks';
 import { GrowingInput } from '../Field';
@@ -26,12 +28,14 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [editing, setEditing] = useState(false);
+  // Set only as the field opens, since a browser would start at the first letter.
+  const [caret, setCaret] = useState<Span>();
   const { text, ticked } = section;
   const heading = section.heading || t('drafts.section.text');
 
   return (
     <Stack gap={onChange ? undefined : 'xs'}>
-      <Row spread>
+      <Row spread style={onChange && styles.titleRow}>
         {ticked === undefined ? (
           <Stack grow>
             {section.heading !== '' && (
@@ -50,17 +54,20 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
           />
         )}
         {onChange && (
-          <Button
-            variant="plain"
+          <IconButton
+            icon={editing ? Check : Pencil}
+            size={editing ? 22 : 18}
             tone={editing ? 'accent' : 'muted'}
-            label={t(editing ? 'common.done' : 'drafts.section.edit')}
-            aria-label={t(
+            label={t(
               editing
                 ? 'drafts.section.finishNamed'
                 : 'drafts.section.editNamed',
               { heading },
             )}
-            onPress={() => setEditing(!editing)}
+            onPress={() => {
+              setEditing(!editing);
+              setCaret({ start: text.length, end: text.length });
+            }}
           />
         )}
       </Row>
@@ -69,7 +76,12 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
           autoFocus
           aria-label={heading}
           value={text}
-          onChangeText={(typed) => onChange({ ...section, text: typed })}
+          selection={caret}
+          onSelectionChange={() => setCaret(undefined)}
+          onChangeText={(typed) => {
+            setCaret(undefined);
+            onChange({ ...section, text: typed });
+          }}
           style={styles.input}
         />
       ) : text.trim() === '' ? (
@@ -80,6 +92,9 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
     </Stack>
   );
 }
+
+// The row is the control. A disabled box would be drawn grey in a browser.
+const INERT = { inert: true };
 
 function Tick({
   label,
@@ -102,9 +117,8 @@ function Tick({
       onPress={onPress}
     >
       <Row gap="md">
-        <View aria-hidden style={styles.boxFrame}>
+        <View aria-hidden {...INERT} style={styles.boxFrame}>
           <Checkbox
-            disabled
             value={ticked}
             color={ticked ? colors.accentFill : colors.outline}
             style={styles.box}
@@ -126,7 +140,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.row,
     textAlignVertical: 'top',
   },
+  titleRow: { marginRight: -space.md },
   tick: { flex: 1 },
   boxFrame: { pointerEvents: 'none' },
-  box: { width: 24, height: 24, borderRadius: 12 },
+  box: { width: 24, height: 24, borderRadius: 4 },
 }));

@@ -1,7 +1,7 @@
 export const documents = {
   search: 'Search documents and notes',
   upload: 'Upload a document',
-  limits: 'PDF, JPEG, PNG or HEIC, up to {{megabytes}} MB and {{pages}} pages',
+  limits: 'PDF, JPEG, PNG or HEIC\nUp to {{megabytes}} MB and {{pages}} pages',
   empty:
     'No documents yet. Upload a letter or a result, and it becomes searchable.',
   source: {
@@ -58,7 +58,9 @@ export const documents = {
     saved: 'Date confirmed',
   },
   results: {
-    title: 'Closest passages',
+    title: 'Best matches',
+    loose: 'No exact match. The closest passages',
+    more: 'Show related passages',
     none: 'Nothing in this record matches “{{search}}”.',
   },
   viewer: {

@@ -21,7 +21,7 @@ export const escalations = {
   seen: 'Seen',
   unseen: 'Not seen',
   route: 'From {{from}} to {{to}}',
-  own: 'With {{name}}',
+  own: 'Assigned to {{name}}',
   assignedTo: 'Assigned to',
   due: 'Due',
   history: 'History',

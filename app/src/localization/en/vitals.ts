@@ -12,8 +12,8 @@ export const vitals = {
   level: {
     alert: 'Alert',
     new_confusion: 'New confusion',
-    voice: 'Responds to voice',
-    pain: 'Responds to pain',
+    voice: 'To voice',
+    pain: 'To pain',
     unresponsive: 'Unresponsive',
   },
   oxygen: { no: 'No', yes: 'Yes' },

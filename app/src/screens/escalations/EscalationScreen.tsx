@@ -43,9 +43,7 @@ function Details({ escalation }: { escalation: Escalation }) {
     <Body footer={<EscalationActions escalation={escalation} />}>
       <Card>
         <Standing escalation={escalation} />
-        <Text selectable variant="rowTitle">
-          {note}
-        </Text>
+        <Text selectable>{note}</Text>
         <Divider />
         <Detail
           label={t('escalations.assignedTo')}

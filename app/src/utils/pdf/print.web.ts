@@ -1,5 +1,6 @@
 import { t } from '@/localization';
 import { dotted } from '../text';
+import { transit } from '../transit';
 import { PAPER, type Printable } from './html';
 
 const cssString = (text: string) =>
@@ -22,7 +23,9 @@ function pageRule(footer: string[]) {
 /** A browser makes its PDFs in the print dialog, and has no file to share. */
 export const pdf = {
   async save({ page, footer }: Printable) {
+    transit.sweep();
     const frame = document.createElement('iframe');
+    frame.className = 'printed';
     frame.hidden = true;
     frame.sandbox.add('allow-same-origin', 'allow-modals');
     frame.srcdoc = `${page.source}<style>${pageRule(footer)}</style>`;

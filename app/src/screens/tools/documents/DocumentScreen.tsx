@@ -19,6 +19,7 @@ import {
   type StackRoutes,
 } from '@/navigation/routes';
 import { useRead } from '@/services/hooks';
+import { DateQuestion } from './DateQuestion';
 import { PageImage } from './PageImage';
 import { Passage } from './Passage';
 
@@ -105,6 +106,9 @@ function Pages({
         </Card>
       )}
       <PageImage documentId={id} page={page} label={label} zoomed={zoomed} />
+      {state === 'indexed' && !document.date && (
+        <DateQuestion document={document} />
+      )}
       {entryId && (
         <Button
           variant="plain"

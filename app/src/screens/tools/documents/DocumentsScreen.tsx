@@ -38,7 +38,13 @@ export function DocumentsScreen() {
 
   return (
     <>
-      <Stack style={{ paddingHorizontal: space.lg, paddingTop: space.md }}>
+      <Stack
+        style={{
+          paddingHorizontal: space.lg,
+          paddingTop: space.md,
+          paddingBottom: space.xs,
+        }}
+      >
         <SearchBox
           label={t('documents.search')}
           maxLength={limits.questionChars}
@@ -47,7 +53,7 @@ export function DocumentsScreen() {
         />
       </Stack>
       {typed && search ? (
-        <SearchResults search={search} />
+        <SearchResults key={search} search={search} />
       ) : (
         <List
           query={documents}

@@ -17,6 +17,9 @@ function matcherFor(search: string) {
   };
 }
 
+export const mentions = (text: string, search: string) =>
+  text.split(WORD).some(matcherFor(search));
+
 /** A passage from shortly before its first match, with the searched words in bold. */
 export function Passage({ text, search }: { text: string; search: string }) {
   const matches = matcherFor(search);

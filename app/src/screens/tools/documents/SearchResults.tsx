@@ -1,6 +1,8 @@
 import type { SearchHit } from '@clinical-record/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { List } from '@/components/List';
 import { EmptyState } from '@/components/States';
@@ -9,7 +11,7 @@ import { usePatientId, useStack } from '@/navigation/routes';
 import { useRead } from '@/services/hooks';
 import { formatDate } from '@/utils/dates';
 import { dotted } from '@/utils/text';
-import { Passage } from './Passage';
+import { mentions, Passage } from './Passage';
 
 export function SearchResults({ search }: { search: string }) {
   const { t } = useTranslation();
@@ -24,6 +26,14 @@ export function SearchResults({ search }: { search: string }) {
     },
   );
 
+  // The server always sends its best twelve, so those past the last exact match start folded.
+  const [unfolded, setUnfolded] = useState(false);
+  const exact =
+    (hits.data ?? [])
+      .map(({ text }) => mentions(text, search))
+      .lastIndexOf(true) + 1;
+  const folded = !unfolded && exact > 0 && exact < hits.data!.length;
+
   function open({ documentId, entryId, page, text, start, end }: SearchHit) {
     if (documentId)
       stack.push('Document', {
@@ -36,10 +46,12 @@ export function SearchResults({ search }: { search: string }) {
 
   return (
     <List
-      query={hits}
+      query={folded ? { ...hits, data: hits.data!.slice(0, exact) } : hits}
       header={
         hits.data?.length ? (
-          <SectionLabel>{t('documents.results.title')}</SectionLabel>
+          <SectionLabel>
+            {t(`documents.results.${exact > 0 ? 'title' : 'loose'}`)}
+          </SectionLabel>
         ) : undefined
       }
       row={(hit) => (
@@ -54,6 +66,15 @@ export function SearchResults({ search }: { search: string }) {
           <Passage text={hit.text} search={search} />
         </ListCard>
       )}
+      ListFooterComponent={
+        folded ? (
+          <Button
+            variant="plain"
+            label={t('documents.results.more')}
+            onPress={() => setUnfolded(true)}
+          />
+        ) : null
+      }
       empty={
         <EmptyState
           icon={SearchX}

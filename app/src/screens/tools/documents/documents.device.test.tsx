@@ -154,10 +154,13 @@ test('search shows the passage with its document and page, and opens that page',
   addEntry(document.patientId, {
     documentId: document.id,
     title: document.fileName,
-    body: 'Admitted overnight.\fHome on metformin 500 mg.',
+    body: 'Admitted overnight.\fHome on metformin 500 mg.\fReview in a month.',
   });
   await fill('Search documents and notes', 'Metformin');
   await sees(/^Page 2/);
+  doesNotSee('Review in a month.');
+  await tap('Show related passages');
+  await sees('Review in a month.');
   await tap(/Home on metformin 500 mg/);
   await sees('Page 2 of 3');
   await tap('Next page');

@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
+import { MarkedText } from '@/components/evidence/MarkedText';
 import { Failure, Notice } from '@/components/Notice';
 import { PatientHeader } from '@/components/record/PatientHeader';
 import { Body, Screen } from '@/components/Screen';
@@ -54,7 +55,7 @@ function Report({ entry }: { entry: EntryDetail }) {
                 {heading}
               </Heading>
             )}
-            <Text selectable>{text}</Text>
+            <MarkedText text={text} marks={[]} />
           </Stack>
         ))}
         <Divider />

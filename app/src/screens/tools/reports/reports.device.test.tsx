@@ -69,7 +69,7 @@ test('the PDF names practice, patient and approver, numbers its pages, and keeps
   const patient = addPatient({ fullName: 'Zoë <b>Marsh', identifier: 'A-17' });
   addReport(patient);
   await openPatient(patient, 'Reports');
-  await tap(/Insurance.*Imogen/);
+  await tap(/^Insurance/);
   await tap('Export PDF');
   await wait(100);
 
@@ -94,7 +94,7 @@ test('a shared PDF does not stay on the phone, whatever the alphabet of the name
   const patient = addPatient({ fullName: '王芳' });
   addReport(patient);
   await openPatient(patient, 'Reports');
-  await tap(/Insurance.*Imogen/);
+  await tap(/^Insurance/);
   await tap('Share');
   await wait(61_000);
   expect(phone.handedOver).toMatchObject([{ by: 'share' }]);

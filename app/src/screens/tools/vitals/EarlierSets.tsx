@@ -7,7 +7,7 @@ import { SectionLabel, Text } from '@/components/Text';
 import { t } from '@/localization';
 import { usePatientId } from '@/navigation/routes';
 import { itemsOf, useRead } from '@/services/hooks';
-import { formatInstant } from '@/utils/dates';
+import { formatDate, formatInstant } from '@/utils/dates';
 import { dotted } from '@/utils/text';
 
 export const MEASURES = ['hr', 'rr', 'sbp', 'spo2', 'tempC'] as const;
@@ -39,7 +39,9 @@ export function EarlierSets() {
         <ListCard
           key={set.id}
           title={t('vitals.score', { score: set.score })}
-          detail={formatInstant(set.takenAt)}
+          detail={(set.takenAt.includes('T') ? formatInstant : formatDate)(
+            set.takenAt,
+          )}
           trailing={<BandBadge score={set} takenAt={set.takenAt} />}
         >
           <Text variant="supporting">{describe(set)}</Text>

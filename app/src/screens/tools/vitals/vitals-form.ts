@@ -26,5 +26,6 @@ export const blankVitals: Partial<z.input<typeof VitalsForm>> = {
   sbp: '',
   spo2: '',
   tempC: '',
+  consciousness: undefined,
   onOxygen: false,
 };

@@ -54,6 +54,8 @@ test('the score shows as soon as the set is whole, before anything is sent', asy
   });
   await tap('Back');
   doesNotSee('Score 13');
+  await tap('Back');
+  await sees('New patient');
 });
 
 test('a value out of range, or a missing one, blocks saving with an error on its field', async () => {
