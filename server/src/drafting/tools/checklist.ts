@@ -1,27 +1,145 @@
+import { allConcepts, isA } from '@clinical-record/clinical/vocabulary';
 import type { Chart } from '../../record/chart.ts';
-import { framing } from '../answer/quote-lines.ts';
+import { medicineLines } from '../answer/medicine-lines.ts';
 import { problemLines } from '../answer/problem-lines.ts';
+import { framing } from '../answer/quote-lines.ts';
+import { latestResultLines } from '../answer/result-lines.ts';
 import type { Assignment } from '../assignment.ts';
+import type { Line } from '../written.ts';
+import { allergyList } from './excerpts/allergies.ts';
+import {
+  monthsBack,
+  pendingTasks,
+  problemsThatAre,
+  recentResults,
+} from './excerpts/lists.ts';
+import {
+  chronology,
+  datedItem,
+  excerptOf,
+  latestMentions,
+  orNothing,
+} from './excerpts/quotes.ts';
 
-export const checklist = (
-  _id: string,
-  input: { focus?: string },
+/** Each item's heading, its systems in the vocabulary, and the tests that monitor it. */
+const SYSTEMS = `
+Cardiovascular | cardiovascular | blood pressure, heart rate, cardiac markers, natriuretic peptide, ejection fraction
+Respiratory | respiratory | respiratory rate, oxygen saturation, peak flow, blood gas, spirometry
+Neurology and mental state | neurology, mental-health | glasgow coma scale, pain score
+Gastrointestinal and nutrition | digestive | weight, liver function
+Renal and fluids | renal | kidney function, electrolytes, urine output
+Endocrine | endocrine | blood sugar test, thyroid function
+Haematology and oncology | haematology, oncology | haemoglobin, platelets, clotting screen
+Infection | infections | temperature, white cell count, neutrophils, inflammatory markers
+Skin and mobility | skin, musculoskeletal, injuries | urate`
+  .trim()
+  .split('\n')
+  .map((row) => {
+    const [heading, systems, tests] = row.split(' | ') as [
+      string,
+      string,
+      string,
+    ];
+    return { heading, systems: systems.split(', '), tests: tests.split(', ') };
+  });
+
+const MOST_RESULTS = 5;
+const MOST_MENTIONS = 2;
+const MENTION_MONTHS = 3;
+const MOST_ON_FOCUS = 4;
+const TASKS = 'Pending tasks';
+
+function systemLines(
   chart: Chart,
-): Assignment => ({
-  topics: ['problems', 'latest results'],
-  brief: 'Pre-fill a ward round checklist.',
-  question: input.focus,
-  headings: ['Problems'],
-  quote() {
-    const lines = problemLines(chart);
-    return {
-      sections: [
-        {
-          heading: 'Problems',
+  { systems, tests }: (typeof SYSTEMS)[number],
+): Line[] {
+  const concepts = [...allConcepts()]
+    .filter(
+      ({ system, kind }) =>
+        systems.includes(system) &&
+        ['condition', 'symptom', 'finding'].includes(kind),
+    )
+    .map(({ id }) => id);
+  const readings = recentResults(chart).filter(({ id }) =>
+    tests.some((test) => isA(id, test)),
+  );
+  return [
+    ...problemLines(
+      chart,
+      problemsThatAre(chart, 'active').filter(({ id }) =>
+        concepts.includes(id),
+      ),
+    ),
+    ...chronology(
+      latestMentions(
+        chart,
+        concepts,
+        MOST_MENTIONS,
+        monthsBack(chart, MENTION_MONTHS),
+      ),
+    ),
+    ...latestResultLines(chart, readings.slice(0, MOST_RESULTS)),
+  ];
+}
+
+/** Each task is ticked by itself. */
+function taskItems(chart: Chart): [string, Line[]][] {
+  const tasks = pendingTasks(chart);
+  return tasks.length > 0
+    ? tasks.map((task, at) => [`Pending task ${at + 1}`, [datedItem(task)]])
+    : [[TASKS, []]];
+}
+
+export function checklist(
+  { focus }: { focus?: string },
+  chart: Chart,
+): Assignment {
+  const systems = SYSTEMS.map(({ heading }) => heading);
+  return {
+    topics: [
+      focus || 'recent events',
+      'problems',
+      'current medicines',
+      'latest results',
+      'follow-up and tests awaited',
+    ],
+    toCheck: focus,
+    brief:
+      'Pre-fill a ward round checklist with the latest that the record says under each heading. Decide nothing.',
+    question: focus,
+    headings: ['Problems', ...systems, 'Medicines', 'Allergies', TASKS],
+    tickable: true,
+    quote({ evidence }) {
+      const items: [string, Line[]][] = [
+        [
+          'Problems',
+          problemLines(chart, problemsThatAre(chart, 'active', 'suspected')),
+        ],
+        ...SYSTEMS.map((system): [string, Line[]] => [
+          system.heading,
+          systemLines(chart, system),
+        ]),
+        ['Medicines', medicineLines(chart)],
+        ['Allergies', allergyList(chart)],
+        ...taskItems(chart),
+      ];
+      if (focus) {
+        const found = evidence.inquiries[0]!.keySentences.slice(
+          0,
+          MOST_ON_FOCUS,
+        );
+        items.unshift([
+          'Focus',
+          [framing(focus), ...orNothing(chronology(found.map(excerptOf)))],
+        ]);
+      }
+      return {
+        sections: items.map(([heading, lines]) => ({
+          heading,
+          lines: orNothing(lines),
           tickable: true,
-          lines: lines.length ? lines : [framing('Nothing recorded.')],
-        },
-      ],
-    };
-  },
-});
+        })),
+      };
+    },
+  };
+}

@@ -35,9 +35,9 @@ export function assignmentFor(
     case 'assistant':
       return assistant('text' in input ? input.text : details.title);
     case 'report':
-      return report(id, input, chart);
+      return report(input, chart);
     case 'checklist':
-      return checklist(id, input, chart);
+      return checklist(input, chart);
     case 'vitals':
       return vitals(id, input, chart);
   }

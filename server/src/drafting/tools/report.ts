@@ -1,27 +1,42 @@
 import { reportTitles, type ReportInput } from '@clinical-record/contract';
 import type { Chart } from '../../record/chart.ts';
 import { EMPTY_RECORD } from '../../retrieval/refusal.ts';
-import { allergyLines } from '../answer/allergy-lines.ts';
-import { medicineLines } from '../answer/medicine-lines.ts';
-import { problemLines } from '../answer/problem-lines.ts';
 import type { Assignment } from '../assignment.ts';
+import { orNothing } from './excerpts/quotes.ts';
+import { subjectOf } from './excerpts/subject.ts';
+import { FORMATS, type Section } from './reports/formats.ts';
+import type { Commission } from './reports/parts.ts';
 
-export const report = (
-  _id: string,
-  input: ReportInput,
-  chart: Chart,
-): Assignment => ({
-  topics: ['problems', 'current medicines'],
-  brief: `Write a ${reportTitles[input.format]}.`,
-  question: input.purpose,
-  headings: ['Problems', 'Medicines', 'Allergies'],
-  refusal: () =>
-    chart.entries.length + chart.allergies.length ? undefined : EMPTY_RECORD,
-  quote: () => ({
-    sections: [
-      { heading: 'Problems', lines: problemLines(chart) },
-      { heading: 'Medicines', lines: medicineLines(chart) },
-      { heading: 'Allergies', lines: allergyLines(chart) },
-    ],
-  }),
-});
+const write = (sections: Section[], commission: Commission) =>
+  sections.flatMap(([heading, part, optional]) => {
+    const lines = part.lines(commission);
+    return optional && lines.length === 0
+      ? []
+      : { heading, lines: orNothing(lines) };
+  });
+
+export function report(input: ReportInput, chart: Chart): Assignment {
+  const { format, purpose } = input;
+  const { reader, sections } = FORMATS[format];
+  const commission = { ...input, chart, subject: subjectOf(purpose ?? '') };
+  const topics = sections.flatMap(([, { topic }]) => topic ?? []);
+  return {
+    topics: [...new Set([purpose || 'summary', ...topics])],
+    toCheck: purpose,
+    brief: `Write a ${reportTitles[format].toLowerCase()} for ${reader}. Leave fitness, prognosis and dates off work to the clinician.`,
+    question: purpose,
+    headings: sections
+      .filter(([, { topic }]) => topic)
+      .map(([heading]) => heading),
+    refusal: () =>
+      chart.entries.length + chart.allergies.length > 0
+        ? undefined
+        : EMPTY_RECORD,
+    quote: ({ evidence }) => ({
+      sections: write(sections, {
+        ...commission,
+        found: purpose ? evidence.inquiries[0] : undefined,
+      }),
+    }),
+  };
+}

@@ -8,40 +8,26 @@ import { notice } from '../../escalation/findings.ts';
 import type { Chart } from '../../record/chart.ts';
 import { citeText } from '../../record/cite.ts';
 import type { Assignment } from '../assignment.ts';
-
-const LEVELS = {
-  alert: 'alert',
-  new_confusion: 'new confusion',
-  voice: 'responds to voice only',
-  pain: 'responds to pain only',
-  unresponsive: 'unresponsive',
-};
-
-const describe = (set: Vitals): Record<keyof Vitals, string> => ({
-  hr: `Heart rate ${set.hr} bpm`,
-  rr: `Respiratory rate ${set.rr} breaths/min`,
-  sbp: `Systolic BP ${set.sbp} mmHg`,
-  spo2: `SpO2 ${set.spo2}%`,
-  tempC: `Temperature ${set.tempC.toFixed(1)} °C`,
-  consciousness: `Consciousness: ${LEVELS[set.consciousness]}`,
-  onOxygen: set.onOxygen ? 'On oxygen' : 'On room air',
-});
+import { changeLines, commentLines } from './vitals/comment.ts';
+import { inPoints, LABELS, MEASURES, valuesOf } from './vitals/measures.ts';
 
 export function vitals(id: string, set: Vitals, chart: Chart): Assignment {
   const { points, score, band } = scoreVitals(set);
   const isChild = ageOn(chart.patient.dob, chart.today) < ADULT_SCALE_AGE;
+  const values = valuesOf(set);
   const texts = [
-    ...Object.entries(describe(set)).map(
-      ([name, text]) => `${text} (scores ${points[name as keyof Vitals]}).`,
+    ...MEASURES.map(
+      (measure) =>
+        `- ${LABELS[measure]} ${values[measure]} (${inPoints(points[measure])})`,
     ),
-    `Early warning score ${score}${isChild && band === 'low' ? '' : `, ${band} band`}.`,
+    `Early warning score ${score}${isChild && band === 'low' ? ' on the adult scale' : `, ${band} band`}.`,
   ];
   const input = citeText(
     { sourceType: 'input', sourceId: id, title: 'Entered vital signs' },
     texts.join('\n'),
   );
   return {
-    topics: ['problems', 'current medicines'],
+    topics: ['problems', 'current medicines', 'vital signs'],
     input,
     findings: [
       band === 'high' &&
@@ -57,14 +43,17 @@ export function vitals(id: string, set: Vitals, chart: Chart): Assignment {
           'This scale is for adults, and cannot show that a child is well.',
         ),
     ].filter((finding) => finding !== false),
-    brief: 'Comment on these vital signs in the light of the history.',
-    headings: ['Vital signs', 'Comment'],
+    brief:
+      'Comment on these vital signs in the light of the history: what drives the score, and what in the record changes its meaning.',
+    headings: ['Comment'],
     quote: () => ({
       sections: [
         {
           heading: 'Vital signs',
           lines: texts.map((text) => ({ text, sources: [input] })),
         },
+        { heading: 'Since the last set', lines: changeLines(set, chart) },
+        { heading: 'Comment', lines: commentLines(set, isChild, chart) },
       ],
     }),
   };

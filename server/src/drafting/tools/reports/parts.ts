@@ -1,0 +1,229 @@
+import { conceptOf } from '@clinical-record/clinical/vocabulary';
+import { ageOn, type ReportInput } from '@clinical-record/contract';
+import type { Chart } from '../../../record/chart.ts';
+import type { Inquiry } from '../../../retrieval/evidence.ts';
+import { isTaken, latestResults } from '../../../retrieval/fact-answer.ts';
+import { seriesIn } from '../../../retrieval/readings.ts';
+import { formatDate } from '../../answer/dates.ts';
+import { medicineLines } from '../../answer/medicine-lines.ts';
+import { problemLines } from '../../answer/problem-lines.ts';
+import { framing } from '../../answer/quote-lines.ts';
+import { recentEventLines } from '../../answer/recent-events.ts';
+import { latestResultLines } from '../../answer/result-lines.ts';
+import type { Line } from '../../written.ts';
+import { allergyList } from '../excerpts/allergies.ts';
+import {
+  excerptOfFact,
+  medicineHistory,
+  medicinesBehind,
+  problemsBehind,
+  pendingTasks,
+  problemsThatAre,
+  recentResults,
+  significantPast,
+} from '../excerpts/lists.ts';
+import {
+  chronology,
+  encountersIn,
+  excerptOf,
+  latestMentions,
+} from '../excerpts/quotes.ts';
+import { bearsOn, names, type Subject } from '../excerpts/subject.ts';
+
+export interface Commission extends ReportInput {
+  chart: Chart;
+  /** What the purpose is about. */
+  subject: Subject;
+  /** What the search found for the purpose. */
+  found?: Inquiry;
+}
+
+/** What fills a section. */
+export interface Part {
+  /** Its question to the record. A part without one is the same whoever writes. */
+  topic?: string;
+  lines(commission: Commission): Line[];
+}
+
+const MOST_RESULTS = 10;
+const MOST_MENTIONS = 4;
+const MOST_HITS = 3;
+const MOST_PASSAGES = 12;
+const MOST_IN_TREND = 5;
+const ADULT_AGE = 18;
+
+export const blank = (what: string) => `[to complete: ${what}]`;
+
+export const wording = (write: (commission: Commission) => string[]): Part => ({
+  lines: (commission) => write(commission).map(framing),
+});
+
+/** What only the clinician can decide. */
+export const decide = (...matters: string[]) =>
+  wording(() => matters.map(blank));
+
+export const purposeOr = (what: string) =>
+  wording(({ purpose }) => [purpose || blank(what)]);
+
+const fromRecord = (topic: string, lines: Part['lines']): Part => ({
+  topic,
+  lines,
+});
+
+export const orBlank = (what: string, { topic, lines }: Part): Part => ({
+  topic,
+  lines(commission) {
+    const written = lines(commission);
+    return written.length > 0 ? written : [framing(blank(what))];
+  },
+});
+
+const identify = ({ patient: { fullName, dob, identifier } }: Chart) =>
+  [fullName, `born ${formatDate(dob)}`, identifier && `ID ${identifier}`]
+    .filter(Boolean)
+    .join(', ');
+
+function describe({ patient: { dob, sex }, today }: Chart) {
+  const age = ageOn(dob, today);
+  const nouns: Record<string, string> =
+    age < ADULT_AGE
+      ? { female: 'girl', male: 'boy' }
+      : { female: 'woman', male: 'man' };
+  return `this ${age > 0 ? `${age}-year-old` : 'baby'} ${nouns[sex] ?? 'patient'}`;
+}
+
+export const salutation = (opening: (patient: string) => string) =>
+  wording(({ chart, recipient }) => [
+    `Dear ${recipient || blank('recipient')},`,
+    `Re: ${identify(chart)}`,
+    opening(describe(chart)),
+  ]);
+
+export const particulars = wording(({ chart, recipient }) => [
+  `Patient: ${identify(chart)}`,
+  ...(recipient ? [`For: ${recipient}`] : []),
+]);
+
+export const particularsAndPurpose: Part = {
+  lines: (commission) => [
+    ...particulars.lines(commission),
+    ...(commission.purpose ? [framing(`Purpose: ${commission.purpose}`)] : []),
+  ],
+};
+
+export const signature = wording(() => [
+  'Yours sincerely,',
+  blank('name and role'),
+]);
+
+export const activeProblems = fromRecord('problems', ({ chart }) =>
+  problemLines(chart, problemsThatAre(chart, 'active', 'suspected')),
+);
+
+export const pastProblems = fromRecord('problems', ({ chart }) =>
+  problemLines(chart, significantPast(chart)),
+);
+
+export const allPastProblems = fromRecord('problems', ({ chart }) =>
+  problemLines(chart, problemsThatAre(chart, 'past', 'resolved')),
+);
+
+export const currentMedicines = fromRecord('current medicines', ({ chart }) =>
+  medicineLines(chart),
+);
+
+export const medicineChanges = fromRecord(
+  'medicines started, changed or stopped',
+  ({ chart, subject }) => medicineHistory(chart, subject),
+);
+
+export const allergies = fromRecord('allergies', ({ chart }) =>
+  allergyList(chart),
+);
+
+/** Those that bear on the purpose come first, however old. */
+export const results = fromRecord('latest results', ({ chart, subject }) => {
+  const relevant = latestResults(chart).filter(({ id }) =>
+    bearsOn(subject, id),
+  );
+  const others = recentResults(chart).filter(({ id }) => !bearsOn(subject, id));
+  return latestResultLines(
+    chart,
+    [...relevant, ...others].slice(0, MOST_RESULTS),
+  );
+});
+
+export const recentEvents = fromRecord('recent events', ({ chart }) =>
+  recentEventLines(chart).reverse(),
+);
+
+export const tasks = fromRecord('follow-up and tests awaited', ({ chart }) =>
+  chronology(pendingTasks(chart)),
+);
+
+/** The latest that the record says of each of these concepts. */
+export const latestOn = (...ids: string[]) =>
+  fromRecord(ids.join(', '), ({ chart }) =>
+    chronology(ids.flatMap((id) => latestMentions(chart, [id]))),
+  );
+
+/** How it began, what the search found, and the latest on it. Test values are left to the results. */
+function aboutPurpose({ chart, subject, found }: Commission) {
+  const problems = problemsBehind(chart, subject);
+  const concepts = [
+    ...problems.map(({ id }) => id),
+    ...subject.concepts.filter((id) => conceptOf(id)!.kind !== 'test'),
+  ];
+  return chronology([
+    ...problems.map(({ sources }) => excerptOfFact(chart, sources[0]!)),
+    ...(found?.keySentences ?? []).slice(0, MOST_HITS).map(excerptOf),
+    ...latestMentions(chart, concepts, MOST_MENTIONS),
+  ]);
+}
+
+/** The course of the test that the purpose names; of a panel, the part that was measured most. */
+export const trend = fromRecord('latest results', ({ chart, subject }) => {
+  const [series = []] = seriesIn(chart.facts)
+    .filter(([first]) => names(subject, first!.id))
+    .sort((a, b) => b.length - a.length);
+  return series.length > 1
+    ? latestResultLines(chart, series.slice(-MOST_IN_TREND))
+    : [];
+});
+
+/** What the record says of the purpose; failing that, the latest events. */
+export const history = fromRecord('recent events', (commission) => {
+  const lines = aboutPurpose(commission);
+  return lines.length > 0 ? lines : recentEvents.lines(commission);
+});
+
+// An employer or an insurer is told of the matter in hand, and of nothing else.
+
+export const namedProblems = fromRecord('diagnosis', ({ chart, subject }) =>
+  problemLines(chart, problemsBehind(chart, subject)),
+);
+
+export const namedHistory = fromRecord('diagnosis', aboutPurpose);
+
+export const namedTreatment = fromRecord('treatment', ({ chart, subject }) =>
+  medicineLines(chart, medicinesBehind(chart, subject).filter(isTaken)),
+);
+
+export const namedResults = fromRecord('investigations', ({ chart, subject }) =>
+  latestResultLines(
+    chart,
+    latestResults(chart)
+      .filter(({ id }) => bearsOn(subject, id))
+      .slice(0, MOST_RESULTS),
+  ),
+);
+
+export const lastEncounter = fromRecord('latest consultation', ({ chart }) => {
+  const entry = encountersIn(chart).at(-1);
+  const own = entry?.passages.filter(({ restated }) => !restated) ?? [];
+  const rest =
+    own.length > MOST_PASSAGES
+      ? [framing(blank('the entry goes on; add what else matters'))]
+      : [];
+  return [...chronology(own.slice(0, MOST_PASSAGES)), ...rest];
+});
