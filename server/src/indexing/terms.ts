@@ -43,9 +43,8 @@ export function medicineKeys({
   classes,
 }: Pick<DrugMention, 'ingredients' | 'classes'>) {
   const isClass = ingredients.length === 0;
-  const named = isClass ? classes.slice(0, 1) : ingredients;
   return [
-    ...named.flatMap(usesOf).map(treatsKey),
+    ...ingredients.flatMap(usesOf).map(treatsKey),
     ...(isClass
       ? classes.map(drugKey)
       : [...ingredients.map(drugKey), ...classes.map(memberKey), ANY_MEDICINE]),

@@ -4,11 +4,13 @@ import {
   type DatedFact,
   type Medicine,
 } from '@clinical-record/clinical/facts';
+import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
 import { medicineKeys } from '../indexing/terms.ts';
-import type { Chart } from '../record/chart.ts';
-import { isSubject, SAME, strengthAmong } from './question/need.ts';
+import type { Chart, ChartEntry } from '../record/chart.ts';
+import { strengthAmong, SYNONYM } from './question/need.ts';
 import type { Overview } from './question/overview.ts';
-import type { Query } from './question/parse-question.ts';
+import { subjectsOf, type Query } from './question/parse-question.ts';
+import { isWithin } from './question/period.ts';
 import {
   dateOfReading,
   readingsFor,
@@ -17,7 +19,8 @@ import {
 } from './readings.ts';
 
 export type FactAnswer =
-  | { kind: Overview }
+  | { kind: Exclude<Overview, 'events'> }
+  | { kind: 'events'; entries: ChartEntry[] }
   | { kind: 'readings'; series: Series[] }
   | { kind: 'status'; medicines: Medicine[] };
 
@@ -26,15 +29,17 @@ const ABOUT_THE_PAST =
 const ABOUT_TAKING =
   /\b(?:on|tak(?:e|es|ing)|us(?:e|es|ing)|still|current(?:ly)?|prescribed)\b/i;
 
+const ABOUT_ONE_VISIT = /\b(?:visit|appointment|consultation|plan|seen)\b/i;
+const MOST_EVENTS = 8;
+export const RECENT_EVENTS = 3;
+
 export const isTaken = ({ status }: Medicine) =>
   status === 'current' || status === 'held';
 
 /** The medicines whose present state is asked for: "Is she still on it?", "What dose?". */
 function medicinesFor(chart: Chart, query: Query): Medicine[] {
   const { text, asks, periods, order } = query;
-  const subjects = [
-    ...new Set([query.subject ?? [], query.needs.filter(isSubject)].flat()),
-  ];
+  const subjects = subjectsOf(query);
   const isAboutNow =
     (asks.has('dose') || ABOUT_TAKING.test(text)) &&
     !ABOUT_THE_PAST.test(text) &&
@@ -42,17 +47,43 @@ function medicinesFor(chart: Chart, query: Query): Medicine[] {
     !asks.has('date') &&
     periods.length === 0 &&
     (!order || order === 'latest');
-  if (!isAboutNow || subjects.some(({ drugs }) => drugs.length === 0))
+  const asksWhatFor =
+    query.answerKind === 'treatment' || query.answerKind === 'medicine';
+  if (
+    !isAboutNow ||
+    subjects.some(({ drugs }) => drugs.length === 0 && !asksWhatFor)
+  )
     return [];
   const named = subjects.map((need) => {
     const all = chart.medicines.filter(
-      (medicine) => strengthAmong(need, medicineKeys(medicine)) === SAME,
+      (medicine) => strengthAmong(need, medicineKeys(medicine)) >= SYNONYM,
     );
-    return all.some(isTaken) ? all.filter(isTaken) : all;
+    return all.some(isTaken) || need.drugs.length === 0
+      ? all.filter(isTaken)
+      : all;
   });
+  if (asksWhatFor && named.length > 1)
+    return named.reduce((a, b) => a.filter((medicine) => b.includes(medicine)));
   return named.some((medicines) => medicines.length === 0)
     ? []
     : [...new Set(named.flat())];
+}
+
+/** Entries that tell of their own day, oldest first. */
+export const eventsIn = (chart: Chart) =>
+  chart.entries.filter(
+    ({ date, passages }) => date && passages.some(({ restated }) => !restated),
+  );
+
+function entriesAsked(chart: Chart, { periods, text }: Query) {
+  const events = eventsIn(chart);
+  if (periods.length > 0)
+    return events
+      .filter(({ date }) => periods.some((period) => isWithin(date!, period)))
+      .slice(-MOST_EVENTS);
+  return ABOUT_ONE_VISIT.test(text)
+    ? events.filter(({ kind }) => kind === 'note').slice(-1)
+    : events.slice(-RECENT_EVENTS);
 }
 
 export const latestResults = (chart: Chart) => {
@@ -62,9 +93,13 @@ export const latestResults = (chart: Chart) => {
   );
 };
 
+/** What is active, and of the past only operations and major events. */
 export const currentProblems = (chart: Chart) =>
   reconcileProblems(chart.facts).filter(
-    ({ status }) => status === 'active' || status === 'past',
+    ({ id, status }) =>
+      status === 'active' ||
+      (status === 'past' &&
+        (isA(id, 'surgery') || conceptOf(id)!.course === 'major-event')),
   );
 
 /** The facts that an answer rests on, the most telling first. */
@@ -90,6 +125,7 @@ export function factsBehind(chart: Chart, answer: FactAnswer): DatedFact[] {
       );
     case 'results':
       return latestResults(chart);
+    case 'age':
     case 'events':
       return [];
     case 'summary':
@@ -104,6 +140,8 @@ export function factAnswerTo(
   query: Query,
   after?: string,
 ): FactAnswer | undefined {
+  if (query.overview === 'events')
+    return { kind: 'events', entries: entriesAsked(chart, query) };
   if (query.overview) return { kind: query.overview };
   const series = readingsFor(chart, query, after);
   if (series.length > 0) return { kind: 'readings', series };

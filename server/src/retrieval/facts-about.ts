@@ -51,7 +51,7 @@ const EVENTS: [asked: RegExp, actions: MedicineAction[]][] = [
   [/\b(?:reduc|increas|lower|rais|halv|doubl|dos[ea])/i, ['changed']],
   [/\bchang/i, ['changed', 'stopped']],
   [
-    /\b(?:start|beg[aiu]n|commenc|initiat|introduc|prescrib|why|what .*for\b)/i,
+    /\b(?:start|beg[aiu]n|commenc|initiat|introduc|prescrib|why|how long|what .*for\b)/i,
     ['started'],
   ],
 ];

@@ -3,6 +3,8 @@ import type { Inquiry } from './evidence.ts';
 import { factAnswerTo, factsBehind } from './fact-answer.ts';
 import { passageOf } from './facts-about.ts';
 import { keySentences } from './key-sentences.ts';
+import { treatmentKeys } from './question/need-keys.ts';
+import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { anyOf } from './question/wording.ts';
 import {
@@ -10,6 +12,7 @@ import {
   type Hit,
   type SearchModels,
 } from './rank-sentences.ts';
+import { isNamedIn } from './term-index.ts';
 
 /** Closely, for one query. */
 const PASSAGES_READ = 20;
@@ -18,6 +21,7 @@ const MOST_RERANKED = 6;
 const WHAT_FOLLOWED = anyOf(
   'after(?:wards?)?(?! [a-z]) | later | eventually | found to be | outcome | subsequently | then | recover\\w*',
 );
+const PREVENTION = anyOf('prevent\\w* | prophyla\\w+ | protect\\w* | cover');
 const PAST_TENSE = anyOf('was | were | did');
 const POINTS_FOR_OCCASION = 3;
 const ENTRY_BY_ENTRY = 0.7;
@@ -31,6 +35,9 @@ export function passagesOf(
   const sentences = [...keySentences, ...hits.map(({ sentence }) => sentence)];
   return [
     ...new Set([
+      ...(fromFacts?.kind === 'events'
+        ? fromFacts.entries.flatMap(({ passages }) => passages.slice(0, 1))
+        : []),
       ...facts.map((fact) => passageOf(chart, fact)),
       ...sentences.map(({ passage }) => passage),
     ]),
@@ -60,6 +67,18 @@ function nearestFirst(
       score: hit.score + POINTS_FOR_OCCASION * nearness(hit),
     }))
     .sort((a, b) => b.score - a.score);
+}
+
+/**
+ * Asked what is given for a condition, a drug for it is as good as its name. Most drugs have several uses, so the
+ * record must name the condition somewhere, unless the drug is meant to prevent it.
+ */
+function admitTreatments(chart: Chart, { answerKind, subject, text }: Query) {
+  if (!subject || (answerKind !== 'medicine' && answerKind !== 'treatment'))
+    return;
+  if (!PREVENTION.test(text) && !isNamedIn(chart, subject)) return;
+  for (const key of subject.concepts.flatMap(treatmentKeys))
+    subject.keys.set(key, SYNONYM);
 }
 
 function conclude(
@@ -94,6 +113,7 @@ export async function inquire(
   queries: Query[],
   models: SearchModels,
 ) {
+  queries.forEach((query) => admitTreatments(chart, query));
   const count = Math.max(
     FEWEST_READ,
     Math.ceil(PASSAGES_READ / queries.length ** 0.75),

@@ -63,7 +63,9 @@ function addsTo({ sentence: told }: Hit, { sentence }: Hit) {
 function closeRival([best, ...rest]: Hit[]) {
   const rival = rest.find(
     (hit) =>
-      hit.sentence.passage !== best!.sentence.passage && addsTo(best!, hit),
+      hit.sentence.passage !== best!.sentence.passage &&
+      (hit.holdsAnswerKind || !best!.holdsAnswerKind) &&
+      addsTo(best!, hit),
   );
   const margin =
     rival && entryOf(rival) === entryOf(best!)

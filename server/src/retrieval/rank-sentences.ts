@@ -48,8 +48,6 @@ const UNRANKED = -5;
 /** As a share of the best coverage. */
 const CONTENDER = 0.75;
 const NEXT_IN_TIME = 0.4;
-const IN_THE_PRESENT =
-  /^(?!.*\bever\b).*?\b(?:is|are|does|do) (?:he|she|they|his|her|the patient)\b/i;
 
 /** "?DVT" is a question that a later entry answers. */
 const isOnlySuspected = ({ sentence, mentions }: SentenceMatch) =>
@@ -86,7 +84,7 @@ function scored(
 }
 
 function pointsForTime(
-  { order, asks, text }: Query,
+  { order, asks }: Query,
   oldness: number,
   newness: number,
 ) {
@@ -96,7 +94,7 @@ function pointsForTime(
   if (order === 'trend') return asked * Math.max(oldness, newness);
   // When and why are told at the time, and only recalled later.
   if (asks.has('reason') || asks.has('date')) return implied * oldness;
-  return (IN_THE_PRESENT.test(text) ? implied : tieBreak) * newness;
+  return (asks.has('present') ? implied : tieBreak) * newness;
 }
 
 function favourByDate(hits: Hit[], query: Query) {

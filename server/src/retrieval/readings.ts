@@ -3,12 +3,14 @@ import type {
   DatedFact,
   ResultFact,
 } from '@clinical-record/clinical/facts';
+import { conceptOf } from '@clinical-record/clinical/vocabulary';
+import { conceptIdOf } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
 import { factsNaming } from './facts-about.ts';
 import type { Order } from './question/intent.ts';
-import { isKind, isSubject } from './question/need.ts';
-import type { Query } from './question/parse-question.ts';
-import { isWithin } from './question/period.ts';
+import { isKind, RELATED, SAME, type Need } from './question/need.ts';
+import { subjectsOf, type Query } from './question/parse-question.ts';
+import { COUNT, isWithin, numberOf } from './question/period.ts';
 
 export type Reading = Dated<ResultFact>;
 
@@ -23,6 +25,13 @@ export interface Series {
 const SHOWN_IN_FULL = 3;
 /** "Kidney function" is told by the tests that were done most often. */
 const TESTS_IN_A_TREND = 2;
+const MOST_SHOWN = 20;
+const LAST_FEW = new RegExp(
+  String.raw`\b(?:last|previous) (?:(${COUNT})|few|several)\b|\bbefore that\b`,
+  'i',
+);
+const CONTROL = /\bcontrol|^how(?: is|'s) /i;
+const ABNORMAL = /\babnormal|\b(?:above|below|outside|out of)\b.*\brange\b/i;
 const ABOVE = /\b(?:high|raised|elevated)\b/i;
 const BELOW = /\blow\b/i;
 
@@ -58,10 +67,18 @@ function extremesOf(series: Reading[]) {
   const ranked = series
     .filter((reading) => !reading.unit || reading.unit.toLowerCase() === unit)
     .sort((a, b) => a.value - b.value);
-  return { lowest: ranked[0]!, highest: ranked.at(-1)! };
+  return {
+    lowest: ranked[0]!,
+    highest: ranked.find(({ value }) => value === ranked.at(-1)!.value)!,
+  };
 }
 
-function choose(series: Reading[], order: Order | undefined): Reading[] {
+function choose(
+  series: Reading[],
+  order: Order | undefined,
+  count: number,
+): Reading[] {
+  if (count > 1) return series.slice(-count);
   const ends = {
     first: series[0]!,
     latest: series.at(-1)!,
@@ -79,6 +96,27 @@ function choose(series: Reading[], order: Order | undefined): Reading[] {
     : series.filter((reading) => landmarks.includes(reading));
 }
 
+/** How many of the newest values are wanted: "the last three", "and before that?", "all of them". */
+function countIn(text: string) {
+  const [asked, number] = LAST_FEW.exec(text) ?? [];
+  if (asked) return number ? numberOf(number) : SHOWN_IN_FULL;
+  return /\b(?:all|every)\b/i.test(text) ? MOST_SHOWN : 1;
+}
+
+/** Asked how a condition is doing, its tests tell. */
+const testsOf = (need: Need): Need => ({
+  ...need,
+  keys: new Map(
+    [...need.keys]
+      .filter(
+        ([key, strength]) =>
+          strength >= RELATED &&
+          conceptOf(conceptIdOf(key) ?? '')?.kind === 'test',
+      )
+      .map(([key]) => [key, SAME]),
+  ),
+});
+
 function orderFor({ order, text, periods, asks }: Query): Order | undefined {
   if (order) return order;
   if (asks.has('yesOrNo') && /\bever\b/i.test(text)) {
@@ -94,17 +132,25 @@ export function readingsFor(
   query: Query,
   after?: string,
 ): Series[] {
-  const subjects = [
-    ...new Set([query.subject ?? [], query.needs.filter(isSubject)].flat()),
-  ];
+  const count = countIn(query.text);
+  const subjects = subjectsOf(query).filter(
+    ({ label }) => count === 1 || !LAST_FEW.test(`last ${label}`),
+  );
   const order = after ? 'first' : orderFor(query);
-  const tests = subjects.filter((need) => isKind(need, 'test'));
+  const tests = subjects.flatMap((need) =>
+    isKind(need, 'test')
+      ? need
+      : isKind(need, 'condition') && CONTROL.test(query.text)
+        ? testsOf(need)
+        : [],
+  );
   const isNarrower =
     order === 'trend'
-      ? !query.subject || !tests.includes(query.subject)
+      ? tests[0]?.label !== query.subject?.label
       : tests.length < subjects.length;
   if (
     isNarrower ||
+    ABNORMAL.test(query.text) ||
     query.answerKind === 'treatment' ||
     query.asks.has('reason') ||
     query.asks.has('family')
@@ -123,6 +169,7 @@ export function readingsFor(
       need.concepts.includes(reading!.id),
     );
     if (exact.length > 0) return exact;
+    if (!order) return all;
     if (order !== 'latest')
       return all.sort((a, b) => b.length - a.length).slice(0, TESTS_IN_A_TREND);
     const newest = all
@@ -133,12 +180,14 @@ export function readingsFor(
   });
   if (found.some((series) => series.length === 0)) return [];
   return found.flat().map((series) => {
-    const readings = choose(series, order);
+    const readings = choose(series, order, count);
     return {
       readings,
       order,
       isAbridged:
-        (order === 'trend' || !order) && readings.length < series.length,
+        count === 1 &&
+        (order === 'trend' || !order) &&
+        readings.length < series.length,
     };
   });
 }

@@ -4,7 +4,8 @@ import type { Evidence, Inquiry } from './evidence.ts';
 import { factsBehind } from './fact-answer.ts';
 import { mentionOf } from './match-sentence.ts';
 import type { AnswerKind } from './question/focus.ts';
-import { isSubject, type Need } from './question/need.ts';
+import type { Need } from './question/need.ts';
+import { subjectsOf } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
 import { lackOf } from './support.ts';
 
@@ -19,7 +20,7 @@ const WANTED: Partial<Record<AnswerKind, string>> = {
   medicine: 'does not name the medicine',
 };
 /** What a chart with entries or allergies can always say. */
-const ALWAYS_ANSWERED = ['summary', 'allergies', 'events'];
+const ALWAYS_ANSWERED = ['summary', 'allergies', 'age'];
 const NAMED = 0.2;
 const MOST_NAMED = 4;
 
@@ -35,9 +36,7 @@ const isMissing = (need: Need, hits: Hit[]) =>
   !hits.some((hit) => lackOf(mentionOf(hit, need)!) <= NAMED);
 
 function describeGap({ query, hits }: Inquiry) {
-  const subjects = [
-    ...new Set([query.subject ?? [], query.needs.filter(isSubject)].flat()),
-  ];
+  const subjects = subjectsOf(query);
   if (subjects.length === 0) return NOTHING_NEAR;
   const missing = subjects.filter((need) => isMissing(need, hits));
   if (missing.length > 0) return notMentioned(missing);
@@ -60,6 +59,7 @@ export function gapIn(inquiry: Inquiry, chart: Chart): string | undefined {
   const isAnswered =
     (fromFacts &&
       (ALWAYS_ANSWERED.includes(fromFacts.kind) ||
+        (fromFacts.kind === 'events' && fromFacts.entries.length > 0) ||
         factsBehind(chart, fromFacts).length > 0)) ||
     inquiry.keySentences.length > 0 ||
     allergiesAsked(chart, query).length > 0;

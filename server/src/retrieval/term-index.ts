@@ -89,6 +89,11 @@ const importanceOf = (need: Need, { subject, asked, background }: Query) =>
   (need.role === 'hint' && need !== asked ? IMPORTANCE.hint : 1) *
   (background.includes(need) ? IMPORTANCE.background : 1);
 
+export const isNamedIn = (chart: Chart, { keys }: Need) =>
+  [...keys].some(
+    ([key, strength]) => strength >= SYNONYM && indexOf(chart).body.has(key),
+  );
+
 export function weighNeeds(chart: Chart, query: Query): WeighedNeed[] {
   const index = indexOf(chart);
   const { passages } = chart;

@@ -54,6 +54,10 @@ describe('the answer comes first, dated and borne out by its source', () => {
     ['Has she ever had a clot in the lung?', /^No pulmonary embolism/],
     ['Any family history of heart attack?', /brother MI at 50/],
     ['What was the tonsillitis treated with?', /Clarithromycin/],
+    ["What's she on for blood pressure?", /^Indapamide 2.5 mg/],
+    ['Is her diabetes controlled?', /^HbA1c 52/],
+    ['When was she last seen?', /Continue metformin.*25 Aug 2026/],
+    ['What happened in 2021?', /Tonsillitis/],
     ['How big was the abscess?', /14 mm/],
     ['Is she allergic to amoxicillin?', /^Recorded allergy: Penicillin/],
   ])('%s', async (question, expected) => {
@@ -188,6 +192,7 @@ describe('refusal names what is missing', () => {
     ['What did the colonoscopy show?', 'gives no result'],
     ['What did the echo show?', 'gives no result'],
     ['What dose of bisoprolol was started?', 'gives no dose'],
+    ['What is she on for heart failure?', 'does not mention "heart failure"'],
     ['What was her metformin level?', 'gives no level'],
     ['What was her TSH in 2022?', 'for 2022'],
     [

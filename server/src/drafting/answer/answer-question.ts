@@ -6,6 +6,7 @@ import type { Written } from '../written.ts';
 import { listedLine } from './allergy-lines.ts';
 import { arrange, type Piece } from './arrange.ts';
 import { factLines } from './fact-lines.ts';
+import { sinceEndedLines } from './medicine-lines.ts';
 import { framing } from './quote-lines.ts';
 import { quotesFor } from './quotes.ts';
 
@@ -18,6 +19,9 @@ function piecesFor(inquiry: Inquiry, chart: Chart): Piece[] {
   return [
     ...allergiesAsked(chart, inquiry.query).map(listedLine),
     ...quotes,
+    ...(inquiry.query.asks.has('present')
+      ? sinceEndedLines(chart, inquiry.keySentences)
+      : []),
     ...(isCut
       ? [framing('The record has more. Ask about a shorter period to see it.')]
       : []),

@@ -2,6 +2,7 @@ import type { Chart } from '../../record/chart.ts';
 import { latestResults, type FactAnswer } from '../../retrieval/fact-answer.ts';
 import type { Line } from '../written.ts';
 import { allergyLines } from './allergy-lines.ts';
+import { formatDate } from './dates.ts';
 import { medicineLines, statusLines } from './medicine-lines.ts';
 import { problemLines } from './problem-lines.ts';
 import { framing } from './quote-lines.ts';
@@ -31,10 +32,19 @@ export function factLines(chart: Chart, answer: FactAnswer): Line[] {
         latestResultLines(chart, latestResults(chart).slice(0, RESULTS_SHOWN)),
       );
     case 'events':
-      return under('Recent events', recentEventLines(chart));
+      return recentEventLines(chart, answer.entries);
+    case 'age':
+      return [
+        framing(
+          `Born ${formatDate(chart.patient.dob)}, as given in the patient's details.`,
+        ),
+      ];
     case 'summary':
-      return (
-        ['problems', 'medicines', 'allergies', 'events'] as const
-      ).flatMap((kind) => factLines(chart, { kind }));
+      return [
+        ...(['problems', 'medicines', 'allergies'] as const).flatMap((kind) =>
+          factLines(chart, { kind }),
+        ),
+        ...under('Recent events', recentEventLines(chart)),
+      ];
   }
 }

@@ -1,7 +1,9 @@
-import type { Medicine } from '@clinical-record/clinical/facts';
+import type { Medicine, MedicineAction } from '@clinical-record/clinical/facts';
+import { contains } from '@clinical-record/clinical/text';
 import type { Chart } from '../../record/chart.ts';
 import { citeFact } from '../../record/cite.ts';
 import { isTaken } from '../../retrieval/fact-answer.ts';
+import type { RecordSentence } from '../../retrieval/sentences.ts';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
 import { asItem, capitalise, framing, quoteFact } from './quote-lines.ts';
@@ -67,10 +69,37 @@ function standingOf(chart: Chart, medicine: Medicine): Line {
     : framing(`${capitalise(name)} is no longer among the current medicines.`);
 }
 
-/** Where each medicine stands now, then the words that decided it. */
-export const statusLines = (chart: Chart, medicines: Medicine[]): Line[] =>
-  medicines.flatMap((medicine) => [
+/** Where each medicine stands now. For one alone, also the words that decided it. */
+export function statusLines(chart: Chart, medicines: Medicine[]): Line[] {
+  const [medicine, ...more] = medicines;
+  if (!medicine || more.length > 0) return medicineLines(chart, medicines);
+  return [
     standingOf(chart, medicine),
     quoteFact(chart, medicine.sources[0]!),
     ...conflictLines(chart, medicine),
-  ]);
+  ];
+}
+
+const IN_USE: MedicineAction[] = ['started', 'restarted', 'changed', 'taking'];
+
+/** An old prescription must not pass for a current one: these lines say what has since become of it. */
+export function sinceEndedLines(
+  chart: Chart,
+  quoted: RecordSentence[],
+): Line[] {
+  const ingredients = quoted.flatMap((sentence) =>
+    sentence.passage.entry.facts.flatMap((fact) =>
+      fact.kind === 'medicine' &&
+      IN_USE.includes(fact.action) &&
+      contains(sentence, fact)
+        ? fact.ingredients
+        : [],
+    ),
+  );
+  const named = chart.medicines.filter((medicine) =>
+    medicine.ingredients.some((id) => ingredients.includes(id)),
+  );
+  return named
+    .filter((medicine) => !isTaken(medicine))
+    .map((medicine) => standingOf(chart, medicine));
+}

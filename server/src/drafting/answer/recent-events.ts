@@ -1,36 +1,40 @@
 import type { Chart, ChartEntry } from '../../record/chart.ts';
 import { sentencesOf, type RecordSentence } from '../../retrieval/sentences.ts';
 import { contains } from '@clinical-record/clinical/text';
+import { eventsIn, RECENT_EVENTS } from '../../retrieval/fact-answer.ts';
 import type { Line } from '../written.ts';
 import { asItem, quoteLine } from './quote-lines.ts';
+import { isSignature } from './surroundings.ts';
 
-const SENTENCES_EACH = 2;
+const SENTENCES = { inList: 2, alone: 6 };
+const WEIGHT = { problem: 2, allergy: 2, medicine: 1, result: 0.3 };
 const PASSAGES_READ = 6;
 
 /** The sentences of an entry that name most problems, medicines and results; failing those, its opening. */
-function gistOf(entry: ChartEntry) {
+function gistOf(entry: ChartEntry, count: number) {
   const weightOf = (sentence: RecordSentence) =>
-    entry.facts.filter((fact) => contains(sentence, fact)).length;
+    entry.facts
+      .filter((fact) => contains(sentence, fact))
+      .reduce((sum, { kind }) => sum + WEIGHT[kind], 0);
   return entry.passages
     .filter(({ restated }) => !restated)
     .slice(0, PASSAGES_READ)
     .flatMap(sentencesOf)
-    .filter(({ kind }) => kind !== 'heading')
+    .filter((sentence) => sentence.kind !== 'heading' && !isSignature(sentence))
     .sort((a, b) => weightOf(b) - weightOf(a))
-    .slice(0, SENTENCES_EACH)
+    .slice(0, count)
     .sort((a, b) => a.start - b.start);
 }
 
-/** A list item for each of the newest entries, newest first. */
-export const recentEventLines = (chart: Chart, count = 3): Line[] =>
-  chart.entries
-    .filter(
-      ({ date, passages }) =>
-        date && passages.some(({ restated }) => !restated),
-    )
-    .slice(-count)
-    .reverse()
-    .flatMap((entry) => {
-      const gist = gistOf(entry);
-      return gist.length > 0 ? [asItem(quoteLine(entry, gist))] : [];
-    });
+/** A list item for each entry, newest first; by default for the newest few. One entry alone is told more fully. */
+export const recentEventLines = (
+  chart: Chart,
+  entries = eventsIn(chart).slice(-RECENT_EVENTS),
+): Line[] =>
+  entries.toReversed().flatMap((entry) => {
+    const gist = gistOf(
+      entry,
+      entries.length === 1 ? SENTENCES.alone : SENTENCES.inList,
+    );
+    return gist.length > 0 ? [asItem(quoteLine(entry, gist))] : [];
+  });

@@ -26,7 +26,7 @@ function sentencesAround({ passage }: RecordSentence) {
     .flatMap(sentencesOf);
 }
 
-const isSignature = ({ text, end, passage }: RecordSentence) =>
+export const isSignature = ({ text, end, passage }: RecordSentence) =>
   FAREWELL.test(text) ||
   (end === passage.entry.passages.at(-1)!.end && NAME_AND_ROLE.test(text));
 

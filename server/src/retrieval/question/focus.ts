@@ -49,7 +49,7 @@ const AFTER_SETTING =
 const HOW_MUCH = /\bhow (?:much|many) $/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
 const TREATMENT =
-  /\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed|replaced|instead|worked|helped)\b|\bwhat .*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
+  /\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed|replaced|instead|worked|helped)\b|\bwhat\b.*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
 
 /** The likelier a need is to be what the question is about, the earlier the test that it passes. */
 const SUBJECTS = [

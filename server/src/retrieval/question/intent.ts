@@ -15,7 +15,7 @@ const ORDERS = {
   trend: anyOf(`
     trend(?:s|ing|ed)? | trajectory | over (?:time|the years) | compared? | comparison | versus | vs | worst | serial
     how (?:has|have|did|is|are) .*(?:chang|evolv|progress|mov|go|do|respond|vari|develop|track)\\w*
-    (?:better|worse|improving|worsening|rising|falling|declining|stable|going up|going down)(?=\\W*$| or )
+    (?:better|worse|improving|worsening|rising|falling|declining|stable|going up|going down)(?=\\W*$| or ) | (?:gone|come) (?:up|down) | (?:has|have) .* (?:improved|risen|fallen|dropped|worsened)
     before,? (?:during,? )?and after | course of (?:therapy|treatment|the illness) | how .* (?:changed?|evolved?) | levels(?= *\\?)`),
 };
 
@@ -24,9 +24,9 @@ const ASKS = {
     'why | reasons? | caused? | what for | indication | how come | what (?:is|was) .* for(?=\\W*$)',
   ),
   date: anyOf(
-    '^when | and when | (?:what|which) (?:date|year|month|day)s? | how long ago | since when',
+    '^when | how long has .* been (?:on|taking) | and when | (?:what|which) (?:date|year|month|day)s? | how long ago | since when',
   ),
-  duration: anyOf('how long(?! ago) | duration'),
+  duration: anyOf('how long(?! ago| has .* been (?:on|taking)) | duration'),
   dose: anyOf(
     'dos(?:e|es|age|ing) | strength | how (?:much|many units) .* (?:tak\\w+|on|given|prescribed)',
   ),
@@ -42,6 +42,8 @@ const ASKS = {
   list: anyOf(`
     list | all | (?:which|^(?:\\w+ )?what) (?!(?:is|was|has|does|his|its|status|diagnosis)\\b)(?:[\\w-]+ ){0,3}?(?!(?:is|was|has|does|his|as)\\b)[\\w-]+[^\\Wsiu]s
     what (?:are|were) | (?:what|which) .* (?:has|have) (?:he|she|they|we|been|the patient)`),
+  present:
+    /^(?!.*\b(?:ever|was|were|did)\b).*?(?:\b(?:is|are|does|do)|'s) (?:he|she|they|his|her|the patient)\b/i,
   yesOrNo: anyOf(
     `^(?:is|are|was|were|has|have|had|does|do|did|can|could|any|ever)`,
   ),

@@ -68,15 +68,11 @@ export function periodKeys(period: Period): KeyGroup[] {
   ];
 }
 
-/** Asked what is given for a condition, a drug for it is as good as its name. */
-export const treatmentKeys = (id: string): KeyGroup[] => [
-  [
-    [id, ...conceptOf(id)!.related, ...relatedFrom(id).filter(isCondition)]
-      .flatMap(withKinds)
-      .map(treatsKey),
-    SYNONYM,
-  ],
-];
+/** The medicines for a condition, or for the condition that a measurement tracks. */
+export const treatmentKeys = (id: string) =>
+  [id, ...conceptOf(id)!.related, ...relatedFrom(id).filter(isCondition)]
+    .flatMap(withKinds)
+    .map(treatsKey);
 
 /** "Ramipril" is one of the ACE inhibitors; "ACEi" is not. */
 export function isMember(category: Need, key: string) {

@@ -26,9 +26,10 @@ const OVERVIEWS = {
     'health co diagnosed suffer',
   ],
   events: [
-    'happened happening events new news',
-    'visit visits appointment appointments consultation consultations lately',
+    'happened happening events new news plan seen',
+    'visit visits appointment appointments consultation consultations lately us',
   ],
+  age: ['old age dob birth born', 'sex'],
   results: ['results bloods labs', 'blood lab laboratory test tests work'],
 } as const;
 
@@ -46,12 +47,16 @@ const BY_OTHER_WORDS: [RegExp, Overview][] = [
     'summary',
   ],
 ];
-const NARROWER = /\b(?:why|when|who|it|its|that|them|those|not|no)\b|n't/i;
+const NARROWER = /\b(?:why|when|who|not|no)\b|n't/i;
+const REFERS_BACK =
+  /\b(?:it|its|that|them|those|then|after|afterwards|next|later|how(?! old)|where)\b/i;
 const IN_THE_PAST = /\b(?:was|were|did|had|previous(?:ly)?|ever|first)\b/i;
 
 /** Whether a query asks for a whole list, such as every current medicine, and for nothing narrower. */
-export function overviewOf(text: string): Overview | undefined {
-  if (NARROWER.test(text)) return undefined;
+export function overviewOf(
+  text: string,
+  hasPeriod: boolean,
+): Overview | undefined {
   const content = words(text)
     .map(({ word }) => word)
     .filter((word) => !FUNCTION_WORDS.has(word) && !FILLER.has(word));
@@ -62,6 +67,10 @@ export function overviewOf(text: string): Overview | undefined {
       content.every((word) => names!.has(word) || others!.has(word))
     );
   });
+  if (named === 'events' || named === 'age')
+    return REFERS_BACK.test(text) ? undefined : named;
+  if (hasPeriod || NARROWER.test(text) || REFERS_BACK.test(text))
+    return undefined;
   if (named === 'medicines' && IN_THE_PAST.test(text)) return undefined;
   return named ?? BY_OTHER_WORDS.find(([phrase]) => phrase.test(text))?.[1];
 }

@@ -3,8 +3,7 @@ import { LONGEST_QUERY, splitQuestion } from './clauses.ts';
 import { findNeeds } from './find-needs.ts';
 import { focusOf, type Focus } from './focus.ts';
 import { asksOf, orderOf, type Ask, type Order } from './intent.ts';
-import { treatmentKeys } from './need-keys.ts';
-import { isSubject, strongest, type Need } from './need.ts';
+import { isKind, isSubject, type Need } from './need.ts';
 import { overviewOf, type Overview } from './overview.ts';
 import { findPeriods, type Period } from './period.ts';
 
@@ -27,6 +26,8 @@ type Setting = Pick<Chart, 'today' | 'patient'>;
 const QUESTIONS_REMEMBERED = 4;
 const REFERS_BACK =
   /\b(?:it|its|that|this(?! patient| year)|these(?! days)|those|them|then|one|afterwards?)\b/i;
+/** "…and what happened?" and "…and how old was she?" are about the clause before. */
+const SAID_OF_AN_OCCASION: Overview[] = ['events', 'age'];
 const SAME_AGAIN = /^(?:and|what about|how about)\b/i;
 
 function readClause(text: string, today: string): Query {
@@ -40,11 +41,6 @@ function readClause(text: string, today: string): Query {
   );
   const asks = asksOf(text);
   const focus = focusOf(text, needs, asks);
-  if (focus.answerKind === 'medicine' || focus.answerKind === 'treatment')
-    for (const [key, strength] of strongest(
-      ...(focus.subject?.concepts ?? []).flatMap(treatmentKeys),
-    ))
-      focus.subject!.keys.set(key, strength);
   return {
     ...focus,
     text,
@@ -54,13 +50,17 @@ function readClause(text: string, today: string): Query {
     periods,
     order: orderOf(undated),
     asks,
-    overview: overviewOf(text),
+    overview: overviewOf(undated, periods.length > 0),
   };
 }
 
 function leaningOn(earlier: Query[], query: Query): Query {
   const last = earlier.at(-1);
-  if (!last || query.overview) return query;
+  if (
+    !last ||
+    (query.overview && !SAID_OF_AN_OCCASION.includes(query.overview))
+  )
+    return query;
   const named = new Set(
     earlier
       .flatMap(({ needs, background }) => [...background, ...needs])
@@ -74,12 +74,17 @@ function leaningOn(earlier: Query[], query: Query): Query {
   const inherited =
     keepsSubject && last.subject && background.includes(last.subject);
   const asksAgain = inherited && !query.answerKind && query.periods.length > 0;
+  const asksResult =
+    inherited && query.asks.has('result') && isKind(last.subject!, 'test');
   return {
     ...query,
     whole: `${last.whole}, ${query.text}`,
     background,
+    overview: undefined,
     subject: inherited ? last.subject : query.subject,
-    answerKind: asksAgain ? last.answerKind : query.answerKind,
+    answerKind: asksAgain
+      ? last.answerKind
+      : (query.answerKind ?? (asksResult ? 'result' : undefined)),
   };
 }
 
@@ -123,3 +128,8 @@ export const parseTopic = (topic: string, today: string): Query => ({
   asks: new Set(),
   answerKind: undefined,
 });
+
+/** Everything that a query names, or leans on an earlier one for. */
+export const subjectsOf = ({ subject, needs }: Query) => [
+  ...new Set([subject ?? [], needs.filter(isSubject)].flat()),
+];

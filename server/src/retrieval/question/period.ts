@@ -10,8 +10,11 @@ const OPEN_BEFORE = /\b(?:before|until|prior to|up to)\s+$/i;
 const RANGE_LINK = /^\s*(?:and|to|until|through|[-–])\s*$/i;
 const COUNTS =
   'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+export const COUNT = `\\d{1,3}|${COUNTS.join('|')}`;
+export const numberOf = (count: string) =>
+  Number(count) || COUNTS.indexOf(count.toLowerCase()) + 1;
 const RECENT = new RegExp(
-  String.raw`\b(?:the|this) (?:last|past) (?:(\d{1,3}|${COUNTS.join('|')}) )?(day|week|month|year)s?\b`,
+  String.raw`\b(?:the|this) (?:last|past) (?:(${COUNT}) )?(day|week|month|year)s?\b`,
   'i',
 );
 const CALENDAR_YEAR = /\b(this|last) year\b/i;
@@ -20,8 +23,7 @@ function relativePeriod(text: string, today: string): Period | undefined {
   const recent = RECENT.exec(text);
   if (recent) {
     const [, count = 'one', unit] = recent;
-    const amount = Number(count) || COUNTS.indexOf(count.toLowerCase()) + 1;
-    const from = dayjs(today).subtract(amount, unit as ManipulateType);
+    const from = dayjs(today).subtract(numberOf(count), unit as ManipulateType);
     return { ...spanOf(recent), from: from.format('YYYY-MM-DD'), to: today };
   }
   const named = CALENDAR_YEAR.exec(text);

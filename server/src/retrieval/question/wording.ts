@@ -70,7 +70,7 @@ percentage percent proportion rate
 high raised elevated above increased
 low reduced below decreased
 normal unremarkable nad
-abnormal abnormality
+abnormal abnormality high low raised
 peak highest maximum max
 nadir lowest minimum trough
 initial baseline original
@@ -108,6 +108,8 @@ condition disease illness disorder
 order request
 involve affect
 compare
+control controlled
+outstanding pending awaiting overdue
 `;
 
 const families = FAMILIES.trim().split('\n').map(stemsOf);
