@@ -10,33 +10,29 @@ import {
   type Place,
 } from './scope.ts';
 
-const REPORTING_WORDS = new Set([
-  'today',
-  'presents',
-  'presented',
-  'admits',
-  'reports',
-  'currently',
-]);
+/** Words that leave the condition for what is so: "told to return if worse and now has…", "if he walks he gets…". */
+const STATES_A_FACT =
+  /(?:,|and) (?:\w+ ){0,2}(?:today|presents|presented|admits|reports|currently)\b|(?:,|and) now\b|(?<!\b(?:or|and|that|if)|,) (?:he|she) gets\b/;
+const NEW_CLAUSE = /, (?:has|had|is)\b/;
 
 function isConditionalOn(place: Place, cue: ContextCue): boolean {
   const between = wordsIn(place, cue.next, place.first);
   const isList = between.includes(':');
-  const hasTurned =
-    isCutOff(place, cue, 'turn') && !(isList && !between.includes('but'));
-  const comma = between.indexOf(',');
+  if (isCutOff(place, cue, 'turn') && !(isList && !between.includes('but')))
+    return false;
+  const phrase = between.join(' ');
+  const offersChoice = wordsIn(place, cue.next, place.tokens.length).includes(
+    'or',
+  );
   return (
-    !hasTurned &&
-    !(
-      comma >= 0 &&
-      between.slice(comma).some((word) => REPORTING_WORDS.has(word))
-    )
+    !STATES_A_FACT.test(phrase) && (offersChoice || !NEW_CLAUSE.test(phrase))
   );
 }
 
 const LONGEST_TOPIC = 2;
 
 export const isHypothetical = (place: Place) =>
+  place.tokens[place.first - 1]?.word === 'should' ||
   cuesBefore(place, 'condition').some((cue) => isConditionalOn(place, cue)) ||
   cuesBefore(place, 'risk').some(
     (cue) =>

@@ -12,6 +12,7 @@ import {
 } from './scope.ts';
 
 const PHRASE_ENDS = new Set([undefined, ',', ';', ')']);
+const INABILITY = new Set(['cannot', 'cant', 'unable', 'couldnt']);
 const LONGEST_AFTER_NOT = 5;
 
 const endsPhrase = ({ tokens }: Place, cue: ContextCue) =>
@@ -25,6 +26,7 @@ function looksBack(place: Place, cue: ContextCue): boolean {
   const isPassive = ['is', 'was', 'were', 'are', 'been'].includes(before ?? '');
   return (
     isPassive ||
+    TEST_WORDS.has(before ?? '') ||
     ['on', 'by', 'in', 'at', 'with', 'and', 'as', '-', '('].includes(
       after ?? '',
     )
@@ -34,11 +36,22 @@ function looksBack(place: Place, cue: ContextCue): boolean {
 function isDeniedBy(place: Place, cue: ContextCue): boolean {
   if (plays(cue, 'absent') ? looksBack(place, cue) : endsPhrase(place, cue))
     return false;
-  if (isCutOff(place, cue, 'turn', 'aside')) return false;
+  if (
+    isCutOff(place, cue, 'turn', 'aside') ||
+    cuesAfter(place, 'unequalled').some(({ first }) => first - place.next <= 1)
+  )
+    return false;
   if (plays(cue, 'denies')) return reaches(place, cue, 'any');
   const [word] = wordsIn(place, cue.first, cue.next);
   const gap = place.first - cue.next;
-  if (word === 'non') return gap === 0;
+  if (word === 'non' || word === '°' || word === '(') return gap === 0;
+  if (
+    word === 'without' &&
+    wordsIn(place, cue.first - LONGEST_AFTER_NOT, cue.first).some((before) =>
+      INABILITY.has(before),
+    )
+  )
+    return false;
   if (word === 'negative' || word === '-')
     return gap <= 1 && reaches(place, cue, 'choice');
   if (plays(cue, 'no')) return reaches(place, cue, 'short');

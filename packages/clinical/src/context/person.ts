@@ -2,6 +2,7 @@ import { isNumber } from '../text/index.ts';
 import {
   COMPANION_WORDS,
   DETERMINERS,
+  FORMAL_RELATIVES,
   INFORMANT_WORDS,
   PATIENT_WORDS,
   SUBJECT_WORDS,
@@ -41,6 +42,8 @@ function isSubject(place: Place, relative: ContextCue): boolean {
     return place.tokens[relative.next]?.word === 'who';
   }
   const [verb] = following;
+  if (verb === ':' || verb === '-')
+    return FORMAL_RELATIVES.has(place.tokens[relative.first]!.word);
   if (verb === ',') return isNumber(place.tokens[relative.next + 1]);
   return following.length <= 1 || SUBJECT_WORDS.has(verb!);
 }
@@ -52,6 +55,7 @@ function returnsToPatient(place: Place, cue: ContextCue): boolean {
     between.some(
       (word, i) => PATIENT_WORDS.has(word) && between[i - 1] !== 'when',
     ) ||
+    between.some((word, i) => word === 'her' && between[i - 2] === 'to') ||
     between.some((word, i) => RETURNING.has(word) && (word !== 'now' || i > 1))
   );
 }

@@ -90,6 +90,7 @@ const asserts = (item: Item) =>
   item.tokens.some(
     (token) =>
       isNumber(token) ||
+      /^x\d/.test(token.word) ||
       ASSERTING_WORDS.has(token.word) ||
       CLAUSE_WORDS.has(token.word),
   );
@@ -137,6 +138,14 @@ export function reaches(place: Place, cue: ContextCue, reach: Reach): boolean {
 
   if (reach === 'choice' || crossed.some(asserts)) return false;
   if (reach === 'any') return true;
+  // In "febrile, no rash, drowsy" each item stands alone.
+  const isMidList = place.tokens[cue.first - 1]?.word === ',';
+  if (
+    isMidList &&
+    plays(cue, 'no') &&
+    crossed.some((item) => item.separator === ',')
+  )
+    return false;
   const listed = items.slice(0, at + 1);
   return (
     listed.every((item) => item.tokens.length <= LONGEST_BARE_ITEM) &&
@@ -152,7 +161,11 @@ export function isSubjectOf(place: Place, cue: ContextCue): boolean {
   const others = between.filter(
     (word) => !LINKING_WORDS.has(word) && !TEST_WORDS.has(word),
   );
-  if (others.length === 0) return true;
+  if (
+    others.length === 0 ||
+    (String(others) === ',' && place.tokens[cue.first]!.word === 'which')
+  )
+    return true;
   if (
     others.length > LONGEST_SUBJECT_LIST ||
     others.some((word) => CLAUSE_WORDS.has(word))

@@ -63,12 +63,20 @@ function datesMention(place: Place, cue: ContextCue): boolean {
   return (
     opensSentence ||
     (sharesPhrase(place, cue) &&
-      !wordsIn(place, cue.next, place.first).includes('and'))
+      !wordsIn(place, cue.next, place.first).some(
+        (word) => word === 'and' || word === 'with',
+      ))
   );
 }
 
 function followsFormer(place: Place, cue: ContextCue): boolean {
-  if (isCutOff(place, cue, 'turn', 'present', 'aside')) return false;
+  if (
+    isCutOff(place, cue, 'turn', 'present', 'aside') ||
+    place.tokens[cue.next]?.word === ','
+  )
+    return false;
+  if (cuesAfter(place, 'justNow').some((recent) => sharesPhrase(place, recent)))
+    return false;
   const phrase = wordsIn(place, cue.first, cue.next);
   const isLabel = place.tokens[cue.next]?.word === ':';
   // "History:" and "Hx:" head the present complaint.

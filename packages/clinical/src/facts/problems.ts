@@ -17,9 +17,10 @@ const findCues = cueFinder({
     awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|recommend|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options`,
   intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts, not indicated|required|needed|necessary`,
   topic: `clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
-  dismissed: `
-    ruled|rules out, excluded, disproved|disproven|refuted, misdiagnosed|misdiagnosis, not, doesnt|does_not|did_not have, never had, rather than`,
+  dismissed: `ruled|rules out, excluded, not, rather than`,
+  disowned: `doesnt|does_not have, never had, has never had, never been diagnosed with`,
   retracted: `
+    disproved|disproven|refuted, [was] [a] misdiagnosed|misdiagnosis,
     diagnosis [is|was|has_been] removed|withdrawn|revised|retracted|wrong|incorrect, removed from [the] problem|register|record, entered|coded in error`,
 });
 
@@ -82,7 +83,7 @@ function readStatus(
   sentence: ReadSentence,
   mention: Span,
   concept: Concept,
-): Pick<ProblemFact, 'status' | 'firm'> | undefined {
+): Pick<ProblemFact, 'status' | 'denial'> | undefined {
   const assertion = reading.assertionOf(mention);
   const { tokens } = sentence;
   const { first, next } = rangeOf(tokens, mention);
@@ -117,26 +118,22 @@ function readStatus(
       : { status: 'family' };
   }
   if (has('retracted', (cue) => isClose(next, cue.first)))
-    return { status: 'ruled-out', firm: true };
+    return { status: 'ruled-out', denial: 'retraction' };
   if (assertion.negated) {
-    const isFirm = has(
+    const isDisowned = has('disowned', (cue) => cue.next === first);
+    const isExcluded = has(
       'dismissed',
       (cue) =>
         cue.next === first ||
         (cue.first >= next && tokens[cue.first]!.word !== 'not'),
     );
+    if (isDisowned && (isExcluded || concept.course === 'long-term'))
+      return { status: 'ruled-out', denial: 'retraction' };
     // "No dialysis" does not undo an earlier one.
-    if (
-      concept.kind !== 'condition' &&
-      !has(
-        'dismissed',
-        (cue) => cue.first >= next && tokens[cue.first]!.word === 'ruled',
-      )
-    )
-      return undefined;
+    if (concept.kind !== 'condition') return undefined;
     return {
       status: 'ruled-out',
-      firm: isFirm || undefined,
+      denial: isDisowned || isExcluded ? 'exclusion' : undefined,
     };
   }
   if (

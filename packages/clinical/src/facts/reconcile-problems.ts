@@ -18,6 +18,7 @@ const DAYS_ACTIVE = {
   'self-limiting': 42,
   unknown: 365,
 };
+const DAYS_OF_WORKUP = 90;
 const DAYS_PREGNANT = 280;
 const DAYS_SUSPECTED = 365;
 const STATUS_ORDER: ProblemStatus[] = [
@@ -66,7 +67,12 @@ function overrules(fact: Event, known: Course, since: string): boolean {
     case known.status:
       return false;
     case 'ruled-out':
-      return known.status === 'suspected' || fact.firm === true;
+      return (
+        known.status === 'suspected' ||
+        fact.denial === 'retraction' ||
+        (fact.denial === 'exclusion' &&
+          daysBetween(known.since, fact.date) <= DAYS_OF_WORKUP)
+      );
     case 'suspected':
       return known.status === 'ruled-out' && !isSameEntry;
     case 'past':
@@ -85,10 +91,10 @@ function overrules(fact: Event, known: Course, since: string): boolean {
 /** "Diabetes resolved" speaks of the type 2 diabetes on the list, when that is the only kind there. */
 function keyFor(
   problems: Map<string, Course>,
-  { id, status, firm }: Event,
+  { id, status, denial }: Event,
 ): string {
   if (status === 'family') return `family ${id}`;
-  if (status !== 'resolved' && !firm) return id;
+  if (status !== 'resolved' && denial !== 'retraction') return id;
   const kinds = [...problems.values()].filter(
     (problem) =>
       problem.status === 'active' && problem.id !== id && isA(problem.id, id),
@@ -109,7 +115,9 @@ function record(problems: Map<string, Course>, fact: Event): void {
   const since =
     fact.statedDate && fact.statedDate < date ? fact.statedDate : date;
   if (
-    known ? overrules(fact, known, since) : status !== 'ruled-out' || fact.firm
+    known
+      ? overrules(fact, known, since)
+      : status !== 'ruled-out' || fact.denial
   ) {
     const id = known?.id ?? fact.id;
     const isRecurrence =

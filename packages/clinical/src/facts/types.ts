@@ -84,8 +84,8 @@ export type ProblemFact = Found & {
   /** As written. */
   name: string;
   status: ProblemStatus;
-  /** It was ruled out as a diagnosis, and not just denied on the day. */
-  firm?: boolean;
+  /** More than a passing "no": an `exclusion` settles the present question, a `retraction` the whole record. */
+  denial?: 'exclusion' | 'retraction';
   side?: 'left' | 'right' | 'bilateral';
 };
 

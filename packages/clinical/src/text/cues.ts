@@ -18,7 +18,7 @@ const MARKS: Record<string, string> = {
   '[': '(',
   ']': ')',
 };
-const MARK = /[,;:()[\]?/+&@|<>=→↑↓–—-]/g;
+const MARK = /[,;:()[\]?/+&@|<>=→↑↓–—-]|(?<!\d\s?)°/g;
 
 /** The words and marks of a stretch of text. A hyphen inside a word is dropped, so "-" is a dash. */
 export function tokenize(
@@ -47,7 +47,7 @@ export const wordSet = (list: string): ReadonlySet<string> =>
   new Set(list.trim().split(/\s+/));
 
 export const isNumber = (token: Token | undefined) =>
-  /^\d/.test(token?.word ?? '');
+  token !== undefined && token.word[0]! >= '0' && token.word[0]! <= '9';
 
 type Node<Role> = { roles: Role[]; children: Map<string, Node<Role>> };
 const ANY_NUMBER = '#';
@@ -73,6 +73,26 @@ function addPhrase<Role>(node: Node<Role>, slots: string[], role: Role): void {
   }
 }
 
+type Match<Role> = { roles: Role[]; next: number };
+
+function longestFrom<Role>(
+  node: Node<Role> | undefined,
+  tokens: readonly Token[],
+  at: number,
+): Match<Role> | undefined {
+  if (!node) return undefined;
+  const token = tokens[at];
+  const exact =
+    token && longestFrom(node.children.get(token.word), tokens, at + 1);
+  const numeric = isNumber(token)
+    ? longestFrom(node.children.get(ANY_NUMBER), tokens, at + 1)
+    : undefined;
+  const longer = numeric && numeric.next > (exact?.next ?? 0) ? numeric : exact;
+  return (
+    longer ?? (node.roles.length ? { roles: node.roles, next: at } : undefined)
+  );
+}
+
 /**
  * Builds a finder from comma-separated phrases for each role. In a phrase, `a|b` is a choice,
  * `[a|b]` an optional choice, `a_b` one choice of two words and `#` any number.
@@ -88,23 +108,13 @@ export function cueFinder<Role extends string>(table: Record<Role, string>) {
   return (tokens: readonly Token[]): Cue<Role>[] => {
     const cues: Cue<Role>[] = [];
     for (let first = 0; first < tokens.length;) {
-      let longest: Cue<Role> | undefined;
-      let node: Node<Role> | undefined = root;
-      for (let i = first; node && i < tokens.length; i++) {
-        const token = tokens[i]!;
-        node =
-          node.children.get(token.word) ??
-          (isNumber(token) ? node.children.get(ANY_NUMBER) : undefined);
-        if (node?.roles.length) {
-          longest = {
-            start: tokens[first]!.start,
-            end: token.end,
-            roles: node.roles,
-            first,
-            next: i + 1,
-          };
-        }
-      }
+      const match = longestFrom(root, tokens, first);
+      const longest = match && {
+        start: tokens[first]!.start,
+        end: tokens[match.next - 1]!.end,
+        first,
+        ...match,
+      };
       if (longest) cues.push(longest);
       first = longest?.next ?? first + 1;
     }

@@ -13,7 +13,7 @@ export const CONTEXT_CUES = {
     no [significant|real|much|further|interval] change|changes|increase|improvement|better|worse|relief|response|benefit|help|effect|doubt|different|difference|idea,
     no [clear|obvious|known|apparent] cause|reason|explanation|trigger, without fail|delay|doubt|improvement|relief|success|benefit|effect|warning,
     ${NOT} [been|yet|really|much|fully|well|being|getting|any] only|just|improving|improved|improve|better|settling|settled|settle|resolving|resolved|responding|responded|respond|relieved|eased|easing|helped|helping|help|controlled|changed|stop|stopping|stopped|necessarily|tolerate|tolerated|tolerating|go_away|gone,
-    never had|felt|experienced [a] such|anything_like, never [been] this|so, whether or not, not otherwise specified,
+    never had|felt|experienced [a] such|anything_like, never [been] this|so, no let up, previously well|fit|healthy, whether or not, not otherwise specified,
     gram|rhesus|rh|triple|er|pr|her2|sero|coagulase|node|false negative|neg|-ve,
     as|even|worse|better|only|asked|asks|asking|wonders|wondering|hurts|painful if, if anything|needed|required|necessary|possible|tolerated,
     ${SHORT_UNITS} history|hx|h/o [of], # / # history|hx|h/o [of], history of present|presenting|the_present, prior to,
@@ -22,7 +22,7 @@ export const CONTEXT_CUES = {
 
   /** Denies what follows, and the rest of its list however long. */
   denies: `
-    denies|denied|deny|denying, negative|neg|-ve for, unremarkable for, free of|from, absence of, neither, nor,
+    no|nil [other] red flags|flag [symptoms], denies|denied|deny|denying, negative|neg|-ve for, unremarkable for, free of|from, absence of, neither, nor,
     no|without|nil [any] [clinical|radiographic|radiological|sonographic|further|other|known|prior|previous|past|personal|obvious|definite|current|recent] ${EVIDENCE} [of|for|to_suggest],
     ${NOT} [currently|ever|been|appear_to] have|had|having|report|reported|reporting|endorse|describe|experience|experienced|experiencing|notice|noticed|show|shown|reveal|demonstrate|suggest|complain_of|complaining_of|exhibit|develop|developed|got,
     ${NOT} [been] associated|accompanied|consistent|diagnosed|in_keeping with|by, ${NOT} suggestive|typical|indicative of,
@@ -30,14 +30,14 @@ export const CONTEXT_CUES = {
     ${NOT} believe|think|suspect [that] [he|she|the_patient|this|it|there] [is|has] [having], ruled|rules out for, failed|fails to show|reveal|demonstrate, nothing to suggest, low suspicion for|of`,
 
   /** Denies what follows, and a list when it reads as one. */
-  no: `no, nil, without, w/o, none, ruled|rules|ruling out, excluded|excludes|excluding, rather than, no longer, -ve, negative, no more`,
+  no: `no, nil, without, w/o, none, ruled|rules|ruling out, excluded|excludes|excluding, rather than, no longer, °, ( - ), -ve, negative, no more`,
 
   /** Denies the next few words. */
   not: `${NOT}, non, unlikely [to_be]`,
 
   /** Denies what comes just before. */
   absent: `
-    ruled out, excluded, negative|neg|-ve, absent, denied, none, unlikely, free, disproved|disproven|refuted,
+    which he|she|they denies|denied|deny, did not occur, ruled out, excluded, negative|neg|-ve, absent, denied, none, unlikely, free, disproved|disproven|refuted,
     not [been] seen|present|found|detected|identified|noted|elicited|demonstrated|evident|observed|reported|appreciated|confirmed|heard|felt|palpable|visualised|visualized|suspected|likely`,
 
   /** Denies what comes before when it ends the phrase: "Fever: no". */
@@ -53,8 +53,10 @@ export const CONTEXT_CUES = {
     ${TOLD} [him|her|them|patient|pt|given] about|re|regarding|on|of|that, warned, safety net|netted|netting|nets, safetynet|safetynetted|safetynetting, sn advice|given|re,
     return|er|ed precautions, worsening advice, watch|look|monitor|observe|monitoring|watching [out] for, to report, report any,
     return|call|ring|phone|attend|reattend|come_back|tcb [immediately|urgently|sooner|us] for|with|when [any],
+    call|ring|dial|phone 999|911|111|000|112 for|with, go|return [straight] to [the] er|ed|a&e|hospital|emergency_room|emergency_department for, what to do,
+    side effects|effect including|such_as,
     seek [urgent|immediate|emergency|medical] [medical] help|advice|care|attention|review,
-    discussed|explained|reviewed|covered|knows|understands|aware_of [the] [possible|potential|common] risks|risk|signs|red_flags|red_flag|warning|side_effects|complications,
+    discussed|explained|reviewed|covered|knows|understands|aware_of [the] [possible|potential|common] risks|risk|signs|symptoms_of|red_flags|red_flag|warning|side_effects|complications,
     red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, risks discussed|explained|include|including, can|may|might|could cause|lead_to`,
 
   /** What follows is a risk or an aim. */
@@ -64,7 +66,7 @@ export const CONTEXT_CUES = {
 
   /** What comes just before is a topic of advice, a risk or an aim. */
   advice: `
-    advice, precautions, warning signs, red flags, leaflet, prophylaxis, prevention, screening, risk, vaccine|vaccination|jab|immunisation|immunization, awareness, education,
+    advice, precautions, warning signs, red flags, leaflet, prophylaxis, prevention, screening, risk, vaccine|vaccination|vacc|vax|shot|booster|jab|immunisation|immunization, awareness, education,
     signs|symptoms|red_flags|warning_signs|risks|risk [were|was] discussed|explained|covered,
     red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, safety net|netted|netting`,
 
@@ -87,6 +89,9 @@ export const CONTEXT_CUES = {
     in|over|for|during the past|last [few|several|couple_of|#|two|three|four|five|six] ${SHORT_UNITS}|${LONG_UNITS}|year,
     ${LONG_UNITS}|${SHORT_UNITS}|mo|mos|mth|mths old, # / # old`,
   present: `now, today, tonight, currently, presents|presenting|presented, this morning|afternoon|evening|week|time, yesterday, again, last night, new`,
+  justNow: `minutes|mins|hour|hours|hrs|day|days ago, # / 7 ago, since yesterday|this_morning|last_night`,
+  /** "Never had a headache like this" affirms one. */
+  unequalled: `like this|it, this|so|as bad|severe|badly`,
 
   /** What follows is in doubt. */
   doubt: `

@@ -42,18 +42,23 @@ export const DETERMINERS = wordSet(`
 /** After a relative, these make them the subject of what follows. */
 export const SUBJECT_WORDS = wordSet(`
   has had have having is was are were died d dead deceased passed diagnosed dx with suffers suffered takes
-  took taking uses on developed got survived age aged and : - , unwell ill allergic treated started in`);
+  took taking uses on developed got survived age aged and , unwell ill allergic treated started in`);
+
+/** "Father: MI" is a line of family history, but "Mum: floppy" is what she said. */
+export const FORMAL_RELATIVES = wordSet(
+  `mother father brother sister aunt uncle cousin grandmother grandfather mgm mgf pgm pgf`,
+);
 
 /** A relative who does one of these is telling us about the patient, or acting on them. */
 export const INFORMANT_WORDS = wordSet(`
   says said say reports reported states stated tells told noticed notices noted found finds thinks thought feels felt
   concerned worried worries anxious rang called calls phoned phones brought brings present attends attended here
-  describes described witnessed saw seen observed heard asks asked asking requests wants mentions giving given gave
+  report describe describes described witnessed saw seen observed heard asks asked asking requests wants mentions giving given gave
   unable struggling hit hits hitting threatened threatening violent abusive controlling assaulted strangled trouble difficulty`);
 
 /** After a relative's story, these return to the patient. */
 export const PATIENT_WORDS = wordSet(
-  `patient pt he she i hes shes im ive herself himself myself own personal`,
+  `patient pt he she i hes shes im ive him herself himself myself own personal baby infant toddler`,
 );
 
 export const QUESTION_OPENERS = wordSet(

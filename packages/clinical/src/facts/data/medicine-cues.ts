@@ -39,7 +39,7 @@ export const MEDICINE_VERBS = {
   /** A stop, unless a new dose follows: "drop it to 5 mg". */
   drop: `drop|dropped|dropping`,
   forgo: `${NOT} [yet] fill|filled|collect|collected|pick_up|picked_up`,
-  complete: `complete|completed|completing|completion|finish|finished|ended, final [dose|injection|cycle] [of], course done|over, used up`,
+  complete: `complete|completed|completing|completion|finish|finished|ended, end of, final [dose|injection|cycle] [of], course done|over, used up`,
   avoid: `
     avoid|avoids|avoided|avoiding|avoidance, contraindicated|contraindication [to], declined|declines|decline|refused|refuses|refusing, advised|decided against,
     not for|indicated|suitable|appropriate|recommended|needed|required|keen_on|a_candidate_for, unsuitable [for], no need|indication|role for, ${NOT} want, rather than,

@@ -137,8 +137,10 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
       );
     return isAboutHabit ? 'plain' : 'denied';
   }
+  const isAgreed = tokens.at(-1)?.word === 'agreed';
   if (
     !isPastTense &&
+    !isAgreed &&
     cues('tentative').some((cue) => leads(cue, LONGEST_HEDGE))
   )
     return 'tentative';

@@ -60,6 +60,13 @@ function refine(
     return FOR_A_TIME.test(text.slice(stretch.tail.start, stretch.tail.end))
       ? 'held'
       : action;
+  if (
+    action === 'completed' &&
+    /\b(?:because|due to|owing to)\b/i.test(
+      text.slice(sentence.start, sentence.end),
+    )
+  )
+    return 'stopped';
   if (action === 'held' && isOnce) return 'avoided';
   if (IN_USE.has(action) && isOnce && !frequency && verb?.role !== 'confirm')
     return 'given';

@@ -79,6 +79,8 @@ Latanoprost one drop at night. | latanoprost taking
 Stop all NSAIDs such as ibuprofen. | nsaid stopped, ibuprofen stopped
 Not compliant with metformin. | metformin taking
 WARFARIN STOPPED\\nApixaban 5 mg bd | warfarin stopped, apixaban taking
+Esomeprazole weakens clopidogrel, changed to pantoprazole. | esomeprazole stopped, clopidogrel mentioned, pantoprazole started
+Stopped varenicline. Back on 15 a day. | varenicline stopped
 Never started the statin. | statin not-taking
 He has not been taking his tamsulosin. | tamsulosin not-taking
 Consider stopping aspirin. | aspirin mentioned

@@ -1,10 +1,11 @@
 import type { DrugMention } from '../../drugs/index.ts';
-import { within } from '../../text/index.ts';
+import { isNumber, within } from '../../text/index.ts';
 import type { Reading, ReadSentence } from '../reading.ts';
 import type { AllergyFact, MedicineFact } from '../types.ts';
 import { actionOf } from './action.ts';
 import { markUp, type MedicineSentence } from './clause.ts';
 import { describe } from './describe.ts';
+import { hasUnit } from './doses.ts';
 import { readSentence } from './read-sentence.ts';
 import { looksBack, verbsBefore } from './verbs.ts';
 
@@ -55,7 +56,16 @@ function readFollowUp(
     !fact.frequency &&
     !fact.courseDays &&
     !fact.longTerm;
-  if (isVague || (!isPlain && action !== 'not-taking')) return undefined;
+  // "Back on 20 a day" and "declines patches" are about something else.
+  const hasOtherObject =
+    (verb.role === 'restart' &&
+      isNumber(sentence.tokens[verb.next]) &&
+      !hasUnit(fact.dose ?? '')) ||
+    (verb.role === 'avoid' &&
+      sentence.isFiller[verb.next] &&
+      sentence.tokens[verb.next]!.word !== 'this');
+  if (isVague || hasOtherObject || (!isPlain && action !== 'not-taking'))
+    return undefined;
   return { ...fact, sentence: { start: source.start, end: sentence.end } };
 }
 

@@ -12,7 +12,11 @@ const labelled = (verbs: string) =>
 
 /** What a heading or label says of the medicines under it. The first that matches decides. */
 const LABELS: [RegExp, MedicineAction, MedicineFact['list']?][] = [
-  [ALLERGY_HEADING, 'mentioned'],
+  [ALLERGY_HEADING, 'allergy'],
+  [
+    /^allerg(?:y|ies) (?:list|status|record|review|check|confirm|update)/,
+    'allergy',
+  ],
   [labelled('stop|stopped|discontinued?|ceased'), 'stopped'],
   [labelled('held|hold|withheld|paused|suspended'), 'held'],
   [

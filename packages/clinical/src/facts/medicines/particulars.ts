@@ -39,6 +39,7 @@ function bareDose(
   )
     return undefined;
   if (
+    isNumber(mark) ||
     /^(?:times|x|cycles?|doses?|tab|cap|st$|nd$|rd$|th$|am$|pm$)/.test(
       mark?.word ?? '',
     )
@@ -197,7 +198,7 @@ export function lengthOf(
 
 const NOT_A_CAUSE = String.raw`(?!\d|(?:now|good|before|needed|planned|per|told|advised|agreed|above|well|the moment|an? (?:week|month|test|trial)|one|two|three|four|five|six)\b)`;
 const BECAUSE = new RegExp(
-  String.raw`\b(?:due to|because of|because|owing to|secondary to|in view of|on account of|as|given|after|following|for)\s+${NOT_A_CAUSE}([^;.()]{3,90})|(?:\(|\s[–—-]|:)\s*(\p{Ll}[^;.()]{2,60})`,
+  String.raw`\b(?:due to|because of|because|owing to|secondary to|in view of|on account of|as|given|after|following|for)\s+${NOT_A_CAUSE}((?:[^;.()]|\.\d){3,90})|(?:\(|\s[–—-]|:)\s*(\p{Ll}[^;.()]{2,60})`,
   'u',
 );
 const PURPOSE =

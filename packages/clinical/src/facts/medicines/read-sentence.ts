@@ -17,6 +17,7 @@ const WEAK_ACTIONS = new Set<MedicineAction>([
   'considered',
   'mentioned',
 ]);
+const FURTHEST_DOSAGE = 50;
 const PAST_TENSE = new Set(['was', 'were', 'had', 'used']);
 const OWN = new Set(['her', 'his', 'my']);
 
@@ -106,8 +107,17 @@ function unspoken(
   const { negated, historical, hypothetical } = reading.assertionOf(mention);
   const listed = listOf(sentence)?.action;
   if (negated) return 'avoided';
+  // A dosage far down the sentence is about something else.
+  const near = {
+    ...stretch,
+    tail: {
+      start: mention.end,
+      end: Math.min(stretch.tail.end, mention.end + FURTHEST_DOSAGE),
+    },
+  };
+  const { dose, frequency } = dosageOf(sentence, near, 'taking');
+  if (listed === 'allergy' && frequency) return 'taking';
   if (listed && listed !== 'started') return listed;
-  const { dose, frequency } = dosageOf(sentence, stretch, 'taking');
   const mood = moodOf(sentence, mention);
   const isDiscussed =
     sentence.verbs.findLast(({ next }) => next <= mention.first)?.role ===

@@ -1,14 +1,51 @@
+import { drugIdsOf, usesOf } from '../../drugs/index.ts';
 import { wordsBetween } from '../reading.ts';
 import type { MedicineAction } from '../types.ts';
 import { moodOf } from './action.ts';
-import { substanceOf, type MedicineSentence, type Verb } from './clause.ts';
+import {
+  substanceOf,
+  type MedicineSentence,
+  type Mention,
+  type Verb,
+} from './clause.ts';
 
 const OLD_FOLLOWS =
   /(?:^| )(?:instead of|in place of|to replace|replaces|replacing|in lieu of)(?: the| her| his)?$/;
 const LEADS_TO_NEW = new Set(['to', 'with', 'for', 'by', 'onto']);
+const PARTS_CLAUSES = new Set([',', ';', '-', 'so', 'but']);
 const ARROW = /^(?:- )*(?:>|→)$/;
 
 export type Switch = { action: MedicineAction; replaces?: true };
+
+/** "Changed to B" ends the medicine that is its subject, or else the earlier one that does B's job. */
+function replacedBy(
+  sentence: MedicineSentence,
+  index: number,
+  verb: Verb,
+  before: (Verb | undefined)[],
+): number | undefined {
+  const { mentions } = sentence;
+  const previous = mentions[index - 1];
+  if (
+    previous &&
+    !substanceOf(sentence, previous.next, verb.first).some((word) =>
+      PARTS_CLAUSES.has(word),
+    )
+  )
+    return index - 1;
+  const jobsOf = (mention: Mention) => [
+    ...mention.classes,
+    ...drugIdsOf(mention).flatMap(usesOf),
+  ];
+  const jobs = jobsOf(mentions[index]!);
+  const found = mentions.findLastIndex(
+    (other, i) =>
+      i < index &&
+      before[i]?.role !== 'start' &&
+      jobsOf(other).some((job) => jobs.includes(job)),
+  );
+  return found < 0 ? undefined : found;
+}
 
 /** For each medicine, its part in a change from one to another: "switch A to B", "B instead of A", "A → B". */
 export function readSwitches(
@@ -74,11 +111,7 @@ export function readSwitches(
           ) ?? '',
         )
       ) {
-        settle(
-          previous && before[i - 1]?.role !== 'start' ? i - 1 : undefined,
-          i,
-          verb,
-        );
+        settle(replacedBy(sentence, i, verb, before), i, verb);
       } else if (
         tokens[verb.next - 1]?.word === 'from' &&
         previous &&
