@@ -1,16 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { firebaseFiles } from './firebase-files';
 
 const APP_ID = process.env.APP_ID ?? 'org.clinicalrecord.assistant';
 
-const ifPresent = (file: string) =>
-  existsSync(join(__dirname, file)) ? `./${file}` : undefined;
-
-const androidFirebase = ifPresent('google-services.json');
-const iosFirebase = ifPresent('GoogleService-Info.plist');
-// Firebase's plugins fail the prebuild when either file is missing.
-const crashReports = Boolean(androidFirebase && iosFirebase);
+const crashReports = firebaseFiles !== undefined;
 const firebasePlugins: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
@@ -27,7 +20,7 @@ export default {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
-    googleServicesFile: iosFirebase,
+    googleServicesFile: firebaseFiles?.ios,
     supportsTablet: true,
     infoPlist: {
       NSCameraUsageDescription:
@@ -38,7 +31,7 @@ export default {
   },
   android: {
     package: APP_ID,
-    googleServicesFile: androidFirebase,
+    googleServicesFile: firebaseFiles?.android,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

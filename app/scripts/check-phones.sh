@@ -12,5 +12,5 @@ trap 'rm -rf "$scratch"' EXIT
 [ "$(uname -sm)" = 'Linux aarch64' ] && bytecode=--no-bytecode
 expo export --platform ios --platform android --output-dir "$scratch/bundles" ${bytecode:-}
 
-cp -R app.config.ts package.json assets "$scratch"
+cp -R app.config.ts firebase-files.js package.json assets "$scratch"
 expo prebuild --no-install "$scratch"

@@ -4,9 +4,9 @@ import { Icon, type Glyph } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-type Props = { label: string; tone?: Tone; icon?: Glyph };
+type Props = { label: string; tone?: Tone; icon?: Glyph; lines?: number };
 
-export function Badge({ label, tone = 'muted', icon }: Props) {
+export function Badge({ label, tone = 'muted', icon, lines }: Props) {
   const { colors } = useTheme();
   return (
     <Row
@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'muted', icon }: Props) {
       }}
     >
       {icon && <Icon icon={icon} size={13} tone={tone} />}
-      <Text variant="caption" tone={tone}>
+      <Text variant="caption" tone={tone} numberOfLines={lines}>
         {label}
       </Text>
     </Row>

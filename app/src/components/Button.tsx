@@ -34,7 +34,11 @@ export function Button({
   const greyed = Boolean(disabled || unavailable);
   const filled = variant === 'filled' && !greyed;
   const glowing = filled && tone === 'accent';
-  const ink = greyed ? 'muted' : filled ? 'onFill' : tone;
+  const [fill, onFill] =
+    tone === 'warning'
+      ? (['warningFill', 'onWarningFill'] as const)
+      : ([tone, 'onFill'] as const);
+  const ink = greyed ? 'muted' : filled ? onFill : tone;
 
   return (
     <Touchable
@@ -43,7 +47,7 @@ export function Button({
       disabled={disabled || busy}
       style={[
         pick(styles, 'button', variant, { compact, glowing }),
-        filled && { backgroundColor: colors[tone] },
+        filled && { backgroundColor: colors[fill] },
         style,
       ]}
       {...rest}
@@ -83,18 +87,20 @@ export function IconButton({
   icon,
   label,
   tone,
+  size = 22,
   count = 0,
   ...rest
 }: TouchableProps & {
   icon: Glyph;
   label: string;
   tone?: Tone;
+  size?: number;
   count?: number;
 }) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} style={styles.icon} {...rest}>
-      <Icon icon={icon} size={22} tone={tone} />
+      <Icon icon={icon} size={size} tone={tone} />
       {count > 0 && (
         <View style={styles.count}>
           <Text variant="section" tone="onFill" allowFontScaling={false}>

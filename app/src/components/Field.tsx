@@ -107,6 +107,7 @@ export function Field({
           aria-required={required}
           style={[
             pick(styles, 'framed', { multiline: input.multiline }),
+            input.multiline && GROW_WITH_TEXT,
             style,
           ]}
           onFocus={() => setFocused(true)}
@@ -153,6 +154,7 @@ const useStyles = makeStyles(({ colors }) => ({
   framed: { flex: 1, minHeight: 50, paddingHorizontal: 14 },
   multiline: {
     minHeight: 96,
+    maxHeight: 320,
     paddingVertical: space.md,
     lineHeight: type.body.lineHeight,
     textAlignVertical: 'top',

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useTheme } from '@/constants/styles';
-import type { Tone } from '@/constants/theme';
+import type { Ink, Tone } from '@/constants/theme';
 
 export type Glyph = LucideIcon;
 
-type Props = { icon: Glyph; size?: number; tone?: Tone | 'text' | 'onFill' };
+type Props = { icon: Glyph; size?: number; tone?: Ink };
 
 export function Icon({ icon: Drawing, size = 20, tone = 'muted' }: Props) {
   const { colors } = useTheme();

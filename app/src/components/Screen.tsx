@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { makeStyles, pick } from '@/constants/styles';
@@ -32,8 +33,12 @@ export function Screen({ header, grouped = false, edges, children }: Props) {
 /** Scrolling content, with an optional footer that stays above the keyboard. */
 export function Body({
   footer,
+  ref,
   children,
-}: PropsWithChildren<{ footer?: ReactNode }>) {
+}: PropsWithChildren<{
+  footer?: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}>) {
   const styles = useStyles();
   return (
     <KeyboardAvoidingView
@@ -43,6 +48,7 @@ export function Body({
       style={styles.fill}
     >
       <KeyboardAwareScrollView
+        ref={ref}
         tabIndex={0}
         bottomOffset={footer ? 140 : space.xl}
         keyboardShouldPersistTaps="handled"

@@ -10,7 +10,7 @@ export function StatusBanners() {
   const { t } = useTranslation();
   const online = useOnline();
   const readOnlyUntil = useSessionState(
-    (state) => state.session?.profile.readOnlyUntil,
+    (state) => state.readOnlyAccepted && state.session?.profile.readOnlyUntil,
   );
   return (
     <>

@@ -1,10 +1,10 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from '@/constants/styles';
-import { type, type Tone } from '@/constants/theme';
+import { type, type Ink } from '@/constants/theme';
 
 type Props = TextProps & {
   variant?: keyof typeof type;
-  tone?: Tone | 'text' | 'onFill';
+  tone?: Ink;
   centered?: boolean;
 };
 

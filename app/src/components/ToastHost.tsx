@@ -8,6 +8,8 @@ import { IconTile } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
+const BELOW_ALLERGIES = 100;
+
 function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   const styles = useStyles();
   const done = type === 'success';
@@ -34,7 +36,7 @@ export function ToastHost() {
   return (
     <Toast
       config={{ success: render, error: render }}
-      topOffset={top + 64}
+      topOffset={top + BELOW_ALLERGIES}
       swipeable={false}
     />
   );
@@ -42,6 +44,7 @@ export function ToastHost() {
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   toast: {
+    pointerEvents: 'none',
     maxWidth: '90%',
     padding: space.md,
     paddingRight: space.lg,

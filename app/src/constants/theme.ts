@@ -17,6 +17,8 @@ const light = {
   dangerTint: '#FEECEC',
   warning: '#92400E',
   warningTint: '#FEF3C7',
+  warningFill: '#F5B02E',
+  onWarningFill: '#1A202C',
   success: '#166534',
   successTint: '#DCFCE7',
   info: '#0B55D0',
@@ -43,6 +45,8 @@ const dark: typeof light = {
   dangerTint: '#331818',
   warning: '#F5BD55',
   warningTint: '#30250F',
+  warningFill: '#F5BD55',
+  onWarningFill: '#0D0D0D',
   success: '#5BD6A4',
   successTint: '#112B21',
   info: '#8AB8FF',
@@ -76,6 +80,9 @@ export type Theme = typeof themes.light;
 /** A meaning with a text colour of that name and a `…Tint` to put behind it. */
 export type Tone =
   'accent' | 'muted' | 'success' | 'warning' | 'danger' | 'info';
+
+/** Any colour that text or an icon can have. */
+export type Ink = Tone | 'text' | 'onFill' | 'onWarningFill';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { badge: 6, row: 10, card: 12, button: 16, sheet: 24 };

@@ -23,7 +23,7 @@ export const http = create({
 /** A browser's file, or a phone's pointer to one. */
 export type UploadFile = Blob | { uri: string; name: string; type: string };
 
-export type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout'> & {
+type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout'> & {
   file?: UploadFile;
   /** From 0 to 1, as the file goes up. */
   onProgress?: (fraction: number) => void;
@@ -91,7 +91,11 @@ export async function call<Name extends EndpointName>(
   } catch (error) {
     if (config.signal?.aborted) throw error;
     const failure = toFailure(error);
-    if (failure.code === 'offline')
+    // A read that times out falls back on the device's copy, which the banner must then say.
+    if (
+      failure.code === 'offline' ||
+      (failure.code === 'timeout' && method === 'GET')
+    )
       useConnection.setState({ serverAnswers: false });
     if (failure.code === 'signed_out' && token === currentSession()?.token)
       await endSession('expired');

@@ -5,9 +5,12 @@ import {
 } from '@clinical-record/contract';
 import { useMutation } from '@tanstack/react-query';
 import { usePatientId, useStack } from '@/navigation/routes';
+import { currentSession } from '@/store/session';
+import { reportError } from '@/utils/crash-reports';
 import { localNow } from '@/utils/dates';
 import { call } from './api';
 import { itemsOf, refreshAll, useRead } from './hooks';
+import { keepReply } from './offline-copies';
 import { queryClient } from './query-client';
 
 const POLL_MS = limits.draftPollSeconds * 1000;
@@ -34,6 +37,9 @@ export async function showDraft(draft: Draft) {
   const queryKey = draftKey(draft.id);
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, draft);
+  const vault = currentSession()?.vault;
+  if (vault)
+    keepReply(vault, draft.patientId, queryKey, draft).catch(reportError);
 }
 
 export const usePendingDrafts = (id: string) =>

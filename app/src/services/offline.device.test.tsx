@@ -24,7 +24,7 @@ test('after a restart in airplane mode the list and an opened record still show'
   await readRecordOnline();
   await setAirplaneMode(true);
   await launch();
-  await sees(/You are offline. Showing what is saved/);
+  await sees(/You are offline. Showing saved records/);
   await tap('New patient');
   await sees(/This needs a connection/);
   doesNotSee('Save patient');

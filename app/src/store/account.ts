@@ -14,7 +14,7 @@ export type Dictation = {
 };
 
 /** Text that the server does not have yet, and the text that it replaces. */
-export type DraftEdit = { base: DraftContent; mine: DraftContent };
+type DraftEdit = { base: DraftContent; mine: DraftContent };
 
 async function openShelf<Value>(vault: Vault, name: string) {
   type Items = Record<string, Value>;

@@ -2,6 +2,6 @@ import { withoutText } from './without-text';
 
 // Crashlytics has no web SDK, so errors stay in the browser's console.
 export const reportError = (error: unknown) =>
-  console.error(withoutText(error));
+  window.reportError(withoutText(error));
 
 export const identifyForCrashReports = async () => {};

@@ -2,6 +2,9 @@
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
+/** Keeps a date or an identifier on one line. */
+export const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
 export const capitalised = (text: string) =>
   text.charAt(0).toUpperCase() + text.slice(1);
 

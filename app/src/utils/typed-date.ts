@@ -1,15 +1,17 @@
 import { CalendarDate, PastDate } from '@clinical-record/contract';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { t } from '@/localization';
 import { today } from './dates';
 
-export type DateOrder = 'dmy' | 'mdy' | 'ymd';
+type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
 export function localDateOrder(): DateOrder {
-  const sample = new Date(2033, 10, 22).toLocaleDateString(
-    getLocales()[0].languageTag,
-  );
+  // A browser's own default is safer than its language list, which can hold invalid tags.
+  const locale =
+    Platform.OS === 'web' ? undefined : getLocales()[0].languageTag;
+  const sample = new Date(2033, 10, 22).toLocaleDateString(locale);
   if (sample.startsWith('11')) return 'mdy';
   return sample.startsWith('2033') ? 'ymd' : 'dmy';
 }

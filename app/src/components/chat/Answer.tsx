@@ -16,7 +16,7 @@ import { toast } from '@/utils/toast';
 import { Button, IconButton } from '../Button';
 import { Card } from '../Card';
 import { EscalateSheet } from '../draft/EscalateSheet';
-import { Findings } from '../evidence/Findings';
+import { Findings, FlagBadges } from '../evidence/Findings';
 import { CitedText } from '../evidence/CitedText';
 import { fromRecord } from '../evidence/marks';
 import { Refusal } from '../evidence/Refusal';
@@ -90,6 +90,11 @@ export function Answer({ message }: { message: ChatMessage }) {
             paddingBottom: space.xs,
           }}
         >
+          {message.flags.length > 0 && (
+            <Row wrap gap="xs">
+              <FlagBadges flags={message.flags} />
+            </Row>
+          )}
           <CitedText text={message.text} cited={message} />
           <Sources
             numbered
@@ -127,7 +132,11 @@ export function Answer({ message }: { message: ChatMessage }) {
           </Row>
         </Card>
       )}
-      <Findings findings={message.findings} />
+      <Findings
+        findings={message.findings.filter(
+          ({ reason }) => !message.text.includes(reason),
+        )}
+      />
       {message.escalate && !message.refused && escalate}
       {message.labels.map((label) => (
         <DrugLabelCard key={label.setId} label={label} />

@@ -23,8 +23,17 @@ export const StateBadge = ({ state }: { state: DraftState }) => (
   <Badge tone={TONES[state]} label={t(`drafts.state.${state}`)} />
 );
 
-export const describeDraft = ({ tool, createdBy, createdAt }: DraftSummary) =>
-  dotted(t(`drafts.tool.${tool}`), createdBy.displayName, formatAgo(createdAt));
+export const describeDraft = ({
+  tool,
+  title,
+  createdBy,
+  createdAt,
+}: DraftSummary) =>
+  dotted(
+    title !== t(`drafts.tool.${tool}`) && t(`drafts.tool.${tool}`),
+    createdBy.displayName,
+    formatAgo(createdAt),
+  );
 
 export function DraftCard({ draft }: { draft: DraftSummary }) {
   const stack = useStack();

@@ -7,6 +7,8 @@ import { Text } from '../Text';
 import { splitBlocks } from './blocks';
 import { splitAtMarks, type Mark, type Reference } from './marks';
 
+const HIGHLIGHT_OPACITY = '29';
+
 type Props = {
   text: string;
   marks: Mark[];
@@ -41,7 +43,7 @@ export function MarkedText({ text, marks, references = [], opener }: Props) {
                       tone && [
                         styles.marked,
                         {
-                          backgroundColor: colors[`${tone}Tint`],
+                          backgroundColor: colors[tone] + HIGHLIGHT_OPACITY,
                           textDecorationColor: colors[tone],
                         },
                       ]

@@ -7,14 +7,14 @@ import { makeStyles, pick } from '@/constants/styles';
 import { radius } from '@/constants/theme';
 import { usePatientId, useStack } from '@/navigation/routes';
 import { formatDate } from '@/utils/dates';
-import { dotted, preview } from '@/utils/text';
+import { dotted, preview, unbroken } from '@/utils/text';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Stack } from '../Stack';
 import { SectionLabel, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-export type Opener = (citation: Citation) => (() => void) | undefined;
+type Opener = (citation: Citation) => (() => void) | undefined;
 
 /** For a citation of an entry, the action that opens it at the cited words. */
 export function useOpenSource(beforeOpening?: () => void): Opener {
@@ -108,7 +108,7 @@ function Source({ citation, number, onTint, onPress }: SourceProps) {
             {title}
           </Text>
           <Text variant="supporting" tone="muted">
-            {origin && ` · ${origin}`}
+            {origin && ` · ${unbroken(origin)}`}
           </Text>
         </Text>
         <Text variant="supporting" tone="muted" numberOfLines={onPress && 2}>

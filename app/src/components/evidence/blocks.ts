@@ -1,7 +1,7 @@
 const BULLET = /^[-*•] /;
 const LEAD_IN = /^[^.]{1,60}:$/;
 
-export type Block = {
+type Block = {
   kind: 'paragraph' | 'bullet' | 'leadIn';
   start: number;
   end: number;

@@ -6,6 +6,9 @@ import type {
 } from '@clinical-record/contract';
 import type { Tone } from '@/constants/theme';
 
+/** What a report leaves for the clinician to fill in. */
+const BLANK = /\[to complete: [^\]\n]{1,200}\]/g;
+
 export type Mark = Span & { tone: Tone };
 
 /** Source numbers, shown where a statement ends. */
@@ -77,6 +80,9 @@ export function annotate(
         )
         .map(({ start, end }) => ({ start, end, tone: toneOfLevel[level] })),
     );
+  for (const { index, 0: blank } of text.matchAll(BLANK)) {
+    marks.push({ start: index, end: index + blank.length, tone: 'info' });
+  }
   const references: Reference[] = [];
   const doubted: Statement[] = [];
 

@@ -23,6 +23,7 @@ export function PatientCard({
       title={fullName}
       detail={describePatient(patient)}
       leading={<Avatar name={fullName} />}
+      trailing={false}
       onPress={onPress}
     >
       {allergies.length + pendingDrafts + openEscalations > 0 && (

@@ -13,7 +13,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { describePatient } from './describe-patient';
 
-const ALLERGIES_SHOWN = 4;
+const SEPARATE_PILLS = 2;
 const STRIP = { paddingHorizontal: space.lg, paddingBottom: space.sm };
 
 /** Names the patient, with their allergies. A `title` goes above the name. */
@@ -30,11 +30,21 @@ export function PatientHeader({
   if (!patient) return <Header title={title ?? t('patients.patient')} />;
 
   const { fullName, allergies } = patient;
-  const unshown = allergies.length - ALLERGIES_SHOWN;
+  const list = allergies.map(({ substance }) => substance).join(', ');
+  const pills =
+    allergies.length > SEPARATE_PILLS
+      ? [t('patients.allergyList', { count: allergies.length, list })]
+      : allergies.map(({ substance }) =>
+          t('patients.allergyTo', { substance }),
+        );
   return (
     <Header
       title={title ?? fullName}
-      subtitle={dotted(title && fullName, describePatient(patient))}
+      subtitle={
+        title
+          ? dotted(fullName, describePatient(patient, { brief: true }))
+          : describePatient(patient)
+      }
       actions={actions}
     >
       {allergies.length === 0 ? (
@@ -43,28 +53,21 @@ export function PatientHeader({
         </Text>
       ) : (
         <Touchable
-          aria-label={t('patients.allergiesAre', {
-            list: allergies.map((one) => one.substance).join(', '),
-          })}
+          aria-label={t('patients.allergiesAre', { list })}
           hitSlop={6}
           style={[STRIP, { minHeight: 32 }]}
           onPress={() => setOpen(true)}
         >
           <Row wrap gap="xs">
-            {allergies.slice(0, ALLERGIES_SHOWN).map(({ id, substance }) => (
+            {pills.map((label) => (
               <Badge
-                key={id}
+                key={label}
                 tone="danger"
                 icon={TriangleAlert}
-                label={t('patients.allergyTo', { substance })}
+                label={label}
+                lines={3}
               />
             ))}
-            {unshown > 0 && (
-              <Badge
-                tone="danger"
-                label={t('patients.moreAllergies', { count: unshown })}
-              />
-            )}
           </Row>
         </Touchable>
       )}

@@ -2,7 +2,7 @@ import { ageOn, type Patient } from '@clinical-record/contract';
 import dayjs from 'dayjs';
 import { t } from '@/localization';
 import { formatDate, today } from '@/utils/dates';
-import { dotted } from '@/utils/text';
+import { dotted, unbroken } from '@/utils/text';
 
 function ageOf(dob: string) {
   const years = ageOn(dob, today());
@@ -15,9 +15,12 @@ function ageOf(dob: string) {
 }
 
 /** What tells a patient from another of the same name. */
-export const describePatient = ({ dob, sex, identifier }: Patient) =>
+export const describePatient = (
+  { dob, sex, identifier }: Patient,
+  { brief = false } = {},
+) =>
   dotted(
     `${formatDate(dob)} (${ageOf(dob)})`,
-    sex !== 'unknown' && t(`patients.sex.${sex}`),
-    identifier,
+    !brief && sex !== 'unknown' && t(`patients.sex.${sex}`),
+    identifier && unbroken(identifier),
   );

@@ -15,8 +15,8 @@ export const common = {
   escalations: 'Escalations',
   escalationsOpen: 'Escalations, {{count}} open',
   banner: {
-    offline: 'You are offline. Showing what is saved on this device.',
-    readOnly: 'Read-only until {{date}}: the subscription is inactive.',
+    offline: 'You are offline. Showing saved records.',
+    readOnly: 'Read-only until {{date}}: subscription inactive.',
   },
   unsaved: {
     title: 'Discard your changes?',

@@ -36,7 +36,6 @@ export const drafts = {
   notInRecord: 'Not in the record until approved',
   section: {
     text: 'Text',
-    edit: 'Edit',
     editNamed: 'Edit {{heading}}',
     finishNamed: 'Done editing {{heading}}',
     empty: 'Nothing here',
@@ -65,7 +64,7 @@ export const drafts = {
   },
   approve: {
     label: 'Approve',
-    seen: 'Approving records that you saw: {{flags}}',
+    seen: 'Approval will record that you saw: {{flags}}',
     done: 'Approved and added to the record',
     by: 'Approved by {{name}}',
     open: 'Open the entry',

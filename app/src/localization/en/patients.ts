@@ -1,7 +1,7 @@
 export const patients = {
   title: 'Patients',
   patient: 'Patient',
-  sandbox: 'Sandbox: for trying things out. Do not enter real patients.',
+  sandbox: 'Sandbox. Do not enter real patients.',
   search: 'Search by name or identifier',
   add: 'New patient',
   empty: 'No patients yet. Add your first patient.',
@@ -13,7 +13,7 @@ export const patients = {
   allergyTo: '{{substance}} allergy',
   allergyCount_one: '1 allergy',
   allergyCount_other: '{{count}} allergies',
-  moreAllergies: '+{{count}} more',
+  allergyList: '{{count}} allergies: {{list}}',
   draftCount_one: '1 draft',
   draftCount_other: '{{count}} drafts',
   escalationCount_one: '1 escalation',

@@ -67,6 +67,7 @@ export const record = {
       },
     },
     writtenAllergy: 'Possible allergy: {{substance}}',
+    editAllergies: 'Edit the allergy list',
     writtenAllergyHint:
       'An entry mentions it, but it is not on the allergy list.',
   },

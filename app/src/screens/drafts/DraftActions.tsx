@@ -7,7 +7,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Siren from 'lucide-react-native/icons/siren';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -30,7 +30,11 @@ import type { DraftEditor } from './use-draft-editor';
 
 type Props = { draft: Draft; editor: DraftEditor };
 
-export function DraftActions({ draft, editor }: Props) {
+export function DraftActions({
+  draft,
+  editor,
+  showNotices,
+}: Props & { showNotices: () => void }) {
   const { t } = useTranslation();
   const stack = useStack();
   const { draftEdits } = useSession();
@@ -58,12 +62,19 @@ export function DraftActions({ draft, editor }: Props) {
         screen: draft.tool === 'report' ? 'Reports' : 'Record',
       });
     },
+    onError: showNotices,
     onSettled: refreshAll,
   });
+  const { reset } = approval;
+  useEffect(() => {
+    if (!editor.changedByOther) reset();
+  }, [editor.changedByOther, reset]);
+
   const rejection = useWrite('rejectDraft', async () => {
     await draftEdits.remove(id);
     toast.done(t('drafts.reject.done'));
     close();
+    showNotices();
   });
 
   return (
@@ -72,6 +83,7 @@ export function DraftActions({ draft, editor }: Props) {
       {approvable && <Status draft={draft} editor={editor} />}
       {approvable && !typing && (
         <Button
+          variant={advised ? 'outlined' : 'filled'}
           icon={Check}
           label={t('drafts.approve.label')}
           busy={approval.isPending}

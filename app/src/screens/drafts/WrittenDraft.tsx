@@ -1,8 +1,13 @@
-import { draftAllows, type Draft } from '@clinical-record/contract';
+import {
+  draftAllows,
+  type Citation,
+  type Draft,
+} from '@clinical-record/contract';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { Fragment, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Card, Disclosure, Divider, ListCard } from '@/components/Card';
 import { ChecklistTally } from '@/components/draft/ChecklistTally';
 import { describeDraft, StateBadge } from '@/components/draft/DraftCard';
@@ -25,21 +30,33 @@ import { DraftActions } from './DraftActions';
 import { ColleagueChange, Decision, OpenEscalation } from './DraftNotices';
 import { useDraftEditor } from './use-draft-editor';
 
+const firstOfItsEntry = (
+  { sourceId }: Citation,
+  index: number,
+  all: Citation[],
+) => all.findIndex((one) => one.sourceId === sourceId) === index;
+
 /** A draft that has its text or its refusal, whether or not it has been decided. */
 export function WrittenDraft({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const opener = useOpenSource();
   const editor = useDraftEditor(draft);
   const [showingEvidence, setShowingEvidence] = useState(false);
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const { state, transcript } = draft;
   const undecided = draftAllows(state, 'edit');
   const editable = !useReadOnly() && undecided;
 
   return (
     <Body
+      ref={scroll}
       footer={
         draftAllows(state, 'escalate') && (
-          <DraftActions draft={draft} editor={editor} />
+          <DraftActions
+            draft={draft}
+            editor={editor}
+            showNotices={() => scroll.current?.scrollTo({ y: 0 })}
+          />
         )
       }
     >
@@ -68,7 +85,7 @@ export function WrittenDraft({ draft }: { draft: Draft }) {
         <Notice tone="info" title={t('drafts.newInRecord')}>
           <Sources
             onTint
-            citations={draft.newInRecord}
+            citations={draft.newInRecord.filter(firstOfItsEntry)}
             opener={opener}
             first={Infinity}
           />

@@ -29,12 +29,14 @@ const same = (a: DraftContent, b: DraftContent) =>
  * A draft's text as this clinician has it. Each keystroke goes to the device,
  * and after a pause to the server, which checks the text again.
  */
-export function useDraftEditor(draft: Draft) {
-  const { id } = draft;
+export function useDraftEditor(fetched: Draft) {
+  const { id } = fetched;
   const { draftEdits } = useSession();
   const online = useOnline();
   const edit = useStore(draftEdits, (edits) => edits[id]);
-  const [lastSeen, setLastSeen] = useState(draft.content);
+  const [lastSeen, setLastSeen] = useState(fetched);
+  // The screen hears of a save a moment late, and must not show the older text meanwhile.
+  const draft = lastSeen.version > fetched.version ? lastSeen : fetched;
   const undecided = draftAllows(draft.state, 'edit');
 
   const saving = useMutation({
@@ -51,7 +53,7 @@ export function useDraftEditor(draft: Draft) {
         params: { id },
         body: { content: sent.mine, version: latest.version },
       });
-      setLastSeen(saved.content);
+      setLastSeen(saved);
       await showDraft(saved);
       const { mine } = draftEdits.getState()[id] ?? sent;
       await (mine === sent.mine
@@ -63,7 +65,7 @@ export function useDraftEditor(draft: Draft) {
       failedWith(error, 'draft_changed', 'already_decided') && refreshAll(),
   });
 
-  const base = edit?.base ?? lastSeen;
+  const base = edit?.base ?? lastSeen.content;
   const content = (undecided && edit?.mine) || draft.content;
   const changedByOther =
     undecided &&
@@ -93,7 +95,7 @@ export function useDraftEditor(draft: Draft) {
       void draftEdits.put(id, { base, mine: { sections } });
     },
     takeTheirs() {
-      setLastSeen(draft.content);
+      setLastSeen(draft);
       void draftEdits.remove(id);
     },
     keepMine() {

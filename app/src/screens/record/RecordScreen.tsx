@@ -27,6 +27,8 @@ export function RecordScreen() {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const entries = useEntries(patientId, filter === 'all' ? undefined : filter);
 
+  const blank = filter === 'all' && entries.data?.length === 0;
+
   const header = (
     <Stack gap="sm">
       <RecordSummary />
@@ -41,23 +43,25 @@ export function RecordScreen() {
           onPress={guard(() => stack.navigate('EntryForm', { patientId }))}
         />
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -space.lg }}
-        contentContainerStyle={{ paddingHorizontal: space.lg }}
-      >
-        <Choices
-          variant="chips"
-          label={t('record.filter')}
-          options={FILTERS.map((value) => ({
-            value,
-            label: t(`record.filters.${value}`),
-          }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      </ScrollView>
+      {!blank && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ marginHorizontal: -space.lg }}
+          contentContainerStyle={{ paddingHorizontal: space.lg }}
+        >
+          <Choices
+            variant="chips"
+            label={t('record.filter')}
+            options={FILTERS.map((value) => ({
+              value,
+              label: t(`record.filters.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </ScrollView>
+      )}
     </Stack>
   );
 

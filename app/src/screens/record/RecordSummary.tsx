@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { Disclosure, ListCard } from '@/components/Card';
 import { Sources, useOpenSource } from '@/components/evidence/Sources';
 import { Icon, IconTile, type Glyph } from '@/components/Icon';
@@ -15,6 +16,7 @@ import { Unloaded, type QueryState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { usePatientId, useStack } from '@/navigation/routes';
+import { useGuard } from '@/services/access';
 import { usePatient } from '@/services/patients';
 import {
   useMedications,
@@ -30,6 +32,7 @@ export function RecordSummary() {
   const stack = useStack();
   const patientId = usePatientId();
   const opener = useOpenSource();
+  const { guard } = useGuard();
   const count = usePatient(patientId).data?.pendingDrafts ?? 0;
   const medicines = useMedications(patientId);
   const problems = useProblems(patientId);
@@ -46,6 +49,12 @@ export function RecordSummary() {
           message={t('record.facts.writtenAllergyHint')}
         >
           <Sources onTint citations={citations.slice(0, 1)} opener={opener} />
+          <Button
+            variant="plain"
+            tone="danger"
+            label={t('record.facts.editAllergies')}
+            onPress={guard(() => stack.navigate('PatientForm', { patientId }))}
+          />
         </Notice>
       ))}
       <ListCard

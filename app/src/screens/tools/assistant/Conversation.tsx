@@ -89,9 +89,12 @@ function Scroller({
 }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const scroll = useRef<ScrollView>(null);
   const viewport = useRef(0);
+  const newest = useRef(0);
   useImperativeHandle(ref, () => scroll.current!);
 
+  // The list and its newest row are measured in either order.
   function showTop(height: number) {
+    newest.current = height;
     const y = height + ROOM_FOR_QUESTION - viewport.current;
     if (viewport.current > 0 && y > 0)
       scroll.current?.scrollTo({ y, animated: false });
@@ -103,7 +106,9 @@ function Scroller({
         {...props}
         ref={scroll}
         onLayout={(event) => {
+          const first = viewport.current === 0;
           viewport.current = event.nativeEvent.layout.height;
+          if (first) showTop(newest.current);
           onLayout?.(event);
         }}
       />

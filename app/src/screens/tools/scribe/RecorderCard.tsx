@@ -31,6 +31,8 @@ export function RecorderCard({ recorder }: { recorder: Recorder }) {
           'aria-label': t('scribe.hold'),
           onPressIn: start,
           onPressOut: recorder.stop,
+          // Stops a phone's browser from opening its own menu in mid-hold.
+          onLongPress: () => {},
         }
       : {
           'aria-label': t(active ? 'scribe.stop' : 'scribe.start'),

@@ -68,6 +68,9 @@ export function ScribeScreen() {
   return (
     <Body>
       {recorder.denied && <MicrophoneDenied />}
+      {!recorder.active && (
+        <DictationQueue patientId={patientId} onRetry={send} />
+      )}
       <RecorderCard recorder={recorder} />
       {recorder.active ? (
         <WhileRecording recorder={recorder} held={mode === 'hold'} />
@@ -87,7 +90,6 @@ export function ScribeScreen() {
           <TypeInstead />
         </>
       )}
-      <DictationQueue patientId={patientId} onRetry={send} />
       {question}
     </Body>
   );

@@ -102,6 +102,22 @@ test('offline dictation is encrypted, outlives a restart and an expired sign-in,
   expect(server.drafts).toHaveLength(1);
 });
 
+test('sign-out warns of unsent dictation, then leaves nothing on the phone', async () => {
+  await setAirplaneMode(true);
+  await dictate();
+  await sees('Queued');
+  await tap('Back');
+  await sees('1 dictation is waiting to be sent.');
+  await tap('Settings');
+  await tap('Sign out');
+  await sees(/1 dictation has not been sent/);
+  await tap('Erase and sign out');
+  await sees('Sign in');
+  await wait(100);
+  expect(await storedOnPhone()).not.toContain('vault');
+  expect(phone.keychain.size).toBe(0);
+});
+
 test('a recording cut off by a crash is recovered', async () => {
   await tap('Start recording');
   await speakFor(20);
