@@ -1,5 +1,5 @@
 export const vitals = {
-  preview: 'Preview. The scale is for adults who are not pregnant.',
+  preview: 'Preview. For adults who are not pregnant.',
   measure: {
     hr: { label: 'Heart rate', short: 'HR', unit: 'bpm' },
     rr: { label: 'Respiratory rate', short: 'RR', unit: '/min' },

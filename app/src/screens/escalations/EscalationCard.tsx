@@ -10,6 +10,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useStack } from '@/navigation/routes';
 import { formatAgo } from '@/utils/dates';
+import { dotted } from '@/utils/text';
 
 const URGENCY_TONES = {
   now: 'danger',
@@ -20,42 +21,37 @@ const URGENCY_TONES = {
 type Props = { escalation: Escalation };
 
 export function Standing({
-  escalation: { state, urgency, overdue, seenAt, createdAt, resolvedAt },
+  escalation: { state, urgency, overdue, seenAt },
 }: Props) {
   const { t } = useTranslation();
   return (
-    <Row spread>
-      <Row grow wrap gap="xs">
-        {state === 'resolved' ? (
-          <Badge tone="success" label={t('escalations.state.resolved')} />
-        ) : (
-          <>
+    <Row wrap gap="xs">
+      {state === 'resolved' ? (
+        <Badge tone="success" label={t('escalations.state.resolved')} />
+      ) : (
+        <>
+          <Badge
+            tone={URGENCY_TONES[urgency]}
+            label={t(`drafts.escalate.urgencies.${urgency}`)}
+          />
+          {overdue && (
             <Badge
-              tone={URGENCY_TONES[urgency]}
-              label={t(`drafts.escalate.urgencies.${urgency}`)}
+              tone="danger"
+              icon={ClockAlert}
+              label={t('escalations.overdue')}
             />
-            {overdue && (
-              <Badge
-                tone="danger"
-                icon={ClockAlert}
-                label={t('escalations.overdue')}
-              />
-            )}
-            {seenAt ? (
-              <Badge icon={Eye} label={t('escalations.seen')} />
-            ) : (
-              <Badge
-                tone="accent"
-                icon={EyeOff}
-                label={t('escalations.unseen')}
-              />
-            )}
-          </>
-        )}
-      </Row>
-      <Text variant="caption" tone="muted">
-        {formatAgo(resolvedAt ?? createdAt)}
-      </Text>
+          )}
+          {seenAt ? (
+            <Badge icon={Eye} label={t('escalations.seen')} />
+          ) : (
+            <Badge
+              tone="accent"
+              icon={EyeOff}
+              label={t('escalations.unseen')}
+            />
+          )}
+        </>
+      )}
     </Row>
   );
 }
@@ -66,6 +62,13 @@ export function EscalationCard({ escalation }: Props) {
   const { id, patientId, patientName, note, resolution, raisedBy, assignedTo } =
     escalation;
   const { flags } = flaggedBy(escalation.findings);
+  const route =
+    raisedBy.id === assignedTo.id
+      ? t('escalations.own', { name: assignedTo.displayName })
+      : t('escalations.route', {
+          from: raisedBy.displayName,
+          to: assignedTo.displayName,
+        });
 
   return (
     <Card
@@ -89,12 +92,10 @@ export function EscalationCard({ escalation }: Props) {
         </Row>
       )}
       <Text variant="supporting" tone="muted">
-        {raisedBy.id === assignedTo.id
-          ? t('escalations.own', { name: assignedTo.displayName })
-          : t('escalations.route', {
-              from: raisedBy.displayName,
-              to: assignedTo.displayName,
-            })}
+        {dotted(
+          route,
+          formatAgo(escalation.resolvedAt ?? escalation.createdAt),
+        )}
       </Text>
     </Card>
   );

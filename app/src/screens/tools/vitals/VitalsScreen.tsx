@@ -45,12 +45,18 @@ export function VitalsScreen() {
     starting.mutate({ tool: 'vitals', input }, { onSuccess: () => reset() }),
   );
 
+  // Typed fields take the focus when they are wrong; the chips cannot.
+  const { consciousness, ...typedErrors } = formState.errors;
+  const unscored =
+    Object.keys(typedErrors).length === 0 ? consciousness : undefined;
+
   const footer = (
     <>
       {score && <Verdict score={score} />}
       <StartDraftButton
         label={t('vitals.save')}
         starting={starting}
+        problem={unscored}
         onPress={save}
       />
     </>
