@@ -4,3 +4,4 @@ export { findDetails } from './medicines/dosage.ts';
 export { reconcileMedicines } from './medicines/reconcile.ts';
 export { reconcileProblems } from './reconcile-problems.ts';
 export type * from './types.ts';
+export { inDigits } from './spoken-numbers.ts';

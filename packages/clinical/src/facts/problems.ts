@@ -95,7 +95,7 @@ function readStatus(
       (word) => word === ',' || word === ';',
     );
   const has = (role: string, test: (cue: (typeof cues)[number]) => boolean) =>
-    cues.some((cue) => cue.roles[0] === role && test(cue));
+    cues.some((cue) => cue.roles.some((each) => each === role) && test(cue));
   const isEvent = concept.kind !== 'condition' || isA(concept.id, 'pregnancy');
 
   if (

@@ -88,7 +88,8 @@ export function checkDenials(statement: Read, sources: Read[]): string[] {
   });
   const flipped = compared.filter(({ differs }) => differs);
   const isMostlyFlipped =
-    flipped.length > (compared.length + statement.subjects.length) / 2;
+    flipped.length > 0 &&
+    flipped.length >= (compared.length + statement.subjects.length) / 2;
   return isMostlyFlipped
     ? disagree(statement, flipped[0]!.word)
     : checkNegators(statement, sources);

@@ -59,20 +59,24 @@ const idsOf = ({ isClass, classes, ingredients }: Drug) =>
 const concerns = (found: Drug, claimed: Drug) =>
   idsOf(found).some((id) => idsOf(claimed).some((other) => isDrugA(id, other)));
 
-/** "Stop the iron" speaks of ferrous sulfate. Two inhalers can share an ingredient, so the very product comes first. */
-function saidOf(claimed: Drug, known: MedicineFact[]): MedicineFact[] {
-  const isSame = (found: Drug) =>
-    String(idsOf(found)) === String(idsOf(claimed));
-  const isNamed = !claimed.isClass && known.some(isSame);
-  return known.filter(
+/** What a source says of a medicine. Its very name comes first; failing that, "stop the iron" speaks of ferrous sulfate. */
+function saidOf(claimed: Drug, { facts }: Read): MedicineFact[] {
+  const medicines = facts.filter((fact) => fact.kind === 'medicine');
+  const named = medicines.filter(
     (found) =>
-      (found.isClass && concerns(claimed, found)) ||
-      (isNamed ? isSame(found) : concerns(found, claimed)),
+      !claimed.isClass && String(idsOf(found)) === String(idsOf(claimed)),
   );
+  return named.length
+    ? named
+    : medicines.filter(
+        (found) =>
+          concerns(found, claimed) ||
+          (found.isClass && concerns(claimed, found)),
+      );
 }
 
 const SPEAKS_OF_THE_PAST =
-  /\b(?:was|were|had|previously|formerly|until|before)\b/i;
+  /\b(?:was|were|had|previously|formerly|until|before|when|(?:since|after) starting)\b/i;
 
 function checkMedicine(
   statement: Read,
@@ -87,7 +91,9 @@ function checkMedicine(
   if (
     claimed.action === 'taking' &&
     !claimed.isClass &&
-    (!isPast || claimed.confirmed || /\bsince\b/.test(statement.text))
+    (!isPast ||
+      claimed.confirmed ||
+      /\bsince (?!starting)/.test(statement.text))
   ) {
     const last = known.findLast(
       ({ action }) =>
@@ -154,13 +160,14 @@ function checkAllergy(
 
 /** What the statement says was done with each medicine, and which allergies there are, matches the sources, oldest first. */
 export function checkMedicines(statement: Read, sources: Read[]): string[] {
-  const known = sources.flatMap(({ facts }) =>
-    facts.filter((fact) => fact.kind === 'medicine'),
-  );
   return statement.facts.flatMap((claimed) => {
     if (claimed.kind === 'allergy')
       return checkAllergy(statement, claimed, sources);
     if (claimed.kind !== 'medicine') return [];
-    return checkMedicine(statement, claimed, saidOf(claimed, known));
+    return checkMedicine(
+      statement,
+      claimed,
+      sources.flatMap((source) => saidOf(claimed, source)),
+    );
   });
 }

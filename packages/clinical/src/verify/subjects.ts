@@ -94,9 +94,17 @@ export const isGeneral = ({ kind }: Subject) =>
 /** Everything that the statement names is in a source, and is meant there in the same way. */
 export function checkSubjects(statement: Read, sources: Read[]): string[] {
   return statement.subjects.flatMap((subject) => {
-    if (isGeneral(subject)) return [];
+    if (isGeneral(subject) && subject.kind !== 'social') return [];
     const name = quoted(statement, subject);
     const mentions = mentionsOf(statement, subject, sources);
+    if (subject.kind === 'social') {
+      const { negated } = statement.assertionOf(subject);
+      return !negated &&
+        mentions.length > 0 &&
+        mentions.every((found) => found.negated)
+        ? `The source denies ${name}.`
+        : [];
+    }
     if (!mentions.length) return `The sources do not mention ${name}.`;
     if (!ASSERTED_KINDS.has(subject.kind)) return [];
     const claimed = statement.assertionOf(subject);

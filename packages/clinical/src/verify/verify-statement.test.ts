@@ -113,6 +113,22 @@ describe('verifyStatement', () => {
     );
   });
 
+  it.each([
+    [
+      'Furosemide was stopped because of headache.',
+      'Stop furosemide, sodium too low. Sleeping well. Also has a headache.',
+    ],
+    ['His mother had glaucoma.', 'Father had glaucoma; mother has asthma.'],
+    [
+      'Aspirin was discontinued.',
+      'Dual antiplatelet therapy completed. Aspirin continues.',
+    ],
+    ['She underwent a hip replacement.', 'Declined hip replacement.'],
+    ['The ECG was normal.', 'Chest normal. ECG requested.'],
+  ])('flags a link that the source does not make: %j', (statement, text) => {
+    expect(verifyStatement(statement, [{ text }])).toHaveLength(1);
+  });
+
   it('reads an excerpt under its heading', () => {
     const sources = [{ text: '- Glaucoma', heading: 'Family history' }];
     expect(verifyStatement('Glaucoma', sources)).toHaveLength(1);

@@ -3,6 +3,8 @@ import { checkAttributes } from './attributes.ts';
 import { checkDates } from './dates.ts';
 import { checkDenials } from './denials.ts';
 import { checkSides } from './sides.ts';
+import { checkJudgements } from './judgements.ts';
+import { checkLinks } from './links.ts';
 import { checkMedicines } from './medicines.ts';
 import { separatePlanted } from './planted.ts';
 import { read } from './read.ts';
@@ -24,6 +26,8 @@ const CHECKS = [
   checkAttributes,
   checkSides,
   checkDates,
+  checkLinks,
+  checkJudgements,
   checkWording,
   checkDenials,
 ];

@@ -1,23 +1,14 @@
 import { contains, overlaps, type Word } from '../text/index.ts';
 import { conceptOf, isOrdinaryWord } from '../vocabulary/index.ts';
 import { isEmptyWord, stemsOf, synonymsOf } from './stems.ts';
-import { OPPOSITES } from './data/wording.ts';
+import { sameJudgements, trendAt } from './judgements.ts';
 import { quoted, type Read } from './read.ts';
 import { entails, isGeneral } from './subjects.ts';
-
-const CONTRARIES = OPPOSITES.trim()
-  .split('\n')
-  .flatMap((line) => {
-    const [one, other] = line.split('|').map(stemsOf) as [string[], string[]];
-    return [
-      { same: one, contrary: other },
-      { same: other, contrary: one },
-    ];
-  });
 
 const AFTER_TITLE = /\b(?:Mr|Mrs|Ms|Miss|Mx)\.? (?:\p{Lu}\p{Ll}+ )?$/u;
 const TITLE_WINDOW = 24;
 const SHORTEST_ABBREVIATION = 4;
+const MOST_NAMED = 3;
 const MOST_NEW_SHARE = 0.2;
 
 /** The words that no other check has covered. */
@@ -54,60 +45,6 @@ function stemsKnown(sources: Read[]): Set<string> {
   ]);
 }
 
-const FROM_TO =
-  /^[^.;\d]{0,30}from (\d+(?:\.\d+)?)[^;]{0,40}? to (\d+(?:\.\d+)?)/;
-const [RISES, FALLS] = ['rose', 'fell'].map(
-  (verb) => CONTRARIES.find(({ same }) => same.includes(verb))!.same,
-);
-
-/** In "fell from 54 to 47" the figures themselves show whether the verb is right. */
-function trendAt(
-  { text }: Read,
-  { stem, end }: Word,
-): 'right' | 'wrong' | undefined {
-  const figures =
-    RISES!.includes(stem) || FALLS!.includes(stem)
-      ? FROM_TO.exec(text.slice(end))
-      : null;
-  if (!figures) return undefined;
-  return RISES!.includes(stem) === Number(figures[2]) > Number(figures[1])
-    ? 'right'
-    : 'wrong';
-}
-
-function checkJudgements(
-  statement: Read,
-  plain: Word[],
-  sources: Read[],
-): string[] {
-  const said = new Set(
-    sources.flatMap((source) => source.words.map(({ stem }) => stem)),
-  );
-  return plain.flatMap((word) => {
-    const trend = trendAt(statement, word);
-    if (trend)
-      return trend === 'wrong'
-        ? `The figures do not bear out ${quoted(statement, word)}.`
-        : [];
-    if (
-      said.has(word.stem) ||
-      isEmptyWord(word) ||
-      statement.assertionOf(word).negated
-    )
-      return [];
-    const groups = CONTRARIES.filter(({ same }) => same.includes(word.stem));
-    const isBorneOut = groups.some(({ same }) =>
-      same.some((stem) => said.has(stem)),
-    );
-    const isContradicted = groups.some(({ contrary }) =>
-      contrary.some((stem) => said.has(stem) && !isEmptyWord({ stem })),
-    );
-    return isContradicted && !isBorneOut
-      ? `The source says the opposite of ${quoted(statement, word)}.`
-      : [];
-  });
-}
-
 /** The rest of the statement says nothing that the sources do not. */
 export function checkWording(statement: Read, sources: Read[]): string[] {
   const plain = plainWords(statement, sources);
@@ -121,9 +58,8 @@ export function checkWording(statement: Read, sources: Read[]): string[] {
   const isKnown = ({ stem, word }: Word) =>
     known.has(stem) ||
     spelt.some((other) => word.startsWith(other) || `${word}ly` === other) ||
-    [synonymsOf(stem), ...CONTRARIES.map(({ same }) => same)].some(
-      (group) =>
-        group.includes(stem) && group.some((other) => known.has(other)),
+    [...synonymsOf(stem), ...sameJudgements(stem)].some((other) =>
+      known.has(other),
     );
 
   // The patient's name is on the chart, not in the excerpt.
@@ -148,15 +84,11 @@ export function checkWording(statement: Read, sources: Read[]): string[] {
     unknown.length > 1 ||
     unknown.length > MOST_NEW_SHARE * total ||
     namesSomething;
+  if (!isInvented) return [];
   return [
-    ...(isInvented
-      ? [
-          `The sources do not say ${unknown
-            .slice(0, 3)
-            .map((word) => quoted(statement, word))
-            .join(', ')}.`,
-        ]
-      : []),
-    ...checkJudgements(statement, plain, sources),
+    `The sources do not say ${unknown
+      .slice(0, MOST_NAMED)
+      .map((word) => quoted(statement, word))
+      .join(', ')}.`,
   ];
 }

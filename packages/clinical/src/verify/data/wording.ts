@@ -4,7 +4,7 @@ export const EMPTY_WORDS = `
   it its this that these those there here he she they him her his hers their them herself himself we i you your our my me us who whom whose which what when where how why
   not no yes nil none never any some all both each either neither other another also too very more most such so than then thus therefore however though although because due since
   if while during after before until about into over up down out off per via again still now currently current present presently today yet already just only once
-  will would should shall can could may might must need needs needed doesnt didnt isnt wasnt hasnt dont s
+  will would should shall can could may might must need needs needed require required noticed doesnt didnt isnt wasnt hasnt dont s
   patient patients pt mr mrs ms dr doctor clinician gp person
   record records recorded note notes noted entry entries document documented documentation letter passage source text evidence information according based provided provide extract available called named namely summary summarise overall additionally furthermore respectively appears seems leading led resulting involved consisted
   report reports reported state states stated say says said mention mentioned describe described indicate indicates indicated show shows showed shown reveal revealed found finding findings seen see observed identified confirmed demonstrate demonstrated
@@ -68,6 +68,8 @@ occasional occasionally sometimes intermittent rarely
 night nocte bedtime overnight evening nocturnal
 morning mane am
 food meal meals eating
+adherent adherence compliant compliance reliably
+irregular irreg
 side effect effects adverse`;
 
 /** Judgements that a source must make itself. The two sides of a line contradict each other. */
@@ -75,6 +77,7 @@ export const OPPOSITES = `
 improve improvement better easing eased settling resolving helped help relief relieved | worse worsen deteriorate deterioration progress progression
 increase inc raise raised rise rose risen high higher elevate elevation up above double climbed uptitrate exceed | decrease reduce reduction lower low fall fell fallen drop down below halve cut
 normal unremarkable nad wnl clear satisfactory fine reassuring | abnormal deranged
+good well adequate adequately | poor poorly inadequate inadequately labile suboptimal
 benign | malignant
 regular reg | irregular irreg irregularly
 stable steady unchanged | unstable

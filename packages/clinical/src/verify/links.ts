@@ -1,0 +1,130 @@
+import { isDrugA } from '../drugs/index.ts';
+import type { MedicineFact } from '../facts/index.ts';
+import { indexAt, within, words, type Span } from '../text/index.ts';
+import { conceptOf } from '../vocabulary/index.ts';
+import { quoted, type Read, type Subject } from './read.ts';
+import { synonymsOf } from './stems.ts';
+import { sameSubject } from './subjects.ts';
+
+const mentions = (source: Read, range: Span, subject: Subject) =>
+  within(source.subjects, range).some((found) => sameSubject(found, subject));
+
+const BECAUSE =
+  /\b(?:because|due to|owing to|as a result of|secondary to)\b[^.;]*/i;
+const NEEDS_REASON = new Set(['stopped', 'held', 'changed']);
+
+/** The reason given for a stop or a change stands beside that medicine in a source. */
+function checkReasons(statement: Read, sources: Read[]): string[] {
+  const because = BECAUSE.exec(statement.text);
+  if (!because) return [];
+  const reasons = within(statement.subjects, {
+    start: because.index,
+    end: because.index + because[0].length,
+  }).filter(({ kind }) => kind !== 'drug' && kind !== 'topic');
+  const claimed = statement.facts.findLast(
+    (fact): fact is MedicineFact =>
+      fact.kind === 'medicine' &&
+      fact.start < because.index &&
+      NEEDS_REASON.has(fact.action),
+  );
+  if (!claimed?.ingredients.length || !reasons.length) return [];
+
+  const isBeside = (source: Read) =>
+    source.subjects.some((drug) => {
+      if (
+        drug.kind !== 'drug' ||
+        !drug.ids.some((id) =>
+          claimed.ingredients.some((own) => isDrugA(own, id)),
+        )
+      )
+        return false;
+      const at = indexAt(source.sentences, drug.start);
+      const near = {
+        start: source.sentences[Math.max(0, at - 1)]!.start,
+        end: source.sentences[at]!.end,
+      };
+      const stems = within(source.words, near).map(({ stem }) => stem);
+      return reasons.some(
+        (reason) =>
+          mentions(source, near, reason) ||
+          within(statement.words, reason).every(({ stem }) =>
+            stems.includes(stem),
+          ),
+      );
+    });
+  return sources.some(isBeside)
+    ? []
+    : [
+        `The sources do not give ${quoted(statement, reasons[0]!)} as the reason.`,
+      ];
+}
+
+const RELATIVE =
+  /\b(?:mother|father|mum|mom|dad|sister|brother|aunt|uncle|cousin|son|daughter|wife|husband|grand(?:mo|fa)ther)\b/gi;
+
+function relativeBefore(
+  { text, sentences }: Read,
+  { start }: Span,
+): string | undefined {
+  const before = text.slice(sentences[indexAt(sentences, start)]?.start, start);
+  return words(before.match(RELATIVE)?.at(-1) ?? '')[0]?.stem;
+}
+
+/** A condition belongs to the same relative as in the source. */
+function checkRelatives(statement: Read, sources: Read[]): string[] {
+  return statement.subjects.flatMap((subject) => {
+    const claimed =
+      subject.kind === 'condition' &&
+      statement.assertionOf(subject).otherPerson &&
+      relativeBefore(statement, subject);
+    if (!claimed) return [];
+    const known = sources.flatMap((source) =>
+      source.subjects
+        .filter((found) => sameSubject(found, subject))
+        .map((found) => relativeBefore(source, found)),
+    );
+    const agrees = known.some(
+      (relative) =>
+        relative === undefined || synonymsOf(claimed).includes(relative),
+    );
+    return agrees || !known.length
+      ? []
+      : `The source says ${quoted(statement, subject)} of another relative.`;
+  });
+}
+
+const DONE =
+  /\b(?:had|underwent|undergone|received|treated with|after|following)(?: \w+){0,3} $/i;
+const WAS_DONE =
+  /^ (?:was|has been) (?:done|performed|carried out|given|successful)/i;
+
+/** An operation that was offered, planned or declined was not done. */
+function checkProcedures(statement: Read, sources: Read[]): string[] {
+  const isDone = (read: Read, { start }: Span) =>
+    read.facts.some((fact) => fact.kind === 'problem' && fact.start === start);
+  return statement.subjects.flatMap((subject) => {
+    const saysItWasDone =
+      DONE.test(statement.text.slice(0, subject.start)) ||
+      WAS_DONE.test(statement.text.slice(subject.end));
+    if (
+      conceptOf(subject.ids[0]!)?.kind !== 'procedure' ||
+      !saysItWasDone ||
+      !isDone(statement, subject)
+    )
+      return [];
+    const known = sources.flatMap((source) =>
+      source.subjects
+        .filter((found) => sameSubject(found, subject))
+        .map((found) => isDone(source, found)),
+    );
+    return known.length && !known.includes(true)
+      ? `The sources do not say that ${quoted(statement, subject)} was done.`
+      : [];
+  });
+}
+
+/** Things that are each in the sources are also tied together there. */
+export const checkLinks = (statement: Read, sources: Read[]) =>
+  [checkReasons, checkRelatives, checkProcedures].flatMap((check) =>
+    check(statement, sources),
+  );
