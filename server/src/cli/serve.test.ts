@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { get } from 'node:https';
@@ -7,13 +7,10 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { browserFor } from '../testing/browser.ts';
 import { sampleFiles } from '../testing/busy-practice.ts';
 import { clientFor } from '../testing/client.ts';
+import { startCommand } from '../testing/command.ts';
 import { createStorage } from '../testing/storage.ts';
 import { freePort } from '../testing/test-server.ts';
 
-const COMMAND = join(
-  import.meta.dirname,
-  '../../../bin/clinical-record-assistant.js',
-);
 const storage = await createStorage();
 const port = await freePort();
 const url = `http://127.0.0.1:${port}`;
@@ -27,19 +24,7 @@ afterAll(async () => {
 });
 
 function start(env) {
-  const child = spawn(process.execPath, [COMMAND], {
-    cwd: storage.folder,
-    env: { ...process.env, ...storage.env, PORT: String(port), ...env },
-  });
-  let output = '';
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', (text) => (output += text));
-  const exited = once(child, 'exit');
-  const server = {
-    printed: (pattern) =>
-      eventually(() => pattern.exec(output)?.[0] ?? expect.fail(output)),
-    stop: (signal) => (child.kill(signal), exited),
-  };
+  const server = startCommand({ ...storage.env, PORT: String(port), ...env });
   running.push(server);
   return server;
 }

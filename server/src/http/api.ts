@@ -7,7 +7,14 @@ import type {
 } from 'fastify';
 import { z } from 'zod';
 import { admitMember, admitOperator } from '../accounts/admit.ts';
-import type { Caller, Platform, Routes, Scope } from '../platform/index.ts';
+import {
+  AppError,
+  type Caller,
+  type Platform,
+  type Routes,
+  type Scope,
+} from '../platform/index.ts';
+import { OUT_OF_STORAGE } from './errors.ts';
 import { uploadReader } from './uploads.ts';
 
 declare module 'fastify' {
@@ -44,6 +51,10 @@ function schemaOf(name: string, endpoint: Endpoint): FastifySchema {
   };
 }
 
+/** Reading, signing in and leaving need only a few small rows. */
+const storesData = ({ method, access, evenIfInactive }: Endpoint) =>
+  method !== 'GET' && access !== 'public' && !evenIfInactive;
+
 function whenClientLeaves({ raw }: FastifyReply) {
   const controller = new AbortController();
   raw.once('close', () => raw.writableFinished || controller.abort());
@@ -67,11 +78,14 @@ export function registerApi<Services extends Platform>(
 
       // Runs before the body is read, so a stranger's upload costs nothing.
       async onRequest(request: FastifyRequest) {
+        const hasRoom = services.hasRoom();
         const { authorization } = request.headers;
         if (endpoint.access === 'operator')
           admitOperator(services, authorization);
         else if (endpoint.access !== 'public')
           request.caller = await admitMember(services, endpoint, authorization);
+        if (!hasRoom && storesData(endpoint))
+          throw new AppError('unavailable', OUT_OF_STORAGE);
       },
 
       async preValidation(request, reply) {

@@ -17,6 +17,9 @@ function invalidInput(issues: NonNullable<FastifyError['validation']>) {
   };
 }
 
+export const OUT_OF_STORAGE =
+  'The server has run out of storage, so nothing was saved. Tell whoever runs it.';
+
 const NO_SPACE = /^(ENOSPC|EDQUOT|53100)$/;
 /** Socket errors, and PostgreSQL's classes for connections, resources and shutdown. */
 const DATABASE_AWAY = /^(ECONN\w+|EPIPE|ETIMEDOUT|08...|53...|57P0.)$/;
@@ -25,8 +28,7 @@ const CONNECTION_LOST = /^(Connection terminated|timeout exceeded|Client has)/;
 function outage(error: unknown): string | undefined {
   if (!(error instanceof Error)) return;
   const { code = '', message, cause } = error as NodeJS.ErrnoException;
-  if (NO_SPACE.test(code))
-    return 'The server has run out of storage, so this was not saved. Tell whoever runs it.';
+  if (NO_SPACE.test(code)) return OUT_OF_STORAGE;
   if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message))
     return 'The server cannot reach its database. Try again in a moment.';
   return outage(cause);

@@ -15,6 +15,8 @@ export interface Database {
   jobConnection: ConstructorOptions;
   /** Migrates, then runs `work`, while no other process does either. */
   prepare<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** False while the disk is too full to take more than audit rows. */
+  hasRoom(): boolean;
   close(): Promise<void>;
 }
 

@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
 import { systemClock, type Clock } from './clock.ts';
-import type { Db } from './database.ts';
+import type { Database, Db } from './database.ts';
 import { openEmbeddedDatabase } from './embedded-database.ts';
 import { filesFolder } from './files.ts';
 import { createJobs, type Jobs } from './jobs.ts';
@@ -21,6 +21,7 @@ export interface Platform {
   /** Sees every practice. For signing in, scheduled sweeps and the operator. */
   db: Db;
   inPractice: InPractice;
+  hasRoom: Database['hasRoom'];
 }
 
 export interface Surroundings {
@@ -51,7 +52,11 @@ export async function openPlatform(
     });
   const jobs = createJobs(database, log, settings.processRole !== 'api');
   const parts = { settings, clock, log, keys, jobs, db };
-  const platform: Platform = { ...parts, inPractice: practiceScopes(parts) };
+  const platform: Platform = {
+    ...parts,
+    hasRoom: database.hasRoom,
+    inPractice: practiceScopes(parts),
+  };
   return { platform, close: database.close };
 }
 

@@ -49,6 +49,8 @@ export function openPostgresDatabase(
         await holder.end();
       }
     },
+    // Its disk is out of sight from here.
+    hasRoom: () => true,
     close: () => pool.end(),
   };
 }

@@ -1,5 +1,5 @@
-import { expect, vi } from 'vitest';
 import type { TestServer } from './test-server.ts';
+import { until } from './until.ts';
 
 /** Words that occur nowhere but in this practice's data. */
 export const PRIVATE_WORDS = [
@@ -82,10 +82,7 @@ export async function busyPractice(server: TestServer) {
     (await admin.call('getDocument', { params: document })).state,
     (await colleague.call('getRecording', { params: recording })).state,
   ];
-  await vi.waitFor(
-    async () => expect(await states()).toEqual(['ready', 'indexed', 'done']),
-    { timeout: 100_000, interval: 200 },
-  );
+  await until(states, (all) => all.join() === 'ready,indexed,done');
   const { escalationId } = await admin.call('escalateDraft', {
     params: draft,
     body: { assignedTo: colleague.userId, note: 'Is a hedgehog bite a risk?' },
