@@ -104,12 +104,25 @@ export const introducesList = (query: Query, match: SentenceMatch) =>
   match.sentence.leadsIn &&
   (mentionOf(match, query.asked ?? query.subject)?.own ?? 0) >= SYNONYM;
 
-export const isConclusion = (
-  { answerKind, asks }: Query,
-  { sentence }: SentenceMatch,
-) =>
-  (answerKind === 'result' || answerKind === 'reason' || asks.has('yesOrNo')) &&
-  CUES.conclusion.test(sentence.text);
+/** A conclusion says more than the findings before it, and a figure more than a test's name. */
+export function isConclusion(
+  { answerKind, asks, subject }: Query,
+  match: SentenceMatch,
+) {
+  const test = answerKind === 'result' ? mentionOf(match, subject) : undefined;
+  if (
+    test &&
+    test.own >= SYNONYM &&
+    CUES.measure.test(textAround(match.sentence, test))
+  )
+    return true;
+  return (
+    (answerKind === 'result' ||
+      answerKind === 'reason' ||
+      asks.has('yesOrNo')) &&
+    CUES.conclusion.test(match.sentence.text)
+  );
+}
 
 /** Whether a sentence holds the kind of answer that is asked for, and does not only name the subject. */
 export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
@@ -140,6 +153,7 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
       return (
         isSubjects &&
         CUES.level.test(sentence.text) &&
+        /\d/.test(sentence.text) &&
         CUES.number.test(sentence.text)
       );
     case 'result':

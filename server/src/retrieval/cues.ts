@@ -12,6 +12,7 @@ export const CUES = {
     String.raw`(?<![\p{L}\d/.+-])${NOT_A_DATE}\d|\b(?:${SPELT_NUMBER}|twice|single|half)\b`,
     'iu',
   ),
+  measure: /\d\s?(?:%|[a-zµμ]{1,5}\/[a-z]{1,3}\b)/i,
   duration: new RegExp(
     String.raw`${AMOUNT}-?(?:min|hour|hr|day|night|week|wk|month|year|yr)|\d/(?:7|52|12)\b|\b(?:duration|until|lifelong|for life|indefinitely|long.term)\b`,
     'i',

@@ -1,9 +1,10 @@
+import { conceptKey, treatsKey } from '../indexing/terms.ts';
 import type { Chart, Passage } from '../record/chart.ts';
 import type { Inquiry } from './evidence.ts';
 import { factAnswerTo, factsBehind } from './fact-answer.ts';
 import { passageOf } from './facts-about.ts';
 import { keySentences } from './key-sentences.ts';
-import { treatmentKeys } from './question/need-keys.ts';
+import { treatableAs } from './question/need-keys.ts';
 import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { anyOf } from './question/wording.ts';
@@ -12,7 +13,7 @@ import {
   type Hit,
   type SearchModels,
 } from './rank-sentences.ts';
-import { isNamedIn } from './term-index.ts';
+import { holdsTerm } from './term-index.ts';
 
 /** Closely, for one query. */
 const PASSAGES_READ = 20;
@@ -76,9 +77,12 @@ function nearestFirst(
 function admitTreatments(chart: Chart, { answerKind, subject, text }: Query) {
   if (!subject || (answerKind !== 'medicine' && answerKind !== 'treatment'))
     return;
-  if (!PREVENTION.test(text) && !isNamedIn(chart, subject)) return;
-  for (const key of subject.concepts.flatMap(treatmentKeys))
-    subject.keys.set(key, SYNONYM);
+  const conditions = subject.concepts.flatMap(treatableAs);
+  if (
+    PREVENTION.test(text) ||
+    conditions.some((id) => holdsTerm(chart, conceptKey(id)))
+  )
+    for (const id of conditions) subject.keys.set(treatsKey(id), SYNONYM);
 }
 
 function conclude(

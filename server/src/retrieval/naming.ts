@@ -13,9 +13,9 @@ import { contextOf, type RecordSentence } from './sentences.ts';
 
 type Worth = (span: Span) => number;
 
-const WORTH = { wrongPerson: 0.4, neverHappened: 0.7, supposed: 0.8 };
+const WORTH = { wrongPerson: 0.4, neverHappened: 0.5, supposed: 0.8 };
 
-const isKin = ({ concepts }: Need) =>
+export const isKin = ({ concepts }: Need) =>
   concepts.some((id) => isA(id, 'relative') || isA(id, 'family history'));
 const isIllness = (need: Need) =>
   isKind(need, 'condition', 'symptom', 'finding');

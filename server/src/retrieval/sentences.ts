@@ -21,6 +21,7 @@ export type RecordSentence = Sentence & {
 
 /** A letter's greeting or a bullet is no part of what is said. */
 const OPENING = /^(?:Dear [^,\n]{1,40},\s+|\\?-(?=\p{L}|\d\d?\/))(?=\S)/u;
+const UNFINISHED = /\w/;
 const ENDS_IN_COLON = /:[\s*]{0,4}$/;
 
 const spansOf = once(({ body }: ChartEntry) =>
@@ -28,6 +29,10 @@ const spansOf = once(({ body }: ChartEntry) =>
     ...sentence,
     leadsIn:
       sentence.kind === 'heading' ||
+      (all[i + 1]?.kind === 'heading' &&
+        sentence.opens === 'paragraph' &&
+        sentence.kind === 'prose' &&
+        UNFINISHED.test(body[sentence.end - 1]!)) ||
       ENDS_IN_COLON.test(body.slice(sentence.start, sentence.end)) ||
       (sentence.kind === 'prose' &&
         all[i + 1]?.kind === 'item' &&

@@ -1,7 +1,9 @@
 import type { Inquiry } from './evidence.ts';
 import type { Mention } from './match-sentence.ts';
+import { isKin } from './naming.ts';
 import type { AnswerKind } from './question/focus.ts';
 import {
+  isBroad,
   isKind,
   isSubject,
   isTechnical,
@@ -12,18 +14,20 @@ import {
 import type { Query } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
 
-/** What it costs a sentence to lack each thing. Any of the first four is enough to rule it out. */
+/** What it costs a sentence to lack each thing. Any of the first five is enough to rule it out. */
 const COST = {
   subject: 3,
   name: 2,
   period: 2,
   answerKind: 2,
-  describer: 1,
+  describer: 1.5,
   otherWords: 1,
 };
 /** The similarity threshold. It is not fixed: the more a sentence lacks, the surer the reranker must be. */
 const LEAST_SUPPORT = -1.2;
 const PER_LOGIT = 0.08;
+/** The reranker rates any terse note very low, and any sentence that echoes the question very high. */
+const LOGITS = { least: -7, most: 3 };
 const SPOKEN_TO = 0.7;
 /** Any sentence may hold a reason or a date; these can be seen to be missing. */
 const VISIBLE_KINDS: (AnswerKind | undefined)[] = [
@@ -53,18 +57,30 @@ export function lackOf({
   return Math.max(0, 1 - found / (need.role === 'period' ? RELATED : SYNONYM));
 }
 
-/** "Travel" is in the vocabulary, but a record has many other ways to say it. */
-const isName = (need: Need) =>
-  isTechnical(need) && !isKind(need, 'social', 'topic');
+/** A record has many ways to tell of travel or a waiting list, so beside a definite subject they need not be named. */
+const isNameBeside = (subject: Need | undefined) => (need: Need) =>
+  isTechnical(need) &&
+  (isKin(need) ||
+    !isKind(need, 'social', 'topic') ||
+    !subject ||
+    isBroad(subject));
 
 function supportOf(
   { subject, needs, alongside, describers, answerKind }: Query,
   hit: Hit,
 ) {
-  const others = hit.mentions.filter(
-    ({ need }) =>
-      need !== subject && needs.includes(need) && !alongside.includes(need),
-  );
+  const isName = isNameBeside(subject);
+  const others = hit.mentions
+    .filter(
+      ({ need }) =>
+        need !== subject && needs.includes(need) && !alongside.includes(need),
+    )
+    .map((mention) => ({
+      ...mention,
+      isSpokenTo:
+        mention.isSpokenTo ||
+        (mention.need.role === 'term' && mention.inPassage >= RELATED),
+    }));
   const worst = (test: (need: Need) => boolean) =>
     Math.max(0, ...others.filter(({ need }) => test(need)).map(lackOf));
   const ofSubject = hit.mentions.find(({ need }) => need === subject);
@@ -81,7 +97,10 @@ function supportOf(
     COST.describer * worst((need) => describers.includes(need)) +
     COST.otherWords *
       plain.reduce((sum, mention) => sum + mention.weight * lackOf(mention), 0);
-  return PER_LOGIT * hit.relevance - cost;
+  return (
+    PER_LOGIT * Math.min(Math.max(hit.relevance, LOGITS.least), LOGITS.most) -
+    cost
+  );
 }
 
 /** The hits that hold what is asked about, and the kind of answer that is asked for. Best first. */

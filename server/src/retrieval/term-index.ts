@@ -86,13 +86,11 @@ function rarityOf(strengths: Float64Array) {
 
 const importanceOf = (need: Need, { subject, asked, background }: Query) =>
   (need === subject ? IMPORTANCE.subject : 1) *
-  (need.role === 'hint' && need !== asked ? IMPORTANCE.hint : 1) *
+  (need.role === 'hint' && !(subject && need === asked) ? IMPORTANCE.hint : 1) *
   (background.includes(need) ? IMPORTANCE.background : 1);
 
-export const isNamedIn = (chart: Chart, { keys }: Need) =>
-  [...keys].some(
-    ([key, strength]) => strength >= SYNONYM && indexOf(chart).body.has(key),
-  );
+export const holdsTerm = (chart: Chart, key: string) =>
+  indexOf(chart).body.has(key);
 
 export function weighNeeds(chart: Chart, query: Query): WeighedNeed[] {
   const index = indexOf(chart);

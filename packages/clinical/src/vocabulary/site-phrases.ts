@@ -24,7 +24,7 @@ const LINKING_WORDS = new Map(
   }),
 );
 
-/** "Knee pain" is also written "pain in the knee". The matcher passes over "the" and "left". */
+/** "Knee pain" is also written "pain in the knee", and "bowel cancer" "bowel ca". The matcher passes over "the" and "left". */
 export function sitePhrasesOf(
   term: string,
   sites: ReadonlySet<string>,
@@ -32,5 +32,6 @@ export function sitePhrasesOf(
   const [site = '', thing = '', ...rest] = term.toLowerCase().split(' ');
   const links = LINKING_WORDS.get(thing);
   if (!links || rest.length > 0 || !sites.has(site)) return [];
-  return links.map((link) => `${thing} ${link} ${site}`);
+  const shorthand = thing === 'cancer' ? [`${site} ca`, `ca ${site}`] : [];
+  return [...links.map((link) => `${thing} ${link} ${site}`), ...shorthand];
 }

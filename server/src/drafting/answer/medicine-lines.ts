@@ -21,22 +21,13 @@ function stateOf(medicine: Medicine) {
     : `${status}, ${recorded}`;
 }
 
-/** The latest mention may name the drug alone, and leave its frequency to an earlier one. */
-function sourcesOf({ sources, history, frequency }: Medicine) {
-  const givesFrequency = (fact: Medicine['sources'][number]) =>
-    fact.frequency === frequency;
-  return !frequency || sources.some(givesFrequency)
-    ? sources
-    : [...sources, ...history.filter(givesFrequency).slice(-1)];
-}
-
 /** "Losartan 25 mg once daily (last recorded 18 Aug 2026)" */
 export function medicineLine(chart: Chart, medicine: Medicine): Line {
   const { name, dose, frequency } = medicine;
   const dosage = isTaken(medicine) ? [dose, frequency] : [];
   return {
     text: `${[capitalise(name), ...dosage].filter(Boolean).join(' ')} (${stateOf(medicine)})`,
-    sources: sourcesOf(medicine).map((fact) => citeFact(chart, fact)),
+    sources: medicine.sources.map((fact) => citeFact(chart, fact)),
   };
 }
 

@@ -1,9 +1,18 @@
+import type { Problem } from '@clinical-record/clinical/facts';
 import type { Chart } from '../../record/chart.ts';
 import { citeFact } from '../../record/cite.ts';
 import { currentProblems } from '../../retrieval/fact-answer.ts';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
 import { asItem, capitalise } from './quote-lines.ts';
+
+/** Unless the text dates a problem, all that is known is when it was first written down. */
+function whenOf({ status, since, isDated }: Problem) {
+  const date = formatDate(since);
+  if (status === 'active')
+    return isDated ? `since ${date}` : `first recorded ${date}`;
+  return `${status}, ${isDated ? date : `recorded ${date}`}`;
+}
 
 /** List items for these problems; by default the active ones, then past events and operations. */
 export const problemLines = (
@@ -14,9 +23,9 @@ export const problemLines = (
     .toSorted(
       (a, b) => Number(b.status === 'active') - Number(a.status === 'active'),
     )
-    .map(({ name, side, status, since, sources }) =>
+    .map((problem) =>
       asItem({
-        text: `${capitalise([name, side].filter(Boolean).join(', '))} (${status === 'active' ? 'since' : `${status},`} ${formatDate(since)})`,
-        sources: sources.map((fact) => citeFact(chart, fact)),
+        text: `${capitalise([problem.name, problem.side].filter(Boolean).join(', '))} (${whenOf(problem)})`,
+        sources: problem.sources.map((fact) => citeFact(chart, fact)),
       }),
     );

@@ -15,6 +15,8 @@ export interface Quote {
 const ROOM = { quotes: 800, block: 450 };
 /** With more headings than this, the headings themselves are the list. */
 const MOST_BLOCKS = 2;
+/** A list reads badly with context, which must be that much nearer. */
+const BESIDE_AN_ITEM = 3;
 
 export const lengthOf = (sentences: RecordSentence[]) =>
   sentences.reduce((sum, { text }) => sum + text.length, 0);
@@ -40,7 +42,7 @@ export function quotesFor(inquiry: Inquiry) {
     const neighbours = neighboursOf(key, inquiry).map(
       ({ sentence, distance }) => ({
         sentence,
-        distance: distance * (1 + rank),
+        distance: distance * (1 + rank) * (isItem ? BESIDE_AN_ITEM : 1),
       }),
     );
     return [{ entry: key.passage.entry, sentences, neighbours, isItem }];

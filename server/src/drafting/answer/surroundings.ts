@@ -10,6 +10,8 @@ export interface Neighbour {
 }
 
 const DISTANCE = { next: 1, previous: 1.4, paragraph: 1.5 };
+/** A terse note's fragments count as half a sentence each. */
+const FRAGMENT = 35;
 const IF_OF_THE_KIND_ASKED = 0.4;
 const PASSAGES_AFTER = 2;
 const NAME_AND_ROLE =
@@ -92,7 +94,9 @@ export function neighboursOf(
       at += step
     ) {
       const { opens, kind } = all[step > 0 ? at : at + 1]!;
-      distance += step > 0 ? DISTANCE.next : DISTANCE.previous;
+      distance +=
+        (all[at]!.text.length < FRAGMENT ? 0.5 : 1) *
+        (step > 0 ? DISTANCE.next : DISTANCE.previous);
       if (opens === 'paragraph' && kind === 'prose')
         distance += DISTANCE.paragraph;
       neighbours.push({

@@ -47,9 +47,11 @@ const CHOICE =
 const AFTER_SETTING =
   /(?<=^(?:on|in|at|after|before|during|given|for)\b.*), (?:what|which|how|was|were|did|is|has)\b/i;
 const HOW_MUCH = /\bhow (?:much|many) $/i;
+export const PLURAL = /[^sui]s$/;
+const ORDINAL = /^(?:third|(?:four|fif|six|seven|eigh|nin|ten)th)$/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
 const TREATMENT =
-  /\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed|replaced|instead|worked|helped)\b|\bwhat\b.*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
+  /(?<!\b(?:before|after|during|on|of|since|pre)[ -](?:\w+ )?(?=treatment|therapy))\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed|replaced|instead|worked|helped)\b|\bwhat\b.*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
 
 /** The likelier a need is to be what the question is about, the earlier the test that it passes. */
 const SUBJECTS = [
@@ -68,6 +70,21 @@ const hasMembers = (need: Need) =>
   (!isKind(need, 'anatomy', 'condition') &&
     need.concepts.some((id) => descendantsOf(id).size > 0));
 
+/** "Previous operations?" asks for a list as surely as "Which operations…?" does. */
+const pluralIn = ([first = []]: Need[][]) =>
+  first
+    .slice(-1)
+    .find(
+      (need) =>
+        PLURAL.test(need.label) &&
+        need.role === 'term' &&
+        hasMembers(need) &&
+        isKind(need, 'procedure', 'vaccine'),
+    );
+
+const describes = ({ role, label }: Need) =>
+  role === 'word' && !LIKE_A_VERB.test(label) && !label.endsWith("'s");
+
 function answerKindOf(
   text: string,
   asks: ReadonlySet<Ask>,
@@ -82,7 +99,12 @@ function answerKindOf(
   )
     return 'level';
   if (asks.has('reason') && !category) return 'reason';
-  if (asks.has('quantity')) return 'quantity';
+  // "A sherry at Christmas" says how much without a figure.
+  if (
+    asks.has('quantity') &&
+    !(subject && isKind(subject, 'social') && /^how much/i.test(text))
+  )
+    return 'quantity';
   if (asks.has('duration')) return 'duration';
   if (asks.has('date')) return 'date';
   if (asks.has('yesOrNo')) return undefined;
@@ -109,7 +131,7 @@ export function focusOf(
     SUBJECTS.map((test) => phrase.findLast(test)).find(Boolean);
   const chosen =
     phrases.find(([first]) => CHOICE.test(text.slice(0, first!.start))) ?? [];
-  const category = chosen.findLast(hasMembers);
+  const category = chosen.findLast(hasMembers) ?? pluralIn(phrases);
   // "On examination, what…" sets the scene before it asks.
   const askedAt = Math.max(0, text.search(AFTER_SETTING));
   const asking = phrases.filter(([first]) => first!.start >= askedAt);
@@ -137,11 +159,11 @@ export function focusOf(
       .find(([first]) => HOW_MUCH.test(text.slice(0, first!.start)))
       ?.findLast(isSubject),
     asked: category ?? chosen.findLast(({ label }) => !LIKE_A_VERB.test(label)),
-    describers: phrase.filter(
+    describers: needs.filter(
       (need) =>
         need !== subject &&
-        need.role === 'word' &&
-        !LIKE_A_VERB.test(need.label),
+        (ORDINAL.test(need.label) ||
+          (phrase.includes(need) && describes(need))),
     ),
     alongside: list.flatMap(({ needs }) =>
       needs === phrase ? [] : (nounOf(needs) ?? []),

@@ -7,7 +7,7 @@ export type Ask = keyof typeof ASKS;
 const ORDERS = {
   latest: anyOf(`
     latest | last | most recent(?:ly)? | recent | newest | current(?:ly)? | now | still | today | at present | presently
-    these days | at the moment | up to date | next | due(?! to)`),
+    finally | these days | at the moment | up to date | next | due(?! to)`),
   first: anyOf(`
     first(?! line| degree|-line|-degree) | earliest | initial(?:ly)? | original(?:ly)? | baseline | at (?:diagnosis|presentation|the start)`),
   highest: anyOf('highest | peak(?:ed)?(?! flow) | maximum | heaviest'),

@@ -1,4 +1,5 @@
 import { classesOf, isDrugClass } from '@clinical-record/clinical/drugs';
+import { words } from '@clinical-record/clinical/text';
 import {
   allConcepts,
   conceptOf,
@@ -52,6 +53,8 @@ export const keysOfKind = (kind: ConceptKind) =>
 
 export const drugKeys = (id: string): KeyGroup[] => [
   [[drugKey(id), memberKey(id)], SAME],
+  // In "lithium level" the name is only a word.
+  [words(id).length === 1 ? [words(id)[0]!.stem] : [], SYNONYM],
   [[...classesOf(id)].slice(0, 1).map(drugKey), BROADER],
 ];
 
@@ -68,11 +71,14 @@ export function periodKeys(period: Period): KeyGroup[] {
   ];
 }
 
-/** The medicines for a condition, or for the condition that a measurement tracks. */
-export const treatmentKeys = (id: string) =>
-  [id, ...conceptOf(id)!.related, ...relatedFrom(id).filter(isCondition)]
-    .flatMap(withKinds)
-    .map(treatsKey);
+/** A condition and its kinds, or the conditions that a measurement tracks. */
+export const treatableAs = (id: string) =>
+  [
+    id,
+    ...[...conceptOf(id)!.related, ...relatedFrom(id)].filter(
+      (other) => !isCondition(id) && isCondition(other),
+    ),
+  ].flatMap(withKinds);
 
 /** "Ramipril" is one of the ACE inhibitors; "ACEi" is not. */
 export function isMember(category: Need, key: string) {

@@ -45,9 +45,10 @@ export const isKind = (need: Need, ...kinds: ConceptKind[]) =>
 
 /** An organ or a side of life is seldom named itself: the record speaks of what belongs to it. */
 export const isBroad = (need: Need) =>
-  isKind(need, 'anatomy', 'topic', 'social');
+  isKind(need, 'anatomy', 'social') ||
+  (isKind(need, 'topic') && need.pieces.length < 3);
 
-const SHORTHAND = /\p{Lu}{2}/u;
+export const SHORTHAND = /\p{Lu}{2}/u;
 const HINT_IN_PHRASE = 0.3;
 
 /** All the words of a phrase are a good sign of it, and some of them a faint one. */

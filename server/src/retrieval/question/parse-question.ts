@@ -1,7 +1,7 @@
 import type { Chart } from '../../record/chart.ts';
 import { LONGEST_QUERY, splitQuestion } from './clauses.ts';
 import { findNeeds } from './find-needs.ts';
-import { focusOf, type Focus } from './focus.ts';
+import { focusOf, PLURAL, type Focus } from './focus.ts';
 import { asksOf, orderOf, type Ask, type Order } from './intent.ts';
 import { isKind, isSubject, type Need } from './need.ts';
 import { overviewOf, type Overview } from './overview.ts';
@@ -41,6 +41,7 @@ function readClause(text: string, today: string): Query {
   );
   const asks = asksOf(text);
   const focus = focusOf(text, needs, asks);
+  if (focus.category && PLURAL.test(focus.category.label)) asks.add('list');
   return {
     ...focus,
     text,
@@ -66,22 +67,29 @@ function leaningOn(earlier: Query[], query: Query): Query {
       .flatMap(({ needs, background }) => [...background, ...needs])
       .filter(isSubject),
   );
-  const background = [...named].filter(
-    ({ label }) => !query.needs.some((need) => need.label === label),
-  );
+  // Each clause widens its needs in its own way, so it gets copies.
+  const background = [
+    ...new Map(
+      [...named].map((need) => [
+        need.label,
+        { ...need, keys: new Map(need.keys) },
+      ]),
+    ).values(),
+  ].filter(({ label }) => !query.needs.some((need) => need.label === label));
   const keepsSubject =
     query.subject?.role !== 'term' || /^what (?:is|was) it\b/i.test(query.text);
-  const inherited =
-    keepsSubject && last.subject && background.includes(last.subject);
+  const inherited = keepsSubject
+    ? background.find(({ label }) => label === last.subject?.label)
+    : undefined;
   const asksAgain = inherited && !query.answerKind && query.periods.length > 0;
   const asksResult =
-    inherited && query.asks.has('result') && isKind(last.subject!, 'test');
+    inherited && query.asks.has('result') && isKind(inherited, 'test');
   return {
     ...query,
     whole: `${last.whole}, ${query.text}`,
     background,
     overview: undefined,
-    subject: inherited ? last.subject : query.subject,
+    subject: inherited ?? query.subject,
     answerKind: asksAgain
       ? last.answerKind
       : (query.answerKind ?? (asksResult ? 'result' : undefined)),

@@ -6,12 +6,16 @@ import {
 import {
   contains,
   overlaps,
+  spanOf,
   words,
   type Span,
 } from '@clinical-record/clinical/text';
-import { findConcepts } from '@clinical-record/clinical/vocabulary';
+import {
+  findConcepts,
+  isOrdinaryWord,
+} from '@clinical-record/clinical/vocabulary';
 import { conceptKeys, drugKeys } from './need-keys.ts';
-import { needAt, strongest, SYNONYM, type Need } from './need.ts';
+import { needAt, SHORTHAND, strongest, SYNONYM, type Need } from './need.ts';
 import { wordNeed } from './word-needs.ts';
 import { isContent } from './wording.ts';
 
@@ -31,6 +35,7 @@ const BEFORE_GENERIC_NOUN = new RegExp(
   String.raw`([\w-]+) (?:${GENERIC_NOUNS.join('|')}|med|pill)s?\b`,
   'gi',
 );
+const EFFECT = /\b([a-z]{3,}?)(?:ation|ated|ion|ed)\b/gi;
 const LEVEL = /\b(?:trough|levels?|concentrations?)\b/gi;
 /** "Fitted" shares a stem with "fit", so a stem alone counts for less than the concept. */
 const SAME_STEM = 0.7;
@@ -64,6 +69,19 @@ function classesInOtherWords(text: string): Name[] {
   );
 }
 
+/** "Anticoagulated" and "immunosuppression" ask about anticoagulants and immunosuppressants. */
+const classesByTheirEffect = (text: string): Name[] =>
+  [...text.matchAll(EFFECT)].flatMap((match) =>
+    ['ant', 'ative']
+      .flatMap((ending) => findDrugs(match[1] + ending))
+      .filter(({ isClass }) => isClass)
+      .map((drug) => ({
+        ...spanOf(match),
+        concepts: [],
+        drugs: drugIdsOf(drug),
+      })),
+  );
+
 /** The longest name wins. One that is both a concept and a drug, such as vitamin D, keeps both meanings. */
 export function findNames(text: string): Name[] {
   const found: Name[] = [
@@ -78,6 +96,7 @@ export function findNames(text: string): Name[] {
       drugs: drugIdsOf(drug),
     })),
     ...classesInOtherWords(text),
+    ...classesByTheirEffect(text),
   ].sort((a, b) => b.end - b.start - (a.end - a.start));
 
   const names: Name[] = [];
@@ -115,7 +134,8 @@ function pieceOf(text: string): Need {
 }
 
 export function termNeed(text: string, name: Name): Need {
-  const typed = words(text.slice(name.start, name.end)).filter(isContent);
+  const label = text.slice(name.start, name.end);
+  const typed = words(label).filter(isContent);
   const isPhrase = typed.length > 1;
   // Shorthand such as "CXR" may be spelt out in the record, and in another order.
   const spelt = isPhrase
@@ -126,7 +146,11 @@ export function termNeed(text: string, name: Name): Need {
       text,
       name,
       isPhrase ? [] : typed.map(({ stem }) => stem),
-      name.drugs.length > 0 ? SYNONYM : SAME_STEM,
+      isOrdinaryWord(typed[0]?.word ?? '') &&
+        name.drugs.length === 0 &&
+        !SHORTHAND.test(label)
+        ? SAME_STEM
+        : SYNONYM,
     ),
     pieces: spelt.length > 1 ? spelt.map(({ word }) => pieceOf(word)) : [],
   };

@@ -1,5 +1,6 @@
 import { words, type Span, type Word } from '@clinical-record/clinical/text';
 import {
+  allConcepts,
   findConcepts,
   isOrdinaryWord,
 } from '@clinical-record/clinical/vocabulary';
@@ -40,6 +41,8 @@ const ENDINGS = [
   'th',
 ];
 const SHORTEST_ROOT = 4;
+const SHORTEST_RARE_WORD = 9;
+const FEW_CONCEPTS = 3;
 
 /** The stemmer leaves "seize" apart from "seizure", and "lose" from "loss". */
 function formsOf({ word }: Word) {
@@ -51,6 +54,15 @@ function formsOf({ word }: Word) {
     words(form)[0]!.stem,
     ...findConcepts(form).map(({ id }) => conceptKey(id)),
   ]);
+}
+
+/** A rare word stands for the few concepts that have it in their name: "portosystemic" for TIPS. */
+function namedAfter({ word }: Word) {
+  const ids =
+    word.length < SHORTEST_RARE_WORD
+      ? []
+      : allConcepts().filter(({ id }) => id.split(' ').includes(word));
+  return ids.length <= FEW_CONCEPTS ? ids.map(({ id }) => conceptKey(id)) : [];
 }
 
 export function wordNeed(text: string, word: Word): Need {
@@ -65,7 +77,10 @@ export function wordNeed(text: string, word: Word): Need {
     text,
     word,
     isHint ? 'hint' : 'word',
-    strongest([[word.stem], SAME], [isHint ? family : formsOf(word), SYNONYM]),
+    strongest(
+      [[word.stem], SAME],
+      [isHint ? family : [...formsOf(word), ...namedAfter(word)], SYNONYM],
+    ),
   );
 }
 

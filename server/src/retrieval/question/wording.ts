@@ -16,6 +16,7 @@ patient patients many long often far well now today currently current present pr
 previous previously prior past earlier later afterwards afterward originally initially eventually finally subsequently actually exactly really
 tell show shows showed shown showing list give get gets got getting go goes going gone went make makes made come comes came put
 know known say says said mention mentions mentioned record records recorded documented note notes noted chart file available
+rather finally altogether overall roughly approximately precisely generally usually normally
 history hx kind kinds type types sort name names thing things anymore else time times date dates year years month months day days moment
 `);
 
@@ -73,7 +74,7 @@ normal unremarkable nad
 abnormal abnormality high low raised
 peak highest maximum max
 nadir lowest minimum trough
-initial baseline original
+initial baseline original register join
 severe severity serious dangerous extensive extent significant marked notable pronounced major
 prevent prevention prophylaxis prophylactic cover
 need require necessary
@@ -124,6 +125,9 @@ const PHRASES: [RegExp, string][] = [
   [/\bturn\w* down\b|\bsa\w+ no to\b/gi, 'declined'],
   [/\bput (?:(?:her|him|them) )?on\b/gi, 'started'],
   [/\bturn\w* out to be\b/gi, 'found to be'],
+  [/\b(?:first|second|third)[ -]line\b/gi, 'usual'],
+  [/(?<!\b(?:his|her|the|low|lower) )\bback (?=(?:to|on|in)\b)/gi, 'again '],
+  [/\b(?:to|in) (?:theatre|the OR)\b/g, 'to surgery'],
   [/\bon hold\b/gi, 'paused'],
   [/\bget better\b|\bclear(?:ed)? up\b/gi, 'resolve'],
 ];

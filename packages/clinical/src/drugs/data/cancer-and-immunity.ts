@@ -64,7 +64,7 @@ trastuzumab, Herceptin
 trastuzumab emtansine, Kadcyla
 trastuzumab deruxtecan, Enhertu
 pertuzumab, Perjeta
-bevacizumab, Avastin
+bevacizumab, Avastin | anti-vegf injection
 ramucirumab, Cyramza
 cetuximab, Erbitux
 panitumumab, Vectibix

@@ -223,7 +223,7 @@ emicizumab, Hemlibra | | haemophilia | long
 epoetin, epoetin alfa, erythropoietin?, epo?, Eprex, Epogen, Procrit, NeoRecormon, Retacrit
 darbepoetin, darbepoetin alfa, Aranesp
 roxadustat, Evrenzo
-# colony-stimulating factor, g-csf, gcsf, growth factor | | neutropenia | short
+# colony-stimulating factor, g-csf, gcsf, white cell growth factor, growth factor? | | neutropenia | short
 filgrastim, Neupogen, Zarzio, Accofil, Zarxio
 pegfilgrastim, Neulasta
 lenograstim, Granocyte

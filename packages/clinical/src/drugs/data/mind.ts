@@ -107,7 +107,7 @@ eszopiclone, Lunesta
 zaleplon
 # barbiturate
 butalbital
-# antiepileptic, aed, anti-epileptic, anticonvulsant, antiseizure medication, anti-seizure medication, seizure medication, epilepsy medication | | epilepsy
+# antiepileptic, aed?, asm?, anti-epileptic, anticonvulsant, antiseizure medication, anti-seizure medication, seizure medication, epilepsy medication | | epilepsy
 valproate, sodium valproate, valproic acid, divalproex, semisodium valproate, Epilim, Depakote, Depakene, Depakine, Episenta, Orfiril, Depacon | mood stabiliser
 lamotrigine, Lamictal | mood stabiliser
 levetiracetam, Keppra

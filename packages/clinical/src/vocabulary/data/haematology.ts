@@ -77,7 +77,7 @@ transplant, transplantation, transplanted, allograft
  stem cell transplant, bone marrow transplant, hsct, bmt, asct, stem cell transplantation > bone marrow
 # topic
 transplant donor, donor, living donor, deceased donor > transplant
-tissue typing, hla, donor specific antibodies > transplant
+tissue typing, hla > transplant
 # condition, major-event
 transplant rejection, rejection, graft rejection, graft failure > transplant
 graft-versus-host disease, gvhd > stem cell transplant

@@ -49,6 +49,7 @@ cervical spine, cervical vertebra, C5, C6, C7
 # condition
 endocarditis, IE
 autoimmune hepatitis, aih
+peritonitis, ?sbp
 iron deficiency, iron def
 vitamin B12 deficiency, b12 def
 vitamin D deficiency, vit d def
@@ -83,7 +84,10 @@ MRI brain, cmri, cranial mri, head mri, mr head, mr brain
 MRI spine, mr spine
 CT head, cct, cranial ct
 kidney function, kidney numbers, kidney bloods, renal bloods
+donor-specific antibodies, dsa < tissue typing
+viral load, cmv dna, cmv pcr, ebv dna, hcv rna, bk pcr
 # procedure
+transjugular intrahepatic portosystemic shunt, portosystemic shunt
 joint aspiration, joint aspirate, knee aspirate, knee aspiration > synovial fluid
 stem cell transplant, allo sct, auto sct, sct
 conditioning therapy, conditioning regimen, conditioning chemotherapy, conditioning chemo, ?conditioning > stem cell transplant
