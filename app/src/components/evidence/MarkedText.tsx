@@ -7,8 +7,6 @@ import { Text } from '../Text';
 import { splitBlocks } from './blocks';
 import { splitAtMarks, type Mark, type Reference } from './marks';
 
-const HIGHLIGHT_OPACITY = '29';
-
 type Props = {
   text: string;
   marks: Mark[];
@@ -20,6 +18,9 @@ type Props = {
 /** Plain text with highlights, and source numbers after its statements. */
 export function MarkedText({ text, marks, references = [], opener }: Props) {
   const { colors } = useTheme();
+  // The warning text colour is brown, which makes a muddy highlight.
+  const highlightOf = (tone: Mark['tone']) =>
+    tone === 'warning' ? `${colors.warningFill}4D` : `${colors[tone]}29`;
 
   return (
     <Stack style={styles.blocks}>
@@ -43,7 +44,7 @@ export function MarkedText({ text, marks, references = [], opener }: Props) {
                       tone && [
                         styles.marked,
                         {
-                          backgroundColor: colors[tone] + HIGHLIGHT_OPACITY,
+                          backgroundColor: highlightOf(tone),
                           textDecorationColor: colors[tone],
                         },
                       ]

@@ -1,5 +1,6 @@
 import type {
   Citation,
+  Draft,
   Finding,
   Span,
   Statement,
@@ -55,7 +56,31 @@ export type Cited = {
   statements: Statement[];
   citations: Citation[];
   findings: Finding[];
+  transcript?: Draft['transcript'];
 };
+
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+/** Where a text repeats, as whole words, what the transcription was unsure of. */
+export function findMisheard(text: string, transcript: Draft['transcript']) {
+  const spans: Span[] = [];
+  for (const doubt of transcript?.doubtful ?? []) {
+    const words = transcript!.text.slice(doubt.start, doubt.end);
+    let start = words === '' ? -1 : text.indexOf(words);
+    for (; start >= 0; start = text.indexOf(words, start + 1)) {
+      const end = start + words.length;
+      if (!LETTER_OR_DIGIT.test(text.charAt(start - 1) + text.charAt(end)))
+        spans.push({ start, end });
+    }
+  }
+  return spans;
+}
+
+export const findBlanks = (text: string): Span[] =>
+  [...text.matchAll(BLANK)].map(({ index, 0: blank }) => ({
+    start: index,
+    end: index + blank.length,
+  }));
 
 /**
  * Finds one section's statements and findings in its text. Words that were
@@ -63,7 +88,7 @@ export type Cited = {
  */
 export function annotate(
   text: string,
-  { statements, citations, findings }: Cited,
+  { statements, citations, findings, transcript }: Cited,
   section = 0,
 ) {
   const sources = fromRecord(citations);
@@ -80,9 +105,9 @@ export function annotate(
         )
         .map(({ start, end }) => ({ start, end, tone: toneOfLevel[level] })),
     );
-  for (const { index, 0: blank } of text.matchAll(BLANK)) {
-    marks.push({ start: index, end: index + blank.length, tone: 'info' });
-  }
+  for (const span of findBlanks(text)) marks.push({ ...span, tone: 'info' });
+  for (const span of findMisheard(text, transcript))
+    marks.push({ ...span, tone: 'warning' });
   const references: Reference[] = [];
   const doubted: Statement[] = [];
 

@@ -34,6 +34,10 @@ export const drafts = {
   failed: 'The draft could not be written',
   dismiss: 'Dismiss',
   notInRecord: 'Not in the record until approved',
+  misheard_one: '1 highlighted passage may have been misheard',
+  misheard_other: '{{count}} highlighted passages may have been misheard',
+  blanks_one: '1 highlighted blank is still to complete',
+  blanks_other: '{{count}} highlighted blanks are still to complete',
   section: {
     text: 'Text',
     editNamed: 'Edit {{heading}}',

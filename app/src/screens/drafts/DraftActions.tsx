@@ -15,26 +15,20 @@ import { Button } from '@/components/Button';
 import { EscalateSheet } from '@/components/draft/EscalateSheet';
 import { Failure } from '@/components/Notice';
 import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { TextSheet } from '@/components/TextSheet';
-import type { Tone } from '@/constants/theme';
 import { useStack } from '@/navigation/routes';
 import { useGuard } from '@/services/access';
 import { call } from '@/services/api';
 import { refreshAll, useWrite } from '@/services/hooks';
-import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
 import { toast } from '@/utils/toast';
 import { DismissButton } from './DismissButton';
+import { DraftStatus } from './DraftStatus';
 import type { DraftEditor } from './use-draft-editor';
 
-type Props = { draft: Draft; editor: DraftEditor };
+type Props = { draft: Draft; editor: DraftEditor; showNotices: () => void };
 
-export function DraftActions({
-  draft,
-  editor,
-  showNotices,
-}: Props & { showNotices: () => void }) {
+export function DraftActions({ draft, editor, showNotices }: Props) {
   const { t } = useTranslation();
   const stack = useStack();
   const { draftEdits } = useSession();
@@ -80,7 +74,7 @@ export function DraftActions({
   return (
     <>
       <Failure error={approval.error} />
-      {approvable && <Status draft={draft} editor={editor} />}
+      {approvable && <DraftStatus draft={draft} editor={editor} />}
       {approvable && !typing && (
         <Button
           variant={advised ? 'outlined' : 'filled'}
@@ -142,38 +136,6 @@ export function DraftActions({
         />
       )}
     </>
-  );
-}
-
-function Status({ draft, editor: { unsaved, saveError } }: Props) {
-  const { t } = useTranslation();
-  const online = useOnline();
-  const urgent = new Set(
-    draft.findings
-      .filter(({ level }) => level === 'urgent')
-      .map(({ flag }) => flag),
-  );
-
-  function status(): [Tone, string] {
-    if (unsaved && (saveError || !online))
-      return [
-        'warning',
-        `${t('drafts.saving.failed')} ${saveError?.message ?? ''}`,
-      ];
-    if (unsaved) return ['muted', t('drafts.saving.pending')];
-    if (urgent.size > 0)
-      return [
-        'danger',
-        t('drafts.approve.seen', { flags: [...urgent].join(', ') }),
-      ];
-    return ['muted', t('drafts.notInRecord')];
-  }
-
-  const [tone, text] = status();
-  return (
-    <Text role="status" variant="caption" tone={tone} centered>
-      {text}
-    </Text>
   );
 }
 

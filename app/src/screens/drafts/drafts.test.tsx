@@ -220,6 +220,25 @@ test('a doubted statement says why, and a source opens at its words', async () =
   });
 });
 
+test('words that may be misheard are marked in the note until they are corrected', async () => {
+  await review('ready', {
+    transcript: {
+      text: 'Fluids and rest. Tons',
+      doubtful: [
+        { start: 11, end: 15 },
+        { start: 17, end: 21 },
+      ],
+    },
+  });
+  await sees('1 highlighted passage may have been misheard');
+  expect(screen.getByText('rest')).toHaveStyle({
+    textDecorationLine: 'underline',
+  });
+  await editPlan('Fluids.');
+  await wait(2_000);
+  await sees('Not in the record until approved');
+});
+
 test('checklist ticks are saved with the draft', async () => {
   await review('ready', {
     tool: 'checklist',
