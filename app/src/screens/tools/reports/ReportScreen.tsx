@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { MarkedText } from '@/components/evidence/MarkedText';
+import { findBlanks } from '@/components/evidence/marks';
 import { Failure, Notice } from '@/components/Notice';
 import { PatientHeader } from '@/components/record/PatientHeader';
 import { Body, Screen } from '@/components/Screen';
@@ -33,6 +34,7 @@ function Report({ entry }: { entry: EntryDetail }) {
   const stack = useStack();
   const { practiceName } = useSession().profile;
   const { id: entryId, patientId, status } = entry;
+  const blanks = findBlanks(entry.body).length;
 
   return (
     <Body footer={status === 'current' && <Outputs entryId={entryId} />}>
@@ -42,6 +44,9 @@ function Report({ entry }: { entry: EntryDetail }) {
           title={t(`record.status.${status}`)}
           message={t('reports.withdrawn')}
         />
+      )}
+      {blanks > 0 && (
+        <Notice tone="info" message={t('drafts.blanks', { count: blanks })} />
       )}
       <Card style={{ padding: 20, gap: space.lg }}>
         <Stack gap="xs">
@@ -55,7 +60,13 @@ function Report({ entry }: { entry: EntryDetail }) {
                 {heading}
               </Heading>
             )}
-            <MarkedText text={text} marks={[]} />
+            <MarkedText
+              text={text}
+              marks={findBlanks(text).map((span) => ({
+                ...span,
+                tone: 'info',
+              }))}
+            />
           </Stack>
         ))}
         <Divider />

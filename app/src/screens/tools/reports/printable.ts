@@ -14,7 +14,10 @@ const STYLE = new Markup(`
   header { padding-bottom: 6pt; border-bottom: 1.5pt solid ${accent}; font-size: 13pt; font-weight: bold; color: ${accent} }
   h1 { margin: 16pt 0 8pt; font-size: 19pt }
   h2 { margin: 14pt 0 0; padding-top: 10pt; border-top: 0.75pt solid ${hairline}; font-size: 12.5pt }
-  h3 { margin: 12pt 0 3pt; font-size: 11pt; color: ${accent} }
+  section { margin-top: 12pt }
+  .about + section { margin-top: 6pt }
+  .report section:last-of-type { break-inside: avoid }
+  h3 { margin: 0 0 3pt; font-size: 11pt; color: ${accent} }
   h2, h3, .about { break-after: avoid }
   p, li { white-space: pre-wrap }
   p, ul { margin: 3pt 0 }
@@ -56,7 +59,7 @@ function section({ heading, text, ticked }: Section) {
     ticked === undefined
       ? heading
       : t(`reports.pdf.${ticked ? 'ticked' : 'unticked'}`, { heading });
-  return [label && markup`<h3>${label}</h3>`, lines(text)];
+  return markup`<section>${label && markup`<h3>${label}</h3>`}${lines(text)}</section>`;
 }
 
 const row = (label: string, value?: string) =>
@@ -105,7 +108,7 @@ export function printableReport(record: RecordExport) {
     record,
     report.title,
     [row(t('reports.pdf.date'), formatDate(report.occurredAt, 'D MMMM YYYY'))],
-    markup`${status(report)}${sectionsOf(report).map(section)}<footer>${describeApproval(report)}</footer>`,
+    markup`${status(report)}<div class="report">${sectionsOf(report).map(section)}</div><footer>${describeApproval(report)}</footer>`,
   );
 }
 

@@ -131,3 +131,14 @@ test('offline, Generate explains itself', async () => {
   await sees(/This needs a connection/);
   expect(callsTo('createDraft')).toEqual([]);
 });
+
+test('a report that was approved with a blank says so before it is sent', async () => {
+  const patient = addPatient();
+  addReport(patient, {
+    content: undefined,
+    body: 'Unfit until [to complete: date].',
+  });
+  await openPatient(patient, 'Reports');
+  await tap(/^Insurance/);
+  await sees(/1 highlighted blank/);
+});
