@@ -2,7 +2,7 @@ import type { Citation, Finding } from '@clinical-record/contract';
 import type { Models } from '../models/index.ts';
 import type { Chart } from '../record/chart.ts';
 import type { Evidence } from '../retrieval/evidence.ts';
-import type { Written } from './written.ts';
+import type { Written, WrittenSection } from './written.ts';
 
 /** What a writer is given. */
 export interface Reading {
@@ -28,6 +28,8 @@ export interface Assignment {
   brief: string;
   headings: string[];
   tickable?: true;
+  /** Puts around a language model's sections what is not its to write: an address, a blank, a score. */
+  frame?(sections: WrittenSection[]): WrittenSection[];
   /** The clinician's own words of request: a question, or a letter's purpose. */
   question?: string;
   /** Decided before either writer is called. */

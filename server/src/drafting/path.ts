@@ -26,7 +26,10 @@ const NOTHING_VERIFIED =
   'Nothing that the writer produced could be verified against the record.';
 
 const isUnfounded = ({ statements }: Composed) =>
-  statements.every(({ doubts }) => doubts.length > 0);
+  statements.some(({ doubts }) => doubts.length > 0) &&
+  !statements.some(
+    ({ doubts, citations }) => !doubts.length && citations.length,
+  );
 
 /** Gather, refuse, write, verify: the one path of every tool. `review` then checks the result. */
 export async function runPath(

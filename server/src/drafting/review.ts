@@ -78,6 +78,14 @@ function leftOutOfDraft(
   return without(missing, asWritten);
 }
 
+/** A high score speaks for each of the measures that make it up. */
+const coveredByScore = ({ standing, inputText }: Manuscript, chart: Chart) =>
+  standing.some(({ flag }) => flag === 'Early warning score')
+    ? checkByRules(chart, inputText).filter(
+        ({ flag }) => flag === 'Critical result',
+      )
+    : [];
+
 const unsupported = ({ kept }: Kept) =>
   kept
     .filter(({ origin }) => origin.doubts.length > 0)
@@ -127,8 +135,10 @@ export function review(
     statements: kept.statements,
     citations: kept.citations,
     findings: ranked([
-      ...placed,
-      ...leftOutOfDraft(manuscript, chart, placed),
+      ...without(
+        [...placed, ...leftOutOfDraft(manuscript, chart, placed)],
+        coveredByScore(manuscript, chart),
+      ),
       ...manuscript.standing,
       ...unsupported(kept),
       ...correctedSources(kept, chart),

@@ -1,3 +1,4 @@
+import { readingsOf } from '@clinical-record/clinical/dictation';
 import { extractFacts } from '@clinical-record/clinical/facts';
 import { findDates } from '@clinical-record/clinical/text';
 import { verifyStatement } from '@clinical-record/clinical/verify';
@@ -5,9 +6,11 @@ import type { Citation } from '@clinical-record/contract';
 import type { Chart } from '../record/chart.ts';
 import type { Line } from './written.ts';
 
-/** An excerpt is read under its entry's title and its section's heading. */
+/** An excerpt is read under its entry's title and its section's heading, and speech as it would be written. */
 function inContext(source: Citation, chart: Chart) {
   const { entryId = '', start, excerpt, title, date } = source;
+  if (source.sourceType === 'transcript')
+    return readingsOf(excerpt, chart.patient.sex).map((text) => ({ text }));
   const passages = chart.entryById.get(entryId)?.passages;
   const heading = passages?.find(({ end }) => end > start)?.heading;
   return { text: excerpt, title, heading, date };
@@ -33,7 +36,7 @@ function endedSince(text: string, { medicines }: Chart) {
 export function doubtsAbout({ text, sources, framing }: Line, chart: Chart) {
   if (framing) return [];
   if (sources.length === 0) return ['It cites nothing that was read.'];
-  const inPlace = sources.map((source) => inContext(source, chart));
+  const inPlace = sources.flatMap((source) => inContext(source, chart));
   const isOfRecord = sources.every(({ sourceType }) => sourceType === 'entry');
   return [
     ...verifyStatement(text, inPlace),

@@ -17,7 +17,7 @@ export interface ChartEntry {
   /** The record's version when it was filed. */
   filedIn: number;
   documentId?: string;
-  vitals?: Vitals;
+  vitals?: Vitals & { takenAt: string };
   passages: Passage[];
   facts: DatedFact[];
 }

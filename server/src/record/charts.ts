@@ -54,7 +54,7 @@ async function catchUp(
     // A corrected entry has no index.
     if (!stored) continue;
     const opened = scope.open(row.id, row.text);
-    const { title, body, date, vitals } = opened;
+    const { title, body, date, occurredAt, vitals } = opened;
     const index = upToDate(opened, embedder, openIndex(scope, stored));
     const fields = {
       id: row.id,
@@ -64,7 +64,7 @@ async function catchUp(
       title,
       body,
       date,
-      vitals,
+      vitals: vitals && { ...vitals, takenAt: occurredAt },
     };
     history.push({
       place: `${date ? row.day : '0000'} ${row.at.toISOString()}`,

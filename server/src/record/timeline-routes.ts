@@ -54,8 +54,8 @@ export const timelineRoutes: Routes<RecordServices> = {
     inPractice(async (scope) => {
       const chart = await charts.load(scope, params.id);
       await audit(scope, 'vitals.read', { patientId: params.id });
-      const sets = chart.entries.flatMap(({ id, vitals, date }) =>
-        vitals ? { id, ...vitals, ...scoreVitals(vitals), takenAt: date! } : [],
+      const sets = chart.entries.flatMap(({ id, vitals }) =>
+        vitals ? { id, ...vitals, ...scoreVitals(vitals) } : [],
       );
       return { items: sets.reverse() };
     }),

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type {
   Draft,
   DraftRequest,
@@ -7,19 +6,18 @@ import type {
 } from '@clinical-record/contract';
 import dayjs from 'dayjs';
 import type { clientFor } from './client.ts';
+import { until } from './until.ts';
 
-type Client = ReturnType<typeof clientFor>;
+export type Client = ReturnType<typeof clientFor>;
 
 export const daysAgo = (days: number) =>
   dayjs().subtract(days, 'day').format('YYYY-MM-DD');
 
-export async function whenWritten(client: Client, { id }: Pick<Draft, 'id'>) {
-  for (;;) {
-    const draft = await client.call('getDraft', { params: { id } });
-    if (draft.state !== 'generating') return draft;
-    await sleep(25);
-  }
-}
+export const whenWritten = (client: Client, { id }: Pick<Draft, 'id'>) =>
+  until(
+    () => client.call('getDraft', { params: { id } }),
+    ({ state }) => state !== 'generating',
+  );
 
 /** A new patient, and the things a clinician does with their record. */
 export async function newRecord(

@@ -52,7 +52,15 @@ export async function fileEntry<Result>(
 
   return inPractice(async (scope) => {
     const before = await charts.load(scope, patientId, 'lock');
-    const unfiled = { ...text, kind: fields.kind, id: '', filedIn: Infinity };
+    const { title, body, date } = text;
+    const unfiled = {
+      title,
+      body,
+      date,
+      kind: fields.kind,
+      id: '',
+      filedIn: 0,
+    };
     const asEntry = buildChartEntry(unfiled, index, []);
     const current =
       before.version === read.version

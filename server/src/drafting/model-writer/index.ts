@@ -79,7 +79,11 @@ export function modelWriter(settings: NonNullable<Settings['writer']>): Writer {
               .flatMap(({ sources }) => sources),
           })),
       }));
-      return { sections, escalate, leftOut };
+      return {
+        sections: assignment.frame?.(sections) ?? sections,
+        escalate,
+        leftOut,
+      };
     },
   };
 }
