@@ -30,6 +30,8 @@ test.each([
 ])('corrects %j', (heard, expected) => expect(corrected(heard)).toBe(expected));
 
 test.each([
+  ['Start on oxacillin 500 mg.', 'Start on [oxacillin] 500 mg.'],
+  ['Her treatment is citalopram.', 'Her treatment is [citalopram].'],
   ['Start brobdangle 20 mg.', 'Start [brobdangle] 20 mg.'],
   [
     'We will try purple window thirty milligrams.',
@@ -40,6 +42,7 @@ test.each([
 );
 
 test.each([
+  'He is on omeprazole and on amlodipine.',
   'She met four men at the station on Saturday.',
   'Seen by Dr Lisino in April, with her daughter Karen.',
   'Continue hydroxyzine 25 mg, and stop hydralazine.',
@@ -47,7 +50,7 @@ test.each([
   'Her creatinine is 1.4 mg/dL and the swelling is less.',
   'No chest pain. Continue the current treatment, and take a walk daily.',
 ])('leaves %j alone', (heard) =>
-  expect(corrected(heard, ['hydralazine'])).toBe(heard),
+  expect(corrected(heard, ['hydralazine', 'omeprazole'])).toBe(heard),
 );
 
 test('says what was heard', () => {

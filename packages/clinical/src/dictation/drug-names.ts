@@ -30,6 +30,8 @@ const MOST_WORDS = 4;
 const SHORTEST_STRANGE_WORD = 5;
 const LONG_NAME = 9;
 const BEYOND_DOUBT = 0.9;
+const LIKELY_OTHER = 0.82;
+const SYLLABLE_BEFORE = /\b\p{L}{1,3} $/u;
 const BRAND_CAUTION = 0.08;
 const CALENDAR_WORD =
   /^(?:\p{L}{3,6}days?|january|february|april|august|(?:septem|octo|novem|decem)ber)$/iu;
@@ -48,7 +50,7 @@ export function correctDrugNames(
   const candidates = suspectsIn(heard).flatMap(
     (suspect) => judge(heard, suspect, own) ?? [],
   );
-  const findings: Finding[] = [];
+  const findings = splitOffSyllables(heard, own);
   for (const candidate of candidates.sort((a, b) => b.rank - a.rank)) {
     if (!findings.some((finding) => overlaps(finding, candidate)))
       findings.push(candidate);
@@ -73,6 +75,24 @@ export function correctDrugNames(
     copied = end;
   }
   return { text: text + heard.slice(copied), doubtful };
+}
+
+/** A name that loses its first syllable can be another real drug: amoxicillin is heard as "on oxacillin". */
+function splitOffSyllables(text: string, own: string[]): Finding[] {
+  return findDrugs(text).flatMap(({ start, end, ingredients }) => {
+    const syllable = SYLLABLE_BEFORE.exec(
+      text.slice(Math.max(0, start - 6), start),
+    );
+    if (!syllable || ingredients.every((id) => own.includes(id))) return [];
+    const match = soundsLikeDrug(syllable[0] + text.slice(start, end), own);
+    const isOther =
+      match &&
+      match.confidence >= LIKELY_OTHER &&
+      !match.ingredients.some((id) => ingredients.includes(id));
+    return isOther
+      ? { start, end, rank: 1, reason: `This may be ${match.name}.` }
+      : [];
+  });
 }
 
 const fitted = (name: string, before: string) =>
@@ -121,6 +141,8 @@ function suspectsIn(text: string) {
   return suspects.filter(({ person }) => !person);
 }
 
+const unhyphenated = (name: string) => name.replaceAll('-', '').toLowerCase();
+
 const isStrange = (word: string) =>
   word.length >= SHORTEST_STRANGE_WORD &&
   !/['’]/.test(word) &&
@@ -158,6 +180,8 @@ function judge(
   if (!needed) return undefined;
   const heard = text.slice(start, end);
   const match = soundsLikeDrug(heard, own);
+  if (match && unhyphenated(match.name) === unhyphenated(heard))
+    return undefined;
   if (match) {
     // Brands are made to sound like words and people's names.
     const isBrand = match.name !== match.name.toLowerCase();

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { whisperPrompt } from './prompt.ts';
 import { assembleTranscript, seemsIncomplete } from './transcript.ts';
 
 const piece = (text, speechSeconds = 1) => ({
@@ -27,15 +28,15 @@ test.each([
   '♪♪',
   undefined,
 ])('%s is not speech', (text) =>
-  expect(assemble(piece(text))).toEqual({
+  expect(assemble(piece(text))).resolves.toEqual({
     text: '',
     doubtful: [],
     notices: [],
   }),
 );
 
-test('stretches without speech are named once', () => {
-  const { text, notices } = assemble(
+test('stretches without speech are named once', async () => {
+  const { text, notices } = await assemble(
     piece('Cough for a week.'),
     piece(),
     piece(),
@@ -45,10 +46,10 @@ test('stretches without speech are named once', () => {
   expect(notices).toEqual(['No speech was heard between 0:25 and 1:15.']);
 });
 
-test('a loop is heard again, and if it stays is cut and named', () => {
+test('a loop is heard again, and if it stays is cut and named', async () => {
   const looping = piece('Review in a week. '.repeat(40));
   expect(seemsIncomplete(looping)).toBe(true);
-  expect(assemble(looping)).toMatchObject({
+  expect(await assemble(looping)).toMatchObject({
     text: 'Review in a week.',
     notices: [
       expect.stringMatching(/Repeated words were cut between 0:00 and 0:25/),
@@ -56,11 +57,28 @@ test('a loop is heard again, and if it stays is cut and named', () => {
   });
 });
 
-test('too few words for the speech are heard again, and if they stay few are named', () => {
+test('too few words for the speech are heard again, and if they stay few are named', async () => {
   const sparse = piece('No loin pain.', 15);
   expect(seemsIncomplete(sparse)).toBe(true);
-  expect(assemble(sparse).notices).toEqual([
+  expect((await assemble(sparse)).notices).toEqual([
     'Some speech may be missing between 0:00 and 0:25.',
   ]);
   expect(seemsIncomplete(piece('No loin pain.'))).toBe(false);
+});
+
+test('a doubtful name in a later piece is marked where it stands', async () => {
+  const { text, doubtful } = await assemble(
+    piece('Sugars are high.'),
+    piece('Add met for men 500 mg.'),
+  );
+  expect(doubtful.map(({ start, end }) => text.slice(start, end))).toEqual([
+    'metformin',
+  ]);
+});
+
+test('the prompt read back is heard again', () => {
+  expect(seemsIncomplete(piece(whisperPrompt(['warfarin'])))).toBe(true);
+  expect(
+    seemsIncomplete(piece('She has had amoxicillin and co-amoxiclav.')),
+  ).toBe(false);
 });

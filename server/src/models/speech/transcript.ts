@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   correctDrugNames,
   cutLoops,
@@ -47,10 +48,10 @@ export function seemsIncomplete(piece: HeardPiece) {
   return looped || isSparse(text, piece) || readsPromptBack(text);
 }
 
-export function assembleTranscript(
+export async function assembleTranscript(
   pieces: HeardPiece[],
   medicines: string[],
-): Transcript {
+): Promise<Transcript> {
   const said: string[] = [];
   const notices: string[] = [];
   const gaps: { start: number; end: number }[] = [];
@@ -78,7 +79,7 @@ export function assembleTranscript(
       notices.push(`No speech was heard ${between(gap)}.`);
   }
 
-  const { text, doubtful } = correctDrugNames(said.join(' '), medicines);
+  const { text, doubtful } = await joinCorrected(said, medicines);
   const last = pieces.at(-1)!;
   if (last.cutOff && spokenWords(last).text) {
     // Whisper finishes a broken sentence with words of its own.
@@ -89,6 +90,26 @@ export function assembleTranscript(
     notices.push(reason);
   }
   return { text, doubtful, notices };
+}
+
+/** Piece by piece, so that half an hour of speech does not hold up other requests. */
+async function joinCorrected(said: string[], medicines: string[]) {
+  let text = '';
+  const doubtful: Doubt[] = [];
+  for (const heard of said) {
+    await setImmediate();
+    const piece = correctDrugNames(heard, medicines);
+    if (text) text += ' ';
+    for (const { start, end, reason } of piece.doubtful) {
+      doubtful.push({
+        start: text.length + start,
+        end: text.length + end,
+        reason,
+      });
+    }
+    text += piece.text;
+  }
+  return { text, doubtful };
 }
 
 const clock = (seconds: number) =>

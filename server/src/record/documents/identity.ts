@@ -21,6 +21,10 @@ const AS_PATIENT = named(
 const AS_SUBJECT = named('^(?:Re|RE|Regarding) ?: ?');
 /** Often the patient, but also a relative or whoever signed. */
 const IN_PASSING = [
+  new RegExp(
+    `(?<title>(?:Last [Nn]ame|Surname) ?: ?)(?<name>${NAME_WORD})`,
+    'gu',
+  ),
   named('^(?:Full )?(?:[Nn]ame|NAME) ?: ?'),
   named(String.raw`\b(?:referring|seeing|reviewed|patient,?) (?=${TITLE})`),
   named(
