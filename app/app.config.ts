@@ -23,6 +23,10 @@ export default {
     googleServicesFile: firebaseFiles?.ios,
     supportsTablet: true,
     infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
       NSCameraUsageDescription:
         'The camera photographs letters and results that you add to a record.',
       NSPhotoLibraryUsageDescription:
