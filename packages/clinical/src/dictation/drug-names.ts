@@ -175,13 +175,13 @@ function judge(
   suspect: Suspect,
   own: string[],
 ): Finding | undefined {
-  const { start, end, hasStrangeWord, dosed } = suspect;
+  const { start, end, hasStrangeWord, dosed, wordCount } = suspect;
   const needed = likenessNeeded(suspect);
   if (!needed) return undefined;
   const heard = text.slice(start, end);
   const match = soundsLikeDrug(heard, own);
-  if (match && unhyphenated(match.name) === unhyphenated(heard))
-    return undefined;
+  const isRespelt = match && unhyphenated(match.name) === unhyphenated(heard);
+  if (isRespelt && wordCount > 1) return undefined;
   if (match) {
     // Brands are made to sound like words and people's names.
     const isBrand = match.name !== match.name.toLowerCase();
