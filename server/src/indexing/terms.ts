@@ -3,7 +3,13 @@ import {
   usesOf,
   type DrugMention,
 } from '@clinical-record/clinical/drugs';
-import { findDates, words, type Span } from '@clinical-record/clinical/text';
+import {
+  findDates,
+  spanOf,
+  words,
+  type FoundDate,
+  type Span,
+} from '@clinical-record/clinical/text';
 import { findConcepts } from '@clinical-record/clinical/vocabulary';
 
 /** What a stretch of text can be found by. A word's key is its stem. */
@@ -51,19 +57,14 @@ export function medicineKeys({
   ];
 }
 
-function dateTerms(text: string) {
-  const written = findDates(text).flatMap((found) =>
-    keyed(found, [found.date, found.alternative ?? ''].flatMap(dateKeys)),
-  );
-  const short = [...text.matchAll(MONTH_AND_SHORT_YEAR)].flatMap(
-    ({ 0: all, 1: month, 2: year, index }) =>
-      keyed(
-        { start: index, end: index + all.length },
-        dateKeys(`20${year}-${month}`),
-      ),
-  );
-  return [...written, ...short];
-}
+export const datesIn = (text: string): FoundDate[] =>
+  [
+    ...findDates(text),
+    ...Array.from(text.matchAll(MONTH_AND_SHORT_YEAR), (match) => ({
+      ...spanOf(match),
+      date: `20${match[2]}-${match[1]}`,
+    })),
+  ].sort((a, b) => a.start - b.start);
 
 export const findTerms = (text: string): Term[] => [
   ...words(text).flatMap((word) => keyed(word, [word.stem])),
@@ -71,7 +72,9 @@ export const findTerms = (text: string): Term[] => [
     keyed(found, [conceptKey(found.id)]),
   ),
   ...findDrugs(text).flatMap((drug) => keyed(drug, medicineKeys(drug))),
-  ...dateTerms(text),
+  ...datesIn(text).flatMap((found) =>
+    keyed(found, [found.date, found.alternative ?? ''].flatMap(dateKeys)),
+  ),
 ];
 
 export const termsOf = (text: string) => [

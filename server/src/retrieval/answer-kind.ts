@@ -171,6 +171,12 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
       return sentence.terms.some(
         (term) => isTreatment(term) && !isUntaken(query, sentence, term),
       );
+    case 'medicine':
+      return query.category
+        ? membersIn(query, sentence).length > 0
+        : actionAt(sentence, sentence).some(
+            (action) => !NEVER_TAKEN.includes(action),
+          );
     default:
       return !query.category || membersIn(query, sentence).length > 0;
   }

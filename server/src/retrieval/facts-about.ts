@@ -61,6 +61,7 @@ const MOST_EVENTS = 4;
 export function factsThatTell(chart: Chart, query: Query): DatedFact[] {
   const asksWhich =
     query.answerKind === 'medicine' &&
+    query.category &&
     (query.subject ?? query.category) === query.category &&
     query.periods.length === 0;
   if (!query.asks.has('reason') && !query.asks.has('date') && !asksWhich)

@@ -39,11 +39,13 @@ const FROM_AROUND = 0.6;
 const FROM_AROUND_IF_BACKGROUND = 0.85;
 const TELLS_OF_AN_ILLNESS = ['test', 'condition', 'procedure'];
 
-function speaksTo(need: Need, { key }: Term) {
+/** A disease's test can say whether he has it, but not why, when or how it was treated. */
+function speaksTo(need: Need, { key }: Term, { answerKind }: Query) {
   const kind = conceptOf(conceptIdOf(key) ?? '')?.kind ?? '';
   return (
     isBroad(need) ||
-    (isKind(need, 'condition', 'symptom', 'organism') &&
+    (!answerKind &&
+      isKind(need, 'condition', 'symptom', 'organism') &&
       TELLS_OF_AN_ILLNESS.includes(kind))
   );
 }
@@ -60,7 +62,7 @@ function mentionsOf(
     (isBroad(need) && label[position]! >= RELATED) ||
     namings.some(
       ({ own, terms }) =>
-        own >= RELATED && terms.some((term) => speaksTo(need, term)),
+        own >= RELATED && terms.some((term) => speaksTo(need, term, query)),
     );
   return namings.map(({ own, terms, headed }, at): Mention => {
     // A line of a timeline has its own date, whatever the lines around it say.

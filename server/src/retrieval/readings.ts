@@ -17,7 +17,6 @@ export type Reading = Dated<ResultFact>;
 /** One test's values as a query wants them, oldest first. */
 export interface Series {
   readings: Reading[];
-  order?: Order;
   /** Values between these were left out. */
   isAbridged: boolean;
 }
@@ -183,7 +182,6 @@ export function readingsFor(
     const readings = choose(series, order, count);
     return {
       readings,
-      order,
       isAbridged:
         count === 1 &&
         (order === 'trend' || !order) &&

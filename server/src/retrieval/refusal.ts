@@ -4,7 +4,7 @@ import type { Evidence, Inquiry } from './evidence.ts';
 import { factsBehind } from './fact-answer.ts';
 import { mentionOf } from './match-sentence.ts';
 import type { AnswerKind } from './question/focus.ts';
-import type { Need } from './question/need.ts';
+import { isBroad, type Need } from './question/need.ts';
 import { subjectsOf } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
 import { lackOf } from './support.ts';
@@ -47,10 +47,20 @@ function describeGap({ query, hits }: Inquiry) {
   return `The record mentions ${listed(subjects, 'conjunction')}, but ${wanted}${period ? ` for ${period.label}` : ''}.`;
 }
 
-/** For "Hb and ferritin?" when only one was ever measured. */
-export function unansweredIn({ query, hits }: Inquiry): string[] {
-  const missing = query.alongside.filter((need) => isMissing(need, hits));
-  return missing.length > 0 ? [notMentioned(missing)] : [];
+/** What an answer must own up to: that it has only the Hb of "Hb and ferritin?", or only a test for the disease. */
+export function caveatsOn({ query, hits }: Inquiry): string[] {
+  const { subject, alongside } = query;
+  const isNamed = (hit: Hit) =>
+    lackOf({ ...mentionOf(hit, subject)!, isSpokenTo: false }) <= NAMED;
+  const missing = alongside.filter((need) => isMissing(need, hits));
+  return [
+    ...(subject && !isBroad(subject) && !hits.some(isNamed)
+      ? [
+          `The record does not name "${subject.label}" itself; this is the nearest that it has.`,
+        ]
+      : []),
+    ...(missing.length > 0 ? [notMentioned(missing)] : []),
+  ];
 }
 
 /** What the record lacks to answer one query, if anything. */

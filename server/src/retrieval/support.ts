@@ -1,3 +1,4 @@
+import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { Inquiry } from './evidence.ts';
 import type { Mention } from './match-sentence.ts';
 import { isKin } from './naming.ts';
@@ -57,13 +58,15 @@ export function lackOf({
   return Math.max(0, 1 - found / (need.role === 'period' ? RELATED : SYNONYM));
 }
 
+const isCircumstance = (need: Need) =>
+  isKind(need, 'social') ||
+  (isKind(need, 'topic') &&
+    need.concepts.some((id) => conceptOf(id)!.system === 'care'));
+
 /** A record has many ways to tell of travel or a waiting list, so beside a definite subject they need not be named. */
 const isNameBeside = (subject: Need | undefined) => (need: Need) =>
   isTechnical(need) &&
-  (isKin(need) ||
-    !isKind(need, 'social', 'topic') ||
-    !subject ||
-    isBroad(subject));
+  (isKin(need) || !isCircumstance(need) || !subject || isBroad(subject));
 
 function supportOf(
   { subject, needs, alongside, describers, answerKind }: Query,

@@ -54,7 +54,7 @@ describe('the answer comes first, dated and borne out by its source', () => {
     ['Has she ever had a clot in the lung?', /^No pulmonary embolism/],
     ['Any family history of heart attack?', /brother MI at 50/],
     ['What was the tonsillitis treated with?', /Clarithromycin/],
-    ["What's she on for blood pressure?", /^Indapamide 2.5 mg/],
+    ["What's she on for blood pressure?", /^- Indapamide 2.5 mg/],
     ['Is her diabetes controlled?', /^HbA1c 52/],
     ['When was she last seen?', /Continue metformin.*25 Aug 2026/],
     ['What happened in 2021?', /Tonsillitis/],

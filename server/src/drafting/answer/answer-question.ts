@@ -1,7 +1,7 @@
 import type { Chart } from '../../record/chart.ts';
 import { allergiesAsked } from '../../retrieval/allergies-asked.ts';
 import type { Evidence, Inquiry } from '../../retrieval/evidence.ts';
-import { gapIn, refusalOf, unansweredIn } from '../../retrieval/refusal.ts';
+import { gapIn, refusalOf, caveatsOn } from '../../retrieval/refusal.ts';
 import type { Written } from '../written.ts';
 import { listedLine } from './allergy-lines.ts';
 import { arrange, type Piece } from './arrange.ts';
@@ -25,7 +25,7 @@ function piecesFor(inquiry: Inquiry, chart: Chart): Piece[] {
     ...(isCut
       ? [framing('The record has more. Ask about a shorter period to see it.')]
       : []),
-    ...unansweredIn(inquiry).map(framing),
+    ...(quotes.length > 0 ? caveatsOn(inquiry).map(framing) : []),
   ];
 }
 

@@ -49,7 +49,7 @@ export const latestResultLines = (
   readings = latestResults(chart),
 ): Line[] => readings.map((reading) => asItem(readingLine(chart, reading)));
 
-function leadIn({ readings, order, isAbridged }: Series) {
+function leadIn({ readings, isAbridged }: Series) {
   const name = capitalise(nameOf(readings[0]!));
   if (isAbridged)
     return `${name}: the first and latest values, with the highest and lowest.`;

@@ -50,6 +50,8 @@ const HOW_MUCH = /\bhow (?:much|many) $/i;
 export const PLURAL = /[^sui]s$/;
 const ORDINAL = /^(?:third|(?:four|fif|six|seven|eigh|nin|ten)th)$/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
+const TAKING_FOR =
+  /\b(?:taking|on) (?:anything|something)\b|^what\b.*\b(?:taking|take|on) for\b/i;
 const TREATMENT =
   /(?<!\b(?:before|after|during|on|of|since|pre)[ -](?:\w+ )?(?=treatment|therapy))\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed|replaced|instead|worked|helped)\b|\bwhat\b.*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
 
@@ -90,7 +92,8 @@ function answerKindOf(
   asks: ReadonlySet<Ask>,
   { subject, category }: Omit<Focus, 'answerKind'>,
 ): AnswerKind | undefined {
-  if (category && isMedicines(category)) return 'medicine';
+  if ((category && isMedicines(category)) || TAKING_FOR.test(text))
+    return 'medicine';
   if (asks.has('dose')) return 'dose';
   if (
     subject?.drugs.length &&

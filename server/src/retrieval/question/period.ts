@@ -1,5 +1,6 @@
-import { findDates, spanOf, type Span } from '@clinical-record/clinical/text';
+import { spanOf, type Span } from '@clinical-record/clinical/text';
 import dayjs, { type ManipulateType } from 'dayjs';
+import { datesIn } from '../../indexing/terms.ts';
 
 /** Both ends count, and may be a year, a month or a day. */
 export type Period = Span & { from: string; to: string };
@@ -35,7 +36,7 @@ function relativePeriod(text: string, today: string): Period | undefined {
 
 /** The times that a question names. A date whose day and month could be swapped gives both. */
 export function findPeriods(text: string, today: string): Period[] {
-  const dates = findDates(text);
+  const dates = datesIn(text);
   const [first, second] = dates;
   if (!first) return [relativePeriod(text, today) ?? []].flat();
   if (second && RANGE_LINK.test(text.slice(first.end, second.start)))

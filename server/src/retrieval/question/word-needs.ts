@@ -1,4 +1,4 @@
-import { words, type Span, type Word } from '@clinical-record/clinical/text';
+import { words, type Word } from '@clinical-record/clinical/text';
 import {
   allConcepts,
   findConcepts,
