@@ -58,6 +58,11 @@ const belongsOnList = (id: string) =>
   (conceptOf(id)?.kind === 'condition' ||
     LISTED_CARE.some((care) => isA(id, care)));
 
+/** Whether a denial undoes a diagnosis made on the given day. Ruling out a new clot leaves an old one standing. */
+export const disproves = ({ denial, date }: Event, diagnosedOn: string) =>
+  denial === 'retraction' ||
+  (denial === 'exclusion' && daysBetween(diagnosedOn, date) <= DAYS_OF_WORKUP);
+
 /** Whether a fact overrules what was known. Doubt does not undo a diagnosis, and neither does "no angina" at a review. */
 function overrules(fact: Event, known: Course, since: string): boolean {
   const wasInDoubt =
@@ -67,12 +72,7 @@ function overrules(fact: Event, known: Course, since: string): boolean {
     case known.status:
       return false;
     case 'ruled-out':
-      return (
-        known.status === 'suspected' ||
-        fact.denial === 'retraction' ||
-        (fact.denial === 'exclusion' &&
-          daysBetween(known.since, fact.date) <= DAYS_OF_WORKUP)
-      );
+      return known.status === 'suspected' || disproves(fact, known.since);
     case 'suspected':
       return known.status === 'ruled-out' && !isSameEntry;
     case 'past':

@@ -48,7 +48,7 @@ export function happenedOn({ statedDate, date, action }: Event): string {
 const capital = (text: string) => text[0]!.toUpperCase() + text.slice(1);
 
 function displayName({ name, ingredients: [only, second] }: Event): string {
-  return only && !second && !name.includes(only)
+  return only && !second && !name.includes(only) && !only.startsWith(name)
     ? `${capital(only)} (${capital(name)})`
     : capital(name);
 }

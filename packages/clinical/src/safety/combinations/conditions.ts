@@ -1,4 +1,4 @@
-import type { Dated, ProblemFact } from '../../facts/index.ts';
+import { disproves, type Dated, type ProblemFact } from '../../facts/index.ts';
 import { conceptOf } from '../../vocabulary/index.ts';
 import { daysSince } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
@@ -57,10 +57,10 @@ function inRecord(signs: Signs, id: string, ever: boolean) {
   const isUndone = mentions
     .slice(at + 1)
     .filter((later) => later.id === had.id)
-    .some(({ status, firm }) =>
-      status === 'ruled-out'
-        ? firm || had.status === 'suspected' || lapses(id)
-        : status === 'resolved',
+    .some((later) =>
+      later.status === 'ruled-out'
+        ? disproves(later, had.date) || had.status === 'suspected' || lapses(id)
+        : later.status === 'resolved',
     );
   return isUndone ? undefined : had;
 }
