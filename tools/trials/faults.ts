@@ -1,14 +1,12 @@
 // Kills processes and restarts the database in the middle of work. Needs flite.
 //   TEST_DATABASE_URL=postgres://… npx tsx tools/trials/faults.ts 'COMMAND THAT RESTARTS POSTGRESQL'
 import assert from 'node:assert/strict';
-import { exec, execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { exec } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { until } from '../../server/src/testing/until.ts';
+import { speak } from '../speak.ts';
 import { addPatient, withCluster, type Client } from './cluster.ts';
 
 const restartDatabase = process.argv[2];
@@ -16,15 +14,6 @@ assert(restartDatabase, 'Give the command that restarts PostgreSQL.');
 
 const NOTE = 'Cough for three days. The chest is clear. Review in one week.';
 const DRAFTS = 20;
-
-function speak(text: string) {
-  const folder = mkdtempSync(join(tmpdir(), 'trial-'));
-  const file = join(folder, 'speech.wav');
-  execFileSync('flite', ['-voice', 'slt', '-t', text, '-o', file]);
-  const bytes = readFileSync(file);
-  rmSync(folder, { recursive: true });
-  return bytes;
-}
 
 const speech = speak(NOTE);
 const scan = await sharp({ text: { text: NOTE, dpi: 300 } })

@@ -51,7 +51,7 @@ export function createProgram(
     .version(product.version);
 
   program
-    .command('serve', { isDefault: true })
+    .command('serve')
     .description('serve the API and the web app')
     .action(() => serve(settings()));
 

@@ -20,6 +20,7 @@ export function startCommand(env: NodeJS.ProcessEnv) {
   const exited = once(child, 'exit');
 
   return {
+    pid: child.pid!,
     /** Waits for it to print something, and returns the match. */
     async printed(pattern: RegExp) {
       while (!pattern.test(output)) {
