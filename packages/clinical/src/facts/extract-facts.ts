@@ -1,4 +1,5 @@
 import { findDrugs } from '../drugs/index.ts';
+import { indexAt } from '../text/index.ts';
 import { findConcepts } from '../vocabulary/index.ts';
 import { extractAllergies } from './allergies.ts';
 import { extractMedicines } from './medicines/extract.ts';
@@ -21,10 +22,15 @@ export function extractFacts(
 ): Fact[] {
   const reading = readText(text, date || undefined);
   const concepts = findConcepts(text);
+  const drugs = findDrugs(text, { fuzzy });
+  // The NPH of "NPH insulin" is not a diagnosis.
+  const outsideDrugs = concepts.filter(
+    ({ start }) => start >= (drugs[indexAt(drugs, start)]?.end ?? 0),
+  );
   const allergies = extractAllergies(reading, concepts);
   return [
-    ...extractMedicines(reading, findDrugs(text, { fuzzy }), allergies),
-    ...extractProblems(reading, concepts),
+    ...extractMedicines(reading, drugs, allergies),
+    ...extractProblems(reading, outsideDrugs),
     ...extractResults(reading, concepts),
     ...allergies,
   ].sort((a, b) => a.sentence.end - b.sentence.end || a.start - b.start);

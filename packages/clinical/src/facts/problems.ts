@@ -40,6 +40,8 @@ const NOT_BLOOD = wordSet(
   'wife husband spouse partner boyfriend girlfriend friend neighbour neighbor colleague coworker contact',
 );
 const SIGNING = wordSet('filed signed dr by per initials');
+// Not the operation D&C.
+const DISCONTINUE = /^d\/c$/i;
 const NEAR = 3;
 
 /** Pregnancy is far more often a topic than a finding, so it needs "is pregnant" or a number of weeks. */
@@ -207,7 +209,7 @@ export function extractProblems(
         mention,
         conceptOf(mention.id)!,
       );
-      if (!status) return [];
+      if (!status || DISCONTINUE.test(quote(reading.text, mention))) return [];
       return {
         kind: 'problem',
         ...mention,

@@ -60,7 +60,7 @@ export type MedicineFact = Found &
     setEnd?: boolean;
     /** Set when it is an item of a medication list; all but a `partial` list name everything taken. */
     list?: 'discharge' | 'complete' | 'partial';
-    /** The text says that it is for the long term. */
+    /** The text says that it is to be taken, or avoided, for the long term. */
     longTerm?: boolean;
     /** The text says outright that it is taken now, which settles a conflict. */
     confirmed?: boolean;

@@ -37,7 +37,7 @@ export const COMPANION_WORDS = wordSet(
 /** May stand between a preposition and a relative, or a relative and their verb. */
 export const DETERMINERS = wordSet(`
   her his my their your the a an one two both patients pts maternal paternal older younger elder eldest late
-  also who recently currently apparently sadly now just still never previously ( )`);
+  also who recently currently apparently sadly newly suddenly now just still never previously ( )`);
 
 /** After a relative, these make them the subject of what follows. */
 export const SUBJECT_WORDS = wordSet(`

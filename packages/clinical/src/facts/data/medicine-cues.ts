@@ -33,7 +33,7 @@ export const MEDICINE_VERBS = {
     temporarily stop|stopped|discontinue|discontinued, stop|stopped|discontinued temporarily, break|holiday from, holiday`,
   stop: `
     stop|stops|stopped|stopping|discontinue|discontinued|discontinuing|discontinuation|cease|ceased|cessation|withdraw|withdrawn|withdrew|deprescribe|deprescribed|dc|dcd|d/c|d/cd|d/c_d|d/ced|quit|terminated|abandoned|cancelled|canceled,
-    [come|came|coming|taken|take|took|weaned|tapered|tailed|now|been|stay|stays|remains] [him|her|herself|himself] off, no more|further, gave|given up [on], removed|remove, binned,
+    [come|came|coming|taken|take|took|wean|weaned|taper|tapered|tail|tailed|now|been|stay|stays|remains] [him|her|herself|himself] off, no more|further, gave|given up [on], removed|remove, binned,
     taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned to zero|nothing|stop, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
     no longer [needed|required|indicated|needs|requires|on|taking|takes|using|uses], not tolerated, ${NOT} tolerate, couldnt|could_not|unable_to tolerate`,
   /** A stop, unless a new dose follows: "drop it to 5 mg". */

@@ -42,6 +42,7 @@ const BEDSIDE_ROUTES = new Set([
 ]);
 const FOR_A_TIME =
   /\b(?:for now|while|whilst|until|pending|temporar)|\bfor \d+ ?[hdw/]/i;
+const FOR_GOOD = /\b(?:again|in future)\b/i;
 const SO_FAR = /^(?:been|on|taking|using|takes|uses)\b/i;
 
 /** The particulars can overrule the verb: "give 500 mg stat" is one dose, and "stop while unwell" a pause. */
@@ -52,10 +53,13 @@ function refine(
   { frequency, route }: Dosage,
 ): MedicineAction {
   const { text } = reading;
+  const isForOneOccasion = drugIdsOf(mention).every(
+    (id) => usualCourseOf(id) === 'once',
+  );
   const isOnce =
+    isForOneOccasion ||
     isSingleDose(text, stretch) ||
-    BEDSIDE_ROUTES.has(route ?? '') ||
-    drugIdsOf(mention).every((id) => usualCourseOf(id) === 'once');
+    BEDSIDE_ROUTES.has(route ?? '');
   if (action === 'stopped')
     return FOR_A_TIME.test(text.slice(stretch.tail.start, stretch.tail.end))
       ? 'held'
@@ -67,7 +71,7 @@ function refine(
     )
   )
     return 'stopped';
-  if (action === 'held' && isOnce) return 'avoided';
+  if (action === 'held' && isForOneOccasion) return 'avoided';
   if (IN_USE.has(action) && isOnce && !frequency && verb?.role !== 'confirm')
     return 'given';
   if (
@@ -134,6 +138,10 @@ export function describe(
     ...courseOf(reading, sentence, said, action),
     reason: HAS_REASON.has(action) ? reasonIn(text, stretch) : undefined,
     indication: IN_USE.has(action) ? indicationIn(text, stretch) : undefined,
-    longTerm: isOpenEnded(text, stretch) || undefined,
+    longTerm:
+      isOpenEnded(text, stretch) ||
+      (action === 'avoided' &&
+        FOR_GOOD.test(text.slice(sentence.start, stretch.tail.end))) ||
+      undefined,
   };
 }

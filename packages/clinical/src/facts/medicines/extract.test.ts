@@ -81,6 +81,9 @@ Not compliant with metformin. | metformin taking
 WARFARIN STOPPED\\nApixaban 5 mg bd | warfarin stopped, apixaban taking
 Esomeprazole weakens clopidogrel, changed to pantoprazole. | esomeprazole stopped, clopidogrel mentioned, pantoprazole started
 Stopped varenicline. Back on 15 a day. | varenicline stopped
+Tingling attributed to zonisamide, taper off. | zonisamide stopped
+Hold etanercept one dose, then resume. | etanercept held
+Sertraline to 100 mg. | sertraline changed
 Never started the statin. | statin not-taking
 He has not been taking his tamsulosin. | tamsulosin not-taking
 Consider stopping aspirin. | aspirin mentioned

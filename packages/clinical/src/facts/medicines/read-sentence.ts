@@ -74,7 +74,7 @@ function decide(
       decided?.action === 'started' &&
       next.action === 'changed' &&
       verb.role !== 'taper' &&
-      !sentence.dates.length;
+      (verb.role === 'switch' || !sentence.dates.length);
     const isRefusal =
       next.action === 'not-taking' ||
       (next.action === 'avoided' && decided?.action === 'considered');
@@ -125,6 +125,7 @@ function unspoken(
   if (mood === 'tentative' || (isDiscussed && !dose)) return 'considered';
   if (mood === 'conditional') return 'planned';
   if (historical) return 'past';
+  if (dose && sentence.tokens[mention.next]?.word === 'to') return 'changed';
   if (hypothetical && !dose) return 'mentioned';
   if (lengthOf(reading, sentence, stretch) !== undefined) return 'started';
   return listed ?? (dose || frequency ? 'taking' : 'mentioned');

@@ -102,6 +102,18 @@ describe('reconcileMedicines', () => {
     ).toEqual({ Fostair: 'current' });
   });
 
+  it('ends a medicine that is never to be given again, but not one that is merely advised against', () => {
+    expect(
+      statuses({ ...STARTED, '2020-01-01': 'No ACE inhibitors ever again.' }),
+    ).toEqual({ Ramipril: 'stopped' });
+    expect(
+      statuses({
+        ...STARTED,
+        '2020-01-01': 'Avoid ramipril on the day of the scan.',
+      }),
+    ).toEqual({ Ramipril: 'current' });
+  });
+
   it('is not revived by a letter that recounts the old prescription', () => {
     expect(
       medicinesAfter({

@@ -24,6 +24,11 @@ const STATUS_ORDER = ['current', 'held', 'stopped', 'completed'];
 const SHORTEST_FULL_LIST = 3;
 const SHORTEST_TRUSTED_LIST = 5;
 
+const isBanned = ({ action, longTerm }: Event) =>
+  action === 'avoided' && longTerm === true;
+/** These end a medicine that is being taken, and say nothing of any other. */
+const endsOnlyIfTaken = (fact: Event) =>
+  fact.action === 'not-taking' || isBanned(fact);
 const isActive = ({ status }: Timeline) =>
   status === 'current' || status === 'held';
 const keyOf = ({ ingredients, classes }: Event) =>
@@ -69,7 +74,7 @@ function subjectsOf(timelines: Timelines, fact: Event): Timeline[] {
   if (members) return members;
   const key = keyOf(fact);
   if (!timelines.has(key)) {
-    if (fact.action === 'not-taking') return [];
+    if (endsOnlyIfTaken(fact)) return [];
     timelines.set(key, open(fact));
     // A named ingredient says more than its class did.
     if (!fact.isClass) for (const id of fact.classes) timelines.delete(id);
@@ -99,13 +104,13 @@ function displace(timelines: Timelines, timeline: Timeline, fact: Event): void {
 }
 
 function apply(timelines: Timelines, fact: Event): void {
-  const status = ENDS[fact.action];
+  const status = isBanned(fact) ? 'stopped' : ENDS[fact.action];
   const isEarlier = fact.action === 'past' || fact.action === 'given';
   if (!status && !isEarlier && !IN_USE.has(fact.action)) return;
 
   for (const timeline of subjectsOf(timelines, fact)) {
     if (status) {
-      if (isActive(timeline) || fact.action !== 'not-taking')
+      if (isActive(timeline) || !endsOnlyIfTaken(fact))
         end(timeline, status, fact);
     } else if (isEarlier) {
       if (
