@@ -71,12 +71,10 @@ function systemLines(
       ),
     ),
     ...chronology(
-      latestMentions(
-        chart,
-        concepts,
-        MOST_MENTIONS,
-        monthsBack(chart, MENTION_MONTHS),
-      ),
+      latestMentions(chart, concepts, {
+        most: MOST_MENTIONS,
+        from: monthsBack(chart, MENTION_MONTHS),
+      }),
     ),
     ...latestResultLines(chart, readings.slice(0, MOST_RESULTS)),
   ];

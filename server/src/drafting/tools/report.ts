@@ -28,6 +28,12 @@ export function report(input: ReportInput, chart: Chart): Assignment {
     headings: sections
       .filter(([, { topic }]) => topic)
       .map(([heading]) => heading),
+    frame: (written) =>
+      sections.flatMap((section) => {
+        const [heading, { topic }] = section;
+        const own = written.find((each) => topic && each.heading === heading);
+        return own?.lines.length ? own : write([section], commission);
+      }),
     refusal: () =>
       chart.entries.length + chart.allergies.length > 0
         ? undefined

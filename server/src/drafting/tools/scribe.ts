@@ -1,7 +1,16 @@
-import { splitSentences, type Span } from '@clinical-record/clinical/text';
+import {
+  findSecondThoughts,
+  SOAP,
+  writeNote,
+} from '@clinical-record/clinical/dictation';
+import type { Span } from '@clinical-record/clinical/text';
+import type { Finding } from '@clinical-record/contract';
+import { notice } from '../../escalation/findings.ts';
 import type { Chart } from '../../record/chart.ts';
 import { citeText } from '../../record/cite.ts';
 import type { Assignment } from '../assignment.ts';
+import { earlierEntries } from './earlier-entries.ts';
+import { subjectOf } from './excerpts/subject.ts';
 
 export interface Dictation {
   text: string;
@@ -9,44 +18,84 @@ export interface Dictation {
   notices?: string[];
 }
 
-const HEADINGS = ['Subjective', 'Objective', 'Assessment', 'Plan'];
-const OPENERS = [
-  /^$/,
-  /^(?:on exam|objective)/i,
-  /^(?:assessment|impression)/i,
-  /^plan/i,
+const CORRECTED =
+  'Something seems to be corrected here, and the note may hold both versions.';
+const MOST_TOPICS = 6;
+
+const toCheckByEar = ({
+  text,
+  doubtful,
+  notices = [],
+}: Dictation): Finding[] => [
+  ...[
+    ...doubtful,
+    ...findSecondThoughts(text).map((span) => ({ ...span, reason: CORRECTED })),
+  ].map(({ start, end, reason = '' }) => {
+    const heard = text.slice(start, end);
+    return notice(
+      'Check transcript',
+      'caution',
+      `Check “${heard}”. ${reason}`.trim(),
+      {
+        key: `transcript:doubt:${start}`,
+        spans: [{ start, end, text: heard }],
+      },
+    );
+  }),
+  ...notices.map((reason, at) =>
+    notice('Check transcript', 'caution', reason, {
+      key: `transcript:notice:${at}`,
+    }),
+  ),
 ];
 
 export function scribe(
   id: string,
-  { text }: Dictation,
-  _chart: Chart,
+  dictation: Dictation,
+  chart: Chart,
 ): Assignment {
+  const { text } = dictation;
   const source = {
     sourceType: 'transcript',
     sourceId: id,
     title: 'Transcript',
   } as const;
-  let section = 0;
-  const sentences = splitSentences(text).map((span) => {
-    const cited = citeText(source, text, span);
-    section = Math.max(
-      section,
-      OPENERS.findIndex((opener) => opener.test(cited.excerpt)),
-    );
-    return { section, text: cited.excerpt, sources: [cited] };
-  });
+  const { lines, stated } = writeNote(text, chart.patient.sex);
+  const { concepts, drugs } = subjectOf(stated);
   return {
-    topics: ['problems', text.slice(0, 500)],
+    topics: [
+      'problems',
+      'current medicines',
+      ...[...drugs, ...concepts].slice(0, MOST_TOPICS),
+    ],
     input: citeText(source, text),
-    brief: 'Write a concise SOAP note of this consultation.',
-    headings: HEADINGS,
-    refusal: () => (sentences.length > 0 ? undefined : 'No speech was heard.'),
-    quote: () => ({
-      sections: HEADINGS.map((heading, at) => ({
-        heading,
-        lines: sentences.filter(({ section }) => section === at),
-      })),
-    }),
+    toCheck: stated,
+    findings: toCheckByEar(dictation),
+    brief:
+      'Write a concise SOAP note of this consultation. Leave out small talk. Keep every drug, number and denial.',
+    headings: [...SOAP],
+    refusal: () => (lines.length > 0 ? undefined : 'No speech was heard.'),
+    quote() {
+      const earlier = earlierEntries(
+        lines.map((line) => line.text).join('\n'),
+        chart,
+      );
+      return {
+        sections: [
+          ...SOAP.map((heading) => ({
+            heading,
+            lines: lines
+              .filter(({ section }) => section === heading)
+              .map((line) => ({
+                text: line.text,
+                sources: [citeText(source, text, line)],
+              })),
+          })),
+          ...(earlier.length > 0
+            ? [{ heading: 'From the record', lines: earlier }]
+            : []),
+        ],
+      };
+    },
   };
 }

@@ -26,6 +26,13 @@ export function vitals(id: string, set: Vitals, chart: Chart): Assignment {
     { sourceType: 'input', sourceId: id, title: 'Entered vital signs' },
     texts.join('\n'),
   );
+  const measured = [
+    {
+      heading: 'Vital signs',
+      lines: texts.map((text) => ({ text, sources: [input] })),
+    },
+    { heading: 'Since the last set', lines: changeLines(set, chart) },
+  ];
   return {
     topics: ['problems', 'current medicines', 'vital signs'],
     input,
@@ -46,13 +53,10 @@ export function vitals(id: string, set: Vitals, chart: Chart): Assignment {
     brief:
       'Comment on these vital signs in the light of the history: what drives the score, and what in the record changes its meaning.',
     headings: ['Comment'],
+    frame: (comment) => [...measured, ...comment],
     quote: () => ({
       sections: [
-        {
-          heading: 'Vital signs',
-          lines: texts.map((text) => ({ text, sources: [input] })),
-        },
-        { heading: 'Since the last set', lines: changeLines(set, chart) },
+        ...measured,
         { heading: 'Comment', lines: commentLines(set, isChild, chart) },
       ],
     }),

@@ -8,6 +8,7 @@ import { citeFact } from '../../../record/cite.ts';
 import { allergyLines, listedLine } from '../../answer/allergy-lines.ts';
 import { formatDate } from '../../answer/dates.ts';
 import { asItem, quoteFact } from '../../answer/quote-lines.ts';
+import { doubtsAbout } from '../../verify.ts';
 import type { Line } from '../../written.ts';
 
 const stemsOf = (text: string) => words(text).map(({ stem }) => stem);
@@ -27,11 +28,13 @@ function notedLines(chart: Chart, allergy: ProseAllergy): Line[] {
   const details = [reaction, first.date && `noted ${formatDate(first.date)}`]
     .filter(Boolean)
     .join(', ');
+  const item = {
+    text: `${status === 'allergic' ? 'Allergy' : 'Intolerance'} to ${substance}${details && ` (${details})`}`,
+    sources: sources.map((fact) => citeFact(chart, fact)),
+  };
+  // An entry may tell of a reaction without calling it an allergy.
   return [
-    {
-      text: `${status === 'allergic' ? 'Allergy' : 'Intolerance'} to ${substance}${details && ` (${details})`}`,
-      sources: sources.map((fact) => citeFact(chart, fact)),
-    },
+    doubtsAbout(item, chart).length === 0 ? item : quoteFact(chart, first),
   ];
 }
 

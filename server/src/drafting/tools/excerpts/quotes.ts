@@ -84,8 +84,7 @@ export const encountersIn = ({ entries }: Chart) =>
 export function latestMentions(
   { passages }: Chart,
   ids: string[],
-  most = 1,
-  from = '',
+  { most = 1, from = '', affirmed = false } = {},
 ) {
   const keys = new Set(
     ids.flatMap((id) => [id, ...descendantsOf(id)]).map(conceptKey),
@@ -106,8 +105,8 @@ export function latestMentions(
       .find(({ terms }) =>
         terms.some((term) => {
           if (!keys.has(term.key)) return false;
-          const { hypothetical, otherPerson } = contextOf(entry)(term);
-          return !hypothetical && !otherPerson;
+          const { hypothetical, otherPerson, negated } = contextOf(entry)(term);
+          return !hypothetical && !otherPerson && !(affirmed && negated);
         }),
       );
     if (sentence && found.push(excerptOf(sentence)) === most) break;

@@ -153,7 +153,7 @@ export const FORMATS: Record<ReportFormat, Format> = {
       ['Conditions', part.activeProblems],
       ['Monitoring', part.results],
       ...MEDICINES,
-      ['Lifestyle', latestOn('smoking', 'alcohol', 'exercise', 'diet')],
+      ['Lifestyle', latestOn('smoking', 'alcohol', 'weight')],
       ['Prevention', latestOn('vaccine', 'screening')],
       ['Already planned', part.tasks, 'optional'],
       [

@@ -154,7 +154,15 @@ export const results = fromRecord('latest results', ({ chart, subject }) => {
 });
 
 export const recentEvents = fromRecord('recent events', ({ chart }) =>
-  recentEventLines(chart).reverse(),
+  chronology(
+    recentEventLines(chart)
+      .flatMap(({ sources }) => sources)
+      .map(({ sourceId, start, end }) => ({
+        entry: chart.entryById.get(sourceId)!,
+        start,
+        end,
+      })),
+  ),
 );
 
 export const tasks = fromRecord('follow-up and tests awaited', ({ chart }) =>
@@ -177,7 +185,7 @@ function aboutPurpose({ chart, subject, found }: Commission) {
   return chronology([
     ...problems.map(({ sources }) => excerptOfFact(chart, sources[0]!)),
     ...(found?.keySentences ?? []).slice(0, MOST_HITS).map(excerptOf),
-    ...latestMentions(chart, concepts, MOST_MENTIONS),
+    ...latestMentions(chart, concepts, { most: MOST_MENTIONS }),
   ]);
 }
 

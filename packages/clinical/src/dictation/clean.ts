@@ -1,0 +1,40 @@
+import { tidy } from '../text/index.ts';
+import { writeNumbers } from './numbers.ts';
+import { anyOf, rewrite, type Rewrite } from './patterns.ts';
+
+const HESITATIONS: Rewrite[] = [
+  [/’/g, "'"],
+  [/ (?=n't\b|[,;:.](?: |$))/g, ''],
+  [
+    /(?:, )?(?<![\w-])(?:(?<!\d )[Uu]m+|[Uu]h+|[Ee]rm|er(?=,)(?<!the er)|[Hh]m+)(?![\w-])[,.]?/g,
+    '',
+  ],
+  [/ {2,}/g, ' '],
+];
+
+const ASIDE =
+  anyOf(`(?<!(?:do|did|let|if|as|would) )you know(?! (?:to|what|how|if)\\b), i mean(?!,? \\d), kinda, (?<!(?:what|any|some|that|this|a|the) )(?:kind|sort) of,
+  go ahead and, basically, actually(?!,? \\d), honestly, obviously, literally, really(?= really), (?<!not )just(?! (?:below|above|under|over|before|after)), mm-?hmm, uh-huh, gosh, oo?h+, oof, eh, (?<=\\w{2} \\w+\\W+)yeah, sir, madam`);
+
+const LOOSE_SPEECH: Rewrite[] = [
+  [/\bgon ?na\b/gi, 'going to'],
+  [/\bwan ?na\b/gi, 'want to'],
+  [/\bgot ?ta\b/gi, 'got to'],
+  [/(?:^| )'cause\b/gi, ' because'],
+  [/\b[a-z]+-(?=[ ,]|$)/gi, ''],
+  [/ ?(?:\.{2,}|…)/g, ''],
+  [new RegExp(`(?:, )?\\b${ASIDE}\\b,?`, 'gi'), ' '],
+  [/, like,|\blike,/gi, ' '],
+  [/\b(is|has|had|been|as|a|an|the|and|about|to|of|'m|'s|'ve),/gi, '$1'],
+  [/ {2,}/g, ' '],
+  [/ (?=[,.?])/g, ''],
+  [/\b((?:[a-z']+ ){0,3}[a-z']+)(?:,? \1(?![\w']))+/gi, '$1'],
+];
+
+/** A dictated sentence as it would be typed. */
+export const cleanDictated = (said: string) =>
+  writeNumbers(rewrite(tidy(said), HESITATIONS)).trim();
+
+/** Conversation also loses its asides, false starts and stammers. */
+export const cleanConversation = (said: string) =>
+  rewrite(cleanDictated(said), LOOSE_SPEECH).trim();
