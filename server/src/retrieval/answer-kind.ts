@@ -100,7 +100,7 @@ function reportsResult(
 
 /** "Complications:" answers "Which complications…?" with whatever follows it. */
 export const introducesList = (query: Query, match: SentenceMatch) =>
-  query.asks.has('list') &&
+  query.isList &&
   match.sentence.leadsIn &&
   (mentionOf(match, query.asked ?? query.subject)?.own ?? 0) >= SYNONYM;
 

@@ -62,8 +62,8 @@ function newestOrOldest(good: Candidate[], { order }: Query) {
 }
 
 /** For a list to be complete, each member of its category needs a passage. */
-function newMembers(good: Candidate[], { category, asks }: Query) {
-  if (!category || !asks.has('list')) return [];
+function newMembers(good: Candidate[], { category, isList }: Query) {
+  if (!category || !isList) return [];
   const seen = new Set<string>();
   return good.filter(({ passage }) => {
     const members = passage.terms.filter(

@@ -41,7 +41,7 @@ function medicinesFor(chart: Chart, query: Query): Medicine[] {
   const { text, asks, periods, order } = query;
   const subjects = subjectsOf(query);
   const isAboutNow =
-    (asks.has('dose') || ABOUT_TAKING.test(text)) &&
+    (query.answerKind === 'dose' || ABOUT_TAKING.test(text)) &&
     !ABOUT_THE_PAST.test(text) &&
     !asks.has('reason') &&
     !asks.has('date') &&

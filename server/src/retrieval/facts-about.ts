@@ -44,8 +44,9 @@ export const passageOf = (chart: Chart, fact: DatedFact) => {
 const EVENTS: [asked: RegExp, actions: MedicineAction[]][] = [
   [/\b(?:restart|resum|reintroduc)/i, ['restarted']],
   [/\b(?:held|hold|paus|withh|suspend)/i, ['held']],
+  [/\b(?:switch|swap|replac)/i, ['stopped', 'changed']],
   [
-    /\b(?:stop|discontinu|ceas|withdr|switch|swap|replac|no longer)|\bwhy (?:\w+n['’]?t|.*\bnot?\b)/i,
+    /\b(?:stop|discontinu|ceas|withdr|no longer)|\bwhy (?:\w+n['’]?t|.*\bnot?\b)/i,
     ['stopped', 'held', 'avoided'],
   ],
   [/\b(?:reduc|increas|lower|rais|halv|doubl|dos[ea])/i, ['changed']],

@@ -84,7 +84,7 @@ export function keySentences(query: Query, hits: Hit[]): RecordSentence[] {
     const names = (hit: Hit) => mentionOf(hit, need)!.own >= SYNONYM;
     if (!chosen.some(names)) chosen.push(...hits.filter(names).slice(0, 1));
   }
-  if (query.asks.has('list')) chosen.push(...listed(query, supporting));
+  if (query.isList) chosen.push(...listed(query, supporting));
   else if (query.order !== 'trend' && query.order !== 'latest')
     chosen.push(...closeRival(supporting));
   return [...new Set(chosen.map(({ sentence }) => sentence))];

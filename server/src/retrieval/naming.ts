@@ -6,6 +6,7 @@ import {
   phraseStrength,
   RELATED,
   strengthAmong,
+  SYNONYM,
   type Need,
 } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
@@ -70,14 +71,21 @@ export function namingOf(sentence: RecordSentence, need: Need, query: Query) {
     pieces.map((piece) => piece.own),
   );
 
-  // Under the heading "MR spine", "MRI" means MRI of the spine.
+  // Under the heading "MR spine", "MRI" means MRI of the spine. A site is named once for a whole note.
+  const around = [...sentence.passage.terms, ...sentence.passage.labelTerms];
   const heading = sentence.passage.labelTerms.filter(
     (key) => !isRival(need, key),
   );
   const headed = phraseStrength(
     need,
     need.pieces.map((piece, i) =>
-      Math.max(pieces[i]!.own, strengthAmong(piece, heading)),
+      Math.max(
+        pieces[i]!.own,
+        strengthAmong(piece, heading),
+        isKind(piece, 'anatomy') && strengthAmong(piece, around) >= RELATED
+          ? SYNONYM
+          : 0,
+      ),
     ),
   );
   return own > whole.own

@@ -5,6 +5,9 @@ import type { Row } from './table.ts';
 
 export const NO_CONCEPT = '';
 
+/** A question may ask for one "inflammatory marker". */
+const PLURAL_PHRASE = / [a-z]{3,}(?:[^sie]|[^is]e)(?<!u)s$/;
+
 const listed = (table: string) => table.trim().split(/, |\n/);
 
 /** Everything the matcher looks for, with concept ids as values. */
@@ -25,6 +28,12 @@ export function phrasesOf(rows: Row[]): Phrase<string>[] {
       phrases.push({ ...term, value });
       for (const text of sitePhrasesOf(term.text, sites))
         phrases.push({ text, value });
+      if (PLURAL_PHRASE.test(term.text))
+        phrases.push({
+          text: term.text.slice(0, -1),
+          value,
+          onlyInQuestions: true,
+        });
       // People type questions without capitals: "has she had a pe".
       if (
         term.exactCase &&

@@ -25,8 +25,7 @@ export const lengthOf = (sentences: RecordSentence[]) =>
 export function quotesFor(inquiry: Inquiry) {
   const { query, keySentences } = inquiry;
   const isItem =
-    keySentences.length > 1 &&
-    (query.asks.has('list') || query.order === 'trend');
+    keySentences.length > 1 && (query.isList || query.order === 'trend');
   const opensBlocks =
     keySentences.filter(({ leadsIn }) => leadsIn).length <= MOST_BLOCKS;
   let room = ROOM.quotes;

@@ -37,6 +37,7 @@ export interface Focus {
   asked?: Need;
   /** The noun after "how many". */
   counted?: Need;
+  isList: boolean;
   answerKind?: AnswerKind;
 }
 
@@ -47,9 +48,11 @@ const CHOICE =
 const AFTER_SETTING =
   /(?<=^(?:on|in|at|after|before|during|given|for)\b.*), (?:what|which|how|was|were|did|is|has)\b/i;
 const HOW_MUCH = /\bhow (?:much|many) $/i;
-export const PLURAL = /[^sui]s$/;
+const HISTORY = /^\w+ (?:history|hx)\b|^psh\b/i;
+const PLURAL = /[^sui]s$/;
 const ORDINAL = /^(?:third|(?:four|fif|six|seven|eigh|nin|ten)th)$/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
+const HOW_MUCH_DRUG = /\bhow (?:much|many units)\b/i;
 const TAKING_FOR =
   /\b(?:taking|on) (?:anything|something)\b|^what\b.*\b(?:taking|take|on) for\b/i;
 const TREATMENT =
@@ -73,12 +76,12 @@ const hasMembers = (need: Need) =>
     need.concepts.some((id) => descendantsOf(id).size > 0));
 
 /** "Previous operations?" asks for a list as surely as "Which operations…?" does. */
-const pluralIn = ([first = []]: Need[][]) =>
+const pluralIn = (text: string, [first = []]: Need[][]) =>
   first
     .slice(-1)
     .find(
       (need) =>
-        PLURAL.test(need.label) &&
+        (PLURAL.test(need.label) || HISTORY.test(text.slice(need.start))) &&
         need.role === 'term' &&
         hasMembers(need) &&
         isKind(need, 'procedure', 'vaccine'),
@@ -94,7 +97,11 @@ function answerKindOf(
 ): AnswerKind | undefined {
   if ((category && isMedicines(category)) || TAKING_FOR.test(text))
     return 'medicine';
-  if (asks.has('dose')) return 'dose';
+  if (
+    asks.has('dose') ||
+    (HOW_MUCH_DRUG.test(text) && (!subject || subject.drugs.length > 0))
+  )
+    return 'dose';
   if (
     subject?.drugs.length &&
     subject.concepts.length === 0 &&
@@ -134,7 +141,8 @@ export function focusOf(
     SUBJECTS.map((test) => phrase.findLast(test)).find(Boolean);
   const chosen =
     phrases.find(([first]) => CHOICE.test(text.slice(0, first!.start))) ?? [];
-  const category = chosen.findLast(hasMembers) ?? pluralIn(phrases);
+  const plural = pluralIn(text, phrases);
+  const category = chosen.findLast(hasMembers) ?? plural;
   // "On examination, what…" sets the scene before it asks.
   const askedAt = Math.max(0, text.search(AFTER_SETTING));
   const asking = phrases.filter(([first]) => first!.start >= askedAt);
@@ -158,6 +166,7 @@ export function focusOf(
   const focus = {
     subject,
     category,
+    isList: asks.has('list') || !!plural,
     counted: phrases
       .find(([first]) => HOW_MUCH.test(text.slice(0, first!.start)))
       ?.findLast(isSubject),

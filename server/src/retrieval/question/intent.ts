@@ -27,9 +27,7 @@ const ASKS = {
     '^when | how long has .* been (?:on|taking) | and when | (?:what|which) (?:date|year|month|day)s? | how long ago | since when',
   ),
   duration: anyOf('how long(?! ago| has .* been (?:on|taking)) | duration'),
-  dose: anyOf(
-    'dos(?:e|es|age|ing) | strength | how (?:much|many units) .* (?:tak\\w+|on|given|prescribed)',
-  ),
+  dose: anyOf('dos(?:e|es|age|ing) | strength'),
   quantity: anyOf(`
     levels? | values? | scores? | readings? | counts? | index | percent(?:age)? | size | titres? | titers? | nadir | peak
     how (?:many|much|large|big|high|low|old|heavy|tall)`),

@@ -18,7 +18,7 @@ const OVERVIEWS = {
     'drug drugs medication medications medicine medicines adverse reaction reactions status',
   ],
   medicines: [
-    'medication medications medicine medicines meds drug drugs tablets pills prescription prescriptions repeats taking take takes',
+    'medication medications medicine medicines med meds rx drug drugs tablets pills prescription prescriptions repeats taking take takes',
     'prescribed dose doses dosage daily regularly regimen home use using',
   ],
   problems: [

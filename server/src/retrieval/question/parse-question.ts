@@ -1,7 +1,8 @@
+import { conceptIdOf } from '../../indexing/terms.ts';
 import type { Chart } from '../../record/chart.ts';
 import { LONGEST_QUERY, splitQuestion } from './clauses.ts';
 import { findNeeds } from './find-needs.ts';
-import { focusOf, PLURAL, type Focus } from './focus.ts';
+import { focusOf, type Focus } from './focus.ts';
 import { asksOf, orderOf, type Ask, type Order } from './intent.ts';
 import { isKind, isSubject, type Need } from './need.ts';
 import { overviewOf, type Overview } from './overview.ts';
@@ -41,7 +42,6 @@ function readClause(text: string, today: string): Query {
   );
   const asks = asksOf(text);
   const focus = focusOf(text, needs, asks);
-  if (focus.category && PLURAL.test(focus.category.label)) asks.add('list');
   return {
     ...focus,
     text,
@@ -54,6 +54,9 @@ function readClause(text: string, today: string): Query {
     overview: overviewOf(undated, periods.length > 0),
   };
 }
+
+const namesSomething = ({ role, keys }: Need) =>
+  role === 'term' || [...keys.keys()].some(conceptIdOf);
 
 function leaningOn(earlier: Query[], query: Query): Query {
   const last = earlier.at(-1);
@@ -77,7 +80,8 @@ function leaningOn(earlier: Query[], query: Query): Query {
     ).values(),
   ].filter(({ label }) => !query.needs.some((need) => need.label === label));
   const keepsSubject =
-    query.subject?.role !== 'term' || /^what (?:is|was) it\b/i.test(query.text);
+    !(query.subject && namesSomething(query.subject)) ||
+    /^what (?:is|was) it\b/i.test(query.text);
   const inherited = keepsSubject
     ? background.find(({ label }) => label === last.subject?.label)
     : undefined;
@@ -135,6 +139,7 @@ export const parseTopic = (topic: string, today: string): Query => ({
   ...readClause(topic.slice(0, LONGEST_QUERY), today),
   asks: new Set(),
   answerKind: undefined,
+  isList: false,
 });
 
 /** Everything that a query names, or leans on an earlier one for. */

@@ -17,6 +17,7 @@ import {
 } from './need.ts';
 import {
   familyOf,
+  FUNCTION_WORDS,
   irregularFormsOf,
   KIND_WORDS,
   MEDICINE_WORDS,
@@ -40,6 +41,7 @@ const ENDINGS = [
   'ness',
   'th',
 ];
+const INITIALS = /^[A-Z]{3,5}$/;
 const SHORTEST_ROOT = 4;
 const SHORTEST_RARE_WORD = 9;
 const FEW_CONCEPTS = 3;
@@ -65,6 +67,22 @@ function namedAfter({ word }: Word) {
   return ids.length <= FEW_CONCEPTS ? ids.map(({ id }) => conceptKey(id)) : [];
 }
 
+const initialsOf = (term: string) =>
+  term
+    .split(/[ -]/)
+    .filter((word) => !FUNCTION_WORDS.has(word))
+    .map((word) => word[0])
+    .join('')
+    .toUpperCase();
+
+/** Shorthand that the vocabulary lacks stands for whatever has those initials. */
+const spelledBy = (typed: string) =>
+  INITIALS.test(typed)
+    ? allConcepts()
+        .filter(({ terms }) => terms.some((term) => initialsOf(term) === typed))
+        .map(({ id }) => conceptKey(id))
+    : [];
+
 export function wordNeed(text: string, word: Word): Need {
   const kind = KIND_WORDS.get(word.stem);
   const family = [
@@ -79,7 +97,16 @@ export function wordNeed(text: string, word: Word): Need {
     isHint ? 'hint' : 'word',
     strongest(
       [[word.stem], SAME],
-      [isHint ? family : [...formsOf(word), ...namedAfter(word)], SYNONYM],
+      [
+        isHint
+          ? family
+          : [
+              ...formsOf(word),
+              ...namedAfter(word),
+              ...spelledBy(text.slice(word.start, word.end)),
+            ],
+        SYNONYM,
+      ],
     ),
   );
 }

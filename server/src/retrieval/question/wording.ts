@@ -28,7 +28,7 @@ const FAMILIES = `
 stop stopped discontinue cease withdraw withdrawn quit off dropped abandoned ended
 start begin began begun commence initiate introduce add added new
 restart resume reintroduce recommence
-switch swap replace change changed instead substitute convert transition
+switch swap replace change changed instead place substitute convert transition
 hold held pause suspend withhold withheld interrupt break
 increase raise uptitrate titrate escalate inc higher doubled
 reduce decrease lower halve taper cut wean
@@ -91,7 +91,7 @@ consultation visit appointment encounter seen
 report letter
 period duration
 live living lives
-place
+specimen sample
 turn
 look
 keep
@@ -128,6 +128,7 @@ const PHRASES: [RegExp, string][] = [
   [/\b(?:first|second|third)[ -]line\b/gi, 'usual'],
   [/(?<!\b(?:his|her|the|low|lower) )\bback (?=(?:to|on|in)\b)/gi, 'again '],
   [/\b(?:to|in) (?:theatre|the OR)\b/g, 'to surgery'],
+  [/\btaken out\b|\btake out\b/gi, 'removed'],
   [/\bon hold\b/gi, 'paused'],
   [/\bget better\b|\bclear(?:ed)? up\b/gi, 'resolve'],
 ];
@@ -164,11 +165,6 @@ sleep slept
 feed fed
 see saw sight
 weigh weight
-second 2nd
-third 3rd
-fourth 4th
-fifth 5th
-sixth 6th
 `
   .trim()
   .split('\n')

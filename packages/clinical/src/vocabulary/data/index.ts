@@ -20,6 +20,7 @@ import { NEUROLOGY } from './neurology.ts';
 import { ONCOLOGY } from './oncology.ts';
 import { PAEDIATRICS } from './paediatrics.ts';
 import { PROCEDURES } from './procedures.ts';
+import { QUESTION_WORDING } from './question-wording.ts';
 import { RENAL } from './renal.ts';
 import { REPORT_WORDING } from './report-wording.ts';
 import { REPRODUCTIVE } from './reproductive.ts';
@@ -61,4 +62,5 @@ export const TABLES: Record<string, string> = {
   social: SOCIAL,
   'warning-signs': WARNING_SIGNS,
   reports: REPORT_WORDING,
+  questions: QUESTION_WORDING,
 };
