@@ -71,7 +71,7 @@ const RECAP = phrases('recap, you (?:said|mentioned|told me), to summari[sz]e');
 const THINKING = phrases('i (?:think|wonder\\w*|want|will), going to, if');
 
 /** The clinician says back what has been noted already. */
-function isRecap({ speaker, text }: Utterance, remarks: Remark[]) {
+function isRecap({ speaker, text }: Utterance, noted: Set<string>) {
   if (
     speaker !== 'clinician' ||
     !RECAP.test(text) ||
@@ -79,10 +79,7 @@ function isRecap({ speaker, text }: Utterance, remarks: Remark[]) {
     THINKING.test(text)
   )
     return false;
-  const noted = findConcepts(
-    remarks.map((remark) => remark.text).join('\n'),
-  ).map(({ id }) => id);
-  return findConcepts(text).every(({ id }) => noted.includes(id));
+  return findConcepts(text).every(({ id }) => noted.has(id));
 }
 
 /** All that was stated, in the third person. A question states nothing until it is answered. */
@@ -91,6 +88,7 @@ export function readConsultation(
   pronouns: Pronouns,
 ): Remark[] {
   const remarks: Remark[] = [];
+  const noted = new Set<string>();
   let questions: Utterance[] = [];
   for (const utterance of utterancesOf(transcript)) {
     const { start, end, speaker, isQuestion, reply } = utterance;
@@ -124,8 +122,10 @@ export function readConsultation(
         text: asSentence(withoutIdleEnding(text)),
         isAccount,
         isWorthNoting:
-          isWorthNoting(text, utterance) && !isRecap(utterance, remarks),
+          isWorthNoting(text, utterance) && !isRecap(utterance, noted),
       });
+    for (const { id } of findConcepts([...statements, text].join('\n')))
+      noted.add(id);
     questions = [];
   }
   return remarks;

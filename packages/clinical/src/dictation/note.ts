@@ -54,6 +54,9 @@ export const readingsOf = (speech: string, sex: string) =>
     ...new Set([
       cleanDictated(punctuate(speech)),
       textOf(readMonologue(speech)),
-      textOf(readConsultation(speech, pronounsFor(sex))),
+      // An excerpt may begin after the label that says who speaks.
+      ...['', '[patient] ', '[carer] '].map((label) =>
+        textOf(readConsultation(label + speech, pronounsFor(sex))),
+      ),
     ]),
   ].filter(Boolean);

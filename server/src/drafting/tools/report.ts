@@ -5,7 +5,7 @@ import type { Assignment } from '../assignment.ts';
 import { orNothing } from './excerpts/quotes.ts';
 import { subjectOf } from './excerpts/subject.ts';
 import { FORMATS, type Section } from './reports/formats.ts';
-import type { Commission } from './reports/parts.ts';
+import type { Commission } from './reports/course.ts';
 
 const write = (sections: Section[], commission: Commission) =>
   sections.flatMap(([heading, part, optional]) => {

@@ -119,6 +119,12 @@ describe('Reports', () => {
     expect(text).not.toMatch(/depression|COPD/i);
   });
 
+  test('an insurer is not told of other conditions', async () => {
+    const text = textOf(await write('insurance_report', { purpose: 'COPD' }));
+    expect(text).toMatch(/^- COPD/m);
+    expect(text).not.toMatch(/hypertension|depression|bisoprolol/i);
+  });
+
   test("a patient's summary uses everyday words", async () => {
     expect(textOf(await write('patient_summary'))).toContain(
       'High blood pressure (hypertension)',

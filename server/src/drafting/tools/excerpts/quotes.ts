@@ -23,8 +23,11 @@ const FEWEST_WORDS = 2;
 const ADVICE =
   /\b(?:avoid|advised|warned|leaflet|with (?:it|these|them)|while (?:on|taking))\b/i;
 
+/** A section's lines, none twice, or a line that says there are none. */
 export const orNothing = (lines: Line[]) =>
-  lines.length > 0 ? lines : [framing(NOTHING_RECORDED)];
+  lines.length > 0
+    ? [...new Map(lines.map((line) => [line.text, line])).values()]
+    : [framing(NOTHING_RECORDED)];
 
 /** "- 4 Mar 2019: Start ramipril." */
 export function datedItem({ entry, start, end }: Excerpt): Line {
@@ -80,11 +83,20 @@ export const encountersIn = ({ entries }: Chart) =>
       passages.some(({ restated }) => !restated),
   );
 
+interface Wanted {
+  most?: number;
+  /** The earliest date. */
+  from?: string;
+  /** Leaves out denials. */
+  affirmed?: boolean;
+  suits?(sentence: RecordSentence): boolean;
+}
+
 /** The newest sentences that name one of these concepts of the patient, one from an entry. */
 export function latestMentions(
   { passages }: Chart,
   ids: string[],
-  { most = 1, from = '', affirmed = false } = {},
+  { most = 1, from = '', affirmed = false, suits = () => true }: Wanted = {},
 ) {
   const keys = new Set(
     ids.flatMap((id) => [id, ...descendantsOf(id)]).map(conceptKey),
@@ -101,7 +113,9 @@ export function latestMentions(
     )
       continue;
     const sentence = sentencesOf(passage)
-      .filter((each) => saysSomething(each) && !ADVICE.test(each.text))
+      .filter(
+        (each) => saysSomething(each) && !ADVICE.test(each.text) && suits(each),
+      )
       .find(({ terms }) =>
         terms.some((term) => {
           if (!keys.has(term.key)) return false;

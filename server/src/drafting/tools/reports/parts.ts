@@ -1,7 +1,5 @@
-import { conceptOf } from '@clinical-record/clinical/vocabulary';
-import { ageOn, type ReportInput } from '@clinical-record/contract';
+import { ageOn } from '@clinical-record/contract';
 import type { Chart } from '../../../record/chart.ts';
-import type { Inquiry } from '../../../retrieval/evidence.ts';
 import { isTaken, latestResults } from '../../../retrieval/fact-answer.ts';
 import { seriesIn } from '../../../retrieval/readings.ts';
 import { formatDate } from '../../answer/dates.ts';
@@ -11,9 +9,9 @@ import { framing } from '../../answer/quote-lines.ts';
 import { recentEventLines } from '../../answer/recent-events.ts';
 import { latestResultLines } from '../../answer/result-lines.ts';
 import type { Line } from '../../written.ts';
+import { courseOf, type Commission } from './course.ts';
 import { allergyList } from '../excerpts/allergies.ts';
 import {
-  excerptOfFact,
   medicineHistory,
   medicinesBehind,
   problemsBehind,
@@ -25,18 +23,9 @@ import {
 import {
   chronology,
   encountersIn,
-  excerptOf,
   latestMentions,
 } from '../excerpts/quotes.ts';
-import { bearsOn, names, type Subject } from '../excerpts/subject.ts';
-
-export interface Commission extends ReportInput {
-  chart: Chart;
-  /** What the purpose is about. */
-  subject: Subject;
-  /** What the search found for the purpose. */
-  found?: Inquiry;
-}
+import { bearsOn, names } from '../excerpts/subject.ts';
 
 /** What fills a section. */
 export interface Part {
@@ -46,8 +35,7 @@ export interface Part {
 }
 
 const MOST_RESULTS = 10;
-const MOST_MENTIONS = 4;
-const MOST_HITS = 3;
+const ONE_ASIDE = 1;
 const MOST_PASSAGES = 12;
 const MOST_IN_TREND = 5;
 const ADULT_AGE = 18;
@@ -169,25 +157,24 @@ export const tasks = fromRecord('follow-up and tests awaited', ({ chart }) =>
   chronology(pendingTasks(chart)),
 );
 
+/** These are named in passing ("does both jobs", "at home") more often than they are described. */
+const DESCRIBES: Record<string, RegExp> = {
+  occupation:
+    /\b(?:work(?:s|ed|ing)? (?:as|at|in|for|part|full)|(?:off|to|at) work|retired|(?:un|self-)?employed|occupation|job|student)\b/i,
+  housing: /\b(?:lives?|living|moved|resident|homeless|housebound)\b/i,
+};
+
 /** The latest that the record says of each of these concepts. */
 export const latestOn = (...ids: string[]) =>
   fromRecord(ids.join(', '), ({ chart }) =>
-    chronology(ids.flatMap((id) => latestMentions(chart, [id]))),
+    chronology(
+      ids.flatMap((id) =>
+        latestMentions(chart, [id], {
+          suits: ({ text }) => DESCRIBES[id]?.test(text) ?? true,
+        }),
+      ),
+    ),
   );
-
-/** How it began, what the search found, and the latest on it. Test values are left to the results. */
-function aboutPurpose({ chart, subject, found }: Commission) {
-  const problems = problemsBehind(chart, subject);
-  const concepts = [
-    ...problems.map(({ id }) => id),
-    ...subject.concepts.filter((id) => conceptOf(id)!.kind !== 'test'),
-  ];
-  return chronology([
-    ...problems.map(({ sources }) => excerptOfFact(chart, sources[0]!)),
-    ...(found?.keySentences ?? []).slice(0, MOST_HITS).map(excerptOf),
-    ...latestMentions(chart, concepts, { most: MOST_MENTIONS }),
-  ]);
-}
 
 /** The course of the test that the purpose names; of a panel, the part that was measured most. */
 export const trend = fromRecord('latest results', ({ chart, subject }) => {
@@ -201,7 +188,7 @@ export const trend = fromRecord('latest results', ({ chart, subject }) => {
 
 /** What the record says of the purpose; failing that, the latest events. */
 export const history = fromRecord('recent events', (commission) => {
-  const lines = aboutPurpose(commission);
+  const lines = courseOf(commission, ONE_ASIDE);
   return lines.length > 0 ? lines : recentEvents.lines(commission);
 });
 
@@ -211,7 +198,9 @@ export const namedProblems = fromRecord('diagnosis', ({ chart, subject }) =>
   problemLines(chart, problemsBehind(chart, subject)),
 );
 
-export const namedHistory = fromRecord('diagnosis', aboutPurpose);
+export const namedHistory = fromRecord('diagnosis', (commission) =>
+  courseOf(commission, 0),
+);
 
 export const namedTreatment = fromRecord('treatment', ({ chart, subject }) =>
   medicineLines(chart, medicinesBehind(chart, subject).filter(isTaken)),
