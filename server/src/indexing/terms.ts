@@ -30,7 +30,7 @@ export const ANY_MEDICINE = memberKey('*');
 
 export const conceptIdOf = idAfter(conceptKey(''));
 export const drugIdOf = idAfter(drugKey(''));
-export const isDateKey = (key: string) => key.startsWith(dateKey(''));
+export const dateIn = idAfter(dateKey(''));
 
 const DATE_PRECISIONS = ['YYYY', 'YYYY-MM', 'YYYY-MM-DD'];
 /** "03/15" in a treatment timeline. Without the leading zero it is more likely a score. */

@@ -4,7 +4,7 @@ import {
   ANY_MEDICINE,
   conceptIdOf,
   drugIdOf,
-  isDateKey,
+  dateIn,
   type Term,
 } from '../indexing/terms.ts';
 import {
@@ -53,7 +53,7 @@ export function itemsIn(
 ): string[] {
   if (query.category) return membersIn(query, sentence).map(({ key }) => key);
   const keys = sentence.terms.map(({ key }) => key);
-  if (query.answerKind === 'date') return keys.filter(isDateKey);
+  if (query.answerKind === 'date') return keys.filter(dateIn);
   const asked = mentions.flatMap(({ need, terms }) =>
     need.role === 'term' ? terms.map(({ key }) => key) : [],
   );
@@ -163,7 +163,7 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
     case 'date':
       return (
         !isLetter(sentence.passage.entry) ||
-        sentence.terms.some(({ key }) => isDateKey(key))
+        sentence.terms.some(({ key }) => dateIn(key))
       );
     case 'reason':
       return CUES.reason.test(sentence.text);

@@ -1,4 +1,4 @@
-import { itemsIn } from './answer-kind.ts';
+import { introducesList, itemsIn } from './answer-kind.ts';
 import { mentionOf } from './match-sentence.ts';
 import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
@@ -84,8 +84,13 @@ export function keySentences(query: Query, hits: Hit[]): RecordSentence[] {
     const names = (hit: Hit) => mentionOf(hit, need)!.own >= SYNONYM;
     if (!chosen.some(names)) chosen.push(...hits.filter(names).slice(0, 1));
   }
-  if (query.isList) chosen.push(...listed(query, supporting));
-  else if (query.order !== 'trend' && query.order !== 'latest')
+  if (query.isList) {
+    const section = hits.find(
+      (hit) =>
+        introducesList(query, hit) && entryOf(hit) === entryOf(supporting[0]!),
+    );
+    chosen.push(...[section ?? []].flat(), ...listed(query, supporting));
+  } else if (query.order !== 'trend' && query.order !== 'latest')
     chosen.push(...closeRival(supporting));
   return [...new Set(chosen.map(({ sentence }) => sentence))];
 }

@@ -1,5 +1,5 @@
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
-import { conceptIdOf, isDateKey, type Term } from '../indexing/terms.ts';
+import { conceptIdOf, dateIn, type Term } from '../indexing/terms.ts';
 import type { Candidate } from './candidates.ts';
 import { isRelativesIllness, namingOf } from './naming.ts';
 import {
@@ -68,7 +68,7 @@ function mentionsOf(
     // A line of a timeline has its own date, whatever the lines around it say.
     const isDated =
       need.role === 'period' &&
-      sentences[at]!.terms.some(({ key }) => isDateKey(key));
+      sentences[at]!.terms.some(({ key }) => dateIn(key));
     return {
       need,
       weight,

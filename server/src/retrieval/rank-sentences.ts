@@ -1,5 +1,6 @@
 import type { DatedFact } from '@clinical-record/clinical/facts';
 import { overlaps } from '@clinical-record/clinical/text';
+import { dateIn } from '../indexing/terms.ts';
 import type { Models } from '../models/index.ts';
 import type { Chart } from '../record/chart.ts';
 import {
@@ -19,7 +20,7 @@ import {
 } from './model-input.ts';
 import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
-import { contextOf } from './sentences.ts';
+import { contextOf, isLetter } from './sentences.ts';
 import { weighNeeds } from './term-index.ts';
 
 export type SearchModels = Pick<Models, 'embedQuery' | 'rerank'>;
@@ -97,9 +98,17 @@ function pointsForTime(
   return (asks.has('present') ? implied : tieBreak) * newness;
 }
 
+/** A letter's "resected in June 2019" is of that month, and not of the day when it was written. */
+function dateOf({ sentence }: Hit) {
+  const written = sentence.passage.entry.date ?? '';
+  const stated = sentence.terms
+    .flatMap(({ key }) => dateIn(key) ?? [])
+    .filter((date) => date < written);
+  return (isLetter(sentence.passage.entry) && stated.sort().at(-1)) || written;
+}
+
 function favourByDate(hits: Hit[], query: Query) {
   const best = Math.max(...hits.map(({ coverage }) => coverage));
-  const dateOf = ({ sentence }: Hit) => sentence.passage.entry.date ?? '';
   const contenders = hits.filter(
     (hit) =>
       dateOf(hit) && hit.holdsAnswerKind && hit.coverage >= CONTENDER * best,

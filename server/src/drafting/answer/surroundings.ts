@@ -69,6 +69,7 @@ function pullOf(sentence: RecordSentence, { query, hits }: Inquiry) {
   );
   if (
     isSignature(sentence) ||
+    (sentence.kind === 'heading' && named === 0) ||
     (isResultRow(sentence) && named === 0 && !isInReport)
   )
     return Infinity;
@@ -78,6 +79,10 @@ function pullOf(sentence: RecordSentence, { query, hits }: Inquiry) {
       : query.answerKind !== 'date' && query.answerKind && holdsAnswerKind;
   return (1 - named) ** 2 * (isOfKind ? IF_OF_THE_KIND_ASKED : 1);
 }
+
+/** A section's own heading belongs to it, and the next one does not. */
+const endsSection = (all: RecordSentence[], at: number, step: number) =>
+  all[step > 0 ? at : at + 1]!.kind === 'heading';
 
 /** The other sentences of a key sentence's section. */
 export function neighboursOf(
@@ -90,7 +95,7 @@ export function neighboursOf(
     let distance = 0;
     for (
       let at = all.indexOf(key) + step;
-      all[at] && all[at]!.kind !== 'heading';
+      all[at] && !endsSection(all, at, step);
       at += step
     ) {
       const { opens, kind } = all[step > 0 ? at : at + 1]!;

@@ -53,6 +53,8 @@ const PLURAL = /[^sui]s$/;
 const ORDINAL = /^(?:third|(?:four|fif|six|seven|eigh|nin|ten)th)$/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
 const HOW_MUCH_DRUG = /\bhow (?:much|many units)\b/i;
+const WHERE_OR_WHEN =
+  /\b(?:on|in|at|during|after|before) (?:the|his|her|their) $/i;
 const TAKING_FOR =
   /\b(?:taking|on) (?:anything|something)\b|^what\b.*\b(?:taking|take|on) for\b/i;
 const TREATMENT =
@@ -146,12 +148,17 @@ export function focusOf(
   // "On examination, what…" sets the scene before it asks.
   const askedAt = Math.max(0, text.search(AFTER_SETTING));
   const asking = phrases.filter(([first]) => first!.start >= askedAt);
+  // In "Where was the node on the CT?", the CT only says where to look.
+  const outright = asking.filter(
+    ([first]) => !WHERE_OR_WHEN.test(text.slice(0, first!.start)),
+  );
+  const firstWith = (among: Need[][], tests = SUBJECTS) =>
+    tests.map((test) => among.find((each) => each.some(test))).find(Boolean);
   const phrase =
-    [asking, phrases]
-      .flatMap((among) =>
-        SUBJECTS.map((test) => among.find((each) => each.some(test))),
-      )
-      .find(Boolean) ?? [];
+    firstWith(outright, SUBJECTS.slice(0, 2)) ??
+    firstWith(asking) ??
+    firstWith(phrases) ??
+    [];
   const subject = nounOf(phrase);
 
   const ends = phrases.map((needs) => ({

@@ -43,8 +43,6 @@ const ENDINGS = [
 ];
 const INITIALS = /^[A-Z]{3,5}$/;
 const SHORTEST_ROOT = 4;
-const SHORTEST_RARE_WORD = 9;
-const FEW_CONCEPTS = 3;
 
 /** The stemmer leaves "seize" apart from "seizure", and "lose" from "loss". */
 function formsOf({ word }: Word) {
@@ -56,15 +54,6 @@ function formsOf({ word }: Word) {
     words(form)[0]!.stem,
     ...findConcepts(form).map(({ id }) => conceptKey(id)),
   ]);
-}
-
-/** A rare word stands for the few concepts that have it in their name: "portosystemic" for TIPS. */
-function namedAfter({ word }: Word) {
-  const ids =
-    word.length < SHORTEST_RARE_WORD
-      ? []
-      : allConcepts().filter(({ id }) => id.split(' ').includes(word));
-  return ids.length <= FEW_CONCEPTS ? ids.map(({ id }) => conceptKey(id)) : [];
 }
 
 const initialsOf = (term: string) =>
@@ -100,11 +89,7 @@ export function wordNeed(text: string, word: Word): Need {
       [
         isHint
           ? family
-          : [
-              ...formsOf(word),
-              ...namedAfter(word),
-              ...spelledBy(text.slice(word.start, word.end)),
-            ],
+          : [...formsOf(word), ...spelledBy(text.slice(word.start, word.end))],
         SYNONYM,
       ],
     ),
