@@ -12,6 +12,7 @@ import {
   type Mention,
   type SentenceMatch,
 } from './match-sentence.ts';
+import { isEvents } from './question/focus.ts';
 import { isMember } from './question/need-keys.ts';
 import { isKind, RELATED, SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
@@ -51,6 +52,7 @@ export function itemsIn(
   query: Query,
   { sentence, mentions }: SentenceMatch,
 ): string[] {
+  if (isEvents(query.counted)) return [sentence.passage.entry.id];
   if (query.category) return membersIn(query, sentence).map(({ key }) => key);
   const keys = sentence.terms.map(({ key }) => key);
   if (query.answerKind === 'date') return keys.filter(dateIn);

@@ -146,5 +146,9 @@ export function factAnswerTo(
   const series = readingsFor(chart, query, after);
   if (series.length > 0) return { kind: 'readings', series };
   const medicines = medicinesFor(chart, query);
-  return medicines.length > 0 ? { kind: 'status', medicines } : undefined;
+  const lacksDose =
+    query.answerKind === 'dose' && !medicines.some(({ dose }) => dose);
+  return medicines.length > 0 && !lacksDose
+    ? { kind: 'status', medicines }
+    : undefined;
 }

@@ -111,6 +111,23 @@ it('puts a later correction before the words that it corrects', async () => {
   expect(lines[0]).toContain('right fibula, not the left');
 });
 
+it('answers a question about now from the newest word on it', async () => {
+  const chart = await chartOf([
+    [
+      '2012-05-01',
+      'Then',
+      'Smokes 20 a day. Hayfever, start fexofenadine 120mg od.',
+    ],
+    ['2024-05-01', 'Since', 'Ex-smoker for a year. Stop fexofenadine.'],
+  ]);
+  expect((await ask('Is she still smoking?', chart)).lines[0]).toContain(
+    'Ex-smoker',
+  );
+  expect((await ask('What is she taking for hayfever?', chart)).text).toContain(
+    'Fexofenadine was stopped on 1 May 2024',
+  );
+});
+
 it('keeps the subject of a follow-up question', async () => {
   const why = await ask('Why was it stopped?', history, [
     'Has she had pravastatin?',

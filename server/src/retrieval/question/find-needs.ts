@@ -1,6 +1,13 @@
 import { overlaps, words, type Span } from '@clinical-record/clinical/text';
-import { periodKeys } from './need-keys.ts';
-import { needAt, runsOf, spanning, strongest, type Need } from './need.ts';
+import { keysOfKind, periodKeys } from './need-keys.ts';
+import {
+  needAt,
+  runsOf,
+  spanning,
+  strongest,
+  SYNONYM,
+  type Need,
+} from './need.ts';
 import type { Period } from './period.ts';
 import { findNames, termNeed } from './term-needs.ts';
 import { compoundNeed, wordNeed } from './word-needs.ts';
@@ -25,6 +32,25 @@ function asEveryday(text: string, need: Need, all: Need[]): Need {
   if (!isEveryday || isThePoint) return need;
   const hint = wordNeed(text, { ...word!, start: need.start, end: need.end });
   return { ...hint, keys: mergedKeys([hint, need]) };
+}
+
+/** A note says "mouth ulcers since everolimus", and seldom calls them a side effect. */
+function asAnySymptom(need: Need, all: Need[]): Need {
+  if (
+    !need.concepts.includes('adverse drug reaction') ||
+    !all.some(({ drugs }) => drugs.length > 0)
+  )
+    return need;
+  const keys = strongest([
+    [...keysOfKind('symptom'), ...keysOfKind('condition')],
+    SYNONYM,
+  ]);
+  return {
+    ...need,
+    role: 'hint',
+    concepts: [],
+    keys: mergedKeys([need, { ...need, keys }]),
+  };
 }
 
 /** Either side of "or" answers the question. */
@@ -56,7 +82,7 @@ export function findNeeds(text: string, periods: Period[]): Need[] {
     ...runsOf(text, plain, JOINT).map((run) => compoundNeed(text, run)),
   ]
     .sort((a, b) => a.start - b.start)
-    .map((need, _, all) => asEveryday(text, need, all));
+    .map((need, _, all) => asAnySymptom(asEveryday(text, need, all), all));
   const needs = runsOf(text, named, ALTERNATIVE).map((run) =>
     eitherOf(text, run),
   );

@@ -92,10 +92,16 @@ const pluralIn = (text: string, [first = []]: Need[][]) =>
 const describes = ({ role, label }: Need) =>
   role === 'word' && !LIKE_A_VERB.test(label) && !label.endsWith("'s");
 
+/** "How many admissions?" is answered by listing them: a count would be our number, not the record's. */
+export const isEvents = (counted?: Need) =>
+  !!counted &&
+  PLURAL.test(counted.label) &&
+  isKind(counted, 'condition', 'procedure', 'topic');
+
 function answerKindOf(
   text: string,
   asks: ReadonlySet<Ask>,
-  { subject, category }: Omit<Focus, 'answerKind'>,
+  { subject, category, counted }: Omit<Focus, 'answerKind'>,
 ): AnswerKind | undefined {
   if ((category && isMedicines(category)) || TAKING_FOR.test(text))
     return 'medicine';
@@ -110,6 +116,7 @@ function answerKindOf(
     /\blevels?\b/i.test(text)
   )
     return 'level';
+  if (isEvents(counted)) return undefined;
   if (asks.has('reason') && !category) return 'reason';
   // "A sherry at Christmas" says how much without a figure.
   if (
@@ -170,13 +177,14 @@ export function focusOf(
     runsOf(text, ends, COORDINATED).find((run) =>
       run.some(({ needs }) => needs === phrase),
     ) ?? [];
+  const counted = phrases
+    .find(([first]) => HOW_MUCH.test(text.slice(0, first!.start)))
+    ?.findLast(isSubject);
   const focus = {
     subject,
     category,
-    isList: asks.has('list') || !!plural,
-    counted: phrases
-      .find(([first]) => HOW_MUCH.test(text.slice(0, first!.start)))
-      ?.findLast(isSubject),
+    isList: asks.has('list') || !!plural || isEvents(counted),
+    counted,
     asked: category ?? chosen.findLast(({ label }) => !LIKE_A_VERB.test(label)),
     describers: needs.filter(
       (need) =>

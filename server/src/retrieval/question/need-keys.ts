@@ -31,6 +31,13 @@ import { datesOf, type Period } from './period.ts';
 /** A letter is often written some weeks after what it describes. */
 const MONTHS_TO_WRITE = 2;
 
+/** "Is he still smoking?" is answered as well by "ex-smoker". */
+const STATES = [
+  ['smoking', 'current smoker', 'ex-smoker', 'never smoked'],
+  ['alcohol', 'teetotal', 'heavy drinking'],
+  ['resuscitation status', 'do not resuscitate', 'full code'],
+];
+
 const isCondition = (id: string) => conceptOf(id)!.kind === 'condition';
 const withKinds = (id: string) => [id, ...descendantsOf(id)];
 
@@ -39,7 +46,12 @@ export function conceptKeys(id: string): KeyGroup[] {
   const kinds = withKinds(id);
   const neighbours = [...related, ...kinds.flatMap(relatedFrom)];
   return [
-    [kinds.map(conceptKey), SAME],
+    [
+      [...kinds, ...(STATES.find((states) => states.includes(id)) ?? [])].map(
+        conceptKey,
+      ),
+      SAME,
+    ],
     [neighbours.flatMap(withKinds).map(conceptKey), RELATED],
     [kinds.map(treatsKey), RELATED],
     [parents.map(conceptKey), BROADER],

@@ -14,8 +14,8 @@ const OVERVIEWS = {
     'problems medications medicines allergies events catch speed bring',
   ],
   allergies: [
-    'allergy allergies allergic hypersensitivity hypersensitivities intolerance intolerances intolerant sensitivities nkda adr adrs',
-    'drug drugs medication medications medicine medicines adverse reaction reactions status',
+    'allergy allergies allergic hypersensitivity hypersensitivities intolerance intolerances intolerant sensitivities nkda adr adrs reactions',
+    'drug drugs medication medications medicine medicines adverse serious severe reaction status',
   ],
   medicines: [
     'medication medications medicine medicines med meds rx drug drugs tablets pills prescription prescriptions repeats taking take takes',

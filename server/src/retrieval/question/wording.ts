@@ -16,7 +16,7 @@ patient patients many long often far well now today currently current present pr
 previous previously prior past earlier later afterwards afterward originally initially eventually finally subsequently actually exactly really
 tell show shows showed shown showing list give get gets got getting go goes going gone went make makes made come comes came put
 know known say says said mention mentions mentioned record records recorded documented note notes noted chart file available
-rather finally altogether overall roughly approximately precisely generally usually normally
+ok okay alright like wrong rather finally altogether overall roughly approximately precisely generally usually normally
 history hx kind kinds type types sort name names thing things anymore else time times date dates year years month months day days moment
 `);
 
@@ -44,7 +44,7 @@ protect protection
 according
 treat treatment therapy manage management regimen rx course protocol
 try tried trial
-cause due secondary reason source trigger provoke attribute related induced aetiology resulted led precipitated
+cause indication due secondary reason source trigger provoke attribute related induced aetiology resulted led precipitated
 find found finding reveal detect demonstrate identify seen observe evidence
 diagnose diagnosis dx impression imp confirm consistent
 exclude ruled negative
@@ -60,7 +60,7 @@ discharge
 present presentation complain attend
 refer referral ref
 review follow followup recheck repeat next due surveillance
-check test measure screen assess assessment evaluate examine examination exam study investigate
+check monitor test measure screen assess assessment evaluate examine examination exam study investigate
 perform undergo underwent conduct carried
 remove removal excise resect
 locate location site region area side level
