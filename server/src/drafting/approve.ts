@@ -99,7 +99,12 @@ export async function approveDraft(
   return inPractice(async (scope) => {
     const { repeat, draft, chart } = await admit(scope, read.draft.version);
     if (repeat) return repeat;
-    const checked = review(text.manuscript, content, byMeaning, chart, kept);
+    const isReviewed =
+      hasContent(read.draft, content) &&
+      text.review.recordVersion === chart.version;
+    const checked = isReviewed
+      ? text.review
+      : review(text.manuscript, content, byMeaning, chart, kept);
     assertSeen(checked, approval.seen);
 
     const { patientId, tool, createdBy: authorId } = draft;
