@@ -1,10 +1,18 @@
 import clsx from 'clsx';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '@/store/preferences';
 import { themes, type Theme } from './theme';
 
+// useColorScheme asks the browser at every render, and Chromium sends no event
+// for a change that has already been read. Screens would keep the old theme.
+const useSystemScheme = create(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemScheme.setState(colorScheme, true),
+);
+
 export function useTheme(): Theme {
-  const system = useColorScheme();
+  const system = useSystemScheme();
   const appearance = usePreferences((state) => state.appearance);
   const scheme = appearance === 'system' ? system : appearance;
   return scheme === 'dark' ? themes.dark : themes.light;
