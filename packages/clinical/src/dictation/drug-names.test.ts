@@ -43,6 +43,7 @@ test.each([
 
 test.each([
   'He is on omeprazole and on amlodipine.',
+  'Continue her tablets twice a day, and stop the other tablet.',
   'She met four men at the station on Saturday.',
   'Seen by Dr Lisino in April, with her daughter Karen.',
   'Continue hydroxyzine 25 mg, and stop hydralazine.',

@@ -18,6 +18,9 @@ const OWN_MEDICINE_BONUS = 0.08;
 const BRAND_PENALTY = 0.04;
 const RIVAL_MARGIN = 0.04;
 
+/** "Heart tablet" describes a drug without naming it, and everyday speech comes close: "her tablets". */
+const DESCRIPTION = / (?:tablet|pill|medicine|medication|drug|inhaler)$/;
+
 const VOICED: Record<string, string> = { d: 't', b: 'p', g: 'k', v: 'f' };
 
 function soundsOf(text: string) {
@@ -32,7 +35,8 @@ function soundsOf(text: string) {
 }
 
 const CANDIDATES = DRUG_NAMES.filter(
-  ({ name, needs }) => !needs && name.length >= 6 && !/\d/.test(name),
+  ({ name, needs }) =>
+    !needs && name.length >= 6 && !/\d/.test(name) && !DESCRIPTION.test(name),
 ).map((drug) => ({ ...drug, ...soundsOf(drug.name) }));
 
 const likeness = (a: string, b: string) =>
