@@ -74,7 +74,7 @@ test('3. A minute of dictation waits in Pending drafts until it is approved', as
     await expect(said).toContainText(/(three|3) weeks|ceiling/);
     const edited = await doctor.ask('Has an ultrasound been booked?');
     await edited.getByRole('link', { name: /booked for Friday/ }).click();
-    await doctor.sees('Provenance');
+    await doctor.tap('Show from the start');
     await doctor.sees(/right shoulder for (three|3) weeks/);
   });
 });

@@ -23,6 +23,13 @@ export class Clinician extends Screen {
     return this.find('button', ENTRY_ROW);
   }
 
+  /** The same person at another device. */
+  at(page: Page) {
+    const elsewhere = new Clinician(page, this.name);
+    elsewhere.account = this.account;
+    return elsewhere;
+  }
+
   async join(inviteUrl: string, email: string) {
     await this.page.goto(inviteUrl);
     const key = await this.find('code').innerText();

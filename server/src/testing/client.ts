@@ -27,7 +27,7 @@ function bodyOf({ body, form, file }: AnyRequest) {
   if (!form && !file) return JSON.stringify(body);
   const data = new FormData();
   for (const field of Object.entries(form ?? {})) data.append(...field);
-  if (file) data.append('file', new Blob([file.bytes]), file.name);
+  if (file) data.append('file', new Blob([file.bytes.slice()]), file.name);
   return data;
 }
 
