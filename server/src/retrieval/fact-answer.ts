@@ -11,12 +11,8 @@ import { strengthAmong, SYNONYM } from './question/need.ts';
 import type { Overview } from './question/overview.ts';
 import { subjectsOf, type Query } from './question/parse-question.ts';
 import { isWithin } from './question/period.ts';
-import {
-  dateOfReading,
-  readingsFor,
-  seriesIn,
-  type Series,
-} from './readings.ts';
+import { readingsAsked, type Series } from './readings-asked.ts';
+import { dateOfReading, seriesIn } from './readings.ts';
 
 export type FactAnswer =
   | { kind: Exclude<Overview, 'events'> }
@@ -30,11 +26,19 @@ const ABOUT_TAKING =
   /\b(?:on|tak(?:e|es|ing)|us(?:e|es|ing)|still|current(?:ly)?|prescribed)\b/i;
 
 const ABOUT_ONE_VISIT = /\b(?:visit|appointment|consultation|plan|seen)\b/i;
+const ENDED_SHOWN = 3;
 const MOST_EVENTS = 8;
 export const RECENT_EVENTS = 3;
 
 export const isTaken = ({ status }: Medicine) =>
   status === 'current' || status === 'held';
+
+/** What was stopped or finished most recently. */
+export const lastEnded = ({ medicines }: Chart) =>
+  medicines
+    .filter((medicine) => !isTaken(medicine))
+    .sort((a, b) => b.since.localeCompare(a.since))
+    .slice(0, ENDED_SHOWN);
 
 /** The medicines whose present state is asked for: "Is she still on it?", "What dose?". */
 function medicinesFor(chart: Chart, query: Query): Medicine[] {
@@ -112,9 +116,11 @@ export function factsBehind(chart: Chart, answer: FactAnswer): DatedFact[] {
     case 'status':
       return answer.medicines.flatMap(({ sources }) => sources.slice(0, 1));
     case 'medicines':
-      return chart.medicines
-        .filter(isTaken)
-        .flatMap(({ sources }) => sources.slice(0, 1));
+      return (
+        chart.medicines.some(isTaken)
+          ? chart.medicines.filter(isTaken)
+          : lastEnded(chart)
+      ).flatMap(({ sources }) => sources.slice(0, 1));
     case 'allergies':
       return reconcileAllergies(chart.facts).flatMap(({ sources }) =>
         sources.slice(0, 1),
@@ -143,7 +149,7 @@ export function factAnswerTo(
   if (query.overview === 'events')
     return { kind: 'events', entries: entriesAsked(chart, query) };
   if (query.overview) return { kind: query.overview };
-  const series = readingsFor(chart, query, after);
+  const series = readingsAsked(chart, query, after);
   if (series.length > 0) return { kind: 'readings', series };
   const medicines = medicinesFor(chart, query);
   const lacksDose =

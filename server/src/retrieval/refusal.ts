@@ -1,9 +1,9 @@
 import type { Chart } from '../record/chart.ts';
 import { allergiesAsked, asksAboutAllergy } from './allergies-asked.ts';
 import type { Evidence, Inquiry } from './evidence.ts';
-import { factsBehind } from './fact-answer.ts';
+import { factsBehind, type FactAnswer } from './fact-answer.ts';
 import { mentionOf } from './match-sentence.ts';
-import type { AnswerKind } from './question/focus.ts';
+import type { AnswerKind } from './question/kind-asked.ts';
 import { isBroad, type Need } from './question/need.ts';
 import { subjectsOf } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
@@ -19,8 +19,6 @@ const WANTED: Partial<Record<AnswerKind, string>> = {
   result: 'gives no result',
   medicine: 'does not name the medicine',
 };
-/** What a chart with entries or allergies can always say. */
-const ALWAYS_ANSWERED = ['summary', 'allergies', 'age'];
 const NAMED = 0.2;
 const MOST_NAMED = 4;
 
@@ -63,15 +61,27 @@ export function caveatsOn({ query, hits }: Inquiry): string[] {
   ];
 }
 
+function hasAnswer(chart: Chart, answer: FactAnswer) {
+  switch (answer.kind) {
+    case 'summary':
+    case 'allergies':
+    case 'age':
+      return true;
+    case 'events':
+      return answer.entries.length > 0;
+    case 'problems':
+      return chart.facts.some(({ kind }) => kind === 'problem');
+    default:
+      return factsBehind(chart, answer).length > 0;
+  }
+}
+
 /** What the record lacks to answer one query, if anything. */
 export function gapIn(inquiry: Inquiry, chart: Chart): string | undefined {
-  const { fromFacts, query } = inquiry;
+  const { query, fromFacts, keySentences } = inquiry;
   const isAnswered =
-    (fromFacts &&
-      (ALWAYS_ANSWERED.includes(fromFacts.kind) ||
-        (fromFacts.kind === 'events' && fromFacts.entries.length > 0) ||
-        factsBehind(chart, fromFacts).length > 0)) ||
-    inquiry.keySentences.length > 0 ||
+    (fromFacts && hasAnswer(chart, fromFacts)) ||
+    keySentences.length > 0 ||
     allergiesAsked(chart, query).length > 0;
   if (isAnswered) return undefined;
   // Silence about an allergy must not be read as its absence.

@@ -2,7 +2,7 @@ import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { Inquiry } from './evidence.ts';
 import type { Mention } from './match-sentence.ts';
 import { isKin } from './naming.ts';
-import type { AnswerKind } from './question/focus.ts';
+import type { AnswerKind } from './question/kind-asked.ts';
 import {
   isBroad,
   isKind,

@@ -75,6 +75,26 @@ describe('lists', () => {
     expect(text).not.toMatch(/lisinopril|pravastatin|clarithromycin/i);
   });
 
+  it('says so when everything has been stopped', async () => {
+    const chart = await chartOf([
+      ['2025-01-06', 'Start', 'Start amlodipine 5 mg once daily.'],
+      ['2025-03-03', 'Stop', 'Stop amlodipine because of ankle swelling.'],
+    ]);
+    expect((await ask('Current medications?', chart)).lines).toEqual([
+      'No current medicines are recorded.',
+      'Amlodipine was stopped on 3 Mar 2025.',
+    ]);
+  });
+
+  it('does not give a problem that has cleared as an active one', async () => {
+    const chart = await chartOf([
+      ['2021-01-06', 'Visit', 'Tonsillitis, now resolved.'],
+    ]);
+    expect((await ask('Active problems?', chart)).lines).toEqual([
+      'No active problem was found in the entries.',
+    ]);
+  });
+
   it('gathers a class from several entries', async () => {
     const { text } = await ask('Which statins has she tried?');
     expect(text).toMatch(/pravastatin/);

@@ -1,9 +1,18 @@
 import type { Chart } from '../../record/chart.ts';
-import { latestResults, type FactAnswer } from '../../retrieval/fact-answer.ts';
+import {
+  currentProblems,
+  isTaken,
+  latestResults,
+  type FactAnswer,
+} from '../../retrieval/fact-answer.ts';
 import type { Line } from '../written.ts';
 import { allergyLines } from './allergy-lines.ts';
 import { formatDate } from './dates.ts';
-import { medicineLines, statusLines } from './medicine-lines.ts';
+import {
+  medicineLines,
+  noneCurrentLines,
+  statusLines,
+} from './medicine-lines.ts';
 import { problemLines } from './problem-lines.ts';
 import { framing } from './quote-lines.ts';
 import { recentEventLines } from './recent-events.ts';
@@ -21,9 +30,13 @@ export function factLines(chart: Chart, answer: FactAnswer): Line[] {
     case 'status':
       return statusLines(chart, answer.medicines);
     case 'medicines':
-      return under('Current medicines', medicineLines(chart));
+      return chart.medicines.some(isTaken)
+        ? under('Current medicines', medicineLines(chart))
+        : noneCurrentLines(chart);
     case 'problems':
-      return under('Problems', problemLines(chart));
+      return currentProblems(chart).length > 0
+        ? under('Problems', problemLines(chart))
+        : [framing('No active problem was found in the entries.')];
     case 'allergies':
       return under('Allergies', allergyLines(chart));
     case 'results':

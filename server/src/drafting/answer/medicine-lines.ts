@@ -2,7 +2,7 @@ import type { Medicine, MedicineAction } from '@clinical-record/clinical/facts';
 import { contains } from '@clinical-record/clinical/text';
 import type { Chart } from '../../record/chart.ts';
 import { citeFact } from '../../record/cite.ts';
-import { isTaken } from '../../retrieval/fact-answer.ts';
+import { isTaken, lastEnded } from '../../retrieval/fact-answer.ts';
 import type { RecordSentence } from '../../retrieval/sentences.ts';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
@@ -22,7 +22,7 @@ function stateOf(medicine: Medicine) {
 }
 
 /** "Losartan 25 mg once daily (last recorded 18 Aug 2026)" */
-export function medicineLine(chart: Chart, medicine: Medicine): Line {
+function medicineLine(chart: Chart, medicine: Medicine): Line {
   const { name, dose, frequency } = medicine;
   const dosage = isTaken(medicine) ? [dose, frequency] : [];
   return {
@@ -68,6 +68,15 @@ export function statusLines(chart: Chart, medicines: Medicine[]): Line[] {
     standingOf(chart, medicine),
     quoteFact(chart, medicine.sources[0]!),
     ...conflictLines(chart, medicine),
+  ];
+}
+
+/** When everything has been stopped, the answer is that, and what was stopped last. */
+export function noneCurrentLines(chart: Chart): Line[] {
+  if (chart.medicines.length === 0) return [];
+  return [
+    framing('No current medicines are recorded.'),
+    ...lastEnded(chart).map((medicine) => standingOf(chart, medicine)),
   ];
 }
 

@@ -2,11 +2,8 @@ import { contains } from '@clinical-record/clinical/text';
 import type { Chart } from '../../record/chart.ts';
 import { citeFact } from '../../record/cite.ts';
 import { latestResults } from '../../retrieval/fact-answer.ts';
-import {
-  dateOfReading,
-  type Reading,
-  type Series,
-} from '../../retrieval/readings.ts';
+import type { Series } from '../../retrieval/readings-asked.ts';
+import { dateOfReading, type Reading } from '../../retrieval/readings.ts';
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
@@ -38,7 +35,7 @@ function wordingOf(chart: Chart, reading: Reading): Line {
 }
 
 /** "eGFR 26 mL/min (18 Aug 2026)" */
-export function readingLine(chart: Chart, reading: Reading): Line {
+function readingLine(chart: Chart, reading: Reading): Line {
   const { text, sources } = wordingOf(chart, reading);
   return { text: `${text} (${formatDate(dateOfReading(reading))})`, sources };
 }

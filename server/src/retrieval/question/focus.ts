@@ -13,17 +13,6 @@ import {
 } from './need.ts';
 import { KIND_WORDS } from './wording.ts';
 
-export type AnswerKind =
-  | 'date'
-  | 'duration'
-  | 'level'
-  | 'dose'
-  | 'quantity'
-  | 'result'
-  | 'reason'
-  | 'medicine'
-  | 'treatment';
-
 /** What a query is about, as its grammar shows it. */
 export interface Focus {
   subject?: Need;
@@ -38,7 +27,6 @@ export interface Focus {
   /** The noun after "how many". */
   counted?: Need;
   isList: boolean;
-  answerKind?: AnswerKind;
 }
 
 const SAME_PHRASE = /^(?: |-|'s )$/;
@@ -52,13 +40,8 @@ const HISTORY = /^\w+ (?:history|hx)\b|^psh\b/i;
 const PLURAL = /[^sui]s$/;
 const ORDINAL = /^(?:third|(?:four|fif|six|seven|eigh|nin|ten)th)$/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
-const HOW_MUCH_DRUG = /\bhow (?:much|many units)\b/i;
 const WHERE_OR_WHEN =
   /\b(?:on|in|at|during|after|before) (?:the|his|her|their) $/i;
-const TAKING_FOR =
-  /\b(?:taking|on) (?:anything|something)\b|^what\b.*\b(?:taking|take|on) for\b/i;
-const TREATMENT =
-  /(?<!\b(?:before|after|during|on|of|since|pre)[ -](?:\w+ )?(?=treatment|therapy))\b(?:treat\w*|therap\w+|regimens?|prophyla\w+|prescribed?|agents?|managed|replaced|instead|worked|helped)\b|\bwhat\b.*\b(?:give|given|tak(?:e|ing)|on for|on\W*$)/i;
 
 /** The likelier a need is to be what the question is about, the earlier the test that it passes. */
 const SUBJECTS = [
@@ -68,7 +51,7 @@ const SUBJECTS = [
   isSubject,
 ];
 
-const isMedicines = ({ keys, drugs }: Need) =>
+export const isMedicines = ({ keys, drugs }: Need) =>
   keys.has(ANY_MEDICINE) || drugs.some(isDrugClass);
 
 const hasMembers = (need: Need) =>
@@ -97,43 +80,6 @@ export const isEvents = (counted?: Need) =>
   !!counted &&
   PLURAL.test(counted.label) &&
   isKind(counted, 'condition', 'procedure', 'topic');
-
-function answerKindOf(
-  text: string,
-  asks: ReadonlySet<Ask>,
-  { subject, category, counted }: Omit<Focus, 'answerKind'>,
-): AnswerKind | undefined {
-  if ((category && isMedicines(category)) || TAKING_FOR.test(text))
-    return 'medicine';
-  if (
-    asks.has('dose') ||
-    (HOW_MUCH_DRUG.test(text) && (!subject || subject.drugs.length > 0))
-  )
-    return 'dose';
-  if (
-    subject?.drugs.length &&
-    subject.concepts.length === 0 &&
-    /\blevels?\b/i.test(text)
-  )
-    return 'level';
-  if (isEvents(counted)) return undefined;
-  if (asks.has('reason') && !category) return 'reason';
-  // "A sherry at Christmas" says how much without a figure.
-  if (
-    asks.has('quantity') &&
-    !(subject && isKind(subject, 'social') && /^how much/i.test(text))
-  )
-    return 'quantity';
-  if (asks.has('duration')) return 'duration';
-  if (asks.has('date')) return 'date';
-  if (asks.has('yesOrNo')) return undefined;
-  if (TREATMENT.test(text)) return 'treatment';
-  const isTest =
-    subject &&
-    (isKind(subject, 'test') ||
-      (asks.has('result') && isKind(subject, 'procedure')));
-  return isTest && !category ? 'result' : undefined;
-}
 
 /** The thing asked about comes first and ends its noun phrase; what narrows it down comes after. */
 export function focusOf(
@@ -180,7 +126,7 @@ export function focusOf(
   const counted = phrases
     .find(([first]) => HOW_MUCH.test(text.slice(0, first!.start)))
     ?.findLast(isSubject);
-  const focus = {
+  return {
     subject,
     category,
     isList: asks.has('list') || !!plural || isEvents(counted),
@@ -196,5 +142,4 @@ export function focusOf(
       needs === phrase ? [] : (nounOf(needs) ?? []),
     ),
   };
-  return { ...focus, answerKind: answerKindOf(text, asks, focus) };
 }

@@ -41,7 +41,7 @@ const ASKS = {
     list | all | (?:which|^(?:\\w+ )?what) (?!(?:is|was|has|does|his|its|status|diagnosis)\\b)(?:[\\w-]+ ){0,3}?(?!(?:is|was|has|does|his|as)\\b)[\\w-]+[^\\Wsiu]s
     what (?:are|were) | (?:what|which) .* (?:has|have) (?:he|she|they|we|been|the patient)`),
   present:
-    /^(?!.*\b(?:ever|was|were|did)\b).*?(?:\b(?:is|are|does|do)|'s) (?:he|she|they|his|her|the patient)\b/i,
+    /^(?!.*\b(?:ever|was|were|did)\b).*?(?:(?:\b(?:is|are|does|do)|'s) (?:he|she|they|his|her|the patient)|\b(?:current(?:ly)?|now|still))\b/i,
   yesOrNo: anyOf(
     `^(?:is|are|was|were|has|have|had|does|do|did|can|could|any|ever)`,
   ),

@@ -82,5 +82,10 @@ it('carries a subject through follow-ups, until a new one is named', () => {
     parse('Why?', 'Is she on digoxin?', 'When was it stopped?')[0]!.subject!
       .label,
   ).toBe('digoxin');
-  expect(parse('Any gout?', 'Is she on digoxin?')[0]!.background).toEqual([]);
+  for (const fresh of [
+    'Any gout?',
+    'What has she declined or refused to start?',
+    'Which symptoms did she have in 2020?',
+  ])
+    expect(parse(fresh, 'Is she on digoxin?')[0]!.background).toEqual([]);
 });

@@ -4,9 +4,11 @@ import { LONGEST_QUERY, splitQuestion } from './clauses.ts';
 import { findNeeds } from './find-needs.ts';
 import { focusOf, type Focus } from './focus.ts';
 import { asksOf, orderOf, type Ask, type Order } from './intent.ts';
+import { kindAsked, type AnswerKind } from './kind-asked.ts';
 import { isKind, isSubject, type Need } from './need.ts';
 import { overviewOf, type Overview } from './overview.ts';
 import { findPeriods, type Period } from './period.ts';
+import { anyOf } from './wording.ts';
 
 /** One thing that is asked. "When did it start, and why?" has two. */
 export interface Query extends Focus {
@@ -17,6 +19,7 @@ export interface Query extends Focus {
   /** Named by an earlier clause or question. */
   background: Need[];
   periods: Period[];
+  answerKind?: AnswerKind;
   order?: Order;
   overview?: Overview;
   asks: ReadonlySet<Ask>;
@@ -25,8 +28,11 @@ export interface Query extends Focus {
 type Setting = Pick<Chart, 'today' | 'patient'>;
 
 const QUESTIONS_REMEMBERED = 4;
-const REFERS_BACK =
-  /\b(?:it|its|that|this(?! patient| year)|these(?! days)|those|them|then|one|afterwards?)\b/i;
+const REFERS_BACK = anyOf(
+  'it | its | them | afterwards? | (?:that|this|these|those|then|one)(?= ?\\W*$| (?:is|was|were|show|help|work|dose|one)) | ^(?:\\w+ ){1,3}(?:that|those)',
+);
+/** A question with more needs than this stands by itself, whatever pronouns it has. */
+const MOST_NEEDS_OF_A_FOLLOW_UP = 3;
 /** "…and what happened?" and "…and how old was she?" are about the clause before. */
 const SAID_OF_AN_OCCASION: Overview[] = ['events', 'age'];
 const SAME_AGAIN = /^(?:and|what about|how about)\b/i;
@@ -44,6 +50,7 @@ function readClause(text: string, today: string): Query {
   const focus = focusOf(text, needs, asks);
   return {
     ...focus,
+    answerKind: kindAsked(text, asks, focus),
     text,
     whole: text,
     needs,
@@ -114,8 +121,11 @@ function followOn(previous: Query[], query: Query): Query {
   if (query.background.length > 0) return query;
   if (query.subject?.role === 'term' && SAME_AGAIN.test(query.text))
     return { ...query, order: query.order ?? previous[0]?.order };
+  const { text, needs, subject, asked, overview } = query;
+  const isBare = !subject && !asked && !overview && needs.length <= 1;
   const isOpen =
-    REFERS_BACK.test(query.text) || (!query.subject && !query.overview);
+    isBare ||
+    (REFERS_BACK.test(text) && needs.length <= MOST_NEEDS_OF_A_FOLLOW_UP);
   return isOpen ? leaningOn(previous, query) : query;
 }
 

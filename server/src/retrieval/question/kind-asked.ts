@@ -1,0 +1,58 @@
+import { isEvents, isMedicines, type Focus } from './focus.ts';
+import type { Ask } from './intent.ts';
+import { isKind } from './need.ts';
+import { anyOf } from './wording.ts';
+
+export type AnswerKind =
+  | 'date'
+  | 'duration'
+  | 'level'
+  | 'dose'
+  | 'quantity'
+  | 'result'
+  | 'reason'
+  | 'medicine'
+  | 'treatment';
+
+const HOW_MUCH = anyOf('how much | how many units');
+const LEVEL = anyOf('levels?');
+const TAKING_FOR = anyOf(
+  '(?:taking|on) (?:anything|something) | ^what\\b.*\\b(?:taking|take|on) for',
+);
+const TREATMENT = anyOf(`
+  treat\\w* | therap\\w+ | regimens? | prophyla\\w+ | prescribed? | agents? | managed | replaced | instead | worked | helped
+  what\\b.*\\b(?:give|given|take|taking|on for|on(?=\\W*$))`);
+/** "PSA before treatment" asks for no treatment. */
+const TREATMENT_AS_A_TIME =
+  /\b(?:before|after|during|on|of|since|pre)[ -](?:\w+ )?(?:treatment|therapy)\b/gi;
+
+/** The kind of thing that an answer must hold, where the question shows it. */
+export function kindAsked(
+  text: string,
+  asks: ReadonlySet<Ask>,
+  { subject, category, counted }: Focus,
+): AnswerKind | undefined {
+  const isDrug = subject && subject.drugs.length > 0;
+  const isHabit = subject && isKind(subject, 'social');
+  const isTest =
+    subject &&
+    (isKind(subject, 'test') ||
+      (asks.has('result') && isKind(subject, 'procedure')));
+
+  if ((category && isMedicines(category)) || TAKING_FOR.test(text))
+    return 'medicine';
+  if (asks.has('dose') || (HOW_MUCH.test(text) && (isDrug || !subject)))
+    return 'dose';
+  if (isDrug && subject.concepts.length === 0 && LEVEL.test(text))
+    return 'level';
+  if (isEvents(counted)) return undefined;
+  if (asks.has('reason') && !category) return 'reason';
+  // "A sherry at Christmas" says how much without a figure.
+  if (asks.has('quantity') && !(isHabit && HOW_MUCH.test(text)))
+    return 'quantity';
+  if (asks.has('duration')) return 'duration';
+  if (asks.has('date')) return 'date';
+  if (asks.has('yesOrNo')) return undefined;
+  if (TREATMENT.test(text.replace(TREATMENT_AS_A_TIME, ''))) return 'treatment';
+  return isTest && !category ? 'result' : undefined;
+}
