@@ -32,7 +32,7 @@ start_ollama() {
   if ! "$ollama" show smollm2 >/dev/null 2>&1; then
     curl -fsSL --retry 3 --create-dirs --output-dir "$scratch/smollm2" --remote-name-all \
       "$source"/{config.json,model.safetensors,tokenizer.json,tokenizer_config.json,special_tokens_map.json}
-    printf 'FROM %s\nPARAMETER num_ctx 4096\n' "$scratch/smollm2" >"$scratch/Modelfile"
+    printf 'FROM %s\nPARAMETER num_ctx 4096\nPARAMETER num_thread 2\n' "$scratch/smollm2" >"$scratch/Modelfile"
     "$ollama" create smollm2 -q q8_0 -f "$scratch/Modelfile" 2>/dev/null
   fi
   export TEST_WRITER_URL="http://$OLLAMA_HOST/v1" TEST_WRITER_MODEL=smollm2
