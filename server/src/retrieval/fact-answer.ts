@@ -99,7 +99,7 @@ export const latestResults = (chart: Chart) => {
 
 /** What is active, and of the past only operations and major events. */
 export const currentProblems = (chart: Chart) =>
-  reconcileProblems(chart.facts).filter(
+  reconcileProblems(chart.facts, chart.today).filter(
     ({ id, status }) =>
       status === 'active' ||
       (status === 'past' &&

@@ -88,7 +88,8 @@ describe('lists', () => {
 
   it('does not give a problem that has cleared as an active one', async () => {
     const chart = await chartOf([
-      ['2021-01-06', 'Visit', 'Tonsillitis, now resolved.'],
+      ['2021-01-06', 'Visit', 'Tonsillitis.'],
+      ['2021-01-20', 'Review', 'The tonsillitis has resolved.'],
     ]);
     expect((await ask('Active problems?', chart)).lines).toEqual([
       'No active problem was found in the entries.',
