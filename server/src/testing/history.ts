@@ -87,6 +87,6 @@ export const HISTORY: TestEntry[] = [
   [
     '2026-08-25',
     'Review',
-    'Well. Continue metformin 1g bd, indapamide 2.5mg od and rosuvastatin 10mg od. Colonoscopy requested.',
+    'Well. BP 128/76. Continue metformin 1g bd, indapamide 2.5mg od and rosuvastatin 10mg od. Colonoscopy requested.',
   ],
 ];
