@@ -15,6 +15,7 @@ export interface Piece extends Span {
   origin?: Statement;
 }
 
+const LINE = /\S(?:.*\S)?/g;
 const LEAST_SHARED_WORDS = 0.6;
 
 const stemsOf = (text: string) => new Set(words(text).map(({ stem }) => stem));
@@ -57,17 +58,22 @@ export function align(statements: Statement[], { sections }: DraftContent) {
     stems.get(statement) ??
     stems.set(statement, stemsOf(statement.text)).get(statement)!;
 
-  function reworded(text: string) {
+  // A line that still stands, or stood in another section, was not reworded: its likeness is a new order.
+  const standing = new Set(sections.flatMap(({ text }) => text.match(LINE)));
+  const edited = statements.filter(({ text }) => !standing.has(text));
+
+  function reworded(text: string, section: number) {
     const own = stemsOf(text);
-    return statements.find(
+    return edited.find(
       (statement) =>
+        (sections.length === 1 || statement.section === section) &&
         sharedShare(own, stemsOfStatement(statement)) >= LEAST_SHARED_WORDS &&
         saysNoMore(text, statement.text),
     );
   }
 
   return sections.flatMap((content, section) =>
-    [...content.text.matchAll(/\S(?:.*\S)?/g)].flatMap(
+    [...content.text.matchAll(LINE)].flatMap(
       ({ 0: line, index: start }): Piece[] => {
         const origin = byText.get(line);
         const end = start + line.length;
@@ -75,7 +81,7 @@ export function align(statements: Statement[], { sections }: DraftContent) {
         return splitSentences(line).map((span) => {
           const text = line.slice(span.start, span.end);
           const at = { start: start + span.start, end: start + span.end };
-          return { section, ...at, text, origin: reworded(text) };
+          return { section, ...at, text, origin: reworded(text, section) };
         });
       },
     ),
