@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Span } from './common.ts';
 
 export const reportTitles = {
   referral_letter: 'Referral letter',
@@ -19,3 +20,13 @@ export const reportTitles = {
 
 export type ReportFormat = keyof typeof reportTitles;
 export const ReportFormat = z.enum(Object.keys(reportTitles) as ReportFormat[]);
+
+/** What a report leaves for the clinician to fill in. */
+export const blank = (what: string) => `[to complete: ${what}]`;
+const BLANK = /\[to complete: [^\]\n]{1,200}\]/g;
+
+export const findBlanks = (text: string): Span[] =>
+  [...text.matchAll(BLANK)].map(({ index, 0: found }) => ({
+    start: index,
+    end: index + found.length,
+  }));

@@ -1,14 +1,12 @@
-import type {
-  Citation,
-  Draft,
-  Finding,
-  Span,
-  Statement,
+import {
+  findBlanks,
+  type Citation,
+  type Draft,
+  type Finding,
+  type Span,
+  type Statement,
 } from '@clinical-record/contract';
 import type { Tone } from '@/constants/theme';
-
-/** What a report leaves for the clinician to fill in. */
-const BLANK = /\[to complete: [^\]\n]{1,200}\]/g;
 
 export type Mark = Span & { tone: Tone };
 
@@ -75,12 +73,6 @@ export function findMisheard(text: string, transcript: Draft['transcript']) {
   }
   return spans;
 }
-
-export const findBlanks = (text: string): Span[] =>
-  [...text.matchAll(BLANK)].map(({ index, 0: blank }) => ({
-    start: index,
-    end: index + blank.length,
-  }));
 
 /**
  * Finds one section's statements and findings in its text. Words that were

@@ -1,5 +1,5 @@
-import type { Draft } from '@clinical-record/contract';
-import { findBlanks, findMisheard } from '@/components/evidence/marks';
+import { findBlanks, type Draft } from '@clinical-record/contract';
+import { findMisheard } from '@/components/evidence/marks';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/theme';
 import { t } from '@/localization';

@@ -1,11 +1,10 @@
-import type { EntryDetail } from '@clinical-record/contract';
+import { findBlanks, type EntryDetail } from '@clinical-record/contract';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { MarkedText } from '@/components/evidence/MarkedText';
-import { findBlanks } from '@/components/evidence/marks';
 import { Failure, Notice } from '@/components/Notice';
 import { PatientHeader } from '@/components/record/PatientHeader';
 import { Body, Screen } from '@/components/Screen';

@@ -1,8 +1,7 @@
-import type { ReportFormat } from '@clinical-record/contract';
+import { blank, type ReportFormat } from '@clinical-record/contract';
 import { conditionsInPlainWords, glossaryOf } from './lay.ts';
 import * as part from './parts.ts';
 import {
-  blank,
   decide,
   latestOn,
   orBlank,

@@ -1,4 +1,4 @@
-import { ageOn } from '@clinical-record/contract';
+import { ageOn, blank } from '@clinical-record/contract';
 import type { Chart } from '../../../record/chart.ts';
 import { isTaken, latestResults } from '../../../retrieval/fact-answer.ts';
 import { seriesIn } from '../../../retrieval/readings.ts';
@@ -39,8 +39,6 @@ const ONE_ASIDE = 1;
 const MOST_PASSAGES = 12;
 const MOST_IN_TREND = 5;
 const ADULT_AGE = 18;
-
-export const blank = (what: string) => `[to complete: ${what}]`;
 
 export const wording = (write: (commission: Commission) => string[]): Part => ({
   lines: (commission) => write(commission).map(framing),
