@@ -122,7 +122,10 @@ export const Draft = DraftSummary.extend({
   /** Entries filed since it was written that concern the same medicines, problems or results. */
   newInRecord: z.array(Citation),
   transcript: z
-    .object({ text: z.string(), doubtful: z.array(Span) })
+    .object({
+      text: z.string(),
+      doubtful: z.array(Span.extend({ reason: z.string().optional() })),
+    })
     .optional(),
   vitals: Vitals.extend(VitalsScore.shape).optional(),
   writer: z.string().optional(),

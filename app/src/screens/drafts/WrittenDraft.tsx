@@ -136,6 +136,14 @@ export function WrittenDraft({ draft }: { draft: Draft }) {
                 tone: 'warning',
               }))}
             />
+            {transcript.doubtful.map(
+              ({ start, end, reason }) =>
+                reason && (
+                  <Text key={start} variant="supporting" tone="muted">
+                    {`“${transcript.text.slice(start, end)}”: ${reason}`}
+                  </Text>
+                ),
+            )}
           </Disclosure>
         )}
         <ListCard

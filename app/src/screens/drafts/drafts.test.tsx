@@ -225,7 +225,7 @@ test('words that may be misheard are marked in the note until they are corrected
     transcript: {
       text: 'Fluids and rest. Tons',
       doubtful: [
-        { start: 11, end: 15 },
+        { start: 11, end: 15, reason: 'Heard faintly.' },
         { start: 17, end: 21 },
       ],
     },
@@ -237,6 +237,8 @@ test('words that may be misheard are marked in the note until they are corrected
   await editPlan('Fluids.');
   await wait(2_000);
   await sees('Not in the record until approved');
+  await tap(/Transcript/);
+  await sees('“rest”: Heard faintly.');
 });
 
 test('checklist ticks are saved with the draft', async () => {
