@@ -1,18 +1,20 @@
 import { EMPTY_RECORD, refusalOf } from '../../retrieval/refusal.ts';
 import { answerQuestion } from '../answer/answer-question.ts';
+import { framing } from '../answer/quote-lines.ts';
 import type { Assignment } from '../assignment.ts';
-import { proposedIn, toCheckIn, verdictOn } from './proposal.ts';
+import { readMessage } from './message.ts';
+import { verdictOn } from './proposal.ts';
 
 export function assistant(
   question: string,
   previousQuestions: string[] = [],
 ): Assignment {
-  const proposed = proposedIn(question);
+  const { proposed, toCheck } = readMessage(question);
   const isProposal = proposed.length > 0;
   return {
     topics: [question],
     previousQuestions,
-    toCheck: toCheckIn(question, proposed),
+    toCheck,
     brief: `Answer the clinician's question. Give the answer first, with its date, and keep it short.`,
     question,
     headings: [''],
@@ -21,13 +23,17 @@ export function assistant(
       // The record need not mention a medicine for the checks to weigh it.
       return isProposal && refusal !== EMPTY_RECORD ? undefined : refusal;
     },
-    quote: ({ evidence, chart, findings }) =>
-      isProposal
-        ? {
-            sections: [
-              { heading: '', lines: verdictOn(proposed, findings, chart) },
-            ],
-          }
-        : answerQuestion(evidence, chart),
+    quote({ evidence, chart, findings }) {
+      const answer = answerQuestion(evidence, chart);
+      if (!isProposal) return answer;
+      const lines = verdictOn(proposed, findings, chart);
+      // No check knows that a medicine was tried before, or why it was given up.
+      if ('sections' in answer)
+        lines.push(
+          framing('From the record:'),
+          ...answer.sections.flatMap((section) => section.lines),
+        );
+      return { sections: [{ heading: '', lines }] };
+    },
   };
 }
