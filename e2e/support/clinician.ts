@@ -1,4 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { expect, test, type Page } from '@playwright/test';
 import { TOTP } from 'otpauth';
 import { PASSWORD } from '../../server/src/testing/browser.ts';
 import { PATIENT } from './examples.ts';
@@ -162,27 +163,22 @@ export class Clinician extends Screen {
   async ask(question: string) {
     await this.openTab('Assistant');
     await this.fill({ 'Ask about this patient': question });
-    const answered = this.page.waitForResponse(
-      (response) =>
-        response.url().endsWith('/chat') &&
-        response.request().method() === 'POST',
-    );
+    const answers = this.find('article', 'Answer');
+    const earlier = await answers.count();
     await this.tap('Send');
-    await answered;
-    await expect(this.text('Reading the whole record…')).toBeHidden();
-    return this.find('article', 'Answer').first();
+    await expect(answers).toHaveCount(earlier + 1);
+    return answers.first();
   }
 
   /** Returns the file's card. */
   async upload(name: string, bytes: Uint8Array) {
+    const path = test.info().outputPath(name);
+    await writeFile(path, bytes);
     await this.openTab('Documents');
     await this.tap('Upload a document');
     const chooser = this.page.waitForEvent('filechooser');
     await this.tap('Choose a file');
-    const buffer = Buffer.from(bytes);
-    await (
-      await chooser
-    ).setFiles({ name, mimeType: 'application/pdf', buffer });
+    await (await chooser).setFiles(path);
     return this.find('group', name);
   }
 

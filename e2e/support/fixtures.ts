@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { test as base } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { clientFor } from '../../server/src/testing/client.ts';
 import { speak } from '../../tools/speak.ts';
 import { Clinician } from './clinician.ts';
 import { DICTATION } from './examples.ts';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 export const sandboxLink = () => process.env.SANDBOX_LINK!;
 const serverUrl = () => new URL(sandboxLink()).origin;
@@ -69,6 +69,7 @@ export const test = base.extend<Fixtures>({
     const doctor = new Clinician(page, ADMIN);
     await doctor.join(practice.inviteUrl, practice.adminEmail);
     await use(doctor);
+    expect(await page.pageErrors(), 'uncaught errors').toEqual([]);
   },
 
   async colleague({ browser, doctor }, use) {
