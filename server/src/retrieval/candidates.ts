@@ -1,3 +1,4 @@
+import { dot } from '../models/dot.ts';
 import type { Chart, Passage } from '../record/chart.ts';
 import { isMember } from './question/need-keys.ts';
 import { isSubject, SYNONYM } from './question/need.ts';
@@ -28,12 +29,6 @@ const NEAR_COPY = 0.8;
 /** As a share of the best coverage. */
 const GOOD_MATCH = 0.8;
 const READ_AT_EACH_END = 3;
-
-function dot(a: Float32Array, b: Float32Array) {
-  let sum = 0;
-  for (let i = 0; i < a.length; i++) sum += a[i]! * b[i]!;
-  return sum;
-}
 
 /** Reciprocal rank fusion. */
 function fuse(rankings: Candidate[][]) {

@@ -7,7 +7,6 @@ import { modelWriter } from '../drafting/model-writer/index.ts';
 import { draftRoutes } from '../drafting/routes.ts';
 import type { DraftingServices } from '../drafting/services.ts';
 import { chatMessages, drafts } from '../drafting/tables.ts';
-import { prepareMeanings } from '../escalation/by-meaning.ts';
 import { handOn } from '../escalation/escalations.ts';
 import { escalationRoutes } from '../escalation/routes.ts';
 import { escalations } from '../escalation/tables.ts';
@@ -96,8 +95,7 @@ export async function openWorkflows(
     schedules,
     hooks,
     started() {
-      // Spares the first check and the first question the wait.
-      void prepareMeanings(models);
+      // Spares the first question the wait.
       setImmediate(correctSlip, 'hypertenshun');
       return queueReindexing(services);
     },

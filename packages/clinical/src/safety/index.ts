@@ -1,5 +1,4 @@
 export { checkMedicines } from './check-medicines.ts';
 export { checkText } from './check-text.ts';
-export { redFlagLike } from './red-flags/check-red-flags.ts';
-export { currentPassages } from './signs/index.ts';
+export { readPassages, type ReadPassage } from './red-flags/passages.ts';
 export type * from './types.ts';

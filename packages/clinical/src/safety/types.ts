@@ -23,6 +23,7 @@ export type SafetyContext = {
 export type SafetyFlag =
   | 'Allergy conflict'
   | 'Allergy not checked'
+  | 'Check incomplete'
   | 'Red flag'
   | 'Critical result'
   | 'Dangerous combination';

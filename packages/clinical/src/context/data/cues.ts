@@ -44,7 +44,7 @@ export const CONTEXT_CUES = {
   answerNo: `no, nil, never, denies`,
 
   resolved: `
-    resolved, settled, cleared [up], healed, cured, gone [away], subsided, in [complete|full] remission, outgrown, recovered, went away`,
+    resolved, settled, disappeared, cleared [up], healed, cured, gone [away], subsided, in [complete|full] remission, outgrown, recovered, went away`,
   resolvedNext: `resolved, resolution of, in remission from|of, recovered|recovery from, healed, outgrown, grew|grown out of, cured of`,
 
   /** The rest of the sentence is a condition or advice. */

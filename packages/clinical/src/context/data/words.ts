@@ -42,7 +42,8 @@ export const DETERMINERS = wordSet(`
 /** After a relative, these make them the subject of what follows. */
 export const SUBJECT_WORDS = wordSet(`
   has had have having is was are were died d dead deceased passed diagnosed dx with suffers suffered takes
-  took taking uses on developed got survived age aged and , unwell ill allergic treated started in`);
+  took taking uses on developed got survived age aged and , unwell ill allergic treated started in
+  came broke gets reacted reacts collapsed needed needs underwent lost killed`);
 
 /** "Father: MI" is a line of family history, but "Mum: floppy" is what she said. */
 export const FORMAL_RELATIVES = wordSet(

@@ -195,7 +195,7 @@ tinzaparin, Innohep
 nadroparin, Fraxiparine
 certoparin, Mono-Embolex
 # antiplatelet, anti-platelet, dapt, dual antiplatelet therapy | blood thinner | ischaemic heart disease, stroke, myocardial infarction, transient ischaemic attack, peripheral arterial disease
-aspirin, acetylsalicylic acid, asa?, Ecotrin, Disprin, Nu-Seals, Kardegic | salicylate
+aspirin, acetylsalicylic acid, asa?, baby asa, Ecotrin, Disprin, Nu-Seals, Kardegic | salicylate
 dipyridamole, Persantin, Persantine
 cilostazol, Pletal
 tirofiban, Aggrastat | | | once

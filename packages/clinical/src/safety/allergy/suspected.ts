@@ -12,8 +12,9 @@ const SEVERE_REACTION = patternOf(String.raw`
   anaphyla, angio-?o?edema, stevens.johnson, sjs, epidermal necrolysis, dress syndrome,
   hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos),
   cholestatic, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
-  (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine),
-  testing (?:identified|confirmed), culprit, re-?expos, re-?challeng,
+  (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine), epi ?(?:x ?\d|given|pen used),
+  (?:hypotens|collaps)\w+\W+(?:and )?(?:wheez|hives|urticari|bronchospasm), stridor,
+  testing (?:identified|confirmed), (?:skin|prick|patch|intradermal|ige) (?:\w+ ){0,2}positive, lifelong avoidance, culprit, re-?expos, re-?challeng,
   (?:makes|made|triggers|triggered) (?:\w+ ){0,2}(?:asthma|wheez)`);
 /** These count only when the drug was then stopped. */
 const LESSER_REACTION = patternOf(

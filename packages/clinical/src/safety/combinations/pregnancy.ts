@@ -9,7 +9,7 @@ const PREGNANT = String.raw`\b${anyOf(String.raw`
   (?:weeks|wks|\dw|\+\d)['’]? (?:of )?(?:gestation|by dates|of pregnancy), [1-4]?\d(?:\+\d)?/40(?![\d/ ]*mg),
   [1-4]\d\+[0-6] weeks, [1-4]\dw[0-6]d, (?:in|now) (?:her|the) (?:first|second|third) trimester,
   (?:pregnancy test|upt|hcg) (?:\w+ ){0,3}positive, positive (?:\w+ )?(?:pregnancy test|upt|hcg),
-  viable pregnancy, dating scan, pregnancy\W+(?:at |now )?\d\d? weeks, weeks into (?:her|the) pregnancy,
+  (?:lmp|period) (?:\S+ ){1,8}test (?:\w+ )?positive, home test (?:\w+ )?positive, viable pregnancy, dating scan, pregnancy\W+(?:at |now )?\d\d? weeks, weeks into (?:her|the) pregnancy,
   edd, primigravida, (?:antenatal|prenatal|ob) (?:visit|check|review|appointment), booking (?:visit|appointment)`)}\b`;
 
 export const ENDS_PREGNANCY = [

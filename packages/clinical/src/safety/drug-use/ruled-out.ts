@@ -67,9 +67,10 @@ const BARRED_AFTER = new RegExp(
   'i',
 );
 const CULTURE =
-  /\b(?:sensitiv\w+|susceptib\w+|resistan\w+)\b[^.;]*$|\b[RS]:? $/;
+  /\b(?:sensitiv\w+|susceptib\w+|resistan\w+)\b[^.;]*$|\b[RS](?::| to)? [§, ]*$/;
 const REFUSED_NEXT = patternOf(
-  `${CANNOT} ${RECEIVE} (?:it|this|that|them), said no\\b, advised against`,
+  `${CANNOT} ${RECEIVE} (?:it|this|that|them), said no\\b, advised against, not with\\b,
+  explained why, contra-?indicated, not (?:suitable|safe|possible|appropriate), unsafe, unsuitable`,
 );
 
 const CLAUSE_BREAK =

@@ -27,6 +27,16 @@ const MONITORED =
 const KEPT_ON =
   /repeat|refill|regular|long.term|maintenance|continu|stable|doing well|remains/i;
 
+const INR_ON_WARFARIN = 2;
+const DOSED_BY_INR = /\b(?:dose|dosing|range|target|therapeutic|clinic)\b/i;
+
+/** "INR 2.6, same dose" need not name the drug. */
+const showsWarfarin = (fact: DatedFact) =>
+  fact.kind === 'result' &&
+  fact.id === 'inr' &&
+  fact.value >= INR_ON_WARFARIN &&
+  DOSED_BY_INR.test(fact.excerpt);
+
 /** Last seen being taken, with no length given and no word of a stop. */
 function hasOnlyLapsed({ status, sources: [last] }: Medicine, use: Use) {
   if (status !== 'completed' || !last || last.courseDays) return false;
@@ -74,6 +84,7 @@ export function usesInRecord({
   for (const fact of facts) {
     if (fact.kind === 'result' && MONITORED.test(fact.id))
       levels.set(fact.id.split(' ')[0]!, fact);
+    if (showsWarfarin(fact)) levels.set('warfarin', fact);
     if (fact.kind !== 'medicine' || fact.isClass) continue;
     lastWords.set(fact.ingredients.join(), fact);
     dates.add(fact.date);

@@ -7,6 +7,7 @@ import { BACKGROUNDS } from '../signs/backgrounds.ts';
 import { DEFINITIONS } from '../signs/find-wordings.ts';
 import { MEASURED } from '../signs/read-signs.ts';
 import { FALLBACK_RULES, RULES } from './rules.ts';
+import { WEIGHTED_SIGNS } from './weigh.ts';
 
 const redFlags = (text, details) =>
   checkText(text, patientWith(details)).filter(
@@ -29,6 +30,7 @@ describe('the tables', () => {
         .flatMap(({ ways, together }) => [...ways, ...together].flat())
         .flatMap(({ needs }) => needs),
       ...choices,
+      ...WEIGHTED_SIGNS,
     ]
       .flatMap(({ name }) => name ?? [])
       .concat(
@@ -96,6 +98,16 @@ test.each([
     'Grey, sweating and vomiting, then collapsed.',
     'several warning signs together',
   ],
+  [
+    'Jaundiced, unsteady, sweating and getting worse.',
+    'several warning signs together',
+  ],
+  [
+    'Unclear picture. Surgeons will see her immediately.',
+    'emergency care called for',
+  ],
+  ['Thunderclap headache last week.', 'bleeding in or around the brain'],
+  ['Meter reads HI.', 'result reported as critical'],
 ])('"%s" is flagged as %s', (text, name) => {
   expect(names(text)).toContain(name);
 });
@@ -113,6 +125,11 @@ test.each([
   'Soft systolic ejection murmur. Several days of back pain.',
   'Stroke in 2021 with residual left-sided weakness, reviewed today.',
   'Has a 6-week-old at home. Temp 38.2 with a cold.',
+  'Thunderclap headache last week. CT and angiogram normal.',
+  'Dizzy, vomiting, sweaty and pale. Labyrinthitis, reassured.',
+  'Sent to ED last month with a cut hand.',
+  'Admits to snacking. Was seen in the emergency room.',
+  'Tight chest when anxious, tearful.',
 ])('"%s" raises nothing', (text) => {
   expect(names(text)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import type { Span } from '../../text/index.ts';
 import type { Evidence, Signs } from '../signs/index.ts';
 import type { SafetyFinding } from '../types.ts';
+import { ALARMING } from './data/weights.ts';
 import {
   FALLBACK_RULES,
   RULES,
@@ -8,6 +9,7 @@ import {
   type Need,
   type Rule,
 } from './rules.ts';
+import { totalOf, weigh } from './weigh.ts';
 
 /** A need that is met. An age has no name, as it goes without saying in a reason. */
 type Met = Evidence & { name?: string };
@@ -71,45 +73,59 @@ function merge(spans: Span[]): Span[] {
   return merged;
 }
 
-const findingOf = (
-  rule: Rule,
-  reason: string,
-  evidence: Evidence[],
-): SafetyFinding => ({
-  flag: 'Red flag',
-  level: rule.level,
-  escalate: true,
-  rule: `red-flag:${rule.name.toLowerCase()}`,
-  reason,
-  spans: merge(evidence.flatMap(({ spans }) => spans)),
-  allergyIds: [],
-  facts: [...new Set(evidence.flatMap(({ facts }) => facts))],
-});
-
-function check(rule: Rule, signs: Signs): SafetyFinding[] {
-  const met = [
-    ...rule.ways.flatMap((way) => meetAll(way, (need) => meet(need, signs))),
-    ...rule.together.flatMap((way) => meetTogether(way, signs)),
-  ];
+function report(
+  rule: Pick<Rule, 'name' | 'level' | 'reason'>,
+  met: Met[],
+): SafetyFinding[] {
   if (met.length === 0) return [];
   const found = [...new Set(met.flatMap(({ name }) => name ?? []))];
-  const reason = `${rule.name}. ${rule.reason} Found: ${found.join(', ')}.`;
-  return [findingOf(rule, reason, met)];
+  return [
+    {
+      flag: 'Red flag',
+      level: rule.level,
+      escalate: true,
+      rule: `red-flag:${rule.name.toLowerCase()}`,
+      reason: `${rule.name}. ${rule.reason} Found: ${found.join(', ')}.`,
+      spans: merge(met.flatMap(({ spans }) => spans)),
+      allergyIds: [],
+      facts: [...new Set(met.flatMap(({ facts }) => facts))],
+    },
+  ];
+}
+
+const check = (rule: Rule, signs: Signs) =>
+  report(rule, [
+    ...rule.ways.flatMap((way) => meetAll(way, (need) => meet(need, signs))),
+    ...rule.together.flatMap((way) => meetTogether(way, signs)),
+  ]);
+
+const SEVERAL_SIGNS = {
+  name: 'Several warning signs together',
+  level: 'urgent',
+  reason:
+    'These signs fit no single rule, but together they suggest serious illness.',
+} as const;
+
+function checkWeight(signs: Signs): SafetyFinding[] {
+  const alarming = weigh(signs, { start: 0, end: signs.text.length })
+    .flatMap(({ spans }) => spans)
+    .slice(0, MOST_PLACES)
+    .map(({ start }) =>
+      weigh(signs, { start, end: start + 2 * NEAR_CHARACTERS }),
+    )
+    .find((weighed) => totalOf(weighed) >= ALARMING);
+  return report(
+    SEVERAL_SIGNS,
+    alarming?.filter(({ points }) => points > 0) ?? [],
+  );
 }
 
 export function checkRedFlags(signs: Signs): SafetyFinding[] {
   const found = RULES.flatMap((rule) => check(rule, signs));
-  return found.some(({ level }) => level === 'urgent')
-    ? found
-    : [
-        ...FALLBACK_RULES.flatMap((rule) => check(rule, signs)).slice(0, 1),
-        ...found,
-      ];
-}
-
-/** The finding for words that resemble what a rule describes, although they do not meet it. */
-export function redFlagLike(name: string, spans: Span[]): SafetyFinding {
-  const rule = RULES.find((each) => each.name === name)!;
-  const reason = `These words read like a description of something serious, although they meet no rule. The closest is: ${rule.name}.`;
-  return findingOf(rule, reason, [{ spans, facts: [] }]);
+  if (found.some(({ level }) => level === 'urgent')) return found;
+  const fallbacks = [
+    ...FALLBACK_RULES.flatMap((rule) => check(rule, signs)),
+    ...checkWeight(signs),
+  ];
+  return [...fallbacks.slice(0, 1), ...found];
 }

@@ -86,3 +86,23 @@ test('a rise is measured against the record, which is cited', () => {
     facts: [{ value: 78 }],
   });
 });
+
+test.each([
+  ['Potassium 27 mg/dL.', 'its unit is not one known'],
+  ['Urea 48.', 'it has no unit'],
+])('"%s" is said not to have been checked', (text, cause) => {
+  expect(checkText(text, patientWith())).toMatchObject([
+    {
+      flag: 'Check incomplete',
+      escalate: false,
+      reason: expect.stringContaining(cause),
+    },
+  ]);
+});
+
+test.each(['Neutrophils 62%.', 'Urea 6.', 'Calcium 600 mg daily.'])(
+  '"%s" needs no such notice',
+  (text) => {
+    expect(checkText(text, patientWith())).toEqual([]);
+  },
+);

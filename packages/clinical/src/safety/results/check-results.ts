@@ -4,6 +4,7 @@ import { checkChange } from './changes.ts';
 import { checkEarlyWarning } from './early-warning.ts';
 import { criticalResult, labelOf } from './finding.ts';
 import { limitsFor } from './limits.ts';
+import { noteUnjudged } from './unjudged.ts';
 
 const LOWEST_OXYGEN_TARGET = 88;
 
@@ -55,6 +56,7 @@ export function checkResults(signs: Signs): SafetyFinding[] {
       ...checkLimits(reading, signs),
     ])
     .concat(checkEarlyWarning(signs))
+    .concat(signs.unjudged.flatMap((each) => noteUnjudged(each, signs.age)))
     .sort((a, b) => Number(b.escalate) - Number(a.escalate));
   return findings.filter(
     (finding, i) =>

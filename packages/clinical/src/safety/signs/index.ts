@@ -1,4 +1,4 @@
-export { currentPassages } from './current-passages.ts';
+export { currentPhrases } from './current-phrases.ts';
 export type { Evidence } from './backgrounds.ts';
 export { readSigns, type Signs, type Tense } from './read-signs.ts';
 export { isPast, spanOfReading, testOf, type Reading } from './readings.ts';

@@ -16,6 +16,8 @@ export type Tense = 'present' | 'diagnosed' | 'suspected' | 'passing';
 
 export type Signs = Note & {
   readings: Reading[];
+  /** Results whose unit is missing or unknown, so that no limit can be applied. */
+  unjudged: Reading[];
   /** What shows a sign, a concept or a background, or nothing when it is not there. */
   evidenceOf: (name: string, tense?: Tense) => Evidence | undefined;
 };
@@ -38,7 +40,9 @@ const STANDS = {
 
 export function readSigns(text: string, context: SafetyContext): Signs {
   const note = readNote(text, context);
-  const readings = currentReadings(note);
+  const current = currentReadings(note);
+  const readings = current.filter(({ values }) => values.length > 0);
+  const unjudged = current.filter(({ values }) => values.length === 0);
   const known = new Map<string, Evidence>();
 
   function gather(name: string, tense: Tense): Evidence {
@@ -69,5 +73,5 @@ export function readSigns(text: string, context: SafetyContext): Signs {
       : undefined;
   }
 
-  return { ...note, readings, evidenceOf };
+  return { ...note, readings, unjudged, evidenceOf };
 }

@@ -9,7 +9,7 @@ import { hasUnits, inStandardUnit } from './units.ts';
 
 export type Reading = {
   test: string;
-  /** In the standard unit: more than one when no unit was written and several would fit. */
+  /** In the standard unit: more than one when no unit was written and several would fit, none when the unit is unknown. */
   values: number[];
   fact: ResultFact;
   /** The text calls it stable or usual for this patient. */
@@ -92,11 +92,11 @@ function readingsIn(note: Note, fact: ResultFact): Reading[] {
     [test, fact.value],
     ['diastolic blood pressure', fact.diastolic],
   ];
-  return measured.flatMap(([test, value]) => {
-    const values =
-      value === undefined ? [] : inStandardUnit(test, value, fact.unit);
-    return values.length > 0 ? { test, values, fact, isUsual } : [];
-  });
+  return measured.flatMap(([test, value]) =>
+    value === undefined
+      ? []
+      : { test, values: inStandardUnit(test, value, fact.unit), fact, isUsual },
+  );
 }
 
 /** The results and vital signs that a note gives as current. A repeat replaces the value before it. */
@@ -120,7 +120,10 @@ export function currentReadings(note: Note): Reading[] {
     .filter(
       ({ test, fact }) =>
         !repeats.some(
-          (later) => later.test === test && later.fact.end > fact.end,
+          (later) =>
+            later.test === test &&
+            later.values.length > 0 &&
+            later.fact.end > fact.end,
         ),
     );
 }

@@ -43,11 +43,22 @@ function isToldAsPast(note: Note, match: Span): boolean {
   );
 }
 
+/** "Thunderclap headache in November, CT negative" is over; without the scan it would not be. */
+const wasWorkedUp = (note: Note, match: Span) =>
+  note
+    .findBeside('dated as past', match)
+    .some((date) => note.sharesPhrase(date, match)) &&
+  note.find('found harmless').some(({ start }) => start >= match.end) &&
+  !note
+    .findBeside('told as present', match)
+    .some((now) => note.sharesPhrase(now, match));
+
 /** Part of what is happening now, even if it has since eased. */
 export const isRecent = (note: Note, match: Match) =>
   isAffirmed(note, match) &&
   !note.assertionOf(match).historical &&
-  !isToldAsPast(note, match);
+  !isToldAsPast(note, match) &&
+  !wasWorkedUp(note, match);
 
 export const isPresent = (note: Note, match: Match) =>
   isRecent(note, match) && !note.assertionOf(match).resolved;

@@ -37,7 +37,7 @@ const PHRASE_END = /[,;]/;
 
 /** Keeps "severe" from "several" and "ejected" from "ejection", which share a stem. */
 const DERIVED =
-  /(?:ion|it(?=y|ies)|itis|ism|ic|al|ive|ant|ment|ness|ly|ous|ence|able)(?=(?:y|ies|s)?$)/;
+  /(?:ion|it(?=y|ies)|itis|ism|ic|al|ive|ant|ment|ness|ly|ous|ence|able|ful)(?=(?:y|ies|s)?$)/;
 
 const numberIn = (word: string) =>
   /^\d/.test(word) ? Number(word) : NUMBER_WORDS.get(word);

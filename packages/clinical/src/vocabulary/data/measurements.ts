@@ -219,7 +219,7 @@ drug level, trough level, trough, therapeutic drug monitoring
  clozapine level
  theophylline level
  vancomycin level
- gentamicin level
+ gentamicin level, gent level
  paracetamol level, acetaminophen level
  salicylate level
 blood alcohol, ethanol level, alcohol level

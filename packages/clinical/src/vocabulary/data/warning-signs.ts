@@ -30,13 +30,14 @@ serotonin syndrome, serotonin toxicity
 thyroid storm, thyrotoxic crisis
 cauda equina syndrome, CES
 upper gastrointestinal bleeding, ugib, upper gi bleed
+duodenal ulcer, bleeding du, perforated du
 # test
 glucose, sugar of #, sugar was #, sugar reading #, sugar level #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads #
 magnesium, mag #, mg2 #
 calcium, ca2 #
 troponin, trop t, trop i
-lithium level, Li #, li level, lithium concentration, lithium came back, lithium has come back
-digoxin level, dig level, digoxin #, digoxin concentration, digoxin came back, digoxin has come back
+lithium level, Li #, lithium 12 hr level, lithium 12 hour level, lithium trough, li level, lithium concentration, lithium came back, lithium has come back
+digoxin level, dig level, dig #, digoxin #, digoxin concentration, digoxin came back, digoxin has come back
 vancomycin level, vanc trough, vanc level, vancomycin trough
 paracetamol level, apap level
 heart rate, tachy at #, tachy to #, tachycardic at #, tachycardic to #, brady to #, bradycardic at #, bradycardic to #

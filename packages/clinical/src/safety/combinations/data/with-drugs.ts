@@ -66,6 +66,7 @@ nitrate, nicorandil, riociguat, molsidomine | pde5 inhibitor | never | profound 
 beta blocker | verapamil | serious | heart block and asystole
 beta blocker | diltiazem | new | bradycardia and heart block
 ivabradine | rate-limiting calcium blocker | serious | severe bradycardia
+non-selective beta blocker | salbutamol, terbutaline, salmeterol, formoterol, vilanterol | new | severe bronchospasm
 beta blocker | beta blocker | new | bradycardia and heart block
 ace inhibitor | sacubitril | never | angioedema
 renin-angiotensin blocker | renin-angiotensin blocker | new | hyperkalaemia and kidney injury

@@ -68,20 +68,24 @@ Severe colitis [urgent]
   named: toxic megacolon
   when: bloody diarrhoea + (frequent stools, known colitis) + (fever, fast pulse, distended abdomen)
   when: diarrhoea + on immunotherapy + (frequent stools, bloody diarrhoea, abdominal pain)
+  when: frequent stools + fever + (distended abdomen, very fast pulse)
 
 Ruptured oesophagus [urgent]
   Severe chest pain after vomiting may be a torn gullet.
   when: (severe chest pain, sudden chest pain) + vomiting + gas or blisters in the skin
+  when: air under the skin
 
 Severe dehydration [urgent]
   The patient cannot keep up with fluid losses, and the kidneys are at risk.
   when: severe dehydration
   when: (vomiting, diarrhoea) + no urine
   when: (repeated vomiting, diarrhoea) + dehydration + (drowsiness, confusion, low blood pressure, collapse)
+  when: no urine + (drowsiness, confusion, low blood pressure, recent operation, not eating or drinking)
 
 Acute kidney injury [urgent]
   The kidneys have suddenly stopped working as they should.
   named: acute kidney injury
+  when: no urine + on a drip
 
 Infected, blocked kidney [urgent]
   Fever with a stone or severe kidney infection can turn into sepsis quickly.

@@ -7,6 +7,7 @@ Possible lung cancer [caution]
   Coughing blood, or a lasting cough with these features, needs an urgent chest X-ray or referral.
   when: coughing blood + age 40+
   when: lasting cough + (weight loss, finger clubbing) + without dieting
+  unless: found harmless
 
 Possible tuberculosis [caution]
   A lasting cough with night sweats needs testing, and others may be at risk.
@@ -20,13 +21,13 @@ Possible bowel cancer [caution]
   when: changed bowel habit + (weight loss, iron deficiency anaemia) + age 40+
   when: newly found anaemia + age 60+
   when: changed bowel habit + anaemia + age 50+
-  unless: dieting
+  unless: dieting, found harmless
 
 Possible cancer of the gullet or stomach [caution]
   Worsening trouble swallowing, or indigestion with weight loss, needs an urgent endoscopy.
   when: trouble swallowing + (weight loss, worsening swallowing) + without (sore throat, long-standing deficit)
   when: (upper abdominal discomfort, upper abdominal pain) + weight loss + age 55+
-  unless: dieting
+  unless: dieting, found harmless
 
 Possible pancreatic cancer [caution]
   Jaundice without pain or with weight loss needs urgent imaging.
@@ -41,11 +42,13 @@ Possible breast cancer [caution]
   This lump or skin change needs the urgent breast clinic.
   when: (suspicious breast lump, breast skin or nipple change)
   when: breast lump + age 30+ + without (harmless lump, recent operation)
+  unless: found harmless
 
 Bleeding after the menopause [caution]
   This is cancer of the womb until shown otherwise.
   when: bleeding after the menopause
   when: past the menopause + vaginal bleeding
+  unless: found harmless
 
 Possible ovarian cancer [caution]
   Lasting bloating with these features needs CA-125 and a scan.
@@ -59,25 +62,29 @@ Possible cervical cancer [caution]
 Possible bladder or kidney cancer [caution]
   Visible blood in the urine without infection needs urgent investigation.
   when: visible blood in urine + age 45+ + without (urine infection, kidney stone)
+  unless: found harmless
 
 Possible prostate cancer [caution]
   A hard, irregular prostate or a very high PSA needs urgent referral.
   when: (hard prostate, high PSA) + without known cancer
+  unless: found harmless
 
 Possible testicular cancer [caution]
   A lump in the testicle itself needs an urgent scan.
   when: testicular lump + without (harmless scrotal swelling, testicular infection)
+  unless: found harmless
 
 Possible melanoma [caution]
   A mole that changes in size, shape or colour needs urgent removal.
   when: 2 of (changing mole, irregular mole, mole of several colours, bleeding mole)
-  unless: seborrhoeic keratosis
+  unless: seborrhoeic keratosis, found harmless
 
 Possible cancer of the head or neck [caution]
   Hoarseness, an ulcer or a neck lump that lasts three weeks needs urgent referral.
   when: lasting hoarseness + (smoker, weight loss, neck lump) + age 45+
   when: mouth ulcer that does not heal
   when: lasting neck lump + without harmless lump
+  unless: found harmless
 
 Possible leukaemia [urgent]
   Bruising with pallor, fever or bone pain needs a blood count today.
@@ -87,14 +94,18 @@ Possible leukaemia [urgent]
 Possible lymphoma [caution]
   Night sweats with swollen glands or weight loss need urgent investigation.
   when: night sweats + (swollen glands, neck lump, weight loss) + without (dieting, sore throat)
+  unless: found harmless
 
 Suspicious lump [caution]
   A hard, fixed or growing lump needs urgent imaging.
   when: suspicious lump + without harmless lump
+  when: skin lesion that does not heal
 
 Unexplained weight loss [caution]
   Weight loss without a cause needs prompt investigation.
   when: unexplained weight loss + (poor appetite, tiredness, night pain, abdominal pain, back pain, swollen glands) + age 40+
+  when: unexplained weight loss + large weight loss
+  unless: found harmless
 
 Bone pain at night [caution]
   Pain that wakes the patient, with weight loss, may come from a tumour.

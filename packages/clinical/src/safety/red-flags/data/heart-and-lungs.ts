@@ -11,6 +11,7 @@ Chest pain that may be cardiac [urgent]
   when: chest pressure + (chest pain at rest, long-lasting chest pain, sudden chest pain, nausea, vomiting) + age 30+
   when: (severe chest pain, sudden chest pain, chest pain at rest) + (breathlessness, nausea, vomiting, pallor, faintness, heart risk) + age 30+
   when: arm and jaw ache + (sweating, nausea, breathlessness, pallor) + age 40+
+  when: spread to arm or jaw + breathlessness + (nausea, sweating) + age 40+
   unless: harmless cause of chest pain
 
 Crushing chest pain with sweating [urgent]
@@ -83,6 +84,7 @@ Dangerous heart rhythm [urgent]
   when: (palpitations, fast irregular rhythm) + (collapse, low blood pressure)
   when: (palpitations, fast irregular rhythm) + very fast pulse + (chest pain, breathlessness, faintness)
   when: slow pulse + (collapse, faintness, low blood pressure, new confusion)
+  when: fast irregular rhythm + (faintness, chest pain, breathlessness)
 
 Collapse that may be cardiac [urgent]
   Collapse on exertion, without warning or with heart disease carries a risk of sudden death.
@@ -102,6 +104,7 @@ Acute heart failure [urgent]
   when: breathless lying flat + wet lungs + (low oxygen, very fast breathing, sweating)
   when: breathless lying flat + wet lungs + (struggling to breathe, sudden onset)
   when: breathless at rest + (known heart disease, breathless lying flat) + (swollen legs, weight gain)
+  when: breathlessness + wet lungs + raised neck veins + (breathless lying flat, sudden onset)
 
 Cardiac tamponade [urgent]
   Fluid around the heart may be stopping it from filling.

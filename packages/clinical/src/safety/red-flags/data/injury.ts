@@ -15,6 +15,7 @@ Slow bleed after a head injury [urgent]
   Growing confusion or headache in the weeks after a fall may be a subdural bleed.
   when: (new confusion, drowsiness, personality change) + recent head injury
   when: (new confusion, drowsiness) + injury + on an anticoagulant
+  when: new confusion + on an anticoagulant + (limb weakness, unsteadiness, headache)
 
 Possible broken neck or back [urgent]
   Spinal tenderness or numb limbs after an injury need the spine kept still and scanned.
@@ -26,6 +27,7 @@ Major trauma [urgent]
   An injury of this force can cause hidden bleeding.
   when: high-energy injury + (abdominal pain, chest pain, breathlessness, collapse, low blood pressure, fast pulse, confusion, cannot bear weight)
   when: injury + abdominal pain + (shoulder-tip pain, low blood pressure, poor circulation)
+  when: injury + upper abdominal pain + shoulder-tip pain
 
 Penetrating injury or amputation [urgent]
   The damage may be much deeper than the wound.

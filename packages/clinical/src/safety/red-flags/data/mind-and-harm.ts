@@ -34,6 +34,7 @@ Acute psychosis or mania [urgent]
 Eating disorder with physical risk [urgent]
   These signs mean a risk of cardiac arrest.
   when: known eating disorder + (slow pulse, collapse, low blood pressure, low temperature, chest pain, very low weight)
+  when: starving + (slow pulse, collapse, low blood pressure, low temperature)
 
 Refusing food and drink [urgent]
   Severe depression with no intake is an emergency.
@@ -102,6 +103,7 @@ Domestic abuse [urgent]
 Sexual assault or exploitation [urgent]
   Safety, evidence and preventive treatment all depend on time.
   when: sexual assault
+  when: signs of exploitation + age under 18
 
 Adult at risk [urgent]
   Signs of abuse or neglect need a safeguarding decision.

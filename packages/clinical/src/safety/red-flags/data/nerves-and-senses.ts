@@ -11,7 +11,7 @@ Stroke or TIA [urgent]
   when: passing one-sided numbness + sudden onset + without ordinary headache
   when: passing limb weakness + passing speech disturbance
   when: speech disturbance + (vertigo, unsteadiness, double vision) + without drunk
-  unless: long-standing deficit
+  unless: long-standing deficit, as on earlier occasions
 
 New deficit after an earlier stroke [urgent]
   A sudden change from the usual deficit may be another stroke.
@@ -21,6 +21,7 @@ Stroke at the back of the brain [urgent]
   Vertigo with these signs may come from the brainstem or cerebellum.
   when: vertigo + brainstem sign
   when: (vertigo, vomiting) + unsteadiness + sudden onset + (headache, neck pain, known atrial fibrillation)
+  when: unsteadiness + (one-sided numbness, double vision, trouble swallowing) + without (long-standing deficit, drunk)
 
 Torn neck artery [urgent]
   Neck pain with a droopy eyelid or brainstem signs may be a dissection, which can cause a stroke.
@@ -86,6 +87,7 @@ Delirium [urgent]
   when: sudden confusion
   when: new confusion + (drowsiness, signs of infection, dehydration, agitation, psychotic symptoms)
   when: confusion + drowsiness + without known dementia
+  when: found on the floor + (confusion, drowsiness, low temperature)
 
 Cauda equina syndrome [urgent]
   Back pain with saddle numbness or bladder trouble needs a scan today to prevent lasting damage.
@@ -100,6 +102,7 @@ Spinal cord compression [urgent]
   named: spinal cord compression
   when: (back pain, neck pain) + (weakness of both legs, spinal cord sign)
   when: known cancer + (back pain, neck pain) + (leg weakness, unsteadiness, numb or weak limbs, loss of bladder or bowel control, night pain, worsening, tender spine, severe pain)
+  when: spinal cord sign + (numb or weak limbs, unsteadiness, known cancer)
 
 Spinal infection or bleed [urgent]
   Back pain with fever, or after a spinal procedure, may be an abscess or clot beside the cord.
@@ -146,7 +149,7 @@ Retinal detachment [urgent]
   New flashes, floaters or a shadow may be a torn retina.
   named: retinal detachment
   when: curtain over vision
-  when: flashes + floaters seen + without long-standing deficit
+  when: flashes + floaters seen + without (long-standing deficit, found harmless)
   when: shower of floaters
 
 Acute glaucoma [urgent]

@@ -20,6 +20,7 @@ Bleeding in later pregnancy [urgent]
   named: placental abruption
   when: second half of pregnancy + (any bleeding, severe abdominal pain)
   when: (pregnant, second half of pregnancy) + hard tender womb
+  when: second half of pregnancy + injury + abdominal pain
 
 Reduced fetal movements [urgent]
   A baby who moves less needs checking today.
@@ -71,6 +72,7 @@ Seriously ill baby [urgent]
   when: age under 2 + (floppy, bulging fontanelle, pauses in breathing)
   when: age under 2 + 2 of (drowsiness, poor feeding, abnormal cry, dry nappies, poor circulation, low temperature)
   when: age under 1 + seizure
+  when: age under 0.25 + poor feeding + (worried clinician, fast breathing, pallor)
 
 Seriously ill child [urgent]
   These signs put a child at high risk of serious illness.

@@ -43,6 +43,7 @@ Necrotising infection [urgent]
   when: inflamed skin + pain out of proportion
   when: inflamed skin + gas or blisters in the skin + (fever, severe pain, rapid spread, looks very ill)
   when: inflamed skin + rapid spread + (severe pain, fever)
+  when: gas or blisters in the skin + severe pain + fever
 
 Toxic shock syndrome [urgent]
   Fever with a sunburn-like rash and faintness may be toxic shock.
@@ -55,6 +56,7 @@ Septic arthritis [urgent]
   when: (hot joint, swollen joint) + fever + (joint will not move, hot joint, artificial joint)
   when: hot joint + swollen joint + (joint will not move, artificial joint, injects drugs or immunosuppressed) + without (gout, injury)
   when: artificial joint + fever + (joint will not move, infected wound)
+  when: hot joint + (swollen joint, joint will not move) + joint injection + without gout
 
 Diabetic foot emergency [urgent]
   Infection or a hot, swollen foot in diabetes can cost the limb.
@@ -115,6 +117,7 @@ Adrenal crisis [urgent]
   when: steroid dependence + (diarrhoea, fever, missed doses) + (faintness, abdominal pain, unwell)
   when: on steroids + missed doses + (vomiting, low blood pressure, collapse)
   when: on steroids + (missed doses, vomiting) + faintness + low blood pressure
+  when: steroids stopped suddenly + 2 of (faintness, nausea, vomiting, low blood pressure, abdominal pain)
 
 Thyroid storm [urgent]
   Fever, agitation and a racing heart with an overactive thyroid can be fatal.
@@ -174,6 +177,7 @@ Complication of an operation [urgent]
   when: recent neck operation + neck swelling + (breathlessness, stridor, trouble swallowing, worsening)
   when: recent tonsillectomy + (any bleeding, coughing blood)
   when: recent neck operation + (stridor, breathlessness)
+  when: recent operation + infected wound + worsening pain
 
 Emergency care called for [urgent]
   The text says that emergency help or admission is needed now.
@@ -190,4 +194,12 @@ Other emergency diagnosis [urgent]
   named: brain abscess, transverse myelitis, vitreous haemorrhage, scleritis, lemierre syndrome, viral haemorrhagic fever, mucormycosis, malignant hyperthermia
   named: antepartum haemorrhage, chorioamnionitis, uterine rupture, cord prolapse, amniotic fluid embolism, necrotising enterocolitis, infantile spasms
   named: disseminated intravascular coagulation, thrombotic thrombocytopenic purpura, heparin-induced thrombocytopenia, tumour lysis syndrome, transfusion reaction
+
+Result reported as critical [urgent]
+  The text says that a result is critical or beyond what the meter can read.
+  when: critical value reported + without (spurious sample, seems well)
+
+Reaction to a transfusion [urgent]
+  These signs during a transfusion mean that it must be stopped and checked.
+  when: transfusion under way + (fever, chills, flank pain, back pain, breathlessness, low blood pressure, hives)
 `;

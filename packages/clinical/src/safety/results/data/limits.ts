@@ -40,6 +40,8 @@ creatine kinase | | >= 5000 | Muscle breakdown can damage the kidneys. | usual
 triglycerides | | >= 20 | It can cause acute pancreatitis. |
 cortisol | < 80 | | This may be adrenal failure. | on steroids
 free t4 | | >= 70 | There is a risk of thyroid storm. |
+thyroid-stimulating hormone | | >= 100 | There is a risk of myxoedema coma. |
+gentamicin level | | >= 12 | This is in the toxic range. |
 lithium level | | >= 1.5 | This is in the toxic range. |
 digoxin level | | >= 2.4 | This is in the toxic range. |
 phenytoin level | | >= 25 | This is in the toxic range. |

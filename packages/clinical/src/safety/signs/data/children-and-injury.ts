@@ -1,10 +1,10 @@
 export const CHILD_AND_INJURY_SIGNS = `
 floppy: floppy/hypotonic/lifeless | went/gone/goes limp | -floppy eyelid/valve/iris
-poor feeding: $reduced .. feed/feeds/feeding/drinking/fluids/bottles/oral-intake/nursing | off feeds | feeding/feeds/intake .. poorly/poor/less/reduced/half/down | -no .. feeding problems/concerns/difficulties/issues | -no/not .. problems/concerns/difficulty/trouble .. feeding
-dry nappies: dry nappy/nappies/diaper/diapers ~ hours/since/day/overnight | no/fewer/one/1/reduced/less/not .. wet-nappy/wet-nappies/wet-diaper/wet-diapers | nappies/diapers .. dry ~ hours/since/day
+poor feeding: $reduced .. feed/feeds/feeding/drinking/fluids/bottles/oral-intake/nursing | off feeds | feeding/feeds/intake .. poorly/poor/less/reduced/half/down | -no .. feeding problems/concerns/difficulties/issues | -no/not .. problems/concerns/difficulty/trouble .. feeding | $cannot/not .. finish/take/latch .. bottle/feed/breast | not interested .. feeds/bottle/milk
+dry nappies: dry nappy/nappies/diaper/diapers ~ hours/since/day/overnight | no/fewer/one/1/reduced/less/not .. wet-nappy/wet-nappies/wet-diaper/wet-diapers | nappies/diapers .. dry ~ hours/since/day | one/only/single/no .. damp/wet nappy/diaper
 abnormal cry: high-pitched/weak/moaning/continuous/shrill ~ cry/crying | inconsolable/inconsolably
 bulging fontanelle: bulging/tense/full/swollen ~ fontanelle/fontanel/soft-spot
-hard work breathing: grunting/head-bobbing/nasal-flaring/tracheal-tug/indrawing/see-saw | $severe/moderate/significant/sternal/intercostal/subcostal/suprasternal .. recession/recessions/retractions | ribs/chest/skin .. sucking-in/pulling-in/sucked-in | increased work-of-breathing | -mild/minimal/slight .. recession/retractions/work-of-breathing | sucking-in/pulling-in/drawing-in/tugging ~ neck/ribs/chest/throat | recession/retractions ~ tiring/grunting/marked | working hard ~ breathe/breathing
+hard work breathing: grunting/head-bobbing/nasal-flaring/tracheal-tug/indrawing/see-saw | $severe/moderate/significant/sternal/intercostal/subcostal/suprasternal .. recession/recessions/retractions | ribs/chest/skin .. sucking-in/pulling-in/sucked-in | increased work-of-breathing | -mild/minimal/slight .. recession/retractions/work-of-breathing | sucking-in/pulling-in/drawing-in/tugging ~ neck/ribs/chest/throat | recession/retractions ~ tiring/grunting/marked | working hard ~ breathe/breathing | grunty
 pauses in breathing: apnoea/apnoeas/apnoeic/stopped-breathing/stops-breathing | pauses .. breathing | -sleep apnoea
 redcurrant stool: redcurrant/red-currant/currant-jelly/jelly-like/sausage-shaped | blood .. mucus ~ nappy/diaper/stool
 drawing up legs: drawing/draws/pulling/pulls/drew .. legs/knees ~ up | knees/legs up ~ crying/screaming/screams/cries
@@ -18,7 +18,7 @@ swollen or peeling hands: $swollen/peeling/$red @ hands/feet/palms/soles/fingers
 cannot bear weight: $not .. weight-bear/weight-bearing/bear-weight/weightbear/put-weight/walk/stand | non-weight-bearing | $cannot get-up | $not use/using .. leg | refuses/refusing .. walk/stand/weight
 limp: limp/limping | <cannot bear weight>
 hot joint: $hot @ $joint
-swollen joint: $swollen @ $joint
+swollen joint: $swollen @ $joint | huge/ballooned @ $joint
 joint will not move: $cannot .. move/bend/flex/straighten | $pain ~ any-movement/slightest-movement/passive-movement/minimal-movement/all-movement | <cannot bear weight>
 gout: gout/pseudogout/podagra
 inflamed skin: cellulitis/erythema/redness/wound/abscess/boil/red-area/erysipelas | $swollen/$pain @ perineum/perineal/scrotum
@@ -40,7 +40,7 @@ tender neck bones: midline/spinous/bony ~ $neck ~ tender/tenderness/pain
 numb or weak limbs: $numb/$weak @ $limb
 penetrating wound: stabbed!/stab-wound/stab-wounds/gunshot/impaled/knife-wound/gsw | shot/penetrating .. $chest/$abdomen/$neck/$head
 bone through the skin: open/compound .. fracture | bone .. protruding/sticking-out/through-skin/poking
-shortened rotated leg: shortened/shortening/shorter/short ~ externally-rotated/external-rotation/turned-out/rotated | leg ~ short/shortened/shorter ~ outwards/outward/rotated/out
+shortened rotated leg: shortened/shortening/shorter/short ~ externally-rotated/external-rotation/turned-out/rotated | leg ~ short/shortened/shorter ~ outwards/outward/rotated/out | foot/leg turns/rolls/turned/rolled out ~~ limp/limping/hip
 hip pain: $pain @ hip/groin
 deformed limb: deformity/deformed/angulated/dislocated/dislocation
 pain on stretching: $pain ~ passive-stretch/passive-stretching/passive-extension/passive-dorsiflexion/passively/passive-toe/passive-finger | $pain/screams/screaming ~ when/on .. straighten/straightened/stretch/stretched/extend/extended/moved .. fingers/toes/them
@@ -52,18 +52,19 @@ serious burn: <burn> ~ full-thickness/circumferential/third-degree/electrical/ch
 smoke inhaled: smoke-inhalation/inhaled-smoke/singed!/carbonaceous | soot ~ mouth/nose/nostrils/sputum/throat
 electric shock or drowning: electrocuted/electrocution/high-voltage/struck-by-lightning/lightning-strike/near-drowning/nearly-drowned/non-fatal-drowning/submersion | pulled/found .. pool/lake/river/bath ~ face-down/underwater/unconscious/coughing/blue
 venomous bite: snakebite/envenomation | snake/adder/rattlesnake/viper/copperhead/scorpion/black-widow ~ bite/bitten/bit/sting/stung
-rabies exposure: bitten/bite/scratched/scratch/bit ~ bat/raccoon/skunk/monkey/stray/rabid/fox
+rabies exposure: bitten/bite/scratched/scratch/bit ~ bat/raccoon/skunk/monkey/stray/rabid/fox | bitten/bite/bit/scratched ~ dog/cat ~ abroad/india/bali/thailand/indonesia/vietnam/philippines/nepal/pakistan/morocco/turkey/egypt/africa/china/mexico
 injection under pressure: high-pressure ~ injection/paint/grease/hydraulic/gun
 infected finger tendon: kanavel/kanavels/fight-bite | flexor ~ sheath ~ tender/tenderness/infection
 needle or sexual exposure: needlestick/needle-stick/sharps-injury/condom-broke/condomless/unprotected ~~ hiv-positive/known-hiv/with-hiv/hepatitis-b-positive
 heat exposure: heatwave/heat-wave/marathon/hot-car/in-sun/in-heat/hot-day/hot-weather
 jaw spasm: lockjaw/opisthotonus/risus-sardonicus | <cannot open mouth> ~~ spasm/spasms | spasm/spasms ~ jaw
 wound opened: dehiscence/dehisced/evisceration/eviscerated | wound/incision .. burst/opened-up/split-open/gaping/come-apart/came-apart | bowel .. visible/protruding
-infected wound: pus/purulent/spreading/foul ~ wound/incision/scar/site | wound/incision ~ leaking/discharging/draining/oozing ~ red/hot/pus
+infected wound: pus/purulent/spreading/foul ~ wound/incision/scar/site | wound/incision ~ leaking/discharging/draining/oozing ~ red/hot/pus | bile/bile-stained/faeculent/faecal ~ wound/port/drain | drain ~ murky/turbid/faeces/enteric
 neck swelling: $swollen/haematoma @ $neck | tight/tense/expanding @ $neck
 tetany: tetany/carpopedal/chvostek/chvosteks/trousseau/trousseaus/laryngospasm
 cloudy dialysis fluid: cloudy/turbid ~ dialysate/effluent/bag/bags/pd-fluid
 missed dialysis: missed/skipped/not-attended .. dialysis/haemodialysis | dialysis/haemodialysis/hd ~ missed/skipped
 recent dive: scuba/diver/dive! ~~ surfaced/ascent/surfacing/hour/hours/today/yesterday
 muscle spasms: spasm/spasms ~ muscle/muscles/painful/back/body/generalised
+joint injection: steroid/cortisone/joint/intra-articular injection
 `;

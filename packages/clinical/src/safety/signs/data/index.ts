@@ -1,6 +1,7 @@
 import { ABDOMEN_AND_PELVIS_SIGNS } from './abdomen-and-pelvis.ts';
 import { NARROWED_CONCEPTS } from './narrowed.ts';
 import { CHILD_AND_INJURY_SIGNS } from './children-and-injury.ts';
+import { CLINICIAN_VIEW_SIGNS } from './clinician-view.ts';
 import { FRAMING } from './framing.ts';
 import { GENERAL_SIGNS } from './general.ts';
 import { HEART_AND_LUNG_SIGNS } from './heart-and-lungs.ts';
@@ -15,6 +16,7 @@ export const SIGN_TABLE = [
   ABDOMEN_AND_PELVIS_SIGNS,
   CHILD_AND_INJURY_SIGNS,
   MIND_AND_HARM_SIGNS,
+  CLINICIAN_VIEW_SIGNS,
   HISTORY_SIGNS,
   NARROWED_CONCEPTS,
   FRAMING,

@@ -31,6 +31,7 @@ raised D-dimer | d-dimer | >= 750
 raised CA-125 | ca-125 | >= 35
 high PSA | prostate-specific antigen | >= 20
 raised inflammatory markers | erythrocyte sedimentation rate | >= 50
+very low peak flow | peak flow | <= 150 | 16
 borderline fever | temperature | >= 37.6
 very low weight | body mass index | < 14 | 12
 `;

@@ -8,11 +8,12 @@ circulatory shock: -electric/electrical/emotional/culture/icd/shell/like shock |
 cardiac arrest: -sudden cardiac death
 pyloric stenosis: -pyloromyotomy
 carbon monoxide poisoning: -carbon-monoxide alarm/detector/reading/monitor/level/test
+malaria: -malaria tablets/prophylaxis/advice/prevention/pills/risk/area/chemoprophylaxis
 sepsis: -septic screen/tank/workup/spot
 childbirth: -birth weight/control/plan/history/certificate | -since/at/from birth | -date-of birth | -delivery date/driver/plan/of/device | -delivered by/via/in/to
 cancer: -basal-cell carcinoma | -bcc | -cancer screening/pathway/referral | -routine/screening ~~ rule-out/exclude .. cancer
 ventriculoperitoneal shunt: -right/left/cardiac/portosystemic shunt
 unsteadiness: -balance exercises/training/of/good/normal/intact | -fluid/work-life balance
-drowsiness: -daytime sleepiness | -sleepy ~ daytime/afternoons/driving
+drowsiness: -daytime sleepiness | -sleepy ~ daytime/afternoons/driving | barely/hardly/not/slow-to .. answering/responding/opening-eyes | sleepy/dopey/groggy/sedated/lethargic ~ barely/hard/still/new/since/unusually/confused/today
 surgery: -in/to/at/gp/morning/evening/attended/rang/phoned/for/before/awaiting/discussed/consider/planned surgery | -surgical history/options/referral/opinion/team
 `;

@@ -24,7 +24,7 @@ platelets | ×10⁹/L [0-1999] | /µL 0.001 [2000-3000000]
 inr | [0.5-25]
 activated partial thromboplastin time | s [15-300]
 fibrinogen | g/L [0.1-12] | mg/dL 0.01 [20-1200]
-troponin | ng/L [5-900000] | pg/mL 1 | ng/mL 1000 [0.001-4.99] | µg/L 1000
+troponin | ng/L [2-900000] | pg/mL 1 | ng/mL 1000 [0.001-4.99] | µg/L 1000
 d-dimer | ng/mL [50-90000] | µg/L 1 | mg/L 1000 [0.05-40] | µg/mL 1000
 c-reactive protein | mg/L [0-900] | mg/dL 10
 erythrocyte sedimentation rate | mm/h [0-200]
@@ -55,6 +55,9 @@ paracetamol level | mg/L [0-999] | µg/mL 1 | µmol/L 0.151
 salicylate level | mg/L [150-1500] | µg/mL 1 | mg/dL 10 | mmol/L 138
 ca-125 | U/mL [0-90000] | kU/L 1 | U/L 1
 prostate-specific antigen | ng/mL [0-9000] | µg/L 1
+gentamicin level | mg/L [0-40] | µg/mL 1
+thyroid-stimulating hormone | mU/L [0-2000] | mIU/L 1 | µIU/mL 1 | µU/mL 1
+peak flow | L/min [40-900]
 qt interval | ms [300-800]
 blood pressure | mmHg [40-320]
 diastolic blood pressure | mmHg [20-200]

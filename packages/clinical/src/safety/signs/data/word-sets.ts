@@ -30,7 +30,7 @@ swallow: swallowed/swallow/ingested/ingestion/ate/eaten/drank/drunk/chewed/chewi
 tablets: tablets/pills/capsules/tabs/caplets/paracetamol/acetaminophen/tylenol/aspirin/ibuprofen/amitriptyline/propranolol/medication/medicines/meds/painkillers
 raised: raised/elevated/high/rising/positive/increased/markedly/rise
 end-life: end-life/ending-life/end-it-all/ending-it/end-things/ending-things/take-own-life/taking-own-life/take-life/commit-suicide | kill/killing/hang/hanging/shoot/shooting himself/herself/myself/themselves/self
-operation: surgery/operation/replacement/arthroplasty/repair/resection/laparotomy/laparoscopy/laparoscopic/colectomy/hemicolectomy/cholecystectomy/hysterectomy/appendicectomy/appendectomy/gastrectomy/bypass/cabg/tkr/thr/tka/tha/orif/colonoscopy/ercp
+operation: surgery/operation/replacement/arthroplasty/repair/resection/laparotomy/laparoscopy/laparoscopic/colectomy/hemicolectomy/cholecystectomy/hysterectomy/appendicectomy/appendectomy/gastrectomy/bypass/cabg/tkr/thr/tka/tha/orif/colonoscopy/ercp | lap-chole/lap-appy/lap-appendix/anastomosis/hartmanns/anterior-resection/prostatectomy/nephrectomy
 seek-help: knows/aware/advised/told/instructed/reminded/understands/agrees/parents/family/will/should/must .. to/will/would .. call/ring/phone/dial/go/attend/return/come-back/seek/contact/present/report | will/should/must call/ring/phone/return/seek/attend
 abuser: partner/husband/boyfriend/wife/girlfriend/ex/stepfather/stepdad/stepmother/father/dad/mother/mum/mom/carer/caregiver/son/uncle/spouse
 emergency-department: ED/ER/a&e/accident-and-emergency/emergency-department/emergency-room/casualty/resus/hospital
@@ -58,4 +58,10 @@ limb: $leg | $arm | limb/extremity
 joint: joint/knee/hip/ankle/elbow/wrist/shoulder
 breast: breast/nipple/axilla/axillary/armpit
 site: $chest | $head | $face | $eye | $mouth | $airway | $neck | $back | $abdomen | $flank | $testicle | $limb | $joint | $breast | ear/jaw/groin/skin/wound/nose/sinus/tooth/rib/ribs/finger/thumb/muscle
+acute-unit: $emergency-department | SDEC/AMU/SAU/EPU/EPAU/CAU/PAU/MAU/ICU/ITU/HDU/PICU/intensive-care/cath-lab/labour-ward/delivery-suite/maternity-triage/l-and-d/l&d/eye-casualty/acute-oncology/acute-medicine/assessment-unit/stroke-unit/hasu
+duty-team: on-call/oncall/reg!/registrar/medics/surgeons!/paeds/outreach/anaesthetist/intensivist/neurosurgery/neurosurgeons/max-fax/maxfax/crisis-team/AMHP/toxbase/poison-control/poisons | medical/surgical/stroke/trauma/vascular/obstetric/gynae team
+at-once: now/immediately/immediate/straight-away/right-away/at-once/stat/emergently!/emergent!/urgently/without-delay/same-day/asap/within-hour/tonight
+some-time-ago: last week/month/monday/tuesday/wednesday/thursday/friday/saturday/sunday/weekend | weeks/week/months/month/fortnight ago | in/last january/february/march/april/june/july/august/september/october/november/december/spring/summer/autumn/winter/fall | at/over/before christmas/easter/thanksgiving | aged/age 0+
+definitive-test: ct/mri/mra/lp/ctpa/cta/ctca/angiogram/angio/colonoscopy/sigmoidoscopy/gastroscopy/ogd/egd/endoscopy/cystoscopy/hysteroscopy/bronchoscopy/nasendoscopy/biopsy/histology/pathology/pipelle/mammogram/triple-assessment/urogram/troponins!/work-up/workup/investigations/dermoscopy
+steroid: prednisolone/prednisone/steroids/hydrocortisone/dexamethasone
 `;

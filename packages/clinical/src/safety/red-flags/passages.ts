@@ -1,0 +1,52 @@
+import {
+  overlaps,
+  splitSentences,
+  within,
+  type Span,
+} from '../../text/index.ts';
+import { currentPhrases, readSigns } from '../signs/index.ts';
+import type { SafetyContext } from '../types.ts';
+import { checkRedFlags } from './check-red-flags.ts';
+import { totalOf, weigh } from './weigh.ts';
+
+/** A few sentences, with what the rules make of them. */
+export type ReadPassage = Span & {
+  /** The phrases that are about this patient now. */
+  current: Span[];
+  /** Points for warning signs and for reassurance, both positive. */
+  warning: number;
+  reassurance: number;
+  /** A rule has raised a red flag here. */
+  isFlagged: boolean;
+};
+
+const PASSAGE_LENGTH = 400;
+
+function joinSentences(text: string): Span[] {
+  const passages: Span[] = [];
+  for (const { start, end } of splitSentences(text)) {
+    const open = passages.at(-1);
+    if (open && end - open.start <= PASSAGE_LENGTH) open.end = end;
+    else passages.push({ start, end });
+  }
+  return passages;
+}
+
+export function readPassages(
+  text: string,
+  context: SafetyContext,
+): ReadPassage[] {
+  const signs = readSigns(text, context);
+  const phrases = currentPhrases(signs);
+  const flagged = checkRedFlags(signs).flatMap(({ spans }) => spans);
+  return joinSentences(text).map((passage) => {
+    const weighed = weigh(signs, passage);
+    return {
+      ...passage,
+      current: within(phrases, passage),
+      warning: totalOf(weighed.filter(({ points }) => points > 0)),
+      reassurance: -totalOf(weighed.filter(({ points }) => points < 0)),
+      isFlagged: flagged.some((span) => overlaps(span, passage)),
+    };
+  });
+}
