@@ -55,6 +55,7 @@ export function Choices<Value extends string>({
 const useStyles = makeStyles(({ colors }) => ({
   segments: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radius.card,
     backgroundColor: colors.quiet,
@@ -70,7 +71,12 @@ const useStyles = makeStyles(({ colors }) => ({
   chip: {
     paddingHorizontal: space.lg,
     borderRadius: 22,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.quiet,
   },
-  chosen: { backgroundColor: colors.accentFill },
+  chosen: {
+    borderColor: colors.accentFill,
+    backgroundColor: colors.accentFill,
+  },
 }));

@@ -27,6 +27,7 @@ export function SearchBox({ label, ...input }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.35}
         style={styles.input}
         {...input}
       />

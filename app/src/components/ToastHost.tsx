@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { makeStyles } from '@/constants/styles';
@@ -33,10 +34,11 @@ const render = (params: ToastConfigParams<unknown>) => (
 
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   return (
     <Toast
       config={{ success: render, error: render }}
-      topOffset={top + BELOW_ALLERGIES}
+      topOffset={top + BELOW_ALLERGIES * Math.max(fontScale, 1)}
       swipeable={false}
     />
   );
@@ -50,7 +52,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingRight: space.lg,
     borderRadius: radius.button,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { Appearance, StyleSheet } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 import { usePreferences } from '@/store/preferences';
 import { themes, type Theme } from './theme';
@@ -27,6 +27,15 @@ export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   return function useStyles(): Sheet {
     return useTheme().dark ? dark : light;
   };
+}
+
+const LARGE_TEXT = 1.25;
+
+/** A cell of a wrapping row: two to a line, or one when the system's text is large. */
+export function useGridCell() {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > LARGE_TEXT ? '100%' : '40%';
+  return { flexBasis, flexGrow: 1 } as const;
 }
 
 type Choice<Sheet> =

@@ -1,6 +1,7 @@
 import type { DrugLabel } from '@clinical-record/contract';
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
+import { capitalised } from '@/utils/text';
 import { Disclosure } from '../Card';
 import { Stack } from '../Stack';
 import { SectionLabel, Text } from '../Text';
@@ -18,7 +19,7 @@ export function DrugLabelCard({ label }: { label: DrugLabel }) {
     <Disclosure
       icon={Pill}
       title={t('assistant.label.title', { product: label.product })}
-      detail={label.route}
+      detail={capitalised(label.route)}
     >
       {PARTS.filter((part) => label[part]).map((part) => (
         <Stack key={part} gap="xs">

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '@/constants/styles';
-import { radius, space } from '@/constants/theme';
+import { radius, space, TOUCH_SIZE } from '@/constants/theme';
 import { IconButton } from '../Button';
 import { CitedText } from '../evidence/CitedText';
 import type { Cited } from '../evidence/marks';
@@ -32,10 +32,18 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
   const [caret, setCaret] = useState<Span>();
   const { text, ticked } = section;
   const heading = section.heading || t('drafts.section.text');
+  // With no heading to share a line with, the Edit button stands beside the text.
+  const beside = onChange && section.heading === '' && ticked === undefined;
 
   return (
-    <Stack gap={onChange ? undefined : 'xs'}>
-      <Row spread style={onChange && styles.titleRow}>
+    <Stack
+      gap={onChange ? undefined : 'xs'}
+      style={beside && styles.besideButton}
+    >
+      <Row
+        spread
+        style={onChange && (beside ? styles.corner : styles.titleRow)}
+      >
         {ticked === undefined ? (
           <Stack grow>
             {section.heading !== '' && (
@@ -118,11 +126,11 @@ function Tick({
     >
       <Row gap="md">
         <View aria-hidden {...INERT} style={styles.boxFrame}>
-          <Checkbox
-            value={ticked}
-            color={ticked ? colors.accentFill : colors.outline}
-            style={styles.box}
-          />
+          {ticked ? (
+            <Checkbox value color={colors.accentFill} style={styles.box} />
+          ) : (
+            <View style={[styles.box, styles.emptyBox]} />
+          )}
         </View>
         <Text variant="strong">{label}</Text>
       </Row>
@@ -141,7 +149,21 @@ const useStyles = makeStyles(({ colors }) => ({
     textAlignVertical: 'top',
   },
   titleRow: { marginRight: -space.md },
+  besideButton: {
+    minHeight: TOUCH_SIZE,
+    paddingTop: space.md,
+    paddingRight: TOUCH_SIZE - space.md,
+  },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: -space.md,
+    width: TOUCH_SIZE,
+    gap: 0,
+  },
   tick: { flex: 1 },
   boxFrame: { pointerEvents: 'none' },
   box: { width: 24, height: 24, borderRadius: 4 },
+  // A browser fills an unticked Checkbox with white, which on dark looks ticked.
+  emptyBox: { borderWidth: 2, borderColor: colors.outline },
 }));

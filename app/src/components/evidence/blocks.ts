@@ -7,7 +7,7 @@ type Block = {
   end: number;
 };
 
-/** Finds the list items in plain text, so that they can hang under their first word. */
+/** Finds the paragraphs and list items in plain text. A line that ends a sentence ends its paragraph. */
 export function splitBlocks(text: string) {
   const blocks: Block[] = [];
   let start = 0;
@@ -18,7 +18,10 @@ export function splitBlocks(text: string) {
       blocks.push({ kind: 'bullet', start: start + 2, end });
     else if (LEAD_IN.test(line)) blocks.push({ kind: 'leadIn', start, end });
     else if (line.trim() !== '') {
-      const continues = last?.kind === 'paragraph' && last.end === start - 1;
+      const continues =
+        last?.kind === 'paragraph' &&
+        last.end === start - 1 &&
+        text[last.end - 1] !== '.';
       if (continues) last.end = end;
       else blocks.push({ kind: 'paragraph', start, end });
     }

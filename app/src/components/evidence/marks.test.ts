@@ -58,7 +58,8 @@ test("a report's blanks stand out", () => {
 });
 
 test('lists are found without losing a word or taking a minus sign for a bullet', () => {
-  const note = 'Results:\n- Na 140\n-2.5 T-score,\nstable.\n\nReview.';
+  const note =
+    'Results:\n- Na 140\n-2.5 T-score,\nstable.\nNo falls.\n\nReview.';
   expect(
     splitBlocks(note).map(({ kind, start, end }) => [
       kind,
@@ -68,6 +69,7 @@ test('lists are found without losing a word or taking a minus sign for a bullet'
     ['leadIn', 'Results:'],
     ['bullet', 'Na 140'],
     ['paragraph', '-2.5 T-score,\nstable.'],
+    ['paragraph', 'No falls.'],
     ['paragraph', 'Review.'],
   ]);
 });

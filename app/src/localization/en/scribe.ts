@@ -2,6 +2,7 @@ export const scribe = {
   status: { idle: 'Ready to listen', recording: 'Recording', paused: 'Paused' },
   hint: {
     toggle: 'Tap to start, and tap again to draft the note.',
+    recording: 'Tap to stop and draft the note.',
     hold: 'Hold while you speak. Let go to draft the note.',
     offline:
       'The dictation is kept on this device, and sent when you are back online.',

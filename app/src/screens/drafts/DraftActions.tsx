@@ -77,7 +77,7 @@ export function DraftActions({ draft, editor, showNotices }: Props) {
       {approvable && <DraftStatus draft={draft} editor={editor} />}
       {approvable && !typing && (
         <Button
-          variant={advised ? 'outlined' : 'filled'}
+          variant={draft.escalate ? 'outlined' : 'filled'}
           icon={Check}
           label={t('drafts.approve.label')}
           busy={approval.isPending}

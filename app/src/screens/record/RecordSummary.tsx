@@ -113,25 +113,27 @@ function Facts({ icon, title, query, items }: FactsProps) {
   return (
     <Disclosure icon={icon} title={title} detail={summary()}>
       {!items && <Unloaded query={query} />}
-      <Stack gap="xs">
+      <Stack gap="sm">
         {[...current, ...past].map((item) => (
           <Touchable key={item.label} onPress={() => setChosen(item)}>
             <Row>
               <Stack grow>
                 <Text tone={item.current ? 'text' : 'muted'}>{item.label}</Text>
-                <Text variant="caption" tone="muted">
-                  {item.detail}
-                </Text>
+                <Row wrap style={{ rowGap: 0 }}>
+                  {item.conflict && (
+                    <Badge tone="warning" label={t('record.facts.conflict')} />
+                  )}
+                  {item.status && (
+                    <Badge
+                      tone={item.current ? 'warning' : 'muted'}
+                      label={item.status}
+                    />
+                  )}
+                  <Text variant="caption" tone="muted">
+                    {item.detail}
+                  </Text>
+                </Row>
               </Stack>
-              {item.conflict && (
-                <Badge tone="warning" label={t('record.facts.conflict')} />
-              )}
-              {item.status && (
-                <Badge
-                  tone={item.current ? 'warning' : 'muted'}
-                  label={item.status}
-                />
-              )}
               <Icon icon={ChevronRight} size={16} />
             </Row>
           </Touchable>

@@ -19,7 +19,7 @@ import { IconTile, type Glyph } from '@/components/Icon';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { makeStyles, pick } from '@/constants/styles';
+import { makeStyles, pick, useGridCell } from '@/constants/styles';
 import { radius, space } from '@/constants/theme';
 
 const ICONS: Record<ReportFormat, Glyph> = {
@@ -48,6 +48,7 @@ type Props = {
 export function FormatPicker({ value, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cell = useGridCell();
   return (
     <Row gap="md">
       <Stack
@@ -61,7 +62,7 @@ export function FormatPicker({ value, onChange }: Props) {
             key={format}
             role="radio"
             aria-checked={format === value}
-            style={pick(styles, 'format', { chosen: format === value })}
+            style={[cell, pick(styles, 'format', { chosen: format === value })]}
             onPress={() => onChange(format)}
           >
             <Row>
@@ -88,8 +89,6 @@ export function FormatPicker({ value, onChange }: Props) {
 const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   format: {
-    flexBasis: '40%',
-    flexGrow: 1,
     minHeight: 54,
     padding: space.sm,
     borderWidth: 1,

@@ -43,6 +43,12 @@ export function RecorderCard({ recorder }: { recorder: Recorder }) {
     ...levels,
   ];
 
+  function hint() {
+    if (status === 'paused') return status;
+    if (!online) return 'offline';
+    return status === 'recording' && mode === 'toggle' ? status : mode;
+  }
+
   return (
     <Stack gap="lg" style={styles.card}>
       <Heading
@@ -91,9 +97,7 @@ export function RecorderCard({ recorder }: { recorder: Recorder }) {
         })}
       </Text>
       <Text variant="supporting" tone="muted" centered>
-        {t(
-          `scribe.hint.${status === 'paused' ? status : online ? mode : 'offline'}`,
-        )}
+        {t(`scribe.hint.${hint()}`)}
       </Text>
     </Stack>
   );

@@ -16,6 +16,7 @@ import { FormChoices, FormField } from '@/components/FormField';
 import { Banner, Notice } from '@/components/Notice';
 import { Body } from '@/components/Screen';
 import { Row, Stack } from '@/components/Stack';
+import { useGridCell } from '@/constants/styles';
 import { useLeaveGuard } from '@/navigation/use-leave-guard';
 import { useStartDraft } from '@/services/drafts';
 import { StartDraftButton } from '../StartDraftButton';
@@ -23,10 +24,9 @@ import { PendingFrom } from '../ToolLists';
 import { EarlierSets, MEASURES } from './EarlierSets';
 import { blankVitals, VitalsForm } from './vitals-form';
 
-const HALF_WIDTH = { flexBasis: '40%', flexGrow: 1 } as const;
-
 export function VitalsScreen() {
   const { t } = useTranslation();
+  const cell = useGridCell();
   const adult = useIsAdult();
   const starting = useStartDraft();
   const { control, handleSubmit, reset, setFocus, formState } = useForm<
@@ -77,7 +77,7 @@ export function VitalsScreen() {
           {MEASURES.map((name, index) => {
             const next = MEASURES[index + 1];
             return (
-              <Stack key={name} style={HALF_WIDTH}>
+              <Stack key={name} style={cell}>
                 <FormField
                   control={control}
                   name={name}
@@ -90,7 +90,7 @@ export function VitalsScreen() {
               </Stack>
             );
           })}
-          <Stack style={HALF_WIDTH}>
+          <Stack style={cell}>
             <Controller
               control={control}
               name="onOxygen"
