@@ -3,7 +3,10 @@ import type { Chart } from '../../../record/chart.ts';
 import { isTaken, latestResults } from '../../../retrieval/fact-answer.ts';
 import { seriesIn } from '../../../retrieval/readings.ts';
 import { formatDate } from '../../answer/dates.ts';
-import { medicineLines } from '../../answer/medicine-lines.ts';
+import {
+  medicineLines,
+  noneCurrentLines,
+} from '../../answer/medicine-lines.ts';
 import { problemLines } from '../../answer/problem-lines.ts';
 import { framing } from '../../answer/quote-lines.ts';
 import { recentEventLines } from '../../answer/recent-events.ts';
@@ -115,7 +118,9 @@ export const allPastProblems = fromRecord('problems', ({ chart }) =>
 );
 
 export const currentMedicines = fromRecord('current medicines', ({ chart }) =>
-  medicineLines(chart),
+  chart.medicines.some(isTaken)
+    ? medicineLines(chart)
+    : noneCurrentLines(chart),
 );
 
 export const medicineChanges = fromRecord(
