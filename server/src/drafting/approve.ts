@@ -6,6 +6,7 @@ import {
   type Tool,
 } from '@clinical-record/contract';
 import { audit } from '../accounts/index.ts';
+import { lockActiveMembers } from '../escalation/escalations.ts';
 import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
 import { prepareIndex } from '../indexing/entry-index.ts';
 import { AppError, type Scope } from '../platform/index.ts';
@@ -123,6 +124,7 @@ export async function approveDraft(
       },
       index,
     );
+    await lockActiveMembers(scope);
     const approved = await moveDraft(scope, draft, 'approve', {
       entryId: entry.id,
       decidedBy: userId,

@@ -44,6 +44,17 @@ test('an old result that nobody repeated is not overtaken by an unrelated note',
   expect(await record.escalations()).toMatchObject([{ urgency: 'routine' }]);
 });
 
+test('a routine escalation from history does not stand in for the same finding today', async () => {
+  const record = await newRecord(me);
+  const pain = 'Crushing central chest pain radiating to the jaw.';
+  await record.type(pain, 40);
+  await record.type(pain, 0, { kind: 'result' });
+  expect(await record.escalations()).toMatchObject([
+    { urgency: 'now' },
+    { urgency: 'routine' },
+  ]);
+});
+
 test('a new allergy re-checks current medicines and pending drafts', async () => {
   const record = await newRecord(me);
   const started = await record.type('Start ramipril 5 mg once daily.', 100);
@@ -91,6 +102,13 @@ test('"Can I start…?" is answered by the checks, with their sources', async ()
     refused: false,
     escalate: false,
   });
+});
+
+test('a proposal is also answered with what the record says of that medicine', async () => {
+  const record = await newRecord(me);
+  await record.type('Stop montelukast because of nightmares.', 700);
+  const { text } = await record.ask('Can I start montelukast?');
+  expect(text).toContain('nightmares');
 });
 
 test('asking about old history raises no alarm, and reporting a red flag does', async () => {

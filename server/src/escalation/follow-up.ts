@@ -62,7 +62,10 @@ const concern = ({ key, reason }: Finding) => `${key} ${reason}`;
 export async function followUp(scope: Scope, change: Change) {
   const { chart, byId, entry } = change;
   const patientId = chart.patient.id;
+  const fromHistory = entry !== undefined && isHistory(entry.date, chart.today);
   const raised = new Set<string>();
+  // Members before escalations, as when a member is removed.
+  const active = await lockActiveMembers(scope);
 
   const ofPatient = eq(escalations.patientId, patientId);
   for (const row of await lockOpenEscalations(scope, ofPatient)) {
@@ -74,7 +77,8 @@ export async function followUp(scope: Scope, change: Change) {
         byId,
         comment: 'Closed automatically: later entries have overtaken it.',
       });
-    else if (!row.draftId)
+    // One from history is in no hurry and may close by itself, so it cannot speak for news.
+    else if (!row.draftId && (fromHistory || !row.fromHistory))
       for (const finding of findings) raised.add(concern(finding));
   }
 
@@ -83,11 +87,9 @@ export async function followUp(scope: Scope, change: Change) {
   );
   if (findings.length === 0) return;
 
-  const active = await lockActiveMembers(scope);
   const assignee =
     active.find(({ id }) => id === byId) ??
     active.find(({ role }) => role === 'admin');
-  const fromHistory = entry !== undefined && isHistory(entry.date, chart.today);
   await raiseEscalation(scope, {
     patientId,
     entryId: entry?.id,
