@@ -1,15 +1,24 @@
 import type { Citation, WhatWasRead } from '@clinical-record/contract';
-import type { Chart } from '../record/chart.ts';
+import type { Chart, ChartEntry } from '../record/chart.ts';
 import {
   citeAllergy,
   citeEntry,
   citeFact,
   distinctCitations,
-  wholeOf,
 } from '../record/cite.ts';
 import type { Evidence } from '../retrieval/evidence.ts';
 
 const RECENT_EXCERPT_CHARS = 400;
+
+/** What an entry only restated is read at its source, or not at all once that is withdrawn. */
+function ownOpening({ body, passages }: ChartEntry) {
+  const first = passages.find(({ restated }) => !restated);
+  if (!first) return { start: 0, end: 0 };
+  const start = first === passages[0] ? 0 : first.start;
+  const next = passages.find((each) => each.restated && each.start > start);
+  const end = next?.start ?? body.length;
+  return { start, end: Math.min(end, start + RECENT_EXCERPT_CHARS) };
+}
 
 export function whatWasRead(
   chart: Chart,
@@ -28,7 +37,7 @@ export function whatWasRead(
       citeEntry(passage.entry, passage),
     ),
     recentEntries: evidence.recentEntries.map((entry) =>
-      citeEntry(entry, wholeOf(entry, RECENT_EXCERPT_CHARS)),
+      citeEntry(entry, ownOpening(entry)),
     ),
     leftOut,
   };

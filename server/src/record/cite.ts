@@ -50,9 +50,9 @@ export const distinctCitations = (citations: Citation[]) => [
   ...new Map(citations.map((each) => [citationKey(each), each])).values(),
 ];
 
-export const wholeOf = ({ body }: ChartEntry, mostChars = Infinity): Span => ({
+export const wholeOf = ({ body }: ChartEntry): Span => ({
   start: 0,
-  end: Math.min(body.length, mostChars),
+  end: body.length,
 });
 
 export const citeFinding = ({ key, flag, reason }: Finding) =>

@@ -56,6 +56,10 @@ test('drafts and entries that relied on a withdrawn entry say so', async () => {
   const relying = await me.call('getEntry', { params: { id: entryId } });
   expect(relying.correctedSources).toMatchObject([{ id: source.id }]);
   expect(await record.search('amlodipine')).toEqual([]);
+  const read = await me.call('getDraftEvidence', {
+    params: await record.dictate('Sore throat.'),
+  });
+  expect(JSON.stringify(read.recentEntries)).not.toMatch(/amlodipine/i);
 });
 
 test('an index from another version is rebuilt, and search works meanwhile', async () => {
