@@ -42,6 +42,7 @@ export const record = {
     caveat: 'Read from the entries. Tap one to check its source or correct it.',
     lastSeen: 'Last mentioned {{date}}',
     since: 'Since {{date}}',
+    recorded: 'Recorded {{date}}',
     status: {
       held: 'Held',
       stopped: 'Stopped',

@@ -60,7 +60,11 @@ export function problemItem({
   return {
     name: capitalised(name),
     label: capitalised(name),
-    detail: since && t('record.facts.since', { date: formatDate(since) }),
+    detail:
+      since &&
+      t(current ? 'record.facts.since' : 'record.facts.recorded', {
+        date: formatDate(since),
+      }),
     current,
     status: current ? undefined : t('record.facts.status.past'),
     citations,
