@@ -50,6 +50,13 @@ function saysNoMore(text: string, original: string) {
   );
 }
 
+const joined = (statements: Statement[]): Statement => ({
+  section: statements[0]!.section,
+  text: statements.map(({ text }) => text).join('\n'),
+  citations: statements.flatMap(({ citations }) => citations),
+  doubts: statements.flatMap(({ doubts }) => doubts),
+});
+
 /** Works out which parts of an edited text are the writer's and which the clinician's. */
 export function align(statements: Statement[], { sections }: DraftContent) {
   const byText = new Map(statements.map((each) => [each.text, each]));
@@ -64,9 +71,17 @@ export function align(statements: Statement[], { sections }: DraftContent) {
 
   function reworded(text: string, section: number) {
     const own = stemsOf(text);
-    return edited.find(
+    const near = edited.filter(
+      (each) => sections.length === 1 || each.section === section,
+    );
+    const runTogether = near.filter(
+      (each) => sharedShare(stemsOfStatement(each), own) >= LEAST_SHARED_WORDS,
+    );
+    return [
+      ...near,
+      ...(runTogether.length > 1 ? [joined(runTogether)] : []),
+    ].find(
       (statement) =>
-        (sections.length === 1 || statement.section === section) &&
         sharedShare(own, stemsOfStatement(statement)) >= LEAST_SHARED_WORDS &&
         saysNoMore(text, statement.text),
     );

@@ -1,8 +1,9 @@
 import { indexAt, type Span } from '@clinical-record/clinical/text';
 import type { DraftContent, Section } from '@clinical-record/contract';
+import { tickMark } from '../indexing/index-text.ts';
 
 function headingOf({ heading, ticked }: Section) {
-  const tick = ticked === undefined ? '' : ticked ? ' (ticked)' : ' (unticked)';
+  const tick = ticked === undefined ? '' : tickMark(ticked);
   return heading ? `${heading}${tick}:\n` : '';
 }
 

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { indexText } from '../indexing/index-text.ts';
 import { bodyOf } from './body.ts';
 import { whatWasKept } from './kept.ts';
 
@@ -36,3 +37,27 @@ test.each([`${QUOTED} (4 Mar 2019)`, `- 4 Mar 2019: ${QUOTED}`])(
     expect(restatedIn('', edited, written).join(' ')).toContain(ORDER);
   },
 );
+
+test('quoted lines that are run into one stay restated, unless it says more', () => {
+  const statements = [
+    '- Metformin 1 g twice daily (last recorded 20 Jun 2026)',
+    '- Losartan 50 mg once daily (last recorded 5 Feb 2025)',
+  ].map((text) => ({ text, section: 0, citations: [0], doubts: [] }));
+  const citations = [{ sourceType: 'entry', sourceId: 'old', entryId: 'old' }];
+  const restated = (text) =>
+    whatWasKept(
+      { statements, citations },
+      { sections: [{ heading: '', text }] },
+    ).restatements;
+  const line = statements.map(({ text }) => text).join(' ');
+  expect(restated(line)).toMatchObject([{ start: 0, end: line.length }]);
+  expect(restated(line.replace('50 mg', '100 mg'))).toEqual([]);
+});
+
+test("a checklist's heading is no diagnosis", () => {
+  const { body } = bodyOf({
+    sections: [{ heading: 'Infection', text: 'Has gout.', ticked: true }],
+  });
+  const { facts } = indexText({ title: 'Round', body, date: '2026-01-05' });
+  expect(facts).toMatchObject([{ id: 'gout' }]);
+});

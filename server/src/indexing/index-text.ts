@@ -58,11 +58,17 @@ function passagesOf({
   );
 }
 
+/** Follows the heading of a checklist's item, which names a topic and claims nothing. */
+export const tickMark = (ticked: boolean) =>
+  ticked ? ' (ticked)' : ' (unticked)';
+const BEFORE_TICK = /^[^\n]{0,80} \((?:un)?ticked\):/;
+
 /** A restated fact belongs to its original, and an undated text can vouch only for an allergy. */
 const factsOf = ({ body, date, restated = [] }: IndexableText) =>
   extractFacts(body, { date, fuzzy: true }).filter(
     (fact) =>
       (date !== undefined || fact.kind === 'allergy') &&
+      !BEFORE_TICK.test(body.slice(fact.end)) &&
       !restated.some((span) => overlaps(span, fact)),
   );
 
