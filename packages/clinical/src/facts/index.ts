@@ -5,3 +5,4 @@ export { reconcileMedicines } from './medicines/reconcile.ts';
 export { disproves, reconcileProblems } from './reconcile-problems.ts';
 export type * from './types.ts';
 export { inDigits } from './spoken-numbers.ts';
+export { sameDose } from './medicines/doses.ts';

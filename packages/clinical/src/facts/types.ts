@@ -66,6 +66,8 @@ export type MedicineFact = Found &
     confirmed?: boolean;
     /** It was switched to, from a medicine that the sentence does not name. */
     replaces?: boolean;
+    /** The text tells of what seems an allergic reaction to it. */
+    isBlamed?: boolean;
   };
 
 export type ProblemStatus =

@@ -17,6 +17,8 @@ const LABEL_ALONE = /^\p{L}[^:.]{0,60}:$/u;
 const CAPITALS = /^[A-Z][A-Z &/,-]{3,50}$/;
 const SECTION_NAME =
   /^(?:(?:past |current |regular |repeat |active |discharge |home |family |social |drug |known )?(?:medical |surgical )?(?:history|medications?|medicines|problems|problem list|diagnos[ie]s|allergies)|subjective|objective|assessment(?: and plan)?|impression|plan|examination|results|investigations|medications? (?:on|at|upon) (?:admission|discharge))$/i;
+const MEDICINE_CHANGES =
+  /^(?:(?:new|stopped|discontinued|ceased|held|withheld|previous) medi(?:cation|cine)s|medi(?:cation|cine)s (?:started|stopped|discontinued|ceased|held|withheld)(?: in hospital| this admission| during admission)?)$/i;
 const STARTS_WITH_LABEL =
   /^(?:\*\*|\[\w+\]|\p{Lu}[\p{L}/&() -]{0,30}:(?:\s|$))/u;
 const STARTS_MID_SENTENCE = /^\(?\p{Ll}(?!\p{Lu})/u;
@@ -31,7 +33,12 @@ function kindOf(line: string): BlockKind {
   if (BULLET.test(line)) return 'item';
   if (line.startsWith('|') || line.includes(' | ') || CELL_GAP.test(line))
     return 'row';
-  if (MARKED_HEADING.test(line) || SECTION_NAME.test(line)) return 'heading';
+  if (
+    [MARKED_HEADING, SECTION_NAME, MEDICINE_CHANGES].some((name) =>
+      name.test(line),
+    )
+  )
+    return 'heading';
   const isTitle = LABEL_ALONE.test(line) && !STARTS_MID_SENTENCE.test(line);
   return isTitle || CAPITALS.test(line) ? 'heading' : 'prose';
 }

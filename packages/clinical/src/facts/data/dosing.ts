@@ -21,6 +21,7 @@ export const FREQUENCIES = {
   'three times weekly': `thrice|three_times|3_times|3_x weekly|a_week|per_week`,
   'every 2 weeks': `fortnightly|q2w|q2wk|q2wks|q2weeks, every 2|two|other weeks|week, 2|two weekly`,
   monthly: `[once] monthly, q4w|q4wks, once a month, every month, every 4|four weeks, 4|four weekly`,
+  'twice monthly': `twice monthly|a_month|per_month`,
   'every 2 months': `q8w|q8wks, every 2|two months, 2|two monthly, every 8|eight weeks, 8|eight weekly`,
   'every 3 months': `every 3|three months, 3|three monthly, every 12|twelve weeks, 12|twelve weekly`,
   'every 6 months': `every 6|six months, 6|six monthly`,

@@ -10,12 +10,12 @@ export const MEDICINE_VERBS = {
     start|starts|started|starting|commence|commenced|commencing|begin|began|begun|initiate|initiated|initiating|initiation [him|her|you|patient] [on|with],
     add|added|adding|addition|introduce|introduced|introducing [in|on], prescribe|prescribed|prescribing|prescription|script|rx|rxd|issue|issued|supplied|dispensed [for],
     try, trial|trialling, put|place|placed|putting [him|her|you|the_patient] on, treat|treating [him|her|it|this] with, treat the rash|infection|pain with, give|giving, order|ordered, recommend|recommended|advise|advised,
-    discharged [home] on|with, home on|with, load|loaded [with], cover with, agreed|agrees to, opted for, escalate|escalated to, chose|prefers, sent, called in, new, fitted|inserted`,
+    discharged [home] on|with, home on|with, load|loaded [with], cover with, agreed|agrees to, opted for, escalate|escalated to, chose|prefers, sent, called in, new, erx|instituted|institute, prescription|prescriptions|script|scripts|rx provided|given|written|sent|issued [for], go|going|went ahead with, proceed with, fitted|inserted`,
   take: `
     take|takes|taking, use|uses|using, on, continue|continues|continued|continuing|cont|ct|c/w [on|with], carry|carries|carrying on [with],
     remain|remains|stay|stays|staying|keep|kept|maintain|maintained|stable|established [on], refill|refills|refilled|renew|renewed|reissued|reauthorised|reauthorized,
     tolerating|tolerates, compliant|adherent with|to, controlled|managed|managing with|on|by, despite, receiving|receives, is|being treated with, persevere|persevering|happy with, wearing|wears, buys|buying, needs|needing, since|after [re] starting|commencing|beginning,
-    medication|medications|medicines|meds [list] include|includes|including|is|are|comprise|comprises|consist_of|consists_of, side effects|effect from|with|on, no problems|issues|trouble with,
+    at goal|target with|on, responding|has_responded [well|nicely] to, intensified with, medication|medications|medicines|meds|regimen [list] include|includes|including|is|are|comprise|comprises|consist_of|consists_of, side effects|effect from|with|on, no problems|issues|trouble with,
     unchanged, as before, no change|changes [to|in], same [dose], ongoing, lifelong, on repeat, repeat, helping|helps|working`,
   confirm: `currently taking|takes|using|uses|on, confirms|confirmed [he|she] [is] taking|takes|on`,
   change: `
@@ -24,21 +24,24 @@ export const MEDICINE_VERBS = {
   /** A change, unless it follows the starting dose: "5 mg, up to 10 mg". */
   step: `up|down|back to, >, →`,
   taper: `wean|weaning|taper|tapering|tapered|tail`,
-  switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switched|switching|swap|swapped|swapping|change|changed|changing|convert|converted|transition|transitioned|move|moved|replace|replaced|replacing|substitute|substituted [him|her|you|the_patient] [over] [from]`,
+  switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switched|switching|swap|swapped|swapping|change|changed|changing|convert|converted|transition|transitioned|move|moved|replace|replaced|replacing|rotate|rotated|exchange|exchanged|substitute|substituted [him|her|you|the_patient] [over|out|on] [from]`,
   restart: `
     restart|restarted|restarting|re_start|re_started|resume|resumed|resuming|resumption|recommence|recommenced|reintroduce|reintroduced|reinstate|reinstated|reinitiated [on], back on`,
   give: `given|gave|administer|administered|received|injected|infused|took|taken|used|treated_with|injection_of|bolus`,
   hold: `
-    hold|held|holding|withhold|withheld|withholding|pause|paused|pausing|suspend|suspended|omit|omitted|interrupt|interrupted [off], [remain|remains|stay|stays|keep|kept] on hold,
+    hold|held|holding|withhold|withheld|withholding|pause|paused|pausing|suspend|suspended|omit|omitted|interrupt|interrupted [off], [remain|remains|stay|stays|keep|kept|put|placed] on hold,
     temporarily stop|stopped|discontinue|discontinued, stop|stopped|discontinued temporarily, break|holiday from, holiday`,
   stop: `
     stop|stops|stopped|stopping|discontinue|discontinued|discontinuing|discontinuation|cease|ceased|cessation|withdraw|withdrawn|withdrew|deprescribe|deprescribed|dc|dcd|d/c|d/cd|d/c_d|d/ced|quit|terminated|abandoned|cancelled|canceled,
     [come|came|coming|taken|take|took|wean|weaned|taper|tapered|tail|tailed|now|been|stay|stays|remains] [him|her|herself|himself] off, no more|further, gave|given up [on], removed|remove, binned,
     taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned to zero|nothing|stop, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
+    ${NOT} [to] [be|been] continued|renewed|represcribed|re_prescribed, withdrawal of, phase|phased out, taken|came|removed off|from [her|his|the] list,
+    no longer need|needs|has|have to, no longer [being] prescribed|given|issued, no longer part of [her|his|the] regimen|treatment,
+    get|got rid of, eliminate|eliminated, crossed|struck off [the] [chart|list], ${NOT} take any more, trial|try|do|manage without, trial off|of_stopping, remain|remains stopped|discontinued, no longer on repeat|repeats, ${NOT} [be] reissue|reissued,
     no longer [needed|required|indicated|needs|requires|on|taking|takes|using|uses], not tolerated, ${NOT} tolerate, couldnt|could_not|unable_to tolerate`,
   /** A stop, unless a new dose follows: "drop it to 5 mg". */
   drop: `drop|dropped|dropping`,
-  forgo: `${NOT} [yet] fill|filled|collect|collected|pick_up|picked_up`,
+  forgo: `${NOT} [yet] fill|filled|collect|collected|pick_up|picked_up, never refilled|renewed`,
   complete: `complete|completed|completing|completion|finish|finished|ended, end of, final [dose|injection|cycle] [of], course done|over, used up`,
   avoid: `
     avoid|avoids|avoided|avoiding|avoidance, contraindicated|contraindication [to], declined|declines|decline|refused|refuses|refusing, advised|decided against,
@@ -47,13 +50,14 @@ export const MEDICINE_VERBS = {
     ${NOT} to be prescribed|given|used|taken|rechallenged`,
   past: `
     was|were|had_been [previously|initially|originally|briefly] on|taking|using, previously|formerly|initially [on|taking|took|used|tried|treated_with|prescribed],
-    used to take|use|be_on, tried, previous|prior|past, failed, cycle|cycles of, after|following|post, history of, s/p, status post, overdose|od_of`,
+    previously been on, used to take|use|be_on, tried, previous|prior|past, failed, cycle|cycles of, after|following|post, history of, s/p, status post, overdose|od_of`,
   consider: `consider|considered|considering|discuss|discussed|discussing|offer|offered|option|options|suggest|suggested, candidate|eligible for, asked|asks|asking|think|thinking about, interested in, wants|requests|requesting`,
   /** Looks like a verb of these and is none. */
   inert: `
     stop|stopped|stopping|quit|gave_up|given_up smoking|drinking|work|working|driving|breastfeeding|alcohol, smoking cessation,
     bleeding|pain|seizure|seizures|vomiting|diarrhoea|diarrhea|cough|symptoms [has|have|had] stopped|ceased|reduced|increased, stopped by|on itself|its_own,
-    eye|ear|one|two|# drop, pressure|bp|foot|wrist drop|dropped, on|during|from holiday, ${NOT} helping|working, on examination|exam|admission|arrival|review|balance|exertion|average, off work|sick|food|legs|feet|label, on and off, blood|bloods taken, take care, follow up`,
+    eye|ear|one|two|# drop, pressure|bp|foot|wrist drop|dropped, on|during|from holiday, ${NOT} helping|working, on examination|exam|admission|arrival|review|balance|exertion|average, off work|sick|food|legs|feet|label, on and off, blood|bloods taken, take care, follow up,
+    leaflet|information|advice|counselled|counseled|counselling|counseling|educated|education|advised|opinion|decision|decide on, in exchange`,
 };
 
 /** How a verb is meant. */
@@ -61,14 +65,14 @@ export const MEDICINE_MOODS = {
   not: `${NOT}, no need|plan|plans|reason|indication to|for, without, nor, no, rather than, denies|denied`,
   tentative: `
     consider|considered|considering|consideration|may|might|could|would|possibly|maybe|perhaps|whether|option|options|discuss|discussed|offer|offered|suggest|suggested|?,
-    wants|wishes|keen|like|hoping|hopes|tempted|aim|aiming|asked|asks|asking|scope|room|able to, thinking|think|asked|asks|asking|talked about|of, view to`,
+    plan|intention was|had_been, wants|wishes|keen|like|hoping|hopes|tempted|aim|aiming|asked|asks|asking|scope|room|able to, thinking|think|asked|asks|asking|talked about|of, view to`,
   unwilling: `declined|declines|refused|refuses|reluctant|unwilling, not keen, ${NOT} want|wish, rather not, decided|advised against`,
   condition: `if|unless, in case, in the event, should he|she|it|symptoms|this|there, sick day, when unwell|ill`,
   later: `
     next week|month|year|visit|time|appointment|step, in ${COUNT} ${UNITS}, in # / #, after ${COUNT} ${UNITS}, after # / #, then, later, eventually, in future|the_future|due_course,
     once|when|pending|awaiting, rescue|standby pack, ${UNITS} before|prior|pre|after|post, before|after [the] surgery|operation|procedure|op, post op, due to start, planned|scheduled`,
   inert: `
-    if needed|required|necessary|tolerated|possible, when needed|required, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in may, if you could|would|can, would be grateful, agreed|decided|said [that] he|she|we|i would, see if, if he|she|you wishes|wish|likes|like, could|would you, would recommend|advise`,
+    if needed|required|necessary|tolerated|possible, when needed|required, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in may, suggest|suggested [that] we|you, if you could|would|can, would be grateful, agreed|decided|said [that] he|she|we|i would, see if, if he|she|you wishes|wish|likes|like, could|would you, would recommend|advise`,
 };
 
 /** May stand between a verb and its medicine. */
@@ -77,7 +81,7 @@ export const FILLERS = wordSet(`
   dose doses dosage tablet tablets tab tabs capsule capsules caps therapy treatment regimen medication course courses short
   low high higher lower full max maximum small regular usual current daily long term maintenance rescue otc prophylactic empiric empirical adjuvant
   taking using take use spray drops injection injections liquid solution suspension syrup sachet sachets pen
-  mr sr xl xr er ec la cr modified extended slow immediate release x at for to home over counter other drug drugs medicine inhaler patient pt`);
+  mr sr xl xr er ec la cr modified extended slow immediate release x at for to home over counter other drug drugs medicine inhaler patient pt um uh erm`);
 
 /** May stand between a medicine and a verb that looks back to it: "ramipril has now been stopped". */
 export const AUXILIARIES = wordSet(`
@@ -88,6 +92,6 @@ export const AUXILIARIES = wordSet(`
 
 /** After a verb, these show that it has no object of its own. */
 export const NO_OBJECT = wordSet(`
-  , ; : - ( ) it them this these that both and but so due because as for after on in by at to from since until while whilst when if with without
+  , ; : - ( ) > → it them this these that both and but so due because as for after on in by at to from since until while whilst when if with without
   today now yesterday last again altogether completely permanently immediately himself herself secondary owing following given pending
   dose here during pre prior before further well ago over per tonight tomorrow or afterwards thereafter left right`);

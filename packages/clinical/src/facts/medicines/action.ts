@@ -148,6 +148,7 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
 }
 
 const PLAIN_USE = /^(?:on$|tak|us|receiv|continu|need)/;
+const HAS_NOT = /(?:has not|hasnt|never)$/;
 const NEVER_BEGUN = new Set(['started', 'took', 'taken', 'commenced']);
 
 export function actionOf(
@@ -183,6 +184,14 @@ export function actionOf(
     (!word.endsWith('ed') || sentence.tokens[verb.first - 1]?.word === 'be')
   )
     return { action: 'stopped', isPlain: true };
+  if (
+    mood === 'denied' &&
+    verb.role === 'restart' &&
+    HAS_NOT.test(
+      wordsBetween(sentence.tokens, verb.first - 2, verb.first).join(' '),
+    )
+  )
+    return { action: 'not-taking', isPlain: true };
   if (
     mood === 'plain' &&
     verb.role === 'drop' &&

@@ -43,6 +43,8 @@ const BEDSIDE_ROUTES = new Set([
 const FOR_A_TIME =
   /\b(?:for now|while|whilst|until|pending|temporar)|\bfor \d+ ?[hdw/]/i;
 const FOR_GOOD = /\b(?:again|in future)\b/i;
+const ANY_MORE = /\bany ?(?:more|longer)\b(?! than)/i;
+const UNTIL_LATELY = /^(?: was taken)? (?:up )?until (?!now|today)/i;
 const SO_FAR = /^(?:been|on|taking|using|takes|uses)\b/i;
 
 /** The particulars can overrule the verb: "give 500 mg stat" is one dose, and "stop while unwell" a pause. */
@@ -69,6 +71,19 @@ function refine(
     /\b(?:because|due to|owing to)\b/i.test(
       text.slice(sentence.start, sentence.end),
     )
+  )
+    return 'stopped';
+  if (
+    (action === 'avoided' || action === 'past') &&
+    ANY_MORE.test(
+      text.slice(verb?.start ?? stretch.lead.start, stretch.tail.end),
+    )
+  )
+    return 'not-taking';
+  if (
+    (action === 'past' || action === 'given') &&
+    !sentence.dates.length &&
+    UNTIL_LATELY.test(text.slice(stretch.tail.start, stretch.tail.end))
   )
     return 'stopped';
   if (action === 'held' && isForOneOccasion) return 'avoided';

@@ -120,6 +120,23 @@ Avoid naproxen and all other NSAIDs. | naproxen avoided, nsaid avoided
 Codeine and tramadol NOT to be prescribed. | codeine avoided, tramadol avoided
 She can't have ibuprofen. | ibuprofen avoided
 Do not take aspirin. | aspirin avoided
+Her brother stopped his warfarin. | warfarin other-person
+He does not need digoxin any longer. | digoxin not-taking
+You no longer need to take clopidogrel. | clopidogrel stopped
+Gabapentin was not continued on discharge. | gabapentin stopped
+She was on bumetanide until last week. | bumetanide stopped
+Ran out of sertraline and has not restarted. | sertraline not-taking
+Palpitations have stopped on bisoprolol. | bisoprolol taking
+Stopping apixaban is not recommended. | apixaban taking
+Restart metformin, which was stopped for the scan. | metformin restarted
+Stop the NSAIDs that you're taking the naproxen or diclofenac | nsaid stopped, naproxen stopped, diclofenac stopped
+Stopped digoxin because of nausea and ramipril because of cough. | digoxin stopped, ramipril stopped
+Cough with ramipril. Try losartan instead. | ramipril stopped, losartan started
+Takes ramipril. Try lactulose instead. | ramipril taking, lactulose started
+Edoxaban was substituted for warfarin. | edoxaban started, warfarin stopped
+Warfarin was withdrawn in favour of edoxaban. | warfarin stopped, edoxaban started
+Leaflet on alendronic acid. | alendronic acid mentioned
+Discontinued medications\\n- Aspirin 75 mg daily | aspirin stopped
 Her husband takes warfarin. | warfarin other-person
 Allergic to penicillin, so start doxycycline. | penicillin allergy, doxycycline started
 Treat the rash with flucloxacillin. | flucloxacillin started
@@ -152,6 +169,14 @@ describe('particulars', () => {
     [
       'Start naproxen 500 mg b.i.d. for gout',
       { frequency: 'twice daily', indication: 'gout' },
+    ],
+    [
+      'Gabapentin 300 mg, one in the morning and one at bedtime',
+      { frequency: 'in the morning and at night' },
+    ],
+    [
+      'Gliclazide 80 mg in the morning and 40 mg at night',
+      { dose: '80 mg', frequency: 'in the morning and 40 mg at night' },
     ],
     ['Stopped amlodipine due to ankle swelling.', { reason: 'ankle swelling' }],
     [

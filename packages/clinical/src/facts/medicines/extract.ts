@@ -6,7 +6,9 @@ import { actionOf } from './action.ts';
 import { markUp, type MedicineSentence } from './clause.ts';
 import { describe } from './describe.ts';
 import { hasUnit } from './doses.ts';
+import { markReactions } from './reactions.ts';
 import { readSentence } from './read-sentence.ts';
+import { doSameJob } from './switches.ts';
 import { looksBack, verbsBefore } from './verbs.ts';
 
 const FOLLOW_UPS = new Set([
@@ -69,6 +71,44 @@ function readFollowUp(
   return { ...fact, sentence: { start: source.start, end: sentence.end } };
 }
 
+const ENDS_IN_INSTEAD = /\binstead\b(?! of)/i;
+const GIVES_WAY = new Set(['taking', 'mentioned', 'allergy']);
+
+/** "Cough on ramipril. Try losartan instead." The medicine just named gives way to one that does its job. */
+function readReplaced(
+  { text }: Reading,
+  sentence: MedicineSentence,
+  source: MedicineSentence,
+  facts: MedicineFact[],
+): MedicineFact | undefined {
+  const [old, successor] = [source, sentence].map(({ mentions }) =>
+    mentions.length === 1 ? mentions[0] : undefined,
+  );
+  if (!old || !successor || old.name === successor.name) return undefined;
+  const [ended, begun] = [old, successor].map((mention) =>
+    facts.findLast(({ start }) => start === mention.start),
+  );
+  const isReplacement =
+    begun?.action === 'started' &&
+    (begun.replaces ||
+      ENDS_IN_INSTEAD.test(text.slice(sentence.start, sentence.end)));
+  if (
+    !ended ||
+    !GIVES_WAY.has(ended.action) ||
+    !isReplacement ||
+    !doSameJob(old, successor)
+  )
+    return undefined;
+  return {
+    ...ended,
+    action: 'stopped',
+    list: undefined,
+    confirmed: undefined,
+    statedDate: begun.statedDate,
+    sentence: { start: source.start, end: sentence.end },
+  };
+}
+
 const changesSubject = ({ opens, kind }: ReadSentence) =>
   opens === 'paragraph' || (opens === 'line' && kind !== 'prose');
 
@@ -91,7 +131,10 @@ export function extractMedicines(
     const followUp = source && readFollowUp(reading, sentence, source.sentence);
     if (followUp) facts.push(followUp);
     facts.push(...readSentence(reading, sentence, allergies));
+    const replaced =
+      source && readReplaced(reading, sentence, source.sentence, facts);
+    if (replaced) facts.push(replaced);
     if (named.length) source = { sentence, index };
   });
-  return facts;
+  return markReactions(reading, facts);
 }

@@ -50,6 +50,21 @@ function bareDose(
     : number.word;
 }
 
+const FURTHEST_SECOND_DOSE = 30;
+
+/** A schedule in two parts: "twice daily as needed", "40 mg in the morning and 20 mg at night". */
+function scheduleIn({ details }: MedicineSentence, range: Span) {
+  const [first, second] = within(details.frequencies, range);
+  if (!first || !second || first.value === second.value) return undefined;
+  const gap = { start: first.end, end: second.start };
+  const length = gap.end - gap.start;
+  if (first.value !== 'in the morning' || second.value !== 'at night')
+    return length <= 2 ? `${first.value} ${second.value}` : undefined;
+  if (length > FURTHEST_SECOND_DOSE) return undefined;
+  const dose = within(details.doses, gap)[0]?.value;
+  return [first.value, 'and', dose, second.value].filter(Boolean).join(' ');
+}
+
 export function dosageOf(
   sentence: MedicineSentence,
   { lead, tail }: Stretch,
@@ -67,12 +82,6 @@ export function dosageOf(
     within(details, after)[0] ??
     within(details, tail)[0] ??
     within(details, lead).at(-1);
-  const [first, second] = within(frequencies, after);
-  const isPair =
-    first &&
-    second &&
-    first.value !== second.value &&
-    second.start - first.end <= 2;
   return {
     dose:
       pick(
@@ -81,9 +90,7 @@ export function dosageOf(
             !value.endsWith('%') || start - tail.start <= NEAR,
         ),
       )?.value ?? bareDose(sentence, after),
-    frequency: isPair
-      ? `${first.value} ${second.value}`
-      : pick(frequencies)?.value,
+    frequency: scheduleIn(sentence, after) ?? pick(frequencies)?.value,
     route: pick(routes)?.value,
   };
 }

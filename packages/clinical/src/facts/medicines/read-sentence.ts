@@ -19,6 +19,7 @@ const WEAK_ACTIONS = new Set<MedicineAction>([
 ]);
 const FURTHEST_DOSAGE = 50;
 const PAST_TENSE = new Set(['was', 'were', 'had', 'used']);
+const WHICH_WAS = /(?:\(|which was|which had been|previously)$/;
 const OWN = new Set(['her', 'his', 'my']);
 
 function stretchOf(sentence: MedicineSentence, index: number): Stretch {
@@ -86,7 +87,23 @@ function decide(
       verb.role === 'restart' &&
       ['to', 'be'].includes(sentence.tokens[verb.first - 1]!.word) &&
       next.action !== 'stopped';
-    if (staysHeld) continue;
+    const isBackground =
+      decided?.action === 'restarted' &&
+      decided.verb === before &&
+      !sentence.tokens[before.first]!.word.endsWith('ed') &&
+      WHICH_WAS.test(
+        wordsBetween(sentence.tokens, mention.next, verb.first).join(' '),
+      );
+    if (staysHeld || isBackground) continue;
+    // "Stopping it is not recommended."
+    if (
+      staysStopped &&
+      next.action === 'avoided' &&
+      before?.first === 0 &&
+      sentence.tokens[0]!.word.endsWith('ing') &&
+      sentence.tokens[mention.next]?.word === 'is'
+    )
+      return { verb, action: 'taking' };
     if (
       !decided ||
       isRefusal ||
@@ -131,6 +148,10 @@ function unspoken(
   return listed ?? (dose || frequency ? 'taking' : 'mentioned');
 }
 
+/** In "her husband stopped his tablets" the pronoun has changed, so they are the husband's. */
+const isRelativesOwn = (before: string[]) =>
+  OWN.has(before[0]!) && before[0] !== 'my' && before[0] !== before.at(-1);
+
 /** Whose medicine it is, and when, can overrule what is done with it. */
 function inContext(
   reading: Reading,
@@ -142,7 +163,10 @@ function inContext(
   const { otherPerson, historical } = reading.assertionOf(mention);
   const before = wordsBetween(sentence.tokens, 0, mention.first);
   // In "wife stopped his tablets" the relative acts for the patient.
-  if (otherPerson && !(verb && OWN.has(before.at(-1) ?? '')))
+  if (
+    otherPerson &&
+    !(verb && OWN.has(before.at(-1) ?? '') && !isRelativesOwn(before))
+  )
     return 'other-person';
   if (!historical || listOf(sentence)?.list || verb?.role === 'confirm')
     return action;

@@ -10,12 +10,21 @@ import {
 } from './clause.ts';
 
 const OLD_FOLLOWS =
-  /(?:^| )(?:instead of|in place of|to replace|replaces|replacing|in lieu of)(?: the| her| his)?$/;
+  /(?:^| )(?:instead of|(?:in|taken) (?:the )?place of|in exchange for|substituted for|to replace|replaces|replacing|in lieu of)(?: the| her| his)?$/;
+const NEW_FOLLOWS = /(?:^| )(?:in favou?r of|onto)$/;
 const LEADS_TO_NEW = new Set(['to', 'with', 'for', 'by', 'onto']);
 const PARTS_CLAUSES = new Set([',', ';', '-', 'so', 'but']);
 const ARROW = /^(?:- )*(?:>|→)$/;
 
 export type Switch = { action: MedicineAction; replaces?: true };
+
+const jobsOf = (mention: Mention) => [
+  ...mention.classes,
+  ...drugIdsOf(mention).flatMap(usesOf),
+];
+
+export const doSameJob = (a: Mention, b: Mention) =>
+  jobsOf(a).some((job) => jobsOf(b).includes(job));
 
 /** "Changed to B" ends the medicine that is its subject, or else the earlier one that does B's job. */
 function replacedBy(
@@ -33,16 +42,11 @@ function replacedBy(
     )
   )
     return index - 1;
-  const jobsOf = (mention: Mention) => [
-    ...mention.classes,
-    ...drugIdsOf(mention).flatMap(usesOf),
-  ];
-  const jobs = jobsOf(mentions[index]!);
   const found = mentions.findLastIndex(
     (other, i) =>
       i < index &&
       before[i]?.role !== 'start' &&
-      jobsOf(other).some((job) => jobs.includes(job)),
+      doSameJob(other, mentions[index]!),
   );
   return found < 0 ? undefined : found;
 }
@@ -87,10 +91,23 @@ export function readSwitches(
 
     const link = gap.findLast((word) => LEADS_TO_NEW.has(word));
     const rest = substanceOf(sentence, previous?.next ?? 0, mention.first);
+    const switching = sentence.verbs.find(
+      ({ role, next }) => role === 'switch' && next <= (previous?.first ?? 0),
+    );
+    const isFromTo =
+      switching &&
+      tokens[previous!.first - 1]?.word === 'from' &&
+      gap.at(-1) === 'to' &&
+      !rest.length;
     if (previous && OLD_FOLLOWS.test(gap.join(' ')))
       settle(i, i - 1, before[i - 1]);
-    else if (previous && ARROW.test(rest.join(' ')))
-      settle(i - 1, i, undefined);
+    else if (
+      previous &&
+      (ARROW.test(rest.join(' ')) ||
+        (NEW_FOLLOWS.test(gap.join(' ')) && !verb && !rest.includes(',')))
+    )
+      settle(i - 1, i, before[i - 1]);
+    else if (isFromTo) settle(i - 1, i, switching);
     else if (
       previous &&
       before[i - 1]?.role === 'switch' &&

@@ -1,6 +1,6 @@
 import { isNumber } from '../../text/index.ts';
+import { wordsBetween } from '../reading.ts';
 import { AUXILIARIES, NO_OBJECT } from '../data/medicine-cues.ts';
-
 import {
   substanceOf,
   type MedicineSentence,
@@ -41,6 +41,9 @@ const NEVER_LOOKS_BACK = new Set(
   ),
 );
 const FOR_EXAMPLE = /^(?:\(|(?:[,(] )?(?:such as|like|including|e g|eg))$/;
+const BEING_TAKEN =
+  /^(?:(?:that|which) )?(?:youre|shes|hes|(?:you|s?he) (?:are|is)) (?:taking|using|on)(?: ,)?(?: the)?$/;
+const GIVES_REASON = new Set(['because', 'due', 'owing']);
 const LONGEST_ASIDE = 6;
 
 const isSingleWord = (
@@ -71,6 +74,11 @@ function takesAsObject(
     CLAUSE_BREAKS.has(sentence.tokens[verb.first - 1]!.word);
   if (gap[0] === ':' || (gap[0] === '-' && opensClause)) gap.shift();
   if (verb.role === 'step') return false;
+  const announcesList =
+    gap.at(-1) === ':' &&
+    wordsBetween(sentence.tokens, 0, mention.first).includes('following') &&
+    wordsBetween(sentence.tokens, 0, verb.first).at(-1) === 'were';
+  if (announcesList) return true;
   if (
     gap.length === 0 ||
     (verb.role === 'switch' &&
@@ -95,6 +103,12 @@ function areListed(
   const between = substanceOf(sentence, a.next, b.first);
   if (a.isClass && FOR_EXAMPLE.test(between.join(' '))) return true;
   const gap = withoutBrackets(between);
+  if (!isStrict && gap.slice(-2).join(' ') === 'and then') gap.pop();
+  const hasReasonEach =
+    GIVES_REASON.has(gap[0] ?? '') &&
+    gap.at(-1) === 'and' &&
+    GIVES_REASON.has(sentence.tokens[b.next]?.word ?? '');
+  if (hasReasonEach) return true;
   if (!JOINERS.has(gap.at(-1) ?? '') || gap.includes(';')) return false;
   return isStrict
     ? gap.every((word) => JOINERS.has(word))
@@ -129,11 +143,23 @@ export function verbsBefore(sentence: MedicineSentence): (Verb | undefined)[] {
         verb.next <= mention.first && verb.first >= (previous?.next ?? 0),
     );
     let own = near.at(-1);
+    // "Stop the anti-inflammatories that you're taking, the ibuprofen" names one of them.
+    if (
+      previous?.isClass &&
+      found[i - 1] &&
+      BEING_TAKEN.test(
+        wordsBetween(sentence.tokens, previous.next, mention.first).join(' '),
+      )
+    ) {
+      found.push(found[i - 1]);
+      return;
+    }
     if (own && takesAsObject(sentence, own, mention)) {
       // In "stopped taking" and "continue to hold" one verb only helps the other.
       const outer = near.at(-2);
       if (
         outer &&
+        !(outer.role === 'stop' && sentence.tokens[own.first]!.word === 'on') &&
         (own.role === 'take' ||
           (own.role === 'past' && outer.role === 'complete')) &&
         substanceOf(sentence, outer.next, own.first).length === 0
@@ -220,7 +246,9 @@ export function verbsAfter(
       areListed(sentence, mention, following, true);
     isClosedList =
       Boolean(isListed) &&
-      (isClosedList || tokens[following!.first - 1]?.word !== ',');
+      (isClosedList ||
+        tokens[following!.first - 1]?.word !== ',' ||
+        tokens[following!.next]?.word === ')');
     if (isClosedList) found[i] = found[i + 1]!;
   }
   return found;
