@@ -3,6 +3,7 @@ import { OPPOSITES } from './data/wording.ts';
 import { quoted, type Read } from './read.ts';
 import { isEmptyWord, phraseAround, stemsOf } from './stems.ts';
 import { sameSubject } from './subjects.ts';
+import { leadsToFigure } from './values.ts';
 
 const CONTRARIES = OPPOSITES.trim()
   .split('\n')
@@ -51,10 +52,17 @@ function wordsAbout(statement: Read, judgement: Word, sources: Read[]) {
   const said = sources.flatMap((source) =>
     source.sentences
       .filter((each) => isAbout(source, each))
-      .flatMap((each) => within(source.words, each)),
+      .flatMap((each) => within(source.words, each))
+      .map((word) => ({
+        stem: word.stem,
+        isMeant: !isEmptyWord(word) || leadsToFigure(source, word),
+      })),
   );
   return {
     said: new Set(said.map(({ stem }) => stem)),
+    meant: new Set(
+      said.filter(({ isMeant }) => isMeant).map(({ stem }) => stem),
+    ),
     isOfTest: judged.length > 0 && judged.every(({ kind }) => kind === 'test'),
   };
 }
@@ -79,8 +87,8 @@ export function checkJudgements(statement: Read, sources: Read[]): string[] {
       return trend === 'wrong' ? `The figures do not bear out ${name}.` : [];
     if (statement.assertionOf(word).negated) return [];
 
-    const { said, isOfTest } = wordsAbout(statement, word, sources);
-    const isSaid = (stem: string) => said.has(stem) && !isEmptyWord({ stem });
+    const { said, meant, isOfTest } = wordsAbout(statement, word, sources);
+    const isSaid = (stem: string) => meant.has(stem);
     if (said.has(word.stem) || sameJudgements(word.stem).some(isSaid))
       return [];
     if (groups.some(({ contrary }) => contrary.some(isSaid)))

@@ -2,8 +2,9 @@ import { isDrugA } from '../drugs/index.ts';
 import type { MedicineFact } from '../facts/index.ts';
 import { indexAt, within, words, type Span } from '../text/index.ts';
 import { conceptOf } from '../vocabulary/index.ts';
+import { RELATIVES } from './data/wording.ts';
 import { quoted, type Read, type Subject } from './read.ts';
-import { synonymsOf } from './stems.ts';
+import { phraseAround, synonymsOf } from './stems.ts';
 import { sameSubject } from './subjects.ts';
 
 const mentions = (source: Read, range: Span, subject: Subject) =>
@@ -59,8 +60,10 @@ function checkReasons(statement: Read, sources: Read[]): string[] {
       ];
 }
 
-const RELATIVE =
-  /\b(?:mother|father|mum|mom|dad|sister|brother|aunt|uncle|cousin|son|daughter|wife|husband|grand(?:mo|fa)ther)\b/gi;
+const RELATIVE = new RegExp(
+  `\\b(?:${RELATIVES.replaceAll(' ', '|')})\\b`,
+  'gi',
+);
 
 function relativeBefore(
   { text, sentences }: Read,
@@ -123,8 +126,40 @@ function checkProcedures(statement: Read, sources: Read[]): string[] {
   });
 }
 
+const AWAITED =
+  /^(?:request|order$|ordered|book|arrang|await|pending|planned|schedul|declined|refused|cancel)/;
+const UNDERWENT = /\b(?:had|underwent|undergone) (?:an? )?$/i;
+const HAS_RESULT = /^ (?:show|reveal|confirm|found|demonstrat)/i;
+
+/** A test that was only asked for has not been done, and has shown nothing. */
+function checkTests(statement: Read, sources: Read[]): string[] {
+  const isAwaited = (read: Read, subject: Subject) =>
+    phraseAround(read, subject).some(({ word }) => AWAITED.test(word));
+  return statement.subjects.flatMap((subject) => {
+    const after = statement.text.slice(subject.end);
+    const saysItWasDone =
+      UNDERWENT.test(statement.text.slice(0, subject.start)) ||
+      WAS_DONE.test(after) ||
+      HAS_RESULT.test(after);
+    if (
+      !['test', 'procedure'].includes(subject.kind) ||
+      !saysItWasDone ||
+      isAwaited(statement, subject)
+    )
+      return [];
+    const known = sources.flatMap((source) =>
+      source.subjects
+        .filter((found) => sameSubject(found, subject))
+        .map((found) => isAwaited(source, found)),
+    );
+    return known.length && known.every(Boolean)
+      ? `The sources do not say that ${quoted(statement, subject)} was done.`
+      : [];
+  });
+}
+
 /** Things that are each in the sources are also tied together there. */
 export const checkLinks = (statement: Read, sources: Read[]) =>
-  [checkReasons, checkRelatives, checkProcedures].flatMap((check) =>
+  [checkReasons, checkRelatives, checkProcedures, checkTests].flatMap((check) =>
     check(statement, sources),
   );

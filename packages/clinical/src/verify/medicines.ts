@@ -78,6 +78,8 @@ function saidOf(claimed: Drug, { facts }: Read): MedicineFact[] {
 const SPEAKS_OF_THE_PAST =
   /\b(?:was|were|had|previously|formerly|until|before|when|(?:since|after) starting)\b/i;
 
+const WENT_ON = /\bcontinued\b/i;
+
 function checkMedicine(
   statement: Read,
   claimed: MedicineFact,
@@ -111,7 +113,9 @@ function checkMedicine(
       return `The source shows that ${name} is no longer taken.`;
   }
   const allowed =
-    claimed.action === 'taking' && isPast ? CLAIMS.past![1] : support;
+    claimed.action === 'taking' && isPast && !WENT_ON.test(statement.text)
+      ? CLAIMS.past![1]
+      : support;
   const ranItsCourse = (found: MedicineFact) =>
     found.action === 'given' ||
     (USED.includes(found.action) &&

@@ -129,6 +129,90 @@ describe('verifyStatement', () => {
     expect(verifyStatement(statement, [{ text }])).toHaveLength(1);
   });
 
+  it.each([
+    [
+      'Back pain for 3 weeks, cough for 2 days.',
+      'Cough for two days.',
+      'Cough for three weeks.',
+    ],
+    [
+      'Stop driving. Continue physiotherapy.',
+      'Physiotherapy continues.',
+      'Continue driving.',
+    ],
+    [
+      'Sleep is better but appetite is worse.',
+      'Her appetite is worse.',
+      'Her appetite is better.',
+    ],
+    [
+      'Troponin negative, D-dimer positive.',
+      'The D-dimer was positive.',
+      'Troponin was positive.',
+    ],
+    [
+      'Losartan for hypertension, citalopram for anxiety.',
+      'He takes citalopram for anxiety.',
+      'He takes losartan for anxiety.',
+    ],
+    [
+      'CRP 120 on admission, 30 at discharge.',
+      'CRP was 30 at discharge.',
+      'CRP was 120 at discharge.',
+    ],
+    [
+      'Father died at 59, mother at 91.',
+      'Her father died at 59.',
+      'Her father died at 91.',
+    ],
+    [
+      'Gout diagnosed 2011, asthma 2016.',
+      'Asthma was diagnosed in 2016.',
+      'Asthma was diagnosed in 2011.',
+    ],
+    [
+      'Losartan increased from 25 mg to 50 mg.',
+      'Losartan was increased to 50 mg.',
+      'Losartan was increased to 25 mg.',
+    ],
+    [
+      'Furosemide down to 20 mg. Bisoprolol up to 5 mg.',
+      'Furosemide was reduced.',
+      'Furosemide was increased.',
+    ],
+    ['BP 146/88.', 'Blood pressure was 146/88.', 'Blood pressure was 88/146.'],
+    [
+      'Ramipril held. Bisoprolol continued.',
+      'Bisoprolol was continued.',
+      'Ramipril was continued.',
+    ],
+    [
+      'Echocardiogram requested.',
+      'An echocardiogram was requested.',
+      'He had an echocardiogram.',
+    ],
+  ])('keeps things paired as in %j', (text, faithful, rearranged) => {
+    const sources = [{ text, date: '2022-02-01' }];
+    expect(verifyStatement(faithful, sources)).toEqual([]);
+    expect(verifyStatement(rearranged, sources)).not.toEqual([]);
+  });
+
+  it.each([
+    ['She takes gliclazide 40 mg.', 'changed to 80 mg'],
+    ['Gliclazide 80 mg once daily.', 'twice daily'],
+    ['Her latest HbA1c is 70.', 'later result'],
+    ['HbA1c rose from 55 to 70.', 'earlier figure'],
+  ])('flags what a later source has overtaken: %j', (statement, reason) => {
+    const sources = [
+      { date: '2021-01-05', text: 'HbA1c 70. Start gliclazide 40 mg od.' },
+      {
+        date: '2022-01-05',
+        text: 'HbA1c 55. Gliclazide increased to 80 mg bd.',
+      },
+    ];
+    expect(verifyStatement(statement, sources).join(' ')).toContain(reason);
+  });
+
   it('reads an excerpt under its heading', () => {
     const sources = [{ text: '- Glaucoma', heading: 'Family history' }];
     expect(verifyStatement('Glaucoma', sources)).toHaveLength(1);

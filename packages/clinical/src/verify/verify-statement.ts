@@ -1,11 +1,13 @@
 import { findDates, splitSentences, tidy, words } from '../text/index.ts';
 import { checkAttributes } from './attributes.ts';
+import { checkBindings } from './bindings.ts';
 import { checkDates } from './dates.ts';
 import { checkDenials } from './denials.ts';
 import { checkSides } from './sides.ts';
 import { checkJudgements } from './judgements.ts';
 import { checkLinks } from './links.ts';
 import { checkMedicines } from './medicines.ts';
+import { checkOrder } from './order.ts';
 import { separatePlanted } from './planted.ts';
 import { read } from './read.ts';
 import { checkSubjects } from './subjects.ts';
@@ -30,6 +32,7 @@ const CHECKS = [
   checkJudgements,
   checkWording,
   checkDenials,
+  checkOrder,
 ];
 const MOST_REASONS = 3;
 const FOLLOWS_PLANTED =
@@ -93,9 +96,10 @@ function doubtsAbout(text: string, sources: Source[]): string[] {
   const evidence = sources
     .map((source) => read(inContext(source), source.date))
     .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''));
-  return [
-    ...new Set(CHECKS.flatMap((check) => check(statement, evidence))),
-  ].slice(0, MOST_REASONS);
+  const doubts = CHECKS.flatMap((check) => check(statement, evidence));
+  // How things are paired matters only once they are all known to be there.
+  const reasons = doubts.length ? doubts : checkBindings(statement, evidence);
+  return [...new Set(reasons)].slice(0, MOST_REASONS);
 }
 
 /** Why the sources do not bear a statement out, in plain words. Empty when they do. */

@@ -87,6 +87,20 @@ upper | lower
 acute | chronic
 accepted agreed agree consented | declined refused`;
 
+/** Opposites that a statement may leave unsaid or infer, but may not swap. */
+export const CONTRARY_STATES = `
+stop stopped discontinue discontinued cease withhold withheld hold held | continue continued cont start started commence begin restart resume
+resolved settled healed gone subsided | persists persistent persisting ongoing continues
+sensitive susceptible | resistant
+positive pos grew | negative neg
+present | absent
+normal unremarkable | low high raised reduced elevated enlarged abnormal
+avoid avoided | use take
+given accepted | declined refused
+passed | failed`;
+
+export const RELATIVES = `mother father mum mom dad sister brother aunt uncle cousin son daughter wife husband grandmother grandfather`;
+
 /** How the units of doses and results are written, the usual way first. A factor converts to the first unit of its line. */
 export const UNITS = `
 mg milligram milligrams g*1000 gram*1000 grams*1000 mcg*0.001 ug*0.001 μg*0.001 microgram*0.001 micrograms*0.001 kg*1000000 kilo*1000000 kilos*1000000 kilogram*1000000 kilograms*1000000
