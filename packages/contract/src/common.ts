@@ -24,8 +24,7 @@ export const Reason = z.object({
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Allows a day's slack, since the writer's time zone may be ahead of UTC. */
-export const notInFuture = (date: string) =>
-  !(Date.parse(date) > Date.now() + DAY_MS);
+const notInFuture = (date: string) => !(Date.parse(date) > Date.now() + DAY_MS);
 
 export const PastDate = CalendarDate.refine(
   notInFuture,

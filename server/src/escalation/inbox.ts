@@ -31,7 +31,7 @@ const urgencyRank = sql`array_position(
   )}],
   ${escalations.urgency})`;
 
-export const ofListedPatient = and(
+const ofListedPatient = and(
   eq(patients.id, escalations.patientId),
   isNull(patients.deletedAt),
 );

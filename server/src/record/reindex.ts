@@ -16,14 +16,14 @@ const isStale = (embedder: string) =>
     eq(entryIndexes.embedded, false),
   );
 
-export const indexedEntries = ({ tx }: Scope) =>
+const indexedEntries = ({ tx }: Scope) =>
   tx
     .select({ entry: entries, stored: entryIndexes })
     .from(entries)
     .innerJoin(entryIndexes, eq(entryIndexes.entryId, entries.id));
 
 /** Over every practice: how many entries are indexed, and how many of them await rebuilding. */
-export async function indexProgress({ db, models }: RecordServices) {
+async function indexProgress({ db, models }: RecordServices) {
   const stale = sql`case when ${isStale(models.embedderVersion)} then 1 end`;
   const [progress] = await db
     .select({ entries: count(), waiting: count(stale) })
