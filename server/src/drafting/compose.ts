@@ -4,7 +4,7 @@ import type {
   Statement,
 } from '@clinical-record/contract';
 import type { Chart } from '../record/chart.ts';
-import { citationKey } from '../record/cite.ts';
+import { citationKey, citeEntry } from '../record/cite.ts';
 import { doubtsAbout } from './verify.ts';
 import type { WrittenSection } from './written.ts';
 
@@ -40,13 +40,33 @@ export const sourcesOf = (statement: Statement, citations: Citation[]) =>
 
 const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
 
+/** Sentences that follow one another in an entry read as one source. */
+function joinNeighbours(sources: Citation[], chart: Chart) {
+  const joined: Citation[] = [];
+  for (const source of sources) {
+    const entry = chart.entryById.get(source.sourceId);
+    const last = joined.at(-1);
+    const follows =
+      entry &&
+      last?.sourceId === entry.id &&
+      last.end <= source.start &&
+      !entry.body.slice(last.end, source.start).trim();
+    joined.push(
+      follows
+        ? citeEntry(entry, { ...joined.pop()!, end: source.end })
+        : source,
+    );
+  }
+  return joined;
+}
+
 export function compose(written: WrittenSection[], chart: Chart): Composed {
   const { citations, number } = numberSources();
   const statements = written.flatMap(({ lines }, section) =>
     lines.map((line) => ({
       text: oneLine(line.text),
       section,
-      citations: number(line.sources),
+      citations: number(joinNeighbours(line.sources, chart)),
       doubts: doubtsAbout(line, chart),
     })),
   );
