@@ -1,5 +1,5 @@
 import { findDrugs } from '../drugs/index.ts';
-import { indexAt } from '../text/index.ts';
+import { indexAt, type Span } from '../text/index.ts';
 import { findConcepts } from '../vocabulary/index.ts';
 import { extractAllergies } from './allergies.ts';
 import { extractMedicines } from './medicines/extract.ts';
@@ -27,11 +27,19 @@ export function extractFacts(
   const outsideDrugs = concepts.filter(
     ({ start }) => start >= (drugs[indexAt(drugs, start)]?.end ?? 0),
   );
+  // Nor is the chloride of "potassium chloride" a test, though lithium is one.
+  const isPartOfDrug = ({ start, end }: Span) => {
+    const drug = drugs[indexAt(drugs, start)];
+    return drug && end <= drug.end && end - start < drug.end - drug.start;
+  };
   const allergies = extractAllergies(reading, concepts);
   return [
     ...extractMedicines(reading, drugs, allergies),
     ...extractProblems(reading, outsideDrugs),
-    ...extractResults(reading, concepts),
+    ...extractResults(
+      reading,
+      concepts.filter((concept) => !isPartOfDrug(concept)),
+    ),
     ...allergies,
   ].sort((a, b) => a.sentence.end - b.sentence.end || a.start - b.start);
 }

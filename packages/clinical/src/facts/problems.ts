@@ -17,6 +17,7 @@ const findCues = cueFinder({
     awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|recommend|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options`,
   intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts, not indicated|required|needed|necessary`,
   topic: `clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
+  over: `now|since|fully|completely resolved|settled|cleared|healed`,
   dismissed: `ruled|rules out, excluded, not, rather than`,
   disowned: `doesnt|does_not have, never had, has never had, never been diagnosed with`,
   retracted: `
@@ -144,7 +145,12 @@ function readStatus(
       has('intendedAfter', (cue) => isClose(next, cue.first)))
   )
     return undefined;
-  if (assertion.resolved) return { status: 'resolved' };
+  const isOver = has(
+    'over',
+    (cue) =>
+      cue.first === next + 1 && [',', '(', '-'].includes(tokens[next]!.word),
+  );
+  if (assertion.resolved || isOver) return { status: 'resolved' };
   if (assertion.uncertain)
     return concept.kind === 'condition' ? { status: 'suspected' } : undefined;
   if (

@@ -10,7 +10,11 @@ import type {
 
 type Event = Dated<ProblemFact>;
 /** A problem while its history is being read. */
-type Course = Omit<Problem, 'isDated'> & { sinceFrom: Event };
+type Course = Omit<Problem, 'isDated'> & {
+  sinceFrom: Event;
+  /** When a resolved problem had begun. */
+  onset?: Pick<Course, 'since' | 'sinceFrom'>;
+};
 
 const DAYS_ACTIVE = {
   'long-term': Infinity,
@@ -124,15 +128,18 @@ function record(problems: Map<string, Course>, fact: Event): void {
       known?.status === 'past' &&
       status === 'active' &&
       conceptOf(id)?.course !== 'self-limiting';
-    const began = isRecurrence
-      ? { since: known.since, sinceFrom: known.sinceFrom }
-      : { since, sinceFrom: fact };
+    const onset = known && { since: known.since, sinceFrom: known.sinceFrom };
+    const isBack = status === 'active' && conceptOf(id)?.course === 'long-term';
+    const began = (isRecurrence && onset) ||
+      (isBack && known?.onset) || { since, sinceFrom: fact };
     problems.set(key, {
       id,
       name: conceptOf(id)!.name,
       status,
       side: side ?? known?.side,
       ...began,
+      onset:
+        status === 'resolved' && known?.status === 'active' ? onset : undefined,
       lastSeen: date,
       sources: [fact],
     });
@@ -160,9 +167,15 @@ function record(problems: Map<string, Course>, fact: Event): void {
   }
 }
 
-function asOf({ sinceFrom, ...known }: Course, today: string): Problem | [] {
+function asOf(known: Course, today: string): Problem | [] {
+  const { id, name, status, side, since, sinceFrom, lastSeen } = known;
   const problem = {
-    ...known,
+    id,
+    name,
+    status,
+    side,
+    since,
+    lastSeen,
     isDated: sinceFrom.statedDate === known.since,
     sources: [...new Set([...known.sources, sinceFrom])],
   };

@@ -37,7 +37,7 @@ export const MEDICINE_VERBS = {
     taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned to zero|nothing|stop, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
     ${NOT} [to] [be|been] continued|renewed|represcribed|re_prescribed, withdrawal of, phase|phased out, taken|came|removed off|from [her|his|the] list,
     no longer need|needs|has|have to, no longer [being] prescribed|given|issued, no longer part of [her|his|the] regimen|treatment,
-    get|got rid of, eliminate|eliminated, crossed|struck off [the] [chart|list], ${NOT} take any more, trial|try|do|manage without, trial off|of_stopping, remain|remains stopped|discontinued, no longer on repeat|repeats, ${NOT} [be] reissue|reissued,
+    get|got rid of, scrap|scrapped, dispense with, eliminate|eliminated, crossed|struck off [the] [chart|list], ${NOT} take any more, trial|try|do|manage without, trial off|of_stopping, remain|remains stopped|discontinued, no longer on repeat|repeats, ${NOT} [be] reissue|reissued,
     no longer [needed|required|indicated|needs|requires|on|taking|takes|using|uses], not tolerated, ${NOT} tolerate, couldnt|could_not|unable_to tolerate`,
   /** A stop, unless a new dose follows: "drop it to 5 mg". */
   drop: `drop|dropped|dropping`,
@@ -45,7 +45,7 @@ export const MEDICINE_VERBS = {
   complete: `complete|completed|completing|completion|finish|finished|ended, end of, final [dose|injection|cycle] [of], course done|over, used up`,
   avoid: `
     avoid|avoids|avoided|avoiding|avoidance, contraindicated|contraindication [to], declined|declines|decline|refused|refuses|refusing, advised|decided against,
-    not for|indicated|suitable|appropriate|recommended|needed|required|keen_on|a_candidate_for, unsuitable [for], no need|indication|role for, ${NOT} want, rather than,
+    not for|covered|indicated|suitable|appropriate|recommended|needed|required|keen_on|a_candidate_for, unsuitable [for], no need|indication|role for, ${NOT} want, rather than,
     hold|holding off on, resistant to, defer|deferred, unnecessary, off limits, steer|stay|keep clear|away of|from, cannot|cant|mustnt|must_not have,
     ${NOT} to be prescribed|given|used|taken|rechallenged`,
   past: `

@@ -1,5 +1,11 @@
 import type { DrugMention } from '../../drugs/index.ts';
-import { cueFinder, isNumber, type Cue, type Span } from '../../text/index.ts';
+import {
+  contains,
+  cueFinder,
+  isNumber,
+  type Cue,
+  type Span,
+} from '../../text/index.ts';
 import {
   FILLERS,
   MEDICINE_MOODS,
@@ -45,6 +51,39 @@ function withoutAliases(
   });
 }
 
+/** In "Movicol (macrogol, sodium chloride)" the brackets list what the product holds. */
+function withoutContents(
+  mentions: Mention[],
+  { tokens }: ReadSentence,
+): Mention[] {
+  const lists = mentions.flatMap((product, i) => {
+    const opening = mentions[i + 1];
+    const isList =
+      opening &&
+      !product.isClass &&
+      opening.first - product.next <= 2 &&
+      tokens[opening.first - 1]!.word === '(' &&
+      String(opening.ingredients) === String(product.ingredients);
+    if (!isList) return [];
+    const next = tokens.findIndex(
+      ({ word }, at) => at > opening.first && word === ')',
+    );
+    const isOnlyNames = tokens
+      .slice(opening.first, next)
+      .every(
+        (token) =>
+          token.word === ',' ||
+          isNumber(token) ||
+          mentions.some((each) => contains(each, token)),
+      );
+    return isOnlyNames ? { first: opening.first, next } : [];
+  });
+  return mentions.filter(
+    ({ first }) =>
+      !lists.some((list) => list.first <= first && first < list.next),
+  );
+}
+
 export function markUp(
   text: string,
   sentence: ReadSentence,
@@ -68,7 +107,7 @@ export function markUp(
     !mentions.some(({ first, next }) => cue.first < next && first < cue.next);
   return {
     ...sentence,
-    mentions: withoutAliases(mentions, sentence),
+    mentions: withoutAliases(withoutContents(mentions, sentence), sentence),
     verbs: findVerbs(tokens)
       .map((cue) => ({ ...cue, role: cue.roles[0]! }))
       .filter((verb) => verb.role !== 'inert' && isOutsideNames(verb)),

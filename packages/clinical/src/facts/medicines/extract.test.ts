@@ -135,6 +135,7 @@ Cough with ramipril. Try losartan instead. | ramipril stopped, losartan started
 Takes ramipril. Try lactulose instead. | ramipril taking, lactulose started
 Edoxaban was substituted for warfarin. | edoxaban started, warfarin stopped
 Warfarin was withdrawn in favour of edoxaban. | warfarin stopped, edoxaban started
+Movicol (macrogol, potassium chloride) 1 sachet daily | movicol taking
 Leaflet on alendronic acid. | alendronic acid mentioned
 Discontinued medications\\n- Aspirin 75 mg daily | aspirin stopped
 Her husband takes warfarin. | warfarin other-person

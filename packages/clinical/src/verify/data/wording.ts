@@ -9,7 +9,7 @@ export const EMPTY_WORDS = `
   record records recorded note notes noted entry entries document documented documentation letter passage source text evidence information according based provided provide extract available called named namely summary summarise overall additionally furthermore respectively appears seems leading led resulting involved consisted
   report reports reported state states stated say says said mention mentioned describe described indicate indicates indicated show shows showed shown reveal revealed found finding findings seen see observed identified confirmed demonstrate demonstrated
   include includes included including following follows list listed given give gave got get made make take takes taking took taken use uses used using receive received undergo underwent undergone performed carried
-  experience experienced experiencing suffer suffers suffered develop developed complain complains complained presented presenting feel feels felt occurred known
+  experience experienced experiencing suffer suffers suffered develop developed complain complains complained presented presenting feel feels felt occurred known became become
   history medical clinical condition conditions problem problems issue diagnosis diagnosed symptom symptoms episode case status type form kind
   medication medications medicine medicines drug drugs tablet tablets dose doses dosage treatment treated therapy prescribed prescription course regimen plan planned
   result results level levels value values reading readings test tests tested measured measurement count rate score range examination exam check checked assessment
@@ -94,6 +94,7 @@ resolved settled healed gone subsided | persists persistent persisting ongoing c
 sensitive susceptible | resistant
 positive pos grew | negative neg
 present | absent
+controlled | uncontrolled flaring
 normal unremarkable | low high raised reduced elevated enlarged abnormal
 avoid avoided | use take
 given accepted | declined refused

@@ -1,0 +1,28 @@
+import { expect, it } from 'vitest';
+import { extractFacts, reconcileProblems } from './index.ts';
+
+const problemsAfter = (notes) =>
+  reconcileProblems(
+    Object.entries(notes).flatMap(([date, text]) =>
+      extractFacts(text, { date }).map((fact) => ({
+        ...fact,
+        entryId: date,
+        date,
+        excerpt: text,
+      })),
+    ),
+  );
+
+it('reads a resolution after a comma', () =>
+  expect(
+    problemsAfter({ '2026-01-05': 'Sinusitis, now resolved.' }),
+  ).toMatchObject([{ status: 'resolved' }]));
+
+it('keeps the onset of a long-term condition that was wrongly called resolved', () =>
+  expect(
+    problemsAfter({
+      '2015-04-01': 'Diagnosed with hypertension.',
+      '2026-01-05': 'The hypertension has resolved.',
+      '2026-01-06': 'Has ongoing hypertension.',
+    }),
+  ).toMatchObject([{ status: 'active', since: '2015-04-01' }]));
