@@ -18,6 +18,8 @@ export const Problem = z.object({
   name: z.string(),
   status: z.enum(['active', 'past']),
   since: z.string(),
+  /** An operation or the like, which cannot come back. */
+  procedure: z.boolean().optional(),
   citations: z.array(Citation),
 });
 export type Problem = z.infer<typeof Problem>;

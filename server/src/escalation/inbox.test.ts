@@ -114,7 +114,7 @@ test('whatever people do, at once or in turn, no escalation is lost and no refus
       const [actor, target, draft] = [people[by], people[to], drafts[on]];
       const params = open[on % open.length] ?? draft;
       const assignedTo = target.userId;
-      await {
+      const acts = {
         escalate: () => escalate(actor, draft, target).then(() => raised++),
         reassign: () =>
           actor.call('reassignEscalation', { params, body: { assignedTo } }),
@@ -128,9 +128,10 @@ test('whatever people do, at once or in turn, no escalation is lost and no refus
           }),
         remove: () =>
           admin.call('removeMember', { params: { id: assignedTo } }),
-      }
-        [action]()
-        .catch((refusal) => expect(refusal.status).toBeLessThan(500));
+      };
+      await acts[action]().catch((refusal) =>
+        expect(refusal.status).toBeLessThan(500),
+      );
     }
 
     let open = [];

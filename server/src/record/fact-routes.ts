@@ -4,6 +4,7 @@ import {
   type DatedFact,
 } from '@clinical-record/clinical/facts';
 import { drugIdsOf, findDrugs } from '@clinical-record/clinical/drugs';
+import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import { audit } from '../accounts/index.ts';
 import type { Routes } from '../platform/index.ts';
 import type { Chart } from './chart.ts';
@@ -45,9 +46,10 @@ export const factRoutes: Routes<RecordServices> = {
   listProblems: fromChart((chart) =>
     reconcileProblems(chart.facts, chart.today)
       .filter(({ status }) => ['active', 'past', 'resolved'].includes(status))
-      .map(({ name, since, status, sources }) => ({
+      .map(({ id, name, since, status, sources }) => ({
         name,
         since,
+        procedure: conceptOf(id)?.kind === 'procedure',
         status: status === 'active' ? status : 'past',
         citations: cite(chart, sources),
       })),

@@ -54,6 +54,7 @@ export function problemItem({
   name,
   status,
   since,
+  procedure,
   citations,
 }: Problem): FactItem {
   const current = status === 'active';
@@ -69,7 +70,9 @@ export function problemItem({
     status: current ? undefined : t('record.facts.status.past'),
     citations,
     corrections: [
-      correction(current ? 'resolved' : 'active', name),
+      ...(procedure && !current
+        ? []
+        : [correction(current ? 'resolved' : 'active', name)]),
       correction('wrong', name),
     ],
   };
