@@ -7,6 +7,7 @@ const SHORTEST_WORD = 6;
 const SHORTEST_PIECE = 3;
 const LONG_NAME = 9;
 const VERY_LONG_NAME = 12;
+const MOST_EDITS = 3;
 
 type Candidate = DrugName & { written: string; said: string };
 
@@ -31,10 +32,15 @@ for (const drug of DRUG_NAMES) {
 const letters = (word: string) => [...word].sort().join('');
 const consonants = (word: string) => word.replace(/[aeiou]/g, '');
 
+/** Spares working out a distance that must be too great. */
+const isNearInLength = (a: string, b: string, edits: number) =>
+  Math.abs(a.length - b.length) <= edits;
+
 /** How far a word is from a name, or Infinity when that is more than a slip. */
 function slipSize(word: string, said: string, name: Candidate) {
+  if (!isNearInLength(word, name.written, MOST_EDITS)) return Infinity;
   const edits = distance(word, name.written);
-  if (edits > 3) return Infinity;
+  if (edits > MOST_EDITS) return Infinity;
   if (said === name.said) return 0;
   const swapped = edits === 2 && letters(word) === letters(name.written);
   if (name.isBrand && name.written.length < LONG_NAME - 1) {
@@ -79,11 +85,13 @@ export function joinSplitName(
   )
     return undefined;
   const said = respell(pieces.join(''));
+  const edits = Number(said.length > LONG_NAME);
   return byFirstSound
     .get(firstSound(said))
     ?.find(
       (name) =>
         name.written.length >= LONG_NAME - 1 &&
-        distance(name.said, said) <= Number(said.length > LONG_NAME),
+        isNearInLength(name.said, said, edits) &&
+        distance(name.said, said) <= edits,
     );
 }

@@ -5,7 +5,7 @@ import { concernsSame, type Allergen } from './allergens.ts';
 import type { Doubt, Doubter } from './conflict.ts';
 
 const TOLERATED =
-  /(?<!\b(?:not|never|n't|poorly|be|if) )\btolerat(?:ed|es|ing)\b|\bwithout (?:any )?(?:problem|reaction|issue|incident|difficult|adverse)|\b(?:with )?no (?:adverse )?(?:reaction|problems?|issues?) (?:to|with|on)\b|\bwith no (?:reaction|problem|issue)|\buneventful|\b(?:fine|ok) (?:with|on)\b/i;
+  /(?<!\b(?:not|never|n't|poorly|be|if) )\btolerat(?:ed|es|ing)\b|\bwithout (?:any )?(?:problem|reaction|issue|incident|difficult|adverse)|\b(?:with )?no (?:adverse )?(?:reaction|problems?|issues?) (?:to|with|on)\b|\bwith no (?:reaction|problem|issue)|, no (?:problems?|reaction|ill effects)\b|\buneventful|\b(?:fine|ok) (?:with|on)\b/i;
 
 /** A clause that speaks of an ingredient as taken without harm. */
 const saysTolerated = (sentence: string, name: string) =>

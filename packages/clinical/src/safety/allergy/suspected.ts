@@ -90,7 +90,7 @@ function onlyDrug(facts: Dated<MedicineFact>[]) {
 
 type Suspect = { fact: Dated<MedicineFact>; reaction: Reaction };
 
-/** The only drug in a sentence that tells of a reaction, or the only one in an entry that diagnoses one. */
+/** The drug that a story blames, the only one in a sentence that tells of a reaction, or the only one in an entry that diagnoses one. */
 function suspectIn(entry: DatedFact[]): Suspect | undefined {
   if (entry.some((fact) => fact.kind === 'allergy' && fact.status !== 'denied'))
     return undefined;
@@ -108,12 +108,14 @@ function suspectIn(entry: DatedFact[]): Suspect | undefined {
       ? drugs.find(({ action }) => EXPOSURES.includes(action))
       : undefined);
   if (severe) return { fact: severe, reaction: 'severe' };
-  const lesser = onlyDrug(
-    drugs.filter(
-      (fact) =>
-        WITHDRAWN.includes(fact.action) && tellsOf(LESSER_REACTION, fact),
-    ),
-  );
+  const lesser =
+    drugs.find(({ isBlamed }) => isBlamed) ??
+    onlyDrug(
+      drugs.filter(
+        (fact) =>
+          WITHDRAWN.includes(fact.action) && tellsOf(LESSER_REACTION, fact),
+      ),
+    );
   return lesser && { fact: lesser, reaction: 'allergic' };
 }
 

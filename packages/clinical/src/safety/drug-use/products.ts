@@ -1,6 +1,6 @@
 import { classesOf } from '../../drugs/index.ts';
 import { indexAt, splitSentences, type Span } from '../../text/index.ts';
-import { ancestorsOf, findConcepts, isA } from '../../vocabulary/index.ts';
+import { ancestorsOf, isA } from '../../vocabulary/index.ts';
 import type { Signs } from '../signs/index.ts';
 import { oncePer } from './once.ts';
 import type { Use } from './use.ts';
@@ -12,6 +12,7 @@ const NEEDS_IODINATED_CONTRAST = [
 ];
 const WORN_OR_APPLIED = ['latex', 'adhesive', 'lanolin'];
 const LIVE_BRANDS = /zostavax|fluenz|flumist|laiv/;
+const BRAND_REACH = 12;
 
 const ORDERED =
   /\b(?:giv(?:e|en|ing)|gave|administer(?:ed)?|book(?:ed)?|arrang(?:e|ed|ing)|request(?:ed)?|order(?:ed)?|schedul(?:e|ed)|plan(?:ned)?|will|today|tomorrow|consented|listed|proceed|us(?:e|ed|ing)|insert(?:ed)?|fit(?:ted)?|appl(?:y|ied)|supplied|can|safe|start(?:ed)?|prescribed?|continue|tak(?:e|es|ing)|mg|daily)\b/i;
@@ -76,8 +77,11 @@ export function productAt(signs: Signs, span: Span, keys: string[]): Use[] {
 
 /** Vaccines, scans that need contrast, and materials such as latex. */
 export const productsInNote = (signs: Signs) =>
-  findConcepts(signs.text).flatMap((mention) => {
-    const written = signs.text.slice(mention.start, mention.end).toLowerCase();
+  signs.concepts.flatMap((mention) => {
+    // "Shingles vaccine (Zostavax)" is one product, and the brand says that it is live.
+    const written = signs.text
+      .slice(mention.start, mention.end + BRAND_REACH)
+      .toLowerCase();
     const keys = keysOf(mention.id, written);
     return keys ? productAt(signs, mention, keys) : [];
   });

@@ -16,7 +16,7 @@ const CHOSEN =
   /(?<!\b(?:not|never|n.t) )\b(?:go for|go with|opt for|with (?:and|&) without(?: iv)?|treat [^.;]{0,30}with) $/i;
 const ONLY_ADVICE = /^\W*not to be taken (?:with|if)\b/i;
 const LEFT_BEHIND =
-  /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|switched off |bracelet for |would (?:\w+ )?have (?:\w+ ){1,2})$/i;
+  /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|switched off |cancell?ed (?:the |her |his )?|bracelet for |would (?:\w+ )?have (?:\w+ ){1,2})$/i;
 const NEVER_TAKEN = /\b(?:never|not) (?:dispensed|collected)\b/i;
 const BORROWED =
   /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$/i;

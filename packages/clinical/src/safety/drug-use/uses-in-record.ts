@@ -22,6 +22,13 @@ const PASSING_RELIEF = [
   'antihistamine',
   'systemic corticosteroid',
 ];
+const SELDOM_FOR_YEARS = [
+  'opioid',
+  'benzodiazepine',
+  'z-drug',
+  'antiemetic',
+  'heparin product',
+];
 const MONITORED =
   /^(?:lithium|digoxin|tacrolimus|ciclosporin|phenytoin|valproate|carbamazepine|clozapine|theophylline) level$/;
 const KEPT_ON =
@@ -65,7 +72,7 @@ function isBareName(fact: Dated<MedicineFact>, today: string) {
 }
 
 /**
- * The current medicines, and long-term drugs that the past year's entries leave in doubt:
+ * The current medicines, and long-term drugs that the entries leave in doubt:
  * too uncertain for a medication list, but not for a safety check.
  */
 export function usesInRecord({
@@ -92,6 +99,11 @@ export function usesInRecord({
   const isStale = (lastSeen: string) =>
     daysSince(lastSeen, today) > STALE.days &&
     lastSeen < ([...dates].at(-STALE.laterEntries) ?? '');
+  const mayGoOn = ({ date, courseDays, classes }: Dated<MedicineFact>) =>
+    isRecent(date) ||
+    (!isStale(date) &&
+      !courseDays &&
+      !classes.some((id) => SELDOM_FOR_YEARS.includes(id)));
   for (const { ingredients } of medicines) {
     lastWords.delete(ingredients.join());
     levels.delete(ingredients.join());
@@ -115,7 +127,7 @@ export function usesInRecord({
       )
       .map(({ use }) => use),
     ...[...lastWords.values()]
-      .filter((fact) => isRecent(fact.date) && isBareName(fact, today))
+      .filter((fact) => mayGoOn(fact) && isBareName(fact, today))
       .map((fact) => ({
         ...describeDrug(fact, fact.excerpt),
         spans: [],

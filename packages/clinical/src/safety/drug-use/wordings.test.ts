@@ -6,6 +6,7 @@ import { patientWith } from './test-patient.ts';
 
 /** allergy / reaction / severity | earlier entries | text */
 const ALLERGY_CONFLICTS = `
+ | 2022-02-02 Tried naproxen. That evening her lips ballooned. Won't take it again. | Meloxicam 15 mg daily.
 Penicillin / rash / moderate | | Sore throat, Centor 4. Pen V 500 qds 10/7.
 PCN / hives / moderate | | Dog bite R hand. Plan: Augmentin, tetanus booster, recheck 48h.
 penicilin / rash / mild | | Cellulitis L shin - fluclox please, mark the edge.
@@ -168,6 +169,8 @@ Ondansetron / anaphylaxis / severe | | Zofran ODT prn.
 `;
 
 const NO_ALLERGY_CONFLICTS = `
+ | 2022-02-02 Naproxen for a week. Two days later hives after eating prawns. | Meloxicam 15 mg daily.
+Penicillin / rash / moderate | | The dentist suggested amoxicillin, and I rang to say no.
 Penicillin / rash / moderate | | Penicillin allergic so doxycycline 100 mg od.
 Penicillin / rash / moderate | | Allergies: penicillin. Clarithromycin 500 bd.
 Penicillin / rash / moderate | | Amoxicillin is out because of the allergy; doxycycline it is.
@@ -300,6 +303,8 @@ Bee stings / anaphylaxis / severe | | Amoxicillin 500 tds.
 
 /** earlier entries | text */
 const DANGEROUS = `
+2022-06-01 Warfarin for a mechanical valve. | Naproxen 500 bd 5/7.
+2026-11-20 INR 2.6, same dose. | Fluconazole 50 mg daily for a week.
 2026-06-01 AF. Warfarin started, target 2-3. | Gout L hallux. Naproxen 500 bd 5/7.
 2025-06-01 Repeat meds: Eliquis 5 bd, bisoprolol. | Knee sore, has been using Advil most days.
 2026-06-01 Stable on Coumadin. | BV. Flagyl 500 BID x7.

@@ -13,6 +13,14 @@ type Background = { days: number; conditions: string[]; drugs: string[] };
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MENTION_DAYS = 180;
+/** Mostly taken for good, so even an old mention counts when nothing later speaks of the drug. */
+const FOR_LIFE = [
+  'anticoagulant',
+  'insulin',
+  'lithium',
+  'clozapine',
+  'fludrocortisone',
+];
 const TAKING = new Set(['started', 'taking', 'changed', 'restarted', 'given']);
 const HAD = new Set(['active', 'past', 'resolved']);
 
@@ -87,7 +95,10 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
           fact.kind === 'medicine' &&
           fact.action === 'mentioned' &&
           isAmong(fact, drugs) &&
-          isWithin(fact.date, MENTION_DAYS),
+          isWithin(
+            fact.date,
+            isAmong(fact, FOR_LIFE) ? Infinity : MENTION_DAYS,
+          ),
       );
   return [problem, medicine?.sources[0] ?? mention].filter(
     (fact) => fact !== undefined,

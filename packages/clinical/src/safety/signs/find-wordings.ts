@@ -1,5 +1,5 @@
 import { indexAt, overlaps, within, type Span } from '../../text/index.ts';
-import { findConcepts, isA } from '../../vocabulary/index.ts';
+import { isA } from '../../vocabulary/index.ts';
 import { SIGN_TABLE } from './data/index.ts';
 import { WORD_SETS } from './data/word-sets.ts';
 import { areLinked, NEGATIVES, type Match } from './proximity.ts';
@@ -15,6 +15,8 @@ export const DEFINITIONS = new Map([
   ...parseDefinitions(WORD_SETS, '$'),
   ...parseDefinitions(SIGN_TABLE),
 ]);
+
+export type ConceptMention = Span & { id: string };
 
 const LONGEST_GAP = 3;
 const FARTHEST_LINK = 30;
@@ -37,7 +39,7 @@ function inOrder(matches: Match[]): Match[] {
 }
 
 /** Finds a sign, by its wordings and as a concept of the vocabulary. Positions count terms, not characters. */
-export function createFinder(text: string, terms: Term[]) {
+export function createFinder(terms: Term[], mentions: ConceptMention[]) {
   const places = new Map<string, number[]>();
   for (const [i, { stem }] of terms.entries()) {
     if (!places.has(stem)) places.set(stem, []);
@@ -46,7 +48,7 @@ export function createFinder(text: string, terms: Term[]) {
   const numbers = [...terms.keys()].filter(
     (i) => terms[i]!.value !== undefined,
   );
-  const concepts = findConcepts(text).map((mention) => ({
+  const concepts = mentions.map((mention) => ({
     id: mention.id,
     ...matchAt(terms, mention),
   }));
@@ -79,6 +81,9 @@ export function createFinder(text: string, terms: Term[]) {
   const mayMatch = (choice: Choice) =>
     choice.kind !== 'words' || places.has(choice.terms[0]!.stem);
 
+  const mayFill = (slots: Slot[]) =>
+    slots.every(({ choices }) => choices.some(mayMatch));
+
   const matchSlot = ({ choices }: Slot) =>
     inOrder(choices.filter(mayMatch).flatMap(matchChoice));
 
@@ -102,6 +107,8 @@ export function createFinder(text: string, terms: Term[]) {
   }
 
   function matchWording({ opensText, first, linked }: Wording): Match[] {
+    if (!mayFill(first) || !linked.every(({ slots }) => mayFill(slots)))
+      return [];
     let matches = matchSlots(first).filter(
       ({ start }) => !opensText || start <= OPENING,
     );

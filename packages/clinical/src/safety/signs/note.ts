@@ -1,8 +1,9 @@
 import { readContext, type Assertion } from '../../context/index.ts';
 import { extractFacts, type Fact } from '../../facts/index.ts';
 import { splitSentences, within, type Span } from '../../text/index.ts';
+import { findConcepts } from '../../vocabulary/index.ts';
 import type { SafetyContext } from '../types.ts';
-import { createFinder, matchAt } from './find-wordings.ts';
+import { createFinder, matchAt, type ConceptMention } from './find-wordings.ts';
 import { NEGATIVES, type Match } from './proximity.ts';
 import { statedAge } from './stated-age.ts';
 import { termsOf, type Term } from './terms.ts';
@@ -14,6 +15,7 @@ export type Note = {
   /** An age that the text states wins over the date of birth. */
   age: number | undefined;
   terms: Term[];
+  concepts: ConceptMention[];
   facts: Fact[];
   find: (name: string) => Match[];
   /** Matches of a sign in the sentence of another match. */
@@ -30,7 +32,8 @@ export function readNote(text: string, context: SafetyContext): Note {
   const sentences = splitSentences(text);
   const terms = termsOf(text, sentences);
   const termsOfSentence = sentences.map((sentence) => matchAt(terms, sentence));
-  const find = createFinder(text, terms);
+  const concepts = findConcepts(text);
+  const find = createFinder(terms, concepts);
   const assertionAt = readContext(text, { date: context.today });
   const spanOf = ({ start, end }: Span) => ({
     start: terms[start]!.start,
@@ -59,6 +62,7 @@ export function readNote(text: string, context: SafetyContext): Note {
     context,
     age: statedAge(text, terms) ?? context.age,
     terms,
+    concepts,
     facts: extractFacts(text, { date: context.today, fuzzy: true }),
     find,
     findBeside: (name, { start }) =>

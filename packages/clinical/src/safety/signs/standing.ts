@@ -99,5 +99,10 @@ export function isDiagnosed(note: Note, match: Match, id: string): boolean {
   if (note.assertionOf(match).uncertain) return true;
   const isRoutine = note.find('routine visit').length > 0;
   if (acute <= BESIDE) return !(isRoutine && isAlreadyKnown(note, id));
-  return background > NEARBY && !isRoutine && !isAlreadyKnown(note, id);
+  const isOver =
+    note.findBeside('dated as past', match).length > 0 ||
+    note.findBeside('test was clear', match).length > 0;
+  return (
+    background > NEARBY && !isRoutine && !isOver && !isAlreadyKnown(note, id)
+  );
 }

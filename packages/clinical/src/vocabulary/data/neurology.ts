@@ -39,7 +39,7 @@ epilepsy, epileptic, seizure disorder > seizure
 functional neurological disorder, fnd, conversion disorder
  non-epileptic attacks, nead, pnes, dissociative seizures, non epileptic seizures
 migraine, migrainous < headache
- migraine with aura, migraine w/ aura, migraines w/ aura, migraine and aura, migraine aura, migraine with visual aura, migraines with aura, migraines with visual aura, migraine with typical aura, migraine with sensory aura, classical migraine, focal migraine
+ migraine with aura, migraine and aura, migraine aura, migraine with visual aura, migraines with aura, migraines with visual aura, migraine with typical aura, migraine with sensory aura, classical migraine, focal migraine
  migraine without aura
  hemiplegic migraine
  vestibular migraine

@@ -21,6 +21,7 @@ Possible bowel cancer [caution]
   when: changed bowel habit + (weight loss, iron deficiency anaemia) + age 40+
   when: newly found anaemia + age 60+
   when: changed bowel habit + anaemia + age 50+
+  when: low iron + anaemia on a count + age 60+ + without takes iron
   unless: dieting, found harmless
 
 Possible cancer of the gullet or stomach [caution]

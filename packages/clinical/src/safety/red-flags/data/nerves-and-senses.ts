@@ -34,7 +34,7 @@ Bleeding in or around the brain [urgent]
   A sudden, severe headache is a bleed until shown otherwise.
   named: subarachnoid haemorrhage, intracranial haemorrhage
   when: thunderclap headache
-  when: sudden headache + (severe headache, stiff neck, collapse, drowsiness, on an anticoagulant)
+  when: sudden headache + (dislike of light, severe headache, stiff neck, collapse, drowsiness, on an anticoagulant)
   when: sudden headache + vomiting + without ordinary headache
   when: (severe headache, new headache) + on an anticoagulant + without ordinary headache
 
@@ -121,7 +121,7 @@ Guillain-Barré syndrome [urgent]
 Myasthenic crisis [urgent]
   Trouble breathing or swallowing in myasthenia can turn into respiratory failure.
   named: myasthenic crisis
-  when: known myasthenia + (breathlessness, trouble swallowing)
+  when: known myasthenia + (weak breathing, breathlessness, trouble swallowing)
   when: (droopy eyelid, double vision) + trouble swallowing + (breathlessness, worsening)
 
 Wernicke's encephalopathy [urgent]
@@ -132,13 +132,14 @@ Wernicke's encephalopathy [urgent]
 Autonomic dysreflexia [urgent]
   Headache with high blood pressure after a spinal cord injury can cause a stroke.
   named: autonomic dysreflexia
-  when: spinal cord injury in the past + headache + (raised blood pressure, sweating)
+  when: spinal cord injury in the past + headache + (raised blood pressure, sweating, flushing)
 
 Giant cell arteritis [urgent]
   Without steroids today this can cause blindness.
   named: giant cell arteritis
   when: jaw pain on chewing + (headache, tender scalp or temple, reduced vision) + age 50+
   when: headache + tender scalp or temple + (new headache, reduced vision, double vision, raised inflammatory markers, polymyalgia rheumatica) + age 50+
+  when: temporal headache + raised inflammatory markers + age 50+
 
 Sudden loss of vision [urgent]
   Sudden loss of sight, even if it returns, needs an eye or stroke opinion today.

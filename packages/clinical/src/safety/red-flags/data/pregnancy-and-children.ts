@@ -39,6 +39,7 @@ Infection in pregnancy or after birth [urgent]
   Sepsis can develop very quickly around childbirth.
   when: recent birth + fever + (foul discharge, abdominal pain, hard tender womb, fast pulse, shaking chills, looks very ill)
   when: pregnant + fever + (foul discharge, abdominal pain, waters broken, shaking chills, very fast pulse)
+  when: recent pregnancy loss + fever + (foul discharge, any pain, any bleeding)
 
 Bleeding after birth [urgent]
   Heavy bleeding after childbirth can cause shock.
@@ -73,6 +74,7 @@ Seriously ill baby [urgent]
   when: age under 2 + 2 of (drowsiness, poor feeding, abnormal cry, dry nappies, poor circulation, low temperature)
   when: age under 1 + seizure
   when: age under 0.25 + poor feeding + (worried clinician, fast breathing, pallor)
+  when: age under 2 + infantile spasm
 
 Seriously ill child [urgent]
   These signs put a child at high risk of serious illness.

@@ -21,7 +21,7 @@ Fever on chemotherapy [urgent]
 Possible agranulocytosis [urgent]
   Fever or a sore throat on this medicine needs a blood count today.
   named: agranulocytosis
-  when: (fever, sore throat, mouth ulcers, easy bruising) + on a drug that can stop white cells
+  when: (fever, sore throat, mouth ulcers, easy bruising) + on a drug that can stop white cells + without enough neutrophils
   when: low neutrophils + on a drug that can stop white cells
 
 Fever without a spleen [urgent]
@@ -54,7 +54,7 @@ Septic arthritis [urgent]
   A hot, swollen joint with fever is infected until shown otherwise.
   named: septic arthritis
   when: (hot joint, swollen joint) + fever + (joint will not move, hot joint, artificial joint)
-  when: hot joint + swollen joint + (joint will not move, artificial joint, injects drugs or immunosuppressed) + without (gout, injury)
+  when: hot joint + swollen joint + (joint will not move, artificial joint, injects drugs or immunosuppressed) + without (gout, injury, usual for the patient)
   when: artificial joint + fever + (joint will not move, infected wound)
   when: hot joint + (swollen joint, joint will not move) + joint injection + without gout
 

@@ -27,7 +27,7 @@ changed bowel habit: change/changed/altered/changes ~ bowel-habit/bowel-habits/b
 iron deficiency anaemia: iron-deficiency-anaemia/iron-deficient-anaemia/microcytic-anaemia/IDA
 newly found anaemia: <iron deficiency anaemia> ~ new/newly/unexplained/shows/show/showed/found
 positive stool blood test: FIT/qfit/fobt/cologuard/faecal-occult/faecal-immunochemical ~ positive/raised/elevated | FIT/qfit 10+
-abdominal mass: $lump @ $abdomen/rectal/rectum/ovarian/pancreatic/pancreas/liver/renal/kidney
+abdominal mass: $lump @ $abdomen/rectal/rectum/ovarian/pancreatic/pancreas/liver/renal/kidney | hard/firm swelling @ $abdomen
 lasting bloating: bloating/bloated/distension/abdominal-girth ~ $lasting/$worse | bloating/bloated ~ every-day/daily/constant/constantly/all-time
 painless jaundice: painless ~ <jaundice>
 liver flap: asterixis/liver-flap/flapping-tremor | flap ~~ cirrhosis/cirrhotic/liver/jaundice/jaundiced | hands flapping | flapping hands
@@ -70,7 +70,7 @@ waters broken: pprom/srom/ruptured-membranes/rupture-of-membranes | waters/water
 cord visible: cord ~ prolapse/prolapsed/protruding/hanging/vagina/introitus
 hard tender womb: uterus/uterine/womb/bump ~ woody/hard/tense/rigid/tender/tenderness | uterus/womb/bump ~ tight/board/rock
 foul discharge: offensive/foul/smelly/malodorous/foul-smelling/purulent ~ lochia/discharge
-itching palms and soles: itch/itching/itchy/pruritus ~ palms/soles
+itching palms and soles: itch/itching/itchy/pruritus ~ palms/soles | itch/itching/itchy ~ hands-and-feet
 breast lump: $lump @ breast
 suspicious breast lump: <breast lump> ~ $suspicious
 breast skin or nipple change: peau-d-orange/orange-peel | dimpling/tethering/puckering/dimpled/puckered ~ skin/breast | nipple ~ retraction/retracted/inversion/bloody/bloodstained/blood-stained/pulled-in/newly-inverted
@@ -84,7 +84,7 @@ changing mole: <mole> ~~ changing/changed/growing/grown/enlarging/enlarged/darke
 irregular mole: <mole> ~~ irregular/asymmetric/asymmetrical/asymmetry/ragged/notched/uneven/variegated | <mole> ~~ 7-30 mm
 mole of several colours: <mole> ~~ colours!/shades/variegated/multicoloured/variation
 bleeding mole: <mole> ~~ bleeding/bleeds/bled/ulcerated/oozing/crusting
-mouth ulcer that does not heal: <mouth ulcers> ~ 3+ weeks/week/52 | <mouth ulcers> ~ non-healing/not-healing/not-healed/indurated/month/months | erythroplakia/erythroleukoplakia
+mouth ulcer that does not heal: <mouth ulcers> ~ 3+ weeks/week/52 | <mouth ulcers> ~ non-healing/not-healing/not-healed/indurated/month/months | erythroplakia/erythroleukoplakia | patch/crater/sore!/ulcer @ tongue ~~ hard/indurated/rolled/raised .. rim/edge
 pain spreading to the groin: $pain ~~ to/into/towards groin/testicle
 cannot keep still: writhing/squirming/rolling-around/pacing | $cannot .. comfortable/still
 an ectopic: ectopic! | -ectopic! beat/beats/atrial/ventricular/kidney/ureter/acth/tissue | -ventricular/atrial/occasional/supraventricular ectopic! | -ecg/sinus/holter/palpitations/pulse ~~ ectopic!

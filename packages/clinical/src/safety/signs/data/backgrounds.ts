@@ -41,7 +41,7 @@ known epilepsy | always | epilepsy |
 known liver disease | always | cirrhosis, oesophageal varices, alcohol-related liver disease |
 known heavy drinking | always | alcohol dependence, heavy drinking, drinks heavily |
 known sickle cell disease | always | sickle cell disease |
-known myasthenia | always | myasthenia gravis |
+known myasthenia | always | myasthenia gravis, myasthenic |
 known overactive thyroid | always | hyperthyroidism | antithyroid drug
 known underactive thyroid | always | hypothyroidism | levothyroxine
 known colitis | always | inflammatory bowel disease |
@@ -50,7 +50,7 @@ known eating disorder | always | eating disorder |
 brain shunt | always | ventriculoperitoneal shunt, hydrocephalus |
 on dialysis | always | dialysis |
 has a central line | 180 | central line |
-spinal cord injury in the past | always | spinal cord injury |
+spinal cord injury in the past | always | spinal cord injury, paralysed |
 past the menopause | always | years since the menopause |
 smoker | always | current smoker, ex-smoker, smokes or smoked |
 on an opioid | 7 | opioid dependence | opioid

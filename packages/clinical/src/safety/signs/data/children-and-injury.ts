@@ -53,7 +53,7 @@ smoke inhaled: smoke-inhalation/inhaled-smoke/singed!/carbonaceous | soot ~ mout
 electric shock or drowning: electrocuted/electrocution/high-voltage/struck-by-lightning/lightning-strike/near-drowning/nearly-drowned/non-fatal-drowning/submersion | pulled/found .. pool/lake/river/bath ~ face-down/underwater/unconscious/coughing/blue
 venomous bite: snakebite/envenomation | snake/adder/rattlesnake/viper/copperhead/scorpion/black-widow ~ bite/bitten/bit/sting/stung
 rabies exposure: bitten/bite/scratched/scratch/bit ~ bat/raccoon/skunk/monkey/stray/rabid/fox | bitten/bite/bit/scratched ~ dog/cat ~ abroad/india/bali/thailand/indonesia/vietnam/philippines/nepal/pakistan/morocco/turkey/egypt/africa/china/mexico
-injection under pressure: high-pressure ~ injection/paint/grease/hydraulic/gun
+injection under pressure: high-pressure ~ injection/paint/grease/hydraulic/gun | paint/grease gun ~ injury/puncture
 infected finger tendon: kanavel/kanavels/fight-bite | flexor ~ sheath ~ tender/tenderness/infection
 needle or sexual exposure: needlestick/needle-stick/sharps-injury/condom-broke/condomless/unprotected ~~ hiv-positive/known-hiv/with-hiv/hepatitis-b-positive
 heat exposure: heatwave/heat-wave/marathon/hot-car/in-sun/in-heat/hot-day/hot-weather

@@ -4,10 +4,10 @@ chest pressure: $pressure @ $chest | <chest pain> ~ crushing/squeezing/heavy/vic
 crushing chest pain: <chest pain> ~ crushing/vice-like/vise-like/elephant | sitting/standing/sat on chest
 severe chest pain: <chest pain> ~ $severe
 sudden chest pain: <chest pain> ~ sudden/suddenly/abrupt/abruptly
-chest pain at rest: <chest pain>/angina ~ at-rest/resting/while-sitting/watching-tv/woke/woken/waking/minimal-exertion/less-exertion/less-effort | rest pain/angina ~~ chest/angina | -settles/settled/eases/relieved/goes/resolves/stops/better .. rest/resting | <chest pain> ~ in-bed
+chest pain at rest: <chest pain>/angina ~ at-rest/resting/while-sitting/watching-tv/woke/woken/waking/minimal-exertion/less-exertion/less-effort | rest pain/angina ~~ chest/angina | -settles/settled/eases/relieved/goes/resolves/stops/better .. rest/resting | <chest pain> ~ in-bed | <chest pain> ~ minimal/slight/little activity/effort
 long-lasting chest pain: <chest pain> ~ 15+ minutes/min/mins | <chest pain> ~ hour/ongoing/still-present
 chest pain on effort: <chest pain> ~ exertion/exertional/walking/stairs/uphill/hills/climbing/effort/exercise | indigestion/heartburn/burning ~ walking/stairs/uphill/exertion/exertional/hill
-worsening angina: angina/<chest pain on effort> ~ $worse/crescendo/more-frequent/more-often/new-onset/unstable | angina ~ at-night/at-rest/now-coming/now-on/now-with/minimal/less | <chest pain on effort> ~~ new/easier/shorter/less-distance/more-easily/sitting/at-night | <chest pain on effort> ~~ today/now .. came-on/comes-on/sitting/at-rest/resting
+worsening angina: angina/<chest pain on effort> ~ $worse/crescendo/more-frequent/more-often/new-onset/unstable | angina ~ at-night/at-rest/now-coming/now-on/now-with/minimal/less | <chest pain on effort> ~~ new/easier/shorter/less-distance/more-easily/sitting/at-night | <chest pain on effort> ~~ today/now .. came-on/comes-on/sitting/at-rest/resting | 4-20 ntg/gtn/nitro/nitroglycerin ~~ yesterday/today/overnight
 no relief from nitrate: $not/despite/unrelieved/unresponsive .. gtn/nitroglycerin/nitro/nitrate/glyceryl ~~ $pain/$pressure/relief/relieved/helped | gtn/nitroglycerin/nitro ~ $not help/helped/helping/work/working/relieve/relief/effect/ease
 spread to arm or jaw: radiating/radiates/radiation/spreading/going/goes/travelling/moving/shooting/into/down .. arm/arms/jaw/shoulders/left-shoulder/neck | $pain/heavy/heaviness @ jaw | $pain/heavy/heaviness ~ left-arm | $pain/heavy/heaviness ~ both-arms | ache/aching/heavy/heaviness/tight ~ throat ~~ shoulders/arm/arms/jaw | $pain/heavy/heaviness/lead ~ both-forearms/teeth
 upper abdominal discomfort: epigastric/indigestion/heartburn
@@ -55,7 +55,7 @@ absent breath sounds: absent/no/reduced/decreased/diminished .. breath-sounds/ai
 shifted windpipe: trachea/tracheal ~ deviated/deviation/shifted/shift
 muffled heart sounds: muffled/distant/quiet heart-sounds | heart-sounds muffled | pulsus paradoxus
 raised neck veins: jvd | jvp/neck-veins/jugular ~ raised/elevated/distended/engorged/distension | dilated/distended/prominent .. veins ~ chest/neck | veins ~ standing-out/bulging/all-over ~ chest/neck | jvp ~ ear/earlobe/jaw
-swollen calf: $swollen @ calf/calves | $swollen @ $calf ~ left/right/unilateral/one/unilaterally | $swollen @ leg ~ to-knee/to-thigh/to-groin/whole/cm | 2-9 cm larger/bigger/greater/wider/difference
+swollen calf: $swollen @ calf/calves | $swollen @ $calf ~ left/right/unilateral/one/unilaterally | $swollen @ leg ~ to-knee/to-thigh/to-groin/whole/cm | 2-9 cm larger/bigger/greater/wider/difference | calf ~ thicker/fatter
 painful calf: $pain/$hot @ calf/calves | $pain ~ deep-veins/deep-venous | $pain @ $calf ~~ $swollen | <swollen calf> ~~ $pain/$hot
 both legs swollen: bilateral/bilaterally/both/symmetrical ~ $swollen
 other cause of a swollen leg: cellulitis/sprain/strain/gout/fracture/bite/contusion/bruise/lymphoedema/bakers-cyst/baker-cyst/osteoarthritis/muscle-tear/gastrocnemius | doppler/ultrasound/duplex/d-dimer .. negative/normal | negative/normal .. doppler/duplex/d-dimer
@@ -64,7 +64,7 @@ cold pale limb: cold/pale/white/mottled/blue/dusky/cool/pallor/marble @ $limb | 
 no pulse in the limb: pulseless | absent/no/impalpable/cannot/not .. pulse/pulses | pulse/pulses .. absent/impalpable/not-palpable/not-felt | no doppler signal | -no .. pulse deficit
 limb pain: $pain @ $limb
 foot pain at rest: rest-pain | $pain ~~ hangs/hanging/dangling/dangles .. bed | $pain ~ night ~~ leg/foot down/dependent | abpi/abi ~ critical
-dead tissue: gangrene/gangrenous/necrotic/necrosis/blackened/eschar | black @ toe/toes/foot/heel/skin/wound/finger | -avascular/fat/tumour/tubular necrosis
+dead tissue: gangrene/gangrenous/necrotic/necrosis/blackened/eschar | black @ toe/toes/foot/heel/skin/wound/finger | -avascular/fat/tumour/tubular necrosis | -black nail/toenail/nails
 signs of endocarditis: splinter-haemorrhages/janeway/osler/roth-spots/vegetation | new/changing .. murmur
 signs of organ damage: papilloedema/retinal-haemorrhages/flame-haemorrhages/encephalopathy | swollen/blurred optic-disc/optic-discs/disc-margins | optic-disc/optic-discs .. swelling/swollen | discs/disc ~ swollen/swelling/blurred ~~ <headache>/fundi/fundoscopy/vision
 cough: cough/coughing
@@ -73,9 +73,9 @@ lasting hoarseness: hoarse/hoarseness/dysphonia/voice-change/husky ~ $lasting
 finger clubbing: clubbing!/clubbed!
 choking: choking/choked ~ food/toy/peanut/nut/grape/meat/sweet/bead/coin | inhaled/aspirated .. foreign-body/peanut/nut/object/bead/toy | cough/coughing/spluttering ~ while/whilst/when .. eating/playing ~~ sudden/suddenly
 swollen airway: $swollen/closing/tight/tightness/tightening/constriction @ $airway | angioedema | -$red ~ throat/pharynx/tonsils
-swollen tongue or throat: $swollen @ tongue/larynx/laryngeal/airway | throat .. closing/closed/swelling-up/swelling-shut
+swollen tongue or throat: $swollen @ tongue/larynx/laryngeal/airway | throat .. closing/closed/swelling-up/swelling-shut | throat .. narrowing/constricting
 hives: hives/urticaria/urticarial/wheals/weals/welts/nettle-rash | widespread/generalised/all-over ~ flushing/itching/itchy/flushed | welts
-allergen exposure: sting/stung/peanut/peanuts/nuts/cashew/shellfish/prawns/shrimp/sesame/wasp/bee/allergic-reaction | minutes/shortly/soon after/of .. eating/dose/injection/infusion/taking/vaccine/vaccination/contrast | ate/eating/eaten ~~ <hives> | within/after minutes/seconds of/after | minutes/min/mins after/of/into
+allergen exposure: sting/stung/peanut/peanuts/nuts/cashew/shellfish/prawns/shrimp/sesame/wasp/bee/allergic-reaction | minutes/shortly/soon after/of .. eating/dose/injection/infusion/taking/vaccine/vaccination/contrast | ate/eating/eaten ~~ <hives> | within/after minutes/seconds of/after | minutes/min/mins after/of/into | satay/walnut/almond/hazelnut/pesto/lobster/crab/latex
 adrenaline used: epipen/auto-injector/autoinjector/im-adrenaline/im-epinephrine ~ used/given/administered
 arm and jaw ache: $pain/heavy/heaviness ~ arm/arms ~ jaw
 clot on a scan: thrombus/thrombosis/clot/non-compressible/filling-defect ~ femoral/popliteal/iliac/deep-vein/pulmonary-artery/pulmonary-arteries/segmental/lobar/saddle

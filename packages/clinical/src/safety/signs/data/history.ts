@@ -4,7 +4,7 @@ immunosuppressed: immunosuppressed/immunocompromised/immunosuppression
 anticoagulated: anticoagulated/warfarinised | on/takes/taking .. blood-thinner/blood-thinners
 long-term steroids: long-term/maintenance/replacement/chronic/years/dependent ~ steroids/steroid/prednisolone/prednisone/hydrocortisone/corticosteroids | -long-term/maintenance .. inhaled/topical/nasal
 in pregnancy: pregnant/primigravida/primip/multip/gravid | 4-42 weeks/wks/week/w .. gestation/gestational | positive .. pregnancy-test/hcg/upt | pregnancy-test/hcg/upt/bhcg .. positive | first-trimester/second-trimester/third-trimester | -born/delivered .. weeks .. gestation | -get/getting/become/becoming pregnant | 5-41 0-6 weeks/wks/40 | 5-42 40 | 4-42 weeks/wks by .. dates/lmp/scan | home/urine test .. positive | -born/ex/prem/premature .. 5-42 40/weeks | -vision/acuity/va/od/os/bp/pressure ~ 5-42 40 | ^positive test
-after giving birth: postpartum/post-partum/postnatal/post-natal/puerperal/lochia/gave-birth/given-birth/giving-birth | days/day/weeks/week/hours after/post/since/following .. delivery/birth/caesarean/c-section/lscs/svd/childbirth | delivered/baby/caesarean/c-section .. days/weeks/week ago | -3-24 months postpartum/post-partum/postnatal | new-mum/new-mother/new-mom | baby/son/daughter born .. days/weeks ago | mother/mum/mom of .. 1-6 week/day old
+after giving birth: postpartum/post-partum/postnatal/post-natal/puerperal/lochia/gave-birth/given-birth/giving-birth | days/day/weeks/week/hours after/post/since/following .. delivery/birth/caesarean/c-section/lscs/svd/childbirth | delivered/baby/caesarean/c-section .. days/weeks/week ago | -3-24 months postpartum/post-partum/postnatal | new-mum/new-mother/new-mom | baby/son/daughter born .. days/weeks ago | mother/mum/mom of .. 1-6 week/day old | days/weeks/wks post .. c-section/lscs/caesarean
 after an operation: post-op/postop/postoperative/post-operative/postoperatively/POD | days/day/weeks/week .. after/post/since/following/s-p .. $operation | $operation .. days/weeks/week ago | $operation last-week/yesterday | recent .. $operation | hours/hour/day .. after/post/since/following .. thyroidectomy/tonsillectomy/$operation | day 1-42 after/post/following | pod1/pod2/pod3/pod4/pod5/pod6/pod7
 injects drugs: ivdu/pwid/ivda/injecting-drug/iv-drug/intravenous-drug | injects/injecting .. heroin/drugs/fentanyl/methamphetamine
 drinks heavily: alcoholic/alcoholism/heavy-drinker/heavy-drinking/drinks-heavily/heavy-alcohol/alcohol-dependent/alcohol-excess/alcohol-withdrawal | bottle/litre/pint/fifth .. vodka/whisky/whiskey/spirits/gin
@@ -14,4 +14,6 @@ has a pacemaker: pacemaker/paced!/PPM
 takes iron: ferrous/iron-tablets/iron-supplement/iron-supplements/oral-iron/bismuth/pepto-bismol | on/taking/started/starting iron
 birth injury: forceps/ventouse/vacuum/birthmark/birth-mark/mongolian/blue-spot/melanocytosis/stork/birth-trauma/birth-injury/vaccination/injection-site/heel-prick
 prosthesis by name: prosthetic/artificial hip/knee/shoulder
+paralysed: paraplegic/tetraplegic/quadriplegic
+myasthenic: myasthenic
 `;

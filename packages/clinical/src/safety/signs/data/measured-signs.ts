@@ -25,6 +25,8 @@ raised ketones | ketones | >= 1.5
 low sodium | sodium | < 128
 high calcium | calcium | >= 2.9
 severe anaemia | haemoglobin | < 80
+anaemia on a count | haemoglobin | < 110
+enough neutrophils | neutrophils | >= 2
 low neutrophils | neutrophils | < 1.5
 very low neutrophils | neutrophils | < 1
 raised D-dimer | d-dimer | >= 750
