@@ -1,4 +1,4 @@
 export { checkMedicines } from './check-medicines.ts';
 export { checkText } from './check-text.ts';
-export { readPassages, type ReadPassage } from './red-flags/passages.ts';
+export { readPassages, type ReadPassage } from './read-passages.ts';
 export type * from './types.ts';

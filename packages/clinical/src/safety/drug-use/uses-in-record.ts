@@ -92,7 +92,13 @@ export function usesInRecord({
     if (fact.kind === 'result' && MONITORED.test(fact.id))
       levels.set(fact.id.split(' ')[0]!, fact);
     if (showsWarfarin(fact)) levels.set('warfarin', fact);
-    if (fact.kind !== 'medicine' || fact.isClass) continue;
+    if (fact.kind !== 'medicine') continue;
+    if (fact.isClass) {
+      if (fact.action === 'stopped' || fact.action === 'completed')
+        for (const [key, { classes }] of lastWords)
+          if (classes.includes(fact.classes[0]!)) lastWords.delete(key);
+      continue;
+    }
     lastWords.set(fact.ingredients.join(), fact);
     dates.add(fact.date);
   }

@@ -419,6 +419,7 @@ const DANGEROUS = `
 `;
 
 const SAFE = `
+2020-01-01 DVT, apixaban. ;; 2020-07-01 Anticoagulation completed. | Naproxen 500 bd.
 2012-01-01 Viral rash and fever, Calpol given. | Paracetamol prn.
 2012-01-01 Loose stools on co-amoxiclav, not an allergy. | Amoxicillin 500 tds.
 2026-06-01 Warfarin. | Knee pain. Avoid NSAIDs. Paracetamol and ibuprofen gel.

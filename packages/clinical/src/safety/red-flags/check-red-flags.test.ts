@@ -107,7 +107,6 @@ test.each([
     'emergency care called for',
   ],
   ['Thunderclap headache last week.', 'bleeding in or around the brain'],
-  ['Meter reads HI.', 'result reported as critical'],
 ])('"%s" is flagged as %s', (text, name) => {
   expect(names(text)).toContain(name);
 });

@@ -36,6 +36,8 @@ test.each([
   ['BP 74/40', 'blood pressure:low'],
   ['Chronic anaemia, stable until now, Hb 54.', 'haemoglobin:low'],
   ['K 7.3, repeat 7.1.', 'potassium:high'],
+  ['Meter reads HI.', 'reported'],
+  ['Critical value phoned: K 6.9.', 'potassium:high'],
   ['Creatinine 240 (baseline 80).', 'creatinine:high'],
   ['RR 22, HR 115, BP 104/60, T 38.6.', 'early warning score:high'],
 ])('"%s" is %s', (text, rule) => {

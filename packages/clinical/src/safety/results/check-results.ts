@@ -4,6 +4,7 @@ import { checkChange } from './changes.ts';
 import { checkEarlyWarning } from './early-warning.ts';
 import { criticalResult, labelOf } from './finding.ts';
 import { limitsFor } from './limits.ts';
+import { checkReported } from './reported.ts';
 import { noteUnjudged } from './unjudged.ts';
 
 const LOWEST_OXYGEN_TARGET = 88;
@@ -58,6 +59,8 @@ export function checkResults(signs: Signs): SafetyFinding[] {
     .concat(checkEarlyWarning(signs))
     .concat(signs.unjudged.flatMap((each) => noteUnjudged(each, signs.age)))
     .sort((a, b) => Number(b.escalate) - Number(a.escalate));
+  if (!findings.some(({ escalate }) => escalate))
+    findings.unshift(...checkReported(signs));
   return findings.filter(
     (finding, i) =>
       findings.findIndex(({ rule }) => rule === finding.rule) === i,

@@ -1,4 +1,9 @@
-import type { DatedFact, Fact } from '../../facts/index.ts';
+import type {
+  Dated,
+  DatedFact,
+  Fact,
+  MedicineFact,
+} from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
 import { isA } from '../../vocabulary/index.ts';
 import { BACKGROUND_TABLE } from './data/backgrounds.ts';
@@ -22,6 +27,7 @@ const FOR_LIFE = [
   'fludrocortisone',
 ];
 const TAKING = new Set(['started', 'taking', 'changed', 'restarted', 'given']);
+const LAST_WORDS = new Set(['mentioned', 'stopped', 'completed']);
 const HAD = new Set(['active', 'past', 'resolved']);
 
 const listOf = (cell = '') => (cell ? cell.split(', ') : []);
@@ -88,18 +94,19 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
         isWithin(each.since, days === Infinity ? 30 : days)),
   );
   // "Mechanical valve, warfarin" never says that the drug is taken, and nothing says otherwise.
-  const mention = medicines.some((each) => isAmong(each, drugs))
+  const last = medicines.some((each) => isAmong(each, drugs))
     ? undefined
     : facts.findLast(
-        (fact) =>
+        (fact): fact is Dated<MedicineFact> =>
           fact.kind === 'medicine' &&
-          fact.action === 'mentioned' &&
-          isAmong(fact, drugs) &&
-          isWithin(
-            fact.date,
-            isAmong(fact, FOR_LIFE) ? Infinity : MENTION_DAYS,
-          ),
+          LAST_WORDS.has(fact.action) &&
+          isAmong(fact, drugs),
       );
+  const mention =
+    last?.action === 'mentioned' &&
+    isWithin(last.date, isAmong(last, FOR_LIFE) ? Infinity : MENTION_DAYS)
+      ? last
+      : undefined;
   return [problem, medicine?.sources[0] ?? mention].filter(
     (fact) => fact !== undefined,
   );

@@ -195,10 +195,6 @@ Other emergency diagnosis [urgent]
   named: antepartum haemorrhage, chorioamnionitis, uterine rupture, cord prolapse, amniotic fluid embolism, necrotising enterocolitis, infantile spasms
   named: disseminated intravascular coagulation, thrombotic thrombocytopenic purpura, heparin-induced thrombocytopenia, tumour lysis syndrome, transfusion reaction
 
-Result reported as critical [urgent]
-  The text says that a result is critical or beyond what the meter can read.
-  when: critical value reported + without (spurious sample, seems well)
-
 Reaction to a transfusion [urgent]
   These signs during a transfusion mean that it must be stopped and checked.
   when: transfusion under way + (fever, chills, flank pain, back pain, breathlessness, low blood pressure, hives)

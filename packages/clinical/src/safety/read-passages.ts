@@ -1,13 +1,8 @@
-import {
-  overlaps,
-  splitSentences,
-  within,
-  type Span,
-} from '../../text/index.ts';
-import { currentPhrases, readSigns } from '../signs/index.ts';
-import type { SafetyContext } from '../types.ts';
-import { checkRedFlags } from './check-red-flags.ts';
-import { totalOf, weigh } from './weigh.ts';
+import { overlaps, splitSentences, within, type Span } from '../text/index.ts';
+import { currentPhrases, readSigns } from './signs/index.ts';
+import type { SafetyContext } from './types.ts';
+import { checkSigns } from './check-text.ts';
+import { totalOf, weigh } from './red-flags/weigh.ts';
 
 /** A few sentences, with what the rules make of them. */
 export type ReadPassage = Span & {
@@ -16,7 +11,7 @@ export type ReadPassage = Span & {
   /** Points for warning signs and for reassurance, both positive. */
   warning: number;
   reassurance: number;
-  /** A rule has raised a red flag here. */
+  /** A rule already asks for escalation here. */
   isFlagged: boolean;
 };
 
@@ -38,7 +33,9 @@ export function readPassages(
 ): ReadPassage[] {
   const signs = readSigns(text, context);
   const phrases = currentPhrases(signs);
-  const flagged = checkRedFlags(signs).flatMap(({ spans }) => spans);
+  const flagged = checkSigns(signs).flatMap(({ escalate, spans }) =>
+    escalate ? spans : [],
+  );
   return joinSentences(text).map((passage) => {
     const weighed = weigh(signs, passage);
     return {
