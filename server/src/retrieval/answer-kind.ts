@@ -104,6 +104,7 @@ function reportsResult(
 export const introducesList = (query: Query, match: SentenceMatch) =>
   query.isList &&
   match.sentence.leadsIn &&
+  !(query.category && membersIn(query, match.sentence).length > 0) &&
   (mentionOf(match, query.asked ?? query.subject)?.own ?? 0) >= SYNONYM;
 
 /** A conclusion says more than the findings before it, and a figure more than a test's name. */

@@ -1,4 +1,6 @@
-import { conceptKey, treatsKey } from '../indexing/terms.ts';
+import { classesOf } from '@clinical-record/clinical/drugs';
+import { isOrdinaryWord } from '@clinical-record/clinical/vocabulary';
+import { conceptKey, drugKey, treatsKey } from '../indexing/terms.ts';
 import type { Chart, Passage } from '../record/chart.ts';
 import type { Inquiry } from './evidence.ts';
 import { factAnswerTo, factsBehind } from './fact-answer.ts';
@@ -13,6 +15,7 @@ import {
   type Hit,
   type SearchModels,
 } from './rank-sentences.ts';
+import { sequelTo } from './sequel.ts';
 import { holdsTerm } from './term-index.ts';
 
 /** Closely, for one query. */
@@ -23,24 +26,27 @@ const WHAT_FOLLOWED = anyOf(
   'after(?:wards?)?(?! [a-z]) | later | eventually | found to be | outcome | subsequently | then | recover\\w*',
 );
 const PREVENTION = anyOf('prevent\\w* | prophyla\\w+ | protect\\w* | cover');
+const MAY_BE_GIVEN = anyOf(
+  '^(?:can|could|should|may) | safe(?:ly)? to | ok(?:ay)? (?:to|for) | avoid | contraindicated',
+);
 const PAST_TENSE = anyOf('was | were | did');
+const SHORTEST_CLIPPING = 4;
 const POINTS_FOR_OCCASION = 3;
 const ENTRY_BY_ENTRY = 0.7;
 
 /** The passages behind an inquiry's answer, then the rest by rank. */
-export function passagesOf(
-  chart: Chart,
-  { hits, keySentences, fromFacts }: Inquiry,
-): Passage[] {
+export function passagesOf(chart: Chart, inquiry: Inquiry): Passage[] {
+  const { hits, keySentences, fromFacts } = inquiry;
   const facts = fromFacts ? factsBehind(chart, fromFacts) : [];
-  const sentences = [...keySentences, ...hits.map(({ sentence }) => sentence)];
   return [
     ...new Set([
       ...(fromFacts?.kind === 'events'
         ? fromFacts.entries.flatMap(({ passages }) => passages.slice(0, 1))
         : []),
       ...facts.map((fact) => passageOf(chart, fact)),
-      ...sentences.map(({ passage }) => passage),
+      ...keySentences.map(({ passage }) => passage),
+      ...(sequelTo(chart, inquiry)?.passages ?? []),
+      ...hits.map(({ sentence }) => sentence.passage),
     ]),
   ];
 }
@@ -85,6 +91,30 @@ function admitTreatments(chart: Chart, { answerKind, subject, text }: Query) {
     for (const id of conditions) subject.keys.set(treatsKey(id), SYNONYM);
 }
 
+/** Doctors clip a drug's name, as in "dara" or "clinda". It stands for the one that this record has. */
+function admitClippedNames({ medicines }: Chart, { needs }: Query) {
+  const ingredients = new Set(medicines.flatMap((each) => each.ingredients));
+  for (const need of needs) {
+    const clipped = need.label.toLowerCase();
+    if (
+      need.role !== 'word' ||
+      clipped.length < SHORTEST_CLIPPING ||
+      isOrdinaryWord(clipped)
+    )
+      continue;
+    for (const id of ingredients)
+      if (id.startsWith(clipped)) need.keys.set(drugKey(id), SYNONYM);
+  }
+}
+
+/** "Can he have ibuprofen?" is answered by "no more NSAIDs". */
+function admitClasses({ text, needs }: Query) {
+  if (!MAY_BE_GIVEN.test(text)) return;
+  for (const { drugs, keys } of needs)
+    for (const id of drugs.flatMap((drug) => [...classesOf(drug)].slice(0, 1)))
+      keys.set(drugKey(id), SYNONYM);
+}
+
 function conclude(
   chart: Chart,
   query: Query,
@@ -117,7 +147,11 @@ export async function inquire(
   queries: Query[],
   models: SearchModels,
 ) {
-  queries.forEach((query) => admitTreatments(chart, query));
+  for (const query of queries) {
+    admitTreatments(chart, query);
+    admitClippedNames(chart, query);
+    admitClasses(query);
+  }
   const count = Math.max(
     FEWEST_READ,
     Math.ceil(PASSAGES_READ / queries.length ** 0.75),

@@ -74,6 +74,10 @@ function closeRival([best, ...rest]: Hit[]) {
   return rival && best!.score - rival.score < margin ? [rival] : [];
 }
 
+/** A letter's "Medication at discharge" is complete, and the drugs of other days would only spoil it. */
+const isWholeList = ({ answerKind, subject }: Query, section: Hit, best: Hit) =>
+  answerKind === 'medicine' && (section === best || !subject);
+
 /** The sentences that answer a query, in the order to tell them. None when the record does not answer it. */
 export function keySentences(query: Query, hits: Hit[]): RecordSentence[] {
   const supporting = supportingHits({ query, hits });
@@ -89,6 +93,8 @@ export function keySentences(query: Query, hits: Hit[]): RecordSentence[] {
       (hit) =>
         introducesList(query, hit) && entryOf(hit) === entryOf(supporting[0]!),
     );
+    if (section && isWholeList(query, section, supporting[0]!))
+      return [section.sentence];
     chosen.push(...[section ?? []].flat(), ...listed(query, supporting));
   } else if (query.order !== 'trend' && query.order !== 'latest')
     chosen.push(...closeRival(supporting));

@@ -37,7 +37,7 @@ export interface SentenceMatch {
 const FROM_AROUND = 0.6;
 /** What a clause leans on has been found already, and need not be named again by each sentence. */
 const FROM_AROUND_IF_BACKGROUND = 0.85;
-const TELLS_OF_AN_ILLNESS = ['test', 'condition', 'procedure'];
+const TELLS_OF_AN_ILLNESS = ['test', 'condition', 'procedure', 'vaccine'];
 
 /** A disease's test can say whether he has it, but not why, when or how it was treated. */
 function speaksTo(need: Need, { key }: Term, { answerKind }: Query) {

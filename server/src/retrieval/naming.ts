@@ -16,6 +16,10 @@ type Worth = (span: Span) => number;
 
 const WORTH = { wrongPerson: 0.4, neverHappened: 0.5, supposed: 0.8 };
 
+/** "What set off his gout?" is not answered by "No gout". */
+const TAKES_FOR_GRANTED =
+  /^(?:where|how (?:was|were|did)|what (?:caused|(?:was|is) the cause))\b/i;
+
 export const isKin = ({ concepts }: Need) =>
   concepts.some((id) => isA(id, 'relative') || isA(id, 'family history'));
 const isIllness = (need: Need) =>
@@ -31,7 +35,11 @@ function worthIn({ passage }: RecordSentence, need: Need, query: Query): Worth {
     );
     if (otherPerson ? !isAboutKin : isAboutKin && isIllness(need))
       return WORTH.wrongPerson;
-    if (negated && isIllness(need) && query.asks.has('date'))
+    if (
+      negated &&
+      isIllness(need) &&
+      (query.asks.has('date') || TAKES_FOR_GRANTED.test(query.text))
+    )
       return WORTH.neverHappened;
     return hypothetical ? WORTH.supposed : 1;
   };

@@ -7,7 +7,7 @@ import type { AnswerKind } from './question/kind-asked.ts';
 import { isBroad, type Need } from './question/need.ts';
 import { subjectsOf } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
-import { lackOf } from './support.ts';
+import { isMissing, lackOf, NAMED, settingsOf } from './support.ts';
 
 export const EMPTY_RECORD = 'Nothing is recorded for this patient yet.';
 const NOTHING_NEAR = 'Nothing in the record bears on this question.';
@@ -19,7 +19,7 @@ const WANTED: Partial<Record<AnswerKind, string>> = {
   result: 'gives no result',
   medicine: 'does not name the medicine',
 };
-const NAMED = 0.2;
+const UNLINKED = 0.8;
 const MOST_NAMED = 4;
 
 const listed = (needs: Need[], type: 'conjunction' | 'disjunction') =>
@@ -29,9 +29,6 @@ const listed = (needs: Need[], type: 'conjunction' | 'disjunction') =>
 
 const notMentioned = (needs: Need[]) =>
   `The record does not mention ${listed(needs, 'disjunction')}.`;
-
-const isMissing = (need: Need, hits: Hit[]) =>
-  !hits.some((hit) => lackOf(mentionOf(hit, need)!) <= NAMED);
 
 function describeGap({ query, hits }: Inquiry) {
   const subjects = subjectsOf(query);
@@ -46,12 +43,20 @@ function describeGap({ query, hits }: Inquiry) {
 }
 
 /** What an answer must own up to: that it has only the Hb of "Hb and ferritin?", or only a test for the disease. */
-export function caveatsOn({ query, hits }: Inquiry): string[] {
+export function caveatsOn(inquiry: Inquiry): string[] {
+  const { query, hits, keySentences } = inquiry;
   const { subject, alongside } = query;
   const isNamed = (hit: Hit) =>
     lackOf({ ...mentionOf(hit, subject)!, isSpokenTo: false }) <= NAMED;
   const missing = alongside.filter((need) => isMissing(need, hits));
+  const told = hits.filter(({ sentence }) => keySentences.includes(sentence));
+  const unlinked = settingsOf(inquiry).filter((need) =>
+    told.every((hit) => lackOf(mentionOf(hit, need)!) > UNLINKED),
+  );
   return [
+    ...(unlinked.length > 0
+      ? [`The record does not link this to ${listed(unlinked, 'disjunction')}.`]
+      : []),
     ...(subject && !isBroad(subject) && !hits.some(isNamed)
       ? [
           `The record does not name "${subject.label}" itself; this is the nearest that it has.`,

@@ -24,7 +24,7 @@ const OPENING = /^(?:Dear [^,\n]{1,40},\s+|\\?-(?=\p{L}|\d\d?\/))(?=\S)/u;
 const UNFINISHED = /\w/;
 const ENDS_IN_COLON = /:[\s*]{0,4}$/;
 
-const spansOf = once(({ body }: ChartEntry) =>
+const spansOf = once(({ body, facts }: ChartEntry) =>
   splitSentences(body).map((sentence, i, all) => ({
     ...sentence,
     leadsIn:
@@ -32,7 +32,10 @@ const spansOf = once(({ body }: ChartEntry) =>
       (all[i + 1]?.kind === 'heading' &&
         sentence.opens === 'paragraph' &&
         sentence.kind === 'prose' &&
-        UNFINISHED.test(body[sentence.end - 1]!)) ||
+        UNFINISHED.test(body[sentence.end - 1]!) &&
+        !facts.some(
+          (fact) => fact.kind === 'medicine' && overlaps(fact, sentence),
+        )) ||
       ENDS_IN_COLON.test(body.slice(sentence.start, sentence.end)) ||
       (sentence.kind === 'prose' &&
         all[i + 1]?.kind === 'item' &&

@@ -1,6 +1,6 @@
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { Inquiry } from './evidence.ts';
-import type { Mention } from './match-sentence.ts';
+import { mentionOf, type Mention } from './match-sentence.ts';
 import { isKin } from './naming.ts';
 import type { AnswerKind } from './question/kind-asked.ts';
 import {
@@ -13,6 +13,7 @@ import {
   type Need,
 } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
+import { anyOf } from './question/wording.ts';
 import type { Hit } from './rank-sentences.ts';
 
 /** What it costs a sentence to lack each thing. Any of the first five is enough to rule it out. */
@@ -23,12 +24,15 @@ const COST = {
   answerKind: 2,
   describer: 1.5,
   otherWords: 1,
+  setting: 0.6,
 };
 /** The similarity threshold. It is not fixed: the more a sentence lacks, the surer the reranker must be. */
 const LEAST_SUPPORT = -1.2;
 const PER_LOGIT = 0.08;
 /** The reranker rates any terse note very low, and any sentence that echoes the question very high. */
 const LOGITS = { least: -7, most: 3 };
+/** The most that a need may lack and still count as named. */
+export const NAMED = 0.2;
 const SPOKEN_TO = 0.7;
 /** Any sentence may hold a reason or a date; these can be seen to be missing. */
 const VISIBLE_KINDS: (AnswerKind | undefined)[] = [
@@ -63,14 +67,45 @@ const isCircumstance = (need: Need) =>
   (isKind(need, 'topic') &&
     need.concepts.some((id) => conceptOf(id)!.system === 'care'));
 
+/** As "aneurysm screening" is in "aneurysm screening ultrasound". */
+const isPartOfItsName = (need: Need, subject: Need) =>
+  need.end + 1 === subject.start;
+
 /** A record has many ways to tell of travel or a waiting list, so beside a definite subject they need not be named. */
 const isNameBeside = (subject: Need | undefined) => (need: Need) =>
   isTechnical(need) &&
-  (isKin(need) || !isCircumstance(need) || !subject || isBroad(subject));
+  (isKin(need) ||
+    !isCircumstance(need) ||
+    !subject ||
+    isBroad(subject) ||
+    isPartOfItsName(need, subject));
+
+const BEFORE_A_SETTING = anyOf(
+  '(?:after|since|following|from|with|during|for|on|at|in)(?: the| his| her| their)?(?= $)',
+);
+
+export const isMissing = (need: Need, hits: Hit[]) =>
+  !hits.some((hit) => lackOf(mentionOf(hit, need)!) <= NAMED);
+
+/**
+ * In "Any nerve pain after the shingles?", the shingles only sets the scene, and an earlier entry may tell of it.
+ * Only for a yes or a no: a figure or a name from another occasion would mislead.
+ */
+export const settingsOf = ({ query, hits }: Pick<Inquiry, 'query' | 'hits'>) =>
+  query.answerKind || !query.asks.has('yesOrNo')
+    ? []
+    : query.needs.filter(
+        (need) =>
+          need !== query.subject &&
+          need.role === 'term' &&
+          BEFORE_A_SETTING.test(query.text.slice(0, need.start)) &&
+          !isMissing(need, hits),
+      );
 
 function supportOf(
   { subject, needs, alongside, describers, answerKind }: Query,
   hit: Hit,
+  settings: Need[],
 ) {
   const isName = isNameBeside(subject);
   const others = hit.mentions
@@ -93,7 +128,8 @@ function supportOf(
       (ofSubject
         ? lackOf(ofSubject)
         : Math.max(0, 1 - hit.coverage / RELATED)) +
-    COST.name * worst(isName) +
+    COST.name * worst((need) => isName(need) && !settings.includes(need)) +
+    COST.setting * worst((need) => isName(need) && settings.includes(need)) +
     COST.period * worst(({ role }) => role === 'period') +
     COST.answerKind *
       Number(VISIBLE_KINDS.includes(answerKind) && !hit.holdsAnswerKind) +
@@ -107,8 +143,14 @@ function supportOf(
 }
 
 /** The hits that hold what is asked about, and the kind of answer that is asked for. Best first. */
-export const supportingHits = ({
-  query,
-  hits,
-}: Pick<Inquiry, 'query' | 'hits'>): Hit[] =>
-  hits.filter((hit) => supportOf(query, hit) >= LEAST_SUPPORT);
+export function supportingHits(
+  inquiry: Pick<Inquiry, 'query' | 'hits'>,
+): Hit[] {
+  const settings = settingsOf(inquiry);
+  const supported = (leniently: Need[]) =>
+    inquiry.hits.filter(
+      (hit) => supportOf(inquiry.query, hit, leniently) >= LEAST_SUPPORT,
+    );
+  const inSetting = supported([]);
+  return inSetting.length > 0 ? inSetting : supported(settings);
+}

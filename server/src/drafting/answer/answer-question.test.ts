@@ -167,6 +167,53 @@ it.each([
   );
 });
 
+describe('a question in other words than the record', () => {
+  let chart: Chart;
+  beforeAll(async () => {
+    chart = await chartOf(
+      [
+        [
+          '2022-03-01',
+          'Neck',
+          'Swelling of the left neck for a month. ?Lymphoma, urgent scan.',
+        ],
+        ['2022-03-09', 'Scan', 'Branchial cyst, 22 mm. No abnormal nodes.'],
+        [
+          '2023-05-02',
+          'Stomach',
+          'Duodenal ulcer. No more NSAIDs. The picture fits her pain.',
+        ],
+        [
+          '2024-02-06',
+          'Tooth',
+          'Dental abscess. Start clindamycin 300 mg four times a day.',
+        ],
+        ['2025-01-07', 'Head', 'Migraine triggered by night shifts.'],
+        ['2026-01-06', 'Review', 'No migraine this year.'],
+      ],
+      { models },
+    );
+  });
+
+  it.each([
+    [
+      'What caused the neck swelling?',
+      /left neck[^]*The next entry reads:\nBranchial cyst/,
+    ],
+    ['Can she take naproxen?', /^No more NSAIDs/],
+    ['When did she have clinda?', /^Start clindamycin/],
+    ['What set off her migraine?', /^Migraine triggered by night shifts/],
+  ])('%s', async (question, expected) => {
+    const { text, doubts } = await ask(question, chart);
+    expect(text).toMatch(expected);
+    expect(doubts).toEqual([]);
+  });
+
+  it('does not take a word for the shorthand that is spelt like it', async () => {
+    expect((await ask('FIT result?', chart)).refusal).toContain('"FIT"');
+  });
+});
+
 it('answers from a note that was approved a moment ago', async () => {
   const chart = await chartOf(
     [

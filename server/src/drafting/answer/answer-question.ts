@@ -2,13 +2,19 @@ import type { Chart } from '../../record/chart.ts';
 import { allergiesAsked } from '../../retrieval/allergies-asked.ts';
 import type { Evidence, Inquiry } from '../../retrieval/evidence.ts';
 import { gapIn, refusalOf, caveatsOn } from '../../retrieval/refusal.ts';
+import { sequelTo } from '../../retrieval/sequel.ts';
 import type { Written } from '../written.ts';
 import { listedLine } from './allergy-lines.ts';
 import { arrange, type Piece } from './arrange.ts';
 import { factLines } from './fact-lines.ts';
 import { sinceEndedLines } from './medicine-lines.ts';
 import { framing } from './quote-lines.ts';
-import { quotesFor } from './quotes.ts';
+import { openingOf, quotesFor } from './quotes.ts';
+
+function sequelPieces(inquiry: Inquiry, chart: Chart): Piece[] {
+  const entry = sequelTo(chart, inquiry);
+  return entry ? [framing('The next entry reads:'), openingOf(entry)] : [];
+}
 
 function piecesFor(inquiry: Inquiry, chart: Chart): Piece[] {
   const gap = gapIn(inquiry, chart);
@@ -19,6 +25,7 @@ function piecesFor(inquiry: Inquiry, chart: Chart): Piece[] {
   return [
     ...allergiesAsked(chart, inquiry.query).map(listedLine),
     ...quotes,
+    ...sequelPieces(inquiry, chart),
     ...(inquiry.query.asks.has('present')
       ? sinceEndedLines(chart, inquiry.keySentences)
       : []),

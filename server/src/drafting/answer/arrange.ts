@@ -9,8 +9,8 @@ import { lengthOf, type Quote } from './quotes.ts';
 export type Piece = Line | Quote;
 
 /** Context is added only while the quoted characters stay within this. */
-const ROOM = { oneQuote: 330, several: 430 };
-const FARTHEST_CONTEXT = 2.5;
+const ROOM = { oneQuote: 370, several: 460 };
+const FARTHEST_CONTEXT = 4;
 
 const isQuote = (piece: Piece) => 'entry' in piece;
 const inOrder = (sentences: RecordSentence[]) =>

@@ -1,7 +1,12 @@
 import type { ChartEntry } from '../../record/chart.ts';
 import type { Inquiry } from '../../retrieval/evidence.ts';
-import type { RecordSentence } from '../../retrieval/sentences.ts';
-import { introducedBy, neighboursOf, type Neighbour } from './surroundings.ts';
+import { sentencesOf, type RecordSentence } from '../../retrieval/sentences.ts';
+import {
+  introducedBy,
+  isSignature,
+  neighboursOf,
+  type Neighbour,
+} from './surroundings.ts';
 
 /** A sentence that answers, or a lead-in with what it introduces. */
 export interface Quote {
@@ -12,7 +17,7 @@ export interface Quote {
 }
 
 /** In characters. */
-const ROOM = { quotes: 800, block: 450 };
+const ROOM = { quotes: 800, block: 450, entry: 320 };
 /** With more headings than this, the headings themselves are the list. */
 const MOST_BLOCKS = 2;
 /** A list reads badly with context, which must be that much nearer. */
@@ -20,6 +25,16 @@ const BESIDE_AN_ITEM = 3;
 
 export const lengthOf = (sentences: RecordSentence[]) =>
   sentences.reduce((sum, { text }) => sum + text.length, 0);
+
+/** As much of a short entry as fits, from its start. */
+export function openingOf(entry: ChartEntry): Quote {
+  let room = ROOM.entry;
+  const sentences = entry.passages
+    .flatMap(sentencesOf)
+    .filter((sentence) => !isSignature(sentence))
+    .filter(({ text }, i) => (room -= text.length) >= 0 || i === 0);
+  return { entry, sentences, neighbours: [], isItem: false };
+}
 
 /** The quotes that fit, and whether any had to be left out. */
 export function quotesFor(inquiry: Inquiry) {

@@ -1,3 +1,4 @@
+import type { Fact } from '@clinical-record/clinical/facts';
 import { contains } from '@clinical-record/clinical/text';
 import type { Inquiry } from '../../retrieval/evidence.ts';
 import { SYNONYM } from '../../retrieval/question/need.ts';
@@ -32,12 +33,13 @@ export const isSignature = ({ text, end, passage }: RecordSentence) =>
   FAREWELL.test(text) ||
   (end === passage.entry.passages.at(-1)!.end && NAME_AND_ROLE.test(text));
 
-const isResultRow = (sentence: RecordSentence) =>
-  sentence.opens &&
-  !sentence.text.endsWith('.') &&
+const statesA = (kind: Fact['kind'], sentence: RecordSentence) =>
   sentence.passage.entry.facts.some(
-    (fact) => fact.kind === 'result' && contains(sentence, fact),
+    (fact) => fact.kind === kind && contains(sentence, fact),
   );
+
+const isResultRow = (sentence: RecordSentence) =>
+  sentence.opens && !sentence.text.endsWith('.') && statesA('result', sentence);
 
 /** What a heading or a line such as "He was given:" introduces, up to about `room` characters. */
 export function introducedBy(leadIn: RecordSentence, room: number) {
@@ -45,10 +47,13 @@ export function introducedBy(leadIn: RecordSentence, room: number) {
   const block: RecordSentence[] = [];
   for (const sentence of all.slice(all.indexOf(leadIn) + 1)) {
     room -= sentence.text.length;
-    const hasBody = block.some(({ leadsIn }) => !leadsIn);
+    const body = block.find(({ leadsIn }) => !leadsIn);
     if (
-      hasBody &&
-      (room < 0 || sentence.kind === 'heading' || isSignature(sentence))
+      body &&
+      (room < 0 ||
+        sentence.kind === 'heading' ||
+        sentence.heading !== body.heading ||
+        isSignature(sentence))
     )
       break;
     block.push(sentence);
@@ -77,7 +82,9 @@ function pullOf(sentence: RecordSentence, { query, hits }: Inquiry) {
     query.answerKind === 'result'
       ? isInReport
       : query.answerKind !== 'date' && query.answerKind && holdsAnswerKind;
-  return (1 - named) ** 2 * (isOfKind ? IF_OF_THE_KIND_ASKED : 1);
+  const mayExplain =
+    query.answerKind === 'reason' && statesA('problem', sentence);
+  return (1 - named) ** 2 * (isOfKind || mayExplain ? IF_OF_THE_KIND_ASKED : 1);
 }
 
 /** A section's own heading belongs to it, and the next one does not. */

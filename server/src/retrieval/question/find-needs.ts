@@ -16,6 +16,9 @@ import { familyOf, isContent } from './wording.ts';
 const JOINT = /^[-*(;:]?$/;
 const ALTERNATIVE = /^(?:,? or (?:an? |the |other )?|\/)$/i;
 
+const RATHER_THAN =
+  /^why\b.*\b(?:rather than|instead of|and not) (?:an? |the )?$/i;
+
 const mergedKeys = (needs: Need[]) =>
   new Map(needs.flatMap(({ keys }) => [...keys]).sort((a, b) => a[1] - b[1]));
 
@@ -53,6 +56,12 @@ function asAnySymptom(need: Need, all: Need[]): Need {
   };
 }
 
+/** In "Why denosumab rather than alendronate?", the record need not name the road not taken. */
+const asRejected = (text: string, need: Need): Need =>
+  RATHER_THAN.test(text.slice(0, need.start))
+    ? { ...need, role: 'hint' }
+    : need;
+
 /** Either side of "or" answers the question. */
 function eitherOf(text: string, run: Need[]): Need {
   if (run.length === 1) return run[0]!;
@@ -82,7 +91,8 @@ export function findNeeds(text: string, periods: Period[]): Need[] {
     ...runsOf(text, plain, JOINT).map((run) => compoundNeed(text, run)),
   ]
     .sort((a, b) => a.start - b.start)
-    .map((need, _, all) => asAnySymptom(asEveryday(text, need, all), all));
+    .map((need, _, all) => asAnySymptom(asEveryday(text, need, all), all))
+    .map((need) => asRejected(text, need));
   const needs = runsOf(text, named, ALTERNATIVE).map((run) =>
     eitherOf(text, run),
   );

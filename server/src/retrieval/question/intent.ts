@@ -6,15 +6,15 @@ export type Ask = keyof typeof ASKS;
 
 const ORDERS = {
   latest: anyOf(`
-    latest | last | most recent(?:ly)? | recent | newest | current(?:ly)? | now | still | today | at present | presently
+    latest | (?<!^how long .*)last | last(?= \\w) | most recent(?:ly)? | recent | newest | current(?:ly)? | now | still | today | at present | presently
     finally | these days | at the moment | up to date | next | due(?! to)`),
   first: anyOf(`
     first(?! line| degree|-line|-degree) | earliest | initial(?:ly)? | original(?:ly)? | baseline | at (?:diagnosis|presentation|the start)`),
   highest: anyOf('highest | peak(?:ed)?(?! flow) | maximum | heaviest'),
   lowest: anyOf('lowest | nadir | minimum | lightest'),
   trend: anyOf(`
-    trend(?:s|ing|ed)? | trajectory | over (?:time|the years) | compared? | comparison | versus | vs | worst | serial
-    how (?:has|have|did|is|are) .*(?:chang|evolv|progress|mov|go|do|respond|vari|develop|track)\\w*
+    trend(?:s|ing|ed)? | trajectory | over (?:time|the years) | compared? | comparison | versus | vs | at (?:its |their |the )?worst | worst(?= and|,) | serial
+    how (?:has|have|did|is|are) .*\\b(?:(?:chang|evolv|progress|mov|respond|develop|track)\\w*|go(?:ne|ing)?|do(?:ne|ing)?|var(?:y|ied))
     (?:better|worse|improving|worsening|rising|falling|declining|stable|going up|going down)(?=\\W*$| or ) | (?:gone|come) (?:up|down) | (?:has|have) .* (?:improved|risen|fallen|dropped|worsened)
     before,? (?:during,? )?and after | course of (?:therapy|treatment|the illness) | how .* (?:changed?|evolved?) | levels(?= *\\?)`),
 };
@@ -27,7 +27,9 @@ const ASKS = {
     '^when | how long has .* been (?:on|taking) | and when | (?:what|which) (?:date|year|month|day)s? | how long ago | since when',
   ),
   duration: anyOf('how long(?! ago| has .* been (?:on|taking)) | duration'),
-  dose: anyOf('dos(?:e|es|age|ing) | strength'),
+  dose: anyOf(
+    '(?<!(?:after|follow\\w*) (?:his|her|the) \\w+ )dos(?:e|es|age|ing) | strength',
+  ),
   quantity: anyOf(`
     levels? | values? | scores? | readings? | counts? | index | percent(?:age)? | size | titres? | titers? | nadir | peak
     how (?:many|much|large|big|high|low|old|heavy|tall)`),

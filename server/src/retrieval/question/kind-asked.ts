@@ -48,7 +48,11 @@ export function kindAsked(
   if (isEvents(counted)) return undefined;
   if (asks.has('reason') && !category) return 'reason';
   // "A sherry at Christmas" says how much without a figure.
-  if (asks.has('quantity') && !(isHabit && HOW_MUCH.test(text)))
+  if (
+    asks.has('quantity') &&
+    !(isHabit && HOW_MUCH.test(text)) &&
+    !(asks.has('yesOrNo') && isDrug)
+  )
     return 'quantity';
   if (asks.has('duration')) return 'duration';
   if (asks.has('date')) return 'date';

@@ -133,6 +133,14 @@ function pieceOf(text: string): Need {
     : wordNeed(text, word!);
 }
 
+/** The test called "FIT" is not found in "the picture fits". */
+const needsItsCapitals = (label: string, { concepts }: Name) =>
+  SHORTHAND.test(label) &&
+  concepts.length > 0 &&
+  !findConcepts(label.toLowerCase(), { question: true }).some(({ id }) =>
+    concepts.includes(id),
+  );
+
 export function termNeed(text: string, name: Name): Need {
   const label = text.slice(name.start, name.end);
   const typed = words(label).filter(isContent);
@@ -145,7 +153,9 @@ export function termNeed(text: string, name: Name): Need {
     ...namedBy(
       text,
       name,
-      isPhrase ? [] : typed.map(({ stem }) => stem),
+      isPhrase || needsItsCapitals(label, name)
+        ? []
+        : typed.map(({ stem }) => stem),
       isOrdinaryWord(typed[0]?.word ?? '') &&
         name.drugs.length === 0 &&
         !SHORTHAND.test(label)

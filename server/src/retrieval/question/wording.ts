@@ -106,11 +106,49 @@ additional further
 regular usual routine
 medical clinical
 condition disease illness disorder
+comorbidity comorbid secondary diagnosis condition
 order request
 involve affect
 compare
 control controlled
 outstanding pending awaiting overdue
+continue remain stay ongoing persist maintain
+recur recurrence relapse return again
+sign feature evidence suggestion indication
+deficit residual lasting sequelae resolved
+avoid contraindicated caution never
+allow permit able
+suitable unsuitable appropriate candidate eligible qualify indicated
+consider contemplate discuss option
+choose chose chosen prefer opt select
+suspect suspicion query possible likely probable
+notice spot discover
+follow subsequent ensue
+insert place
+fix repair correct
+deal dealt handle address
+leave left
+feel felt describe
+worry worried concern reassure sinister
+bad badly
+good fine satisfactory adequate
+thought believe felt
+told advise counsel inform explain warn instruct instruction
+culprit responsible
+carrier carry positive negative
+wake woke
+suit agree
+bring brought
+send sent
+stand
+mean
+seem appear
+week
+point
+part
+way
+anyway besides apart except
+ill unwell sick
 `;
 
 const families = FAMILIES.trim().split('\n').map(stemsOf);
@@ -125,10 +163,29 @@ const PHRASES: [RegExp, string][] = [
   [/\bturn\w* down\b|\bsa\w+ no to\b/gi, 'declined'],
   [/\bput (?:(?:her|him|them) )?on\b/gi, 'started'],
   [/\bturn\w* out to be\b/gi, 'found to be'],
+  [/\bfirst[ -]line(?= (?:\w+ )?(?:treatment|therapy|chemo))/gi, 'first'],
   [/\b(?:first|second|third)[ -]line\b/gi, 'usual'],
   [/(?<!\b(?:his|her|the|low|lower) )\bback (?=(?:to|on|in)\b)/gi, 'again '],
   [/\b(?:to|in) (?:theatre|the OR)\b/g, 'to surgery'],
   [/\btaken out\b|\btake out\b/gi, 'removed'],
+  [
+    /\b(?:set(?:s|ting)? off|br(?:ought|ings?) on|trigger(?:ed|s)|provoked|precipitated|led to)\b/gi,
+    'caused',
+  ],
+  [/\b(?:put down|attributed|due) to(?=\W*$)/gi, 'caused by'],
+  [/\bpicked up\b/gi, 'first diagnosed'],
+  [
+    /\b(?:c[ao]me|coming) back(?! (?:as|negative|positive|normal|clear))\b/gi,
+    'recur',
+  ],
+  [/\bstep\w* up\b/gi, 'increased'],
+  [/\bstep\w* down\b/gi, 'reduced'],
+  [/\b(?:get|got|have|tried) for\b/gi, 'given for'],
+  [
+    /\b(?:discharged|sent home|go home) on(?=\W*$| (?:in|after|from)\b)/gi,
+    'given as discharge medications',
+  ],
+  [/\b(?<!drug )toxicit(?:y|ies) (?=from|with|after)/gi, 'reaction '],
   [/\bon hold\b/gi, 'paused'],
   [/\bget better\b|\bclear(?:ed)? up\b/gi, 'resolve'],
 ];

@@ -81,5 +81,5 @@ tissue typing, hla > transplant
 # condition, major-event
 transplant rejection, rejection, graft rejection, graft failure > transplant
 graft-versus-host disease, gvhd > stem cell transplant
-post-transplant lymphoproliferative disorder, ptld > transplant
+post-transplant lymphoproliferative disorder, ptld
 `;

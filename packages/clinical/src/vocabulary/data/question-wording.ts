@@ -14,6 +14,10 @@ carotid Doppler, ?neck scan, ?neck artery scan
 venous Doppler, ?leg scan
 abdominal ultrasound, ?liver scan, ?tummy scan
 prostate-specific antigen, ?prostate cancer screening, ?prostate blood test
+histology, pathology:
+cognitive test, ?cognitive, ?cognitive screening, ?memory score, ?memory screen
+rhesus status, ?rh, ?rh status
+coronary angiogram, ?cath, ?angio
 # procedure
 colonoscopy, lower gi endoscopy
 cystoscopy, ?bladder camera
@@ -26,6 +30,9 @@ carotid endarterectomy < neck surgery
 dialysis, ?kidney machine
 variceal banding, evl, variceal ligation
 liver transplant, olt, ldlt
+cardioversion, ?shocked, ?shocked back
+joint aspiration, ?joint tap, ?knee tap
+intubation, ?ventilated
 # topic
 cervical screening, cervical cancer screening
 bowel screening, colon screening
@@ -41,6 +48,7 @@ fungal nail infection, toenail fungus, nail fungus
 menopause, ?change of life
 ectopic pregnancy, ?ectopic
 # social
+activities of daily living, daily life, everyday life, daily activities
 occupation, ?line of work, ?for a living
 housing, home circumstances
 recreational drug use, drugs of abuse
