@@ -126,3 +126,11 @@ describe('soundsLikeDrug', () => {
     expect(soundsLikeDrug('follow up')).toBeUndefined();
   });
 });
+
+test.each([
+  ['Tylenol #3 at night', true],
+  ['Tylenol No. 4 at night', true],
+  ['Tylenol 3 times a day', false],
+])('a product number is told from a count in “%s”', (text, hasCodeine) => {
+  expect(findDrugs(text)[0].ingredients.includes('codeine')).toBe(hasCodeine);
+});

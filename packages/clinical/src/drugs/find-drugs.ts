@@ -125,12 +125,16 @@ function describes(
   );
 }
 
+/** "#3" and "No. 3" name a product, and a bare "3" does not. The table spells them "n3" and "no 3"; offsets are kept. */
+const withProductNumbers = (text: string) =>
+  text.replace(/#(?=\d)/g, 'n').replace(/(?<=\bno)\.(?= ?\d)/gi, ' ');
+
 /** Every medicine or class of medicines that a text names, in order. */
 export function findDrugs(
   text: string,
   options: FindDrugsOptions = {},
 ): DrugMention[] {
-  const named = findNames(text).map((match) => ({
+  const named = findNames(withProductNumbers(text)).map((match) => ({
     ...match,
     drug: match.values[0]!,
     exact: true,

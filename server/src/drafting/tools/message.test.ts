@@ -66,3 +66,7 @@ test.each([
 ])('“%s” is flagged: %s', (message, flag) => {
   expect(alarmsOf(message)).toContain(flag);
 });
+
+test('asking for a starting dose proposes nothing', () => {
+  expect(readMessage('starting metformin dose?').proposed).toEqual([]);
+});

@@ -24,7 +24,10 @@ const PROPOSES = anyOf(
   `(?:^\\W*|\\b(?:i['’]ll|i will|let['’]s|and) )(?:${GIVE}|${GIVING}|considering|thinking of|how about) ${A_DRUG}`,
   `\\bany (?:contra-?indications?|interactions?)\\b|${DRUG} interact\\b`,
 );
-const LOOKS_BACK = /^\W*(?:did|was|were|when|why|who|has|have|had)\b/i;
+const LOOKS_BACK = anyOf(
+  '^\\W*(?:did|was|were|when|why|who|has|have|had)\\b',
+  `^\\W*start(?:ing)? (?:${DRUG} (?:dose|date)|(?:dose|date) of)\\b(?! \\d)`,
+);
 
 const AN_ALLERGY = anyOf(
   `(?:allerg\\w+|anaphylaxis|reaction) to ${DRUG}`,
@@ -60,8 +63,9 @@ function readDrugs(sentence: string) {
   const between = [...drugs, undefined].map((drug, at) =>
     sentence.slice(drugs[at - 1]?.end ?? 0, drug?.start),
   );
+  const masked = between.join(DRUG);
   return {
-    proposes: PROPOSES.test(between.join(DRUG)) && !LOOKS_BACK.test(sentence),
+    proposes: PROPOSES.test(masked) && !LOOKS_BACK.test(masked),
     drugs: drugs.map(({ name }, at) => ({
       name,
       around: between[at] + DRUG + between[at + 1],

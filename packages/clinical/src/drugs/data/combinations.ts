@@ -46,7 +46,7 @@ Duac, Benzaclin | benzoyl peroxide, clindamycin
 Epiduo | adapalene, benzoyl peroxide
 Treclin | clindamycin, tretinoin
 Zineryt | erythromycin, zinc sulfate
-co-codamol, cocodamol, Solpadol, Zapain, Kapake, Solpadeine, Migraleve, Tylenol with codeine, Tylenol no 3 | codeine, paracetamol
+co-codamol, cocodamol, Solpadol, Zapain, Kapake, Solpadeine, Migraleve, Tylenol with codeine, Tylenol no 3, Tylenol no 4, Tylenol n3, Tylenol n4 | codeine, paracetamol
 co-dydramol, codydramol, Paramol, Remedeine | dihydrocodeine, paracetamol
 Nurofen Plus | ibuprofen, codeine
 Percocet, Endocet | oxycodone, paracetamol
