@@ -15,9 +15,9 @@ start_postgres() {
   local pg_ctl="runuser -u postgres -- $(ls -d /usr/lib/postgresql/*/bin | tail -n 1)/pg_ctl -s -D $scratch/postgres"
   install -d -o postgres "$scratch/postgres"
   (cd "$scratch" && $pg_ctl initdb -o '--auth=trust --encoding=UTF8' &&
-    $pg_ctl start -w -l "$scratch/postgres/log" -o '-p 55432 -c listen_addresses=127.0.0.1')
+    $pg_ctl start -w -l "$scratch/postgres/log" -o '-p 15432 -c listen_addresses=127.0.0.1')
   stops=("env -C / $pg_ctl stop -m immediate" "${stops[@]}")
-  export TEST_DATABASE_URL=postgres://postgres@127.0.0.1:55432/postgres
+  export TEST_DATABASE_URL=postgres://postgres@127.0.0.1:15432/postgres
 }
 
 start_ollama() {

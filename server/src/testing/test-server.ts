@@ -1,5 +1,6 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import type { Role } from '@clinical-record/contract';
 import { addMember } from '../accounts/members.ts';
 import { createPractice } from '../accounts/practices.ts';
@@ -12,10 +13,12 @@ import { createStorage, type Storage } from './storage.ts';
 const OPERATOR_TOKEN = 'test-operator-token';
 const TEN_YEARS_MS = 10 * 365 * 24 * 60 * 60 * 1000;
 
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
+/** From below the ports that the system gives to outgoing connections, which could take it meanwhile. */
+export async function freePort(): Promise<number> {
+  const port = randomInt(20_000, 32_000);
+  const probe = createServer().listen(port, '127.0.0.1');
+  const isFree = await once(probe, 'listening').catch(() => false);
+  if (!isFree) return freePort();
   await once(probe.close(), 'close');
   return port;
 }
