@@ -167,6 +167,8 @@ test('a saved answer keeps its citations, and revives nothing', async () => {
   const draft = await record.draft('assistant', { messageId: answer.id });
   expect(draft.citations).toEqual(answer.citations);
   expect(draft.newInRecord).toHaveLength(1);
+  const savedAgain = await record.draft('assistant', { messageId: answer.id });
+  expect(savedAgain.id).toBe(draft.id);
   const { entryId } = await approve(draft);
 
   expect(await record.medicines()).toMatchObject([

@@ -8,9 +8,8 @@ import {
 import { audit } from '../accounts/index.ts';
 import { lockActiveMembers } from '../escalation/escalations.ts';
 import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
-import { prepareIndex } from '../indexing/entry-index.ts';
 import { AppError, type Scope } from '../platform/index.ts';
-import { dayOf, insertEntry } from '../record/entries.ts';
+import { insertEntry } from '../record/entries.ts';
 import type { Transact } from '../record/services.ts';
 import { recordDecision } from './decide.ts';
 import { viewDraft } from './draft-views.ts';
@@ -23,7 +22,7 @@ import {
   type OpenDraft,
 } from './drafts.ts';
 import { prepareEdit } from './edit.ts';
-import type { Kept } from './kept.ts';
+import { entryTextOf, indexForApproval } from './entry-text.ts';
 import { review, type Review } from './review.ts';
 import type { DraftingServices } from './services.ts';
 
@@ -53,19 +52,6 @@ function assertSeen({ findings, newInRecord }: Review, seen?: string[]) {
     );
 }
 
-function entryTextOf({ details }: OpenDraft, body: string, kept: Kept) {
-  const { request, title, occurredAt } = details;
-  return {
-    title,
-    body,
-    occurredAt,
-    date: dayOf(occurredAt),
-    restated: kept.restatements,
-    reportFormat: request.tool === 'report' ? request.input.format : undefined,
-    vitals: request.tool === 'vitals' ? request.input : undefined,
-  };
-}
-
 /** The one gate. Entry, index, draft, escalation and audit rows commit together, once. */
 export async function approveDraft(
   { id, userId, ...approval }: Approval & { id: string; userId: string },
@@ -93,7 +79,7 @@ export async function approveDraft(
   const { kept } = edit;
   const entryText = entryTextOf(read.draft, edit.body, kept);
   const [index, byMeaning] = await Promise.all([
-    prepareIndex(entryText, models),
+    indexForApproval(read.draft.id, entryText, models),
     edit.byMeaning,
   ]);
 

@@ -1,10 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import {
-  AppError,
-  defineJob,
-  type Scope,
-  type Worker,
-} from '../platform/index.ts';
+import { defineJob, type Scope, type Worker } from '../platform/index.ts';
 import type { Chart } from '../record/chart.ts';
 import { findRecording } from '../record/recordings/index.ts';
 import { lockDraft, moveDraft, updateDraft, type OpenDraft } from './drafts.ts';
@@ -78,18 +73,11 @@ async function begin(scope: Scope, id: string, { charts }: DraftingServices) {
   return { draft, transcript, chart: await charts.load(scope, patientId) };
 }
 
-/** A draft whose patient or author was deleted meanwhile needs nothing more. */
-function ignoreMissing(error: unknown) {
-  if (!(error instanceof AppError && error.code === 'not_found')) throw error;
-}
-
 export const draftWorker: Worker<DraftingServices, { draftId: string }> = {
   job: draftJob,
 
   async run({ data: { draftId }, inPractice, signal }, services) {
-    const begun = await inPractice((scope) =>
-      begin(scope, draftId, services),
-    ).catch(ignoreMissing);
+    const begun = await inPractice((scope) => begin(scope, draftId, services));
     if (!begun) return;
     const { draft, transcript, chart } = begun;
 
@@ -115,7 +103,7 @@ export const draftWorker: Worker<DraftingServices, { draftId: string }> = {
       await (typeof outcome === 'string'
         ? failDraft(scope, now, outcome)
         : settleDraft(scope, now, outcome, chart));
-    }).catch(ignoreMissing);
+    });
   },
 
   giveUp: ({ data: { draftId }, inPractice }) =>
@@ -123,5 +111,5 @@ export const draftWorker: Worker<DraftingServices, { draftId: string }> = {
       const draft = await lockDraft(scope, draftId);
       if (draft.state === 'generating')
         await failDraft(scope, draft, WENT_WRONG);
-    }).catch(ignoreMissing),
+    }),
 };

@@ -15,6 +15,7 @@ import {
 import { summariseDraft, viewDraft } from './draft-views.ts';
 import { isPending, lockDraft, openDraft, type OpenDraft } from './drafts.ts';
 import { editDraft } from './edit.ts';
+import { indexAhead } from './entry-text.ts';
 import { refreshDraft } from './refresh.ts';
 import type { DraftingServices } from './services.ts';
 import { startDraft } from './start.ts';
@@ -65,6 +66,7 @@ export const draftRoutes: Routes<DraftingServices> = {
       if (state === 'generating') return draft;
       await markSeen(scope, call.caller.userId, eq(escalations.draftId, id));
       await audit(scope, 'draft.read', { patientId, subjectId: id });
+      scope.afterCommit(() => indexAhead(draft, services.models));
       return draft;
     }),
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { DraftRequest } from '@clinical-record/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { audit } from '../accounts/index.ts';
 import { found, type Scope } from '../platform/index.ts';
 import { findPatient } from '../record/patients.ts';
@@ -18,7 +18,30 @@ async function dictationOf(scope: Scope, id: string, patientId: string) {
   return found(own, 'recording');
 }
 
-/** Asking twice for one recording's draft gives the same draft. */
+/** An answer whose draft was rejected may be saved afresh. */
+async function savedFrom(scope: Scope, messageId: string, patientId: string) {
+  const rows = await scope.tx
+    .select()
+    .from(drafts)
+    .where(
+      and(
+        eq(drafts.patientId, patientId),
+        eq(drafts.tool, 'assistant'),
+        ne(drafts.state, 'rejected'),
+      ),
+    );
+  return rows
+    .map((row) => openDraft(scope, row))
+    .find(
+      ({
+        details: {
+          request: { input },
+        },
+      }) => 'messageId' in input && input.messageId === messageId,
+    );
+}
+
+/** Asking twice for the draft of one recording, or of one answer, gives the same draft. */
 export async function startDraft(
   scope: Scope,
   request: DraftRequest,
@@ -41,6 +64,10 @@ export async function startDraft(
     const ofRecording = eq(drafts.recordingId, recording.id);
     const [earlier] = await tx.select().from(drafts).where(ofRecording);
     if (earlier) return openDraft(scope, earlier);
+  }
+  if ('messageId' in input) {
+    const earlier = await savedFrom(scope, input.messageId, patientId);
+    if (earlier) return earlier;
   }
 
   const id = randomUUID();

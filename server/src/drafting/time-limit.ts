@@ -31,5 +31,7 @@ export async function withinTimeLimit<Result>(
     return await Promise.race([aborted, work(signal)]);
   } finally {
     clearTimeout(timer);
+    // Node keeps a combined signal that has a listener, and with it the result, until it aborts.
+    controller.abort();
   }
 }

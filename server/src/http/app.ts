@@ -25,7 +25,7 @@ import {
 } from '../platform/index.ts';
 import { registerApi } from './api.ts';
 import { replyWithError } from './errors.ts';
-import { registerMonitoring } from './monitoring.ts';
+import { registerMonitoring, type IndexProgress } from './monitoring.ts';
 import { hostedPages } from './pages/routes.ts';
 import { registerProtections } from './protections.ts';
 
@@ -81,11 +81,12 @@ async function registerOpenApi(app: FastifyInstance) {
 export async function buildApp<Services extends AccountServices>(
   routes: Routes<Services>,
   services: Services,
+  indexProgress: IndexProgress,
 ) {
   const app = createApp(services);
   await registerProtections(app, services.settings);
   await registerOpenApi(app);
-  registerMonitoring(app, services);
+  registerMonitoring(app, services, indexProgress);
   if (services.settings.processRole === 'worker') return app;
 
   await app.register(multipart);

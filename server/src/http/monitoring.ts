@@ -5,8 +5,14 @@ import { z } from 'zod';
 import { admitOperator } from '../accounts/admit.ts';
 import type { Platform } from '../platform/index.ts';
 
+export type IndexProgress = () => Promise<{ entries: number; waiting: number }>;
+
 /** Requests are logged and counted by route pattern: never by address, query or body. */
-export function registerMonitoring(app: FastifyInstance, platform: Platform) {
+export function registerMonitoring(
+  app: FastifyInstance,
+  platform: Platform,
+  indexProgress: IndexProgress,
+) {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   const durations = new Histogram({
@@ -26,6 +32,17 @@ export function registerMonitoring(app: FastifyInstance, platform: Platform) {
       this.reset();
       for (const { name, state, jobs } of counts)
         this.set({ queue: name, state }, jobs);
+    },
+  });
+  new Gauge({
+    name: 'indexed_entries',
+    help: 'Entries whose index is current, or waits to be rebuilt or embedded',
+    labelNames: ['state'],
+    registers: [registry],
+    async collect() {
+      const { entries, waiting } = await indexProgress();
+      this.set({ state: 'current' }, entries - waiting);
+      this.set({ state: 'waiting' }, waiting);
     },
   });
 

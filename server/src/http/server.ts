@@ -37,7 +37,11 @@ export async function startServer(
     await workflows.started();
 
     const routes = { ...accountRoutes, ...workflows.routes };
-    const app = await buildApp<typeof services>(routes, services);
+    const app = await buildApp<typeof services>(
+      routes,
+      services,
+      workflows.indexProgress,
+    );
     closers.push(() => app.close());
     await app.listen({ host: settings.host, port: settings.port });
     return { services, schedules, close };

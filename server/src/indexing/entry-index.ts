@@ -37,14 +37,8 @@ export function extractIndex(
 }
 
 /** What another version stored is never served as it is. */
-export const upToDate = (
-  text: IndexableText,
-  embedder: string,
-  stored: EntryIndex,
-) =>
-  stored.extractor === extractorVersion && stored.embedder === embedder
-    ? stored
-    : extractIndex(text, embedder, stored);
+export const isUpToDate = (stored: EntryIndex, embedder: string) =>
+  stored.extractor === extractorVersion && stored.embedder === embedder;
 
 export const isEmbedded = ({ vectors }: EntryIndex) => vectors.every(Boolean);
 
@@ -61,6 +55,18 @@ export async function embedIndex(
   return { ...index, vectors };
 }
 
+export const extractIndexAside = async (
+  text: IndexableText,
+  embedder: string,
+  earlier?: EntryIndex,
+) =>
+  extractIndex(
+    text,
+    embedder,
+    earlier,
+    await readAside(text.body, 'indexText', text),
+  );
+
 const MOST_PASSAGES_TO_WAIT_FOR = 300;
 
 /** A very long text is searchable by its words at once, and is embedded in the background. */
@@ -69,8 +75,7 @@ export async function prepareIndex(
   models: Models,
   earlier?: EntryIndex,
 ) {
-  const read = await readAside(text.body, 'indexText', text);
-  const index = extractIndex(text, models.embedderVersion, earlier, read);
+  const index = await extractIndexAside(text, models.embedderVersion, earlier);
   return index.passages.length > MOST_PASSAGES_TO_WAIT_FOR
     ? index
     : embedIndex(text, index, models);

@@ -1,11 +1,13 @@
 import { checkText } from '@clinical-record/clinical/safety';
 import { processPool } from '../models/processes.ts';
-import { indexText } from './index-text.ts';
+import { indexText, type IndexableText } from './index-text.ts';
 
 /** Characters that take the rules about a fifth of a second. */
 export const LONG_TEXT = 20_000;
 
-export const textReaders = { indexText, checkText };
+const indexTexts = (texts: IndexableText[]) => texts.map(indexText);
+
+export const textReaders = { indexText, indexTexts, checkText };
 type Readers = typeof textReaders;
 
 const pool = processPool<Readers>(
@@ -19,7 +21,7 @@ const pool = processPool<Readers>(
 
 /** Reads a long text in a child process, so that other requests go on meanwhile. */
 export async function readAside<Name extends keyof Readers>(
-  { length }: string,
+  { length }: { length: number },
   name: Name,
   ...args: Parameters<Readers[Name]>
 ): Promise<ReturnType<Readers[Name]>> {

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { processPool } from './processes.ts';
 
 function open(timeoutMs = 60_000) {
@@ -32,4 +32,17 @@ test('an aborted task never starts, and a closed pool starts nothing', async () 
   ).rejects.toThrow(/aborted/);
   await pool.close();
   await expect(pool.run('pid', [])).rejects.toThrow(/closed/);
+});
+
+async function killWhileIdle(pool) {
+  const pid = await pool.run('pid', []);
+  process.kill(pid, 'SIGKILL');
+  await vi.waitFor(() => expect(() => process.kill(pid, 0)).toThrow(), 30_000);
+}
+
+test('a process that died while idle costs no task, and does not hold up closing', async () => {
+  const pool = open();
+  await killWhileIdle(pool);
+  await killWhileIdle(pool);
+  await expect(pool.close()).resolves.toBeUndefined();
 });

@@ -5,6 +5,11 @@ import workerpool from 'workerpool';
 
 const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
+/** Longer than workerpool gives a process to leave before killing it. */
+const EXIT_MS = 2_000;
+/** How workerpool refuses a task when it finds that an idle process has died. It then drops that process. */
+const DIED_WHILE_IDLE = 'Worker is terminated';
+
 type Methods = Record<string, (...args: never[]) => unknown>;
 
 interface PoolOptions {
@@ -48,7 +53,8 @@ export function processPool<Worker extends Methods>(
   async function stop() {
     const running = pool;
     pool = undefined;
-    await running?.terminate(true);
+    // workerpool would wait for ever to see the end of a process that died while idle.
+    await running?.terminate(true, EXIT_MS).catch(() => {});
   }
 
   if (restAfterMs !== undefined) {
@@ -67,7 +73,12 @@ export function processPool<Worker extends Methods>(
         signal?.throwIfAborted();
         if (closed) throw new Error('The models are closed.');
         pool ??= start();
-        return pool.exec(method, args).timeout(timeoutMs);
+        try {
+          return await pool.exec(method, args).timeout(timeoutMs);
+        } catch (error) {
+          if ((error as Error).message === DIED_WHILE_IDLE) return task();
+          throw error;
+        }
       };
       return queue.add(task, { priority });
     },

@@ -6,6 +6,6 @@ export { AppError, found, OperatorError } from './errors.ts';
 export { defineJob, type Attempt, type Schedule, type Worker } from './job.ts';
 export { listPracticeIds, openPlatform, type Platform } from './platform.ts';
 export type { Call, Caller, Handler, Routes, Upload } from './routes.ts';
-export type { Scope } from './scope.ts';
+export { NotYet, type Scope } from './scope.ts';
 export { readSettings, type Settings } from './settings.ts';
 export { practiceTable } from './tables.ts';

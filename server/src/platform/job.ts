@@ -35,7 +35,7 @@ export interface Attempt<Data> {
 
 export interface Worker<Services, Data extends Ids = Ids> {
   job: Job<Data>;
-  /** May run more than once for the same data. */
+  /** May run more than once for the same data. A `not_found` error ends the job. */
   run(attempt: Attempt<Data>, services: Services): Promise<unknown>;
   /** Runs once the last attempt has thrown, timed out or died with its process. */
   giveUp?(attempt: Attempt<Data>, services: Services): Promise<unknown>;

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { fromDrizzle, PgBoss, type Job as QueuedJob } from 'pg-boss';
 import type { Database, Db } from './database.ts';
+import { AppError } from './errors.ts';
 import {
   defineJob,
   type Attempt,
@@ -66,6 +67,8 @@ export function createJobs(database: Database, log: Log, works: boolean) {
         try {
           await run(queued!);
         } catch (err) {
+          // What it was about has been deleted meanwhile.
+          if (err instanceof AppError && err.code === 'not_found') return;
           log.error({ err, job: job.name, id: queued!.id }, 'job failed');
           // The queue would store the error's text, which may quote a record.
           throw 'failed';
@@ -134,6 +137,9 @@ export function createJobs(database: Database, log: Log, works: boolean) {
         priority: rows[0]!.priority,
       });
     },
+
+    /** Runs scheduled work now, without waiting for it. */
+    runNow: ({ name }: Pick<Schedule<never>, 'name'>) => boss.send(name),
 
     async discard(practiceId: string) {
       await database.db.execute(

@@ -25,9 +25,16 @@ export interface Scope extends Vault {
   afterCommit(work: () => unknown): void;
 }
 
+/** Thrown by work that finds it needs something slow. It is rolled back, and runs again after `prepare`. */
+export class NotYet extends Error {
+  constructor(readonly prepare: () => Promise<unknown>) {
+    super();
+  }
+}
+
 /**
  * The embedded database has one connection. Inside `work`, never open another
- * scope and never wait for a model.
+ * scope and never wait for a model: throw `NotYet`.
  */
 export type InPractice = <Result>(
   practiceId: string,
@@ -56,7 +63,7 @@ async function enterPractice(tx: Db, practiceId: string) {
   return found(practice, 'practice').wrappedKey;
 }
 
-export const practiceScopes =
+const transactions =
   ({ settings, clock, log, db, keys, jobs }: Parts): InPractice =>
   async (practiceId, work, actorId) => {
     const queued: Envelope[] = [];
@@ -89,3 +96,16 @@ export const practiceScopes =
         .catch((err) => log.error({ err }, 'work after a commit failed'));
     return result;
   };
+
+export function practiceScopes(parts: Parts): InPractice {
+  const attempt = transactions(parts);
+  return async (...call) => {
+    for (;;)
+      try {
+        return await attempt(...call);
+      } catch (error) {
+        if (!(error instanceof NotYet)) throw error;
+        await error.prepare();
+      }
+  };
+}

@@ -1,12 +1,12 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { upToDate } from '../indexing/entry-index.ts';
 import type { Scope } from '../platform/index.ts';
 import { isActive, readAllergies } from './allergies.ts';
 import { buildChart, buildChartEntry } from './build-chart.ts';
 import { forgetWhenIdle } from './cache-policy.ts';
 import type { Chart, ChartEntry } from './chart.ts';
 import { findPatient } from './patients.ts';
+import { indexUpdater, type UpdateIndexes } from './stale-indexes.ts';
 import { openIndex } from './stored-index.ts';
 import { entries, entryIndexes } from './tables.ts';
 
@@ -28,7 +28,7 @@ const MOST_CACHED_PASSAGES = 80_000;
 async function catchUp(
   scope: Scope,
   patientId: string,
-  embedder: string,
+  updateIndexes: UpdateIndexes,
   known?: Cached,
 ) {
   const { id, kind, text, day, at, filedIn, documentId } = entries;
@@ -50,12 +50,21 @@ async function catchUp(
   const history = (known?.history ?? []).filter(
     ({ entry }) => !changedIds.has(entry.id),
   );
-  for (const { row, stored } of changed) {
-    // A corrected entry has no index.
-    if (!stored) continue;
-    const opened = scope.open(row.id, row.text);
-    const { title, body, date, occurredAt, vitals } = opened;
-    const index = upToDate(opened, embedder, openIndex(scope, stored));
+  // A corrected entry has no index.
+  const current = changed.flatMap(({ row, stored }) =>
+    stored
+      ? {
+          row,
+          text: scope.open(row.id, row.text),
+          indexId: stored.id,
+          index: openIndex(scope, stored),
+        }
+      : [],
+  );
+  const indexes = updateIndexes(patientId, current);
+  for (const [position, { row, text }] of current.entries()) {
+    const { title, body, date, occurredAt, vitals } = text;
+    const index = indexes[position]!;
     const fields = {
       id: row.id,
       kind: row.kind,
@@ -80,6 +89,7 @@ async function catchUp(
 
 /** Decrypted records, checked against the database's version on every read. */
 export function createCharts(embedder: string) {
+  const updateIndexes = indexUpdater(embedder);
   const cache = new LRUCache<string, Cached>({
     ...forgetWhenIdle,
     maxSize: MOST_CACHED_PASSAGES,
@@ -95,7 +105,7 @@ export function createCharts(embedder: string) {
       if (known?.chart.version === version && known.chart.today === today)
         return known.chart;
 
-      const history = await catchUp(scope, id, embedder, known);
+      const history = await catchUp(scope, id, updateIndexes, known);
       const chart = buildChart({
         patient: { id, ...scope.open(id, row.details) },
         version,

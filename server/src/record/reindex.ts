@@ -1,5 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { and, count, eq, ne, or, sql } from 'drizzle-orm';
-import { embedIndex, upToDate } from '../indexing/entry-index.ts';
+import {
+  embedIndex,
+  extractIndexAside,
+  isUpToDate,
+} from '../indexing/entry-index.ts';
 import { extractorVersion } from '../indexing/extractor-version.ts';
 import type { Scope, Worker } from '../platform/index.ts';
 import { updateEntry } from './entries.ts';
@@ -8,6 +13,11 @@ import { openIndex, reindexJob, storeIndex } from './stored-index.ts';
 import { entries, entryIndexes, patients } from './tables.ts';
 
 const ENTRIES_AT_A_TIME = 25;
+/** Queueing a job takes longer the more are waiting. */
+const RECORDS_AT_A_TIME = 1_000;
+
+/** The embedded database answers without a turn of the event loop. */
+const letRequestsIn = () => setImmediate();
 
 const isStale = (embedder: string) =>
   or(
@@ -23,7 +33,7 @@ const indexedEntries = ({ tx }: Scope) =>
     .innerJoin(entryIndexes, eq(entryIndexes.entryId, entries.id));
 
 /** Over every practice: how many entries are indexed, and how many of them await rebuilding. */
-async function indexProgress({ db, models }: RecordServices) {
+export async function indexProgress({ db, models }: RecordServices) {
   const stale = sql`case when ${isStale(models.embedderVersion)} then 1 end`;
   const [progress] = await db
     .select({ entries: count(), waiting: count(stale) })
@@ -31,20 +41,25 @@ async function indexProgress({ db, models }: RecordServices) {
   return progress!;
 }
 
-/** Queues every record whose index another version made. */
+/** Queues records whose index another version made, once those queued earlier are done. */
 export async function queueReindexing(services: RecordServices) {
-  const { db, models, inPractice, log } = services;
+  const { db, models, inPractice, jobs } = services;
+  const isBusy = (await jobs.count()).some(
+    ({ name, state }) => name === reindexJob.name && state === 'created',
+  );
+  if (isBusy) return;
   const stale = await db
     .selectDistinct({ patientId: entries.patientId, of: entries.practiceId })
     .from(entries)
     .innerJoin(entryIndexes, eq(entryIndexes.entryId, entries.id))
-    .where(isStale(models.embedderVersion));
-  for (const { patientId, of } of stale)
+    .where(isStale(models.embedderVersion))
+    .limit(RECORDS_AT_A_TIME);
+  for (const { patientId, of } of stale) {
     await inPractice(of, async ({ enqueue }) =>
       enqueue(reindexJob, { patientId }),
     );
-  if (stale.length > 0)
-    log.info(await indexProgress(services), 'rebuilding the index');
+    await letRequestsIn();
+  }
 }
 
 export const reindexWorker: Worker<RecordServices, { patientId: string }> = {
@@ -64,8 +79,11 @@ export const reindexWorker: Worker<RecordServices, { patientId: string }> = {
 
     for (let stale; (stale = await inPractice(nextStale)).length > 0;)
       for (const { entry, text, stored } of stale) {
+        await letRequestsIn();
         signal.throwIfAborted();
-        const extracted = upToDate(text, embedder, stored);
+        const extracted = isUpToDate(stored, embedder)
+          ? stored
+          : await extractIndexAside(text, embedder, stored);
         const index = await embedIndex(text, extracted, models);
         await inPractice(async (scope) => {
           const { tx } = scope;

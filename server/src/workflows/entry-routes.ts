@@ -1,6 +1,7 @@
 import type { Amendment } from '@clinical-record/contract';
 import { readPeople } from '../accounts/index.ts';
 import { whatWasKept } from '../drafting/kept.ts';
+import { vitalsIn } from '../drafting/vitals-in.ts';
 import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
 import type { Routes, Scope } from '../platform/index.ts';
 import {
@@ -41,7 +42,8 @@ async function amendmentOf(
       date: occurredAt ? dayOf(occurredAt) : old.date,
       reportFormat: old.reportFormat,
       restated: restatements,
-      ...(sameText && { pages: old.pages, vitals: old.vitals }),
+      pages: sameText ? old.pages : undefined,
+      vitals: old.vitals && vitalsIn(body, old.vitals),
     },
   };
 }

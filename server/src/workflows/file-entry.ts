@@ -12,7 +12,8 @@ import {
 } from '../escalation/follow-up.ts';
 import { isOvertaken } from '../escalation/overtaken.ts';
 import { prepareIndex } from '../indexing/entry-index.ts';
-import type { Scope } from '../platform/index.ts';
+import { LONG_TEXT } from '../indexing/long-text.ts';
+import { NotYet, type Scope } from '../platform/index.ts';
 import { buildChartEntry } from '../record/build-chart.ts';
 import {
   insertEntry,
@@ -49,9 +50,18 @@ export async function fileEntry<Result>(
       ? []
       : checkByMeaning(read, text.body, services),
   ]);
+  let checked = { version: read.version, byRules };
 
   return inPractice(async (scope) => {
     const before = await charts.load(scope, patientId, 'lock');
+    const { version } = before;
+    if (version !== checked.version && text.body.length > LONG_TEXT)
+      throw new NotYet(async () => {
+        checked = {
+          version,
+          byRules: await checkByRulesAside(before, text.body),
+        };
+      });
     const { title, body, date } = text;
     const unfiled = {
       title,
@@ -63,8 +73,8 @@ export async function fileEntry<Result>(
     };
     const asEntry = buildChartEntry(unfiled, index, []);
     const current =
-      before.version === read.version
-        ? byRules
+      version === checked.version
+        ? checked.byRules
         : checkByRules(before, text.body);
     const all = ranked([...current, ...byMeaning]);
     const findings = all.filter((each) => !isOvertaken(before, asEntry, each));

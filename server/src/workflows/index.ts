@@ -15,7 +15,11 @@ import type { Platform, Routes, Schedule, Worker } from '../platform/index.ts';
 import { documents } from '../record/documents/tables.ts';
 import { factRoutes } from '../record/fact-routes.ts';
 import { recordings } from '../record/recordings/tables.ts';
-import { queueReindexing, reindexWorker } from '../record/reindex.ts';
+import {
+  indexProgress,
+  queueReindexing,
+  reindexWorker,
+} from '../record/reindex.ts';
 import { recordServices } from '../record/services.ts';
 import { allergies, entries, patients } from '../record/tables.ts';
 import { timelineRoutes } from '../record/timeline-routes.ts';
@@ -51,9 +55,15 @@ const workers: Worker<DraftingServices>[] = [
   transcribeWorker,
 ];
 
+const findStaleIndexes = {
+  name: 'find-stale-indexes',
+  cron: '*/10 * * * *',
+  run: queueReindexing,
+};
+
 const schedules: Schedule<DraftingServices>[] = [
   purgePatients,
-  { name: 'find-stale-indexes', cron: '*/10 * * * *', run: queueReindexing },
+  findStaleIndexes,
 ];
 
 /** Everything above accounts, put together. `report` prints start-up progress. */
@@ -94,10 +104,16 @@ export async function openWorkflows(
     workers,
     schedules,
     hooks,
-    started() {
+    indexProgress: () => indexProgress(services),
+    async started() {
       // Spares the first question the wait.
       setImmediate(correctSlip, 'hypertenshun');
-      return queueReindexing(services);
+      const { entries, waiting } = await indexProgress(services);
+      if (waiting === 0) return;
+      report(
+        `Rebuilding the index of ${waiting} of ${entries} entries in the background. The record can be used meanwhile.`,
+      );
+      await platform.jobs.runNow(findStaleIndexes);
     },
     close: models.close,
   };

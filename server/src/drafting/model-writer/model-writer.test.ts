@@ -3,8 +3,10 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterAll, expect, test, vi } from 'vitest';
 import { MINUTE } from '../../platform/index.ts';
+import { chartOf } from '../../testing/chart.ts';
 import { serverForTests } from '../../testing/index.ts';
 import { newRecord, whenWritten } from '../../testing/record.ts';
+import { report } from '../tools/report.ts';
 
 const prompts = [];
 let behave;
@@ -121,6 +123,33 @@ test('a red flag that the model leaves out of its note stays flagged', async () 
     writer: 'stand-in',
     escalate: true,
   });
+});
+
+test("the score, the address and the blanks are not the model's to write", async () => {
+  replyWith([[...TRUE, 'Comment']]);
+  const vitals = await record.draft('vitals', {
+    hr: 120,
+    rr: 16,
+    sbp: 130,
+    spo2: 97,
+    tempC: 37,
+    consciousness: 'alert',
+    onOxygen: false,
+  });
+  expect(vitals.content.sections).toMatchObject([
+    { text: expect.stringContaining('Early warning score 2') },
+    { heading: 'Since the last set' },
+    { heading: 'Comment', text: TRUE[0] },
+  ]);
+
+  const input = { format: 'referral_letter', recipient: 'Dr Renal' };
+  const chart = await chartOf([]);
+  const [heading] = report(input, chart).headings;
+  replyWith([[...TRUE, heading]]);
+  const { sections } = (await record.draft('report', input)).content;
+  expect(sections[0].text).toContain('Dr Renal');
+  expect(sections).toContainEqual({ heading, text: TRUE[0] });
+  expect(sections.filter(({ text }) => !text)).toEqual([]);
 });
 
 test('a dictation longer than the context is written up in parts, none left out', async () => {

@@ -121,11 +121,18 @@ export async function updateDocument(
   return changed.length > 0;
 }
 
-export const setReadingProgress = (
-  { tx }: Scope,
+/** Throws once the document or its patient has been deleted, which ends the reading. */
+export async function setReadingProgress(
+  scope: Scope,
   id: string,
   progress: number,
-) => tx.update(documents).set({ progress }).where(eq(documents.id, id));
+) {
+  await findDocument(scope, id);
+  await scope.tx
+    .update(documents)
+    .set({ progress })
+    .where(eq(documents.id, id));
+}
 
 async function erase(scope: Scope, which: SQL) {
   const rows = await scope.tx

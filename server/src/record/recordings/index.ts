@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { defineJob, found, type Scope } from '../../platform/index.ts';
+import { findPatient } from '../patients.ts';
 import { recordings, type RecordingDetails } from './tables.ts';
 
 /** Recordings share the speech model piece by piece, so a short one need not wait for a long one. */
@@ -61,11 +62,18 @@ export async function insertRecording(
   return opened(scope, row!);
 }
 
-export const setTranscriptionProgress = (
-  { tx }: Scope,
+/** Throws once the recording or its patient has been deleted, which ends the transcription. */
+export async function setTranscriptionProgress(
+  scope: Scope,
   id: string,
   progress: number,
-) => tx.update(recordings).set({ progress }).where(eq(recordings.id, id));
+) {
+  await findPatient(scope, (await findRecording(scope, id)).patientId);
+  await scope.tx
+    .update(recordings)
+    .set({ progress })
+    .where(eq(recordings.id, id));
+}
 
 /** Returns whether it was in the state `from`, and so has moved. */
 async function move(

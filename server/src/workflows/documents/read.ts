@@ -1,5 +1,10 @@
 import { UnreadableFile, type ReadDocument } from '../../models/index.ts';
-import type { Attempt, Scope, Worker } from '../../platform/index.ts';
+import {
+  AppError,
+  type Attempt,
+  type Scope,
+  type Worker,
+} from '../../platform/index.ts';
 import { proposeDate } from '../../record/documents/dates.ts';
 import { doubtAboutPatient } from '../../record/documents/identity.ts';
 import {
@@ -112,8 +117,9 @@ async function readAndFile(
         ...learnt,
         read: undefined,
       });
+      // It was discarded, or another attempt has filed it.
       if (!isFirst)
-        throw new Error('Another attempt has already ended this reading.');
+        throw new AppError('not_found', 'This reading has already ended.');
     },
   );
 }
