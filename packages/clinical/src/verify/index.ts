@@ -1,1 +1,2 @@
-export { verifyStatement, type Source } from './verify-statement.ts';
+export type { Source } from './source.ts';
+export { verifyStatement } from './verify-statement.ts';

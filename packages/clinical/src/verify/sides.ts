@@ -1,6 +1,8 @@
-import { within } from '../text/index.ts';
+import { contains, within, type Span } from '../text/index.ts';
+import { conceptOf } from '../vocabulary/index.ts';
 import { quoted, type Read } from './read.ts';
 import { isEmptyWord, isWithdrawn, phraseAround } from './stems.ts';
+import { isGeneral } from './subjects.ts';
 
 const SIDE =
   /\b(?:[Ll]eft|[Rr]ight|LEFT|RIGHT|[LlRr]t|[Bb]ilat(?:eral(?:ly)?)?)\b|(?<![\w/.]|\d )[LR](?=\)? [\p{L}\d]|[UL][QL]\b|IF\b)/gu;
@@ -27,6 +29,19 @@ function sidesIn(read: Read) {
   );
 }
 
+/** "Left ventricular hypertrophy" is one name, which "LVH" bears out. */
+const isPartOfName = ({ text, subjects }: Read, side: Span) =>
+  subjects.some(
+    (subject) =>
+      contains(subject, side) &&
+      !isGeneral(subject) &&
+      subject.ids.every((id) =>
+        conceptOf(id)
+          ?.name.toLowerCase()
+          .startsWith(text.slice(side.start, side.end).toLowerCase() + ' '),
+      ),
+  );
+
 /** Of the sides in the sources, the one that is said of the same thing must agree. */
 export function checkSides(statement: Read, sources: Read[]): string[] {
   const known = sources.flatMap(sidesIn);
@@ -42,7 +57,8 @@ export function checkSides(statement: Read, sources: Read[]): string[] {
         ({ side, isDenied }) =>
           side === claimed.side && isDenied === claimed.isDenied,
       ) ||
-      (claimed.side === 'b' && saysBoth);
+      (claimed.side === 'b' && saysBoth) ||
+      isPartOfName(statement, claimed);
     return agrees
       ? []
       : `The sources do not give that side (${quoted(statement, claimed)}).`;

@@ -213,6 +213,32 @@ describe('verifyStatement', () => {
     expect(verifyStatement(statement, sources).join(' ')).toContain(reason);
   });
 
+  describe('a quotation', () => {
+    const sources = [
+      'Gout since 2011, hernia repair 1994.',
+      'Stopped:\n- Naproxen\n\nCurrent:\n- Allopurinol',
+      'Family history:\n- Glaucoma',
+      'Mild LVH.',
+    ].map((text) => ({ text, date: '2016-05-09' }));
+
+    it.each([
+      'Also noted on 9 May 2016: Gout since 2011, hernia repair 1994. Mild LVH.',
+      'Gout since 2011, hernia repair 1994. Stopped: Naproxen (entry of 9 May 2016).',
+      'Left ventricular hypertrophy (first recorded 9 May 2016)',
+    ])('passes as %j', (line) =>
+      expect(verifyStatement(line, sources)).toEqual([]),
+    );
+
+    it.each([
+      'Mild LVH (entry of 9 May 2017).',
+      'Stopped: Allopurinol.',
+      'Glaucoma.',
+      'Mild right ventricular hypertrophy.',
+    ])('is flagged as %j', (line) =>
+      expect(verifyStatement(line, sources)).not.toEqual([]),
+    );
+  });
+
   it('reads an excerpt under its heading', () => {
     const sources = [{ text: '- Glaucoma', heading: 'Family history' }];
     expect(verifyStatement('Glaucoma', sources)).toHaveLength(1);

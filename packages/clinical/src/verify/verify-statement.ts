@@ -1,4 +1,4 @@
-import { findDates, splitSentences, tidy, words } from '../text/index.ts';
+import { words } from '../text/index.ts';
 import { checkAttributes } from './attributes.ts';
 import { checkBindings } from './bindings.ts';
 import { checkDates } from './dates.ts';
@@ -9,18 +9,11 @@ import { checkLinks } from './links.ts';
 import { checkMedicines } from './medicines.ts';
 import { checkOrder } from './order.ts';
 import { separatePlanted } from './planted.ts';
+import { isQuotation, LIST_MARK } from './quotation.ts';
 import { read } from './read.ts';
+import type { Source } from './source.ts';
 import { checkSubjects } from './subjects.ts';
 import { checkWording } from './wording.ts';
-
-export type Source = {
-  text: string;
-  /** The title of the entry and the heading of the section that the text is from. */
-  title?: string;
-  heading?: string;
-  /** The entry's date, YYYY-MM-DD. */
-  date?: string;
-};
 
 const CHECKS = [
   checkSubjects,
@@ -37,46 +30,6 @@ const CHECKS = [
 const MOST_REASONS = 3;
 const FOLLOWS_PLANTED =
   'It follows an instruction written in a document, which is not evidence.';
-const LIST_MARK = /^\s*(?:[-*•]|\d{1,2}[.)])\s+/;
-const CHANGES_MEANING = /family|^fhx?$|\bif\b|precautions|differential/i;
-
-const comparable = (text: string) =>
-  tidy(text)
-    .toLowerCase()
-    .replace(LIST_MARK, '')
-    .replace(/^["“'‘]|[\s."”'’…]+$/g, '');
-
-const sentencesOf = (text: string) =>
-  splitSentences(text).map(({ start, end }) =>
-    comparable(text.slice(start, end)),
-  );
-
-/** Without a source's own date in front of it or in brackets behind. */
-function withoutDateline(text: string, sources: Source[]): string {
-  const dates = findDates(text).filter(({ date }) =>
-    sources.some((source) => source.date?.startsWith(date)),
-  );
-  const [first, last] = [dates[0], dates.at(-1)];
-  if (first?.start === 0 && text[first.end] === ':')
-    return text.slice(first.end + 1).trim();
-  return last &&
-    text[last.start - 1] === '(' &&
-    /^\)\.?$/.test(text.slice(last.end))
-    ? text.slice(0, last.start - 1)
-    : text;
-}
-
-/** Only whole sentences count: "chest pain" is a piece of "no chest pain". */
-function isQuotation(text: string, source: Source): boolean {
-  if (CHANGES_MEANING.test(source.heading ?? '')) return false;
-  const quote = comparable(withoutDateline(text, [source]));
-  const whole = new Set(sentencesOf(source.text));
-  return (
-    quote === comparable(source.text) ||
-    whole.has(quote) ||
-    sentencesOf(quote).every((sentence) => whole.has(sentence))
-  );
-}
 
 function inContext({ text, title, heading }: Source): string {
   const headings = [title, heading].filter(
@@ -91,7 +44,7 @@ function inContext({ text, title, heading }: Source): string {
 }
 
 function doubtsAbout(text: string, sources: Source[]): string[] {
-  if (sources.some((source) => isQuotation(text, source))) return [];
+  if (isQuotation(text, sources)) return [];
   const statement = read(text);
   const evidence = sources
     .map((source) => read(inContext(source), source.date))

@@ -1,0 +1,8 @@
+export type Source = {
+  text: string;
+  /** The title of the entry and the heading of the section that the text is from. */
+  title?: string;
+  heading?: string;
+  /** The entry's date, YYYY-MM-DD. */
+  date?: string;
+};
