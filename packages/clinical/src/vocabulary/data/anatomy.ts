@@ -5,28 +5,47 @@ heart, cardiac, myocardium, myocardial
   aortic valve
   mitral valve, mitral
   tricuspid valve
+  pulmonary valve, pulmonic valve
  left ventricle, lv, left ventricular
  right ventricle, right ventricular
  atrium, atria, left atrium
+  atrial appendage, laa
  pericardium, pericardial
  coronary artery, coronary, LAD, rca, lcx, circumflex, left anterior descending
+ interventricular septum, septal wall
 blood vessel, vascular, circulation
  artery, arterial
   aorta, aortic
   carotid artery, carotid
+  pulmonary artery
+  iliac artery
+  femoral artery, sfa
+  popliteal artery
+  subclavian artery
+  cerebral artery, mca, basilar artery
  vein, venous
+  vena cava, ivc
+  jugular vein
+  portal vein
 lung, pulmonary
  pleura, pleural
  bronchus, bronchi, bronchial
+ lung lobe, upper lobe, middle lobe, lower lobe, lingula, RUL, RML, RLL, LUL, LLL, lung base, lung apex
+ hilum, hilar, perihilar < chest
 airway
 trachea, windpipe
 chest, thorax, thoracic
+ chest wall
 mediastinum, mediastinal
 diaphragm
 abdomen, abdominal, abdo, tummy, belly
+ omentum, omental, mesentery, mesenteric
+ retroperitoneum, retroperitoneal
+ flank, loin
 peritoneum, peritoneal
 oesophagus, oesophageal, gullet = gullet
 stomach, gastric
+ gastric antrum, antrum, antral, pylorus, pyloric
 bowel, intestine, intestinal, gut, gastrointestinal, gi
  small bowel, small intestine, ileum, jejunum, ileal
   duodenum, duodenal
@@ -35,11 +54,14 @@ bowel, intestine, intestinal, gut, gastrointestinal, gi
 anus, anal, perianal
 appendix
 liver, hepatic
+ liver lobe, hepatic lobe, liver segment, porta hepatis
 gallbladder, gall bladder
 bile duct, biliary, common bile duct
 pancreas, pancreatic
+ pancreatic head, head of the pancreas, pancreatic tail, uncinate process
 spleen, splenic
 kidney, renal
+ renal pelvis, calyx, calyces
 ureter, ureteric, ureteral
 bladder
 urethra, urethral
@@ -66,6 +88,12 @@ bone marrow, marrow
 brain, cerebral, intracranial
  cerebellum, cerebellar
  brainstem
+ frontal lobe, frontoparietal, frontotemporal
+ temporal lobe, temporoparietal, hippocampus, hippocampal
+ parietal lobe
+ occipital lobe
+ basal ganglia, thalamus, thalamic, caudate, putamen, internal capsule
+ white matter, periventricular, corpus callosum
 spinal cord
 nerve
 head, scalp
@@ -79,6 +107,7 @@ eye, ocular, ophthalmic
 vision, eyesight, sight
 ear
  eardrum, tympanic membrane
+ cochlea, inner ear, middle ear, ear canal
 hearing
 nose, nasal
 paranasal sinus, sinuses
@@ -113,10 +142,20 @@ bone, bony, skeletal
  tibia, tibial
  fibula
  patella, kneecap
+ radius > arm
+  distal radius, distal radial < wrist
+ ulna > arm
+ scaphoid, carpal bone < wrist
+ metacarpal, mcp joint < hand
+ metatarsal, mtp joint, MTP < foot
+ malleolus, malleolar, talus < ankle
+ calcaneus, calcaneum, calcaneal < heel
+ acetabulum, acetabular, femoral neck, femoral head < hip
+ ilium, iliac crest, iliac bone, pubic ramus, pubic rami, ischium < pelvis
 spine, spinal, vertebra, vertebrae, vertebral, ?back
- cervical spine, c spine
- thoracic spine
- lumbar spine, lumbar, lower back, lumbosacral
+ cervical spine, c spine, cervical vertebra, C5, C6, C7
+ thoracic spine, thoracic vertebra, T5, T6, T7, T8, T9, T10, T11, T12, Th1, Th2, Th3, Th4, Th5, Th6, Th7, Th8, Th9, Th10, Th11, Th12
+ lumbar spine, lumbar, lower back, lumbosacral, lumbar vertebra, L1, L2, L3, L4, L5
  sacrum, sacral, coccyx, sacroiliac
  intervertebral disc
 pelvis, pelvic
@@ -141,5 +180,7 @@ leg, lower limb, lower extremity
  shin
 foot, feet
  heel
- toe, hallux
+ toe, hallux, big toe, great toe
+meninges, meningeal, leptomeningeal, dura, dural > brain
+seminal vesicle > prostate
 `;

@@ -30,9 +30,9 @@ watchful waiting, active surveillance, watch and wait, conservative management
 palliative care, palliative, hospice, end of life care, comfort care, best supportive care, terminal care, anticipatory medicines
 complementary therapy, alternative medicine, acupuncture, homeopathy, chiropractor, osteopath
 screening, screened
- cervical screening, smear, smear test, cervical smear, pap, pap smear, pap test, cervical cytology, hpv test > cervix
+ cervical screening, smear, smear test, cervical smear, pap, pap smear, pap test, cervical cytology, hpv test, cervical cancer screening > cervix
  breast screening, breast cancer screening > mammogram
- bowel screening, bowel cancer screening, colorectal cancer screening, colon cancer screening, colorectal screening > faecal immunochemical test, colonoscopy
+ bowel screening, bowel cancer screening, colorectal cancer screening, colon cancer screening, colorectal screening, colon screening > faecal immunochemical test, colonoscopy
  aneurysm screening, aaa screening > abdominal aortic aneurysm
  lung cancer screening, low dose ct, ldct, lung health check
  diabetic eye screening, retinal screening, retinopathy screening, diabetic eye check, diabetic eye exam > diabetic retinopathy

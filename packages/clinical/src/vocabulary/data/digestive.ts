@@ -26,17 +26,32 @@ liver disease, liver problem, chronic liver disease, cld, liver damage > liver
   steatohepatitis, NASH, MASH
  alcohol-related liver disease, alcoholic liver disease, arld, alcoholic hepatitis > alcohol
  cirrhosis, cirrhotic = scarring of the liver
+  decompensated cirrhosis, decompensated liver disease
  liver fibrosis, hepatic fibrosis
  portal hypertension
  hepatitis = inflammation of the liver
-  autoimmune hepatitis < autoimmune disease
+  autoimmune hepatitis, aih < autoimmune disease
  primary biliary cholangitis, pbc, primary biliary cirrhosis
  primary sclerosing cholangitis, psc
  Gilbert's syndrome > bilirubin
  Wilson's disease < genetic condition
+ Budd-Chiari syndrome, budd chiari
 haemochromatosis, iron overload < genetic condition > ferritin
 chronic pancreatitis < pancreatitis
 pancreatic insufficiency, exocrine pancreatic insufficiency > pancreas
+functional dyspepsia, non ulcer dyspepsia < indigestion
+cyclical vomiting syndrome, cyclic vomiting < vomiting
+cannabinoid hyperemesis < vomiting > cannabis
+dumping syndrome > gastrectomy
+atrophic gastritis, intestinal metaplasia < gastritis
+gastric antral vascular ectasia > stomach
+Zollinger-Ellison syndrome, gastrinoma
+oesophageal spasm, oesophageal dysmotility > oesophagus
+sphincter of Oddi dysfunction > bile duct
+Meckel's diverticulum > small bowel
+radiation proctitis, radiation enteritis > radiotherapy
+non-coeliac gluten sensitivity, gluten intolerance, gluten sensitivity > gluten
+food intolerance
 # condition
 hernia, herniae
  inguinal hernia, groin hernia
@@ -44,6 +59,8 @@ hernia, herniae
  umbilical hernia, paraumbilical hernia
  incisional hernia, ventral hernia, parastomal hernia
  hiatus hernia, hiatal hernia
+ epigastric hernia
+ diaphragmatic hernia > diaphragm
 gallstones, gallstone, cholelithiasis, gall stones, biliary colic > gallbladder
  bile duct stone, choledocholithiasis, cbd stone
 bowel polyp, colonic polyp, colon polyp, colorectal polyp, tubular adenoma, tubulovillous adenoma, villous adenoma, sessile serrated lesion, hyperplastic polyp, adenomatous polyp < polyp > colon
@@ -64,59 +81,92 @@ pancreatic cyst, ipmn, pseudocyst < cyst > pancreas
 liver cyst, hepatic cyst < cyst > liver
 malnutrition, malnourished, underweight
 refeeding syndrome
+gastric polyp, fundic gland polyp < polyp > stomach
+gallbladder polyp < polyp > gallbladder
+liver haemangioma, hepatic haemangioma < benign tumour > liver
+focal nodular hyperplasia < benign tumour > liver
+perianal abscess < abscess > anus
+pruritus ani < itch > anus
+pouchitis > ulcerative colitis
+diastasis recti, divarication
+ileitis, terminal ileitis > small bowel
 # condition, major-event
 peptic ulcer, pud, peptic ulcer disease < ulcer
  gastric ulcer, stomach ulcer > stomach = a stomach ulcer
- duodenal ulcer, ?stomach ulcer > duodenum
+ duodenal ulcer, ?stomach ulcer, bleeding du, perforated du > duodenum
 gastrointestinal bleeding, gi bleed, gi bleeding, gastrointestinal bleed, gastrointestinal haemorrhage, gi haemorrhage, gib < bleeding = bleeding in the gut
  upper gastrointestinal bleeding, upper gi bleed, ugib, stomach bleed, bleeding ulcer
  variceal bleeding, variceal bleed
  Mallory-Weiss tear
+ lower gastrointestinal bleeding, lower gi bleed, diverticular bleed
 pancreatitis > pancreas
+ gallstone pancreatitis > gallstones
+ necrotising pancreatitis
 cholecystitis > gallbladder = an inflamed gallbladder
 cholangitis, biliary sepsis < infection > bile duct
 appendicitis > appendix
 diverticulitis < diverticular disease
-peritonitis, spontaneous bacterial peritonitis < infection
+peritonitis, spontaneous bacterial peritonitis, ?sbp < infection
 bowel obstruction, sbo, small bowel obstruction, intestinal obstruction, blocked bowel < bowel disease
  volvulus
  intussusception
-bowel perforation, perforated viscus, perforated bowel < perforation
-mesenteric ischaemia, ischaemic bowel < bowel disease
+bowel perforation, perforated viscus, perforated bowel, perforated ulcer, perforated peptic ulcer, perforated duodenal ulcer, perforated diverticulitis, perforated appendix < perforation
+mesenteric ischaemia, ischaemic bowel, bowel ischaemia, ischaemic gut, mesenteric infarction < bowel disease
 liver failure, hepatic failure < liver disease
 hepatic encephalopathy < liver disease
 hepatorenal syndrome < liver disease
 drug-induced liver injury, dili, hepatotoxicity < liver disease, adverse drug reaction
+strangulated hernia, incarcerated hernia, strangulated inguinal hernia, strangulated femoral hernia, obstructed hernia < hernia
+toxic megacolon < bowel disease
+pseudo-obstruction, ogilvie syndrome < bowel disease
+gastric outlet obstruction > stomach
+oesophageal perforation, boerhaave < perforation > oesophagus
+food bolus obstruction, food impaction > oesophagus
+liver abscess < abscess > liver
+obstructive jaundice, biliary obstruction < jaundice > bile duct
 # condition, self-limiting
 gastroenteritis, stomach bug, tummy bug, food poisoning, stomach flu, traveller's diarrhoea < infection = a tummy bug
 ileus > bowel
 # finding
 abnormal liver tests, deranged lfts, abnormal lfts, transaminitis, elevated liver enzymes, raised liver enzymes > liver function
+pneumoperitoneum, free air > bowel perforation
+free fluid
+biliary sludge, gallbladder sludge > gallbladder
+duct dilatation, dilated cbd, biliary dilatation > bile duct
+villous atrophy > coeliac disease
+spider naevi, palmar erythema, caput medusae > liver disease
+hypoalbuminaemia, low albumin > albumin
+hyperbilirubinaemia > bilirubin
 # test
 Child-Pugh score, child pugh > cirrhosis
 MELD score, MELD, ukeld > cirrhosis
 FibroScan, elastography, liver stiffness < imaging > liver
 oesophageal manometry, manometry, ph study > oesophagus
 Bristol stool scale, bristol stool
+hydrogen breath test > small intestinal bacterial overgrowth
+SeHCAT scan, sehcat < nuclear medicine scan > bile acid malabsorption
+Blatchford score, blatchford, rockall > upper gastrointestinal bleeding
+Harvey-Bradshaw index, harvey bradshaw > crohn's disease
 # procedure
 endoscopy, endoscopic, camera test, ?camera, ?scope < investigation = a camera test
  gastroscopy, ogd, egd, upper endoscopy, upper gi endoscopy, oesophagogastroduodenoscopy > stomach, oesophagus = a camera test of the stomach
- colonoscopy, bowel camera > colon = a camera test of the bowel
+ colonoscopy, bowel camera, lower gi endoscopy > colon = a camera test of the bowel
  sigmoidoscopy, flexi sig, flexible sigmoidoscopy > colon
  proctoscopy, anoscopy > rectum
  capsule endoscopy > small bowel
  ERCP, sphincterotomy > bile duct
  endoscopic ultrasound, eus
+ endoscopic mucosal resection
 polypectomy > polyp
-variceal banding, band ligation
+variceal banding, band ligation, evl, variceal ligation
 paracentesis, ascitic tap, ascitic drain > ascites
-transjugular intrahepatic portosystemic shunt, tipss, TIPS
+transjugular intrahepatic portosystemic shunt, tipss, TIPS, portosystemic shunt
 tube feeding, enteral feeding, feeding tube
  nasogastric tube, ng tube, ngt
  gastrostomy, PEG, peg tube, jejunostomy
 parenteral nutrition, tpn
 abdominal surgery, abdominal operation < surgery > abdomen
- laparotomy
+ laparotomy, relaparotomy
  appendicectomy, appendectomy, appendix removed, appendix out, appendix removal, lap appy > appendix = removal of the appendix
  cholecystectomy, lap chole, gallbladder removed, gallbladder removal, gallbladder out, gallbladder surgery > gallbladder = removal of the gallbladder
  hernia repair, herniorrhaphy, hernioplasty, mesh repair > hernia
@@ -126,6 +176,8 @@ abdominal surgery, abdominal operation < surgery > abdomen
   abdominoperineal resection > rectum
   Hartmann's procedure > colon
   ileocaecal resection, ileal resection
+  stoma reversal, ileostomy reversal, colostomy reversal > stoma
+  ileoanal pouch, j pouch
  gastrectomy > stomach
  oesophagectomy > oesophagus
  fundoplication, nissen > gastro-oesophageal reflux disease
@@ -138,77 +190,18 @@ abdominal surgery, abdominal operation < surgery > abdomen
  splenectomy, spleen removed, spleen removal > spleen, asplenia = removal of the spleen
  adhesiolysis
 haemorrhoidectomy < surgery > haemorrhoids
-# device
-stoma, ostomy, stoma bag
- colostomy
- ileostomy
- urostomy, ileal conduit
-# condition, long-term
-functional dyspepsia, non ulcer dyspepsia < indigestion
-cyclical vomiting syndrome, cyclic vomiting < vomiting
-cannabinoid hyperemesis < vomiting > cannabis
-dumping syndrome > gastrectomy
-atrophic gastritis, intestinal metaplasia < gastritis
-gastric antral vascular ectasia > stomach
-Zollinger-Ellison syndrome, gastrinoma
-oesophageal spasm, oesophageal dysmotility > oesophagus
-sphincter of Oddi dysfunction > bile duct
-Meckel's diverticulum > small bowel
-radiation proctitis, radiation enteritis > radiotherapy
-Budd-Chiari syndrome, budd chiari < liver disease
-decompensated cirrhosis, decompensated liver disease < cirrhosis
-non-coeliac gluten sensitivity, gluten intolerance, gluten sensitivity > gluten
-food intolerance
-# condition
-gastric polyp, fundic gland polyp < polyp > stomach
-gallbladder polyp < polyp > gallbladder
-liver haemangioma, hepatic haemangioma < benign tumour > liver
-focal nodular hyperplasia < benign tumour > liver
-perianal abscess < abscess > anus
-pruritus ani < itch > anus
-pouchitis > ulcerative colitis
-diastasis recti, divarication
-epigastric hernia < hernia
-diaphragmatic hernia < hernia > diaphragm
-ileitis, terminal ileitis > small bowel
-# condition, major-event
-strangulated hernia, incarcerated hernia < hernia
-toxic megacolon < bowel disease
-pseudo-obstruction, ogilvie syndrome < bowel disease
-gastric outlet obstruction > stomach
-oesophageal perforation, boerhaave < perforation > oesophagus
-food bolus obstruction, food impaction > oesophagus
-liver abscess < abscess > liver
-obstructive jaundice, biliary obstruction < jaundice > bile duct
-gallstone pancreatitis < pancreatitis > gallstones
-necrotising pancreatitis < pancreatitis
-lower gastrointestinal bleeding, lower gi bleed, diverticular bleed < gastrointestinal bleeding
-# finding
-pneumoperitoneum, free air > bowel perforation
-free fluid
-biliary sludge, gallbladder sludge > gallbladder
-duct dilatation, dilated cbd, biliary dilatation > bile duct
-villous atrophy > coeliac disease
-spider naevi, palmar erythema, caput medusae > liver disease
-hypoalbuminaemia, low albumin > albumin
-hyperbilirubinaemia > bilirubin
-# test
-hydrogen breath test > small intestinal bacterial overgrowth
-SeHCAT scan, sehcat < nuclear medicine scan > bile acid malabsorption
-Blatchford score, blatchford, rockall > upper gastrointestinal bleeding
-Harvey-Bradshaw index, harvey bradshaw > crohn's disease
-# procedure
 oesophageal dilatation, oesophageal dilation > oesophagus
 Heller myotomy < surgery > achalasia
-endoscopic mucosal resection < endoscopy
-stoma reversal, ileostomy reversal, colostomy reversal < bowel resection > stoma
-ileoanal pouch, j pouch < bowel resection
 rectopexy < surgery > rectal prolapse
 fistulotomy, seton < surgery > anal fistula
 cholecystostomy > gallbladder
 faecal microbiota transplant, fmt > clostridioides difficile
 eradication therapy, h pylori eradication > helicobacter pylori
 # device
+stoma, ostomy, stoma bag
+ colostomy
+ ileostomy
+ urostomy, ileal conduit
 biliary stent < stent > bile duct
 oesophageal stent < stent > oesophagus
 `;

@@ -27,6 +27,25 @@ tooth decay, dental caries, caries > tooth
 leukoplakia > mouth
 glossitis > tongue
 angular cheilitis, cheilitis > mouth
+sudden hearing loss, sudden sensorineural hearing loss, ssnhl < hearing loss
+hyperacusis > hearing
+ototoxicity < adverse drug reaction > hearing
+persistent postural-perceptual dizziness, pppd < dizziness
+chronic sinusitis, chronic rhinosinusitis < sinusitis
+septal perforation > nose
+enlarged tonsils, tonsillar hypertrophy, adenotonsillar hypertrophy > tonsil
+tonsil stones, tonsillolith > tonsil
+thyroglossal cyst < cyst > neck
+branchial cyst < cyst > neck
+pleomorphic adenoma < benign tumour > salivary gland
+burning mouth syndrome > mouth
+geographic tongue > tongue
+dry socket > tooth extraction
+pericoronitis > tooth
+malocclusion > tooth
+osteonecrosis of the jaw, onj, mronj > jaw
+Ludwig's angina < infection > mouth
+trismus, lockjaw > jaw
 # condition, self-limiting
 ear infection, otitis < infection > ear
  otitis media, aom, middle ear infection = a middle ear infection
@@ -48,12 +67,19 @@ hearing test, audiogram, audiometry, tympanometry, hearing screen < investigatio
 otoscopy > ear
 Dix-Hallpike test, dix hallpike, hallpike > vertigo
 Centor score, centor, feverpain > sore throat
+tuning fork test, rinne, weber test > hearing
 # procedure
 nasendoscopy, laryngoscopy, nasal endoscopy < endoscopy > larynx
 ear syringing, ear irrigation, microsuction > earwax
 Epley manoeuvre, epley > benign paroxysmal positional vertigo
 dental treatment, dental work, dental procedure, root canal > tooth
  tooth extraction, dental extraction, wisdom teeth, wisdom tooth
+nasal cautery, nasal packing > nosebleed
+vestibular rehabilitation < rehabilitation > vertigo
+turbinate reduction, turbinectomy < surgery > nose
+uvulopalatopharyngoplasty, uppp < surgery > sleep apnoea
+nasal irrigation, saline rinse, sinus rinse > nose
+neck surgery, neck operation < surgery > neck
 # procedure < surgery
 tonsillectomy, tonsils removed, tonsils out, adenotonsillectomy > tonsil = removal of the tonsils
 adenoidectomy, adenotonsillectomy > adenoids
@@ -70,34 +96,7 @@ neck dissection > neck
 hearing aid > hearing loss
 cochlear implant < implant > hearing loss
 dentures, denture, false teeth > tooth
-# condition
-sudden hearing loss, sudden sensorineural hearing loss, ssnhl < hearing loss
-hyperacusis > hearing
-ototoxicity < adverse drug reaction > hearing
-persistent postural-perceptual dizziness, pppd < dizziness
-chronic sinusitis, chronic rhinosinusitis < sinusitis
-septal perforation > nose
-enlarged tonsils, tonsillar hypertrophy, adenotonsillar hypertrophy > tonsil
-tonsil stones, tonsillolith > tonsil
-thyroglossal cyst < cyst > neck
-branchial cyst < cyst > neck
-pleomorphic adenoma < benign tumour > salivary gland
-burning mouth syndrome > mouth
-geographic tongue > tongue
-dry socket > tooth extraction
-pericoronitis > tooth
-malocclusion > tooth
-osteonecrosis of the jaw, onj, mronj > jaw
-Ludwig's angina < infection > mouth
-trismus, lockjaw > jaw
-# test
-tuning fork test, rinne, weber test > hearing
-# procedure
-nasal cautery, nasal packing > nosebleed
-vestibular rehabilitation < rehabilitation > vertigo
-turbinate reduction, turbinectomy < surgery > nose
-uvulopalatopharyngoplasty, uppp < surgery > sleep apnoea
-nasal irrigation, saline rinse, sinus rinse > nose
-# device
 dental implant < implant > tooth
+# condition, major-event
+deep neck infection, ludwig's angina, ludwig angina, retropharyngeal abscess, parapharyngeal abscess, deep neck space infection < infection = a deep infection of the neck
 `;

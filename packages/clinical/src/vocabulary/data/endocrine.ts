@@ -1,11 +1,13 @@
 export const ENDOCRINE = `
 # condition, long-term
-diabetes, diabetes mellitus, diabetic, dm, sugar diabetes > hba1c
+diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sugar trouble > hba1c
  type 1 diabetes, t1dm, type one diabetes, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1
  type 2 diabetes, t2dm, type two diabetes, non insulin dependent diabetes, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2
  latent autoimmune diabetes, lada
  maturity-onset diabetes of the young, mody
  steroid-induced diabetes
+ pancreatogenic diabetes, type 3c diabetes
+ post-transplant diabetes, nodat
 prediabetes, pre diabetes, prediabetic, pre diabetic, impaired glucose tolerance, impaired fasting glucose, non diabetic hyperglycaemia, borderline diabetes > hba1c
 diabetic complication > diabetes
  diabetic foot, charcot foot > foot
@@ -19,13 +21,17 @@ hyperlipidaemia, dyslipidaemia, hld > lipids = raised blood fats
 thyroid disease, thyroid problem, thyroid disorder, thyroid condition > thyroid gland, thyroid function
  hypothyroidism, hypothyroid, underactive thyroid, myxoedema = an underactive thyroid
   subclinical hypothyroidism
+  congenital hypothyroidism
  hyperthyroidism, hyperthyroid, overactive thyroid, thyrotoxicosis, thyrotoxic = an overactive thyroid
   Graves' disease, graves < autoimmune disease
+  toxic nodular goitre, toxic adenoma, toxic multinodular goitre
+  subclinical hyperthyroidism
  thyroiditis
   Hashimoto's thyroiditis, hashimoto, autoimmune thyroiditis < autoimmune disease
  goitre, multinodular goitre = a swollen thyroid
  thyroid nodule < nodule
 hyperparathyroidism, parathyroid adenoma > parathyroid hormone, calcium
+ secondary hyperparathyroidism
 hypoparathyroidism > parathyroid hormone, calcium
 adrenal insufficiency, hypoadrenalism, adrenal suppression > adrenal gland
  Addison's disease, addison's
@@ -39,11 +45,19 @@ pituitary adenoma, pituitary tumour, macroadenoma, microadenoma < benign tumour 
 hyperprolactinaemia > prolactin
 acromegaly > pituitary gland
 hypopituitarism, panhypopituitarism > pituitary gland
+ Sheehan syndrome
 growth hormone deficiency
 diabetes insipidus, vasopressin deficiency
 hypogonadism, low testosterone, testosterone deficiency > testosterone level
+ Kallmann syndrome
 multiple endocrine neoplasia, men1, men2 < genetic condition
 porphyria
+hypoglycaemia unawareness, hypo unawareness, impaired hypo awareness > hypoglycaemia
+insulinoma < neuroendocrine tumour
+carcinoid syndrome > neuroendocrine tumour
+craniopharyngioma < brain tumour
+empty sella > pituitary gland
+lipodystrophy
 # condition
 hypoglycaemia, hypo, hypoglycaemic episode, hypoglycaemic, low blood sugar, low sugar > glucose = low blood sugar
 hyperglycaemia, hyperglycaemic, high blood sugar > glucose = high blood sugar
@@ -52,47 +66,33 @@ hyperuricaemia > urate
 gynaecomastia > breast
 hirsutism
 vitamin deficiency
- vitamin D deficiency, low vitamin d, vit d deficiency, vitamin d insufficiency > vitamin d
- vitamin B12 deficiency, b12 deficiency, low b12 > vitamin b12
+ vitamin D deficiency, low vitamin d, vit d deficiency, vitamin d insufficiency, vit d def > vitamin d
+ vitamin B12 deficiency, b12 deficiency, low b12, b12 def > vitamin b12
  folate deficiency, low folate > folate
  thiamine deficiency
  scurvy
-# condition, major-event
-diabetic ketoacidosis, dka, ketoacidosis < diabetic complication > ketones
-hyperosmolar hyperglycaemic state, hhs < diabetic complication
-adrenal crisis, addisonian crisis > adrenal insufficiency
-thyroid storm < hyperthyroidism
-# procedure
-thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery < surgery > thyroid gland = removal of the thyroid
-parathyroidectomy < surgery > parathyroid gland
-adrenalectomy < surgery > adrenal gland
-transsphenoidal surgery < surgery > pituitary gland
-radioiodine, radioactive iodine, rai > thyroid gland
-# device
-insulin pump, csii, hybrid closed loop
-glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer > glucose
-# condition, long-term
-hypoglycaemia unawareness, hypo unawareness, impaired hypo awareness > hypoglycaemia
-pancreatogenic diabetes, type 3c diabetes < diabetes
-post-transplant diabetes, nodat < diabetes
-toxic nodular goitre, toxic adenoma, toxic multinodular goitre < hyperthyroidism
-subclinical hyperthyroidism < hyperthyroidism
-congenital hypothyroidism < hypothyroidism
-secondary hyperparathyroidism < hyperparathyroidism
-insulinoma < neuroendocrine tumour
-carcinoid syndrome > neuroendocrine tumour
-craniopharyngioma < brain tumour
-empty sella > pituitary gland
-Sheehan syndrome < hypopituitarism
-Kallmann syndrome < hypogonadism
-lipodystrophy
-# condition
 lipohypertrophy > diabetes
 subacute thyroiditis, de quervain's thyroiditis < thyroiditis
 postpartum thyroiditis < thyroiditis
 sick euthyroid syndrome, non thyroidal illness > thyroid function
 zinc deficiency > zinc level
 iodine deficiency
+# condition, major-event
+diabetic ketoacidosis, dka, ketoacidosis < diabetic complication > ketones
+hyperosmolar hyperglycaemic state, hhs < diabetic complication
+adrenal crisis, addisonian crisis > adrenal insufficiency
+thyroid storm, thyrotoxic crisis < hyperthyroidism
+Charcot foot, charcot arthropathy, acute charcot, charcot joint < diabetic foot
+myxoedema coma, myxoedema crisis
+# procedure
+thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery < surgery, neck surgery > thyroid gland = removal of the thyroid
+parathyroidectomy < surgery, neck surgery > parathyroid gland
+adrenalectomy < surgery > adrenal gland
+transsphenoidal surgery < surgery > pituitary gland
+radioiodine, radioactive iodine, rai > thyroid gland
+# device
+insulin pump, csii, hybrid closed loop
+glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer > glucose
 # finding
 euthyroid > thyroid function
 xanthelasma, xanthoma, corneal arcus > hyperlipidaemia

@@ -5,10 +5,14 @@ eye disease, eye problem, eye condition > eye
  glaucoma, open angle glaucoma, poag > intraocular pressure
  ocular hypertension > intraocular pressure
  macular degeneration, amd, armd, age related macular degeneration > retina
+  wet macular degeneration, wet amd, neovascular amd
+  dry macular degeneration, dry amd, geographic atrophy
  retinopathy > retina = damage to the back of the eye
   diabetic retinopathy, npdr, pdr, background retinopathy, diabetic eye disease, proliferative retinopathy < diabetic complication
   hypertensive retinopathy
+  central serous retinopathy
  maculopathy, macular oedema > retina
+  diabetic macular oedema, dmo, diabetic maculopathy < diabetic complication
  macular hole, epiretinal membrane > retina
  retinitis pigmentosa < genetic condition
  keratoconus > cornea
@@ -39,16 +43,24 @@ endophthalmitis < infection
 orbital cellulitis, periorbital cellulitis, preseptal cellulitis < infection
 # condition, self-limiting < eye disease
 conjunctivitis, pink eye, sticky eye, eye infection
+ allergic conjunctivitis < allergy
 keratitis, corneal ulcer > cornea
 corneal abrasion < injury > cornea
 episcleritis
 stye, hordeolum, chalazion > eyelid
 subconjunctival haemorrhage
 posterior vitreous detachment
+dacryocystitis < infection
+eye injury, hyphaema, globe rupture < injury
 # finding
 papilloedema, disc swelling > optic nerve
 ptosis, droopy eyelid > eyelid
 pupil reaction, perrla, perrl, rapd > pupil
+drusen > macular degeneration
+cotton wool spots, microaneurysms, retinal haemorrhage > retinopathy
+cup-to-disc ratio, cup disc ratio, disc cupping > glaucoma
+red reflex > eye
+anisocoria, unequal pupils > pupil
 # test
 eye test, eye exam, eye examination, sight test, eye check, vision test < investigation > eye
  visual acuity, snellen, logmar, VA # > vision
@@ -57,6 +69,10 @@ eye test, eye exam, eye examination, sight test, eye check, vision test < invest
  fundoscopy, ophthalmoscopy, fundi, dilated eye exam > retina
  slit lamp
  optical coherence tomography, oct scan > retina
+ fluorescein angiography > retina
+ Amsler grid, amsler
+ colour vision test, ishihara
+ Schirmer test, schirmer > dry eye
 # procedure
 eye surgery, eye operation < surgery > eye
  cataract surgery, phacoemulsification, phaco, cataract extraction, cataract operation, lens implant, intraocular lens, iol, pseudophakia > cataract
@@ -65,40 +81,22 @@ eye surgery, eye operation < surgery > eye
  laser eye surgery, lasik, prk
  retinal laser, photocoagulation, panretinal photocoagulation > retina
  blepharoplasty > eyelid
+ YAG capsulotomy, capsulotomy
+ squint surgery, strabismus surgery > squint
+ enucleation
 intravitreal injection, eye injection > retina
 # device
 glasses, spectacles, eyeglasses > vision
 contact lenses, contact lens > vision
 # condition, long-term < eye disease
-wet macular degeneration, wet amd, neovascular amd < macular degeneration
-dry macular degeneration, dry amd, geographic atrophy < macular degeneration
-diabetic macular oedema, dmo, diabetic maculopathy < maculopathy, diabetic complication
-central serous retinopathy < retinopathy
 optic neuropathy, optic atrophy, naion > optic nerve
 posterior capsule opacification > cataract surgery
 choroidal naevus > retina
 Charles Bonnet syndrome > visual impairment
 blocked tear duct, nasolacrimal duct obstruction
-# condition, self-limiting < eye disease
-allergic conjunctivitis < conjunctivitis, allergy
-dacryocystitis < infection
-eye injury, hyphaema, globe rupture < injury
-# finding
-drusen > macular degeneration
-cotton wool spots, microaneurysms, retinal haemorrhage > retinopathy
-cup-to-disc ratio, cup disc ratio, disc cupping > glaucoma
-red reflex > eye
-anisocoria, unequal pupils > pupil
 # symptom
 metamorphopsia, distorted vision < visual disturbance
 night blindness < visual disturbance
-# test
-fluorescein angiography < eye test > retina
-Amsler grid, amsler < eye test
-colour vision test, ishihara < eye test
-Schirmer test, schirmer < eye test > dry eye
-# procedure
-YAG capsulotomy, capsulotomy < eye surgery
-squint surgery, strabismus surgery < eye surgery > squint
-enucleation < eye surgery
+# condition, major-event
+corneal ulcer, microbial keratitis, bacterial keratitis, dendritic ulcer < keratitis
 `;

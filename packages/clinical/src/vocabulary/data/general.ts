@@ -25,8 +25,8 @@ mastocytosis, mast cell activation syndrome
 # condition, major-event
 anaphylaxis, anaphylactic, anaphylactic shock, anaphylactoid < allergy = a severe allergic reaction
 organ failure, multi organ failure, multiorgan failure
-serotonin syndrome < adverse drug reaction
-neuroleptic malignant syndrome < adverse drug reaction
+serotonin syndrome, serotonin toxicity < adverse drug reaction
+neuroleptic malignant syndrome, NMS < adverse drug reaction
 malignant hyperthermia, malignant hyperpyrexia < anaesthetic problem
 suxamethonium apnoea, sux apnoea, pseudocholinesterase deficiency < anaesthetic problem
 transfusion reaction > blood transfusion

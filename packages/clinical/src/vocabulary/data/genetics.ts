@@ -4,6 +4,9 @@ genetic test, genetic testing, gene test, genotype, genotyping, gene panel, exom
  karyotype, chromosome analysis, microarray
  pharmacogenetic test, pharmacogenomics, cyp2d6, cyp2c19, dpyd, poor metaboliser
  HLA-B5701, hla b 5701, hla b57
+molecular testing, molecular pathology, next generation sequencing, ngs, mutation analysis, cytogenetics, cytogenetic < investigation
+ MGMT methylation, mgmt
+ IDH mutation, idh, idh1, idh2
 # finding
 gene mutation, mutation, pathogenic variant, gene variant, genetic variant > genetic test
  BRCA, brca1, brca2 > breast cancer, ovarian cancer

@@ -7,7 +7,7 @@ anaemia, anaemic, low haemoglobin, low hb, low blood count > haemoglobin = too f
  normocytic anaemia
  anaemia of chronic disease, renal anaemia
  haemolytic anaemia, aiha, autoimmune haemolytic anaemia
-iron deficiency, low iron, iron deficient, low ferritin > ferritin = low iron
+iron deficiency, low iron, iron deficient, low ferritin, iron def > ferritin = low iron
 thrombocytopenia, low platelets, thrombocytopenic > platelets = low platelets
 neutropenia, neutropenic, agranulocytosis > neutrophils = too few infection-fighting blood cells
 pancytopenia, cytopenia, myelosuppression, bone marrow suppression > full blood count
@@ -47,6 +47,10 @@ disseminated intravascular coagulation, dic
 thrombotic thrombocytopenic purpura < thrombocytopenia
 heparin-induced thrombocytopenia, HIT < thrombocytopenia, adverse drug reaction
 haemophagocytic lymphohistiocytosis, hlh
+transplant rejection, rejection, graft rejection, graft failure > transplant
+graft-versus-host disease, gvhd > stem cell transplant
+post-transplant lymphoproliferative disorder, ptld
+agranulocytosis < neutropenia
 # finding
 polycythaemia, erythrocytosis > haemoglobin
 thrombocytosis > platelets
@@ -69,17 +73,13 @@ venesection, therapeutic phlebotomy
 plasma exchange, plasmapheresis, apheresis
 transplant, transplantation, transplanted, allograft
  kidney transplant, renal transplant, renal transplantation, kidney transplantation < surgery > kidney
- liver transplant, liver transplantation < surgery > liver
+ liver transplant, liver transplantation, olt, ldlt < surgery > liver
  heart transplant, cardiac transplant, heart transplantation < surgery > heart
  lung transplant, lung transplantation < surgery > lung
  pancreas transplant < surgery > pancreas
  corneal transplant, corneal graft, keratoplasty < eye surgery > cornea
- stem cell transplant, bone marrow transplant, hsct, bmt, asct, stem cell transplantation > bone marrow
+ stem cell transplant, bone marrow transplant, hsct, bmt, asct, stem cell transplantation, allo sct, auto sct, sct > bone marrow
 # topic
 transplant donor, donor, living donor, deceased donor > transplant
 tissue typing, hla > transplant
-# condition, major-event
-transplant rejection, rejection, graft rejection, graft failure > transplant
-graft-versus-host disease, gvhd > stem cell transplant
-post-transplant lymphoproliferative disorder, ptld
 `;

@@ -20,15 +20,12 @@ import { NEUROLOGY } from './neurology.ts';
 import { ONCOLOGY } from './oncology.ts';
 import { PAEDIATRICS } from './paediatrics.ts';
 import { PROCEDURES } from './procedures.ts';
-import { QUESTION_WORDING } from './question-wording.ts';
 import { RENAL } from './renal.ts';
-import { REPORT_WORDING } from './report-wording.ts';
 import { REPRODUCTIVE } from './reproductive.ts';
 import { RESPIRATORY } from './respiratory.ts';
 import { SKIN } from './skin.ts';
 import { SOCIAL } from './social.ts';
 import { SYMPTOMS } from './symptoms.ts';
-import { WARNING_SIGNS } from './warning-signs.ts';
 
 /** Tables by body system. Where two hold the same concept, the earlier one decides its kind. */
 export const TABLES: Record<string, string> = {
@@ -60,7 +57,4 @@ export const TABLES: Record<string, string> = {
   allergens: ALLERGENS,
   care: CARE,
   social: SOCIAL,
-  'warning-signs': WARNING_SIGNS,
-  reports: REPORT_WORDING,
-  questions: QUESTION_WORDING,
 };

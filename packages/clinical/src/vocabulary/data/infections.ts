@@ -59,16 +59,36 @@ sepsis, septic, septicaemia, blood poisoning = a severe reaction to infection
  septic shock < circulatory shock
 bacteraemia, bloodstream infection > blood culture
 toxic shock syndrome
-meningococcal disease, meningococcal, meningococcus, neisseria meningitidis < bacterial infection > meningitis
+meningococcal disease, meningococcal, meningococcus, neisseria meningitidis, meningococcaemia, meningococcal sepsis, meningococcal septicaemia < bacterial infection > meningitis
 tuberculosis, tb < bacterial infection
  latent tuberculosis, latent tb, ltbi
 malaria, plasmodium, falciparum, vivax < parasitic infection
 polio, poliomyelitis < viral infection
 syphilis, neurosyphilis < sexually transmitted infection
-Clostridioides difficile, c diff, cdiff, c difficile, clostridium difficile, pseudomembranous colitis < bacterial infection
+Clostridioides difficile, c diff, cdiff, c difficile, clostridium difficile, pseudomembranous colitis, cdi < bacterial infection
 viral hepatitis < viral infection, hepatitis > liver
  hepatitis A, hep a, hav
  hepatitis E, hep e, hev
+viral haemorrhagic fever, ebola, lassa fever < viral infection
+West Nile virus, west nile < viral infection
+Chagas disease, chagas, trypanosomiasis < parasitic infection
+hydatid disease, echinococcus < parasitic infection
+cysticercosis, neurocysticercosis < parasitic infection
+filariasis < parasitic infection
+babesiosis < parasitic infection > tick bite
+ehrlichiosis, anaplasmosis < bacterial infection > tick bite
+leprosy, hansen's disease < bacterial infection
+melioidosis < bacterial infection
+psittacosis < bacterial infection > pet bird
+actinomycosis, actinomyces < bacterial infection
+nocardiosis, nocardia < bacterial infection
+mucormycosis < fungal infection
+candidaemia, invasive candidiasis < candidiasis
+Lemierre syndrome < bacterial infection
+psoas abscess < abscess
+intra-abdominal abscess, intra abdominal collection, pelvic abscess < abscess > abdomen
+opportunistic infection
+lymphogranuloma venereum, lgv infection < chlamydia
 # condition, long-term
 blood-borne virus, bbv < viral infection
  HIV, human immunodeficiency virus, AIDS < sexually transmitted infection > cd4 count, viral load
@@ -84,10 +104,12 @@ micro-organism, organism, pathogen, ?bug, ?germ
  bacteria, bacterium
   Staphylococcus, staph, staphylococcal
    Staphylococcus aureus, staph aureus, s aureus, mssa
+   coagulase-negative staphylococcus, coagulase negative staph, staph epidermidis, staphylococcus epidermidis
   Streptococcus, strep, streptococcal
    group A streptococcus, group a strep, strep a, streptococcus pyogenes
    group B streptococcus, group b strep, gbs
    pneumococcus, pneumococcal, streptococcus pneumoniae, strep pneumoniae
+   viridans streptococcus, strep viridans
   Enterococcus, enterococci
   Escherichia coli, e coli, ecoli, coliform
   Klebsiella
@@ -110,6 +132,14 @@ micro-organism, organism, pathogen, ?bug, ?germ
    ESBL, extended spectrum beta lactamase
    VRE, vancomycin resistant enterococcus < enterococcus
    carbapenem-resistant organism, cpe, CRE, carbapenemase
+  Citrobacter
+  Stenotrophomonas
+  Burkholderia
+  Pasteurella
+  Yersinia
+  anaerobes, bacteroides
+  Gram-negative bacteria, gram negative
+  Gram-positive bacteria, gram positive
  human papillomavirus, hpv, human papilloma virus
  cytomegalovirus, cmv
  Epstein-Barr virus, ebv, epstein barr
@@ -122,57 +152,24 @@ micro-organism, organism, pathogen, ?bug, ?germ
  enterovirus, coxsackie
  BK virus
  JC virus
+ metapneumovirus, hmpv
+ parainfluenza
+ HTLV
 # topic
 colonisation, colonised, decolonisation
 post-exposure prophylaxis, PEP, pepse
 pre-exposure prophylaxis, PrEP > hiv
 contact tracing, partner notification
-# condition, major-event < infection
-viral haemorrhagic fever, ebola, lassa fever < viral infection
-West Nile virus, west nile < viral infection
-Chagas disease, chagas, trypanosomiasis < parasitic infection
-hydatid disease, echinococcus < parasitic infection
-cysticercosis, neurocysticercosis < parasitic infection
-filariasis < parasitic infection
-babesiosis < parasitic infection > tick bite
-ehrlichiosis, anaplasmosis < bacterial infection > tick bite
-leprosy, hansen's disease < bacterial infection
-melioidosis < bacterial infection
-psittacosis < bacterial infection > pet bird
-actinomycosis, actinomyces < bacterial infection
-nocardiosis, nocardia < bacterial infection
-mucormycosis < fungal infection
-candidaemia, invasive candidiasis < candidiasis
-Lemierre syndrome < bacterial infection
-psoas abscess < abscess
-intra-abdominal abscess, intra abdominal collection, pelvic abscess < abscess > abdomen
-opportunistic infection
-lymphogranuloma venereum, lgv infection < chlamydia
-# condition, self-limiting
-lymphadenitis < infection > lymph node
-dysentery < gastroenteritis
-post-viral fatigue < fatigue
-# organism
-coagulase-negative staphylococcus, coagulase negative staph, staph epidermidis, staphylococcus epidermidis < staphylococcus
-viridans streptococcus, strep viridans < streptococcus
-Citrobacter < bacteria
-Stenotrophomonas < bacteria
-Burkholderia < bacteria
-Pasteurella < bacteria
-Yersinia < bacteria
-anaerobes, bacteroides < bacteria
-Gram-negative bacteria, gram negative < bacteria
-Gram-positive bacteria, gram positive < bacteria
-metapneumovirus, hmpv < micro-organism
-parainfluenza < micro-organism
-HTLV < micro-organism
-# finding
-sustained virological response, svr12 > hepatitis c
-seroconversion > serology
-# topic
 antibiotic prophylaxis, prophylactic antibiotics
 malaria prophylaxis, malaria prevention > travel
 outpatient parenteral antibiotic therapy, opat
 sick contact, unwell contact
 quarantine, self isolation, barrier nursing, contact precautions
+# condition, self-limiting
+lymphadenitis < infection > lymph node
+dysentery < gastroenteritis
+post-viral fatigue < fatigue
+# finding
+sustained virological response, svr12 > hepatitis c
+seroconversion > serology
 `;

@@ -8,10 +8,10 @@ vital signs, vitals, observations, obs
   ambulatory blood pressure, abpm, ambulatory bp, 24 hour bp, 24 hour blood pressure, 24h bp
   postural blood pressure, lying and standing bp, lying and standing blood pressure, orthostatic vitals, orthostatics
  mean arterial pressure, MAP #
- heart rate, pulse, pulse rate, HR, hr #, P #, ventricular rate
- respiratory rate, rr, resp rate, resps, respirations, breathing rate = breathing rate
- temperature, temp, T #, tmax > fever
- oxygen saturation, spo2, sao2, sats, sat #, o2 sat, o2 sats, o2 saturation, oxygen sats, saturations, pulse oximetry, pulse ox, oximetry, oxygen level = oxygen level
+ heart rate, pulse, pulse rate, HR, hr #, P #, ventricular rate, tachy at #, tachy to #, tachycardic at #, tachycardic to #, brady to #, bradycardic at #, bradycardic to #
+ respiratory rate, rr, resp rate, resps, respirations, breathing rate, breathing at #, tachypnoeic at #, tachypnoeic to # = breathing rate
+ temperature, temp, T #, tmax, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, spiked to #, spiking to # > fever
+ oxygen saturation, spo2, sao2, sats, sat #, o2 sat, o2 sats, o2 saturation, oxygen sats, saturations, pulse oximetry, pulse ox, oximetry, oxygen level, satting #, saturating #, saturating at #, desaturated to #, desaturating to #, desat to #, desats to # = oxygen level
  early warning score, news2, NEWS, mews, pews
 body measurement, anthropometry
  weight, wt, body weight, weighs, weighed, ?weigh, ?how heavy
@@ -29,11 +29,12 @@ capillary refill, crt #, cap refill, capillary refill time
 urine output, uop
 pain score, pain scale
 peak flow, pefr, pef, peak expiratory flow, peak expiratory flow rate < lung function test > asthma
-# test
 investigation, ?test, ?result, workup, work up
  blood test, bloods, blood work, bloodwork, labs, lab results, laboratory results, laboratory tests, lab tests, blood results
+  alpha-1 antitrypsin, a1at > alpha-1 antitrypsin deficiency
  urine test, urine sample, urine studies
  stool test, stool sample, stool studies, ?poo test
+donor-specific antibodies, dsa < tissue typing
 # test < blood test
 full blood count, fbc, cbc, complete blood count, blood count, fbe, haemogram
  haemoglobin, hb, hgb, h/h #, h&h # > anaemia
@@ -51,7 +52,7 @@ full blood count, fbc, cbc, complete blood count, blood count, fbe, haemogram
  platelets, platelet count, platelet, plt, plts, thrombocytes
 reticulocytes, reticulocyte count, retics
 blood film, peripheral smear, blood smear, peripheral blood smear
-kidney function, renal function, u&e, u&es, urea and electrolytes, renal profile, renal panel, kidney test, kidney function test, renal function test, rft, euc, uec > kidney
+kidney function, renal function, u&e, u&es, urea and electrolytes, renal profile, renal panel, kidney test, kidney function test, renal function test, rft, euc, uec, kidney numbers, kidney bloods, renal bloods > kidney
  creatinine, creat, Cr, cr #, scr, serum creatinine > egfr
  eGFR, gfr, glomerular filtration rate, estimated glomerular filtration rate, estimated gfr > creatinine, chronic kidney disease = kidney filtering rate
  creatinine clearance, crcl
@@ -63,15 +64,15 @@ electrolytes, lytes, electrolyte, ?salts, u&e, u&es, urea and electrolytes
  potassium, K #, k #, serum potassium
  chloride, Cl #
  bicarbonate, bicarb, hco3
- magnesium, Mg #, serum magnesium
+ magnesium, Mg #, serum magnesium, mag #, mg2 #
  anion gap
 osmolality, osmolarity, serum osmolality
 bone profile, bone panel
- calcium, Ca #, corrected calcium, adjusted calcium, serum calcium, corr ca, adj ca, cca #
+ calcium, Ca #, corrected calcium, adjusted calcium, serum calcium, corr ca, adj ca, cca #, ca2 #
  ionised calcium
  phosphate, phosphorus, po4, phos
 parathyroid hormone, pth > parathyroid gland
-liver function, lft, lfts, liver function test, liver test, liver enzymes, liver panel, hepatic panel, hepatic function, liver profile, liver bloods > liver
+liver function, lft, lfts, liver function test, liver test, liver enzymes, liver panel, hepatic panel, hepatic function, liver profile, liver bloods, liver numbers > liver
  transaminases, aminotransferases
   alanine aminotransferase, ALT, alt #, sgpt, alanine transaminase
   aspartate aminotransferase, ast, sgot, aspartate transaminase
@@ -87,9 +88,9 @@ liver fibrosis score, fib 4, fib4, elf test, elf score, nafld fibrosis score > l
 amylase > pancreas
 lipase > pancreas
 blood sugar test, ?sugar, ?sugars, sugar level, glycaemic control, diabetes control, diabetic control, glucose control, sugar control > diabetes
- glucose, blood glucose, blood sugar, plasma glucose, serum glucose, random glucose, cbg, bgl, bsl, BM #, bg #, glu #, capillary glucose, fingerstick glucose, fingerstick #, finger prick # = blood sugar
+ glucose, blood glucose, blood sugar, plasma glucose, serum glucose, random glucose, cbg, bgl, bsl, BM #, bg #, glu #, capillary glucose, fingerstick glucose, fingerstick #, finger prick #, sugar of #, sugar was #, sugar reading #, sugar level #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads # = blood sugar
   fasting glucose, fasting blood glucose, fasting blood sugar, fasting plasma glucose, fpg, fbg, fbs
- HbA1c, a1c, haemoglobin a1c, hb a1c, hgba1c, glycated haemoglobin, glycosylated haemoglobin > diabetes = average blood sugar
+ HbA1c, a1c, haemoglobin a1c, hb a1c, hgba1c, glycated haemoglobin, glycosylated haemoglobin, ?average sugar, ?average blood sugar, ?long term sugar > diabetes = average blood sugar
  glucose tolerance test, ogtt, gtt, oral glucose tolerance test
  fructosamine
  time in range
@@ -104,7 +105,7 @@ lipids, lipid profile, lipid panel, lipid, ?blood fats > hyperlipidaemia
  triglycerides, triglyceride, trigs, tg #
  lipoprotein a, lp a
  apolipoprotein b, apob
-thyroid function, tft, tfts, thyroid function test, thyroid test, thyroid level, thyroid panel, thyroid bloods > thyroid gland
+thyroid function, tft, tfts, thyroid function test, thyroid test, thyroid level, thyroid panel, thyroid bloods, thyroid numbers > thyroid gland
  thyroid-stimulating hormone, tsh, thyrotropin
  free T4, ft4, free thyroxine, t4 #
  free T3, ft3, triiodothyronine
@@ -137,7 +138,7 @@ time in therapeutic range, ttr > inr
 d-dimer, ddimer > venous thromboembolism
 thrombophilia screen > thrombophilia
 cardiac markers, cardiac enzymes, cardiac biomarkers > heart
- troponin, trop, hs troponin t, hs troponin i, hs tnt, hs tni, hs ctnt, hs ctni, tni, tnt, troponin i, troponin t, hs troponin, ctni, ctnt, hstnt > myocardial infarction
+ troponin, trop, hs troponin t, hs troponin i, hs tnt, hs tni, hs ctnt, hs ctni, tni, tnt, troponin i, troponin t, hs troponin, ctni, ctnt, hstnt, trop t, trop i, ?cardiac markers, ?cardiac enzymes > myocardial infarction
  natriuretic peptide, bnp, nt probnp, ntprobnp, probnp, nt pro bnp, brain natriuretic peptide, b type natriuretic peptide > heart failure
  CK-MB
 creatine kinase, ck, cpk, creatine phosphokinase, muscle enzymes
@@ -170,7 +171,7 @@ hormone test, hormone level, hormone profile, ?hormones
  anti-Mullerian hormone, amh, ovarian reserve
  human chorionic gonadotropin, hcg, beta hcg, bhcg > pregnancy
 tumour marker, cancer marker
- prostate-specific antigen, psa, ?prostate test, ?prostate blood test > prostate, prostate cancer
+ prostate-specific antigen, psa, ?prostate test, ?prostate blood test, ?prostate cancer screening > prostate, prostate cancer
  CA-125, ca125 > ovarian cancer
  CA 19-9, ca19 9, ca199 > pancreatic cancer
  CA 15-3, ca15 3 > breast cancer
@@ -181,7 +182,7 @@ tumour marker, cancer marker
  chromogranin, chromogranin a > neuroendocrine tumour
 protein electrophoresis, spep, serum electrophoresis, myeloma screen, immunofixation > myeloma
  paraprotein, m protein, m spike, monoclonal protein
- serum free light chains, free light chains, sflc, kappa lambda ratio
+ serum free light chains, free light chains, sflc, kappa lambda ratio, flc, free light chain, light chain
 immunoglobulins, igg, igm, iga
 immunoglobulin E, ige, total ige, specific ige, rast < allergy test
 tryptase, mast cell tryptase > anaphylaxis
@@ -207,10 +208,10 @@ autoantibodies, autoantibody, autoimmune screen
 direct antiglobulin test, coombs test, coombs
 haemoglobin electrophoresis, haemoglobinopathy screen > haemoglobinopathy
 blood group, blood type, abo, group and save, group and screen, type and screen, crossmatch, o positive, o negative, o pos, o neg, AB positive, AB negative, group a positive, group a negative, group b positive, group b negative
- rhesus status, rhesus, rhd, rh negative, rh positive, rhesus negative, rhesus positive
+ rhesus status, rhesus, rhd, rh negative, rh positive, rhesus negative, rhesus positive, ?rh, ?rh status
 drug level, trough level, trough, therapeutic drug monitoring
- lithium level, serum lithium, lithium #
- digoxin level, serum digoxin
+ lithium level, serum lithium, lithium #, Li #, lithium 12 hr level, lithium 12 hour level, lithium trough, li level, lithium concentration, lithium came back, lithium has come back
+ digoxin level, serum digoxin, dig level, dig #, digoxin #, digoxin concentration, digoxin came back, digoxin has come back
  tacrolimus level, tacrolimus trough
  ciclosporin level
  phenytoin level
@@ -218,9 +219,9 @@ drug level, trough level, trough, therapeutic drug monitoring
  carbamazepine level
  clozapine level
  theophylline level
- vancomycin level
+ vancomycin level, vanc trough, vanc level, vancomycin trough
  gentamicin level, gent level
- paracetamol level, acetaminophen level
+ paracetamol level, acetaminophen level, apap level
  salicylate level
 blood alcohol, ethanol level, alcohol level
 lead level, blood lead
@@ -232,7 +233,7 @@ serology, antibody test, titre
  syphilis serology, rpr, vdrl, tpha, tppa > syphilis
  monospot, paul bunnell, heterophile antibody > glandular fever
  antistreptolysin, asot, aso titre
-viral load, hiv rna, hbv dna
+viral load, hiv rna, hbv dna, cmv dna, cmv pcr, ebv dna, hcv rna, bk pcr
 CD4 count, cd4 > hiv
 interferon gamma release assay, igra, quantiferon, t spot > tuberculosis
 # test < urine test
@@ -249,7 +250,7 @@ pregnancy test, positive pregnancy test, pregnancy test positive, upt, urine hcg
 drug screen, toxicology, tox screen, urine drug screen, uds, drug test > recreational drug use
 # test < stool test
 faecal immunochemical test, FIT, fit test, qfit, fob, fobt, faecal occult blood, occult blood, cologuard > bowel screening
-faecal calprotectin, calprotectin, fcp > inflammatory bowel disease
+faecal calprotectin, calprotectin, fcp, ?stool marker, ?stool inflammatory marker, ?faecal inflammatory marker > inflammatory bowel disease
 faecal elastase > pancreas
 stool culture, ova and parasites < culture
 # test < investigation
@@ -273,5 +274,5 @@ allergy test, allergy testing > allergy
  challenge test, oral challenge, drug challenge, food challenge
 sweat test, sweat chloride > cystic fibrosis
 semen analysis, sperm count > infertility
-ejection fraction, ef, lvef, left ventricular ejection fraction > echocardiogram, heart failure = heart pumping strength
+ejection fraction, ef, lvef, left ventricular ejection fraction, ?pump function, ?heart function, ?cardiac function, ?lv function > echocardiogram, heart failure = heart pumping strength
 `;

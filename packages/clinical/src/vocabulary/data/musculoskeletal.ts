@@ -2,12 +2,17 @@ export const MUSCULOSKELETAL = `
 # condition, long-term
 arthritis, arthritic, arthropathy > joint
  osteoarthritis, oa, degenerative joint disease, djd, wear and tear, osteoarthritic = wear-and-tear arthritis
+  knee osteoarthritis, knee oa, oa knee, knee arthritis, gonarthrosis > knee
+  hip osteoarthritis, hip oa, oa hip, hip arthritis, coxarthrosis > hip
+  hand osteoarthritis, hand oa, heberden's nodes, bouchard's nodes, thumb base arthritis > hand
  inflammatory arthritis, polyarthritis
   rheumatoid arthritis, RA, rheumatoid < autoimmune disease
   psoriatic arthritis, PsA > psoriasis
   ankylosing spondylitis, axial spondyloarthritis, spondyloarthritis, axspa, sacroiliitis > spine
   juvenile idiopathic arthritis, jia, still's disease
   reactive arthritis
+  palindromic rheumatism
+  enteropathic arthritis
  gout, gouty, podagra, tophi, tophus > urate
  pseudogout, cppd, chondrocalcinosis
 connective tissue disease < autoimmune disease
@@ -15,6 +20,9 @@ connective tissue disease < autoimmune disease
  Sjogren's syndrome, sjogren, sicca syndrome
  systemic sclerosis, scleroderma, crest syndrome
  myositis, polymyositis, dermatomyositis > muscle
+  inclusion body myositis
+  antisynthetase syndrome
+ mixed connective tissue disease, mctd
 vasculitis, vasculitic
  giant cell arteritis, gca, temporal arteritis
  granulomatosis with polyangiitis, wegener
@@ -23,6 +31,7 @@ vasculitis, vasculitic
  polyarteritis nodosa
  Takayasu arteritis, takayasu
  Behcet's disease, behcet
+ cryoglobulinaemia
 polymyalgia rheumatica, pmr, polymyalgia
 fibromyalgia, fibro < chronic pain
 hypermobility, hypermobile
@@ -45,6 +54,17 @@ hallux rigidus > toe
 hammer toe, claw toe > toe
 flat feet, pes planus, flat foot > foot
 contracture
+IgG4-related disease, igg4 disease
+relapsing polychondritis
+Felty syndrome > rheumatoid arthritis
+diffuse idiopathic skeletal hyperostosis > spine
+Scheuermann's disease > spine
+myofascial pain < chronic pain
+leg length discrepancy > leg
+knock knees, genu valgum > knee
+bow legs, genu varum > knee
+pes cavus, high arches > foot
+fibrous dysplasia > bone
 # condition
 disc prolapse, slipped disc, herniated disc, disc herniation, prolapsed disc, disc bulge, disc protrusion, herniated disk > spine = a slipped disc
 frozen shoulder, adhesive capsulitis > shoulder
@@ -58,6 +78,9 @@ tendinopathy, tendinitis, tendonitis, tendinosis, tenosynovitis > tendon
  de Quervain's tenosynovitis, de quervain > wrist
  trigger finger, trigger thumb > finger
  patellar tendinopathy, jumper's knee > knee
+ biceps tendinopathy, biceps tendinitis > shoulder
+ gluteal tendinopathy > hip
+ tibialis posterior dysfunction, posterior tibial tendon dysfunction > ankle
 plantar fasciitis, heel spur > heel
 Morton's neuroma > foot
 ganglion cyst, ganglion < cyst
@@ -66,6 +89,18 @@ patellofemoral pain, chondromalacia, runner's knee < knee pain
 iliotibial band syndrome, it band syndrome
 repetitive strain injury, rsi
 temporomandibular disorder, tmj, tmd, tmjd > jaw
+coccydynia, tailbone pain < pain > sacrum
+sacroiliac joint dysfunction, si joint pain < low back pain
+shoulder instability > shoulder
+osteochondritis dissecans, osteochondral defect > joint
+osteochondroma, enchondroma < benign tumour > bone
+bone cyst < cyst > bone
+mallet finger < injury > finger
+haemarthrosis < bleeding > joint
+non-union, nonunion, malunion, delayed union > fracture
+prosthetic loosening, aseptic loosening > joint replacement
+heterotopic ossification
+wry neck < neck pain
 # condition, self-limiting
 bursitis
  trochanteric bursitis, greater trochanteric pain syndrome, gtps > hip
@@ -73,10 +108,11 @@ bursitis
  prepatellar bursitis, housemaid's knee > knee
 shin splints > shin
 # condition, major-event
-septic arthritis, joint infection, prosthetic joint infection < infection > joint
+septic arthritis, joint infection, prosthetic joint infection, septic joint, septic knee, septic hip < infection > joint
 osteomyelitis, bone infection < infection > bone
-discitis, epidural abscess < infection > spine
+discitis, epidural abscess < infection, spinal infection > spine
 compartment syndrome
+spinal infection, epidural abscess, spinal abscess, spinal epidural abscess, vertebral osteomyelitis < infection
 # test
 bone density scan, dexa, dxa, bone density, bone mineral density, bmd, bone densitometry, dexa scan < imaging > osteoporosis
  T-score
@@ -84,6 +120,12 @@ fracture risk score, frax, qfracture, fracture risk > osteoporosis
 DAS28, das 28, cdai > rheumatoid arthritis
 BASDAI > ankylosing spondylitis
 HLA-B27 < genetic test > ankylosing spondylitis
+Beighton score, beighton > hypermobility
+Oxford joint score, oxford hip score, oxford knee score, womac > osteoarthritis
+Oswestry disability index, oswestry, start back > back pain
+bone turnover markers, p1np, ctx # > osteoporosis
+synovial fluid > joint aspiration
+Cobb angle > scoliosis
 # procedure
 orthopaedic surgery < surgery
  joint replacement, arthroplasty, artificial joint, prosthetic joint < implant
@@ -108,52 +150,23 @@ orthopaedic surgery < surgery
  amputation, amputated, amputee
   below-knee amputation, bka > leg
   above-knee amputation > leg
+ hardware removal, removal of metalwork
+ trapeziectomy > thumb
+ synovectomy > joint
 joint injection, steroid injection, cortisone injection, corticosteroid injection, intra articular injection, cortisone shot > joint
-joint aspiration, arthrocentesis > joint
+joint aspiration, arthrocentesis, joint aspirate, knee aspirate, knee aspiration, ?joint tap, ?knee tap > joint, synovial fluid
 nerve block, nerve root block, facet joint injection, epidural steroid injection
 closed reduction, manipulation under anaesthesia, mua
+shockwave therapy
+hydrodilatation > frozen shoulder
+massage
 # device
 plaster cast, cast, backslab
 splint, brace, sling, walking boot
 orthotics, orthosis, insoles
 prosthetic limb, artificial leg, prosthetic leg
-# condition, long-term
-knee osteoarthritis, knee oa, oa knee, knee arthritis, gonarthrosis < osteoarthritis > knee
-hip osteoarthritis, hip oa, oa hip, hip arthritis, coxarthrosis < osteoarthritis > hip
-hand osteoarthritis, hand oa, heberden's nodes, bouchard's nodes, thumb base arthritis < osteoarthritis > hand
-palindromic rheumatism < inflammatory arthritis
-enteropathic arthritis < inflammatory arthritis
-mixed connective tissue disease, mctd < connective tissue disease
-inclusion body myositis < myositis
-antisynthetase syndrome < myositis
-IgG4-related disease, igg4 disease
-relapsing polychondritis
-cryoglobulinaemia < vasculitis
-Felty syndrome > rheumatoid arthritis
-diffuse idiopathic skeletal hyperostosis > spine
-Scheuermann's disease > spine
-myofascial pain < chronic pain
-leg length discrepancy > leg
-knock knees, genu valgum > knee
-bow legs, genu varum > knee
-pes cavus, high arches > foot
-fibrous dysplasia > bone
-# condition
-coccydynia, tailbone pain < pain > sacrum
-sacroiliac joint dysfunction, si joint pain < low back pain
-biceps tendinopathy, biceps tendinitis < tendinopathy > shoulder
-gluteal tendinopathy < tendinopathy > hip
-tibialis posterior dysfunction, posterior tibial tendon dysfunction < tendinopathy > ankle
-shoulder instability > shoulder
-osteochondritis dissecans, osteochondral defect > joint
-osteochondroma, enchondroma < benign tumour > bone
-bone cyst < cyst > bone
-mallet finger < injury > finger
-haemarthrosis < bleeding > joint
-non-union, nonunion, malunion, delayed union > fracture
-prosthetic loosening, aseptic loosening > joint replacement
-heterotopic ossification
-wry neck < neck pain
+TENS machine, TENS
+cervical collar, neck brace
 # finding
 degenerative changes, degenerative change
 osteophyte, bone spur, joint space narrowing > osteoarthritis
@@ -170,21 +183,4 @@ painful arc, hawkins test, neer test, empty can test > shoulder
 Finkelstein test, finkelstein > wrist
 Schober test, schober > spine
 grip strength > hand
-# test
-Beighton score, beighton > hypermobility
-Oxford joint score, oxford hip score, oxford knee score, womac > osteoarthritis
-Oswestry disability index, oswestry, start back > back pain
-bone turnover markers, p1np, ctx # > osteoporosis
-synovial fluid > joint aspiration
-Cobb angle > scoliosis
-# procedure
-hardware removal, removal of metalwork < orthopaedic surgery
-trapeziectomy < orthopaedic surgery > thumb
-synovectomy < orthopaedic surgery > joint
-shockwave therapy
-hydrodilatation > frozen shoulder
-massage
-# device
-TENS machine, TENS
-cervical collar, neck brace
 `;

@@ -10,17 +10,21 @@ tumour, neoplasm, neoplasia, neoplastic
 adenocarcinoma
 squamous cell carcinoma, scc, squamous cell cancer
 carcinoma in situ
+ lobular carcinoma in situ, lcis > breast
 metastatic cancer, metastasis, metastases, metastatic, mets, secondaries, metastasised, ?spread, carcinomatosis = cancer that has spread
  bone metastases, bone metastasis, bone mets, bony metastases, bony mets > bone
  liver metastases, liver metastasis, liver mets, hepatic metastases > liver
  lung metastases, lung metastasis, lung mets, pulmonary metastases > lung
  brain metastases, brain metastasis, brain mets, cerebral metastases > brain
+ peritoneal metastases, peritoneal carcinomatosis > peritoneum
+ leptomeningeal disease
 cancer of unknown primary, unknown primary
 breast cancer, breast carcinoma, breast ca, ca breast, carcinoma of the breast, cancer of the breast > breast
  invasive ductal carcinoma, ductal carcinoma
  invasive lobular carcinoma, lobular carcinoma
  ductal carcinoma in situ, dcis < carcinoma in situ
  triple-negative breast cancer, tnbc, triple negative
+ inflammatory breast cancer
 lung cancer, lung carcinoma, lung ca, bronchial carcinoma, lung adenocarcinoma, adenocarcinoma of the lung, carcinoma of the lung > lung
  non-small cell lung cancer, nsclc, non small cell
  small cell lung cancer, sclc, small cell carcinoma
@@ -38,6 +42,7 @@ gallbladder cancer > gallbladder
 gastrointestinal stromal tumour, GIST
 neuroendocrine tumour, carcinoid
 prostate cancer, prostate carcinoma, prostate ca, ca prostate, prostatic adenocarcinoma, prostate adenocarcinoma, adenocarcinoma of the prostate, cancer of the prostate > prostate
+ castration-resistant prostate cancer, crpc, mcrpc
 bladder cancer, urothelial carcinoma, transitional cell carcinoma, tcc > bladder
 kidney cancer, renal cell carcinoma, rcc, renal cancer > kidney
 testicular cancer, seminoma, germ cell tumour > testis
@@ -51,8 +56,10 @@ head and neck cancer
  laryngeal cancer, throat cancer > larynx
  oral cancer, mouth cancer, tongue cancer > mouth
  oropharyngeal cancer, tonsil cancer, nasopharyngeal carcinoma, throat cancer > throat
+ salivary gland cancer, adenoid cystic carcinoma > salivary gland
 skin cancer > skin
  melanoma, malignant melanoma, lentigo maligna
+  uveal melanoma, ocular melanoma > eye
  basal cell carcinoma, bcc, rodent ulcer
  cutaneous squamous cell carcinoma, cscc, bowen's disease < squamous cell carcinoma
  Merkel cell carcinoma
@@ -73,6 +80,7 @@ blood cancer, haematological malignancy
   chronic lymphocytic leukaemia, cll
   chronic myeloid leukaemia, cml, chronic myelogenous leukaemia
   hairy cell leukaemia
+  chronic myelomonocytic leukaemia, cmml
  lymphoma > lymph node
   Hodgkin lymphoma, hodgkin's, hodgkin's lymphoma, hodgkin's disease
   non-Hodgkin lymphoma, nhl, non hodgkin, non hodgkin's lymphoma
@@ -84,6 +92,15 @@ blood cancer, haematological malignancy
    T-cell lymphoma, mycosis fungoides
    Waldenstrom macroglobulinaemia, waldenstrom
  myeloma, multiple myeloma, plasmacytoma
+  smouldering myeloma, smoldering myeloma
+adrenocortical carcinoma, adrenal cancer > adrenal gland
+ampullary cancer > bile duct
+small bowel cancer > small bowel
+appendix cancer, pseudomyxoma peritonei > appendix
+vaginal cancer > vagina
+choriocarcinoma, gestational trophoblastic disease
+ependymoma < brain tumour
+hepatoblastoma > liver
 # condition, major-event
 neutropenic sepsis, febrile neutropenia, neutropenic fever < sepsis > neutropenia
 tumour lysis syndrome, tumour lysis
@@ -98,18 +115,30 @@ cancer stage, staging, tnm, figo, dukes, ann arbor, ?stage, restaging
 tumour grade, ?grade, well differentiated, moderately differentiated, poorly differentiated
  Gleason score, gleason, grade group > prostate cancer
 Breslow thickness, breslow > melanoma
-resection margin, margins, clear margins
+resection margin, margins, clear margins, surgical margin, R0, R1 resection, positive margins > histology
 lymph node involvement, node positive, node negative, lymphovascular invasion > lymph node
 receptor status, hormone receptor > breast cancer
  oestrogen receptor, er positive, er negative, er/pr
  progesterone receptor, pr positive, pr negative, er/pr
  HER2, her2 positive, her2 negative
-treatment response, complete response, partial response, stable disease, progressive disease, disease progression, recist
+treatment response, complete response, partial response, stable disease, progressive disease, disease progression, recist, vgpr > remission
 no evidence of disease, NED, disease free, cancer free < remission
 dysplasia, dysplastic, atypia, precancerous
+biochemical recurrence, biochemical relapse < relapse > prostate-specific antigen
+B symptoms > lymphoma
+Deauville score, deauville > pet scan
+standardised uptake value, suvmax, fdg avid > pet scan
+perineural invasion > histology
+granuloma, granulomatous > histology
+hyperplasia
+metaplasia
+benign
+disease progression, progressive disease, ?progression > relapse
+lymphovascular invasion, lvi, perineural invasion > histology
+tracer uptake, suv, suvmax, fdg uptake, fdg avid > pet scan
 # test
-performance status, ecog, karnofsky
-histology, histopathology, ?pathology, pathology report, cytology, immunohistochemistry < investigation > biopsy
+performance status, ecog, karnofsky, kps
+histology, histopathology, ?pathology, pathology report, cytology, immunohistochemistry, ihc, immunohistochemical, immunohistochemically, histological, histologically, histologic, histopathological, pathology: < investigation > biopsy
 tumour genetics, molecular testing, molecular profiling < genetic test
  KRAS, nras
  BRAF
@@ -122,6 +151,7 @@ tumour genetics, molecular testing, molecular profiling < genetic test
  Oncotype DX, oncotype
 Ki-67, ki67
 minimal residual disease, mrd
+hormone receptor status, er status, pr status, receptor status, er positive, er negative, oestrogen receptor, progesterone receptor > breast cancer
 # procedure
 biopsy, biopsied, bx, tissue sample < investigation > histology = a tissue sample
  skin biopsy, punch biopsy, shave biopsy, excision biopsy > skin
@@ -148,10 +178,12 @@ cancer treatment, anticancer treatment, cancer therapy
   ABVD
   FEC chemotherapy, FEC, FEC-T
   BEP chemotherapy, BEP
- radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, chemoradiotherapy, chemoradiation
+  heated intraperitoneal chemotherapy, hipec
+ radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, chemoradiotherapy, chemoradiation, irradiated
   brachytherapy
   stereotactic radiotherapy, sbrt, sabr, radiosurgery, gamma knife
   proton therapy, proton beam
+  total body irradiation
  immunotherapy
   CAR T-cell therapy, car t
  targeted therapy
@@ -162,24 +194,13 @@ cancer treatment, anticancer treatment, cancer therapy
  chemoembolisation, tace
  radiofrequency ablation, rfa < ablation
  intravesical therapy, intravesical bcg > bladder cancer
-# condition, long-term < cancer
-inflammatory breast cancer < breast cancer
-lobular carcinoma in situ, lcis < carcinoma in situ > breast
-castration-resistant prostate cancer, crpc, mcrpc < prostate cancer
-adrenocortical carcinoma, adrenal cancer > adrenal gland
-ampullary cancer > bile duct
-small bowel cancer > small bowel
-appendix cancer, pseudomyxoma peritonei > appendix
-peritoneal metastases, peritoneal carcinomatosis < metastatic cancer > peritoneum
-leptomeningeal disease < metastatic cancer
-vaginal cancer > vagina
-choriocarcinoma, gestational trophoblastic disease
-salivary gland cancer, adenoid cystic carcinoma < head and neck cancer > salivary gland
-uveal melanoma, ocular melanoma < melanoma > eye
-ependymoma < brain tumour
-hepatoblastoma > liver
-chronic myelomonocytic leukaemia, cmml < leukaemia
-smouldering myeloma, smoldering myeloma < myeloma
+ radioligand therapy, lutetium, radium 223
+cryoablation, microwave ablation, hifu < ablation
+scalp cooling, cold cap > chemotherapy
+pelvic exenteration < surgery
+omentectomy < abdominal surgery
+metastasectomy < surgery > metastatic cancer
+conditioning therapy, conditioning regimen, conditioning chemotherapy, conditioning chemo, ?conditioning > stem cell transplant
 # condition
 immune-related adverse event, irae, checkpoint inhibitor colitis, checkpoint inhibitor pneumonitis < adverse drug reaction > immunotherapy
 cardiotoxicity < adverse drug reaction > heart
@@ -189,27 +210,8 @@ extravasation
 radiation pneumonitis < pneumonitis > radiotherapy
 desmoid tumour < benign tumour
 teratoma < tumour
-# finding
-biochemical recurrence, biochemical relapse < relapse > prostate-specific antigen
-B symptoms > lymphoma
-Deauville score, deauville > pet scan
-standardised uptake value, suvmax, fdg avid > pet scan
-perineural invasion > histology
-granuloma, granulomatous > histology
-hyperplasia
-metaplasia
-benign
 # topic
 cancer screening < screening
 cancer surveillance, survivorship
 curative intent
-# procedure
-heated intraperitoneal chemotherapy, hipec < chemotherapy
-total body irradiation < radiotherapy
-radioligand therapy, lutetium, radium 223 < cancer treatment
-cryoablation, microwave ablation, hifu < ablation
-scalp cooling, cold cap > chemotherapy
-pelvic exenteration < surgery
-omentectomy < abdominal surgery
-metastasectomy < surgery > metastatic cancer
 `;

@@ -28,10 +28,21 @@ birth defect, congenital anomaly, congenital abnormality, ?congenital
  craniosynostosis > skull
  microcephaly
  pectus excavatum
+ posterior urethral valves > urethra
+ imperforate anus, anorectal malformation > anus
+ duodenal atresia > duodenum
+ malrotation > bowel
+ Pierre Robin sequence
+ polydactyly, syndactyly
 fetal alcohol spectrum disorder, fasd, fetal alcohol syndrome
 bronchopulmonary dysplasia, chronic lung disease of prematurity < lung disease
 retinopathy of prematurity < retinopathy
 short stature > height
+macrocephaly > head circumference
+developmental regression > child development
+periventricular leukomalacia > brain
+severe combined immunodeficiency, scid < immunodeficiency
+food protein-induced enterocolitis, fpies < food allergy
 # condition, major-event
 prematurity, preterm, born prematurely, premature baby, premature birth, born early, ?premature
 low birth weight > birth weight
@@ -47,6 +58,13 @@ slipped upper femoral epiphysis, sufe, scfe > hip
 brief resolved unexplained event, brue
 sudden infant death, sids, cot death
 infantile spasms, west syndrome < epilepsy
+neonatal sepsis < sepsis
+neonatal hypoglycaemia < hypoglycaemia
+intraventricular haemorrhage, ivh < intracranial haemorrhage
+kernicterus > neonatal jaundice
+birth asphyxia > birth history
+multisystem inflammatory syndrome, pims ts, mis c
+Reye syndrome
 # condition
 faltering growth, failure to thrive, ftt, poor weight gain > growth centile
 cow's milk protein allergy, cmpa, cow's milk allergy, milk allergy < food allergy > milk
@@ -77,27 +95,6 @@ pulled elbow, nursemaid's elbow < injury > elbow
 growing pains
 breath-holding spell, breath holding
 night terrors
-# condition, long-term
-posterior urethral valves < birth defect > urethra
-imperforate anus, anorectal malformation < birth defect > anus
-duodenal atresia < birth defect > duodenum
-malrotation < birth defect > bowel
-Pierre Robin sequence < birth defect
-polydactyly, syndactyly < birth defect
-macrocephaly > head circumference
-developmental regression > child development
-periventricular leukomalacia > brain
-severe combined immunodeficiency, scid < immunodeficiency
-food protein-induced enterocolitis, fpies < food allergy
-# condition, major-event
-neonatal sepsis < sepsis
-neonatal hypoglycaemia < hypoglycaemia
-intraventricular haemorrhage, ivh < intracranial haemorrhage
-kernicterus > neonatal jaundice
-birth asphyxia > birth history
-multisystem inflammatory syndrome, pims ts, mis c
-Reye syndrome
-# condition, self-limiting
 transient tachypnoea of the newborn, ttn
 erythema toxicum < rash
 cephalohaematoma, caput succedaneum

@@ -1,6 +1,6 @@
 export const PROCEDURES = `
 # procedure
-surgery, operation, operated, surgical, surgical history, psh, ?op, ?procedure
+surgery, operation, operated, surgical, surgical history, psh, ?op, ?procedure, ?theatre, ?operating room
  laparoscopy, laparoscopic, keyhole, keyhole surgery, minimally invasive surgery, robotic surgery = keyhole surgery
  excision, excised, wide local excision
  resection, resected
@@ -16,7 +16,7 @@ anaesthesia, anaesthetic
  epidural
  regional anaesthesia, regional block
  sedation, sedated
-intubation, intubated, endotracheal tube, extubated, extubation > airway
+intubation, intubated, endotracheal tube, extubated, extubation, ?ventilated > airway
 mechanical ventilation, ventilated, ventilator, life support, breathing machine, invasive ventilation > intensive care
 extracorporeal membrane oxygenation, ecmo > intensive care
 vasopressor support, inotropes, inotropic support, vasopressors, pressors > intensive care

@@ -12,12 +12,19 @@ kidney disease, renal disease, kidney problem, nephropathy, kidney damage > kidn
   focal segmental glomerulosclerosis, fsgs
   minimal change disease
   lupus nephritis > lupus
+  Goodpasture syndrome, anti gbm disease
  nephrotic syndrome
  renal artery stenosis
  renal tubular acidosis
  Alport syndrome
  single kidney, solitary kidney, one kidney, renal agenesis
  horseshoe kidney
+ hypertensive nephropathy, nephrosclerosis, hypertensive kidney disease
+ nephrocalcinosis
+ medullary sponge kidney
+ renal scarring
+ thin basement membrane disease
+ Gitelman syndrome, bartter syndrome
 vesicoureteric reflux, vesicoureteral reflux, vur, reflux nephropathy
 benign prostatic hyperplasia, bph, enlarged prostate, benign prostatic hypertrophy, prostatic enlargement, prostatism > prostate = an enlarged prostate
 overactive bladder, oab, detrusor overactivity > bladder
@@ -26,18 +33,31 @@ interstitial cystitis, bladder pain syndrome > bladder
 erectile dysfunction, impotence, erection problem, ?erections
 Peyronie's disease > penis
 urethral stricture > urethra
+duplex kidney, duplex collecting system < birth defect > kidney
+renal bone disease, renal osteodystrophy, ckd mbd > chronic kidney disease
+cardiorenal syndrome > heart failure, renal impairment
+cystinuria > kidney stone
+angiomyolipoma < benign tumour > kidney
+pelviureteric junction obstruction, puj obstruction, upj obstruction > kidney
+bladder outlet obstruction, bladder outflow obstruction > bladder
+recurrent urinary tract infection, recurrent uti, recurrent cystitis < urinary tract infection
+chronic pelvic pain syndrome, chronic prostatitis < chronic pain
 # condition, major-event
 acute kidney injury, aki, acute renal failure, acute tubular necrosis, atn < renal impairment > creatinine = a sudden drop in kidney function
+ contrast nephropathy, contrast induced nephropathy > contrast medium
 interstitial nephritis < kidney disease
 rhabdomyolysis, rhabdo > creatine kinase
 haemolytic uraemic syndrome, hus
-testicular torsion, torsion of the testis > testis
+testicular torsion, torsion of the testis, torted testis, twisted testicle > testis
 kidney stone, renal stone, renal calculus, renal calculi, nephrolithiasis, urolithiasis, ureteric stone, ureteral stone, ureteric calculus, renal colic, ureteric colic > kidney
+calciphylaxis
+Fournier's gangrene < necrotising fasciitis
 # condition, self-limiting
 urinary tract infection, uti, urine infection, water infection, urinary infection, waterworks infection < infection > urine culture = a urine infection
  cystitis, bladder infection > bladder
  pyelonephritis, kidney infection, pyelo > kidney = a kidney infection
  urosepsis < sepsis
+ catheter-associated urinary tract infection, cauti > urinary catheter
 prostatitis > prostate
 epididymo-orchitis, epididymitis, orchitis < infection > testis
 urethritis > urethra
@@ -72,18 +92,27 @@ proteinuria, albuminuria, microalbuminuria, protein in the urine, protein in uri
 glycosuria
 pyuria
 bacteriuria
+renal angle tenderness, cva tenderness, costovertebral angle tenderness > kidney
+urinary casts, red cell casts, granular casts > urinalysis
+raised PSA, elevated psa, high psa > prostate-specific antigen
 # test
 post-void residual, bladder scan, pvr, residual volume > bladder
 urodynamics, uroflowmetry > bladder
 prostate symptom score, ipss > prostate
+dialysis adequacy, kt/v > dialysis
+bladder diary, frequency volume chart > bladder
 # procedure
-dialysis, renal replacement therapy, rrt, dialysed > kidney
- haemodialysis, haemofiltration, cvvh, crrt
+dialysis, renal replacement therapy, rrt, dialysed, ?kidney machine > kidney
+ haemodialysis, haemofiltration, cvvh, crrt, HD
  peritoneal dialysis, capd
-cystoscopy < endoscopy > bladder = a camera test of the bladder
+cystoscopy, ?bladder camera < endoscopy > bladder = a camera test of the bladder
 ureteroscopy < endoscopy > ureter
 lithotripsy, eswl, pcnl, nephrolithotomy > kidney stone
 nephrostomy > kidney
+pyeloplasty < surgery > kidney
+urethroplasty, urethral dilatation, urethrotomy < surgery > urethra
+bladder training, bladder retraining > bladder
+vasectomy reversal < surgery > vasectomy
 # procedure < surgery
 nephrectomy, kidney removed, nephroureterectomy > kidney = removal of a kidney
 prostatectomy, prostate removed, ralp, rarp > prostate = removal of the prostate
@@ -98,48 +127,12 @@ catheter, catheterised, catheterisation
  urinary catheter, foley, indwelling catheter, idc, suprapubic catheter, self catheterisation, twoc > bladder
 ureteric stent, jj stent, ureteral stent, double j stent < stent
 arteriovenous fistula, av fistula, avf, dialysis access > haemodialysis
-# condition, long-term
-hypertensive nephropathy, nephrosclerosis, hypertensive kidney disease < kidney disease
-nephrocalcinosis < kidney disease
-medullary sponge kidney < kidney disease
-duplex kidney, duplex collecting system < birth defect > kidney
-renal scarring < kidney disease
-thin basement membrane disease < kidney disease
-Goodpasture syndrome, anti gbm disease < glomerulonephritis
-renal bone disease, renal osteodystrophy, ckd mbd > chronic kidney disease
-cardiorenal syndrome > heart failure, renal impairment
-Gitelman syndrome, bartter syndrome < kidney disease
-cystinuria > kidney stone
-angiomyolipoma < benign tumour > kidney
-pelviureteric junction obstruction, puj obstruction, upj obstruction > kidney
-bladder outlet obstruction, bladder outflow obstruction > bladder
-recurrent urinary tract infection, recurrent uti, recurrent cystitis < urinary tract infection
-chronic pelvic pain syndrome, chronic prostatitis < chronic pain
-# condition, major-event
-contrast nephropathy, contrast induced nephropathy < acute kidney injury > contrast medium
-calciphylaxis
-Fournier's gangrene < necrotising fasciitis
-# condition, self-limiting
-catheter-associated urinary tract infection, cauti < urinary tract infection > urinary catheter
+continence pads, incontinence pads > incontinence
+penile prosthesis < implant > erectile dysfunction
+artificial urinary sphincter < implant > urinary incontinence
 # symptom
 haematospermia, blood in semen
 frothy urine, foamy urine > proteinuria
 cloudy urine, smelly urine, offensive urine
 incomplete emptying < urinary symptoms
-# finding
-renal angle tenderness, cva tenderness, costovertebral angle tenderness > kidney
-urinary casts, red cell casts, granular casts > urinalysis
-raised PSA, elevated psa, high psa > prostate-specific antigen
-# test
-dialysis adequacy, kt/v > dialysis
-bladder diary, frequency volume chart > bladder
-# procedure
-pyeloplasty < surgery > kidney
-urethroplasty, urethral dilatation, urethrotomy < surgery > urethra
-bladder training, bladder retraining > bladder
-vasectomy reversal < surgery > vasectomy
-# device
-continence pads, incontinence pads > incontinence
-penile prosthesis < implant > erectile dysfunction
-artificial urinary sphincter < implant > urinary incontinence
 `;

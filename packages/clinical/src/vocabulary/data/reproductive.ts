@@ -12,7 +12,7 @@ preconception, pre conception, trying to conceive, planning pregnancy, trying fo
 menstruation, menstrual, menses, periods, menstrual cycle, ?period
  last menstrual period, lmp, last period
  menarche
-menopause, menopausal, postmenopausal, post menopausal
+menopause, menopausal, postmenopausal, post menopausal, ?change of life
  perimenopause, perimenopausal
 contraception, birth control, contraceptive, family planning
  condom, barrier contraception
@@ -21,6 +21,10 @@ contraception, birth control, contraceptive, family planning
  contraceptive injection, depo injection, depo provera
  contraceptive patch
  vaginal ring
+ natural family planning, fertility awareness
+ovulation, ovulating
+birth plan > childbirth
+surrogacy, egg donation, sperm donation < fertility treatment
 # device
 intrauterine device, iud, ius, iucd, coil, intrauterine system, copper coil, mirena, kyleena, jaydess, paragard < contraception = a coil
 contraceptive implant, nexplanon, implanon, subdermal implant < contraception, implant
@@ -37,6 +41,14 @@ vaginal atrophy, atrophic vaginitis, genitourinary syndrome of menopause > menop
 premenstrual syndrome, pms, pmdd, premenstrual dysphoric disorder
 vulvodynia, vaginismus
 infertility, subfertility, ?fertility, infertile
+recurrent miscarriage, recurrent pregnancy loss < miscarriage
+Asherman syndrome > uterus
+bicornuate uterus, septate uterus < birth defect > uterus
+hydrosalpinx, blocked tubes > fallopian tube
+azoospermia, oligospermia, low sperm count > infertility
+anovulation > infertility
+sexual dysfunction, anorgasmia
+vulval intraepithelial neoplasia > vulva
 # condition
 menstrual problem, period problem, abnormal uterine bleeding, aub > menstruation
  heavy periods, menorrhagia, heavy menstrual bleeding, hmb = heavy periods
@@ -52,6 +64,13 @@ cervical dysplasia, CIN, cin1, cin2, cin3, cervical intraepithelial neoplasia, d
 Bartholin's cyst, bartholin's abscess < cyst > vulva
 fibroadenoma < benign tumour > breast
 breast cyst, fibrocystic change < cyst > breast
+ovulation pain, mittelschmerz < pelvic pain
+cervicitis > cervix
+tubo-ovarian abscess < abscess, pelvic inflammatory disease
+duct ectasia > breast
+intraductal papilloma < benign tumour > breast
+fat necrosis > breast
+threatened miscarriage > pregnancy
 # condition, self-limiting
 bacterial vaginosis, bv < infection > vagina
 vaginitis, vulvovaginitis > vagina
@@ -60,13 +79,13 @@ morning sickness < nausea > pregnancy
 pelvic girdle pain, symphysis pubis dysfunction > pregnancy
 # condition, major-event
 pelvic inflammatory disease, pid, salpingitis < infection
-ovarian torsion > ovary
+ovarian torsion, adnexal torsion, torted ovary, twisted ovary > ovary
 ovarian hyperstimulation syndrome, ohss
 pregnancy complication, obstetric complication > pregnancy
  pregnancy loss, lost a baby
   miscarriage, miscarried, spontaneous abortion, missed abortion
   stillbirth, stillborn, intrauterine death, fetal demise
-  ectopic pregnancy, tubal pregnancy, ruptured ectopic
+  ectopic pregnancy, tubal pregnancy, ruptured ectopic, ?ectopic
   molar pregnancy, hydatidiform mole
  gestational diabetes, gdm, gestational diabetes mellitus, diabetes in pregnancy > glucose tolerance test, diabetes
  gestational hypertension, pregnancy induced hypertension, pih > blood pressure
@@ -95,7 +114,14 @@ pregnancy complication, obstetric complication > pregnancy
 # finding
 breech, breech presentation > pregnancy
 fetal movements, fetal movement > pregnancy
+ reduced fetal movements, rfm, decreased fetal movement
 contractions > labour
+cephalic presentation > pregnancy
+rupture of membranes, srom, waters broke > labour
+amniotic fluid, liquor volume > pregnancy
+lochia > postnatal period
+nipple inversion, inverted nipple, peau d'orange > breast
+microcalcification < calcification > mammogram
 # test
 fundal height, sfh > pregnancy
 fetal heart rate, fetal heart, fhr, ctg, cardiotocography, non stress test > pregnancy
@@ -103,8 +129,14 @@ pregnancy scan, obstetric ultrasound, dating scan, anomaly scan, anatomy scan, g
 prenatal screening, nipt, combined test, quadruple test < screening > pregnancy
 amniocentesis, chorionic villus sampling > pregnancy
 hysterosalpingogram, hsg, hycosy < imaging > fallopian tube
+endometrial thickness > endometrium
+crown-rump length, crl > pregnancy scan
+estimated fetal weight, efw > pregnancy scan
+Bishop score > labour
+Kleihauer test, kleihauer > rhesus status
+antral follicle count > infertility
 # procedure
-childbirth, gave birth, given birth, ?delivery, ?birth, ?give birth, ?delivered > pregnancy
+childbirth, gave birth, given birth, ?delivery, ?birth, ?give birth, ?delivered, ?mode of delivery, ?deliver > pregnancy
  vaginal delivery, svd, nvd, nsvd, vaginal birth, normal delivery, vbac
  assisted delivery, forceps delivery, ventouse, vacuum delivery, instrumental delivery
  caesarean section, caesarean, c section, lscs, emcs, elcs, caesarian < surgery
@@ -116,6 +148,7 @@ fertility treatment, assisted conception > infertility
  in vitro fertilisation, ivf, icsi, embryo transfer
  intrauterine insemination, iui
  egg freezing, sperm banking, fertility preservation
+ ovulation induction
 colposcopy > cervix
 hysteroscopy < endoscopy > uterus
 pelvic floor exercises, pelvic floor, kegel
@@ -139,23 +172,9 @@ breast surgery < surgery > breast
  breast reconstruction, diep flap
  breast reduction
 gender-affirming surgery, gender reassignment < surgery > gender identity
-# condition, long-term
-recurrent miscarriage, recurrent pregnancy loss < miscarriage
-Asherman syndrome > uterus
-bicornuate uterus, septate uterus < birth defect > uterus
-hydrosalpinx, blocked tubes > fallopian tube
-azoospermia, oligospermia, low sperm count > infertility
-anovulation > infertility
-sexual dysfunction, anorgasmia
-vulval intraepithelial neoplasia > vulva
-# condition
-ovulation pain, mittelschmerz < pelvic pain
-cervicitis > cervix
-tubo-ovarian abscess < abscess, pelvic inflammatory disease
-duct ectasia > breast
-intraductal papilloma < benign tumour > breast
-fat necrosis > breast
-threatened miscarriage > pregnancy
+external cephalic version, ecv > breech
+membrane sweep > labour
+uterine artery embolisation < embolisation > fibroids
 # condition, major-event < pregnancy complication
 rhesus disease, haemolytic disease of the newborn, isoimmunisation > rhesus status
 uterine rupture > uterus
@@ -164,29 +183,4 @@ vasa praevia
 amniotic fluid embolism
 twin-to-twin transfusion syndrome > multiple pregnancy
 obstructed labour, failure to progress > labour
-# finding
-reduced fetal movements, rfm, decreased fetal movement < fetal movements
-cephalic presentation > pregnancy
-rupture of membranes, srom, waters broke > labour
-amniotic fluid, liquor volume > pregnancy
-lochia > postnatal period
-nipple inversion, inverted nipple, peau d'orange > breast
-microcalcification < calcification > mammogram
-# test
-endometrial thickness > endometrium
-crown-rump length, crl > pregnancy scan
-estimated fetal weight, efw > pregnancy scan
-Bishop score > labour
-Kleihauer test, kleihauer > rhesus status
-antral follicle count > infertility
-# topic
-ovulation, ovulating
-birth plan > childbirth
-surrogacy, egg donation, sperm donation < fertility treatment
-natural family planning, fertility awareness < contraception
-# procedure
-external cephalic version, ecv > breech
-membrane sweep > labour
-ovulation induction < fertility treatment
-uterine artery embolisation < embolisation > fibroids
 `;

@@ -5,6 +5,8 @@ lung disease, respiratory disease, lung problem, lung condition, chest problem >
   occupational asthma
   exercise-induced asthma
   aspirin-sensitive asthma, samter's triad, aspirin exacerbated respiratory disease
+  eosinophilic asthma
+  cough-variant asthma
  COPD, chronic obstructive pulmonary disease, coad, chronic obstructive airways disease > spirometry = a long-term lung condition
   emphysema
   chronic bronchitis
@@ -15,11 +17,20 @@ lung disease, respiratory disease, lung problem, lung condition, chest problem >
   hypersensitivity pneumonitis, extrinsic allergic alveolitis, farmer's lung, bird fancier's lung
   pneumoconiosis, silicosis
   asbestosis > asbestos
+  organising pneumonia, cryptogenic organising pneumonia
+  non-specific interstitial pneumonia, nsip
  pleural plaques > asbestos
  alpha-1 antitrypsin deficiency, a1at deficiency < genetic condition
  allergic bronchopulmonary aspergillosis, abpa
+ bronchiolitis obliterans
+ lymphangioleiomyomatosis
 sleep apnoea, osa, obstructive sleep apnoea, osahs > cpap, sleep study = pauses in breathing during sleep
+ central sleep apnoea, cheyne stokes
 obesity hypoventilation syndrome, obesity hypoventilation
+tracheomalacia > trachea
+tracheal stenosis, subglottic stenosis > trachea
+vocal cord dysfunction, inducible laryngeal obstruction > larynx
+diaphragm paralysis, phrenic nerve palsy > diaphragm
 # condition, major-event
 pneumothorax, collapsed lung < lung disease = a collapsed lung
  tension pneumothorax
@@ -30,6 +41,14 @@ respiratory failure, t1rf, t2rf < lung disease
 acute respiratory distress syndrome, ards < lung disease
 respiratory arrest
 pneumonitis < lung disease
+lung abscess < abscess > lung
+pneumomediastinum > mediastinum
+pulmonary contusion < injury > lung
+pulmonary haemorrhage < bleeding > lung
+fat embolism
+airway obstruction, airway compromise, compromised airway, threatened airway > airway
+respiratory depression
+severe asthma attack, acute severe asthma, life threatening asthma, near fatal asthma, severe asthma exacerbation, status asthmaticus < asthma attack
 # condition, self-limiting
 respiratory infection, respiratory tract infection, rti < infection
  chest infection, lower respiratory tract infection, lrti, lung infection > lung
@@ -55,14 +74,27 @@ consolidation, infiltrate > pneumonia
 atelectasis > lung
 ground-glass opacity, ground glass > lung
 hyperinflation > lung
+room air, on air, on RA > oxygen saturation
+respiratory distress, work of breathing, accessory muscle use, intercostal recession, retractions
+apnoea, apnoeic
+airflow obstruction, obstructive pattern > spirometry
+restrictive pattern > spirometry
+bronchodilator reversibility, reversibility > spirometry
+hilar lymphadenopathy, mediastinal lymphadenopathy < lymphadenopathy > chest
+honeycombing > pulmonary fibrosis
+cavitation, cavitating lesion > lung
+subcutaneous emphysema, surgical emphysema
+dullness to percussion
 # test
-lung function test, lung function, pft, pulmonary function test, pulmonary function, breathing test < investigation > lung
+lung function test, lung function, pft, pulmonary function test, pulmonary function, breathing test, respiratory function, respiratory function test, ?lung capacity < investigation > lung
  spirometry
   FEV1, forced expiratory volume
   FVC, forced vital capacity
   FEV1/FVC, fev1/fvc ratio
  gas transfer, dlco, tlco, diffusing capacity
  exhaled nitric oxide, feno > asthma
+ total lung capacity, lung volumes, plethysmography
+ bronchial challenge test, methacholine challenge > asthma
 sleep study, polysomnography, polysomnogram, overnight oximetry < investigation > sleep apnoea
 apnoea-hypopnoea index, ahi > sleep apnoea
 Epworth score, epworth, stop bang > sleep apnoea
@@ -71,6 +103,7 @@ asthma control test, act score > asthma
 COPD assessment test, cat score > copd
 CURB-65, curb65, crb 65, crb65 > pneumonia
 six-minute walk test, 6mwt, 6 minute walk
+bronchoalveolar lavage, BAL > bronchoscopy
 # procedure
 bronchoscopy, ebus, bronchoalveolar lavage < endoscopy > lung
 lung surgery, thoracotomy, vats, thoracoscopy < surgery > lung
@@ -84,45 +117,10 @@ oxygen therapy, oxygen, supplemental oxygen, nasal cannula, high flow oxygen
  home oxygen, ltot, long term oxygen therapy, oxygen concentrator, ambulatory oxygen
 non-invasive ventilation, niv, bipap
 inhaler technique
+high-flow oxygen, hfnc, hfno, optiflow, high flow nasal cannula > oxygen therapy
 # device
 CPAP, continuous positive airway pressure, apap > sleep apnoea
 spacer, aerochamber, volumatic
 nebuliser, neb, nebulised
-# condition, long-term
-eosinophilic asthma < asthma
-cough-variant asthma < asthma
-central sleep apnoea, cheyne stokes < sleep apnoea
-organising pneumonia, cryptogenic organising pneumonia < interstitial lung disease
-non-specific interstitial pneumonia, nsip < interstitial lung disease
-bronchiolitis obliterans < lung disease
-lymphangioleiomyomatosis < lung disease
-tracheomalacia > trachea
-tracheal stenosis, subglottic stenosis > trachea
-vocal cord dysfunction, inducible laryngeal obstruction > larynx
-diaphragm paralysis, phrenic nerve palsy > diaphragm
-# condition, major-event
-lung abscess < abscess > lung
-pneumomediastinum > mediastinum
-pulmonary contusion < injury > lung
-pulmonary haemorrhage < bleeding > lung
-fat embolism
-airway obstruction > airway
-respiratory depression
-# finding
-room air, on air, on RA > oxygen saturation
-respiratory distress, work of breathing, accessory muscle use, intercostal recession, retractions
-apnoea, apnoeic
-airflow obstruction, obstructive pattern > spirometry
-restrictive pattern > spirometry
-bronchodilator reversibility, reversibility > spirometry
-hilar lymphadenopathy, mediastinal lymphadenopathy < lymphadenopathy > chest
-honeycombing > pulmonary fibrosis
-cavitation, cavitating lesion > lung
-subcutaneous emphysema, surgical emphysema
-dullness to percussion
-# test
-total lung capacity, lung volumes, plethysmography < lung function test
-bronchial challenge test, methacholine challenge < lung function test > asthma
-# device
 mandibular advancement device > sleep apnoea
 `;

@@ -9,8 +9,10 @@ skin condition, skin disease, skin problem, dermatosis > skin
   discoid eczema, nummular eczema
   pompholyx, dyshidrotic eczema
  psoriasis, psoriatic, plaque psoriasis, guttate psoriasis
+  palmoplantar pustulosis, pustular psoriasis
  acne, acne vulgaris
  rosacea
+  rhinophyma
  hidradenitis suppurativa, hidradenitis
  vitiligo
  lichen planus
@@ -28,11 +30,19 @@ skin condition, skin disease, skin problem, dermatosis > skin
  melasma
  acanthosis nigricans
  prurigo, nodular prurigo
+ perioral dermatitis
+ epidermolysis bullosa < genetic condition
+ necrobiosis lipoidica
+ polymorphic light eruption > photosensitivity
+ Darier disease
+ porokeratosis
 hyperhidrosis < sweating
 hair loss, alopecia, baldness, thinning hair > hair
  alopecia areata
  androgenetic alopecia, male pattern baldness
  telogen effluvium
+ frontal fibrosing alopecia, lichen planopilaris, scarring alopecia
+chronic urticaria, chronic spontaneous urticaria, dermographism < urticaria
 # condition
 urticaria, hives, urticarial, nettle rash, wheals, weals < rash = hives
 ulcer, ulceration, ulcerated
@@ -64,10 +74,12 @@ intertrigo < rash
 # condition, major-event
 Stevens-Johnson syndrome, sjs, stevens johnson, toxic epidermal necrolysis < drug rash
 DRESS syndrome, DRESS < drug rash
-necrotising fasciitis < skin infection
+necrotising fasciitis, nec fasc, necrotising soft tissue infection, gas gangrene < skin infection
 erythroderma
 # condition, self-limiting
 drug rash, drug eruption < rash, adverse drug reaction
+ fixed drug eruption
+ acute generalised exanthematous pustulosis, agep
 erythema multiforme < rash
 pityriasis rosea < rash
 heat rash, prickly heat < rash
@@ -85,8 +97,20 @@ skin infection, soft tissue infection < infection > skin
  head lice, nits, lice
  tinea, ringworm, tinea corporis, tinea capitis, tinea cruris, jock itch < fungal infection
   athlete's foot, tinea pedis > foot
-  fungal nail infection, onychomycosis, fungal nail > nail
+  fungal nail infection, onychomycosis, fungal nail, toenail fungus, nail fungus > nail
  pityriasis versicolor, tinea versicolor < fungal infection
+ eczema herpeticum > eczema
+ staphylococcal scalded skin syndrome
+ erythrasma
+lymphangitis < infection
+pubic lice < sexually transmitted infection
+bed bugs, bedbug < insect bite
+cutaneous larva migrans < parasitic infection
+radiation dermatitis > radiotherapy
+moisture lesion, moisture associated skin damage
+injection site reaction < adverse drug reaction
+panniculitis
+Sweet syndrome
 # test
 psoriasis area and severity index, pasi > psoriasis
 dermatology life quality index, dlqi
@@ -100,32 +124,9 @@ wound care, dressing change, dressings, negative pressure wound therapy, wound v
 debridement, debrided
 incision and drainage, i&d
 sutures, stitches, sutured, staples, steri strips
-# condition, long-term
-chronic urticaria, chronic spontaneous urticaria, dermographism < urticaria
-perioral dermatitis < skin condition
-palmoplantar pustulosis, pustular psoriasis < psoriasis
-epidermolysis bullosa < skin condition, genetic condition
-necrobiosis lipoidica < skin condition
-polymorphic light eruption < skin condition > photosensitivity
-Darier disease < skin condition
-porokeratosis < skin condition
-frontal fibrosing alopecia, lichen planopilaris, scarring alopecia < hair loss
-rhinophyma < rosacea
-# condition, self-limiting
-eczema herpeticum < skin infection > eczema
-staphylococcal scalded skin syndrome < skin infection
-erythrasma < skin infection
-lymphangitis < infection
-pubic lice < sexually transmitted infection
-bed bugs, bedbug < insect bite
-cutaneous larva migrans < parasitic infection
-fixed drug eruption < drug rash
-acute generalised exanthematous pustulosis, agep < drug rash
-radiation dermatitis > radiotherapy
-moisture lesion, moisture associated skin damage
-injection site reaction < adverse drug reaction
-panniculitis
-Sweet syndrome
+nail avulsion, nail surgery < minor surgery > nail
+photodynamic therapy, pdt
+sun protection, sunscreen, sun cream
 # finding
 papule, papular
 pustule, pustular
@@ -150,8 +151,4 @@ koilonychia > nail
 splinter haemorrhages > nail
 skin turgor > dehydration
 skin type, fitzpatrick
-# procedure
-nail avulsion, nail surgery < minor surgery > nail
-photodynamic therapy, pdt
-sun protection, sunscreen, sun cream
 `;

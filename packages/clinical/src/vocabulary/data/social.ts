@@ -1,57 +1,85 @@
 export const SOCIAL = `
 # social
 social history, lifestyle, social circumstances, social situation
-smoking, smoker, smoke, smoked, smoking status, smoking history, tobacco, cigarette, cigs, roll ups, cigar, nicotine dependence, tobacco use < social history
- current smoker, smokes, smoker #, heavy smoker, active smoker, still smoking
- ex-smoker, former smoker, exsmoker, quit smoking, stopped smoking, gave up smoking
- never smoked, non smoker, nonsmoker, never smoker
- pack years, pack year, ppd #, packs per day, pack a day
- smoking cessation, stop smoking, quit date, quit attempt
- passive smoking, secondhand smoke, second hand smoke
- smokeless tobacco, chewing tobacco, snus, betel nut, shisha
-vaping, vape, e cigarette, e cig < social history > smoking
-alcohol, etoh, alcohol intake, alcohol use, drinker, alcoholic drink, alcoholic beverage, ?drink, ?drinking, ?booze, beer, wine, lager, cider, vodka, whisky, whiskey, gin, pint, units a week, units per week, units/week, drinks per week, drinks a week < social history
- teetotal, non drinker, teetotaller, sober, sobriety
- heavy drinking, binge drinking, alcohol excess, hazardous drinking, harmful drinking, drinks heavily
-recreational drug use, recreational drugs, illicit drugs, illegal drugs, street drugs, drug use, substance use, illicits < social history
- cannabis, marijuana, weed, thc
- cocaine, crack cocaine
- heroin
- ecstasy, mdma
- methamphetamine, crystal meth
- hallucinogen, lsd, magic mushrooms
- injecting drug use, ivdu, ivda, pwid, intravenous drug use, iv drug use
-caffeine, coffee, energy drink < social history
+ smoking, smoker, smoke, smoked, smoking status, smoking history, tobacco, cigarette, cigs, roll ups, cigar, nicotine dependence, tobacco use
+  current smoker, smokes, smoker #, heavy smoker, active smoker, still smoking
+  ex-smoker, former smoker, exsmoker, quit smoking, stopped smoking, gave up smoking, last cigarette
+  never smoked, non smoker, nonsmoker, never smoker
+  pack years, pack year, ppd #, packs per day, pack a day
+  smoking cessation, stop smoking, quit date, quit attempt
+  passive smoking, secondhand smoke, second hand smoke
+  smokeless tobacco, chewing tobacco, snus, betel nut, shisha
+ vaping, vape, e cigarette, e cig > smoking
+ alcohol, etoh, alcohol intake, alcohol use, drinker, alcoholic drink, alcoholic beverage, ?drink, ?drinking, ?booze, beer, wine, lager, cider, vodka, whisky, whiskey, gin, pint, units a week, units per week, units/week, drinks per week, drinks a week, sherry, rum, brandy, prosecco, champagne, bourbon, tequila, liquor, ale
+  teetotal, non drinker, teetotaller, sober, sobriety
+  heavy drinking, binge drinking, alcohol excess, hazardous drinking, harmful drinking, drinks heavily
+ recreational drug use, recreational drugs, illicit drugs, illegal drugs, street drugs, drug use, substance use, illicits, drugs of abuse
+  cannabis, marijuana, weed, thc
+  cocaine, crack cocaine
+  heroin
+  ecstasy, mdma
+  methamphetamine, crystal meth
+  hallucinogen, lsd, magic mushrooms
+  injecting drug use, ivdu, ivda, pwid, intravenous drug use, iv drug use
+ caffeine, coffee, energy drink
+ occupation, job, employment, employed, employer, works as, worked as, working as, works in, works at, works for, self employed, profession, workplace, occupational, ?work, ?career, for a living, ?line of work, ?for a living
+  retired, retirement
+  unemployed, unemployment, redundancy, made redundant, out of work
+  shift work, night shift, shift worker
+  student
+  military service, veteran, armed forces, army, navy, soldier
+  professional driver, hgv, lgv, lorry driver, truck driver, bus driver, taxi driver, delivery driver, train driver, commercial driver < driving
+  teacher, lecturer, teaching assistant
+  farmer, farm worker
+  construction worker, builder, bricklayer, roofer, scaffolder, plasterer, labourer
+  tradesperson, plumber, electrician, carpenter, joiner, welder, mechanic, decorator, gardener, hairdresser
+  office worker, office job, desk job, accountant, administrator, clerk, engineer, programmer, lawyer, librarian
+  industrial worker, factory worker, warehouse worker, miner, shipyard, machinist
+  catering worker, chef, baker, waiter, waitress, bartender
+  healthcare worker, care worker
+  emergency worker, firefighter, police officer
+  pilot, cabin crew
+  retail worker, shop assistant, cashier, shopkeeper
+  cleaner, janitor, caretaker
+  postal worker, postman, mail carrier, courier
+  security guard
+  musician, singer
+  fisherman, seafarer
+  homemaker, housewife, stay at home
+ housing, accommodation, living situation, living arrangements, home situation, lives in, lives at, lives with, living with, ?live, bungalow, apartment, home circumstances
+  lives alone, living alone, lives on her own, lives on his own
+  care home, nursing home, residential home, residential care, skilled nursing facility, snf, long term care
+  sheltered housing, assisted living, supported living, sheltered accommodation
+  homelessness, homeless, rough sleeping, no fixed abode, sofa surfing, hostel, unhoused, eviction
+  housebound, homebound
+ marital status, married, marriage, divorced, divorce, widow, widowed, widower, remarried, separated from > partner
+ travel, travelled, traveled, travelling, traveling, abroad, overseas, holiday, vacation, long haul flight, trip to, ?trip, ?flight
+ diet, dietary, nutrition, eating habits, ?eat
+  vegetarian, pescatarian
+  vegan, plant based diet
+  gluten-free diet, gluten free
+  low-salt diet, low salt, low sodium diet, salt restriction, dash diet
+  low-carbohydrate diet, low carb, ketogenic diet, keto
+  low-FODMAP diet, fodmap
+  fluid restriction
+  modified texture diet, thickened fluids, pureed diet, soft diet
+  intermittent fasting
+  Mediterranean diet
+  high-fibre diet, high fibre
+  renal diet, low potassium diet
+ exercise, physical activity, exercising, gym, sport, jogging, swimming, cycling, yoga, pilates, sedentary, football, tennis, golf, rugby, runner
+  scuba diving, diver
 gambling, gambler
-occupation, job, employment, employed, employer, works as, worked as, working as, works in, works at, works for, self employed, profession, workplace, occupational, ?work, ?career, for a living < social history
- retired, retirement
- unemployed, unemployment, redundancy, made redundant, out of work
- shift work, night shift, shift worker
- student
- military service, veteran, armed forces, army, navy, soldier
- professional driver, hgv, lgv, lorry driver, truck driver, bus driver, taxi driver, delivery driver, train driver, commercial driver < driving
- teacher, lecturer, teaching assistant
- farmer, farm worker
- construction worker, builder, bricklayer, roofer, scaffolder, plasterer, labourer
- tradesperson, plumber, electrician, carpenter, joiner, welder, mechanic, decorator, gardener, hairdresser
- office worker, office job, desk job, accountant, administrator, clerk, engineer, programmer, lawyer, librarian
- industrial worker, factory worker, warehouse worker, miner, shipyard, machinist
- catering worker, chef, baker, waiter, waitress, bartender
- healthcare worker, care worker
- emergency worker, firefighter, police officer
 occupational exposure, dust exposure, chemical exposure
  asbestos, asbestos exposure
  silica
+ noise exposure
 sick note, fit note, med3, sick leave, off work, signed off, sick certificate, medical certificate, work note, time off work, fmla, phased return, return to work
 education, school, college, university, nursery, daycare, ehcp, iep
-housing, accommodation, living situation, living arrangements, home situation, lives in, lives at, lives with, living with, ?live, bungalow, apartment < social history
- lives alone, living alone, lives on her own, lives on his own
- care home, nursing home, residential home, residential care, skilled nursing facility, snf, long term care
- sheltered housing, assisted living, supported living, sheltered accommodation
- homelessness, homeless, rough sleeping, no fixed abode, sofa surfing, hostel, unhoused, eviction
- housebound, homebound
 carer, caregiver, cares for, caring for, ?looks after, ?support at home, ?help at home
  care package, package of care, home care, home help, home health aide, domiciliary care
+  meals on wheels
+  day centre
  respite care, respite
 next of kin, nok, emergency contact > relative
 relative, family member, ?family
@@ -74,7 +102,6 @@ relative, family member, ?family
  cousin
  niece
  nephew
-marital status, married, marriage, divorced, divorce, widow, widowed, widower < social history > partner
 family history, fh, fhx, fam hx, family hx, runs in the family, ?in the family > relative
 adoption, adopted, foster care, fostered, looked after child
 bereavement, bereaved, grief, grieving
@@ -86,24 +113,13 @@ prison, imprisonment, incarcerated, probation, jail
 asylum seeker, refugee, immigration
 safeguarding, child protection, vulnerable adult, social services, adult protective services
  domestic abuse, domestic violence, intimate partner violence, coercive control
- child abuse, non accidental injury, child neglect
+ child abuse, non accidental injury, child neglect, NAI, abusive head trauma, shaken baby, inflicted injury
  elder abuse
  sexual assault, sexual abuse, rape
  female genital mutilation, fgm
  self-neglect
  bullying, bullied
-driving, drive, driver, dvla, dmv, driving licence, driver's license, fitness to drive
-travel, travelled, traveled, travelling, traveling, abroad, overseas, holiday, vacation, long haul flight, trip to, ?trip, ?flight < social history
-diet, dietary, nutrition, eating habits, ?eat < social history
- vegetarian, pescatarian
- vegan, plant based diet
- gluten-free diet, gluten free
- low-salt diet, low salt, low sodium diet, salt restriction, dash diet
- low-carbohydrate diet, low carb, ketogenic diet, keto
- low-FODMAP diet, fodmap
- fluid restriction
- modified texture diet, thickened fluids, pureed diet, soft diet
-exercise, physical activity, exercising, gym, sport, jogging, swimming, cycling, yoga, pilates, sedentary, football, tennis, golf, rugby, runner < social history
+driving, drive, driver, dvla, dmv, driving licence, driver's license, fitness to drive, driving license, ?licence
 hobby, pastime, allotment, gardening, choir
 pet, ?animal
  cat, kitten
@@ -129,13 +145,22 @@ sexual history, sexually active, sexual partner, unprotected sex, upsi
 handedness, right handed, left handed, dominant hand, hand dominance
 tattoo, piercing
 sun exposure, sunbed, tanning bed
-firearm, gun, shotgun
-activities of daily living, adl, iadl, functional status, self care
+firearm, gun, shotgun, rifle, pistol, handgun
+activities of daily living, adl, iadl, functional status, self care, daily life, everyday life, daily activities
 mobility, mobilises, mobilising, ambulates, ambulation, ?walk, ?get around > walking aid
  bedbound, bedridden, immobile, immobility
+volunteering, volunteer, voluntary work
+maternity leave, paternity leave, parental leave
+occupational health > occupation
+fluid intake, oral intake
+child custody, custody
+stairs > housing
+carer strain, caregiver burden, carer stress, carer's assessment > carer
+hospital transport, patient transport
+screen time
 # topic
 advance care planning, advance care plan, end of life wishes, goals of care, ?wishes
- resuscitation status, code status, resus status, ?resuscitation, ?resuscitated, ?cpr, respect form, polst, molst
+ resuscitation status, code status, resus status, ?resuscitation, ?resuscitated, ?cpr, respect form, polst, molst, ?resus
   do not resuscitate, dnr, dnar, dnacpr, do not attempt resuscitation, do not attempt cpr, not for resuscitation, not for cpr, not for resus, dni, allow natural death
   full code, for resuscitation, for full resuscitation
  advance directive, advance decision, living will, adrt, advance statement
@@ -147,30 +172,4 @@ consent, consented
 organ donation, organ donor
 blood donation, blood donor
 death, died, deceased, passed away, ?die
-# social
-pilot, cabin crew < occupation
-retail worker, shop assistant, cashier, shopkeeper < occupation
-cleaner, janitor, caretaker < occupation
-postal worker, postman, mail carrier, courier < occupation
-security guard < occupation
-musician, singer < occupation
-fisherman, seafarer < occupation
-homemaker, housewife, stay at home < occupation
-volunteering, volunteer, voluntary work
-maternity leave, paternity leave, parental leave
-occupational health > occupation
-noise exposure < occupational exposure
-scuba diving, diver < exercise
-intermittent fasting < diet
-Mediterranean diet < diet
-high-fibre diet, high fibre < diet
-renal diet, low potassium diet < diet
-fluid intake, oral intake
-child custody, custody
-stairs > housing
-meals on wheels < care package
-day centre < care package
-carer strain, caregiver burden, carer stress, carer's assessment > carer
-hospital transport, patient transport
-screen time
 `;

@@ -43,7 +43,7 @@ pain, painful, ache, aching, sore, soreness, discomfort, ?hurt
  breast pain, mastalgia > breast
  testicular pain, scrotal pain > testis
  anal pain, rectal pain, proctalgia > anus
-fever, pyrexia, febrile, pyrexial, feverish, high temperature > temperature
+fever, pyrexia, febrile, pyrexial, feverish, high temperature, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at # > temperature
 rigors, rigor, chills, shivering
 sweating, sweats, sweaty, diaphoresis, diaphoretic, clammy
  night sweats
