@@ -9,6 +9,7 @@ import {
   type Need,
   type Rule,
 } from './rules.ts';
+import { isSetAside } from './set-aside.ts';
 import { totalOf, weigh } from './weigh.ts';
 
 /** A need that is met. An age has no name, as it goes without saying in a reason. */
@@ -74,9 +75,13 @@ function merge(spans: Span[]): Span[] {
 }
 
 function report(
-  rule: Pick<Rule, 'name' | 'level' | 'reason'>,
-  met: Met[],
+  rule: Pick<Rule, 'name' | 'level' | 'isOvert' | 'reason'>,
+  signs: Signs,
+  ways: Met[][],
 ): SafetyFinding[] {
+  const met = ways
+    .filter((way) => way.length > 0 && !isSetAside(rule, way, signs))
+    .flat();
   if (met.length === 0) return [];
   const found = [...new Set(met.flatMap(({ name }) => name ?? []))];
   return [
@@ -94,14 +99,15 @@ function report(
 }
 
 const check = (rule: Rule, signs: Signs) =>
-  report(rule, [
-    ...rule.ways.flatMap((way) => meetAll(way, (need) => meet(need, signs))),
-    ...rule.together.flatMap((way) => meetTogether(way, signs)),
+  report(rule, signs, [
+    ...rule.ways.map((way) => meetAll(way, (need) => meet(need, signs))),
+    ...rule.together.map((way) => meetTogether(way, signs)),
   ]);
 
 const SEVERAL_SIGNS = {
   name: 'Several warning signs together',
   level: 'urgent',
+  isOvert: true,
   reason:
     'These signs fit no single rule, but together they suggest serious illness.',
 } as const;
@@ -114,10 +120,9 @@ function checkWeight(signs: Signs): SafetyFinding[] {
       weigh(signs, { start, end: start + 2 * NEAR_CHARACTERS }),
     )
     .find((weighed) => totalOf(weighed) >= ALARMING);
-  return report(
-    SEVERAL_SIGNS,
+  return report(SEVERAL_SIGNS, signs, [
     alarming?.filter(({ points }) => points > 0) ?? [],
-  );
+  ]);
 }
 
 export function checkRedFlags(signs: Signs): SafetyFinding[] {

@@ -13,6 +13,8 @@ export type Condition = { needs: Need[]; count: number; without: boolean };
 export type Rule = {
   name: string;
   level: SafetyLevel;
+  /** Nobody has this and seems well. */
+  isOvert: boolean;
   reason: string;
   /** The rule holds when every condition of any one of these does. */
   ways: Condition[][];
@@ -20,7 +22,7 @@ export type Rule = {
   together: Condition[][];
 };
 
-const TITLE = /^(.+) \[(urgent|caution)\]$/;
+const TITLE = /^(.+) \[(urgent|caution)(, overt)?\]$/;
 const CONDITION = /^(without )?(?:(\d) of )?\(?(.+?)\)?$/;
 const AGE = /^age (?:(\d+)\+|under ([\d.]+))$/;
 const SIGN = /^(?:(diagnosed|suspected|passing) )?(.+)$/;
@@ -46,7 +48,7 @@ function parseCondition(source: string): Condition {
 
 function parseRule(block: string): Rule {
   const [title, reason, ...lines] = block.split('\n').map((l) => l.trim());
-  const [, name, level] = TITLE.exec(title!)!;
+  const [, name, level, overt] = TITLE.exec(title!)!;
   const labelled = (label: string) =>
     lines
       .filter((line) => line.startsWith(label))
@@ -60,6 +62,7 @@ function parseRule(block: string): Rule {
   return {
     name: name!,
     level: level as SafetyLevel,
+    isOvert: overt !== undefined,
     reason: reason!,
     ways: [...named, ...labelled('when: ').map(conditionsOf)],
     together: labelled('together: ').map(conditionsOf),

@@ -1,8 +1,19 @@
 import type { Span } from '../../text/index.ts';
 import type { Note } from './note.ts';
+import type { Match } from './proximity.ts';
 
 const LONGEST_LIST = 14;
 const LONGEST_LAST_ITEM = 4;
+const LOOK_AROUND = 200;
+
+const textBefore = (note: Note, terms: Span) => {
+  const { start } = note.spanOf(terms);
+  return note.text.slice(Math.max(0, start - LOOK_AROUND), start);
+};
+const textAfter = (note: Note, terms: Span) => {
+  const { end } = note.spanOf(terms);
+  return note.text.slice(end, end + LOOK_AROUND);
+};
 
 /** "A, B or C" beside words of advice is a list of things to watch for, as nobody has one symptom or another. */
 function isListedToWatchFor(note: Note, match: Span): boolean {
@@ -20,22 +31,65 @@ function isListedToWatchFor(note: Note, match: Span): boolean {
   );
 }
 
-/** "Knows to go to hospital for X", "X means 999", "X card given". */
-export function isAdvice(note: Note, match: Span): boolean {
-  const cues = (name: string) => note.findBeside(name, match);
+/** "Went over the signs, and she now has…" leaves the topic for the patient. */
+function returnsToPatient(note: Note, cue: Span, match: Span): boolean {
+  const isBetween = ({ start }: Span) =>
+    start >= cue.end && start <= match.start;
   return (
-    cues('advice to come').some((cue) => cue.start <= match.start) ||
-    cues('list of advice').some((cue) => cue.end >= match.end) ||
-    cues('topic of advice').some((cue) => cue.start === match.end) ||
-    isListedToWatchFor(note, match)
+    note.findBeside('back to the patient', match).some(isBetween) ||
+    note
+      .findBeside('told as present', match)
+      .some((now) => isBetween(now) && note.opensPhrase(now))
   );
 }
+
+const OWN_SYMPTOMS =
+  /\b(?:his|her|my|their|these|current|presenting|ongoing) (?:\w+ )?(?:symptoms|signs)\b/i;
+
+function isTopic(note: Note, match: Span): boolean {
+  const isAbout = (cue: Span) => {
+    const { start, end } = note.spanOf(cue);
+    return (
+      cue.start <= match.start &&
+      !returnsToPatient(note, cue, match) &&
+      !OWN_SYMPTOMS.test(note.text.slice(start, end))
+    );
+  };
+  return (
+    note.findBeside('topic of the sentence', match).some(isAbout) ||
+    note.findAbove('topic of the sentence', match).some(isAbout) ||
+    note
+      .findBeside('topic of the phrase', match)
+      .some((cue) => note.sharesPhrase(cue, match) && isAbout(cue))
+  );
+}
+
+const RULE_OF_THUMB =
+  /^[^.;:=\n]*= ?(?:stop|call|ring|phone|go|seek|attend|urgent|emergency|ambulance|999|911|a&e|e[dr]\b|hospital|same.day)/i;
+
+/** Advice, teaching and talk: "Discussed the signs of X", "X means 999", "works on an X helpline". */
+export function isOnlySpokenOf(note: Note, match: Span): boolean {
+  const cues = (name: string) => note.findBeside(name, match);
+  return (
+    isTopic(note, match) ||
+    cues('list of advice').some((cue) => cue.end >= match.end) ||
+    cues('topic of advice').some((cue) => cue.start === match.end) ||
+    isListedToWatchFor(note, match) ||
+    RULE_OF_THUMB.test(textAfter(note, match))
+  );
+}
+
+const DENIED_AFTERWARDS =
+  /^(?:[\p{L} ]{0,20}\)?(?::| [-–—]) ?(?:no|none|nil|never|0|denie[sd]|negative|absent)(?: ?[.,;)\n]|$)|(?: and \w+)? (?:(?:is|are) )?(?:spared|unaffected|not (?:involved|affected)))/iu;
+
+/** "Thoughts of self-harm: none", "eyes spared". */
+export const isDeniedAfterwards = (note: Note, { parts }: Match) =>
+  parts.some((part) => DENIED_AFTERWARDS.test(textAfter(note, part)));
 
 const RELATIVE_CALLED = new Map([
   ['he', /\bher (?:father|dad|husband|brother|uncle|grandfather)/i],
   ['she', /\bhis (?:mother|mum|mom|wife|sister|aunt|grandmother)/i],
 ]);
-const LOOK_BACK = 200;
 
 /** After "her father", "he" cannot be the patient. */
 export function isOfRelative(note: Note, match: Span): boolean {
@@ -43,8 +97,6 @@ export function isOfRelative(note: Note, match: Span): boolean {
     .findBeside('he or she', match)
     .findLast(({ start }) => start < match.start);
   if (!pronoun) return false;
-  const { word, start } = note.terms[pronoun.start]!;
-  return RELATIVE_CALLED.get(word)!.test(
-    note.text.slice(Math.max(0, start - LOOK_BACK), start),
-  );
+  const { word } = note.terms[pronoun.start]!;
+  return RELATIVE_CALLED.get(word)!.test(textBefore(note, pronoun));
 }

@@ -1,6 +1,11 @@
 import { readContext, type Assertion } from '../../context/index.ts';
 import { extractFacts, type Fact } from '../../facts/index.ts';
-import { splitSentences, within, type Span } from '../../text/index.ts';
+import {
+  splitSentences,
+  within,
+  type Sentence,
+  type Span,
+} from '../../text/index.ts';
 import { findConcepts } from '../../vocabulary/index.ts';
 import type { SafetyContext } from '../types.ts';
 import { createFinder, matchAt, type ConceptMention } from './find-wordings.ts';
@@ -20,13 +25,26 @@ export type Note = {
   find: (name: string) => Match[];
   /** Matches of a sign in the sentence of another match. */
   findBeside: (name: string, match: Span) => Match[];
+  /** Matches of a sign in the line that introduces the list which another match is in. */
+  findAbove: (name: string, match: Span) => Match[];
   sharesPhrase: (a: Span, b: Span) => boolean;
+  opensPhrase: (match: Span) => boolean;
   assertionOf: (match: Match) => Assertion;
   /** From terms to characters. */
   spanOf: (match: Span) => Span;
   /** From characters to terms. */
   matchAt: (span: Span) => Match;
 };
+
+/** For each item of a list, the sentence that ends in a colon and opens the list. */
+function introductionsOf(text: string, sentences: Sentence[]) {
+  let open: number | undefined;
+  return sentences.map(({ kind, end }, at) => {
+    if (kind === 'item') return open;
+    open = text[end - 1] === ':' ? at : undefined;
+    return undefined;
+  });
+}
 
 export function readNote(text: string, context: SafetyContext): Note {
   const sentences = splitSentences(text);
@@ -39,6 +57,13 @@ export function readNote(text: string, context: SafetyContext): Note {
     start: terms[start]!.start,
     end: terms[end - 1]!.end,
   });
+
+  const introductions = introductionsOf(text, sentences);
+
+  function findIn(name: string, sentence = -1) {
+    const range = termsOfSentence[sentence];
+    return range ? within(find(name), range) : [];
+  }
 
   function assertionOf({ parts }: Match): Assertion {
     const ordered = parts.toSorted((a, b) => a.start - b.start);
@@ -65,11 +90,11 @@ export function readNote(text: string, context: SafetyContext): Note {
     concepts,
     facts: extractFacts(text, { date: context.today, fuzzy: true }),
     find,
-    findBeside: (name, { start }) =>
-      within(
-        find(name),
-        termsOfSentence[terms[start]!.sentence] ?? { start, end: start },
-      ),
+    findBeside: (name, { start }) => findIn(name, terms[start]!.sentence),
+    findAbove: (name, { start }) =>
+      findIn(name, introductions[terms[start]!.sentence]),
+    opensPhrase: ({ start }) =>
+      terms[start]!.phrase !== terms[start - 1]?.phrase,
     sharesPhrase: (a, b) => terms[a.start]!.phrase === terms[b.start]!.phrase,
     assertionOf,
     spanOf,

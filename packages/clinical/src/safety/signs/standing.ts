@@ -1,7 +1,12 @@
 import { overlaps, type Span } from '../../text/index.ts';
 import { isA } from '../../vocabulary/index.ts';
-import { isAdvice, isOfRelative } from './not-meant.ts';
+import {
+  isDeniedAfterwards,
+  isOfRelative,
+  isOnlySpokenOf,
+} from './not-meant.ts';
 import type { Note } from './note.ts';
+import { concernsIn, isFresh, isSaidToBeWell } from './outlook.ts';
 import { distance, type Match } from './proximity.ts';
 
 const BESIDE = 3;
@@ -14,7 +19,8 @@ export function isAffirmed(note: Note, match: Match): boolean {
     !negated &&
     !hypothetical &&
     !otherPerson &&
-    !isAdvice(note, match) &&
+    !isDeniedAfterwards(note, match) &&
+    !isOnlySpokenOf(note, match) &&
     !isOfRelative(note, match)
   );
 }
@@ -53,11 +59,22 @@ const wasWorkedUp = (note: Note, match: Span) =>
     .findBeside('told as present', match)
     .some((now) => note.sharesPhrase(now, match));
 
+const isRoutine = (note: Note) =>
+  note.find('routine visit').length > 0 || isSaidToBeWell(note);
+
+/** "Presented with X" is today's complaint, unless the note is of the time after. */
+export const isRecounted = (note: Note, match: Span) =>
+  note.findBeside('told as a story', match).length > 0 &&
+  !isFresh(note, match) &&
+  isRoutine(note) &&
+  concernsIn(note).length === 0;
+
 /** Part of what is happening now, even if it has since eased. */
 export const isRecent = (note: Note, match: Match) =>
   isAffirmed(note, match) &&
   !note.assertionOf(match).historical &&
   !isToldAsPast(note, match) &&
+  !isRecounted(note, match) &&
   !wasWorkedUp(note, match);
 
 export const isPresent = (note: Note, match: Match) =>
@@ -80,9 +97,22 @@ function isAlreadyKnown(note: Note, id: string): boolean {
   );
 }
 
+/** "?Embolism … scan clear": the last word on it is that it is not there. */
+function wasRuledOut(note: Note, match: Span, id: string): boolean {
+  const last = note.find(id).at(-1)!;
+  const verdict = note.assertionOf(last).negated
+    ? last
+    : note.find('found harmless').findLast(({ start }) => start >= last.end);
+  return (
+    verdict !== undefined &&
+    verdict.start >= match.end &&
+    !concernsIn(note).some(({ start }) => start >= verdict.end)
+  );
+}
+
 /** Whether a diagnosis is being made or suspected now, and is not just the reason for a routine visit. */
 export function isDiagnosed(note: Note, match: Match, id: string): boolean {
-  if (!isPresent(note, match)) return false;
+  if (!isPresent(note, match) || wasRuledOut(note, match, id)) return false;
   const nearest = (cue: string) =>
     Math.min(
       ...note
@@ -97,12 +127,14 @@ export function isDiagnosed(note: Note, match: Match, id: string): boolean {
     : nearest('told as acute');
   if (background <= BESIDE) return acute < background;
   if (note.assertionOf(match).uncertain) return true;
-  const isRoutine = note.find('routine visit').length > 0;
-  if (acute <= BESIDE) return !(isRoutine && isAlreadyKnown(note, id));
+  if (acute <= BESIDE) return !(isRoutine(note) && isAlreadyKnown(note, id));
   const isOver =
     note.findBeside('dated as past', match).length > 0 ||
     note.findBeside('test was clear', match).length > 0;
   return (
-    background > NEARBY && !isRoutine && !isOver && !isAlreadyKnown(note, id)
+    background > NEARBY &&
+    !isRoutine(note) &&
+    !isOver &&
+    !isAlreadyKnown(note, id)
   );
 }

@@ -1,21 +1,21 @@
 export const ABDOMEN_AND_PELVIS_RULES = `
-Peritonitis [urgent]
+Peritonitis [urgent, overt]
   A rigid or guarded abdomen may mean a perforation and needs a surgeon now.
   named: peritonitis, bowel perforation
   when: rigid abdomen
   when: abdominal pain + guarding + (fever, severe abdominal pain, fast pulse, vomiting)
 
-Severe abdominal pain [urgent]
+Severe abdominal pain [urgent, overt]
   Severe abdominal pain with these features needs assessment in hospital.
   when: severe abdominal pain + (sudden abdominal pain, fever, repeated vomiting, collapse, low blood pressure, sweating, very fast pulse)
 
-Appendicitis [urgent]
+Appendicitis [urgent, overt]
   Pain that settles in the right lower abdomen may be appendicitis.
   named: appendicitis
   when: abdominal pain + pain moving to the right lower abdomen
   when: right lower abdominal pain + (guarding, fever, vomiting) + without (kidney stone, flank pain)
 
-Bowel obstruction [urgent]
+Bowel obstruction [urgent, overt]
   Vomiting with a swollen abdomen and no stool or wind may be a blocked bowel.
   named: bowel obstruction
   when: no stool or wind + vomiting + (distended abdomen, abdominal pain)
@@ -27,7 +27,7 @@ Trapped hernia [urgent]
   named: strangulated hernia
   when: trapped hernia + (any pain, vomiting)
 
-Bowel ischaemia [urgent]
+Bowel ischaemia [urgent, overt]
   Pain far worse than the examination suggests may be bowel without a blood supply.
   named: mesenteric ischaemia
   when: abdominal pain + pain out of proportion
@@ -45,37 +45,37 @@ Heavy rectal bleeding [urgent]
   when: rectal bleeding + (faintness, collapse, low blood pressure, fast pulse)
   when: rectal bleeding + on an anticoagulant + without piles or fissure
 
-Acute pancreatitis [urgent]
+Acute pancreatitis [urgent, overt]
   Severe upper abdominal pain that goes through to the back may be pancreatitis.
   named: pancreatitis
   when: upper abdominal pain + pain through to the back + (severe pain, vomiting)
 
-Infection of the gallbladder or bile ducts [urgent]
+Infection of the gallbladder or bile ducts [urgent, overt]
   Fever with jaundice or pain under the right ribs can turn into sepsis quickly.
   named: cholangitis, cholecystitis
   when: fever + jaundice
   when: upper abdominal pain + fever + (Murphy's sign, shaking chills, gallstones)
 
-Liver failure [urgent]
+Liver failure [urgent, overt]
   Confusion, fever or bleeding in liver disease means that the liver is failing or infected.
   named: liver failure, hepatic encephalopathy
   when: (jaundice, known liver disease) + (new confusion, drowsiness, liver flap)
   when: jaundice + confusion
   when: ascites + (fever, abdominal pain)
 
-Severe colitis [urgent]
+Severe colitis [urgent, overt]
   Frequent bloody stools with fever or a fast pulse need admission.
   named: toxic megacolon
   when: bloody diarrhoea + (frequent stools, known colitis) + (fever, fast pulse, distended abdomen)
   when: diarrhoea + on immunotherapy + (frequent stools, bloody diarrhoea, abdominal pain)
   when: frequent stools + fever + (distended abdomen, very fast pulse)
 
-Ruptured oesophagus [urgent]
+Ruptured oesophagus [urgent, overt]
   Severe chest pain after vomiting may be a torn gullet.
   when: (severe chest pain, sudden chest pain) + vomiting + gas or blisters in the skin
   when: air under the skin
 
-Severe dehydration [urgent]
+Severe dehydration [urgent, overt]
   The patient cannot keep up with fluid losses, and the kidneys are at risk.
   when: severe dehydration
   when: (vomiting, diarrhoea) + no urine
@@ -87,13 +87,13 @@ Acute kidney injury [urgent]
   named: acute kidney injury
   when: no urine + on a drip
 
-Infected, blocked kidney [urgent]
+Infected, blocked kidney [urgent, overt]
   Fever with a stone or severe kidney infection can turn into sepsis quickly.
   when: flank pain + fever + (kidney stone, pregnant, repeated vomiting, low blood pressure, very fast pulse)
   when: flank pain + no urine
   when: flank pain + pregnant + (vomiting, chills, urine infection)
 
-Urinary retention [urgent]
+Urinary retention [urgent, overt]
   A bladder that cannot empty needs a catheter now.
   when: cannot pass urine
   when: no urine + (full bladder, lower abdominal pain)
@@ -109,7 +109,7 @@ Priapism or trapped foreskin [urgent]
   Without treatment within hours the damage is lasting.
   when: (long erection, trapped foreskin)
 
-Ovarian torsion [urgent]
+Ovarian torsion [urgent, overt]
   Sudden, severe pain on one side of the pelvis may be a twisted ovary.
   named: ovarian torsion
   when: one-sided pelvic pain + sudden onset + (severe pain, ovarian cyst) + (vomiting, nausea)
@@ -124,7 +124,7 @@ Problem on dialysis [urgent]
   when: cloudy dialysis fluid
   when: on dialysis + fever
 
-Severe renal colic [urgent]
+Severe renal colic [urgent, overt]
   Pain like this needs strong relief and a scan today; in older people it may be the aorta.
   when: (flank pain, pain spreading to the groin) + severe pain + (vomiting, nausea, cannot keep still)
 `;

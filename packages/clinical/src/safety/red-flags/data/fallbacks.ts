@@ -11,7 +11,7 @@ Warning signs in a baby [urgent]
   Babies show few signs and become ill quickly.
   together: age under 1 + (${GRAVE})
 
-Sudden, severe pain [urgent]
+Sudden, severe pain [urgent, overt]
   Pain that starts suddenly and makes someone this ill often has a serious cause.
   together: sudden pain + (severe pain, sweating, collapse, vomiting, pallor, breathlessness) + without (injury, gout, chest wall pain, limb pain, low back pain, lifting strain, seems well)
   unless: simple faint, panic disorder, ordinary headache, long-standing deficit

@@ -29,7 +29,7 @@ Heart attack without chest pain [urgent]
   when: sweating + (upper abdominal discomfort, spread to arm or jaw) + (breathlessness, nausea, vomiting, pallor) + age 45+
   when: sweating + breathlessness + (nausea, vomiting, pallor) + heart risk + without fever
 
-Cardiac arrest [urgent]
+Cardiac arrest [urgent, overt]
   The heart or breathing has stopped.
   named: cardiac arrest
   when: no pulse or breathing
@@ -66,7 +66,7 @@ Deep vein thrombosis [urgent]
   when: swollen calf + painful calf + without (both legs swollen, other cause of a swollen leg, injury)
   when: swollen calf + (clot risk, recent operation, recent birth, pregnant, known cancer) + without (both legs swollen, other cause of a swollen leg)
 
-Acute limb ischaemia [urgent]
+Acute limb ischaemia [urgent, overt]
   A cold, painful or pulseless limb can be lost within hours.
   named: acute limb ischaemia
   when: cold pale limb + no pulse in the limb
@@ -96,7 +96,7 @@ Defibrillator shock [urgent]
   An implanted defibrillator has fired and needs checking today.
   when: defibrillator shock
 
-Acute heart failure [urgent]
+Acute heart failure [urgent, overt]
   Fluid on the lungs with breathlessness at rest needs treatment in hospital.
   named: pulmonary oedema
   when: breathlessness + frothy sputum
@@ -106,7 +106,7 @@ Acute heart failure [urgent]
   when: breathless at rest + (known heart disease, breathless lying flat) + (swollen legs, weight gain)
   when: breathlessness + wet lungs + raised neck veins + (breathless lying flat, sudden onset)
 
-Cardiac tamponade [urgent]
+Cardiac tamponade [urgent, overt]
   Fluid around the heart may be stopping it from filling.
   named: cardiac tamponade
   when: muffled heart sounds + (raised neck veins, low blood pressure)
@@ -131,14 +131,14 @@ Superior vena cava obstruction [urgent]
   named: superior vena cava obstruction
   when: swollen face or hands + raised neck veins + (known cancer, breathlessness, smoker)
 
-Shock [urgent]
+Shock [urgent, overt]
   The circulation may be failing.
   named: circulatory shock
   when: low blood pressure + poor circulation
   when: low blood pressure + fast pulse + (faintness, collapse, confusion, drowsiness, pallor, any bleeding) + age 12+
   when: unrecordable blood pressure
 
-Anaphylaxis [urgent]
+Anaphylaxis [urgent, overt]
   An allergic reaction that affects breathing or circulation needs adrenaline now.
   named: anaphylaxis
   when: adrenaline used
@@ -149,12 +149,12 @@ Anaphylaxis [urgent]
   when: hives + (wheeze, breathlessness) + (vomiting, faintness, swollen face or hands, sudden onset)
   when: hives + wheeze + (allergen exposure, started recently)
 
-Swelling of the airway [urgent]
+Swelling of the airway [urgent, overt]
   Swelling of the tongue or throat can close the airway quickly.
   when: swollen airway + (stridor, drooling, struggling to breathe, on an ACE inhibitor)
   when: swollen tongue or throat + (breathlessness, trouble swallowing, muffled voice, sudden onset)
 
-Blocked upper airway [urgent]
+Blocked upper airway [urgent, overt]
   Stridor or drooling may mean that the airway is about to close.
   named: epiglottitis, airway obstruction
   when: stridor at rest
@@ -165,27 +165,27 @@ Inhaled object [urgent]
   Cough or wheeze after choking may mean that something is lodged in the airway.
   when: choking + (wheeze, absent breath sounds, breathlessness, cough)
 
-Deep infection of the throat or neck [urgent]
+Deep infection of the throat or neck [urgent, overt]
   An abscess here can block the airway and needs draining.
   named: quinsy, deep neck infection
   when: sore throat + (cannot open mouth, pushed-over uvula)
   when: swelling under the tongue + (fever, drooling, trouble swallowing, cannot open mouth)
   when: cannot open mouth + fever + (neck swelling, swollen face or hands)
 
-Severe breathing difficulty [urgent]
+Severe breathing difficulty [urgent, overt]
   The patient is struggling to breathe or is short of oxygen.
   named: respiratory failure
   when: (struggling to breathe, blue lips or skin)
   when: breathless at rest + (very fast breathing, drowsiness, new confusion, sudden breathlessness)
 
-Severe asthma attack [urgent]
+Severe asthma attack [urgent, overt]
   An attack that does not respond to the reliever can be fatal.
   named: severe asthma attack
   when: (asthma symptoms, known asthma) + very low peak flow
   when: (asthma symptoms, known asthma) + reliever not working + (breathlessness, wheeze, chest pressure)
   when: wheeze + known asthma + (very fast breathing, low oxygen, drowsiness) + age 12+
 
-Severe flare of lung disease [urgent]
+Severe flare of lung disease [urgent, overt]
   Drowsiness or fast breathing in lung disease may mean that carbon dioxide is building up.
   when: known lung disease + (breathlessness, wheeze, cough, liver flap) + (drowsiness, new confusion, very fast breathing)
   when: known lung disease + breathless at rest + (worsening, reliever not working)
@@ -198,7 +198,7 @@ Pneumothorax [urgent]
   when: shifted windpipe + breathlessness
   when: sudden chest pain + breathlessness + without harmless cause of chest pain
 
-Severe pneumonia [urgent]
+Severe pneumonia [urgent, overt]
   A chest infection with these signs needs assessment in hospital.
   when: (pneumonia, cough) + (fever, pneumonia) + (new confusion, low blood pressure) + age 12+
   when: (pneumonia, cough) + (fever, pneumonia) + low oxygen + fast breathing + without known lung disease

@@ -33,7 +33,7 @@ Penetrating injury or amputation [urgent]
   The damage may be much deeper than the wound.
   when: (penetrating wound, severed part, injection under pressure)
 
-Open or displaced fracture [urgent]
+Open or displaced fracture [urgent, overt]
   Bone through the skin, or a limb without pulse or feeling, needs surgery now.
   when: bone through the skin
   when: injury + deformed limb + (no pulse in the limb, cold pale limb, numb or weak limbs)
@@ -44,7 +44,7 @@ Broken hip [urgent]
   when: injury + hip pain + cannot bear weight + age 60+
   when: injury + hip pain + deformed limb
 
-Compartment syndrome [urgent]
+Compartment syndrome [urgent, overt]
   Rising pain in a tense limb means that the muscle is losing its blood supply.
   named: compartment syndrome
   when: pain on stretching + (fracture or cast, tense limb, pain out of proportion)

@@ -18,13 +18,13 @@ Risk to others [urgent]
   Thoughts or orders to harm someone need a decision on safety today.
   when: (threat to others, commanding voices)
 
-Postpartum psychosis [urgent]
+Postpartum psychosis [urgent, overt]
   Psychosis or mania after childbirth endangers mother and baby.
   named: postpartum psychosis
   when: recent birth + (psychotic symptoms, mania, commanding voices)
   when: recent birth + confusion + (reckless or sleepless, agitation)
 
-Acute psychosis or mania [urgent]
+Acute psychosis or mania [urgent, overt]
   The person may be unable to keep themselves safe.
   when: new psychosis
   when: psychotic symptoms + (not eating or drinking, agitation, reckless or sleepless)
@@ -40,7 +40,7 @@ Refusing food and drink [urgent]
   Severe depression with no intake is an emergency.
   when: not eating or drinking + depression
 
-Alcohol withdrawal with danger signs [urgent]
+Alcohol withdrawal with danger signs [urgent, overt]
   Confusion, hallucinations or seizures in withdrawal can be fatal.
   named: delirium tremens
   when: (alcohol stopped, known heavy drinking) + (tremor, sweating, agitation) + (psychotic symptoms, confusion, seizure)
@@ -69,22 +69,22 @@ Carbon monoxide poisoning [urgent]
   named: carbon monoxide poisoning
   when: carbon monoxide exposure + (headache, faintness, nausea, confusion, drowsiness)
 
-Opioid toxicity [urgent]
+Opioid toxicity [urgent, overt]
   Drowsiness with small pupils or slow breathing can end in respiratory arrest.
   when: (drowsiness, unresponsive) + (pinpoint pupils, slow breathing)
   when: on an opioid + pinpoint pupils + (confusion, slow breathing)
 
-Serotonin syndrome [urgent]
+Serotonin syndrome [urgent, overt]
   Agitation, sweating and clonus on these medicines may be serotonin toxicity.
   named: serotonin syndrome
   when: clonus + (agitation, sweating, fever, confusion, tremor) + on a serotonergic drug
 
-Neuroleptic malignant syndrome [urgent]
+Neuroleptic malignant syndrome [urgent, overt]
   Fever and stiffness on an antipsychotic can be fatal.
   named: neuroleptic malignant syndrome
   when: (muscle rigidity, stiffness) + fever + on an antipsychotic
 
-Lithium toxicity [urgent]
+Lithium toxicity [urgent, overt]
   These symptoms on lithium need a level and kidney tests today.
   named: lithium toxicity
   when: (coarse tremor, unsteadiness, confusion, speech disturbance, drowsiness, repeated vomiting) + on lithium

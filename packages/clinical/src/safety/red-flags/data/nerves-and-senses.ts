@@ -38,14 +38,14 @@ Bleeding in or around the brain [urgent]
   when: sudden headache + vomiting + without ordinary headache
   when: (severe headache, new headache) + on an anticoagulant + without ordinary headache
 
-Meningitis [urgent]
+Meningitis [urgent, overt]
   Fever with a stiff neck or dislike of light may be meningitis.
   named: meningitis
   when: fever + stiff neck
   when: fever + headache + dislike of light
   when: headache + stiff neck + (dislike of light, drowsiness, confusion) + without ordinary headache
 
-Encephalitis [urgent]
+Encephalitis [urgent, overt]
   Fever with changed behaviour or seizures may be an infection of the brain.
   named: encephalitis
   when: fever + (personality change, seizure, speech disturbance) + age 6+
@@ -67,7 +67,7 @@ Third nerve palsy [urgent]
   A droopy eyelid with a large pupil may be an aneurysm about to bleed.
   when: droopy eyelid + unequal pupils
 
-Prolonged seizure [urgent]
+Prolonged seizure [urgent, overt]
   A seizure that lasts five minutes, or repeats without recovery, needs emergency treatment.
   named: status epilepticus
   when: prolonged seizure
@@ -76,12 +76,12 @@ First seizure [urgent]
   A first seizure needs urgent assessment and advice on driving.
   when: (first seizure, seizure just now) + without (known epilepsy, febrile convulsion)
 
-Reduced consciousness [urgent]
+Reduced consciousness [urgent, overt]
   The patient cannot be woken normally.
   when: unresponsive
   when: hard to wake
 
-Delirium [urgent]
+Delirium [urgent, overt]
   Sudden confusion usually has a physical cause that needs finding today.
   named: delirium
   when: sudden confusion
@@ -118,7 +118,7 @@ Guillain-Barré syndrome [urgent]
   when: numb or weak limbs + absent reflexes + worsening + without known diabetes
   when: ascending weakness + (unsteadiness, cannot bear weight)
 
-Myasthenic crisis [urgent]
+Myasthenic crisis [urgent, overt]
   Trouble breathing or swallowing in myasthenia can turn into respiratory failure.
   named: myasthenic crisis
   when: known myasthenia + (weak breathing, breathlessness, trouble swallowing)
@@ -153,7 +153,7 @@ Retinal detachment [urgent]
   when: flashes + floaters seen + without (long-standing deficit, found harmless)
   when: shower of floaters
 
-Acute glaucoma [urgent]
+Acute glaucoma [urgent, overt]
   A painful red eye with haloes or a hazy cornea can lose its sight within hours.
   named: acute angle-closure glaucoma
   when: (red eye, eye pain) + haloes
@@ -166,7 +166,7 @@ Red eye that threatens sight [urgent]
   when: eye pain + red eye + (reduced vision, dislike of light, contact lenses, severe eye pain)
   when: recent eye operation + eye pain + (reduced vision, red eye)
 
-Orbital cellulitis [urgent]
+Orbital cellulitis [urgent, overt]
   Infection behind the eye threatens sight and can reach the brain.
   named: orbital cellulitis
   when: swollen eyelids + (bulging or fixed eye, double vision) + (fever, eye pain, signs of infection, reduced vision)
@@ -187,7 +187,7 @@ Sudden deafness [urgent]
   Sudden hearing loss with a normal ear needs steroids within days.
   when: sudden deafness + without blocked ear
 
-Mastoiditis [urgent]
+Mastoiditis [urgent, overt]
   Infection of the bone behind the ear can spread to the brain.
   named: mastoiditis
   when: swelling behind the ear + (ear pushed forward, fever)

@@ -41,7 +41,7 @@ Infection in pregnancy or after birth [urgent]
   when: pregnant + fever + (foul discharge, abdominal pain, waters broken, shaking chills, very fast pulse)
   when: recent pregnancy loss + fever + (foul discharge, any pain, any bleeding)
 
-Bleeding after birth [urgent]
+Bleeding after birth [urgent, overt]
   Heavy bleeding after childbirth can cause shock.
   named: postpartum haemorrhage
   when: recent birth + heavy vaginal bleeding
@@ -68,7 +68,7 @@ Fever in a young baby [urgent]
   when: fever + age under 0.25
   when: high fever + age under 0.5
 
-Seriously ill baby [urgent]
+Seriously ill baby [urgent, overt]
   A baby who is floppy, hard to wake or off feeds may be seriously ill.
   when: age under 2 + (floppy, bulging fontanelle, pauses in breathing)
   when: age under 2 + 2 of (drowsiness, poor feeding, abnormal cry, dry nappies, poor circulation, low temperature)
@@ -76,16 +76,16 @@ Seriously ill baby [urgent]
   when: age under 0.25 + poor feeding + (worried clinician, fast breathing, pallor)
   when: age under 2 + infantile spasm
 
-Seriously ill child [urgent]
+Seriously ill child [urgent, overt]
   These signs put a child at high risk of serious illness.
   when: age under 16 + fever + (drowsiness, floppy, poor circulation, looks very ill, confusion, bulging fontanelle)
   when: age under 16 + drowsiness + (pallor, floppy, poor circulation, repeated vomiting)
 
-Child working hard to breathe [urgent]
+Child working hard to breathe [urgent, overt]
   Grunting or drawing in of the chest means that a child may tire.
   when: age under 16 + hard work breathing
 
-Dehydrated child [urgent]
+Dehydrated child [urgent, overt]
   A child with dry nappies or sunken eyes may need fluids in hospital.
   when: age under 16 + (vomiting, diarrhoea, poor feeding) + 2 of (dry nappies, dehydration, drowsiness, no urine)
   when: age under 2 + (vomiting, diarrhoea, poor feeding) + dry nappies

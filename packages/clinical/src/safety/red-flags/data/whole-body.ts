@@ -1,5 +1,5 @@
 export const WHOLE_BODY_RULES = `
-Sepsis [urgent]
+Sepsis [urgent, overt]
   Infection with these signs may be sepsis, which needs antibiotics within the hour.
   named: sepsis
   when: signs of infection + (new confusion, poor circulation, low blood pressure) + (fever, fast pulse, fast breathing, low temperature) + age 12+
@@ -37,7 +37,7 @@ Fever after travel [urgent]
   named: malaria
   when: (fever, chills) + recent travel to a malaria area
 
-Necrotising infection [urgent]
+Necrotising infection [urgent, overt]
   Skin infection with extreme pain, rapid spread or gas needs a surgeon now.
   named: necrotising fasciitis
   when: inflamed skin + pain out of proportion
@@ -45,12 +45,12 @@ Necrotising infection [urgent]
   when: inflamed skin + rapid spread + (severe pain, fever)
   when: gas or blisters in the skin + severe pain + fever
 
-Toxic shock syndrome [urgent]
+Toxic shock syndrome [urgent, overt]
   Fever with a sunburn-like rash and faintness may be toxic shock.
   named: toxic shock syndrome
   when: fever + (whole skin red, tampon in use) + (rash, faintness, low blood pressure, vomiting)
 
-Septic arthritis [urgent]
+Septic arthritis [urgent, overt]
   A hot, swollen joint with fever is infected until shown otherwise.
   named: septic arthritis
   when: (hot joint, swollen joint) + fever + (joint will not move, hot joint, artificial joint)
@@ -73,7 +73,7 @@ Exposure to HIV or hepatitis B [urgent]
   Preventive treatment works only if started within hours to days.
   when: needle or sexual exposure
 
-Severe drug rash [urgent]
+Severe drug rash [urgent, overt]
   Blistering, mouth sores or fever with a rash may be a life-threatening drug reaction.
   named: stevens-johnson syndrome, dress syndrome
   when: peeling or blistering skin + (mouth ulcers, on a drug known for severe rashes)
@@ -85,7 +85,7 @@ Skin failure [urgent]
   when: whole skin red + (chills, fever, unwell, fast pulse)
   when: eczema + punched-out sores
 
-Diabetic ketoacidosis [urgent]
+Diabetic ketoacidosis [urgent, overt]
   Vomiting, ketones or fast breathing in diabetes may be ketoacidosis.
   named: diabetic ketoacidosis
   when: raised ketones + (high glucose, known diabetes, thirst and passing much urine)
@@ -99,7 +99,7 @@ Ketoacidosis on an SGLT2 inhibitor [urgent]
   On this medicine ketoacidosis can occur with a normal glucose.
   when: on an SGLT2 inhibitor + 2 of (vomiting, abdominal pain, fast breathing, drowsiness)
 
-Hyperosmolar state [urgent]
+Hyperosmolar state [urgent, overt]
   Very high glucose with drowsiness or dehydration needs admission.
   named: hyperosmolar hyperglycaemic state
   when: (high glucose, thirst and passing much urine) + (drowsiness, new confusion)
@@ -110,7 +110,7 @@ Severe hypoglycaemia [urgent]
   when: low glucose + (drowsiness, confusion, seizure, collapse)
   when: on a drug that lowers glucose + sweating + (confusion, drowsiness)
 
-Adrenal crisis [urgent]
+Adrenal crisis [urgent, overt]
   Someone who depends on steroids and is vomiting or faint needs hydrocortisone by injection.
   named: adrenal crisis
   when: steroid dependence + (vomiting, collapse, low blood pressure, drowsiness, new confusion)
@@ -119,12 +119,12 @@ Adrenal crisis [urgent]
   when: on steroids + (missed doses, vomiting) + faintness + low blood pressure
   when: steroids stopped suddenly + 2 of (faintness, nausea, vomiting, low blood pressure, abdominal pain)
 
-Thyroid storm [urgent]
+Thyroid storm [urgent, overt]
   Fever, agitation and a racing heart with an overactive thyroid can be fatal.
   named: thyroid storm
   when: known overactive thyroid + fast pulse + (fever, confusion)
 
-Myxoedema coma [urgent]
+Myxoedema coma [urgent, overt]
   Drowsiness and a low temperature with an underactive thyroid need admission.
   named: myxoedema coma
   when: known underactive thyroid + drowsiness + (low temperature, slow pulse)
@@ -136,7 +136,7 @@ Salt or calcium disturbance with symptoms [urgent]
   when: recent neck operation + tingling around the mouth
   when: known cancer + confusion + (thirst and passing much urine, constipation)
 
-Sickle cell crisis [urgent]
+Sickle cell crisis [urgent, overt]
   Chest symptoms or severe pain in sickle cell disease need hospital treatment.
   named: sickle cell crisis
   when: known sickle cell disease + (chest pain, breathlessness, severe pain, low oxygen)
@@ -163,7 +163,7 @@ Bowel blocked by clozapine [urgent]
   Constipation on clozapine can progress to fatal obstruction.
   when: on clozapine + (constipation, no stool or wind) + (abdominal pain, distended abdomen, vomiting)
 
-Heat stroke [urgent]
+Heat stroke [urgent, overt]
   Confusion or collapse with a very high temperature needs cooling at once.
   named: heatstroke
   when: heat exposure + (confusion, drowsiness, collapse, seizure) + (high fever, hot dry skin)

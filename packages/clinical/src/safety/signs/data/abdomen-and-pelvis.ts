@@ -23,7 +23,7 @@ heavy rectal bleeding: <rectal bleeding> ~ $heavy/clots/maroon/filling
 piles or fissure: haemorrhoid/haemorrhoids/piles/fissure
 bloody diarrhoea: $blood ~ diarrhoea/loose-stools | bloody stools | bowels/stools/motions ~ times ~ $blood
 frequent stools: 6+ .. times/stools/motions/episodes ~ day/daily/24 | 6+ .. stools/motions | x6/x7/x8/x9/x10/x12 ~ day/daily | diarrhoea/stools/motions/bowels ~ x6/x7/x8/x9/x10/x12/x15
-changed bowel habit: change/changed/altered/changes ~ bowel-habit/bowel-habits/bowels | looser/loose/narrow/pencil .. $stool ~ $lasting | tenesmus | looser/more-frequent/narrower/thinner ~ $stool/bowels | diarrhoea/constipation ~ 6+ weeks/52 | diarrhoea ~ months | bowels looser
+changed bowel habit: change/changed/altered/changes ~ bowel-habit/bowel-habits/bowels | looser/loose/narrow/pencil .. $stool ~ $lasting | tenesmus | looser/more-frequent/narrower/thinner ~ $stool/bowels | diarrhoea/constipation ~ 6+ weeks/52 | diarrhoea ~ months | bowels looser | -no/nil/without/denies change/changes .. bowel-habit/bowel-habits/bowels
 iron deficiency anaemia: iron-deficiency-anaemia/iron-deficient-anaemia/microcytic-anaemia/IDA
 newly found anaemia: <iron deficiency anaemia> ~ new/newly/unexplained/shows/show/showed/found
 positive stool blood test: FIT/qfit/fobt/cologuard/faecal-occult/faecal-immunochemical ~ positive/raised/elevated | FIT/qfit 10+

@@ -61,7 +61,11 @@ site: $chest | $head | $face | $eye | $mouth | $airway | $neck | $back | $abdome
 acute-unit: $emergency-department | SDEC/AMU/SAU/EPU/EPAU/CAU/PAU/MAU/ICU/ITU/HDU/PICU/intensive-care/cath-lab/labour-ward/delivery-suite/maternity-triage/l-and-d/l&d/eye-casualty/acute-oncology/acute-medicine/assessment-unit/stroke-unit/hasu
 duty-team: on-call/oncall/reg!/registrar/medics/surgeons!/paeds/outreach/anaesthetist/intensivist/neurosurgery/neurosurgeons/max-fax/maxfax/crisis-team/AMHP/toxbase/poison-control/poisons | medical/surgical/stroke/trauma/vascular/obstetric/gynae team
 at-once: now/immediately/immediate/straight-away/right-away/at-once/stat/emergently!/emergent!/urgently/without-delay/same-day/asap/within-hour/tonight
-some-time-ago: last week/month/monday/tuesday/wednesday/thursday/friday/saturday/sunday/weekend | weeks/week/months/month/fortnight ago | in/last january/february/march/april/june/july/august/september/october/november/december/spring/summer/autumn/winter/fall | at/over/before christmas/easter/thanksgiving | aged/age 0+
+some-time-ago: last week/month/$weekday | weeks/week/months/month/fortnight ago | in/last $month/spring/summer/autumn/winter/fall | at/over/before christmas/easter/thanksgiving | aged/age 0+
 definitive-test: ct/mri/mra/lp/ctpa/cta/ctca/angiogram/angio/colonoscopy/sigmoidoscopy/gastroscopy/ogd/egd/endoscopy/cystoscopy/hysteroscopy/bronchoscopy/nasendoscopy/biopsy/histology/pathology/pipelle/mammogram/triple-assessment/urogram/troponins!/work-up/workup/investigations/dermoscopy
 steroid: prednisolone/prednisone/steroids/hydrocortisone/dexamethasone
+explained: discussed!/explained!/covered!/taught!/shown!/warned!/counselled!/educated!/reminded!/recapped!/revised!/reviewed!/reiterated!/reinforced!/outlined!/rehearsed!/highlighted!/emphasised!/went-over/gone-over/went-through/gone-through/ran-through/talked!/chatted!/advised!/told!/knows!/understands!/aware!/able-to-list/can-list/can-name/recites!/recognises!/given!/provided!/handed!
+warnings: red-flag/warning/warnings/alarm-symptoms/danger-signs/rule/rules/precautions/side-effects/risks!/dangers!/watch-for/look-out-for/look-for/to-spot/what-to-expect
+weekday: monday/tuesday/wednesday/thursday/friday/saturday/sunday/weekend
+month: january/february/march/april/june/july/august/september/october/november/december/jan/feb/aug/sept/oct/nov/dec
 `;
