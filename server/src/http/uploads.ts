@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { limits } from '@clinical-record/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { AppError, type Upload } from '../platform/index.ts';
@@ -27,7 +28,12 @@ async function readParts(request: FastifyRequest, maxBytes: number) {
   try {
     for await (const part of parts) {
       if (part.type === 'field') fields.set(part.fieldname, part.value);
-      else file = { name: part.filename ?? '', bytes: await part.toBuffer() };
+      // React Native percent-encodes the whole name, and browsers its quotes.
+      else
+        file = {
+          name: unescape(part.filename ?? ''),
+          bytes: await part.toBuffer(),
+        };
     }
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'FST_REQ_FILE_TOO_LARGE')

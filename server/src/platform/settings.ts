@@ -45,6 +45,7 @@ const Variables = z.object({
   WRITER_MODEL: z.string().optional(),
   WRITER_API_KEY: z.string().optional(),
   WRITER_CONTEXT_TOKENS: count.min(1024).default(4096),
+  WRITER_EVIDENCE_TOKENS: count.min(100).optional(),
   OPERATOR_TOKEN: z.string().optional(),
   ACCOUNT_URL: webAddress.optional(),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
@@ -125,6 +126,7 @@ export function readSettings(env: NodeJS.ProcessEnv) {
           model: set.WRITER_MODEL!,
           apiKey: set.WRITER_API_KEY,
           contextTokens: set.WRITER_CONTEXT_TOKENS,
+          evidenceTokens: set.WRITER_EVIDENCE_TOKENS,
         }
       : undefined,
     operatorToken: set.OPERATOR_TOKEN,
