@@ -20,11 +20,9 @@ export const user = userEvent.setup({
 });
 
 /** Starts the app with only what the phone has stored, as after a restart. */
-export async function launch({ crashed = false } = {}) {
-  phone.recorderGone = crashed;
+export async function launch() {
   if (!screen.isDetached) screen.unmount();
   await wait(0);
-  phone.recorderGone = false;
   useSessionState.setState({}, true);
   useRecording.setState({}, true);
   queryClient.clear();

@@ -123,31 +123,37 @@ jest.mock('expo-crypto', () => {
 });
 
 jest.mock('expo-audio', () => {
+  const { useEffect } = jest.requireActual('react');
   const recorder = {
     uri: '',
+    released: false,
     async prepareToRecordAsync() {
       const { File, Paths } = jest.requireActual('expo-file-system');
       const file = new File(Paths.document, `recording-${Math.random()}.aac`);
       file.create();
       file.write(mockPhone.speech);
       recorder.uri = file.uri;
-      mockPhone.microphone.millis = 0;
+      mockPhone.microphone = { prepared: true, on: false, millis: 0 };
     },
     record: () => (mockPhone.microphone.on = true),
     pause: () => (mockPhone.microphone.on = false),
-    async stop() {
-      recorder.pause();
-      if (mockPhone.recorderGone) throw new Error('The recorder was released.');
+    stop: async () => recorder.pause(),
+    getStatus() {
+      if (recorder.released) throw new Error('The recorder was released.');
+      const { prepared, on, millis } = mockPhone.microphone;
+      return { canRecord: prepared, isRecording: on, durationMillis: millis };
     },
-    getStatus: () => ({
-      isRecording: mockPhone.microphone.on,
-      durationMillis: mockPhone.microphone.millis,
-    }),
   };
   return {
     AudioQuality: {},
     IOSOutputFormat: {},
-    useAudioRecorder: () => recorder,
+    useAudioRecorder() {
+      useEffect(() => {
+        recorder.released = false;
+        return () => void (recorder.released = true);
+      }, []);
+      return recorder;
+    },
     setAudioModeAsync: async () => {},
     requestNotificationPermissionsAsync: async () => ({ granted: true }),
     requestRecordingPermissionsAsync: async () => ({

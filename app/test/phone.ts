@@ -7,8 +7,7 @@ const defaults = () => ({
   microphoneAllowed: true,
   /** What the microphone hears. It becomes the bytes of the recorded file. */
   speech: 'Sore throat for three days.',
-  microphone: { on: false, millis: 0 },
-  recorderGone: false,
+  microphone: { prepared: false, on: false, millis: 0 },
   cameraAllowed: true,
   /** What the user chooses in the next picker. `width` and `height` make it a picture. */
   picked: [] as {

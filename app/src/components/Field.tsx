@@ -9,7 +9,7 @@ import {
 import { makeStyles, pick, useTheme } from '@/constants/styles';
 import { radius, space, type } from '@/constants/theme';
 import { noteActivity } from '@/store/activity';
-import { InsideSheet } from './Sheet';
+import { InsideSheet } from './inside-sheet';
 import { SheetInput } from './SheetInput';
 import { Stack } from './Stack';
 import { Text } from './Text';

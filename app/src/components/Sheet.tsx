@@ -6,8 +6,8 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
-  createContext,
   useEffect,
+  useEffectEvent,
   useRef,
   type PropsWithChildren,
 } from 'react';
@@ -22,17 +22,17 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/constants/styles';
 import { MAX_PAGE_WIDTH, radius, space } from '@/constants/theme';
+import { useLeaveGuard } from '@/navigation/use-leave-guard';
 import { useDialogFocus } from '@/utils/use-dialog-focus';
 import { IconButton } from './Button';
+import { InsideSheet } from './inside-sheet';
 import { Row, Stack } from './Stack';
 import { Heading } from './Text';
-
-export const InsideSheet = createContext(false);
 
 type Props = PropsWithChildren<{
   title: string;
   onClose: () => void;
-  /** Set while it holds typed text, so that a stray swipe cannot lose it. */
+  /** Set while it holds typed text, which closing then asks about. */
   sticky?: boolean;
 }>;
 
@@ -48,7 +48,10 @@ export function Sheet({ title, onClose, sticky = false, children }: Props) {
 
   const { width } = useWindowDimensions();
   const mounted = useRef(false);
-  const focus = useDialogFocus(() => sticky || onClose());
+  const { askBefore, question } = useLeaveGuard(sticky);
+  const close = () => askBefore(onClose);
+  const onBack = useEffectEvent(close);
+  const focus = useDialogFocus(() => question || close());
 
   useEffect(() => {
     mounted.current = true;
@@ -62,47 +65,53 @@ export function Sheet({ title, onClose, sticky = false, children }: Props) {
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      onBack();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, []);
 
   return (
-    <BottomSheetModal
-      ref={sheet}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_PAGE_WIDTH) / 2) }}
-      topInset={insets.top + space.xl}
-      enablePanDownToClose={!sticky}
-      keyboardBlurBehavior="restore"
-      backdropComponent={sticky ? FixedBackdrop : Backdrop}
-      backgroundComponent={({ style }) => (
-        <View style={[style, styles.background]} />
-      )}
-      handleComponent={Handle}
-      // It also reports the end of its closing slide, by when another may be open.
-      onDismiss={() => mounted.current && onClose()}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Stack
-          {...focus}
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          gap="lg"
-          style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
-        >
-          <Row spread style={styles.title}>
-            <Heading>{title}</Heading>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </Row>
-          <InsideSheet value>{children}</InsideSheet>
-        </Stack>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <>
+      <BottomSheetModal
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_PAGE_WIDTH) / 2) }}
+        topInset={insets.top + space.xl}
+        enablePanDownToClose={!sticky}
+        keyboardBlurBehavior="restore"
+        backdropComponent={sticky ? FixedBackdrop : Backdrop}
+        backgroundComponent={({ style }) => (
+          <View style={[style, styles.background]} />
+        )}
+        handleComponent={Handle}
+        // It also reports the end of its closing slide, by when another may be open.
+        onDismiss={() => mounted.current && onClose()}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Stack
+            {...focus}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            gap="lg"
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + space.xl },
+            ]}
+          >
+            <Row spread style={styles.title}>
+              <Heading>{title}</Heading>
+              <IconButton icon={X} label={t('common.close')} onPress={close} />
+            </Row>
+            <InsideSheet value>{children}</InsideSheet>
+          </Stack>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+      {question}
+    </>
   );
 }
 

@@ -45,9 +45,27 @@ export type StackRoutes = {
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
 
-/** The stack, from any of its screens or a patient's tabs. Not from inside a sheet or dialog. */
-export const useStack = () =>
-  useNavigation<NativeStackNavigationProp<StackRoutes>>();
+/**
+ * The stack, from any of its screens or a patient's tabs, but not from inside a
+ * sheet or dialog. A screen that was left moves nothing, so a slow reply never
+ * opens one patient over another.
+ */
+export function useStack() {
+  const stack = useNavigation<NativeStackNavigationProp<StackRoutes>>();
+  const whileShown = <Move extends (...route: never) => void>(move: Move) =>
+ ((...route: never) => {
+      if (stack.isFocused()) move(...route);
+    }) as Move;
+  return {
+    isFocused: stack.isFocused,
+    navigate: whileShown(stack.navigate),
+    push: whileShown(stack.push),
+    replace: whileShown(stack.replace),
+    goBack: whileShown(stack.goBack),
+    popTo: whileShown(stack.popTo),
+    popToTop: whileShown(stack.popToTop),
+  };
+}
 
 export const PatientIdContext = createContext('');
 

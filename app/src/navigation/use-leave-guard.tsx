@@ -1,8 +1,4 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -16,7 +12,7 @@ type Options = Partial<
 
 /**
  * Asks before typed text is lost. Render `question`, and call `allowLeaving`
- * once the text is saved.
+ * once the text is saved. `askBefore` guards a way out other than navigation.
  */
 export function useLeaveGuard(
   unsaved: boolean,
@@ -25,10 +21,12 @@ export function useLeaveGuard(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const allowed = useRef(false);
-  const [blocked, setBlocked] = useState<NavigationAction>();
+  const [blocked, setBlocked] = useState<{ leave: () => void }>();
+  const askBefore = (leave: () => void) =>
+    unsaved && !allowed.current ? setBlocked({ leave }) : leave();
 
   usePreventRemove(unsaved, ({ data: { action } }) =>
-    allowed.current ? navigation.dispatch(action) : setBlocked(action),
+    askBefore(() => navigation.dispatch(action)),
   );
 
   useEffect(() => {
@@ -39,6 +37,7 @@ export function useLeaveGuard(
   }, [unsaved]);
 
   return {
+    askBefore,
     allowLeaving() {
       allowed.current = true;
     },
@@ -52,7 +51,8 @@ export function useLeaveGuard(
         {...wording}
         onConfirm={async () => {
           await beforeLeaving?.();
-          navigation.dispatch(blocked);
+          setBlocked(undefined);
+          blocked.leave();
         }}
         onCancel={() => setBlocked(undefined)}
       />

@@ -17,6 +17,11 @@ const RETRY_MS = 30_000;
 const AUDIO = 'audio';
 const folderOf = ({ id }: Dictation) => `dictations/${id}`;
 
+export const oldestFirst = (dictations: Record<string, Dictation>) =>
+  Object.values(dictations).sort(
+    (a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt),
+  );
+
 /** How much of each upload under way has gone, from 0 to 1. */
 export const useUploads = create<Record<string, number | undefined>>(
   () => ({}),
@@ -57,10 +62,11 @@ export async function sendDictation(session: Session, id: string) {
 
   onProgress(0);
   try {
-    await dictations.put(id, { ...queued, failure: undefined });
+    if (queued.failure)
+      await dictations.put(id, { ...queued, failure: undefined });
     const audio = await vault.readFile(folderOf(queued), AUDIO);
     if (!audio) throw new Error(t('scribe.lost'));
-    const recording = await audioFile.lend(id, audio, (file) =>
+    const recording = await audioFile.lend(audio, (file) =>
       call(
         'uploadRecording',
         { form: { patientId, uploadId: id, recordedAt } },
@@ -89,7 +95,7 @@ export async function sendDictation(session: Session, id: string) {
     if (failedWith(error, 'not_found')) {
       await discardDictation(session, queued);
       toast.problem(t('scribe.patientGone'));
-    } else if (!passing)
+    } else if (!passing && id in dictations.getState())
       await dictations.put(id, {
         ...queued,
         failure: (error as Error).message,
@@ -103,7 +109,7 @@ export async function sendDictation(session: Session, id: string) {
 async function sendWaiting() {
   const session = currentSession();
   if (!session?.profile.subscriptionActive) return;
-  for (const { id, looseFile, failure } of Object.values(
+  for (const { id, looseFile, failure } of oldestFirst(
     session.dictations.getState(),
   )) {
     if (!looseFile && !failure && (await sendDictation(session, id)))

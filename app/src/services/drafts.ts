@@ -4,10 +4,12 @@ import {
   type DraftRequest,
 } from '@clinical-record/contract';
 import { useMutation } from '@tanstack/react-query';
+import { t } from '@/localization';
 import { usePatientId, useStack } from '@/navigation/routes';
 import { currentSession } from '@/store/session';
 import { reportError } from '@/utils/crash-reports';
 import { localNow } from '@/utils/dates';
+import { toast } from '@/utils/toast';
 import { call } from './api';
 import { itemsOf, refreshAll, useRead } from './hooks';
 import { keepReply } from './offline-copies';
@@ -70,7 +72,9 @@ export function useStartDraft() {
         body: { patientId, occurredAt: localNow(), ...request },
       }),
     onSuccess: ({ id }) =>
-      stack.navigate('DraftReview', { patientId, draftId: id }),
+      stack.isFocused()
+        ? stack.navigate('DraftReview', { patientId, draftId: id })
+        : toast.done(t('drafts.started')),
     onSettled: refreshAll,
   });
 }

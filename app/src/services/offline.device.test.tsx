@@ -31,7 +31,8 @@ test('after a restart in airplane mode the list and an opened record still show'
 
   await tap(/Marta/);
   await tap('Notes', 'radio');
-  await sees(/Started metformin 500 mg/);
+  await tap(/Started metformin 500 mg/);
+  await sees('Its sources and flags need a connection.');
 });
 
 test('the assistant explains itself offline, and sends nothing', async () => {

@@ -1,6 +1,6 @@
 import type { DraftContent } from '@clinical-record/contract';
-import { createStore } from 'zustand';
-import { openVault, type Vault } from '@/utils/storage/vault';
+import { openVault } from '@/utils/storage/vault';
+import { openShelf } from './shelf';
 
 export type Dictation = {
   id: string;
@@ -14,27 +14,7 @@ export type Dictation = {
 };
 
 /** Text that the server does not have yet, and the text that it replaces. */
-type DraftEdit = { base: DraftContent; mine: DraftContent };
-
-async function openShelf<Value>(vault: Vault, name: string) {
-  type Items = Record<string, Value>;
-  const saved = await vault.readItem<Items>(name);
-  const store = createStore<Items>(() => saved ?? {});
-  const replace = (items: Items) => {
-    store.setState(items, true);
-    return vault.writeItem(name, items);
-  };
-  return {
-    ...store,
-    put: (id: string, value: Value) =>
-      replace({ ...store.getState(), [id]: value }),
-    remove(id: string) {
-      const items = { ...store.getState() };
-      delete items[id];
-      return replace(items);
-    },
-  };
-}
+type DraftEdit = { patientId: string; base: DraftContent; mine: DraftContent };
 
 /** One person's state on this device. It outlives an expired sign-in. */
 export async function openAccount(userId: string) {

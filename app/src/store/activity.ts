@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onChangeElsewhere } from '@/utils/storage/other-tabs';
 
 const GRAIN_MS = 10_000;
 
@@ -11,6 +12,9 @@ export const activity = create<{ at: number }>()(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+// Or a forgotten tab would sign out the one that is in use.
+onChangeElsewhere((key) => key === 'activity' && activity.persist.rehydrate());
 
 export function noteActivity() {
   if (Math.abs(Date.now() - activity.getState().at) > GRAIN_MS)

@@ -18,6 +18,8 @@ type State = {
   readOnlyAccepted?: boolean;
 };
 
+const STANDING = 'standing';
+
 export const useSessionState = create<State>(() => ({}));
 export const currentSession = () => useSessionState.getState().session;
 
@@ -26,18 +28,34 @@ export const SessionContext = createContext<Session | undefined>(undefined);
 /** For screens that only a signed-in person reaches. */
 export const useSession = () => useContext(SessionContext)!;
 
+function leave(endedBecause?: State['endedBecause']) {
+  useSessionState.setState({ endedBecause }, true);
+  queryClient.clear();
+}
+
+/** Opens the account, and leaves it when another tab ends the sign-in. */
+async function enter(userId: string) {
+  const account = await openAccount(userId);
+  const { vault } = account;
+  vault.onChangeElsewhere(async (name) => {
+    const ended = name === STANDING && !(await vault.readItem(name));
+    if (ended && currentSession()?.vault === vault) leave();
+  });
+  return account;
+}
+
 export async function restoreSession() {
   const saved = await secrets.get('session');
   if (!saved) return;
   const { token, userId } = JSON.parse(saved);
-  const account = await openAccount(userId);
-  const standing = await account.vault.readItem<Standing>('standing');
+  const account = await enter(userId);
+  const standing = await account.vault.readItem<Standing>(STANDING);
   if (standing)
     useSessionState.setState({ session: { token, ...account, ...standing } });
 }
 
 export async function startSession(token: string, profile: Profile) {
-  const account = await openAccount(profile.id);
+  const account = await enter(profile.id);
   await secrets.set('session', JSON.stringify({ token, userId: profile.id }));
   noteActivity();
   await keepStanding({ token, ...account }, profile);
@@ -52,7 +70,7 @@ export async function keepStanding(
     session: { ...signedIn, ...standing },
     endedBecause: undefined,
   });
-  await signedIn.vault.writeItem('standing', standing);
+  await signedIn.vault.writeItem(STANDING, standing);
 }
 
 /**
@@ -62,8 +80,8 @@ export async function keepStanding(
 export async function endSession(endedBecause?: State['endedBecause']) {
   const session = currentSession();
   if (!session) return;
-  useSessionState.setState({ endedBecause }, true);
-  queryClient.clear();
+  leave(endedBecause);
   await secrets.remove('session');
+  await session.vault.removeItem(STANDING);
   await (endedBecause ? forgetRecords(session.vault) : session.vault.destroy());
 }

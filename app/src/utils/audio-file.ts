@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import type { UploadFile } from '@/services/api';
+import { transit } from './transit';
 
 export const audioFile = {
   read: async (uri: string) =>
@@ -9,21 +10,15 @@ export const audioFile = {
   },
   /** A phone uploads only from a file, so the audio is in the clear for that long. */
   async lend<Result>(
-    name: string,
     bytes: Uint8Array,
     upload: (file: UploadFile) => Promise<Result>,
   ) {
-    const file = new File(Paths.cache, `${name}.aac`);
-    file.create({ overwrite: true });
-    file.write(bytes);
+    const name = 'dictation.aac';
+    const uri = transit.write(name, bytes);
     try {
-      return await upload({
-        uri: file.uri,
-        name: file.name,
-        type: 'audio/aac',
-      });
+      return await upload({ uri, name, type: 'audio/aac' });
     } finally {
-      file.delete();
+      transit.remove(uri);
     }
   },
 };

@@ -9,8 +9,7 @@ export const audioFile = {
     ),
   remove: (uri: string) => URL.revokeObjectURL(uri),
   lend: <Result>(
-    name: string,
     bytes: Uint8Array<ArrayBuffer>,
     upload: (file: UploadFile) => Promise<Result>,
-  ) => upload(new File([bytes], name)),
+  ) => upload(new File([bytes], 'dictation')),
 };

@@ -12,13 +12,6 @@ export type Outgoing = { name: string; mimeType: string; bytes: Uint8Array };
 // Android's share sheet returns before the chosen app has read the file.
 const ANDROID_READING_MS = 60_000;
 
-function write({ name, bytes }: Outgoing) {
-  const file = transit.newFile(name);
-  file.create();
-  file.write(bytes);
-  return file.uri;
-}
-
 /** Backing out of the system's file picker is not a failure. */
 export function unlessCancelled(error: unknown) {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED)
@@ -27,13 +20,12 @@ export function unlessCancelled(error: unknown) {
 }
 
 /** Saves a file where the user chooses, and keeps no copy. */
-export async function saveFile(outgoing: Outgoing) {
-  const uri = write(outgoing);
-  const { name: fileName, mimeType } = outgoing;
+export async function saveFile({ name, mimeType, bytes }: Outgoing) {
+  const uri = transit.write(name, bytes);
   try {
     const [saved] = await saveDocuments({
       sourceUris: [uri],
-      fileName,
+      fileName: name,
       mimeType,
       copy: true,
     }).catch(unlessCancelled);
@@ -43,10 +35,10 @@ export async function saveFile(outgoing: Outgoing) {
   }
 }
 
-export async function shareFile(outgoing: Outgoing) {
-  const uri = write(outgoing);
+export async function shareFile({ name, mimeType, bytes }: Outgoing) {
+  const uri = transit.write(name, bytes);
   try {
-    await shareAsync(uri, { mimeType: outgoing.mimeType });
+    await shareAsync(uri, { mimeType });
   } finally {
     setTimeout(
       () => transit.remove(uri),

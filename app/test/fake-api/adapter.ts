@@ -81,6 +81,8 @@ function answer(config: InternalAxiosRequestConfig) {
 }
 
 export const fakeAdapter: AxiosAdapter = async (config) => {
+  if (server.delayMs)
+    await new Promise((done) => setTimeout(done, server.delayMs));
   if (!phone.connected || !server.reachable)
     throw new AxiosError('', AxiosError.ERR_NETWORK);
   const reply = (status: number, data: unknown) => ({

@@ -65,6 +65,7 @@ const fresh = () => ({
     Record<EndpointName, ErrorCode | 'timeout' | 'unreachable'>
   >,
   reachable: true,
+  delayMs: 0,
   calls: [] as { name: EndpointName; request: unknown }[],
 });
 

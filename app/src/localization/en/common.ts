@@ -4,7 +4,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   discard: 'Discard',
-  done: 'Done',
+
   retry: 'Retry',
   loading: 'Loading',
   notLoaded: 'This could not be loaded',

@@ -31,6 +31,7 @@ export const drafts = {
     drafting: 'Reading the whole record',
     mayLeave: 'You can leave. It will be in Pending drafts.',
   },
+  started: 'The draft will be in Pending drafts.',
   failed: 'The draft could not be written',
   dismiss: 'Dismiss',
   notInRecord: 'Not in the record until approved',
@@ -47,6 +48,12 @@ export const drafts = {
   saving: {
     pending: 'Saving your edits…',
     failed: 'Your edits are kept on this device, but not yet checked.',
+    unsent_one: 'Edits to 1 draft are not sent. Open it to send them.',
+    unsent_other:
+      'Edits to {{count}} drafts are not sent. Open each to send them.',
+    tooLate: 'Your edits were not included',
+    tooLateMessage:
+      'The draft was decided before they were saved. Copy what still matters.',
   },
   changed: {
     title: '{{name}} changed this draft',

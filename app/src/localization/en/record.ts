@@ -73,7 +73,11 @@ export const record = {
       'An entry mentions it, but it is not on the allergy list.',
   },
   entry: {
-    title: 'Entry',
+    saved: {
+      text: 'Its sources and flags need a connection.',
+      start:
+        'This is only the start of the entry. The rest, its sources and its flags need a connection.',
+    },
     showEarlier: 'Show from the start',
     provenance: 'Provenance',
     tool: 'Drafted with',

@@ -16,6 +16,7 @@ export const scribe = {
   timer: '{{elapsed}} / {{cap}}',
   mode: { label: 'Record button', toggle: 'Toggle', hold: 'Hold' },
   capped: 'Recording stopped at the 30-minute limit.',
+  halted: 'The phone stopped the recording. What it heard is kept.',
   tooShort: 'That was too short to draft from, so it was not kept.',
   busy: 'Another dictation is being recorded. Stop that one first.',
   failed:

@@ -1,4 +1,4 @@
-import type { Draft } from '@clinical-record/contract';
+import type { Draft, Section } from '@clinical-record/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Siren from 'lucide-react-native/icons/siren';
@@ -12,7 +12,7 @@ import { useStack } from '@/navigation/routes';
 import { useRead } from '@/services/hooks';
 import { formatInstant } from '@/utils/dates';
 import { dotted } from '@/utils/text';
-import { sameSection, type DraftEditor } from './use-draft-editor';
+import { changedFrom, type DraftEditor } from './use-draft-editor';
 
 export function Decision({
   draft: { state, decidedBy, decidedAt, rejectReason, patientId, entryId },
@@ -95,9 +95,6 @@ export function ColleagueChange({
 }) {
   const { t } = useTranslation();
   const name = draft.editedBy?.displayName ?? t('drafts.changed.colleague');
-  const changed = draft.content.sections.filter(
-    (section, index) => !sameSection(section, editor.base.sections[index]),
-  );
 
   return (
     <Notice
@@ -109,12 +106,7 @@ export function ColleagueChange({
         editor.unsaved ? 'drafts.changed.clash' : 'drafts.changed.message',
       )}
     >
-      {changed.map(({ heading, text }, index) => (
-        <Card key={index}>
-          {heading !== '' && <Text variant="strong">{heading}</Text>}
-          <Text>{text}</Text>
-        </Card>
-      ))}
+      <Quoted sections={changedFrom(editor.base, draft.content)} />
       <Button
         compact
         tone="warning"
@@ -133,4 +125,34 @@ export function ColleagueChange({
       )}
     </Notice>
   );
+}
+
+export function LateEdits({ editor }: { editor: DraftEditor }) {
+  const { t } = useTranslation();
+  if (editor.tooLate.length === 0) return null;
+  return (
+    <Notice
+      role="alert"
+      tone="warning"
+      title={t('drafts.saving.tooLate')}
+      message={t('drafts.saving.tooLateMessage')}
+    >
+      <Quoted sections={editor.tooLate} />
+      <Button
+        variant="plain"
+        tone="warning"
+        label={t('common.discard')}
+        onPress={editor.takeTheirs}
+      />
+    </Notice>
+  );
+}
+
+function Quoted({ sections }: { sections: Section[] }) {
+  return sections.map(({ heading, text }, index) => (
+    <Card key={index}>
+      {heading !== '' && <Text variant="strong">{heading}</Text>}
+      <Text selectable>{text}</Text>
+    </Card>
+  ));
 }

@@ -1,5 +1,6 @@
 import { limits, type Draft } from '@clinical-record/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Failure } from '@/components/Notice';
@@ -10,7 +11,9 @@ import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGuard } from '@/services/access';
 import { showDraft, useDraft } from '@/services/drafts';
+import { failedWith } from '@/services/failure';
 import { useRead, useWrite } from '@/services/hooks';
+import { useSession } from '@/store/session';
 import { DismissButton } from './DismissButton';
 import { WrittenDraft } from './WrittenDraft';
 
@@ -19,7 +22,13 @@ export function DraftReviewScreen({
 }: ScreenProps<'DraftReview'>) {
   const { t } = useTranslation();
   const query = useDraft(params.patientId, params.draftId);
-  const draft = query.data;
+  const gone = failedWith(query.error, 'not_found');
+  const draft = gone ? undefined : query.data;
+  const { draftEdits } = useSession();
+
+  useEffect(() => {
+    if (gone) void draftEdits.remove(params.draftId);
+  }, [gone, draftEdits, params.draftId]);
 
   function body() {
     if (!draft) return <Unloaded query={query} />;

@@ -27,7 +27,12 @@ import { Heading, Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useReadOnly } from '@/services/access';
 import { DraftActions } from './DraftActions';
-import { ColleagueChange, Decision, OpenEscalation } from './DraftNotices';
+import {
+  ColleagueChange,
+  Decision,
+  LateEdits,
+  OpenEscalation,
+} from './DraftNotices';
 import { useDraftEditor } from './use-draft-editor';
 
 const firstOfItsEntry = (
@@ -70,6 +75,7 @@ export function WrittenDraft({ draft }: { draft: Draft }) {
         </Text>
       </Stack>
       <Decision draft={draft} />
+      <LateEdits editor={editor} />
       {editor.changedByOther && (
         <ColleagueChange draft={draft} editor={editor} />
       )}

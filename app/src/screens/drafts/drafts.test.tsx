@@ -116,8 +116,7 @@ test('edits made offline survive a closed app, and are saved later', async () =>
   await sees(/This needs a connection/);
 
   await launch();
-  await tap(/Marta/);
-  await openPendingDraft();
+  await tap(/Edits to 1 draft are not sent/);
   await sees('Throat swab.');
   await setAirplaneMode(false);
   await wait(2_000);
@@ -162,6 +161,40 @@ test('the second of two people deciding is told who was first', async () => {
   });
   await tap('Approve');
   await sees('Approved by Dr Tomas Reyes');
+});
+
+test('edits that came after a colleague’s decision are shown, not dropped', async () => {
+  const draft = await review('ready');
+  await sees('Fluids and rest.');
+  await setAirplaneMode(true);
+  await editPlan('Throat swab.');
+  Object.assign(draft, { state: 'rejected', decidedBy: colleague });
+  await setAirplaneMode(false);
+  await sees('Your edits were not included');
+  await sees('Throat swab.');
+  await tap('Discard');
+  doesNotSee('Throat swab.');
+});
+
+test('a slow approval does not pull its patient over the next screen', async () => {
+  await review('ready');
+  await sees('Fluids and rest.');
+  server.delayMs = 5_000;
+  await tap('Approve');
+  for (let steps = 0; steps < 3; steps++) await tap('Back');
+  await wait(6_000);
+  await sees('Approved and added to the record');
+  doesNotSee('Timeline');
+});
+
+test('closing a sheet asks before its text is lost', async () => {
+  await review('ready');
+  await tap('Reject');
+  await fill('Reason', 'Wrong side');
+  await tap('Close');
+  await tap('Keep editing');
+  await tap('Reject draft');
+  await sees(/Wrong side/);
 });
 
 test('a refused draft offers only Escalate and Dismiss', async () => {

@@ -18,20 +18,24 @@ import { useSession } from '@/store/session';
 
 const AUTOSAVE_MS = 700;
 
-export const sameSection = (a: Section, b?: Section) =>
+const sameSection = (a: Section, b?: Section) =>
   a.heading === b?.heading && a.text === b.text && a.ticked === b.ticked;
 
 const same = (a: DraftContent, b: DraftContent) =>
-  a.sections.length === b.sections.length &&
-  a.sections.every((one, index) => sameSection(one, b.sections[index]));
+  a.sections.length === b.sections.length && changedFrom(b, a).length === 0;
+
+export const changedFrom = (base: DraftContent, { sections }: DraftContent) =>
+  sections.filter((one, index) => !sameSection(one, base.sections[index]));
 
 /**
  * A draft's text as this clinician has it. Each keystroke goes to the device,
  * and after a pause to the server, which checks the text again.
  */
 export function useDraftEditor(fetched: Draft) {
-  const { id } = fetched;
+  const { id, patientId } = fetched;
   const { draftEdits } = useSession();
+  const keep = (base: DraftContent, mine: DraftContent) =>
+    draftEdits.put(id, { patientId, base, mine });
   const online = useOnline();
   const edit = useStore(draftEdits, (edits) => edits[id]);
   const [lastSeen, setLastSeen] = useState(fetched);
@@ -58,7 +62,7 @@ export function useDraftEditor(fetched: Draft) {
       const { mine } = draftEdits.getState()[id] ?? sent;
       await (mine === sent.mine
         ? draftEdits.remove(id)
-        : draftEdits.put(id, { base: saved.content, mine }));
+        : keep(saved.content, mine));
       return saved;
     },
     onError: (error) =>
@@ -76,10 +80,13 @@ export function useDraftEditor(fetched: Draft) {
   const save = useEffectEvent(() => saving.mutate());
   useEffect(() => {
     if (!edit || !online || changedByOther) return;
-    if (!undecided) return void draftEdits.remove(id);
+    if (!undecided) {
+      if (same(draft.content, edit.mine)) void draftEdits.remove(id);
+      return;
+    }
     const timer = setTimeout(save, AUTOSAVE_MS);
     return () => clearTimeout(timer);
-  }, [edit, online, changedByOther, undecided, draftEdits, id]);
+  }, [edit, online, changedByOther, undecided, draft.content, draftEdits, id]);
   useEffect(() => () => save(), []);
 
   return {
@@ -88,11 +95,13 @@ export function useDraftEditor(fetched: Draft) {
     saveError: saving.error,
     changedByOther,
     base,
+    /** Sections whose edits had not been saved when the draft was decided. */
+    tooLate: edit && !undecided ? changedFrom(edit.base, edit.mine) : [],
     change(index: number, section: Section) {
       const sections = content.sections.map((old, at) =>
         at === index ? section : old,
       );
-      void draftEdits.put(id, { base, mine: { sections } });
+      void keep(base, { sections });
     },
     takeTheirs() {
       setLastSeen(draft);
@@ -105,7 +114,7 @@ export function useDraftEditor(fetched: Draft) {
           ? (draft.content.sections[index] ?? mine)
           : mine,
       );
-      void draftEdits.put(id, { base: draft.content, mine: { sections } });
+      void keep(draft.content, { sections });
     },
     /** Saves now. The result is the draft with exactly the text on screen. */
     async flush() {

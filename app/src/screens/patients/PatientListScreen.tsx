@@ -27,7 +27,7 @@ import { BADGE_POLL_MS, usePatients } from '@/services/patients';
 import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
 import { useDebounced } from '@/utils/use-debounced';
-import { UnsentDictations } from './UnsentDictations';
+import { UnsentDictations, UnsentEdits } from './UnsentWork';
 
 export function PatientListScreen({ navigation }: ScreenProps<'Patients'>) {
   const { t } = useTranslation();
@@ -79,6 +79,7 @@ export function PatientListScreen({ navigation }: ScreenProps<'Patients'>) {
         />
       )}
       <UnsentDictations />
+      <UnsentEdits />
       <View style={styles.search}>
         <SearchBox
           label={t('patients.search')}

@@ -13,22 +13,24 @@ import { Findings } from '@/components/evidence/Findings';
 import { fromRecord } from '@/components/evidence/marks';
 import { Sources, useOpenSource } from '@/components/evidence/Sources';
 import { Notice } from '@/components/Notice';
-import { describeEntry } from '@/components/record/EntryRow';
 import { PatientHeader } from '@/components/record/PatientHeader';
 import { Body, Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Unloaded } from '@/components/States';
-import { Heading, SectionLabel, Text } from '@/components/Text';
+import { SectionLabel } from '@/components/Text';
 import { TextSheet } from '@/components/TextSheet';
 import { useStack, type ScreenProps } from '@/navigation/routes';
 import { useGuard } from '@/services/access';
+import { serverUnreached } from '@/services/failure';
 import { useWrite } from '@/services/hooks';
 import { useEntry } from '@/services/record';
 import { formatDate, formatInstant } from '@/utils/dates';
 import { toast } from '@/utils/toast';
 import { EntryText } from './EntryText';
+import { EntryTitle } from './EntryTitle';
 import { PaperLink } from './PaperLink';
 import { Provenance } from './Provenance';
+import { SavedEntry } from './SavedEntry';
 
 export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>) {
   const query = useEntry(params.patientId, params.entryId);
@@ -36,6 +38,8 @@ export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>) {
     <Screen grouped header={<PatientHeader />}>
       {query.data ? (
         <EntryView entry={query.data} highlight={params.highlight} />
+      ) : serverUnreached(query.error) ? (
+        <SavedEntry id={params.entryId} query={query} />
       ) : (
         <Unloaded query={query} />
       )}
@@ -68,12 +72,7 @@ function EntryView({
 
   return (
     <Body>
-      <Stack gap="xs">
-        <Heading variant="title">{entry.title}</Heading>
-        <Text variant="supporting" tone="muted">
-          {describeEntry(entry)}
-        </Text>
-      </Stack>
+      <EntryTitle entry={entry} />
       {status !== 'current' && correction && (
         <Notice
           tone="warning"

@@ -36,7 +36,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       title={t('team.invite.title')}
-      sticky={formState.isDirty}
+      sticky={formState.isDirty && !invitation.data}
       onClose={onClose}
     >
       {invitation.data ? (

@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openCipher } from './cipher';
 import { files } from './files';
+import { onChangeElsewhere } from './other-tabs';
 
 export const encodeJson = (value: unknown) =>
   new TextEncoder().encode(JSON.stringify(value));
 export const decodeJson = (bytes: Uint8Array): unknown =>
   JSON.parse(new TextDecoder().decode(bytes));
 
-const toBase64 = (bytes: Uint8Array) =>
+export const toBase64 = (bytes: Uint8Array) =>
   btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 const fromBase64 = (text: string) =>
   Uint8Array.from(atob(text), (letter) => letter.charCodeAt(0));
@@ -33,7 +34,15 @@ export async function openVault(owner: string) {
   const unsealOrSkip = (sealed: Uint8Array) =>
     cipher.unseal(sealed).catch(() => undefined);
 
+  const nameOf = (key: string) =>
+    key.startsWith(`${root}/`) ? [key.slice(root.length + 1)] : [];
+  const itemNames = async () =>
+    (await AsyncStorage.getAllKeys()).flatMap(nameOf);
+
   return {
+    itemNames,
+    onChangeElsewhere: (listener: (name: string) => void) =>
+      onChangeElsewhere((key) => nameOf(key).forEach(listener)),
     readItem: <Value>(name: string) =>
       inTurn(async () => {
         const saved = await AsyncStorage.getItem(`${root}/${name}`);
@@ -47,6 +56,8 @@ export async function openVault(owner: string) {
           toBase64(await cipher.seal(encodeJson(value))),
         ),
       ),
+    removeItem: (name: string) =>
+      inTurn(() => AsyncStorage.removeItem(`${root}/${name}`)),
     readFile: (folder: string, name: string) =>
       inTurn(async () => {
         const sealed = await files.read(`${root}/${folder}`, name);
@@ -63,10 +74,8 @@ export async function openVault(owner: string) {
         destroyed = true;
         await cipher.destroyKey();
         await files.removeFolder(root);
-        const names = await AsyncStorage.getAllKeys();
-        await AsyncStorage.multiRemove(
-          names.filter((name) => name.startsWith(root)),
-        );
+        const names = await itemNames();
+        await AsyncStorage.multiRemove(names.map((name) => `${root}/${name}`));
       }),
   };
 }

@@ -5,6 +5,7 @@ import { Unloaded } from '@/components/States';
 import { makeStyles } from '@/constants/styles';
 import { radius } from '@/constants/theme';
 import { call } from '@/services/api';
+import { toBase64 } from '@/utils/storage/vault';
 
 const ZOOM = 2.5;
 
@@ -13,7 +14,7 @@ async function loadPage(id: string, page: number) {
   const bytes = new Uint8Array(
     await call('getDocumentPage', { params: { id, page } }),
   );
-  const uri = `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
+  const uri = `data:image/jpeg;base64,${toBase64(bytes)}`;
   const aspectRatio = await new Promise<number>((resolve, reject) =>
     Image.getSize(uri, (width, height) => resolve(width / height), reject),
   );

@@ -11,7 +11,11 @@ import { IconTile } from '@/components/Icon';
 import { Row, Stack } from '@/components/Stack';
 import { SectionLabel, Text } from '@/components/Text';
 import { useGuard } from '@/services/access';
-import { discardDictation, useUploads } from '@/services/dictations';
+import {
+  discardDictation,
+  oldestFirst,
+  useUploads,
+} from '@/services/dictations';
 import type { Dictation } from '@/store/account';
 import { useSession } from '@/store/session';
 import { formatClock, formatInstant } from '@/utils/dates';
@@ -25,7 +29,7 @@ export function DictationQueue({ patientId, onRetry }: Props) {
   const uploads = useUploads();
   const { guard } = useGuard();
   const [discarding, setDiscarding] = useState<Dictation>();
-  const queued = Object.values(useStore(session.dictations)).filter(
+  const queued = oldestFirst(useStore(session.dictations)).filter(
     (one) => one.patientId === patientId && !one.looseFile,
   );
   if (queued.length === 0) return null;

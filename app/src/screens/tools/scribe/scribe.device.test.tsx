@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
+import { audioFile } from '@/utils/audio-file';
 import {
   doesNotSee,
   launch,
@@ -121,10 +122,32 @@ test('sign-out warns of unsent dictation, then leaves nothing on the phone', asy
 test('a recording cut off by a crash is recovered', async () => {
   await tap('Start recording');
   await speakFor(20);
-  await launch({ crashed: true });
+  // A crash leaves no time to move the file into the queue.
+  jest.spyOn(audioFile, 'read').mockRejectedValueOnce(new Error('Killed'));
+  await launch();
   await sees(/Dictation sent/);
   expect(uploaded()).toEqual([phone.speech]);
   expect(await storedOnPhone()).not.toContain(phone.speech);
+});
+
+test('a recording that the phone itself stops is sent, not shown as paused', async () => {
+  await tap('Start recording');
+  await sees('Recording');
+  phone.microphone = { prepared: false, on: false, millis: 0 };
+  await sees('Draft review');
+  expect(uploaded()).toEqual([phone.speech]);
+});
+
+test('a sign-in that ends in mid-dictation leaves the audio encrypted and queued', async () => {
+  await tap('Start recording');
+  await speakFor(5);
+  server.token = 'token-2';
+  await wait(16_000);
+  await sees(/Your sign-in has ended/);
+  expect(await storedOnPhone()).not.toContain(phone.speech);
+  await signInThroughBrowser();
+  await sees(/Dictation sent/);
+  expect(uploaded()).toEqual([phone.speech]);
 });
 
 test('a refused upload keeps the audio and offers Retry', async () => {

@@ -22,6 +22,7 @@ import { recordingOptions } from './recording-options';
 const POLL_MS = 150;
 const MIN_SECONDS = 1;
 const SILENCE_DB = -60;
+const ON_PHONE = Platform.OS !== 'web';
 export const LEVEL_BARS = 28;
 
 type Meter = {
@@ -41,6 +42,14 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
   const take = useRef<Promise<Dictation | undefined>>(undefined);
   const active = meter.status !== 'idle';
 
+  // Android runs no JavaScript timer behind a locked screen, so its recorder keeps the cap.
+  const record = (recorded = 0) =>
+    recorder.record(
+      Platform.OS === 'android'
+        ? { forDuration: limits.recordingSeconds - recorded }
+        : undefined,
+    );
+
   async function begin() {
     const { granted } = await requestRecordingPermissionsAsync();
     setDenied(!granted);
@@ -54,8 +63,9 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
       playsInSilentMode: true,
       allowsBackgroundRecording,
     });
-    await recorder.prepareToRecordAsync();
-    recorder.record();
+    // Without options, iOS would write over the last dictation's file.
+    await recorder.prepareToRecordAsync(recordingOptions);
+    record();
     void impactAsync(ImpactFeedbackStyle.Medium);
     useRecording.setState({ patientId });
     setMeter({ ...IDLE, status: 'recording' });
@@ -64,14 +74,10 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
       id: randomUUID(),
       patientId,
       recordedAt: localNow(),
+      looseFile: ON_PHONE ? recorder.uri! : undefined,
     };
     // A phone writes as it records, so noting the file lets a crash be recovered from.
-    if (Platform.OS !== 'web' && recorder.uri) {
-      await session.dictations.put(dictation.id, {
-        ...dictation,
-        looseFile: recorder.uri,
-      });
-    }
+    if (ON_PHONE) await session.dictations.put(dictation.id, dictation);
     return dictation;
   }
 
@@ -83,13 +89,31 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
     if (!(await take.current)) take.current = undefined;
   }
 
-  async function finish(keep: boolean) {
+  async function close() {
     const starting = take.current;
     take.current = undefined;
     const dictation = await starting;
-    if (!dictation) return;
+    if (!dictation) return undefined;
     useRecording.setState({ patientId: undefined });
     setMeter(IDLE);
+    return dictation;
+  }
+
+  async function keep(dictation: Dictation & { looseFile: string }) {
+    await queueDictation(session, dictation);
+    onQueued(dictation.id);
+  }
+
+  /** For a phone's recorder that has stopped by itself, and left only its file. */
+  async function salvage() {
+    const dictation = await close();
+    if (dictation)
+      await keep({ ...dictation, looseFile: dictation.looseFile! });
+  }
+
+  async function finish(wanted: boolean) {
+    const dictation = await close();
+    if (!dictation) return;
     const seconds = Math.max(
       meter.seconds,
       recorder.getStatus().durationMillis / 1000,
@@ -97,12 +121,9 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
     await recorder.stop();
     const recorded = { ...dictation, seconds, looseFile: recorder.uri! };
 
-    if (keep && seconds >= MIN_SECONDS) {
-      await queueDictation(session, recorded);
-      return onQueued(dictation.id);
-    }
+    if (wanted && seconds >= MIN_SECONDS) return keep(recorded);
     await discardDictation(session, recorded);
-    if (keep) toast.problem(t('scribe.tooShort'));
+    if (wanted) toast.problem(t('scribe.tooShort'));
   }
 
   const stop = () => finish(true).catch(failed);
@@ -111,10 +132,17 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
   const poll = useEffectEvent(() => {
     if (!take.current) return;
     const {
+      canRecord,
+      mediaServicesDidReset,
       isRecording,
       durationMillis,
       metering = SILENCE_DB,
     } = recorder.getStatus();
+    // The cap, the Stop button of Android's notification, or a fault.
+    if (ON_PHONE && (!canRecord || mediaServicesDidReset)) {
+      toast.problem(t('scribe.halted'));
+      return void salvage().catch(failed);
+    }
     const seconds = Math.max(meter.seconds, durationMillis / 1000);
     const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DB));
     const levels = isRecording
@@ -133,9 +161,10 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
     return () => clearInterval(timer);
   }, [active]);
 
-  // If the screen goes in mid-dictation, what was said is still kept.
+  // If the screen goes in mid-dictation, what was said is still kept. A phone
+  // has released its recorder by then.
   const keepOnUnmount = useEffectEvent(
-    () => void finish(true).catch(reportError),
+    () => void (ON_PHONE ? salvage() : finish(true)).catch(reportError),
   );
   useEffect(() => () => keepOnUnmount(), []);
 
@@ -147,7 +176,7 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
     stop,
     discard: () => finish(false).catch(failed),
     pause: () => recorder.pause(),
-    resume: () => recorder.record(),
+    resume: () => record(meter.seconds),
   };
 }
 
