@@ -83,6 +83,7 @@ describe('findConcepts', () => {
     expect(inNote('one 5 mg cap, vitamin K, 440 ms, 3 mi')).toEqual([]);
     expect(inNote('STOP ALL TABLETS')).toEqual([]);
     expect(inNote('SpO2 97% RA')).toEqual(['oxygen saturation']);
+    expect(inNote('Sats 94 RA')).toEqual(['oxygen saturation']);
     expect(inNote('PE: unremarkable. Had a PE.')).toEqual([
       'physical examination',
       'pulmonary embolism',
@@ -101,6 +102,7 @@ describe('findConcepts', () => {
     ]);
     expect(inNote('takes sugar')).toEqual([]);
     expect(inQuestion('is she fit and well as of all the news')).toEqual([]);
+    expect(inQuestion('has he got to act, and must it be quick')).toEqual([]);
   });
 
   it.each([

@@ -22,7 +22,7 @@ const COLON_FOLLOWS = /^\**:/;
 const LOOK_AROUND = 24;
 const SHOUTED_WORD = /^[A-Z]{5,}$/;
 const TITLE_BEFORE = /\b(?:Dr|Mr|Mrs|Ms|Miss|Prof)\.? $/;
-const PERCENT_BEFORE = /\d% $/;
+const SATURATION_BEFORE = /\d% $|\b(?:sats?|s[ap]o2):? \d{2,3} $/i;
 const CAPITALISED = /^[A-Z][a-z]/;
 
 const NARROWEST_WRAP = 40;
@@ -69,7 +69,7 @@ export function allowedAt<P extends Guards & { text: string }>(
     // "98% RA" is room air, and capitals tell nothing in "STOP ALL TABLETS".
     return (
       VALUE_FOLLOWS.test(after) ||
-      !(PERCENT_BEFORE.test(before) || isAmongCapitals(reading, first, last))
+      !(SATURATION_BEFORE.test(before) || isAmongCapitals(reading, first, last))
     );
   });
   const headings = allowed.filter((phrase) => phrase.beforeColon);

@@ -1,147 +1,178 @@
 export const ANATOMY = `
 # anatomy
-heart, cardiac, myocardium, myocardial
+heart, cardiac, myocardium, myocardial, cardiovascular system, ?ticker
  heart valve, ?valve
   aortic valve
   mitral valve, mitral
   tricuspid valve
   pulmonary valve, pulmonic valve
- left ventricle, lv, left ventricular
- right ventricle, right ventricular
- atrium, atria, left atrium
+ left ventricle, lv, left ventricular, left heart
+ right ventricle, right ventricular, right heart
+ atrium, atria, left atrium, atrial
   atrial appendage, laa
+  right atrium
  pericardium, pericardial
- coronary artery, coronary, LAD, rca, lcx, circumflex, left anterior descending
+ coronary artery, coronary, LAD, rca, lcx, circumflex, left anterior descending, rcx, RIVA, obtuse marginal, diagonal branch, heart arteries, coronary vessel
+  left main stem
+  right coronary artery
  interventricular septum, septal wall
-blood vessel, vascular, circulation
+blood vessel, vascular, circulation, vessel, vasculature
  artery, arterial
-  aorta, aortic
-  carotid artery, carotid
+  aorta, aortic, aortic arch, aortic root, ascending aorta, descending aorta, infrarenal
+  carotid artery, carotid, internal carotid, ica, neck artery
   pulmonary artery
   iliac artery
-  femoral artery, sfa
+  femoral artery, sfa, superficial femoral artery, common femoral artery
   popliteal artery
   subclavian artery
-  cerebral artery, mca, basilar artery
+  cerebral artery, mca, basilar artery, middle cerebral artery, anterior cerebral artery, posterior cerebral artery, circle of willis
+  renal artery > kidney
+  hepatic artery > liver
+  mesenteric artery, coeliac trunk, coeliac axis, coeliac artery > bowel
+  vertebral artery
+  radial artery
+  tibial artery > leg
+  temporal artery
  vein, venous
-  vena cava, ivc
+  vena cava, ivc, inferior vena cava, superior vena cava, svc
   jugular vein
   portal vein
-lung, pulmonary
+  pulmonary vein
+  saphenous vein > leg
+  femoral vein > leg
+  popliteal vein > leg
+  subclavian vein
+  hepatic vein > liver
+  splenic vein
+  renal vein
+lung, pulmonary, respiratory system, pulmonary parenchyma, intrapulmonary, bipulmonary, pulmo
  pleura, pleural
- bronchus, bronchi, bronchial
+ bronchus, bronchi, bronchial, endobronchial, peribronchial
  lung lobe, upper lobe, middle lobe, lower lobe, lingula, RUL, RML, RLL, LUL, LLL, lung base, lung apex
  hilum, hilar, perihilar < chest
 airway
-trachea, windpipe
-chest, thorax, thoracic
+trachea, windpipe, tracheal
+chest, thorax, thoracic, intrathoracic, thoracal, hemithorax
  chest wall
 mediastinum, mediastinal
-diaphragm
-abdomen, abdominal, abdo, tummy, belly
- omentum, omental, mesentery, mesenteric
- retroperitoneum, retroperitoneal
+diaphragm, diaphragmatic, hemidiaphragm, subphrenic
+abdomen, abdominal, abdo, tummy, belly, intra abdominal, intraabdominal, epigastrium, epigastric, hypochondrium, iliac fossa, umbilicus, umbilical, periumbilical, navel, belly button, abdominal wall
+ omentum, omental, mesentery, mesenteric, greater omentum
+ retroperitoneum, retroperitoneal, para aortic, paraaortic
  flank, loin
-peritoneum, peritoneal
-oesophagus, oesophageal, gullet = gullet
-stomach, gastric
+peritoneum, peritoneal, intraperitoneal
+oesophagus, oesophageal, gullet, food pipe, gastro oesophageal junction, gastroesophageal junction, goj = gullet
+stomach, gastric, gastric body, gastric fundus, cardia
  gastric antrum, antrum, antral, pylorus, pyloric
-bowel, intestine, intestinal, gut, gastrointestinal, gi
- small bowel, small intestine, ileum, jejunum, ileal
+bowel, intestine, intestinal, gut, gastrointestinal, gi, gi tract, digestive tract, digestive system, enteric, ?digestion
+ small bowel, small intestine, ileum, jejunum, ileal, terminal ileum, jejunal, ileocaecal
   duodenum, duodenal
- colon, colonic, large bowel, colorectal, sigmoid, caecum, caecal
- rectum, rectal, back passage
-anus, anal, perianal
-appendix
-liver, hepatic
- liver lobe, hepatic lobe, liver segment, porta hepatis
-gallbladder, gall bladder
-bile duct, biliary, common bile duct
-pancreas, pancreatic
- pancreatic head, head of the pancreas, pancreatic tail, uncinate process
-spleen, splenic
-kidney, renal
+ colon, colonic, large bowel, colorectal, sigmoid, caecum, caecal, large intestine, rectosigmoid, splenic flexure, hepatic flexure
+  sigmoid colon
+  ascending colon
+  transverse colon
+  descending colon
+ rectum, rectal, back passage, anorectal, mesorectum, mesorectal, perirectal
+anus, anal, perianal, anal canal, anal sphincter
+appendix, appendiceal
+liver, hepatic, intrahepatic, hepatobiliary, hepatocellular, perihepatic
+ liver lobe, hepatic lobe, liver segment, porta hepatis, lobe of liver
+gallbladder, gall bladder, cystic duct
+bile duct, biliary, common bile duct, biliary tree, hepatic duct, choledochal, ampulla of vater, papilla of vater
+pancreas, pancreatic, peripancreatic, pancreatic duct
+ pancreatic head, head of the pancreas, pancreatic tail, uncinate process, tail of the pancreas, pancreatic body
+spleen, splenic, lienal
+kidney, renal, perinephric, nephrological, pararenal
  renal pelvis, calyx, calyces
-ureter, ureteric, ureteral
-bladder
-urethra, urethral
-prostate, prostatic
-testis, testes, testicle, testicular, scrotum, scrotal
-penis, penile, foreskin
-uterus, womb, uterine = womb
+prostate, prostatic, prostate gland
+uterus, womb, uterine, myometrium, myometrial, intrauterine = womb
  endometrium, endometrial = womb lining
-cervix = neck of the womb
-ovary, ovarian, adnexa, adnexal
+cervix, neck of the womb, cervix uteri, uterine cervix, endocervical, endocervix = neck of the womb
+ovary, ovarian, adnexa, adnexal, adnexae
 fallopian tube, tubal
 vagina, vaginal
-vulva, vulval, vulvar
 perineum, perineal
 placenta, placental
-breast, nipple
-thyroid gland, thyroid
+breast, nipple, mammary, mamma, areola
+thyroid gland, thyroid, thyroid lobe
 parathyroid gland, parathyroid
-adrenal gland, adrenal
-pituitary gland, pituitary
-thymus
-lymph node, nodal, lymph gland
+adrenal gland, adrenal, suprarenal, adrenocortical
+pituitary gland, pituitary, hypophysis, sella, sellar, suprasellar
+thymus, thymic
+lymph node, nodal, lymph gland, lymphatic, LN, lymphonodal, ?glands, ?nodes
 bone marrow, marrow
-brain, cerebral, intracranial
+brain, cerebral, intracranial, intracerebral, cerebrum, central nervous system, cns, supratentorial, infratentorial, subcortical
  cerebellum, cerebellar
- brainstem
+ brainstem, brain stem, pons, pontine, midbrain, medulla oblongata
  frontal lobe, frontoparietal, frontotemporal
  temporal lobe, temporoparietal, hippocampus, hippocampal
  parietal lobe
  occipital lobe
  basal ganglia, thalamus, thalamic, caudate, putamen, internal capsule
  white matter, periventricular, corpus callosum
-spinal cord
-nerve
+ cerebral ventricle, lateral ventricle, third ventricle, fourth ventricle, ventricular system
+spinal cord, myelon, conus medullaris, intramedullary
+nerve, neural, nerve root, ?nervous system
+ median nerve
+ ulnar nerve
+ sciatic nerve
+ facial nerve
+ trigeminal nerve
+ recurrent laryngeal nerve, recurrent nerve
+ brachial plexus
 head, scalp
-face, facial, cheek, forehead
-eye, ocular, ophthalmic
- retina, retinal, macula, macular
+face, facial, cheek, forehead, chin, temple
+eye, ocular, ophthalmic, eyeball, orbit, orbital, periorbital, conjunctiva, conjunctival, sclera, sclerae, intraocular
+ retina, retinal, macula, macular, fovea, back of the eye
  cornea, corneal
  optic nerve, optic disc
- eyelid
- pupil
+ eyelid, eye lid
+ pupil, pupillary
 vision, eyesight, sight
-ear
- eardrum, tympanic membrane
+ear, aural, pinna, mastoid, auditory canal
+ eardrum, tympanic membrane, ear drum
  cochlea, inner ear, middle ear, ear canal
 hearing
-nose, nasal
-paranasal sinus, sinuses
-mouth, lip, palate
+nose, nasal, nostril, nares, nasal septum, turbinate
+paranasal sinus, sinuses, maxillary sinus, frontal sinus, ethmoid, sphenoid sinus
+mouth, lip, palate, oral cavity, oral mucosa, buccal mucosa, floor of mouth
  tongue
- tooth, teeth, dental
- gums, gingiva
+ tooth, teeth, dental, molar tooth, incisor, dentition
+ gums, gingiva, gingival
 salivary gland, parotid, submandibular gland
-throat, pharynx
+throat, pharynx, pharyngeal, oropharynx, oropharyngeal, nasopharynx, nasopharyngeal, hypopharynx
  tonsil, tonsillar
  adenoids
-larynx, voice box, vocal cord, laryngeal
-neck
-skin, cutaneous
+larynx, voice box, vocal cord, laryngeal, vocal fold, glottis, glottic, epiglottis
+neck, supraclavicular, nuchal
+skin, cutaneous, dermal, integument, epidermis, dermis, dermatological
 hair
-nail, toenail, fingernail
-muscle, muscular
+nail, toenail, fingernail, nail bed, subungual
+muscle, muscular, musculature
+ psoas
+ quadriceps
+ hamstring
+ deltoid
+ biceps
+ triceps
+ gastrocnemius
 tendon
  Achilles tendon, achilles
- rotator cuff, supraspinatus
-ligament
-cartilage
-bone, bony, skeletal
- skull
- jaw, mandible
- rib
- sternum, breastbone
- clavicle, collarbone
- scapula, shoulder blade
- humerus
+ rotator cuff, supraspinatus, infraspinatus, subscapularis
+ligament, ligamentous
+cartilage, chondral
+bone, bony, skeletal, osseous, skeleton
+ skull, cranium, calvarium, calvarial, skull base
+ jaw, mandible, mandibular, maxilla
+ rib, costal, ribcage, rib cage
+ sternum, breastbone, sternal
+ clavicle, collarbone, clavicular, collar bone
+ scapula, shoulder blade, scapular
+ humerus, humeral
  femur, femoral, thigh bone
- tibia, tibial
- fibula
- patella, kneecap
+ tibia, tibial, shinbone, shin bone
+ fibula, fibular
+ patella, kneecap, patellar, knee cap
  radius > arm
   distal radius, distal radial < wrist
  ulna > arm
@@ -152,35 +183,45 @@ bone, bony, skeletal
  calcaneus, calcaneum, calcaneal < heel
  acetabulum, acetabular, femoral neck, femoral head < hip
  ilium, iliac crest, iliac bone, pubic ramus, pubic rami, ischium < pelvis
-spine, spinal, vertebra, vertebrae, vertebral, ?back
+spine, spinal, vertebra, vertebrae, vertebral, ?back, vertebral body, spinal column, vertebral column, backbone, spinal canal, paravertebral, paraspinal, thoracolumbar
  cervical spine, c spine, cervical vertebra, C5, C6, C7
- thoracic spine, thoracic vertebra, T5, T6, T7, T8, T9, T10, T11, T12, Th1, Th2, Th3, Th4, Th5, Th6, Th7, Th8, Th9, Th10, Th11, Th12
- lumbar spine, lumbar, lower back, lumbosacral, lumbar vertebra, L1, L2, L3, L4, L5
- sacrum, sacral, coccyx, sacroiliac
+ thoracic spine, thoracic vertebra, T5, T6, T7, T8, T9, T10, T11, T12, Th1, Th2, Th3, Th4, Th5, Th6, Th7, Th8, Th9, Th10, Th11, Th12, t spine
+ lumbar spine, lumbar, lower back, lumbosacral, lumbar vertebra, L1, L2, L3, L4, L5, l spine, low back
+ sacrum, sacral, coccyx, sacroiliac, tailbone, presacral
  intervertebral disc
-pelvis, pelvic
+pelvis, pelvic, lesser pelvis, pouch of douglas
 groin, inguinal
-buttock
+buttock, gluteal
 axilla, armpit, axillary
-joint
- shoulder
- elbow
+joint, articular, intra articular
+ shoulder, glenohumeral, acromioclavicular, acromion, subacromial
+ elbow, olecranon, antecubital fossa
  wrist
- hip
- knee
+ hip, trochanter, trochanteric
+ knee, popliteal fossa, patellofemoral
   meniscus, meniscal
  ankle
-arm, upper limb, upper extremity, forearm
-hand
- finger
+hand, palm, palmar, knuckle
+ finger, fingertip
  thumb
-leg, lower limb, lower extremity
- thigh
- calf, calves
- shin
-foot, feet
+foot, feet, forefoot, midfoot, hindfoot, sole of foot, plantar
  heel
  toe, hallux, big toe, great toe
-meninges, meningeal, leptomeningeal, dura, dural > brain
+meninges, meningeal, leptomeningeal, dura, dural, leptomeninges > brain
 seminal vesicle > prostate
+urinary tract, urinary system, urogenital, genitourinary, urological > kidney, bladder
+ ureter, ureteric, ureteral
+ bladder, urinary bladder, vesical, intravesical, detrusor
+ urethra, urethral
+genitals, genital, genitalia, ?private parts
+ testis, testes, testicle, testicular, scrotum, scrotal, epididymis, epididymal
+ penis, penile, foreskin
+ vulva, vulval, vulvar
+limb, extremity
+ arm, upper limb, upper extremity, forearm, upper arm
+ leg, lower limb, lower extremity, lower leg
+  thigh
+  calf, calves
+  shin, pretibial
+soft tissue, subcutaneous tissue
 `;

@@ -1,16 +1,17 @@
 export const CARDIOVASCULAR = `
 # condition, long-term
 cardiovascular disease, cvd, ascvd
- heart disease, cardiac disease, heart problem, heart condition, heart trouble, ?cardiac history > heart
- vascular disease, circulation problem, poor circulation
+ heart disease, cardiac disease, heart problem, heart condition, heart trouble, ?cardiac history, cardiac problem, cardiac condition, cardiac disorder, heart issue, cardiopathy > heart
+  hypertensive heart disease < hypertension
+ vascular disease, circulation problem, poor circulation, vasculopathy, angiopathy, circulatory disorder, arteriopathy, arterial disease, macroangiopathy, ?blocked arteries
   fibromuscular dysplasia
   Buerger's disease, thromboangiitis obliterans
   subclavian steal
- hypertension, htn, high blood pressure, high bp, hypertensive, essential hypertension, raised blood pressure > blood pressure = high blood pressure
+ hypertension, htn, high blood pressure, high bp, hypertensive, essential hypertension, raised blood pressure, arterial hypertension, art hypertension, primary hypertension, systemic hypertension, hbp, ?blood pressure problem < cardiovascular risk factor > blood pressure = high blood pressure
   resistant hypertension
   white coat hypertension, white coat effect
   secondary hypertension, renovascular hypertension
-cardiac amyloidosis, cardiac amyloid < amyloidosis, heart disease
+cardiac amyloidosis, cardiac amyloid, attr cardiomyopathy, attr cm < amyloidosis, heart disease
 constrictive pericarditis < pericarditis
 dextrocardia, situs inversus < birth defect
 atrial myxoma < benign tumour > heart
@@ -19,51 +20,54 @@ thoracic outlet syndrome
 lipodermatosclerosis > venous insufficiency
 lipoedema
 # condition, long-term < heart disease
-ischaemic heart disease, ihd, coronary artery disease, cad, coronary heart disease, chd, coronary disease, triple vessel disease > coronary artery = narrowed heart arteries
- angina, angina pectoris, stable angina, anginal = chest pain from the heart
+ischaemic heart disease, ihd, coronary artery disease, cad, coronary heart disease, chd, coronary disease, triple vessel disease, three vessel disease, two vessel disease, single vessel disease, one vessel disease, 3 vessel disease, 2 vessel disease, 1 vessel disease, multivessel disease, coronary sclerosis, coronary atherosclerosis, chronic coronary syndrome, coronary stenosis, myocardial ischaemia, cardiac ischaemia, ?narrowed heart arteries, ?blocked heart artery > coronary artery = narrowed heart arteries
+ angina, angina pectoris, stable angina, anginal, exertional angina, stenocardia = chest pain from the heart
   vasospastic angina, prinzmetal angina, coronary spasm
   microvascular angina, cardiac syndrome x
-heart failure, hf, chf, ccf, cardiac failure, congestive heart failure, congestive cardiac failure, lvf > ejection fraction = a heart that pumps less well
- heart failure with reduced ejection fraction, hfref, systolic heart failure, lvsd, left ventricular systolic dysfunction, lv dysfunction
+heart failure, hf, chf, ccf, cardiac failure, congestive heart failure, congestive cardiac failure, lvf, cardiac insufficiency, heart insufficiency, myocardial insufficiency, left heart failure, left ventricular failure, biventricular failure, ?weak heart, ?failing heart > ejection fraction, natriuretic peptide = a heart that pumps less well
+ heart failure with reduced ejection fraction, hfref, systolic heart failure, lvsd, left ventricular systolic dysfunction, lv dysfunction, systolic dysfunction, lv systolic dysfunction, left ventricular dysfunction, lv impairment, impaired lv function
  heart failure with preserved ejection fraction, hfpef, diastolic heart failure, hfmref
- right heart failure, cor pulmonale
-cardiomyopathy = heart muscle disease
- dilated cardiomyopathy, dcm
- hypertrophic cardiomyopathy, hcm, hocm
+ right heart failure, cor pulmonale, right ventricular failure, right sided heart failure, rv failure, right ventricular dysfunction, rv dysfunction
+cardiomyopathy, heart muscle disease = heart muscle disease
+ dilated cardiomyopathy, dcm, dilatative cardiomyopathy, non ischaemic cardiomyopathy, nonischaemic cardiomyopathy, nicm
+ hypertrophic cardiomyopathy, hcm, hocm, hypertrophic obstructive cardiomyopathy
  ischaemic cardiomyopathy
- takotsubo cardiomyopathy, takotsubo
+ takotsubo cardiomyopathy, takotsubo, tako tsubo, stress cardiomyopathy, broken heart syndrome
  arrhythmogenic cardiomyopathy, arvc
  restrictive cardiomyopathy
  peripartum cardiomyopathy < pregnancy complication
  alcoholic cardiomyopathy > alcohol
-arrhythmia, dysrhythmia, irregular heartbeat, abnormal heart rhythm, heart rhythm problem, ?heart rhythm > ecg = an abnormal heart rhythm
- atrial fibrillation, af, afib, a fib, paf, paroxysmal atrial fibrillation, paroxysmal af = an irregular heartbeat
+ non-compaction cardiomyopathy, lvnc, noncompaction
+ tachycardia-induced cardiomyopathy, tachycardiomyopathy, tachymyopathy
+arrhythmia, dysrhythmia, irregular heartbeat, abnormal heart rhythm, heart rhythm problem, ?heart rhythm, rhythm disturbance, rhythm disorder, heart rhythm disorder, tachyarrhythmia, bradyarrhythmia, ?rhythm problem > ecg = an abnormal heart rhythm
+ atrial fibrillation, af, afib, a fib, paf, paroxysmal atrial fibrillation, paroxysmal af, absolute arrhythmia, arrhythmia absoluta, tachyarrhythmia absoluta, fast af = an irregular heartbeat
  atrial flutter
  supraventricular tachycardia, svt, avnrt, avrt, atrial tachycardia
  ventricular tachycardia, vt, nsvt, v tach, torsades
  Wolff-Parkinson-White syndrome, wpw, wolff parkinson white
- long QT syndrome, long qt, prolonged qt, qt prolongation, prolonged qtc
+ long QT syndrome, long qt, prolonged qt, qt prolongation, prolonged qtc, lqts, qtc prolongation
  Brugada syndrome, brugada
- sick sinus syndrome, tachy brady syndrome, sinus node dysfunction
- heart block, av block, atrioventricular block, wenckebach
+ sick sinus syndrome, tachy brady syndrome, sinus node dysfunction, sinus node disease, sinus arrest, sinus pause, tachycardia bradycardia syndrome
+ heart block, av block, atrioventricular block, wenckebach, conduction disorder, conduction disease, conduction abnormality, conduction disturbance, sinoatrial block
   second-degree heart block, second degree av block, 2nd degree heart block, 2nd degree av block, mobitz
-  complete heart block, third degree heart block, chb
+  complete heart block, third degree heart block, chb, third degree av block, 3rd degree av block, 3rd degree heart block, av block iii, total av block, complete av block
   first-degree heart block, first degree av block, 1st degree heart block
   fascicular block, bifascicular block, trifascicular block, hemiblock
  bundle branch block, lbbb, rbbb
-valve disease, valvular heart disease, heart valve disease, valve problem, leaky valve > heart valve, echocardiogram
- aortic stenosis, AS, aortic valve stenosis, ?narrow valve > aortic valve = a narrowed heart valve
- aortic regurgitation, aortic insufficiency > aortic valve = a leaky heart valve
+valve disease, valvular heart disease, heart valve disease, valve problem, leaky valve, valvular disease, valvulopathy, valve defect, valvular defect, heart valve problem, heart valve defect, valve lesion, valvular lesion, valve insufficiency, valvular regurgitation, ?leaking valve > heart valve, echocardiogram
+ aortic stenosis, AS, aortic valve stenosis, ?narrow valve, narrowed aortic valve, calcific aortic stenosis > aortic valve = a narrowed heart valve
+ aortic regurgitation, aortic insufficiency, aortic valve insufficiency, aortic valve regurgitation, aortic incompetence, mild ar, moderate ar, severe ar > aortic valve = a leaky heart valve
  aortic sclerosis > aortic valve
  bicuspid aortic valve > aortic valve
- mitral regurgitation, mitral insufficiency, mild mr, moderate mr, severe mr > mitral valve = a leaky heart valve
- mitral stenosis > mitral valve
+ mitral regurgitation, mitral insufficiency, mild mr, moderate mr, severe mr, mitral valve insufficiency, mitral valve regurgitation, mitral incompetence, trivial mr, functional mr > mitral valve = a leaky heart valve
+ mitral stenosis, mitral valve stenosis > mitral valve
  mitral valve prolapse, mvp > mitral valve
- tricuspid regurgitation
+ tricuspid regurgitation, tricuspid insufficiency, tricuspid valve insufficiency, tricuspid valve regurgitation, mild tr, moderate tr, severe tr > tricuspid valve
  pulmonary stenosis
  rheumatic heart disease
  pulmonary regurgitation
-congenital heart disease, heart defect
+ tricuspid stenosis
+congenital heart disease, heart defect, congenital heart defect, cardiac malformation
  atrial septal defect, asd, hole in the heart
  ventricular septal defect, vsd, hole in the heart
  patent foramen ovale, pfo, hole in the heart
@@ -74,173 +78,214 @@ congenital heart disease, heart defect
  Ebstein's anomaly
  hypoplastic left heart
  Eisenmenger syndrome, eisenmenger
-left ventricular hypertrophy, lvh = a thickened heart muscle
+ atrioventricular septal defect, avsd
+left ventricular hypertrophy, lvh, lv hypertrophy, concentric hypertrophy, septal hypertrophy, ?thickened heart = a thickened heart muscle
 # condition, long-term < vascular disease
-atherosclerosis, atheroma, arteriosclerosis = furring of the arteries
-peripheral arterial disease, PAD, pvd, peripheral vascular disease, peripheral artery disease > claudication = poor blood flow to the legs
- critical limb ischaemia, chronic limb threatening ischaemia
-carotid stenosis, carotid artery stenosis, carotid disease > carotid artery
+atherosclerosis, atheroma, arteriosclerosis, atherosclerotic, arteriosclerotic, atheromatous, atheromatosis, vascular calcification, calcified plaque, ?hardening of the arteries, ?furred arteries = furring of the arteries
+peripheral arterial disease, PAD, pvd, peripheral vascular disease, peripheral artery disease, peripheral arterial occlusive disease, paod, pavk, arterial occlusive disease, lower extremity arterial disease, ?leg circulation, ?circulation in the legs > claudication = poor blood flow to the legs
+ critical limb ischaemia, chronic limb threatening ischaemia, clti
+carotid stenosis, carotid artery stenosis, carotid disease, ica stenosis, internal carotid artery stenosis, carotid plaque, carotid occlusion, carotid artery disease, ?narrowed neck artery > carotid artery
 aneurysm, aneurysmal = a bulge in an artery
  aortic aneurysm > aorta
   abdominal aortic aneurysm, aaa, triple a
-  thoracic aortic aneurysm, dilated aortic root
+  thoracic aortic aneurysm, dilated aortic root, ascending aortic aneurysm, aortic root dilatation, dilated ascending aorta, aortic ectasia
  cerebral aneurysm, brain aneurysm, berry aneurysm, intracranial aneurysm > brain
  ventricular aneurysm, lv aneurysm > heart
  popliteal aneurysm
-varicose veins, varicosities, varicose vein > vein
-venous insufficiency, venous stasis, post thrombotic syndrome > vein
+varicose veins, varicosities, varicose vein, varicosis > vein
+venous insufficiency, venous stasis, post thrombotic syndrome, chronic venous disease, cvi, venous reflux, venous hypertension, venous incompetence > vein
 Raynaud's phenomenon, raynaud, raynauds
-lymphoedema
-pulmonary hypertension, pulmonary arterial hypertension, pah, cteph
-postural hypotension, orthostatic hypotension, postural drop > blood pressure = a drop in blood pressure on standing
+lymphoedema, lymphatic oedema, lymphostasis
+pulmonary hypertension, pulmonary arterial hypertension, pah, cteph, phtn, pulmonary htn, ?high pressure in the lungs
+postural hypotension, orthostatic hypotension, postural drop, orthostatic dysregulation, orthostasis, postural bp drop, orthostatic drop, orthostatic intolerance > blood pressure = a drop in blood pressure on standing
 postural tachycardia syndrome, POTS, PoTS
 # condition, major-event
-acute coronary syndrome, acs < ischaemic heart disease > troponin
- myocardial infarction, MI, heart attack, ami, myocardial infarct = a heart attack
-  STEMI, st elevation myocardial infarction, st elevation mi
-  NSTEMI, non st elevation myocardial infarction, non st elevation mi, non stemi
+acute coronary syndrome, acs, coronary event, nste acs < ischaemic heart disease > troponin
+ myocardial infarction, MI, heart attack, ami, myocardial infarct, cardiac infarction, heart infarction, anterior wall infarction, posterior wall infarction, inferior wall infarction, anterior infarct, inferior infarct, coronary thrombosis = a heart attack
+  STEMI, st elevation myocardial infarction, st elevation mi, st segment elevation myocardial infarction, st elevation infarction
+  NSTEMI, non st elevation myocardial infarction, non st elevation mi, non stemi, non st segment elevation myocardial infarction, non st elevation infarction
  unstable angina
  spontaneous coronary artery dissection, scad
-cardiac arrest, asystole, pulseless electrical activity, ohca < heart disease
+cardiac arrest, asystole, pulseless electrical activity, ohca, cardiopulmonary arrest, cardiorespiratory arrest, circulatory arrest, cardiovascular arrest, pea arrest, ?heart stopped, ?heart stop < heart disease
  sudden cardiac death, sudden death
-ventricular fibrillation, vf arrest, vfib < arrhythmia
-endocarditis, infective endocarditis, IE < heart disease, infection > heart valve
-myocarditis < heart disease
+ventricular fibrillation, vf arrest, vfib, v fib < arrhythmia
+endocarditis, infective endocarditis, IE, bacterial endocarditis, heart valve infection, valve infection, ?infected valve < heart disease, infection > heart valve
+myocarditis, myopericarditis, perimyocarditis, ?inflamed heart, ?heart inflammation < heart disease
 pericarditis < heart disease > pericardium
  Dressler syndrome
-pericardial effusion < heart disease > pericardium = fluid around the heart
-cardiac tamponade, tamponade < heart disease
+pericardial effusion, fluid around the heart, pericardial fluid, haemopericardium < heart disease > pericardium = fluid around the heart
+cardiac tamponade, tamponade, pericardial tamponade < heart disease
 rheumatic fever
 aortic dissection, dissecting aneurysm, type a dissection, type b dissection, acute aortic syndrome < vascular disease > aorta
 acute limb ischaemia, acutely ischaemic leg, acutely ischaemic limb, ischaemic leg, ischaemic limb, ischaemic foot < vascular disease
-hypertensive emergency, hypertensive crisis, malignant hypertension, hypertensive urgency, accelerated hypertension, hypertensive encephalopathy > hypertension
-pulmonary oedema, fluid on the lungs, ?water on the lung > heart failure = fluid on the lungs
-blood clot, thrombosis, thrombus, embolism, embolus, thromboembolism, ?clot
- venous thromboembolism, vte = a blood clot in a vein
-  deep vein thrombosis, dvt, deep venous thrombosis, clot in the leg, leg clot > leg = a blood clot in a deep vein
-  pulmonary embolism, PE, pulmonary embolus, pulmonary emboli, clot on the lung, clot in the lung, lung clot > lung = a blood clot in the lung
- portal vein thrombosis
- cerebral venous thrombosis, venous sinus thrombosis, cvst
+hypertensive emergency, hypertensive crisis, malignant hypertension, hypertensive urgency, accelerated hypertension, hypertensive encephalopathy, hypertensive derailment > hypertension
+pulmonary oedema, fluid on the lungs, ?water on the lung, lung oedema, flash pulmonary oedema, fluid in the lungs > heart failure = fluid on the lungs
+blood clot, thrombosis, thrombus, embolism, embolus, thromboembolism, ?clot, thrombosed, thrombi, emboli, thromboembolic, ?clotting event
+ venous thromboembolism, vte, venous thrombosis, vein thrombosis = a blood clot in a vein
+  deep vein thrombosis, dvt, deep venous thrombosis, clot in the leg, leg clot, deep leg vein thrombosis, leg vein thrombosis, phlebothrombosis, calf vein thrombosis, femoral vein thrombosis, popliteal vein thrombosis, pelvic vein thrombosis, iliofemoral thrombosis, blood clot in the leg, clot in the calf > leg = a blood clot in a deep vein
+  pulmonary embolism, PE, pulmonary embolus, pulmonary emboli, clot on the lung, clot in the lung, lung clot, pulmonary artery embolism, pulmonary arterial embolism, pulmonary thromboembolism, lung embolism, saddle embolus, blood clot in the lung, blood clot on the lung > lung = a blood clot in the lung
+ portal vein thrombosis, portal thrombosis < venous thromboembolism > portal vein
+ cerebral venous thrombosis, venous sinus thrombosis, cvst, sinus vein thrombosis, sinus thrombosis, cerebral vein thrombosis < venous thromboembolism > brain
  left ventricular thrombus, lv thrombus
+ arterial thrombosis, arterial embolism, arterial thromboembolism
+ atrial thrombus, laa thrombus, left atrial thrombus, atrial appendage thrombus
+ mesenteric vein thrombosis
+ splenic vein thrombosis
+ renal vein thrombosis
+ hepatic artery thrombosis
+ jugular vein thrombosis
+ ovarian vein thrombosis
+ graft thrombosis
 circulatory shock, ?shock
  cardiogenic shock
  hypovolaemic shock, haemorrhagic shock
+ distributive shock, vasoplegia, vasoplegic shock
 gangrene, gangrenous
-stent thrombosis, in stent restenosis > coronary stent
-decompensated heart failure, acute heart failure, heart failure exacerbation, chf exacerbation, adhf < heart failure
+stent thrombosis, in stent restenosis, restenosis, stent occlusion < complication > coronary stent
+decompensated heart failure, acute heart failure, heart failure exacerbation, chf exacerbation, adhf, cardiac decompensation, acute decompensated heart failure, decompensated hf, decompensated chf, decompensated ccf, acute on chronic heart failure, hydropic decompensation < heart failure
 ruptured aortic aneurysm, ruptured aaa, leaking aaa, leaking aneurysm, ruptured aneurysm, ruptured abdominal aortic aneurysm, symptomatic aaa < aortic aneurysm
-pseudoaneurysm, false aneurysm > artery
-endoleak > aneurysm repair
+pseudoaneurysm, false aneurysm, aneurysma spurium < complication > artery
+endoleak < complication > aneurysm repair
 # condition, self-limiting
-thrombophlebitis, phlebitis, superficial vein thrombosis > vein
+thrombophlebitis, phlebitis, superficial vein thrombosis, superficial venous thrombosis, superficial thrombophlebitis > vein
 # finding
-hypotension, low blood pressure, low bp, hypotensive > blood pressure = low blood pressure
-tachycardia, tachycardic, fast heart rate, sinus tachycardia > heart rate = a fast heart rate
-bradycardia, bradycardic, slow heart rate, sinus bradycardia > heart rate = a slow heart rate
-sinus rhythm, nsr > ecg
-ectopic beats, ectopics, ectopy, pvc, extrasystoles, premature ventricular contractions < arrhythmia = extra heartbeats
+hypotension, low blood pressure, low bp, hypotensive, hypotonic blood pressure, drop in blood pressure, blood pressure drop > blood pressure = low blood pressure
+tachycardia, tachycardic, fast heart rate, sinus tachycardia, rapid heart rate, rapid pulse, fast pulse, fast heartbeat, rapid heartbeat > heart rate = a fast heart rate
+bradycardia, bradycardic, slow heart rate, sinus bradycardia, slow pulse, slow heartbeat, low heart rate, low pulse > heart rate = a slow heart rate
+sinus rhythm, nsr, normal rhythm, normofrequent > ecg
+ectopic beats, ectopics, ectopy, pvc, extrasystoles, premature ventricular contractions, ventricular ectopics, atrial ectopics, premature atrial contractions, premature beats, extra beats, bigeminy, sves, ectopic heartbeats < arrhythmia = extra heartbeats
 irregular pulse, irregularly irregular > arrhythmia
-heart murmur, murmur > heart valve
-heart sounds, gallop > heart
-jugular venous pressure, jvp, jvd
+heart murmur, murmur, systolic murmur, diastolic murmur, esm, cardiac murmur, systolicum > heart valve
+heart sounds, gallop, heart tones, hs i+ii, s1 s2, cardiac auscultation > heart
+jugular venous pressure, jvp, jvd, jugular venous distension, jugular venous distention, neck vein distension, jugular vein congestion
 bruit
-foot pulses, pedal pulses, peripheral pulses, dorsalis pedis
-ST elevation > ecg
-ST depression > ecg
-T wave inversion, twi > ecg
+foot pulses, pedal pulses, peripheral pulses, dorsalis pedis, posterior tibial pulse, dp pulse, distal pulses, pulse status
+ST elevation, st segment elevation > ecg
+ST depression, st segment depression > ecg
+T wave inversion, twi, inverted t waves, negative t waves, t wave negativity > ecg
 cardiomegaly, enlarged heart > heart = an enlarged heart
-diastolic dysfunction > echocardiogram
-wall motion abnormality, hypokinesis, hypokinesia, akinesis, rwma > echocardiogram
-fluid overload, volume overload, fluid retention
-ischaemia = too little blood supply
-rapid ventricular response, rvr > atrial fibrillation
+diastolic dysfunction, impaired relaxation, relaxation disorder > echocardiogram
+wall motion abnormality, hypokinesis, hypokinesia, akinesis, rwma, hypokinetic, akinetic, akinesia, wall motion disorder > echocardiogram
+fluid overload, volume overload, fluid retention, fluid overloaded, volume overloaded, hypervolaemia, hypervolaemic, overhydration, pulmonary congestion, pulmonary venous congestion, ?too much fluid, ?overloaded
+ischaemia, hypoperfusion, reduced perfusion, perfusion defect = too little blood supply
+rapid ventricular response, rvr, fast ventricular response, rapid ventricular rate > atrial fibrillation
 Q waves, q wave > ecg
 axis deviation > ecg
-left atrial enlargement, dilated left atrium, la dilatation > echocardiogram
+left atrial enlargement, dilated left atrium, la dilatation, left atrial dilatation, enlarged left atrium, la enlargement, atrial dilatation > echocardiogram
 right heart strain, rv strain > right ventricle
 apex beat, pmi > heart
 pericardial rub, friction rub
 normotensive > blood pressure
 euvolaemic, euvolaemia > fluid balance
 hypovolaemia, hypovolaemic > fluid balance
+valve vegetation, vegetation > endocarditis
+late gadolinium enhancement, lge, late enhancement > cardiac mri
+repolarisation abnormality, repolarisation disorder, st changes, st t changes, t wave changes > ecg
+paravalvular leak > prosthetic heart valve
+defibrillator shock, icd shock, icd discharge, icd therapy, inappropriate shock > implantable defibrillator
+ventricular dilatation, dilated left ventricle, lv dilatation, dilated lv, rv dilatation, dilated right ventricle > echocardiogram
 # test < investigation
-heart test, cardiac test, cardiac investigation > heart
- ECG, ekg, electrocardiogram, heart tracing, heart trace = a heart tracing
-  Holter monitor, holter, 24 hour tape, ambulatory ecg, event monitor, heart monitor, zio patch
- echocardiogram, echo, echocardiography, tte, heart scan, heart ultrasound < ultrasound > ejection fraction = an ultrasound scan of the heart
-  transoesophageal echocardiogram, TOE, TEE
- stress test, exercise tolerance test, exercise ecg, treadmill test, stress echo, exercise test, exercise stress test, cardiac stress test, ett
- myocardial perfusion scan, nuclear stress test, myocardial perfusion imaging, nuclear study, nuclear stress, perfusion imaging < nuclear medicine scan, stress test
- coronary angiogram, coronary angiography, cardiac catheterisation, cardiac cath, heart cath, left heart catheterisation, ?cath, ?angio < angiogram > coronary artery
- CT coronary angiogram, ctca, ccta, calcium score < ct scan > coronary artery
- cardiac MRI, cmr < mri
- electrophysiology study, ep study
+heart test, cardiac test, cardiac investigation, cardiac workup, cardiac work up, cardiac diagnostics, ?heart investigation, ?heart check > heart
+ ECG, ekg, electrocardiogram, heart tracing, heart trace, electrocardiography, electrocardiographic, 12 lead, twelve lead, rhythm strip, resting ecg = a heart tracing
+  Holter monitor, holter, 24 hour tape, ambulatory ecg, event monitor, heart monitor, zio patch, long term ecg, 24 hour ecg, 24 h ecg, 48 hour tape, 72 hour tape, 7 day ecg, cardiac monitor, telemetry, event recorder, patch monitor, rhythm monitoring, heart monitoring, kardia
+ echocardiogram, echo, echocardiography, tte, heart scan, heart ultrasound, echocardiographic, echocardiographically, transthoracic echo, cardiac ultrasound, cardiac echo < ultrasound > ejection fraction = an ultrasound scan of the heart
+  transoesophageal echocardiogram, TOE, TEE, transoesophageal echo, transoesophageal echocardiography
+ stress test, exercise tolerance test, exercise ecg, treadmill test, stress echo, exercise test, exercise stress test, cardiac stress test, ett, ergometry, bicycle ergometry, stress ecg, stress echocardiography, stress echocardiogram, dobutamine stress, bruce protocol, ischaemia testing
+ myocardial perfusion scan, nuclear stress test, myocardial perfusion imaging, nuclear study, nuclear stress, perfusion imaging, myocardial scintigraphy, mps scan, lexiscan, myoview < nuclear medicine scan, stress test
+ coronary angiogram, coronary angiography, cardiac catheterisation, cardiac cath, heart cath, left heart catheterisation, ?cath, ?angio, cardiac catheter, coronary catheterisation, heart catheterisation, heart catheter, left heart cath, lhc, cardiac angiogram, heart angiogram < angiogram > coronary artery
+ CT coronary angiogram, ctca, ccta, calcium score, coronary ct, cardiac ct, coronary cta, coronary calcium, agatston, cac score, ct coronary angiography < ct scan > coronary artery
+ cardiac MRI, cmr, heart mri, cardio mri, mri heart, mri of the heart, cardiac magnetic resonance, stress mri < mri
+ electrophysiology study, ep study, electrophysiological study, electrophysiological examination
  tilt test, tilt table test
  right heart catheterisation, swan ganz, rhc > pulmonary hypertension
- cardiopulmonary exercise test, cpet, cpex
+ cardiopulmonary exercise test, cpet, cpex, spiroergometry, vo2 max, peak vo2
 QT interval, qtc, qt > ecg
 ankle-brachial index, abpi, abi, ankle brachial pressure index > peripheral arterial disease
-cardiovascular risk score, qrisk, qrisk2, qrisk3, framingham, ascvd risk, cardiovascular risk, cvd risk
-CHA2DS2-VASc, chadsvasc, chads vasc, chads2, stroke risk > atrial fibrillation
+cardiovascular risk score, qrisk, qrisk2, qrisk3, framingham, ascvd risk, cardiovascular risk, cvd risk, score2, 10 year risk, ten year risk, pooled cohort, ?heart risk
+CHA2DS2-VASc, chadsvasc, chads vasc, chads2, stroke risk, cha2ds2, cha2ds2vasc, chads2vasc, chads, cha2ds2 va > atrial fibrillation
 HAS-BLED, hasbled, orbit score, ?bleeding risk
 Wells score > venous thromboembolism
-NYHA class, nyha > heart failure
+NYHA class, nyha, new york heart association, ?heart failure class, ?functional class > heart failure
 # procedure
-heart surgery, cardiac surgery, heart operation, open heart surgery, sternotomy < surgery > heart
- coronary artery bypass graft, cabg, heart bypass, coronary bypass, coronary artery bypass, triple bypass, ?bypass > ischaemic heart disease = a heart bypass
- valve replacement, valve surgery > heart valve
+heart surgery, cardiac surgery, heart operation, open heart surgery, sternotomy, cardiothoracic surgery, ?heart op, ?heart procedure < surgery > heart
+ coronary artery bypass graft, cabg, heart bypass, coronary bypass, coronary artery bypass, triple bypass, ?bypass, aortocoronary bypass, coronary bypass surgery, coronary artery bypass grafting, acb, acvb, quadruple bypass, double bypass, LIMA, cardiac bypass > ischaemic heart disease = a heart bypass
+ valve replacement, valve surgery, valve operation, ?new valve > heart valve
   aortic valve replacement, avr, savr > aortic valve
-  transcatheter aortic valve implantation, tavi, tavr > aortic valve
+  transcatheter aortic valve implantation, tavi, tavr, transcatheter aortic valve replacement < aortic valve replacement > aortic valve
   mitral valve replacement, mvr > mitral valve
- mitral valve repair, mitraclip > mitral valve
- septal defect closure, pfo closure, asd closure, vsd repair
+  pulmonary valve replacement, ross procedure
+  tricuspid valve repair, tricuspid annuloplasty, triclip
+ mitral valve repair, mitraclip, mitral valve reconstruction, mitral annuloplasty, mitral clip, edge to edge repair > mitral valve
+ septal defect closure, pfo closure, asd closure, vsd repair, pfo occluder, amplatzer
  aortic root replacement, bentall > aorta
  septal myectomy, septal ablation > hypertrophic cardiomyopathy
  Fontan procedure, fontan
-angioplasty, revascularisation, balloon angioplasty
- percutaneous coronary intervention, pci, ppci, ptca, coronary angioplasty > coronary stent, ischaemic heart disease = opening a heart artery with a stent
-cardioversion, dccv, cardioverted, ?shocked, ?shocked back > arrhythmia = resetting the heart rhythm
+ pericardial window, pericardiectomy > pericardium
+angioplasty, revascularisation, balloon angioplasty, percutaneous transluminal angioplasty, balloon dilatation, recanalisation, atherectomy, rotablation, drug coated balloon
+ percutaneous coronary intervention, pci, ppci, ptca, coronary angioplasty, coronary intervention, coronary stenting, primary pci, coronary revascularisation > coronary stent, ischaemic heart disease = opening a heart artery with a stent
+cardioversion, dccv, cardioverted, ?shocked, ?shocked back, electrical cardioversion, dc cardioversion, electrocardioversion, dc shock > arrhythmia = resetting the heart rhythm
 ablation
- cardiac ablation, catheter ablation, pulmonary vein isolation, pvi > arrhythmia
-thrombolysis, thrombolysed, clot busting
-thrombectomy, embolectomy, clot retrieval
-embolisation, coiling
+ cardiac ablation, catheter ablation, pulmonary vein isolation, pvi, flutter ablation, isthmus ablation, cti ablation, av node ablation, slow pathway ablation, vt ablation, cryoballoon, ?heart ablation > arrhythmia
+thrombolysis, thrombolysed, clot busting, lysis therapy, systemic lysis, fibrinolysis, thrombolytic therapy
+thrombectomy, embolectomy, clot retrieval, mechanical thrombectomy, endovascular thrombectomy, thrombus aspiration, ?clot removal, ?clot removed
+embolisation, coiling, embolised, coil embolisation
 pericardiocentesis
 cardiac rehabilitation, cardiac rehab < rehabilitation
 vascular surgery < surgery
- carotid endarterectomy, endarterectomy < neck surgery > carotid artery
- aneurysm repair, evar, aaa repair > aortic aneurysm
- femoropopliteal bypass, fem pop bypass > peripheral arterial disease
- varicose vein surgery, vein stripping, sclerotherapy, evla > varicose veins
-left atrial appendage closure, watchman > atrial fibrillation
+ carotid endarterectomy, endarterectomy, carotid surgery, thromboendarterectomy, carotid tea < neck surgery > carotid artery
+ aneurysm repair, evar, aaa repair, tevar, fevar, stent graft, endograft, aortic graft, aortic repair, aortic prosthesis, endovascular repair > aortic aneurysm
+ femoropopliteal bypass, fem pop bypass, leg bypass, femoral bypass, femorodistal bypass, peripheral bypass > peripheral arterial disease
+ varicose vein surgery, vein stripping, sclerotherapy, evla, endovenous ablation, endovenous laser, phlebectomy, crossectomy > varicose veins
+left atrial appendage closure, watchman, laa closure, laa occlusion, laao, laa occluder, appendage occlusion > atrial fibrillation
 valvuloplasty, valvotomy > heart valve
-cardiopulmonary bypass > heart surgery
+cardiopulmonary bypass, heart lung machine, extracorporeal circulation > heart surgery
 intra-aortic balloon pump, iabp, impella
 vagal manoeuvre, valsalva, carotid sinus massage > supraventricular tachycardia
+endomyocardial biopsy, myocardial biopsy, heart biopsy, cardiac biopsy < biopsy > heart
+renal denervation > hypertension
+temporary pacing, temporary pacemaker, pacing wire, transcutaneous pacing
+lymphatic drainage, manual lymph drainage, lymph drainage > lymphoedema
 # device
-stent, stented, stenting < implant
- coronary stent, drug eluting stent, DES, cardiac stent, heart stent > coronary artery
-cardiac device, heart device < implant > heart
- pacemaker, ppm, permanent pacemaker
- implantable defibrillator, icd, aicd, defibrillator, implantable cardioverter defibrillator
- cardiac resynchronisation therapy, crt d, crt p, biventricular pacemaker
- loop recorder, ilr
- ventricular assist device, lvad
-prosthetic heart valve, artificial valve, prosthetic valve, tissue valve, bioprosthetic valve, bioprosthesis < implant > valve replacement
- mechanical heart valve, mechanical valve, metallic valve, metal valve, mechanical mitral valve, mechanical aortic valve
+stent, stented, stenting, stent implantation, stent placement, stent insertion < implant
+ coronary stent, drug eluting stent, DES, cardiac stent, heart stent, bare metal stent, des implantation > coronary artery
+ carotid stent, carotid stenting
+ iliac stent
+ pancreatic stent
+ colonic stent
+ airway stent, bronchial stent, tracheal stent
+cardiac device, heart device, cardiac implant, cied, generator change, box change < implant > heart
+ pacemaker, permanent pacemaker, pacer, pace maker, cardiac pacemaker, ddd pacemaker, dddr, vvi, vvir, micra, PPM
+ implantable defibrillator, icd, aicd, defibrillator, implantable cardioverter defibrillator, s icd, implanted defibrillator, ?defib
+ cardiac resynchronisation therapy, crt d, crt p, biventricular pacemaker, biventricular pacing, resynchronisation, crtd, crtp
+ loop recorder, ilr, reveal device, linq, implantable cardiac monitor
+ ventricular assist device, lvad, heartmate, vad implantation, rvad, bivad, artificial heart
+prosthetic heart valve, artificial valve, prosthetic valve, tissue valve, bioprosthetic valve, bioprosthesis, valve prosthesis, biological valve, porcine valve, bovine valve, replacement valve < implant > valve replacement
+ mechanical heart valve, mechanical valve, metallic valve, metal valve, mechanical mitral valve, mechanical aortic valve, mechanical prosthesis, mechanical avr, mechanical mvr, st jude valve, on x valve
 vena cava filter, ivc filter < implant
-compression stockings, compression hosiery, compression bandaging, ted stockings
+compression stockings, compression hosiery, compression bandaging, ted stockings, compression therapy, compression socks, support stockings, compression garment, compression sleeve, compression bandage, anti embolism stockings, ?stockings
+wearable defibrillator, lifevest, life vest
 # test
 PR interval > ecg
 QRS duration, qrs > ecg
-valve gradient, mean gradient, peak gradient, valve area > valve disease
-pulmonary artery pressure, pasp, rvsp > pulmonary hypertension
+valve gradient, mean gradient, peak gradient, valve area, aortic valve area, AVA #, valve opening area, vmax, peak velocity > valve disease
+pulmonary artery pressure, pasp, rvsp, spap, mpap, pap sys, wedge pressure, pcwp, pulmonary pressure > pulmonary hypertension
 fractional flow reserve, ffr > coronary angiogram
-device check, pacemaker check, device interrogation > cardiac device
+device check, pacemaker check, device interrogation, icd interrogation, icd check, pacing check > cardiac device
 GRACE score, timi score, heart score > acute coronary syndrome
 cardiac output, cardiac index, stroke volume
+TAPSE > right ventricle
+global longitudinal strain, gls > echocardiogram
+left ventricular diameter, lvedd, lvidd, lvesd > echocardiogram
+septal thickness, ivsd > echocardiogram
+CCS class, canadian cardiovascular society > angina
+EHRA class, ehra > atrial fibrillation
+Killip class, killip > myocardial infarction
+Fontaine stage, fontaine, rutherford > peripheral arterial disease
+pulmonary embolism severity index, pesi, spesi > pulmonary embolism
+Duke criteria > endocarditis
+toe pressure, toe brachial index > peripheral arterial disease
 # topic
-rate control, rate controlled > atrial fibrillation
+rate control, rate controlled, frequency control, heart rate control > atrial fibrillation
 rhythm control > atrial fibrillation
 stroke prevention, stroke prophylaxis
 secondary prevention

@@ -57,7 +57,7 @@ hernia, herniae
  inguinal hernia, groin hernia
  femoral hernia
  umbilical hernia, paraumbilical hernia
- incisional hernia, ventral hernia, parastomal hernia
+ incisional hernia, ventral hernia, parastomal hernia < surgical complication
  hiatus hernia, hiatal hernia
  epigastric hernia
  diaphragmatic hernia > diaphragm

@@ -1,6 +1,6 @@
 export const ENDOCRINE = `
 # condition, long-term
-diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sugar trouble > hba1c
+diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sugar trouble < cardiovascular risk factor > hba1c
  type 1 diabetes, t1dm, type one diabetes, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1
  type 2 diabetes, t2dm, type two diabetes, non insulin dependent diabetes, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2
  latent autoimmune diabetes, lada
@@ -9,12 +9,12 @@ diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sug
  pancreatogenic diabetes, type 3c diabetes
  post-transplant diabetes, nodat
 prediabetes, pre diabetes, prediabetic, pre diabetic, impaired glucose tolerance, impaired fasting glucose, non diabetic hyperglycaemia, borderline diabetes > hba1c
-diabetic complication > diabetes
+diabetic complication < complication > diabetes
  diabetic foot, charcot foot > foot
 metabolic syndrome, insulin resistance
-obesity, obese, morbid obesity > body mass index
+obesity, obese, morbid obesity < cardiovascular risk factor > body mass index
 overweight > body mass index
-hyperlipidaemia, dyslipidaemia, hld > lipids = raised blood fats
+hyperlipidaemia, dyslipidaemia, hld < cardiovascular risk factor > lipids = raised blood fats
  hypercholesterolaemia, high cholesterol, raised cholesterol > cholesterol = high cholesterol
   familial hypercholesterolaemia < genetic condition
  hypertriglyceridaemia > triglycerides

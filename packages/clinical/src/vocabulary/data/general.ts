@@ -1,57 +1,79 @@
 export const GENERAL = `
 # condition
-infection, infected, infectious disease
-allergy, allergic, hypersensitivity, allergic reaction
+infection, infected, infectious disease, infective, superinfection, focus of infection, infectious focus, infective episode
+allergy, allergic, hypersensitivity, allergic reaction, allergic response, sensitised to
  drug allergy, medication allergy, medicine allergy
  food allergy
-adverse drug reaction, adr, side effect, adverse effect, adverse reaction, intolerance, intolerant
-injury, injured, trauma
-complication
+adverse drug reaction, adr, side effect, adverse effect, adverse reaction, intolerance, intolerant, adverse event, drug reaction, reaction to medication, medication reaction, treatment related toxicity, treatment toxicity, drug toxicity, ?chemotherapy toxicity, ?chemo toxicity, poorly tolerated, ?unwanted effect, ?ill effects, ?bad reaction, ?tolerability
+injury, injured, trauma, ?hurt herself badly
+complication, sequela, ?went wrong, ?go wrong, ?setback
 # condition, long-term
-autoimmune disease, ?autoimmune, autoimmune condition
-genetic condition, genetic disorder, inherited condition, ?hereditary, ?inherited
-disability, disabled
-chronic pain, persistent pain < pain
+autoimmune disease, ?autoimmune, autoimmune condition, autoimmune disorder, autoimmunity, immune mediated disease
+genetic condition, genetic disorder, inherited condition, ?hereditary, ?inherited, genetic disease, hereditary disease, hereditary condition, inherited disorder, inherited disease, genetic syndrome, autosomal dominant, autosomal recessive, x linked
+disability, disabled, degree of disability, handicap
+chronic pain, persistent pain, long term pain, chronic pain syndrome, pain disorder < pain
 chronic fatigue syndrome, cfs, me/cfs, myalgic encephalomyelitis > fatigue
-long COVID, post covid syndrome > covid-19
+long COVID, post covid syndrome, post covid condition > covid-19
 frailty, frail
-sarcopenia
+sarcopenia, muscle loss
 amyloidosis, amyloid
 sarcoidosis, sarcoid
-immunodeficiency, immunocompromised, immunosuppressed, immunosuppression, weak immune system = a weakened immune system
+ lofgren syndrome
+ neurosarcoidosis
+immunodeficiency, immunocompromised, immunosuppressed, immunosuppression, weak immune system, immune deficiency, weakened immune system, immunoparesis, antibody deficiency, ?immune problem, ?immune system = a weakened immune system
  common variable immunodeficiency, cvid, hypogammaglobulinaemia
+ IgA deficiency
 hereditary angioedema
 mastocytosis, mast cell activation syndrome
+multiple chemical sensitivity
+autoinflammatory disease, periodic fever syndrome
 # condition, major-event
-anaphylaxis, anaphylactic, anaphylactic shock, anaphylactoid < allergy = a severe allergic reaction
-organ failure, multi organ failure, multiorgan failure
+anaphylaxis, anaphylactic, anaphylactic shock, anaphylactoid, severe allergic reaction < allergy = a severe allergic reaction
+organ failure, multi organ failure, multiorgan failure, multiple organ failure, multiorgan dysfunction, multi organ dysfunction, end organ damage
 serotonin syndrome, serotonin toxicity < adverse drug reaction
 neuroleptic malignant syndrome, NMS < adverse drug reaction
 malignant hyperthermia, malignant hyperpyrexia < anaesthetic problem
 suxamethonium apnoea, sux apnoea, pseudocholinesterase deficiency < anaesthetic problem
-transfusion reaction > blood transfusion
+transfusion reaction, trali < complication > blood transfusion
 # condition, self-limiting
 angioedema, angio oedema = deep swelling of the skin
-dehydration, dehydrated
+dehydration, dehydrated, exsiccosis, volume depletion, volume depleted, fluid depleted, dry mucous membranes
 hypothermia, hypothermic > temperature
 heatstroke, heat stroke, heat exhaustion
 motion sickness, travel sickness
 altitude sickness
 # finding
-inflammation, inflamed
-cyst, cystic
+inflammation, inflamed, inflammatory changes, inflammatory process, inflammatory reaction
+cyst, cystic, cystic lesion
 polyp
-nodule, nodular
-lesion
-calcification
-fibrosis = scarring
-stenosis, stricture = narrowing
-necrosis, necrotic = dead tissue
-fistula
-adhesions
+nodule, nodular, micronodule, nodularity
+lesion, space occupying lesion, focal lesion
+calcification, calcified, calcific
+fibrosis, fibrotic = scarring
+stenosis, stricture, narrowing, narrowed, stenosed, stenotic = narrowing
+necrosis, necrotic, necroses = dead tissue
+fistula, fistulae, fistulising, fistulating
+adhesions, adhesion
 perforation, perforated
-incidental finding, incidentaloma
-remission
-relapse, recurrence, relapsed, recurred
-flare, flare up, exacerbation
+incidental finding, incidentaloma, ?chance finding, ?unexpected finding
+remission, quiescent
+relapse, recurrence, relapsed, recurred, recurrent disease, recurrent tumour, tumour recurrence, local recurrence, recidive
+flare, flare up, exacerbation, flared, flaring, exacerbated, acute episode
+occlusion, occluded, blockage = a blockage
+obstruction, obstructed, obstructing, obstructive lesion
+effusion, fluid collection, ?fluid build up, ?build up of fluid
+dilatation, dilation, dilated, ectasia, ectatic = widening
+atrophy, atrophic, atrophied, ?shrinkage
+hypertrophy, hypertrophic, hypertrophied
+wall thickening, thickened wall, mural thickening
+rupture, ruptured, ?burst
+infarction, infarct, infarcted
+erosion
+general condition, general state, general health, overall condition, state of health, general appearance, ?overall health
+nutritional status, nutritional state, nutritional condition, well nourished > weight, malnutrition
+deconditioning, deconditioned
+# topic
+risk factor, risk profile, ?predisposing factor
+ cardiovascular risk factor, cardiac risk factor, vascular risk factor, cvrf, coronary risk factor, cardiovascular risk profile, ?heart risk factor, ?stroke risk factor
+ clot risk factor, vte risk factor, thrombotic risk factor, thrombosis risk factor, thrombotic risk, provoking factor
 `;

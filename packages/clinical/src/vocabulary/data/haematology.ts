@@ -25,7 +25,7 @@ bleeding disorder, coagulopathy, bleeding tendency, ?clotting disorder > clottin
  haemophilia, factor viii deficiency, factor ix deficiency < genetic condition
  von Willebrand disease, von willebrand, vwd
  immune thrombocytopenia, itp, idiopathic thrombocytopenic purpura < thrombocytopenia
-thrombophilia, clotting disorder, hypercoagulable, clotting tendency > blood clot
+thrombophilia, clotting disorder, hypercoagulable, clotting tendency < clot risk factor > blood clot
  factor V Leiden, factor 5 leiden, fvl < genetic condition
  prothrombin gene mutation
  protein C deficiency
@@ -47,8 +47,8 @@ disseminated intravascular coagulation, dic
 thrombotic thrombocytopenic purpura < thrombocytopenia
 heparin-induced thrombocytopenia, HIT < thrombocytopenia, adverse drug reaction
 haemophagocytic lymphohistiocytosis, hlh
-transplant rejection, rejection, graft rejection, graft failure > transplant
-graft-versus-host disease, gvhd > stem cell transplant
+transplant rejection, rejection, graft rejection, graft failure < complication > transplant
+graft-versus-host disease, gvhd < complication > stem cell transplant
 post-transplant lymphoproliferative disorder, ptld
 agranulocytosis < neutropenia
 # finding
@@ -64,7 +64,7 @@ microcytosis, microcytic > mean cell volume
 haemolysis
 blast cells, blasts > blood film
 # procedure
-blood transfusion, transfusion, transfused, packed red cells, packed red blood cells, prbc, units of blood, units of red cells, blood products
+blood transfusion, transfusion, transfused, packed red cells, packed red blood cells, prbc, units of blood, units of red cells, ?blood products, received blood products, given blood products, blood products given, blood products transfused
  platelet transfusion
  plasma transfusion, ffp, fresh frozen plasma, cryoprecipitate
  exchange transfusion

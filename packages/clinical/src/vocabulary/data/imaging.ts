@@ -1,60 +1,95 @@
 export const IMAGING = `
 # test < investigation
-imaging, scan, scanned
- X-ray, xray, xr, radiograph, x rayed, plain film
-  chest X-ray, cxr, chest xray, chest radiograph, chest film > lung
-  abdominal X-ray, axr, kub > abdomen
-  dental X-ray, opg > tooth
+imaging, scan, scanned, imaged, imaging study, diagnostic imaging, cross sectional imaging, sectional imaging, image morphology, radiological examination, ?pictures, ?images
+ X-ray, xray, xr, radiograph, x rayed, plain film, radiography, radiographic, radiographically, conventional radiograph, plain radiograph, roentgen, ?films
+  chest X-ray, cxr, chest xray, chest radiograph, chest film, x ray chest, x ray of the chest, x ray thorax, thoracic x ray, thorax x ray, xr chest, chest xr, chest radiography, ?lung x ray > lung
+  abdominal X-ray, axr, kub, x ray abdomen, abdominal radiograph, abdominal film > abdomen
+  dental X-ray, opg, orthopantomogram, panoramic x ray > tooth
   skeletal survey > bone
- CT scan, ct, cat scan, computed tomography
-  CT head, head ct, ct brain, brain ct, ct of the head, cct, cranial ct < brain scan
-  CT chest, chest ct, ct thorax, hrct, ct of the chest > lung
-  CT abdomen, abdominal ct, ct abdomen and pelvis, ctap, ct a/p, ct abdo, ct of the abdomen > abdomen
-  CT chest abdomen and pelvis, ct cap, ct tap, staging ct
-  CT pulmonary angiogram, ctpa, ct pulmonary angiography < angiogram > pulmonary embolism
-  CT KUB, ct urogram > kidney
+ CT scan, ct, cat scan, computed tomography, computerised tomography, computer tomography, computed tomographic, msct, ncct, cect, ct imaging, ct morphologically
+  CT head, head ct, ct brain, brain ct, ct of the head, cct, cranial ct, cranial computed tomography, head ct scan, ct skull, cerebral ct, cth, nchct < brain scan
+  CT chest, chest ct, ct thorax, hrct, ct of the chest, thoracic ct, thorax ct, ct of the thorax, ct lung, lung ct, high resolution ct, computed tomography of the chest, computed tomography of the thorax > lung
+  CT abdomen, abdominal ct, ct abdomen and pelvis, ctap, ct a/p, ct abdo, ct of the abdomen, abdomen ct, ct abdomen/pelvis, ct abd, ct abd/pelvis, ct of the abdomen and pelvis, abdominopelvic ct, computed tomography of the abdomen > abdomen
+  CT chest abdomen and pelvis, ct cap, ct tap, staging ct, ct chest/abdomen/pelvis, ct thorax/abdomen/pelvis, ct chest/abdomen, ct thorax/abdomen, ct chest and abdomen, ct thorax and abdomen, ct c/a/p, whole body ct, trauma ct, pan scan, thoracoabdominal ct < ct chest, ct abdomen
+  CT pulmonary angiogram, ctpa, ct pulmonary angiography, cta chest, chest cta, ct pe, pulmonary angiography, pulmonary ct angiography < angiogram, ct chest, ct angiogram > pulmonary embolism
+  CT KUB, ct urogram, ctkub, ct urography, ctu, ct ivu, stone protocol ct, renal ct > kidney
   CT colonography, virtual colonoscopy > colon
- MRI, magnetic resonance imaging, mr scan, mri scan, magnetic resonance
-  MRI brain, brain mri, mri head, mri of the brain, cmri, cranial mri, head mri, mr head, mr brain < brain scan
-  MRI spine, spine mri, spinal mri, lumbar mri, mri lumbar spine, mri cervical spine, mri whole spine, mr spine > spine
-  MRI prostate, prostate mri, mpmri, multiparametric mri > prostate
-  breast MRI > breast
-  MRCP > bile duct
-  MR enterography, mre > small bowel
- brain scan, head scan, brain imaging, neuroimaging > brain
- ultrasound, uss, u/s, sonogram, sonography, ultrasonography, us scan, ultrasound scan
-  abdominal ultrasound, ultrasound abdomen, uss abdomen, us abdomen, liver ultrasound, ruq ultrasound, liver us, abdominal us, abdo us, abdo uss, us liver, ?liver scan, ?tummy scan > abdomen
-  renal ultrasound, kidney ultrasound, kidney scan, renal uss, us kub, renal us, us kidneys, us renal > kidney
-  pelvic ultrasound, transvaginal ultrasound, tvus, tvs, transvaginal scan, pelvic uss, pelvic us, us pelvis > pelvis
-  thyroid ultrasound, neck ultrasound, thyroid us, neck us, us neck > thyroid gland
-  breast ultrasound, breast us, us breast > breast
-  scrotal ultrasound, testicular ultrasound > testis
-  Doppler ultrasound, doppler, duplex
-   carotid Doppler, carotid duplex, carotid ultrasound, ?neck scan, ?neck artery scan > carotid artery
-   venous Doppler, leg doppler, venous duplex, compression ultrasound, ?leg scan > deep vein thrombosis
- mammogram, mammography, mammo, tomosynthesis > breast
- angiogram, angiography, angio, arteriogram, cta, mr angiogram > artery
- venogram, venography > vein
- nuclear medicine scan, scintigraphy, isotope scan, spect
-  PET scan, PET, pet ct, positron emission tomography, psma pet
-  bone scan, bone scintigraphy > bone
-  V/Q scan, v/q, vq scan, ventilation perfusion scan > pulmonary embolism
-  thyroid uptake scan > thyroid gland
-  sestamibi scan, sestamibi
-  renogram, dmsa, mag3 > kidney
+  CT neck, neck ct > neck
+  CT spine, spine ct, spinal ct, ct cervical spine, ct c spine, ct lumbar spine > spine
+  CT sinuses, sinus ct > paranasal sinus
+  CT perfusion, perfusion ct > stroke
+ MRI, magnetic resonance imaging, mr scan, mri scan, magnetic resonance, mrt, mr imaging, magnetic resonance tomography, nuclear magnetic resonance, diffusion weighted, dwi, FLAIR
+  MRI brain, brain mri, mri head, mri of the brain, cmri, cranial mri, head mri, mr head, mr brain, cerebral mri, mri skull, mri of the skull, cmrt, cranial magnetic resonance imaging < brain scan
+   MRI pituitary, pituitary mri > pituitary gland
+  MRI spine, spine mri, spinal mri, lumbar mri, mri lumbar spine, mri cervical spine, mri whole spine, mr spine, mri lumbar, mri l spine, mri c spine, mri thoracic spine, mri of the lumbar spine, mri of the cervical spine, cervical mri, lumbar spine mri, cervical spine mri, whole spine mri, ?back scan, ?back mri > spine
+  MRI prostate, prostate mri, mpmri, multiparametric mri, mp mri > prostate
+  breast MRI, mri breast, mr mammography > breast
+  MRCP, mr cholangiopancreatography, magnetic resonance cholangiopancreatography, mr cholangiography > bile duct
+  MR enterography, mre, small bowel mri, mri small bowel, mr sellink, mri enterography > small bowel
+  MRI abdomen, abdominal mri, mr abdomen, mri of the abdomen, mri upper abdomen > abdomen
+   MRI liver, liver mri, mr liver, mri of the liver > liver
+  MRI pelvis, pelvic mri, mr pelvis, mri of the pelvis, rectal mri, mri rectum > pelvis
+  MRI knee, knee mri, mri of the knee > knee
+  MRI shoulder, shoulder mri, mri of the shoulder > shoulder
+  whole-body MRI, wb mri
+ brain scan, head scan, brain imaging, neuroimaging, cranial imaging, cerebral imaging, head imaging > brain
+ ultrasound, uss, u/s, sonogram, sonography, ultrasonography, us scan, ultrasound scan, sonographic, sonographically, sono, ultrasonographic, pocus, us guided, ceus
+  abdominal ultrasound, ultrasound abdomen, uss abdomen, us abdomen, liver ultrasound, ruq ultrasound, liver us, abdominal us, abdo us, abdo uss, us liver, ?liver scan, ?tummy scan, abdominal sonography, sonography of the abdomen, abdomen sonography, upper abdominal sonography, upper abdominal ultrasound, abdominal uss, uss abdo, us abdo, liver sonography, liver uss, uss liver, gallbladder ultrasound, ruq us > abdomen, liver, gallbladder
+  renal ultrasound, kidney ultrasound, kidney scan, renal uss, us kub, renal us, us kidneys, us renal, renal sonography, kidney sonography, renal tract ultrasound, uss kub, uss renal tract, ultrasound kub > kidney
+  pelvic ultrasound, transvaginal ultrasound, tvus, tvs, transvaginal scan, pelvic uss, pelvic us, us pelvis, transvaginal sonography, vaginal ultrasound, tv uss, tv scan, uss pelvis, ultrasound pelvis, ?womb scan > pelvis, uterus, ovary
+  thyroid ultrasound, neck ultrasound, thyroid us, neck us, us neck, thyroid sonography, neck sonography, uss neck, uss thyroid, ?thyroid scan > thyroid gland
+  breast ultrasound, breast us, us breast, breast sonography, mammary sonography > breast
+  scrotal ultrasound, testicular ultrasound, uss testes, testicular sonography, scrotal us > testis
+  Doppler ultrasound, doppler, duplex, duplex sonography, doppler sonography, colour doppler, duplex scan, duplex ultrasound
+   carotid Doppler, carotid duplex, carotid ultrasound, ?neck scan, ?neck artery scan, carotid us, carotid scan, extracranial duplex, neck vessel duplex > carotid artery
+   venous Doppler, leg doppler, venous duplex, compression ultrasound, ?leg scan, compression sonography, leg ultrasound, lower extremity doppler, lower extremity duplex, dvt scan, venous ultrasound > deep vein thrombosis
+  cranial ultrasound, head ultrasound, transcranial doppler < brain scan
+  FAST scan, efast
+  transrectal ultrasound, trus > prostate
+ mammogram, mammography, mammo, tomosynthesis, mammographic, ?breast x ray > breast
+ angiogram, angiography, angio, arteriogram, angiographic, angiographically, digital subtraction angiography, arteriography > artery
+  MR angiogram, mr angiography, magnetic resonance angiography, MRA < mri
+  CT angiogram, ct angiography, ct angio, cta < ct scan
+ venogram, venography, phlebography, mrv, ctv > vein
+ nuclear medicine scan, scintigraphy, isotope scan, spect, scintigraphic, scintigram, radionuclide scan, nuclear scan
+  PET scan, PET, pet ct, positron emission tomography, psma pet, fdg pet, pet mri, petct, dotatate, dotatoc, fet pet, amyloid pet
+  bone scan, bone scintigraphy, skeletal scintigraphy, bone scintigram, isotope bone scan > bone
+  V/Q scan, v/q, vq scan, ventilation perfusion scan, lung perfusion scan, lung scintigraphy, perfusion scintigraphy > pulmonary embolism
+  thyroid uptake scan, thyroid scintigraphy, radioiodine uptake, radioiodine scan > thyroid gland
+  sestamibi scan, sestamibi, parathyroid scan, parathyroid scintigraphy, mibi > parathyroid gland
+  renogram, dmsa, mag3, renal scintigraphy, mag 3 > kidney
   HIDA scan, hida > gallbladder
   DaTscan, dat scan > parkinsonism
   MUGA scan, muga > ejection fraction
-  gastric emptying study > gastroparesis
- fluoroscopy
-  barium swallow, barium meal, videofluoroscopy > oesophagus
+  gastric emptying study, gastric emptying scintigraphy > gastroparesis
+  octreotide scan, octreoscan, somatostatin receptor scintigraphy > neuroendocrine tumour
+  MIBG scan, mibg
+  amyloid scan, dpd scan, pyp scan, dpd scintigraphy, sap scan > amyloidosis
+  lymphoscintigraphy > lymph node
+ fluoroscopy, fluoroscopic
+  barium swallow, barium meal, videofluoroscopy, contrast swallow, swallow study, oesophagram, upper gi series, gastrografin swallow, modified barium swallow > oesophagus
   barium enema > colon
   cystogram, mcug, vcug > bladder
   arthrogram > joint
   myelogram > spine
+  small bowel follow-through, enteroclysis > small bowel
+ cholangiogram, cholangiography > bile duct
+ intravenous urogram, ivu, pyelogram, pyelography, urography > kidney
+ defecating proctogram, proctogram, defecography > rectum
 # finding
 BI-RADS, birads > mammogram
 PI-RADS, pirads > mri prostate
 TI-RADS, tirads > thyroid nodule
 breast density, dense breasts > mammogram
+contrast enhancement, enhancing, contrast uptake, ring enhancing, hypervascular, arterial enhancement
+restricted diffusion, diffusion restriction
+hypodensity, hypodense, low attenuation, hypoattenuating
+hyperintensity, hyperintense, signal alteration, high signal
+hypoechoic area, hypoechoic, hypoechogenic
+opacity, opacification, shadowing
+filling defect
+fat stranding
+LI-RADS, lirads > liver
+Lung-RADS > lung nodule
+Bosniak class, bosniak > renal cyst
 `;

@@ -48,7 +48,7 @@ parasitic infection, parasite, worms
  leishmaniasis
  tapeworm, hookworm, roundworm
 abscess = a collection of pus
-line infection, clabsi, catheter related bloodstream infection
+line infection, clabsi, catheter related bloodstream infection < complication > central line
 sexually transmitted infection, sti, std, sexually transmitted disease, venereal disease
  chlamydia
  gonorrhoea, gonococcal

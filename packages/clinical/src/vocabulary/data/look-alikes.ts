@@ -12,10 +12,12 @@ icd 10, icd 9, icd 11, icd code, ms contin, mg dl, dna test, cell free dna, tumo
 metformin xr, glucophage xr, venlafaxine xr, effexor xr, quetiapine xr, seroquel xr, adderall xr, keppra xr
 old surgery, gp surgery, at the surgery, to the surgery, ring the surgery, morning surgery, evening surgery, branch surgery
 piles of, hearing from, hearing about, hearing back, on hearing, in sight, sight of, tired of, stressed the, stressed that, stressed to, admitted that, admitted he, admitted she, discharged pus
+bipolar forceps, bipolar diathermy, bipolar cautery, bipolar electrocautery, bipolar coagulation, bipolar lead, field was sterilised, sterilised and draped, sterilised with
+cauda equina nerve roots, cauda equina roots, conus and cauda equina, normal cauda equina, cauda equina is normal, cauda equina appears normal
 `;
 
 /** Shorthand that, typed in lower case, is far more likely to be an everyday word or a unit. */
 export const EVERYDAY_WORDS = `
-aids, all, als, alt, as, audit, bun, ca, cap, chop, cows, des, dna, doe, dress, fit, gist, hit, lad, map, mash, meld, mg, ned, news
-p, pad, peg, pep, pet, pots, prep, pt, salt, t, tee, tens, tips, toe, ur
+act, aids, all, als, alt, as, audit, ava, bun, ca, cap, chop, cows, des, dna, doe, dress, fit, flair, gist, gold, got, ha, hit, lad, lima, map
+mash, meld, mg, must, ned, news, p, pad, peep, peg, pep, pet, pots, prep, pt, quick, salt, sofa, t, tee, tens, tips, toe, ur
 `;

@@ -1,159 +1,175 @@
 export const MEASUREMENTS = `
 # test
-vital signs, vitals, observations, obs
- blood pressure, bp, b/p, nibp
+vital signs, vitals, observations, obs, vital parameters, ?basic observations
+ blood pressure, bp, b/p, nibp, arterial pressure, clinic bp, office bp, office blood pressure
   systolic blood pressure, systolic, sbp, systolic bp
   diastolic blood pressure, diastolic, dbp, diastolic bp
-  home blood pressure, home bp, hbpm, home readings
-  ambulatory blood pressure, abpm, ambulatory bp, 24 hour bp, 24 hour blood pressure, 24h bp
-  postural blood pressure, lying and standing bp, lying and standing blood pressure, orthostatic vitals, orthostatics
+  home blood pressure, home bp, hbpm, home readings, home bps, home bp readings, home blood pressure readings, bp diary, bp log, blood pressure diary, blood pressure log, home cuff, bp at home, blood pressure at home
+  ambulatory blood pressure, abpm, ambulatory bp, 24 hour bp, 24 hour blood pressure, 24h bp, 24 hr bp, 24 h blood pressure, long term blood pressure measurement, ambulatory monitor
+  postural blood pressure, lying and standing bp, lying and standing blood pressure, orthostatic vitals, orthostatics, l/s bp, lsbp, lying/standing bp, standing bp, standing blood pressure, lying bp, orthostatic blood pressure, orthostatic bp, postural bp, schellong test
  mean arterial pressure, MAP #
- heart rate, pulse, pulse rate, HR, hr #, P #, ventricular rate, tachy at #, tachy to #, tachycardic at #, tachycardic to #, brady to #, bradycardic at #, bradycardic to #
- respiratory rate, rr, resp rate, resps, respirations, breathing rate, breathing at #, tachypnoeic at #, tachypnoeic to # = breathing rate
- temperature, temp, T #, tmax, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, spiked to #, spiking to # > fever
- oxygen saturation, spo2, sao2, sats, sat #, o2 sat, o2 sats, o2 saturation, oxygen sats, saturations, pulse oximetry, pulse ox, oximetry, oxygen level, satting #, saturating #, saturating at #, desaturated to #, desaturating to #, desat to #, desats to # = oxygen level
+ heart rate, pulse, pulse rate, HR, hr #, P #, ventricular rate, tachy at #, tachy to #, tachycardic at #, tachycardic to #, brady to #, bradycardic at #, bradycardic to #, heart frequency, resting rate, apical rate, ?beats per minute
+ respiratory rate, rr, resp rate, resps, respirations, breathing rate, breathing at #, tachypnoeic at #, tachypnoeic to #, respiration rate, breaths per minute = breathing rate
+ temperature, temp, T #, tmax, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, spiked to #, spiking to #, body temperature, core temperature > fever
+ oxygen saturation, spo2, sao2, sats, sat #, o2 sat, o2 sats, o2 saturation, oxygen sats, saturations, pulse oximetry, pulse ox, oximetry, oxygen level, satting #, saturating #, saturating at #, desaturated to #, desaturating to #, desat to #, desats to #, o2sat, spo 2, blood oxygen, peripheral saturation, o2 level, pulse oximeter, ?saturation = oxygen level
  early warning score, news2, NEWS, mews, pews
 body measurement, anthropometry
- weight, wt, body weight, weighs, weighed, ?weigh, ?how heavy
+ weight, wt, body weight, weighs, weighed, ?weigh, ?how heavy, bodyweight, ?kilos
   birth weight, birthweight
   dry weight, target weight
- height, ht, ?how tall
+ height, ht, ?how tall, body height, body length, ?tall
  body mass index, bmi > weight
  waist circumference, waist
  head circumference, ofc
  body surface area, bsa
- growth centile, centile, percentile, growth chart
-glasgow coma scale, gcs, glasgow coma score > level of consciousness
-level of consciousness, avpu, acvpu, conscious level
+ growth centile, centile, percentile, growth chart, growth curve, growth velocity, growth parameters, centile chart
+glasgow coma scale, gcs, glasgow coma score, coma scale, coma score > level of consciousness
+level of consciousness, avpu, acvpu, conscious level, alertness, vigilance, mentation, sensorium, ?conscious
 capillary refill, crt #, cap refill, capillary refill time
-urine output, uop
-pain score, pain scale
+urine output, uop, urinary output, urine production, urine volume, urinary excretion
+pain score, pain scale, visual analogue scale, VAS #, NRS #, numeric rating scale, pain rating, pain level, pain intensity
 peak flow, pefr, pef, peak expiratory flow, peak expiratory flow rate < lung function test > asthma
-investigation, ?test, ?result, workup, work up
- blood test, bloods, blood work, bloodwork, labs, lab results, laboratory results, laboratory tests, lab tests, blood results
+investigation, ?test, ?result, workup, work up, diagnostics, diagnostic workup, diagnostic tests
+ blood test, bloods, blood work, bloodwork, labs, lab results, laboratory results, laboratory tests, lab tests, blood results, laboratory values, lab values, laboratory findings, laboratory parameters, laboratory chemistry, lab work, labwork, blood sample, blood values, blood panel, blood chemistry
   alpha-1 antitrypsin, a1at > alpha-1 antitrypsin deficiency
- urine test, urine sample, urine studies
- stool test, stool sample, stool studies, ?poo test
-donor-specific antibodies, dsa < tissue typing
+ urine test, urine sample, urine studies, urine specimen, urine status, urine diagnostics, ?water sample, ?wee sample, ?pee test
+  urinary antigen test, urinary antigen, legionella antigen, pneumococcal antigen > pneumonia
+ stool test, stool sample, stool studies, ?poo test, stool specimen, faecal sample, stool examination, stool microscopy, ?poo sample
+ COVID-19 test, covid test, covid swab, covid pcr, sars cov 2 pcr > covid-19
+donor-specific antibodies, dsa, donor specific antibody, hla antibodies, panel reactive antibodies < tissue typing
+stone analysis > kidney stone
+pleural fluid, pleural fluid analysis, light's criteria > pleural effusion
+ascitic fluid, ascites fluid, saag > ascites
+opening pressure > lumbar puncture
+exhaled carbon monoxide, carbon monoxide reading, co reading, carbon monoxide level, co level > smoking
+Charlson comorbidity index, charlson, hct ci
 # test < blood test
-full blood count, fbc, cbc, complete blood count, blood count, fbe, haemogram
- haemoglobin, hb, hgb, h/h #, h&h # > anaemia
+full blood count, fbc, cbc, complete blood count, blood count, fbe, haemogram, differential blood count, differential count, cbc with diff, blood picture, cell counts
+ haemoglobin, hb, hgb, h/h #, h&h #, haemoglobin level, ?red blood count > anaemia
  haematocrit, hct, pcv #, packed cell volume
  red cell count, rbc, red blood cell count, red blood cells, erythrocytes
- mean cell volume, mcv, mean corpuscular volume
- mean cell haemoglobin, mch, mchc, mean corpuscular haemoglobin
+ mean cell volume, mcv, mean corpuscular volume, ?red cell size
+ mean cell haemoglobin, mch, mean corpuscular haemoglobin
  red cell distribution width, rdw
- white cell count, wcc, wbc, white blood cell count, white blood cells, white count, white cells, leukocyte count, leukocytes, total leukocyte count
- neutrophils, neutrophil count, neutrophil, neuts, neut, anc #, absolute neutrophil count
+ white cell count, wcc, wbc, white blood cell count, white blood cells, white count, white cells, leukocyte count, leukocytes, total leukocyte count, leucos, total white count, white blood count
+ neutrophils, neutrophil count, neutrophil, neuts, neut, anc #, absolute neutrophil count, granulocytes, neutrophil granulocytes, neutros, segs, polymorphs, pmn
  lymphocytes, lymphocyte count, lymphs
  eosinophils, eosinophil count, eos
  monocytes, monocyte count
  basophils
- platelets, platelet count, platelet, plt, plts, thrombocytes
+ platelets, platelet count, platelet, plt, plts, thrombocytes, thrombocyte count
+ mean cell haemoglobin concentration, mchc, mean corpuscular haemoglobin concentration
 reticulocytes, reticulocyte count, retics
-blood film, peripheral smear, blood smear, peripheral blood smear
-kidney function, renal function, u&e, u&es, urea and electrolytes, renal profile, renal panel, kidney test, kidney function test, renal function test, rft, euc, uec, kidney numbers, kidney bloods, renal bloods > kidney
- creatinine, creat, Cr, cr #, scr, serum creatinine > egfr
- eGFR, gfr, glomerular filtration rate, estimated glomerular filtration rate, estimated gfr > creatinine, chronic kidney disease = kidney filtering rate
- creatinine clearance, crcl
- urea, BUN, bun #, blood urea nitrogen, Ur #
+blood film, peripheral smear, blood smear, peripheral blood smear, peripheral film, film comment
+kidney function, renal function, u&e, u&es, urea and electrolytes, renal profile, renal panel, kidney test, kidney function test, renal function test, rft, euc, uec, kidney numbers, kidney bloods, renal bloods, retention parameters, retention values, renal retention parameters, renal values, kidney values, renal parameters, kidney parameters, renal indices, graft function, kidney performance, ?kidneys working, ?kidney results, ?kidney levels > kidney
+ creatinine, creat, Cr, cr #, scr, serum creatinine, crea, creatinine level > egfr
+ eGFR, gfr, glomerular filtration rate, estimated glomerular filtration rate, estimated gfr, ckd epi, mdrd, filtration rate, ?kidney filtering > creatinine, chronic kidney disease = kidney filtering rate
+ creatinine clearance, crcl, cockcroft gault, cockcroft
+ urea, BUN, bun #, blood urea nitrogen, Ur #, urea nitrogen
  cystatin c
-metabolic panel, bmp, cmp, basic metabolic panel, comprehensive metabolic panel, chem 7, biochemistry > electrolytes, kidney function
-electrolytes, lytes, electrolyte, ?salts, u&e, u&es, urea and electrolytes
- sodium, Na, na #, serum sodium
+metabolic panel, bmp, cmp, basic metabolic panel, comprehensive metabolic panel, chem 7, biochemistry, chem panel, chemistry panel, clinical chemistry, chemistries > electrolytes, kidney function
+electrolytes, lytes, electrolyte, ?salts, u&e, u&es, urea and electrolytes, serum electrolytes, blood salts, ?minerals
+ sodium, Na, na #, serum sodium, ?salt level
  potassium, K #, k #, serum potassium
  chloride, Cl #
- bicarbonate, bicarb, hco3
+ bicarbonate, bicarb, hco3, total co2, standard bicarbonate
  magnesium, Mg #, serum magnesium, mag #, mg2 #
  anion gap
 osmolality, osmolarity, serum osmolality
 bone profile, bone panel
- calcium, Ca #, corrected calcium, adjusted calcium, serum calcium, corr ca, adj ca, cca #, ca2 #
+ calcium, Ca #, corrected calcium, adjusted calcium, serum calcium, corr ca, adj ca, cca #, ca2 #, total calcium, calcium level, cor ca
  ionised calcium
- phosphate, phosphorus, po4, phos
-parathyroid hormone, pth > parathyroid gland
-liver function, lft, lfts, liver function test, liver test, liver enzymes, liver panel, hepatic panel, hepatic function, liver profile, liver bloods, liver numbers > liver
+ phosphate, phosphorus, po4, phos, inorganic phosphate
+parathyroid hormone, pth, parathormone, intact pth, ipth > parathyroid gland
+liver function, lft, lfts, liver function test, liver test, liver enzymes, liver panel, hepatic panel, hepatic function, liver profile, liver bloods, liver numbers, liver values, liver parameters, hepatic enzymes, hepatic function panel, liver chemistries, cholestasis parameters, liver synthesis, synthetic function, ?liver results, ?liver levels > liver
  transaminases, aminotransferases
-  alanine aminotransferase, ALT, alt #, sgpt, alanine transaminase
-  aspartate aminotransferase, ast, sgot, aspartate transaminase
- alkaline phosphatase, alp, alk phos < bone profile
- gamma-glutamyl transferase, ggt, gamma gt, ggtp
- bilirubin, bili, total bilirubin, tbili, sbr > jaundice
+  alanine aminotransferase, ALT, alt #, sgpt, alanine transaminase, gpt, alat
+  aspartate aminotransferase, ast, sgot, aspartate transaminase, GOT #, asat
+ alkaline phosphatase, alp, alk phos, AP #, alkp, alk p < bone profile
+ gamma-glutamyl transferase, ggt, gamma gt, ggtp, gamma glutamyltransferase, g gt, y gt, γ gt
+ bilirubin, bili, total bilirubin, tbili, sbr, t bili, transcutaneous bilirubin, tcb > jaundice
  direct bilirubin, conjugated bilirubin
  albumin, alb, serum albumin
+ cholinesterase, pseudocholinesterase
 total protein
 globulin
 ammonia > liver
 liver fibrosis score, fib 4, fib4, elf test, elf score, nafld fibrosis score > liver
 amylase > pancreas
 lipase > pancreas
-blood sugar test, ?sugar, ?sugars, sugar level, glycaemic control, diabetes control, diabetic control, glucose control, sugar control > diabetes
- glucose, blood glucose, blood sugar, plasma glucose, serum glucose, random glucose, cbg, bgl, bsl, BM #, bg #, glu #, capillary glucose, fingerstick glucose, fingerstick #, finger prick #, sugar of #, sugar was #, sugar reading #, sugar level #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads # = blood sugar
-  fasting glucose, fasting blood glucose, fasting blood sugar, fasting plasma glucose, fpg, fbg, fbs
- HbA1c, a1c, haemoglobin a1c, hb a1c, hgba1c, glycated haemoglobin, glycosylated haemoglobin, ?average sugar, ?average blood sugar, ?long term sugar > diabetes = average blood sugar
- glucose tolerance test, ogtt, gtt, oral glucose tolerance test
+blood sugar test, ?sugar, ?sugars, sugar level, glycaemic control, diabetes control, diabetic control, glucose control, sugar control, glycaemia, blood sugar control, blood glucose control, metabolic control, sugar test, ?diabetes test, ?diabetes blood test, ?diabetes numbers > diabetes
+ glucose, blood glucose, blood sugar, plasma glucose, serum glucose, random glucose, cbg, bgl, bsl, BM #, bg #, glu #, capillary glucose, fingerstick glucose, fingerstick #, finger prick #, sugar of #, sugar was #, sugar reading #, sugar level #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads #, BMs, smbg, home glucose, glucose level, postprandial glucose = blood sugar
+  fasting glucose, fasting blood glucose, fasting blood sugar, fasting plasma glucose, fpg, fbg, fbs, fasting sugar, fasting bg
+ HbA1c, a1c, haemoglobin a1c, hb a1c, hgba1c, glycated haemoglobin, glycosylated haemoglobin, ?average sugar, ?average blood sugar, ?long term sugar, glycohaemoglobin, hb a 1 c, ?three month sugar, ?3 month sugar > diabetes = average blood sugar
+ glucose tolerance test, ogtt, gtt, oral glucose tolerance test, glucose challenge, glucola, glucose load
  fructosamine
- time in range
+ time in range, TIR, glucose management indicator, gmi
 ketones, blood ketones, ketone, beta hydroxybutyrate
 c-peptide
-lipids, lipid profile, lipid panel, lipid, ?blood fats > hyperlipidaemia
+lipids, lipid profile, lipid panel, lipid, ?blood fats, lipid status, lipid levels, blood lipids, fasting lipids, cholesterol panel, ?cholesterol test > hyperlipidaemia
  cholesterol, total cholesterol, chol, TC #, serum cholesterol > ldl cholesterol, hdl cholesterol, hyperlipidaemia
- LDL cholesterol, ldl, ldl c, low density lipoprotein, bad cholesterol
+ LDL cholesterol, ldl, ldl c, low density lipoprotein, bad cholesterol, ldlc, ldl chol
  HDL cholesterol, hdl, hdl c, high density lipoprotein, good cholesterol
  non-HDL cholesterol, non hdl
  cholesterol ratio, chol/hdl, tc/hdl, cholesterol/hdl ratio
- triglycerides, triglyceride, trigs, tg #
+ triglycerides, triglyceride, trigs, tg #, trig #, tgs
  lipoprotein a, lp a
  apolipoprotein b, apob
-thyroid function, tft, tfts, thyroid function test, thyroid test, thyroid level, thyroid panel, thyroid bloods, thyroid numbers > thyroid gland
+thyroid function, tft, tfts, thyroid function test, thyroid test, thyroid level, thyroid panel, thyroid bloods, thyroid numbers, thyroid values, thyroid parameters, thyroid hormones, thyroid profile, thyroid studies, ?thyroid results, ?thyroid blood test > thyroid gland
  thyroid-stimulating hormone, tsh, thyrotropin
  free T4, ft4, free thyroxine, t4 #
  free T3, ft3, triiodothyronine
-inflammatory markers, inflammation markers, infection markers, acute phase reactants
- C-reactive protein, crp, hscrp
- erythrocyte sedimentation rate, esr, sed rate, sedimentation rate
+inflammatory markers, inflammation markers, infection markers, acute phase reactants, inflammatory parameters, inflammation parameters, infection parameters, inflammation values, inflammatory values, infection values, infectious parameters, markers of inflammation, inflammatory indices, ?inflammation level, ?inflammation test
+ C-reactive protein, crp, hscrp, hs crp
+ erythrocyte sedimentation rate, esr, sed rate, sedimentation rate, blood sedimentation
  plasma viscosity
- procalcitonin
+ procalcitonin, PCT #
+ interleukin-6, il 6, il6
 haematinics > anaemia
- iron studies, iron level, iron stores, iron panel, iron profile, iron status > iron deficiency
+ iron studies, iron level, iron stores, iron panel, iron profile, iron status, iron parameters, iron indices, iron metabolism, ?iron test, ?iron result > iron deficiency
   ferritin, serum ferritin
   serum iron
   transferrin
+   soluble transferrin receptor, stfr
   transferrin saturation, tsat, iron saturation
   total iron binding capacity, tibc
- vitamin B12, b12, vit b12, cobalamin, b12 level
- folate, serum folate, folate level
+ vitamin B12, b12, vit b12, cobalamin, b12 level, holotranscobalamin, active b12 < vitamin level
+ folate, serum folate, folate level, folic acid level, red cell folate < vitamin level
 methylmalonic acid, mma
 homocysteine
-vitamin D, vit d, 25 oh vitamin d, 25 hydroxyvitamin d, vitamin d level
 zinc level, serum zinc
 copper level, serum copper, caeruloplasmin
-clotting screen, coagulation screen, coagulation, clotting, coags, coag, coagulation profile, coagulation studies, clotting test
- INR, international normalised ratio = blood clotting level
- prothrombin time, PT #
+clotting screen, coagulation screen, coagulation, clotting, coags, coag, coagulation profile, coagulation studies, clotting test, coagulation parameters, coagulation status, coagulation values, coagulation panel, clotting studies, clotting profile, clotting time, ?blood clotting
+ INR, international normalised ratio, ?warfarin level, ?warfarin test, ?warfarin blood test = blood clotting level
+ prothrombin time, PT #, quick value, Quick #, protime
  activated partial thromboplastin time, aptt, ptt, partial thromboplastin time
  fibrinogen
  anti-Xa level, anti xa
+ clotting factor level, factor viii, factor ix, factor xiii, factor viii activity, von willebrand factor, vwf
+ antithrombin, antithrombin iii, at iii
+ thrombin time
 time in therapeutic range, ttr > inr
 d-dimer, ddimer > venous thromboembolism
 thrombophilia screen > thrombophilia
-cardiac markers, cardiac enzymes, cardiac biomarkers > heart
- troponin, trop, hs troponin t, hs troponin i, hs tnt, hs tni, hs ctnt, hs ctni, tni, tnt, troponin i, troponin t, hs troponin, ctni, ctnt, hstnt, trop t, trop i, ?cardiac markers, ?cardiac enzymes > myocardial infarction
- natriuretic peptide, bnp, nt probnp, ntprobnp, probnp, nt pro bnp, brain natriuretic peptide, b type natriuretic peptide > heart failure
+cardiac markers, cardiac enzymes, cardiac biomarkers, heart enzymes, ?heart blood test, ?heart marker > heart
+ troponin, trop, hs troponin t, hs troponin i, hs tnt, hs tni, hs ctnt, hs ctni, tni, tnt, troponin i, troponin t, hs troponin, ctni, ctnt, hstnt, trop t, trop i, high sensitivity troponin, cardiac troponin, hs trop, hstni > myocardial infarction
+ natriuretic peptide, bnp, nt probnp, ntprobnp, probnp, nt pro bnp, brain natriuretic peptide, b type natriuretic peptide, pro bnp, nt bnp, ?heart failure blood test, ?heart failure marker > heart failure
  CK-MB
-creatine kinase, ck, cpk, creatine phosphokinase, muscle enzymes
+creatine kinase, ck, cpk, creatine phosphokinase, muscle enzymes, creatinine kinase, creatinkinase
 lactate dehydrogenase, ldh
 haptoglobin
-urate, uric acid, serum urate > gout
-blood gas, abg, vbg, arterial blood gas, venous blood gas
+urate, uric acid, serum urate, uric acid level > gout
+blood gas, abg, vbg, arterial blood gas, venous blood gas, blood gas analysis, bga, capillary blood gas, acid base status, acid base balance, ?gases
  pH
  oxygen partial pressure, pao2, po2
  carbon dioxide partial pressure, paco2, pco2
  base excess, base deficit
- lactate, lactic acid
+ lactate, lactic acid, serum lactate
  carboxyhaemoglobin
 hormone test, hormone level, hormone profile, ?hormones
- cortisol, morning cortisol, 9am cortisol > adrenal gland
+ cortisol, morning cortisol, 9am cortisol, serum cortisol, am cortisol > adrenal gland
+  urinary free cortisol
+  salivary cortisol
  synacthen test, short synacthen test, acth stimulation test, cosyntropin stimulation test > adrenal insufficiency
  dexamethasone suppression test > cushing's syndrome
  adrenocorticotropic hormone, acth
@@ -169,9 +185,15 @@ hormone test, hormone level, hormone profile, ?hormones
  testosterone level, serum testosterone, total testosterone, testosterone #
  sex hormone binding globulin, shbg
  anti-Mullerian hormone, amh, ovarian reserve
- human chorionic gonadotropin, hcg, beta hcg, bhcg > pregnancy
-tumour marker, cancer marker
- prostate-specific antigen, psa, ?prostate test, ?prostate blood test, ?prostate cancer screening > prostate, prostate cancer
+ human chorionic gonadotropin, hcg, beta hcg, bhcg, b hcg, ß hcg, β hcg, pregnancy hormone < tumour marker > pregnancy
+ growth hormone level, gh level
+ DHEA sulphate, dheas, dhea s
+ androstenedione
+ 17-hydroxyprogesterone, 17 ohp
+ copeptin
+ insulin level, fasting insulin, homa ir
+tumour marker, cancer marker, ?cancer blood test
+ prostate-specific antigen, psa, ?prostate test, ?prostate blood test, ?prostate cancer screening, total psa, ipsa, psa level, ?prostate marker, ?prostate level > prostate, prostate cancer
  CA-125, ca125 > ovarian cancer
  CA 19-9, ca19 9, ca199 > pancreatic cancer
  CA 15-3, ca15 3 > breast cancer
@@ -180,40 +202,58 @@ tumour marker, cancer marker
  thyroglobulin > thyroid cancer
  calcitonin level, serum calcitonin
  chromogranin, chromogranin a > neuroendocrine tumour
-protein electrophoresis, spep, serum electrophoresis, myeloma screen, immunofixation > myeloma
- paraprotein, m protein, m spike, monoclonal protein
- serum free light chains, free light chains, sflc, kappa lambda ratio, flc, free light chain, light chain
-immunoglobulins, igg, igm, iga
+ neuron-specific enolase, nse
+ CYFRA 21-1, cyfra
+ CA 72-4
+ CA 27-29
+ HE4
+ 5-HIAA
+ beta-2 microglobulin, b2m, b2 microglobulin, ß2 microglobulin, β2 microglobulin > myeloma
+protein electrophoresis, spep, serum electrophoresis, myeloma screen, immunofixation, serum protein electrophoresis, electrophoresis, upep > myeloma
+ paraprotein, m protein, m spike, monoclonal protein, m gradient, m component, m band, monoclonal band, monoclonal spike, paraproteinaemia, ?myeloma protein, ?myeloma marker > myeloma
+ serum free light chains, free light chains, sflc, kappa lambda ratio, flc, free light chain, light chain, kappa/lambda, k/l ratio, flc ratio, light chain ratio > myeloma
+  kappa light chain, kappa free light chain, free light chain kappa, free kappa, kappa flc, free kappa light chain
+  lambda light chain, lambda free light chain, free light chain lambda, free lambda, lambda flc, free lambda light chain
+immunoglobulins, igg, igm, iga, immunoglobulin level, immunoglobulin g, immunoglobulin a, immunoglobulin m, ?antibody level
 immunoglobulin E, ige, total ige, specific ige, rast < allergy test
 tryptase, mast cell tryptase > anaphylaxis
-complement level, complement c3, complement c4
-autoantibodies, autoantibody, autoimmune screen
- antinuclear antibody, ANA, ana positive, ana negative > lupus
+complement level, complement c3, complement c4, complement factors, C3 #, C4 #, ch50
+autoantibodies, autoantibody, autoimmune screen, autoimmune serology, autoimmune panel, autoimmune diagnostics, autoimmune workup, autoimmune markers, rheumatological serology
+ antinuclear antibody, ANA, ana positive, ana negative, antinuclear, ana titre > lupus
  anti-dsDNA, dsdna, double stranded dna > lupus
- extractable nuclear antigens, ENA, anti ro, anti la, anti smith, anti scl 70, anti jo 1, anticentromere
+ extractable nuclear antigens, ENA, anti ro, anti la, anti smith, anti scl 70, anti jo 1, anticentromere, ss a, ss b, anti rnp, scl 70, jo 1
  rheumatoid factor, RF, rhf > rheumatoid arthritis
  anti-CCP, ccp, acpa, cyclic citrullinated peptide > rheumatoid arthritis
- ANCA, p anca, c anca, pr3, mpo > vasculitis
- antiphospholipid antibodies, lupus anticoagulant, anticardiolipin > antiphospholipid syndrome
- coeliac serology, ttg, tissue transglutaminase, coeliac screen, endomysial antibodies > coeliac disease
+ ANCA, p anca, c anca, pr3, mpo, antineutrophil cytoplasmic antibody, anti neutrophil cytoplasmic antibody, proteinase 3, myeloperoxidase > vasculitis
+ antiphospholipid antibodies, lupus anticoagulant, anticardiolipin, cardiolipin, beta 2 glycoprotein, b2gp1 > antiphospholipid syndrome
+ coeliac serology, ttg, tissue transglutaminase, coeliac screen, endomysial antibodies, anti ttg, ttg iga, transglutaminase, coeliac antibodies, coeliac test, coeliac panel, gliadin antibodies > coeliac disease
  thyroid antibodies > thyroid gland
   thyroid peroxidase antibodies, tpo, anti tpo, tpo antibodies, thyroid peroxidase
   TSH receptor antibodies, trab
  intrinsic factor antibodies, intrinsic factor, parietal cell antibodies > pernicious anaemia
- islet antibodies, gad antibodies, anti gad, gad65 > type 1 diabetes
+ islet antibodies, gad antibodies, anti gad, gad65, ia 2, ia2, znt8, islet cell antibodies, gad and ia 2, gad 65, gad antibody, diabetes antibodies > type 1 diabetes
  antimitochondrial antibody > primary biliary cholangitis
  smooth muscle antibody > autoimmune hepatitis
  acetylcholine receptor antibody, achr > myasthenia gravis
  anti-GBM
+ anti-PLA2R, pla2r
+ aquaporin-4 antibody, aquaporin 4, aqp4
+ MOG antibody, anti mog, mog igg
+ NMDA receptor antibody, anti nmda
+ MuSK antibody, anti musk
+ anti-LKM, lkm
+ myositis antibodies, myositis panel
+ paraneoplastic antibodies, onconeural antibodies, anti hu, anti yo
+ thyroglobulin antibodies, anti thyroglobulin
 direct antiglobulin test, coombs test, coombs
 haemoglobin electrophoresis, haemoglobinopathy screen > haemoglobinopathy
-blood group, blood type, abo, group and save, group and screen, type and screen, crossmatch, o positive, o negative, o pos, o neg, AB positive, AB negative, group a positive, group a negative, group b positive, group b negative
+blood group, blood type, abo, group and save, group and screen, type and screen, crossmatch, o positive, o negative, o pos, o neg, AB positive, AB negative, group a positive, group a negative, group b positive, group b negative, blood grouping, rh d, type and cross, cross match, crossmatched
  rhesus status, rhesus, rhd, rh negative, rh positive, rhesus negative, rhesus positive, ?rh, ?rh status
 drug level, trough level, trough, therapeutic drug monitoring
  lithium level, serum lithium, lithium #, Li #, lithium 12 hr level, lithium 12 hour level, lithium trough, li level, lithium concentration, lithium came back, lithium has come back
  digoxin level, serum digoxin, dig level, dig #, digoxin #, digoxin concentration, digoxin came back, digoxin has come back
- tacrolimus level, tacrolimus trough
- ciclosporin level
+ tacrolimus level, tacrolimus trough, tac level, tac trough, fk506 level, fk level
+ ciclosporin level, cyclosporine level, csa level
  phenytoin level
  valproate level
  carbamazepine level
@@ -223,56 +263,108 @@ drug level, trough level, trough, therapeutic drug monitoring
  gentamicin level, gent level
  paracetamol level, acetaminophen level, apap level
  salicylate level
-blood alcohol, ethanol level, alcohol level
+ lamotrigine level
+ levetiracetam level
+ phenobarbital level
+ sirolimus level
+ everolimus level
+ mycophenolate level
+ methotrexate level, mtx level
+ amikacin level
+ tobramycin level
+ teicoplanin level
+ voriconazole level
+ infliximab level
+ adalimumab level
+ thioguanine nucleotides, 6 tgn, tgn, thiopurine metabolites
+blood alcohol, ethanol level, alcohol level, bac #, breathalyser > alcohol
+ phosphatidylethanol, peth
+ carbohydrate-deficient transferrin, cdt #
+ ethyl glucuronide, etg
 lead level, blood lead
 thiopurine methyltransferase, tpmt
-serology, antibody test, titre
- hepatitis B serology, hbsag, anti hbs, anti hbc, hbeag, hepatitis b surface antigen > hepatitis b
- hepatitis C antibody, anti hcv, hcv antibody, hcv rna > hepatitis c
- HIV test, hiv serology, hiv antibody, hiv screen > hiv
+serology, antibody test, titre, serological, serologically, serostatus, antibody status, antibody titre
+ hepatitis B serology, hbsag, anti hbs, anti hbc, hbeag, hepatitis b surface antigen, hbs antigen, hbs ag, hbsab, hbcab, anti hbe, hep b serology, hbv serology, hepatitis b core antibody, hepatitis b surface antibody < hepatitis screen > hepatitis b
+ hepatitis C antibody, anti hcv, hcv antibody, hcv rna, hep c antibody, hcv serology, hepatitis c serology, hcv ab, hep c test < hepatitis screen > hepatitis c
+ HIV test, hiv serology, hiv antibody, hiv screen, hiv ag/ab, hiv testing, hiv status, hiv screening > hiv
  syphilis serology, rpr, vdrl, tpha, tppa > syphilis
  monospot, paul bunnell, heterophile antibody > glandular fever
  antistreptolysin, asot, aso titre
-viral load, hiv rna, hbv dna, cmv dna, cmv pcr, ebv dna, hcv rna, bk pcr
-CD4 count, cd4 > hiv
-interferon gamma release assay, igra, quantiferon, t spot > tuberculosis
+ hepatitis screen, hepatitis serology, hepatitis panel, viral hepatitis screen > viral hepatitis
+ CMV serology, cmv igg, cmv igm, cmv status, cmv serostatus > cytomegalovirus
+ EBV serology, ebv igg, ebv igm, ebv status > epstein-barr virus
+ Lyme serology, borrelia serology > lyme disease
+viral load, hiv rna, hbv dna, cmv dna, cmv pcr, ebv dna, hcv rna, bk pcr, hiv 1 rna, virus load, vl #, hiv vl, hiv pcr, hbv pcr, hcv pcr, ebv pcr
+CD4 count, cd4, cd4 cells, helper cells, t helper cells, t cell count > hiv
+interferon gamma release assay, igra, quantiferon, t spot, ?tb test, ?tb screening, ?tb screen, ?tb blood test > tuberculosis
+myoglobin
+prealbumin
+ACE level, serum ace, soluble il 2 receptor, sil2r > sarcoidosis
+erythropoietin level, epo level, serum erythropoietin
+ADAMTS13, adamts 13 > thrombotic thrombocytopenic purpura
+bile acids, serum bile acids > obstetric cholestasis
+gastrin
+IgG4 level, serum igg4
+cryoglobulins
+vitamin A level, retinol level
+selenium level, serum selenium
+galactomannan, aspergillus antigen, beta d glucan > fungal infection
+cryptococcal antigen, crag > cryptococcosis
+malaria film, thick film, thick and thin films, thick smear, malaria test, malaria screen, parasitaemia > malaria
+anti-drug antibodies, antidrug antibodies
+chimerism, donor chimerism > stem cell transplant
+liver screen, non invasive liver screen > liver
+lymphocyte subsets, immune status, cd8, nk cells
+vitamin level, ?vitamins level, ?vitamin status
+ vitamin D, vit d, 25 oh vitamin d, 25 hydroxyvitamin d, vitamin d level, 25 oh d, 25 oh d3, 25 hydroxy vitamin d, calcidiol
 # test < urine test
-urinalysis, urine dip, urine dipstick, dipstick, UA, urine analysis, nitrites, leukocyte esterase
-urine albumin-creatinine ratio, acr, uacr, albumin creatinine ratio, urine acr, microalbumin, urine albumin > kidney, proteinuria
-urine protein, upcr, protein creatinine ratio, urine pcr > proteinuria
-urine culture, msu, mssu, csu, midstream urine, urine mc&s < culture > urinary tract infection
+urinalysis, urine dip, urine dipstick, dipstick, UA, urine analysis, nitrites, leukocyte esterase, urine microscopy, urine sediment, urinary sediment, urine strip, urine stix, multistix, urine dipped, dip test
+urine albumin-creatinine ratio, acr, uacr, albumin creatinine ratio, urine acr, microalbumin, urine albumin, albumin to creatinine ratio, albumin/creatinine, urinary albumin, microalbumin ratio > kidney, proteinuria
+urine protein, upcr, protein creatinine ratio, urine pcr, protein to creatinine ratio, urinary protein, protein excretion, 24 hour protein > proteinuria
+urine culture, msu, mssu, csu, midstream urine, urine mc&s, urine cx, ucx, urine c&s, urine mcs, mid stream urine, clean catch < culture > urinary tract infection
 urine cytology
 24-hour urine, 24 hour urine collection
 urine osmolality
 urine sodium
 Bence Jones protein, bence jones > myeloma
-pregnancy test, positive pregnancy test, pregnancy test positive, upt, urine hcg > pregnancy
-drug screen, toxicology, tox screen, urine drug screen, uds, drug test > recreational drug use
+pregnancy test, positive pregnancy test, pregnancy test positive, upt, urine hcg, urine pregnancy test, preg test > pregnancy
+drug screen, toxicology, tox screen, urine drug screen, uds, drug test, urine toxicology, utox, drug screening, toxicological > recreational drug use
 # test < stool test
-faecal immunochemical test, FIT, fit test, qfit, fob, fobt, faecal occult blood, occult blood, cologuard > bowel screening
+faecal immunochemical test, FIT, fit test, qfit, fob, fobt, faecal occult blood, occult blood, cologuard, haemoccult, guaiac, ifobt, fit kit, fit result, stool occult blood, ?stool blood test > bowel screening
 faecal calprotectin, calprotectin, fcp, ?stool marker, ?stool inflammatory marker, ?faecal inflammatory marker > inflammatory bowel disease
 faecal elastase > pancreas
-stool culture, ova and parasites < culture
+stool culture, ova and parasites, stool mc&s, stool pcr, stool pathogens, gi panel < culture
 # test < investigation
-culture, microbiology, mc&s, culture and sensitivity, gram stain
- blood culture
- sputum culture
- swab
-  throat swab, throat culture, rapid strep test
+culture, microbiology, mc&s, culture and sensitivity, gram stain, microbiological, microbiologically, cultured, mcs, pathogen detection, pathogen diagnostics, ?micro, ?isolate > micro-organism
+ blood culture, blood cx, bcx
+ sputum culture, sputum sample, sputum mc&s, tracheal secretion, tracheal aspirate, bronchial secretion, respiratory culture
+ swab, swabbed
+  throat swab, throat culture, rapid strep test, rapid strep, strep test
   wound swab, wound culture
   vaginal swab, hvs, high vaginal swab, endocervical swab
   nasal swab, nasopharyngeal swab
-polymerase chain reaction, pcr, naat
-lateral flow test, rapid antigen test
-helicobacter test, urea breath test, clo test, stool antigen > helicobacter pylori
+  rectal swab
+  skin swab
+  ear swab
+  eye swab
+  MRSA screen, mrsa swab, mrsa screening
+ antibiotic sensitivities, susceptibilities, susceptibility testing, antibiogram, resistogram, resistance testing, resistance profile, pansensitive, pan sensitive
+ catheter tip culture, line tip culture, tip culture
+ tissue culture
+ fungal culture, mycology, nail clippings, skin scrapings, koh prep
+ mycobacterial culture, tb culture
+ CSF culture
+polymerase chain reaction, pcr, naat, rt pcr, multiplex pcr, respiratory panel, viral panel, viral swab
+lateral flow test, rapid antigen test, lateral flow, antigen test, rapid test
+helicobacter test, urea breath test, clo test, stool antigen, h pylori test, urease test, rapid urease test, h pylori breath test, h pylori stool antigen > helicobacter pylori
 tuberculin test, mantoux, ppd, tuberculin skin test > tuberculosis
-acid-fast bacilli, afb > tuberculosis
-cerebrospinal fluid, csf, spinal fluid > lumbar puncture
-allergy test, allergy testing > allergy
- skin prick test, skin prick testing
- patch test, patch testing
- challenge test, oral challenge, drug challenge, food challenge
+acid-fast bacilli, afb, ziehl neelsen, acid fast, genexpert > tuberculosis
+cerebrospinal fluid, csf, spinal fluid, csf analysis, liquor cerebrospinalis, liquor diagnostics > lumbar puncture
+allergy test, allergy testing, allergological testing, skin testing, allergy workup > allergy
+ skin prick test, skin prick testing, prick test, intradermal test, spt
+ patch test, patch testing, epicutaneous test
+ challenge test, oral challenge, drug challenge, food challenge, provocation test, graded challenge, delabelling, de labelling, delabeled, delabelled
 sweat test, sweat chloride > cystic fibrosis
-semen analysis, sperm count > infertility
-ejection fraction, ef, lvef, left ventricular ejection fraction, ?pump function, ?heart function, ?cardiac function, ?lv function > echocardiogram, heart failure = heart pumping strength
+semen analysis, sperm count, spermiogram, sperm test, sperm analysis > infertility
+ejection fraction, ef, lvef, left ventricular ejection fraction, ?pump function, ?heart function, ?cardiac function, ?lv function, lv ef, systolic function, left ventricular function, left ventricular systolic function, lv systolic function, pumping function, simpson's biplane, ?heart pumping, ?heart pump, ?pumping > echocardiogram, heart failure = heart pumping strength
 `;

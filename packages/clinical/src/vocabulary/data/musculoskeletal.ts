@@ -97,8 +97,8 @@ osteochondroma, enchondroma < benign tumour > bone
 bone cyst < cyst > bone
 mallet finger < injury > finger
 haemarthrosis < bleeding > joint
-non-union, nonunion, malunion, delayed union > fracture
-prosthetic loosening, aseptic loosening > joint replacement
+non-union, nonunion, malunion, delayed union < complication > fracture
+prosthetic loosening, aseptic loosening < complication > joint replacement
 heterotopic ossification
 wry neck < neck pain
 # condition, self-limiting

@@ -191,7 +191,7 @@ sundowning > dementia
 freezing of gait, shuffling gait, festination > parkinsonism
 phonophobia
 sleep paralysis
-tongue biting > seizure
+tongue biting, tongue bite, bitten tongue, bit her tongue, bit his tongue > seizure
 # finding
 cranial nerves > neurological examination
 focal neurology, focal deficit, focal neurological deficit, neurological deficit

@@ -102,8 +102,8 @@ choriocarcinoma, gestational trophoblastic disease
 ependymoma < brain tumour
 hepatoblastoma > liver
 # condition, major-event
-neutropenic sepsis, febrile neutropenia, neutropenic fever < sepsis > neutropenia
-tumour lysis syndrome, tumour lysis
+neutropenic sepsis, febrile neutropenia, neutropenic fever < sepsis, complication > neutropenia
+tumour lysis syndrome, tumour lysis < complication
 superior vena cava obstruction, svco, svc syndrome
 cytokine release syndrome
 paraneoplastic syndrome, paraneoplastic
@@ -138,20 +138,57 @@ lymphovascular invasion, lvi, perineural invasion > histology
 tracer uptake, suv, suvmax, fdg uptake, fdg avid > pet scan
 # test
 performance status, ecog, karnofsky, kps
-histology, histopathology, ?pathology, pathology report, cytology, immunohistochemistry, ihc, immunohistochemical, immunohistochemically, histological, histologically, histologic, histopathological, pathology: < investigation > biopsy
-tumour genetics, molecular testing, molecular profiling < genetic test
- KRAS, nras
- BRAF
- EGFR mutation
- ALK rearrangement, alk positive
- PD-L1, pdl1
- mismatch repair, microsatellite instability, msi, dmmr
- JAK2
- BCR-ABL, philadelphia chromosome
- Oncotype DX, oncotype
+histology, histopathology, ?pathology, pathology report, histological, histologically, histologic, histopathological, pathology: < investigation > biopsy
+ immunohistochemistry, ihc, immunohistochemical, immunohistochemically, immunohistology, immunohistological, immunostaining, immunostain, immunoprofile, immunoreactivity, ?staining, ?stains
+  cytokeratin, ae1/ae3, pancytokeratin
+   CK7, ck 7
+   CK20, ck 20
+   CK5/6
+  TTF-1, ttf1
+  CDX2
+  GATA3
+  PAX8
+  p16
+  p40
+  p63
+  S100, s 100
+  SOX10
+  Melan-A
+  HMB-45, hmb45
+  synaptophysin
+  GFAP
+  vimentin
+  desmin
+  Congo red > amyloidosis
+  C4d > transplant rejection
+  CD marker, surface marker < flow cytometry
+   CD20
+   CD19
+   CD3
+   CD5
+   CD10
+   CD30
+   CD33
+   CD34
+   CD38
+   CD56
+   CD138
+ cytology, cytological, cytologically, cytopathology, cell block, brush cytology
+ frozen section
+tumour genetics, molecular profiling < genetic test, molecular testing
+ KRAS, nras, k ras, ras mutation, ras status, g12c, g12d
+ BRAF, b raf, v600e, v600
+ EGFR mutation, egfr mutated, egfr mutant, egfr exon, egfr amplification, egfr status, l858r, t790m, exon 19 deletion
+ ALK rearrangement, alk positive, alk fusion, alk translocation, eml4 alk
+ PD-L1, pdl1, tumour proportion score, combined positive score, tps #, cps # < immunohistochemistry
+ mismatch repair, microsatellite instability, msi, dmmr, mss, msi h, microsatellite stable, microsatellite status, pmmr, mmr deficient, mmr proficient, mlh1, msh2, msh6, pms2
+ JAK2, jak 2, v617f
+ BCR-ABL, philadelphia chromosome, bcr abl1 < cytogenetics
+ Oncotype DX, oncotype, recurrence score, mammaprint, endopredict, gene expression test
 Ki-67, ki67
 minimal residual disease, mrd
 hormone receptor status, er status, pr status, receptor status, er positive, er negative, oestrogen receptor, progesterone receptor > breast cancer
+flow cytometry, immunophenotyping, immunophenotype, facs < investigation
 # procedure
 biopsy, biopsied, bx, tissue sample < investigation > histology = a tissue sample
  skin biopsy, punch biopsy, shave biopsy, excision biopsy > skin
@@ -206,7 +243,7 @@ immune-related adverse event, irae, checkpoint inhibitor colitis, checkpoint inh
 cardiotoxicity < adverse drug reaction > heart
 chemotherapy-induced neuropathy, cipn < peripheral neuropathy > chemotherapy
 infusion reaction < adverse drug reaction
-extravasation
+extravasation < complication
 radiation pneumonitis < pneumonitis > radiotherapy
 desmoid tumour < benign tumour
 teratoma < tumour

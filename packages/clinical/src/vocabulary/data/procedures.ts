@@ -1,60 +1,97 @@
 export const PROCEDURES = `
 # procedure
-surgery, operation, operated, surgical, surgical history, psh, ?op, ?procedure, ?theatre, ?operating room
- laparoscopy, laparoscopic, keyhole, keyhole surgery, minimally invasive surgery, robotic surgery = keyhole surgery
- excision, excised, wide local excision
- resection, resected
- revision surgery, reoperation
+surgery, operation, operated, surgical, surgical history, psh, ?op, ?procedure, ?theatre, ?operating room, surgically, operatively, surgical treatment, surgical therapy, surgical intervention, surgical procedure, surgical repair, operative treatment, intraoperative, intraoperatively, ?operate, ?under the knife
+ laparoscopy, laparoscopic, keyhole, keyhole surgery, minimally invasive surgery, robotic surgery, laparoscopically, robot assisted, robotic assisted, da vinci, minimally invasive = keyhole surgery
+ excision, excised, wide local excision, extirpation, extirpated, exstirpation, re excision, surgical removal, ?cut out
+ resection, resected, re resection, tumour resection, en bloc resection, gross total resection, subtotal resection, tumour removal
+ revision surgery, reoperation, re operation, surgical revision, operative revision, redo surgery, return to theatre, returned to theatre, second look, re exploration, ?second operation, ?further surgery, ?repeat surgery
  minor surgery, minor op
- day surgery, day case
+ day surgery, day case, outpatient surgery, same day surgery
  plastic surgery, cosmetic surgery, reconstructive surgery, abdominoplasty, liposuction
- tracheostomy, trach, tracheotomy > airway
-anaesthesia, anaesthetic
- general anaesthetic, general anaesthesia, GA
- local anaesthetic, local anaesthesia
+  flap reconstruction, flap coverage, flap surgery, myocutaneous flap, pedicled flap, radial forearm flap, fibula flap, latissimus dorsi flap
+   free flap
+ tracheostomy, trach, tracheotomy, tracheostoma, tracheal cannula, decannulation, decannulated > airway
+ surgical exploration, exploratory surgery, explorative surgery
+anaesthesia, anaesthetic, anaesthetised, narcosis, ?put to sleep, ?put under
+ general anaesthetic, general anaesthesia, GA, intubation anaesthesia, tiva
+ local anaesthetic, local anaesthesia, under local
  spinal anaesthetic, spinal anaesthesia, spinal block
- epidural
+ epidural, peridural, epidural catheter, epidural analgesia
  regional anaesthesia, regional block
- sedation, sedated
-intubation, intubated, endotracheal tube, extubated, extubation, ?ventilated > airway
-mechanical ventilation, ventilated, ventilator, life support, breathing machine, invasive ventilation > intensive care
-extracorporeal membrane oxygenation, ecmo > intensive care
-vasopressor support, inotropes, inotropic support, vasopressors, pressors > intensive care
-cardiopulmonary resuscitation, cpr, chest compressions, rosc, defibrillation, resuscitated > cardiac arrest
-intravenous fluids, iv fluids, fluid resuscitation, fluid bolus, drip
-drainage, drain, drained
-desensitisation, allergen immunotherapy, allergy shots, venom immunotherapy > allergy
+ sedation, sedated, conscious sedation, analgosedation, procedural sedation, induced coma
+intubation, intubated, endotracheal tube, extubated, extubation, ?ventilated, intubate, reintubation, reintubated, rapid sequence induction, breathing tube, orotracheal, laryngeal mask < breathing support > airway
+mechanical ventilation, ventilated, ventilator, life support, breathing machine, invasive ventilation, mechanically ventilated, artificial ventilation, artificial respiration, invasively ventilated, controlled ventilation, on the vent, respirator, ventilator weaning, ?ventilation < breathing support > intensive care
+extracorporeal membrane oxygenation, ecmo, ecls, extracorporeal life support, extracorporeal lung support < breathing support > intensive care
+vasopressor support, inotropes, inotropic support, vasopressors, pressors, catecholamine therapy, catecholamine support, catecholamine requirement, catecholamine dependent, circulatory support, vasoactive support, haemodynamic support, ?blood pressure support < organ support > intensive care
+cardiopulmonary resuscitation, cpr, chest compressions, rosc, defibrillation, resuscitated, defibrillated, return of spontaneous circulation, cardiac massage, bystander cpr > cardiac arrest
+intravenous fluids, iv fluids, fluid resuscitation, fluid bolus, drip, iv hydration, intravenous hydration, volume therapy, volume substitution, volume resuscitation, fluid replacement, fluid therapy, fluid substitution, infusion therapy, rehydration, rehydrated, crystalloid
+drainage, drain, drained, pigtail, percutaneous drainage, redon, robinson drain, jp drain, surgical drain, evacuation of haematoma, haematoma evacuation
+desensitisation, allergen immunotherapy, allergy shots, venom immunotherapy, hyposensitisation, sublingual immunotherapy, specific immunotherapy > allergy
 hyperbaric oxygen
 enema
 bowel preparation, bowel prep > colonoscopy
+anastomosis, anastomoses, anastomosed > surgery
+washout, lavage, surgical irrigation
+explantation, explanted, device removal, lead extraction
+prone positioning, proning, proned > intensive care
+targeted temperature management, therapeutic hypothermia > cardiac arrest
+patient-controlled analgesia, pca pump, pain pump
+venepuncture, venipuncture, blood draw, phlebotomy
 # topic
-preoperative assessment, pre op, preop, preoperative, pre operative, pre assessment > surgery
-postoperative period, post op, postop, postoperative, post operative > surgery
-nil by mouth, nbm, npo
-thromboprophylaxis, vte prophylaxis, dvt prophylaxis
+preoperative assessment, pre op, preop, preoperative, pre operative, pre assessment, preoperatively, pre operatively, surgical clearance, cardiac clearance, fit for surgery, fitness for surgery, operative risk, surgical risk, ?before surgery, ?before the operation > surgery
+postoperative period, post op, postop, postoperative, post operative, postoperatively, post operatively, postoperative course, postinterventional, post interventional, post procedure, pod # > surgery
+nil by mouth, nbm, npo, nothing by mouth, nil per os, food abstinence
+thromboprophylaxis, vte prophylaxis, dvt prophylaxis, thrombosis prophylaxis, thromboembolism prophylaxis, prophylactic anticoagulation, prophylactic dose, ?clot prevention, ?prevent clots, ?prevent blood clots
+organ support, life sustaining treatment
+ breathing support, respiratory support, ventilatory support, ?help with breathing, ?help breathing
+bridging anticoagulation, heparin bridging, heparin bridge, perioperative anticoagulation, ?bridging
+emergency surgery, emergency operation, emergent surgery, urgent surgery < surgery
+premedication, premedicated, premed
 # test
 ASA grade, asa class, asa physical status > anaesthesia
 Mallampati score, mallampati > airway
-sequential organ failure assessment, sofa score, qsofa, apache ii > intensive care
+sequential organ failure assessment, sofa score, qsofa, apache ii, SOFA #, saps ii, apache score > intensive care
 central venous pressure, cvp
 fraction of inspired oxygen, fio2
-fluid balance
+fluid balance, fluid status, volume status, input and output, intake and output, fluid chart
+estimated blood loss, ebl > surgery
+positive end-expiratory pressure, PEEP > mechanical ventilation
+oxygenation index, horowitz index, p/f ratio > respiratory failure
+Richmond agitation-sedation scale, rass > sedation
+confusion assessment method, cam icu > delirium
+intracranial pressure, icp > brain
+Clavien-Dindo grade, clavien dindo, clavien > surgical complication
+revised cardiac risk index, rcri, euroscore, sts score > preoperative assessment
 # condition, major-event
 anaesthetic problem, anaesthetic complication, anaesthetic reaction, reaction to anaesthetic, problem with anaesthetic, problem with anaesthesia < complication > anaesthesia
  difficult airway, difficult intubation, failed intubation > intubation
  postoperative nausea and vomiting, ponv
  anaesthetic awareness
  laryngospasm
-surgical complication, postoperative complication, post op complication < complication > surgery
- anastomotic leak
- wound dehiscence, dehiscence
+surgical complication, postoperative complication, post op complication, operative complication, perioperative complication, intraoperative complication, procedural complication, complication of surgery, ?problems after surgery < complication > surgery
+ anastomotic leak, anastomotic insufficiency, anastomotic leakage, anastomosis insufficiency, anastomotic dehiscence, anastomotic breakdown, suture insufficiency, staple line leak, stump insufficiency
+ wound dehiscence, dehiscence, wound breakdown, ?wound healing disorder, ?impaired wound healing, ?delayed wound healing, ?poor wound healing, burst abdomen, dehisced
  seroma
- bile leak
+ bile leak, biliary leak, biloma, bilioma, bile leakage, biliary fistula
+ postoperative bleeding, postoperative haemorrhage, post op bleed, secondary haemorrhage, secondary bleeding, post tonsillectomy bleed, post polypectomy bleed < bleeding
+ pancreatic fistula, pancreatic leak, popf < fistula > pancreas
+ anastomotic stricture, anastomotic stenosis < stenosis
+ lymphocele, lymph fistula, chyle leak, lymphatic fistula
+ bile duct injury > bile duct
+line thrombosis, catheter thrombosis, port thrombosis, catheter associated thrombosis, catheter related thrombosis, picc thrombosis < blood clot, complication > central line
+critical illness neuropathy, critical illness polyneuropathy, critical illness myopathy, icu acquired weakness < complication > intensive care
+post-intensive care syndrome, post icu syndrome > intensive care
 # device
-central line, central venous catheter, cvc, hickman line, tunnelled line
- PICC line, picc
- implanted port, portacath, port a cath, chemo port < implant
-cannula, iv line, iv access
-arterial line
+central line, central venous catheter, cvc, hickman line, tunnelled line, central venous line, central venous access, central access, central catheter, cvl, hickman, broviac, tunnelled catheter, midline catheter
+ PICC line, picc, peripherally inserted central catheter
+ implanted port, portacath, port a cath, chemo port, port catheter, port system, port implantation, port placement, port insertion, venous port, port explantation, port removal, mediport, powerport, ?port < implant
+cannula, iv line, iv access, peripheral line, peripheral venous catheter, venflon, intravenous access, venous access
+arterial line, art line, arterial catheter
 surgical mesh, mesh < implant
+# finding
+inoperable, unresectable, irresectable, non resectable > surgery
+resectable, resectability, operable, operability > surgery
+normal healing, ?wound healing, healing well, healed well, well healed, primary intention, per primam, secondary intention, ?healing, ?heal > wound
+haemodynamic instability, haemodynamically unstable, circulatory instability, circulatory failure, circulatory insufficiency > blood pressure
+haemodynamic stability, haemodynamically stable, cardiopulmonary stable, circulatory stable > blood pressure
 `;

@@ -102,7 +102,7 @@ prostate symptom score, ipss > prostate
 dialysis adequacy, kt/v > dialysis
 bladder diary, frequency volume chart > bladder
 # procedure
-dialysis, renal replacement therapy, rrt, dialysed, ?kidney machine > kidney
+dialysis, renal replacement therapy, rrt, dialysed, ?kidney machine < organ support > kidney
  haemodialysis, haemofiltration, cvvh, crrt, HD
  peritoneal dialysis, capd
 cystoscopy, ?bladder camera < endoscopy > bladder = a camera test of the bladder

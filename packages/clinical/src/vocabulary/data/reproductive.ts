@@ -81,7 +81,7 @@ pelvic girdle pain, symphysis pubis dysfunction > pregnancy
 pelvic inflammatory disease, pid, salpingitis < infection
 ovarian torsion, adnexal torsion, torted ovary, twisted ovary > ovary
 ovarian hyperstimulation syndrome, ohss
-pregnancy complication, obstetric complication > pregnancy
+pregnancy complication, obstetric complication < complication > pregnancy
  pregnancy loss, lost a baby
   miscarriage, miscarried, spontaneous abortion, missed abortion
   stillbirth, stillborn, intrauterine death, fetal demise

@@ -1,19 +1,20 @@
 export const RESPIRATORY = `
 # condition, long-term
-lung disease, respiratory disease, lung problem, lung condition, chest problem > lung
- asthma, asthmatic, reactive airway disease > peak flow
+lung disease, respiratory disease, lung problem, lung condition, chest problem, pulmonary disease, respiratory condition, respiratory problem, respiratory illness, lung disorder, airway disease, airways disease, chest condition, chest trouble, lung trouble, lung damage > lung
+ asthma, asthmatic, reactive airway disease, bronchial asthma, asthma bronchiale > peak flow
   occupational asthma
   exercise-induced asthma
   aspirin-sensitive asthma, samter's triad, aspirin exacerbated respiratory disease
   eosinophilic asthma
   cough-variant asthma
- COPD, chronic obstructive pulmonary disease, coad, chronic obstructive airways disease > spirometry = a long-term lung condition
-  emphysema
+  allergic asthma, atopic asthma
+ COPD, chronic obstructive pulmonary disease, coad, chronic obstructive airways disease, chronic obstructive lung disease, chronic obstructive bronchitis, chronic airflow limitation, ?smoker's lung > spirometry = a long-term lung condition
+  emphysema, emphysematous, pulmonary emphysema, lung emphysema
   chronic bronchitis
- bronchiectasis
- cystic fibrosis, CF < genetic condition
- interstitial lung disease, ild = scarring of the lungs
-  pulmonary fibrosis, ipf, idiopathic pulmonary fibrosis, lung fibrosis
+ bronchiectasis, bronchiectatic, bronchiectases
+ cystic fibrosis, CF, mucoviscidosis < genetic condition
+ interstitial lung disease, ild, interstitial pneumonia, diffuse parenchymal lung disease, lung scarring, scarring of the lungs = scarring of the lungs
+  pulmonary fibrosis, ipf, idiopathic pulmonary fibrosis, lung fibrosis, usual interstitial pneumonia, uip, fibrosing alveolitis, fibrotic lung disease
   hypersensitivity pneumonitis, extrinsic allergic alveolitis, farmer's lung, bird fancier's lung
   pneumoconiosis, silicosis
   asbestosis > asbestos
@@ -24,7 +25,7 @@ lung disease, respiratory disease, lung problem, lung condition, chest problem >
  allergic bronchopulmonary aspergillosis, abpa
  bronchiolitis obliterans
  lymphangioleiomyomatosis
-sleep apnoea, osa, obstructive sleep apnoea, osahs > cpap, sleep study = pauses in breathing during sleep
+sleep apnoea, osa, obstructive sleep apnoea, osahs, sleep apnoea syndrome, sleep disordered breathing, sleep related breathing disorder > cpap, sleep study = pauses in breathing during sleep
  central sleep apnoea, cheyne stokes
 obesity hypoventilation syndrome, obesity hypoventilation
 tracheomalacia > trachea
@@ -32,15 +33,17 @@ tracheal stenosis, subglottic stenosis > trachea
 vocal cord dysfunction, inducible laryngeal obstruction > larynx
 diaphragm paralysis, phrenic nerve palsy > diaphragm
 # condition, major-event
-pneumothorax, collapsed lung < lung disease = a collapsed lung
+pneumothorax, collapsed lung, ptx, punctured lung, seropneumothorax, hydropneumothorax < lung disease = a collapsed lung
  tension pneumothorax
 haemothorax < lung disease
-pleural effusion, fluid around the lung < lung disease = fluid around the lung
-empyema < infection > pleura
-respiratory failure, t1rf, t2rf < lung disease
-acute respiratory distress syndrome, ards < lung disease
+pleural effusion, fluid around the lung, parapneumonic effusion, hydrothorax, ?fluid on the chest, ?fluid in the chest < lung disease = fluid around the lung
+ chylothorax
+ malignant pleural effusion, malignant effusion < metastatic cancer
+empyema, pleural empyema, pyothorax < infection > pleura
+respiratory failure, t1rf, t2rf, respiratory insufficiency, pulmonary insufficiency, lung failure, ventilatory failure, respiratory decompensation, respiratory exhaustion, ?breathing failure < lung disease
+acute respiratory distress syndrome, ards, acute lung injury, acute lung failure < lung disease
 respiratory arrest
-pneumonitis < lung disease
+pneumonitis, alveolitis, ?lung inflammation, ?inflamed lungs < lung disease
 lung abscess < abscess > lung
 pneumomediastinum > mediastinum
 pulmonary contusion < injury > lung
@@ -50,76 +53,88 @@ airway obstruction, airway compromise, compromised airway, threatened airway > a
 respiratory depression
 severe asthma attack, acute severe asthma, life threatening asthma, near fatal asthma, severe asthma exacerbation, status asthmaticus < asthma attack
 # condition, self-limiting
-respiratory infection, respiratory tract infection, rti < infection
- chest infection, lower respiratory tract infection, lrti, lung infection > lung
-  pneumonia, CAP, community acquired pneumonia, bronchopneumonia = a lung infection
-   hospital-acquired pneumonia, HAP, ventilator associated pneumonia
+respiratory infection, respiratory tract infection, rti, airway infection, respiratory viral infection < infection
+ chest infection, lower respiratory tract infection, lrti, lung infection, pulmonary infection, bronchopulmonary infection, lower respiratory infection > lung
+  pneumonia, CAP, community acquired pneumonia, bronchopneumonia, pna, pneumonic, pleuropneumonia = a lung infection
+   hospital-acquired pneumonia, HAP, ventilator associated pneumonia, nosocomial pneumonia, vap
    aspiration pneumonia
-   pneumocystis pneumonia, pjp, pneumocystis
+   pneumocystis pneumonia, pjp, pneumocystis, pneumocystis jirovecii, pcp pneumonia
    Legionnaires' disease, legionella
-  bronchitis, acute bronchitis
+   atypical pneumonia, walking pneumonia
+   fungal pneumonia
+   viral pneumonia
+  bronchitis, acute bronchitis, tracheobronchitis
   bronchiolitis
- upper respiratory tract infection, urti, uri, upper respiratory infection, common cold, head cold, ?cold = a cold
- influenza, flu
- COVID-19, covid, covid19, coronavirus, sars cov 2
+ upper respiratory tract infection, urti, uri, upper respiratory infection, common cold, head cold, ?cold, viral urti, coryzal illness, nasopharyngitis, cold symptoms, a bad cold = a cold
+ influenza, flu, influenza a, influenza b, h1n1, ?grippe
+ COVID-19, covid, covid19, coronavirus, sars cov 2, sars cov2, sarscov2, corona infection
  whooping cough, pertussis
  croup, laryngotracheobronchitis
-asthma attack, asthma exacerbation, acute asthma, exacerbation of asthma, asthma flare, status asthmaticus < flare > asthma
-COPD exacerbation, aecopd, iecopd, ecopd, exacerbation of copd, copd flare < flare > copd
+asthma attack, asthma exacerbation, acute asthma, exacerbation of asthma, asthma flare, asthma flare up < flare > asthma
+COPD exacerbation, aecopd, iecopd, ecopd, exacerbation of copd, copd flare, exacerbated copd, copd flare up, ae copd, ie copd < flare > copd
 costochondritis, tietze syndrome
-hyperventilation, dysfunctional breathing
+hyperventilation, dysfunctional breathing, breathing pattern disorder, hyperventilating
 # finding
-lung nodule, pulmonary nodule, spot on the lung, shadow on the lung < nodule > lung
-consolidation, infiltrate > pneumonia
-atelectasis > lung
-ground-glass opacity, ground glass > lung
-hyperinflation > lung
-room air, on air, on RA > oxygen saturation
-respiratory distress, work of breathing, accessory muscle use, intercostal recession, retractions
+lung nodule, pulmonary nodule, spot on the lung, shadow on the lung, pulmonary round lesion, round focus, coin lesion, lung lesion, pulmonary lesion, nodule in the lung, ?lung spot < nodule > lung
+consolidation, infiltrate, pulmonary infiltrate, airspace disease, airspace opacity, air space shadowing > pneumonia
+atelectasis, atelectatic, dystelectasis, lobar collapse > lung
+ground-glass opacity, ground glass, ggo > lung
+hyperinflation, hyperinflated, air trapping, overinflation > lung
+room air, on air, on RA, ambient air > oxygen saturation
+respiratory distress, work of breathing, accessory muscle use, intercostal recession, retractions, increased wob, nasal flaring, grunting, tracheal tug, subcostal recession
 apnoea, apnoeic
-airflow obstruction, obstructive pattern > spirometry
-restrictive pattern > spirometry
+airflow obstruction, obstructive pattern, obstructive ventilatory defect, obstructive ventilation disorder, obstructive ventilatory disorder, obstructive defect, airflow limitation > spirometry
+restrictive pattern, restrictive ventilatory defect, restrictive ventilation disorder, restrictive ventilatory disorder, restrictive defect > spirometry
 bronchodilator reversibility, reversibility > spirometry
 hilar lymphadenopathy, mediastinal lymphadenopathy < lymphadenopathy > chest
 honeycombing > pulmonary fibrosis
 cavitation, cavitating lesion > lung
 subcutaneous emphysema, surgical emphysema
 dullness to percussion
+pleural thickening > pleura
+mucus plugging, mucus plug, secretion retention > lung
+bronchial hyperreactivity, bronchial hyperresponsiveness, airway hyperresponsiveness > asthma
 # test
-lung function test, lung function, pft, pulmonary function test, pulmonary function, breathing test, respiratory function, respiratory function test, ?lung capacity < investigation > lung
- spirometry
-  FEV1, forced expiratory volume
-  FVC, forced vital capacity
-  FEV1/FVC, fev1/fvc ratio
- gas transfer, dlco, tlco, diffusing capacity
+lung function test, lung function, pft, pulmonary function test, pulmonary function, breathing test, respiratory function, respiratory function test, ?lung capacity, lung function testing, pulmonary function testing, lufu, ?blowing test, ?lung test < investigation > lung
+ spirometry, spirometric
+  FEV1, forced expiratory volume, fev 1, one second capacity
+  FVC, forced vital capacity, vital capacity
+  FEV1/FVC, fev1/fvc ratio, tiffeneau, fev1/vc
+ gas transfer, dlco, tlco, diffusing capacity, transfer factor, diffusion capacity, kco
  exhaled nitric oxide, feno > asthma
- total lung capacity, lung volumes, plethysmography
+ total lung capacity, lung volumes, plethysmography, body plethysmography, bodyplethysmography
  bronchial challenge test, methacholine challenge > asthma
-sleep study, polysomnography, polysomnogram, overnight oximetry < investigation > sleep apnoea
-apnoea-hypopnoea index, ahi > sleep apnoea
-Epworth score, epworth, stop bang > sleep apnoea
-MRC dyspnoea scale, mrc, mmrc > breathlessness
-asthma control test, act score > asthma
+sleep study, polysomnography, polysomnogram, overnight oximetry, polygraphy, sleep test, home sleep test, psg, hsat < investigation > sleep apnoea
+apnoea-hypopnoea index, ahi, oxygen desaturation index, apnoea index > sleep apnoea
+Epworth score, epworth, stop bang, epworth sleepiness scale, ESS #, ?sleepiness score > sleep apnoea
+MRC dyspnoea scale, mrc, mmrc, ?breathlessness score > breathlessness
+asthma control test, act score, ACT #, acq, asthma control questionnaire, ?asthma score > asthma
 COPD assessment test, cat score > copd
 CURB-65, curb65, crb 65, crb65 > pneumonia
-six-minute walk test, 6mwt, 6 minute walk
-bronchoalveolar lavage, BAL > bronchoscopy
+six-minute walk test, 6mwt, 6 minute walk, six minute walk, 6mwd, walk test, shuttle walk
+bronchoalveolar lavage, BAL, bronchial lavage, bronchial washings > bronchoscopy
+GOLD stage, gold grade, gold group, GOLD #, gold i, gold ii, gold iii, gold iv > copd
 # procedure
-bronchoscopy, ebus, bronchoalveolar lavage < endoscopy > lung
-lung surgery, thoracotomy, vats, thoracoscopy < surgery > lung
- lobectomy, wedge resection
- pneumonectomy
+bronchoscopy, ebus, bronchoscopic, bronchoscopically, endobronchial ultrasound, ?lung camera < endoscopy > lung
+lung surgery, thoracotomy, vats, thoracoscopy, lung resection, thoracic surgery, lung operation, chest surgery, thoracoscopic < surgery > lung
+ lobectomy, wedge resection, lobe resection, bilobectomy, ?lobe removed
+ pneumonectomy, ?lung removed
  pleurodesis, pleurectomy
-chest drain, chest tube, thoracostomy > pleura
-thoracentesis, pleural tap, pleural aspiration > pleural effusion
+ decortication
+ bullectomy
+ lung volume reduction, lvrs, endobronchial valve
+chest drain, chest tube, thoracostomy, thoracic drain, thoracic drainage, chest drainage, pleural drain, pleural drainage, intercostal drain, bulau, indwelling pleural catheter, pleurx < drainage > pleura
+thoracentesis, pleural tap, pleural aspiration, thoracocentesis, pleural puncture, pleurocentesis < drainage > pleural effusion
 pulmonary rehabilitation, pulmonary rehab < rehabilitation
-oxygen therapy, oxygen, supplemental oxygen, nasal cannula, high flow oxygen
- home oxygen, ltot, long term oxygen therapy, oxygen concentrator, ambulatory oxygen
-non-invasive ventilation, niv, bipap
+oxygen therapy, oxygen, supplemental oxygen, nasal cannula, supplemental o2, o2 therapy, oxygen supplementation, oxygen administration, oxygen requirement, o2 requirement, oxygen insufflation, nasal prongs, nasal specs, venturi mask, non rebreather, non rebreathe mask, oxygen mask, on o2 < breathing support
+ home oxygen, ltot, long term oxygen therapy, oxygen concentrator, ambulatory oxygen, home o2, domiciliary oxygen, long term oxygen, oxygen at home, portable oxygen, nocturnal oxygen
+ high-flow oxygen, hfnc, hfno, optiflow, high flow nasal cannula, high flow therapy, nasal high flow, airvo > oxygen therapy
+non-invasive ventilation, niv, bipap, noninvasive ventilation, nippv, bilevel, mask ventilation, home ventilation < breathing support
 inhaler technique
-high-flow oxygen, hfnc, hfno, optiflow, high flow nasal cannula > oxygen therapy
+airway clearance, chest physiotherapy, chest physio, respiratory therapy, breathing exercises, incentive spirometry, flutter valve < physiotherapy
+mediastinoscopy < endoscopy > mediastinum
 # device
-CPAP, continuous positive airway pressure, apap > sleep apnoea
+CPAP, continuous positive airway pressure, apap, ncpap, cpap mask, pap therapy, ?sleep machine, ?sleep mask < breathing support > sleep apnoea
 spacer, aerochamber, volumatic
 nebuliser, neb, nebulised
 mandibular advancement device > sleep apnoea

@@ -3,7 +3,6 @@ export const SKIN = `
 skin condition, skin disease, skin problem, dermatosis > skin
  eczema, dermatitis, eczematous
   atopic eczema, atopic dermatitis
-  contact dermatitis
   seborrhoeic dermatitis, dandruff
   venous eczema, varicose eczema, stasis dermatitis
   discoid eczema, nummular eczema
@@ -71,6 +70,7 @@ callus, corns
 ingrown toenail, ingrowing toenail, ingrown nail > nail
 erythema nodosum < rash
 intertrigo < rash
+contact dermatitis < eczema
 # condition, major-event
 Stevens-Johnson syndrome, sjs, stevens johnson, toxic epidermal necrolysis < drug rash
 DRESS syndrome, DRESS < drug rash
@@ -90,7 +90,7 @@ skin infection, soft tissue infection < infection > skin
  folliculitis
  boil, furuncle, carbuncle
  paronychia, whitlow > nail
- wound infection, surgical site infection, infected wound
+ wound infection, surgical site infection, infected wound < surgical complication
  wart, verruca, plantar wart
  molluscum contagiosum, molluscum
  scabies
