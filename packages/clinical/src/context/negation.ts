@@ -1,4 +1,4 @@
-import { LINKING_WORDS, TEST_WORDS } from './data/words.ts';
+import { AFTER_NONE, LINKING_WORDS, TEST_WORDS } from './data/words.ts';
 import {
   cuesAfter,
   cuesBefore,
@@ -81,7 +81,33 @@ function isDeniedAfter(place: Place, cue: ContextCue): boolean {
   );
 }
 
+const NONE = /^(?:none|no|nil|never|denie[sd]|neg|negative|absent|n)$/;
+const NOT_A_PLAIN_LIST = /^(?:with|to|in|for|after|on|from|since|but|;)$/;
+const LIST_CLOSERS = new Set(['or', 'and', '/', '&']);
+
+/** "Self-harm, overdose or suicidal thoughts: none reported" denies every item of its label. */
+function isAnsweredNone(place: Place): boolean {
+  const words = wordsIn(place, 0, place.tokens.length);
+  const colon = words.indexOf(':', place.next);
+  if (colon < 0 || !NONE.test(words[colon + 1] ?? '')) return false;
+  const rest = words.slice(colon + 2).find((word) => !AFTER_NONE.has(word));
+  const label = words.slice(place.next, colon);
+  const [joiner] = label;
+  const isListed =
+    joiner === undefined ||
+    LIST_CLOSERS.has(joiner) ||
+    (joiner === ',' && label.some((word) => LIST_CLOSERS.has(word)));
+  return (
+    PHRASE_ENDS.has(rest) &&
+    isListed &&
+    ![words[place.first - 1] ?? '', ...label].some((word) =>
+      NOT_A_PLAIN_LIST.test(word),
+    )
+  );
+}
+
 export const isNegated = (place: Place) =>
+  isAnsweredNone(place) ||
   cuesBefore(place, 'denies', 'no', 'not').some((cue) =>
     isDeniedBy(place, cue),
   ) ||

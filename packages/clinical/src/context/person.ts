@@ -1,4 +1,4 @@
-import { isNumber } from '../text/index.ts';
+import { indexAt, isNumber } from '../text/index.ts';
 import {
   COMPANION_WORDS,
   DETERMINERS,
@@ -28,10 +28,21 @@ const wordBefore = (place: Place, cue: ContextCue) =>
     (word) => word === '(' || !DETERMINERS.has(word),
   );
 
+const NAME = /^,? \p{Lu}\p{Ll}+(?:,| (?=\p{Ll}))/u;
+const LONGEST_NAME = 24;
+
+/** Where a relative's mention ends, with their name: "husband Tom", "Mum, Asha,". */
+function afterName({ text, tokens }: Place, relative: ContextCue): number {
+  const name = NAME.exec(text.slice(relative.end, relative.end + LONGEST_NAME));
+  return name
+    ? indexAt(tokens, relative.end + name[0].length - 1) + 1
+    : relative.next;
+}
+
 /** "Mother had a stroke" is about the mother; "mum says he is drowsy" and "seen with mum" are not. */
 function isSubject(place: Place, relative: ContextCue): boolean {
   const following = place.tokens
-    .slice(relative.next, place.first)
+    .slice(afterName(place, relative), place.first)
     .filter((token) => !DETERMINERS.has(token.word) && !isNumber(token))
     .map((token) => token.word);
   const isPassive = following.includes('been') || following[0] === 'was';
@@ -45,6 +56,8 @@ function isSubject(place: Place, relative: ContextCue): boolean {
   if (verb === ':' || verb === '-')
     return FORMAL_RELATIVES.has(place.tokens[relative.first]!.word);
   if (verb === ',') return isNumber(place.tokens[relative.next + 1]);
+  // "Mum HTN + T2DM" lists what she has.
+  if (['+', '&', '/'].includes(following[1] ?? '')) return true;
   return following.length <= 1 || SUBJECT_WORDS.has(verb!);
 }
 
@@ -70,10 +83,14 @@ function isToldOf(place: Place, cue: ContextCue): boolean {
     );
   }
   if (plays(cue, 'owner'))
-    return place.first - cue.next <= CLOSE && sharesPhrase(place, cue);
+    return (
+      place.first - cue.next <= CLOSE &&
+      sharesPhrase(place, cue) &&
+      !COMPANION_WORDS.has(place.tokens[cue.next]!.word)
+    );
   return (
     isSubject(place, cue) &&
-    (sharesPhrase(place, cue) ||
+    (sharesPhrase(place, { ...cue, next: afterName(place, cue) }) ||
       reaches(place, cue, 'any') ||
       isNumber(place.tokens[cue.next + 1]))
   );

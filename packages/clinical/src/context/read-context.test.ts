@@ -24,6 +24,8 @@ const CASES = {
     'Scan ruled out {ectopic pregnancy}.',
     '{Covid} swab -ve',
     '{Neck stiffness}: no, rash: yes',
+    '{Self-harm} or suicidal thoughts: none',
+    '{Chest pain}, palpitations or syncope: none reported.',
     '{Pain} free today.',
     '°{fever} °cough',
     'No red flags (weakness, {incontinence}, fever).',
@@ -44,6 +46,9 @@ const CASES = {
   ],
   otherPerson: [
     'Mother had {breast cancer}.',
+    'Her mother does have {diabetes}.',
+    'Husband Tom has {dementia}.',
+    'Dad asthma + {eczema}.',
     'FH: father MI at 50, {diabetes}',
     '{Bowel cancer} in her father.',
     'Took his wife’s {codeine}.',
@@ -75,6 +80,10 @@ describe('readContext', () => {
   }
 
   it.each([
+    'Relief of {chest pain} with GTN: none.',
+    '{Headache}, vomiting: none.',
+    '{Chest pain}: no radiation.',
+    'Told her friends about her {epilepsy}.',
     'No fever but has {chest pain}.',
     'No rash, {drowsy} and floppy.',
     'No trauma, {headache} since this morning.',

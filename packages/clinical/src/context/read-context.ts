@@ -81,6 +81,7 @@ export function readContext(
     const cues = (cuesOf[index] ??= findCues(tokens));
     const first = indexAt(tokens, span.start - 1) + 1;
     const place: Place = {
+      text,
       tokens,
       cues,
       first,

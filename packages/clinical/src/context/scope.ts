@@ -11,6 +11,7 @@ export type ContextCue = Cue<ContextRole>;
 
 /** A mention's place in its sentence: the tokens from `first` up to but not including `next`. */
 export type Place = {
+  text: string;
   tokens: Token[];
   cues: ContextCue[];
   first: number;

@@ -37,9 +37,8 @@ const LONGEST_GAP = 3;
 const LONGEST_STORY = 9;
 
 function substancesIn(
-  { text }: Reading,
+  { text, concepts }: Reading,
   sentence: ReadSentence,
-  concepts: (Span & { id: string })[],
 ): Substance[] {
   const drugs = findDrugs(text.slice(sentence.start, sentence.end), {
     loose: true,
@@ -179,11 +178,7 @@ const relieves = ({ classes, ingredients }: Substance) =>
 const STATED_REACTION =
   /^\s*(?:allergy\s*)?(?:\(([^()]{2,60})\)|[-–:]\s+([^,;.]{2,60}))/i;
 
-function readSentence(
-  reading: Reading,
-  sentence: ReadSentence,
-  concepts: (Span & { id: string })[],
-): AllergyFact[] {
+function readSentence(reading: Reading, sentence: ReadSentence): AllergyFact[] {
   const { text } = reading;
   const cues = findCues(sentence.tokens);
   const isListed =
@@ -191,7 +186,7 @@ function readSentence(
     ALLERGY_HEADING.test(sentence.section) &&
     !DOSING.test(text.slice(sentence.start, sentence.end));
   if (!cues.length && !isListed) return [];
-  const substances = substancesIn(reading, sentence, concepts);
+  const substances = substancesIn(reading, sentence);
   const common = { kind: 'allergy', sentence: bounds(sentence) } as const;
   const has = (role: string) => cues.filter((cue) => cue.roles[0] === role);
   const isMeant = (span: Span) => {
@@ -270,10 +265,5 @@ function readSentence(
   return [...facts, ...none];
 }
 
-export const extractAllergies = (
-  reading: Reading,
-  concepts: (Span & { id: string })[],
-): AllergyFact[] =>
-  reading.sentences.flatMap((sentence) =>
-    readSentence(reading, sentence, concepts),
-  );
+export const extractAllergies = (reading: Reading): AllergyFact[] =>
+  reading.sentences.flatMap((sentence) => readSentence(reading, sentence));

@@ -1,11 +1,11 @@
 import { findDrugs } from '../drugs/index.ts';
-import { indexAt, type Span } from '../text/index.ts';
-import { findConcepts } from '../vocabulary/index.ts';
+import { indexAt } from '../text/index.ts';
 import { extractAllergies } from './allergies.ts';
 import { extractMedicines } from './medicines/extract.ts';
 import { extractProblems } from './problems.ts';
 import { readText } from './reading.ts';
-import { extractResults } from './results.ts';
+import { extractResults } from './results/extract.ts';
+import { findLevels } from './results/levels.ts';
 import type { Fact } from './types.ts';
 
 export type ExtractOptions = {
@@ -21,25 +21,18 @@ export function extractFacts(
   { date, fuzzy }: ExtractOptions = {},
 ): Fact[] {
   const reading = readText(text, date || undefined);
-  const concepts = findConcepts(text);
+  const { concepts } = reading;
   const drugs = findDrugs(text, { fuzzy });
   // The NPH of "NPH insulin" is not a diagnosis.
   const outsideDrugs = concepts.filter(
     ({ start }) => start >= (drugs[indexAt(drugs, start)]?.end ?? 0),
   );
-  // Nor is the chloride of "potassium chloride" a test, though lithium is one.
-  const isPartOfDrug = ({ start, end }: Span) => {
-    const drug = drugs[indexAt(drugs, start)];
-    return drug && end <= drug.end && end - start < drug.end - drug.start;
-  };
-  const allergies = extractAllergies(reading, concepts);
+  const levels = findLevels(reading, drugs);
+  const allergies = extractAllergies(reading);
   return [
-    ...extractMedicines(reading, drugs, allergies),
+    ...extractMedicines(reading, drugs, levels, allergies),
     ...extractProblems(reading, outsideDrugs),
-    ...extractResults(
-      reading,
-      concepts.filter((concept) => !isPartOfDrug(concept)),
-    ),
+    ...extractResults(reading, drugs, levels),
     ...allergies,
   ].sort((a, b) => a.sentence.end - b.sentence.end || a.start - b.start);
 }

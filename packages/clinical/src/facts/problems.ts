@@ -6,6 +6,7 @@ import {
   rangeOf,
   statedDateOf,
   wordsBetween,
+  type Named,
   type Reading,
   type ReadSentence,
 } from './reading.ts';
@@ -14,9 +15,11 @@ import type { ProblemFact } from './types.ts';
 const findCues = cueFinder({
   intended: `
     refer|referred|referral|referring|listed|list|booked|scheduled|candidate|due|consented|waiting|assessment|plan|plans [her|him] for,
-    awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|recommend|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options`,
+    awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|want|recommend|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options,
+    decided|advised against, refrained from, suitable|fit|eligible for`,
   intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts, not indicated|required|needed|necessary`,
-  topic: `clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
+  topic: `unit|ward|clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
+  died: `died of|from|with`,
   over: `now|since|fully|completely resolved|settled|cleared|healed`,
   dismissed: `ruled|rules out, excluded, not, rather than`,
   disowned: `doesnt|does_not have, never had, has never had, never been diagnosed with`,
@@ -38,7 +41,13 @@ const SIDES: Record<string, ProblemFact['side']> = {
 };
 const PROBLEM_KINDS = new Set(['condition', 'procedure', 'device']);
 const NOT_BLOOD = wordSet(
-  'wife husband spouse partner boyfriend girlfriend friend neighbour neighbor colleague coworker contact',
+  'wife husband spouse partner boyfriend girlfriend friend neighbour neighbor colleague coworker contact friends neighbours neighbors',
+);
+const ANOTHERS =
+  /\bpregnant (?:women|woman|people|colleagues?|contacts?|staff|wife|partner|daughter|sister)\b/;
+const VACCINATION = /^(?:vaccin|vacc$|vax|immuni[sz]|jabs?$|boosters?$)/;
+const FELL_ILL = wordSet(
+  'despite had has after since with because positive diagnosed unvaccinated no not , ;',
 );
 const SIGNING = wordSet('filed signed dr by per initials');
 // Not the operation D&C.
@@ -48,6 +57,7 @@ const NEAR = 3;
 /** Pregnancy is far more often a topic than a finding, so it needs "is pregnant" or a number of weeks. */
 function isUnderWay(around: string[]): boolean {
   const phrase = around.join(' ');
+  if (ANOTHERS.test(phrase)) return false;
   if (
     /\b(?:get|getting|become|becomes|becoming|fall|falls|be|future|planning|previous|last|first)\b/.test(
       phrase,
@@ -81,6 +91,23 @@ function isSignature(
   );
 }
 
+/** In "flu and Covid boosters" and "Imvanex for mpox" the infection is what is being prevented. */
+function isVaccinatedAgainst(
+  { concepts }: Reading,
+  sentence: ReadSentence,
+  { id }: Concept,
+): boolean {
+  const words = sentence.tokens.map(({ word }) => word);
+  return (
+    isA(id, 'infection') &&
+    !words.some((word) => FELL_ILL.has(word)) &&
+    (words.some((word) => VACCINATION.test(word)) ||
+      within(concepts, sentence).some(
+        (named) => conceptOf(named.id)!.kind === 'vaccine',
+      ))
+  );
+}
+
 function readStatus(
   reading: Reading,
   sentence: ReadSentence,
@@ -104,7 +131,8 @@ function readStatus(
   if (
     assertion.hypothetical ||
     mention.end > sentence.end ||
-    isSignature(reading, sentence, mention)
+    isSignature(reading, sentence, mention) ||
+    isVaccinatedAgainst(reading, sentence, concept)
   )
     return undefined;
   if (
@@ -120,6 +148,8 @@ function readStatus(
       ? undefined
       : { status: 'family' };
   }
+  // The record is of someone living, so this is a person known only by name.
+  if (has('died', (cue) => isClose(cue.next, first))) return undefined;
   if (has('retracted', (cue) => isClose(next, cue.first)))
     return { status: 'ruled-out', denial: 'retraction' };
   if (assertion.negated) {
@@ -165,14 +195,10 @@ function readStatus(
     return /\bplan\b/.test(sentence.label) && !assertion.historical
       ? undefined
       : { status: 'past' };
-  return {
-    status:
-      assertion.historical &&
-      concept.course !== 'long-term' &&
-      concept.kind === 'condition'
-        ? 'past'
-        : 'active',
-  };
+  const canEnd =
+    concept.kind === 'condition' &&
+    (concept.course !== 'long-term' || isA(concept.id, 'benign tumour'));
+  return { status: assertion.historical && canEnd ? 'past' : 'active' };
 }
 
 function sideOf({ tokens }: ReadSentence, mention: Span): ProblemFact['side'] {
@@ -181,7 +207,7 @@ function sideOf({ tokens }: ReadSentence, mention: Span): ProblemFact['side'] {
   const after = wordsBetween(tokens, next, next + NEAR);
   const own = [
     ...before.slice(before.lastIndexOf(',') + 1),
-    ...(after.includes(',') || after.includes('and') ? [] : after),
+    ...(after.some((word) => [',', 'and', 'to'].includes(word)) ? [] : after),
   ];
   return own
     .map((word) => (Object.hasOwn(SIDES, word) ? SIDES[word] : undefined))
@@ -190,7 +216,7 @@ function sideOf({ tokens }: ReadSentence, mention: Span): ProblemFact['side'] {
 
 export function extractProblems(
   reading: Reading,
-  concepts: (Span & { id: string })[],
+  concepts: Named[],
 ): ProblemFact[] {
   const named = concepts.filter(
     ({ id }) =>

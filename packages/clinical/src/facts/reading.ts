@@ -11,8 +11,12 @@ import {
   type Span,
   type Token,
 } from '../text/index.ts';
+import { findConcepts } from '../vocabulary/index.ts';
 
 export type { ReadSentence };
+
+/** A mention of a concept of the vocabulary. */
+export type Named = Span & { id: string };
 
 /** One text, parsed once for all the kinds of fact. */
 export type Reading = {
@@ -20,6 +24,7 @@ export type Reading = {
   /** The day it was written. */
   date?: string;
   sentences: ReadSentence[];
+  concepts: Named[];
   assertionOf: (span: Span) => Assertion;
 };
 
@@ -32,6 +37,7 @@ export function readText(text: string, date?: string): Reading {
     text,
     date,
     sentences,
+    concepts: findConcepts(text),
     assertionOf: readContext(text, { date, sentences }),
   };
 }

@@ -26,3 +26,21 @@ it('keeps the onset of a long-term condition that was wrongly called resolved', 
       '2026-01-06': 'Has ongoing hypertension.',
     }),
   ).toMatchObject([{ status: 'active', since: '2015-04-01' }]));
+
+it.each([
+  'Flu and Covid jabs today.',
+  'Immune to measles.',
+  'Keep away from pregnant women.',
+  'Decided against a hysterectomy.',
+  'Arthur died of pneumonia last week.',
+])('lists no problem for %j', (text) =>
+  expect(problemsAfter({ '2026-01-05': text })).toEqual([]),
+);
+
+it('keeps the condition behind an episode that has passed', () =>
+  expect(
+    problemsAfter({
+      '2020-01-05': 'Decompensated heart failure.',
+      '2026-01-05': 'Asthma.',
+    }).find(({ id }) => id === 'heart failure'),
+  ).toMatchObject({ status: 'active' }));

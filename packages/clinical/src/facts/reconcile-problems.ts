@@ -10,8 +10,9 @@ import type {
 
 type Event = Dated<ProblemFact>;
 /** A problem while its history is being read. */
-type Course = Omit<Problem, 'isDated'> & {
+type Course = Omit<Problem, 'isDated' | 'side'> & {
   sinceFrom: Event;
+  sideFrom?: Event;
   /** When a resolved problem had begun. */
   onset?: Pick<Course, 'since' | 'sinceFrom'>;
 };
@@ -45,6 +46,23 @@ const TOO_GENERAL = new Set([
   'scar',
   'implant',
   'resection',
+  'excision',
+  'minor surgery',
+  'revision surgery',
+  'vascular surgery',
+  'skin condition',
+]);
+/** These add nothing beside a kind of them. */
+const LOOSE_NAMES = new Set([
+  'tumour',
+  'cancer',
+  'ulcer',
+  'fracture',
+  'blood clot',
+  'mood disorder',
+  'arrhythmia',
+  'adenocarcinoma',
+  'myocardial infarction',
 ]);
 const LISTED_CARE =
   `pregnancy,surgery,transplant,cancer treatment,angioplasty,ablation,cardioversion,thrombectomy,dialysis,radioiodine,childbirth,termination of pregnancy,blood transfusion,implant,stoma,cpap,insulin pump,arteriovenous fistula`.split(
@@ -136,7 +154,7 @@ function record(problems: Map<string, Course>, fact: Event): void {
       id,
       name: conceptOf(id)!.name,
       status,
-      side: side ?? known?.side,
+      sideFrom: side ? fact : known?.sideFrom,
       ...began,
       onset:
         status === 'resolved' && known?.status === 'active' ? onset : undefined,
@@ -146,7 +164,7 @@ function record(problems: Map<string, Course>, fact: Event): void {
   } else if (known?.status === status) {
     Object.assign(
       known,
-      { lastSeen: date, side: known.side ?? side },
+      { lastSeen: date, sideFrom: known.sideFrom ?? (side && fact) },
       since < known.since && { since, sinceFrom: fact },
     );
     if (known.sources[0]!.entryId !== fact.entryId) known.sources[1] = fact;
@@ -167,17 +185,30 @@ function record(problems: Map<string, Course>, fact: Event): void {
   }
 }
 
+/** "Decompensated heart failure" passes, and leaves heart failure. */
+function underlying({ id, status }: Event): string | undefined {
+  const { course, parents } = conceptOf(id)!;
+  if (course === 'long-term' || status !== 'active') return undefined;
+  return parents.find(
+    (parent) =>
+      conceptOf(parent)!.course === 'long-term' &&
+      /^(?:decompensated|exacerbation|flare|attack)$/.test(
+        id.replace(parent, '').trim(),
+      ),
+  );
+}
+
 function asOf(known: Course, today: string): Problem | [] {
-  const { id, name, status, side, since, sinceFrom, lastSeen } = known;
+  const { id, name, status, sideFrom, since, sinceFrom, lastSeen } = known;
   const problem = {
     id,
     name,
     status,
-    side,
+    side: sideFrom?.side,
     since,
     lastSeen,
     isDated: sinceFrom.statedDate === known.since,
-    sources: [...new Set([...known.sources, sinceFrom])],
+    sources: [...new Set([...known.sources, sinceFrom, sideFrom ?? sinceFrom])],
   };
   const age = daysBetween(problem.lastSeen, today);
   if (problem.status === 'suspected' && age > DAYS_SUSPECTED) return [];
@@ -196,8 +227,11 @@ export function reconcileProblems(
 ): Problem[] {
   const problems = new Map<string, Course>();
   for (const fact of facts) {
-    if (fact.kind === 'problem' && fact.date !== '' && belongsOnList(fact.id))
-      record(problems, fact);
+    if (fact.kind !== 'problem' || fact.date === '' || !belongsOnList(fact.id))
+      continue;
+    record(problems, fact);
+    const id = underlying(fact);
+    if (id) record(problems, { ...fact, id, status: 'active' });
   }
   const all = [...problems.values()].flatMap((problem) => asOf(problem, today));
   const isImplied = (problem: Problem) =>
@@ -206,7 +240,8 @@ export function reconcileProblems(
         other.id !== problem.id &&
         (other.status === problem.status ||
           (other.status === 'active' && problem.status !== 'family')) &&
-        namesKindOf(other.id, problem.id),
+        (namesKindOf(other.id, problem.id) ||
+          (LOOSE_NAMES.has(problem.id) && isA(other.id, problem.id))),
     );
   return all
     .filter((problem) => !isImplied(problem))

@@ -66,6 +66,9 @@ export type MedicineFact = Found &
     confirmed?: boolean;
     /** It was switched to, from a medicine that the sentence does not name. */
     replaces?: boolean;
+    /** The sentence sets it against the medicine now in use, so it has ended if it was being taken. */
+    isFormer?: boolean;
+    isSlowRelease?: boolean;
     /** The text tells of what seems an allergic reaction to it. */
     isBlamed?: boolean;
   };
@@ -163,7 +166,7 @@ export type Problem = {
   /** The text itself gives `since`; otherwise it is only the day of the first entry that records it. */
   isDated: boolean;
   lastSeen: string;
-  /** The fact that set the status, then the latest mention and the one that dates its start. */
+  /** The fact that set the status, then the latest mention and those that give its start and side. */
   sources: Dated<ProblemFact>[];
 };
 

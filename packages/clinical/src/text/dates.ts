@@ -8,7 +8,7 @@ export type FoundDate = Span & {
 };
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH =
+export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 const YEAR = String.raw`(?:19|20)\d\d`;
 const ORDINAL = '(?:st|nd|rd|th)?';
@@ -28,7 +28,7 @@ const DATE = new RegExp(
   'gi',
 );
 
-const monthNumber = (name: string) =>
+export const monthNumber = (name: string) =>
   MONTHS.indexOf(name.slice(0, 3).toLowerCase()) + 1;
 
 function calendarDate(

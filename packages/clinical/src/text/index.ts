@@ -6,7 +6,7 @@ export {
   type Cue,
   type Token,
 } from './cues.ts';
-export { findDates, type FoundDate } from './dates.ts';
+export { findDates, MONTH, monthNumber, type FoundDate } from './dates.ts';
 export { splitPassages, type Passage } from './passages.ts';
 export { splitSentences, type Sentence } from './sentences.ts';
 export {

@@ -22,9 +22,9 @@ export const CONTEXT_CUES = {
 
   /** Denies what follows, and the rest of its list however long. */
   denies: `
-    no|nil [other] red flags|flag [symptoms], denies|denied|deny|denying, negative|neg|-ve for, unremarkable for, free of|from, absence of, neither, nor,
+    no|nil [other] red flags|flag [symptoms], denies|denied|deny|denying, negative|neg|-ve for, unremarkable for, free of|from, absence of, normal|negative|clear incl|including, neither, nor,
     no|without|nil [any] [clinical|radiographic|radiological|sonographic|further|other|known|prior|previous|past|personal|obvious|definite|current|recent] ${EVIDENCE} [of|for|to_suggest],
-    ${NOT} [currently|ever|been|appear_to] have|had|having|report|reported|reporting|endorse|describe|experience|experienced|experiencing|notice|noticed|show|shown|reveal|demonstrate|suggest|complain_of|complaining_of|exhibit|develop|developed|got,
+    ${NOT} [currently|ever|been|appear_to] have|had|having|report|reported|reporting|endorse|describe|experience|experienced|experiencing|notice|noticed|show|shown|reveal|demonstrate|suggest|support|complain_of|complaining_of|exhibit|develop|developed|got,
     ${NOT} [been] associated|accompanied|consistent|diagnosed|in_keeping with|by, ${NOT} suggestive|typical|indicative of,
     no|${NOT} [have|had] [any] problems|problem|issues|trouble|difficulty|concerns with|about|regarding, no concern|suspicion|need|requirement for|of,
     ${NOT} believe|think|suspect [that] [he|she|the_patient|this|it|there] [is|has] [having], ruled|rules out for, failed|fails to show|reveal|demonstrate, nothing to suggest, low suspicion for|of`,
@@ -44,7 +44,7 @@ export const CONTEXT_CUES = {
   answerNo: `no, nil, never, denies`,
 
   resolved: `
-    resolved, settled, disappeared, cleared [up], healed, cured, gone [away], subsided, in [complete|full] remission, outgrown, recovered, went away`,
+    resolved, settled, disappeared, cleared [up], healed, cured, eradicated, [has|have] closed spontaneously, spontaneously closed, gone [away], subsided, in [complete|full] remission, outgrown, recovered, went away`,
   resolvedNext: `resolved, resolution of, in remission from|of, recovered|recovery from, healed, outgrown, grew|grown out of, cured of`,
 
   /** The rest of the sentence is a condition or advice. */
@@ -62,11 +62,11 @@ export const CONTEXT_CUES = {
   /** What follows is a risk or an aim. */
   risk: `
     risk|risks|chance|fear|prevention of, risk|risks|risk_factors|risk_factor|prophylaxis|screening|screen|screened|vaccinated|vaccination|vaccine for|against,
-    counselled|counseled, prevent|prevents|preventing, to avoid, protect|protection against|from, afraid|scared|frightened of`,
+    counselled|counseled, prevent|prevents|preventing, to avoid, protect|protection against|from, immune|immunity to, afraid|scared|frightened of`,
 
   /** What comes just before is a topic of advice, a risk or an aim. */
   advice: `
-    advice, precautions, warning signs, red flags, leaflet, prophylaxis, prevention, screening, risk, vaccine|vaccination|vacc|vax|shot|booster|jab|immunisation|immunization, awareness, education,
+    advice, precautions, warning signs, red flags, leaflet, prophylaxis, prevention, screening, risk, vaccine|vaccination|vacc|vax|shot|booster|jab|vaccines|shots|boosters|jabs|immunisation|immunization, awareness, education,
     signs|symptoms|red_flags|warning_signs|risks|risk [were|was] discussed|explained|covered,
     red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, safety net|netted|netting`,
 
@@ -97,7 +97,7 @@ export const CONTEXT_CUES = {
   doubt: `
     ?, possible|possibly|poss, probable|probably|prob, likely, unlikely [to_be], suspect|suspected|suspicious|susp [of|for], suspicion of|for, query, questionable, presumed|presumptive,
     r/o, rule out, exclude, suggestive of, concern|concerning|worrisome for, concerned|worried about, question of, possibility of, differential|differentials|ddx|dd [diagnosis|diagnoses],
-    may|might|could be|have|represent, thought it was, wonders|wondered|wondering about, maybe|perhaps, versus|vs, evaluate|assess|test|check|investigate|evaluation|workup|work_up for,
+    may|might|could be|have|represent, thought it was, wonders|wondered|wondering [about], maybe|perhaps, versus|vs, evaluate|assess|test|check|investigate|evaluation|workup|work_up for,
     cannot|cant|can_not|could_not|unable_to|not|doesnt [fully|completely] exclude|rule_out, not sure|certain|clear [if|whether], unsure|unclear|uncertain if|whether`,
   doubted: `
     suspected, possible, probable, likely, unlikely, queried, a concern|possibility, versus|vs,

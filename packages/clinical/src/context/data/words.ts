@@ -27,7 +27,7 @@ export const LINKING_WORDS = wordSet(`
 
 /** The test for a condition speaks for it: "coeliac antibodies negative". */
 export const TEST_WORDS = wordSet(`
-  test tests testing screen swab swabs culture cultures serology serologies antibody antibodies ab antigen pcr igg igm ttg workup`);
+  test tests testing screen swab swabs culture cultures serology serologies antibody antibodies ab antigen pcr igg igm iga ttg naat eia rna dna toxin workup`);
 
 /** Before a relative, these make them a companion or an informant. */
 export const COMPANION_WORDS = wordSet(
@@ -37,13 +37,13 @@ export const COMPANION_WORDS = wordSet(
 /** May stand between a preposition and a relative, or a relative and their verb. */
 export const DETERMINERS = wordSet(`
   her his my their your the a an one two both patients pts maternal paternal older younger elder eldest late
-  also who recently currently apparently sadly newly suddenly now just still never previously ( )`);
+  also who recently currently apparently sadly newly suddenly now just still never previously does did do indeed too later then since himself herself ( )`);
 
 /** After a relative, these make them the subject of what follows. */
 export const SUBJECT_WORDS = wordSet(`
   has had have having is was are were died d dead deceased passed diagnosed dx with suffers suffered takes
   took taking uses on developed got survived age aged and , unwell ill allergic treated started in
-  came broke gets reacted reacts collapsed needed needs underwent lost killed`);
+  develop went came broke gets reacted reacts collapsed needed needs underwent lost killed`);
 
 /** "Father: MI" is a line of family history, but "Mum: floppy" is what she said. */
 export const FORMAL_RELATIVES = wordSet(
@@ -54,13 +54,18 @@ export const FORMAL_RELATIVES = wordSet(
 export const INFORMANT_WORDS = wordSet(`
   says said say reports reported states stated tells told noticed notices noted found finds thinks thought feels felt
   concerned worried worries anxious rang called calls phoned phones brought brings present attends attended here
-  report describe describes described witnessed saw seen observed heard asks asked asking requests wants mentions giving given gave
+  report describe describes described witnessed saw seen observed heard asks asked asking wonders wondered queries requests wants mentions giving given gave
   unable struggling hit hits hitting threatened threatening violent abusive controlling assaulted strangled trouble difficulty`);
 
 /** After a relative's story, these return to the patient. */
 export const PATIENT_WORDS = wordSet(
   `patient pt he she i hes shes im ive him herself himself myself own personal baby infant toddler`,
 );
+
+/** After "none" or "no", these add nothing to it: "none reported", "nil of note". */
+export const AFTER_NONE = wordSet(`
+  known reported noted elicited expressed voiced disclosed identified found seen evident apparent recorded
+  today now currently current present at so far of note ever this time`);
 
 export const QUESTION_OPENERS = wordSet(
   `any anything do does did have has had are is was were how what ever`,

@@ -1,30 +1,22 @@
 const DAILY = `daily|a_day|per_day|each_day|every_day|/_day|/_d`;
-const every = (hours: number, word: string) =>
-  `every ${hours}|${word} hours|hrs|h, ${hours}|${word} hourly|hrly, q${hours}h|q${hours}hr|q${hours}hrs, q ${hours} h|hours`;
 
-/** Each plain wording, with the ways to write it. The notation is that of `cueFinder`. */
+/** Each plain wording, with the ways to write it that hold no count. The notation is that of `cueFinder`. */
 export const FREQUENCIES = {
-  'once daily': `od|o_d|qd|q_d|qday|daily|q24h, once|1_x|one_time ${DAILY}, every|each|per|a day, / day, every 24 hours`,
-  'twice daily': `bd|b_d|bid|b_i_d|bds, twice|two_times|2_times|2_x ${DAILY}, ${every(12, 'twelve')}, morning and [in_the|at] night|evening, 1 0 1 [0]`,
-  'three times daily': `tds|t_d_s|tid|t_i_d, thrice|three_times|3_times|3_x ${DAILY}, ${every(8, 'eight')}, 1 1 1 [0]`,
-  'four times daily': `qds|q_d_s|qid|q_i_d, four_times|4_times|4_x ${DAILY}, ${every(6, 'six')}, 1 1 1 1`,
-  'five times daily': `five_times|5_times|5_x ${DAILY}`,
-  'six times daily': `six_times|6_times|6_x ${DAILY}`,
-  'every 4 hours': every(4, 'four'),
+  'once daily': `od|o_d|qd|q_d|qday|daily, once|one_time ${DAILY}, every|each|per|a day, / day`,
+  'twice daily': `bd|b_d|bid|b_i_d|bds, twice ${DAILY}, morning and [in_the|at] night|evening`,
+  'three times daily': `tds|t_d_s|tid|t_i_d, thrice ${DAILY}`,
+  'four times daily': `qds|q_d_s|qid|q_i_d`,
   'every 4 to 6 hours': `every 4|four [to] 6|six hours|hrs|h, 4 6 hourly|hrly, q4 6 h`,
-  'in the morning': `mane|om|qam, in_the|every|each morning, 1 0 0 [0]`,
-  'at night': `nocte|nightly|qhs|q_h_s|hs|qpm, at night|bedtime, in_the|every|each evening, every|each night, before bed, 0 0 1 [0], 0 0 0 1`,
+  'in the morning': `mane|om|qam, in_the|every|each morning, before|with breakfast`,
+  'at midday': `at midday|noon|lunchtime|lunch, in the afternoon`,
+  'at night': `nocte|nightly|qhs|q_h_s|hs|qpm, at night|bedtime, in_the|every|each evening, every|each night, before bed`,
   'on alternate days': `alternate|alt days, every other|second day, qod`,
   weekly: `[once] weekly, qweek|qwk, once a|per|every week, every|each week, per week`,
-  'every 3 days': `every 3|three days, every 72 hours`,
   'twice weekly': `twice weekly|a_week|per_week`,
-  'three times weekly': `thrice|three_times|3_times|3_x weekly|a_week|per_week`,
-  'every 2 weeks': `fortnightly|q2w|q2wk|q2wks|q2weeks, every 2|two|other weeks|week, 2|two weekly`,
-  monthly: `[once] monthly, q4w|q4wks, once a month, every month, every 4|four weeks, 4|four weekly`,
+  'three times weekly': `thrice weekly|a_week|per_week`,
+  'every 2 weeks': `fortnightly, every other week`,
+  monthly: `[once] monthly, once a month, every month`,
   'twice monthly': `twice monthly|a_month|per_month`,
-  'every 2 months': `q8w|q8wks, every 2|two months, 2|two monthly, every 8|eight weeks, 8|eight weekly`,
-  'every 3 months': `every 3|three months, 3|three monthly, every 12|twelve weeks, 12|twelve weekly`,
-  'every 6 months': `every 6|six months, 6|six monthly`,
   yearly: `yearly, annually, once a year`,
   'as needed': `prn|p_r_n, as|when|if needed|required|necessary, on demand`,
 };

@@ -16,7 +16,7 @@ export const MEDICINE_VERBS = {
     remain|remains|stay|stays|staying|keep|kept|maintain|maintained|stable|established [on], refill|refills|refilled|renew|renewed|reissued|reauthorised|reauthorized,
     tolerating|tolerates, compliant|adherent with|to, controlled|managed|managing with|on|by, despite, receiving|receives, is|being treated with, persevere|persevering|happy with, wearing|wears, buys|buying, needs|needing, since|after [re] starting|commencing|beginning,
     at goal|target with|on, responding|has_responded [well|nicely] to, intensified with, medication|medications|medicines|meds|regimen [list] include|includes|including|is|are|comprise|comprises|consist_of|consists_of, side effects|effect from|with|on, no problems|issues|trouble with,
-    unchanged, as before, no change|changes [to|in], same [dose], ongoing, lifelong, on repeat, repeat, helping|helps|working`,
+    pump with|using, still with, in situ, unchanged, as before, no change|changes [to|in], same [dose], ongoing, lifelong, on repeat, repeat, helping|helps|working`,
   confirm: `currently taking|takes|using|uses|on, confirms|confirmed [he|she] [is] taking|takes|on`,
   change: `
     increase|increased|increasing|incr|inc|raise|raised|uptitrate|uptitrated|up_titrate|up_titrated|titrate|titrated|titrating|double|doubled|doubling|↑ [up],
@@ -24,7 +24,7 @@ export const MEDICINE_VERBS = {
   /** A change, unless it follows the starting dose: "5 mg, up to 10 mg". */
   step: `up|down|back to, >, →`,
   taper: `wean|weaning|taper|tapering|tapered|tail`,
-  switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switched|switching|swap|swapped|swapping|change|changed|changing|convert|converted|transition|transitioned|move|moved|replace|replaced|replacing|rotate|rotated|exchange|exchanged|substitute|substituted [him|her|you|the_patient] [over|out|on] [from]`,
+  switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switched|switching|swap|swapped|swapping|change|changed|changing|convert|converted|transition|transitioned|move|moved|replace|replaced|replacing|rotate|rotated|exchange|exchanged|supersede|superseded|substitute|substituted [him|her|you|the_patient] [over|out|on] [from]`,
   restart: `
     restart|restarted|restarting|re_start|re_started|resume|resumed|resuming|resumption|recommence|recommenced|reintroduce|reintroduced|reinstate|reinstated|reinitiated [on], back on`,
   give: `given|gave|administer|administered|received|injected|infused|took|taken|used|treated_with|injection_of|bolus`,
@@ -34,20 +34,20 @@ export const MEDICINE_VERBS = {
   stop: `
     stop|stops|stopped|stopping|discontinue|discontinued|discontinuing|discontinuation|cease|ceased|cessation|withdraw|withdrawn|withdrew|deprescribe|deprescribed|dc|dcd|d/c|d/cd|d/c_d|d/ced|quit|terminated|abandoned|cancelled|canceled,
     [come|came|coming|taken|take|took|wean|weaned|taper|tapered|tail|tailed|now|been|stay|stays|remains] [him|her|herself|himself] off, no more|further, gave|given up [on], removed|remove, binned,
-    taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned to zero|nothing|stop, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
+    taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned|down to zero|nothing|stop, taken|came out, out today, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
     ${NOT} [to] [be|been] continued|renewed|represcribed|re_prescribed, withdrawal of, phase|phased out, taken|came|removed off|from [her|his|the] list,
     no longer need|needs|has|have to, no longer [being] prescribed|given|issued, no longer part of [her|his|the] regimen|treatment,
     get|got rid of, scrap|scrapped, dispense with, eliminate|eliminated, crossed|struck off [the] [chart|list], ${NOT} take any more, trial|try|do|manage without, trial off|of_stopping, remain|remains stopped|discontinued, no longer on repeat|repeats, ${NOT} [be] reissue|reissued,
-    no longer [needed|required|indicated|needs|requires|on|taking|takes|using|uses], not tolerated, ${NOT} tolerate, couldnt|could_not|unable_to tolerate`,
+    no longer [has] [an|any] indication|need for, no longer [needed|required|indicated|appropriate|necessary|suitable|tolerated|needs|requires|on|taking|takes|using|uses], not tolerated, ${NOT} tolerate, couldnt|could_not|unable_to tolerate`,
   /** A stop, unless a new dose follows: "drop it to 5 mg". */
   drop: `drop|dropped|dropping`,
   forgo: `${NOT} [yet] fill|filled|collect|collected|pick_up|picked_up, never refilled|renewed`,
-  complete: `complete|completed|completing|completion|finish|finished|ended, end of, final [dose|injection|cycle] [of], course done|over, used up`,
+  complete: `complete|completed|completing|completion|finish|finishes|finished|ends|ended, end of, final [dose|injection|cycle] [of], course done|over, used up`,
   avoid: `
     avoid|avoids|avoided|avoiding|avoidance, contraindicated|contraindication [to], declined|declines|decline|refused|refuses|refusing, advised|decided against,
     not for|covered|indicated|suitable|appropriate|recommended|needed|required|keen_on|a_candidate_for, unsuitable [for], no need|indication|role for, ${NOT} want, rather than,
     hold|holding off on, resistant to, defer|deferred, unnecessary, off limits, steer|stay|keep clear|away of|from, cannot|cant|mustnt|must_not have,
-    ${NOT} to be prescribed|given|used|taken|rechallenged`,
+    ${NOT} to be prescribed|given|used|taken|rechallenged, must|should not|never be prescribed|given|used|taken again, must not|never receive`,
   past: `
     was|were|had_been [previously|initially|originally|briefly] on|taking|using, previously|formerly|initially [on|taking|took|used|tried|treated_with|prescribed],
     previously been on, used to take|use|be_on, tried, previous|prior|past, failed, cycle|cycles of, after|following|post, history of, s/p, status post, overdose|od_of`,
@@ -57,7 +57,7 @@ export const MEDICINE_VERBS = {
     stop|stopped|stopping|quit|gave_up|given_up smoking|drinking|work|working|driving|breastfeeding|alcohol, smoking cessation,
     bleeding|pain|seizure|seizures|vomiting|diarrhoea|diarrhea|cough|symptoms [has|have|had] stopped|ceased|reduced|increased, stopped by|on itself|its_own,
     eye|ear|one|two|# drop, pressure|bp|foot|wrist drop|dropped, on|during|from holiday, ${NOT} helping|working, on examination|exam|admission|arrival|review|balance|exertion|average, off work|sick|food|legs|feet|label, on and off, blood|bloods taken, take care, follow up,
-    leaflet|information|advice|counselled|counseled|counselling|counseling|educated|education|advised|opinion|decision|decide on, in exchange`,
+    leaflet|information|advice|counselled|counseled|counselling|counseling|educated|education|advised|opinion|decision|decide on, in exchange, came out in`,
 };
 
 /** How a verb is meant. */
@@ -72,7 +72,7 @@ export const MEDICINE_MOODS = {
     next week|month|year|visit|time|appointment|step, in ${COUNT} ${UNITS}, in # / #, after ${COUNT} ${UNITS}, after # / #, then, later, eventually, in future|the_future|due_course,
     once|when|pending|awaiting, rescue|standby pack, ${UNITS} before|prior|pre|after|post, before|after [the] surgery|operation|procedure|op, post op, due to start, planned|scheduled`,
   inert: `
-    if needed|required|necessary|tolerated|possible, when needed|required, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in may, suggest|suggested [that] we|you, if you could|would|can, would be grateful, agreed|decided|said [that] he|she|we|i would, see if, if he|she|you wishes|wish|likes|like, could|would you, would recommend|advise`,
+    if needed|required|necessary|tolerated|possible, when needed|required, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in|since|last may, may now, and|she|he|patient|pt may stop|discontinue, discussed with, holiday after ${COUNT} ${UNITS}, suggest|suggested [that] we|you, if you could|would|can, would be grateful, agreed|decided|said [that] he|she|we|i would, see if, if he|she|you wishes|wish|likes|like, could|would you, would recommend|advise`,
 };
 
 /** May stand between a verb and its medicine. */
@@ -80,7 +80,7 @@ export const FILLERS = wordSet(`
   the a an her his their your my our its him you all both any some this that these of with also just only now today back again
   dose doses dosage tablet tablets tab tabs capsule capsules caps therapy treatment regimen medication course courses short
   low high higher lower full max maximum small regular usual current daily long term maintenance rescue otc prophylactic empiric empirical adjuvant
-  taking using take use spray drops injection injections liquid solution suspension syrup sachet sachets pen
+  taking using take use spray drops injection injections liquid solution suspension syrup sachet sachets pen kit taper
   mr sr xl xr er ec la cr modified extended slow immediate release x at for to home over counter other drug drugs medicine inhaler patient pt um uh erm`);
 
 /** May stand between a medicine and a verb that looks back to it: "ramipril has now been stopped". */
@@ -94,4 +94,4 @@ export const AUXILIARIES = wordSet(`
 export const NO_OBJECT = wordSet(`
   , ; : - ( ) > → it them this these that both and but so due because as for after on in by at to from since until while whilst when if with without
   today now yesterday last again altogether completely permanently immediately himself herself secondary owing following given pending
-  dose here during pre prior before further well ago over per tonight tomorrow or afterwards thereafter left right`);
+  dose here during pre prior before further well ago over per tonight tomorrow or afterwards thereafter left right intact`);

@@ -95,21 +95,27 @@ function clauseOf(
   };
 }
 
+export const isInPastTense = (
+  { tokens }: MedicineSentence,
+  { first }: TokenRange,
+) =>
+  /ed$|^(?:held|began|took|came|gave)$/.test(tokens[first]?.word ?? '') &&
+  tokens[first - 1]?.word !== 'be';
+
 /** How the verb is meant. `extent` covers the verb and, when it follows, its medicine. */
 export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
   const { tokens, moods, mentions } = sentence;
   const clause = clauseOf(sentence, extent);
-  const isPastTense =
-    /ed$|^(?:held|began|took|came|gave)$/.test(
-      tokens[extent.first]?.word ?? '',
-    ) && tokens[extent.first - 1]?.word !== 'be';
+  const isPastTense = isInPastTense(sentence, extent);
   const cues = (role: (typeof moods)[number]['roles'][number]) =>
     moods.filter((cue) => cue.roles.includes(role));
   const leads = (cue: TokenRange, reach: number) =>
     cue.first >= clause.first &&
     cue.next <= extent.first &&
     extent.first - cue.next <= reach &&
-    !wordsBetween(tokens, cue.next, extent.first).includes('and') &&
+    !wordsBetween(tokens, cue.next, extent.first).some(
+      (word, i) => word === 'and' || (word === ':' && i > 0),
+    ) &&
     !mentions.some(({ first }) => first >= cue.next && first < extent.first);
   const isBareNo = ({ first, next }: TokenRange) =>
     next - first === 1 && ['no', 'without'].includes(tokens[first]!.word);
@@ -206,8 +212,8 @@ export function actionOf(
   // "Complete the course" is said of one that is still running.
   if (
     verb.role === 'complete' &&
-    ['complete', 'finish', 'completing'].includes(word) &&
-    extent !== verb
+    ((['complete', 'finish', 'completing'].includes(word) && extent !== verb) ||
+      ['finishes', 'ends'].includes(word))
   )
     return { action: 'taking', isPlain: false };
   // A start with its dose is a decision, even when it waits for a day or a result.

@@ -28,6 +28,8 @@ export type MedicineSentence = ReadSentence & {
   isFiller: boolean[];
 };
 
+const IN_CONTENTS = new Set([',', '/', '+', 'and', 'with', 'mg', 'mcg']);
+
 const findVerbs = cueFinder(MEDICINE_VERBS);
 const findMoods = cueFinder(MEDICINE_MOODS);
 
@@ -60,10 +62,9 @@ function withoutContents(
     const opening = mentions[i + 1];
     const isList =
       opening &&
-      !product.isClass &&
       opening.first - product.next <= 2 &&
       tokens[opening.first - 1]!.word === '(' &&
-      String(opening.ingredients) === String(product.ingredients);
+      opening.ingredients.some((id) => product.ingredients.includes(id));
     if (!isList) return [];
     const next = tokens.findIndex(
       ({ word }, at) => at > opening.first && word === ')',
@@ -72,7 +73,7 @@ function withoutContents(
       .slice(opening.first, next)
       .every(
         (token) =>
-          token.word === ',' ||
+          IN_CONTENTS.has(token.word) ||
           isNumber(token) ||
           mentions.some((each) => contains(each, token)),
       );

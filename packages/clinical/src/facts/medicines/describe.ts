@@ -4,20 +4,20 @@ import {
   type DrugMention,
 } from '../../drugs/index.ts';
 import type { Span } from '../../text/index.ts';
-import { bounds, statedDateOf, type Reading } from '../reading.ts';
+import { bounds, daysBetween, statedDateOf, type Reading } from '../reading.ts';
 import type { Dosage, MedicineAction, MedicineFact } from '../types.ts';
-import { IN_USE } from './action.ts';
+import { dateWithoutYear } from '../vague-dates.ts';
+import { IN_USE, isInPastTense } from './action.ts';
 import type { MedicineSentence, Verb } from './clause.ts';
 import {
   dosageOf,
   hasSetEnd,
-  indicationIn,
   isOpenEnded,
   isSingleDose,
   lengthOf,
-  reasonIn,
   type Stretch,
 } from './particulars.ts';
+import { indicationIn, reasonIn } from './reasons.ts';
 
 /** What a sentence says of one medicine, before its particulars are read. */
 export type Said = {
@@ -45,6 +45,14 @@ const FOR_A_TIME =
 const FOR_GOOD = /\b(?:again|in future)\b/i;
 const ANY_MORE = /\bany ?(?:more|longer)\b(?! than)/i;
 const UNTIL_LATELY = /^(?: was taken)? (?:up )?until (?!now|today)/i;
+const SLOW_RELEASE =
+  /\b(?:[mscxe]r|xl|m\/r|retard|(?:modified|extended|sustained|prolonged|controlled|slow)[- ]release)\b/i;
+const SOON: [RegExp, number][] = [
+  [/\b(?:tomorrow|this week)\b/i, 7],
+  [/\bnext week\b/i, 14],
+  [/\b(?:this|the) month\b/i, 30],
+  [/\bnext month\b/i, 60],
+];
 const SO_FAR = /^(?:been|on|taking|using|takes|uses)\b/i;
 
 /** The particulars can overrule the verb: "give 500 mg stat" is one dose, and "stop while unwell" a pause. */
@@ -63,7 +71,12 @@ function refine(
     isSingleDose(text, stretch) ||
     BEDSIDE_ROUTES.has(route ?? '');
   if (action === 'stopped')
-    return FOR_A_TIME.test(text.slice(stretch.tail.start, stretch.tail.end))
+    return FOR_A_TIME.test(
+      text.slice(
+        Math.max(stretch.tail.start, verb?.start ?? 0),
+        stretch.tail.end,
+      ),
+    )
       ? 'held'
       : action;
   if (
@@ -115,9 +128,11 @@ function courseOf(
 ) {
   if (action === 'held')
     return { courseDays: lengthOf(reading, sentence, stretch, true) };
-  const isWeanedOff =
-    verb?.role === 'taper' &&
-    !/\bto \d/.test(reading.text.slice(stretch.tail.start, stretch.tail.end));
+  const rest = reading.text.slice(stretch.tail.start, stretch.tail.end);
+  const soon = SOON.find(([words]) => words.test(rest));
+  if (action === 'taking' && verb?.role === 'complete' && soon)
+    return { courseDays: soon[1], setEnd: true };
+  const isWeanedOff = verb?.role === 'taper' && !/\bto \d/.test(rest);
   const setEnd = isWeanedOff || hasSetEnd(reading.text, stretch);
   // "On it for 3 years" gives the time so far, and "double it for a week" that of the change.
   const isOtherTime =
@@ -136,14 +151,19 @@ export function describe(
 ): MedicineFact {
   const { text } = reading;
   const { mention, stretch, verb } = said;
-  const dosage = dosageOf(sentence, stretch, said.action);
+  const dosage = dosageOf(reading, sentence, stretch, said.action);
   const action = refine(reading, sentence, said, dosage);
   const dated: Span = verb && verb.start > mention.start ? verb : mention;
-  return {
+  const statedDate =
+    statedDateOf(sentence, dated) ??
+    (verb && isInPastTense(sentence, verb)
+      ? dateWithoutYear(text, dated, reading.date)
+      : undefined);
+  const fact: MedicineFact = {
     kind: 'medicine',
     ...bounds(mention),
     sentence: bounds(sentence),
-    statedDate: statedDateOf(sentence, dated),
+    statedDate,
     name: mention.name.toLowerCase(),
     ingredients: mention.ingredients,
     classes: mention.classes,
@@ -151,12 +171,25 @@ export function describe(
     action,
     ...dosage,
     ...courseOf(reading, sentence, said, action),
-    reason: HAS_REASON.has(action) ? reasonIn(text, stretch) : undefined,
+    reason: HAS_REASON.has(action)
+      ? reasonIn(reading, sentence, stretch, verb ?? mention)
+      : undefined,
     indication: IN_USE.has(action) ? indicationIn(text, stretch) : undefined,
+    isSlowRelease:
+      SLOW_RELEASE.test(text.slice(stretch.lead.start, stretch.tail.end)) ||
+      undefined,
     longTerm:
       isOpenEnded(text, stretch) ||
       (action === 'avoided' &&
         FOR_GOOD.test(text.slice(sentence.start, stretch.tail.end))) ||
       undefined,
   };
+  // "Stop on 12 August" is taken until then.
+  const daysLeft =
+    action === 'stopped' && statedDate && reading.date
+      ? daysBetween(reading.date, statedDate)
+      : 0;
+  return daysLeft > 0 && verb && !isInPastTense(sentence, verb)
+    ? { ...fact, action: 'taking', courseDays: daysLeft, setEnd: true }
+    : fact;
 }

@@ -5,9 +5,8 @@ import {
   type Span,
   type Token,
 } from '../../text/index.ts';
-import { FREQUENCIES, ROUTES } from '../data/dosing.ts';
-
-export type Detail = Span & { value: string };
+import { ROUTES } from '../data/dosing.ts';
+import { COUNT, findFrequencies, toCount, type Detail } from './frequencies.ts';
 
 /** Every dose, frequency, route and length of time in a stretch of text. */
 export type Details = {
@@ -18,14 +17,12 @@ export type Details = {
 };
 
 const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+(?:[.,]\d+)?)`;
-const DOSE_UNIT = String.raw`mg|milligrams?|mcg|micrograms?|[µμu]g|g|grams?|ml|i\.?u|units?|u|meq|mmol|%|puffs?`;
+const DOSE_UNIT = String.raw`mg|milligrams?|mcg|micrograms?|[µμu]g|g|grams?|ml|(?:million )?(?:i\.?u|units?)|mu|u|meq|mmol|%|puffs?`;
 const DOSE = new RegExp(
   String.raw`(?<![\d.,])(${NUMBER}(?:\s?[-/–]\s?${NUMBER}){0,2}|(?:one|two|four)(?= puff))\s?(${DOSE_UNIT})(?![a-z])(?!\s?/\s?(?:d?l|mol|mmol|min)\b)(/(?:kg|m\^?2|m²|hour|hr?|\d*\s?ml)(?![a-z]))?`,
   'gi',
 );
 
-const COUNTS =
-  'a one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const DAYS_IN: Record<string, number> = {
   h: 1 / 24,
   d: 1,
@@ -38,11 +35,10 @@ const DAYS_IN: Record<string, number> = {
   12: 30,
 };
 const PERIOD = new RegExp(
-  String.raw`(?<![\d./]|[a-wyz])(?:(?<count>\d+|${COUNTS.join('|')})(?:\s?(?:-|to)\s?(?<upTo>\d+))?[\s-]?(?:more |further )?(?<unit>hours?|hrs?|days?|nights?|weeks?|wks?|months?|years?|yrs?|(?<=\d)[dh])\b|(?<short>\d\d?)/(?<per>7|52|12)(?![\d/]|\.\d))`,
+  String.raw`(?<![\d./]|[a-wyz])(?:(?<count>a|${COUNT})(?:\s?(?:-|to)\s?(?<upTo>\d+))?[\s-]?(?:more |further )?(?<unit>hours?|hrs?|days?|nights?|weeks?|wks?|months?|years?|yrs?|(?<=\d)[dh])\b|(?<short>\d\d?)/(?<per>7|52|12)(?![\d/]|\.\d))`,
   'gi',
 );
 
-const findFrequencies = cueFinder(FREQUENCIES);
 const findRoutes = cueFinder(ROUTES);
 
 function daysOf({
@@ -52,10 +48,9 @@ function daysOf({
   short,
   per,
 }: Record<string, string | undefined>): number {
-  const written = upTo ?? count ?? short!;
-  const number =
-    Number(written) || Math.max(1, COUNTS.indexOf(written.toLowerCase()));
-  return number * DAYS_IN[per ?? unit![0]!.toLowerCase()]!;
+  return (
+    toCount(upTo ?? count ?? short!) * DAYS_IN[per ?? unit![0]!.toLowerCase()]!
+  );
 }
 
 export function findDetails(
@@ -64,22 +59,18 @@ export function findDetails(
   tokens: Token[] = tokenize(text, range),
 ): Details {
   const part = text.slice(range.start, range.end);
-  const plain = ({
-    start,
-    end,
-    roles,
-  }: Span & { roles: readonly string[] }) => ({ start, end, value: roles[0]! });
-  // "A day" is a frequency after a dose, and a length of time after "for".
-  const frequencies = findFrequencies(tokens)
-    .filter((cue) => tokens[cue.first - 1]?.word !== 'for')
-    .map(plain);
+  const frequencies = findFrequencies(text, range, tokens);
   return {
     doses: Array.from(part.matchAll(DOSE), (match) => ({
       ...spanOf(match, range.start),
       value: `${match[1]}${match[2] === '%' ? '' : ' '}${match[2]!.toLowerCase()}${match[3] ?? ''}`,
     })),
     frequencies,
-    routes: findRoutes(tokens).map(plain),
+    routes: findRoutes(tokens).map(({ start, end, roles }) => ({
+      start,
+      end,
+      value: roles[0]!,
+    })),
     periods: Array.from(part.matchAll(PERIOD), (match) => ({
       ...spanOf(match, range.start),
       days: daysOf(match.groups!),

@@ -136,6 +136,21 @@ Takes ramipril. Try lactulose instead. | ramipril taking, lactulose started
 Edoxaban was substituted for warfarin. | edoxaban started, warfarin stopped
 Warfarin was withdrawn in favour of edoxaban. | warfarin stopped, edoxaban started
 Movicol (macrogol, potassium chloride) 1 sachet daily | movicol taking
+Digoxin level 3.2 and nauseated. Stopped for good. | digoxin stopped
+Lithium level increased to 1.1. | lithium mentioned
+Coil removed today. | levonorgestrel not-taking
+Aspirin and dipyridamole are replaced by edoxaban. | aspirin stopped, dipyridamole stopped, edoxaban started
+On aspirin and clopidogrel was switched to prasugrel. | aspirin taking, clopidogrel stopped, prasugrel started
+Warfarin is changed to edoxaban, and atenolol to nebivolol. | warfarin stopped, edoxaban started, atenolol stopped, nebivolol started
+Nebivolol has replaced the atenolol. | nebivolol started, atenolol stopped
+Ramipril caused a cough; candesartan 4 mg in its place. | ramipril stopped, candesartan started
+Naproxen was withdrawn, along with lansoprazole. | naproxen stopped, lansoprazole stopped
+Start naproxen 250 mg bd with lansoprazole. | naproxen started, lansoprazole started
+Warfarin 5 mg daily with ibuprofen is dangerous. | warfarin taking, ibuprofen mentioned
+Started Symbicort (budesonide, formoterol). | symbicort started
+Discussed with cardiology: stop digoxin. | digoxin stopped
+Fentanyl was used while in hospital and stopped before discharge. | fentanyl stopped
+Finished the prednisolone taper. | prednisolone completed
 Leaflet on alendronic acid. | alendronic acid mentioned
 Discontinued medications\\n- Aspirin 75 mg daily | aspirin stopped
 Her husband takes warfarin. | warfarin other-person
@@ -185,6 +200,28 @@ describe('particulars', () => {
       { courseDays: 360, setEnd: true },
     ],
     ['Start ramipril 2.5 mg od, BP check 2/52', { dose: '2.5 mg' }],
+    ['Madopar 125 x5/day', { frequency: 'five times daily' }],
+    [
+      'Madopar 125 at 8am, 12 pm, 4pm and 8pm',
+      { frequency: 'four times daily' },
+    ],
+    ['Azithromycin 500 mg Mon/Wed/Fri', { frequency: 'three times weekly' }],
+    ['Denosumab 60 mg q6 months', { frequency: 'every 6 months' }],
+    ['Alendronate 70 weekly', { dose: '70', frequency: 'weekly' }],
+    ['Warfarin 4 mg, INR every 6 weeks', { frequency: undefined }],
+    [
+      'Citalopram 10 mg, 3 tablets at night',
+      { frequency: '3 tablets at night' },
+    ],
+    ['Levothyroxine increased by 25 mcg', { dose: undefined }],
+    [
+      'Start sulfasalazine 1 g bd and a four week course of prednisolone',
+      { dose: '1 g' },
+    ],
+    ['Prasugrel to stop on 11 May 2026.', { action: 'taking', courseDays: 10 }],
+    ['She stopped the sertraline in November.', { statedDate: '2025-11' }],
+    ['Troublesome cough, so stop ramipril.', { reason: 'Troublesome cough' }],
+    ['Stop aspirin, review his asthma in a month.', { reason: undefined }],
     ['Metformin was started in March 2019.', { statedDate: '2019-03' }],
   ])('%j', (text, expected) => {
     const [fact] = medicinesIn(text);

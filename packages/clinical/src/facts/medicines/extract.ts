@@ -1,11 +1,13 @@
 import type { DrugMention } from '../../drugs/index.ts';
-import { isNumber, within } from '../../text/index.ts';
+import { isNumber, overlaps, within } from '../../text/index.ts';
 import type { Reading, ReadSentence } from '../reading.ts';
+import type { Level } from '../results/levels.ts';
 import type { AllergyFact, MedicineFact } from '../types.ts';
 import { actionOf } from './action.ts';
 import { markUp, type MedicineSentence } from './clause.ts';
 import { describe } from './describe.ts';
 import { hasUnit } from './doses.ts';
+import { asImplied, findImplied } from './implied.ts';
 import { markReactions } from './reactions.ts';
 import { readSentence } from './read-sentence.ts';
 import { doSameJob } from './switches.ts';
@@ -71,12 +73,10 @@ function readFollowUp(
   return { ...fact, sentence: { start: source.start, end: sentence.end } };
 }
 
-const ENDS_IN_INSTEAD = /\binstead\b(?! of)/i;
 const GIVES_WAY = new Set(['taking', 'mentioned', 'allergy']);
 
 /** "Cough on ramipril. Try losartan instead." The medicine just named gives way to one that does its job. */
 function readReplaced(
-  { text }: Reading,
   sentence: MedicineSentence,
   source: MedicineSentence,
   facts: MedicineFact[],
@@ -88,10 +88,7 @@ function readReplaced(
   const [ended, begun] = [old, successor].map((mention) =>
     facts.findLast(({ start }) => start === mention.start),
   );
-  const isReplacement =
-    begun?.action === 'started' &&
-    (begun.replaces ||
-      ENDS_IN_INSTEAD.test(text.slice(sentence.start, sentence.end)));
+  const isReplacement = begun?.action === 'started' && begun.replaces;
   if (
     !ended ||
     !GIVES_WAY.has(ended.action) ||
@@ -115,12 +112,18 @@ const changesSubject = ({ opens, kind }: ReadSentence) =>
 export function extractMedicines(
   reading: Reading,
   drugs: DrugMention[],
+  levels: Level[],
   allergies: AllergyFact[],
 ): MedicineFact[] {
+  const implied = findImplied(reading.text, drugs, levels);
+  const mentions = [
+    ...drugs.filter((drug) => !implied.some((each) => overlaps(each, drug))),
+    ...implied,
+  ].sort((a, b) => a.start - b.start);
   const facts: MedicineFact[] = [];
   let source: { sentence: MedicineSentence; index: number } | undefined;
   reading.sentences.forEach((plain, index) => {
-    const named = within(drugs, plain);
+    const named = within(mentions, plain);
     if (
       source &&
       (index - source.index > FURTHEST_ANTECEDENT || changesSubject(plain))
@@ -131,10 +134,16 @@ export function extractMedicines(
     const followUp = source && readFollowUp(reading, sentence, source.sentence);
     if (followUp) facts.push(followUp);
     facts.push(...readSentence(reading, sentence, allergies));
-    const replaced =
-      source && readReplaced(reading, sentence, source.sentence, facts);
+    const replaced = source && readReplaced(sentence, source.sentence, facts);
     if (replaced) facts.push(replaced);
     if (named.length) source = { sentence, index };
   });
-  return markReactions(reading, facts);
+  return markReactions(
+    reading,
+    facts.flatMap((fact) =>
+      implied.some(({ start }) => start === fact.start)
+        ? asImplied(fact)
+        : fact,
+    ),
+  );
 }

@@ -1,14 +1,15 @@
 import { isNumber, overlaps, within, type Span } from '../../text/index.ts';
+import { conceptOf } from '../../vocabulary/index.ts';
 import {
   daysBetween,
-  quote,
   rangeOf,
   wordsBetween,
   type Reading,
 } from '../reading.ts';
 import type { Dosage, MedicineAction } from '../types.ts';
 import { substanceOf, type MedicineSentence } from './clause.ts';
-import type { Detail } from './dosage.ts';
+import type { Detail } from './frequencies.ts';
+import { scheduleOf } from './schedule.ts';
 
 /** The text that describes one medicine: a little before its name, and what follows up to the next medicine. */
 export type Stretch = { lead: Span; tail: Span };
@@ -23,6 +24,7 @@ const wordsBefore = (
 };
 
 const NEAR = 12;
+const RELEASE = /^(?:[mscxe]r|xl|la|cd)$/;
 
 /** "Ramipril 10", "Fostair 100/6": a number straight after the name that is nothing else. */
 function bareDose(
@@ -30,7 +32,8 @@ function bareDose(
   tail: Span,
 ): string | undefined {
   const { first } = rangeOf(tokens, tail);
-  const [number, mark, second] = tokens.slice(first, first + 3);
+  const at = RELEASE.test(tokens[first]?.word ?? '') ? first + 1 : first;
+  const [number, mark, second] = tokens.slice(at, at + 3);
   if (!number || !isNumber(number) || number.end > tail.end) return undefined;
   if (
     [...details.periods, ...details.frequencies, ...dates].some((span) =>
@@ -40,7 +43,7 @@ function bareDose(
     return undefined;
   if (
     isNumber(mark) ||
-    /^(?:times|x|cycles?|doses?|tab|cap|st$|nd$|rd$|th$|am$|pm$)/.test(
+    /^(?:times|x|cycles?|doses?|tab|cap|sprays?$|drops?$|sachets?$|st$|nd$|rd$|th$|am$|pm$)/.test(
       mark?.word ?? '',
     )
   )
@@ -50,48 +53,81 @@ function bareDose(
     : number.word;
 }
 
-const FURTHEST_SECOND_DOSE = 30;
+const LEADS_TO_NEW = new Set(['to', '>', '→']);
 
-/** A schedule in two parts: "twice daily as needed", "40 mg in the morning and 20 mg at night". */
-function scheduleIn({ details }: MedicineSentence, range: Span) {
-  const [first, second] = within(details.frequencies, range);
-  if (!first || !second || first.value === second.value) return undefined;
-  const gap = { start: first.end, end: second.start };
-  const length = gap.end - gap.start;
-  if (first.value !== 'in the morning' || second.value !== 'at night')
-    return length <= 2 ? `${first.value} ${second.value}` : undefined;
-  if (length > FURTHEST_SECOND_DOSE) return undefined;
-  const dose = within(details.doses, gap)[0]?.value;
-  return [first.value, 'and', dose, second.value].filter(Boolean).join(' ');
+const CHECKING = /^(?:(?:re)?check|review|monitor|seen?$)/;
+
+/** "Warfarin 3 mg, INR every 6 weeks", "with daily calcium". */
+function timesSomethingElse(
+  { text, concepts }: Reading,
+  sentence: MedicineSentence,
+  tail: Span,
+  frequency: Span,
+): boolean {
+  const words = within(sentence.tokens, {
+    start: tail.start,
+    end: frequency.start,
+  });
+  const comma = words.findLastIndex(
+    ({ word }) => word === ',' || word === 'with',
+  );
+  const phrase = words.slice(comma + 1);
+  if (comma < 0 || phrase.some(({ word }) => word === ')')) return false;
+  if (!phrase.length)
+    return (
+      words[comma]!.word === 'with' &&
+      /^ \p{L}/u.test(text.slice(frequency.end, frequency.end + 2))
+    );
+  return (
+    phrase.some(({ word }) => CHECKING.test(word)) ||
+    within(concepts, { start: phrase[0]!.start, end: frequency.start }).some(
+      ({ id }) => conceptOf(id)!.kind === 'test',
+    )
+  );
 }
 
 export function dosageOf(
+  reading: Reading,
   sentence: MedicineSentence,
   { lead, tail }: Stretch,
   action: MedicineAction,
 ): Dosage {
-  const { doses, frequencies, routes } = sentence.details;
+  const { tokens, details } = sentence;
+  const isChange = action === 'changed';
   // In "from 5 mg daily to 10 mg daily" the new dosage follows "to".
-  const turn = [...within(doses, tail), ...within(frequencies, tail)].find(
-    (detail) =>
-      action === 'changed' &&
-      ['to', '>', '→'].includes(wordsBefore(sentence, detail, 1)[0]!),
+  const turn = within(tokens, tail).find(
+    ({ word, end }) =>
+      isChange &&
+      LEADS_TO_NEW.has(word) &&
+      (bareDose(sentence, { start: end, end: tail.end }) ||
+        [...details.doses, ...details.frequencies].some(
+          ({ start }) => start === end || start === end + 1,
+        )),
   );
-  const after = turn ? { start: turn.start, end: tail.end } : tail;
-  const pick = (details: Detail[]) =>
-    within(details, after)[0] ??
-    within(details, tail)[0] ??
-    within(details, lead).at(-1);
+  const after = turn ? { start: turn.end, end: tail.end } : tail;
+  const pick = (found: Detail[]) =>
+    within(found, after)[0] ??
+    within(found, tail)[0] ??
+    within(found, lead).at(-1);
+  const doses = details.doses.filter(
+    (dose) =>
+      (!dose.value.endsWith('%') || dose.start - tail.start <= NEAR) &&
+      !(isChange && wordsBefore(sentence, dose, 1)[0] === 'by'),
+  );
+  const frequencies = details.frequencies.filter(
+    (found) => !timesSomethingElse(reading, sentence, tail, found),
+  );
+  const bare = bareDose(sentence, after);
   return {
     dose:
-      pick(
-        doses.filter(
-          ({ value, start }) =>
-            !value.endsWith('%') || start - tail.start <= NEAR,
-        ),
-      )?.value ?? bareDose(sentence, after),
-    frequency: scheduleIn(sentence, after) ?? pick(frequencies)?.value,
-    route: pick(routes)?.value,
+      within(doses, after)[0]?.value ??
+      (turn && bare) ??
+      pick(doses)?.value ??
+      bare,
+    frequency:
+      scheduleOf(reading.text, after, within(frequencies, after), doses) ??
+      pick(frequencies)?.value,
+    route: pick(details.routes)?.value,
   };
 }
 
@@ -194,6 +230,11 @@ export function lengthOf(
       return false;
     // In "ramipril 5 mg, BP check 2/52" the time belongs to something else.
     const strays = substanceOf(sentence, rangeOf(tokens, tail).first, first);
+    if (
+      before !== 'for' &&
+      /\b(?:and|with|plus) an?$/.test(`${earlier} ${before}`)
+    )
+      return found.start < tail.start;
     const ownPhrase = strays.slice(strays.lastIndexOf(',') + 1);
     const isOwn = strays.includes(',')
       ? ownPhrase.length <= (before === 'over' ? 1 : 0)
@@ -202,28 +243,3 @@ export function lengthOf(
   });
   return period && Math.ceil(period.days);
 }
-
-const NOT_A_CAUSE = String.raw`(?!\d|(?:now|good|before|needed|planned|per|told|advised|agreed|above|well|the moment|an? (?:week|month|test|trial)|one|two|three|four|five|six)\b)`;
-const BECAUSE = new RegExp(
-  String.raw`\b(?:due to|because of|because|owing to|secondary to|in view of|on account of|as|given|after|following|for)\s+${NOT_A_CAUSE}((?:[^;.()]|\.\d){3,90})|(?:\(|\s[–—-]|:)\s*(\p{Ll}[^;.()]{2,60})`,
-  'u',
-);
-const PURPOSE =
-  /\b(?:for|to treat|to prevent)\s+(?!\d|a (?:week|month|year|few|further)|now\b|life\b|(?:one|two|three|four|five|six|seven|ten|twelve|another|the next|at least)\b)(?:her |his |the |your )?(\p{L}[^;.,()]{1,50})/u;
-const TRAILING_CLAUSE =
-  /(?:,|\s+(?:and|but|so))\s+(?:start|switch|chang|try|will|review|continu|restart|replac|commenc|recheck).*$|(?:[,\s]+(?:and|with|to|of|the|by))+\s*$|[,\s]+$/i;
-
-function phraseAfter(
-  pattern: RegExp,
-  text: string,
-  tail: Span,
-): string | undefined {
-  const match = pattern.exec(quote(text, tail));
-  return (match?.[1] ?? match?.[2])?.replace(TRAILING_CLAUSE, '') || undefined;
-}
-
-export const reasonIn = (text: string, { tail }: Stretch) =>
-  phraseAfter(BECAUSE, text, tail);
-
-export const indicationIn = (text: string, { tail }: Stretch) =>
-  phraseAfter(PURPOSE, text, tail);

@@ -5,6 +5,7 @@ import { actionOf, moodOf } from './action.ts';
 import type { MedicineSentence, Mention, Verb } from './clause.ts';
 import { describe } from './describe.ts';
 import { listOf } from './lists.ts';
+import { carriedOver, markFormer } from './neighbours.ts';
 import { dosageOf, lengthOf, type Stretch } from './particulars.ts';
 import { readSwitches } from './switches.ts';
 import { verbsAfter, verbsBefore } from './verbs.ts';
@@ -80,8 +81,9 @@ function decide(
       next.action === 'not-taking' ||
       (next.action === 'avoided' && decided?.action === 'considered');
     const staysStopped =
-      decided?.action === 'stopped' &&
-      (next.action === 'avoided' || next.action === 'completed');
+      (decided?.action === 'stopped' &&
+        (next.action === 'avoided' || next.action === 'completed')) ||
+      (decided?.action === 'completed' && verb.role === 'taper');
     const staysHeld =
       decided?.action === 'held' &&
       verb.role === 'restart' &&
@@ -114,6 +116,16 @@ function decide(
   return decided;
 }
 
+/** "Since May 2022: gemcitabine" still goes on. */
+const isSince = (
+  { tokens, dates: [date] }: MedicineSentence,
+  mention: Mention,
+) =>
+  date !== undefined &&
+  date.end < mention.start &&
+  tokens.find(({ word }) => word !== '-')?.word === 'since' &&
+  tokens.find(({ start }) => start >= date.end)?.word === ':';
+
 /** With no verb, the heading or a dosage has to speak for the medicine. */
 function unspoken(
   reading: Reading,
@@ -132,7 +144,7 @@ function unspoken(
       end: Math.min(stretch.tail.end, mention.end + FURTHEST_DOSAGE),
     },
   };
-  const { dose, frequency } = dosageOf(sentence, near, 'taking');
+  const { dose, frequency } = dosageOf(reading, sentence, near, 'taking');
   if (listed === 'allergy' && frequency) return 'taking';
   if (listed && listed !== 'started') return listed;
   const mood = moodOf(sentence, mention);
@@ -141,6 +153,7 @@ function unspoken(
     'consider';
   if (mood === 'tentative' || (isDiscussed && !dose)) return 'considered';
   if (mood === 'conditional') return 'planned';
+  if (isSince(sentence, mention)) return 'taking';
   if (historical) return 'past';
   if (dose && sentence.tokens[mention.next]?.word === 'to') return 'changed';
   if (hypothetical && !dose) return 'mentioned';
@@ -187,14 +200,18 @@ export function readSentence(
   const before = verbsBefore(sentence);
   const after = verbsAfter(sentence, before);
   const switches = readSwitches(sentence, before);
-  return sentence.mentions.map((mention, i) => {
+  const facts: MedicineFact[] = [];
+  sentence.mentions.forEach((mention, i) => {
     const stretch = stretchOf(sentence, i);
     const decided = decide(sentence, mention, before[i], after[i]!);
     const verb = decided?.verb;
-    const said =
+    const own =
       switches[i]?.action ??
       decided?.action ??
       unspoken(reading, sentence, mention, stretch);
+    const isUnsaid = own === 'mentioned' && !decided && !switches[i];
+    const said =
+      (isUnsaid && carriedOver(sentence, i, facts.at(-1)?.action)) || own;
     // "Rash on penicillin" and "hives after taking it" tell of the allergy, not of today's medicines.
     const isOnlyCause =
       !switches[i] &&
@@ -206,11 +223,12 @@ export function readSentence(
     const action = isAllergy
       ? 'allergy'
       : inContext(reading, sentence, mention, said, verb);
-    return {
+    facts.push({
       ...describe(reading, sentence, { mention, stretch, action, verb }),
       list: action === 'taking' ? listOf(sentence)?.list : undefined,
       confirmed: (action === 'taking' && verb?.role === 'confirm') || undefined,
       replaces: switches[i]?.replaces,
-    };
+    });
   });
+  return markFormer(sentence, facts);
 }

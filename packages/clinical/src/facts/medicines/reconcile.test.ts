@@ -114,6 +114,62 @@ describe('reconcileMedicines', () => {
     ).toEqual({ Ramipril: 'current' });
   });
 
+  it.each([
+    'Now on doxazosin, previously on ramipril.',
+    'We will use doxazosin rather than ramipril.',
+  ])('ends the medicine that another has taken over from: %j', (text) => {
+    expect(statuses({ ...STARTED, '2020-01-01': text })).toEqual({
+      Doxazosin: 'current',
+      Ramipril: 'stopped',
+    });
+  });
+
+  it.each([
+    [
+      ['Madopar 125 qds and Madopar CR 125 at night.'],
+      ['125 four times daily', '125 at night'],
+    ],
+    [
+      [
+        'Start Zomorph 20 mg bd.',
+        'Oramorph 5 mg prn.',
+        'Increase Zomorph to 30 mg bd.',
+      ],
+      ['30 mg twice daily', '5 mg as needed'],
+    ],
+    [
+      [
+        'Hydrocortisone 10 mg bd.',
+        'Start hydrocortisone cream.',
+        'Stop the hydrocortisone cream.',
+      ],
+      ['10 mg twice daily'],
+    ],
+    [
+      ['Metformin 500 mg bd.', 'Start metformin MR 1 g od.'],
+      ['1 g once daily'],
+    ],
+    [['Zomorph 20 mg bd and Oramorph 5 mg prn.', 'Stop morphine.'], []],
+  ])('keeps apart the forms that are taken together: %j', (texts, dosages) => {
+    const entries = Object.fromEntries(
+      texts.map((text, i) => [`2026-04-1${i}`, text]),
+    );
+    expect(
+      medicinesAfter(entries)
+        .filter(({ status }) => status === 'current')
+        .map(({ dose, frequency }) => `${dose} ${frequency}`),
+    ).toEqual(dosages);
+  });
+
+  it('believes a list that gives a stopped medicine at a new dose', () => {
+    expect(
+      statuses({
+        ...STOPPED,
+        '2025-01-01': 'Medications: ramipril 1.25 mg od',
+      }),
+    ).toEqual({ Ramipril: 'current' });
+  });
+
   it('is not revived by a letter that recounts the old prescription', () => {
     expect(
       medicinesAfter({

@@ -1,96 +1,44 @@
 import { IN_USE } from './action.ts';
-import { LISTED_BY_CLASS, ONE_AT_A_TIME } from '../data/medicine-groups.ts';
+import { ONE_AT_A_TIME } from '../data/medicine-groups.ts';
 import type { DatedFact, Medicine } from '../types.ts';
 import {
   advance,
   end,
   happenedOn,
-  open,
   type Event,
   type Timeline,
 } from './timeline.ts';
+import {
+  belongsTo,
+  ENDS,
+  endsOnlyIfTaken,
+  isActive,
+  keyOf,
+  NOT_SYSTEMIC,
+  subjectsOf,
+} from './subjects.ts';
 import { use } from './use.ts';
 
-type Timelines = Map<string, Timeline>;
+type Timelines = Set<Timeline>;
 
-const NOT_SYSTEMIC = ['inhaler', 'nasal steroid', 'topical preparation'];
-const ENDS: Record<string, Medicine['status']> = {
-  held: 'held',
-  stopped: 'stopped',
-  'not-taking': 'stopped',
-  completed: 'completed',
-};
 const STATUS_ORDER = ['current', 'held', 'stopped', 'completed'];
 const SHORTEST_FULL_LIST = 3;
 const SHORTEST_TRUSTED_LIST = 5;
 
-const isBanned = ({ action, longTerm }: Event) =>
-  action === 'avoided' && longTerm === true;
-/** These end a medicine that is being taken, and say nothing of any other. */
-const endsOnlyIfTaken = (fact: Event) =>
-  fact.action === 'not-taking' || isBanned(fact);
-const isActive = ({ status }: Timeline) =>
-  status === 'current' || status === 'held';
-const keyOf = ({ ingredients, classes }: Event) =>
-  ingredients.length > 1
-    ? ingredients.toSorted().join('+')
-    : (ingredients[0] ?? classes[0]!);
-
-const belongsTo = ({ classes }: Pick<Medicine, 'classes'>, groups: string[]) =>
-  groups.some((group) => classes.includes(group));
-
-/** "The statin" means the one being taken, if there is just one. "Steroids" does not mean an inhaler or a cream. */
-function subjectsOfClass(
-  timelines: Timelines,
-  fact: Event,
-): Timeline[] | undefined {
-  const named = fact.classes[0]!;
-  const members = [...timelines.values()].filter(
-    (timeline) =>
-      timeline.classes.includes(named) &&
-      !(named === 'corticosteroid' && belongsTo(timeline, NOT_SYSTEMIC)),
-  );
-  const active = members.filter(isActive);
-  const isSpecific = belongsTo(fact, LISTED_BY_CLASS);
-  if (active.length) {
-    const isMeant =
-      isSpecific ||
-      !ENDS[fact.action] ||
-      (fact.action !== 'not-taking' &&
-        (fact.action !== 'completed' || active[0]!.ends !== undefined));
-    return active.length === 1 && isMeant ? active : [];
-  }
-  if (fact.action === 'restarted' && members.length === 1) return members;
-  const isNew =
-    isSpecific &&
-    IN_USE.has(fact.action) &&
-    (fact.action === 'started' ||
-      members.every(({ ingredients }) => !ingredients.length));
-  return isNew ? undefined : [];
-}
-
-function subjectsOf(timelines: Timelines, fact: Event): Timeline[] {
-  const members = fact.isClass ? subjectsOfClass(timelines, fact) : undefined;
-  if (members) return members;
-  const key = keyOf(fact);
-  if (!timelines.has(key)) {
-    if (endsOnlyIfTaken(fact)) return [];
-    timelines.set(key, open(fact));
-    // A named ingredient says more than its class did.
-    if (!fact.isClass) for (const id of fact.classes) timelines.delete(id);
-  }
-  return [timelines.get(key)!];
-}
-
-/** A new statin ends the old one, unless the same entry shows both being taken. */
+/** A new statin ends the old one, and a combination its own ingredient, unless the same entry shows both being taken. */
 function displace(timelines: Timelines, timeline: Timeline, fact: Event): void {
   const groups = ONE_AT_A_TIME.filter((group) =>
     belongsTo(timeline, group),
   ).flat();
   if (fact.replaces) groups.push(fact.classes[0]!);
-  for (const other of timelines.values()) {
-    if (other === timeline || !isActive(other) || !belongsTo(other, groups))
-      continue;
+  const isHeldIn = (other: Timeline) =>
+    other.usualDays === undefined &&
+    timeline.usualDays === undefined &&
+    !belongsTo(other, NOT_SYSTEMIC) &&
+    timeline.ingredients.includes(keyOf(other));
+  for (const other of timelines) {
+    if (keyOf(other) === keyOf(timeline) || !isActive(other)) continue;
+    if (!belongsTo(other, groups) && !isHeldIn(other)) continue;
     if (!fact.replaces && other.lastUse?.entryId === fact.entryId) continue;
     end(other, 'stopped', fact, `${timeline.name} appears to have replaced it`);
     other.isPresumed = true;
@@ -103,15 +51,17 @@ function displace(timelines: Timelines, timeline: Timeline, fact: Event): void {
   }
 }
 
-function apply(timelines: Timelines, fact: Event): void {
-  const status = isBanned(fact) ? 'stopped' : ENDS[fact.action];
+function apply(timelines: Timelines, fact: Event, entry: Event[]): void {
+  const status = endsOnlyIfTaken(fact) ? 'stopped' : ENDS[fact.action];
   const isEarlier = fact.action === 'past' || fact.action === 'given';
   if (!status && !isEarlier && !IN_USE.has(fact.action)) return;
 
-  for (const timeline of subjectsOf(timelines, fact)) {
+  for (const timeline of subjectsOf(timelines, fact, entry)) {
     if (status) {
       if (isActive(timeline) || !endsOnlyIfTaken(fact))
         end(timeline, status, fact);
+    } else if (fact.isFormer && isActive(timeline)) {
+      end(timeline, 'stopped', fact);
     } else if (isEarlier) {
       if (
         fact.action === 'given' &&
@@ -144,12 +94,12 @@ function noteOmissions(timelines: Timelines, entry: Event[]): void {
   if (!last || listed.length < SHORTEST_FULL_LIST) return;
   const discharged = listed.filter(({ list }) => list === 'discharge');
   const kept = new Set((discharged.length ? discharged : entry).map(keyOf));
-  for (const [key, timeline] of timelines) {
+  for (const timeline of timelines) {
     const { lastUse } = timeline;
     if (
       timeline.status !== 'current' ||
       !lastUse ||
-      kept.has(key) ||
+      kept.has(keyOf(timeline)) ||
       timeline.ends
     )
       continue;
@@ -193,20 +143,19 @@ export function reconcileMedicines(
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ fact }) => fact);
 
-  const timelines: Timelines = new Map();
+  const timelines: Timelines = new Set();
   let entry: Event[] = [];
   events.forEach((fact, i) => {
     if (!entry.length || fact.statedDate)
-      for (const timeline of timelines.values())
-        advance(timeline, happenedOn(fact));
-    apply(timelines, fact);
+      for (const timeline of timelines) advance(timeline, happenedOn(fact));
+    apply(timelines, fact, entry);
     entry.push(fact);
     if (events[i + 1]?.entryId === fact.entryId) return;
     noteOmissions(timelines, entry);
     entry = [];
   });
 
-  return [...timelines.values()]
+  return [...timelines]
     .map((timeline) => toMedicine(timeline, today))
     .sort(
       (a, b) =>

@@ -8,9 +8,13 @@ import {
   type Mention,
   type Verb,
 } from './clause.ts';
+import { areListed } from './verbs.ts';
 
 const OLD_FOLLOWS =
   /(?:^| )(?:instead of|(?:in|taken) (?:the )?place of|in exchange for|substituted for|to replace|replaces|replacing|in lieu of)(?: the| her| his)?$/;
+const HAS_REPLACED =
+  /^(?:(?:has|have|now|which|will) )*(?:replaced?|superseded|supersedes)$/;
+const INSTEAD = /^(?:instead(?! of)|in (?:its|their) place)\b/;
 const NEW_FOLLOWS = /(?:^| )(?:in favou?r of|onto)$/;
 const LEADS_TO_NEW = new Set(['to', 'with', 'for', 'by', 'onto']);
 const PARTS_CLAUSES = new Set([',', ';', '-', 'so', 'but']);
@@ -26,22 +30,19 @@ const jobsOf = (mention: Mention) => [
 export const doSameJob = (a: Mention, b: Mention) =>
   jobsOf(a).some((job) => jobsOf(b).includes(job));
 
-/** "Changed to B" ends the medicine that is its subject, or else the earlier one that does B's job. */
-function replacedBy(
-  sentence: MedicineSentence,
+function endsInInstead(
+  { tokens, isFiller }: MedicineSentence,
+  { next }: Mention,
+) {
+  const at = isFiller.indexOf(false, next);
+  return at >= 0 && INSTEAD.test(wordsBetween(tokens, at, at + 3).join(' '));
+}
+
+function withSameJob(
+  { mentions }: MedicineSentence,
   index: number,
-  verb: Verb,
   before: (Verb | undefined)[],
 ): number | undefined {
-  const { mentions } = sentence;
-  const previous = mentions[index - 1];
-  if (
-    previous &&
-    !substanceOf(sentence, previous.next, verb.first).some((word) =>
-      PARTS_CLAUSES.has(word),
-    )
-  )
-    return index - 1;
   const found = mentions.findLastIndex(
     (other, i) =>
       i < index &&
@@ -49,6 +50,43 @@ function replacedBy(
       doSameJob(other, mentions[index]!),
   );
   return found < 0 ? undefined : found;
+}
+
+/** "Changed to B" ends the medicine that is its subject, or else the earlier one that does B's job. */
+function replacedBy(
+  sentence: MedicineSentence,
+  index: number,
+  verb: Verb,
+  before: (Verb | undefined)[],
+): number | undefined {
+  const previous = sentence.mentions[index - 1];
+  const isSubject =
+    previous &&
+    !substanceOf(sentence, previous.next, verb.first).some((word) =>
+      PARTS_CLAUSES.has(word),
+    );
+  return isSubject ? index - 1 : withSameJob(sentence, index, before);
+}
+
+/** The medicines that give way together: "A and B are replaced by C", "switch A and B to C". */
+function listEndingAt(
+  sentence: MedicineSentence,
+  index: number,
+  before: (Verb | undefined)[],
+): number[] {
+  const { mentions, tokens } = sentence;
+  const isPlural = ['are', 'were', 'have', 'both', 'all'].includes(
+    tokens[mentions[index]!.next]?.word ?? '',
+  );
+  let first = index;
+  while (
+    first > 0 &&
+    before[first - 1] === before[index] &&
+    (isPlural || before[index]?.role === 'switch') &&
+    areListed(sentence, mentions[first - 1]!, mentions[first]!, true)
+  )
+    first--;
+  return Array.from({ length: index - first + 1 }, (_, i) => first + i);
 }
 
 /** For each medicine, its part in a change from one to another: "switch A to B", "B instead of A", "A → B". */
@@ -79,7 +117,9 @@ export function readSwitches(
         ),
       );
       if (from !== undefined && !isSame)
-        parts[from] = { action: isDone ? 'stopped' : 'mentioned' };
+        for (const old of listEndingAt(sentence, from, before))
+          if (old === from || !parts[old])
+            parts[old] = { action: isDone ? 'stopped' : 'mentioned' };
       if (!isDone) parts[to] = { action: 'considered' };
       else if (isSame) parts[to] = { action: 'changed' };
       else
@@ -99,7 +139,22 @@ export function readSwitches(
       tokens[previous!.first - 1]?.word === 'from' &&
       gap.at(-1) === 'to' &&
       !rest.length;
-    if (previous && OLD_FOLLOWS.test(gap.join(' ')))
+    // "A is replaced with B, and C with D" leaves its second verb unsaid.
+    const isSecondPair =
+      parts[i - 2]?.action === 'started' &&
+      parts[i - 3]?.action === 'stopped' &&
+      tokens[previous!.first - 1]?.word === 'and' &&
+      rest.length === 0 &&
+      link !== undefined &&
+      !sentence.verbs.some(({ first }) => first >= previous!.next);
+    if (isSecondPair) settle(i - 1, i, undefined);
+    else if (
+      previous &&
+      (OLD_FOLLOWS.test(gap.join(' ')) ||
+        (HAS_REPLACED.test(rest.join(' ')) &&
+          !link &&
+          !LEADS_TO_NEW.has(tokens[mention.next]?.word ?? '')))
+    )
       settle(i, i - 1, before[i - 1]);
     else if (
       previous &&
@@ -143,6 +198,11 @@ export function readSwitches(
       verb?.role === 'switch'
     )
       parts[i] = { action: 'started' };
+    else if (
+      (!verb || ['start', 'take'].includes(verb.role)) &&
+      endsInInstead(sentence, mention)
+    )
+      settle(withSameJob(sentence, i, before), i, verb);
   });
   return parts;
 }

@@ -47,7 +47,10 @@ export function happenedOn({ statedDate, date, action }: Event): string {
 
 const capital = (text: string) => text[0]!.toUpperCase() + text.slice(1);
 
-function displayName({ name, ingredients: [only, second] }: Event): string {
+export function displayName({
+  name,
+  ingredients: [only, second],
+}: Event): string {
   return only && !second && !name.includes(only) && !only.startsWith(name)
     ? `${capital(only)} (${capital(name)})`
     : capital(name);

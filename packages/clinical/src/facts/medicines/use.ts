@@ -3,6 +3,7 @@ import type { Medicine } from '../types.ts';
 import { hasUnit, sameDose } from './doses.ts';
 import {
   decideBy,
+  displayName,
   happenedOn,
   SHORT_COURSE_DAYS,
   type Event,
@@ -10,6 +11,8 @@ import {
 } from './timeline.ts';
 
 const LONGEST_GAP_IN_USE = 730;
+const ONCE_A_DAY =
+  /^(?:once daily|in the morning|at night|once daily (?:in|at) .*)$/;
 
 function takeDosage(timeline: Timeline, fact: Event): void {
   const setBy = timeline.history.at(-1);
@@ -51,6 +54,13 @@ function takeDosage(timeline: Timeline, fact: Event): void {
     timeline.doseFrom = undefined;
   if (dose && (differs || !known || (hasUnit(dose) && !hasUnit(known))))
     timeline.doseFrom = fact;
+  // "Allopurinol 300" is the 300 mg of an earlier entry.
+  if (dose && !hasUnit(dose) && timeline.doseFrom === fact)
+    timeline.doseFrom =
+      timeline.history.findLast(
+        (earlier) =>
+          earlier.dose && hasUnit(earlier.dose) && sameDose(earlier.dose, dose),
+      ) ?? fact;
   // "Uses it twice a week" does not change a prescription for use as needed.
   const frequency = timeline.frequencyFrom?.frequency;
   const isHabit = isReport && !dose && frequency?.includes('as needed');
@@ -134,6 +144,27 @@ function setEnd(timeline: Timeline, fact: Event, wasOpenEnded: boolean): void {
   }
 }
 
+/** A dose or a number of daily doses that the record never gave before. */
+function hasNewDosage(
+  { history, doseFrom, frequencyFrom }: Timeline,
+  { dose, frequency }: Event,
+): boolean {
+  const known = [...history, doseFrom, frequencyFrom];
+  const doses = known.flatMap((fact) => fact?.dose ?? []);
+  const frequencies = known.flatMap((fact) => fact?.frequency ?? []);
+  const isOnceADay = (each: string) => ONCE_A_DAY.test(each);
+  return (
+    (dose !== undefined &&
+      doses.length > 0 &&
+      !doses.some((each) => sameDose(each, dose))) ||
+    (frequency !== undefined &&
+      frequencies.length > 0 &&
+      !frequencies.some(
+        (each) => each === frequency || [each, frequency].every(isOnceADay),
+      ))
+  );
+}
+
 /** Records that the medicine is being taken. */
 export function use(timeline: Timeline, fact: Event): void {
   const ending = timeline.history.at(-1);
@@ -155,10 +186,11 @@ export function use(timeline: Timeline, fact: Event): void {
           sources: [ending, fact],
         }
       : undefined;
-  // Lists are copied forward, so one list alone does not bring a stopped medicine back.
+  // Lists are copied forward, so one list alone does not bring a stopped medicine back at its old dosage.
   if (
     conflict &&
     fact.list &&
+    !hasNewDosage(timeline, fact) &&
     (timeline.conflict?.sources[1].entryId ?? fact.entryId) === fact.entryId
   ) {
     timeline.conflict = conflict;
@@ -168,6 +200,12 @@ export function use(timeline: Timeline, fact: Event): void {
   const wasOpenEnded =
     wasCurrent && !timeline.ends && timeline.lastUse?.entryId !== fact.entryId;
   if (!wasCurrent) resume(timeline, fact);
+  const isOtherBrand =
+    !fact.isClass &&
+    !timeline.name.toLowerCase().includes(fact.name) &&
+    !fact.name.includes(fact.ingredients[0]!);
+  if (isOtherBrand && (fact.action !== 'taking' || !wasCurrent))
+    timeline.name = displayName(fact);
   timeline.isLasting ||=
     timeline.usualDays === undefined || showsLastingUse(timeline, fact);
   if (!fact.isClass || !timeline.ingredients.length) takeDosage(timeline, fact);

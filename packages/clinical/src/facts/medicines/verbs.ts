@@ -94,7 +94,7 @@ function takesAsObject(
 }
 
 /** Whether two medicines are neighbours in one list. Under "stop", only a tight list counts. */
-function areListed(
+export function areListed(
   sentence: MedicineSentence,
   a: Mention,
   b: Mention,

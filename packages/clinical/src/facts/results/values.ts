@@ -1,11 +1,16 @@
-import { spanOf, type Span } from '../text/index.ts';
-import { isA } from '../vocabulary/index.ts';
-import type { ReadSentence } from './reading.ts';
-import { inDigits, SPOKEN_NUMBER } from './spoken-numbers.ts';
-import type { ResultFact } from './types.ts';
+import { MONTH, spanOf, type Span } from '../../text/index.ts';
+import { isA } from '../../vocabulary/index.ts';
+import type { Named, ReadSentence } from '../reading.ts';
+import { inDigits, SPOKEN_NUMBER } from '../spoken-numbers.ts';
+import type { ResultFact } from '../types.ts';
 
 export type Value = Span &
-  Pick<ResultFact, 'value' | 'diastolic' | 'comparator' | 'unit' | 'display'>;
+  Pick<
+    ResultFact,
+    'value' | 'diastolic' | 'comparator' | 'unit' | 'display'
+  > & {
+    isRange?: boolean;
+  };
 
 const NUMBER = String.raw`\d{1,3}(?:,\d{3})+(?!\d)|\d+(?:\.\d+|,\d\d?(?!\d))?`;
 const AMOUNT = String.raw`[mµμunpfk]?(?:g|mol|eq|iu|u|l|osm)|mcg|micro(?:grams?|mol|g)|units?|cells|copies|mm|[km]|thou|mil`;
@@ -16,7 +21,7 @@ export const UNIT = [
   String.raw`%|[°º]\s?[cf]?|deg(?:rees)?(?: [cf](?:elsius|ahrenheit)?)?|mm\s?hg|kpa|bpm|kg|kilos?|kilograms|lbs?|pounds|cm|mm|fl|pg|ms|sec(?:onds)?|[cfsmgl]`,
 ].join('|');
 const VALUE = new RegExp(
-  String.raw`(?:\\?(?<comparator>(?:<|(?<![-=])>)=?|[≤≥]|less than|(?:greater|more) than)\s*)?(?<![\w.^/])(?<minus>(?<=\s)[-−](?=\d))?(?<first>${NUMBER}|${SPOKEN_NUMBER})(?:(?:\s?/\s?| over )(?<lower>\d{1,3}|${SPOKEN_NUMBER})(?![\d/]))?(?:\s{0,2}(?<written>${UNIT})(?![a-z\d]))?`,
+  String.raw`(?:\\?(?<comparator>(?:<|(?<![-=])>)=?|[≤≥]|less than|under|(?:greater|more) than|over)\s*)?(?<![\w.^/])(?<minus>(?<=\s)[-−](?=\d))?(?<first>${NUMBER}|${SPOKEN_NUMBER})(?:(?:\s?/\s?| over )(?<lower>\d{1,3}|${SPOKEN_NUMBER})(?![\d/])|(?<upTo>[-–]\d+(?:\.\d+)?))?(?:\s{0,2}(?<written>${UNIT})(?![a-z\d]))?`,
   'giu',
 );
 const COMPARATORS: Record<string, ResultFact['comparator']> = {
@@ -27,11 +32,16 @@ const COMPARATORS: Record<string, ResultFact['comparator']> = {
   '≤': '≤',
   '≥': '≥',
   l: '<',
+  u: '<',
+  o: '>',
   g: '>',
   m: '>',
 };
 const NOT_A_RESULT_AFTER =
-  /^(?: ?(?:to|or|-) ?\d+)?[\s-]?(?:(?:od|bd|daily|nocte|mane|h|hours?|hrs?|days?|weeks?|wks?|months?|years?|yrs?|monthly|weekly|times|mg|mcg|units?|tablets?|st|nd|rd|th|am|pm)\b|[:/]\d)/i;
+  /^(?: ?(?:to|or) ?\d+)?[\s-]?(?:(?:od|bd|daily|nocte|mane|h|hours?|hrs?|days?|weeks?|wks?|months?|years?|yrs?|monthly|weekly|times|mg|mcg|units?|iu|(?:meq|mmol) (?:od|bd|bid|tds|daily)|tablets?|st|nd|rd|th|am|pm)\b|[:/]\d)/i;
+
+const RANGE_GOES_ON = /^ [-–] \d/;
+const MONTH_FOLLOWS = new RegExp(`^ ${MONTH}\\b`, 'i');
 
 const LOOK_AROUND = 24;
 /** "In the 170s" is not in seconds. */
@@ -54,7 +64,14 @@ export function valuesIn(
   const isPressure = isA(id, 'blood pressure');
   return Array.from(text.slice(range.start, range.end).matchAll(VALUE)).flatMap(
     (match) => {
-      const { comparator: sign, minus, first, lower, written } = match.groups!;
+      const {
+        comparator: sign,
+        minus,
+        first,
+        lower,
+        upTo,
+        written,
+      } = match.groups!;
       const [number, second] = [first, lower].map((figure) =>
         figure && /^\D/.test(figure) ? inDigits(figure) : figure,
       );
@@ -80,13 +97,15 @@ export function valuesIn(
             span.start < date.end &&
             (date.date.length > 4 || span.start - range.start > 1),
         );
+      const rest = text.slice(span.end, span.end + LOOK_AROUND);
+      const isDay = /\bon $/i.test(before) && MONTH_FOLLOWS.test(rest);
       const isInterval =
         !isPressure && (second === '52' || second === '12' || second === '7');
       if (
         isDate ||
+        isDay ||
         isInterval ||
-        (!unit &&
-          NOT_A_RESULT_AFTER.test(text.slice(span.end, span.end + LOOK_AROUND)))
+        (!unit && NOT_A_RESULT_AFTER.test(rest))
       )
         return [];
       if (id === 'blood pressure' && (!second || Number(second) < 15))
@@ -95,7 +114,7 @@ export function valuesIn(
         ? (COMPARATORS[sign] ?? COMPARATORS[sign[0]!.toLowerCase()])
         : undefined;
       const cleanUnit = unit?.replaceAll('\\', '').replace(/\s+/g, ' ');
-      const figure = `${comparator ?? ''}${minus ? '-' : ''}${number}${second ? `/${second}` : ''}`;
+      const figure = `${comparator ?? ''}${minus ? '-' : ''}${number}${second ? `/${second}` : (upTo ?? '')}`;
       const display = cleanUnit
         ? `${figure}${cleanUnit === '%' ? '' : ' '}${cleanUnit}`
         : figure;
@@ -106,9 +125,19 @@ export function valuesIn(
         comparator,
         unit: cleanUnit,
         display,
+        isRange: upTo !== undefined || RANGE_GOES_ON.test(rest),
       };
     },
   );
 }
 
 export type Placed = Value & { earlier: boolean; statedDate?: string };
+
+export type Measured = {
+  test: Named;
+  value: Placed;
+  /** The unit that its row or column gives. */
+  unit?: string;
+  /** What to call it, when the text has no name for it alone. */
+  name?: string;
+};

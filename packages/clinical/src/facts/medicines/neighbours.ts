@@ -1,0 +1,60 @@
+import { wordsBetween } from '../reading.ts';
+import type { MedicineAction, MedicineFact } from '../types.ts';
+import { IN_USE } from './action.ts';
+import { substanceOf, type MedicineSentence } from './clause.ts';
+import { doSameJob } from './switches.ts';
+
+const LIKEWISE =
+  /(?:^| )(?:(?:along|together) with|as well as|as (?:was|is|has|were)|so (?:was|is|too))$/;
+const ACCOMPANIES =
+  /^(?:\) ?)?(?:, )?(?:and|plus|\+|accompanied by|combined with|with)?$/;
+const ENDS_NAME =
+  /^(?:,|;|and|with|while|whilst|as|before|after|cover|in|on|due|because)?$/;
+
+/** In "A was stopped, along with B" and "A 5 mg daily with B", what is said of A goes for B. */
+export function carriedOver(
+  sentence: MedicineSentence,
+  index: number,
+  action: MedicineAction | undefined,
+): MedicineAction | undefined {
+  const { mentions, tokens } = sentence;
+  const [previous, mention] = [mentions[index - 1], mentions[index]!];
+  if (!previous || !action) return undefined;
+  const gap = wordsBetween(tokens, previous.next, mention.first).join(' ');
+  const shared = action === 'changed' ? 'taking' : action;
+  const [following = ''] = substanceOf(sentence, mention.next, tokens.length);
+  if (!ENDS_NAME.test(following)) return undefined;
+  if (LIKEWISE.test(gap)) return shared;
+  const isAlongside =
+    IN_USE.has(action) &&
+    !mention.isClass &&
+    /\b(?:and|plus|with|by)$|\+$/.test(gap) &&
+    ACCOMPANIES.test(
+      substanceOf(sentence, previous.next, mention.first).join(' '),
+    );
+  return isAlongside ? shared : undefined;
+}
+
+const FORMERLY = /\b(?:previously|formerly|used to|rather than)\b/;
+
+/** "On B, previously on A" and "B rather than A" end A, if it was being taken. */
+export function markFormer(sentence: MedicineSentence, facts: MedicineFact[]) {
+  const { mentions, tokens } = sentence;
+  return facts.map((fact, i) => {
+    const lead = wordsBetween(
+      tokens,
+      mentions[i - 1]?.next ?? 0,
+      mentions[i]!.first,
+    );
+    const isFormer =
+      ['past', 'avoided'].includes(fact.action) &&
+      FORMERLY.test(lead.join(' ')) &&
+      facts.some(
+        (other, at) =>
+          IN_USE.has(other.action) &&
+          !other.ingredients.some((id) => fact.ingredients.includes(id)) &&
+          doSameJob(mentions[at]!, mentions[i]!),
+      );
+    return isFormer && !fact.isClass ? { ...fact, isFormer } : fact;
+  });
+}

@@ -1,0 +1,59 @@
+import type { DrugMention } from '../../drugs/index.ts';
+import { indexAt, overlaps, type Span } from '../../text/index.ts';
+import { conceptOf, isA } from '../../vocabulary/index.ts';
+import type { Named, Reading } from '../reading.ts';
+
+/** What follows these is a subtype, a count of something else, or another test's value. */
+const NOT_MEASURED = new Set([
+  'investigation',
+  'blood test',
+  'vital signs',
+  'full blood count',
+  'kidney function',
+  'electrolytes',
+  'ecg',
+  'histology',
+  'karyotype',
+  'idh mutation',
+]);
+const MEASURED_BY_SCAN = new Set(['t-score', 'fibroscan']);
+/** After another test's name these only qualify it: "tTG IgA". */
+const QUALIFIERS = new Set(['immunoglobulins', 'serology', 'drug level']);
+
+export const isMeasurable = (id: string) =>
+  conceptOf(id)!.kind === 'test' &&
+  !NOT_MEASURED.has(id) &&
+  (!isA(id, 'imaging') || MEASURED_BY_SCAN.has(id));
+
+/** The tests that a text names and that can have a value, in order. */
+export function findTests(
+  { text, concepts }: Reading,
+  drugs: DrugMention[],
+  levels: Named[],
+): Named[] {
+  // The chloride of "potassium chloride" is no test.
+  const isPartOfDrug = ({ start, end }: Span) => {
+    const drug = drugs[indexAt(drugs, start)];
+    return drug && end <= drug.end && end - start < drug.end - drug.start;
+  };
+  const named = concepts.filter(
+    (each) =>
+      isMeasurable(each.id) &&
+      !isPartOfDrug(each) &&
+      !levels.some((level) => overlaps(level, each)),
+  );
+  const tests: Named[] = [];
+  for (const test of [...named, ...levels].sort((a, b) => a.start - b.start)) {
+    const last = tests.at(-1);
+    const gap = last && text.slice(last.end, test.start);
+    if (gap === ' ' && QUALIFIERS.has(test.id))
+      tests[tests.length - 1] = { ...last!, end: test.end };
+    // A name in brackets only explains the one before it.
+    else if (
+      test.start !== last?.start &&
+      !/^[ \t]*\([^()\d]*$/.test(gap ?? '')
+    )
+      tests.push(test);
+  }
+  return tests;
+}
