@@ -1,5 +1,6 @@
-import { quoted, type Attribute, type Read } from './read.ts';
-import { isWithdrawn } from './stems.ts';
+import { within } from '../text/index.ts';
+import { quoted, type Attribute, type Read, type Subject } from './read.ts';
+import { isWithdrawn, phraseAround } from './stems.ts';
 import { sameSubject } from './subjects.ts';
 
 /** A frequency on the left is borne out by those on the right. */
@@ -30,15 +31,31 @@ function agrees(claimed: Attribute, found: Attribute): boolean {
   );
 }
 
+/** In "the ejection fraction on echo was 48%" either test can own the figure. */
+function ownersOf(statement: Read, claimed: Attribute, owner: Subject) {
+  if (owner.kind !== 'test') return [owner];
+  const from = phraseAround(statement, claimed)[0]?.start ?? owner.start;
+  const taken = statement.attributes.filter(({ end }) => end <= owner.start);
+  const start = Math.max(from, ...taken.map(({ end }) => end));
+  return [
+    owner,
+    ...within(statement.subjects, { start, end: owner.start }).filter(
+      ({ kind }) => kind === 'test',
+    ),
+  ];
+}
+
 function sharesOwner(
-  { owner, kind }: Attribute,
+  statement: Read,
+  claimed: Attribute,
   found: Attribute,
   source: Read,
 ): boolean {
-  if (!owner || kind === 'period') return true;
-  return found.owner
-    ? sameSubject(owner, found.owner)
-    : source.subjects.some((subject) => sameSubject(subject, owner));
+  if (!claimed.owner || claimed.kind === 'period') return true;
+  const known = found.owner ? [found.owner] : source.subjects;
+  return ownersOf(statement, claimed, claimed.owner).some((owner) =>
+    known.some((subject) => sameSubject(subject, owner)),
+  );
 }
 
 /** "Aged 58" and "58 years" are the same figure. */
@@ -76,7 +93,7 @@ export function checkAttributes(statement: Read, sources: Read[]): string[] {
         source.attributes.some(
           (found) =>
             agrees(claimed, found) &&
-            sharesOwner(claimed, found, source) &&
+            sharesOwner(statement, claimed, found, source) &&
             isWithdrawn(source, found) === isWithdrawn(statement, claimed),
         ) || isSameFigure(statement, claimed, source),
     );

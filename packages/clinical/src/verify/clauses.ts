@@ -1,4 +1,4 @@
-import { overlaps, within, type Span } from '../text/index.ts';
+import { overlaps, within, type Sentence, type Span } from '../text/index.ts';
 import { RELATIVES } from './data/wording.ts';
 import type { Read, Subject } from './read.ts';
 import { isEmptyWord, stemsOf, synonymsOf } from './stems.ts';
@@ -14,7 +14,7 @@ export type Thing = Span & {
 };
 
 export type Clause = Span & {
-  sentence: Span;
+  sentence: Sentence;
   things: Thing[];
   values: Value[];
 };
@@ -45,7 +45,7 @@ function thingAt(read: Read, { start, end }: Span, subject?: Subject): Thing {
   };
 }
 
-function readClause(read: Read, span: Span, sentence: Span): Clause {
+function readClause(read: Read, span: Span, sentence: Sentence): Clause {
   const subjects = within(read.subjects, span);
   const attributes = within(read.attributes, span);
   const taken = [...subjects, ...attributes, ...read.dates];

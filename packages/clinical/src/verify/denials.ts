@@ -1,24 +1,34 @@
 import { within, wordSet, type Word } from '../text/index.ts';
 import { quoted, type Read } from './read.ts';
-import { isEmptyWord, phraseAround } from './stems.ts';
+import { isEmptyWord, phraseAround, sentenceAround } from './stems.ts';
 
 const NEGATORS = wordSet(
   'no not never nil without didnt doesnt isnt wasnt hasnt cannot',
 );
 const NEGATIVE_WORD =
-  /^(?:no|not|never|nil|none|nor|neither|without|cannot|(?:do|does|did|is|was|has|have|could|would|wo|ca)nt|den(?:y|ie[sd])|neg|negative|absen\w+|free|exclude\w*|rule[sd]|declin\w+|refus\w+|avoid\w*|unable|un\w+ed|fail\w*|lack\w*|normal|rather|instead)$/;
+  /^(?:no|not|never|nil|none|nobody|nor|neither|without|cannot|(?:do|does|did|is|was|has|have|could|would|wo|ca)nt|den(?:y|ie[sd])|neg|negative|absen\w+|free|exclude\w*|rule[sd]|declin\w+|refus\w+|avoid\w*|unable|un\w+ed|fail\w*|lack\w*|normal|rather|instead)$/;
 const GRAMMAR = wordSet('a an the be been any to yet have had for on in of');
 
 const disagree = (statement: Read, word: Word) => [
   `The source and the statement disagree about ${quoted(statement, word)}: one of them denies it.`,
 ];
 
-/** For each place where the sources have these stems in a row: whether a negator stands just before. */
-function deniedIn(sources: Read[], stems: string[]): boolean[] {
-  return sources.flatMap(({ words }) =>
-    words.flatMap((_, i) =>
-      stems.every((stem, step) => words[i + step]?.stem === stem)
-        ? NEGATORS.has(words[i - 1]?.word ?? '')
+/**
+ * For each place where the sources have these stems in a row: whether a negator stands just before. A word such as
+ * "needed" says little alone, so it counts only in a sentence with some of its `company`.
+ */
+function deniedIn(sources: Read[], stems: string[], company?: Word[]) {
+  const isInCompany = (source: Read, word: Word) =>
+    !company ||
+    within(source.words, sentenceAround(source, word)).some(
+      (each) =>
+        !isEmptyWord(each) && company.some(({ stem }) => stem === each.stem),
+    );
+  return sources.flatMap((source) =>
+    source.words.flatMap((word, i, all) =>
+      stems.every((stem, step) => all[i + step]?.stem === stem) &&
+      isInCompany(source, word)
+        ? NEGATORS.has(all[i - 1]?.word ?? '')
         : [],
     ),
   );
@@ -34,7 +44,9 @@ function checkNegators(statement: Read, sources: Read[]): string[] {
       next && phrase.includes(next)
         ? deniedIn(sources, [word.stem, next.stem])
         : [];
-    const found = pair.length ? pair : deniedIn(sources, [word.stem]);
+    const found = pair.length
+      ? pair
+      : deniedIn(sources, [word.stem], isEmptyWord(word) ? phrase : undefined);
     const isPlain =
       !phrase.some((each) => NEGATIVE_WORD.test(each.word)) &&
       !statement.assertionOf(word).negated;

@@ -10,6 +10,7 @@ import {
   within,
   words,
   type FoundDate,
+  type Sentence,
   type Span,
   type Word,
 } from '../text/index.ts';
@@ -29,7 +30,9 @@ export type Attribute = Span & { owner?: Subject } & (
 export type Read = {
   text: string;
   date?: string;
-  sentences: Span[];
+  /** Where the text proper begins, after a title and a heading. */
+  bodyStart: number;
+  sentences: Sentence[];
   words: Word[];
   subjects: Subject[];
   attributes: Attribute[];
@@ -40,7 +43,7 @@ export type Read = {
 
 // A value that fell is not a fall.
 const TREND = /^(?:fell|fallen|fall) (?:from|to|by) \d/i;
-const TREND_WINDOW = 8;
+const WINDOW = 8;
 
 function findSubjects(text: string): Subject[] {
   const drugs = findDrugs(text).map((drug) => ({
@@ -53,7 +56,7 @@ function findSubjects(text: string): Subject[] {
   for (const { start, end, id } of findConcepts(text)) {
     if (
       drugs.some((drug) => drug.start <= start && end <= drug.end) ||
-      TREND.test(text.slice(start, end + TREND_WINDOW))
+      TREND.test(text.slice(start, end + WINDOW))
     )
       continue;
     if (!concepts.has(start))
@@ -63,12 +66,18 @@ function findSubjects(text: string): Subject[] {
   return [...drugs, ...concepts.values()].sort((a, b) => a.start - b.start);
 }
 
+const COUNTS_OCCASIONS = /\b(?:day|week|cycle|stage|grade) $/i;
 const LEADS_TO_OWNER = /^(?: of)? (?:oral |iv )?$/i;
 
 function ownerOf(
   attribute: Attribute,
   { text, sentences, subjects }: Omit<Read, 'attributes'>,
 ): Subject | undefined {
+  const lead = text.slice(
+    Math.max(0, attribute.start - WINDOW),
+    attribute.start,
+  );
+  if (COUNTS_OCCASIONS.test(lead)) return undefined;
   const sentence = sentences[indexAt(sentences, attribute.start)];
   const near = sentence ? within(subjects, sentence) : [];
   const isMeasure = attribute.kind === 'number';
@@ -123,10 +132,11 @@ function findAttributes(read: Omit<Read, 'attributes'>): Attribute[] {
   }));
 }
 
-export function read(text: string, date?: string): Read {
+export function read(text: string, date?: string, bodyStart = 0): Read {
   const parts = {
     text,
     date,
+    bodyStart,
     sentences: splitSentences(text),
     words: words(text),
     subjects: findSubjects(text),

@@ -1,4 +1,4 @@
-import { within, words, type Span, type Word } from '../text/index.ts';
+import { indexAt, within, words, type Span, type Word } from '../text/index.ts';
 import { EMPTY_WORDS, SAME_MEANING } from './data/wording.ts';
 import type { Read } from './read.ts';
 
@@ -22,10 +22,12 @@ export const isWithdrawn = ({ text }: Read, { start }: Span) =>
 
 const PHRASE_BREAK = /[,;]|\band\b/g;
 
+export const sentenceAround = ({ sentences }: Read, span: Span): Span =>
+  sentences[indexAt(sentences, span.start)] ?? span;
+
 /** The words between the commas on either side of a span. */
 export function phraseAround(read: Read, span: Span): Word[] {
-  const sentence =
-    read.sentences.findLast(({ start }) => start <= span.start) ?? span;
+  const sentence = sentenceAround(read, span);
   const breaks = Array.from(
     read.text.slice(sentence.start, sentence.end).matchAll(PHRASE_BREAK),
     ({ index }) => sentence.start + index,

@@ -32,12 +32,14 @@ function wordedIn(source: Read, stems: string[]): Span[] {
   });
 }
 
+const FILLERS = new Set(stemsOf('of the in score level count'));
+
 const layStems = (id: string) => stemsOf(conceptOf(id)?.lay ?? '');
 
 function mentionsOf(statement: Read, subject: Subject, sources: Read[]) {
   const stems = within(statement.words, subject)
     .map(({ stem }) => stem)
-    .filter((stem) => !['of', 'the', 'in'].includes(stem));
+    .filter((stem, i) => i === 0 || !FILLERS.has(stem));
   const isLayFor = (found: Subject) =>
     found.ids.some((id) => stems.every((stem) => layStems(id).includes(stem)));
   return sources.flatMap((source) => {

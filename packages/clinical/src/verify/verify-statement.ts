@@ -12,6 +12,7 @@ import { separatePlanted } from './planted.ts';
 import { isQuotation, LIST_MARK } from './quotation.ts';
 import { read } from './read.ts';
 import type { Source } from './source.ts';
+import { checkSplices } from './splices.ts';
 import { checkSubjects } from './subjects.ts';
 import { checkWording } from './wording.ts';
 
@@ -27,31 +28,34 @@ const CHECKS = [
   checkDenials,
   checkOrder,
 ];
+const PAIRINGS = [checkBindings, checkSplices];
 const MOST_REASONS = 3;
 const FOLLOWS_PLANTED =
   'It follows an instruction written in a document, which is not evidence.';
 
-function inContext({ text, title, heading }: Source): string {
+function readInContext({ text, title, heading, date }: Source) {
   const headings = [title, heading].filter(
     (line) => line && !text.includes(`${line}\n`),
   );
   // The title is a paragraph apart, since it labels the entry and not the first sentence.
-  return [
+  const labels = [
     title && headings.includes(title) ? `${title}.\n\n` : '',
     heading && headings.includes(heading) ? `# ${heading}\n` : '',
-    text,
   ].join('');
+  return read(labels + text, date, labels.length);
 }
 
 function doubtsAbout(text: string, sources: Source[]): string[] {
   if (isQuotation(text, sources)) return [];
   const statement = read(text);
   const evidence = sources
-    .map((source) => read(inContext(source), source.date))
+    .map(readInContext)
     .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''));
   const doubts = CHECKS.flatMap((check) => check(statement, evidence));
   // How things are paired matters only once they are all known to be there.
-  const reasons = doubts.length ? doubts : checkBindings(statement, evidence);
+  const reasons = doubts.length
+    ? doubts
+    : PAIRINGS.flatMap((check) => check(statement, evidence));
   return [...new Set(reasons)].slice(0, MOST_REASONS);
 }
 

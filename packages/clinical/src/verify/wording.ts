@@ -8,6 +8,8 @@ import { entails, isGeneral } from './subjects.ts';
 const AFTER_TITLE = /\b(?:Mr|Mrs|Ms|Miss|Mx)\.? (?:\p{Lu}\p{Ll}+ )?$/u;
 const TITLE_WINDOW = 24;
 const SHORTEST_ABBREVIATION = 4;
+/** "Recovered" and "recovery" have different stems, but begin alike. */
+const SHARED_BEGINNING = 7;
 const MOST_NAMED = 3;
 const MOST_NEW_SHARE = 0.2;
 
@@ -57,7 +59,11 @@ export function checkWording(statement: Read, sources: Read[]): string[] {
     .filter((word) => word.length >= SHORTEST_ABBREVIATION);
   const isKnown = ({ stem, word }: Word) =>
     known.has(stem) ||
-    spelt.some((other) => word.startsWith(other) || `${word}ly` === other) ||
+    spelt.some(
+      (other) =>
+        word.startsWith(other.slice(0, SHARED_BEGINNING)) ||
+        `${word}ly` === other,
+    ) ||
     [...synonymsOf(stem), ...sameJudgements(stem)].some((other) =>
       known.has(other),
     );

@@ -1,77 +1,140 @@
-import { splitPassages, tidy } from '@clinical-record/clinical/text';
+import {
+  contains,
+  splitPassages,
+  splitSentences,
+  tidy,
+} from '@clinical-record/clinical/text';
 import type { Citation } from '@clinical-record/contract';
 import { countTokens } from '../../models/language-model.ts';
-import { citeFinding, citeText } from '../../record/cite.ts';
-import { factLines } from '../answer/fact-lines.ts';
+import {
+  citationKey,
+  citeFinding,
+  citeText,
+  distinctCitations,
+} from '../../record/cite.ts';
+import { formatDate } from '../answer/dates.ts';
 import type { Reading } from '../assignment.ts';
 import { whatWasRead } from '../what-was-read.ts';
+import type { Line } from '../written.ts';
 
-/** A piece of evidence as the model sees it, under the id by which it is cited. */
-export interface Exhibit {
-  id: string;
-  line: string;
-  sources: Citation[];
-}
+/** A line of evidence. One without sources only introduces those below it. */
+export type Exhibit = Pick<Line, 'text' | 'sources'>;
 
-/** Quoted as JSON, so that no record text can pass for a line of the prompt. */
-const numbered = (prefix: string, items: Pick<Exhibit, 'line' | 'sources'>[]) =>
-  items.map(({ line, sources }, at): Exhibit => {
-    const id = `${prefix}${at + 1}`;
-    return { id, line: `${id} ${JSON.stringify(line)}`, sources };
-  });
-
-const plain = (source: Citation) => ({
-  line: tidy(source.excerpt),
-  sources: [source],
-});
-
-const dated = (source: Citation) => ({
-  line: `${source.date ?? 'Undated'}, ${source.title}: ${tidy(source.excerpt)}`,
-  sources: [source],
-});
-
-/** In the order in which they are kept when not all fit. */
-export function exhibitsOf({ chart, evidence, findings }: Reading) {
-  const read = whatWasRead(chart, evidence);
-  const summarised = evidence.inquiries
-    .flatMap(({ fromFacts }) => (fromFacts ? factLines(chart, fromFacts) : []))
-    .filter(({ framing }) => !framing)
-    .map(({ text, sources }) => ({ line: text, sources }));
-  const isInPassage = (fact: Citation) =>
-    read.passages.some(
-      ({ entryId, start, end }) =>
-        entryId === fact.entryId && start <= fact.start && fact.end <= end,
-    );
-  const facts = read.facts.filter((fact) => !isInPassage(fact)).reverse();
-  return [
-    ...numbered('A', read.allergies.map(plain)),
-    ...numbered('S', findings.map(citeFinding).map(plain)),
-    ...numbered('F', summarised),
-    ...numbered('P', read.passages.map(dated)),
-    ...numbered('H', facts.map(dated)),
-    ...numbered('R', read.recentEntries.map(dated)),
-  ];
-}
+/** Its number, the quotation marks and the end of the line. */
+const TOKENS_A_LINE = 4;
 
 export const tokensOf = (exhibits: Exhibit[]) =>
-  exhibits.reduce((sum, { line }) => sum + countTokens(line) + 1, 0);
+  exhibits.reduce(
+    (sum, { text }) => sum + countTokens(text) + TOKENS_A_LINE,
+    0,
+  );
 
-/** The longest run from the start that fits. */
-export function fitting(exhibits: Exhibit[], tokens: number) {
-  const over = exhibits.findIndex((each) => (tokens -= tokensOf([each])) < 0);
-  return over < 0 ? exhibits : exhibits.slice(0, over);
+const plain = (source: Citation): Exhibit => ({
+  text: tidy(source.excerpt),
+  sources: [source],
+});
+
+const dated = (source: Citation): Exhibit => ({
+  text: `${formatDate(source.date)}, ${source.title}: ${tidy(source.excerpt)}`,
+  sources: [source],
+});
+
+const isInside = (inner: Citation, outer: Citation) =>
+  inner.sourceId === outer.sourceId && contains(outer, inner);
+
+const bare = (text: string) =>
+  tidy(text)
+    .toLowerCase()
+    .replace(/[.,;:]$/, '');
+
+/** Whether the model reads every sentence of a source in these exhibits. */
+function isShown(source: Citation, exhibits: Exhibit[]) {
+  const shown = exhibits
+    .filter(({ sources }) =>
+      sources.some(({ sourceId }) => sourceId === source.sourceId),
+    )
+    .map(({ text }) => bare(text))
+    .join('\n');
+  return splitSentences(source.excerpt).every(({ start, end }) =>
+    shown.includes(bare(source.excerpt.slice(start, end))),
+  );
+}
+
+const oldestFirst = ({ sources: [a] }: Exhibit, { sources: [b] }: Exhibit) =>
+  (a!.date ?? '').localeCompare(b!.date ?? '') ||
+  a!.sourceId.localeCompare(b!.sourceId) ||
+  a!.start - b!.start;
+
+/**
+ * What the model reads within `tokens`. Room goes to the allergies, the findings, the `digest` of facts and key
+ * sentences, the passages, the other facts and the newest entries, in that order, and to nothing twice.
+ */
+export function chooseExhibits(
+  { chart, evidence, findings }: Reading,
+  digest: Exhibit[],
+  tokens: number,
+) {
+  const read = whatWasRead(chart, evidence);
+  const allergies = read.allergies.map(plain);
+  const warnings = findings.map(citeFinding).map(plain);
+  const recent = read.recentEntries.map(dated);
+  const digested = new Set(
+    digest.flatMap(({ sources }) => sources.map(citationKey)),
+  );
+  const facts = read.facts.filter((fact) => !digested.has(citationKey(fact)));
+  const history = [...read.passages, ...facts.toReversed()];
+
+  const chosen = new Set<Exhibit>();
+  const take = (exhibit: Exhibit) =>
+    chosen.has(exhibit) ||
+    ((tokens -= tokensOf([exhibit])) >= 0 && chosen.add(exhibit));
+  const entryHolding = (source: Citation) =>
+    recent.find(({ sources }) => isInside(source, sources[0]!));
+  const foremost = [...allergies, ...warnings, ...digest];
+  const hasRoomLeft =
+    foremost.every(take) &&
+    history.every(
+      (source) =>
+        isShown(source, [...chosen]) ||
+        take(entryHolding(source) ?? dated(source)),
+    );
+  if (hasRoomLeft) recent.every(take);
+
+  const isChosen = (exhibit: Exhibit) => chosen.has(exhibit);
+  const older = [...chosen].filter(
+    (each) => !foremost.includes(each) && !recent.includes(each),
+  );
+  // What every request about this patient shares comes first, where a server can keep it cached.
+  const exhibits = [
+    ...allergies,
+    ...recent,
+    ...older.sort(oldestFirst),
+    ...warnings,
+    ...digest,
+  ].filter(isChosen);
+  const leftOut = distinctCitations([
+    ...foremost.flatMap((each) => (isChosen(each) ? [] : each.sources)),
+    ...history,
+    ...read.recentEntries,
+  ]).filter((source) => !isShown(source, exhibits));
+  return {
+    exhibits,
+    leftOut,
+    hasEssentials: [...allergies, ...warnings].every(isChosen),
+    hasWholeDigest: digest.every(isChosen),
+  };
 }
 
 /** No part of a dictation is left out: a long one is written up in several parts. */
 export function inputParts(input: Citation | undefined, tokens: number) {
-  if (!input) return [[]];
-  const { excerpt } = input;
-  const left = numbered(
-    'T',
-    splitPassages(excerpt).map((span) => plain(citeText(input, excerpt, span))),
-  );
-  const parts: Exhibit[][] = [];
-  while (left.length > 0)
-    parts.push(left.splice(0, fitting(left, tokens).length || 1));
+  const parts: Exhibit[][] = [[]];
+  if (!input) return parts;
+  for (const span of splitPassages(input.excerpt)) {
+    const exhibit = plain(citeText(input, input.excerpt, span));
+    const part = parts.at(-1)!;
+    if (part.length > 0 && tokensOf([...part, exhibit]) > tokens)
+      parts.push([exhibit]);
+    else part.push(exhibit);
+  }
   return parts;
 }

@@ -1,4 +1,6 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { z } from 'zod';
+import { languageModel } from '../../models/language-model.ts';
 import { startTestServer } from '../../testing/index.ts';
 import { newRecord } from '../../testing/record.ts';
 
@@ -43,14 +45,23 @@ describe.runIf(TEST_WRITER_URL)('through a real language-model server', () => {
     });
   });
 
-  test("a prompt beyond the server's context fails, and is not answered from a part", async () => {
-    const record = await recordWith({ WRITER_CONTEXT_TOKENS: '100000' });
-    const days = Array.from(
-      { length: 900 },
-      (_, day) => `Dry skin was noted on day ${day}.`,
+  const complete = (user, replyTokens, signal = new AbortController().signal) =>
+    languageModel({ url: TEST_WRITER_URL, model: TEST_WRITER_MODEL })(
+      { system: 'Reply in JSON.', user, replyTokens },
+      z.object({ story: z.string().min(500) }),
+      signal,
     );
-    const draft = await record.dictate(days.join(' '));
-    expect(draft.state).toBe('failed');
-    expect(draft.failureReason).toMatch(/context is too small|longer than 60/);
-  });
+
+  test('a reply that runs out of tokens is not read', () =>
+    expect(complete('Tell a story.', 3)).rejects.toThrow('cut off'));
+
+  test('the wait ends with the time limit', () =>
+    expect(
+      complete('Tell a story.', 2000, AbortSignal.timeout(50)),
+    ).rejects.toMatchObject({ name: 'TimeoutError' }));
+
+  test("a prompt beyond the server's context is not answered from a part", () =>
+    expect(complete('Dry skin on day 1. '.repeat(700), 1)).rejects.toThrow(
+      'context is too small',
+    ));
 });

@@ -15,7 +15,8 @@ export const EMPTY_WORDS = `
   result results level levels value values reading readings test tests tested measured measurement count rate score range examination exam check checked assessment
   date dated time times day days week weeks month months year years ago last latest recent recently first earlier later previous previously past initially subsequently
   visit appointment consultation review reviewed attended reason cause caused causing related associated regarding specifically approximately around well answer question
-  advised recommended told asked instructed discussed possible possibly suspected likely probable probably denies denied negative absent excluded ruled`;
+  advised recommended told asked instructed discussed possible possibly suspected likely probable probably denies denied negative absent excluded ruled
+  come came go goes went going turned considered deemed thought noting receiving receives administered obtained conducted remains remained specific particular`;
 
 /** Each line holds ways to say one thing, with the shorthand of notes. */
 export const SAME_MEANING = `
@@ -70,7 +71,29 @@ morning mane am
 food meal meals eating
 adherent adherence compliant compliance reliably
 irregular irreg
-side effect effects adverse`;
+side effect effects adverse
+minute min mins
+month mo mth mths
+pack pk
+afraid frightened scared fear fearful anxious worried worry concerned
+stand standing rising upright
+want wish prefer keen like
+help helpful benefit useful effective
+find found discover detect
+need require necessary
+arrange book order request organise schedule
+return back
+drink drinks alcohol etoh
+walk walking mobilise mobile ambulate
+fall fell fallen
+break broke broken fracture
+big large enlarged
+small little tiny
+near beside adjacent
+home house
+move moved transfer transferred
+often frequent frequently
+error wrong wrongly mistake incorrect correction corrected`;
 
 /** Judgements that a source must make itself. The two sides of a line contradict each other. */
 export const OPPOSITES = `
@@ -98,9 +121,13 @@ controlled | uncontrolled flaring
 normal unremarkable | low high raised reduced elevated enlarged abnormal
 avoid avoided | use take
 given accepted | declined refused
-passed | failed`;
+passed | failed
+more | less fewer
+first | second third
+before prior | after following
+removed excised | conserved preserved`;
 
-export const RELATIVES = `mother father mum mom dad sister brother aunt uncle cousin son daughter wife husband grandmother grandfather`;
+export const RELATIVES = `mother father mum mom dad sister brother aunt uncle cousin son daughter wife husband grandmother grandfather partner`;
 
 /** How the units of doses and results are written, the usual way first. A factor converts to the first unit of its line. */
 export const UNITS = `
