@@ -1,25 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Member, Person } from '@clinical-record/contract';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { found, type Scope } from '../platform/index.ts';
 import { members } from './tables.ts';
 
-/** Everyone who belongs or belonged to the practice, longest-serving first. */
-async function readMembers({ tx, open }: Scope) {
-  const rows = await tx.select().from(members).orderBy(members.createdAt);
-  return rows.map(({ id, role, state, details }) => ({
-    id,
-    role,
-    state,
-    ...open(id, details),
-  }));
-}
-
 /** Those who are active or invited, longest-serving first. */
-export const listMembers = async (scope: Scope) =>
-  (await readMembers(scope)).filter(
-    (member): member is Member => member.state !== 'removed',
+export async function listMembers({ tx, open }: Scope) {
+  const rows = await tx.select().from(members).orderBy(members.createdAt);
+  return rows.flatMap(({ id, role, state, details }): Member | [] =>
+    state === 'removed' ? [] : { id, role, state, ...open(id, details) },
   );
+}
 
 export const getMember = async (scope: Scope, id: string) =>
   found(
@@ -27,14 +18,23 @@ export const getMember = async (scope: Scope, id: string) =>
     'team member',
   );
 
-/** Names whoever an id refers to, also after they have left. */
-export async function readPeople(scope: Scope) {
-  const people = await readMembers(scope);
-  const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
-  return (id: string): Person => ({
-    id,
-    displayName: names.get(id) ?? 'Former member',
-  });
+/** Names whoever an id refers to, also after they have left. Given `ids`, it reads no others. */
+export async function readPeople({ tx, open }: Scope, ids?: string[]) {
+  const { id, details } = members;
+  const rows =
+    ids?.length === 0
+      ? []
+      : await tx
+          .select({ id, details })
+          .from(members)
+          .where(ids && inArray(id, [...new Set(ids)]));
+  const sealed = new Map(rows.map((row) => [row.id, row.details]));
+  const names = new Map<string, string>();
+  return (id: string): Person => {
+    if (!names.has(id) && sealed.has(id))
+      names.set(id, open(id, sealed.get(id)!).displayName);
+    return { id, displayName: names.get(id) ?? 'Former member' };
+  };
 }
 
 export async function addMember(scope: Scope, member: Omit<Member, 'id'>) {

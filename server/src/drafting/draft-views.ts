@@ -39,7 +39,11 @@ export async function viewDraft(
   scope: Scope,
   draft: OpenDraft,
 ): Promise<Draft> {
-  const personOf = await readPeople(scope);
+  const people = [draft.createdBy, draft.editedBy, draft.decidedBy];
+  const personOf = await readPeople(
+    scope,
+    people.filter((id) => id !== null),
+  );
   const named = (id: string | null) => (id ? personOf(id) : undefined);
   const [escalation] = await scope.tx
     .select({ id: escalations.id })

@@ -46,7 +46,10 @@ export const draftRoutes: Routes<DraftingServices> = {
         .from(drafts)
         .where(and(eq(drafts.patientId, patientId), isPending))
         .orderBy(desc(drafts.createdAt));
-      const personOf = await readPeople(scope);
+      const personOf = await readPeople(
+        scope,
+        rows.map((row) => row.createdBy),
+      );
       const items = [];
       for (const row of rows) {
         const fresh = await refreshDraft(

@@ -18,6 +18,7 @@ export async function withinTimeLimit<Result>(
   outer: AbortSignal,
   work: (signal: AbortSignal) => Promise<Result>,
 ) {
+  outer.throwIfAborted();
   const controller = new AbortController();
   const timer = setTimeout(
     () => controller.abort(new OutOfTime(TOO_SLOW)),

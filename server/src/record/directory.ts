@@ -1,7 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { matchesSearch, searchKey } from '@clinical-record/contract';
 import { gt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import type { Scope } from '../platform/index.ts';
+import { NotYet, type Scope } from '../platform/index.ts';
 import { forgetWhenIdle } from './cache-policy.ts';
 import { patients } from './tables.ts';
 
@@ -17,6 +18,7 @@ interface Snapshot {
 }
 
 const MOST_CACHED_PATIENTS = 500_000;
+const OPENED_AT_A_TIME = 200;
 const { compare } = new Intl.Collator('en', { sensitivity: 'base' });
 const byName = (a: Listing, b: Listing) =>
   compare(a.fullName, b.fullName) || compare(a.id, b.id);
@@ -32,7 +34,8 @@ async function catchUp({ tx, open }: Scope, known: Snapshot) {
 
   const changedIds = new Set(changed.map((row) => row.id));
   const listings = known.listings.filter(({ id }) => !changedIds.has(id));
-  for (const row of changed) {
+  for (const [position, row] of changed.entries()) {
+    if ((position + 1) % OPENED_AT_A_TIME === 0) await setImmediate();
     if (row.deletedAt) continue;
     const patient = open(row.id, row.details);
     const { fullName } = patient;
@@ -48,13 +51,24 @@ export function createDirectory() {
     maxSize: MOST_CACHED_PATIENTS,
     sizeCalculation: ({ listings }) => listings.length + 1,
   });
+  const firstReads = new Map<string, Promise<unknown>>();
+
+  /** Opening every name is slow, so requests that come meanwhile wait for the first. */
+  async function readAll(scope: Scope) {
+    const { practiceId } = scope;
+    const begun = firstReads.get(practiceId);
+    if (begun) throw new NotYet(() => Promise.allSettled([begun]));
+    const reading = catchUp(scope, { version: 0, listings: [] });
+    firstReads.set(practiceId, reading);
+    return reading.finally(() => firstReads.delete(practiceId));
+  }
 
   return {
-    /** The ids of the matching patients, in name order. */
+    /** The ids of the matching patients, in name order. `scope` must not have changed any patient. */
     async search(scope: Scope, query: string) {
-      const known = cache.get(scope.practiceId) ?? { version: 0, listings: [] };
-      const snapshot = await catchUp(scope, known);
-      scope.afterCommit(() => cache.set(scope.practiceId, snapshot));
+      const known = cache.get(scope.practiceId);
+      const snapshot = await (known ? catchUp(scope, known) : readAll(scope));
+      cache.set(scope.practiceId, snapshot);
       const matches = matchesSearch(query);
       return snapshot.listings
         .filter(({ key }) => matches(key))

@@ -34,7 +34,10 @@ export const timelineRoutes: Routes<RecordServices> = {
         )
         .orderBy(...newestFirst)
         .limit(limit + 1);
-      const personOf = await readPeople(scope);
+      const personOf = await readPeople(
+        scope,
+        rows.map((row) => row.approvedBy),
+      );
       await audit(scope, 'timeline.read', { patientId });
       return pageOf(
         rows.map((row) => viewEntry(scope, row, personOf, TIMELINE_BODY_CHARS)),

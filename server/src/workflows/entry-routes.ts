@@ -57,7 +57,7 @@ export const entryRoutes: Routes<RecordServices> = {
       approvedBy: caller.userId,
     };
     return fileEntry(filing, inPractice, services, async (scope, entry) => ({
-      ...viewEntry(scope, entry, await readPeople(scope)),
+      ...viewEntry(scope, entry, await readPeople(scope, [entry.approvedBy])),
       findings: scope.open(entry.id, entry.origin).findings,
     }));
   },

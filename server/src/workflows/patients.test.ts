@@ -188,3 +188,23 @@ test('a deleted patient is hidden at once, and purged after 30 days', async () =
   await server.runSchedules();
   expect(await tablesHolding()).toEqual(['audit_log']);
 });
+
+test('the list counts what waits for each patient, also for requests that open it together', async () => {
+  const doctor = await server.practice();
+  const busy = await newRecord(doctor, { fullName: 'Ann Busy' });
+  await newRecord(doctor, { fullName: 'Bo Quiet' });
+  const { id } = await busy.dictate('Dry skin.');
+  await busy.dictate('Itchy scalp.');
+  await doctor.call('escalateDraft', {
+    params: { id },
+    body: { assignedTo: (await doctor.colleague()).userId, note: 'Agreed?' },
+  });
+  const lists = await Promise.all(
+    [1, 2, 3].map(() => doctor.call('listPatients')),
+  );
+  for (const { items } of lists)
+    expect(items).toMatchObject([
+      { pendingDrafts: 2, openEscalations: 1 },
+      { pendingDrafts: 0, openEscalations: 0 },
+    ]);
+});

@@ -53,7 +53,7 @@ test('an upload is found by its passage and page, shown as a picture, and stored
     '',
     'Started metformin 500 mg twice daily.',
   );
-  const document = await upload(pdf, 'Discharge é.jpg');
+  const document = await upload(pdf, 'Discharge%20é.jpg');
   expect(document).toMatchObject({
     state: 'indexed',
     fileName: 'Discharge é.jpg',
