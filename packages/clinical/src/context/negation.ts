@@ -106,8 +106,14 @@ function isAnsweredNone(place: Place): boolean {
   );
 }
 
+/** "No change" denies nothing, except where the change is the mention: "no change in bowel habit". */
+const opensWithNo = ({ tokens, cues, first, next }: Place) =>
+  tokens[first - 1]?.word === 'no' &&
+  cues.some((cue) => cue.first === first - 1 && cue.next < next);
+
 export const isNegated = (place: Place) =>
   isAnsweredNone(place) ||
+  opensWithNo(place) ||
   cuesBefore(place, 'denies', 'no', 'not').some((cue) =>
     isDeniedBy(place, cue),
   ) ||

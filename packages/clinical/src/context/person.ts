@@ -28,7 +28,7 @@ const wordBefore = (place: Place, cue: ContextCue) =>
     (word) => word === '(' || !DETERMINERS.has(word),
   );
 
-const NAME = /^,? \p{Lu}\p{Ll}+(?:,| (?=\p{Ll}))/u;
+const NAME = /^,? \p{Lu}\p{Ll}+(?:,| (?=\p{Ll}))|^,(?= who )/u;
 const LONGEST_NAME = 24;
 
 /** Where a relative's mention ends, with their name: "husband Tom", "Mum, Asha,". */
@@ -50,7 +50,9 @@ function isSubject(place: Place, relative: ContextCue): boolean {
     INFORMANT_WORDS.has(word) && !(isPassive && word === 'given');
   if (following.slice(0, VERB_WINDOW).some(informs)) return false;
   if (COMPANION_WORDS.has(wordBefore(place, relative) ?? '')) {
-    return place.tokens[relative.next]?.word === 'who';
+    return /^(?:who\b|, who (?:has|had|suffers|takes|died|was diagnosed))/.test(
+      wordsIn(place, relative.next, relative.next + VERB_WINDOW).join(' '),
+    );
   }
   const [verb] = following;
   if (verb === ':' || verb === '-')

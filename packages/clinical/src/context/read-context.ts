@@ -57,7 +57,7 @@ type Options = {
 /** Reads a text once, then says how each mention in it is meant. */
 export function readContext(
   text: string,
-  { date, sentences = readSentences(text) }: Options = {},
+  { date, sentences = readSentences(text, date) }: Options = {},
 ): (span: Span) => Assertion {
   const cuesOf: ContextCue[][] = [];
   const tokensOf = (index: number) => sentences[index]?.tokens ?? [];

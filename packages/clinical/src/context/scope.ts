@@ -160,7 +160,10 @@ const LONGEST_SUBJECT_LIST = 8;
 export function isSubjectOf(place: Place, cue: ContextCue): boolean {
   const between = wordsIn(place, place.next, cue.first);
   const others = between.filter(
-    (word) => !LINKING_WORDS.has(word) && !TEST_WORDS.has(word),
+    (word, i) =>
+      !LINKING_WORDS.has(word) &&
+      !TEST_WORDS.has(word) &&
+      !(word === '/' && TEST_WORDS.has(between[i - 1] ?? '')),
   );
   if (
     others.length === 0 ||

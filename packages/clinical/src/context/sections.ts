@@ -23,9 +23,9 @@ const LABEL_WINDOW = 60;
 const LONGEST_ITEM = 200;
 
 /** A section runs from its heading to the next heading, labelled line, or paragraph that follows a list. */
-export function readSentences(text: string): ReadSentence[] {
+export function readSentences(text: string, date?: string): ReadSentence[] {
   const sentences = splitSentences(text);
-  const dates = findDates(text);
+  const dates = findDates(text, date);
   let section = '';
   return sentences.map((sentence, i) => {
     const opening = text.slice(

@@ -33,6 +33,8 @@ const PRESCRIPTION =
   /^[^,;(]{0,12}\d\s?(?:mg|mcg|g|units)\b|^\s+(?:instead|started|given|prescribed|commenced|issued|tds|bd|od|qds|for|is|was|tolerated)\b/i;
 const DOSING =
   /\d\s?(?:mg|mcg|g|units)\b.{0,20}\b(?:od|bd|tds|qds|bid|tid|daily|nocte|prn)\b/i;
+const NO_ALLERGY =
+  /(?<!(?:probably|possibly|likely|may be|or) )\bnot (?:an allergy|allergic in nature|drug[- ]related)\b/i;
 const LONGEST_GAP = 3;
 const LONGEST_STORY = 9;
 
@@ -135,7 +137,7 @@ function subjectsOf(
     case 'reaction': {
       const isTreatment = (words: string[]) =>
         words.some((word) =>
-          /^(?:treat|improv|settl|resolv|respond|respons|clear|better|help|for$|no$|start$|;)/.test(
+          /^(?:treat|improv|settl|resolv|respond|respons|clear|better|help|chang|switch|swap|for$|no$|start$|;)/.test(
             word,
           ),
         );
@@ -197,6 +199,10 @@ function readSentence(reading: Reading, sentence: ReadSentence): AllergyFact[] {
     (cue) => isMeant(cue) && !reading.assertionOf(cue).negated,
   );
 
+  const isExplainedAway = NO_ALLERGY.test(
+    text.slice(sentence.start, sentence.end),
+  );
+
   const statuses = new Map<Substance, AllergyFact['status']>();
   if (isListed && !has('noneKnown').length)
     for (const each of listedFrom(reading, sentence, 0, substances))
@@ -206,7 +212,8 @@ function readSentence(reading: Reading, sentence: ReadSentence): AllergyFact[] {
       const isDenied = reading.assertionOf(
         cue.first < substance.first ? cue : substance,
       ).negated;
-      if (isDenied && cue.roles[0] === 'reaction') continue;
+      if ((isDenied || isExplainedAway) && cue.roles[0] === 'reaction')
+        continue;
       if (!statuses.has(substance) || isDenied)
         statuses.set(
           substance,

@@ -104,6 +104,11 @@ describe('allergies', () => {
     ['Seasonal allergies: loratadine', []],
     ['Allergies\nNone\nMetformin 500 mg bd', []],
     ['No rash with amoxicillin.', []],
+    ['Rash on amoxicillin during mononucleosis, not an allergy.', []],
+    [
+      'On cefalexin she developed hives and was changed to doxycycline.',
+      ['cefalexin allergic'],
+    ],
     ['Hives settled with cetirizine.', []],
     ['Warned of rash with lamotrigine.', []],
   ])('%j', (text, expected) => {

@@ -16,9 +16,10 @@ const findCues = cueFinder({
   intended: `
     refer|referred|referral|referring|listed|list|booked|scheduled|candidate|due|consented|waiting|assessment|plan|plans [her|him] for,
     awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|want|recommend|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options,
-    decided|advised against, refrained from, suitable|fit|eligible for`,
-  intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts, not indicated|required|needed|necessary`,
+    decided|advised against, refrained from, asked|asks|asking|thinking about, suitable|fit|eligible for`,
+  intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts, not indicated|required|needed|necessary|pursued|done|performed`,
   topic: `unit|ward|clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
+  tested: `antibody|antibodies|ab|ag|antigen|serology|serologies|igg|titre|titer`,
   died: `died of|from|with`,
   over: `now|since|fully|completely resolved|settled|cleared|healed`,
   dismissed: `ruled|rules out, excluded, not, rather than`,
@@ -41,10 +42,10 @@ const SIDES: Record<string, ProblemFact['side']> = {
 };
 const PROBLEM_KINDS = new Set(['condition', 'procedure', 'device']);
 const NOT_BLOOD = wordSet(
-  'wife husband spouse partner boyfriend girlfriend friend neighbour neighbor colleague coworker contact friends neighbours neighbors',
+  'wife husband spouse partner boyfriend girlfriend friend neighbour neighbor colleague coworker contact carer cares friends neighbours neighbors',
 );
 const ANOTHERS =
-  /\bpregnant (?:women|woman|people|colleagues?|contacts?|staff|wife|partner|daughter|sister)\b/;
+  /\b(?:from|avoid|with|his|her) pregnant\b|\bpregnant (?:women|people|wife|partner)\b/;
 const VACCINATION = /^(?:vaccin|vacc$|vax|immuni[sz]|jabs?$|boosters?$)/;
 const FELL_ILL = wordSet(
   'despite had has after since with because positive diagnosed unvaccinated no not , ;',
@@ -191,6 +192,17 @@ function readStatus(
     )
   )
     return undefined;
+  // Only a positive test is a diagnosis, and IgG shows no more than immunity.
+  const isOnlyTested = has(
+    'tested',
+    (cue) =>
+      cue.first === next &&
+      (tokens[next]!.word === 'igg' ||
+        !wordsBetween(tokens, next, next + 2 * NEAR).some((word) =>
+          /^(?:pos|positive|detected|reactive)$/.test(word),
+        )),
+  );
+  if (isOnlyTested) return undefined;
   if (concept.kind === 'procedure' && tokens[first - 1]?.word !== 'ongoing')
     return /\bplan\b/.test(sentence.label) && !assertion.historical
       ? undefined

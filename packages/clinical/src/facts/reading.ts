@@ -32,7 +32,7 @@ export type Reading = {
 export type TokenRange = { first: number; next: number };
 
 export function readText(text: string, date?: string): Reading {
-  const sentences = readSentences(text);
+  const sentences = readSentences(text, date);
   return {
     text,
     date,

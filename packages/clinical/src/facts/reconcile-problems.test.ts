@@ -30,6 +30,7 @@ it('keeps the onset of a long-term condition that was wrongly called resolved', 
 it.each([
   'Flu and Covid jabs today.',
   'Immune to measles.',
+  'Mumps IgG positive.',
   'Keep away from pregnant women.',
   'Decided against a hysterectomy.',
   'Arthur died of pneumonia last week.',

@@ -61,9 +61,19 @@ const LOOSE_NAMES = new Set([
   'blood clot',
   'mood disorder',
   'arrhythmia',
+  'arthritis',
+  'inflammatory arthritis',
+  'inflammatory bowel disease',
+  'renal impairment',
+  'heart disease',
   'adenocarcinoma',
   'myocardial infarction',
 ]);
+/** The first has given way once the second is diagnosed. */
+const EARLY_STAGES: Record<string, string> = {
+  osteopenia: 'osteoporosis',
+  prediabetes: 'type 2 diabetes',
+};
 const LISTED_CARE =
   `pregnancy,surgery,transplant,cancer treatment,angioplasty,ablation,cardioversion,thrombectomy,dialysis,radioiodine,childbirth,termination of pregnancy,blood transfusion,implant,stoma,cpap,insulin pump,arteriovenous fistula`.split(
     ',',
@@ -241,6 +251,8 @@ export function reconcileProblems(
         (other.status === problem.status ||
           (other.status === 'active' && problem.status !== 'family')) &&
         (namesKindOf(other.id, problem.id) ||
+          (EARLY_STAGES[problem.id] === other.id &&
+            other.since >= problem.since) ||
           (LOOSE_NAMES.has(problem.id) && isA(other.id, problem.id))),
     );
   return all

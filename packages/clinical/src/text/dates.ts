@@ -71,8 +71,13 @@ function plainReading(groups: Groups): string | undefined {
   );
 }
 
-/** Dates that name their year. The text's own unambiguous dates settle the order of day and month. */
-export function findDates(text: string): FoundDate[] {
+const RECENT_MS = 31 * 24 * 60 * 60 * 1000;
+
+/**
+ * Dates that name their year. The text's own unambiguous dates settle the order of day and month.
+ * With none, the order that puts more of them in the month before `today` does.
+ */
+export function findDates(text: string, today?: string): FoundDate[] {
   const found = Array.from(text.matchAll(DATE), (match) => {
     const groups = match.groups as Groups;
     const plain = groups.first ? undefined : plainReading(groups);
@@ -81,11 +86,17 @@ export function findDates(text: string): FoundDate[] {
       : { dayFirst: plain, monthFirst: plain };
     return { span: spanOf(match), ...readings };
   });
-  const lean = found.reduce(
-    (sum, { dayFirst, monthFirst }) =>
-      sum + (dayFirst ? 1 : 0) - (monthFirst ? 1 : 0),
-    0,
-  );
+  const isRecent = (date = '') => {
+    const age = Date.parse(today ?? '') - Date.parse(date);
+    return age >= 0 && age <= RECENT_MS;
+  };
+  const leanBy = (test: (date?: string) => boolean) =>
+    found.reduce(
+      (sum, { dayFirst, monthFirst }) =>
+        sum + Number(test(dayFirst)) - Number(test(monthFirst)),
+      0,
+    );
+  const lean = leanBy(Boolean) || leanBy(isRecent);
   return found.flatMap(({ span, dayFirst, monthFirst }) => {
     const date = lean < 0 ? (monthFirst ?? dayFirst) : (dayFirst ?? monthFirst);
     if (!date) return [];

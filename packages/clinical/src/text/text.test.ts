@@ -94,6 +94,12 @@ describe('findDates', () => {
     expect(findDates(text).map(({ date }) => date)).toEqual(expected),
   );
 
+  it('prefers the order that makes a date recent', () => {
+    expect(findDates('6/2/19', '2019-06-20')).toMatchObject([
+      { date: '2019-06-02' },
+    ]);
+  });
+
   it('marks a date that reads both ways', () => {
     expect(findDates('03/04/2019')).toMatchObject([
       { date: '2019-04-03', alternative: '2019-03-04' },

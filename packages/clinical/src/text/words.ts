@@ -5,7 +5,7 @@ export type Word = Span & { word: string; stem: string };
 
 // A number ends where its unit starts ("5mg" is two words); a name keeps its digits ("HbA1c").
 const WORD =
-  /\d+(?:\.\d+)?|\p{L}[\p{L}\p{M}\d]*(?:['’](?:s|t|d|m|ll|re|ve)(?!\p{L}))?/giu;
+  /\d+(?:\.\d+)?|\p{L}[\p{L}\p{M}\d]*(?:\\?['’](?:s|t|d|m|ll|re|ve)(?!\p{L}))?/giu;
 
 const US_SPELLINGS: [RegExp, string][] = [
   [/[ao]e(?=[a-z]{2})|(?<=rrh|pn)oe/g, 'e'],
@@ -38,7 +38,7 @@ function fold(written: string): string {
   if (PLAIN.test(lower)) return lower;
   return lower
     .normalize('NFKD')
-    .replace(/[\p{M}'’]/gu, '')
+    .replace(/[\p{M}'’\\]/gu, '')
     .replaceAll('æ', 'ae')
     .replaceAll('œ', 'oe');
 }

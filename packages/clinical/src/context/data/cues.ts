@@ -27,7 +27,7 @@ export const CONTEXT_CUES = {
     ${NOT} [currently|ever|been|appear_to] have|had|having|report|reported|reporting|endorse|describe|experience|experienced|experiencing|notice|noticed|show|shown|reveal|demonstrate|suggest|support|complain_of|complaining_of|exhibit|develop|developed|got,
     ${NOT} [been] associated|accompanied|consistent|diagnosed|in_keeping with|by, ${NOT} suggestive|typical|indicative of,
     no|${NOT} [have|had] [any] problems|problem|issues|trouble|difficulty|concerns with|about|regarding, no concern|suspicion|need|requirement for|of,
-    ${NOT} believe|think|suspect [that] [he|she|the_patient|this|it|there] [is|has] [having], ruled|rules out for, failed|fails to show|reveal|demonstrate, nothing to suggest, low suspicion for|of`,
+    ${NOT} believe|think|suspect [that] [he|she|the_patient|this|it|there] [is|has] [having], ruled|rules out for, failed|fails to show|reveal|demonstrate, nothing|no_evidence to suggest|support|indicate, low suspicion for|of`,
 
   /** Denies what follows, and a list when it reads as one. */
   no: `no, nil, without, w/o, none, ruled|rules|ruling out, excluded|excludes|excluding, rather than, no longer, °, ( - ), -ve, negative, no more`,
@@ -37,7 +37,7 @@ export const CONTEXT_CUES = {
 
   /** Denies what comes just before. */
   absent: `
-    which he|she|they denies|denied|deny, did not occur, ruled out, excluded, negative|neg|-ve, absent, denied, none, unlikely, free, disproved|disproven|refuted,
+    which he|she|they denies|denied|deny, did not occur|recur, not involved, spared, not [yet] occurred|recurred, nonreactive|non_reactive, ruled out, excluded, negative|neg|-ve, absent, denied, none, unlikely, free, disproved|disproven|refuted,
     not [been] seen|present|found|detected|identified|noted|elicited|demonstrated|evident|observed|reported|appreciated|confirmed|heard|felt|palpable|visualised|visualized|suspected|likely`,
 
   /** Denies what comes before when it ends the phrase: "Fever: no". */
@@ -71,7 +71,7 @@ export const CONTEXT_CUES = {
     red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, safety net|netted|netting`,
 
   relative: RELATIVES,
-  owner: OWNERS,
+  owner: `${OWNERS}, cat|dog is|was on, cat|dog takes, a pupil|stranger|bystander had`,
   family: `family [medical] history|hx|h/o [of], fh|fhx|f/h|fmhx [of], contact|contacts with [someone|a_case_of], carer|cares|caring for, looks|looking after`,
   inFamily: `runs|run in [the|her|his|my] family, in [the|her|his|my] family, on [her|his|my|the] mothers|fathers|maternal|paternal side`,
 

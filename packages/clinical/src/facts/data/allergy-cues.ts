@@ -6,7 +6,8 @@ export const ALLERGY_CUES = {
   /** The substances follow. */
   allergicTo: `
     allergic|allergy|allergies|hypersensitive|hypersensitivity|anaphylaxis|anaphylactic [reaction|reactions|shock] to,
-    reaction|reactions|reacted|reacts [badly] to, allergy|allergies|allergic|adr|adrs :|-|=, allergies include|are`,
+    reaction|reactions|reacted|reacts [badly] to, allergy|allergies|allergic|adr|adrs :|-|=, allergies include|are,
+    medicalert|medic_alert [bracelet] for`,
   intolerantOf: `intolerant|intolerance|intolerances of|to|:, cannot|cant|could_not|couldnt|unable_to|did_not|didnt|does_not|doesnt tolerate`,
   /** The substance comes just before, or just after. */
   allergy: `allergy|allergies|allergic|hypersensitivity [reaction]`,

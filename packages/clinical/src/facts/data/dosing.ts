@@ -11,7 +11,7 @@ export const FREQUENCIES = {
   'at midday': `at midday|noon|lunchtime|lunch, in the afternoon`,
   'at night': `nocte|nightly|qhs|q_h_s|hs|qpm, at night|bedtime, in_the|every|each evening, every|each night, before bed`,
   'on alternate days': `alternate|alt days, every other|second day, qod`,
-  weekly: `[once] weekly, qweek|qwk, once a|per|every week, every|each week, per week`,
+  weekly: `[once] weekly|wkly, qweek|qwk, once a|per|every week, every|each week, per week`,
   'twice weekly': `twice weekly|a_week|per_week`,
   'three times weekly': `thrice weekly|a_week|per_week`,
   'every 2 weeks': `fortnightly, every other week`,

@@ -7,8 +7,8 @@ const COUNT = `#|a|one|two|three|four|five|six|eight|twelve|a_few`;
 /** What is done with a medicine. The notation is that of `cueFinder`. */
 export const MEDICINE_VERBS = {
   start: `
-    start|starts|started|starting|commence|commenced|commencing|begin|began|begun|initiate|initiated|initiating|initiation [him|her|you|patient] [on|with],
-    add|added|adding|addition|introduce|introduced|introducing [in|on], prescribe|prescribed|prescribing|prescription|script|rx|rxd|issue|issued|supplied|dispensed [for],
+    start|starts|started|starting|commence|commences|commenced|commencing|begin|begins|beginning|began|begun|initiate|initiated|initiating|initiation [him|her|you|patient] [on|with],
+    add|adds|added|adding|addition|introduce|introduced|introducing [in|on], prescribe|prescribed|prescribing|prescription|script|rx|rxd|issue|issued|supplied|dispensed [for],
     try, trial|trialling, put|place|placed|putting [him|her|you|the_patient] on, treat|treating [him|her|it|this] with, treat the rash|infection|pain with, give|giving, order|ordered, recommend|recommended|advise|advised,
     discharged [home] on|with, home on|with, load|loaded [with], cover with, agreed|agrees to, opted for, escalate|escalated to, chose|prefers, sent, called in, new, erx|instituted|institute, prescription|prescriptions|script|scripts|rx provided|given|written|sent|issued [for], go|going|went ahead with, proceed with, fitted|inserted`,
   take: `
@@ -19,21 +19,21 @@ export const MEDICINE_VERBS = {
     pump with|using, still with, in situ, unchanged, as before, no change|changes [to|in], same [dose], ongoing, lifelong, on repeat, repeat, helping|helps|working`,
   confirm: `currently taking|takes|using|uses|on, confirms|confirmed [he|she] [is] taking|takes|on`,
   change: `
-    increase|increased|increasing|incr|inc|raise|raised|uptitrate|uptitrated|up_titrate|up_titrated|titrate|titrated|titrating|double|doubled|doubling|↑ [up],
-    reduce|reduced|reducing|reduction|decrease|decreased|decreasing|lower|lowered|halve|halved|halving|cut|↓ [down|back], adjust|adjusted, upped, up|down by, step|stepped|go|goes|went|going up|down`,
+    increase|increased|increasing|incr|inc|raise|raised|raising|uptitrate|uptitrated|up_titrate|up_titrated|titrate|titrated|titrating|double|doubled|doubling|↑ [up],
+    reduce|reduced|reducing|reduction|decrease|decreased|decreasing|lower|lowered|lowering|halve|halved|halving|cut|cutting|↓ [down|back], adjust|adjusted, upped, up|down by, step|stepped|go|goes|went|going up|down`,
   /** A change, unless it follows the starting dose: "5 mg, up to 10 mg". */
   step: `up|down|back to, >, →`,
   taper: `wean|weaning|taper|tapering|tapered|tail`,
-  switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switched|switching|swap|swapped|swapping|change|changed|changing|convert|converted|transition|transitioned|move|moved|replace|replaced|replacing|rotate|rotated|exchange|exchanged|supersede|superseded|substitute|substituted [him|her|you|the_patient] [over|out|on] [from]`,
+  switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switches|switched|switching|swap|swaps|swapped|swapping|change|changed|changing|convert|converted|converting|transition|transitioned|transitioning|move|moves|moved|replace|replaced|replacing|rotate|rotated|exchange|exchanged|supersede|superseded|substitute|substituted|substituting [him|her|you|it|this|them|the_patient] [over|out|on] [from]`,
   restart: `
-    restart|restarted|restarting|re_start|re_started|resume|resumed|resuming|resumption|recommence|recommenced|reintroduce|reintroduced|reinstate|reinstated|reinitiated [on], back on`,
+    restart|restarts|restarted|restarting|re_start|re_started|resume|resumes|resumed|resuming|resumption|recommence|recommenced|recommencing|reintroduce|reintroduced|reintroducing|reinstate|reinstated|reinitiated [on], back on`,
   give: `given|gave|administer|administered|received|injected|infused|took|taken|used|treated_with|injection_of|bolus`,
   hold: `
-    hold|held|holding|withhold|withheld|withholding|pause|paused|pausing|suspend|suspended|omit|omitted|interrupt|interrupted [off], [remain|remains|stay|stays|keep|kept|put|placed] on hold,
+    hold|held|holding|withhold|withheld|withholding|pause|paused|pausing|suspend|suspended|suspending|omit|omitted|omitting|interrupt|interrupted [off], [remain|remains|stay|stays|keep|kept|put|placed] on hold,
     temporarily stop|stopped|discontinue|discontinued, stop|stopped|discontinued temporarily, break|holiday from, holiday`,
   stop: `
-    stop|stops|stopped|stopping|discontinue|discontinued|discontinuing|discontinuation|cease|ceased|cessation|withdraw|withdrawn|withdrew|deprescribe|deprescribed|dc|dcd|d/c|d/cd|d/c_d|d/ced|quit|terminated|abandoned|cancelled|canceled,
-    [come|came|coming|taken|take|took|wean|weaned|taper|tapered|tail|tailed|now|been|stay|stays|remains] [him|her|herself|himself] off, no more|further, gave|given up [on], removed|remove, binned,
+    stop|stops|stopped|stopping|discontinue|discontinues|discontinued|discontinuing|discontinuation|cease|ceases|ceased|ceasing|cessation|withdraw|withdrawing|withdrawn|withdrew|deprescribe|deprescribed|deprescribing|dc|dcd|d/c|d/cd|d/c_d|d/ced|quit|terminate|terminated|abandon|abandoned|abandoning|cancel|cancelled|canceled|cancelling,
+    [come|comes|came|coming|taken|take|took|wean|weaned|taper|tapered|tail|tailed|now|been|stay|stays|remains] [him|her|herself|himself] off, no more|further, gave|given up [on], removed|remove|removing, binned, off [the] repeat|repeats,
     taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned|down to zero|nothing|stop, taken|came out, out today, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
     ${NOT} [to] [be|been] continued|renewed|represcribed|re_prescribed, withdrawal of, phase|phased out, taken|came|removed off|from [her|his|the] list,
     no longer need|needs|has|have to, no longer [being] prescribed|given|issued, no longer part of [her|his|the] regimen|treatment,
@@ -42,7 +42,7 @@ export const MEDICINE_VERBS = {
   /** A stop, unless a new dose follows: "drop it to 5 mg". */
   drop: `drop|dropped|dropping`,
   forgo: `${NOT} [yet] fill|filled|collect|collected|pick_up|picked_up, never refilled|renewed`,
-  complete: `complete|completed|completing|completion|finish|finishes|finished|ends|ended, end of, final [dose|injection|cycle] [of], course done|over, used up`,
+  complete: `complete|completed|completing|completion|finish|finishes|finished|ends|ended|ending, end of, final [dose|injection|cycle] [of], course done|over, used up`,
   avoid: `
     avoid|avoids|avoided|avoiding|avoidance, contraindicated|contraindication [to], declined|declines|decline|refused|refuses|refusing, advised|decided against,
     not for|covered|indicated|suitable|appropriate|recommended|needed|required|keen_on|a_candidate_for, unsuitable [for], no need|indication|role for, ${NOT} want, rather than,
@@ -57,7 +57,8 @@ export const MEDICINE_VERBS = {
     stop|stopped|stopping|quit|gave_up|given_up smoking|drinking|work|working|driving|breastfeeding|alcohol, smoking cessation,
     bleeding|pain|seizure|seizures|vomiting|diarrhoea|diarrhea|cough|symptoms [has|have|had] stopped|ceased|reduced|increased, stopped by|on itself|its_own,
     eye|ear|one|two|# drop, pressure|bp|foot|wrist drop|dropped, on|during|from holiday, ${NOT} helping|working, on examination|exam|admission|arrival|review|balance|exertion|average, off work|sick|food|legs|feet|label, on and off, blood|bloods taken, take care, follow up,
-    leaflet|information|advice|counselled|counseled|counselling|counseling|educated|education|advised|opinion|decision|decide on, in exchange, came out in`,
+    leaflet|information|advice|counselled|counseled|counselling|counseling|educated|education|advised|opinion|decision|decide on, in exchange, came out in,
+    lipid|cholesterol|glucose|pressure|bp|urate lowering`,
 };
 
 /** How a verb is meant. */

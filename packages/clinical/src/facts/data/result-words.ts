@@ -12,6 +12,8 @@ export const LINKS = wordSet(`
   this todays morning mornings afternoon evening am pm overnight on in room air ra repeat repeated recheck sample bloods labs lab gas meter monitor urgent stat
   serum plasma fasting random corrected adjusted total average mean home clinic sitting standing lying here arrival admission discharge triage rest resting manually
   the a last previous previously baseline showed shows with week wk month yesterday drawn done taken checked sent
+  peaking recovered recovering settled settling normalised stabilised declined declining worsened deteriorated slipped dipped
+  averaged averages averaging avg stayed stands running runs lowest highest latest afterwards
   doubled tripled halved h hour hours post pre dose ${WEEKDAYS}
 `);
 

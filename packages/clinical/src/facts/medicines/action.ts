@@ -56,6 +56,13 @@ const ACTIONS: Record<
   consider: { plain: 'considered', denied: 'avoided' },
 };
 
+/** "The oedema went, so that torasemide could be stopped" says that it was. */
+const COULD_AND_WAS =
+  /\b(?:so that|finally|eventually|subsequently)\b.* could (?:\w+ )?be$|\bcould (?:finally|eventually|subsequently|successfully) be$/;
+/** "A would have to be stopped, and B replaced." */
+const SHARES_MODAL =
+  /\b(?:would|could|might) (?:(?:have|need) to )?be \w+ed\b.{0,40} and \w+$/;
+
 const LONGEST_DENIAL = 3;
 const LONGEST_HEDGE = 5;
 const HABIT_WORDS = new Set([
@@ -143,13 +150,16 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
       );
     return isAboutHabit ? 'plain' : 'denied';
   }
+  const preamble = wordsBetween(tokens, 0, extent.first).join(' ');
   const isAgreed = tokens.at(-1)?.word === 'agreed';
   if (
     !isPastTense &&
     !isAgreed &&
+    !COULD_AND_WAS.test(preamble) &&
     cues('tentative').some((cue) => leads(cue, LONGEST_HEDGE))
   )
     return 'tentative';
+  if (isPastTense && SHARES_MODAL.test(preamble)) return 'tentative';
   return !isPastTense && cues('later').some(isInClause) ? 'later' : 'plain';
 }
 

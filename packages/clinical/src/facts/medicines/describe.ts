@@ -53,6 +53,8 @@ const SOON: [RegExp, number][] = [
   [/\b(?:this|the) month\b/i, 30],
   [/\bnext month\b/i, 60],
 ];
+const TITRATED =
+  /^(?!.*\b(?:taper|wean|reduc|course))[^.;]{0,40}\bover (?:\d|a |two|three|four|six|eight)/i;
 const SO_FAR = /^(?:been|on|taking|using|takes|uses)\b/i;
 
 /** The particulars can overrule the verb: "give 500 mg stat" is one dose, and "stop while unwell" a pause. */
@@ -134,9 +136,10 @@ function courseOf(
     return { courseDays: soon[1], setEnd: true };
   const isWeanedOff = verb?.role === 'taper' && !/\bto \d/.test(rest);
   const setEnd = isWeanedOff || hasSetEnd(reading.text, stretch);
-  // "On it for 3 years" gives the time so far, and "double it for a week" that of the change.
+  // "On it for 3 years" gives the time so far, and "double it for a week" or "build up over a month" that of the change.
   const isOtherTime =
     action === 'changed' ||
+    (!isWeanedOff && TITRATED.test(rest)) ||
     (verb !== undefined &&
       SO_FAR.test(reading.text.slice(verb.start, verb.end)));
   if (!IN_USE.has(action) || (isOtherTime && !setEnd)) return {};

@@ -151,6 +151,10 @@ Started Symbicort (budesonide, formoterol). | symbicort started
 Discussed with cardiology: stop digoxin. | digoxin stopped
 Fentanyl was used while in hospital and stopped before discharge. | fentanyl stopped
 Finished the prednisolone taper. | prednisolone completed
+We are withdrawing risperidone. | risperidone stopped
+Cough from ramipril, so I swapped it for losartan. | ramipril stopped, losartan started
+Ramipril would have to be stopped first, and warfarin replaced by heparin. | ramipril mentioned, warfarin mentioned, heparin considered
+The swelling went, so that furosemide could be stopped. | furosemide stopped
 Leaflet on alendronic acid. | alendronic acid mentioned
 Discontinued medications\\n- Aspirin 75 mg daily | aspirin stopped
 Her husband takes warfarin. | warfarin other-person
@@ -222,6 +226,8 @@ describe('particulars', () => {
     ['She stopped the sertraline in November.', { statedDate: '2025-11' }],
     ['Troublesome cough, so stop ramipril.', { reason: 'Troublesome cough' }],
     ['Stop aspirin, review his asthma in a month.', { reason: undefined }],
+    ['Cross-taper to sertraline over 4 weeks', { action: 'started' }],
+    ['Amoxicillin and prednisolone, both for 5 days', { courseDays: 5 }],
     ['Metformin was started in March 2019.', { statedDate: '2019-03' }],
   ])('%j', (text, expected) => {
     const [fact] = medicinesIn(text);

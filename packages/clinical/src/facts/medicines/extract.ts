@@ -17,6 +17,7 @@ const FOLLOW_UPS = new Set([
   'stop',
   'hold',
   'change',
+  'switch',
   'taper',
   'restart',
   'avoid',

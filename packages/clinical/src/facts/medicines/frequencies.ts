@@ -91,7 +91,7 @@ const PATTERNS: [RegExp, (match: RegExpExecArray) => string][] = [
   ],
   [
     pattern(
-      String.raw`\b(?:(?:every|each) ${WEEKDAY}|on ${WEEKDAY}(?<=days)(?!${AND}${WEEKDAY}))`,
+      String.raw`\b(?:(?:every|each) ${WEEKDAY}|(?:on )?${WEEKDAY}(?<=days)(?!${AND}${WEEKDAY}))`,
     ),
     () => 'weekly',
   ],

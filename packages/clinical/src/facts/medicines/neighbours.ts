@@ -58,3 +58,41 @@ export function markFormer(sentence: MedicineSentence, facts: MedicineFact[]) {
     return isFormer && !fact.isClass ? { ...fact, isFormer } : fact;
   });
 }
+
+const RUN_A_COURSE = new Set(['antibiotic', 'antituberculous drug']);
+const FOR_ALL = /\b(?:both|all|each) (?:for|x)/;
+
+/** In "A and B, both for five days" and "isoniazid with pyridoxine for six months" the length is that of each. */
+export function shareCourses(
+  sentence: MedicineSentence,
+  facts: MedicineFact[],
+) {
+  const { mentions, tokens } = sentence;
+  const isForAll = FOR_ALL.test(
+    wordsBetween(tokens, 0, tokens.length).join(' '),
+  );
+  const shared = [...facts];
+  for (let i = facts.length - 2; i >= 0; i--) {
+    const [fact, { courseDays, action }] = [facts[i]!, shared[i + 1]!];
+    const gap = substanceOf(
+      sentence,
+      mentions[i]!.next,
+      mentions[i + 1]!.first,
+    );
+    const isShared =
+      (IN_USE.has(fact.action) || fact.action === 'mentioned') &&
+      IN_USE.has(action) &&
+      courseDays !== undefined &&
+      fact.courseDays === undefined &&
+      !fact.longTerm &&
+      (isForAll || fact.classes.some((id) => RUN_A_COURSE.has(id))) &&
+      ACCOMPANIES.test(gap.join(' '));
+    if (isShared)
+      shared[i] = {
+        ...fact,
+        action: fact.action === 'mentioned' ? action : fact.action,
+        courseDays,
+      };
+  }
+  return shared;
+}

@@ -5,7 +5,7 @@ import { actionOf, moodOf } from './action.ts';
 import type { MedicineSentence, Mention, Verb } from './clause.ts';
 import { describe } from './describe.ts';
 import { listOf } from './lists.ts';
-import { carriedOver, markFormer } from './neighbours.ts';
+import { carriedOver, markFormer, shareCourses } from './neighbours.ts';
 import { dosageOf, lengthOf, type Stretch } from './particulars.ts';
 import { readSwitches } from './switches.ts';
 import { verbsAfter, verbsBefore } from './verbs.ts';
@@ -230,5 +230,5 @@ export function readSentence(
       replaces: switches[i]?.replaces,
     });
   });
-  return markFormer(sentence, facts);
+  return markFormer(sentence, shareCourses(sentence, facts));
 }

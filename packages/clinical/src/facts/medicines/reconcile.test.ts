@@ -170,6 +170,16 @@ describe('reconcileMedicines', () => {
     ).toEqual({ Ramipril: 'current' });
   });
 
+  it('believes the discharge list over a stop earlier in the same letter, and says so', () => {
+    const [ramipril] = medicinesAfter({
+      ...STARTED,
+      '2020-01-01':
+        'Ramipril was stopped on arrival.\n\nDischarge medication:\n- Ramipril 5 mg od',
+    });
+    expect(ramipril.status).toBe('current');
+    expect(ramipril.conflict.sources).toHaveLength(2);
+  });
+
   it('is not revived by a letter that recounts the old prescription', () => {
     expect(
       medicinesAfter({

@@ -62,9 +62,10 @@ function replacedBy(
   const previous = sentence.mentions[index - 1];
   const isSubject =
     previous &&
-    !substanceOf(sentence, previous.next, verb.first).some((word) =>
-      PARTS_CLAUSES.has(word),
-    );
+    (sentence.tokens[verb.first + 1]?.word === 'it' ||
+      !substanceOf(sentence, previous.next, verb.first).some((word) =>
+        PARTS_CLAUSES.has(word),
+      ));
   return isSubject ? index - 1 : withSameJob(sentence, index, before);
 }
 

@@ -177,12 +177,16 @@ export function use(timeline: Timeline, fact: Event): void {
     !timeline.isPresumed &&
     isOnlyReported &&
     ending !== undefined;
-  if (isAgainstRecord && ending.entryId === fact.entryId) return;
+  const isSameEntry = ending?.entryId === fact.entryId;
+  // The list that closes a letter has the last word on what its story stopped.
+  const closesLetter =
+    isSameEntry && (fact.list === 'discharge' || fact.list === 'complete');
+  if (isAgainstRecord && isSameEntry && !closesLetter) return;
 
   const conflict: Medicine['conflict'] =
     isAgainstRecord && timeline.status === 'stopped'
       ? {
-          reason: 'It was stopped, but a later entry shows it as taken.',
+          reason: `It was stopped, but ${isSameEntry ? 'the same' : 'a later'} entry shows it as taken.`,
           sources: [ending, fact],
         }
       : undefined;
@@ -190,6 +194,7 @@ export function use(timeline: Timeline, fact: Event): void {
   if (
     conflict &&
     fact.list &&
+    !closesLetter &&
     !hasNewDosage(timeline, fact) &&
     (timeline.conflict?.sources[1].entryId ?? fact.entryId) === fact.entryId
   ) {

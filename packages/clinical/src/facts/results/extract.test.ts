@@ -24,6 +24,7 @@ test.each([
   ['LVEF 35-40%', 'ejection fraction 35-40%'],
   ['Urea 9.1 mmol/L (2 - 7) 02/03/2027', 'urea 9.1 mmol/L'],
   ['INR 5.2 today, 2.1 two weeks ago.', 'inr 5.2'],
+  ['K was 6.1 on Friday, diuretic stopped, 4.5 today.', 'potassium 4.5'],
   ['Lithium level 12h post dose 2.2.', 'lithium level 2.2'],
 ])('reads "%s"', (text, result) => {
   expect(latest(text)).toEqual([result]);
@@ -33,6 +34,7 @@ test.each([
   'Checks her blood sugar 2 to 3 times a day.',
   'Potassium in two weeks.',
   'Digoxin 62.5 od.',
+  'Warfarin   as per INR   0-0-1',
   'Vitamin D 1000 IU daily.',
   'Weight down 3 kg.',
   'Repeat TSH/T4 6/52.',

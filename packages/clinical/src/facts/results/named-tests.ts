@@ -12,6 +12,7 @@ const NOT_MEASURED = new Set([
   'kidney function',
   'electrolytes',
   'ecg',
+  'urinalysis',
   'histology',
   'karyotype',
   'idh mutation',

@@ -52,6 +52,8 @@ function linkBetween(
   return words[0] === '(' && close > 0 ? words.slice(close + 1) : words;
 }
 
+/** "6.4 on Tuesday, ramipril stopped, 4.7 today" */
+const UPDATED = /^ (?:today|now|on repeat|\w+ (?:hours?|days?) later)\W*$/i;
 const LEADS_TO_DATE = new Set(['in', 'on', '(', 'from']);
 const MONTH_ALONE = new RegExp(`^${MONTH}$`);
 
@@ -98,7 +100,10 @@ function placeValues(
     const isDated =
       sentence.dates.length > 0 || link.some((word) => MONTH_ALONE.test(word));
     if (!previous && !isLink(link, value)) continue;
-    if (previous && (value.isRange || !followsOn(link, isDated))) break;
+    const isUpdate =
+      link.at(-1) === ',' && UPDATED.test(text.slice(value.end, sentence.end));
+    if (previous && (value.isRange || !(isUpdate || followsOn(link, isDated))))
+      break;
     from = value.end;
     if (isSizeOfChange(test, link)) continue;
 
@@ -116,7 +121,11 @@ function placeValues(
       isCompared ||
       wasLongAgo(text, value) ||
       (previous !== undefined && wasLately(text, value));
-    if (previous && !earlier && link.some((word) => ONWARDS.has(word)))
+    if (
+      previous &&
+      !earlier &&
+      (isUpdate || link.some((word) => ONWARDS.has(word)))
+    )
       previous.earlier = true;
     run.push({ ...value, earlier });
   }

@@ -14,11 +14,11 @@ export type Value = Span &
 
 const NUMBER = String.raw`\d{1,3}(?:,\d{3})+(?!\d)|\d+(?:\.\d+|,\d\d?(?!\d))?`;
 const AMOUNT = String.raw`[mµμunpfk]?(?:g|mol|eq|iu|u|l|osm)|mcg|micro(?:grams?|mol|g)|units?|cells|copies|mm|[km]|thou|mil`;
-const PER = String.raw`[dmµμunpc]?l|mcl|m?mol|k?g|min|hr?|24\s?h|mm3|mm³|m2|m²|1\.73\s?m[2²]?`;
+const PER = String.raw`[dmµμunpc]?l|mcl|m?mol|k?g|min|s|hr?|24\s?h|mm3|mm³|m2|m²|1\.73\s?m[2²]?`;
 export const UNIT = [
   String.raw`[x×*]?\s?10\s?(?:\\?[\^*e]\s?\d+\^?|[³⁶⁹¹²]+|9|12)\s?/\s?(?:${PER})`,
   String.raw`(?:${AMOUNT})?(?:\s?/\s?(?:${PER}))+`,
-  String.raw`%|[°º]\s?[cf]?|deg(?:rees)?(?: [cf](?:elsius|ahrenheit)?)?|mm\s?hg|kpa|bpm|kg|kilos?|kilograms|lbs?|pounds|cm|mm|fl|pg|ms|sec(?:onds)?|[cfsmgl]`,
+  String.raw`%|[°º]\s?[cf]?|deg(?:rees)?(?: [cf](?:elsius|ahrenheit)?)?|mm\s?hg|kpa|bpm|kg|kilos?|kilograms|lbs?|pounds|cm[2²]?|mm|fl|pg|ms|sec(?:onds)?|[cfsmgl]`,
 ].join('|');
 const VALUE = new RegExp(
   String.raw`(?:\\?(?<comparator>(?:<|(?<![-=])>)=?|[≤≥]|less than|under|(?:greater|more) than|over)\s*)?(?<![\w.^/])(?<minus>(?<=\s)[-−](?=\d))?(?<first>${NUMBER}|${SPOKEN_NUMBER})(?:(?:\s?/\s?| over )(?<lower>\d{1,3}|${SPOKEN_NUMBER})(?![\d/])|(?<upTo>[-–]\d+(?:\.\d+)?))?(?:\s{0,2}(?<written>${UNIT})(?![a-z\d]))?`,
@@ -38,7 +38,7 @@ const COMPARATORS: Record<string, ResultFact['comparator']> = {
   m: '>',
 };
 const NOT_A_RESULT_AFTER =
-  /^(?: ?(?:to|or) ?\d+)?[\s-]?(?:(?:od|bd|daily|nocte|mane|h|hours?|hrs?|days?|weeks?|wks?|months?|years?|yrs?|monthly|weekly|times|mg|mcg|units?|iu|(?:meq|mmol) (?:od|bd|bid|tds|daily)|tablets?|st|nd|rd|th|am|pm)\b|[:/]\d)/i;
+  /^(?: ?(?:to|or) ?\d+)?[\s-]?(?:(?:od|bd|daily|nocte|mane|h|mins?|minutes?|hours?|hrs?|days?|weeks?|wks?|months?|years?|yrs?|monthly|weekly|times|mg|mcg|units?|iu|(?:meq|mmol) (?:od|bd|bid|tds|daily)|tablets?|st|nd|rd|th|am|pm)\b|[:/]\d)/i;
 
 const RANGE_GOES_ON = /^ [-–] \d/;
 const MONTH_FOLLOWS = new RegExp(`^ ${MONTH}\\b`, 'i');
@@ -98,12 +98,14 @@ export function valuesIn(
             (date.date.length > 4 || span.start - range.start > 1),
         );
       const rest = text.slice(span.end, span.end + LOOK_AROUND);
+      const isSchedule = /\d-$/.test(before) || (upTo && /^-\d/.test(rest));
       const isDay = /\bon $/i.test(before) && MONTH_FOLLOWS.test(rest);
       const isInterval =
         !isPressure && (second === '52' || second === '12' || second === '7');
       if (
         isDate ||
         isDay ||
+        isSchedule ||
         isInterval ||
         (!unit && NOT_A_RESULT_AFTER.test(rest))
       )
