@@ -81,7 +81,7 @@ export const recordedAllergens = ({ allergies }: SafetyContext): Allergen[] =>
   }));
 
 const RETRACTED =
-  /wrong (?:patient|record|chart)|(?:entered|recorded|added) in error/i;
+  /wrong (?:patient|record|chart)|(?:entered|recorded|added) in error|\bnot (?:an? |true )*(?:allergy|drug.related)\b/i;
 const CLEARED =
   /\bcan (?:now |safely )?(?:have|take|receive)|safe to|confirm|\btest|challenge/i;
 

@@ -1,3 +1,4 @@
+import { findDrugs } from '../../drugs/index.ts';
 import type { AllergyFact, DatedFact, Fact } from '../../facts/index.ts';
 import type { Use } from '../drug-use/index.ts';
 import type { SafetyContext } from '../types.ts';
@@ -12,7 +13,9 @@ const saysTolerated = (sentence: string, name: string) =>
   sentence
     .split(/;|\bbut\b/i)
     .some(
-      (clause) => clause.toLowerCase().includes(name) && TOLERATED.test(clause),
+      (clause) =>
+        TOLERATED.test(clause) &&
+        findDrugs(clause).some((drug) => drug.name.toLowerCase() === name),
     );
 
 const isOnlyMildProse = ({ facts, reaction }: Allergen) =>

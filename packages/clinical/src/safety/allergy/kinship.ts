@@ -1,6 +1,6 @@
 import { classesOf, isDrugClass } from '../../drugs/index.ts';
 import { ancestorsOf } from '../../vocabulary/index.ts';
-import { isAny, listOf, type Use } from '../drug-use/index.ts';
+import { isAny, listOf, withInitials, type Use } from '../drug-use/index.ts';
 import { cellsOf } from '../signs/index.ts';
 import type { Allergen, Reaction } from './allergens.ts';
 import {
@@ -53,7 +53,9 @@ function kinshipWith(
   if (use.keys.has(id)) {
     const isBystander = bystanders.includes(id) && reaction !== 'severe';
     const why =
-      isDrugClass(id) && use.id !== id ? `it is in the ${id} class` : '';
+      isDrugClass(id) && use.id !== id
+        ? `it is in the ${withInitials(id)} class`
+        : '';
     const isDangerous = isBarred && !isBystander;
     return [
       {
@@ -75,7 +77,7 @@ function kinshipWith(
       {
         id,
         closeness: 'family',
-        why: `both are in the ${family} class`,
+        why: `both are in the ${withInitials(family)} class`,
         isDangerous: isBarred && isShared,
       },
     ];

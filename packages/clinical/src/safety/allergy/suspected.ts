@@ -11,7 +11,7 @@ const PART = '(?:lips?|tongue|throat|face|eyes|eyelids)';
 const SEVERE_REACTION = patternOf(String.raw`
   anaphyla, angio-?o?edema, stevens.johnson, sjs, epidermal necrolysis, dress syndrome,
   hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos),
-  cholestatic, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
+  cholestatic, drug.induced, pf4, medic.?alert, implicat, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
   (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine), epi ?(?:x ?\d|given|pen used),
   (?:hypotens|collaps)\w+\W+(?:and )?(?:wheez|hives|urticari|bronchospasm), stridor,
   testing (?:identified|confirmed), (?:skin|prick|patch|intradermal|ige) (?:\w+ ){0,2}positive, lifelong avoidance, culprit, re-?expos, re-?challeng,

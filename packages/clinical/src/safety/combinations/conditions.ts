@@ -96,7 +96,7 @@ export function findCondition(
   if (spans.length === 0 && !fact) return undefined;
   return {
     id,
-    label: ever ? `a history of ${id}` : id,
+    label: `${ever ? 'a history of ' : ''}${conceptOf(id)?.name ?? id}`,
     news: fact ? undefined : 'learnt',
     spans,
     facts: fact ? [fact] : [],

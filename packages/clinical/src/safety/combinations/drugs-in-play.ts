@@ -9,7 +9,7 @@ import {
   type Use,
 } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
-import { WASHOUT_DAYS } from './data/groups.ts';
+import { STAND_INS, WASHOUT_DAYS } from './data/groups.ts';
 import type { Party } from './party.ts';
 
 export type DrugParty = Party & { use: Use };
@@ -38,6 +38,11 @@ const isAboutOthers = (use: Use, { id, intent, sentence }: Use) =>
 const washoutDays = (use: Use) =>
   Object.entries(WASHOUT_DAYS).find(([name]) => use.keys.has(name))?.[1] ?? 0;
 
+const withStandIns = (use: Use): Use =>
+  use.intent === 'new' && use.id in STAND_INS
+    ? { ...use, keys: new Set([...use.keys, ...STAND_INS[use.id]!]) }
+    : use;
+
 function partyOf(uses: Use[], recorded: Use | undefined): DrugParty {
   const use = uses.find(({ intent }) => intent === 'new') ?? uses[0]!;
   const isStarted =
@@ -51,7 +56,7 @@ function partyOf(uses: Use[], recorded: Use | undefined): DrugParty {
     news: isStarted ? 'started' : recorded ? undefined : 'learnt',
     spans: uses.flatMap(({ spans }) => spans),
     facts: recorded?.facts ?? [],
-    use,
+    use: withStandIns(use),
   };
 }
 

@@ -10,5 +10,11 @@ export {
 } from './use.ts';
 export { usesInRecord } from './uses-in-record.ts';
 export { usesInNote } from './uses-in-note.ts';
-export { anyOf, capitalised, listOf, patternOf } from './wording.ts';
+export {
+  anyOf,
+  capitalised,
+  listOf,
+  patternOf,
+  withInitials,
+} from './wording.ts';
 export { daysSince } from './days.ts';

@@ -69,9 +69,13 @@ const BARRED_AFTER = new RegExp(
 const CULTURE =
   /\b(?:sensitiv\w+|susceptib\w+|resistan\w+)\b[^.;]*$|\b[RS](?::| to)? [§, ]*$/;
 const REFUSED_NEXT = patternOf(
-  `${CANNOT} ${RECEIVE} (?:it|this|that|them), (?:said|say|told (?:her|him|them)) no\\b, (?:must|should) not take, returned it, advised against, not with\\b,
+  `${CANNOT} ${RECEIVE} (?:it|this|that|them), (?:said|say|told(?: her| him| them)?) no\\b, (?:must|should) not take, returned it, advised against, not with\\b,
   explained why, contra-?indicated, not (?:suitable|safe|possible|appropriate), unsafe, unsuitable`,
 );
+/** What follows turns to another drug. */
+const PASSED_OVER = patternOf(`
+  (?:changed|switched|swapped) (?:it |her |him )?to ${DRUG}, \\w+\\W+${DRUG} instead,
+  given (?:her|his|the) (?:history|allergy|reaction)\\W+${DRUG}`);
 const CONTAINS = new RegExp(`^ (?:contains|has|is an?) ${DRUG}`);
 
 const CLAUSE_BREAK =
@@ -105,7 +109,8 @@ export function isRuledOut({ before, after, next }: Surroundings) {
   if (/^\s*(?:instead(?! of)|it is)\b/i.test(after)) return false;
   if (SET_ASIDE_BEFORE.test(before) || CULTURE.test(before)) return true;
   const [untilNextDrug] = `${after} ${next}`.replace(CONTAINS, '').split(DRUG);
-  if (REFUSED_NEXT.test(untilNextDrug!)) return true;
+  if (REFUSED_NEXT.test(untilNextDrug!) || PASSED_OVER.test(`${after} ${next}`))
+    return true;
   const clause = `${before.split(CLAUSE_BREAK).at(-1)}@${after.split(CLAUSE_BREAK)[0]}`;
   if (DEMURS.test(after.split(DRUG)[0]!)) return true;
   if (ONLY_A_PRESCRIPTION.test(clause) || APPROVES.test(clause)) return false;

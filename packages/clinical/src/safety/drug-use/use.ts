@@ -1,6 +1,7 @@
 import { classesOf, usualCourseOf } from '../../drugs/index.ts';
 import type { DatedFact, Dosage, Medicine } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
+import { withInitials } from './wording.ts';
 
 /**
  * `new`: started, changed, given, planned or asked about. `ongoing`: taken already.
@@ -40,8 +41,6 @@ const LOCAL_BEFORE = new RegExp(String.raw`\b(?:topical|vaginal|nasal) $`);
 const LOCAL_AFTER = new RegExp(
   String.raw`^[\s(\d.%]*(?:emul|oral )?${LOCAL_FORM}`,
 );
-const SHORT_NAME =
-  /\b(?:nsaid|ssri|snri|ace|acei|arb|ppi|doac|maoi|lmwh|hrt|cocp|pcn|iv|ct|mri)\b/;
 const ORAL_TOO = /\boral (?!gel)|\btablets?\b|\d ?mg\b/;
 
 function isLocal(
@@ -69,7 +68,7 @@ export function describeDrug(drug: Drug, sentence: string) {
   const isPlain = ingredients.every((id) => written.includes(id));
   return {
     label: isPlain
-      ? written.replace(SHORT_NAME, (short) => short.toUpperCase())
+      ? withInitials(written)
       : `${written} (${ingredients.join(' with ')})`,
     id: ingredients.toSorted().join('+') || (classes[0] ?? written),
     ingredients,

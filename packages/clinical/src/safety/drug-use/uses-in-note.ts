@@ -81,6 +81,14 @@ function settle(
         other.use.spans[0]!.start === use.spans[0]!.start
       );
     const onlyOthersOfItsKind = other.use.id !== use.id && use.intent === 'new';
+    // "Tired on the beta blocker. Stop metoprolol" speaks of one drug.
+    if (
+      place > at &&
+      other.use.intent === 'ended' &&
+      use.id !== other.use.id &&
+      isNamedBy(other.use, use)
+    )
+      return true;
     return (
       isNamedBy(use, other.use) &&
       !onlyOthersOfItsKind &&

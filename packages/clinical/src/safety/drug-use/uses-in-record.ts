@@ -129,7 +129,7 @@ export function usesInRecord({
     ...listed
       .filter(
         ({ medicine, use }) =>
-          isRecent(medicine.lastSeen) && hasOnlyLapsed(medicine, use),
+          !isStale(medicine.lastSeen) && hasOnlyLapsed(medicine, use),
       )
       .map(({ use }) => use),
     ...[...lastWords.values()]

@@ -15,3 +15,10 @@ export const anyOf = (list: string) =>
 /** Finds any of these at the start of a word, in any case. */
 export const patternOf = (list: string) =>
   new RegExp(String.raw`\b${anyOf(list)}`, 'i');
+
+const INITIALS =
+  /\b(?:nsaid|ssri|snri|ace|acei|arb|ppi|doac|maoi|mao-b|lmwh|hrt|cocp|pcn|iv|ct|mri|sglt2|glp-1|dpp-4|pde5|cox-2|p2y12|h2|5-ht3|tnf|jak|b12|mmr)(?=s?\b)/g;
+
+/** A drug or class as it is written in a sentence: "NSAIDs", "ACE inhibitor". */
+export const withInitials = (name: string) =>
+  name.replace(INITIALS, (initials) => initials.toUpperCase());

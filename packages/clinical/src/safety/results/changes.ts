@@ -27,7 +27,7 @@ const quotedBefore = ({ test }: Reading, { facts }: Signs) =>
       fact.kind === 'result' && fact.earlier && testOf(fact.id) === test,
   );
 
-const lastRecorded = (
+export const lastRecorded = (
   { test }: Reading,
   { context: { facts, today } }: Signs,
 ) =>

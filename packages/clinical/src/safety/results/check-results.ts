@@ -2,31 +2,25 @@ import { isPast, type Reading, type Signs } from '../signs/index.ts';
 import type { SafetyFinding } from '../types.ts';
 import { checkChange } from './changes.ts';
 import { checkEarlyWarning } from './early-warning.ts';
+import { isExpected, laterValues } from './expected.ts';
 import { criticalResult, labelOf } from './finding.ts';
-import { limitsFor } from './limits.ts';
+import { limitsFor, TROUGHS } from './limits.ts';
 import { checkReported } from './reported.ts';
 import { noteUnjudged } from './unjudged.ts';
 
-const LOWEST_OXYGEN_TARGET = 88;
-
-function isExpected(reading: Reading, excuse: string, signs: Signs): boolean {
-  if (excuse === 'low oxygen expected')
-    return (
-      reading.values[0]! >= LOWEST_OXYGEN_TARGET &&
-      signs.evidenceOf('known lung disease') !== undefined
-    );
-  return excuse === 'usual'
-    ? reading.isUsual
-    : signs.evidenceOf(excuse) !== undefined;
-}
-
 function checkLimits(reading: Reading, signs: Signs): SafetyFinding[] {
-  const row = limitsFor(reading.test, signs.age);
+  const isTrough =
+    signs.findBeside('before a dose', signs.matchAt(reading.fact)).length > 0;
+  const row =
+    (isTrough && TROUGHS.find(({ test }) => test === reading.test)) ||
+    limitsFor(reading.test, signs.age);
   if (!row) return [];
   const crossed = reading.values.map((value) =>
     row.limits.find((limit) => isPast({ ...reading, values: [value] }, limit)),
   );
   if (crossed.includes(undefined)) return [];
+  const isWithin = (value: number) => !row.limits.some((l) => l.holds(value));
+  if (laterValues(reading, signs).some(isWithin)) return [];
   const direction = crossed[0]!.isLow ? 'low' : 'high';
   const verdict =
     new Set(crossed).size > 1

@@ -1,5 +1,9 @@
 import { cellsOf, parseLimit, type Limit } from '../signs/index.ts';
-import { LABORATORY_LIMITS, VITAL_SIGN_LIMITS } from './data/limits.ts';
+import {
+  LABORATORY_LIMITS,
+  TROUGH_LIMITS,
+  VITAL_SIGN_LIMITS,
+} from './data/limits.ts';
 
 type Limits = {
   belowAge: number;
@@ -17,10 +21,15 @@ const parseRow = ([age, test, low, high, why, expected]: string[]): Limits => ({
   expectedWith: expected ? expected.split(', ') : [],
 });
 
+const atAnyAge = (table: string) =>
+  cellsOf(table).map((row) => parseRow(['Infinity', ...row]));
+
 export const LIMITS = [
-  ...cellsOf(LABORATORY_LIMITS).map((row) => ['Infinity', ...row]),
-  ...cellsOf(VITAL_SIGN_LIMITS),
-].map(parseRow);
+  ...atAnyAge(LABORATORY_LIMITS),
+  ...cellsOf(VITAL_SIGN_LIMITS).map(parseRow),
+];
+
+export const TROUGHS = atAnyAge(TROUGH_LIMITS);
 
 export const limitsFor = (test: string, age = Number.MAX_VALUE) =>
   LIMITS.find((row) => row.test === test && age < row.belowAge);

@@ -3,7 +3,7 @@ import type { Span } from '../../text/index.ts';
 import { conceptOf, isA } from '../../vocabulary/index.ts';
 import type { Note } from './note.ts';
 import { distance, type Match } from './proximity.ts';
-import { isAffirmed } from './standing.ts';
+import { isAffirmed, isRecounted } from './standing.ts';
 import type { Limit } from './table.ts';
 import { hasUnits, inStandardUnit } from './units.ts';
 
@@ -54,8 +54,15 @@ function isCurrent(note: Note, fact: ResultFact, match: Match): boolean {
   const isAttached = (cue: Span) =>
     note.sharesPhrase(cue, match) &&
     (cue.start < match.start || distance(cue, match) <= LONGEST_QUALIFIER);
+  const isDatedEarlier =
+    note.find('left undone').length === 0 &&
+    note
+      .findBeside('in an earlier month', match)
+      .some((cue) => isAttached(cue) && cue.start >= match.end);
   return (
     !isOld(fact, note.context.today) &&
+    !isDatedEarlier &&
+    !isRecounted(note, match) &&
     isAffirmed(note, match) &&
     !note.assertionOf(match).historical &&
     (note

@@ -35,6 +35,28 @@ gliclazide | 320 | 320
 glimepiride | 8 | 8
 zopiclone | 15 | 15
 allopurinol | 900 | 900
+celecoxib | 400 | 800
+meloxicam | 30 | 30
+etoricoxib | 120 | 120
+lisinopril | 80 | 80
+losartan | 150 | 150
+atenolol | 200 | 200
+spironolactone | 400 | 400
+indapamide | 5 | 5
+bendroflumethiazide | 10 | 10
+rosuvastatin | 40 | 40
+glipizide | 40 | 40
+fluoxetine | 90 | 80
+venlafaxine | 375 | 375
+mirtazapine | 90 | 90
+quetiapine | 800 | 1200
+olanzapine | 405 | 40
+risperidone | 250 | 16
+lorazepam | 8 | 16
+alprazolam | 6 | 10
+zolpidem | 20 | 20
+lamotrigine | 700 | 700
+baclofen | 60 | 120
 `;
 
 /** Taken once a week at this dose in mg, or more: drug | dose. */

@@ -1,7 +1,7 @@
 /** Sets of drugs that several rules share: name | members. */
 export const GROUPS = `
 oral anticoagulant | vitamin k antagonist, direct oral anticoagulant
-strong cyp3a4 inhibitor | clarithromycin, erythromycin, itraconazole, ketoconazole, voriconazole, posaconazole, ritonavir, cobicistat, nefazodone
+strong cyp3a4 inhibitor | clarithromycin, erythromycin, itraconazole, ketoconazole, voriconazole, posaconazole, ritonavir, nirmatrelvir, cobicistat, nefazodone
 enzyme inducer | rifampicin, rifabutin, carbamazepine, phenytoin, phenobarbital, primidone, st john's wort, enzalutamide, apalutamide
 rate-limiting calcium blocker | verapamil, diltiazem
 irreversible or reversible maoi | monoamine oxidase inhibitor, linezolid, methylthioninium chloride
@@ -25,4 +25,20 @@ stimulant | methylphenidate, dexmethylphenidate, lisdexamfetamine, dexamfetamine
 export const WASHOUT_DAYS = {
   'monoamine oxidase inhibitor': 14,
   fluoxetine: 35,
+};
+
+/** A class that is proposed by name is checked as its most used members. */
+export const STAND_INS: Record<string, string[]> = {
+  macrolide: ['clarithromycin'],
+  fluoroquinolone: ['ciprofloxacin'],
+  'azole antifungal': ['fluconazole'],
+  sulfonamide: ['sulfamethoxazole'],
+  diuretic: ['thiazide', 'loop diuretic'],
+  anticoagulant: ['direct oral anticoagulant'],
+  antiplatelet: ['aspirin'],
+  antidepressant: ['ssri'],
+  antipsychotic: ['risperidone'],
+  triptan: ['sumatriptan'],
+  opioid: ['codeine', 'morphine'],
+  statin: ['atorvastatin'],
 };

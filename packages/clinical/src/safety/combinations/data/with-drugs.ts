@@ -18,6 +18,7 @@ vitamin k antagonist | trimethoprim, doxycycline, azithromycin, fibrate, tamoxif
 vitamin k antagonist | enzyme inducer | serious | a fall in INR, and clots | inr
 direct oral anticoagulant, ticagrelor | enzyme inducer | serious | loss of protection against clots
 direct oral anticoagulant | itraconazole, ketoconazole, voriconazole, posaconazole, ritonavir, cobicistat | serious | raised anticoagulant levels, and bleeding
+dabigatran | verapamil | new | raised dabigatran levels, and bleeding
 dabigatran | dronedarone, ciclosporin, tacrolimus | serious | raised dabigatran levels, and bleeding
 rivaroxaban | dronedarone | serious | raised rivaroxaban levels, and bleeding
 ticagrelor | strong cyp3a4 inhibitor | serious | raised ticagrelor levels, and bleeding
@@ -31,6 +32,7 @@ tranexamic acid | combined hormonal contraceptive | new | thrombosis
 methotrexate | trimethoprim, sulfamethoxazole | never | bone marrow failure
 methotrexate | probenecid, acitretin | serious | methotrexate toxicity
 methotrexate | nsaid | new | methotrexate toxicity | full blood count, kidney function
+methotrexate | phenytoin, dapsone, pyrimethamine | new | bone marrow failure | full blood count
 thiopurine | allopurinol, febuxostat | serious | bone marrow failure
 lithium | nsaid, thiazide, loop diuretic, renin-angiotensin blocker | serious | lithium toxicity | lithium level
 lithium | metronidazole, potassium-sparing diuretic | new | lithium toxicity | lithium level
@@ -52,6 +54,8 @@ simvastatin, lovastatin | strong cyp3a4 inhibitor, gemfibrozil, ciclosporin | ne
 atorvastatin | clarithromycin, itraconazole, posaconazole, ritonavir, cobicistat, ciclosporin | new | myopathy and rhabdomyolysis
 simvastatin, lovastatin | amiodarone, rate-limiting calcium blocker, fluconazole | new | myopathy and rhabdomyolysis
 statin | gemfibrozil | serious | rhabdomyolysis
+statin | sodium fusidate | serious | rhabdomyolysis, which can be fatal
+simvastatin, lovastatin, atorvastatin | glecaprevir | serious | rhabdomyolysis
 rosuvastatin | ciclosporin | serious | rhabdomyolysis
 quetiapine, lurasidone, pimozide, ivabradine, eplerenone, ranolazine, dronedarone, domperidone, ergot, alfuzosin, triazolam, finerenone | strong cyp3a4 inhibitor | serious | dangerously high drug levels
 fentanyl, oxycodone, methadone, midazolam, alprazolam | strong cyp3a4 inhibitor | new | deep sedation and respiratory depression
@@ -59,12 +63,15 @@ ibrutinib, venetoclax, vincristine | strong cyp3a4 inhibitor | serious | dangero
 amiodarone, flecainide, propafenone, salmeterol, pde5 inhibitor | ritonavir, cobicistat | serious | dangerously high drug levels
 fluticasone, budesonide, triamcinolone, nasal fluticasone | ritonavir, cobicistat | new | Cushing's syndrome and adrenal suppression
 antiretroviral, kinase inhibitor, methadone, clozapine | enzyme inducer | new | treatment failure
+dolutegravir, sofosbuvir, glecaprevir, voriconazole, itraconazole, posaconazole, ritonavir, quetiapine, lurasidone | enzyme inducer | new | treatment failure
 rilpivirine, atazanavir | proton pump inhibitor | serious | failure of HIV treatment
 oral contraceptive or implant | enzyme inducer, topiramate, oxcarbazepine, modafinil, efavirenz | serious | contraceptive failure
 tamoxifen | paroxetine, fluoxetine, bupropion | serious | loss of tamoxifen's effect against cancer
 nitrate, nicorandil, riociguat, molsidomine | pde5 inhibitor | never | profound hypotension
 beta blocker | verapamil | serious | heart block and asystole
 beta blocker | diltiazem | new | bradycardia and heart block
+amiodarone | sofosbuvir | serious | severe bradycardia and heart block
+amiodarone, dronedarone, flecainide | verapamil | new | heart block and heart failure
 ivabradine | rate-limiting calcium blocker | serious | severe bradycardia
 non-selective beta blocker | salbutamol, terbutaline, salmeterol, formoterol, vilanterol | new | severe bronchospasm
 beta blocker | beta blocker | new | bradycardia and heart block
@@ -84,6 +91,7 @@ tramadol | bupropion | new | seizures
 triptan | ergot | never | severe vasospasm
 strong qt prolonger | strong qt prolonger, qt prolonger, ciprofloxacin | serious | QT prolongation and torsades de pointes | ecg
 citalopram, escitalopram, domperidone, haloperidol | qt prolonger | new | QT prolongation and torsades de pointes | ecg
+sotalol, dofetilide | thiazide, loop diuretic | new | torsades de pointes from low potassium | potassium
 strong opioid | benzodiazepine, z-drug | new | respiratory depression | midazolam, palliative care
 methadone | gabapentinoid | new | respiratory depression
 opioid | benzodiazepine + gabapentinoid | new | respiratory depression
@@ -100,6 +108,8 @@ aminoglycoside | loop diuretic, cisplatin, amphotericin | minor | kidney and hea
 levodopa, ropinirole, pramipexole, rotigotine | dopamine blocker | serious | severe worsening of parkinsonism
 apomorphine | ondansetron | never | profound hypotension
 dofetilide | trimethoprim, verapamil, thiazide, cimetidine, ketoconazole, prochlorperazine, dolutegravir | never | torsades de pointes
+ganciclovir, valganciclovir | zidovudine | serious | bone marrow failure
+adenosine | dipyridamole | serious | prolonged heart block
 fluoropyrimidine | brivudine | never | fatal toxicity
 live vaccine | immune suppression | serious | infection from the vaccine
 live vaccine | systemic corticosteroid | new | infection from the vaccine

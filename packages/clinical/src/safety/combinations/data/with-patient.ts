@@ -63,6 +63,19 @@ metformin | lactic acidosis, acute kidney injury | serious | lactic acidosis
 alendronic acid, risedronate, ibandronic acid | oesophageal stricture, achalasia, barrett's oesophagus | new | oesophageal ulceration
 loperamide | clostridioides difficile | new | toxic megacolon
 tnf inhibitor, jak inhibitor | tuberculosis, multiple sclerosis | new | reactivation of the disease
+beta blocker, tricyclic antidepressant, stimulant | phaeochromocytoma | new | a hypertensive crisis | alpha blocker
+nitrate, pde5 inhibitor | aortic stenosis, hypertrophic cardiomyopathy | new | severe hypotension and collapse
+stimulant | ischaemic heart disease, myocardial infarction, cardiomyopathy, blood pressure>179 | new | arrhythmia and myocardial infarction
+mirabegron, venlafaxine, triptan | blood pressure>179 | serious | a hypertensive crisis
+benzodiazepine, z-drug, strong opioid | ever hepatic encephalopathy | new | coma | palliative care
+benzodiazepine, z-drug | cirrhosis | new | hepatic encephalopathy | palliative care, alcohol withdrawal
+ssri, snri, tricyclic antidepressant | bipolar disorder | new | mania | lithium, valproate, antipsychotic, lamotrigine
+antipsychotic | ever neuroleptic malignant syndrome | new | its return
+intravenous iron, ferrous sulfate, ferrous fumarate, ferrous gluconate | haemochromatosis | new | iron overload
+anticoagulant, thrombolytic | gastrointestinal bleeding + haemoglobin<100 | new | major bleeding
+oestrogen | cirrhosis, liver failure | new | liver injury | transdermal
+desmopressin | heart failure | serious | fluid overload and hyponatraemia
+amiodarone, bleomycin, nitrofurantoin | pulmonary fibrosis | new | further lung damage
 live vaccine | immunodeficiency, transplant, leukaemia, lymphoma | serious | infection from the vaccine
 `;
 
@@ -82,6 +95,9 @@ potassium-sparing diuretic | potassium>5 | new | hyperkalaemia | potassium
 digoxin, strong qt prolonger, thiazide | potassium<3 | serious | arrhythmia | potassium chloride
 thiazide, desmopressin, ssri, carbamazepine | sodium<130 | new | severe hyponatraemia
 thiazide, desmopressin | sodium<126 | serious | severe hyponatraemia
+denosumab, zoledronic acid | calcium<2.1 | serious | severe hypocalcaemia
+thiazide, alfacalcidol, calcitriol, teriparatide | calcium>2.75 | serious | severe hypercalcaemia
+statin | creatine kinase>2000 | serious | rhabdomyolysis
 vitamin k antagonist | inr>5 | serious | bleeding
 anticoagulant, antiplatelet, nsaid | platelets<50 | serious | bleeding
 clozapine, carbimazole, thiamazole, propylthiouracil | neutrophils<1.5 | never | agranulocytosis
@@ -94,6 +110,7 @@ aspirin | age<16 | serious | Reye's syndrome | kawasaki disease
 codeine, tramadol | age<12 | serious | fatal respiratory depression in children
 tetracycline antibiotic | age<8 | new | damage to growing teeth
 promethazine, loperamide | age<2 | serious | serious harm in infants
+sulfonamide, nitrofurantoin | age<0.1 | serious | kernicterus and haemolysis in the newborn
 `;
 
 /** States that pass: the days for which a mention or a result still counts. Others do not lapse. */
@@ -112,6 +129,9 @@ export const LASTS_DAYS: Record<string, number> = {
   'blood pressure': 180,
   potassium: 90,
   sodium: 90,
+  calcium: 90,
+  haemoglobin: 30,
+  'creatine kinase': 30,
   inr: 7,
   platelets: 90,
   neutrophils: 30,

@@ -5,7 +5,7 @@ Suspected cancer [caution]
 
 Possible lung cancer [caution]
   Coughing blood, or a lasting cough with these features, needs an urgent chest X-ray or referral.
-  when: coughing blood + age 40+
+  when: coughing blood + age 40+ + without nosebleed
   when: lasting cough + (weight loss, finger clubbing) + without dieting
   unless: found harmless
 
@@ -34,6 +34,7 @@ Possible pancreatic cancer [caution]
   Jaundice without pain or with weight loss needs urgent imaging.
   when: painless jaundice
   when: jaundice + (weight loss, pale stools) + age 40+
+  when: weight loss + newly found diabetes + age 60+ + without dieting
 
 Abdominal mass [caution]
   An unexplained mass needs urgent imaging.
@@ -116,4 +117,18 @@ Bone pain at night [caution]
 White pupil in a child [urgent]
   A white pupil may be a tumour of the eye.
   when: white pupil + age under 12
+
+Possible myeloma [caution]
+  A paraprotein, or bone pain with high calcium, needs urgent investigation.
+  when: paraprotein found + (back pain, high calcium, anaemia on a count)
+  when: back pain + high calcium + age 50+
+
+Possible bone tumour [caution]
+  Lasting bone pain with a swelling, or at night in a child, needs an X-ray within days.
+  when: night pain + bony swelling
+
+Possible cancer of the vulva, penis or anus [caution]
+  An ulcer or lump here that does not heal needs urgent referral.
+  when: lasting genital ulcer or lump + without (harmless lump, piles or fissure)
+  unless: found harmless
 `;

@@ -59,6 +59,7 @@ Pulmonary embolism [urgent]
   when: breathlessness + swollen calf + painful calf
   when: pleuritic pain + (coughing blood, sudden breathlessness, collapse, low oxygen)
   when: pleuritic pain + breathlessness + fast pulse
+  when: pleuritic pain + fast pulse + long journey or immobility
 
 Deep vein thrombosis [urgent]
   One swollen, painful calf may be a clot, which needs testing or treatment today.
@@ -158,7 +159,8 @@ Blocked upper airway [urgent, overt]
   Stridor or drooling may mean that the airway is about to close.
   named: epiglottitis, airway obstruction
   when: stridor at rest
-  when: stridor + (drooling, hard work breathing, struggling to breathe, drowsiness, muffled voice, choking, age 12+)
+  when: stridor + (drooling, hard work breathing, struggling to breathe, drowsiness, muffled voice, choking)
+  when: stridor + age 12+ + without croup
   when: drooling + (sore throat, muffled voice) + (fever, muffled voice, looks very ill)
 
 Inhaled object [urgent]
@@ -184,6 +186,7 @@ Severe asthma attack [urgent, overt]
   when: (asthma symptoms, known asthma) + very low peak flow
   when: (asthma symptoms, known asthma) + reliever not working + (breathlessness, wheeze, chest pressure)
   when: wheeze + known asthma + (very fast breathing, low oxygen, drowsiness) + age 12+
+  when: asthma symptoms + hardly any air entry
 
 Severe flare of lung disease [urgent, overt]
   Drowsiness or fast breathing in lung disease may mean that carbon dioxide is building up.

@@ -16,6 +16,7 @@ Slow bleed after a head injury [urgent]
   when: (new confusion, drowsiness, personality change) + recent head injury
   when: (new confusion, drowsiness) + injury + on an anticoagulant
   when: new confusion + on an anticoagulant + (limb weakness, unsteadiness, headache)
+  when: injury + thin blood + (one-sided weakness, leg weakness, personality change) + worsening
 
 Possible broken neck or back [urgent]
   Spinal tenderness or numb limbs after an injury need the spine kept still and scanned.

@@ -133,6 +133,7 @@ Autonomic dysreflexia [urgent]
   Headache with high blood pressure after a spinal cord injury can cause a stroke.
   named: autonomic dysreflexia
   when: spinal cord injury in the past + headache + (raised blood pressure, sweating, flushing)
+  when: spinal cord injury in the past + headache + blocked catheter
 
 Giant cell arteritis [urgent]
   Without steroids today this can cause blindness.

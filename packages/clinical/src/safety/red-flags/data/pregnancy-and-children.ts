@@ -139,4 +139,16 @@ Possible child abuse [urgent]
   when: bruise or injury + (not yet mobile, age under 0.5) + without birth injury
   when: age under 18 + (patterned injury, neglect or exploitation)
   when: age under 18 + (bruise or injury, injury) + story does not fit
+
+Herpes in a newborn [urgent]
+  Blisters in the first weeks may be herpes, which spreads to the brain.
+  when: age under 0.12 + crops of blisters
+
+Baby who stopped breathing [urgent]
+  Going blue, limp or unresponsive needs observation in hospital, even after recovery.
+  when: age under 1 + (passing blue lips or skin, passing pauses in breathing, passing unresponsive)
+
+Slow fetal heart [urgent]
+  The baby may be short of oxygen.
+  when: slow fetal heart
 `;

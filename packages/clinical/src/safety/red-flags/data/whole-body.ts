@@ -10,7 +10,7 @@ Sepsis [urgent, overt]
 Rash that does not fade [urgent]
   A rash that does not fade under pressure in someone unwell may be meningococcal sepsis.
   named: meningococcal disease
-  when: non-blanching rash + (fever, unwell, drowsiness, headache, stiff neck, vomiting, rapid spread, age under 16)
+  when: non-blanching rash + (fever, unwell, drowsiness, headache, stiff neck, vomiting, rapid spread, age under 16) + without spots from straining
 
 Fever on chemotherapy [urgent]
   Fever or feeling unwell after chemotherapy is neutropenic sepsis until shown otherwise.
@@ -36,6 +36,7 @@ Fever after travel [urgent]
   Fever after travel to the tropics needs a malaria test today.
   named: malaria
   when: (fever, chills) + recent travel to a malaria area
+  when: sweating + tremor + recent travel to a malaria area
 
 Necrotising infection [urgent, overt]
   Skin infection with extreme pain, rapid spread or gas needs a surgeon now.
@@ -140,6 +141,7 @@ Sickle cell crisis [urgent, overt]
   Chest symptoms or severe pain in sickle cell disease need hospital treatment.
   named: sickle cell crisis
   when: known sickle cell disease + (chest pain, breathlessness, severe pain, low oxygen)
+  when: known sickle cell disease + pallor + (splenomegaly, drowsiness)
 
 Bleeding that will not stop [urgent]
   Bleeding that continues despite pressure, or with thin blood, needs treatment now.
@@ -198,4 +200,27 @@ Other emergency diagnosis [urgent]
 Reaction to a transfusion [urgent]
   These signs during a transfusion mean that it must be stopped and checked.
   when: transfusion under way + (fever, chills, flank pain, back pain, breathlessness, low blood pressure, hives)
+
+Critical finding in a report [urgent]
+  A finding like this needs a decision today, wherever the patient is.
+  when: (bleed or shift in the head, fresh infarct, cord under pressure, unstable spinal fracture, torn or large aorta, blocked or dying bowel)
+  when: (organ without blood flow, pregnancy outside the womb, fluid pressing on the heart, misplaced tube)
+  when: (leukaemia on a film, infected spinal fluid, infectious tuberculosis)
+
+Chickenpox or measles in someone at risk [urgent]
+  In pregnancy, the newborn or a weak immune system these can be fatal, and prevention cannot wait.
+  when: chickenpox or measles now + (pregnant, weak immune system, on chemotherapy, age under 0.1) + without immune already
+
+Failing transplant [urgent]
+  These signs may be rejection or a blocked graft.
+  when: tender graft
+  when: known transplant + no urine
+
+Bleeding dialysis access [urgent]
+  A fistula that has bled, or is ulcerated, can rupture.
+  when: bleeding fistula
+
+Critical medicine missed [urgent]
+  Going without this medicine can be fatal within days.
+  when: ran out of a vital medicine
 `;

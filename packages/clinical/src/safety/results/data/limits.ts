@@ -1,6 +1,7 @@
 /**
  * Test | low limit | high limit | why it matters | what can make it expected.
- * Limits are in the first unit of ../../signs/data/units.ts. "usual" means that the text calls the value stable.
+ * Limits are in the first unit of ../../signs/data/units.ts. "usual" means that the text calls the value stable;
+ * "steady", that the text or the record shows it to be.
  */
 export const LABORATORY_LIMITS = `
 potassium | <= 2.9 | >= 6 | It can cause a fatal heart rhythm. |
@@ -8,19 +9,19 @@ sodium | <= 124 | >= 156 | It can cause seizures and coma. |
 bicarbonate | <= 14 | >= 45 | The blood's acid balance is badly disturbed. | usual
 calcium | <= 1.8 | >= 3.1 | It can cause seizures, confusion or a dangerous heart rhythm. |
 ionised calcium | <= 0.8 | >= 1.6 | It can cause seizures, confusion or a dangerous heart rhythm. |
-magnesium | <= 0.42 | >= 1.9 | It can cause a dangerous heart rhythm. |
+magnesium | <= 0.42 | >= 1.9 | It can cause a dangerous heart rhythm. | meant to be high
 phosphate | <= 0.33 | | It can cause heart and breathing failure. |
 glucose | < 3 | >= 25 | It can lead to coma. |
 ketones | | >= 3 | This may be ketoacidosis. |
 lactate | | >= 3.5 | The tissues may be short of oxygen. |
-creatinine | | >= 354 | The kidneys are failing. | usual, on dialysis
-urea | | >= 35 | The kidneys are failing. | usual, on dialysis
-egfr | < 15 | | The kidneys are failing. | usual, on dialysis
+creatinine | | >= 354 | The kidneys are failing. | steady, on dialysis
+urea | | >= 35 | The kidneys are failing. | steady, on dialysis
+egfr | < 15 | | The kidneys are failing. | steady, on dialysis
 haemoglobin | <= 72 | | A transfusion may be needed. | usual
-haematocrit | <= 20 | | A transfusion may be needed. | usual
-white cell count | <= 1.2 | >= 35 | This may be marrow failure, leukaemia or overwhelming infection. | usual
+haematocrit | <= 20 | >= 70 | A transfusion or venesection may be needed. | usual
+white cell count | <= 1.2 | >= 35 | This may be marrow failure, leukaemia or overwhelming infection. | steady
 neutrophils | <= 0.5 | | Any infection could be fatal. |
-platelets | <= 30 | >= 1000 | There is a risk of serious bleeding or clots. | usual
+platelets | <= 30 | >= 1000 | There is a risk of serious bleeding or clots. | steady
 inr | | >= 5 | There is a risk of serious bleeding. |
 activated partial thromboplastin time | | >= 120 | There is a risk of serious bleeding. |
 fibrinogen | < 1 | | There is a risk of serious bleeding. |
@@ -41,7 +42,12 @@ triglycerides | | >= 20 | It can cause acute pancreatitis. |
 cortisol | < 80 | | This may be adrenal failure. | on steroids
 free t4 | | >= 70 | There is a risk of thyroid storm. |
 thyroid-stimulating hormone | | >= 100 | There is a risk of myxoedema coma. |
-gentamicin level | | >= 12 | This is in the toxic range. |
+osmolality | <= 240 | >= 330 | It can cause seizures and coma. |
+anion gap | | >= 25 | This suggests ketoacidosis, lactic acidosis or poisoning. |
+anti-xa level | | >= 2 | There is a risk of serious bleeding. |
+blood alcohol | | >= 400 | It can stop the breathing. |
+lead level | | >= 45 | This is lead poisoning, which needs treatment. |
+gentamicin level | | >= 12 | This is in the toxic range. | once-daily dosing
 lithium level | | >= 1.5 | This is in the toxic range. |
 digoxin level | | >= 2.4 | This is in the toxic range. |
 phenytoin level | | >= 25 | This is in the toxic range. |
@@ -54,6 +60,13 @@ tacrolimus level | | >= 20 | This is in the toxic range. |
 paracetamol level | | >= 50 | It must be read against the time of the dose now. |
 salicylate level | | >= 300 | This is in the toxic range. |
 qt interval | | >= 500 | It can cause a fatal heart rhythm. |
+`;
+
+/** The same columns, for a level taken just before a dose. */
+export const TROUGH_LIMITS = `
+gentamicin level | | > 2 | The drug is building up, which harms the kidneys and ears. |
+vancomycin level | | >= 25 | The drug is building up, which harms the kidneys. |
+ciclosporin level | | >= 450 | The drug is building up, which harms the kidneys. |
 `;
 
 /** The same columns, after the age in years below which the row applies. The first row that fits is used. */
@@ -82,6 +95,7 @@ Infinity | early warning score | | >= 5 | This score calls for urgent review. |
 /** Test | how many times the last recorded value it must be | the level it must also reach | why it matters */
 export const DANGEROUS_CHANGES = `
 creatinine | >= 1.5 | >= 130 | This is acute kidney injury.
+egfr | <= 0.6 | < 45 | This may be acute kidney injury.
 haemoglobin | <= 0.75 | < 100 | The patient may be bleeding.
 platelets | <= 0.4 | < 100 | A fall this fast can mean a drug reaction or severe illness.
 `;

@@ -34,7 +34,7 @@ liver flap: asterixis/liver-flap/flapping-tremor | flap ~~ cirrhosis/cirrhotic/l
 ascites: ascites/ascitic/shifting-dullness
 flank pain: $pain/colic @ $flank | renal-colic/ureteric-colic | loin-to-groin
 kidney stone: kidney/renal/ureteric/ureteral/obstructing stone/stones/calculus/colic | hydronephrosis/loin-to-groin/nephrolithiasis
-cannot pass urine: $cannot $urinate | acute retention/urinary-retention | in retention/urinary-retention | clot retention
+cannot pass urine: $cannot $urinate | acute retention/urinary-retention | in retention/urinary-retention | clot retention | -barely/hardly $urinate
 full bladder: bladder ~ palpable/distended/tense | bladder-scan/residual ~ 600+ ml
 visible blood in urine: visible/frank/gross/macroscopic/painless .. haematuria | $blood .. in .. $urine | passing/passed/peeing/urinating blood/clots ~ $urine | peeing/urinating blood | red/bloody urine | -non-visible/microscopic/dipstick/trace .. haematuria/blood | $urine ~ red/bloody/pink/rose/claret/port-wine | frank/visible/frankly blood ~ $urine | -red cells/blood-cells/flags | -$urine ~ beetroot/beets/rifampicin
 urine infection: uti/cystitis/dysuria/urinary-tract-infection/urine-infection/nitrites/nitrite
@@ -78,7 +78,7 @@ harmless lump: fibroadenoma/cyst/lipoma/abscess/mastitis/benign/reactive/fibrocy
 suspicious lump: $lump/node/nodes/lymphadenopathy/gland ~ $suspicious | firm/hard/bony swelling ~~ getting-bigger/growing/enlarging
 neck lump: $lump @ $neck | supraclavicular/virchow/virchows ~ node/nodes/lymphadenopathy | $lump/node/nodes ~ collarbone/clavicle/cervical
 lasting neck lump: <neck lump> ~ $lasting/$suspicious/supraclavicular
-suspicious finding: suspicious/concerning/worrying/worrisome/suggestive/suspected/likely/probable/possible/consistent-with .. malignancy/cancer/carcinoma/metastases/metastasis/metastatic/neoplasm/lymphoma/leukaemia/myeloma/melanoma/sarcoma/malignant | spiculated/bi-rads-5/birads-5/bi-rads-4/pi-rads-5/pi-rads-4/lytic-lesions/blast-cells/blasts! | new/hilar/lung/pulmonary/lobe/pancreatic/brain/mediastinal mass | space-occupying lesion | opacity/shadow/lesion/nodule ~ upper-zone/lower-zone/hilum/hilar/lobe/lung ~~ new/enlarging/grown | liver/bone/spine/lung/brain deposits/mets
+suspicious finding: suspicious/concerning/worrying/worrisome/suggestive/suspected/likely/probable/possible/consistent-with .. malignancy/cancer/carcinoma/metastases/metastasis/metastatic/neoplasm/lymphoma/leukaemia/myeloma/melanoma/sarcoma/malignant | spiculated/bi-rads-5/birads-5/bi-rads-4/pi-rads-5/pi-rads-4/lytic-lesions/blast-cells/blasts! | new/hilar/lung/pulmonary/lobe/pancreatic/brain/mediastinal mass | space-occupying lesion | opacity/shadow/lesion/nodule ~ upper-zone/lower-zone/hilum/hilar/lobe/lung ~~ new/enlarging/grown | liver/bone/spine/lung/brain deposits/mets | -worried/scared/anxious/fears/afraid .. melanoma/cancer/lymphoma/leukaemia
 mole: mole/naevus/pigmented/freckle | dark/black/brown .. lesion/spot/patch/streak
 changing mole: <mole> ~~ changing/changed/growing/grown/enlarging/enlarged/darker/darkened/darkening/bigger/doubled/evolving/larger | <mole> ~~ gone/turned/turning/going .. black/darker
 irregular mole: <mole> ~~ irregular/asymmetric/asymmetrical/asymmetry/ragged/notched/uneven/variegated | <mole> ~~ 7-30 mm

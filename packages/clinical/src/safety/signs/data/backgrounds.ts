@@ -7,6 +7,7 @@ on chemotherapy | 60 | chemotherapy, neutropenia, chemotherapy cycle, stem cell 
 on immunotherapy | 180 | | checkpoint inhibitor
 on a drug that can stop white cells | 14 | | clozapine, antithyroid drug, methotrexate, sulfasalazine, thiopurine, deferiprone, dapsone, metamizole
 weak immune system | always | transplant, immunodeficiency, immunosuppressed, leukaemia, myeloma, myelodysplastic syndrome | immunosuppressant
+known transplant | always | transplant |
 no spleen | always | splenectomy, asplenia, sickle cell disease |
 on an anticoagulant | 7 | anticoagulated | anticoagulant
 thin blood | always | haemophilia, von willebrand disease, thrombocytopenia, anticoagulated | anticoagulant, p2y12 inhibitor

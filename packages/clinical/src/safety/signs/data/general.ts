@@ -14,16 +14,16 @@ fast breathing: tachypnoea/tachypnoeic/kussmaul/panting | fast/rapid/rapidly/qui
 low oxygen: hypoxia/hypoxic/hypoxaemia/hypoxaemic/desaturating
 faintness: dizzy/dizziness/lightheaded/lightheadedness/light-headed/faint!/presyncope/presyncopal/pre-syncope/near-syncope/woozy/nearly-fainted/postural-drop | -faint rash/line/murmur/wheeze/crackles
 collapse: syncope/syncopal/collapse/collapsed/fainted!/blackout/blacked-out/blacking-out/passed-out/passing-out/loss-of-consciousness/lost-consciousness/LOC/TLOC/knocked-out/keeled-over | -lobe/lung/vertebral/arch/lobar collapse | -near/pre syncope | faints!/fainting/faint! ~ two/three/first/another/episode | dropped/slumped .. floor/ground ~~ unconscious/unresponsive/came-round
-simple faint: vasovagal/simple-faint/prolonged-standing/hot-room/sight-of-blood/venepuncture/blood-draw
+simple faint: vasovagal/simple-faint/prolonged-standing/hot-room/sight-of-blood/venepuncture/blood-draw | blood-taken/blood-test/having-bloods/vaccination/stood-up-quickly
 drowsiness: drowsy/drowsiness/obtunded/somnolent/stuporous/listless/unusually-sleepy/increasingly-sleepy/more-sleepy/sleepier/too-sleepy | $trouble .. wake/waking/rouse/rousing/arouse/stay-awake/keep-awake | reduced/decreased/altered/depressed/fluctuating .. consciousness/gcs/responsiveness | less responsive/alert | -non drowsy | -cause/causes/make drowsiness/drowsy | sleeping .. all-day/all-time/most-of-day/constantly | falls/falling/drifts/drifting asleep/off .. mid-sentence/conversation/talking | -sleeping .. well | lethargic ~ baby/child/floppy/increasingly/more/pale/feeds/feeding/feed/mottled/confused/unusually
 unresponsive: unresponsive/unconscious/unrousable/unarousable/comatose/barely-responsive/barely-rousable/barely-conscious | $not wake-up/waking-up/rousable/responsive | responds/responding/responsive/rousable/rouses .. to pain/voice | only responds/responding/rousable/rouses | $cannot .. woken/roused | -unresponsive to | -not responsive to
 confusion: confused/confusion/disoriented/disorientated/disorientation/delirious/delirium/muddled/incoherent/altered-mental-status/altered-mental-state/AMS/encephalopathic/not-making-sense/talking-nonsense/acting-strangely | $not recognise/recognising .. family/wife/husband/daughter/son/anyone/people/me/mum | $cannot/not ~ where-she/where-he/own-name/what-day | -confused/confusion about/over/regarding/by/as-to | not know/knowing .. wife/husband/family/daughter/son/where/who/name | talking rubbish/gibberish | rambling/vague-and/not-with-it/mixed-up/away-with | confabulating/confabulation/making-things-up
 new confusion: <confusion> ~ $new/$worse/more
 vomiting: $vomit
-repeated vomiting: $vomit ~ persistent/persistently/repeated/repeatedly/constant/constantly/intractable/continuous/profuse/everything/twice/all-day/all-night/non-stop | $vomit .. 2+ times/episodes | $vomit x2/x3/x4/x5/x6 | 2+ vomits! | 2+ episodes .. $vomit | $not keep/keeping/kept/hold/holding .. down | $not tolerate/tolerating .. fluids/liquids/oral | $not .. kept/keep .. down
+repeated vomiting: $vomit ~ persistent/persistently/repeated/repeatedly/constant/constantly/intractable/continuous/profuse/everything/twice/all-day/all-night/non-stop | $vomit .. 2+ times/episodes | $vomit x2/x3/x4/x5/x6 | 2+ vomits! | 2+ episodes .. $vomit | $not keep/keeping/kept/hold/holding .. down | $not tolerate/tolerating .. fluids/liquids/oral | $not .. kept/keep .. down | $vomit .. twice
 nausea: nausea/nauseous/nauseated/feels-sick/feeling-sick/felt-sick/queasy
 diarrhoea: diarrhoea/loose-stools/watery-stools/d-v/d-and-v/gastroenteritis
-no urine: anuria/anuric/oliguria/oliguric | $not .. $urinate ~ hours/hrs/h/since/day/today/days/overnight | no/little/minimal/reduced/decreased/poor urine-output | no urine .. hours/since/day | -$not .. difficulty/pain/problems/trouble/burning/blood/stinging .. $urinate | urine/uo/output .. 0-20 ml ~ hr/hour/h | urine-output/uo ~ tailing/dropping/falling/dropped/poor/minimal/nil | pad/pads/catheter/bag .. dry/empty ~ since/hours/overnight
+no urine: anuria/anuric/oliguria/oliguric | $not .. $urinate ~ hours/hrs/h/since/day/today/days/overnight | no/little/minimal/reduced/decreased/poor urine-output | no urine .. hours/since/day | -$not .. difficulty/pain/problems/trouble/burning/blood/stinging .. $urinate | urine/uo/output .. 0-20 ml ~ hr/hour/h | urine-output/uo ~ tailing/dropping/falling/dropped/poor/minimal/nil | pad/pads/catheter/bag .. dry/empty ~ since/hours/overnight | barely/hardly $urinate | passing much-less/little
 dehydration: dehydrated/dehydration/sunken-eyes/sunken-fontanelle/dry-mucous-membranes/dry-mucosae/dry-tongue/no-tears/without-tears/reduced-skin-turgor/poor-skin-turgor/skin-tenting | eyes/fontanelle .. sunken | mucous-membranes dry | -mild/mildly/slightly dehydrated/dehydration
 severe dehydration: $severe dehydrated/dehydration
 weight loss: weight-loss/losing!-weight/lost-weight/wt-loss/cachexia/cachectic/clothes-loose/clothes-looser | lost/losing/dropped/down .. kg/kilos/kilograms/lb/lbs/pounds/stone | 1+ kg/lb/lbs/pounds/stone loss | weight .. dropped/fallen/falling/down | -advised/advice/encourage/encouraged/recommend/recommended/discussed/counselled/continue/aim/goal .. weight-loss | -weight-loss advice/programme/program/surgery/goal/plan/clinic/medication/injection | clothes/trousers/skirts/belt/jeans/pants .. hanging/loose/looser/baggy/falling | 3+ kg/lb/lbs/pounds lighter/down/lost | 0+ stone lighter/down/lost | dropped .. dress-size/dress-sizes | getting/looks/looking thinner | lost half-stone/stone | -to lose/drop | 3+ kg/lb/lbs/pounds off | belt ~ notches/notch/holes | 0+ stone gone/off
@@ -52,7 +52,7 @@ missed doses: missed/missing/omitted/skipped/run-out/ran-out/stopped-taking/not-
 agitation: agitated/agitation/restless/restlessness/combative
 tremor: tremor/tremulous/shaking/shaky/shakes
 jaundice: jaundice/jaundiced/icteric/icterus | yellow/yellowing/yellowish @ skin/eyes/sclera/sclerae/whites | -yellow .. discharge/drainage/crust/crusting/pus/sputum/slough | turned/gone/looks/looking yellow | still/more/deeply/increasingly/bit/turning/going yellow
-recent travel to a malaria area: returned/back-from/travel/travelled/trip/visit/visited/holiday/vacation/arrived ~ africa/nigeria/ghana/kenya/uganda/tanzania/malawi/zambia/cameroon/sierra-leone/gambia/congo/sudan/ethiopia/mozambique/senegal/zimbabwe/liberia/somalia/angola/ivory-coast/india/pakistan/bangladesh/papua/amazon/cambodia/myanmar/indonesia/haiti/malarial/malaria/endemic/tropics | returned/back-from/home-from/trip/visit/visited/arrived ~ lagos/accra/nairobi/kampala/kinshasa/freetown/abuja/delhi/mumbai/karachi/safari/rwanda/guinea/mali/senegal/madagascar/eritrea
+recent travel to a malaria area: returned/back-from/travel/travelled/trip/visit/visited/holiday/vacation/arrived ~ africa/nigeria/ghana/kenya/uganda/tanzania/malawi/zambia/cameroon/sierra-leone/gambia/congo/sudan/ethiopia/mozambique/senegal/zimbabwe/liberia/somalia/angola/ivory-coast/india/pakistan/bangladesh/papua/amazon/cambodia/myanmar/indonesia/haiti/malarial/malaria/endemic/tropics | returned/back-from/home-from/trip/visit/visited/arrived ~ lagos/accra/nairobi/kampala/kinshasa/freetown/abuja/delhi/mumbai/karachi/safari/rwanda/guinea/mali/senegal/madagascar/eritrea | -fever/unwell/symptoms on/after return | -going/planning/travelling to
 started recently: today/this-morning/this-afternoon/this-evening/tonight/last-night/yesterday/new/new-onset/overnight/on-waking | minutes/mins/hour/hours ago | since .. breakfast/lunch/lunchtime/morning/waking | for/past/last 1+ minutes/min/mins/hour/hours/hrs | for several/few hours
 hard to wake: $trouble .. wake/rouse/rousing/arouse | -$trouble .. wake/waking .. morning/mornings/school/work/alarm/night
 sudden confusion: <confusion> ~ $sudden/new/newly/new-onset/today/this-morning/since-yesterday/overnight/last-night | <confusion> ~ hours/hour | <confusion> ~~ normally/usually .. sharp/independent/oriented/lucid/alert/can | not .. usual-self ~~ <confusion>
@@ -66,7 +66,7 @@ clot ruled out: ctpa/doppler/ultrasound/duplex/scan/cta ~ negative/normal/clear 
 tick exposure: tick/ticks/camping/hiking/woods
 rash on wrists or palms: <rash> ~ wrists/ankles/palms/soles
 worsening pain: $pain ~ $worse
-back to normal: back-to-normal/normal-since/now-normal/normal-again/normal-now
+back to normal: back-to-normal/normal-since/now-normal/normal-again/normal-now | kicking/moving .. lots/well/normally ~ since/now/again | ctg .. normal/reassuring
 unrecordable blood pressure: bp/blood-pressure ~ unrecordable/unobtainable/undetectable
 sudden pain: $pain ~ sudden/suddenly/abrupt/abruptly/out-of-blue/out-of-nowhere
 large weight loss: <weight loss> ~ 5+ kg/kilos/kilograms | <weight loss> ~ 12+ lb/lbs/pounds | <weight loss> ~ stone
@@ -77,4 +77,16 @@ transfusion under way: transfusion/unit-of-blood/red-cells/prbc ~ started/runnin
 as on earlier occasions: usual/typical/habitual migraine/migraines/aura/attack/attacks/seizure/seizures | same .. for/as .. years/always/usual/previous
 lifting strain: lifting/bending/twisting/gardening ~~ $back
 starving: 100-800 kcal/calories .. day/daily | starving/starves herself/himself | emaciated/purging
+chickenpox or measles now: chickenpox/varicella/measles ~ exposed/exposure/contact/spots/rash/vesicles/developed/broken-out | -chickenpox/varicella/measles ~ vaccine/vaccination/as-child
+immune already: immune!/igg-positive/vzv-positive | chickenpox ~ as-child/childhood
+tender graft: graft/transplant/transplanted-kidney .. tender/painful | tender/pain over graft/transplant | -skin/bone/vein/bypass graft
+bleeding fistula: fistula ~ bled/bleeding/bleed/spurting/ulcerated/eroded | -anal/perianal/rectal/dental/crohns ~~ fistula
+ran out of a vital medicine: ran-out/run-out/without/no .. insulin/hydrocortisone/tacrolimus/desmopressin ~ days/since/yesterday ~~ type-1/t1dm/addisons/transplant/insipidus
+bony swelling: firm/hard/bony swelling/lump/mass ~ bone/knee/thigh/shin/femur/tibia/humerus
+newly found diabetes: new/newly/new-onset .. diabetes/t2dm/diabetic
+lasting genital ulcer or lump: ulcer/ulcerated/$lump ~ vulva/vulval/penis/penile/glans/anal/anus ~~ non-healing/not-healing/not-healed/indurated/months/enlarging
+blocked catheter: catheter ~ blocked/not-draining/kinked
+spots from straining: petechiae ~~ after/following .. vomiting/coughing/retching ~~ eyes/face/periorbital | -petechiae ~~ fever/febrile/legs/trunk/spreading
+crops of blisters: vesicles/vesicular | clusters/cluster/crop/crops .. blisters
+slow fetal heart: fetal-heart/fhr/fht .. 50-99 | fetal bradycardia
 `;

@@ -8,6 +8,7 @@ import { HEART_AND_LUNG_SIGNS } from './heart-and-lungs.ts';
 import { HISTORY_SIGNS } from './history.ts';
 import { MIND_AND_HARM_SIGNS } from './mind-and-harm.ts';
 import { NERVE_AND_SENSE_SIGNS } from './nerves-and-senses.ts';
+import { REPORT_SIGNS } from './reports.ts';
 
 export const SIGN_TABLE = [
   GENERAL_SIGNS,
@@ -16,6 +17,7 @@ export const SIGN_TABLE = [
   ABDOMEN_AND_PELVIS_SIGNS,
   CHILD_AND_INJURY_SIGNS,
   MIND_AND_HARM_SIGNS,
+  REPORT_SIGNS,
   CLINICIAN_VIEW_SIGNS,
   HISTORY_SIGNS,
   NARROWED_CONCEPTS,

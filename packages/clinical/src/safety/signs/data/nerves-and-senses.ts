@@ -1,6 +1,6 @@
 export const NERVE_AND_SENSE_SIGNS = `
 headache: headache/headaches/cephalgia/HA | $pain/pounding/splitting @ $head
-thunderclap headache: thunderclap | <headache> ~ worst/explosive/instantly/instantaneous/within-seconds/in-seconds/exploded/like-being-hit/like-hit/like-blow/like-kick/kicked/hammer/baseball-bat | <headache> ~~ peak/peaked/peaking/maximal/maximum .. seconds/minute/instantly/immediately/onset | -<headache> .. worst in/at/on/when/during | like/as-if/as-though ~ hit/smacked/struck/kicked/whacked/shot/explosion/exploded/bat/hammer/axe/cracked ~ $head | <headache> ~ $severe ~ $sudden
+thunderclap headache: thunderclap | <headache> ~ worst/explosive/instantly/instantaneous/within-seconds/in-seconds/exploded/like-being-hit/like-hit/like-blow/like-kick/kicked/hammer/baseball-bat | <headache> ~~ peak/peaked/peaking/maximal/maximum .. seconds/minute/instantly/immediately/onset | -<headache> .. worst in/at/on/when/during | like/as-if/as-though ~ hit/smacked/struck/kicked/whacked/shot/explosion/exploded/bat/hammer/axe/cracked ~ $head | <headache> ~ $severe ~ $sudden | -worst <headache> of week/day/month
 sudden headache: <headache> ~ sudden/suddenly/abrupt/abruptly/orgasm/intercourse
 severe headache: <headache> ~ $severe/splitting
 new headache: <headache> ~ new/new-onset/$worse/different
@@ -28,7 +28,7 @@ droopy eyelid: ptosis | droop/drooping/droopy @ $eyelid | droopy/heavy/drooping 
 neck pain: $pain @ $neck
 seizure: seizure/seizures/seizing/convulsion/convulsions/convulsing/fitting!/tonic-clonic/grand-mal/postictal/post-ictal | first/epileptic/witnessed/another/further/generalised fit! | fit! .. lasting/lasted! | jerking ~ limbs/arms-and-legs/all-four/rhythmic | -seizure free/control/frequency/diary/threshold/medication/disorder/precautions/prophylaxis | -coil/iud/ius/lens/implant/aid/ill/loose/tight/well/pessary fitting! | -fitting! with/of/for/appointment | -last seizure | jerking/shaking .. episode/attack ~~ unresponsive/tongue/incontinent/febrile/fever | bit/bitten tongue ~~ jerking/shaking/stiff/collapsed/wet
 first seizure: <seizure> ~ first/first-ever/new-onset/never-before
-prolonged seizure: <seizure> ~ 5+ minutes/min/mins | <seizure> ~ ongoing/continuous/prolonged/back-to-back/not-stopping/without-recovery/without-regaining | fitting! ~ 5+ minutes/min/mins | still/currently/actively seizing/fitting!/convulsing | fits!/seizures/convulsions ~~ not .. come-round/came-round/recovered/woken/regained ~~ between
+prolonged seizure: <seizure> ~ 5+ minutes/min/mins | <seizure> ~ ongoing/continuous/prolonged/back-to-back/not-stopping/without-recovery/without-regaining | fitting! ~ 5+ minutes/min/mins | still/currently/actively seizing/fitting!/convulsing | fits!/seizures/convulsions ~~ not .. come-round/came-round/recovered/woken/regained ~~ between | -<seizure> ~ aged/as-child/as-baby
 seizure just now: <seizure> ~ today/this-morning/last-night/tonight/witnessed/hour-ago/minutes-ago/hours-ago/yesterday/just-had
 personality change: personality/behaviour/behavioural ~ change/changed/changes/odd/bizarre/strange | behaving/acting .. oddly/strangely/bizarrely/weird/out-of-character
 back pain: $pain @ $back | backache/lbp/sciatica/lumbago

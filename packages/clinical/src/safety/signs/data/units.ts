@@ -15,7 +15,13 @@ glucose | mmol/L [0.3-53] | mg/dL 0.0555 [30-2500]
 ketones | mmol/L [0-12] | mg/dL 0.096
 lactate | mmol/L [0.2-30] | mg/dL 0.111
 creatinine | µmol/L [25-3000] | mg/dL 88.4 [0.1-24]
-urea | mmol/L | mg/dL 0.357
+urea | mmol/L | mg/dL 0.357 [100-400]
+osmolality | mOsm/kg [200-450] | mmol/kg 1 | mOsm/L 1
+anion gap | mmol/L [0-60] | mEq/L 1
+anti-xa level | IU/mL [0-5]
+blood alcohol | mg/dL [10-900] | mmol/L 4.6 | g/dL 1000 | % 1000
+lead level | µg/dL [10-400] | µmol/L 20.7 | µg/L 0.1
+ciclosporin level | ng/mL [0-3000] | µg/L 1
 egfr | mL/min [1-200] | mL/min/1.73m2 1
 haemoglobin | g/L [25-260] | g/dL 10 [1.5-24] | mmol/L 16.1
 white cell count | ×10⁹/L [0-499] | /µL 0.001 [500-900000]
