@@ -11,7 +11,7 @@ type Example = { features: Float32Array; label: number };
 
 const STEPS = 400;
 const RATE = 10;
-const DECAY = 0.5;
+const DECAY = 0.7;
 const PATIENT = {
   age: 50,
   sex: 'unknown',

@@ -25,6 +25,10 @@ export const concernsIn = (note: Note) =>
     (cue) => !note.assertionOf(cue).negated,
   );
 
+/** The patient is well, and nothing is being done in haste. */
+export const isSettled = (note: Note) =>
+  isSaidToBeWell(note) && concernsIn(note).length === 0;
+
 /** Its sentence places it in the last few days. */
 export const isFresh = (note: Note, match: Span) =>
   note.findBeside('told as recent', match).length > 0;
