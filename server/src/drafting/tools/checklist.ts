@@ -20,6 +20,7 @@ import {
   latestMentions,
   orNothing,
 } from './excerpts/quotes.ts';
+import { asidesIn } from './excerpts/subject.ts';
 
 /** Each item's heading, its systems in the vocabulary, and the tests that monitor it. */
 const SYSTEMS = `
@@ -73,6 +74,8 @@ function systemLines(
     ...chronology(
       latestMentions(chart, concepts, {
         most: MOST_MENTIONS,
+        // A list of diagnoses would turn up under every system.
+        suits: (sentence) => asidesIn(excerptOf(sentence), concepts) <= 1,
         from: monthsBack(chart, MENTION_MONTHS),
       }),
     ),
@@ -84,7 +87,7 @@ function systemLines(
 function taskItems(chart: Chart): [string, Line[]][] {
   const tasks = pendingTasks(chart);
   return tasks.length > 0
-    ? tasks.map((task, at) => [`Pending task ${at + 1}`, [datedItem(task)]])
+    ? tasks.map((task, at) => [`Pending task ${at + 1}`, [datedItem([task])]])
     : [[TASKS, []]];
 }
 

@@ -2,17 +2,19 @@ import { readContext } from '@clinical-record/clinical/context';
 import { extractFacts } from '@clinical-record/clinical/facts';
 import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
 import type { Chart } from '../../record/chart.ts';
-import { latestResults } from '../../retrieval/fact-answer.ts';
-import { dateOfReading } from '../../retrieval/readings.ts';
 import { latestResultLines } from '../answer/result-lines.ts';
 import type { Line } from '../written.ts';
-import { excerptOfFact, monthsBack } from './excerpts/lists.ts';
+import {
+  excerptOfFact,
+  isPassingSign,
+  monthsBack,
+  recentResults,
+} from './excerpts/lists.ts';
 import { chronology, latestMentions } from './excerpts/quotes.ts';
 import { namesMedicine, subjectOf } from './excerpts/subject.ts';
 
 const MOST_EACH = 2;
 const COMPLAINT_MONTHS = 12;
-const PASSING_SIGNS = ['temperature', 'heart rate', 'respiratory rate'];
 
 const isJoint = (id: string) => isA(id, 'joint');
 
@@ -52,13 +54,8 @@ export function earlierEntries(note: string, chart: Chart): Line[] {
   const measured = extractFacts(note, {}).flatMap((fact) =>
     fact.kind === 'result' ? fact.id : [],
   );
-  const readings = latestResults(chart)
-    .filter(
-      (reading) =>
-        measured.includes(reading.id) &&
-        !PASSING_SIGNS.includes(reading.id) &&
-        dateOfReading(reading) >= from,
-    )
+  const readings = recentResults(chart)
+    .filter(({ id }) => measured.includes(id) && !isPassingSign(id))
     .slice(0, MOST_EACH);
   return [
     ...chronology([...mentions, ...medicines]),

@@ -2,18 +2,23 @@ import { reportTitles, type ReportInput } from '@clinical-record/contract';
 import type { Chart } from '../../record/chart.ts';
 import { EMPTY_RECORD } from '../../retrieval/refusal.ts';
 import type { Assignment } from '../assignment.ts';
-import { orNothing } from './excerpts/quotes.ts';
+import type { WrittenSection } from '../written.ts';
+import { isToldIn, orNothing } from './excerpts/quotes.ts';
 import { subjectOf } from './excerpts/subject.ts';
 import { FORMATS, type Section } from './reports/formats.ts';
 import type { Commission } from './reports/course.ts';
 
-const write = (sections: Section[], commission: Commission) =>
-  sections.flatMap(([heading, part, optional]) => {
+/** An optional section goes only as a whole, since a start must not be told without its stop. */
+function write(sections: Section[], commission: Commission) {
+  const written: WrittenSection[] = [];
+  for (const [heading, part, optional] of sections) {
     const lines = part.lines(commission);
-    return optional && lines.length === 0
-      ? []
-      : { heading, lines: orNothing(lines) };
-  });
+    const told = written.flatMap((section) => section.lines);
+    if (!optional || !lines.every((line) => isToldIn(told, line)))
+      written.push({ heading, lines: orNothing(lines) });
+  }
+  return written;
+}
 
 export function report(input: ReportInput, chart: Chart): Assignment {
   const { format, purpose } = input;

@@ -4,7 +4,7 @@ import {
   type MedicineFact,
   type ProblemStatus,
 } from '@clinical-record/clinical/facts';
-import { conceptOf } from '@clinical-record/clinical/vocabulary';
+import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
 import dayjs from 'dayjs';
 import type { Chart } from '../../../record/chart.ts';
 import { latestResults } from '../../../retrieval/fact-answer.ts';
@@ -29,13 +29,21 @@ import {
 const RECENT_MONTHS = 12;
 const MOST_RECENT_CHANGES = 10;
 const MOST_RELEVANT_CHANGES = 8;
-const TASK_MONTHS = 3;
-const TASK_ENCOUNTERS = 3;
+const EPISODE_MONTHS = 3;
+const MOST_ENCOUNTERS = 3;
 const MOST_TASKS = 8;
 
+/** These tell of their own day, and soon go stale. */
+const PASSING_SIGNS = [
+  'temperature',
+  'heart rate',
+  'respiratory rate',
+  'oxygen saturation',
+];
+const SIGN_MONTHS = 1;
 const CHANGES = ['started', 'changed', 'held', 'restarted', 'stopped'];
 const TASK =
-  /\b(?:re-?check|repeat (?!prescription|med)|refer\b|referred|referral (?:sent|made|to)|book(?:ed)?\b|arrange|request(?:ed)?\b|await|pending|chase|outstanding|to be (?:done|arranged|booked)|due (?:in|on|next)|(?:review|follow[- ]?up|f\/u|r\/v|rv|bloods|recall|see|rtc|return)\b[^.;]{0,30}\b(?:in|after|within|next|\d+\/(?:7|52|12)|\d+ ?(?:days?|w(?:ee)?ks?|mo(?:nth)?s?))\b)/i;
+  /\b(?:re-?check|repeat (?!prescription|med)|refer\b|referred|referral (?:sent|made|to)|book(?:ed)?\b|arrange|request(?:ed)?\b|await|pending|chase|outstanding|to be (?:done|arranged|booked)|due (?:in|on|next|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*|(?:review|follow[- ]?up|f\/u|r\/v|rv|bloods|recall|see|rtc|return)\b[^.;]{0,30}\b(?:in|after|within|next|\d+\/(?:7|52|12)|\d+ ?(?:days?|w(?:ee)?ks?|mo(?:nth)?s?))\b)/i;
 const ALREADY_DONE =
   /\b(?:was|were|showed|shows|attend(?:s|ed)|declined?|came back|here for|seen for)\b/i;
 
@@ -74,21 +82,32 @@ export function medicinesBehind(chart: Chart, subject: Subject) {
   );
 }
 
+/** Newest first. */
+export const pastProblems = (chart: Chart) =>
+  problemsThatAre(chart, 'past', 'resolved').sort((a, b) =>
+    b.since.localeCompare(a.since),
+  );
+
 /** Without the colds and sprains. */
 export const significantPast = (chart: Chart) =>
-  problemsThatAre(chart, 'past', 'resolved').filter(({ id }) => {
+  pastProblems(chart).filter(({ id }) => {
     const { kind, course } = conceptOf(id)!;
     return (
       kind !== 'condition' || course === 'major-event' || course === 'long-term'
     );
   });
 
-export const recentResults = (chart: Chart) => {
+export const isPassingSign = (id: string) =>
+  PASSING_SIGNS.some((sign) => isA(id, sign));
+
+export function recentResults(chart: Chart) {
+  const signsFrom = monthsBack(chart, SIGN_MONTHS);
   const from = monthsBack(chart, RECENT_MONTHS);
   return latestResults(chart).filter(
-    (reading) => dateOfReading(reading) >= from,
+    (reading) =>
+      dateOfReading(reading) >= (isPassingSign(reading.id) ? signsFrom : from),
   );
-};
+}
 
 export const excerptOfFact = (
   { entryById }: Chart,
@@ -121,12 +140,18 @@ export function medicineHistory(chart: Chart, subject: Subject) {
   return chronology([...told, ...endings]);
 }
 
+/** The last encounter and any shortly before it, newest first. */
+export function latestEncounters(chart: Chart) {
+  const from = monthsBack(chart, EPISODE_MONTHS);
+  return encountersIn(chart)
+    .slice(-MOST_ENCOUNTERS)
+    .reverse()
+    .filter(({ date }, age) => age === 0 || date! >= from);
+}
+
 /** What the latest encounters ask to have done, newest first. The record may not say that it since was. */
 export function pendingTasks(chart: Chart): Excerpt[] {
-  const encounters = encountersIn(chart).slice(-TASK_ENCOUNTERS).reverse();
-  const from = monthsBack(chart, TASK_MONTHS);
-  return encounters
-    .filter(({ date }, age) => age === 0 || date! >= from)
+  return latestEncounters(chart)
     .flatMap(ownSentences)
     .filter(({ text }) => TASK.test(text) && !ALREADY_DONE.test(text))
     .slice(0, MOST_TASKS)

@@ -1,7 +1,11 @@
-import { overlaps, type Span } from '@clinical-record/clinical/text';
+import {
+  overlaps,
+  splitSentences,
+  type Span,
+} from '@clinical-record/clinical/text';
 import { descendantsOf } from '@clinical-record/clinical/vocabulary';
 import { conceptKey } from '../../../indexing/terms.ts';
-import type { Chart, ChartEntry } from '../../../record/chart.ts';
+import type { Chart, ChartEntry, Passage } from '../../../record/chart.ts';
 import {
   contextOf,
   sentencesOf,
@@ -14,12 +18,16 @@ import {
   quotation,
   quoteLine,
 } from '../../answer/quote-lines.ts';
+import { isSignature } from '../../answer/surroundings.ts';
 import type { Line } from '../../written.ts';
 
 export type Excerpt = Span & { entry: ChartEntry };
 
 const NOTHING_RECORDED = 'Nothing recorded.';
 const FEWEST_WORDS = 2;
+const SHORT_NOTE_CHARS = 1200;
+const DATED_ITEM = /^(- [^:]+: )(.+)$/s;
+const COURTESY = /^Dear [^.]{1,40}$|\bregards\W*$/;
 const ADVICE =
   /\b(?:avoid|advised|warned|leaflet|with (?:it|these|them)|while (?:on|taking))\b/i;
 
@@ -29,11 +37,22 @@ export const orNothing = (lines: Line[]) =>
     ? [...new Map(lines.map((line) => [line.text, line])).values()]
     : [framing(NOTHING_RECORDED)];
 
-/** "- 4 Mar 2019: Start ramipril." */
-export function datedItem({ entry, start, end }: Excerpt): Line {
-  if (!entry.date) return asItem(quoteLine(entry, [{ start, end }]));
-  const line = quotation(entry, [{ start, end }]);
+/** "- 4 Mar 2019: Start ramipril.", from excerpts of one entry. */
+export function datedItem(excerpts: Excerpt[]): Line {
+  const { entry } = excerpts[0]!;
+  if (!entry.date) return asItem(quoteLine(entry, excerpts));
+  const line = quotation(entry, excerpts);
   return asItem({ ...line, text: `${formatDate(entry.date)}: ${line.text}` });
+}
+
+/** Each sentence of this dated item already stands under the same date. */
+export function isToldIn(told: Line[], { text }: Line) {
+  const [, date, words] = DATED_ITEM.exec(text) ?? [];
+  if (!date || !words) return false;
+  const sameDay = told.filter((line) => line.text.startsWith(date));
+  return splitSentences(words).every(({ start, end }) =>
+    sameDay.some((line) => line.text.includes(words.slice(start, end))),
+  );
 }
 
 export const excerptOf = ({
@@ -49,9 +68,9 @@ export const excerptOf = ({
 export const repeats = (a: Excerpt, b: Excerpt) =>
   a.entry === b.entry && overlaps(a, b);
 
-/** Dated items, oldest first, none twice. */
-export const chronology = (excerpts: Excerpt[]) =>
-  excerpts
+/** A dated item for each entry, oldest first, with nothing twice. */
+export function chronology(excerpts: Excerpt[]) {
+  const told = excerpts
     .filter(
       (each, at) =>
         !excerpts.slice(0, at).some((other) => repeats(each, other)),
@@ -61,26 +80,47 @@ export const chronology = (excerpts: Excerpt[]) =>
         (a.entry.date ?? '').localeCompare(b.entry.date ?? '') ||
         a.entry.filedIn - b.entry.filedIn ||
         a.start - b.start,
+    );
+  return [...new Set(told.map(({ entry }) => entry))].map((entry) =>
+    datedItem(told.filter((each) => each.entry === entry)),
+  );
+}
+
+/** Without headings, courtesies or initials: "RA" would read as a diagnosis. */
+export const unsigned = (passage: Passage) =>
+  sentencesOf(passage)
+    .filter(
+      (sentence) =>
+        sentence.kind !== 'heading' &&
+        !isSignature(sentence) &&
+        !COURTESY.test(sentence.text),
     )
-    .map(datedItem);
+    .map(excerptOf);
+
+/** All that an entry says for itself, unless that is too long to quote. */
+export function wholeNote(entry: ChartEntry) {
+  const own = ownPassages(entry);
+  const chars = own.reduce((sum, { text }) => sum + text.length, 0);
+  return chars > SHORT_NOTE_CHARS ? undefined : own.flatMap(unsigned);
+}
 
 const saysSomething = ({ leadsIn, text }: RecordSentence) =>
   !leadsIn && text.split(' ').length >= FEWEST_WORDS;
 
 /** What an entry says for itself, without what it repeats from others. */
-export const ownSentences = ({ passages }: ChartEntry) =>
-  passages
-    .filter(({ restated }) => !restated)
-    .flatMap(sentencesOf)
-    .filter(saysSomething);
+export const ownPassages = ({ passages }: ChartEntry) =>
+  passages.filter(({ restated }) => !restated);
+
+export const ownSentences = (entry: ChartEntry) =>
+  ownPassages(entry).flatMap(sentencesOf).filter(saysSomething);
 
 /** Consultations and letters, oldest first. */
 export const encountersIn = ({ entries }: Chart) =>
   entries.filter(
-    ({ kind, date, passages }) =>
-      date &&
-      (kind === 'note' || kind === 'document') &&
-      passages.some(({ restated }) => !restated),
+    (entry) =>
+      entry.date &&
+      ['note', 'document'].includes(entry.kind) &&
+      ownPassages(entry).length > 0,
   );
 
 interface Wanted {

@@ -5,13 +5,14 @@ import {
   usesOf,
 } from '@clinical-record/clinical/drugs';
 import type { Medicine } from '@clinical-record/clinical/facts';
-import type { Span } from '@clinical-record/clinical/text';
+import { contains, type Span } from '@clinical-record/clinical/text';
 import {
   conceptOf,
   descendantsOf,
   findConcepts,
   isA,
 } from '@clinical-record/clinical/vocabulary';
+import type { Excerpt } from './quotes.ts';
 
 /** What a purpose or a dictation is about. */
 export interface Subject {
@@ -42,7 +43,7 @@ export const names = ({ concepts }: Subject, id: string) =>
 const linksTo = (id: string, other: string) =>
   conceptOf(id)?.related.some(
     (link) =>
-      link === other ||
+      isA(link, other) ||
       (isA(other, link) && descendantsOf(link).size <= MOST_KINDS),
   );
 
@@ -58,3 +59,13 @@ export const namesMedicine = ({ drugs }: Subject, { ingredients }: Medicine) =>
 
 export const treats = ({ ingredients }: Medicine, ids: string[]) =>
   ingredients.flatMap(usesOf).some((use) => ids.some((id) => isA(id, use)));
+
+/** How many conditions an excerpt names besides these concepts. */
+export const asidesIn = (excerpt: Excerpt, concepts: string[]) =>
+  excerpt.entry.facts.filter(
+    (fact) =>
+      fact.kind === 'problem' &&
+      contains(excerpt, fact) &&
+      conceptOf(fact.id)!.kind === 'condition' &&
+      !concepts.some((id) => isA(fact.id, id) || isA(id, fact.id)),
+  ).length;

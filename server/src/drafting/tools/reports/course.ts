@@ -1,5 +1,4 @@
-import { contains } from '@clinical-record/clinical/text';
-import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
+import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { ReportInput } from '@clinical-record/contract';
 import { conceptKey } from '../../../indexing/terms.ts';
 import type { Chart } from '../../../record/chart.ts';
@@ -8,11 +7,13 @@ import type { RecordSentence } from '../../../retrieval/sentences.ts';
 import { excerptOfFact, problemsBehind } from '../excerpts/lists.ts';
 import {
   chronology,
+  encountersIn,
   excerptOf,
   latestMentions,
+  wholeNote,
   type Excerpt,
 } from '../excerpts/quotes.ts';
-import type { Subject } from '../excerpts/subject.ts';
+import { asidesIn, type Subject } from '../excerpts/subject.ts';
 
 export interface Commission extends ReportInput {
   chart: Chart;
@@ -27,39 +28,42 @@ const MOST_HITS = 3;
 
 /**
  * The story of what a report is about: how it began, its last review, what the search found and the latest word.
- * An excerpt that names more than `mostAsides` other problems is about something else, or gives too much away.
+ * A clinician also gets the last note about it whole, with its findings and plan. Nobody else is told of another problem.
  */
 export function courseOf(
   { chart, subject, found }: Commission,
-  mostAsides: number,
+  { isForClinician }: { isForClinician: boolean },
 ) {
   const problems = problemsBehind(chart, subject);
   const concepts = [
     ...problems.map(({ id }) => id),
     ...subject.concepts.filter((id) => conceptOf(id)!.kind !== 'test'),
   ];
-  function isToThePoint(excerpt: Excerpt) {
-    const facts = excerpt.entry.facts.filter((fact) => contains(excerpt, fact));
-    const asides = facts.filter(
-      (fact) =>
-        fact.kind === 'problem' &&
-        conceptOf(fact.id)!.kind === 'condition' &&
-        !concepts.some((id) => isA(fact.id, id) || isA(id, fact.id)),
-    );
-    return asides.length <= mostAsides;
-  }
+  const isToThePoint = (excerpt: Excerpt) =>
+    asidesIn(excerpt, concepts) <= (isForClinician ? 1 : 0);
   const keys = concepts.map(conceptKey);
   const review = chart.passages.findLast(
-    ({ restated, labelTerms }) =>
-      !restated && labelTerms.some((key) => keys.includes(key)),
+    ({ entry, restated, labelTerms }) =>
+      entry.kind !== 'result' &&
+      !restated &&
+      labelTerms.some((key) => keys.includes(key)),
   );
   const suits = (sentence: RecordSentence) => isToThePoint(excerptOf(sentence));
-  return chronology(
-    [
-      ...(review ? [review] : []),
-      ...problems.map(({ sources }) => excerptOfFact(chart, sources[0]!)),
-      ...(found?.keySentences ?? []).slice(0, MOST_HITS).map(excerptOf),
-      ...latestMentions(chart, concepts, { most: MOST_MENTIONS, suits }),
-    ].filter(isToThePoint),
+  const mentions = latestMentions(chart, concepts, {
+    most: MOST_MENTIONS,
+    suits,
+  });
+  const excerpts = [
+    ...(review ? [review] : []),
+    ...problems.map(({ sources }) => excerptOfFact(chart, sources[0]!)),
+    ...(found?.keySentences ?? []).slice(0, MOST_HITS).map(excerptOf),
+    ...mentions,
+  ].filter(isToThePoint);
+  const last = encountersIn(chart).findLast((encounter) =>
+    mentions.some(({ entry }) => entry === encounter),
   );
+  return chronology([
+    ...((isForClinician && last && wholeNote(last)) || []),
+    ...excerpts,
+  ]);
 }

@@ -11,7 +11,7 @@ import {
   type Part,
 } from './parts.ts';
 
-/** A section that is `optional` is left out when the record has nothing for it. */
+/** A section that is `optional` is left out when the record has nothing more for it. */
 export type Section = [heading: string, part: Part, optional?: 'optional'];
 
 interface Format {
@@ -24,7 +24,7 @@ const social = latestOn('smoking', 'alcohol', 'occupation', 'housing');
 
 const PROBLEMS: Section[] = [
   ['Active problems', part.activeProblems],
-  ['Past history', part.pastProblems, 'optional'],
+  ['Past history', part.pastHistory, 'optional'],
 ];
 const MEDICINES: Section[] = [
   ['Current medicines', part.currentMedicines],

@@ -4,6 +4,7 @@ import { asItem, capitalise, framing } from '../../answer/quote-lines.ts';
 import { doubtsAbout } from '../../verify.ts';
 import { problemsThatAre } from '../excerpts/lists.ts';
 import type { Part } from './parts.ts';
+import { shorthandIn } from './shorthand.ts';
 
 /** "High blood pressure (hypertension)". Where the everyday name is too loose to verify, the glossary gives it. */
 export const conditionsInPlainWords: Part = {
@@ -41,8 +42,11 @@ export const glossaryOf = (...parts: Part[]): Part => ({
           : [];
       },
     );
-    return [...new Map(explained).values()].map((line) =>
-      asItem(framing(line)),
-    );
+    return [
+      ...new Map(explained).values(),
+      ...shorthandIn(text).map(
+        ([written, plain]) => `“${written}” means ${plain}.`,
+      ),
+    ].map((line) => asItem(framing(line)));
   },
 });

@@ -15,18 +15,24 @@ import type { Line } from '../../written.ts';
 import { courseOf, type Commission } from './course.ts';
 import { allergyList } from '../excerpts/allergies.ts';
 import {
+  latestEncounters,
   medicineHistory,
   medicinesBehind,
-  problemsBehind,
+  pastProblems,
   pendingTasks,
+  problemsBehind,
   problemsThatAre,
   recentResults,
   significantPast,
 } from '../excerpts/lists.ts';
 import {
   chronology,
+  datedItem,
   encountersIn,
   latestMentions,
+  ownPassages,
+  unsigned,
+  wholeNote,
 } from '../excerpts/quotes.ts';
 import { bearsOn, names } from '../excerpts/subject.ts';
 
@@ -38,7 +44,6 @@ export interface Part {
 }
 
 const MOST_RESULTS = 10;
-const ONE_ASIDE = 1;
 const MOST_PASSAGES = 12;
 const MOST_IN_TREND = 5;
 const ADULT_AGE = 18;
@@ -105,16 +110,22 @@ export const signature = wording(() => [
   blank('name and role'),
 ]);
 
-export const activeProblems = fromRecord('problems', ({ chart }) =>
-  problemLines(chart, problemsThatAre(chart, 'active', 'suspected')),
+/** Those that bear on the purpose come first. */
+export const activeProblems = fromRecord('problems', ({ chart, subject }) =>
+  problemLines(
+    chart,
+    problemsThatAre(chart, 'active', 'suspected').sort(
+      (a, b) => Number(bearsOn(subject, b.id)) - Number(bearsOn(subject, a.id)),
+    ),
+  ),
 );
 
-export const pastProblems = fromRecord('problems', ({ chart }) =>
+export const pastHistory = fromRecord('problems', ({ chart }) =>
   problemLines(chart, significantPast(chart)),
 );
 
 export const allPastProblems = fromRecord('problems', ({ chart }) =>
-  problemLines(chart, problemsThatAre(chart, 'past', 'resolved')),
+  problemLines(chart, pastProblems(chart)),
 );
 
 export const currentMedicines = fromRecord('current medicines', ({ chart }) =>
@@ -144,15 +155,16 @@ export const results = fromRecord('latest results', ({ chart, subject }) => {
   );
 });
 
+/** The latest notes whole, and the gist of a letter. Results have a section of their own. */
 export const recentEvents = fromRecord('recent events', ({ chart }) =>
   chronology(
-    recentEventLines(chart)
-      .flatMap(({ sources }) => sources)
-      .map(({ sourceId, start, end }) => ({
-        entry: chart.entryById.get(sourceId)!,
-        start,
-        end,
-      })),
+    latestEncounters(chart).flatMap(
+      (entry) =>
+        wholeNote(entry) ??
+        recentEventLines(chart, [entry])
+          .flatMap(({ sources }) => sources)
+          .map(({ start, end }) => ({ entry, start, end })),
+    ),
   ),
 );
 
@@ -191,7 +203,7 @@ export const trend = fromRecord('latest results', ({ chart, subject }) => {
 
 /** What the record says of the purpose; failing that, the latest events. */
 export const history = fromRecord('recent events', (commission) => {
-  const lines = courseOf(commission, ONE_ASIDE);
+  const lines = courseOf(commission, { isForClinician: true });
   return lines.length > 0 ? lines : recentEvents.lines(commission);
 });
 
@@ -202,7 +214,7 @@ export const namedProblems = fromRecord('diagnosis', ({ chart, subject }) =>
 );
 
 export const namedHistory = fromRecord('diagnosis', (commission) =>
-  courseOf(commission, 0),
+  courseOf(commission, { isForClinician: false }),
 );
 
 export const namedTreatment = fromRecord('treatment', ({ chart, subject }) =>
@@ -220,10 +232,12 @@ export const namedResults = fromRecord('investigations', ({ chart, subject }) =>
 
 export const lastEncounter = fromRecord('latest consultation', ({ chart }) => {
   const entry = encountersIn(chart).at(-1);
-  const own = entry?.passages.filter(({ restated }) => !restated) ?? [];
+  const own = (entry ? ownPassages(entry) : [])
+    .map(unsigned)
+    .filter(({ length }) => length > 0);
   const rest =
     own.length > MOST_PASSAGES
       ? [framing(blank('the entry goes on; add what else matters'))]
       : [];
-  return [...chronology(own.slice(0, MOST_PASSAGES)), ...rest];
+  return [...own.slice(0, MOST_PASSAGES).map(datedItem), ...rest];
 });
