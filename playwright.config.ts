@@ -16,7 +16,9 @@ if (!chromium)
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/start-server.ts',
-  workers: 1,
+  // Much of the time is spent waiting: for a minute of dictation, polls and toasts.
+  workers: 2,
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 360_000,

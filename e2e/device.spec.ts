@@ -7,7 +7,7 @@ const READABLE =
   /Winifred|Placeholder|TEST-4471|1958-01-01|penicillin|ramipril|hypertension|A_OPUS/i;
 const PREFERENCES = ['activity', 'preferences'];
 
-test('the device keeps nothing readable, and sign-out wipes it', async ({
+test('the device keeps nothing readable, and sign-out in one tab wipes it for all', async ({
   doctor,
   page,
   context,
@@ -15,9 +15,12 @@ test('the device keeps nothing readable, and sign-out wipes it', async ({
   await doctor.addPatient({ allergy: 'Penicillin' });
   await doctor.addNote(EARLIER_NOTE);
   await doctor.ask('Why was ramipril started?');
+  const otherTab = doctor.at(await context.newPage());
+  await otherTab.page.goto(page.url());
+  await otherTab.openPatient();
   await context.setOffline(true);
-  await doctor.dictate(3);
-  await doctor.sees('Queued');
+  for (const tab of [doctor, otherTab]) await tab.dictate(2);
+  await expect(doctor.text('Queued')).toHaveCount(2);
 
   const kept = await readStorage(page);
   expect(Object.keys(kept)).toEqual(
@@ -31,9 +34,10 @@ test('the device keeps nothing readable, and sign-out wipes it', async ({
   await doctor.tap('Back');
   await doctor.tap('Settings');
   await doctor.tap('Sign out');
-  await doctor.sees('1 dictation has not been sent.');
+  await doctor.sees('2 dictations have not been sent.');
   await doctor.tap('Erase and sign out');
-  await expect(doctor.find('button', 'Sign in')).toBeVisible();
+  for (const tab of [doctor, otherTab])
+    await expect(tab.find('button', 'Sign in')).toBeVisible();
   await expect
     .poll(async () =>
       Object.keys(await readStorage(page)).filter(

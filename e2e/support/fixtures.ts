@@ -32,8 +32,8 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // Every recording hears DICTATION from its start.
   launchOptions: [
-    async ({ launchOptions }, use, { project }) => {
-      const speech = join(project.outputDir, 'dictation.wav');
+    async ({ launchOptions }, use, { project, workerIndex }) => {
+      const speech = join(project.outputDir, `dictation-${workerIndex}.wav`);
       await mkdir(project.outputDir, { recursive: true });
       await writeFile(speech, speak(DICTATION));
       await use({

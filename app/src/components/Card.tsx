@@ -26,18 +26,26 @@ export function Card({
 type RowProps = PropsWithChildren<{
   title: string;
   detail?: string;
+  detailLines?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
 }>;
 
-function TitledRow({ title, detail, leading, trailing, children }: RowProps) {
+function TitledRow({
+  title,
+  detail,
+  detailLines,
+  leading,
+  trailing,
+  children,
+}: RowProps) {
   return (
     <Row gap="md">
       {leading}
       <Stack grow style={{ gap: 2 }}>
         <Text variant="rowTitle">{title}</Text>
         {detail ? (
-          <Text variant="supporting" tone="muted">
+          <Text variant="supporting" tone="muted" numberOfLines={detailLines}>
             {detail}
           </Text>
         ) : null}
@@ -69,21 +77,20 @@ export function Disclosure({
   icon,
   title,
   detail,
-  startOpen = false,
   children,
 }: PropsWithChildren<{
   icon: Glyph;
   title: string;
   detail?: string;
-  startOpen?: boolean;
 }>) {
-  const [open, setOpen] = useState(startOpen);
+  const [open, setOpen] = useState(false);
   return (
     <Card style={useStyles().listCard}>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
         <TitledRow
           title={title}
           detail={open ? undefined : detail}
+          detailLines={2}
           leading={<IconTile icon={icon} size={32} />}
           trailing={<Icon icon={open ? ChevronUp : ChevronDown} />}
         />

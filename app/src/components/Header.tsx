@@ -10,12 +10,21 @@ import { Text } from './Text';
 
 type Props = PropsWithChildren<{
   title: string;
+  /** The screen's name, where the title is a patient's. */
+  overline?: string;
   subtitle?: string;
   large?: boolean;
   actions?: ReactNode;
 }>;
 
-export function Header({ title, subtitle, large, actions, children }: Props) {
+export function Header({
+  title,
+  overline,
+  subtitle,
+  large,
+  actions,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -28,6 +37,16 @@ export function Header({ title, subtitle, large, actions, children }: Props) {
           onPress={() => navigation.goBack()}
         />
         <Stack grow>
+          {overline && (
+            <Text
+              variant="caption"
+              tone="accent"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {overline}
+            </Text>
+          )}
           <Text
             role="heading"
             aria-level={1}

@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Copy from 'lucide-react-native/icons/copy';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Siren from 'lucide-react-native/icons/siren';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '@/constants/theme';
 import { usePatientId } from '@/navigation/routes';
@@ -34,7 +34,6 @@ export function Answer({ message }: { message: ChatMessage }) {
   const saving = useStartDraft();
   const [sheet, setSheet] = useState<'evidence' | 'escalate'>();
   const close = () => setSheet(undefined);
-  const draftId = useRef<string>(undefined);
   const request = {
     tool: 'assistant',
     input: { messageId: message.id },
@@ -42,13 +41,11 @@ export function Answer({ message }: { message: ChatMessage }) {
 
   /** An escalation travels with a draft, so the answer becomes one first. */
   async function toDraft() {
-    draftId.current ??= (
-      await call('createDraft', {
-        body: { ...request, patientId, occurredAt: localNow() },
-      })
-    ).id;
-    await whenWritten(draftId.current);
-    return draftId.current;
+    const { id } = await call('createDraft', {
+      body: { ...request, patientId, occurredAt: localNow() },
+    });
+    await whenWritten(id);
+    return id;
   }
 
   const escalate = (

@@ -1,4 +1,4 @@
-import type { Section, Span } from '@clinical-record/contract';
+import { findBlanks, type Section, type Span } from '@clinical-record/contract';
 import { Checkbox } from 'expo-checkbox';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -34,6 +34,12 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
   const heading = section.heading || t('drafts.section.text');
   // With no heading to share a line with, the Edit button stands beside the text.
   const beside = onChange && section.heading === '' && ticked === undefined;
+
+  /** A blank opens selected, so that typing replaces it. */
+  function edit(selected = findBlanks(text)[0]) {
+    setEditing(true);
+    setCaret(selected ?? { start: text.length, end: text.length });
+  }
 
   return (
     <Stack
@@ -72,10 +78,7 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
                 : 'drafts.section.editNamed',
               { heading },
             )}
-            onPress={() => {
-              setEditing(!editing);
-              setCaret({ start: text.length, end: text.length });
-            }}
+            onPress={() => (editing ? setEditing(false) : edit())}
           />
         )}
       </Row>
@@ -95,7 +98,12 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
       ) : text.trim() === '' ? (
         <Text tone="muted">{t('drafts.section.empty')}</Text>
       ) : (
-        <CitedText text={text} cited={cited} section={index} />
+        <CitedText
+          text={text}
+          cited={cited}
+          section={index}
+          onBlank={onChange && edit}
+        />
       )}
     </Stack>
   );

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as Inline, StyleSheet } from 'react-native';
 import { useTheme } from '@/constants/styles';
+import { type } from '@/constants/theme';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { splitBlocks } from './blocks';
@@ -21,6 +22,16 @@ export function MarkedText({ text, marks, references = [], opener }: Props) {
   // The warning text colour is brown, which makes a muddy highlight.
   const highlightOf = (tone: Mark['tone']) =>
     tone === 'warning' ? `${colors.warningFill}4D` : `${colors[tone]}29`;
+  const styleOf = (tone: Mark['tone']) =>
+    tone === 'muted'
+      ? { color: colors.muted, fontSize: type.supporting.fontSize }
+      : [
+          styles.marked,
+          {
+            backgroundColor: highlightOf(tone),
+            textDecorationColor: colors[tone],
+          },
+        ];
 
   return (
     <Stack style={styles.blocks}>
@@ -37,18 +48,11 @@ export function MarkedText({ text, marks, references = [], opener }: Props) {
             style={styles.text}
           >
             {splitAtMarks(block, marks, references).map(
-              ({ start, end, tone, numbers }) => (
+              ({ start, end, tone, onPress, numbers }) => (
                 <Fragment key={start}>
                   <Inline
-                    style={
-                      tone && [
-                        styles.marked,
-                        {
-                          backgroundColor: highlightOf(tone),
-                          textDecorationColor: colors[tone],
-                        },
-                      ]
-                    }
+                    style={tone && styleOf(tone)}
+                    {...(onPress && { role: 'link', onPress })}
                   >
                     {text.slice(start, end)}
                   </Inline>

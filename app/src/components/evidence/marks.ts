@@ -8,7 +8,7 @@ import {
 } from '@clinical-record/contract';
 import type { Tone } from '@/constants/theme';
 
-export type Mark = Span & { tone: Tone };
+export type Mark = Span & { tone: Tone; onPress?: () => void };
 
 /** Source numbers, shown where a statement ends. */
 export type Reference = { at: number; numbers: number[] };
@@ -35,10 +35,12 @@ export function splitAtMarks(
   );
   return cuts.slice(1).map((end, index) => {
     const start = cuts[index]!;
+    const mark = marks.find((one) => one.start <= start && end <= one.end);
     return {
       start,
       end,
-      tone: marks.find((mark) => mark.start <= start && end <= mark.end)?.tone,
+      tone: mark?.tone,
+      onPress: mark?.onPress,
       numbers: references.find(({ at }) => at === end)?.numbers ?? [],
     };
   });
@@ -57,6 +59,9 @@ export type Cited = {
   transcript?: Draft['transcript'];
 };
 
+/** "(last recorded 4 Mar 2019)" is greyed, so that a list reads by its names. */
+const DATE_NOTE =
+  /\((?:(?:first|last) recorded |since |past, |entry of )?(?:recorded )?(?:\d\d? )?(?:\w{3} )?\d{4}\)/g;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** Where a text repeats, as whole words, what the transcription was unsure of. */
@@ -82,6 +87,7 @@ export function annotate(
   text: string,
   { statements, citations, findings, transcript }: Cited,
   section = 0,
+  onBlank?: (blank: Span) => void,
 ) {
   const sources = fromRecord(citations);
   const marks: Mark[] = findings
@@ -97,7 +103,12 @@ export function annotate(
         )
         .map(({ start, end }) => ({ start, end, tone: toneOfLevel[level] })),
     );
-  for (const span of findBlanks(text)) marks.push({ ...span, tone: 'info' });
+  for (const span of findBlanks(text))
+    marks.push({
+      ...span,
+      tone: 'info',
+      onPress: onBlank && (() => onBlank(span)),
+    });
   for (const span of findMisheard(text, transcript))
     marks.push({ ...span, tone: 'warning' });
   const references: Reference[] = [];
@@ -120,5 +131,7 @@ export function annotate(
       doubted.push(statement);
     }
   }
+  for (const { 0: note, index } of text.matchAll(DATE_NOTE))
+    marks.push({ start: index, end: index + note.length, tone: 'muted' });
   return { marks, references, doubted, sources };
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '@/constants/theme';
 import { useWrittenAllergies } from '@/services/record';
-import { dotted } from '@/utils/text';
+import { capitalised, dotted } from '@/utils/text';
 import { Badge } from '../Badge';
 import { Sheet } from '../Sheet';
 import { Row } from '../Stack';
@@ -15,7 +15,7 @@ const SEPARATE_PILLS = 2;
 const STRIP = { paddingHorizontal: space.lg, paddingBottom: space.sm };
 
 const listOf = (allergies: { substance: string }[]) =>
-  allergies.map(({ substance }) => substance).join(', ');
+  allergies.map(({ substance }) => capitalised(substance)).join(', ');
 
 /** The allergy list, and those that only an entry tells of. */
 export function AllergyStrip({
@@ -99,7 +99,7 @@ export function AllergyStrip({
 function Allergy({ substance, detail }: { substance: string; detail: string }) {
   return (
     <Text>
-      <Text variant="strong">{substance}</Text>
+      <Text variant="strong">{capitalised(substance)}</Text>
       {`\n${detail}`}
     </Text>
   );

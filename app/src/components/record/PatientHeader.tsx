@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatientId } from '@/navigation/routes';
 import { usePatient } from '@/services/patients';
-import { dotted } from '@/utils/text';
 import { Header } from '../Header';
 import { AllergyStrip } from './AllergyStrip';
 import { describePatient } from './describe-patient';
@@ -18,16 +17,12 @@ export function PatientHeader({
   const { t } = useTranslation();
   const patient = usePatient(usePatientId()).data;
   if (!patient) return <Header title={title ?? t('patients.patient')} />;
-  const { fullName } = patient;
 
   return (
     <Header
-      title={title ?? fullName}
-      subtitle={
-        title
-          ? dotted(fullName, describePatient(patient, { brief: true }))
-          : describePatient(patient)
-      }
+      overline={title}
+      title={patient.fullName}
+      subtitle={describePatient(patient)}
       actions={actions}
     >
       <AllergyStrip patient={patient} />

@@ -15,12 +15,9 @@ function ageOf(dob: string) {
 }
 
 /** What tells a patient from another of the same name. */
-export const describePatient = (
-  { dob, sex, identifier }: Patient,
-  { brief = false } = {},
-) =>
+export const describePatient = ({ dob, sex, identifier }: Patient) =>
   dotted(
     `${formatDate(dob)} (${ageOf(dob)})`,
-    !brief && sex !== 'unknown' && t(`patients.sex.${sex}`),
+    sex !== 'unknown' && t(`patients.sex.${sex}`),
     identifier && unbroken(identifier),
   );

@@ -11,6 +11,8 @@ export const reports = {
   generate: 'Generate',
   approved: 'Approved reports',
   approvedBy: 'Approved by {{name}}, {{date}}',
+  blanks_one: '1 highlighted blank was left in this report.',
+  blanks_other: '{{count}} highlighted blanks were left in this report.',
   more: 'Show more',
   open: 'Open to export',
   openEntry: 'Sources and corrections',

@@ -43,7 +43,7 @@ export const scribe = {
     stay: 'Keep recording',
   },
   uploading: 'Uploading the dictation: {{percent}}%',
-  sent: 'Dictation sent. Its note will be in Pending drafts.',
+  sent: 'Dictation sent. Its note will be in that patient’s Pending drafts.',
   queue: {
     title: 'Waiting to be sent',
     item: 'Dictation',

@@ -274,6 +274,18 @@ test('words that may be misheard are marked in the note until they are corrected
   await sees('“rest”: Heard faintly.');
 });
 
+test('tapping a blank opens it selected, so that typing replaces it', async () => {
+  const text = 'Off until [to complete: date].';
+  await review('ready', {
+    content: { sections: [{ heading: 'Period', text }] },
+  });
+  await tap('[to complete: date]', 'link');
+  expect(screen.getByLabelText('Period').props.selection).toEqual({
+    start: 10,
+    end: 29,
+  });
+});
+
 test('checklist ticks are saved with the draft', async () => {
   await review('ready', {
     tool: 'checklist',

@@ -23,6 +23,7 @@ import {
   useProblems,
   useWrittenAllergies,
 } from '@/services/record';
+import { capitalised } from '@/utils/text';
 import { medicineItem, problemItem, type FactItem } from './fact-items';
 import { FactSheet } from './FactSheet';
 
@@ -45,7 +46,9 @@ export function RecordSummary() {
           key={substance}
           tone="danger"
           icon={TriangleAlert}
-          title={t('record.facts.writtenAllergy', { substance })}
+          title={t('record.facts.writtenAllergy', {
+            substance: capitalised(substance),
+          })}
           message={t('record.facts.writtenAllergyHint')}
         >
           <Sources onTint citations={citations.slice(0, 1)} opener={opener} />
@@ -111,7 +114,11 @@ function Facts({ icon, title, query, items }: FactsProps) {
   }
 
   return (
-    <Disclosure icon={icon} title={title} detail={summary()}>
+    <Disclosure
+      icon={icon}
+      title={current.length > 0 ? `${title} (${current.length})` : title}
+      detail={summary()}
+    >
       {!items && <Unloaded query={query} />}
       <Stack gap="sm">
         {[...current, ...past].map((item) => (

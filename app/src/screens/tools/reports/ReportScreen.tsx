@@ -45,7 +45,7 @@ function Report({ entry }: { entry: EntryDetail }) {
         />
       )}
       {blanks > 0 && (
-        <Notice tone="info" message={t('drafts.blanks', { count: blanks })} />
+        <Notice tone="info" message={t('reports.blanks', { count: blanks })} />
       )}
       <Card style={{ padding: 20, gap: space.lg }}>
         <Stack gap="xs">

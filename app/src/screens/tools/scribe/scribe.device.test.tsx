@@ -69,6 +69,15 @@ test('a phone call pauses it visibly, and it can be resumed', async () => {
   expect(phone.microphone.on).toBe(true);
 });
 
+test('the end of a phone call does not undo Pause', async () => {
+  await tap('Start recording');
+  await speakFor(5);
+  await tap('Pause');
+  phone.microphone.on = true;
+  await wait(200);
+  expect(phone.microphone.on).toBe(false);
+});
+
 test('leaving in mid-dictation asks, and keeps what was said', async () => {
   await tap('Start recording');
   await speakFor(5);

@@ -40,15 +40,23 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
   const [denied, setDenied] = useState(false);
   // A promise, so that letting go of the button early waits for the start.
   const take = useRef<Promise<Dictation | undefined>>(undefined);
+  const pausedByHand = useRef(false);
   const active = meter.status !== 'idle';
 
   // Android runs no JavaScript timer behind a locked screen, so its recorder keeps the cap.
-  const record = (recorded = 0) =>
+  function record(recorded = 0) {
+    pausedByHand.current = false;
     recorder.record(
       Platform.OS === 'android'
         ? { forDuration: limits.recordingSeconds - recorded }
         : undefined,
     );
+  }
+
+  function pause() {
+    pausedByHand.current = true;
+    recorder.pause();
+  }
 
   async function begin() {
     const { granted } = await requestRecordingPermissionsAsync();
@@ -143,6 +151,8 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
       toast.problem(t('scribe.halted'));
       return void salvage().catch(failed);
     }
+    // After a phone call iOS resumes any recorder, even one that was paused on purpose.
+    if (isRecording && pausedByHand.current) return recorder.pause();
     const seconds = Math.max(meter.seconds, durationMillis / 1000);
     const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DB));
     const levels = isRecording
@@ -175,7 +185,7 @@ export function useRecorder(patientId: string, onQueued: (id: string) => void) {
     start,
     stop,
     discard: () => finish(false).catch(failed),
-    pause: () => recorder.pause(),
+    pause,
     resume: () => record(meter.seconds),
   };
 }
