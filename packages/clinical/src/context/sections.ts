@@ -19,6 +19,10 @@ export type ReadSentence = Sentence & {
 const OWN_LABEL = /^[-*•\s]*(\p{L}[\p{L}/&()' -]{0,45}?)\**:/u;
 const SECTION_LABEL =
   /^(?:[soap]|pc|hpc|hpi|cc|pmhx?|dhx?|shx?|fhx?|o\/e|oe|ros|imp|dx|rx|obs|vitals|bloods)$|histor|exam|plan|assess|impression|allerg|medic|meds|social|diagnos|result|complaint|subjective|objective/;
+/** A letter's closing table of medicines often has no heading but its own header. */
+const MEDICINE_TABLE = /^\W*(?:medication|medicine|drug)s?\W+(?:dos|strength)/i;
+const NAMES_MEDICINES =
+  /medic|meds|drug|stop|discontinu|held|start|new|chang|allerg|given|administ|tt[oa]/;
 const LABEL_WINDOW = 60;
 const LONGEST_ITEM = 200;
 
@@ -35,6 +39,10 @@ export function readSentences(text: string, date?: string): ReadSentence[] {
     const own = OWN_LABEL.exec(opening)?.[1]?.toLowerCase();
     const previous = sentences[i - 1];
     if (sentence.kind === 'heading') section = sentence.heading!.toLowerCase();
+    else if (sentence.kind === 'row' && MEDICINE_TABLE.test(opening))
+      section = NAMES_MEDICINES.test(section)
+        ? section
+        : 'discharge medication';
     else if (sentence.kind === 'prose' && previous?.kind !== 'heading') {
       const isNewLabel =
         own &&

@@ -60,8 +60,13 @@ function datesMention(place: Place, cue: ContextCue): boolean {
   const opensSentence =
     cue.first <= LONGEST_OPENING &&
     ['in', 'on', undefined].includes(place.tokens[cue.first - 1]?.word);
+  const headsItem =
+    cue.first <= 2 * LONGEST_OPENING &&
+    place.tokens[cue.next]?.word === ':' &&
+    place.tokens[0]!.word === '-';
   return (
     opensSentence ||
+    headsItem ||
     (sharesPhrase(place, cue) &&
       !wordsIn(place, cue.next, place.first).some(
         (word) => word === 'and' || word === 'with',

@@ -15,13 +15,13 @@ import type { ProblemFact } from './types.ts';
 const findCues = cueFinder({
   intended: `
     refer|referred|referral|referring|listed|list|booked|scheduled|candidate|due|consented|waiting|assessment|plan|plans [her|him] for,
-    awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|want|recommend|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options,
+    awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|want|recommend|recommends|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options,
     decided|advised against, refrained from, asked|asks|asking|thinking about, suitable|fit|eligible for`,
-  intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts, not indicated|required|needed|necessary|pursued|done|performed`,
+  intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts|indicated, not indicated|required|needed|necessary|pursued|done|performed`,
   topic: `unit|ward|clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
   tested: `antibody|antibodies|ab|ag|antigen|serology|serologies|igg|titre|titer`,
   died: `died of|from|with`,
-  over: `now|since|fully|completely resolved|settled|cleared|healed`,
+  over: `now|since|fully|completely resolved|settled|cleared|healed, spontaneously closed`,
   dismissed: `ruled|rules out, excluded, not, rather than`,
   disowned: `doesnt|does_not have, never had, has never had, never been diagnosed with`,
   retracted: `
@@ -38,7 +38,6 @@ const SIDES: Record<string, ProblemFact['side']> = {
   rt: 'right',
   bilateral: 'bilateral',
   bilat: 'bilateral',
-  both: 'bilateral',
 };
 const PROBLEM_KINDS = new Set(['condition', 'procedure', 'device']);
 const NOT_BLOOD = wordSet(
@@ -60,7 +59,7 @@ function isUnderWay(around: string[]): boolean {
   const phrase = around.join(' ');
   if (ANOTHERS.test(phrase)) return false;
   if (
-    /\b(?:get|getting|become|becomes|becoming|fall|falls|be|future|planning|previous|last|first)\b/.test(
+    /\b(?:get|getting|become|becomes|becoming|fall|falls|be|future|planning|previous|last|first|preterm|premature|born|infant)\b/.test(
       phrase,
     )
   )
@@ -221,9 +220,12 @@ function sideOf({ tokens }: ReadSentence, mention: Span): ProblemFact['side'] {
     ...before.slice(before.lastIndexOf(',') + 1),
     ...(after.some((word) => [',', 'and', 'to'].includes(word)) ? [] : after),
   ];
-  return own
-    .map((word) => (Object.hasOwn(SIDES, word) ? SIDES[word] : undefined))
-    .find(Boolean);
+  const side = own.find((word) => Object.hasOwn(SIDES, word));
+  if (side) return SIDES[side];
+  // "In both eyes" gives a side, and "both metastases" a number.
+  return own.includes('both') && !before.includes('both')
+    ? 'bilateral'
+    : undefined;
 }
 
 export function extractProblems(

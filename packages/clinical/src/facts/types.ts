@@ -66,7 +66,7 @@ export type MedicineFact = Found &
     confirmed?: boolean;
     /** It was switched to, from a medicine that the sentence does not name. */
     replaces?: boolean;
-    /** The sentence sets it against the medicine now in use, so it has ended if it was being taken. */
+    /** The sentence sets it against the medicine now in use, or closes its period, so it has ended if it was being taken. */
     isFormer?: boolean;
     isSlowRelease?: boolean;
     /** The text tells of what seems an allergic reaction to it. */

@@ -25,7 +25,7 @@ export const CONTEXT_CUES = {
     no|nil [other] red flags|flag [symptoms], denies|denied|deny|denying, negative|neg|-ve for, unremarkable for, free of|from, absence of, normal|negative|clear incl|including, neither, nor,
     no|without|nil [any] [clinical|radiographic|radiological|sonographic|further|other|known|prior|previous|past|personal|obvious|definite|current|recent] ${EVIDENCE} [of|for|to_suggest],
     ${NOT} [currently|ever|been|appear_to] have|had|having|report|reported|reporting|endorse|describe|experience|experienced|experiencing|notice|noticed|show|shown|reveal|demonstrate|suggest|support|complain_of|complaining_of|exhibit|develop|developed|got,
-    ${NOT} [been] associated|accompanied|consistent|diagnosed|in_keeping with|by, ${NOT} suggestive|typical|indicative of,
+    ${NOT} [been] associated|accompanied|consistent|diagnosed|in_keeping with|by, ${NOT} suggestive|typical|indicative|part of, no changes suggestive|typical of,
     no|${NOT} [have|had] [any] problems|problem|issues|trouble|difficulty|concerns with|about|regarding, no concern|suspicion|need|requirement for|of,
     ${NOT} believe|think|suspect [that] [he|she|the_patient|this|it|there] [is|has] [having], ruled|rules out for, failed|fails to show|reveal|demonstrate, nothing|no_evidence to suggest|support|indicate, low suspicion for|of`,
 
@@ -66,7 +66,7 @@ export const CONTEXT_CUES = {
 
   /** What comes just before is a topic of advice, a risk or an aim. */
   advice: `
-    advice, precautions, warning signs, red flags, leaflet, prophylaxis, prevention, screening, risk, vaccine|vaccination|vacc|vax|shot|booster|jab|vaccines|shots|boosters|jabs|immunisation|immunization, awareness, education,
+    advice, precautions, warning signs, red flags, leaflet, prophylaxis, prevention, protection, screening, risk, vaccine|vaccination|vacc|vax|shot|booster|jab|vaccines|shots|boosters|jabs|immunisation|immunization, awareness, education,
     signs|symptoms|red_flags|warning_signs|risks|risk [were|was] discussed|explained|covered,
     red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, safety net|netted|netting`,
 

@@ -16,17 +16,17 @@ export const MEDICINE_VERBS = {
     remain|remains|stay|stays|staying|keep|kept|maintain|maintained|stable|established [on], refill|refills|refilled|renew|renewed|reissued|reauthorised|reauthorized,
     tolerating|tolerates, compliant|adherent with|to, controlled|managed|managing with|on|by, despite, receiving|receives, is|being treated with, persevere|persevering|happy with, wearing|wears, buys|buying, needs|needing, since|after [re] starting|commencing|beginning,
     at goal|target with|on, responding|has_responded [well|nicely] to, intensified with, medication|medications|medicines|meds|regimen [list] include|includes|including|is|are|comprise|comprises|consist_of|consists_of, side effects|effect from|with|on, no problems|issues|trouble with,
-    pump with|using, still with, in situ, unchanged, as before, no change|changes [to|in], same [dose], ongoing, lifelong, on repeat, repeat, helping|helps|working`,
+    anticoagulated|control with, well tolerated, works, carries, treatment is, pump with|using, still with, in situ, unchanged, as before, no change|changes [to|in], same [dose], ongoing, lifelong, on repeat, repeat, helping|helps|working`,
   confirm: `currently taking|takes|using|uses|on, confirms|confirmed [he|she] [is] taking|takes|on`,
   change: `
     increase|increased|increasing|incr|inc|raise|raised|raising|uptitrate|uptitrated|up_titrate|up_titrated|titrate|titrated|titrating|double|doubled|doubling|↑ [up],
     reduce|reduced|reducing|reduction|decrease|decreased|decreasing|lower|lowered|lowering|halve|halved|halving|cut|cutting|↓ [down|back], adjust|adjusted, upped, up|down by, step|stepped|go|goes|went|going up|down`,
   /** A change, unless it follows the starting dose: "5 mg, up to 10 mg". */
   step: `up|down|back to, >, →`,
-  taper: `wean|weaning|taper|tapering|tapered|tail`,
-  switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switches|switched|switching|swap|swaps|swapped|swapping|change|changed|changing|convert|converted|converting|transition|transitioned|transitioning|move|moves|moved|replace|replaced|replacing|rotate|rotated|exchange|exchanged|supersede|superseded|substitute|substituted|substituting [him|her|you|it|this|them|the_patient] [over|out|on] [from]`,
+  taper: `wean|weaning|taper|tapering|tapered|tail, wind|winding down`,
+  switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switches|switched|switching|swap|swaps|swapped|swapping|change|changed|changing|convert|converted|converting|transition|transitioned|transitioning|move|moves|moved|replace|replaced|replacing|rotate|rotated|exchange|exchanged|upgrade|upgraded|revert|reverted|supersede|superseded|substitute|substituted|substituting [him|her|you|it|this|them|the_patient] [over|out|on] [from]`,
   restart: `
-    restart|restarts|restarted|restarting|re_start|re_started|resume|resumes|resumed|resuming|resumption|recommence|recommenced|recommencing|reintroduce|reintroduced|reintroducing|reinstate|reinstated|reinitiated [on], back on`,
+    restart|restarts|restarted|restarting|re_start|re_started|resume|resumes|resumed|resuming|resumption|recommence|recommenced|recommencing|reintroduce|reintroduced|reintroducing|reinstate|reinstated|reinitiated [on], back on|onto, rechallenged with`,
   give: `given|gave|administer|administered|received|injected|infused|took|taken|used|treated_with|injection_of|bolus`,
   hold: `
     hold|held|holding|withhold|withheld|withholding|pause|paused|pausing|suspend|suspended|suspending|omit|omitted|omitting|interrupt|interrupted [off], [remain|remains|stay|stays|keep|kept|put|placed] on hold,
@@ -34,10 +34,10 @@ export const MEDICINE_VERBS = {
   stop: `
     stop|stops|stopped|stopping|discontinue|discontinues|discontinued|discontinuing|discontinuation|cease|ceases|ceased|ceasing|cessation|withdraw|withdrawing|withdrawn|withdrew|deprescribe|deprescribed|deprescribing|dc|dcd|d/c|d/cd|d/c_d|d/ced|quit|terminate|terminated|abandon|abandoned|abandoning|cancel|cancelled|canceled|cancelling,
     [come|comes|came|coming|taken|take|took|wean|weaned|taper|tapered|tail|tailed|now|been|stay|stays|remains] [him|her|herself|himself] off, no more|further, gave|given up [on], removed|remove|removing, binned, off [the] repeat|repeats,
-    taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned|down to zero|nothing|stop, taken|came out, out today, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
+    taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned|down to zero|nil|nothing|stop, taken|came out, out today, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
     ${NOT} [to] [be|been] continued|renewed|represcribed|re_prescribed, withdrawal of, phase|phased out, taken|came|removed off|from [her|his|the] list,
     no longer need|needs|has|have to, no longer [being] prescribed|given|issued, no longer part of [her|his|the] regimen|treatment,
-    get|got rid of, scrap|scrapped, dispense with, eliminate|eliminated, crossed|struck off [the] [chart|list], ${NOT} take any more, trial|try|do|manage without, trial off|of_stopping, remain|remains stopped|discontinued, no longer on repeat|repeats, ${NOT} [be] reissue|reissued,
+    get|got rid of, scrap|scrapped, dispense|dispensed with, inactivated, knocked|crossed off, run its course, no need|indication for further, ${NOT} needed|required any_longer, no longer wishes|wants to take|continue, ${NOT} want|wish to continue [with], advised|decided against continuing [with], ${NOT} to reissue|represcribe, eliminate|eliminated, crossed|struck off [the] [chart|list], ${NOT} take any more, trial|try|do|manage without, trial off|of_stopping, remain|remains stopped|discontinued, no longer on repeat|repeats, ${NOT} [be] reissue|reissued,
     no longer [has] [an|any] indication|need for, no longer [needed|required|indicated|appropriate|necessary|suitable|tolerated|needs|requires|on|taking|takes|using|uses], not tolerated, ${NOT} tolerate, couldnt|could_not|unable_to tolerate`,
   /** A stop, unless a new dose follows: "drop it to 5 mg". */
   drop: `drop|dropped|dropping`,
@@ -67,13 +67,13 @@ export const MEDICINE_MOODS = {
   tentative: `
     consider|considered|considering|consideration|may|might|could|would|possibly|maybe|perhaps|whether|option|options|discuss|discussed|offer|offered|suggest|suggested|?,
     plan|intention was|had_been, wants|wishes|keen|like|hoping|hopes|tempted|aim|aiming|asked|asks|asking|scope|room|able to, thinking|think|asked|asks|asking|talked about|of, view to`,
-  unwilling: `declined|declines|refused|refuses|reluctant|unwilling, not keen, ${NOT} want|wish, rather not, decided|advised against`,
+  unwilling: `refrained from, declined|declines|refused|refuses|reluctant|unwilling, not keen, ${NOT} want|wish, rather not, decided|advised against`,
   condition: `if|unless, in case, in the event, should he|she|it|symptoms|this|there, sick day, when unwell|ill`,
   later: `
     next week|month|year|visit|time|appointment|step, in ${COUNT} ${UNITS}, in # / #, after ${COUNT} ${UNITS}, after # / #, then, later, eventually, in future|the_future|due_course,
     once|when|pending|awaiting, rescue|standby pack, ${UNITS} before|prior|pre|after|post, before|after [the] surgery|operation|procedure|op, post op, due to start, planned|scheduled`,
   inert: `
-    if needed|required|necessary|tolerated|possible, when needed|required, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in|since|last may, may now, and|she|he|patient|pt may stop|discontinue, discussed with, holiday after ${COUNT} ${UNITS}, suggest|suggested [that] we|you, if you could|would|can, would be grateful, agreed|decided|said [that] he|she|we|i would, see if, if he|she|you wishes|wish|likes|like, could|would you, would recommend|advise`,
+    if needed|required|necessary|tolerated|possible, when needed|required, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in|since|last may, may now, i would|suggest|would_suggest stop|stopping|discontinue|discontinuing, and|she|he|patient|pt may stop|discontinue, discussed with, holiday after ${COUNT} ${UNITS}, suggest|suggested [that] we|you, if you could|would|can, would be grateful, agreed|decided|said [that] he|she|we|i would, see if, if he|she|you wishes|wish|likes|like, could|would you, would recommend|advise`,
 };
 
 /** May stand between a verb and its medicine. */

@@ -151,7 +151,7 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
     return isAboutHabit ? 'plain' : 'denied';
   }
   const preamble = wordsBetween(tokens, 0, extent.first).join(' ');
-  const isAgreed = tokens.at(-1)?.word === 'agreed';
+  const isAgreed = /^agreed?$/.test(tokens.at(-1)!.word);
   if (
     !isPastTense &&
     !isAgreed &&
@@ -177,6 +177,12 @@ export function actionOf(
   const word = sentence.tokens[verb.first]!.word;
   if (mood === 'denied' && NEVER_BEGUN.has(word))
     return { action: 'not-taking', isPlain: true };
+  const isBrokenOff =
+    /^(?:continu|stay)/.test(word) &&
+    (mood === 'unwilling' ||
+      (mood === 'denied' && sentence.tokens[verb.first - 1]?.word === 'to'));
+  if (isBrokenOff && verb.role === 'take')
+    return { action: 'stopped', isPlain: true };
   // "Not controlled on" and "not compliant with" still speak of a medicine in use.
   if (mood === 'denied' && verb.role === 'take' && !PLAIN_USE.test(word))
     return { action: 'taking', isPlain: false };

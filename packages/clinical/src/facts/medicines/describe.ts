@@ -101,6 +101,11 @@ function refine(
     UNTIL_LATELY.test(text.slice(stretch.tail.start, stretch.tail.end))
   )
     return 'stopped';
+  if (
+    action === 'held' &&
+    /\bpermanent/i.test(text.slice(stretch.lead.start, stretch.tail.end))
+  )
+    return 'stopped';
   if (action === 'held' && isForOneOccasion) return 'avoided';
   if (IN_USE.has(action) && isOnce && !frequency && verb?.role !== 'confirm')
     return 'given';
@@ -175,7 +180,7 @@ export function describe(
     ...dosage,
     ...courseOf(reading, sentence, said, action),
     reason: HAS_REASON.has(action)
-      ? reasonIn(reading, sentence, stretch, verb ?? mention)
+      ? reasonIn(reading, sentence, stretch, mention, verb)
       : undefined,
     indication: IN_USE.has(action) ? indicationIn(text, stretch) : undefined,
     isSlowRelease:

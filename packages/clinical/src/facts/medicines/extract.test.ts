@@ -155,6 +155,10 @@ We are withdrawing risperidone. | risperidone stopped
 Cough from ramipril, so I swapped it for losartan. | ramipril stopped, losartan started
 Ramipril would have to be stopped first, and warfarin replaced by heparin. | ramipril mentioned, warfarin mentioned, heparin considered
 The swelling went, so that furosemide could be stopped. | furosemide stopped
+Stepped up from Qvar to Symbicort. | qvar stopped, symbicort started
+She does not want to continue fluoxetine. | fluoxetine stopped
+I suggest stopping the digoxin. | digoxin stopped
+I would stop digoxin if she is nauseated. | digoxin mentioned
 Leaflet on alendronic acid. | alendronic acid mentioned
 Discontinued medications\\n- Aspirin 75 mg daily | aspirin stopped
 Her husband takes warfarin. | warfarin other-person
@@ -228,6 +232,7 @@ describe('particulars', () => {
     ['Stop aspirin, review his asthma in a month.', { reason: undefined }],
     ['Cross-taper to sertraline over 4 weeks', { action: 'started' }],
     ['Amoxicillin and prednisolone, both for 5 days', { courseDays: 5 }],
+    ['Given 1 g of paracetamol and 500 mL of fluid', { dose: '1 g' }],
     ['Metformin was started in March 2019.', { statedDate: '2019-03' }],
   ])('%j', (text, expected) => {
     const [fact] = medicinesIn(text);

@@ -66,6 +66,7 @@ function readFollowUp(
     (verb.role === 'restart' &&
       isNumber(sentence.tokens[verb.next]) &&
       !hasUnit(fact.dose ?? '')) ||
+    (verb.role === 'switch' && sentence.tokens[verb.next]?.word !== 'to') ||
     (verb.role === 'avoid' &&
       sentence.isFiller[verb.next] &&
       sentence.tokens[verb.next]!.word !== 'this');

@@ -37,8 +37,26 @@ export function carriedOver(
 
 const FORMERLY = /\b(?:previously|formerly|used to|rather than)\b/;
 
-/** "On B, previously on A" and "B rather than A" end A, if it was being taken. */
-export function markFormer(sentence: MedicineSentence, facts: MedicineFact[]) {
+/** "03-06/2022: dabrafenib", "from 2019 to 2021". */
+const hasClosedPeriod = (
+  text: string,
+  { dates }: MedicineSentence,
+  { statedDate }: MedicineFact,
+) =>
+  dates.some(
+    ({ date, start }) =>
+      date === statedDate &&
+      /\d(?: ?[-–] ?| to | until )$/.test(
+        text.slice(Math.max(0, start - 8), start),
+      ),
+  );
+
+/** "On B, previously on A", "B rather than A" and a period that has closed end A, if it was being taken. */
+export function markFormer(
+  text: string,
+  sentence: MedicineSentence,
+  facts: MedicineFact[],
+) {
   const { mentions, tokens } = sentence;
   return facts.map((fact, i) => {
     const lead = wordsBetween(
@@ -55,7 +73,11 @@ export function markFormer(sentence: MedicineSentence, facts: MedicineFact[]) {
           !other.ingredients.some((id) => fact.ingredients.includes(id)) &&
           doSameJob(mentions[at]!, mentions[i]!),
       );
-    return isFormer && !fact.isClass ? { ...fact, isFormer } : fact;
+    const isOver =
+      fact.action === 'past' && hasClosedPeriod(text, sentence, fact);
+    return (isFormer || isOver) && !fact.isClass
+      ? { ...fact, isFormer: true }
+      : fact;
   });
 }
 

@@ -55,6 +55,21 @@ function bareDose(
 
 const LEADS_TO_NEW = new Set(['to', '>', '→']);
 
+const MOST_WORDS_BETWEEN = 5;
+const OPENS_CLAUSE = /^(?:which|whereupon|but)$/;
+
+/** In "psyllium, after which the output fell to 900 mL" the amount is no dose. */
+function isFarAfter(sentence: MedicineSentence, tail: Span, detail: Span) {
+  const [from, to] = [tail, detail].map(
+    (span) => rangeOf(sentence.tokens, span).first,
+  );
+  const between = substanceOf(sentence, from!, to!);
+  return (
+    between.length > MOST_WORDS_BETWEEN &&
+    between.some((word) => OPENS_CLAUSE.test(word))
+  );
+}
+
 const CHECKING = /^(?:(?:re)?check|review|monitor|seen?$)/;
 
 /** "Warfarin 3 mg, INR every 6 weeks", "with daily calcium". */
@@ -111,11 +126,18 @@ export function dosageOf(
     within(found, lead).at(-1);
   const doses = details.doses.filter(
     (dose) =>
+      (isChange || !isFarAfter(sentence, tail, dose)) &&
+      !(
+        dose.start >= tail.start &&
+        /^ of \p{L}/u.test(reading.text.slice(dose.end, dose.end + 5))
+      ) &&
       (!dose.value.endsWith('%') || dose.start - tail.start <= NEAR) &&
       !(isChange && wordsBefore(sentence, dose, 1)[0] === 'by'),
   );
   const frequencies = details.frequencies.filter(
-    (found) => !timesSomethingElse(reading, sentence, tail, found),
+    (found) =>
+      (isChange || !isFarAfter(sentence, tail, found)) &&
+      !timesSomethingElse(reading, sentence, tail, found),
   );
   const bare = bareDose(sentence, after);
   return {

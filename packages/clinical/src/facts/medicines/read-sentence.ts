@@ -230,5 +230,5 @@ export function readSentence(
       replaces: switches[i]?.replaces,
     });
   });
-  return markFormer(sentence, shareCourses(sentence, facts));
+  return markFormer(reading.text, sentence, shareCourses(sentence, facts));
 }

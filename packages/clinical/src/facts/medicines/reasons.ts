@@ -1,3 +1,4 @@
+import type { DrugMention } from '../../drugs/index.ts';
 import { within, type Span } from '../../text/index.ts';
 import { conceptOf, findConcepts } from '../../vocabulary/index.ts';
 import { quote, type Reading } from '../reading.ts';
@@ -44,6 +45,7 @@ function clausesOf({ tokens, start, end }: MedicineSentence): Span[] {
 function complaintBeside(
   { text, concepts, assertionOf }: Reading,
   sentence: MedicineSentence,
+  mention: DrugMention,
   decision: Span,
 ): string | undefined {
   const clauses = clausesOf(sentence);
@@ -54,6 +56,11 @@ function complaintBeside(
       clause.end - clause.start <= LONGEST_REASON &&
       !within(sentence.verbs, clause).some(
         ({ role }) => !['take', 'past'].includes(role),
+      ) &&
+      within(sentence.mentions, clause).every(
+        (other) =>
+          other.isClass ||
+          other.ingredients.some((id) => mention.ingredients.includes(id)),
       ) &&
       within(concepts, clause).some(
         (named) =>
@@ -72,10 +79,11 @@ export const reasonIn = (
   reading: Reading,
   sentence: MedicineSentence,
   { tail }: Stretch,
-  decision: Span,
+  mention: DrugMention,
+  verb: Span = mention,
 ) =>
   phraseAfter(BECAUSE, reading.text, tail) ??
-  complaintBeside(reading, sentence, decision);
+  complaintBeside(reading, sentence, mention, verb);
 
 const PROTECTS = /prophyla|prevent|protect/i;
 

@@ -180,6 +180,37 @@ describe('reconcileMedicines', () => {
     expect(ramipril.conflict.sources).toHaveLength(2);
   });
 
+  it.each([
+    'Treatment so far:\n- 03/2019 to 06/2021: ramipril',
+    'Assessment:\nStable.\n\nMedication    Dosage\nAspirin    75 mg\nDigoxin    125 mcg\nBisoprolol    5 mg\nMetformin    1 g\nSertraline    50 mg',
+  ])('ends a medicine that a letter shows to be over: %j', (text) => {
+    expect(statuses({ ...STARTED, '2023-01-01': text }).Ramipril).toBe(
+      'stopped',
+    );
+  });
+
+  it('ends nothing for a discharge list of short courses', () => {
+    const text =
+      'TTO: co-amoxiclav 625 mg tds, paracetamol 1 g qds, codeine 30 mg prn';
+    expect(statuses({ ...STARTED, '2023-01-01': text }).Ramipril).toBe(
+      'current',
+    );
+  });
+
+  it.each([
+    ['Stop both diuretics.', ['Aspirin']],
+    ['Stop the diuretic.', ['Aspirin', 'Furosemide', 'Spironolactone']],
+    ['Stop all NSAIDs.', ['Aspirin', 'Furosemide', 'Spironolactone']],
+  ])('applies %j to the members that it means', (text, current) => {
+    const after = statuses({
+      '2020-01-01': 'Start aspirin, furosemide and spironolactone.',
+      '2021-01-01': text,
+    });
+    expect(
+      Object.keys(after).filter((name) => after[name] === 'current'),
+    ).toEqual(current);
+  });
+
   it('is not revived by a letter that recounts the old prescription', () => {
     expect(
       medicinesAfter({

@@ -62,6 +62,7 @@ function apply(timelines: Timelines, fact: Event, entry: Event[]): void {
         end(timeline, status, fact);
     } else if (fact.isFormer && isActive(timeline)) {
       end(timeline, 'stopped', fact);
+      timeline.isPresumed = fact.statedDate !== undefined;
     } else if (isEarlier) {
       if (
         fact.action === 'given' &&
@@ -92,6 +93,12 @@ function noteOmissions(timelines: Timelines, entry: Event[]): void {
   );
   const last = listed.at(-1);
   if (!last || listed.length < SHORTEST_FULL_LIST) return;
+  const keys = new Set(listed.map(keyOf));
+  // A list of antibiotics and painkillers holds only what is new.
+  const holdsLasting = [...timelines].some(
+    (timeline) => keys.has(keyOf(timeline)) && timeline.usualDays === undefined,
+  );
+  if (!holdsLasting) return;
   const discharged = listed.filter(({ list }) => list === 'discharge');
   const kept = new Set((discharged.length ? discharged : entry).map(keyOf));
   for (const timeline of timelines) {

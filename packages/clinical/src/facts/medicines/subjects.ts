@@ -34,9 +34,18 @@ export const belongsTo = (
   groups: string[],
 ) => groups.some((group) => classes.includes(group));
 
+const namesEvery = ({ excerpt, name }: Event) =>
+  Array.from(
+    excerpt
+      .toLowerCase()
+      .matchAll(/\b(?:all|both) (?:of )?(?:her |his |the )?/g),
+  ).some((match) =>
+    excerpt.toLowerCase().startsWith(name, match.index + match[0].length),
+  );
+
 /**
  * "The statin" means the one being taken, if there is just one, and "the supplement" the one that the entry has named.
- * "Steroids" does not mean an inhaler or a cream.
+ * "Steroids" does not mean an inhaler or a cream, nor "NSAIDs" the aspirin.
  */
 function membersOfClass(
   timelines: Timeline[],
@@ -52,6 +61,7 @@ function membersOfClass(
     (timeline) =>
       timeline.classes.includes(named) &&
       (!meant || keyOf(meant) === keyOf(timeline)) &&
+      !(named === 'nsaid' && belongsTo(timeline, ['antiplatelet'])) &&
       !(named === 'corticosteroid' && belongsTo(timeline, NOT_SYSTEMIC)),
   );
   const active = members.filter(isActive);
@@ -61,7 +71,8 @@ function membersOfClass(
       !ENDS[fact.action] ||
       (fact.action !== 'not-taking' &&
         (fact.action !== 'completed' || active[0]!.ends !== undefined));
-    return active.length === 1 && isMeant ? active : [];
+    const isEvery = ENDS[fact.action] !== undefined && namesEvery(fact);
+    return isMeant && (active.length === 1 || isEvery) ? active : [];
   }
   if (fact.action === 'restarted' && members.length === 1) return members;
   const isNew =

@@ -11,7 +11,7 @@ import {
 import { areListed } from './verbs.ts';
 
 const OLD_FOLLOWS =
-  /(?:^| )(?:instead of|(?:in|taken) (?:the )?place of|in exchange for|substituted for|to replace|replaces|replacing|in lieu of)(?: the| her| his)?$/;
+  /(?:^| )(?:instead of|(?:in|taken) (?:the )?place of|in exchange for|substituted for|to replace|replaces|replacing|in lieu of|(?:takes?|taken|took) over from)(?: the| her| his)?$/;
 const HAS_REPLACED =
   /^(?:(?:has|have|now|which|will) )*(?:replaced?|superseded|supersedes)$/;
 const INSTEAD = /^(?:instead(?! of)|in (?:its|their) place)\b/;
@@ -136,8 +136,9 @@ export function readSwitches(
       ({ role, next }) => role === 'switch' && next <= (previous?.first ?? 0),
     );
     const isFromTo =
-      switching &&
-      tokens[previous!.first - 1]?.word === 'from' &&
+      previous &&
+      (switching || doSameJob(previous, mention)) &&
+      tokens[previous.first - 1]?.word === 'from' &&
       gap.at(-1) === 'to' &&
       !rest.length;
     // "A is replaced with B, and C with D" leaves its second verb unsaid.

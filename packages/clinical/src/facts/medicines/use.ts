@@ -11,6 +11,7 @@ import {
 } from './timeline.ts';
 
 const LONGEST_GAP_IN_USE = 730;
+const RUNS_OUT = /\b(?:taper|wean|then stop)/i;
 const ONCE_A_DAY =
   /^(?:once daily|in the morning|at night|once daily (?:in|at) .*)$/;
 
@@ -180,7 +181,9 @@ export function use(timeline: Timeline, fact: Event): void {
   const isSameEntry = ending?.entryId === fact.entryId;
   // The list that closes a letter has the last word on what its story stopped.
   const closesLetter =
-    isSameEntry && (fact.list === 'discharge' || fact.list === 'complete');
+    isSameEntry &&
+    !RUNS_OUT.test(fact.excerpt) &&
+    (fact.list === 'discharge' || fact.list === 'complete');
   if (isAgainstRecord && isSameEntry && !closesLetter) return;
 
   const conflict: Medicine['conflict'] =

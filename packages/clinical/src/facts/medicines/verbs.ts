@@ -73,7 +73,10 @@ function takesAsObject(
     verb.first === 0 ||
     CLAUSE_BREAKS.has(sentence.tokens[verb.first - 1]!.word);
   if (gap[0] === ':' || (gap[0] === '-' && opensClause)) gap.shift();
-  if (verb.role === 'step') return false;
+  // A seizure is stopped with lorazepam.
+  const isMeans =
+    verb.role === 'stop' && sentence.tokens[verb.next]?.word === 'with';
+  if (verb.role === 'step' || isMeans) return false;
   const announcesList =
     gap.at(-1) === ':' &&
     wordsBetween(sentence.tokens, 0, mention.first).includes('following') &&

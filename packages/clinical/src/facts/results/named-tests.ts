@@ -14,17 +14,23 @@ const NOT_MEASURED = new Set([
   'ecg',
   'urinalysis',
   'histology',
-  'karyotype',
   'idh mutation',
 ]);
-const MEASURED_BY_SCAN = new Set(['t-score', 'fibroscan']);
+const WORDY_KINDS = ['imaging', 'genetic test'];
+const MEASURED_ANYWAY = new Set([
+  't-score',
+  'fibroscan',
+  'oncotype dx',
+  'pd-l1',
+  'bcr-abl',
+]);
 /** After another test's name these only qualify it: "tTG IgA". */
 const QUALIFIERS = new Set(['immunoglobulins', 'serology', 'drug level']);
 
 export const isMeasurable = (id: string) =>
   conceptOf(id)!.kind === 'test' &&
   !NOT_MEASURED.has(id) &&
-  (!isA(id, 'imaging') || MEASURED_BY_SCAN.has(id));
+  (MEASURED_ANYWAY.has(id) || !WORDY_KINDS.some((kind) => isA(id, kind)));
 
 /** The tests that a text names and that can have a value, in order. */
 export function findTests(

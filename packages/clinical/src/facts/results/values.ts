@@ -38,7 +38,7 @@ const COMPARATORS: Record<string, ResultFact['comparator']> = {
   m: '>',
 };
 const NOT_A_RESULT_AFTER =
-  /^(?: ?(?:to|or) ?\d+)?[\s-]?(?:(?:od|bd|daily|nocte|mane|h|mins?|minutes?|hours?|hrs?|days?|weeks?|wks?|months?|years?|yrs?|monthly|weekly|times|mg|mcg|units?|iu|(?:meq|mmol) (?:od|bd|bid|tds|daily)|tablets?|st|nd|rd|th|am|pm)\b|[:/]\d)/i;
+  /^(?: ?(?:to|or) ?\d+)?[\s-]?(?:(?:od|bd|daily|nocte|mane|h|mins?|minutes?|hours?|hrs?|days?|weeks?|wks?|months?|years?|yrs?|monthly|weekly|times|mg|mcg|units?|iu|(?:meq|mmol) (?:od|bd|bid|tds|daily)|tablets?|st|nd|rd|th|am|pm)\b|[:/]\d|x ?10\^-)/i;
 
 const RANGE_GOES_ON = /^ [-–] \d/;
 const MONTH_FOLLOWS = new RegExp(`^ ${MONTH}\\b`, 'i');
