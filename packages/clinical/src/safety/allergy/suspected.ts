@@ -11,11 +11,15 @@ const PART = '(?:lips?|tongue|throat|face|eyes|eyelids)';
 const SEVERE_REACTION = patternOf(String.raw`
   anaphyla, angio-?o?edema, stevens.johnson, sjs, epidermal necrolysis, dress syndrome,
   hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos),
-  cholestatic, drug.induced, pf4, medic.?alert, implicat, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
+  cholestatic, jaundiced? (?:after|from|with|on), tryptase, drug.induced, pf4, medic.?alert, implicat, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
   (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine), epi ?(?:x ?\d|given|pen used),
   (?:hypotens|collaps)\w+\W+(?:and )?(?:wheez|hives|urticari|bronchospasm), stridor,
   testing (?:identified|confirmed), (?:skin|prick|patch|intradermal|ige) (?:\w+ ){0,2}positive, lifelong avoidance, culprit, re-?expos, re-?challeng,
   (?:makes|made|triggers|triggered) (?:\w+ ){0,2}(?:asthma|wheez)`);
+/** Two of these, soon after a drug, tell of a reaction to it. */
+const FEATURE = patternOf(`
+  wheez, flush, hives, urticari, welts, rash, collaps, hypotens, swell, swollen, bronchospasm, breathless, tight`);
+const SOON_AFTER = /\b(?:after|following|within|minutes|during|into)\b/i;
 /** These count only when the drug was then stopped. */
 const LESSER_REACTION = patternOf(
   'rash, hives, urticari, welts, wheals, blister, came out in, broke out',
@@ -75,6 +79,12 @@ function tellsOf(reaction: RegExp, { excerpt, action }: Dated<MedicineFact>) {
   );
 }
 
+const hasFeatures = (fact: Dated<MedicineFact>) =>
+  SOON_AFTER.test(fact.excerpt) &&
+  new Set(fact.excerpt.toLowerCase().match(new RegExp(FEATURE, 'g'))).size >
+    1 &&
+  tellsOf(FEATURE, fact);
+
 const idsOf = ({ isClass, classes, ingredients }: MedicineFact) =>
   isClass ? classes.slice(0, 1) : ingredients;
 
@@ -103,7 +113,11 @@ function suspectIn(entry: DatedFact[]): Suspect | undefined {
       !OTHER_CAUSE.test(fact.excerpt),
   );
   const severe =
-    onlyDrug(drugs.filter((fact) => tellsOf(SEVERE_REACTION, fact))) ??
+    onlyDrug(
+      drugs.filter(
+        (fact) => tellsOf(SEVERE_REACTION, fact) || hasFeatures(fact),
+      ),
+    ) ??
     (isDiagnosed && onlyDrug(drugs)
       ? drugs.find(({ action }) => EXPOSURES.includes(action))
       : undefined);

@@ -87,6 +87,8 @@ export function findCondition(
   ever: boolean,
 ): Party | undefined {
   if (id === 'may conceive') return mayConceive(signs);
+  if (id === 'pregnancy' && signs.evidenceOf('just delivered'))
+    return undefined;
   const { spans, isEnded } = inNote(signs, id, ever);
   const recorded = isEnded ? undefined : inRecord(signs, id, ever);
   const fact =

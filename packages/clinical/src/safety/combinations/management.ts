@@ -1,6 +1,6 @@
 import { spanOf } from '../../text/index.ts';
 import { ancestorsOf, conceptOf } from '../../vocabulary/index.ts';
-import { isAny, patternOf, sentencesOf } from '../drug-use/index.ts';
+import { isAny, patternOf } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
 import type { Party } from './party.ts';
 import { parseTerm, type Rule, type Term } from './rules.ts';
@@ -41,7 +41,7 @@ function isMonitored(signs: Signs, test: string) {
   // An ECG is done before the drug is given; a blood test must follow soon after.
   if (test === 'ecg')
     return named.length > 0 || signs.find('qt interval').length > 0;
-  return sentencesOf(signs).some(({ start, end }) => {
+  return signs.sentences.some(({ start, end }) => {
     const sentence = signs.text.slice(start, end);
     const namesTest =
       ANY_BLOOD_TEST.test(sentence) ||

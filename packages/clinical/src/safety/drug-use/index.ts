@@ -1,5 +1,5 @@
 export { oncePer } from './once.ts';
-export { productAt, sentencesOf } from './products.ts';
+export { productAt } from './products.ts';
 export {
   isAny,
   isInUse,

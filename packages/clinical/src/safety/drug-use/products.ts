@@ -1,8 +1,7 @@
 import { classesOf } from '../../drugs/index.ts';
-import { indexAt, splitSentences, type Span } from '../../text/index.ts';
+import type { Span } from '../../text/index.ts';
 import { ancestorsOf, isA } from '../../vocabulary/index.ts';
 import type { Signs } from '../signs/index.ts';
-import { oncePer } from './once.ts';
 import type { Use } from './use.ts';
 
 const NEEDS_IODINATED_CONTRAST = [
@@ -22,8 +21,6 @@ const ABOUT_THE_ALLERGY =
   /^[\s-]*(?:free|allerg|anaphyla|sensitiv|precaution|safe)|\bnon[\s-]?$/i;
 const ALLERGY_WORDS = /allerg|anaphyla|react|sensitiv/i;
 
-export const sentencesOf = oncePer(({ text }: Signs) => splitSentences(text));
-
 function keysOf(id: string, written: string): string[] | undefined {
   if (NEEDS_IODINATED_CONTRAST.includes(id))
     return ['iodinated contrast', ...classesOf('iodinated contrast')];
@@ -39,8 +36,7 @@ function keysOf(id: string, written: string): string[] | undefined {
 /** A use for something that the drug table does not hold, read from the words of its sentence. */
 export function productAt(signs: Signs, span: Span, keys: string[]): Use[] {
   const { text } = signs;
-  const sentences = sentencesOf(signs);
-  const around = sentences[indexAt(sentences, span.start)] ?? span;
+  const around = signs.sentenceAt(span.start);
   const [before, after] = [
     text.slice(around.start, span.start),
     text.slice(span.end, around.end),

@@ -17,6 +17,8 @@ const CHOSEN =
 const ONLY_ADVICE = /^\W*not to be taken (?:with|if)\b/i;
 const LEFT_BEHIND =
   /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|switched off |cancell?ed (?:the |her |his )?|bracelet for |would (?:\w+ )?have (?:\w+ ){1,2})$/i;
+const TO_BE_HELD =
+  /^[^.;§]{0,20}\b(?:which|that) (?:\w+ )?(?:will|(?:is|are|has been told|knows) to) (?:be )?(?:hold|held|pause|stop|omit|withh|suspend)/i;
 const NEVER_TAKEN = /\b(?:never|not) (?:dispensed|collected)\b/i;
 const BORROWED =
   /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$/i;
@@ -114,6 +116,7 @@ export function reviseAction(
     return BORROWED.test(before) ? 'given' : action;
   if (LEFT_BEHIND.test(before) || NEVER_TAKEN.test(after.split(DRUG)[0]!))
     return 'avoided';
+  if (TO_BE_HELD.test(after)) return 'held';
   if (isBare && isBarred(around)) return 'avoided';
   if (isLongAgo(fact, around, today)) {
     const isKeptOn =

@@ -56,7 +56,7 @@ const SET_ASIDE_BEFORE = new RegExp(
   String.raw`\b${anyOf(String.raw`
     ${CANNOT} ${RECEIVE}, avoid\w*, nothing (?:like|with|containing), (?:chosen|preferred) (?:over|to), instead of, in place of,
     no, not, (?:labels?|packets?|remedies|bracelet) (?:\w+ ){0,4}for, precludes?, rules? out,
-    alternative to, too \w+ for`)}:?${LIST}$`,
+    alternative to, too \w+ for, off, (?:prior|previous|past) (?:[\w-]+ ){1,4}(?:with|on|to|after)`)}:?${LIST}$`,
   'i',
 );
 const BARRED_AFTER = new RegExp(
@@ -69,13 +69,14 @@ const BARRED_AFTER = new RegExp(
 const CULTURE =
   /\b(?:sensitiv\w+|susceptib\w+|resistan\w+)\b[^.;]*$|\b[RS](?::| to)? [§, ]*$/;
 const REFUSED_NEXT = patternOf(
-  `${CANNOT} ${RECEIVE} (?:it|this|that|them), (?:said|say|told(?: her| him| them)?) no\\b, (?:must|should) not take, returned it, advised against, not with\\b,
+  `${CANNOT} ${RECEIVE} (?:it|this|that|them), (?:said|say|told(?: her| him| them)?) no\\b, (?:must|should) not take, returned it, before it was (?:dispensed|given|taken), advised against, not with\\b,
   explained why, contra-?indicated, not (?:suitable|safe|possible|appropriate), unsafe, unsuitable`,
 );
 /** What follows turns to another drug. */
 const PASSED_OVER = patternOf(`
   (?:changed|switched|swapped) (?:it |her |him )?to ${DRUG}, \\w+\\W+${DRUG} instead,
   given (?:her|his|the) (?:history|allergy|reaction)\\W+${DRUG}`);
+const BEING_TESTED = /^ (?:challenge|(?:allergy |skin )?test|de-?label)/i;
 const CONTAINS = new RegExp(`^ (?:contains|has|is an?) ${DRUG}`);
 
 const CLAUSE_BREAK =
@@ -107,7 +108,12 @@ export const isBarred = ({ before, after }: Surroundings) =>
 /** Whether a drug that is named with no verb and no dose is spoken of as one not to give. */
 export function isRuledOut({ before, after, next }: Surroundings) {
   if (/^\s*(?:instead(?! of)|it is)\b/i.test(after)) return false;
-  if (SET_ASIDE_BEFORE.test(before) || CULTURE.test(before)) return true;
+  if (
+    SET_ASIDE_BEFORE.test(before) ||
+    CULTURE.test(before) ||
+    BEING_TESTED.test(after)
+  )
+    return true;
   const [untilNextDrug] = `${after} ${next}`.replace(CONTAINS, '').split(DRUG);
   if (REFUSED_NEXT.test(untilNextDrug!) || PASSED_OVER.test(`${after} ${next}`))
     return true;

@@ -1,4 +1,4 @@
-import { classesOf, usualCourseOf } from '../../drugs/index.ts';
+import { classesOf, findDrugs, usualCourseOf } from '../../drugs/index.ts';
 import type { DatedFact, Dosage, Medicine } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
 import { withInitials } from './wording.ts';
@@ -69,7 +69,7 @@ export function describeDrug(drug: Drug, sentence: string) {
   return {
     label: isPlain
       ? withInitials(written)
-      : `${written} (${ingredients.join(' with ')})`,
+      : `${findDrugs(name)[0]?.name ?? written} (${ingredients.join(' with ')})`,
     id: ingredients.toSorted().join('+') || (classes[0] ?? written),
     ingredients,
     keys: new Set([written, ...ingredients, ...classes]),

@@ -33,6 +33,8 @@ const MONITORED =
   /^(?:lithium|digoxin|tacrolimus|ciclosporin|phenytoin|valproate|carbamazepine|clozapine|theophylline) level$/;
 const KEPT_ON =
   /repeat|refill|regular|long.term|maintenance|continu|stable|doing well|remains/i;
+const TAKEN_AS_A_COURSE = ['antibiotic', 'antifungal', 'antiviral'];
+const FOR_GOOD = /long.term|lifelong|prophyla|maintenance|suppress/i;
 
 const INR_ON_WARFARIN = 2;
 const DOSED_BY_INR = /\b(?:dose|dosing|range|target|therapeutic|clinic)\b/i;
@@ -49,6 +51,7 @@ function hasOnlyLapsed({ status, sources: [last] }: Medicine, use: Use) {
   if (status !== 'completed' || !last || last.courseDays) return false;
   if (!['started', 'taking', 'changed', 'restarted'].includes(last.action))
     return false;
+  if (isAny(use, TAKEN_AS_A_COURSE)) return FOR_GOOD.test(last.excerpt);
   return (
     KEPT_ON.test(last.excerpt) ||
     (last.action === 'taking' &&
@@ -126,12 +129,6 @@ export function usesInRecord({
         spans: [],
         facts: [fact],
       })),
-    ...listed
-      .filter(
-        ({ medicine, use }) =>
-          !isStale(medicine.lastSeen) && hasOnlyLapsed(medicine, use),
-      )
-      .map(({ use }) => use),
     ...[...lastWords.values()]
       .filter((fact) => mayGoOn(fact) && isBareName(fact, today))
       .map((fact) => ({
@@ -143,6 +140,12 @@ export function usesInRecord({
   ].filter(({ ingredients }) =>
     ingredients.every((id) => usualCourseOf(id) === 'long'),
   );
+  const lapsed = listed
+    .filter(
+      ({ medicine, use }) =>
+        !isStale(medicine.lastSeen) && hasOnlyLapsed(medicine, use),
+    )
+    .map(({ use }) => use);
   return [
     ...listed
       .filter(({ medicine }) => medicine.status === 'current')
@@ -155,7 +158,7 @@ export function usesInRecord({
             }
           : use,
       ),
-    ...doubtful.map((use): Use => ({
+    ...[...lapsed, ...doubtful].map((use): Use => ({
       ...use,
       label: `${use.label} (if still taken)`,
       intent: 'ongoing',

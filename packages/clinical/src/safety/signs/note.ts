@@ -1,6 +1,7 @@
 import { readContext, type Assertion } from '../../context/index.ts';
 import { extractFacts, type Fact } from '../../facts/index.ts';
 import {
+  indexAt,
   splitSentences,
   within,
   type Sentence,
@@ -19,6 +20,7 @@ export type Note = {
   context: SafetyContext;
   /** An age that the text states wins over the date of birth. */
   age: number | undefined;
+  sentences: Span[];
   terms: Term[];
   concepts: ConceptMention[];
   facts: Fact[];
@@ -32,6 +34,7 @@ export type Note = {
   assertionOf: (match: Match) => Assertion;
   /** From terms to characters. */
   spanOf: (match: Span) => Span;
+  sentenceAt: (offset: number) => Span;
   /** From characters to terms. */
   matchAt: (span: Span) => Match;
 };
@@ -86,6 +89,7 @@ export function readNote(text: string, context: SafetyContext): Note {
     text,
     context,
     age: statedAge(text, terms) ?? context.age,
+    sentences,
     terms,
     concepts,
     facts: extractFacts(text, { date: context.today, fuzzy: true }),
@@ -98,6 +102,7 @@ export function readNote(text: string, context: SafetyContext): Note {
     sharesPhrase: (a, b) => terms[a.start]!.phrase === terms[b.start]!.phrase,
     assertionOf,
     spanOf,
+    sentenceAt: (offset) => sentences[Math.max(0, indexAt(sentences, offset))]!,
     matchAt: (span) => matchAt(terms, span),
   };
 }

@@ -37,6 +37,9 @@ const POSSESSION =
   /\b(?:her|his|their|has an?|have an?|with an?|to an?|of an?|for an?|at|at the|since|from)\s+(?:aged?\s+(?:of\s+)?)?$/i;
 const BROUGHT =
   /\b(?:brings?|brought|bringing|about|re)\s+(?:in\s+)?(?:her|his|their)\s+$/i;
+/** With one of these, an opening "7 months," is an age and not a duration or a gestation. */
+const OF_A_BABY =
+  /\b(?:feeds|napp(?:y|ies)|diapers?|fontanelle|recession|teething|weaning|formula)\b/i;
 const LOOK_BACK = 30;
 
 function ageAt(terms: Term[], i: number): number | undefined {
@@ -78,6 +81,11 @@ export function statedAge(text: string, terms: Term[]): number | undefined {
     const age = ageAt(terms, i);
     if (age !== undefined && !isSomeoneElse(i)) return age;
   }
+  const [first, second] = terms;
+  const unit = YEARS_IN.get(second?.word ?? '') ?? 1;
+  const standsAlone = terms[2]?.phrase !== second?.phrase;
+  if (first?.value && unit < 1 && standsAlone && OF_A_BABY.test(text))
+    return first.value * unit;
   const opener = terms
     .slice(0, OPENING_TERMS)
     .findIndex(({ word }, i) => TYPICAL_AGES.has(word) && !isSomeoneElse(i));

@@ -16,4 +16,5 @@ birth injury: forceps/ventouse/vacuum/birthmark/birth-mark/mongolian/blue-spot/m
 prosthesis by name: prosthetic/artificial hip/knee/shoulder
 paralysed: paraplegic/tetraplegic/quadriplegic
 myasthenic: myasthenic
+just delivered: delivered!/born! by/at/vaginally | apgars/apgar | -previously/last/first/previous ~ delivered!/born!
 `;

@@ -1,0 +1,54 @@
+import type { ResultFact } from '../../facts/index.ts';
+import { overlaps, type Span } from '../../text/index.ts';
+import type { Note } from './note.ts';
+import { hasUnits, inStandardUnit } from './units.ts';
+
+const CONCENTRATION =
+  /(?<![\d.,/–-])(?<value>\d+(?:\.\d+)?) ?(?<unit>[\p{L}]{1,8}\/[dm]?l)\b/iu;
+
+/** Each test that the text names, and each drug whose level has limits. */
+const namedTests = ({ concepts, facts }: Note) =>
+  [
+    ...concepts,
+    ...facts.flatMap((fact) =>
+      fact.kind === 'medicine' && !fact.isClass
+        ? { ...fact, id: `${fact.ingredients.join()} level` }
+        : [],
+    ),
+  ].filter(({ id }) => hasUnits(id));
+
+/**
+ * "Troponin on the sample from this morning's clinic 480 ng/L". The facts leave a value this far
+ * from its test alone, which suits a trend; a safety check takes it if its unit fits the test.
+ */
+export function farResults(note: Note): ResultFact[] {
+  const read = note.facts.filter(({ kind }) => kind === 'result');
+  const isRead = (span: Span) => read.some((fact) => overlaps(fact, span));
+  const tests = namedTests(note);
+  return tests
+    .filter((test) => !isRead(test))
+    .flatMap(({ id, start, end }) => {
+      const sentence = note.sentenceAt(start);
+      const found = CONCENTRATION.exec(note.text.slice(end, sentence.end));
+      if (!found) return [];
+      const rest = { start: end, end: end + found.index + found[0].length };
+      const [value, unit] = [Number(found.groups!.value), found.groups!.unit];
+      const isItsOwn =
+        !isRead(rest) &&
+        !tests.some((other) => other.id !== id && overlaps(other, rest)) &&
+        inStandardUnit(id, value, unit).length > 0;
+      if (!isItsOwn) return [];
+      return {
+        kind: 'result',
+        id,
+        name: note.text.slice(start, end),
+        start,
+        end: rest.end,
+        sentence,
+        value,
+        unit,
+        display: found[0],
+        earlier: false,
+      };
+    });
+}
