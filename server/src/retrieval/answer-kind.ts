@@ -14,9 +14,9 @@ import {
 } from './match-sentence.ts';
 import { isEvents } from './question/focus.ts';
 import { isMember } from './question/need-keys.ts';
-import { isKind, RELATED, SYNONYM } from './question/need.ts';
-import type { Query } from './question/parse-question.ts';
-import { isLetter, type RecordSentence } from './sentences.ts';
+import { isKind, isSubject, RELATED, SYNONYM } from './question/need.ts';
+import { subjectsOf, type Query } from './question/parse-question.ts';
+import { contextOf, isLetter, type RecordSentence } from './sentences.ts';
 import { CUES } from './cues.ts';
 
 /** A value stands within this many characters of its name. */
@@ -73,16 +73,31 @@ function isTreatment({ key }: Term) {
   );
 }
 
+const ownsAValue = ({ key }: Term) =>
+  !!drugIdOf(key) || conceptOf(conceptIdOf(key) ?? '')?.kind === 'test';
+
+/** A value stands just before its name, or after it and before the next drug or test. */
 function textAround(
   { passage, ...sentence }: RecordSentence,
-  { terms }: Mention,
+  { need, terms }: Mention,
 ) {
   const { body } = passage.entry;
-  const around = ({ start, end }: Term) => [
-    body.slice(Math.max(sentence.start, start - VALUE_REACH), start),
-    body.slice(end, sentence.end).replace(/\s+/g, ' ').slice(0, VALUE_REACH),
-  ];
-  return terms.flatMap(around).join(' ');
+  const others = sentence.terms.filter(
+    (term) => ownsAValue(term) && !need.keys.has(term.key),
+  );
+  return terms
+    .map(({ start, end }) => {
+      const next = others
+        .filter((other) => other.start >= end)
+        .map((other) => other.start);
+      const reach = Math.max(end + VALUE_REACH, Math.min(...next));
+      return [
+        body.slice(Math.max(sentence.start, start - VALUE_REACH), start),
+        body.slice(end, Math.min(reach, sentence.end)),
+      ].join(' ');
+    })
+    .join(' ')
+    .replace(/\s+/g, ' ');
 }
 
 /** A test that was asked for has no result yet. */
@@ -127,6 +142,18 @@ export function isConclusion(
   );
 }
 
+const asksFamilyHistory = (query: Query) =>
+  subjectsOf(query).length === 1 &&
+  query.subject?.concepts.includes('family history');
+
+const tellsOfRelative = ({ terms, passage }: RecordSentence) =>
+  terms.some((term) => {
+    if (conceptOf(conceptIdOf(term.key) ?? '')?.kind !== 'condition')
+      return false;
+    const { otherPerson, negated } = contextOf(passage.entry)(term);
+    return otherPerson && !negated;
+  });
+
 /** Whether a sentence holds the kind of answer that is asked for, and does not only name the subject. */
 export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
   if (introducesList(query, match)) return true;
@@ -140,9 +167,20 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
     isNamed && (query.answerKind !== 'quantity' || isKind(subject.need, 'test'))
       ? textAround(sentence, subject)
       : sentence.text;
-  // A number that stands beside something else is not the subject's, unless the heading names the subject.
+  // A number that stands beside something else is not the subject's, unless the heading names the subject, or the
+  // question names that other thing too.
   const isSubjects =
-    !subject || subject.own >= RELATED || subject.label >= SYNONYM;
+    !subject ||
+    subject.own >= RELATED ||
+    subject.label >= SYNONYM ||
+    (Math.max(subject.inPassage, subject.nearby) >= RELATED &&
+      !CUES.arranged.test(sentence.text) &&
+      (query.answerKind !== 'result' ||
+        (query.subject?.concepts ?? []).some((id) => isA(id, 'imaging'))) &&
+      match.mentions.some(
+        ({ need, own }) =>
+          need !== subject.need && isSubject(need) && own >= SYNONYM,
+      ));
   switch (query.answerKind) {
     case 'dose':
       return isSubjects && CUES.dose.test(near);
@@ -181,6 +219,7 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
             (action) => !NEVER_TAKEN.includes(action),
           );
     default:
+      if (asksFamilyHistory(query)) return tellsOfRelative(sentence);
       return !query.category || membersIn(query, sentence).length > 0;
   }
 }

@@ -20,6 +20,9 @@ export const CUES = {
   verdict: anyOf(`
     normal | abnormal | negative | positive | neg | pos | detected | undetectable | raised | elevated | low | high | clear
     unremarkable | nad | stable | satisfactory | (?:non-?)?reactive | in range | show(?:s|ed|n)? | found | reveal(?:s|ed) | grew | confirm(?:s|ed)`),
+  healthy: anyOf(
+    'normal | unremarkable | patent | intact | inconspicuous | free of | clear | no evidence | without',
+  ),
   arranged: anyOf(`
     order(?:ed)? | request(?:ed)? | arranged? | book(?:ed)? | due(?! to) | overdue | await(?:ed|ing) | pending | scheduled? | plan(?:ned)?
     recommend(?:ed)? | advised? | ask(?:ed)? for | please | should | needs? | consider(?:ed)? | offered | declined | send | sent | will | to be | if

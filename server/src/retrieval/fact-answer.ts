@@ -21,7 +21,7 @@ export type FactAnswer =
   | { kind: 'status'; medicines: Medicine[] };
 
 const ABOUT_THE_PAST =
-  /\b(?:was|were|did|had|ever|has (?:he|she|the patient)|been|previous(?:ly)?|before|tried|start|can|should)\b/i;
+  /\b(?:was|were|did|had|ever|has (?:he|she|the patient)|been|previous(?:ly)?|before|tried|happened|start|can|should)\b/i;
 const ABOUT_TAKING =
   /\b(?:on|tak(?:e|es|ing)|us(?:e|es|ing)|still|current(?:ly)?|prescribed)\b/i;
 

@@ -5,6 +5,7 @@ import {
   isKind,
   phraseStrength,
   RELATED,
+  rewordingStrength,
   strengthAmong,
   SYNONYM,
   type Need,
@@ -62,10 +63,36 @@ function named(terms: Term[], need: Need, worth: Worth) {
   return { own, terms: found.filter((_, i) => strengths[i] === own) };
 }
 
+/** The "head" of "femoral head" is no part of "head injury". */
+function reworded(terms: Term[], need: Need, worth: Worth) {
+  const others = terms.filter(
+    ({ key }) => conceptIdOf(key) && strengthAmong(need, [key]) < RELATED,
+  );
+  return need.rewordings.map((rewording) => {
+    const parts = rewording.map((part) => {
+      const isTaken = (term: Term) =>
+        others.some(
+          (other) => !part.keys.has(other.key) && contains(other, term),
+        );
+      const free = terms.filter(
+        (term) => part.keys.has(term.key) && !isTaken(term),
+      );
+      return named(free, part, worth);
+    });
+    return {
+      own: rewordingStrength(parts.map(({ own }) => own)),
+      terms: parts.flatMap((part) => part.terms),
+    };
+  });
+}
+
 /** How strongly a sentence names a need and by which terms; `headed` is with the help of its heading. */
 export function namingOf(sentence: RecordSentence, need: Need, query: Query) {
   const worth = worthIn(sentence, need, query);
-  const whole = named(sentence.terms, need, worth);
+  const whole = [
+    named(sentence.terms, need, worth),
+    ...reworded(sentence.terms, need, worth),
+  ].reduce((best, each) => (each.own > best.own ? each : best));
   if (need.pieces.length === 0) return { ...whole, headed: 0 };
 
   // The "biopsy" of "liver biopsy" is no half of "kidney biopsy".

@@ -1,9 +1,17 @@
+import type { DatedFact } from '@clinical-record/clinical/facts';
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
-import { conceptIdOf } from '../indexing/terms.ts';
+import { conceptIdOf, termsOf } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
 import { factsNaming } from './facts-about.ts';
 import type { Order } from './question/intent.ts';
-import { isKind, RELATED, SAME, type Need } from './question/need.ts';
+import {
+  isKind,
+  RELATED,
+  SAME,
+  strengthAmong,
+  SYNONYM,
+  type Need,
+} from './question/need.ts';
 import { subjectsOf, type Query } from './question/parse-question.ts';
 import { COUNT, isWithin, numberOf } from './question/period.ts';
 import {
@@ -20,7 +28,8 @@ export interface Series {
   isAbridged: boolean;
 }
 
-const SHOWN_IN_FULL = 3;
+const SHOWN_IN_FULL = 5;
+const A_FEW = 3;
 /** "Kidney function" is told by the tests that were done most often. */
 const TESTS_IN_A_TREND = 2;
 const MOST_SHOWN = 20;
@@ -51,7 +60,7 @@ function orderFor({
 /** How many of the newest values are wanted: "the last three", "and before that?", "all of them". */
 function countIn(text: string) {
   const [asked, number] = LAST_FEW.exec(text) ?? [];
-  if (asked) return number ? numberOf(number) : SHOWN_IN_FULL;
+  if (asked) return number ? numberOf(number) : A_FEW;
   return /\b(?:all|every)\b/i.test(text) ? MOST_SHOWN : 1;
 }
 
@@ -125,6 +134,15 @@ function choose(
   return { readings, isAbridged: readings.length < series.length };
 }
 
+/** "Spine T-scores" are not those of the hip. */
+function atSiteAsked(facts: DatedFact[], { needs }: Query) {
+  const site = needs.find((need) => isKind(need, 'anatomy'));
+  const atSite = facts.filter(
+    ({ excerpt }) => site && strengthAmong(site, termsOf(excerpt)) >= SYNONYM,
+  );
+  return atSite.length > 0 ? atSite : facts;
+}
+
 /** The values that a query asks for, if the facts hold each of its tests. With `after`, the next value from that day. */
 export function readingsAsked(
   chart: Chart,
@@ -137,7 +155,7 @@ export function readingsAsked(
     (query.periods.length === 0 ||
       query.periods.some((period) => isWithin(date, period)));
   const byNeed = testsAsked(query).map((need) => {
-    const all = seriesIn(factsNaming(chart, [need]))
+    const all = seriesIn(atSiteAsked(factsNaming(chart, [need]), query))
       .map((series) =>
         series.filter((reading) => isInTime(dateOfReading(reading))),
       )

@@ -8,6 +8,7 @@ import {
   isKind,
   isSubject,
   isTechnical,
+  isVerb,
   RELATED,
   SYNONYM,
   type Need,
@@ -24,6 +25,8 @@ const COST = {
   answerKind: 2,
   describer: 1.5,
   otherWords: 1,
+  /** "Which vessel was stented?" is answered by a sentence that never says "vessel". */
+  asked: 0.8,
   setting: 0.6,
 };
 /** The similarity threshold. It is not fixed: the more a sentence lacks, the surer the reranker must be. */
@@ -37,6 +40,7 @@ const SPOKEN_TO = 0.7;
 /** Any sentence may hold a reason or a date; these can be seen to be missing. */
 const VISIBLE_KINDS: (AnswerKind | undefined)[] = [
   'dose',
+  'duration',
   'level',
   'quantity',
   'result',
@@ -74,6 +78,7 @@ const isPartOfItsName = (need: Need, subject: Need) =>
 /** A record has many ways to tell of travel or a waiting list, so beside a definite subject they need not be named. */
 const isNameBeside = (subject: Need | undefined) => (need: Need) =>
   isTechnical(need) &&
+  !isVerb(need) &&
   (isKin(need) ||
     !isCircumstance(need) ||
     !subject ||
@@ -102,38 +107,41 @@ export const settingsOf = ({ query, hits }: Pick<Inquiry, 'query' | 'hits'>) =>
           !isMissing(need, hits),
       );
 
-function supportOf(
-  { subject, needs, alongside, describers, answerKind }: Query,
-  hit: Hit,
-  settings: Need[],
-) {
+function costOfName(need: Need, { asked }: Query, settings: Need[]) {
+  if (need === asked) return COST.asked;
+  return settings.includes(need) ? COST.setting : COST.name;
+}
+
+function supportOf(query: Query, hit: Hit, settings: Need[]) {
+  const { subject, needs, alongside, describers, answerKind, order } = query;
   const isName = isNameBeside(subject);
   const others = hit.mentions
     .filter(
       ({ need }) =>
         need !== subject && needs.includes(need) && !alongside.includes(need),
     )
+    // A trend runs through the events that frame it, so no one sentence names them all.
+    .filter(({ need }) => order !== 'trend' || describers.includes(need))
     .map((mention) => ({
       ...mention,
       isSpokenTo:
         mention.isSpokenTo ||
         (mention.need.role === 'term' && mention.inPassage >= RELATED),
     }));
-  const worst = (test: (need: Need) => boolean) =>
-    Math.max(0, ...others.filter(({ need }) => test(need)).map(lackOf));
-  const ofSubject = hit.mentions.find(({ need }) => need === subject);
+  const worst = (costOf: (need: Need) => number) =>
+    Math.max(0, ...others.map((other) => costOf(other.need) * lackOf(other)));
+  const ofSubject = mentionOf(hit, subject);
   const plain = others.filter(({ need }) => isSubject(need) && !isName(need));
   const cost =
     COST.subject *
       (ofSubject
         ? lackOf(ofSubject)
         : Math.max(0, 1 - hit.coverage / RELATED)) +
-    COST.name * worst((need) => isName(need) && !settings.includes(need)) +
-    COST.setting * worst((need) => isName(need) && settings.includes(need)) +
-    COST.period * worst(({ role }) => role === 'period') +
+    worst((need) => (isName(need) ? costOfName(need, query, settings) : 0)) +
+    worst(({ role }) => (role === 'period' ? COST.period : 0)) +
+    worst((need) => (describers.includes(need) ? COST.describer : 0)) +
     COST.answerKind *
       Number(VISIBLE_KINDS.includes(answerKind) && !hit.holdsAnswerKind) +
-    COST.describer * worst((need) => describers.includes(need)) +
     COST.otherWords *
       plain.reduce((sum, mention) => sum + mention.weight * lackOf(mention), 0);
   return (

@@ -1,6 +1,11 @@
 import type { Chart, Passage } from '../record/chart.ts';
 import { once } from './once.ts';
-import { phraseStrength, SYNONYM, type Need } from './question/need.ts';
+import {
+  phraseStrength,
+  rewordingStrength,
+  SYNONYM,
+  type Need,
+} from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 
 /** A need, and how strongly each passage names it. The arrays follow `chart.passages`. */
@@ -52,6 +57,13 @@ function strengthsIn(
       pieces.map((piece) => piece[at]!),
     ),
   );
+  for (const rewording of need.rewordings) {
+    const parts = rewording.map((part) => strengthsIn(postings, part, count));
+    strengths.forEach((strength, at) => {
+      const found = rewordingStrength(parts.map((part) => part[at]!));
+      strengths[at] = Math.max(strength, found);
+    });
+  }
   for (const [key, strength] of need.keys)
     for (const at of postings.get(key) ?? [])
       strengths[at] = Math.max(strengths[at]!, strength);
@@ -92,12 +104,21 @@ const importanceOf = (need: Need, { subject, asked, background }: Query) =>
 export const holdsTerm = (chart: Chart, key: string) =>
   indexOf(chart).body.has(key);
 
+export const timesHeld = (chart: Chart, key: string) =>
+  indexOf(chart).body.get(key)?.length ?? 0;
+
+export const termsHeld = (chart: Chart) => indexOf(chart).body.keys();
+
 export function weighNeeds(chart: Chart, query: Query): WeighedNeed[] {
   const index = indexOf(chart);
   const { passages } = chart;
   const weighed = [...query.needs, ...query.background].map((need) => {
     const body = strengthsIn(index.body, need, passages.length);
-    const label = strengthsIn(index.label, need, passages.length);
+    const label = strengthsIn(
+      index.label,
+      { ...need, rewordings: [] },
+      passages.length,
+    );
     const either = body.map((strength, at) => Math.max(strength, label[at]!));
     const weight = Math.sqrt(rarityOf(either)) * importanceOf(need, query);
     return { need, weight, body, label, nearby: carried(passages, either) };

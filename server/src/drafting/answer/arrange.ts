@@ -70,7 +70,13 @@ export function arrange(chart: Chart, pieces: Piece[]): Line[] {
       : piece,
   );
   const quotes = fresh.filter(isQuote);
-  const context = inOrder(contextFor(quotes, claim));
+  const context = inOrder(
+    contextFor(
+      quotes,
+      (sentence) =>
+        correctionsOf(chart, sentence).length === 0 && claim(sentence),
+    ),
+  );
 
   const lines = fresh.flatMap((piece) => {
     if (!isQuote(piece)) return piece;

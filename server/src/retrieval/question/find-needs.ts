@@ -74,6 +74,7 @@ function eitherOf(text: string, run: Need[]): Need {
     concepts: run.flatMap(({ concepts }) => concepts),
     drugs: run.flatMap(({ drugs }) => drugs),
     pieces: run.find(({ pieces }) => pieces.length > 0)?.pieces ?? [],
+    rewordings: run.flatMap(({ rewordings }) => rewordings),
   };
 }
 

@@ -8,6 +8,7 @@ import {
   isKind,
   isSubject,
   isTechnical,
+  isVerb,
   runsOf,
   type Need,
 } from './need.ts';
@@ -45,6 +46,7 @@ const WHERE_OR_WHEN =
 
 /** The likelier a need is to be what the question is about, the earlier the test that it passes. */
 const SUBJECTS = [
+  (need: Need) => isTechnical(need) && !isBroad(need) && !isVerb(need),
   (need: Need) => isTechnical(need) && !isBroad(need),
   isTechnical,
   (need: Need) => isSubject(need) && !LIKE_A_VERB.test(need.label),
@@ -69,7 +71,7 @@ const pluralIn = (text: string, [first = []]: Need[][]) =>
         (PLURAL.test(need.label) || HISTORY.test(text.slice(need.start))) &&
         need.role === 'term' &&
         hasMembers(need) &&
-        isKind(need, 'procedure', 'vaccine'),
+        (isKind(need, 'procedure', 'vaccine') || need.drugs.some(isDrugClass)),
     );
 
 const describes = ({ role, label }: Need) =>
@@ -108,7 +110,7 @@ export function focusOf(
   const firstWith = (among: Need[][], tests = SUBJECTS) =>
     tests.map((test) => among.find((each) => each.some(test))).find(Boolean);
   const phrase =
-    firstWith(outright, SUBJECTS.slice(0, 2)) ??
+    firstWith(outright, SUBJECTS.slice(0, 3)) ??
     firstWith(asking) ??
     firstWith(phrases) ??
     [];
@@ -123,8 +125,11 @@ export function focusOf(
     runsOf(text, ends, COORDINATED).find((run) =>
       run.some(({ needs }) => needs === phrase),
     ) ?? [];
+  // "Hospital admissions?" asks for them all.
+  const isBare =
+    needs.length === 1 && !asks.has('yesOrNo') && isKind(needs[0]!, 'topic');
   const counted = phrases
-    .find(([first]) => HOW_MUCH.test(text.slice(0, first!.start)))
+    .find(([first]) => isBare || HOW_MUCH.test(text.slice(0, first!.start)))
     ?.findLast(isSubject);
   return {
     subject,

@@ -15,6 +15,9 @@ export type AnswerKind =
   | 'treatment';
 
 const HOW_MUCH = anyOf('how much | how many units');
+const STRENGTH = anyOf('strength');
+const WHAT_IT_SHOWED = /^what did\b.*\b(?:show|reveal|find|grow)\b/i;
+const WAS_TREATED = anyOf('treated');
 const LEVEL = anyOf('levels?');
 const TAKING_FOR = anyOf(
   '(?:taking|on) (?:anything|something) | ^what\\b.*\\b(?:taking|take|on) for',
@@ -24,7 +27,7 @@ const TREATMENT = anyOf(`
   what\\b.*\\b(?:give|given|take|taking|on for|on(?=\\W*$))`);
 /** "PSA before treatment" asks for no treatment. */
 const TREATMENT_AS_A_TIME =
-  /\b(?:before|after|during|on|of|since|pre)[ -](?:\w+ )?(?:treatment|therapy)\b/gi;
+  /\b(?:before|after|during|on|of|since|pre|to|under|with)[ -](?:\w+ )?(?:treatment|therapy)\b/gi;
 
 /** The kind of thing that an answer must hold, where the question shows it. */
 export function kindAsked(
@@ -37,11 +40,16 @@ export function kindAsked(
   const isTest =
     subject &&
     (isKind(subject, 'test') ||
-      (asks.has('result') && isKind(subject, 'procedure')));
+      (asks.has('result') &&
+        (isKind(subject, 'procedure') || WHAT_IT_SHOWED.test(text))));
 
   if ((category && isMedicines(category)) || TAKING_FOR.test(text))
     return 'medicine';
-  if (asks.has('dose') || (HOW_MUCH.test(text) && (isDrug || !subject)))
+  if (
+    asks.has('dose') ||
+    (isDrug && STRENGTH.test(text)) ||
+    (HOW_MUCH.test(text) && (isDrug || !subject))
+  )
     return 'dose';
   if (isDrug && subject.concepts.length === 0 && LEVEL.test(text))
     return 'level';
@@ -56,7 +64,8 @@ export function kindAsked(
     return 'quantity';
   if (asks.has('duration')) return 'duration';
   if (asks.has('date')) return 'date';
-  if (asks.has('yesOrNo')) return undefined;
+  if (asks.has('yesOrNo'))
+    return WAS_TREATED.test(text) ? 'treatment' : undefined;
   if (TREATMENT.test(text.replace(TREATMENT_AS_A_TIME, ''))) return 'treatment';
   return isTest && !category ? 'result' : undefined;
 }

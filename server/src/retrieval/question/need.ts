@@ -17,11 +17,15 @@ export interface Need extends Span {
   keys: Map<string, number>;
   /** For a phrase, its words: a sentence that has them all names it too. */
   pieces: Need[];
+  /** The vocabulary's phrases for it, word by word: "gallbladder" and "stones" for "gallstones". */
+  rewordings: Need[][];
 }
 
 export const SAME = 1;
 /** The least that counts as naming a need. */
 export const SYNONYM = 0.8;
+/** "Fitted" shares a stem with "fit", so a stem alone counts for less than the concept. */
+export const SAME_STEM = 0.7;
 export const RELATED = 0.5;
 export const BROADER = 0.3;
 
@@ -63,12 +67,19 @@ export function phraseStrength({ pieces }: Need, strengths: number[]) {
   return found && SYNONYM * (found / whole) ** 2;
 }
 
+/** Another phrase for a need counts only when all of its words are there. */
+export const rewordingStrength = (strengths: number[]) =>
+  strengths.every((strength) => strength >= SAME_STEM) ? SYNONYM : 0;
+
 /** A name that cannot be mere wording: a term of the vocabulary, shorthand, or a word that no dictionary has. */
 export const isTechnical = ({ role, label }: Need) =>
   role === 'term' ||
   (role === 'word' &&
     (!label.replace(/'s$/, '').split('-').every(isOrdinaryWord) ||
       SHORTHAND.test(label)));
+
+/** "Delivered" and "drained" are in the vocabulary, but a question that names something else is about that. */
+export const isVerb = ({ label }: Need) => /^[a-z]+[^e]ed$/.test(label);
 
 export const needAt = (
   text: string,
@@ -84,6 +95,7 @@ export const needAt = (
   concepts: [],
   drugs: [],
   pieces: [],
+  rewordings: [],
 });
 
 export const spanning = (spans: Span[]) => ({

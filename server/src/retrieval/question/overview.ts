@@ -18,8 +18,8 @@ const OVERVIEWS = {
     'drug drugs medication medications medicine medicines adverse serious severe reaction status',
   ],
   medicines: [
-    'medication medications medicine medicines med meds rx drug drugs tablets pills prescription prescriptions repeats taking take takes',
-    'prescribed dose doses dosage daily regularly regimen home use using',
+    'medication medications medicine medicines med meds rx drug drugs tablets pills prescription prescriptions repeats taking take takes prescribed',
+    'dose doses dosage daily regularly regimen home use using',
   ],
   problems: [
     'problem problems condition conditions diagnoses comorbidities morbidities pmh pmhx illnesses',

@@ -35,6 +35,9 @@ const REFERS_BACK = anyOf(
 const MOST_NEEDS_OF_A_FOLLOW_UP = 3;
 /** "…and what happened?" and "…and how old was she?" are about the clause before. */
 const SAID_OF_AN_OCCASION: Overview[] = ['events', 'age'];
+/** "…on admission, and at discharge?" asks the same of another time. */
+const ANOTHER_TIME =
+  /^(?:what (?:is|was) it|(?:at|in|on|after|before|during)(?! wh))\b/i;
 const SAME_AGAIN = /^(?:and|what about|how about)\b/i;
 
 function readClause(text: string, today: string): Query {
@@ -88,11 +91,14 @@ function leaningOn(earlier: Query[], query: Query): Query {
   ].filter(({ label }) => !query.needs.some((need) => need.label === label));
   const keepsSubject =
     !(query.subject && namesSomething(query.subject)) ||
-    /^what (?:is|was) it\b/i.test(query.text);
+    ANOTHER_TIME.test(query.text);
   const inherited = keepsSubject
     ? background.find(({ label }) => label === last.subject?.label)
     : undefined;
-  const asksAgain = inherited && !query.answerKind && query.periods.length > 0;
+  const asksAgain =
+    inherited &&
+    !query.answerKind &&
+    (query.periods.length > 0 || ANOTHER_TIME.test(query.text));
   const asksResult =
     inherited && query.asks.has('result') && isKind(inherited, 'test');
   return {

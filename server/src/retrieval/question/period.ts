@@ -9,6 +9,8 @@ const DAWN = '1900';
 const OPEN_AFTER = /\b(?:since|after|from)\s+$/i;
 const OPEN_BEFORE = /\b(?:before|until|prior to|up to)\s+$/i;
 const RANGE_LINK = /^\s*(?:and|to|until|through|[-–])\s*$/i;
+/** "Between March and May 2019" gives its year once. */
+const MONTH_BEFORE = /(\p{L}+) (?:and|to|until|through) $/u;
 const COUNTS =
   'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 export const COUNT = `\\d{1,3}|${COUNTS.join('|')}`;
@@ -39,6 +41,14 @@ export function findPeriods(text: string, today: string): Period[] {
   const dates = datesIn(text);
   const [first, second] = dates;
   if (!first) return [relativePeriod(text, today) ?? []].flat();
+  const opening = MONTH_BEFORE.exec(text.slice(0, first.start));
+  if (opening) {
+    const [from] = datesIn(`${opening[1]} ${first.date.slice(0, 4)}`);
+    if (from && from.date.length > 4 && from.date < first.date)
+      return [
+        { ...first, start: opening.index, from: from.date, to: first.date },
+      ];
+  }
   if (second && RANGE_LINK.test(text.slice(first.end, second.start)))
     return [{ ...first, end: second.end, from: first.date, to: second.date }];
 

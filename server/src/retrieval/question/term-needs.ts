@@ -11,11 +11,21 @@ import {
   type Span,
 } from '@clinical-record/clinical/text';
 import {
+  conceptOf,
   findConcepts,
   isOrdinaryWord,
+  type Concept,
 } from '@clinical-record/clinical/vocabulary';
+import { once } from '../once.ts';
 import { conceptKeys, drugKeys } from './need-keys.ts';
-import { needAt, SHORTHAND, strongest, SYNONYM, type Need } from './need.ts';
+import {
+  needAt,
+  SAME_STEM,
+  SHORTHAND,
+  strongest,
+  SYNONYM,
+  type Need,
+} from './need.ts';
 import { wordNeed } from './word-needs.ts';
 import { isContent } from './wording.ts';
 
@@ -37,8 +47,6 @@ const BEFORE_GENERIC_NOUN = new RegExp(
 );
 const EFFECT = /\b([a-z]{3,}?)(?:ation|ated|ion|ed)\b/gi;
 const LEVEL = /\b(?:trough|levels?|concentrations?)\b/gi;
-/** "Fitted" shares a stem with "fit", so a stem alone counts for less than the concept. */
-const SAME_STEM = 0.7;
 
 /** In a note "lithium level" names no medicine that is taken, but in a question it is the subject. */
 const drugsIn = (text: string) =>
@@ -133,6 +141,13 @@ function pieceOf(text: string): Need {
     : wordNeed(text, word!);
 }
 
+const rewordingsOf = once(({ terms }: Concept) =>
+  terms
+    .map((term) => words(term))
+    .filter((all) => all.length > 1 && all.every(isContent))
+    .map((all) => all.map(({ word }) => pieceOf(word))),
+);
+
 /** The test called "FIT" is not found in "the picture fits". */
 const needsItsCapitals = (label: string, { concepts }: Name) =>
   SHORTHAND.test(label) &&
@@ -163,5 +178,6 @@ export function termNeed(text: string, name: Name): Need {
         : SYNONYM,
     ),
     pieces: spelt.length > 1 ? spelt.map(({ word }) => pieceOf(word)) : [],
+    rewordings: name.concepts.flatMap((id) => rewordingsOf(conceptOf(id)!)),
   };
 }

@@ -10,6 +10,8 @@ import {
   isSubject,
   needAt,
   SAME,
+  SAME_STEM,
+  SHORTHAND,
   spanning,
   strongest,
   SYNONYM,
@@ -96,10 +98,37 @@ export function wordNeed(text: string, word: Word): Need {
   );
 }
 
+/** A word that is part of more names than this says little about any of them. */
+const MOST_NAMES = 6;
+
+let byWord: Map<string, Set<string>> | undefined;
+
+function conceptsByWord() {
+  if (byWord) return byWord;
+  byWord = new Map<string, Set<string>>();
+  for (const { id, terms } of allConcepts())
+    for (const { stem } of words(terms.join(' ')))
+      byWord.set(stem, (byWord.get(stem) ?? new Set<string>()).add(id));
+  return byWord;
+}
+
+/** "Sprue" and "Conn's" are each half of a name. */
+function withLongerNames(need: Need, { stem }: Word): Need {
+  const ids = conceptsByWord().get(stem) ?? new Set();
+  if (
+    need.role === 'hint' ||
+    ids.size > MOST_NAMES ||
+    SHORTHAND.test(need.label)
+  )
+    return need;
+  const keys = strongest([[...ids].map(conceptKey), SAME_STEM]);
+  return { ...need, keys: new Map([...keys, ...need.keys]) };
+}
+
 /** Words with no space between them, as in "HLA-B27", are one name. */
 export function compoundNeed(text: string, run: Word[]): Need {
   const pieces = run.map((word) => wordNeed(text, word));
-  if (pieces.length === 1) return pieces[0]!;
+  if (pieces.length === 1) return withLongerNames(pieces[0]!, run[0]!);
   const closedUp = words(run.map(({ word }) => word).join(''))[0]!.stem;
   const role = pieces.some(isSubject) ? 'word' : 'hint';
   return {

@@ -11,12 +11,13 @@ down during each either else ever every for from had hadnt has hasnt have havent
 including into is isnt it its itself ive just may me might mine miss more most mr mrs ms much must mx my neither no nor not of off on once one ones only onto or
 other others our ours out over own per please pt pts re regarding same shall she shes should since so some someone something still such than that thats the
 their theirs them then there theres these they this those though through throughout till to too under until up upon us versus very via vs was wasnt we were
-werent what whats when whens where wheres whether which while whilst who whom whos whose why will with within without wont would yes yet you your
+werent what whats when whens where wheres whether which while whilst who whom whos whose why will with within without wont would yes yet you your cannot onward onwards became become becomes
 patient patients many long often far well now today currently current present presently latest last recent recently newest first earliest oldest
 previous previously prior past earlier later afterwards afterward originally initially eventually finally subsequently actually exactly really
 tell show shows showed shown showing list give get gets got getting go goes going gone went make makes made come comes came put
 know known say says said mention mentions mentioned record records recorded documented note notes noted chart file available
 ok okay alright like wrong rather finally altogether overall roughly approximately precisely generally usually normally
+trend trends trajectory pre post tonight exact specific specifically particular
 history hx kind kinds type types sort name names thing things anymore else time times date dates year years month months day days moment
 `);
 
@@ -53,7 +54,7 @@ recover resolve settle improve better heal normalise cleared gone remission
 worsen worse worst deteriorate progress
 tolerate safely safe uneventful
 problem issue trouble difficulty concern complaint
-complication complicated adverse
+complication complicated adverse postoperative postoperatively postinterventional postprocedural developed
 react reaction effect intolerance
 admit admission inpatient hospitalise hospital stay
 discharge
@@ -65,6 +66,7 @@ perform undergo underwent conduct carried
 remove removal excise resect
 locate location site region area side level
 size large big measure diameter cm mm
+target goal aim
 result value level reading score figure number count
 dose dosage dosing strength mg
 percentage percent proportion rate
@@ -158,6 +160,9 @@ export const familyOf = (stem: string) =>
   families.filter((family) => family.includes(stem)).flat();
 
 const PHRASES: [RegExp, string][] = [
+  [/\b(wh(?:y|at|en|ere|o)|how)'d\b/gi, '$1 did'],
+  [/\b(?:d\/?c|dc)(?:'d|ed)\b/gi, 'stopped'],
+  [/\b(?:right|just|straight) (?=now|after|before)\b/gi, ''],
   [/\b(?:c[ao]m\w+|t[ao]\w+) (?:(?:her|him|them) )?off\b/gi, 'stopped'],
   [/\bg[ai]v\w+ up\b/gi, 'quit'],
   [/\bturn\w* down\b|\bsa\w+ no to\b/gi, 'declined'],
