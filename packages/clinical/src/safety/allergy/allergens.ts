@@ -6,6 +6,7 @@ import {
   type ProseAllergy,
 } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
+import { dayOf } from '../drug-use/index.ts';
 import type { SafetyContext } from '../types.ts';
 import { readSubstance, type Substance } from './read-substance.ts';
 
@@ -102,7 +103,7 @@ export const allergensInProse = ({ facts }: SafetyContext): Allergen[] =>
     const [first] = allergy.sources;
     if (allergy.status === 'disproved' || !first || isCleared(allergy, facts))
       return [];
-    const where = `noted ${first.date ? `on ${first.date}` : 'in a document'}`;
+    const where = `noted ${first.date ? `on ${dayOf(first.date)}` : 'in a document'}`;
     return {
       ...fromProse(allergy, where, first.excerpt),
       spans: [],

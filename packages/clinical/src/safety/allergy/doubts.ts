@@ -1,6 +1,6 @@
 import { findDrugs } from '../../drugs/index.ts';
 import type { AllergyFact, DatedFact, Fact } from '../../facts/index.ts';
-import type { Use } from '../drug-use/index.ts';
+import { dayOf, type Use } from '../drug-use/index.ts';
 import type { SafetyContext } from '../types.ts';
 import { concernsSame, type Allergen } from './allergens.ts';
 import type { Doubt, Doubter } from './conflict.ts';
@@ -40,7 +40,7 @@ export function doubtsIn(
     if (!earlier && !stated.some((fact) => disproves(fact, allergen)))
       return undefined;
     const source = earlier
-      ? `An entry${earlier.date && ` of ${earlier.date}`}`
+      ? `An entry${earlier.date && ` of ${dayOf(earlier.date)}`}`
       : 'This text';
     return {
       note: `${source} says that the allergy was disproved, but it stands until a clinician retires it.`,

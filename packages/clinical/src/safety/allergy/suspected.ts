@@ -2,7 +2,7 @@ import { readContext } from '../../context/index.ts';
 import type { Dated, DatedFact, MedicineFact } from '../../facts/index.ts';
 import { spanOf } from '../../text/index.ts';
 import { isA } from '../../vocabulary/index.ts';
-import { patternOf } from '../drug-use/index.ts';
+import { dayOf, patternOf, withInitials } from '../drug-use/index.ts';
 import type { SafetyContext } from '../types.ts';
 import type { Allergen, Reaction } from './allergens.ts';
 import { disproves } from './doubts.ts';
@@ -10,23 +10,30 @@ import { disproves } from './doubts.ts';
 const PART = '(?:lips?|tongue|throat|face|eyes|eyelids)';
 const SEVERE_REACTION = patternOf(String.raw`
   anaphyla, angio-?o?edema, stevens.johnson, sjs, epidermal necrolysis, dress syndrome,
-  hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos),
+  hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister|off\b), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos),
   cholestatic, jaundiced? (?:after|from|with|on), tryptase, drug.induced, pf4, medic.?alert, implicat, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
   (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine), epi ?(?:x ?\d|given|pen used),
   (?:hypotens|collaps)\w+\W+(?:and )?(?:wheez|hives|urticari|bronchospasm), stridor,
   testing (?:identified|confirmed), (?:skin|prick|patch|intradermal|ige) (?:\w+ ){0,2}positive, lifelong avoidance, culprit, re-?expos, re-?challeng,
   (?:makes|made|triggers|triggered) (?:\w+ ){0,2}(?:asthma|wheez)`);
-/** Two of these, soon after a drug, tell of a reaction to it. */
-const FEATURE = patternOf(`
-  wheez, flush, hives, urticari, welts, rash, collaps, hypotens, swell, swollen, bronchospasm, breathless, tight`);
-const SOON_AFTER = /\b(?:after|following|within|minutes|during|into)\b/i;
+/** Told as following the drug, one of these is a reaction to it; so are two of the next. */
+const TELLING_SIGN = patternOf(`
+  hives, urticari, welts, (?:broke|came) out, asthma attack, bronchospasm`);
+const SIGN = patternOf(
+  'wheez, flush, rash, collaps, hypotens, swell, swollen, breathless, tight',
+);
+const FOLLOWS_DRUG =
+  /\b(?:after|following|during|(?:minutes|hours?) (?:of|into)) (?:(?:the|her|his|an?|iv|im|oral|ct|first|second|doses?|of|taking|starting|having) ){0,4}$/i;
+const GOT_BETTER = patternOf(
+  'better, cleared, improv, settled, resolved, eased',
+);
 /** These count only when the drug was then stopped. */
 const LESSER_REACTION = patternOf(
   'rash, hives, urticari, welts, wheals, blister, came out in, broke out',
 );
 const WITHDRAWN = ['stopped', 'avoided'];
 const NEVER_AGAIN =
-  /\b(?:never|not)\b[^.;]{0,30}\b(?:again|re-?expos|re-?challeng)/i;
+  /\b(?:never|not)\b[^.;]{0,30}\b(?:again|re-?expos|re-?challeng)|\bnever (?:give|prescribe)/i;
 const OTHER_CAUSE =
   /\b(?:sting|stung|wasp|bee|nuts?|peanuts?|food|hereditary|idiopathic|dental|abscess|infection|cellulitis|injur\w+|trauma)\b/i;
 const DIAGNOSED = ['active', 'suspected', 'past'];
@@ -79,11 +86,17 @@ function tellsOf(reaction: RegExp, { excerpt, action }: Dated<MedicineFact>) {
   );
 }
 
-const hasFeatures = (fact: Dated<MedicineFact>) =>
-  SOON_AFTER.test(fact.excerpt) &&
-  new Set(fact.excerpt.toLowerCase().match(new RegExp(FEATURE, 'g'))).size >
-    1 &&
-  tellsOf(FEATURE, fact);
+function isFollowedBySigns(fact: Dated<MedicineFact>) {
+  const before = fact.excerpt.slice(0, fact.start - fact.sentence.start);
+  const signs = new Set(
+    fact.excerpt.toLowerCase().match(new RegExp(SIGN, 'g')),
+  );
+  return (
+    FOLLOWS_DRUG.test(before) &&
+    !GOT_BETTER.test(before) &&
+    (tellsOf(TELLING_SIGN, fact) || (signs.size > 1 && tellsOf(SIGN, fact)))
+  );
+}
 
 const idsOf = ({ isClass, classes, ingredients }: MedicineFact) =>
   isClass ? classes.slice(0, 1) : ingredients;
@@ -115,7 +128,7 @@ function suspectIn(entry: DatedFact[]): Suspect | undefined {
   const severe =
     onlyDrug(
       drugs.filter(
-        (fact) => tellsOf(SEVERE_REACTION, fact) || hasFeatures(fact),
+        (fact) => tellsOf(SEVERE_REACTION, fact) || isFollowedBySigns(fact),
       ),
     ) ??
     (isDiagnosed && onlyDrug(drugs)
@@ -149,7 +162,7 @@ export function suspectedAllergens({ facts }: SafetyContext): Allergen[] {
       ids: idsOf(fact),
       bystanders: [],
       unknown: [],
-      label: `what seems to have been a reaction to ${fact.name}${fact.date && `, noted on ${fact.date}`}`,
+      label: `what seems to have been a reaction to ${withInitials(fact.name)}${fact.date && `, noted on ${dayOf(fact.date)}`}`,
       reaction,
       allergyIds: [],
       spans: [],

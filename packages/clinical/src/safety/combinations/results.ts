@@ -1,5 +1,6 @@
 import type { Dated, Fact, ResultFact } from '../../facts/index.ts';
 import { conceptOf, isA } from '../../vocabulary/index.ts';
+import { dayOf } from '../drug-use/index.ts';
 import {
   inStandardUnit,
   testOf,
@@ -92,7 +93,7 @@ export function findPastLimit(
   if (!here)
     return {
       id: test,
-      label: `${label}${recorded!.date && ` on ${recorded!.date}`}`,
+      label: `${label}${recorded!.date && ` on ${dayOf(recorded!.date)}`}`,
       spans: [],
       facts: [recorded!],
     };

@@ -17,4 +17,4 @@ export {
   patternOf,
   withInitials,
 } from './wording.ts';
-export { daysSince } from './days.ts';
+export { dayOf, daysSince } from './days.ts';

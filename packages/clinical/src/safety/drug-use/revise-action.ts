@@ -9,7 +9,7 @@ export type RevisedAction = MedicineAction | 'spoken-of';
 
 const TAKEN_UP = patternOf(String.raw`
   (?:will|so|to|we.ll|i.ll) (?:\w+ )?(?:repeat|(?:use|give|start|prescribe|go with) (?:it|this|that)\b),
-  same again, yet\b[^.]*\b(?:begin|start)`);
+  (?:happy|agree[sd]|keen|consent(?:s|ed)) to (?:start|proceed|try|take)(?: it)?\W*$, same again, yet\b[^.]*\b(?:begin|start)`);
 const ISSUED = patternOf(`
   (?:script|prescription|rx) (?:sent|issued|done|given|written), (?:continue|finish|complete) the course`);
 const CHOSEN =
@@ -19,6 +19,8 @@ const LEFT_BEHIND =
   /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|switched off |cancell?ed (?:the |her |his )?|bracelet for |would (?:\w+ )?have (?:\w+ ){1,2})$/i;
 const TO_BE_HELD =
   /^[^.;§]{0,20}\b(?:which|that) (?:\w+ )?(?:will|(?:is|are|has been told|knows) to) (?:be )?(?:hold|held|pause|stop|omit|withh|suspend)/i;
+const FOR_A_WHILE = /^ (?:while|whilst|until|during|meanwhile|for (?:the|\d))/i;
+const STILL_TO_TAKE = /^[^.;§]{0,25}\bto (?:complete|finish)\b/i;
 const NEVER_TAKEN = /\b(?:never|not) (?:dispensed|collected)\b/i;
 const BORROWED =
   /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$/i;
@@ -116,7 +118,12 @@ export function reviseAction(
     return BORROWED.test(before) ? 'given' : action;
   if (LEFT_BEHIND.test(before) || NEVER_TAKEN.test(after.split(DRUG)[0]!))
     return 'avoided';
-  if (TO_BE_HELD.test(after)) return 'held';
+  if (
+    TO_BE_HELD.test(after) ||
+    (/\bno $/i.test(before) && FOR_A_WHILE.test(after))
+  )
+    return 'held';
+  if (action === 'completed' && STILL_TO_TAKE.test(after)) return 'taking';
   if (isBare && isBarred(around)) return 'avoided';
   if (isLongAgo(fact, around, today)) {
     const isKeptOn =

@@ -6,7 +6,7 @@ import type {
   MedicineFact,
 } from '../../facts/index.ts';
 import type { SafetyContext } from '../types.ts';
-import { daysSince } from './days.ts';
+import { dayOf, daysSince } from './days.ts';
 import { reviseAction } from './revise-action.ts';
 import { surroundingsOf } from './ruled-out.ts';
 import { describeDrug, isAny, useInRecord, type Use } from './use.ts';
@@ -34,6 +34,7 @@ const MONITORED =
 const KEPT_ON =
   /repeat|refill|regular|long.term|maintenance|continu|stable|doing well|remains/i;
 const TAKEN_AS_A_COURSE = ['antibiotic', 'antifungal', 'antiviral'];
+const FOR_AN_EPISODE = /\b(?:prn|as (?:needed|required)|after|post.?op)\b/i;
 const FOR_GOOD = /long.term|lifelong|prophyla|maintenance|suppress/i;
 
 const INR_ON_WARFARIN = 2;
@@ -55,6 +56,7 @@ function hasOnlyLapsed({ status, sources: [last] }: Medicine, use: Use) {
   return (
     KEPT_ON.test(last.excerpt) ||
     (last.action === 'taking' &&
+      !FOR_AN_EPISODE.test(last.excerpt) &&
       !isAny(use, [...PASSING_RELIEF, 'benzodiazepine']))
   );
 }
@@ -153,7 +155,7 @@ export function usesInRecord({
         isStale(lastSeen)
           ? {
               ...use,
-              label: `${use.label} (last recorded ${lastSeen})`,
+              label: `${use.label} (last recorded ${dayOf(lastSeen)})`,
               isStale: true,
             }
           : use,

@@ -9,6 +9,17 @@ import {
 } from '../signs/index.ts';
 import type { Rule } from './rules.ts';
 
+const BAD_OBSERVATIONS = [
+  'fast pulse',
+  'fast breathing',
+  'low blood pressure',
+  'low oxygen',
+];
+
+const seemsWell = (signs: Signs) =>
+  isSaidToBeWell(signs) &&
+  !BAD_OBSERVATIONS.some((name) => signs.evidenceOf(name));
+
 /**
  * Whether the rest of the text shows that the words which met a rule are not what is happening:
  * most of the signs are the patient's usual ones, or they tell of an overt illness in someone who is well.
@@ -27,7 +38,7 @@ export function isSetAside(
     signs.readings.some(({ fact }) => fact.start === span.start);
   const isUsual = level === 'urgent' && usual.length > worded.length / 2;
   return (
-    (isUsual || (isOvert && isSaidToBeWell(signs))) &&
+    (isUsual || (isOvert && seemsWell(signs))) &&
     concernsIn(signs).length === 0 &&
     !worded.some(({ spans }) => spans.some(isNow))
   );

@@ -1,4 +1,5 @@
 import type { Dated, ResultFact } from '../../facts/index.ts';
+import { dayOf } from '../drug-use/index.ts';
 import {
   cellsOf,
   inStandardUnit,
@@ -53,7 +54,7 @@ export function checkChange(reading: Reading, signs: Signs): SafetyFinding[] {
   const [direction, moved] = change.ratio.isLow
     ? ['low', 'fallen']
     : ['high', 'risen'];
-  const when = recorded ? ` on ${recorded.date}` : '';
+  const when = recorded ? ` on ${dayOf(recorded.date)}` : '';
   return [
     criticalResult({
       rule: `${reading.test}:${direction}`,

@@ -82,7 +82,7 @@ test('a rise is measured against the record, which is cited', () => {
   const [finding] = critical('Creatinine 2.4 mg/dL.', {
     history: ['2026-11-02 Creatinine 78.'],
   });
-  expect(finding.reason).toContain('has risen from 78 on 2026-11-02');
+  expect(finding.reason).toContain('has risen from 78 on 2 Nov 2026');
   expect(finding).toMatchObject({
     tests: ['creatinine'],
     facts: [{ value: 78 }],

@@ -5,6 +5,9 @@ import { hasUnits, inStandardUnit } from './units.ts';
 
 const CONCENTRATION =
   /(?<![\d.,/–-])(?<value>\d+(?:\.\d+)?) ?(?<unit>[\p{L}]{1,8}\/[dm]?l)\b/iu;
+const VERDICT =
+  /(?:\b(?:and|it|now) ?(?:is|are|was|['’]s)|\bback (?:at|as)) (?<value>\d+(?:\.\d+)?)(?=[,;]|\.?$)/i;
+const CARRIES_ON = /^\s*It(?:['’]s| is| was) \d\S*/;
 
 /** Each test that the text names, and each drug whose level has limits. */
 const namedTests = ({ concepts, facts }: Note) =>
@@ -29,7 +32,10 @@ export function farResults(note: Note): ResultFact[] {
     .filter((test) => !isRead(test))
     .flatMap(({ id, start, end }) => {
       const sentence = note.sentenceAt(start);
-      const found = CONCENTRATION.exec(note.text.slice(end, sentence.end));
+      const after =
+        note.text.slice(end, sentence.end) +
+        (CARRIES_ON.exec(note.text.slice(sentence.end))?.[0] ?? '');
+      const found = CONCENTRATION.exec(after) ?? VERDICT.exec(after);
       if (!found) return [];
       const rest = { start: end, end: end + found.index + found[0].length };
       const [value, unit] = [Number(found.groups!.value), found.groups!.unit];
@@ -47,7 +53,7 @@ export function farResults(note: Note): ResultFact[] {
         sentence,
         value,
         unit,
-        display: found[0],
+        display: [value, unit].join(' ').trim(),
         earlier: false,
       };
     });

@@ -31,20 +31,34 @@ function isListedToWatchFor(note: Note, match: Span): boolean {
   );
 }
 
+const HAS_IT = /\b(?:has|had|having|got)\b/i;
+const ON_CONDITION = /\b(?:if|when|whenever|should|unless|who|anyone)\b/i;
+
 /** "Went over the signs, and she now has…" leaves the topic for the patient. */
 function returnsToPatient(note: Note, cue: Span, match: Span): boolean {
+  const cues = (name: string) => note.findBeside(name, match);
   const isBetween = ({ start }: Span) =>
     start >= cue.end && start <= match.start;
+  const between = note.text.slice(
+    note.spanOf(cue).end,
+    note.spanOf(match).start,
+  );
   return (
-    note.findBeside('back to the patient', match).some(isBetween) ||
-    note
-      .findBeside('told as present', match)
-      .some((now) => isBetween(now) && note.opensPhrase(now))
+    cues('back to the patient').some(isBetween) ||
+    cues('told as present').some(
+      (now) => isBetween(now) && note.opensPhrase(now),
+    ) ||
+    cues('told with its onset').some(
+      (onset) => onset.start >= cue.end && note.sharesPhrase(onset, match),
+    ) ||
+    (HAS_IT.test(between) && !ON_CONDITION.test(between))
   );
 }
 
+/** Unlike "the symptoms of a stroke", "her symptoms" and "discussed symptoms" are the patient's own. */
 const OWN_SYMPTOMS =
-  /\b(?:his|her|my|their|these|current|presenting|ongoing) (?:\w+ )?(?:symptoms|signs)\b/i;
+  /(?:\b(?:his|her|my|their|these|current|presenting|ongoing) (?:\w+ )?(?:symptoms|signs)|^\w+ (?:the )?symptoms(?! (?:of|to|that|which)))\b/i;
+const NEXT_WORD = 7;
 
 function isTopic(note: Note, match: Span): boolean {
   const isAbout = (cue: Span) => {
@@ -52,7 +66,7 @@ function isTopic(note: Note, match: Span): boolean {
     return (
       cue.start <= match.start &&
       !returnsToPatient(note, cue, match) &&
-      !OWN_SYMPTOMS.test(note.text.slice(start, end))
+      !OWN_SYMPTOMS.test(note.text.slice(start, end + NEXT_WORD))
     );
   };
   return (

@@ -1,15 +1,22 @@
 import type { Span } from '../../text/index.ts';
 import type { Note } from './note.ts';
+import { NEGATIVES } from './proximity.ts';
 
 const WAS = /\b(?:was|were|had been) (?:\w+ )?$/i;
 const LOOK_BACK = 30;
+const DENIAL_REACH = 3;
 
 /** Where a cue is said of this patient now. */
 const stated = (note: Note, name: string) =>
   note.find(name).filter((cue) => {
     const { start } = note.spanOf(cue);
     const { hypothetical, historical, otherPerson } = note.assertionOf(cue);
-    const isDenied = note.terms[cue.start - 1]?.word === 'not';
+    const isDenied = note.terms
+      .slice(Math.max(0, cue.start - DENIAL_REACH), cue.start)
+      .some(
+        ({ word, phrase }) =>
+          NEGATIVES.has(word) && phrase === note.terms[cue.start]!.phrase,
+      );
     return (
       !(hypothetical || historical || otherPerson || isDenied) &&
       !WAS.test(note.text.slice(Math.max(0, start - LOOK_BACK), start))
@@ -20,10 +27,7 @@ export const isSaidToBeWell = (note: Note) =>
   stated(note, 'all is well').length > 0;
 
 /** The writer is acting on something, or is waiting to. */
-export const concernsIn = (note: Note) =>
-  stated(note, 'cause for concern').filter(
-    (cue) => !note.assertionOf(cue).negated,
-  );
+export const concernsIn = (note: Note) => stated(note, 'cause for concern');
 
 /** The patient is well, and nothing is being done in haste. */
 export const isSettled = (note: Note) =>

@@ -30,8 +30,8 @@ export const isPast = ({ values, fact }: Reading, limit: Limit) =>
   values.every(limit.holds) &&
   !(limit.isLow ? /[>≥]/ : /[<≤]/).test(fact.comparator ?? '');
 
-function isOld({ earlier, statedDate }: ResultFact, today: string): boolean {
-  if (earlier || !statedDate) return earlier;
+function isOld({ statedDate }: ResultFact, today: string): boolean {
+  if (!statedDate) return false;
   const isThisPeriod = today.startsWith(statedDate);
   return !isThisPeriod && Date.parse(today) - Date.parse(statedDate) > FRESH_MS;
 }
@@ -56,13 +56,13 @@ function isCurrent(note: Note, fact: ResultFact, match: Match): boolean {
     note.sharesPhrase(cue, match) &&
     (cue.start < match.start || distance(cue, match) <= LONGEST_QUALIFIER);
   const isDatedEarlier =
-    note.find('left undone').length === 0 &&
+    isOld(fact, note.context.today) ||
     note
       .findBeside('in an earlier month', match)
       .some((cue) => isAttached(cue) && cue.start >= match.end);
   return (
-    !isOld(fact, note.context.today) &&
-    !isDatedEarlier &&
+    !fact.earlier &&
+    (!isDatedEarlier || note.findBeside('left undone', match).length > 0) &&
     !isRecounted(note, match) &&
     isAffirmed(note, match) &&
     !note.assertionOf(match).historical &&

@@ -27,6 +27,7 @@ const TYPICAL_AGES = new Map([
 const OPENING_TERMS = 3;
 const OPENING_SENTENCES = 5;
 const OLDEST = 115;
+const LOWEST_FAHRENHEIT = 90;
 const AFTER_AGE = /^(?:old|o|of|baby|infant|well)$/;
 const YEARS_OLD = /^(?:yo|yof|yom|m|f|male|female|man|woman)$/;
 const PERSON =
@@ -59,6 +60,11 @@ function ageAt(terms: Term[], i: number): number | undefined {
     if (isGestation || (isAdult && unit && unit < 1)) return undefined;
     return value * (unit ?? 1);
   }
+  const { phrase } = terms[i]!;
+  const standsAlone =
+    terms[i - 1]?.phrase !== phrase && terms[i + 2]?.phrase !== phrase;
+  if (standsAlone && /^[mfy]$/.test(next) && value < LOWEST_FAHRENHEIT)
+    return value;
   if (next === 'yo' || (i <= OPENING_TERMS && /^\d/.test(word)))
     return YEARS_OLD.test(next) ? value : undefined;
   return undefined;

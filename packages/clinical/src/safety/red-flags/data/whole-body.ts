@@ -180,6 +180,7 @@ Complication of an operation [urgent]
   when: recent tonsillectomy + (any bleeding, coughing blood)
   when: recent neck operation + (stridor, breathlessness)
   when: recent operation + infected wound + worsening pain
+  when: recent operation + very fast pulse + (any pain, fever, breathlessness)
 
 Emergency care called for [urgent]
   The text says that emergency help or admission is needed now.

@@ -17,7 +17,7 @@ one-sided numbness: hemisensory | $numb ~ one-side/one-sided/left-side/right-sid
 speech disturbance: dysarthria/dysarthric/dysphasia/dysphasic/aphasia/aphasic/slurring/word-finding | slurred/garbled/jumbled/muddled/nonsensical/gibberish ~ speech/words/speaking | $trouble .. speaking/speak/finding-words/find-words/get-words/getting-words | words .. wrong/not-come-out | -$cannot speak .. sentences/sentence/english | speech/words ~ thick/funny/strange/slurry/incomprehensible/unintelligible/gone/scrambled/mixed-up | $trouble find/finding .. words | talking gibberish | lost speech | slurred | not/stopped speaking/talking ~~ <limb weakness>/<one-sided weakness>/<facial droop>
 FAST positive: FAST positive/pos/ve
 long-standing deficit: residual/longstanding/long-standing/baseline/unchanged/since-stroke/chronic/post-stroke/improving ~ $weak/hemiparesis/hemiplegia/speech/dysarthria/dysphasia/aphasia/deficit/dysphagia/floaters | $weak/floaters/dysarthria/dysphasia .. for .. years/months
-drunk: intoxicated/drunk/inebriated
+drunk: intoxicated/drunk/inebriated | 5-20 pints/beers/shots
 brief episode: transient/resolved/lasted!/lasting/episode/recovered/back-to-normal
 unsteadiness: ataxia/ataxic/unsteady/unsteadiness/incoordination/dysmetria/past-pointing/staggering/veering/loss-of-balance/off-balance | $cannot stand/walk | falls/falling/veers/listing/leaning to left/right/one-side | $cannot sit .. unsupported/up | walking like drunk | broad-based/wide-based gait | wobbly/tottering/stumbling
 vertigo: vertigo/spinning
