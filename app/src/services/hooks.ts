@@ -25,9 +25,9 @@ export async function freshOrKept<Value>(
   const session = currentSession();
   try {
     const value = await fetch();
-    if (session && session.token === currentSession()?.token) {
-      keep(session.vault, value).catch(reportError);
-    }
+    // Kept first, so that whatever was on screen is there offline.
+    if (session && session.token === currentSession()?.token)
+      await keep(session.vault, value).catch(reportError);
     return value;
   } catch (error) {
     const value =
