@@ -13,6 +13,7 @@ export {
   contains,
   indexAt,
   overlaps,
+  overlapsAny,
   spanOf,
   trimSpan,
   within,

@@ -31,6 +31,10 @@ export const within = <T extends Span>(spans: readonly T[], range: Span): T[] =>
     indexAt(spans, range.end - 1) + 1,
   );
 
+/** Whether a span overlaps one of these, which are ordered and apart. */
+export const overlapsAny = (spans: readonly Span[], span: Span) =>
+  (spans[indexAt(spans, span.end - 1)]?.end ?? 0) > span.start;
+
 export function trimSpan(text: string, { start, end }: Span): Span {
   const raw = text.slice(start, end);
   const from = end - raw.trimStart().length;

@@ -1,5 +1,5 @@
 import type { DrugMention } from '../../drugs/index.ts';
-import { isNumber, overlaps, within } from '../../text/index.ts';
+import { isNumber, overlapsAny, within } from '../../text/index.ts';
 import type { Reading, ReadSentence } from '../reading.ts';
 import type { Level } from '../results/levels.ts';
 import type { AllergyFact, MedicineFact } from '../types.ts';
@@ -119,7 +119,7 @@ export function extractMedicines(
 ): MedicineFact[] {
   const implied = findImplied(reading.text, drugs, levels);
   const mentions = [
-    ...drugs.filter((drug) => !implied.some((each) => overlaps(each, drug))),
+    ...drugs.filter((drug) => !overlapsAny(implied, drug)),
     ...implied,
   ].sort((a, b) => a.start - b.start);
   const facts: MedicineFact[] = [];
@@ -143,9 +143,7 @@ export function extractMedicines(
   return markReactions(
     reading,
     facts.flatMap((fact) =>
-      implied.some(({ start }) => start === fact.start)
-        ? asImplied(fact)
-        : fact,
+      overlapsAny(implied, fact) ? asImplied(fact) : fact,
     ),
   );
 }

@@ -1,5 +1,5 @@
 import { findDrugs, type DrugMention } from '../../drugs/index.ts';
-import { overlaps, spanOf } from '../../text/index.ts';
+import { overlapsAny, spanOf } from '../../text/index.ts';
 import type { Level } from '../results/levels.ts';
 import type { MedicineFact } from '../types.ts';
 import { hasUnit } from './doses.ts';
@@ -19,10 +19,8 @@ export function findImplied(
   }));
   return [
     ...levels.map(({ drug, start, end }) => ({ ...drug, start, end })),
-    ...devices.filter(
-      (device) => !drugs.some((drug) => overlaps(drug, device)),
-    ),
-  ];
+    ...devices.filter((device) => !overlapsAny(drugs, device)),
+  ].sort((a, b) => a.start - b.start);
 }
 
 /** Such a mention shows no use: "the level rose to 1.2" is no change of dose, and the coil may have been a copper one. */

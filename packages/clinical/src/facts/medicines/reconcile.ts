@@ -5,6 +5,7 @@ import {
   advance,
   end,
   happenedOn,
+  keyOf,
   type Event,
   type Timeline,
 } from './timeline.ts';
@@ -13,7 +14,6 @@ import {
   ENDS,
   endsOnlyIfTaken,
   isActive,
-  keyOf,
   NOT_SYSTEMIC,
   subjectsOf,
 } from './subjects.ts';
@@ -35,9 +35,9 @@ function displace(timelines: Timelines, timeline: Timeline, fact: Event): void {
     other.usualDays === undefined &&
     timeline.usualDays === undefined &&
     !belongsTo(other, NOT_SYSTEMIC) &&
-    timeline.ingredients.includes(keyOf(other));
+    timeline.ingredients.includes(other.key);
   for (const other of timelines) {
-    if (keyOf(other) === keyOf(timeline) || !isActive(other)) continue;
+    if (other.key === timeline.key || !isActive(other)) continue;
     if (!belongsTo(other, groups) && !isHeldIn(other)) continue;
     if (!fact.replaces && other.lastUse?.entryId === fact.entryId) continue;
     end(other, 'stopped', fact, `${timeline.name} appears to have replaced it`);
@@ -96,7 +96,7 @@ function noteOmissions(timelines: Timelines, entry: Event[]): void {
   const keys = new Set(listed.map(keyOf));
   // A list of antibiotics and painkillers holds only what is new.
   const holdsLasting = [...timelines].some(
-    (timeline) => keys.has(keyOf(timeline)) && timeline.usualDays === undefined,
+    (timeline) => keys.has(timeline.key) && timeline.usualDays === undefined,
   );
   if (!holdsLasting) return;
   const discharged = listed.filter(({ list }) => list === 'discharge');
@@ -106,7 +106,7 @@ function noteOmissions(timelines: Timelines, entry: Event[]): void {
     if (
       timeline.status !== 'current' ||
       !lastUse ||
-      kept.has(keyOf(timeline)) ||
+      kept.has(timeline.key) ||
       timeline.ends
     )
       continue;

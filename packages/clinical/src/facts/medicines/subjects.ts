@@ -1,7 +1,7 @@
 import { LISTED_BY_CLASS } from '../data/medicine-groups.ts';
 import type { Medicine } from '../types.ts';
 import { IN_USE } from './action.ts';
-import { open, type Event, type Timeline } from './timeline.ts';
+import { keyOf, open, type Event, type Timeline } from './timeline.ts';
 
 export const NOT_SYSTEMIC = ['inhaler', 'nasal steroid', 'topical preparation'];
 export const ENDS: Record<string, Medicine['status']> = {
@@ -24,11 +24,6 @@ export const endsOnlyIfTaken = ({ action, longTerm, isFormer }: Event) =>
   (action === 'avoided' && Boolean(longTerm ?? isFormer));
 export const isActive = ({ status }: Timeline) =>
   status === 'current' || status === 'held';
-export const keyOf = ({
-  ingredients,
-  classes,
-}: Pick<Medicine, 'ingredients' | 'classes'>) =>
-  ingredients.length ? ingredients.toSorted().join('+') : classes[0]!;
 export const belongsTo = (
   { classes }: Pick<Medicine, 'classes'>,
   groups: string[],
@@ -60,7 +55,7 @@ function membersOfClass(
   const members = timelines.filter(
     (timeline) =>
       timeline.classes.includes(named) &&
-      (!meant || keyOf(meant) === keyOf(timeline)) &&
+      (!meant || keyOf(meant) === timeline.key) &&
       !(named === 'nsaid' && belongsTo(timeline, ['antiplatelet'])) &&
       !(named === 'corticosteroid' && belongsTo(timeline, NOT_SYSTEMIC)),
   );
@@ -150,7 +145,7 @@ export function subjectsOf(
   const members = fact.isClass ? membersOfClass(all, fact, entry) : undefined;
   if (members) return members;
   const key = keyOf(fact);
-  const forms = all.filter((timeline) => keyOf(timeline) === key);
+  const forms = all.filter((timeline) => timeline.key === key);
   const meant = forms.length ? formsMeant(forms, fact) : [];
   if (meant.length) return meant;
   if (endsOnlyIfTaken(fact) || (forms.length && ENDS[fact.action])) return [];
@@ -158,7 +153,7 @@ export function subjectsOf(
   // A named ingredient says more than its class did.
   if (!fact.isClass)
     for (const timeline of all)
-      if (fact.classes.includes(keyOf(timeline))) timelines.delete(timeline);
+      if (fact.classes.includes(timeline.key)) timelines.delete(timeline);
   const timeline = open(fact);
   timelines.add(timeline);
   return [timeline];

@@ -7,6 +7,8 @@ export type Event = Dated<MedicineFact>;
 
 /** A medicine while its history is being read. */
 export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
+  /** Its ingredients or class. Forms that are taken side by side share it. */
+  key: string;
   /** How long it usually runs when the text gives no length; undefined when it is taken until stopped. */
   usualDays?: number;
   /** The last fact that showed it being taken. */
@@ -45,6 +47,11 @@ export function happenedOn({ statedDate, date, action }: Event): string {
     : date;
 }
 
+export const keyOf = ({ ingredients, classes }: Event) =>
+  ingredients.length > 1
+    ? ingredients.toSorted().join('+')
+    : (ingredients[0] ?? classes[0]!);
+
 const capital = (text: string) => text[0]!.toUpperCase() + text.slice(1);
 
 export function displayName({
@@ -77,6 +84,7 @@ function usualDaysOf({
 export function open(fact: Event): Timeline {
   const since = happenedOn(fact);
   return {
+    key: keyOf(fact),
     name: displayName(fact),
     ingredients: fact.ingredients,
     classes: fact.classes,

@@ -1,5 +1,5 @@
 import { findDrugs, type DrugMention } from '../../drugs/index.ts';
-import { overlaps, spanOf, type Span } from '../../text/index.ts';
+import { overlapsAny, spanOf, within, type Span } from '../../text/index.ts';
 import { conceptOf, isA } from '../../vocabulary/index.ts';
 import type { Named, Reading } from '../reading.ts';
 
@@ -9,7 +9,7 @@ export type Level = Named & { drug: DrugMention };
 const ANY_LEVEL = 'drug level';
 const SAMPLE = String.raw`(?:trough|peak|serum|plasma|pre-?\s?dose|post-?\s?dose|random)`;
 const WORDED = new RegExp(
-  String.raw`\b(?:${SAMPLE} )*(?<before>\p{L}+)(?: ${SAMPLE})* (?:levels?|trough|concentration)\b|\b${SAMPLE} (?<after>\p{L}+)`,
+  String.raw`\b(?:${SAMPLE} ){0,2}(?<before>\p{L}+)(?: ${SAMPLE}){0,2} (?:levels?|trough|concentration)\b|\b${SAMPLE} (?<after>\p{L}+)`,
   'giu',
 );
 /** "Phenytoin 31 mg/L" and "lithium 0.8" are levels; "lithium 800" and "morphine 10 mg/mL" are not. */
@@ -26,11 +26,9 @@ export function findLevels(
 ): Level[] {
   // "Calcium level" is a test in its own right.
   const isOtherTest = (span: Span) =>
-    concepts.some(
+    within(concepts, span).some(
       (named) =>
-        overlaps(named, span) &&
-        conceptOf(named.id)!.kind === 'test' &&
-        !isA(named.id, ANY_LEVEL),
+        conceptOf(named.id)!.kind === 'test' && !isA(named.id, ANY_LEVEL),
     );
   const worded = Array.from(text.matchAll(WORDED)).flatMap((match) => {
     const { before, after } = match.groups!;
@@ -46,7 +44,7 @@ export function findLevels(
       id &&
       isA(id, ANY_LEVEL) &&
       MEASURED.test(text.slice(end, end + LONGEST_VALUE)) &&
-      !worded.some((level) => overlaps(level, drug));
+      !overlapsAny(worded, drug);
     return isLevel ? { start, end, id, drug } : [];
   });
   return [...worded, ...bare].sort((a, b) => a.start - b.start);

@@ -1,5 +1,5 @@
 import type { DrugMention } from '../../drugs/index.ts';
-import { indexAt, overlaps, type Span } from '../../text/index.ts';
+import { indexAt, overlapsAny, type Span } from '../../text/index.ts';
 import { conceptOf, isA } from '../../vocabulary/index.ts';
 import type { Named, Reading } from '../reading.ts';
 
@@ -47,7 +47,7 @@ export function findTests(
     (each) =>
       isMeasurable(each.id) &&
       !isPartOfDrug(each) &&
-      !levels.some((level) => overlaps(level, each)),
+      !overlapsAny(levels, each),
   );
   const tests: Named[] = [];
   for (const test of [...named, ...levels].sort((a, b) => a.start - b.start)) {
