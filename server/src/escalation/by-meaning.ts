@@ -1,5 +1,6 @@
 import {
   readPassages,
+  type ReadPassage,
   type SafetyContext,
   type SafetyFinding,
 } from '@clinical-record/clinical/safety';
@@ -16,6 +17,12 @@ const LENGTH_PENALTY = 0.7;
 /** Bounds the wait on a long document. The rules read all of it. */
 const MOST_PASSAGES = 24;
 
+/** The embedder cannot judge a number, so results with no warning sign beside them are left to the rules. */
+const isOpenToDoubt = (passage: ReadPassage) =>
+  passage.current.length > 0 &&
+  !passage.isFlagged &&
+  (passage.warning > 0 || !passage.hasResults);
+
 /** A red flag in words that no rule foresaw. It only ever adds to what the rules find. */
 export async function findByMeaning(
   whole: string,
@@ -24,7 +31,7 @@ export async function findByMeaning(
 ): Promise<SafetyFinding[]> {
   const text = whole.slice(0, LONG_TEXT);
   const passages = readPassages(text, context)
-    .filter(({ current, isFlagged }) => current.length > 0 && !isFlagged)
+    .filter(isOpenToDoubt)
     .slice(0, MOST_PASSAGES);
   if (passages.length === 0) return [];
   const embeddings = await models.embedPassages(

@@ -1,4 +1,4 @@
-import { overlaps, splitSentences, within, type Span } from '../text/index.ts';
+import { overlaps, within, type Span } from '../text/index.ts';
 import { currentPhrases, readSigns } from './signs/index.ts';
 import type { SafetyContext } from './types.ts';
 import { checkSigns } from './check-text.ts';
@@ -11,15 +11,16 @@ export type ReadPassage = Span & {
   /** Points for warning signs and for reassurance, both positive. */
   warning: number;
   reassurance: number;
+  hasResults: boolean;
   /** A rule already asks for escalation here. */
   isFlagged: boolean;
 };
 
 const PASSAGE_LENGTH = 400;
 
-function joinSentences(text: string): Span[] {
+function joinSentences(sentences: Span[]): Span[] {
   const passages: Span[] = [];
-  for (const { start, end } of splitSentences(text)) {
+  for (const { start, end } of sentences) {
     const open = passages.at(-1);
     if (open && end - open.start <= PASSAGE_LENGTH) open.end = end;
     else passages.push({ start, end });
@@ -36,13 +37,21 @@ export function readPassages(
   const flagged = checkSigns(signs).flatMap(({ escalate, spans }) =>
     escalate ? spans : [],
   );
-  return joinSentences(text).map((passage) => {
-    const weighed = weigh(signs, passage);
+  const results = signs.facts.filter(({ kind }) => kind === 'result');
+  return joinSentences(signs.sentences).map((passage) => {
+    const current = within(phrases, passage);
+    const weighed = weigh(signs, passage).filter(
+      ({ points, spans, facts }) =>
+        points < 0 ||
+        facts.length > 0 ||
+        spans.some((span) => current.some((each) => overlaps(each, span))),
+    );
     return {
       ...passage,
-      current: within(phrases, passage),
+      current,
       warning: totalOf(weighed.filter(({ points }) => points > 0)),
       reassurance: -totalOf(weighed.filter(({ points }) => points < 0)),
+      hasResults: results.some((fact) => overlaps(fact, passage)),
       isFlagged: flagged.some((span) => overlaps(span, passage)),
     };
   });

@@ -39,7 +39,7 @@ const washoutDays = (use: Use) =>
   Object.entries(WASHOUT_DAYS).find(([name]) => use.keys.has(name))?.[1] ?? 0;
 
 const withStandIns = (use: Use): Use =>
-  use.intent === 'new' && use.id in STAND_INS
+  use.id in STAND_INS
     ? { ...use, keys: new Set([...use.keys, ...STAND_INS[use.id]!]) }
     : use;
 

@@ -21,6 +21,7 @@ const TO_BE_HELD =
   /^[^.;§]{0,20}\b(?:which|that) (?:\w+ )?(?:will|(?:is|are|has been told|knows) to) (?:be )?(?:hold|held|pause|stop|omit|withh|suspend)/i;
 const FOR_A_WHILE = /^ (?:while|whilst|until|during|meanwhile|for (?:the|\d))/i;
 const STILL_TO_TAKE = /^[^.;§]{0,25}\bto (?:complete|finish)\b/i;
+const COME_OFF = /\b(?:once|since|now|been|coming|came) off (?:the )?$/i;
 const NEVER_TAKEN = /\b(?:never|not) (?:dispensed|collected)\b/i;
 const BORROWED =
   /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$/i;
@@ -41,6 +42,7 @@ const RECENT_DAYS = 60;
 
 const UNSETTLED: MedicineAction[] = [
   'mentioned',
+  'considered',
   'past',
   'allergy',
   'not-taking',
@@ -123,6 +125,7 @@ export function reviseAction(
     (/\bno $/i.test(before) && FOR_A_WHILE.test(after))
   )
     return 'held';
+  if (isBare && COME_OFF.test(before)) return 'not-taking';
   if (action === 'completed' && STILL_TO_TAKE.test(after)) return 'taking';
   if (isBare && isBarred(around)) return 'avoided';
   if (isLongAgo(fact, around, today)) {

@@ -56,7 +56,7 @@ const SET_ASIDE_BEFORE = new RegExp(
   String.raw`\b${anyOf(String.raw`
     ${CANNOT} ${RECEIVE}, avoid\w*, nothing (?:like|with|containing), (?:chosen|preferred) (?:over|to), instead of, in place of,
     no, not, (?:labels?|packets?|remedies|bracelet) (?:\w+ ){0,4}for, precludes?, rules? out,
-    alternative to, too \w+ for, off, (?:prior|previous|past) (?:[\w-]+ ){1,4}(?:with|on|to|after)`)}:?${LIST}$`,
+    alternative to, too \w+ for, (?:prior|previous|past) (?:[\w-]+ ){1,4}(?:with|on|to|after)`)}:?${LIST}$`,
   'i',
 );
 const BARRED_AFTER = new RegExp(
@@ -67,7 +67,7 @@ const BARRED_AFTER = new RegExp(
   'i',
 );
 const CULTURE =
-  /\b(?:sensitiv\w+|susceptib\w+|resistan\w+)\b[^.;]*$|\b[RS](?::| to)? [§, ]*$/;
+  /\b(?:[Ss]ensitiv\w+|[Ss]usceptib\w+|[Rr]esistan\w+)\b[^.;]*$|\b[RS](?::| to)? [§, ]*$/;
 const REFUSED_NEXT = patternOf(
   `${CANNOT} ${RECEIVE} (?:it|this|that|them), (?:said|say|told(?: her| him| them)?) no\\b, (?:must|should) not take, returned it, before it was (?:dispensed|given|taken), advised against, not with\\b,
   explained why, contra-?indicated, not (?:suitable|safe|possible|appropriate), unsafe, unsuitable`,

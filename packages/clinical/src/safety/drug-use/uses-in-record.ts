@@ -91,6 +91,7 @@ export function usesInRecord({
     use: useInRecord(medicine),
   }));
   const lastWords = new Map<string, Dated<MedicineFact>>();
+  const classWords = new Map<string, Dated<MedicineFact>>();
   const levels = new Map<string, DatedFact>();
   const dates = new Set<string>();
   for (const fact of facts) {
@@ -99,6 +100,7 @@ export function usesInRecord({
     if (showsWarfarin(fact)) levels.set('warfarin', fact);
     if (fact.kind !== 'medicine') continue;
     if (fact.isClass) {
+      classWords.set(fact.classes[0]!, fact);
       if (fact.action === 'stopped' || fact.action === 'completed')
         for (const [key, { classes }] of lastWords)
           if (classes.includes(fact.classes[0]!)) lastWords.delete(key);
@@ -148,6 +150,20 @@ export function usesInRecord({
         !isStale(medicine.lastSeen) && hasOnlyLapsed(medicine, use),
     )
     .map(({ use }) => use);
+  // "Takes a blood thinner", in a record that never says which.
+  const unnamed = [...classWords]
+    .filter(
+      ([id, { action, date }]) =>
+        action === 'taking' &&
+        isRecent(date) &&
+        usualCourseOf(id) === 'long' &&
+        !medicines.some(({ classes }) => classes.includes(id)),
+    )
+    .map(([, fact]) => ({
+      ...describeDrug(fact, fact.excerpt),
+      spans: [],
+      facts: [fact],
+    }));
   return [
     ...listed
       .filter(({ medicine }) => medicine.status === 'current')
@@ -160,7 +176,7 @@ export function usesInRecord({
             }
           : use,
       ),
-    ...[...lapsed, ...doubtful].map((use): Use => ({
+    ...[...lapsed, ...unnamed, ...doubtful].map((use): Use => ({
       ...use,
       label: `${use.label} (if still taken)`,
       intent: 'ongoing',

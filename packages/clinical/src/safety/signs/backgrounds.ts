@@ -8,6 +8,7 @@ import type { Span } from '../../text/index.ts';
 import { isA } from '../../vocabulary/index.ts';
 import { BACKGROUND_TABLE } from './data/backgrounds.ts';
 import type { Note } from './note.ts';
+import type { Match } from './proximity.ts';
 import { isAffirmed } from './standing.ts';
 import { cellsOf } from './table.ts';
 
@@ -48,15 +49,19 @@ const isAmong = (
   wanted: string[],
 ) => [...drug.ingredients, ...drug.classes].some((id) => wanted.includes(id));
 
+const isLongPast = (note: Note, match: Match) =>
+  note.assertionOf(match).historical ||
+  note
+    .findBeside('long before', match)
+    .some((cue) => cue.start >= match.end && note.sharesPhrase(cue, match));
+
 function inNote(note: Note, { days, conditions, drugs }: Background): Span[] {
   const told = conditions
     .flatMap(note.find)
     .filter(
       (match) => isAffirmed(note, match) && !note.assertionOf(match).uncertain,
     )
-    .filter(
-      (match) => days === Infinity || !note.assertionOf(match).historical,
-    );
+    .filter((match) => days === Infinity || !isLongPast(note, match));
   // A medicine stopped or held today, perhaps because of this very illness, is still in the body.
   const isInUse = (fact: Fact) =>
     fact.kind === 'medicine' &&

@@ -106,7 +106,7 @@ function wasRuledOut(note: Note, match: Span, id: string): boolean {
   return (
     verdict !== undefined &&
     verdict.start >= match.end &&
-    !concernsIn(note).some(({ start }) => start >= verdict.end)
+    !concernsIn(note).some(({ start }) => start >= verdict.start)
   );
 }
 

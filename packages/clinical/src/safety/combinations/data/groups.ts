@@ -34,7 +34,7 @@ export const STAND_INS: Record<string, string[]> = {
   'azole antifungal': ['fluconazole'],
   sulfonamide: ['sulfamethoxazole'],
   diuretic: ['thiazide', 'loop diuretic'],
-  anticoagulant: ['direct oral anticoagulant'],
+  'blood thinner': ['anticoagulant'],
   antiplatelet: ['aspirin'],
   antidepressant: ['ssri'],
   antipsychotic: ['risperidone'],

@@ -13,7 +13,7 @@ valproate, systemic retinoid, topiramate | may conceive | new | serious birth de
 non-selective beta blocker | asthma | serious | severe bronchospasm
 beta blocker | asthma | new | bronchospasm
 nsaid, aspirin | aspirin-sensitive asthma | never | severe bronchospasm
-nsaid | ever peptic ulcer, ever gastrointestinal bleeding, oesophageal varices | serious | gastrointestinal bleeding
+nsaid | ever peptic ulcer, ever bowel perforation, ever gastrointestinal bleeding, oesophageal varices | serious | gastrointestinal bleeding
 aspirin | peptic ulcer, ever gastrointestinal bleeding | new | gastrointestinal bleeding | proton pump inhibitor
 nsaid | heart failure, cirrhosis, acute kidney injury, kidney transplant | new | fluid retention and kidney injury
 nsaid, aspirin | bleeding disorder | new | bleeding

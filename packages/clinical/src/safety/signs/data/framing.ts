@@ -44,4 +44,5 @@ before a dose: trough/pre-dose/predose
 once-daily dosing: once-daily/extended-interval ~~ peak/post-dose
 meant to be high: magnesium ~ infusion/drip ~~ therapeutic/target
 told with its onset: since/ago/yesterday/last-night/this-morning | for last/past
+long before: 4+ months ago | of/few/several months ago | age/aged 1-17
 `;

@@ -16,4 +16,5 @@ ventriculoperitoneal shunt: -right/left/cardiac/portosystemic shunt
 unsteadiness: -balance exercises/training/of/good/normal/intact | -fluid/work-life balance
 drowsiness: -daytime sleepiness | -sleepy ~ daytime/afternoons/driving | barely/hardly/not/slow-to .. answering/responding/opening-eyes | sleepy/dopey/groggy/sedated/lethargic ~ barely/hard/still/new/since/unusually/confused/today
 surgery: -in/to/at/gp/morning/evening/attended/rang/phoned/for/before/awaiting/discussed/consider/planned surgery | -surgical history/options/referral/opinion/team
+pulmonary oedema: -mild/minimal/trace/slight ~ fluid/oedema/congestion
 `;
