@@ -47,6 +47,22 @@ describe('the table', () => {
   });
 });
 
+describe('a group by effect', () => {
+  test('holds its classes and its single members', () => {
+    const drugs = ['oxybutynin', 'procyclidine', 'mirabegron'];
+    expect(drugs.filter((id) => isDrugA(id, 'anticholinergic'))).toEqual([
+      'oxybutynin',
+      'procyclidine',
+    ]);
+  });
+
+  test('can be asked about, but is no medicine in a note', () => {
+    const text = 'hold nephrotoxic drugs';
+    expect(found(text, { loose: true })).toEqual(['nephrotoxic drug']);
+    expect(found(text)).toEqual([]);
+  });
+});
+
 describe('findDrugs', () => {
   test.each([
     [
@@ -70,6 +86,9 @@ describe('findDrugs', () => {
       ],
     ],
     ['pen allergy', ['penicillin']],
+    ['gemcitabine/cisplatin', ['gemcitabine', 'cisplatin']],
+    ['stop the iron', ['iron supplement']],
+    ['two cycles of DHAP', ['dexamethasone+cytarabine+cisplatin']],
   ])('reads %s', (text, drugs) => {
     expect(found(text)).toEqual(drugs);
   });

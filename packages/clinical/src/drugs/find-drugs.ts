@@ -2,7 +2,13 @@ import { words, type Span } from '../text/index.ts';
 import { createPhraseMatcher } from '../vocabulary/index.ts';
 import { correctDrugSlip, joinSplitName } from './slips.ts';
 import { endWithSalt, meansMedicine } from './surroundings.ts';
-import { classesOf, DRUG_NAMES, isDrugClass, type DrugName } from './table.ts';
+import {
+  classesOf,
+  DRUG_NAMES,
+  isDrugClass,
+  PRODUCTS,
+  type DrugName,
+} from './table.ts';
 
 export type DrugMention = Span & {
   /** The table's spelling of the name that was used: a generic, a brand or a class. */
@@ -28,11 +34,8 @@ const FORMS = new Set(['inhaler', 'eye drops']);
 const DOSE_FOLLOWS =
   /^ (?:\d|(?:one|two|three|four|five|six|eight|ten|twenty|forty|fifty) )/i;
 const PRODUCT_JOINER = /^(?: ?\/ ?|-)$/;
-const PRODUCTS = new Map(
-  DRUG_NAMES.filter(({ ids }) => ids.length > 1).map(({ ids }) => [
-    ids.toSorted().join(),
-    ids,
-  ]),
+const productsByContent = new Map(
+  PRODUCTS.map((ids) => [ids.toSorted().join(), ids]),
 );
 
 const findNames = createPhraseMatcher(
@@ -95,7 +98,8 @@ function joinProducts(text: string, mentions: DrugMention[]) {
   }
   return runs.flatMap((run) => {
     const ids =
-      run.length > 1 && PRODUCTS.get(run.flatMap(drugIdsOf).sort().join());
+      run.length > 1 &&
+      productsByContent.get(run.flatMap(drugIdsOf).sort().join());
     if (!ids) return run;
     const name = run.map((part) => part.name).join('/');
     const exact = run.every((part) => part.exact);

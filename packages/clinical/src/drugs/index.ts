@@ -5,6 +5,7 @@ export {
   classesOf,
   isDrugA,
   isDrugClass,
+  isDrugGroup,
   isDrugId,
   usesOf,
   usualCourseOf,

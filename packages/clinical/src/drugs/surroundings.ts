@@ -25,7 +25,10 @@ const SALT = anyOf(`
   bromide, hyclate, monohydrate, decanoate, dipropionate, valerate, axetil, etexilate, cilexetil,
   medoxomil, erbumine, arginine`);
 
-const USE_BEFORE = new RegExp(String.raw`\b${TAKING}:? $`, 'i');
+const USE_BEFORE = new RegExp(
+  String.raw`\b${TAKING}:? (?:(?:the|her|his) )?$`,
+  'i',
+);
 const USE_AFTER = new RegExp(
   `^ ?(?:${FORM_OR_TIMING}\\b|${DOSE}|${REPEATED_SALT_DOSE})`,
   'i',

@@ -2,11 +2,13 @@ import { AIRWAYS } from './data/airways.ts';
 import { CANCER_AND_IMMUNITY } from './data/cancer-and-immunity.ts';
 import { CIRCULATION } from './data/circulation.ts';
 import { COMBINATIONS } from './data/combinations.ts';
+import { GROUPS } from './data/groups.ts';
 import { GUT } from './data/gut.ts';
 import { HORMONES } from './data/hormones.ts';
 import { INFECTION } from './data/infection.ts';
 import { MIND } from './data/mind.ts';
 import { PAIN } from './data/pain.ts';
+import { REGIMENS } from './data/regimens.ts';
 import { SURFACE } from './data/surface.ts';
 
 /*
@@ -16,7 +18,8 @@ import { SURFACE } from './data/surface.ts';
  *
  * A row that starts with # is a class, and the rows below it are its members. The first name is
  * the id, and brands have capitals. A name that ends in ? is also an ordinary word or a test, so it
- * counts only beside a dose or a verb of taking; one that ends in ! counts only as an allergy.
+ * counts only beside a dose or a verb of taking; one that ends in ! counts only in a question
+ * or as an allergy.
  * Uses add to those of the classes above; a course replaces theirs.
  */
 const TABLES = [
@@ -95,8 +98,23 @@ for (const line of TABLES.flatMap(lines)) {
   });
   addNames(names, [id]);
 }
-for (const [names = [], ids = []] of lines(COMBINATIONS).map(cells))
+const listed = (...tables: string[]) => tables.flatMap(lines).map(cells);
+
+for (const [names = [], ids = []] of listed(COMBINATIONS, REGIMENS))
   addNames(names, ids);
+
+/** The ingredients of each combination product. */
+export const PRODUCTS = listed(COMBINATIONS).map(([, ids = []]) => ids);
+
+const groups = new Map<string, string[]>();
+for (const [names = [], members = [], parents = []] of listed(GROUPS)) {
+  const id = plain(names[0]!);
+  rows.set(id, { isClass: true, parents, uses: [] });
+  groups.set(id, members);
+  addNames(names, [id]);
+}
+for (const [id, members] of groups)
+  for (const member of members) rows.get(member)!.parents.push(id);
 
 function ancestors(id: string): string[] {
   const parents = rows.get(id)?.parents ?? [];
@@ -111,6 +129,9 @@ const NO_CLASSES = new Set<string>();
 export const isDrugId = (id: string) => rows.has(id);
 
 export const isDrugClass = (id: string) => rows.get(id)?.isClass === true;
+
+/** A class such as the nephrotoxic drugs, whose members need not do the same job. */
+export const isDrugGroup = (id: string) => groups.has(id);
 
 /** Every class that an ingredient or class belongs to, the nearest first. */
 export const classesOf = (id: string): ReadonlySet<string> =>

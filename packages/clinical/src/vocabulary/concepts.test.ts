@@ -38,6 +38,8 @@ describe('findConcepts', () => {
     ['ATRIAL FIBRILLATION', 'atrial fibrillation'],
     ['pain in her left knee', 'knee pain'],
     ['carcinoma of the prostate', 'prostate cancer'],
+    ['malignancy of the bile duct', 'cholangiocarcinoma'],
+    ['pre-dose amikacin', 'amikacin level'],
   ])('reads %j as %s', (text, id) => {
     expect(inNote(text)).toEqual([id]);
   });

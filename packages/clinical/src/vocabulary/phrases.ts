@@ -1,6 +1,6 @@
 import { EVERYDAY_WORDS, LOOK_ALIKES } from './data/look-alikes.ts';
 import type { Phrase } from './phrase-matcher.ts';
-import { sitePhrasesOf } from './site-phrases.ts';
+import { drugLevelPhrasesOf, sitePhrasesOf } from './rewordings.ts';
 import type { Row } from './table.ts';
 
 export const NO_CONCEPT = '';
@@ -23,11 +23,14 @@ export function phrasesOf(rows: Row[]): Phrase<string>[] {
     value: NO_CONCEPT,
   }));
 
-  for (const { id: value, terms } of rows) {
+  for (const { id: value, terms, parents } of rows) {
     for (const term of terms) {
       phrases.push({ ...term, value });
-      for (const text of sitePhrasesOf(term.text, sites))
-        phrases.push({ text, value });
+      const rewordings = parents.includes('drug level')
+        ? drugLevelPhrasesOf(term.text)
+        : sitePhrasesOf(term.text, sites);
+      for (const text of rewordings)
+        phrases.push({ text, value, onlyInQuestions: term.onlyInQuestions });
       if (PLURAL_PHRASE.test(term.text))
         phrases.push({
           text: term.text.slice(0, -1),

@@ -3,8 +3,8 @@ export const AIRWAYS = `
 # bronchodilator | | asthma, copd
 theophylline, Uniphyllin, Nuelin, Theo-24
 aminophylline, Phyllocontin
-# short-acting beta agonist, saba?, reliever inhaler, blue inhaler, rescue inhaler, reliever | inhaler, bronchodilator
-salbutamol, albuterol, Ventolin, Salamol, ProAir, Proventil, Airomir, Sultanol
+# short-acting beta agonist, saba?, reliever inhaler, blue inhaler, rescue inhaler, reliever, relief inhaler, emergency inhaler | inhaler, bronchodilator
+salbutamol, albuterol, Ventolin, Salamol, ProAir, Proventil, Airomir, Sultanol, Asmol, Bronchospray, Ventoline | | wheeze
 terbutaline, Bricanyl
 levalbuterol, levosalbutamol, Xopenex
 fenoterol, Berotec
@@ -14,6 +14,7 @@ formoterol, eformoterol, Oxis, Foradil, Atimos
 indacaterol, Onbrez
 olodaterol, Striverdi
 vilanterol
+arformoterol, Brovana
 # antimuscarinic inhaler | inhaler, bronchodilator
 ipratropium, Atrovent
 # long-acting muscarinic antagonist, lama? | antimuscarinic inhaler
@@ -21,9 +22,10 @@ tiotropium, Spiriva, Braltus
 umeclidinium, Incruse
 aclidinium, Eklira, Tudorza
 glycopyrronium, glycopyrrolate, Seebri, Robinul
-# inhaled corticosteroid, inhaled steroid, steroid inhaler, preventer inhaler, brown inhaler, preventer, ics? | inhaler, corticosteroid
-beclometasone, beclomethasone, Clenil, Qvar, Soprobec, Kelhale, Becotide
-budesonide, Pulmicort, Entocort, Budenofalk, Cortiment
+revefenacin, Yupelri
+# inhaled corticosteroid, inhaled steroid, steroid inhaler, preventer inhaler, brown inhaler, preventer, ics?, inhaled glucocorticoid | inhaler, corticosteroid
+beclometasone, beclomethasone, Clenil, Qvar, Soprobec, Kelhale, Becotide, Junik, Ventolair
+budesonide, Pulmicort, Entocort, Budenofalk, Cortiment, Uceris, Jorveza
 fluticasone, fluticasone propionate, fluticasone furoate, Flixotide, Flovent, Arnuity
 ciclesonide, Alvesco
 # nasal steroid, steroid nasal spray, intranasal steroid, nasal corticosteroid | corticosteroid, topical preparation | allergic rhinitis
@@ -41,26 +43,34 @@ nintedanib, Ofev | | pulmonary fibrosis
 ivacaftor, Kalydeco | | cystic fibrosis
 tezacaftor | | cystic fibrosis
 elexacaftor | | cystic fibrosis
-# mucolytic, expectorant | | cough
+lumacaftor | | cystic fibrosis
+caffeine citrate | | apnoea | short
+poractant alfa, Curosurf, surfactant? | | | once
+# mucolytic, expectorant, secretolytic | | cough
 carbocisteine, Mucodyne | | copd
-acetylcysteine, n-acetylcysteine, nac?, Parvolex, Mucomyst, Fluimucil
+acetylcysteine, n-acetylcysteine, nac?, Parvolex, Mucomyst, Fluimucil, acc akut | | paracetamol overdose
 dornase alfa, Pulmozyme | | cystic fibrosis
 guaifenesin, Mucinex | | | short
 ambroxol, Mucosolvan | | | short
+hypertonic saline
+bromhexine, Bisolvon | | | short
+erdosteine
 # cough suppressant, antitussive, cough medicine, cough syrup | | cough | short
 dextromethorphan, Delsym, Robitussin
 benzonatate, Tessalon
 pholcodine
+noscapine, Capval
+simple linctus
 # decongestant | | blocked nose | short
 pseudoephedrine, Sudafed
 phenylephrine
 xylometazoline, Otrivine, Otrivin | topical preparation
 oxymetazoline, Afrin | topical preparation
 naphazoline | topical preparation
-# antihistamine, anti-histamine, hay fever tablet, allergy tablet | | allergic rhinitis, urticaria, itch
-cetirizine, Zirtek, Zyrtec, Piriteze
+# antihistamine, anti-histamine, hay fever tablet, allergy tablet, h1 blocker, h1 antagonist, allergy pill, allergy medicine, allergy medication | | allergic rhinitis, urticaria, itch
+cetirizine, Zirtek, Zyrtec, Piriteze, Reactine
 levocetirizine, Xyzal
-loratadine, Clarityn, Claritin
+loratadine, Clarityn, Claritin, Claratyne
 desloratadine, Neoclarityn, Clarinex, Aerius
 fexofenadine, Telfast, Allegra?, Allevia
 bilastine, Ilaxten

@@ -1,13 +1,13 @@
 export const CANCER_AND_IMMUNITY = `
-# anticancer drug, cancer treatment drug, antineoplastic | | cancer
-# chemotherapy, chemo, cytotoxic | anticancer drug
-cyclophosphamide, Cytoxan, Endoxan | immunosuppressant
+# anticancer drug, cancer treatment drug, antineoplastic, cancer drug, cancer medication, anti-cancer drug, systemic anticancer therapy, sact | | cancer
+# chemotherapy, chemo, cytotoxic, cytostatic, chemotherapeutic, polychemotherapy, chemo drug | anticancer drug
+cyclophosphamide, Cytoxan, Endoxan | immunosuppressant | vasculitis, lymphoma
 ifosfamide, Holoxan
 bendamustine, Levact, Treanda
 chlorambucil, Leukeran
-melphalan, Alkeran
+melphalan, Alkeran | | myeloma
 busulfan, Myleran
-temozolomide, Temodal, Temodar
+temozolomide, Temodal, Temodar, tmz | | glioma
 dacarbazine, dtic
 procarbazine
 lomustine, ccnu
@@ -16,17 +16,17 @@ thiotepa
 treosulfan
 streptozocin
 gemcitabine, Gemzar
-cytarabine, ara-c
-azacitidine, Vidaza
+cytarabine, ara-c, cytosine arabinoside, hidac, Alexan | | leukaemia
+azacitidine, Vidaza, azacytidine, 5-azacytidine, Onureg | | myelodysplastic syndrome, acute myeloid leukaemia
 decitabine, Dacogen
 fludarabine, Fludara
 cladribine, Mavenclad, Leustat
 pemetrexed, Alimta
-hydroxycarbamide, hydroxyurea, Hydrea, Litalir | | sickle cell disease, polycythaemia
+hydroxycarbamide, hydroxyurea, Hydrea, Litalir, Siklos, Droxia | | sickle cell disease, polycythaemia, essential thrombocythaemia
 trifluridine, Lonsurf
 irinotecan, Campto, Camptosar, Onivyde
 topotecan, Hycamtin
-etoposide, Vepesid, Etopophos
+etoposide, Vepesid, Etopophos, vp-16
 vincristine, Oncovin
 vinblastine, Velbe
 vinorelbine, Navelbine
@@ -37,18 +37,28 @@ dactinomycin, actinomycin d
 trabectedin, Yondelis
 asparaginase, pegaspargase, Oncaspar
 arsenic trioxide, Trisenox
+vindesine
+vinflunine
+lurbinectedin, Zepzelca
+nelarabine
+clofarabine
+pentostatin
+amsacrine
+raltitrexed, Tomudex
+mitotane, Lysodren
+trofosfamide
 # platinum chemotherapy, platinum agent, platinum-based chemotherapy | chemotherapy
-cisplatin
-carboplatin, Paraplatin
+cisplatin, cis-platin, cddp, Platinol
+carboplatin, Paraplatin, carbo?
 oxaliplatin, Eloxatin
 # taxane | chemotherapy
 paclitaxel, nab-paclitaxel, Taxol, Abraxane
 docetaxel, Taxotere
 cabazitaxel, Jevtana
 # anthracycline | chemotherapy
-doxorubicin, Adriamycin, Caelyx, Doxil
+doxorubicin, Adriamycin, Caelyx, Doxil, Myocet, doxo?
 epirubicin, Pharmorubicin, Ellence
-daunorubicin
+daunorubicin, dauno?, Vyxeos
 idarubicin, Zavedos
 mitoxantrone
 # fluoropyrimidine | chemotherapy
@@ -56,20 +66,23 @@ fluorouracil, 5-fu, 5fu, 5-fluorouracil
 capecitabine, Xeloda
 tegafur, Teysuno
 # chemotherapy support
-folinic acid, leucovorin, calcium folinate
+folinic acid, leucovorin, calcium folinate, levoleucovorin, sodium folinate
 mesna, Uromitexan | | | once
 anagrelide, Xagrid, Agrylin | | essential thrombocythaemia
+plerixafor, Mozobil | | | once
+dexrazoxane | | | once
+defibrotide, Defitelio | | | short
 # targeted cancer therapy, targeted therapy | anticancer drug
-trastuzumab, Herceptin
-trastuzumab emtansine, Kadcyla
-trastuzumab deruxtecan, Enhertu
+trastuzumab, Herceptin, Herzuma, Kanjinti, Ontruzant, Trazimera, Ogivri | | breast cancer
+trastuzumab emtansine, Kadcyla, t-dm1, ado-trastuzumab emtansine
+trastuzumab deruxtecan, Enhertu, t-dxd
 pertuzumab, Perjeta
 bevacizumab, Avastin | anti-vegf injection
 ramucirumab, Cyramza
 cetuximab, Erbitux
 panitumumab, Vectibix
 obinutuzumab, Gazyvaro, Gazyva
-daratumumab, Darzalex
+daratumumab, Darzalex | | myeloma
 brentuximab vedotin, brentuximab, Adcetris
 polatuzumab vedotin, polatuzumab, Polivy
 sacituzumab govitecan, Trodelvy
@@ -81,25 +94,52 @@ ixazomib, Ninlaro | | myeloma
 thalidomide | | myeloma
 lenalidomide, Revlimid | | myeloma
 pomalidomide, Imnovid, Pomalyst | | myeloma
-venetoclax, Venclyxto, Venclexta
+venetoclax, Venclyxto, Venclexta | | leukaemia
 olaparib, Lynparza
 niraparib, Zejula
 rucaparib, Rubraca
 palbociclib, Ibrance | | breast cancer
 ribociclib, Kisqali | | breast cancer
 abemaciclib, Verzenios, Verzenio | | breast cancer
+isatuximab, Sarclisa | | myeloma
+elotuzumab, Empliciti | | myeloma
+teclistamab, Tecvayli | | myeloma
+elranatamab, Elrexfio | | myeloma
+talquetamab, Talvey | | myeloma
+belantamab mafodotin, belantamab, Blenrep | | myeloma
+selinexor, Xpovio, Nexpovio | | myeloma
+panobinostat, Farydak | | myeloma
+epcoritamab, Epkinly, Tepkinly | | lymphoma
+glofitamab, Columvi | | lymphoma
+mosunetuzumab, Lunsumio | | lymphoma
+tafasitamab, Minjuvi, Monjuvi | | lymphoma
+inotuzumab ozogamicin, inotuzumab, Besponsa | | leukaemia
+enfortumab vedotin, enfortumab, Padcev | | bladder cancer
+amivantamab, Rybrevant | | lung cancer
+talazoparib, Talzenna
+sotorasib, Lumakras, Lumykras
+adagrasib, Krazati
+ivosidenib, Tibsovo
+enasidenib, Idhifa
+vismodegib, Erivedge | | basal cell carcinoma
+belzutifan, Welireg
+all-trans retinoic acid, atra, Vesanoid | | acute myeloid leukaemia
+axicabtagene ciloleucel, axi-cel, Yescarta | | lymphoma | once
+tisagenlecleucel, tisa-cel, Kymriah | | lymphoma, leukaemia | once
+idecabtagene vicleucel, ide-cel, Abecma | | myeloma | once
+ciltacabtagene autoleucel, cilta-cel, Carvykti | | myeloma | once
 # kinase inhibitor, tyrosine kinase inhibitor, tki | targeted cancer therapy
-imatinib, Glivec, Gleevec
-dasatinib, Sprycel
-nilotinib, Tasigna
+imatinib, Glivec, Gleevec | | chronic myeloid leukaemia, gastrointestinal stromal tumour
+dasatinib, Sprycel | | chronic myeloid leukaemia
+nilotinib, Tasigna | | chronic myeloid leukaemia
 bosutinib, Bosulif
 ponatinib, Iclusig
-erlotinib, Tarceva
+erlotinib, Tarceva | | lung cancer
 gefitinib, Iressa
 afatinib, Giotrif, Gilotrif
-osimertinib, Tagrisso
+osimertinib, Tagrisso | | lung cancer
 crizotinib, Xalkori
-alectinib, Alecensa
+alectinib, Alecensa | | lung cancer
 lorlatinib, Lorviqua, Lorbrena
 sunitinib, Sutent
 sorafenib, Nexavar
@@ -115,10 +155,10 @@ vemurafenib, Zelboraf
 cobimetinib, Cotellic
 encorafenib, Braftovi
 binimetinib, Mektovi
-ibrutinib, Imbruvica
-acalabrutinib, Calquence
+ibrutinib, Imbruvica | | chronic lymphocytic leukaemia, lymphoma
+acalabrutinib, Calquence | | chronic lymphocytic leukaemia
 zanubrutinib, Brukinsa
-ruxolitinib, Jakavi, Jakafi
+ruxolitinib, Jakavi, Jakafi | | myelofibrosis, graft-versus-host disease
 midostaurin, Rydapt
 gilteritinib, Xospata
 vandetanib
@@ -128,7 +168,25 @@ temsirolimus
 neratinib
 tucatinib
 alpelisib
-# checkpoint inhibitor, immune checkpoint inhibitor, immunotherapy | anticancer drug
+asciminib, Scemblix | | chronic myeloid leukaemia
+brigatinib, Alunbrig | | lung cancer
+entrectinib, Rozlytrek
+larotrectinib, Vitrakvi
+selpercatinib, Retevmo, Retsevmo
+capmatinib, Tabrecta
+tepotinib, Tepmetko
+pemigatinib, Pemazyre
+erdafitinib, Balversa
+tivozanib, Fotivda
+fruquintinib, Fruzaqla
+ripretinib, Qinlock
+avapritinib, Ayvakit
+pirtobrutinib, Jaypirca
+quizartinib, Vanflyta
+fedratinib, Inrebic | | myelofibrosis
+momelotinib, Ojjaara | | myelofibrosis
+capivasertib, Truqap
+# checkpoint inhibitor, immune checkpoint inhibitor, immunotherapy, pd-1 inhibitor, pd1 inhibitor, pd-l1 inhibitor, anti-pd-1, anti-pd1, anti-pd-l1, checkpoint blockade, checkpoint inhibition, ici! | anticancer drug
 pembrolizumab, pembro, Keytruda
 nivolumab, nivo, Opdivo
 ipilimumab, Yervoy
@@ -137,14 +195,19 @@ durvalumab, Imfinzi
 avelumab, Bavencio
 cemiplimab, Libtayo
 dostarlimab, Jemperli
-# endocrine cancer therapy, endocrine therapy, antihormonal therapy | anticancer drug
+tremelimumab, Imjudo
+relatlimab
+tislelizumab, Tevimbra
+# endocrine cancer therapy, endocrine therapy, antihormonal therapy, anti-hormonal therapy, antihormone therapy, anti-hormone therapy | anticancer drug
 tamoxifen, Nolvadex | | breast cancer
 fulvestrant, Faslodex | | breast cancer
+toremifene, Fareston | | breast cancer
+elacestrant, Orserdu | | breast cancer
 # aromatase inhibitor | endocrine cancer therapy | breast cancer
 anastrozole, Arimidex
 letrozole, Femara
 exemestane, Aromasin
-# androgen deprivation therapy, androgen deprivation, antiandrogen, anti-androgen | endocrine cancer therapy | prostate cancer
+# androgen deprivation therapy, androgen deprivation, antiandrogen, anti-androgen, adt!, androgen blockade, testosterone blocker! | endocrine cancer therapy | prostate cancer
 bicalutamide, Casodex
 flutamide
 enzalutamide, Xtandi
@@ -156,49 +219,64 @@ degarelix, Firmagon
 relugolix, Orgovyx
 # gnrh agonist, gnrh analogue, lhrh agonist, lhrh analogue | androgen deprivation therapy | endometriosis
 goserelin, Zoladex
-leuprorelin, leuprolide, Prostap, Lupron, Eligard
+leuprorelin, leuprolide, Prostap, Lupron, Eligard, Enantone, Trenantone
 triptorelin, Decapeptyl
-# immunosuppressant, immunosuppressive, immunosuppressive therapy
-mycophenolate, mycophenolate mofetil, mycophenolic acid, mmf, CellCept, Myfortic | | transplant
+buserelin, Suprecur, Profact
+# immunosuppressant, immunosuppressive, immunosuppressive therapy, immunosuppressive medication, immunosuppressive drug, immune suppressant, immune-suppressing drug!
+mycophenolate, mycophenolate mofetil, mycophenolic acid, mmf, CellCept, Myfortic, mycophenolate sodium, Myfenax, Ceptava | | transplant, lupus
 sirolimus, rapamycin, Rapamune | | transplant
 everolimus, Certican, Afinitor, Zortress | | transplant
 belatacept, Nulojix | | transplant
 basiliximab, Simulect | | transplant | once
-antithymocyte globulin, Thymoglobulin | | transplant | once
-# calcineurin inhibitor | immunosuppressant | transplant
-tacrolimus, Prograf, Advagraf, Adoport, Envarsus, tac?
-ciclosporin, cyclosporine, cyclosporin, Neoral, Sandimmun, Sandimmune, Gengraf
+antithymocyte globulin, Thymoglobulin, anti-thymocyte globulin, atg, Grafalon | | transplant | once
+avacopan, Tavneos | | vasculitis
+deucravacitinib, Sotyktu | | psoriasis
+# calcineurin inhibitor, cni | immunosuppressant | transplant
+tacrolimus, Prograf, Advagraf, Adoport, Envarsus, tac?, fk506, Modigraf, Astagraf, Dailiport, tacro?
+ciclosporin, cyclosporine, cyclosporin, Neoral, Sandimmun, Sandimmune, Gengraf, ciclosporin a, cyclosporine a, cyclosporin a, Capimune
+voclosporin, Lupkynis | | lupus nephritis
 # thiopurine | immunosuppressant | crohn's disease, ulcerative colitis
-azathioprine, aza?, Imuran, Imurek
+azathioprine, aza?, Imuran, Imurek, Azasan, Azapress | | autoimmune hepatitis, transplant, myasthenia gravis
 mercaptopurine, 6-mp, 6-mercaptopurine, Purinethol, Xaluprine
 tioguanine, thioguanine
-# disease-modifying antirheumatic drug, dmard | | rheumatoid arthritis
-methotrexate, mtx, Metoject, Maxtrex, Trexall, Otrexup, Rasuvo, Nordimet | immunosuppressant | psoriasis
+# disease-modifying antirheumatic drug, dmard, csdmard, antirheumatic drug | | rheumatoid arthritis
+methotrexate, mtx, Metoject, Maxtrex, Trexall, Otrexup, Rasuvo, Nordimet, Lantarel, Metex, Methofill, Zlatal | immunosuppressant | psoriasis, psoriatic arthritis
 leflunomide, Arava | immunosuppressant
 hydroxychloroquine, hcq, Plaquenil, Quensyl | | lupus
 penicillamine, Cuprimine, d-penicillamine
 apremilast, Otezla | | psoriasis
-# jak inhibitor, janus kinase inhibitor | immunosuppressant | rheumatoid arthritis
-tofacitinib, Xeljanz
+# jak inhibitor, janus kinase inhibitor, jaki | immunosuppressant | rheumatoid arthritis
+tofacitinib, Xeljanz | | ulcerative colitis
 baricitinib, Olumiant
-upadacitinib, Rinvoq
+upadacitinib, Rinvoq | | ulcerative colitis, crohn's disease, eczema
 filgotinib, Jyseleca
-# biologic, biological therapy, biologic therapy
+abrocitinib, Cibinqo | | eczema
+# biologic, biological therapy, biologic therapy, biologic agent, biological agent, biologic drug, biosimilar!, bdmard
 omalizumab, Xolair | | asthma, urticaria
 mepolizumab, Nucala | | asthma
 benralizumab, Fasenra | | asthma
 tezepelumab, Tezspire | | asthma
 dupilumab, Dupixent | | eczema, asthma
-normal immunoglobulin, intravenous immunoglobulin, ivig, Privigen, Octagam
+normal immunoglobulin, intravenous immunoglobulin, ivig, Privigen, Octagam, immunoglobulin replacement, immunoglobulin substitution, subcutaneous immunoglobulin, scig, Kiovig, Gamunex, Hizentra, Intratect, Cuvitru | | immunodeficiency
+tralokinumab, Adtralza, Adbry | | eczema
+lebrikizumab, Ebglyss | | eczema
+reslizumab, Cinqair | | asthma
+palivizumab, Synagis | | respiratory syncytial virus | short
+nirsevimab, Beyfortus | | respiratory syncytial virus | once
+caplacizumab, Cablivi | | thrombotic thrombocytopenic purpura | short
+crizanlizumab, Adakveo | | sickle cell disease
+lanadelumab, Takhzyro | | hereditary angioedema
+efgartigimod, Vyvgart | | myasthenia gravis
+peginterferon alfa, peginterferon, pegylated interferon, interferon alfa, interferon alpha, Pegasys, Besremi
 # immunosuppressive biologic | biologic, immunosuppressant
-rituximab, MabThera, Rituxan, Truxima | | lymphoma, rheumatoid arthritis, vasculitis
+rituximab, MabThera, Rituxan, Truxima, Rixathon, Ruxience, ritux | | lymphoma, rheumatoid arthritis, vasculitis
 tocilizumab, RoActemra, Actemra | | rheumatoid arthritis, giant cell arteritis
 sarilumab, Kevzara | | rheumatoid arthritis
 abatacept, Orencia | | rheumatoid arthritis
 anakinra, Kineret | | rheumatoid arthritis
 belimumab, Benlysta | | lupus
-ustekinumab, Stelara | | psoriasis, crohn's disease
-secukinumab, Cosentyx | | psoriasis, ankylosing spondylitis
+ustekinumab, Stelara, Wezlana, Pyzchiva | | psoriasis, crohn's disease, ulcerative colitis, psoriatic arthritis
+secukinumab, Cosentyx | | psoriasis, ankylosing spondylitis, psoriatic arthritis
 ixekizumab, Taltz | | psoriasis
 guselkumab, Tremfya | | psoriasis
 risankizumab, Skyrizi | | psoriasis, crohn's disease
@@ -207,12 +285,18 @@ natalizumab, Tysabri | | multiple sclerosis
 ocrelizumab, Ocrevus | | multiple sclerosis
 ofatumumab, Kesimpta | | multiple sclerosis
 alemtuzumab, Lemtrada, Campath | | multiple sclerosis
-eculizumab, Soliris
+eculizumab, Soliris | | paroxysmal nocturnal haemoglobinuria
 ravulizumab, Ultomiris
-# tnf inhibitor, anti-tnf, tnf blocker | immunosuppressive biologic | rheumatoid arthritis, psoriasis, crohn's disease, ulcerative colitis, ankylosing spondylitis
-adalimumab, Humira, Amgevita, Imraldi, Hyrimoz, Yuflyma, Amjevita
-infliximab, Remicade, Remsima, Inflectra
-etanercept, Enbrel, Benepali
+brodalumab, Kyntheum, Siliq | | psoriasis
+bimekizumab, Bimzelx | | psoriasis
+tildrakizumab, Ilumetri, Ilumya | | psoriasis
+mirikizumab, Omvoh | | ulcerative colitis
+canakinumab, Ilaris
+anifrolumab, Saphnelo | | lupus
+# tnf inhibitor, anti-tnf, tnf blocker, tnf-alpha inhibitor, tnf-alpha blocker, tnf antagonist, tnfi | immunosuppressive biologic | rheumatoid arthritis, psoriasis, crohn's disease, ulcerative colitis, ankylosing spondylitis
+adalimumab, Humira, Amgevita, Imraldi, Hyrimoz, Yuflyma, Amjevita, Idacio, Hulio, Hadlima, Cyltezo | | psoriatic arthritis, hidradenitis suppurativa, uveitis
+infliximab, Remicade, Remsima, Inflectra, Flixabi, Zessly, Renflexis, Avsola, ifx
+etanercept, Enbrel, Benepali, Erelzi
 golimumab, Simponi
 certolizumab, certolizumab pegol, Cimzia
 `;

@@ -1,18 +1,21 @@
 export const CIRCULATION = `
-# antihypertensive, anti-hypertensive, bp tablet, blood pressure tablet, bp medication, blood pressure medication, blood pressure medicine, blood pressure pill, bp med, blood pressure med | | hypertension
+# antihypertensive, anti-hypertensive, bp tablet, blood pressure tablet, bp medication, blood pressure medication, blood pressure medicine, blood pressure pill, bp med, blood pressure med, bp pill, bp drug, blood pressure drug, blood pressure lowering drug, blood pressure treatment!, bp treatment!, pressure tablet! | | hypertension
 hydralazine, Apresoline | | heart failure
 minoxidil, Loniten, Regaine, Rogaine | | hair loss
 methyldopa, Aldomet
 clonidine, Catapres, Dixarit
 moxonidine, Physiotens
 sodium nitroprusside, nitroprusside, Nipride | | | once
-# renin-angiotensin blocker, raas inhibitor, raas blocker | antihypertensive
+urapidil, Ebrantil
+dihydralazine, Nepresol
+aprocitentan, Tryvio
+# renin-angiotensin blocker, raas inhibitor, raas blocker, ras inhibitor, ras blocker, raas blockade, ras blockade, raasi | antihypertensive
 aliskiren, Rasilez, Tekturna
-# ace inhibitor, acei, ace-i, ace inh, angiotensin converting enzyme inhibitor | renin-angiotensin blocker | heart failure, chronic kidney disease, myocardial infarction
-ramipril, Tritace, Altace, Delix, Triatec
-lisinopril, Zestril, Prinivil, Qbrelis
-enalapril, Innovace, Vasotec, Renitec, Xanef
-perindopril, Coversyl, Aceon
+# ace inhibitor, acei, ace-i, ace inh, angiotensin converting enzyme inhibitor, ace blocker | renin-angiotensin blocker | heart failure, chronic kidney disease, myocardial infarction
+ramipril, Tritace, Altace, Delix, Triatec, Ramace, Vesdil
+lisinopril, Zestril, Prinivil, Qbrelis, Acerbon
+enalapril, Innovace, Vasotec, Renitec, Xanef, Enaladex
+perindopril, Coversyl, Aceon, Prestarium
 captopril, Capoten
 benazepril, Lotensin
 fosinopril, Monopril
@@ -20,9 +23,9 @@ quinapril, Accupro, Accupril
 trandolapril, Gopten, Mavik
 imidapril, Tanatril
 moexipril, Univasc
-# angiotensin receptor blocker, arb, sartan, a2rb, angiotensin ii receptor blocker, angiotensin ii receptor antagonist, angiotensin receptor antagonist | renin-angiotensin blocker | heart failure, chronic kidney disease
+# angiotensin receptor blocker, arb, sartan, a2rb, angiotensin ii receptor blocker, angiotensin ii receptor antagonist, angiotensin receptor antagonist, at1 antagonist, at1 blocker, at1 receptor antagonist, at1 receptor blocker, angiotensin blocker | renin-angiotensin blocker | heart failure, chronic kidney disease
 losartan, Cozaar, Lorzaar
-candesartan, Amias, Atacand, Blopress
+candesartan, Amias, Atacand, Blopress, Kenzen
 valsartan, Diovan
 irbesartan, Aprovel, Avapro
 telmisartan, Micardis
@@ -31,33 +34,34 @@ eprosartan, Teveten
 azilsartan, Edarbi
 # neprilysin inhibitor, arni | | heart failure
 sacubitril
-# beta blocker, betablocker, b-blocker, β-blocker, ß-blocker, beta blockade
+# beta blocker, betablocker, b-blocker, β-blocker, ß-blocker, beta blockade, beta receptor blocker, beta-adrenoceptor blocker
 # cardioselective beta blocker | beta blocker, antihypertensive | angina, atrial fibrillation, myocardial infarction, rate control
-bisoprolol, Cardicor, Emcor, Concor, Zebeta | | heart failure
+bisoprolol, Cardicor, Emcor, Concor, Zebeta, Bicor, Congescor, Monocor | | heart failure
 atenolol, Tenormin
-metoprolol, Lopresor, Lopressor, Toprol, Betaloc, Beloc, Beloc-Zok, Seloken | | heart failure
+metoprolol, Lopresor, Lopressor, Toprol, Betaloc, Beloc, Beloc-Zok, Seloken, Metohexal, Minax, Kapspargo | | heart failure
 nebivolol, Nebilet, Bystolic | | heart failure
 acebutolol, Sectral
 celiprolol, Celectol
 esmolol, Brevibloc | | | once
+landiolol, Rapibloc | | | once
 # non-selective beta blocker | beta blocker
-propranolol, Inderal, Bedranol, Dociton | antihypertensive | anxiety, migraine, tremor, hyperthyroidism
-carvedilol, Coreg, Eucardic, Dilatrend | antihypertensive | heart failure
-labetalol, Trandate, Normodyne | antihypertensive
+propranolol, Inderal, Bedranol, Dociton, Deralin, Hemangeol | antihypertensive | anxiety, migraine, tremor, hyperthyroidism, oesophageal varices, portal hypertension
+carvedilol, Coreg, Eucardic, Dilatrend | antihypertensive | heart failure, oesophageal varices, portal hypertension
+labetalol, Trandate, Normodyne | antihypertensive | pre-eclampsia
 nadolol, Corgard | antihypertensive
 pindolol, Visken | antihypertensive
 sotalol, Sotacor, Betapace, Beta-Cardone | antiarrhythmic | atrial fibrillation
 timolol, Timoptol, Timoptic, Tiopex | eye drops | glaucoma
 levobunolol, Betagan | eye drops | glaucoma
 carteolol | eye drops | glaucoma
-# calcium channel blocker, ccb, calcium antagonist, calcium blocker | antihypertensive | angina
+# calcium channel blocker, ccb, calcium antagonist, calcium blocker, calcium channel antagonist | antihypertensive | angina
 verapamil, Securon, Calan, Isoptin, Verelan | | atrial fibrillation, rate control
 diltiazem, Tildiem, Adizem, Cardizem, Slozem, Zemtard, Tiazac, Cartia, Angitil, Viazem | | atrial fibrillation, rate control
 # dihydropyridine | calcium channel blocker
-amlodipine, Istin, Norvasc
+amlodipine, Istin, Norvasc, Amlor, Amlostin, Katerzia
 nifedipine, Adalat, Procardia, Coracten, Adipine | | raynaud's phenomenon
 felodipine, Plendil
-lercanidipine, Zanidip
+lercanidipine, Zanidip, Corifeo
 lacidipine, Motens
 nicardipine, Cardene
 nimodipine, Nimotop | | subarachnoid haemorrhage | short
@@ -65,7 +69,7 @@ nitrendipine
 isradipine
 nisoldipine
 clevidipine
-# alpha blocker, α-blocker | | benign prostatic hyperplasia, urinary symptoms
+# alpha blocker, α-blocker | | benign prostatic hyperplasia, urinary symptoms, urinary retention
 doxazosin, Cardura | antihypertensive
 prazosin, Hypovase, Minipress | antihypertensive
 terazosin, Hytrin | antihypertensive
@@ -73,11 +77,12 @@ indoramin, Doralese
 tamsulosin, Flomax, Flomaxtra, Omnic, Contiflo
 alfuzosin, Xatral, Uroxatral
 silodosin, Rapaflo, Urorec
-# diuretic, water tablet, water pill, fluid tablet | | oedema
-# loop diuretic | diuretic | heart failure
-furosemide, frusemide, Lasix
+phenoxybenzamine, Dibenzyline | | phaeochromocytoma
+# diuretic, water tablet, water pill, fluid tablet, fluid pill, water medication! | | oedema
+# loop diuretic | diuretic | heart failure, pulmonary oedema, fluid overload, ascites
+furosemide, frusemide, Lasix, Frusol, Furix, Lasilix
 bumetanide, Burinex, Bumex
-torasemide, torsemide, Torem, Demadex
+torasemide, torsemide, Torem, Demadex, Unat, Soaanz
 etacrynic acid, ethacrynic acid, Edecrin
 # thiazide, thiazide diuretic, thiazide-like diuretic | diuretic, antihypertensive
 bendroflumethiazide, bendrofluazide, bendro, bfz, Aprinox
@@ -90,8 +95,8 @@ xipamide, Diurexan
 # potassium-sparing diuretic | diuretic
 amiloride, Midamor
 triamterene, Dyrenium
-# aldosterone antagonist, mineralocorticoid receptor antagonist | potassium-sparing diuretic | heart failure
-spironolactone, spiro?, Aldactone | antihypertensive | ascites
+# aldosterone antagonist, mineralocorticoid receptor antagonist, mra!, mineralocorticoid antagonist, aldosterone blocker | potassium-sparing diuretic | heart failure
+spironolactone, spiro?, Aldactone, Spiractin, CaroSpir | antihypertensive | ascites, primary aldosteronism
 eplerenone, Inspra
 finerenone, Kerendia | | chronic kidney disease
 # antianginal | | angina
@@ -101,11 +106,11 @@ ivabradine, Procoralan, Corlanor | | heart failure
 trimetazidine, Vastarel
 molsidomine
 # nitrate | antianginal
-glyceryl trinitrate, gtn, ntg?, nitroglycerin, nitroglycerine, nitro?, Nitrolingual, Nitrostat, Nitro-Dur, Rectogesic
+glyceryl trinitrate, gtn, ntg?, nitroglycerin, nitroglycerine, nitro?, Nitrolingual, Nitrostat, Nitro-Dur, Rectogesic, Anginine, Glytrin, Nitromin
 isosorbide mononitrate, ismn, isosorbide, Imdur, Monomil, Elantan, Ismo, Isotard, Monoket
 isosorbide dinitrate, isdn, Isordil, Isoket
-# antiarrhythmic, anti-arrhythmic | | arrhythmia
-amiodarone, Cordarone, Pacerone, Cordarex | | atrial fibrillation
+# antiarrhythmic, anti-arrhythmic, rhythm drug! | | arrhythmia
+amiodarone, Cordarone, Pacerone, Cordarex, Aratac, Nexterone | | atrial fibrillation, ventricular tachycardia
 dronedarone, Multaq | | atrial fibrillation
 flecainide, Tambocor | | atrial fibrillation
 propafenone, Arythmol, Rythmol | | atrial fibrillation
@@ -115,12 +120,15 @@ mexiletine
 quinidine
 procainamide
 adenosine, Adenocor, Adenocard | | supraventricular tachycardia | once
+vernakalant, Brinavess | | atrial fibrillation | once
+ibutilide | | atrial fibrillation | once
+ajmaline | | | once
 # cardiac glycoside, digitalis | | atrial fibrillation, heart failure, rate control
 digoxin, Lanoxin, Digitek, dig?
 digitoxin, Digimerck
-# vasopressor, inotrope, pressor | | | once
-adrenaline, epinephrine, EpiPen, Epi-Pen, Jext, Emerade, Auvi-Q | | anaphylaxis | long
-noradrenaline, norepinephrine, norad, Levophed
+# vasopressor, inotrope, pressor, inotropic agent, vasoactive drug | | circulatory shock, hypotension | once
+adrenaline, epinephrine, EpiPen, Epi-Pen, Jext, Emerade, Auvi-Q, adrenalin, Anapen, Adrenaclick, Neffy, Suprarenin, Fastjekt | | anaphylaxis | long
+noradrenaline, norepinephrine, norad, Levophed, noradrenalin, Arterenol
 dobutamine
 dopamine?
 metaraminol
@@ -131,7 +139,7 @@ milrinone, Primacor
 levosimendan, Simdax
 isoprenaline, isoproterenol
 midodrine, Bramox | | postural hypotension | long
-# cardiovascular medicine, heart tablet, heart medication, cardiac medication
+# cardiovascular medicine
 vericiguat, Verquvo | | heart failure
 tafamidis, Vyndaqel, Vyndamax | | amyloidosis
 mavacamten, Camzyos | | hypertrophic cardiomyopathy
@@ -144,7 +152,12 @@ iloprost, Ventavis | | pulmonary hypertension
 epoprostenol, Flolan | | pulmonary hypertension
 naftidrofuryl, Praxilene | | peripheral arterial disease
 pentoxifylline, Trental | | peripheral arterial disease
-# lipid-lowering drug, lipid-lowering therapy, lipid-lowering medication, cholesterol tablet, cholesterol medication, cholesterol medicine, cholesterol pill | | hyperlipidaemia
+treprostinil, Remodulin, Tyvaso | | pulmonary hypertension
+sotatercept, Winrevair | | pulmonary hypertension
+patisiran, Onpattro | | amyloidosis
+vutrisiran, Amvuttra | | amyloidosis
+droxidopa, Northera | | postural hypotension
+# lipid-lowering drug, lipid-lowering therapy, lipid-lowering medication, cholesterol tablet, cholesterol medication, cholesterol medicine, cholesterol pill, lipid-lowering agent, lipid-lowering treatment, lipid medication, cholesterol drug, cholesterol-lowering drug, cholesterol-lowering medication, cholesterol treatment! | | hyperlipidaemia
 ezetimibe, Ezetrol, Zetia
 bempedoic acid, Nilemdo, Nexletol
 inclisiran, Leqvio
@@ -155,33 +168,33 @@ colestyramine, cholestyramine, Questran
 colesevelam, Cholestagel, Welchol
 colestipol, Colestid
 # statin | lipid-lowering drug | ischaemic heart disease
-atorvastatin, atorva, Lipitor, Sortis, Tahor
+atorvastatin, atorva, Lipitor, Sortis, Tahor, Atorvaliq, Lorstat
 simvastatin, simva, Zocor
-rosuvastatin, Crestor
-pravastatin, Lipostat, Pravachol
+rosuvastatin, Crestor, rosuva, Ezallor
+pravastatin, Lipostat, Pravachol, prava?
 fluvastatin, Lescol
 lovastatin, Mevacor
 pitavastatin, Livalo
 # fibrate | lipid-lowering drug
-fenofibrate, Lipantil, Tricor, Supralip
+fenofibrate, Lipantil, Tricor, Supralip, fenofibric acid, Lipidil, Trilipix
 bezafibrate, Bezalip
 gemfibrozil, Lopid
 ciprofibrate
 # pcsk9 inhibitor | lipid-lowering drug
 evolocumab, Repatha
 alirocumab, Praluent
-# blood thinner, antithrombotic, blood-thinning medication, blood-thinning tablet
-# anticoagulant, anticoagulation, anticoag, anti-coagulant, anticoagulated | blood thinner | atrial fibrillation, deep vein thrombosis, pulmonary embolism
+# blood thinner, antithrombotic, blood-thinning medication, blood-thinning tablet, blood-thinning drug, blood thinning!, anti-clotting drug!, clot-preventing drug!
+# anticoagulant, anticoagulation, anticoag, anti-coagulant, anticoagulated | blood thinner | atrial fibrillation, deep vein thrombosis, pulmonary embolism, blood clot
 fondaparinux, Arixtra | | thromboprophylaxis | short
 argatroban | | | short
 bivalirudin, Angiox, Angiomax | | | once
 danaparoid, Orgaran | | | short
-# vitamin k antagonist, coumarin, vka | anticoagulant
+# vitamin k antagonist, coumarin, vka | anticoagulant | mechanical heart valve, antiphospholipid syndrome
 warfarin, Coumadin, Jantoven, Marevan
 acenocoumarol, Sinthrome, Sintrom
 phenprocoumon, Marcumar, Marcoumar, Falithrom
 phenindione
-# direct oral anticoagulant, doac, noac, factor xa inhibitor | anticoagulant | thromboprophylaxis
+# direct oral anticoagulant, doac, noac, factor xa inhibitor, novel oral anticoagulant, new oral anticoagulant | anticoagulant | thromboprophylaxis
 apixaban, Eliquis
 rivaroxaban, Xarelto
 edoxaban, Lixiana, Savaysa
@@ -194,42 +207,53 @@ dalteparin, Fragmin
 tinzaparin, Innohep
 nadroparin, Fraxiparine
 certoparin, Mono-Embolex
-# antiplatelet, anti-platelet, dapt, dual antiplatelet therapy | blood thinner | ischaemic heart disease, stroke, myocardial infarction, transient ischaemic attack, peripheral arterial disease
-aspirin, acetylsalicylic acid, asa?, baby asa, Ecotrin, Disprin, Nu-Seals, Kardegic | salicylate
+bemiparin
+# antiplatelet, anti-platelet, dapt, dual antiplatelet therapy, platelet inhibitor, platelet aggregation inhibitor, platelet inhibition, antiaggregant, sapt | blood thinner | ischaemic heart disease, stroke, myocardial infarction, transient ischaemic attack, peripheral arterial disease
+aspirin, acetylsalicylic acid, asa?, baby asa, Ecotrin, Disprin, Nu-Seals, Kardegic, Astrix, Aspegic, Godamed, Micropirin | salicylate
 dipyridamole, Persantin, Persantine
 cilostazol, Pletal
 tirofiban, Aggrastat | | | once
 eptifibatide, Integrilin | | | once
 # p2y12 inhibitor | antiplatelet
-clopidogrel, Plavix, Iscover | thienopyridine
+clopidogrel, Plavix, Iscover, Grepid | thienopyridine
 prasugrel, Efient, Effient | thienopyridine
 ticlopidine | thienopyridine
 ticagrelor, Brilique, Brilinta
+cangrelor, Kengreal, Kengrexal | | | once
 # thienopyridine
-# thrombolytic, fibrinolytic, clot buster | | | once
+# thrombolytic, fibrinolytic, clot buster | | stroke, pulmonary embolism, myocardial infarction | once
 alteplase, rt-pa, tpa?, Actilyse, Activase
 tenecteplase, Metalyse, TNKase
 streptokinase
 urokinase
 # haemostatic | | bleeding | short
 tranexamic acid, txa, Cyklokapron, Lysteda | | heavy periods
-phytomenadione, phytonadione, vitamin k?, Konakion | | | once
+phytomenadione, phytonadione, vitamin k?, Konakion | | bleeding disorder | once
 protamine | | | once
 idarucizumab, Praxbind | | | once
 andexanet alfa, Ondexxya, Andexxa | | | once
 prothrombin complex concentrate, Beriplex, Octaplex, Kcentra | | | once
 emicizumab, Hemlibra | | haemophilia | long
+aminocaproic acid, Amicar
+fibrinogen concentrate, Haemocomplettan, Riastap, Fibryga | | | once
+factor viii concentrate, recombinant factor viii, Advate, Elocta, Eloctate, Kogenate, Haemate, Humate-P, Wilate | | haemophilia | long
+factor ix concentrate, recombinant factor ix, BeneFIX, Alprolix | | haemophilia | long
+eptacog alfa, NovoSeven | | | once
 # erythropoiesis-stimulating agent | | anaemia
-epoetin, epoetin alfa, erythropoietin?, epo?, Eprex, Epogen, Procrit, NeoRecormon, Retacrit
+epoetin, epoetin alfa, erythropoietin?, epo?, Eprex, Epogen, Procrit, NeoRecormon, Retacrit, epoetin beta, epoetin zeta, Erypo, Binocrit, Mircera
 darbepoetin, darbepoetin alfa, Aranesp
 roxadustat, Evrenzo
-# colony-stimulating factor, g-csf, gcsf, white cell growth factor, growth factor? | | neutropenia | short
-filgrastim, Neupogen, Zarzio, Accofil, Zarxio
+luspatercept, Reblozyl
+daprodustat
+# colony-stimulating factor, g-csf, gcsf, white cell growth factor, growth factor?, granulocyte colony-stimulating factor | | neutropenia | short
+filgrastim, Neupogen, Zarzio, Accofil, Zarxio, Nivestim, Granix
 pegfilgrastim, Neulasta
 lenograstim, Granocyte
+lipegfilgrastim, Lonquex
 # thrombopoietin agonist | | thrombocytopenia
 eltrombopag, Revolade, Promacta
 romiplostim, Nplate
+avatrombopag, Doptelet
 # iron chelator | | haemochromatosis
 deferasirox, Exjade, Jadenu
 desferrioxamine, deferoxamine, Desferal

@@ -1,13 +1,13 @@
 /** Products with several ingredients: names | ingredients. */
 export const COMBINATIONS = `
-co-amoxiclav, coamoxiclav, co-amox, coamox, amoxiclav, amox-clav, amoxicillin-clavulanate, amoxicillin-clavulanic acid, Augmentin | amoxicillin, clavulanic acid
+co-amoxiclav, coamoxiclav, co-amox, coamox, amoxiclav, amox-clav, amoxicillin-clavulanate, amoxicillin-clavulanic acid, Augmentin, Amoclav, Clavulin | amoxicillin, clavulanic acid
 piperacillin-tazobactam, pip-taz, pip-tazo, piptaz, piptazo, Tazocin, Zosyn, Tazobac | piperacillin, tazobactam
 ampicillin-sulbactam, sultamicillin, Unasyn, Unacid | ampicillin, sulbactam
 co-fluampicil, Magnapen | flucloxacillin, ampicillin
 Timentin | ticarcillin, clavulanic acid
 Zavicefta, Avycaz | ceftazidime, avibactam
 Zerbaxa | ceftolozane, tazobactam
-co-trimoxazole, cotrimoxazole, cotrim, trimethoprim-sulfamethoxazole, sulfamethoxazole-trimethoprim, tmp-smx, smx-tmp, tmp-smz, Septrin, Septra, Bactrim | sulfamethoxazole, trimethoprim
+co-trimoxazole, cotrimoxazole, cotrim, trimethoprim-sulfamethoxazole, sulfamethoxazole-trimethoprim, tmp-smx, smx-tmp, tmp-smz, Septrin, Septra, Bactrim, Resprim, Eusaprim, Kepinol | sulfamethoxazole, trimethoprim
 Rifinah | rifampicin, isoniazid
 Rifater | rifampicin, isoniazid, pyrazinamide
 Voractiv | rifampicin, isoniazid, pyrazinamide, ethambutol
@@ -46,7 +46,7 @@ Duac, Benzaclin | benzoyl peroxide, clindamycin
 Epiduo | adapalene, benzoyl peroxide
 Treclin | clindamycin, tretinoin
 Zineryt | erythromycin, zinc sulfate
-co-codamol, cocodamol, Solpadol, Zapain, Kapake, Solpadeine, Migraleve, Tylenol with codeine, Tylenol no 3, Tylenol no 4, Tylenol n3, Tylenol n4 | codeine, paracetamol
+co-codamol, cocodamol, Solpadol, Zapain, Kapake, Panadeine, Codipar, Solpadeine, Migraleve, Tylenol with codeine, Tylenol no 3, Tylenol no 4, Tylenol n3, Tylenol n4 | codeine, paracetamol
 co-dydramol, codydramol, Paramol, Remedeine | dihydrocodeine, paracetamol
 Nurofen Plus | ibuprofen, codeine
 Percocet, Endocet | oxycodone, paracetamol
@@ -93,8 +93,8 @@ Xultophy | insulin degludec, liraglutide
 Suliqua, Soliqua | insulin glargine, lixisenatide
 Mysimba, Contrave | naltrexone, bupropion
 Seretide, Advair, Sirdupla, AirFluSal, Wixela, Viani, Combisal | fluticasone, salmeterol
-Symbicort, DuoResp, Fobumix | budesonide, formoterol
-Fostair, Luforbec | beclometasone, formoterol
+Symbicort, DuoResp, Fobumix, Breyna, WockAIR | budesonide, formoterol
+Fostair, Luforbec, Inuvair, Bibecfo | beclometasone, formoterol
 Flutiform | fluticasone, formoterol
 Relvar, Breo | fluticasone, vilanterol
 Dulera | mometasone, formoterol
@@ -109,7 +109,7 @@ Combivent, DuoNeb | ipratropium, salbutamol
 Berodual | ipratropium, fenoterol
 Dymista | azelastine, nasal fluticasone
 Kaftrio, Trikafta | elexacaftor, tezacaftor, ivacaftor
-co-careldopa, carbidopa-levodopa, levodopa-carbidopa, Sinemet, Rytary, Duodopa | levodopa, carbidopa
+co-careldopa, carbidopa-levodopa, levodopa-carbidopa, Sinemet, Nacom, Isicom, Kinson, Rytary, Duodopa | levodopa, carbidopa
 co-beneldopa, Madopar | levodopa, benserazide
 Stalevo, Sastravi | levodopa, carbidopa, entacapone
 Xonvea, Diclegis | doxylamine, pyridoxine
@@ -140,13 +140,55 @@ DuoTrav | travoprost, timolol
 Combigan | brimonidine, timolol
 Azarga | brinzolamide, timolol
 Simbrinza | brinzolamide, brimonidine
-FOLFOX, mFOLFOX6 | fluorouracil, oxaliplatin, folinic acid
-FOLFIRI | fluorouracil, irinotecan, folinic acid
-FOLFIRINOX, FOLFOXIRI, mFOLFIRINOX | fluorouracil, irinotecan, oxaliplatin, folinic acid
-CAPOX, XELOX | capecitabine, oxaliplatin
-FLOT | fluorouracil, folinic acid, oxaliplatin, docetaxel
-FEC-T | fluorouracil, epirubicin, cyclophosphamide, docetaxel
-R-CHOP | rituximab, cyclophosphamide, doxorubicin, vincristine, prednisolone
-ABVD | doxorubicin, bleomycin, vinblastine, dacarbazine
+Opdualag | nivolumab, relatlimab
+Akynzeo | netupitant, palonosetron
+Recarbrio | imipenem, relebactam
+Vabomere, Vaborem | meropenem, vaborbactam
+Polytrim | trimethoprim, polymyxin b
+Odefsey, Eviplera, Complera | emtricitabine, rilpivirine, tenofovir
+Delstrigo | doravirine, lamivudine, tenofovir
+Juluca | dolutegravir, rilpivirine
+Cabenuva | cabotegravir, rilpivirine
+Combivir | lamivudine, zidovudine
+Rezolsta, Prezcobix | darunavir, cobicistat
+Vosevi | sofosbuvir, velpatasvir, voxilaprevir
+Zepatier | elbasvir, grazoprevir
+Pylera | metronidazole, tetracycline
+Orkambi | lumacaftor, ivacaftor
+Symkevi, Symdeko | tezacaftor, ivacaftor
+Bevespi | glycopyrronium, formoterol
+Enerzair | indacaterol, glycopyrronium, mometasone
+Airsupra | salbutamol, budesonide
+Ryaltris | olopatadine, mometasone
+Coversyl Plus, Preterax | perindopril, indapamide
+Triplixam, Viacorind | perindopril, indapamide, amlodipine
+Atacand Plus, Atacand HCT, Blopress Plus | candesartan, hydrochlorothiazide
+Micardis Plus, Micardis HCT | telmisartan, hydrochlorothiazide
+Benicar HCT, Olmetec Plus | olmesartan, hydrochlorothiazide
+Delix Plus | ramipril, hydrochlorothiazide
+Twynsta | telmisartan, amlodipine
+Tribenzor, Sevikar HCT | olmesartan, amlodipine, hydrochlorothiazide
+Exforge HCT | amlodipine, valsartan, hydrochlorothiazide
+Aldactazide | spironolactone, hydrochlorothiazide
+Rosuzet, Roszet | rosuvastatin, ezetimibe
+DuoPlavin, CoPlavix | clopidogrel, aspirin
+Invokamet, Vokanamet | canagliflozin, metformin
+Komboglyze, Kombiglyze | saxagliptin, metformin
+Glucovance | glibenclamide, metformin
+Ryzodeg | insulin degludec, insulin aspart
+Qsymia | phentermine, topiramate
+Namzaric | memantine, donepezil
+Symbyax | olanzapine, fluoxetine
+Auvelity | dextromethorphan, bupropion
+Librax | chlordiazepoxide, clidinium
+Arlevert | cinnarizine, dimenhydrinate
+Tylenol PM | paracetamol, diphenhydramine
+Advil PM | ibuprofen, diphenhydramine
+Nuromol, Maxigesic | ibuprofen, paracetamol
+Duexis | ibuprofen, famotidine
+Senokot-S, Senna-S, Peri-Colace | senna, docusate
+Canesten HC | clotrimazole, hydrocortisone
+Fucidin H | fusidic acid, hydrocortisone
+Cortisporin, Otosporin | neomycin, polymyxin b, hydrocortisone
 Phesgo | pertuzumab, trastuzumab
 `;

@@ -1,12 +1,12 @@
 export const GUT = `
-# acid suppressant, acid suppression, stomach protection, gastroprotection, stomach protector, indigestion tablet, reflux medication | | gastro-oesophageal reflux disease, indigestion, peptic ulcer
+# acid suppressant, acid suppression, stomach protection, gastroprotection, stomach protector, indigestion tablet, reflux medication, acid blocker, acid reducer, acid-reducing drug, stomach tablet, stomach pill, heartburn medication, heartburn tablet, gastric protection, ulcer prophylaxis!, gastroprotective! | | gastro-oesophageal reflux disease, indigestion, peptic ulcer
 sucralfate, Carafate, Antepsin
 vonoprazan, Voquezna
-# proton pump inhibitor, ppi | acid suppressant
-omeprazole, Losec, Prilosec
-lansoprazole, Zoton, Prevacid
+# proton pump inhibitor, ppi | acid suppressant | gastritis, oesophagitis, barrett's oesophagus
+omeprazole, Losec, Prilosec, Antra?, Mopral, Mepradec, Zegerid
+lansoprazole, Zoton, Prevacid, Agopton, lanso?
 esomeprazole, Nexium
-pantoprazole, Protium, Protonix, Pantozol
+pantoprazole, Protium, Protonix, Pantozol, Somac, Pantoloc, Controloc, panto?
 rabeprazole, Pariet, Aciphex
 dexlansoprazole, Dexilant
 # h2 blocker, h2 antagonist, h2 receptor antagonist, h2ra | acid suppressant
@@ -19,13 +19,13 @@ alginate, sodium alginate, Gaviscon, Peptac
 co-magaldrox, Maalox, Mucogel, Mylanta
 bismuth subsalicylate, Pepto-Bismol | salicylate | | short
 simeticone, simethicone, Infacol, Gas-X
-# laxative, aperient, stool softener | | constipation
-macrogol, polyethylene glycol, Movicol, Laxido, CosmoCol, MiraLax, Moviprep, Golytely, Plenvu, Klean-Prep
-lactulose, Duphalac | | hepatic encephalopathy
+# laxative, aperient, stool softener, bowel regimen, bowel medication! | | constipation
+macrogol, polyethylene glycol, Movicol, Laxido, CosmoCol, MiraLax, Moviprep, Golytely, Plenvu, Klean-Prep, macrogol 3350, peg 3350, Osmolax, Laxaday, Molaxole, Forlax
+lactulose, Duphalac, Bifiteral, Enulose, Kristalose | | hepatic encephalopathy
 senna, sennosides, Senokot
 bisacodyl, Dulcolax
-docusate, Colace, Dioctyl
-sodium picosulfate, picosulfate, Picolax, Laxoberal
+docusate, Colace, Dioctyl, Coloxyl
+sodium picosulfate, picosulfate, Picolax, Laxoberal, Citrafleet, Picoprep
 ispaghula, ispaghula husk, psyllium, Fybogel, Metamucil
 glycerol suppository, glycerin suppository | | | short
 phosphate enema, Fleet enema | | | once
@@ -35,11 +35,19 @@ linaclotide, Constella, Linzess | | irritable bowel syndrome
 prucalopride, Resolor, Motegrity
 lubiprostone, Amitiza
 naloxegol, Moventig, Movantik
+plecanatide, Trulance
+methylnaltrexone, Relistor
+naldemedine, Rizmoic, Symproic
+methylcellulose, Citrucel
+sterculia, Normacol
+sodium citrate enema, Micralax, Microlax | | | once
 # antidiarrhoeal, antidiarrheal | | diarrhoea | short
-loperamide, Imodium
+loperamide, Imodium, Gastro-Stop
 co-phenotrope, diphenoxylate, Lomotil
 racecadotril, Hidrasec
 oral rehydration salts, oral rehydration solution, Dioralyte, Pedialyte
+eluxadoline, Viberzi | | irritable bowel syndrome | long
+opium tincture, tincture of opium, Dropizol | opioid
 # antispasmodic | | irritable bowel syndrome
 mebeverine, Colofac
 hyoscine butylbromide, hyoscine, butylscopolamine, Buscopan
@@ -48,30 +56,36 @@ hyoscyamine, Levsin
 clidinium
 alverine, Spasmonal
 peppermint oil, Colpermin, Mintec
+propantheline, Pro-Banthine
+drotaverine
 # aminosalicylate, 5-asa | salicylate | ulcerative colitis, crohn's disease
-mesalazine, mesalamine, Asacol, Pentasa, Octasa, Salofalk, Mezavant, Lialda, Apriso
+mesalazine, mesalamine, Asacol, Pentasa, Octasa, Salofalk, Mezavant, Lialda, Apriso, Claversal, Delzicol, Canasa, Rowasa
 sulfasalazine, sulphasalazine, ssz, Salazopyrin, Azulfidine | disease-modifying antirheumatic drug
 balsalazide, Colazide, Colazal
 olsalazine, Dipentum
 # digestive medicine
-pancreatin, pancrelipase, Creon, Kreon, Nutrizym, Zenpep | | pancreatic insufficiency
-ursodeoxycholic acid, ursodiol, udca, Ursofalk, Actigall | | gallstones, primary biliary cholangitis
+pancreatin, pancrelipase, Creon, Kreon, Nutrizym, Zenpep, pancreatic enzyme replacement, pancreatic enzyme supplement, pancreatic enzymes?, enzyme replacement!, pert!, Pangrol, Panzytrat, Pancreaze | | pancreatic insufficiency
+ursodeoxycholic acid, ursodiol, udca, Ursofalk, Actigall, urso?, Destolit | | gallstones, primary biliary cholangitis, obstetric cholestasis, primary sclerosing cholangitis
 obeticholic acid, Ocaliva | | primary biliary cholangitis
 cinchocaine, Proctosedyl, Scheriproct | topical preparation | haemorrhoids | short
+ornithine aspartate, l-ornithine l-aspartate, Hepa-Merz | | hepatic encephalopathy
+resmetirom, Rezdiffra | | steatohepatitis
+teduglutide, Revestive, Gattex | | short bowel syndrome
+trientine | | wilson's disease
 # supplement, vitamin supplement, dietary supplement
-folic acid, folate? | | folate deficiency
-thiamine, vitamin b1?, Pabrinex | | alcohol dependence
+folic acid, folate?, Folsan | | folate deficiency
+thiamine, vitamin b1?, Pabrinex | | alcohol dependence, wernicke's encephalopathy
 pyridoxine, vitamin b6?
 riboflavin, vitamin b2?
 ascorbic acid, vitamin c?
 vitamin b compound, vitamin b complex, vitamin b co
 vitamin e?, tocopherol
 multivitamin, Forceval, Centrum?, Pregnacare, prenatal vitamin
-calcium carbonate, calcium?, calcium supplement, Calcichew, Tums, Adcal, Caltrate | | osteoporosis
+calcium carbonate, calcium?, calcium supplement, Calcichew, Tums, Adcal, Caltrate, Os-Cal, Cacit | | osteoporosis
 calcium gluconate | | hyperkalaemia, hypocalcaemia | once
-potassium chloride, potassium?, potassium supplement, kcl, Sando-K, Slow-K, Klor-Con, K-Dur, Kay-Cee-L, Kalinor | | hypokalaemia
+potassium chloride, potassium?, potassium supplement, kcl, Sando-K, Slow-K, Klor-Con, K-Dur, Kay-Cee-L, Kalinor, Span-K, K-Tab | | hypokalaemia
 magnesium?, magnesium supplement, magnesium oxide, magnesium citrate, magnesium glycerophosphate, magnesium aspartate, Magnaspartate | | hypomagnesaemia
-magnesium sulfate, magnesium sulphate, mgso4 | | | once
+magnesium sulfate, magnesium sulphate, mgso4 | | pre-eclampsia, hypomagnesaemia | once
 zinc sulfate, zinc sulphate, zinc?
 sodium bicarbonate, sodium hydrogen carbonate | | acidosis
 phosphate supplement, Phosphate-Sandoz | | hypophosphataemia | short
@@ -80,23 +94,45 @@ chondroitin | | osteoarthritis
 coenzyme q10, coq10
 ginkgo, ginkgo biloba
 turmeric?, curcumin
-oral nutritional supplement, Fortisip, Fresubin, Complan, Ensure Plus | | malnutrition
+oral nutritional supplement, Fortisip, Fresubin, Complan, Ensure Plus, nutritional supplement, sip feed, nutrition drink, supplement drink, Aymes, Fortijuce, Fortimel, Ensure Compact | | malnutrition
+probiotic
+calcium citrate, Citracal | | osteoporosis
+biotin?
+vitamin a?, retinol?
+valerian
+ginseng
+echinacea
+saw palmetto
+black cohosh
+milk thistle, silymarin
+ashwagandha
+evening primrose oil
+red yeast rice
+kava
+cranberry extract, cranberry tablet, cranberry capsule
+d-mannose
+cod liver oil
+levocarnitine, l-carnitine
 # iron supplement, iron tablet, iron pill, oral iron, iron?, iron replacement, iron therapy, iron supplementation | supplement | iron deficiency, anaemia
-ferrous sulfate, ferrous sulphate, iron sulfate, iron sulphate, feso4, Ferrograd, Feosol
+ferrous sulfate, ferrous sulphate, iron sulfate, iron sulphate, feso4, Ferrograd, Feosol, Ferro-Liquid, Ferro-Gradumet, Tardyferon, Ferro Sanol, Slow Fe, Fer-In-Sol, Ironorm
 ferrous fumarate, Galfer, Fersamal
 ferrous gluconate
 sodium feredetate, Sytron
 ferric maltol, Feraccru
+iron polymaltose, Maltofer
+ferrous bisglycinate, iron bisglycinate
 # intravenous iron, iv iron, iron infusion | iron supplement | | once
 ferric carboxymaltose, Ferinject, Injectafer
 ferric derisomaltose, iron isomaltoside, Monofer
 iron sucrose, Venofer
 iron dextran, CosmoFer, INFeD
+ferumoxytol, Feraheme
+ferric gluconate, Ferrlecit
 # vitamin b12 supplement, vitamin b12?, b12?, b12 injection, vitamin b12 injection | supplement | vitamin b12 deficiency, pernicious anaemia
-hydroxocobalamin, hydroxycobalamin, Neo-Cytamen
+hydroxocobalamin, hydroxycobalamin, Neo-Cytamen, Cobalin-H
 cyanocobalamin
 # vitamin d supplement, vitamin d?, vit d? | supplement | vitamin d deficiency, osteoporosis
-colecalciferol, cholecalciferol, vitamin d3?, Fultium, InVita D3, Desunin, Dekristol, Vigantol, Vigantoletten
+colecalciferol, cholecalciferol, vitamin d3?, Fultium, InVita D3, Desunin, Dekristol, Vigantol, Vigantoletten, d3?, Ostelin, Stexerol, Plenachol, Thorens
 ergocalciferol, vitamin d2?, Drisdol
 alfacalcidol, One-Alpha | | chronic kidney disease, hypoparathyroidism
 calcitriol, Rocaltrol | | chronic kidney disease, hypoparathyroidism
@@ -105,16 +141,17 @@ paricalcitol, Zemplar | | chronic kidney disease
 sevelamer, Renagel, Renvela
 lanthanum, Fosrenol
 calcium acetate, Phosex, PhosLo, Renacet
+sucroferric oxyhydroxide, Velphoro
 # potassium binder | | hyperkalaemia
 sodium zirconium cyclosilicate, Lokelma
 patiromer, Veltassa
 polystyrene sulfonate, calcium resonium, Resonium, Kayexalate
 # intravenous fluid, iv fluid | | dehydration | once
-sodium chloride, normal saline, saline?
-compound sodium lactate, hartmann's solution, lactated ringer's, ringer's lactate, Plasma-Lyte
+sodium chloride, normal saline, saline?, nacl?, isotonic saline | | hyponatraemia
+compound sodium lactate, hartmann's solution, lactated ringer's, ringer's lactate, Plasma-Lyte, ringer's solution, ringer's acetate, Jonosteril, Sterofundin
 dextrose
 intralipid, lipid emulsion
 gelatin infusion, succinylated gelatin, Gelofusine, Gelaspan, Volplex, Geloplasma, Isoplex
-human albumin solution
+human albumin solution, human albumin, albumin infusion, iv albumin, albumin substitution
 mannitol
 `;

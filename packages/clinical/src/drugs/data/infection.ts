@@ -1,7 +1,7 @@
 export const INFECTION = `
-# antibiotic, abx, antibacterial, antimicrobial, antibiosis | | infection | short
+# antibiotic, abx, antibacterial, antimicrobial, antibiosis, anti-biotic, antibiotic agent | | infection | short
 nitrofurantoin, Macrobid, Macrodantin, Furadantin, nitrofur | | urinary tract infection
-trimethoprim, Monotrim, tmp? | | urinary tract infection
+trimethoprim, Monotrim, tmp?, Alprim, Triprim | | urinary tract infection
 fosfomycin, Monuril, Monurol | | urinary tract infection
 methenamine, Hiprex | | urinary tract infection | long
 chloramphenicol, Chloromycetin | | conjunctivitis
@@ -13,6 +13,8 @@ colistin, colistimethate, Colomycin
 polymyxin b, polymyxin
 fidaxomicin, Dificlir, Dificid | | clostridioides difficile
 dapsone | | | long
+nitroxoline | | urinary tract infection
+pristinamycin
 # beta-lactam, β-lactam, betalactam, beta-lactam antibiotic | antibiotic
 aztreonam, Azactam
 # beta-lactamase inhibitor | | | short
@@ -20,13 +22,15 @@ clavulanic acid, clavulanate
 tazobactam
 sulbactam
 avibactam
+relebactam
+vaborbactam
 # penicillin, pcn?, penicillin antibiotic, pen!, pnc! | beta-lactam
-amoxicillin, amoxycillin, amox, Amoxil, Trimox, Moxatag, Clamoxyl | | chest infection, otitis media, sinusitis, helicobacter pylori
+amoxicillin, amoxycillin, amox, Amoxil, Trimox, Moxatag, Clamoxyl, Alphamox, Amoxypen | | chest infection, otitis media, sinusitis, helicobacter pylori, pneumonia
 ampicillin, Penbritin
-phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pcn vk, penv, pen-vee, phenoxymethyl penicillin | | tonsillitis
+phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pcn vk, penv, pen-vee, phenoxymethyl penicillin, Isocillin, Cilicaine | | tonsillitis, throat infection
 benzylpenicillin, penicillin g, pen g, benpen, ben pen, benzyl penicillin, Crystapen
 benzathine benzylpenicillin, benzathine penicillin, Bicillin | | syphilis
-flucloxacillin, fluclox, floxacillin, Floxapen | | cellulitis, skin infection
+flucloxacillin, fluclox, floxacillin, Floxapen, Staphylex, Flopen | | cellulitis, skin infection
 dicloxacillin | | cellulitis
 cloxacillin
 oxacillin
@@ -39,16 +43,16 @@ mezlocillin
 temocillin, Negaban
 pivmecillinam, mecillinam, Selexid, Pivya, amdinocillin | | urinary tract infection
 # cephalosporin, ceph!, cef! | beta-lactam
-cefalexin, cephalexin, Keflex, Ceporex, cefalex, cephalex | | urinary tract infection, skin infection
+cefalexin, cephalexin, Keflex, Ceporex, cefalex, cephalex, Ibilex | | urinary tract infection, skin infection
 cefadroxil, Duricef
 cefradine, cephradine
 cefazolin, cephazolin, Ancef, Kefzol
 cefaclor, Distaclor, Ceclor
-cefuroxime, Zinnat, Zinacef, Ceftin
+cefuroxime, Zinnat, Zinacef, Ceftin, Elobact, cefurox
 cefprozil, Cefzil
 cefoxitin, Mefoxin
 cefotetan
-ceftriaxone, Rocephin
+ceftriaxone, Rocephin, ceftriaxon | | meningitis, pneumonia, sepsis
 cefotaxime, Claforan
 ceftazidime, Fortum, Fortaz
 cefixime, Suprax
@@ -65,7 +69,7 @@ ceftaroline, Zinforo, Teflaro
 ceftolozane
 cefiderocol, Fetcroja, Fetroja
 # carbapenem | beta-lactam
-meropenem, Meronem, Merrem
+meropenem, Meronem, Merrem, mero? | | sepsis
 ertapenem, Invanz
 imipenem, Primaxin, Zienam
 doripenem
@@ -76,9 +80,9 @@ azithromycin, azithro, Zithromax, Z-Pak, Z-pack, Zpack, Zpak | | chest infection
 roxithromycin, Rulid
 spiramycin
 # fluoroquinolone, quinolone | antibiotic
-ciprofloxacin, Cipro, Ciproxin, Ciloxan, Ciprobay, Cetraxal | | urinary tract infection
-levofloxacin, Levaquin, Tavanic | | chest infection
-moxifloxacin, Avelox, Vigamox, Avalox
+ciprofloxacin, Cipro, Ciproxin, Ciloxan, Ciprobay, Cetraxal, ciproflox | | urinary tract infection
+levofloxacin, Levaquin, Tavanic, levoflox, levoflo | | chest infection
+moxifloxacin, Avelox, Vigamox, Avalox, moxi?
 ofloxacin, Tarivid, Floxin, Exocin, Ocuflox
 norfloxacin, Noroxin
 delafloxacin, Baxdela
@@ -86,13 +90,15 @@ gemifloxacin
 gatifloxacin
 besifloxacin | eye drops
 # tetracycline antibiotic, tetracyclines | antibiotic
-doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea | | chest infection, chlamydia, acne
+doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea, Doxylin, Monodox, doxycyclin | | chest infection, chlamydia, acne, lyme disease, rosacea, cellulitis
 tetracycline, Sumycin
 lymecycline, Tetralysal | | acne | long
 minocycline, Minocin, Solodyn | | acne
 oxytetracycline | | acne
 demeclocycline
 tigecycline, Tygacil
+eravacycline, Xerava
+omadacycline, Nuzyra
 # aminoglycoside | antibiotic
 gentamicin, gentamycin, gent?, Garamycin, Cidomycin
 tobramycin, Tobrex, Nebcin
@@ -102,37 +108,44 @@ streptomycin
 kanamycin
 netilmicin
 framycetin
+paromomycin, Humatin
 # glycopeptide | antibiotic
-vancomycin, vanc, vanco, Vancocin
+vancomycin, vanc, vanco, Vancocin, Firvanq | | clostridioides difficile, mrsa
 teicoplanin, teic, Targocid
 dalbavancin, Xydalba, Dalvance
+oritavancin, Orbactiv
+telavancin
 # lincosamide | antibiotic
-clindamycin, clinda, Dalacin, Cleocin | | skin infection
+clindamycin, clinda, Dalacin, Cleocin, Sobelin | | skin infection
 lincomycin
 # oxazolidinone | antibiotic
 linezolid, Zyvox
 tedizolid, Sivextro
 # nitroimidazole | antibiotic
-metronidazole, Flagyl, Metrogel, Rozex, metro? | | bacterial vaginosis, helicobacter pylori
+metronidazole, Flagyl, Metrogel, Rozex, metro?, Clont | | bacterial vaginosis, helicobacter pylori, diverticulitis, trichomoniasis
 tinidazole, Fasigyn, Tindamax
 # sulfonamide, sulphonamide, sulfa, sulpha, sulfa drug, sulpha drug, sulfur drug, sulphur drug, sulfa antibiotic, sulfur!, sulphur! | antibiotic
 sulfamethoxazole, sulphamethoxazole | | urinary tract infection, pneumocystis pneumonia
 sulfadiazine, sulphadiazine
 silver sulfadiazine, Flamazine, Silvadene | topical preparation
-sulfacetamide | eye drops
+sulfacetamide, Bleph-10 | eye drops
 # rifamycin | antibiotic
-rifampicin, rifampin, Rifadin, Rimactane | antituberculous drug
+rifampicin, rifampin, Rifadin, Rimactane, Eremfat | antituberculous drug
 rifabutin, Mycobutin | antituberculous drug
 rifaximin, Xifaxan, Targaxan | | hepatic encephalopathy | long
-# antituberculous drug, tb treatment, tb medication | | tuberculosis | long
-isoniazid
+# antituberculous drug, tb treatment, tb medication, tuberculostatic, tb drug, tb tablet, anti-tb drug, antitubercular | | tuberculosis | long
+isoniazid, Isozid
 pyrazinamide, Zinamide
 ethambutol, Myambutol
 bedaquiline, Sirturo
-# antifungal, anti-fungal | | fungal infection | short
-terbinafine, Lamisil
+clofazimine
+cycloserine
+rifapentine, Priftin | rifamycin
+pretomanid
+# antifungal, anti-fungal, antimycotic | | fungal infection | short
+terbinafine, Lamisil | | tinea
 nystatin, Nystan, Mycostatin | topical preparation | candidiasis
-amphotericin, amphotericin b, AmBisome, Fungizone
+amphotericin, amphotericin b, AmBisome, Fungizone, Ampho-Moronal, liposomal amphotericin b, Abelcet
 griseofulvin
 flucytosine, Ancotil
 amorolfine, Loceryl | topical preparation
@@ -140,8 +153,8 @@ ciclopirox, Penlac | topical preparation
 # azole antifungal, azole | antifungal
 fluconazole, Diflucan | | candidiasis
 itraconazole, Sporanox
-voriconazole, Vfend
-posaconazole, Noxafil
+voriconazole, Vfend | | aspergillosis
+posaconazole, Noxafil | | aspergillosis
 isavuconazole, Cresemba
 ketoconazole, Nizoral
 miconazole, Daktarin, Monistat | | candidiasis
@@ -149,12 +162,12 @@ clotrimazole, Canesten, Lotrimin | topical preparation | candidiasis
 econazole | topical preparation
 tioconazole | topical preparation
 terconazole | topical preparation
-# echinocandin | antifungal
+# echinocandin | antifungal | candidiasis
 caspofungin, Cancidas
 micafungin, Mycamine
 anidulafungin, Ecalta, Eraxis
-# antiviral, anti-viral | | viral infection | short
-aciclovir, acyclovir, Zovirax | | shingles, herpes simplex
+# antiviral, anti-viral, virostatic, virustatic | | viral infection | short
+aciclovir, acyclovir, Zovirax | | shingles, herpes simplex, chickenpox
 valaciclovir, valacyclovir, Valtrex | | shingles, herpes simplex
 famciclovir, Famvir | | shingles
 ganciclovir, Cymevene | | cytomegalovirus
@@ -175,7 +188,17 @@ velpatasvir | | hepatitis c
 glecaprevir | | hepatitis c
 pibrentasvir | | hepatitis c
 ribavirin, Copegus, Rebetol | | hepatitis c
-# antiretroviral, haart, arv, hiv medication | antiviral | hiv | long
+cidofovir, Vistide
+maribavir, Livtencity | | cytomegalovirus
+tecovirimat, Tpoxx | | mpox
+sotrovimab, Xevudy | | covid-19 | once
+voxilaprevir | | hepatitis c
+elbasvir | | hepatitis c
+grazoprevir | | hepatitis c
+daclatasvir, Daklinza | | hepatitis c
+bulevirtide, Hepcludex | | hepatitis d | long
+adefovir, Hepsera | | hepatitis b | long
+# antiretroviral, haart, arv, hiv medication, art!, hiv treatment!, hiv drug, hiv tablet, anti-retroviral | antiviral | hiv | long
 tenofovir, tenofovir disoproxil, tenofovir alafenamide, Viread, Vemlidy | | hepatitis b
 emtricitabine, Emtriva
 lamivudine, Epivir, Zeffix
@@ -191,6 +214,11 @@ bictegravir
 elvitegravir
 cabotegravir, Vocabria, Apretude
 cobicistat, Tybost
+etravirine, Intelence
+maraviroc, Celsentri, Selzentry
+lenacapavir, Sunlenca
+stavudine
+didanosine
 # protease inhibitor | antiretroviral
 ritonavir, Norvir
 darunavir, Prezista
@@ -215,6 +243,8 @@ praziquantel, Biltricide
 permethrin, Lyclear, Elimite | topical preparation | scabies
 malathion, Derbac | topical preparation | scabies
 pentamidine, Pentacarinat | | pneumocystis pneumonia
+nitazoxanide, Alinia
+pyrantel, Combantrin | | threadworm
 # antiseptic | topical preparation | | once
 chlorhexidine, chg?, Hibiscrub, Hibiclens, Corsodyl, ChloraPrep, Peridex, Savlon
 povidone-iodine, povidone, iodine!, Betadine, Videne, Inadine

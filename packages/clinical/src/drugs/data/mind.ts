@@ -1,6 +1,6 @@
 export const MIND = `
-# antidepressant, anti-depressant | | depression
-mirtazapine, Zispin, Remeron, Remergil
+# antidepressant, anti-depressant, depression medication, depression tablet, mood tablet!, mood medication! | | depression
+mirtazapine, Zispin, Remeron, Remergil, Avanza, mirtaz
 trazodone, Molipaxin, Desyrel | | insomnia
 bupropion, Wellbutrin, Zyban | | smoking, smoking cessation
 vortioxetine, Brintellix, Trintellix
@@ -11,20 +11,24 @@ mianserin
 nefazodone
 esketamine, Spravato
 st john's wort, st johns wort, saint john's wort, hypericum | supplement
-# ssri, selective serotonin reuptake inhibitor | antidepressant | anxiety
+tianeptine
+maprotiline, Ludiomil
+zuranolone, Zurzuvae | | postnatal depression | short
+# ssri, selective serotonin reuptake inhibitor | antidepressant | anxiety, obsessive-compulsive disorder, post-traumatic stress disorder
 sertraline, Lustral, Zoloft
 citalopram, Cipramil, Celexa
-escitalopram, Cipralex, Lexapro
-fluoxetine, Prozac, Sarafem
+escitalopram, Cipralex, Lexapro, Seroplex
+fluoxetine, Prozac, Sarafem, Lovan, Fluctin
 paroxetine, Seroxat, Paxil
 fluvoxamine, Faverin, Luvox
-# snri | antidepressant | anxiety
+# snri, serotonin-noradrenaline reuptake inhibitor, serotonin-norepinephrine reuptake inhibitor | antidepressant | anxiety
 venlafaxine, Efexor, Effexor, Vensir, Trevilor
 desvenlafaxine, Pristiq
-duloxetine, Cymbalta, Yentreve | | nerve pain
+duloxetine, Cymbalta, Yentreve, Ariclaim | | nerve pain, fibromyalgia
 milnacipran, Savella
+levomilnacipran, Fetzima
 # tricyclic antidepressant, tricyclic, tca? | antidepressant
-amitriptyline, Elavil, Tryptizol, Saroten | | nerve pain, migraine
+amitriptyline, Elavil, Tryptizol, Saroten, Endep, amitrip, Laroxyl | | nerve pain, migraine
 nortriptyline, Allegron, Pamelor | | nerve pain
 imipramine, Tofranil
 clomipramine, Anafranil
@@ -42,12 +46,12 @@ tranylcypromine, Parnate
 isocarboxazid, Marplan
 moclobemide, Manerix, Aurorix
 # antipsychotic, anti-psychotic, neuroleptic | | psychosis, schizophrenia
-olanzapine, Zyprexa | | bipolar disorder
-quetiapine, Seroquel | | bipolar disorder
+olanzapine, Zyprexa, Zalasta, Zypadhera | | bipolar disorder
+quetiapine, Seroquel, Biquelle, Sondate, Zaluron | | bipolar disorder
 risperidone, Risperdal
-aripiprazole, Abilify | | bipolar disorder
+aripiprazole, Abilify, Aristada | | bipolar disorder
 clozapine, Clozaril, Denzapine, Zaponex, Leponex
-paliperidone, Invega, Xeplion
+paliperidone, Invega, Xeplion, paliperidone palmitate, Trevicta, Sustenna
 amisulpride, Solian
 sulpiride, Dolmatil
 lurasidone, Latuda
@@ -59,7 +63,7 @@ iloperidone
 lumateperone, Caplyta
 loxapine
 thiothixene
-haloperidol, Haldol, Serenace | | delirium
+haloperidol, Haldol, Serenace | | delirium, agitation
 pimozide, Orap
 flupentixol, flupenthixol, Depixol, Fluanxol
 zuclopenthixol, Clopixol
@@ -72,6 +76,11 @@ fluphenazine, Modecate | phenothiazine
 perphenazine | phenothiazine
 promazine | phenothiazine
 thioridazine | phenothiazine
+pimavanserin, Nuplazid
+prothipendyl, Dominal
+chlorprothixene, Truxal
+benperidol
+tiapride
 # phenothiazine
 # mood stabiliser, mood stabilizer | | bipolar disorder
 lithium, lithium carbonate, lithium citrate, Priadel, Camcolit, Liskonum, Lithobid, Li-Liquid, Quilonum
@@ -79,14 +88,14 @@ lithium, lithium carbonate, lithium citrate, Priadel, Camcolit, Liskonum, Lithob
 buspirone, Buspar | | anxiety
 clomethiazole, Heminevrin
 # benzodiazepine, benzo, bzd | sedative
-diazepam, Valium, Diazemuls, Stesolid, Diastat | | anxiety, muscle cramps
-lorazepam, Ativan, Tavor | | anxiety
+diazepam, Valium, Diazemuls, Stesolid, Diastat, Valtoco | | anxiety, muscle cramps, seizure
+lorazepam, Ativan, Tavor, Temesta | | anxiety, agitation, seizure
 alprazolam, Xanax | | anxiety
 clonazepam, Rivotril, Klonopin | | anxiety, epilepsy
 chlordiazepoxide, Librium | | alcohol withdrawal | short
 oxazepam, Serax | | anxiety
 bromazepam, Lexotan | | anxiety
-midazolam, Hypnovel, Buccolam, Epistatus, Dormicum, Versed? | | | once
+midazolam, Hypnovel, Buccolam, Epistatus, Dormicum, Versed?, Nayzilam | | seizure | once
 clobazam, Frisium, Onfi | antiepileptic
 temazepam, Restoril | sleeping tablet
 nitrazepam, Mogadon | sleeping tablet
@@ -95,11 +104,14 @@ loprazolam | sleeping tablet
 triazolam, Halcion | sleeping tablet
 flurazepam | sleeping tablet
 clorazepate | | anxiety
-# sleeping tablet, sleeping pill, hypnotic, sleep aid, night sedation | sedative | insomnia
+flunitrazepam, Rohypnol | sleeping tablet
+# sleeping tablet, sleeping pill, hypnotic, night sedation, sleeping drug | sedative | insomnia
 melatonin, Circadin, Slenyto, Adaflex
 daridorexant, Quviviq
 suvorexant, Belsomra
 ramelteon, Rozerem
+lemborexant, Dayvigo
+chloral hydrate
 # z-drug | sleeping tablet
 zopiclone, Zimovane, Imovane
 zolpidem, Stilnoct, Ambien, Stilnox
@@ -107,12 +119,12 @@ eszopiclone, Lunesta
 zaleplon
 # barbiturate
 butalbital
-# antiepileptic, aed?, asm?, anti-epileptic, anticonvulsant, antiseizure medication, anti-seizure medication, seizure medication, epilepsy medication | | epilepsy
-valproate, sodium valproate, valproic acid, divalproex, semisodium valproate, Epilim, Depakote, Depakene, Depakine, Episenta, Orfiril, Depacon | mood stabiliser
+# antiepileptic, aed?, asm?, anti-epileptic, anticonvulsant, antiseizure medication, anti-seizure medication, seizure medication, epilepsy medication, epilepsy tablet, epilepsy drug, seizure drug, seizure tablet, anticonvulsive, antiseizure drug, seizure prophylaxis!, fit medication! | | epilepsy, seizure
+valproate, sodium valproate, valproic acid, divalproex, semisodium valproate, Epilim, Depakote, Depakene, Depakine, Episenta, Orfiril, Depacon, Ergenyl, Convulex, Dyzantil | mood stabiliser | bipolar disorder
 lamotrigine, Lamictal | mood stabiliser
-levetiracetam, Keppra
+levetiracetam, Keppra, Desitrend, Spritam
 brivaracetam, Briviact
-carbamazepine, Tegretol, Carbatrol | | trigeminal neuralgia
+carbamazepine, Tegretol, Carbatrol, Timonil, Tegretal, Equetro, cbz? | | trigeminal neuralgia
 oxcarbazepine, Trileptal
 eslicarbazepine, Zebinix, Aptiom
 phenytoin, Epanutin, Dilantin
@@ -130,9 +142,12 @@ tiagabine
 rufinamide
 cenobamate, Ontozry, Xcopri
 cannabidiol, Epidyolex, Epidiolex
+stiripentol, Diacomit
+sultiame, Ospolot
+fenfluramine, Fintepla
 # gabapentinoid | antiepileptic, analgesic | nerve pain
-gabapentin, Neurontin
-pregabalin, Lyrica, Alzain | | anxiety
+gabapentin, Neurontin, Gralise, Horizant
+pregabalin, Lyrica, Alzain, Axalid, Lecaent | | anxiety
 # antiparkinsonian drug, parkinson's medication, parkinsons medication | | parkinson's disease
 levodopa, l-dopa
 carbidopa
@@ -144,6 +159,8 @@ procyclidine, Kemadrin
 trihexyphenidyl, benzhexol, Artane
 benzatropine, benztropine, Cogentin
 biperiden, Akineton
+tolcapone, Tasmar
+istradefylline, Nourianz
 # mao-b inhibitor | antiparkinsonian drug
 selegiline, Eldepryl, Zelapar, Emsam
 rasagiline, Azilect
@@ -155,19 +172,24 @@ rotigotine, Neupro | antiparkinsonian drug
 apomorphine, APO-go | antiparkinsonian drug
 cabergoline, Dostinex | | hyperprolactinaemia
 bromocriptine, Parlodel | | hyperprolactinaemia
+piribedil, Clarium | antiparkinsonian drug
+quinagolide, Norprolac | | hyperprolactinaemia
 # dementia medicine, dementia medication, memory tablet | | dementia
-memantine, Ebixa, Namenda
+memantine, Ebixa, Namenda, Axura
+lecanemab, Leqembi
+donanemab, Kisunla
 # cholinesterase inhibitor, acetylcholinesterase inhibitor | dementia medicine
-donepezil, Aricept
+donepezil, Aricept, Adlarity
 rivastigmine, Exelon
 galantamine, Reminyl, Razadyne
 # adhd medicine, adhd medication | | attention deficit hyperactivity disorder
-methylphenidate, Ritalin, Concerta, Medikinet, Equasym, Xaggitin
+methylphenidate, Ritalin, Concerta, Medikinet, Equasym, Xaggitin, Delmosart, Matoride, Daytrana, Metadate, Quillivant, Jornay
 dexmethylphenidate, Focalin
 lisdexamfetamine, Elvanse, Vyvanse
-dexamfetamine, dextroamphetamine, dexamphetamine, Amfexa, Dexedrine, Adderall
+dexamfetamine, dextroamphetamine, dexamphetamine, Amfexa, Dexedrine, Adderall, amphetamine salts, mixed amphetamine salts, Attentin, Mydayis
 atomoxetine, Strattera
 guanfacine, Intuniv
+viloxazine, Qelbree
 # addiction medicine
 nicotine replacement therapy, nicotine replacement, nrt, nicotine patch, nicotine gum, nicotine lozenge, Nicorette, NiQuitin, Nicotinell, Nicoderm | | smoking, smoking cessation | short
 varenicline, Champix, Chantix | | smoking, smoking cessation | short
@@ -190,8 +212,21 @@ teriflunomide, Aubagio | immunosuppressant | multiple sclerosis
 glatiramer, Copaxone | | multiple sclerosis
 interferon beta, Avonex, Rebif, Betaferon, Betaseron | | multiple sclerosis
 fampridine, dalfampridine, Fampyra, Ampyra | | multiple sclerosis
-# antiemetic, anti-emetic, antisickness, anti-sickness, anti-nausea medication | | nausea, vomiting | short
-metoclopramide, Maxolon, Reglan, Paspertin, Primperan
+armodafinil, Nuvigil | | narcolepsy
+sodium oxybate, Xyrem | | narcolepsy
+pitolisant, Wakix | | narcolepsy
+valbenazine, Ingrezza | | dyskinesia
+deutetrabenazine, Austedo | | dyskinesia
+diroximel fumarate, Vumerity | | multiple sclerosis
+ozanimod, Zeposia | immunosuppressant | multiple sclerosis
+ponesimod, Ponvory | immunosuppressant | multiple sclerosis
+nabiximols, Sativex | | spasticity
+edaravone, Radicava | | motor neurone disease
+nusinersen, Spinraza | | spinal muscular atrophy
+risdiplam, Evrysdi | | spinal muscular atrophy
+piracetam, Nootropil
+# antiemetic, anti-emetic, antisickness, anti-sickness, anti-nausea medication, nausea medication, nausea medicine, sickness tablet, antinauseant | | nausea, vomiting | short
+metoclopramide, Maxolon, Reglan, Paspertin, Primperan, mcp drops | | gastroparesis
 domperidone, Motilium
 prochlorperazine, Stemetil, Compazine, Buccastem | phenothiazine | vertigo
 levomepromazine, Nozinan | phenothiazine
@@ -205,8 +240,9 @@ aprepitant, Emend?
 fosaprepitant, Ivemend
 nabilone
 dronabinol, Marinol
+netupitant
 # 5-ht3 antagonist | antiemetic
-ondansetron, Zofran
+ondansetron, Zofran, Setofilm, Zuplenz
 granisetron, Kytril, Sancuso
 palonosetron, Aloxi
 `;

@@ -1,14 +1,16 @@
 export const PAIN = `
-# analgesic, painkiller, pain killer, analgesia, pain relief, pain medication, pain medicine, pain med, pain reliever | | pain
-paracetamol, acetaminophen, apap?, pcm?, Tylenol, Panadol, Calpol, Perfalgan, Doliprane, Dafalgan, Ben-u-ron, Ofirmev | | fever
+# analgesic, painkiller, pain killer, analgesia, pain relief, pain medication, pain medicine, pain med, pain reliever, pain tablet, pain pill, analgetic, pain drug | | pain
+paracetamol, acetaminophen, apap?, pcm?, Tylenol, Panadol, Calpol, Perfalgan, Doliprane, Dafalgan, Ben-u-ron, Ofirmev, Panamax, Efferalgan, Dymadon | | fever
 nefopam, Acupan
-metamizole, dipyrone, Novalgin, Novaminsulfon, Nolotil
+metamizole, dipyrone, Novalgin, Novaminsulfon, Nolotil, metamizol, novaminsulfone, novamine sulfone, Analgin, Berlosin
 capsaicin, Zacin, Axsain, Qutenza | topical preparation
+flupirtine, Katadolon
+suzetrigine, Journavx | | | short
 # salicylate
 choline salicylate, Bonjela | topical preparation | | short
-# nsaid, non-steroidal, nonsteroidal, anti-inflammatory, anti-inflammatories, antiinflammatory, non-steroidal anti-inflammatory, nonsteroidal anti-inflammatory | analgesic | arthritis, gout
-ibuprofen, Brufen, Nurofen, Advil, Motrin, Calprofen, Ibugel, Ibuleve, Fenbid
-naproxen, Naprosyn, Aleve, Anaprox, Naprelan
+# nsaid, non-steroidal, nonsteroidal, anti-inflammatory, anti-inflammatories, antiinflammatory, non-steroidal anti-inflammatory, nonsteroidal anti-inflammatory, nsar, non-steroidal anti-inflammatory drug, nonsteroidal anti-inflammatory drug, non-steroidal antirheumatic | analgesic | arthritis, gout
+ibuprofen, Brufen, Nurofen, Advil, Motrin, Calprofen, Ibugel, Ibuleve, Fenbid, Ibuflam, Caldolor, ibu?
+naproxen, Naprosyn, Aleve, Anaprox, Naprelan, Naprogesic, Proxen
 diclofenac, Voltarol, Voltaren, Cataflam, Diclomax, Solaraze, Pennsaid
 indometacin, indomethacin, Indocid, Indocin
 meloxicam, Mobic
@@ -29,6 +31,10 @@ fenoprofen
 tolmetin
 salsalate | salicylate
 tolfenamic acid, Clotam
+acemetacin, Rantudil
+lornoxicam
+nimesulide
+dexibuprofen
 # cox-2 inhibitor, coxib | nsaid
 celecoxib, Celebrex
 etoricoxib, Arcoxia
@@ -36,20 +42,20 @@ parecoxib, Dynastat | | | once
 # opioid, opiate, narcotic | analgesic
 codeine
 dihydrocodeine, dhc?, DF118
-morphine, mst?, Oramorph, Zomorph, Sevredol, MS Contin, MST Continus, Morphgesic, Roxanol, Kadian, Actimorph
+morphine, mst?, Oramorph, Zomorph, Sevredol, MS Contin, MST Continus, Morphgesic, Roxanol, Kadian, Actimorph, Ordine, Capros, Kapanol, MXL
 diamorphine
-oxycodone, OxyContin, OxyNorm, Longtec, Shortec, Roxicodone, Oxygesic, Xtampza
+oxycodone, OxyContin, OxyNorm, Longtec, Shortec, Roxicodone, Oxygesic, Xtampza, Endone, Oxypro, Reltebon, Lynlor, Abtard
 hydrocodone, Hysingla, Zohydro
 hydromorphone, Dilaudid, Palladone, Palladon
 oxymorphone, Opana
-buprenorphine, BuTrans, Butec, Transtec, Subutex, Temgesic, Buvidal, Espranor, Belbuca, Sublocade | | opioid dependence
-fentanyl, Durogesic, Duragesic, Matrifen, Abstral, Actiq, Mezolar, Sublimaze
+buprenorphine, BuTrans, Butec, Transtec, Subutex, Temgesic, Buvidal, Espranor, Belbuca, Sublocade, Norspan, Reletrans, Sevodyne, Bupeaze, Brixadi | | opioid dependence
+fentanyl, Durogesic, Duragesic, Matrifen, Abstral, Actiq, Mezolar, Sublimaze, Fencino, Effentora, Instanyl, PecFent, Fentora
 alfentanil, Rapifen
 remifentanil, Ultiva | | | once
 sufentanil | | | once
 pethidine, meperidine, Demerol | | | short
-methadone, Physeptone, Dolophine, Methadose | | opioid dependence
-tramadol, Zydol, Ultram, Tramal, Marol, Zamadol
+methadone, Physeptone, Dolophine, Methadose, levomethadone, Polamidon | | opioid dependence
+tramadol, Zydol, Ultram, Tramal, Marol, Zamadol, Tramulief, Maxitram, ConZip
 tapentadol, Palexia, Nucynta
 tilidine, Valoron
 piritramide, Dipidolor | | | short
@@ -76,35 +82,45 @@ atogepant, Aquipta, Qulipta
 erenumab, Aimovig
 fremanezumab, Ajovy
 galcanezumab, Emgality
-# muscle relaxant | | muscle cramps
-baclofen, Lioresal
-tizanidine, Zanaflex, Sirdalud
+eptinezumab, Vyepti
+lasmiditan, Reyvow
+flunarizine, Sibelium
+# muscle relaxant, muscle relaxer | | muscle cramps
+baclofen, Lioresal | | spasticity
+tizanidine, Zanaflex, Sirdalud | | spasticity
 methocarbamol, Robaxin
 cyclobenzaprine, Flexeril, Amrix
 carisoprodol
 metaxalone, Skelaxin
 dantrolene, Dantrium
 orphenadrine, Norflex
-botulinum toxin, onabotulinumtoxina, Botox, Dysport, Xeomin | | | once
+botulinum toxin, onabotulinumtoxina, Botox, Dysport, Xeomin | | spasticity, dystonia, migraine | once
+tolperisone, Mydocalm
+chlorzoxazone
 # gout medicine, gout medication, gout tablet | | gout
 colchicine, Colcrys, Mitigare | | pericarditis | short
 # urate-lowering therapy, urate-lowering drug | gout medicine
 allopurinol, Zyloric, Zyloprim
 febuxostat, Adenuric, Uloric
 probenecid
-rasburicase, Fasturtec, Elitek | | | once
-# bone protection, bone-sparing agent | | osteoporosis
-denosumab, Prolia, Xgeva
+rasburicase, Fasturtec, Elitek | | tumour lysis syndrome | once
+benzbromarone
+pegloticase, Krystexxa
+# bone protection, bone-sparing agent, bone tablet, bone medication, osteoporosis medication, osteoporosis tablet, bone-strengthening drug, bone-modifying agent | | osteoporosis
+denosumab, Prolia, Xgeva | | bone metastases
 teriparatide, Forsteo, Forteo
 romosozumab, Evenity
 raloxifene, Evista
 calcitonin?, Miacalcin
+abaloparatide, Tymlos, Eladynos
+strontium ranelate, Protelos
 # bisphosphonate | bone protection
-alendronic acid, alendronate, Fosamax, Binosto
+alendronic acid, alendronate, Fosamax, Binosto, Fosavance
 risedronate, risedronic acid, Actonel
 ibandronic acid, ibandronate, Bonviva, Boniva
-zoledronic acid, zoledronate, Aclasta, Zometa, Reclast
+zoledronic acid, zoledronate, Aclasta, Zometa, Reclast | | bone metastases, hypercalcaemia, myeloma
 pamidronate, pamidronic acid, Aredia | | hypercalcaemia | once
+clodronate, Bonefos
 # local anaesthetic, local anesthetic | | | once
 # amide local anaesthetic | local anaesthetic
 lidocaine, lignocaine, Xylocaine, Versatis, Lidoderm
@@ -135,13 +151,14 @@ desflurane
 methoxyflurane, Penthrox
 # neuromuscular blocker, neuromuscular blocking agent | | | once
 suxamethonium, succinylcholine, sux, Anectine
-rocuronium, Esmeron, Zemuron
+rocuronium, Esmeron, Zemuron, roc?
 vecuronium
 atracurium, Tracrium
 cisatracurium, Nimbex
 pancuronium
+mivacurium, Mivacron
 # antidote, reversal agent | | | once
-naloxone, Narcan, Prenoxad, Nyxoid
+naloxone, Narcan, Prenoxad, Nyxoid, Kloxxado | | opioid overdose
 flumazenil, Anexate
 sugammadex, Bridion
 neostigmine
@@ -149,6 +166,10 @@ atropine
 activated charcoal
 fomepizole
 methylthioninium chloride, methylene blue
+digoxin immune fab, DigiFab, Digibind | | digoxin toxicity
+physostigmine
+pralidoxime
+glucarpidase, Voraxaze
 # contrast medium, contrast media, contrast agent, contrast dye, iv contrast, intravenous contrast, with contrast, w/ contrast, w/wo contrast, contrast-enhanced, contrast?, iv dye, dye! | | | once
 barium sulfate, barium?
 fluorescein
@@ -164,4 +185,7 @@ amidotrizoate, diatrizoate, Gastrografin
 gadobutrol, Gadovist, Gadavist
 gadoteric acid, gadoterate, Dotarem, Clariscan
 gadoteridol, ProHance
+gadoxetic acid, gadoxetate, Primovist, Eovist
+gadobenate, MultiHance
+gadopentetate, Magnevist
 `;

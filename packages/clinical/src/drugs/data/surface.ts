@@ -1,7 +1,7 @@
 export const SURFACE = `
 # topical preparation
 # topical corticosteroid, topical steroid, steroid cream, steroid ointment | corticosteroid, topical preparation | eczema, psoriasis
-betamethasone, betamethasone valerate, betamethasone dipropionate, Betnovate, Diprosone, Betnesol, Betacap
+betamethasone, betamethasone valerate, betamethasone dipropionate, Betnovate, Diprosone, Betnesol, Betacap, Diprolene, Celestone, Celestan, Betnelan, Antroquoril
 clobetasol, clobetasol propionate, Dermovate, Temovate, Clobex
 clobetasone, clobetasone butyrate, Eumovate
 fluocinolone, Synalar
@@ -11,8 +11,12 @@ alclometasone
 desoximetasone
 diflucortolone
 fludroxycortide, Haelan, Cordran
+methylprednisolone aceponate, Advantan
+prednicarbate, Dermatop
+halobetasol, Ultravate
+hydrocortisone butyrate, Locoid
 # emollient, moisturiser, moisturizer | topical preparation | eczema, dry skin
-emollient cream, Diprobase, Cetraben, Doublebase, Epaderm, Zerobase, Hydromol, Aveeno, E45, Dermol, Oilatum, Epimax, aqueous cream
+emollient cream, Diprobase, Cetraben, Doublebase, Epaderm, Zerobase, Hydromol, Aveeno, E45, Dermol, Oilatum, Epimax, aqueous cream, Dermeze, CeraVe, Cetaphil, Aquaphor, Zeroderm, Adex, QV cream, sorbolene
 urea cream, Eucerin, Flexitol, Balneum
 zinc oxide, Sudocrem
 calamine
@@ -31,6 +35,10 @@ podophyllotoxin, podofilox, Warticon | | wart | short
 crotamiton, Eurax | | itch | short
 benzydamine, Difflam | | sore throat | short
 selenium sulfide, Selsun | | seborrhoeic dermatitis
+crisaborole, Eucrisa | | eczema
+tirbanibulin, Klisyri | | actinic keratosis | short
+polidocanol
+dexpanthenol, Bepanthen
 # retinoid
 isotretinoin, Roaccutane, Accutane, Claravis, Absorica | | acne
 acitretin, Neotigason, Soriatane | | psoriasis
@@ -38,6 +46,8 @@ alitretinoin, Toctino | | eczema
 tretinoin, Retin-A | topical preparation | acne
 adapalene, Differin | topical preparation | acne
 tazarotene, Tazorac, Zorac | topical preparation | acne
+trifarotene, Aklief | topical preparation | acne
+bexarotene, Targretin | | t-cell lymphoma
 # eye drops, eye drop, eyedrops | topical preparation
 latanoprost, Xalatan, Monopost | | glaucoma
 bimatoprost, Lumigan | | glaucoma
@@ -51,7 +61,7 @@ dorzolamide, Trusopt | carbonic anhydrase inhibitor
 brinzolamide, Azopt | carbonic anhydrase inhibitor
 tropicamide, Mydriacyl | | | once
 cyclopentolate, Mydrilate | | | once
-hypromellose, artificial tears | | dry eye
+hypromellose, artificial tears, lubricating eye drops, lubricant eye drops, Systane | | dry eye
 carmellose, carboxymethylcellulose, Celluvisc | | dry eye
 carbomer, Viscotears | | dry eye
 sodium hyaluronate, Hylo-Forte, Hylo-Tear | | dry eye
@@ -60,10 +70,14 @@ fluorometholone | corticosteroid | | short
 loteprednol, Lotemax | corticosteroid | | short
 nepafenac, Nevanac | nsaid | | short
 bromfenac | nsaid | | short
+netarsudil, Rhopressa | | glaucoma
+lifitegrast, Xiidra | | dry eye
+ciclosporin eye drops, cyclosporine eye drops, Ikervis, Restasis | | dry eye
 # carbonic anhydrase inhibitor | | glaucoma
 acetazolamide, Diamox
 # anti-vegf injection | | macular degeneration
 ranibizumab, Lucentis
 aflibercept, Eylea
 faricimab, Vabysmo
+brolucizumab, Beovu
 `;

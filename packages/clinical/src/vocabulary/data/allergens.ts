@@ -12,6 +12,8 @@ food allergen
    pecan
    pistachio
    walnut
+   pine nut
+   chestnut
  sesame, tahini
  egg
  milk, dairy, cow's milk
@@ -36,9 +38,14 @@ food allergen
  gelatin, gelatine
  sulphites, sulphite
  alpha-gal
-latex, natural rubber
-adhesive, adhesive tape, sticking plaster, elastoplast, micropore, plasters, ?tape
-contrast medium, contrast dye, contrast media, contrast agent, iv contrast, radiocontrast, ?contrast, ?dye
+ yeast, baker's yeast, brewer's yeast
+ peas, lentils, chickpea, legumes
+ maize, sweetcorn
+ peach, stone fruit
+ coconut
+latex, natural rubber, rubber gloves
+adhesive, adhesive tape, sticking plaster, elastoplast, micropore, plasters, ?tape, band aid, bandaid, surgical tape, medical tape, tegaderm
+contrast medium, contrast dye, contrast media, contrast agent, iv contrast, radiocontrast, ?contrast, ?dye, ?x ray dye, ?scan dye
  iodinated contrast, iohexol, omnipaque
  gadolinium
 nickel
@@ -49,10 +56,20 @@ polyethylene glycol allergen, polysorbate
 insect venom, venom
  bee venom, bee
  wasp venom, wasp, hornet
-pollen, grass pollen, tree pollen, birch pollen, ragweed
-house dust mite, dust mite, hdm, ?dust
+pollen, grass pollen, tree pollen, birch pollen, ragweed, mugwort, hazel pollen
+house dust mite, dust mite, hdm, ?dust, house dust
 mould, mold
 animal dander, dander, cat dander, dog dander, cat hair, animal fur > pet
+cobalt
+chromate
+colophony, rosin
+formaldehyde
+methylisothiazolinone
+parabens
+thiomersal, thimerosal
+food colouring, tartrazine
+cockroach
+poison ivy, poison oak
 # condition, long-term
 nut allergy < food allergy > nuts
  peanut allergy > peanut
@@ -63,4 +80,11 @@ contrast allergy, contrast reaction < allergy > contrast medium
 venom allergy, bee sting allergy, wasp sting allergy < allergy > insect venom
 oral allergy syndrome, pollen food syndrome < food allergy
 atopy, atopic
+fish allergy < food allergy > fish
+soya allergy, soy allergy < food allergy > soya
+wheat allergy < food allergy > wheat
+sesame allergy < food allergy > sesame
+nickel allergy < allergy > nickel
+pollen allergy, pollinosis < allergy > pollen
+dust mite allergy, house dust mite allergy < allergy > house dust mite
 `;

@@ -155,7 +155,7 @@ bradycardia, bradycardic, slow heart rate, sinus bradycardia, slow pulse, slow h
 sinus rhythm, nsr, normal rhythm, normofrequent > ecg
 ectopic beats, ectopics, ectopy, pvc, extrasystoles, premature ventricular contractions, ventricular ectopics, atrial ectopics, premature atrial contractions, premature beats, extra beats, bigeminy, sves, ectopic heartbeats < arrhythmia = extra heartbeats
 irregular pulse, irregularly irregular > arrhythmia
-heart murmur, murmur, systolic murmur, diastolic murmur, esm, cardiac murmur, systolicum > heart valve
+heart murmur, murmur, systolic murmur, diastolic murmur, esm, cardiac murmur, systolicum, systolic ejection murmur, ejection systolic murmur, pansystolic murmur, holosystolic murmur > heart valve
 heart sounds, gallop, heart tones, hs i+ii, s1 s2, cardiac auscultation > heart
 jugular venous pressure, jvp, jvd, jugular venous distension, jugular venous distention, neck vein distension, jugular vein congestion
 bruit

@@ -36,7 +36,7 @@ liver disease, liver problem, chronic liver disease, cld, liver damage > liver
  Gilbert's syndrome > bilirubin
  Wilson's disease < genetic condition
  Budd-Chiari syndrome, budd chiari
-haemochromatosis, iron overload < genetic condition > ferritin
+haemochromatosis, iron overload, haemosiderosis, siderosis, ?too much iron < genetic condition > ferritin
 chronic pancreatitis < pancreatitis
 pancreatic insufficiency, exocrine pancreatic insufficiency > pancreas
 functional dyspepsia, non ulcer dyspepsia < indigestion

@@ -91,7 +91,7 @@ septoplasty, rhinoplasty > nose
 sinus surgery, FESS > paranasal sinus
 laryngectomy > larynx
 parotidectomy > salivary gland
-neck dissection > neck
+neck dissection < lymph node dissection > neck
 # device
 hearing aid > hearing loss
 cochlear implant < implant > hearing loss

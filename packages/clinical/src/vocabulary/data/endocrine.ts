@@ -17,7 +17,7 @@ overweight > body mass index
 hyperlipidaemia, dyslipidaemia, hld < cardiovascular risk factor > lipids = raised blood fats
  hypercholesterolaemia, high cholesterol, raised cholesterol > cholesterol = high cholesterol
   familial hypercholesterolaemia < genetic condition
- hypertriglyceridaemia > triglycerides
+ hypertriglyceridaemia, high triglycerides, raised triglycerides, elevated triglycerides > triglycerides
 thyroid disease, thyroid problem, thyroid disorder, thyroid condition > thyroid gland, thyroid function
  hypothyroidism, hypothyroid, underactive thyroid, myxoedema = an underactive thyroid
   subclinical hypothyroidism
@@ -37,8 +37,8 @@ adrenal insufficiency, hypoadrenalism, adrenal suppression > adrenal gland
  Addison's disease, addison's
 Cushing's syndrome, cushing's, cushingoid, cushing's disease > cortisol
 primary aldosteronism, conn's syndrome, hyperaldosteronism > adrenal gland
-phaeochromocytoma, paraganglioma > adrenal gland
-adrenal adenoma, adrenal nodule, adrenal incidentaloma > adrenal gland
+phaeochromocytoma, paraganglioma < adrenal tumour > adrenal gland
+adrenal adenoma, adrenal nodule, adrenal incidentaloma < adrenal tumour > adrenal gland
 congenital adrenal hyperplasia > adrenal gland
 pituitary adenoma, pituitary tumour, macroadenoma, microadenoma < benign tumour > pituitary gland
  prolactinoma > prolactin
@@ -62,7 +62,7 @@ lipodystrophy
 hypoglycaemia, hypo, hypoglycaemic episode, hypoglycaemic, low blood sugar, low sugar > glucose = low blood sugar
 hyperglycaemia, hyperglycaemic, high blood sugar > glucose = high blood sugar
 syndrome of inappropriate antidiuresis, siadh > hyponatraemia
-hyperuricaemia > urate
+hyperuricaemia, high urate, raised urate, high uric acid, raised uric acid, elevated uric acid > urate
 gynaecomastia > breast
 hirsutism
 vitamin deficiency
@@ -89,7 +89,7 @@ thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery < surgery, ne
 parathyroidectomy < surgery, neck surgery > parathyroid gland
 adrenalectomy < surgery > adrenal gland
 transsphenoidal surgery < surgery > pituitary gland
-radioiodine, radioactive iodine, rai > thyroid gland
+radioiodine, radioactive iodine, rai, radioiodine therapy, radioiodine ablation, i 131, iodine 131 > thyroid gland
 # device
 insulin pump, csii, hybrid closed loop
 glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer > glucose

@@ -57,6 +57,8 @@ adhesions, adhesion
 perforation, perforated
 incidental finding, incidentaloma, ?chance finding, ?unexpected finding
 remission, quiescent
+ complete remission, cr1, molecular remission, full remission
+ partial remission
 relapse, recurrence, relapsed, recurred, recurrent disease, recurrent tumour, tumour recurrence, local recurrence, recidive
 flare, flare up, exacerbation, flared, flaring, exacerbated, acute episode
 occlusion, occluded, blockage = a blockage

@@ -3,7 +3,7 @@ export const GENETICS = `
 genetic test, genetic testing, gene test, genotype, genotyping, gene panel, exome sequencing, genome sequencing, genetics, ?gene, ?genetic, genetic analysis, genetic diagnostics, genetic workup, germline testing, germline test, genetic screening, genetic panel, genomic testing, genetic result, whole exome, molecular genetic, molecular genetics, panel sequencing, ?dna testing, ?genomics, wild type, wildtype < investigation > gene mutation
  karyotype, chromosome analysis, microarray, chromosomal analysis, array cgh, karyotyping, ?chromosomes < cytogenetics
  pharmacogenetic test, pharmacogenomics, cyp2d6, cyp2c19, dpyd, poor metaboliser, dpd testing, dpd status, ugt1a1, nudt15, cyp2c9
- HLA-B5701, hla b 5701, hla b57
+ HLA-B5701, hla b 5701, hla b57, hla b 57 01, b5701
  cytogenetics, cytogenetic, cytogenetically, FISH analysis, FISH panel, iFISH, fluorescence in situ hybridisation, chromosomal aberration, chromosomal abnormality, cytogenetic risk
   chromosomal translocation
    translocation
@@ -114,4 +114,5 @@ Birt-Hogg-Dube syndrome
 Gorlin syndrome
 Sturge-Weber syndrome, sturge weber
 hereditary breast and ovarian cancer syndrome, hereditary breast and ovarian cancer, hboc > brca
+TPMT deficiency, tpmt deficient, low tpmt, absent tpmt > thiopurine methyltransferase
 `;

@@ -1,85 +1,114 @@
 export const HAEMATOLOGY = `
 # condition
-anaemia, anaemic, low haemoglobin, low hb, low blood count > haemoglobin = too few red blood cells
- iron deficiency anaemia, IDA < iron deficiency = anaemia from low iron
- microcytic anaemia
- macrocytic anaemia, megaloblastic anaemia
- normocytic anaemia
- anaemia of chronic disease, renal anaemia
- haemolytic anaemia, aiha, autoimmune haemolytic anaemia
-iron deficiency, low iron, iron deficient, low ferritin, iron def > ferritin = low iron
-thrombocytopenia, low platelets, thrombocytopenic > platelets = low platelets
-neutropenia, neutropenic, agranulocytosis > neutrophils = too few infection-fighting blood cells
-pancytopenia, cytopenia, myelosuppression, bone marrow suppression > full blood count
+iron deficiency, low iron, iron deficient, low ferritin, iron def, fe deficiency, depleted iron stores, low iron stores, sideropenia, ?lack of iron > ferritin = low iron
+blood disorder, haematological disorder, haematological disease, blood disease, ?blood condition, ?blood problem
+ anaemia, anaemic, low haemoglobin, low hb, low blood count, low hgb, ?low red cells > haemoglobin = too few red blood cells
+  iron deficiency anaemia, IDA, iron deficient anaemia, fe deficiency anaemia, fe def anaemia, sideropenic anaemia < iron deficiency = anaemia from low iron
+  microcytic anaemia
+  macrocytic anaemia, megaloblastic anaemia
+  normocytic anaemia
+  anaemia of chronic disease, renal anaemia, anaemia of inflammation, tumour anaemia
+  haemolytic anaemia, aiha, autoimmune haemolytic anaemia, cold agglutinin disease, evans syndrome
+  blood loss anaemia, haemorrhagic anaemia, bleeding anaemia
+  sideroblastic anaemia
+ thrombocytopenia, low platelets, thrombocytopenic, low platelet count, thrombopenia > platelets = low platelets
+ neutropenia, neutropenic, low neutrophils, low neutrophil count, granulocytopenia > neutrophils = too few infection-fighting blood cells
+ pancytopenia, cytopenia, myelosuppression, bone marrow suppression, bicytopenia, tricytopenia, bone marrow failure, marrow failure, marrow suppression, bone marrow aplasia, bone marrow insufficiency, haematopoietic insufficiency, ?low counts > full blood count
+over-anticoagulation, supratherapeutic inr, overanticoagulation, over anticoagulated > inr
+clonal haematopoiesis, ccus
+methaemoglobinaemia > methaemoglobin
 # condition, long-term
 pernicious anaemia < anaemia, vitamin b12 deficiency, autoimmune disease
 aplastic anaemia < anaemia > bone marrow
-haemoglobinopathy < genetic condition
- sickle cell disease, sickle cell anaemia, sickle cell, hbss, hbsc
+haemoglobinopathy < genetic condition, blood disorder
+ sickle cell disease, sickle cell anaemia, sickle cell, hbss, hbsc, sickle disease, sickler
  sickle cell trait, sickle trait
  thalassaemia, beta thalassaemia, alpha thalassaemia
  thalassaemia trait, thalassaemia minor
 G6PD deficiency, g6pd, favism < genetic condition
 hereditary spherocytosis, spherocytosis < genetic condition
-bleeding disorder, coagulopathy, bleeding tendency, ?clotting disorder > clotting screen
- haemophilia, factor viii deficiency, factor ix deficiency < genetic condition
+bleeding disorder, coagulopathy, bleeding tendency, ?clotting disorder, coagulation disorder, haemorrhagic diathesis, bleeding diathesis, clotting problem, clotting abnormality, ?bleeding problem, ?bleeds easily < blood disorder > clotting screen
+ haemophilia, factor viii deficiency, factor ix deficiency, haemophilia a, haemophilia b, haemophiliac, christmas disease < genetic condition
  von Willebrand disease, von willebrand, vwd
- immune thrombocytopenia, itp, idiopathic thrombocytopenic purpura < thrombocytopenia
-thrombophilia, clotting disorder, hypercoagulable, clotting tendency < clot risk factor > blood clot
- factor V Leiden, factor 5 leiden, fvl < genetic condition
- prothrombin gene mutation
+ immune thrombocytopenia, itp, idiopathic thrombocytopenic purpura, immune thrombocytopenic purpura, werlhof < thrombocytopenia
+ platelet function disorder, thrombocytopathy
+ factor XI deficiency
+ factor VII deficiency
+thrombophilia, clotting disorder, hypercoagulable, clotting tendency, hypercoagulability, prothrombotic, thrombotic tendency, ?sticky blood < clot risk factor, blood disorder > blood clot
+ factor V Leiden, factor 5 leiden, fvl, apc resistance, activated protein c resistance < genetic condition
+ prothrombin gene mutation, prothrombin mutation, g20210a, factor ii mutation
  protein C deficiency
  protein S deficiency
  antithrombin deficiency
- antiphospholipid syndrome, apls, hughes syndrome < autoimmune disease
-myeloproliferative neoplasm, mpn, myeloproliferative disorder < blood cancer
+ antiphospholipid syndrome, apls, hughes syndrome, antiphospholipid antibody syndrome, APS < autoimmune disease
+myeloproliferative neoplasm, mpn, myeloproliferative disorder, myeloproliferative disease, myeloproliferative syndrome < blood cancer
  polycythaemia vera, polycythaemia rubra vera
  essential thrombocythaemia, essential thrombocytosis
- myelofibrosis
-myelodysplastic syndrome, mds, myelodysplasia < blood cancer
-monoclonal gammopathy, mgus > paraprotein
+ myelofibrosis, osteomyelofibrosis
+myelodysplastic syndrome, mds, myelodysplasia, myelodysplastic neoplasm < blood cancer
+monoclonal gammopathy, mgus, monoclonal gammopathy of undetermined significance < blood disorder > paraprotein
 asplenia, hyposplenism, asplenic, no spleen > spleen
 paroxysmal nocturnal haemoglobinuria, pnh
 hereditary haemorrhagic telangiectasia, hht < genetic condition
 # condition, major-event
-sickle cell crisis, vaso occlusive crisis, acute chest syndrome > sickle cell disease
-disseminated intravascular coagulation, dic
-thrombotic thrombocytopenic purpura < thrombocytopenia
+sickle cell crisis, vaso occlusive crisis, acute chest syndrome, sickle crisis, vaso occlusive episode, VOC > sickle cell disease
+disseminated intravascular coagulation, dic, consumptive coagulopathy, consumption coagulopathy
+thrombotic thrombocytopenic purpura, moschcowitz < thrombocytopenia
 heparin-induced thrombocytopenia, HIT < thrombocytopenia, adverse drug reaction
-haemophagocytic lymphohistiocytosis, hlh
-transplant rejection, rejection, graft rejection, graft failure < complication > transplant
-graft-versus-host disease, gvhd < complication > stem cell transplant
-post-transplant lymphoproliferative disorder, ptld
+haemophagocytic lymphohistiocytosis, hlh, macrophage activation syndrome, haemophagocytosis
+transplant rejection, rejection, graft rejection, graft failure, allograft rejection, acute rejection, chronic rejection, cellular rejection, humoral rejection, antibody mediated rejection, t cell mediated rejection, rejection episode, rejection reaction, abmr, tcmr, graft loss, transplant failure, ?reject, ?rejected < complication > transplant
+graft-versus-host disease, gvhd, graft versus host, graft vs host, agvhd, cgvhd, gvh < complication > stem cell transplant
+post-transplant lymphoproliferative disorder, ptld < lymphoproliferative disorder, complication > transplant
 agranulocytosis < neutropenia
+thrombotic microangiopathy, tma, microangiopathic haemolytic anaemia
+hyperviscosity syndrome, hyperviscosity, leukostasis
+sinusoidal obstruction syndrome, veno occlusive disease, VOD < complication > liver
+graft dysfunction, delayed graft function, dgf, allograft dysfunction, primary non function, chronic allograft nephropathy, transplant glomerulopathy, allograft vasculopathy < complication > transplant
+BK nephropathy, bk virus nephropathy, polyomavirus nephropathy, bkvan < kidney disease, viral infection > bk virus
+blast crisis > chronic myeloid leukaemia
+Richter transformation, richter syndrome > chronic lymphocytic leukaemia
 # finding
-polycythaemia, erythrocytosis > haemoglobin
-thrombocytosis > platelets
-leukocytosis, neutrophilia > white cell count
-leukopenia > white cell count
+polycythaemia, erythrocytosis, polyglobulia, raised haematocrit, high haemoglobin > haemoglobin
+thrombocytosis, high platelets, raised platelets, high platelet count, thrombocythaemia > platelets
+leukocytosis, neutrophilia, raised white cell count, raised wcc, high white count, elevated white count, elevated wbc, high white cell count > white cell count
+leukopenia, low white count, low white cell count, low wcc, low white cells, leukocytopenia, leukopenic > white cell count
 lymphocytosis > lymphocytes
 lymphopenia > lymphocytes
 eosinophilia > eosinophils
 macrocytosis, macrocytic > mean cell volume
 microcytosis, microcytic > mean cell volume
-haemolysis
-blast cells, blasts > blood film
+haemolysis, schistocytes, fragmentocytes
+blast cells, blasts, blast count, blast percentage, myeloblasts, lymphoblasts, blast infiltration, auer rods > blood film
+engraftment, engrafted, haematopoietic reconstitution, count recovery, haematological recovery > stem cell transplant
+monocytosis > monocytes
+left shift, bandaemia > white cell count
+hyperferritinaemia > ferritin
+red cell antibodies, irregular antibodies, alloantibodies, antibody screen > blood group
 # procedure
-blood transfusion, transfusion, transfused, packed red cells, packed red blood cells, prbc, units of blood, units of red cells, ?blood products, received blood products, given blood products, blood products given, blood products transfused
- platelet transfusion
+blood transfusion, transfusion, transfused, packed red cells, packed red blood cells, prbc, units of blood, units of red cells, ?blood products, received blood products, given blood products, blood products given, blood products transfused, red cell transfusion, rbc transfusion, red cell concentrate, red blood cell concentrate, erythrocyte concentrate, packed cells, units of prbc, unit of blood, red cell units, transfusion dependent, ?given blood, ?need blood, ?receive blood, ?received blood
+ platelet transfusion, platelet concentrate, thrombocyte concentrate, pool of platelets, units of platelets
  plasma transfusion, ffp, fresh frozen plasma, cryoprecipitate
  exchange transfusion
 iron infusion, iv iron, intravenous iron > iron deficiency
-venesection, therapeutic phlebotomy
-plasma exchange, plasmapheresis, apheresis
-transplant, transplantation, transplanted, allograft
- kidney transplant, renal transplant, renal transplantation, kidney transplantation < surgery > kidney
- liver transplant, liver transplantation, olt, ldlt < surgery > liver
- heart transplant, cardiac transplant, heart transplantation < surgery > heart
- lung transplant, lung transplantation < surgery > lung
- pancreas transplant < surgery > pancreas
+venesection, therapeutic phlebotomy, venesected, bloodletting, blood letting, ?blood removed
+plasma exchange, plasmapheresis, apheresis, plex, plasma separation, immunoadsorption
+transplant, transplantation, transplanted, allograft, organ transplant, solid organ transplant, retransplantation, re transplantation, ?new organ
+ kidney transplant, renal transplant, renal transplantation, kidney transplantation, renal allograft, kidney allograft, kidney graft, renal graft, transplant kidney, transplanted kidney, ktx, ntx, ddrt, lrrt, ddkt, ldkt, renal tx, kidney tx, ?new kidney < surgery > kidney
+ liver transplant, liver transplantation, olt, ldlt, liver graft, liver allograft, oltx, hepatic transplant, transplanted liver, ?new liver < surgery > liver
+ heart transplant, cardiac transplant, heart transplantation, htx, oht, cardiac allograft, cardiac transplantation, ?new heart < surgery > heart
+ lung transplant, lung transplantation, lutx, lung allograft, dltx, ?new lungs < surgery > lung
+ pancreas transplant, pancreas transplantation, kidney pancreas transplant, islet transplant < surgery > pancreas
  corneal transplant, corneal graft, keratoplasty < eye surgery > cornea
- stem cell transplant, bone marrow transplant, hsct, bmt, asct, stem cell transplantation, allo sct, auto sct, sct > bone marrow
+ stem cell transplant, bone marrow transplant, hsct, bmt, stem cell transplantation, sct, bone marrow transplantation, pbsct, haematopoietic cell transplant, haematopoietic cell transplantation, blood stem cell transplantation, marrow transplant, ?stem cells > bone marrow
+  autologous stem cell transplant, autologous stem cell transplantation, autologous transplant, autologous transplantation, asct, auto sct, auto hsct, autologous sct, autologous hsct, stem cell rescue
+  allogeneic stem cell transplant, allogeneic stem cell transplantation, allogeneic transplant, allogeneic transplantation, allo sct, allo hsct, allosct, allogeneic sct, allogeneic hsct
+stem cell collection, stem cell harvest, stem cell apheresis, stem cell mobilisation, leukapheresis > stem cell transplant
+donor lymphocyte infusion, dli > stem cell transplant
+extracorporeal photopheresis, photopheresis > graft-versus-host disease
 # topic
-transplant donor, donor, living donor, deceased donor > transplant
-tissue typing, hla > transplant
+transplant donor, donor, living donor, deceased donor, living donation, live donor, cadaveric, postmortem donation, dbd, dcd donor, unrelated donor, sibling donor, matched donor, haploidentical, ?donated > transplant
+tissue typing, hla, hla typing, hla match, hla mismatch, hla identical, hla matched > transplant
+# test
+Banff grade, banff > transplant rejection
+cold ischaemia time, cold ischaemic time, ischaemia time > transplant
 `;

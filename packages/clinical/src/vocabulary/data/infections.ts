@@ -1,11 +1,11 @@
 export const INFECTIONS = `
 # condition, self-limiting < infection
-viral infection, viral illness, virus, viraemia
- chickenpox, chicken pox, varicella
- shingles, herpes zoster, zoster, ramsay hunt syndrome
- herpes simplex, herpes, hsv
-  cold sore, herpes labialis
- glandular fever, infectious mononucleosis, mononucleosis, ?mono > epstein-barr virus
+viral infection, viral illness, virus, viraemia, viral syndrome, virus infection, viral disease
+ chickenpox, chicken pox, varicella, varicella infection
+ shingles, herpes zoster, zoster, ramsay hunt syndrome, zoster ophthalmicus, herpes zoster ophthalmicus
+ herpes simplex, herpes, hsv, hsv 1, hsv 2, hsv1, hsv2, herpetic
+  cold sore, herpes labialis, fever blister, oral herpes
+ glandular fever, infectious mononucleosis, mononucleosis, ?mono, pfeiffer's disease > epstein-barr virus
  measles
  mumps
  rubella, german measles
@@ -17,24 +17,26 @@ viral infection, viral illness, virus, viraemia
  Japanese encephalitis
  tick-borne encephalitis
  rabies
-bacterial infection
+ CMV infection, cmv reactivation, cmv viraemia, cmv disease, cytomegalovirus infection, cytomegalovirus reactivation < cytomegalovirus
+bacterial infection, bacterial superinfection
  tetanus
  diphtheria
  typhoid, enteric fever, paratyphoid
  cholera
- Lyme disease, lyme, borrelia, erythema migrans > tick bite
+ Lyme disease, lyme, borrelia, erythema migrans, borreliosis, neuroborreliosis > tick bite
  leptospirosis, weil's disease
  brucellosis
  Q fever
  rickettsial infection, typhus, rocky mountain spotted fever
  cat scratch disease, bartonella
  botulism
-fungal infection, fungal, mycosis
- candidiasis, candida, thrush, yeast infection = thrush
-  oral thrush, oral candidiasis > mouth
+fungal infection, fungal, mycosis, fungus, fungi, mycotic
+ candidiasis, candida, thrush, yeast infection, candidosis, candidal, candida albicans, candida glabrata = thrush
+  oral thrush, oral candidiasis, oral candida, oropharyngeal candidiasis > mouth
   vaginal thrush, vaginal candidiasis, vulvovaginal candidiasis > vagina
+  oesophageal candidiasis, candida oesophagitis, oesophageal thrush < opportunistic infection
  aspergillosis, aspergillus, aspergilloma
- cryptococcosis, cryptococcus, cryptococcal
+ cryptococcosis, cryptococcus, cryptococcal < opportunistic infection
  histoplasmosis
  coccidioidomycosis, valley fever
 parasitic infection, parasite, worms
@@ -47,25 +49,25 @@ parasitic infection, parasite, worms
  strongyloidiasis, strongyloides
  leishmaniasis
  tapeworm, hookworm, roundworm
-abscess = a collection of pus
-line infection, clabsi, catheter related bloodstream infection < complication > central line
-sexually transmitted infection, sti, std, sexually transmitted disease, venereal disease
- chlamydia
- gonorrhoea, gonococcal
+abscess, abscessed, pus collection, infected collection, phlegmon = a collection of pus
+line infection, clabsi, catheter related bloodstream infection, catheter infection, central line infection, port infection, picc infection, picc line infection, infected line, infected port, crbsi, catheter related infection, catheter associated infection, catheter associated bloodstream infection, central line associated bloodstream infection, port catheter infection, exit site infection, tunnel infection, cvc infection < complication > central line
+sexually transmitted infection, sti, std, sexually transmitted disease, venereal disease, ?sexual infection
+ chlamydia, chlamydial
+ gonorrhoea, gonococcal, neisseria gonorrhoeae, gonococcus
  trichomoniasis, trichomonas
  mycoplasma genitalium
 # condition, major-event < infection
-sepsis, septic, septicaemia, blood poisoning = a severe reaction to infection
+sepsis, septic, septicaemia, blood poisoning, septicaemic, ?blood infection = a severe reaction to infection
  septic shock < circulatory shock
-bacteraemia, bloodstream infection > blood culture
+bacteraemia, bloodstream infection, bacteraemic, blood stream infection, ?infection in the blood > blood culture
 toxic shock syndrome
 meningococcal disease, meningococcal, meningococcus, neisseria meningitidis, meningococcaemia, meningococcal sepsis, meningococcal septicaemia < bacterial infection > meningitis
-tuberculosis, tb < bacterial infection
+tuberculosis, tb, tuberculous, mycobacterium tuberculosis < bacterial infection
  latent tuberculosis, latent tb, ltbi
 malaria, plasmodium, falciparum, vivax < parasitic infection
 polio, poliomyelitis < viral infection
 syphilis, neurosyphilis < sexually transmitted infection
-Clostridioides difficile, c diff, cdiff, c difficile, clostridium difficile, pseudomembranous colitis, cdi < bacterial infection
+Clostridioides difficile, c diff, cdiff, c difficile, clostridium difficile, pseudomembranous colitis, cdi, clostridial colitis, cdad, c diff colitis, cdiff colitis < bacterial infection
 viral hepatitis < viral infection, hepatitis > liver
  hepatitis A, hep a, hav
  hepatitis E, hep e, hev
@@ -86,48 +88,57 @@ mucormycosis < fungal infection
 candidaemia, invasive candidiasis < candidiasis
 Lemierre syndrome < bacterial infection
 psoas abscess < abscess
-intra-abdominal abscess, intra abdominal collection, pelvic abscess < abscess > abdomen
+intra-abdominal abscess, intra abdominal collection, pelvic abscess, abdominal abscess, subphrenic abscess, abdominal collection, pelvic collection < abscess > abdomen
 opportunistic infection
 lymphogranuloma venereum, lgv infection < chlamydia
+device infection, implant infection, pacemaker infection, pocket infection, lead infection, driveline infection, shunt infection, graft infection, mesh infection, hardware infection, infected implant < complication
+hospital-acquired infection, nosocomial infection, healthcare associated infection, hospital infection
+mediastinitis > mediastinum
+ventriculitis > brain
+neutropenic colitis, typhlitis, neutropenic enterocolitis > bowel
+line sepsis, catheter sepsis, port sepsis < line infection, sepsis
 # condition, long-term
 blood-borne virus, bbv < viral infection
- HIV, human immunodeficiency virus, AIDS < sexually transmitted infection > cd4 count, viral load
- hepatitis B, hep b, hbv < viral hepatitis
- hepatitis C, hep c, hcv < viral hepatitis
+ HIV, human immunodeficiency virus, AIDS, hiv infection, hiv 1, plwh, retroviral disease < sexually transmitted infection > cd4 count, viral load
+ hepatitis B, hep b, hbv, chronic hepatitis b, hbv infection < viral hepatitis
+ hepatitis C, hep c, hcv, chronic hepatitis c, hcv infection < viral hepatitis
 hepatitis D, hep d, hdv < viral hepatitis
 genital herpes < herpes simplex, sexually transmitted infection
 # condition
 genital warts, condyloma < wart, sexually transmitted infection > human papillomavirus
-fever of unknown origin, puo, fuo, pyrexia of unknown origin < fever
+fever of unknown origin, puo, fuo, pyrexia of unknown origin, unexplained fever, fever of unclear origin, fever without source, fever without focus < fever
 # organism
-micro-organism, organism, pathogen, ?bug, ?germ
- bacteria, bacterium
-  Staphylococcus, staph, staphylococcal
+micro-organism, organism, pathogen, ?bug, ?germ, microorganism, microbe, causative organism, infectious agent, causative agent
+ bacteria, bacterium, bacilli, cocci
+  Staphylococcus, staph, staphylococcal, staphylococci
    Staphylococcus aureus, staph aureus, s aureus, mssa
-   coagulase-negative staphylococcus, coagulase negative staph, staph epidermidis, staphylococcus epidermidis
-  Streptococcus, strep, streptococcal
+   coagulase-negative staphylococcus, coagulase negative staph, staph epidermidis, staphylococcus epidermidis, coagulase negative staphylococci, CoNS, s epidermidis, staphylococcus haemolyticus, staphylococcus hominis
+   Staphylococcus saprophyticus
+   Staphylococcus lugdunensis
+  Streptococcus, strep, streptococcal, streptococci
    group A streptococcus, group a strep, strep a, streptococcus pyogenes
    group B streptococcus, group b strep, gbs
    pneumococcus, pneumococcal, streptococcus pneumoniae, strep pneumoniae
-   viridans streptococcus, strep viridans
-  Enterococcus, enterococci
-  Escherichia coli, e coli, ecoli, coliform
-  Klebsiella
+   viridans streptococcus, strep viridans, viridans streptococci, streptococcus mitis, streptococcus sanguinis, streptococcus oralis, streptococcus anginosus, strep milleri
+   Streptococcus gallolyticus, streptococcus bovis, strep bovis
+  Enterococcus, enterococci, e faecalis, e faecium, enterococcal
+  Escherichia coli, e coli, ecoli, coliform, escherichia
+  Klebsiella, klebsiella pneumoniae, k pneumoniae
   Proteus
-  Pseudomonas
+  Pseudomonas, pseudomonas aeruginosa, p aeruginosa, pseudomonal
   Enterobacter
   Serratia
   Acinetobacter
   Haemophilus, haemophilus influenzae, h influenzae
   Moraxella
-  Mycoplasma
-  Salmonella
+  Mycoplasma, mycoplasma pneumoniae
+  Salmonella, salmonellosis
   Campylobacter
   Shigella
-  Listeria
-  Helicobacter pylori, h pylori, helicobacter, hpylori > stomach
-  non-tuberculous mycobacteria, ntm, mycobacterium avium
-  resistant organism, superbug, multidrug resistant, multi drug resistant, antibiotic resistance, mdro, resistant bacteria
+  Listeria, listeriosis
+  Helicobacter pylori, h pylori, helicobacter, hpylori, ?stomach bacteria > stomach
+  non-tuberculous mycobacteria, ntm, mycobacterium avium, atypical mycobacteria, mycobacterium abscessus, nontuberculous mycobacteria
+  resistant organism, superbug, multidrug resistant, multi drug resistant, antibiotic resistance, mdro, resistant bacteria, multiresistant, multi resistant, mrgn, 3mrgn, 4mrgn, mdr, drug resistant organism, resistant pathogen, resistant germ, antimicrobial resistance, ?resistant bug
    MRSA, methicillin resistant staphylococcus aureus < staphylococcus aureus
    ESBL, extended spectrum beta lactamase
    VRE, vancomycin resistant enterococcus < enterococcus
@@ -138,8 +149,17 @@ micro-organism, organism, pathogen, ?bug, ?germ
   Pasteurella
   Yersinia
   anaerobes, bacteroides
-  Gram-negative bacteria, gram negative
+  Gram-negative bacteria, gram negative, gram negative rods, gnr, enterobacteriaceae, enterobacterales
   Gram-positive bacteria, gram positive
+  Morganella
+  Corynebacterium
+  Cutibacterium, propionibacterium
+  Clostridium perfringens
+  Ureaplasma
+  Gardnerella
+  Fusobacterium
+  Bordetella > whooping cough
+  Coxiella > q fever
  human papillomavirus, hpv, human papilloma virus
  cytomegalovirus, cmv
  Epstein-Barr virus, ebv, epstein barr
@@ -150,21 +170,26 @@ micro-organism, organism, pathogen, ?bug, ?germ
  adenovirus
  rhinovirus
  enterovirus, coxsackie
- BK virus
+ BK virus, bkv, polyomavirus, bk viraemia
  JC virus
  metapneumovirus, hmpv
  parainfluenza
  HTLV
+ human herpesvirus 6, hhv 6, hhv6
+ human herpesvirus 8, hhv 8, hhv8
 # topic
 colonisation, colonised, decolonisation
 post-exposure prophylaxis, PEP, pepse
 pre-exposure prophylaxis, PrEP > hiv
 contact tracing, partner notification
-antibiotic prophylaxis, prophylactic antibiotics
+antibiotic prophylaxis, prophylactic antibiotics, antimicrobial prophylaxis, infection prophylaxis, anti infective prophylaxis, antibiotic cover, perioperative antibiotics, ?preventive antibiotics, ?preventative antibiotics
+ pneumocystis prophylaxis, pjp prophylaxis, pcp prophylaxis
+ endocarditis prophylaxis, sbe prophylaxis
 malaria prophylaxis, malaria prevention > travel
 outpatient parenteral antibiotic therapy, opat
-sick contact, unwell contact
-quarantine, self isolation, barrier nursing, contact precautions
+sick contact, unwell contact, ill contact, infectious contact, household contact
+quarantine, self isolation, barrier nursing, contact precautions, protective isolation, reverse isolation, contact isolation, isolation precautions, shielding
+rescue pack, standby antibiotics, back up antibiotics, delayed prescription, backup prescription
 # condition, self-limiting
 lymphadenitis < infection > lymph node
 dysentery < gastroenteritis
@@ -172,4 +197,6 @@ post-viral fatigue < fatigue
 # finding
 sustained virological response, svr12 > hepatitis c
 seroconversion > serology
+systemic inflammatory response, SIRS > sepsis
+contaminant, mixed growth, skin flora, mixed flora > culture
 `;

@@ -18,6 +18,7 @@ cauda equina nerve roots, cauda equina roots, conus and cauda equina, normal cau
 
 /** Shorthand that, typed in lower case, is far more likely to be an everyday word or a unit. */
 export const EVERYDAY_WORDS = `
-act, aids, all, als, alt, as, audit, ava, bun, ca, cap, chop, cows, des, dna, doe, dress, fit, flair, gist, gold, got, ha, hit, lad, lima, map
-mash, meld, mg, must, ned, news, p, pad, peep, peg, pep, pet, pots, prep, pt, quick, salt, sofa, t, tee, tens, tips, toe, ur
+act, aids, all, als, alt, as, audit, ava, bun, ca, cap, chop, cons, cows, des, dna, doe, dress, fit, flair, gist, gold, got, ha
+hit, lad, lima, map, mash, meld, mg, must, ned, net, news, p, pad, peep, peg, pep, pet, pots, prep, pt, quick, respect, salt
+sirs, sofa, t, tee, tens, tips, toe, ur
 `;

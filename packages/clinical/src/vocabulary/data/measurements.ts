@@ -166,6 +166,7 @@ blood gas, abg, vbg, arterial blood gas, venous blood gas, blood gas analysis, b
  base excess, base deficit
  lactate, lactic acid, serum lactate
  carboxyhaemoglobin
+ methaemoglobin, methb, met hb
 hormone test, hormone level, hormone profile, ?hormones
  cortisol, morning cortisol, 9am cortisol, serum cortisol, am cortisol > adrenal gland
   urinary free cortisol

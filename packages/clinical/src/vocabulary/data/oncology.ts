@@ -1,89 +1,129 @@
 export const ONCOLOGY = `
 # condition, long-term
-tumour, neoplasm, neoplasia, neoplastic
- benign tumour, adenoma
+tumour, neoplasm, neoplasia, neoplastic, tumoural, tumorous, neoplastic lesion, neoformation, primary tumour, primarius
+ benign tumour, adenoma, benign neoplasm, benign growth
   meningioma < brain tumour
   neurofibroma, schwannoma
- brain tumour > brain
- cancer, malignancy, malignant, carcinoma, cancerous
+  hamartoma
+  papilloma
+  fibroma
+  oncocytoma
+  osteoma
+  myxoma
+ brain tumour, cerebral tumour, intracranial tumour, brain mass, intracranial mass, cns tumour, ?brain growth > brain
+ cancer, malignancy, malignant, carcinoma, cancerous, malignant tumour, malignant neoplasm, malignant disease, tumour disease, malignoma, oncological disease, ?the big c
+ lung tumour, pulmonary tumour, lung neoplasm, bronchial tumour > lung, lung cancer
+ breast tumour, breast neoplasm > breast, breast cancer
+ bowel tumour, colon tumour, colonic tumour, rectal tumour, sigmoid tumour, caecal tumour, colorectal neoplasm > bowel, colorectal cancer
+ stomach tumour, gastric tumour > stomach, stomach cancer
+ oesophageal tumour > oesophagus, oesophageal cancer
+ liver tumour, hepatic tumour, hepatic neoplasm > liver, liver cancer
+ pancreatic tumour, pancreas tumour, pancreatic neoplasm, pancreatic head tumour > pancreas, pancreatic cancer
+ kidney tumour, renal tumour, renal neoplasm > kidney, kidney cancer
+ bladder tumour, bladder neoplasm, urothelial tumour > bladder, bladder cancer
+ prostate tumour > prostate, prostate cancer
+ testicular tumour, testis tumour > testis, testicular cancer
+ ovarian tumour, ovarian neoplasm > ovary, ovarian cancer
+ thyroid tumour, thyroid neoplasm > thyroid gland, thyroid cancer
+ adrenal tumour, adrenal mass > adrenal gland
+ bone tumour > bone
+  chordoma < cancer
+ skin tumour > skin
+ spinal tumour, spinal cord tumour > spine
+ Langerhans cell histiocytosis, histiocytosis
 # condition, long-term < cancer
-adenocarcinoma
-squamous cell carcinoma, scc, squamous cell cancer
-carcinoma in situ
+adenocarcinoma, adenoca, adeno ca
+ signet ring cell carcinoma, signet ring
+ mucinous adenocarcinoma, mucinous carcinoma
+squamous cell carcinoma, scc, squamous cell cancer, squamous carcinoma, squamous cell ca, epidermoid carcinoma
+carcinoma in situ, in situ carcinoma, pTis
  lobular carcinoma in situ, lcis > breast
-metastatic cancer, metastasis, metastases, metastatic, mets, secondaries, metastasised, ?spread, carcinomatosis = cancer that has spread
- bone metastases, bone metastasis, bone mets, bony metastases, bony mets > bone
- liver metastases, liver metastasis, liver mets, hepatic metastases > liver
- lung metastases, lung metastasis, lung mets, pulmonary metastases > lung
- brain metastases, brain metastasis, brain mets, cerebral metastases > brain
- peritoneal metastases, peritoneal carcinomatosis > peritoneum
- leptomeningeal disease
-cancer of unknown primary, unknown primary
-breast cancer, breast carcinoma, breast ca, ca breast, carcinoma of the breast, cancer of the breast > breast
- invasive ductal carcinoma, ductal carcinoma
- invasive lobular carcinoma, lobular carcinoma
+metastatic cancer, metastasis, metastases, metastatic, mets, secondaries, metastasised, ?spread, carcinomatosis, metastatic disease, metastasising, metastasize, distant metastasis, distant spread, metastatic spread, filiae, filiarisation, oligometastatic, secondary deposits, secondary cancer, disseminated cancer, ?spread elsewhere = cancer that has spread
+ bone metastases, bone metastasis, bone mets, bony metastases, bony mets, osseous metastases, osseous metastasis, skeletal metastases, skeletal metastasis, bony metastasis, osseous mets, spinal metastases, spinal metastasis, vertebral metastases, vertebral metastasis, metastatic bone disease, bone secondaries, osteolytic metastases, osteoblastic metastases, ?spread to the bones > bone
+ liver metastases, liver metastasis, liver mets, hepatic metastases, hepatic metastasis, hepatic mets, liver secondaries, liver filiae, hepatic filiae, ?spread to the liver > liver
+ lung metastases, lung metastasis, lung mets, pulmonary metastases, pulmonary metastasis, pulmonary mets, lung secondaries, pulmonary filiae, ?spread to the lungs > lung
+ brain metastases, brain metastasis, brain mets, cerebral metastases, cerebral metastasis, intracranial metastases, cerebral mets, cerebellar metastasis, brain secondaries, ?spread to the brain > brain
+ peritoneal metastases, peritoneal carcinomatosis, peritoneal metastasis, peritoneal carcinosis, omental cake, peritoneal deposits, peritoneal spread, peritoneal seeding > peritoneum
+ leptomeningeal disease, meningeal carcinomatosis, meningeosis, leptomeningeal metastases, leptomeningeal spread, carcinomatous meningitis
+ lymph node metastases, lymph node metastasis, nodal metastases, nodal metastasis, lymph node mets, nodal mets, lymphogenic metastasis > lymph node
+ adrenal metastases, adrenal metastasis > adrenal gland
+ skin metastases, skin metastasis, cutaneous metastases
+ pleural metastases, pleural carcinomatosis, pleural carcinosis > pleura
+ lymphangitic carcinomatosis, lymphangitis carcinomatosa, lymphangiosis carcinomatosa
+ soft tissue metastases, soft tissue metastasis
+cancer of unknown primary, unknown primary, cup syndrome
+breast cancer, breast carcinoma, breast ca, ca breast, carcinoma of the breast, cancer of the breast, mammary carcinoma, mamma carcinoma, mamma ca, invasive breast carcinoma < breast tumour > breast
+ invasive ductal carcinoma, ductal carcinoma, invasive ductal, infiltrating ductal carcinoma, invasive carcinoma of no special type, invasive carcinoma nst
+ invasive lobular carcinoma, lobular carcinoma, invasive lobular, ilc
  ductal carcinoma in situ, dcis < carcinoma in situ
  triple-negative breast cancer, tnbc, triple negative
  inflammatory breast cancer
-lung cancer, lung carcinoma, lung ca, bronchial carcinoma, lung adenocarcinoma, adenocarcinoma of the lung, carcinoma of the lung > lung
- non-small cell lung cancer, nsclc, non small cell
- small cell lung cancer, sclc, small cell carcinoma
+lung cancer, lung carcinoma, lung ca, bronchial carcinoma, lung adenocarcinoma, adenocarcinoma of the lung, carcinoma of the lung, bronchogenic carcinoma, pulmonary adenocarcinoma, pulmonary carcinoma, bronchial cancer, pancoast tumour < lung tumour > lung
+ non-small cell lung cancer, nsclc, non small cell, non small cell lung carcinoma, non small cell carcinoma, nonsmall cell lung cancer
+ small cell lung cancer, sclc, small cell carcinoma, small cell lung carcinoma, small cell bronchial carcinoma
 mesothelioma > asbestos, pleura
-colorectal cancer, bowel cancer, crc, colorectal carcinoma, colorectal adenocarcinoma > colon = bowel cancer
- colon cancer, colonic cancer, colon carcinoma, colon ca, sigmoid cancer, sigmoid adenocarcinoma, caecal cancer, adenocarcinoma of the colon, colon adenocarcinoma
- rectal cancer, rectal carcinoma, rectal adenocarcinoma > rectum
+colorectal cancer, bowel cancer, crc, colorectal carcinoma, colorectal adenocarcinoma, mcrc, large bowel cancer, intestinal cancer < bowel tumour > colon = bowel cancer
+ colon cancer, colonic cancer, colon carcinoma, colon ca, sigmoid cancer, sigmoid adenocarcinoma, caecal cancer, adenocarcinoma of the colon, colon adenocarcinoma, colonic adenocarcinoma, sigmoid colon cancer, adenocarcinoma of the sigmoid colon, adenocarcinoma of the ascending colon, caecal adenocarcinoma
+ rectal cancer, rectal carcinoma, rectal adenocarcinoma, rectum cancer, adenocarcinoma of the rectum > rectum
 anal cancer > anus
-oesophageal cancer, oesophageal carcinoma, oesophageal adenocarcinoma > oesophagus
-stomach cancer, gastric cancer, gastric carcinoma, gastric adenocarcinoma > stomach
-pancreatic cancer, pancreatic adenocarcinoma, pancreatic carcinoma, cancer of the pancreas > pancreas
-liver cancer, hepatocellular carcinoma, hcc, hepatoma > liver
-cholangiocarcinoma, bile duct cancer > bile duct
+oesophageal cancer, oesophageal carcinoma, oesophageal adenocarcinoma, oesophagus cancer, gullet cancer, adenocarcinoma of the oesophagus, barrett's carcinoma < oesophageal tumour > oesophagus
+ gastro-oesophageal junction cancer, aeg, goj adenocarcinoma, gej adenocarcinoma, cardia carcinoma
+stomach cancer, gastric cancer, gastric carcinoma, gastric adenocarcinoma, adenocarcinoma of the stomach, linitis plastica < stomach tumour > stomach
+pancreatic cancer, pancreatic adenocarcinoma, pancreatic carcinoma, cancer of the pancreas, pancreas cancer, pdac, pancreatic ductal adenocarcinoma, ductal adenocarcinoma of the pancreas, pancreatic head carcinoma, pancreatic head cancer, adenocarcinoma of the pancreas, adenocarcinoma of the pancreatic head < pancreatic tumour > pancreas
+liver cancer, hepatocellular carcinoma, hcc, hepatoma, hepatocellular cancer, liver cell carcinoma < liver tumour > liver
+cholangiocarcinoma, bile duct cancer, cholangiocellular carcinoma, klatskin tumour, biliary tract cancer > bile duct
 gallbladder cancer > gallbladder
 gastrointestinal stromal tumour, GIST
-neuroendocrine tumour, carcinoid
-prostate cancer, prostate carcinoma, prostate ca, ca prostate, prostatic adenocarcinoma, prostate adenocarcinoma, adenocarcinoma of the prostate, cancer of the prostate > prostate
+neuroendocrine tumour, carcinoid, neuroendocrine neoplasm, neuroendocrine neoplasia, NET, pnet
+ neuroendocrine carcinoma
+prostate cancer, prostate carcinoma, prostate ca, ca prostate, prostatic adenocarcinoma, prostate adenocarcinoma, adenocarcinoma of the prostate, cancer of the prostate, prostatic carcinoma, acinar adenocarcinoma, PCa, mhspc < prostate tumour > prostate
  castration-resistant prostate cancer, crpc, mcrpc
-bladder cancer, urothelial carcinoma, transitional cell carcinoma, tcc > bladder
-kidney cancer, renal cell carcinoma, rcc, renal cancer > kidney
-testicular cancer, seminoma, germ cell tumour > testis
+bladder cancer, urothelial carcinoma, transitional cell carcinoma, tcc, urothelial cancer, nmibc, mibc, urinary bladder cancer < bladder tumour > bladder
+kidney cancer, renal cell carcinoma, rcc, renal cancer, renal cell cancer, clear cell renal cell carcinoma, ccrcc, hypernephroma < kidney tumour > kidney
+testicular cancer, seminoma, germ cell tumour, testis cancer, non seminoma, nonseminomatous, nsgct < testicular tumour > testis
 penile cancer > penis
-ovarian cancer, ovarian carcinoma, ovarian ca > ovary
-endometrial cancer, womb cancer, uterine cancer, endometrial carcinoma, endometrial adenocarcinoma > uterus
-cervical cancer, cervical carcinoma, cancer of the cervix > cervix
+ovarian cancer, ovarian carcinoma, ovarian ca, ovary cancer, high grade serous carcinoma, hgsoc, serous ovarian carcinoma < ovarian tumour > ovary
+endometrial cancer, womb cancer, uterine cancer, endometrial carcinoma, endometrial adenocarcinoma, uterus cancer, endometrioid adenocarcinoma, endometrioid carcinoma, corpus carcinoma > uterus
+cervical cancer, cervical carcinoma, cancer of the cervix, cervix cancer > cervix
 vulval cancer, vulvar cancer > vulva
-thyroid cancer, thyroid carcinoma, papillary thyroid carcinoma, medullary thyroid carcinoma > thyroid gland
-head and neck cancer
- laryngeal cancer, throat cancer > larynx
+thyroid cancer, thyroid carcinoma, papillary thyroid carcinoma, medullary thyroid carcinoma, papillary thyroid cancer, follicular thyroid carcinoma, medullary thyroid cancer, anaplastic thyroid carcinoma < thyroid tumour > thyroid gland
+head and neck cancer, hnscc
+ laryngeal cancer, throat cancer, larynx cancer, glottic cancer > larynx
  oral cancer, mouth cancer, tongue cancer > mouth
  oropharyngeal cancer, tonsil cancer, nasopharyngeal carcinoma, throat cancer > throat
  salivary gland cancer, adenoid cystic carcinoma > salivary gland
-skin cancer > skin
- melanoma, malignant melanoma, lentigo maligna
+ hypopharyngeal cancer
+skin cancer, non melanoma skin cancer, nmsc < skin tumour > skin
+ melanoma, malignant melanoma, lentigo maligna, nodular melanoma, superficial spreading melanoma, melanoma in situ, acral lentiginous melanoma, ?cancerous mole
   uveal melanoma, ocular melanoma > eye
- basal cell carcinoma, bcc, rodent ulcer
+ basal cell carcinoma, bcc, rodent ulcer, basalioma, basal cell cancer, basal cell ca
  cutaneous squamous cell carcinoma, cscc, bowen's disease < squamous cell carcinoma
  Merkel cell carcinoma
 glioma, astrocytoma, oligodendroglioma, brain cancer < brain tumour
- glioblastoma, gbm
+ glioblastoma, gbm, glioblastoma multiforme
 medulloblastoma < brain tumour
-sarcoma, liposarcoma, leiomyosarcoma, rhabdomyosarcoma
- osteosarcoma, ewing sarcoma, chondrosarcoma, bone cancer > bone
+sarcoma, liposarcoma, leiomyosarcoma, rhabdomyosarcoma, soft tissue sarcoma
+ osteosarcoma, ewing sarcoma, chondrosarcoma, bone cancer < bone tumour > bone
  Kaposi's sarcoma, kaposi
+ angiosarcoma
+ synovial sarcoma
+ fibrosarcoma, myxofibrosarcoma
+ dermatofibrosarcoma, dfsp
 thymoma > thymus
 neuroblastoma
 Wilms' tumour, nephroblastoma > kidney
 retinoblastoma > retina
-blood cancer, haematological malignancy
+blood cancer, haematological malignancy, haematological neoplasm, haematologic malignancy, haematological cancer, ?bone marrow cancer < blood disorder
  leukaemia
-  acute myeloid leukaemia, aml, acute myelogenous leukaemia, acute promyelocytic leukaemia
-  acute lymphoblastic leukaemia, ALL, acute lymphocytic leukaemia
-  chronic lymphocytic leukaemia, cll
+  acute myeloid leukaemia, aml, acute myelogenous leukaemia, acute promyelocytic leukaemia, acute myeloblastic leukaemia, apml, acute myelomonocytic leukaemia
+  acute lymphoblastic leukaemia, ALL, acute lymphocytic leukaemia, acute lymphatic leukaemia, B-ALL, T-ALL, c-ALL, lymphoblastic lymphoma
+  chronic lymphocytic leukaemia, cll, chronic lymphatic leukaemia, b cll, small lymphocytic lymphoma
   chronic myeloid leukaemia, cml, chronic myelogenous leukaemia
   hairy cell leukaemia
   chronic myelomonocytic leukaemia, cmml
- lymphoma > lymph node
-  Hodgkin lymphoma, hodgkin's, hodgkin's lymphoma, hodgkin's disease
-  non-Hodgkin lymphoma, nhl, non hodgkin, non hodgkin's lymphoma
+ lymphoma, ?lymph gland cancer, ?lymph node cancer > lymph node
+  Hodgkin lymphoma, hodgkin's, hodgkin's lymphoma, hodgkin's disease, classical hodgkin lymphoma, nodular sclerosis, morbus hodgkin
+  non-Hodgkin lymphoma, nhl, non hodgkin, non hodgkin's lymphoma, b nhl, b cell lymphoma
    diffuse large B-cell lymphoma, dlbcl
    follicular lymphoma
    mantle cell lymphoma
@@ -91,9 +131,12 @@ blood cancer, haematological malignancy
    Burkitt lymphoma
    T-cell lymphoma, mycosis fungoides
    Waldenstrom macroglobulinaemia, waldenstrom
- myeloma, multiple myeloma, plasmacytoma
+   anaplastic large cell lymphoma, alcl
+  CNS lymphoma, pcnsl, cerebral lymphoma
+ myeloma, multiple myeloma, plasmacytoma, plasma cell myeloma, plasma cell dyscrasia, plasma cell neoplasm, light chain myeloma, kahler's disease, ?marrow cancer > bone marrow
   smouldering myeloma, smoldering myeloma
-adrenocortical carcinoma, adrenal cancer > adrenal gland
+ lymphoproliferative disorder
+adrenocortical carcinoma, adrenal cancer < adrenal tumour > adrenal gland
 ampullary cancer > bile duct
 small bowel cancer > small bowel
 appendix cancer, pseudomyxoma peritonei > appendix
@@ -102,43 +145,49 @@ choriocarcinoma, gestational trophoblastic disease
 ependymoma < brain tumour
 hepatoblastoma > liver
 # condition, major-event
-neutropenic sepsis, febrile neutropenia, neutropenic fever < sepsis, complication > neutropenia
+neutropenic sepsis, febrile neutropenia, neutropenic fever, fever in neutropenia, fever in aplasia, neutropenic infection < sepsis, complication > neutropenia
 tumour lysis syndrome, tumour lysis < complication
 superior vena cava obstruction, svco, svc syndrome
-cytokine release syndrome
+cytokine release syndrome, cytokine storm < adverse drug reaction
 paraneoplastic syndrome, paraneoplastic
 # condition, self-limiting
-mucositis
-hand-foot syndrome, palmar plantar erythrodysaesthesia
+mucositis, oral mucositis
+hand-foot syndrome, palmar plantar erythrodysaesthesia, hand foot skin reaction < adverse drug reaction
 # finding
-cancer stage, staging, tnm, figo, dukes, ann arbor, ?stage, restaging
-tumour grade, ?grade, well differentiated, moderately differentiated, poorly differentiated
- Gleason score, gleason, grade group > prostate cancer
-Breslow thickness, breslow > melanoma
-resection margin, margins, clear margins, surgical margin, R0, R1 resection, positive margins > histology
-lymph node involvement, node positive, node negative, lymphovascular invasion > lymph node
-receptor status, hormone receptor > breast cancer
- oestrogen receptor, er positive, er negative, er/pr
- progesterone receptor, pr positive, pr negative, er/pr
- HER2, her2 positive, her2 negative
-treatment response, complete response, partial response, stable disease, progressive disease, disease progression, recist, vgpr > remission
-no evidence of disease, NED, disease free, cancer free < remission
-dysplasia, dysplastic, atypia, precancerous
-biochemical recurrence, biochemical relapse < relapse > prostate-specific antigen
-B symptoms > lymphoma
+cancer stage, staging, tnm, figo, dukes, ann arbor, ?stage, restaging, tumour stage, uicc, ajcc, clinical stage, pathological stage, disease stage, tnm classification, r iss, iss stage, durie salmon, salmon and durie, binet, rai stage, lugano, bclc, ?staged, ?how advanced
+ T category, ?t stage, pT1, pT1a, pT1b, pT1c, pT2, pT2a, pT2b, pT2c, pT3, pT3a, pT3b, pT4, pT4a, pT4b, cT1, cT1c, cT2, cT3, cT4, ypT0, ypT1, ypT2, ypT3, ypT4
+tumour grade, ?grade, well differentiated, moderately differentiated, poorly differentiated, histological grade, who grade, nottingham grade, degree of differentiation, undifferentiated, ?differentiation
+ Gleason score, gleason, grade group, isup, isup grade > prostate cancer
+Breslow thickness, breslow, tumour thickness, clark level, depth of invasion > melanoma
+resection margin, margins, clear margins, surgical margin, R0, R1 resection, positive margins, resection status, negative margins, involved margins, tumour free margins, safety margin, excision margin, circumferential resection margin, CRM, R2 resection, in sano, completely excised, incompletely excised, ?margin > histology
+lymph node involvement, node positive, node negative, nodal involvement, nodal status, lymph node status, positive nodes, positive lymph nodes, nodal disease, extranodal extension, extracapsular spread, pN0, pN1, pN2, pN3, cN0, cN1, cN2, ypN0, ypN1, ?nodes involved, ?nodes affected, ?spread to the lymph nodes, ?spread to the nodes > lymph node, lymph node metastases
+receptor status, ?receptors > breast cancer
+ oestrogen receptor, er positive, er negative, er/pr, er status, allred < hormone receptor status
+ progesterone receptor, pr positive, pr negative, er/pr, pr status, pgr < hormone receptor status
+ HER2, her2 positive, her2 negative, her 2, her2/neu, her2neu, erbb2, her2 status, her2 low
+treatment response, complete response, partial response, stable disease, recist, vgpr, response to treatment, response to therapy, therapy response, tumour response, response assessment, response evaluation, mixed response, pathological complete response, metabolic response, very good partial response, tumour regression, regression grade, tumour shrinkage, size regression, ?shrink, ?shrunk > remission
+ disease progression, progressive disease, ?progression, tumour progression, tumour progress, progression of disease, progressive tumour, size progression, tumour growth > relapse
+no evidence of disease, NED, disease free, cancer free, tumour free, recurrence free, relapse free, ?all clear < remission
+dysplasia, dysplastic, atypia, precancerous, premalignant, precancer, intraepithelial neoplasia, atypical hyperplasia, ?pre cancerous
+biochemical recurrence, biochemical relapse, psa recurrence, psa relapse, psa progression, biochemical failure < relapse > prostate-specific antigen
+B symptoms, b symptomatology, constitutional symptoms > lymphoma, night sweats, weight loss
 Deauville score, deauville > pet scan
-standardised uptake value, suvmax, fdg avid > pet scan
 perineural invasion > histology
-granuloma, granulomatous > histology
+granuloma, granulomatous, granulomata > histology
 hyperplasia
 metaplasia
-benign
-disease progression, progressive disease, ?progression > relapse
-lymphovascular invasion, lvi, perineural invasion > histology
-tracer uptake, suv, suvmax, fdg uptake, fdg avid > pet scan
+benign, ?harmless
+lymphovascular invasion, lvi, vascular invasion, venous invasion, lymphatic invasion, angioinvasion, emvi > histology
+tracer uptake, fdg uptake, hypermetabolic, hypermetabolism, metabolically active, increased uptake, pet positive, psma positive, psma avid > pet scan
+ standardised uptake value, suvmax, fdg avid, suv, suv max > pet scan
+locally advanced, local invasion, extracapsular extension, extraprostatic extension, muscle invasive > cancer stage
+residual tumour, residual disease, tumour remnant, tumour residue > resection
+pseudoprogression > disease progression
+plasma cell infiltration, plasma cells, marrow infiltration, bone marrow infiltration, bone marrow involvement > bone marrow
+treatment resistance, refractory disease, therapy resistant, treatment refractory, treatment failure, therapy failure, loss of response
 # test
-performance status, ecog, karnofsky, kps
-histology, histopathology, ?pathology, pathology report, histological, histologically, histologic, histopathological, pathology: < investigation > biopsy
+performance status, ecog, karnofsky, kps, ecog ps, who performance status, karnofsky index, zubrod, PS #
+histology, histopathology, ?pathology, pathology report, histological, histologically, histologic, histopathological, pathology:, histo, histopathologic, histopathologically, histomorphological, histomorphology, pathological examination, pathological findings, pathology findings, pathology result, surgical pathology, path report, tissue diagnosis, tissue examination, microscopic examination, microscopically, pathologist, ?microscopy, ?under the microscope, ?tissue result, ?tissue analysis < investigation > biopsy
  immunohistochemistry, ihc, immunohistochemical, immunohistochemically, immunohistology, immunohistological, immunostaining, immunostain, immunoprofile, immunoreactivity, ?staining, ?stains
   cytokeratin, ae1/ae3, pancytokeratin
    CK7, ck 7
@@ -173,9 +222,10 @@ histology, histopathology, ?pathology, pathology report, histological, histologi
    CD38
    CD56
    CD138
+  Ki-67, ki67, mib 1, mib1, proliferation index, proliferation rate, proliferative index, proliferation fraction, proliferative activity
  cytology, cytological, cytologically, cytopathology, cell block, brush cytology
  frozen section
-tumour genetics, molecular profiling < genetic test, molecular testing
+tumour genetics, molecular profiling < genetic test, molecular testing > gene mutation
  KRAS, nras, k ras, ras mutation, ras status, g12c, g12d
  BRAF, b raf, v600e, v600
  EGFR mutation, egfr mutated, egfr mutant, egfr exon, egfr amplification, egfr status, l858r, t790m, exon 19 deletion
@@ -185,28 +235,42 @@ tumour genetics, molecular profiling < genetic test, molecular testing
  JAK2, jak 2, v617f
  BCR-ABL, philadelphia chromosome, bcr abl1 < cytogenetics
  Oncotype DX, oncotype, recurrence score, mammaprint, endopredict, gene expression test
-Ki-67, ki67
-minimal residual disease, mrd
-hormone receptor status, er status, pr status, receptor status, er positive, er negative, oestrogen receptor, progesterone receptor > breast cancer
+minimal residual disease, mrd, measurable residual disease
+hormone receptor status, hormone receptor, hr positive, hr negative, ?hormone sensitive < receptor status > breast cancer, oestrogen receptor, progesterone receptor
 flow cytometry, immunophenotyping, immunophenotype, facs < investigation
+mitotic rate, mitotic count, mitotic index, mitoses > histology
+prognostic index, ipi score, international prognostic index, flipi, mipi, ipss r, eln risk, nottingham prognostic index, imdc > prognosis
+toxicity grade, ctcae > adverse drug reaction
 # procedure
-biopsy, biopsied, bx, tissue sample < investigation > histology = a tissue sample
+biopsy, biopsied, bx, tissue sample, bioptic, tissue sampling, histological confirmation < investigation > histology = a tissue sample
  skin biopsy, punch biopsy, shave biopsy, excision biopsy > skin
- core biopsy, needle biopsy
- fine needle aspiration, fna, fnac
+ core biopsy, needle biopsy, core needle biopsy, trucut, tru cut, vacuum biopsy, vacuum assisted biopsy, ct guided puncture
+ fine needle aspiration, fna, fnac, fine needle biopsy, fine needle puncture, fnab, fnb, tbna
  breast biopsy > breast
- prostate biopsy, trus biopsy, transperineal biopsy > prostate
- liver biopsy > liver
- kidney biopsy, renal biopsy > kidney
- lung biopsy > lung
- bone marrow biopsy, bone marrow aspirate, trephine > bone marrow
+ prostate biopsy, trus biopsy, transperineal biopsy, fusion biopsy, prostate punch biopsy, template biopsy > prostate
+ liver biopsy, liver puncture, hepatic biopsy > liver
+ kidney biopsy, renal biopsy, kidney puncture, renal puncture > kidney
+ lung biopsy, transbronchial biopsy, bronchial biopsy, cryobiopsy > lung
+ bone marrow biopsy, bone marrow aspirate, trephine, bone marrow aspiration, bone marrow puncture, bone marrow examination, bone marrow cytology, bone marrow histology, marrow biopsy, marrow aspirate, bmbx, bmat, iliac crest biopsy, ?bone marrow test, ?marrow test > bone marrow
  endometrial biopsy, pipelle > endometrium
  temporal artery biopsy > giant cell arteritis
- lymph node biopsy, sentinel node biopsy, sentinel lymph node biopsy, slnb, sentinel node > lymph node
-lymph node dissection, lymphadenectomy, axillary clearance, axillary node clearance, axillary dissection < surgery > lymph node
-debulking, cytoreductive surgery < surgery
-cancer treatment, anticancer treatment, cancer therapy
- chemotherapy, chemo, chemoradiotherapy, chemoradiation
+ lymph node biopsy, sentinel node biopsy, sentinel lymph node biopsy, slnb, sentinel node, node biopsy, sentinel lymph node, sentinel lymphadenectomy, snb, lymph node extirpation, lymph node excision > lymph node
+ stereotactic biopsy, brain biopsy > brain
+ muscle biopsy > muscle
+ nerve biopsy
+ bone biopsy
+ thyroid biopsy > thyroid gland
+ gastric biopsy, stomach biopsy > stomach
+ duodenal biopsy, small bowel biopsy, d2 biopsy > duodenum
+ colonic biopsy, colon biopsy, rectal biopsy > colon
+ pleural biopsy
+ cervical biopsy
+ pancreatic biopsy > pancreas
+ graft biopsy, transplant biopsy, allograft biopsy, protocol biopsy > transplant
+lymph node dissection, lymphadenectomy, axillary clearance, axillary node clearance, axillary dissection, alnd, nodal dissection, node dissection, lymph node clearance, lymph node removal, rplnd, plnd, ?nodes removed, ?lymph nodes removed < surgery > lymph node
+debulking, cytoreductive surgery, cytoreduction, tumour debulking < surgery
+cancer treatment, anticancer treatment, cancer therapy, oncological treatment, oncological therapy, tumour therapy, tumour specific therapy, antitumour therapy, antineoplastic therapy, anticancer therapy, anti cancer treatment
+ chemotherapy, chemo, chemoradiotherapy, chemoradiation, polychemotherapy, chemotherapeutic, cytostatic therapy, cytotoxic therapy, radiochemotherapy, radio chemotherapy, chemo radiotherapy, chemo radiation, immunochemotherapy, chemoimmunotherapy, stupp protocol
   FOLFOX
   FOLFIRI
   FOLFIRINOX
@@ -216,39 +280,59 @@ cancer treatment, anticancer treatment, cancer therapy
   FEC chemotherapy, FEC, FEC-T
   BEP chemotherapy, BEP
   heated intraperitoneal chemotherapy, hipec
- radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, chemoradiotherapy, chemoradiation, irradiated
-  brachytherapy
-  stereotactic radiotherapy, sbrt, sabr, radiosurgery, gamma knife
+  conditioning therapy, conditioning regimen, conditioning chemotherapy, conditioning chemo, ?conditioning, myeloablative, reduced intensity conditioning > stem cell transplant
+  high-dose chemotherapy, high dose melphalan, hdct
+  intrathecal chemotherapy
+  induction chemotherapy, induction therapy, induction cycle
+  consolidation chemotherapy, consolidation therapy, consolidation cycle
+  salvage chemotherapy
+ radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, chemoradiotherapy, chemoradiation, irradiated, radiochemotherapy, radio chemotherapy, chemo radiotherapy, chemo radiation, stupp protocol, radiatio, external beam, percutaneous irradiation, vmat, radiotherapeutic, re irradiation
+  brachytherapy, seed implantation, afterloading
+  stereotactic radiotherapy, sbrt, sabr, radiosurgery, gamma knife, cyberknife, stereotactic radiosurgery, stereotactic irradiation, stereotactic radiation, SRS
   proton therapy, proton beam
   total body irradiation
- immunotherapy
-  CAR T-cell therapy, car t
- targeted therapy
- endocrine therapy, ?hormone therapy, ?hormone treatment
-  androgen deprivation therapy, adt, androgen deprivation > prostate cancer
- adjuvant therapy, adjuvant
- neoadjuvant therapy, neoadjuvant
- chemoembolisation, tace
+  whole-brain radiotherapy, wbrt, whole brain irradiation, whole brain radiation, cranial irradiation
+ immunotherapy, immune therapy, immuno oncology, immunochemotherapy, chemoimmunotherapy
+  CAR T-cell therapy, car t, car t cells, cart cell, chimeric antigen receptor
+ targeted therapy, targeted treatment, molecular therapy, ?targeted drug
+ endocrine therapy, ?hormone therapy, ?hormone treatment, antihormonal therapy, anti hormonal therapy, endocrine treatment, hormone ablation
+  androgen deprivation therapy, adt, androgen deprivation, hormone deprivation, androgen blockade, chemical castration > prostate cancer
+  ovarian suppression
+ adjuvant therapy, adjuvant, adjuvantly, additive chemotherapy
+ neoadjuvant therapy, neoadjuvant, neo adjuvant, nact, total neoadjuvant therapy
+ chemoembolisation, tace, transarterial chemoembolisation
  radiofrequency ablation, rfa < ablation
- intravesical therapy, intravesical bcg > bladder cancer
- radioligand therapy, lutetium, radium 223
+ intravesical therapy, intravesical bcg, bcg instillation, bladder instillation > bladder cancer
+ radioligand therapy, lutetium, radium 223, prrt, lu 177, lutathera, pluvicto, xofigo, psma therapy, radionuclide therapy
+ tumour treating fields, ttfields, optune
+ radioembolisation, sirt, selective internal radiation therapy, y 90 > liver
 cryoablation, microwave ablation, hifu < ablation
 scalp cooling, cold cap > chemotherapy
 pelvic exenteration < surgery
 omentectomy < abdominal surgery
 metastasectomy < surgery > metastatic cancer
-conditioning therapy, conditioning regimen, conditioning chemotherapy, conditioning chemo, ?conditioning > stem cell transplant
 # condition
-immune-related adverse event, irae, checkpoint inhibitor colitis, checkpoint inhibitor pneumonitis < adverse drug reaction > immunotherapy
+immune-related adverse event, irae, checkpoint inhibitor colitis, checkpoint inhibitor pneumonitis, immune mediated toxicity, immune related toxicity, immunotherapy toxicity < adverse drug reaction > immunotherapy
 cardiotoxicity < adverse drug reaction > heart
-chemotherapy-induced neuropathy, cipn < peripheral neuropathy > chemotherapy
-infusion reaction < adverse drug reaction
-extravasation < complication
+chemotherapy-induced neuropathy, cipn, chemotherapy induced peripheral neuropathy, chemotherapy induced polyneuropathy < peripheral neuropathy, adverse drug reaction > chemotherapy
+infusion reaction, infusion related reaction < adverse drug reaction
+extravasation, paravasation, tissued < complication
 radiation pneumonitis < pneumonitis > radiotherapy
 desmoid tumour < benign tumour
 teratoma < tumour
+radiation necrosis, radionecrosis, osteoradionecrosis < complication > radiotherapy
+radiation cystitis < complication > radiotherapy, bladder
+neurotoxicity, icans < adverse drug reaction
+nephrotoxicity, renal toxicity, ?kidney toxicity < adverse drug reaction > kidney
+haematological toxicity, haematotoxicity, myelotoxicity < adverse drug reaction > pancytopenia
+pulmonary toxicity, lung toxicity < adverse drug reaction > lung
+skin toxicity, cutaneous toxicity < adverse drug reaction > skin
+hypophysitis > pituitary gland
+differentiation syndrome < adverse drug reaction
 # topic
 cancer screening < screening
-cancer surveillance, survivorship
-curative intent
+cancer surveillance, survivorship, tumour aftercare, oncological follow up, oncological aftercare, tumour follow up
+curative intent, curatively, ?curable
+maintenance therapy, maintenance treatment
+palliative intent, non curative, incurable < palliative care
 `;

@@ -57,7 +57,7 @@ urinary tract infection, uti, urine infection, water infection, urinary infectio
  cystitis, bladder infection > bladder
  pyelonephritis, kidney infection, pyelo > kidney = a kidney infection
  urosepsis < sepsis
- catheter-associated urinary tract infection, cauti > urinary catheter
+ catheter-associated urinary tract infection, cauti < complication > urinary catheter
 prostatitis > prostate
 epididymo-orchitis, epididymitis, orchitis < infection > testis
 urethritis > urethra
@@ -74,15 +74,15 @@ phimosis, paraphimosis > penis
 priapism > penis
 premature ejaculation
 electrolyte disturbance, electrolyte imbalance, electrolyte abnormality
- hyperkalaemia, high potassium, raised potassium > potassium = high potassium
- hypokalaemia, low potassium > potassium = low potassium
- hyponatraemia, low sodium > sodium = low sodium
- hypernatraemia, high sodium > sodium = high sodium
- hypercalcaemia, high calcium, raised calcium > calcium = high calcium
- hypocalcaemia, low calcium > calcium = low calcium
- hypomagnesaemia, low magnesium > magnesium
- hypophosphataemia > phosphate
- hyperphosphataemia > phosphate
+ hyperkalaemia, high potassium, raised potassium, high k, raised k, elevated potassium, hyperkalaemic > potassium = high potassium
+ hypokalaemia, low potassium, low k, hypokalaemic, potassium deficiency > potassium = low potassium
+ hyponatraemia, low sodium, low na, hyponatraemic, low salt level, sodium deficiency > sodium = low sodium
+ hypernatraemia, high sodium, high na, raised sodium, elevated sodium, hypernatraemic > sodium = high sodium
+ hypercalcaemia, high calcium, raised calcium, elevated calcium, raised ca, hypercalcaemic > calcium = high calcium
+ hypocalcaemia, low calcium, low ca, hypocalcaemic > calcium = low calcium
+ hypomagnesaemia, low magnesium, magnesium deficiency > magnesium
+ hypophosphataemia, low phosphate, low phosphorus > phosphate
+ hyperphosphataemia, high phosphate, raised phosphate, high phosphorus > phosphate
 acidosis, metabolic acidosis, respiratory acidosis
  lactic acidosis > lactate
 alkalosis

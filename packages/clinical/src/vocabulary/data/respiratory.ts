@@ -56,9 +56,9 @@ severe asthma attack, acute severe asthma, life threatening asthma, near fatal a
 respiratory infection, respiratory tract infection, rti, airway infection, respiratory viral infection < infection
  chest infection, lower respiratory tract infection, lrti, lung infection, pulmonary infection, bronchopulmonary infection, lower respiratory infection > lung
   pneumonia, CAP, community acquired pneumonia, bronchopneumonia, pna, pneumonic, pleuropneumonia = a lung infection
-   hospital-acquired pneumonia, HAP, ventilator associated pneumonia, nosocomial pneumonia, vap
+   hospital-acquired pneumonia, HAP, ventilator associated pneumonia, nosocomial pneumonia, vap < hospital-acquired infection
    aspiration pneumonia
-   pneumocystis pneumonia, pjp, pneumocystis, pneumocystis jirovecii, pcp pneumonia
+   pneumocystis pneumonia, pjp, pneumocystis, pneumocystis jirovecii, pcp pneumonia < opportunistic infection
    Legionnaires' disease, legionella
    atypical pneumonia, walking pneumonia
    fungal pneumonia

@@ -186,9 +186,9 @@ sex work, sex worker > sexual history
 animal contact, livestock, farm animals, animal exposure
 # topic
 advance care planning, advance care plan, end of life wishes, goals of care, ?wishes, acp discussion, future care planning, anticipatory care plan, end of life plan, serious illness conversation, treatment wishes, treatment goals, therapy goal, ?preferences
- resuscitation status, code status, resus status, ?resuscitation, ?resuscitated, ?cpr, respect form, polst, molst, ?resus, resuscitation decision, cpr status, cpr decision, resuscitation order
-  do not resuscitate, dnr, dnar, dnacpr, do not attempt resuscitation, do not attempt cpr, not for resuscitation, not for cpr, not for resus, dni, allow natural death, dnr/dni, do not intubate, not to be resuscitated
-  full code, for resuscitation, for full resuscitation
+ resuscitation status, code status, resus status, ?resuscitation, ?resuscitated, ?cpr, respect form, polst, molst, ?resus, resuscitation decision, cpr status, cpr decision, resuscitation order, ReSPECT
+  do not resuscitate, dnr, dnar, dnacpr, do not attempt resuscitation, do not attempt cpr, not for resuscitation, not for cpr, not for resus, dni, allow natural death, dnr/dni, do not intubate, not to be resuscitated, not wish to be resuscitated, not want to be resuscitated, not wish resuscitation, not want resuscitation, not want cpr, declines resuscitation, declines cpr, not for attempted resuscitation
+  full code, for resuscitation, for full resuscitation, wishes to be resuscitated, wants to be resuscitated, full resuscitation, for full escalation
  advance directive, advance decision, living will, adrt, advance statement, patient decree, patient directive, advance healthcare directive, advance refusal
  ceiling of care, treatment escalation plan, ceiling of treatment, ward based care, not for escalation, not for icu, not for itu, limitation of therapy, therapy limitation, treatment limitation, withdrawal of care, ?escalation plan
  preferred place of death, preferred place of care, die at home, place of death, ?want to die, ?wish to die
