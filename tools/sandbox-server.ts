@@ -5,11 +5,16 @@ import { createStorage } from '../server/src/testing/storage.ts';
 import { freePort } from '../server/src/testing/test-server.ts';
 
 /** The real command on empty, temporary storage, and a sandbox's admin to call it as. */
-export async function startSandboxServer() {
+export async function startSandboxServer(settings: NodeJS.ProcessEnv = {}) {
   const storage = await createStorage();
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const env = { ...storage.env, PORT: `${port}`, OPERATOR_TOKEN: randomUUID() };
+  const env = {
+    ...storage.env,
+    ...settings,
+    PORT: `${port}`,
+    OPERATOR_TOKEN: randomUUID(),
+  };
   let running = startCommand(env);
   // The last thing that a first start prints, once its own work is done.
   await running.printed(/look around a sandbox/);

@@ -2,6 +2,7 @@
 //   TEST_DATABASE_URL=postgres://… npx tsx tools/trials/load.ts [seconds]
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { percentile } from '../sandbox-server.ts';
 import { addPatient, withCluster, type Client } from './cluster.ts';
 
 const CLINICIANS = 200;
@@ -85,9 +86,7 @@ await withCluster(CLINICIANS, async ({ clients }) => {
 
 console.table(
   [...timings].map(([name, all]) => {
-    const sorted = all.toSorted((a, b) => a - b);
-    const at = (share: number) =>
-      Math.round(sorted[Math.ceil(share * all.length) - 1]!);
+    const at = (share: number) => Math.round(percentile(all, share));
     return { name, count: all.length, p50: at(0.5), p95: at(0.95), max: at(1) };
   }),
 );

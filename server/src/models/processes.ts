@@ -5,6 +5,8 @@ import workerpool from 'workerpool';
 
 const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
+/** 768 MB. A small file can ask a decoder for gigabytes. */
+const MEMORY_CAP = '--wasm-max-mem-pages=12288';
 /** Longer than workerpool gives a process to leave before killing it. */
 const EXIT_MS = 2_000;
 /** How workerpool refuses a task when it finds that an idle process has died. It then drops that process. */
@@ -44,7 +46,10 @@ export function processPool<Worker extends Methods>(
     workerpool.pool(fileURLToPath(script), {
       workerType: 'process',
       maxWorkers: size,
-      forkOpts: { execArgv: ['--import', tsx], serialization: 'advanced' },
+      forkOpts: {
+        execArgv: ['--import', tsx, MEMORY_CAP],
+        serialization: 'advanced',
+      },
     });
   const queue = new PQueue({ concurrency: size });
   let pool: ReturnType<typeof start> | undefined;

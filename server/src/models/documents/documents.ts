@@ -19,6 +19,15 @@ const CLEARLY_MORE = 1.25;
 /** Twice what 200 full pages hold. */
 const MAX_CHARACTERS = 2_000_000;
 
+/** Trying again would only hold up other uploads for as long again. */
+function refuseSlow(error: Error): never {
+  if (error.name !== 'TimeoutError') throw error;
+  throw new UnreadableFile(
+    'too_large',
+    'This file takes too long to open. Split it, or scan it, and upload that.',
+  );
+}
+
 export function openDocuments() {
   // Apart, so that an upload or the viewer never waits for a scan.
   const quick = processPool<DocumentWorker>(script, {
@@ -39,7 +48,9 @@ export function openDocuments() {
       try {
         return {
           mimeType,
-          pageCount: await quick.run('countPages', [bytes, mimeType]),
+          pageCount: await quick
+            .run('countPages', [bytes, mimeType])
+            .catch(refuseSlow),
         };
       } catch (error) {
         if (error instanceof UnreadableFile && error.fault === 'damaged')
@@ -53,9 +64,11 @@ export function openDocuments() {
       { onProgress, signal }: JobOptions = {},
     ): Promise<ReadDocument> {
       const type = await documentTypeOf(bytes);
-      const layers = await quick.run('readTextLayers', [bytes, type], {
-        signal,
-      });
+      const layers = await quick
+        .run('readTextLayers', [bytes, type], {
+          signal,
+        })
+        .catch(refuseSlow);
       const pages = layers.map(({ text }) => text);
       if (pages.join('').length > MAX_CHARACTERS) {
         throw new UnreadableFile(
@@ -96,11 +109,9 @@ export function openDocuments() {
 
     /** A JPEG of the page, counted from 1. */
     async renderPage(bytes: Uint8Array, page: number) {
-      return quick.run('renderPage', [
-        bytes,
-        await documentTypeOf(bytes),
-        page,
-      ]);
+      return quick
+        .run('renderPage', [bytes, await documentTypeOf(bytes), page])
+        .catch(refuseSlow);
     },
 
     async close() {

@@ -4,10 +4,9 @@ import sharp from 'sharp';
 import { UnreadableFile } from '../unreadable-file.ts';
 import { readTextLayer, type TextLayer } from './pdf-page.ts';
 
-let library: Promise<PDFiumLibrary> | undefined;
-
+/** Each use has a PDFium of its own, since one that has run out of memory would misread the next file. */
 async function withPdf<T>(bytes: Uint8Array, use: (pdf: PDFiumDocument) => T) {
-  const pdfium = await (library ??= PDFiumLibrary.init());
+  const pdfium = await PDFiumLibrary.init();
   const pdf = await pdfium.loadDocument(bytes).catch(({ message }: Error) => {
     throw new UnreadableFile(
       'damaged',
@@ -16,18 +15,14 @@ async function withPdf<T>(bytes: Uint8Array, use: (pdf: PDFiumDocument) => T) {
         : 'This PDF is damaged or incomplete. Ask for a new copy and upload that.',
     );
   });
-  try {
-    const pages = pdf.getPageCount();
-    if (pages > limits.documentPages) {
-      throw new UnreadableFile(
-        'too_large',
-        `This PDF has ${pages} pages, and the limit is ${limits.documentPages}. Split it and upload the parts.`,
-      );
-    }
-    return await use(pdf);
-  } finally {
-    pdf.destroy();
+  const pages = pdf.getPageCount();
+  if (pages > limits.documentPages) {
+    throw new UnreadableFile(
+      'too_large',
+      `This PDF has ${pages} pages, and the limit is ${limits.documentPages}. Split it and upload the parts.`,
+    );
   }
+  return use(pdf);
 }
 
 export const countPdfPages = (bytes: Uint8Array) =>

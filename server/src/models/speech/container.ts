@@ -2,6 +2,7 @@ import { limits } from '@clinical-record/contract';
 import {
   ADTS,
   BufferSource,
+  EncodedPacketSink,
   Input,
   MATROSKA,
   MP4,
@@ -15,10 +16,10 @@ const FORMATS = [ADTS, MP4, QTFF, WEBM, MATROSKA, WAVE];
 const DECODABLE_CODEC = /^(aac$|opus$|pcm-|ulaw$|alaw$)/;
 
 /** A recorder that stops at the cap overshoots it a little. */
-const GRACE_SECONDS = 60;
+const MOST_SECONDS = limits.recordingSeconds + 60;
 
 export function refuseOverCap(seconds: number) {
-  if (seconds <= limits.recordingSeconds + GRACE_SECONDS) return;
+  if (seconds <= MOST_SECONDS) return;
   throw new UnreadableFile(
     'too_large',
     `This recording is longer than ${limits.recordingSeconds / 60} minutes. Dictate it in parts.`,
@@ -46,10 +47,13 @@ export async function openTrack(bytes: Uint8Array) {
   return track;
 }
 
-/** Reads only the container, so it is quick enough to answer an upload. */
+/** Reads only the container, and no further than the cap, so it is quick enough to answer an upload. */
 export async function inspectRecording(bytes: Uint8Array) {
   const track = await openTrack(bytes);
-  const seconds = await track.computeDuration().catch(() => 0);
+  const last = await new EncodedPacketSink(track)
+    .getPacket(MOST_SECONDS + 1, { metadataOnly: true })
+    .catch(() => null);
+  const seconds = last ? last.timestamp + last.duration : 0;
   refuseOverCap(seconds);
   return { seconds };
 }

@@ -27,10 +27,12 @@ const LAST_MOMENT = frames(0.1);
 const HIGH_PASS_HERTZ = 300;
 /** 6 dB. */
 const ABOVE_BACKGROUND = 4;
+/** 30 dB. Where no moment is that quiet, the quietest serves as the pause. */
+const BELOW_SPEECH = 1000;
 /** Keeps the rounding noise of a silent file from counting as sound. */
 const QUIETEST_BACKGROUND = 4;
 
-/** Cuts at the quietest moments, and keeps from Whisper what holds no speech, for it would invent some. */
+/** Cuts in pauses, and keeps from Whisper what holds no speech, for it would invent some. */
 export function cutIntoPieces(samples: Int16Array): Piece[] {
   const energy = frameEnergy(samples);
   const pieces: Piece[] = [];
@@ -83,20 +85,23 @@ function frameEnergy(samples: Int16Array) {
   );
 }
 
+/** The last pause that fits, since Whisper takes as long to hear a short piece as a full one. */
 function endOfPiece(energy: Float32Array, start: number) {
   if (energy.length - start <= LONGEST_PIECE) return energy.length;
-  let quietest = { frame: 0, power: Infinity };
-  for (
-    let frame = start + SHORTEST_PIECE;
-    frame <= start + LONGEST_PIECE - 2 * MARGIN;
-    frame++
-  ) {
-    const power = energy
-      .subarray(frame, frame + PAUSE)
-      .reduce((sum, value) => sum + value);
-    if (power <= quietest.power) quietest = { frame, power };
-  }
-  return quietest.frame + PAUSE / 2;
+  const from = start + SHORTEST_PIECE;
+  const to = Math.min(start + LONGEST_PIECE, energy.length - 2 * MARGIN);
+  const powers = Array.from(
+    { length: to - from },
+    (_, at) =>
+      energy
+        .subarray(from + at, from + at + PAUSE)
+        .reduce((sum, value) => sum + value) / PAUSE,
+  );
+  const quiet = Math.max(
+    Math.min(...powers),
+    Math.max(...powers) / BELOW_SPEECH,
+  );
+  return from + powers.findLastIndex((power) => power <= quiet) + PAUSE / 2;
 }
 
 /** Frames in runs that stand clear of the piece's own background. A click is too short to count. */

@@ -2,7 +2,6 @@ import { join } from 'node:path';
 import { SPEECH_MODELS, type SpeechModel } from '../install/catalogue.ts';
 import { install, type InstallOptions } from '../install/install.ts';
 import { processPool, takingTurns, type JobOptions } from '../processes.ts';
-import { inspectRecording } from './container.ts';
 import type { DecodeWorker } from './decode-worker.ts';
 import { whisperPrompt } from './prompt.ts';
 import { WHISPER_FILE, whisperRepacker } from './repack-whisper.ts';
@@ -26,9 +25,9 @@ export async function openSpeech(model: SpeechModel, options: InstallOptions) {
   const decoder = processPool<DecodeWorker>(
     new URL('decode-worker.ts', import.meta.url),
     {
-      size: 1,
+      size: 2,
       timeoutMs: 300_000,
-      restAfterMs: 0,
+      restAfterMs: 3_000,
     },
   );
   const whisper = processPool<WhisperWorker>(
@@ -36,12 +35,13 @@ export async function openSpeech(model: SpeechModel, options: InstallOptions) {
     {
       size: 1,
       timeoutMs: 600_000,
-      restAfterMs: 600_000,
+      restAfterMs: 60_000,
     },
   );
 
   return {
-    inspectRecording,
+    inspectRecording: (bytes: Uint8Array) =>
+      decoder.run('inspectRecording', [bytes], { priority: 1 }),
 
     async transcribe(
       bytes: Uint8Array,

@@ -205,6 +205,24 @@ test('a locked PDF fails with its cause', async () => {
   expect(await items('listEntries')).toEqual([]);
 });
 
+test('discarding a document stops its reading', async () => {
+  const { doctor, send, items } = await setUp();
+  const reader = vi.spyOn(server.services.models, 'readDocument');
+  onTestFinished(() => reader.mockRestore());
+  const reading = new Promise((started) =>
+    reader.mockImplementationOnce(
+      (_, { onProgress }) => new Promise((end) => started({ onProgress, end })),
+    ),
+  );
+  const params = await send(await pdfOf('Chest clear.'));
+  const { onProgress, end } = await reading;
+  await doctor.call('discardDocument', { params });
+  const progress = onProgress(0.5);
+  end(progress);
+  await expect(progress).rejects.toMatchObject({ code: 'not_found' });
+  expect(await items('listEntries')).toEqual([]);
+});
+
 test('a reading that keeps crashing ends as failed, and Retry finishes it', async () => {
   const { doctor, upload, settled } = await setUp();
   const reader = vi
