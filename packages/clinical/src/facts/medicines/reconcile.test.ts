@@ -149,6 +149,7 @@ describe('reconcileMedicines', () => {
       ['Metformin 500 mg bd.', 'Start metformin MR 1 g od.'],
       ['1 g once daily'],
     ],
+    [['Start latanoprost at night.', 'Stop latanoprost eye drops.'], []],
     [['Zomorph 20 mg bd and Oramorph 5 mg prn.', 'Stop morphine.'], []],
   ])('keeps apart the forms that are taken together: %j', (texts, dosages) => {
     const entries = Object.fromEntries(

@@ -4,16 +4,16 @@ import type { DatedFact, Medicine } from '../types.ts';
 import {
   advance,
   end,
+  ENDS,
   happenedOn,
+  isActive,
   keyOf,
   type Event,
   type Timeline,
 } from './timeline.ts';
 import {
   belongsTo,
-  ENDS,
   endsOnlyIfTaken,
-  isActive,
   NOT_SYSTEMIC,
   subjectsOf,
 } from './subjects.ts';

@@ -24,6 +24,16 @@ export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
   isPresumed: boolean;
 };
 
+/** The status that each ending action leaves. */
+export const ENDS: Record<string, Medicine['status']> = {
+  held: 'held',
+  stopped: 'stopped',
+  'not-taking': 'stopped',
+  completed: 'completed',
+};
+export const isActive = ({ status }: Timeline) =>
+  status === 'current' || status === 'held';
+
 export const SHORT_COURSE_DAYS = 14;
 const ONE_ILLNESS_DAYS = 90;
 const ACTS_ON_ITS_DATE = new Set([
