@@ -4,6 +4,7 @@ import { findDates } from '@clinical-record/clinical/text';
 import { verifyStatement } from '@clinical-record/clinical/verify';
 import type { Citation } from '@clinical-record/contract';
 import type { Chart } from '../record/chart.ts';
+import { isLetter } from '../retrieval/sentences.ts';
 import type { Line } from './written.ts';
 
 /** An excerpt is read under its entry's title and its section's heading, and speech as it would be written. */
@@ -11,9 +12,10 @@ function inContext(source: Citation, chart: Chart) {
   const { entryId = '', start, excerpt, title, date } = source;
   if (source.sourceType === 'transcript')
     return readingsOf(excerpt, chart.patient.sex).map((text) => ({ text }));
-  const passages = chart.entryById.get(entryId)?.passages;
-  const heading = passages?.find(({ end }) => end > start)?.heading;
-  return { text: excerpt, title, heading, date };
+  const entry = chart.entryById.get(entryId);
+  const heading = entry?.passages.find(({ end }) => end > start)?.heading;
+  const looksBack = entry && isLetter(entry);
+  return { text: excerpt, title, heading, date, looksBack };
 }
 
 /** An old entry can bear out "takes ramipril" although a later one stopped it. */

@@ -38,13 +38,14 @@ const wasCut = (read: number, sent: number) =>
 const TOO_LONG =
   "The language model's context is too small for the evidence. Ask your operator to raise it, or to lower WRITER_CONTEXT_TOKENS.";
 
+export const WRONG_FORM =
+  "The language model's reply was not in the form asked for.";
+
 function parsed<Value>(schema: z.ZodType<Value>, json: string) {
   try {
     return schema.parse(JSON.parse(json));
   } catch {
-    throw new LanguageModelError(
-      "The language model's reply was not in the form asked for.",
-    );
+    throw new LanguageModelError(WRONG_FORM);
   }
 }
 
@@ -77,9 +78,9 @@ export function languageModel(settings: NonNullable<Settings['writer']>) {
 
   return async function complete<Reply>(
     { system, user, replyTokens }: Prompt,
-    schema: z.ZodType<Reply>,
+    asked: z.ZodType,
+    accepted: z.ZodType<Reply>,
     signal: AbortSignal,
-    readWith: z.ZodType<Reply> = schema,
   ) {
     const { status, text } = await post(
       {
@@ -95,7 +96,7 @@ export function languageModel(settings: NonNullable<Settings['writer']>) {
           json_schema: {
             name: 'draft',
             strict: true,
-            schema: z.toJSONSchema(schema),
+            schema: z.toJSONSchema(asked),
           },
         },
       },
@@ -113,6 +114,6 @@ export function languageModel(settings: NonNullable<Settings['writer']>) {
       throw new LanguageModelError(TOO_LONG);
     if (choices[0].finish_reason === 'length')
       throw new LanguageModelError("The language model's reply was cut off.");
-    return parsed(readWith, choices[0].message.content);
+    return parsed(accepted, choices[0].message.content);
   };
 }

@@ -76,6 +76,19 @@ function isSameFigure(
   );
 }
 
+const BOUND =
+  /(?:(?<below>[<≤]|\b(?:less than|under|below))|[>≥]|\b(?:(?:more|greater) than|above|over|at least|exceed\w*))[=\s]*$/i;
+const BOUND_WINDOW = 16;
+
+/** "Under 20%" is not 20%. */
+function boundOf({ text }: Read, { kind, start }: Attribute) {
+  const lead = text.slice(Math.max(0, start - BOUND_WINDOW), start);
+  const bound =
+    kind === 'number' && !/-\s?>\s*$/.test(lead) && BOUND.exec(lead);
+  if (!bound) return undefined;
+  return bound.groups!.below ? 'below' : 'above';
+}
+
 /** Each number, length of time, frequency and route is in a source, and belongs there to the same thing. */
 export function checkAttributes(statement: Read, sources: Read[]): string[] {
   return statement.attributes.flatMap((claimed) => {
@@ -94,6 +107,7 @@ export function checkAttributes(statement: Read, sources: Read[]): string[] {
           (found) =>
             agrees(claimed, found) &&
             sharesOwner(statement, claimed, found, source) &&
+            boundOf(source, found) === boundOf(statement, claimed) &&
             isWithdrawn(source, found) === isWithdrawn(statement, claimed),
         ) || isSameFigure(statement, claimed, source),
     );

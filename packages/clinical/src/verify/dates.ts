@@ -1,5 +1,5 @@
 import type { Fact } from '../facts/index.ts';
-import { within, type FoundDate } from '../text/index.ts';
+import { overlaps, within, type FoundDate } from '../text/index.ts';
 import { isEmptyWord, phraseAround } from './stems.ts';
 import { quoted, type Read } from './read.ts';
 
@@ -41,6 +41,41 @@ const wordBefore = (read: Read, date: FoundDate) =>
 const MOST_EVENTS_PER_DATE = 8;
 const SAYS_WHEN = /\w (?:in|on|since) $/;
 
+const WAS_WRITTEN =
+  /\b(?:not(?:ed|e)|record\w*|document\w*|mention\w*|report\w*|list\w*|entry|letter|seen|review\w*|discharg\w*)\b/i;
+
+/** Whether the day on which something was written is given as the day on which it happened, though it was another. */
+function mistakesDayOfWriting(
+  statement: Read,
+  date: FoundDate,
+  sources: Read[],
+) {
+  const phrase = phraseAround(statement, date);
+  const isGiven = sources.some((source) =>
+    covers(readings(date), source.dates.flatMap(readings)),
+  );
+  if (isGiven || phrase.some(({ word }) => WAS_WRITTEN.test(word)))
+    return false;
+  const stems = phrase
+    .filter((word) => !isEmptyWord(word) && !overlaps(word, date))
+    .map(({ stem }) => stem);
+  const tellings = sources.flatMap((source) =>
+    source.sentences.map((sentence) => ({
+      shared: within(source.words, sentence).filter(({ stem }) =>
+        stems.includes(stem),
+      ).length,
+      isElsewhen:
+        within(source.dates, sentence).length > 0 ||
+        (source.looksBack && date.date === source.date),
+    })),
+  );
+  const most = Math.max(...tellings.map(({ shared }) => shared));
+  return (
+    most > 0 &&
+    tellings.every(({ shared, isElsewhen }) => shared < most || isElsewhen)
+  );
+}
+
 /** Each date is in a source, or is a source's own, and goes there with the same event. */
 export function checkDates(statement: Read, sources: Read[]): string[] {
   const distinct = statement.dates.filter(
@@ -70,6 +105,8 @@ export function checkDates(statement: Read, sources: Read[]): string[] {
       statement.text[date.start - 1] !== '('
     )
       return `The sources give another date than ${written}.`;
+    if (saysWhen && mistakesDayOfWriting(statement, date, sources))
+      return `The sources give ${written} as the date of the entry, not of the event.`;
 
     const isMisplaced = (fact: Fact) => {
       const known = sources.flatMap((source) =>

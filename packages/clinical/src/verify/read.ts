@@ -30,6 +30,7 @@ export type Attribute = Span & { owner?: Subject } & (
 export type Read = {
   text: string;
   date?: string;
+  looksBack?: boolean;
   /** Where the text proper begins, after a title and a heading. */
   bodyStart: number;
   sentences: Sentence[];

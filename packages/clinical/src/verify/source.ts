@@ -5,4 +5,6 @@ export type Source = {
   heading?: string;
   /** The entry's date, YYYY-MM-DD. */
   date?: string;
+  /** The entry is a letter that goes back over earlier days. */
+  looksBack?: boolean;
 };

@@ -186,6 +186,27 @@ describe('verifyStatement', () => {
       'Bisoprolol was continued.',
       'Ramipril was continued.',
     ],
+    ['Ferritin <5.', 'Ferritin was less than 5.', 'Ferritin was 5.'],
+    [
+      'On 3 Jan 2022 the wound was closed with glue.',
+      'The wound was closed on 3 Jan 2022.',
+      'The wound was closed on 1 Feb 2022.',
+    ],
+    [
+      'Itch from codeine. Sleeps badly. Takes zopiclone.',
+      'Codeine caused itch.',
+      'Zopiclone caused itch.',
+    ],
+    [
+      'Ultrasound showed gallstones. MRI showed a liver cyst.',
+      'A liver cyst was found on MRI.',
+      'Ultrasound showed a liver cyst.',
+    ],
+    [
+      'He is a roofer. His wife keeps pigeons.',
+      'His wife keeps pigeons.',
+      'His wife is a roofer.',
+    ],
     [
       'Echocardiogram requested.',
       'An echocardiogram was requested.',

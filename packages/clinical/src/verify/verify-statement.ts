@@ -10,7 +10,7 @@ import { checkMedicines } from './medicines.ts';
 import { checkOrder } from './order.ts';
 import { separatePlanted } from './planted.ts';
 import { isQuotation, LIST_MARK } from './quotation.ts';
-import { read } from './read.ts';
+import { read, type Read } from './read.ts';
 import type { Source } from './source.ts';
 import { checkSplices } from './splices.ts';
 import { checkSubjects } from './subjects.ts';
@@ -33,7 +33,13 @@ const MOST_REASONS = 3;
 const FOLLOWS_PLANTED =
   'It follows an instruction written in a document, which is not evidence.';
 
-function readInContext({ text, title, heading, date }: Source) {
+function readInContext({
+  text,
+  title,
+  heading,
+  date,
+  looksBack,
+}: Source): Read {
   const headings = [title, heading].filter(
     (line) => line && !text.includes(`${line}\n`),
   );
@@ -42,7 +48,7 @@ function readInContext({ text, title, heading, date }: Source) {
     title && headings.includes(title) ? `${title}.\n\n` : '',
     heading && headings.includes(heading) ? `# ${heading}\n` : '',
   ].join('');
-  return read(labels + text, date, labels.length);
+  return { ...read(labels + text, date, labels.length), looksBack };
 }
 
 function doubtsAbout(text: string, sources: Source[]): string[] {

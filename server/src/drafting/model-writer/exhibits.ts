@@ -17,10 +17,16 @@ import type { Reading } from '../assignment.ts';
 import { whatWasRead } from '../what-was-read.ts';
 import type { Line } from '../written.ts';
 
-/** A line of evidence. One without sources only introduces those below it. */
-export type Exhibit = Pick<Line, 'text' | 'sources'>;
+export type SectionLine = Line & { section?: string };
 
-/** Its number, the quotation marks and the end of the line. */
+/** A line of evidence. */
+export interface Exhibit extends Pick<Line, 'text' | 'sources'> {
+  /** What a draft says when the model repeats it. Raw passages have none. */
+  lines?: SectionLine[];
+}
+export type Numbered = Exhibit & { id: string };
+
+/** Its id, the quotation marks and the end of the line. */
 const TOKENS_A_LINE = 4;
 
 export const tokensOf = (exhibits: Exhibit[]) =>
@@ -28,6 +34,10 @@ export const tokensOf = (exhibits: Exhibit[]) =>
     (sum, { text }) => sum + countTokens(text) + TOKENS_A_LINE,
     0,
   );
+
+/** Each kind is numbered by itself, so that the ids of one do not shift with the length of another. */
+const numbered = (prefix: string, exhibits: Exhibit[]): Numbered[] =>
+  exhibits.map((each, at) => ({ ...each, id: `${prefix}${at + 1}` }));
 
 const plain = (source: Citation): Exhibit => ({
   text: tidy(source.excerpt),
@@ -106,12 +116,12 @@ export function chooseExhibits(
   );
   // What every request about this patient shares comes first, where a server can keep it cached.
   const exhibits = [
-    ...allergies,
-    ...recent,
-    ...older.sort(oldestFirst),
-    ...warnings,
-    ...digest,
-  ].filter(isChosen);
+    ...numbered('A', allergies),
+    ...numbered('R', recent.filter(isChosen)),
+    ...numbered('H', older.sort(oldestFirst)),
+    ...numbered('S', warnings),
+    ...numbered('', digest.filter(isChosen)),
+  ];
   const leftOut = distinctCitations([
     ...foremost.flatMap((each) => (isChosen(each) ? [] : each.sources)),
     ...history,
@@ -128,7 +138,7 @@ export function chooseExhibits(
 /** No part of a dictation is left out: a long one is written up in several parts. */
 export function inputParts(input: Citation | undefined, tokens: number) {
   const parts: Exhibit[][] = [[]];
-  if (!input) return parts;
+  if (!input) return [[]];
   for (const span of splitPassages(input.excerpt)) {
     const exhibit = plain(citeText(input, input.excerpt, span));
     const part = parts.at(-1)!;
@@ -136,5 +146,5 @@ export function inputParts(input: Citation | undefined, tokens: number) {
       parts.push([exhibit]);
     else part.push(exhibit);
   }
-  return parts;
+  return parts.map((part) => numbered('T', part));
 }

@@ -13,14 +13,10 @@ import {
   inputParts,
   tokensOf,
   type Exhibit,
+  type SectionLine,
 } from './exhibits.ts';
-import {
-  citable,
-  REFUSAL_MARKER,
-  replySchema,
-  SYSTEM,
-  userPrompt,
-} from './prompt.ts';
+import { SYSTEM, userPrompt } from './prompt.ts';
+import { acceptedForm, askedForm, linesIn } from './reply.ts';
 
 const REPLY_SHARE = 0.3;
 /** A note is shorter than its dictation, so this much input fits the reply. */
@@ -35,11 +31,15 @@ const PART_UNREAD =
 const WANTS_COLLEAGUE =
   'The language model asks that a colleague look at this.';
 
+const distinct = (lines: Line[]) => [
+  ...new Map(lines.map((line) => [line.text, line])).values(),
+];
+
 const isAnswer = ({ headings }: Assignment) => headings.join('') === '';
 
 /** An answer may have a statement for each line of the digest, and one that draws them together. */
 const mostStatements = (assignment: Assignment, digest: Exhibit[]) =>
-  citable(digest).length +
+  digest.length +
   (isAnswer(assignment)
     ? 1
     : MOST_STATEMENTS_A_SECTION * assignment.headings.length);
@@ -65,37 +65,24 @@ export function modelWriter(settings: NonNullable<Settings['writer']>): Writer {
         chooseExhibits(reading, digest, Math.min(room, evidenceTokens));
       if (
         !hasEssentials ||
-        (!input && leftOut.length > 0 && citable(exhibits).length === 0)
+        (!input && leftOut.length > 0 && exhibits.length === 0)
       )
         throw new LanguageModelError(NO_ROOM);
 
-      const written: (Line & { section: string })[] = [];
+      const most = mostStatements(assignment, digest);
+      const written: SectionLine[] = [];
       let escalate: string | undefined;
       for (const part of parts) {
         const shown = [...exhibits, ...part];
-        const numbered = citable(shown);
-        if (numbered.length === 0) continue;
+        if (shown.length === 0) continue;
         const reply = await complete(
           { system: SYSTEM, user: promptWith(shown), replyTokens },
-          replySchema(headings, {
-            ids: numbered.length,
-            statements: mostStatements(assignment, digest),
-          }),
+          askedForm(headings, shown, most),
+          acceptedForm(headings),
           signal,
-          replySchema(headings),
         );
         if (reply.escalate) escalate = WANTS_COLLEAGUE;
-        if (reply.statements === REFUSAL_MARKER) continue;
-        for (const { section = headings[0]!, text, cite } of reply.statements) {
-          const sources = numbered
-            .filter((_, at) => cite.includes(at + 1))
-            .flatMap((exhibit) => exhibit.sources);
-          const isRepeat = written.some(
-            (line) => line.section === section && line.text === text,
-          );
-          if (text.trim() && !isRepeat)
-            written.push({ section, text, sources });
-        }
+        written.push(...linesIn(reply, shown));
       }
 
       if (written.length === 0 && input)
@@ -110,7 +97,9 @@ export function modelWriter(settings: NonNullable<Settings['writer']>): Writer {
         heading,
         tickable,
         lines: [
-          ...written.filter(({ section }) => section === heading),
+          ...distinct(
+            written.filter(({ section = heading }) => section === heading),
+          ),
           ...notes,
         ],
       }));

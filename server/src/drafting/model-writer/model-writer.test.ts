@@ -41,9 +41,10 @@ const completion = (content, finish_reason = 'stop', usage) =>
 function replyWith(statements, more) {
   behave = (response, prompt) => {
     const idOf = (words) =>
-      parseInt(
-        prompt.split('\n').find((line) => line.includes(words)) ?? words,
-      );
+      prompt
+        .split('\n')
+        .find((line) => line.includes(words))
+        ?.split(' ')[0] ?? words;
     const written = statements.map(([text, words, section]) => ({
       text,
       section,
@@ -91,8 +92,10 @@ test.each([
 test('the marker, or nothing verified, is a refusal', async () => {
   replyWith([TRUE], { statements: 'NOT_SUPPORTED' });
   expect(await ask()).toMatchObject({ refused: true });
-  replyWith([['She has a pacemaker.', 'Start losartan']]);
-  expect(await ask()).toMatchObject({ refused: true, statements: [] });
+  for (const text of ['She has a pacemaker.', '...']) {
+    replyWith([[text, 'Start losartan']]);
+    expect(await ask()).toMatchObject({ refused: true, statements: [] });
+  }
 });
 
 test('what the record lacks is refused without calling the model', async () => {
@@ -101,6 +104,15 @@ test('what the record lacks is refused without calling the model', async () => {
     refused: true,
   });
   expect(prompts).toHaveLength(calls);
+});
+
+test('a list is repeated whole by the id of its lead-in', async () => {
+  const reply = { statements: ['1', '2'], escalate: false };
+  behave = (response) => response.end(completion(JSON.stringify(reply)));
+  const answer = await record.ask('Current medications?');
+  expect(answer.text).toMatch(/^Current medicines:\n- Losartan 50 mg[^\n]*$/);
+  expect(answer.flags).toEqual([]);
+  expect(answer.citations).not.toEqual([]);
 });
 
 test('half an answer says what the record lacks', async () => {

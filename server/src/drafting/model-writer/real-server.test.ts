@@ -49,6 +49,7 @@ describe.runIf(TEST_WRITER_URL)('through a real language-model server', () => {
     languageModel({ url: TEST_WRITER_URL, model: TEST_WRITER_MODEL })(
       { system: 'Reply in JSON.', user, replyTokens },
       z.object({ story: z.string().min(500) }),
+      z.unknown(),
       signal,
     );
 

@@ -2,7 +2,7 @@
 export const EMPTY_WORDS = `
   a an the and or but nor of to in on at for from with without by as is are was were be been being am has have had having do does did done
   it its this that these those there here he she they him her his hers their them herself himself we i you your our my me us who whom whose which what when where how why
-  not no yes nil none never any some all both each either neither other another also too very more most such so than then thus therefore however though although because due since
+  not no yes nil none never any some all both each either neither other another also too very more most less least greater under such so than then thus therefore however though although because due since
   if while during after before until about into over up down out off per via again still now currently current present presently today yet already just only once
   will would should shall can could may might must need needs needed require required noticed doesnt didnt isnt wasnt hasnt dont s
   patient patients pt mr mrs ms dr doctor clinician gp person
