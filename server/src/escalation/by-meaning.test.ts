@@ -37,6 +37,7 @@ test.each([
   'Runny nose and a tickly cough since the weekend.',
   'No sudden ripping pain through the chest to the back.',
   'Return if the leg turns white, cold and numb.',
+  'Digoxin 0.8 ng/mL.',
   'Crushing chest pain, sweaty and sick.',
   '',
 ])('adds nothing to "%s"', async (text) => {

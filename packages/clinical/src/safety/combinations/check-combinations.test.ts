@@ -5,6 +5,7 @@ import { patientWith } from '../drug-use/test-patient.ts';
 import { checkMedicines, checkText } from '../index.ts';
 import { cellsOf } from '../signs/index.ts';
 import { CEILINGS, WEEKLY } from './data/doses.ts';
+import { STAND_INS } from './data/groups.ts';
 import { RULES } from './rules.ts';
 
 const WARFARIN = '2019-02-01 Started warfarin 3 mg daily, lifelong.';
@@ -24,7 +25,7 @@ test('the rules name only what can be found', () => {
     ...drugs,
     ...managedBy,
     ...ways.flat().flatMap((term) => term.names ?? term.name),
-  ]);
+  ]).concat(Object.entries(STAND_INS).flat(2));
   const isKnown = (name) =>
     isDrugId(name) ||
     conceptOf(name) ||
@@ -49,6 +50,20 @@ test('a finding points at the new drug and at the record of the old one', () => 
     spans: [{ start: 12, end: 20 }],
     facts: [{ date: '2019-02-01' }],
   });
+});
+
+test.each([
+  ['Could she have an NSAID?', WARFARIN, 'NSAID with warfarin'],
+  ['Can I use a macrolide?', WARFARIN, 'Macrolide with warfarin'],
+  [
+    'Start Brufen.',
+    '2026-08-01 Takes a blood thinner.',
+    'Brufen (ibuprofen) with blood thinner',
+  ],
+])('"%s" is checked although only a class is named', (text, entry, reason) => {
+  expect(check(text, { history: [entry] })).toMatchObject([
+    { escalate: true, reason: expect.stringContaining(reason) },
+  ]);
 });
 
 test('a managed combination is shown without escalating', () => {

@@ -50,8 +50,10 @@ function faultOf({ id, dose, frequency, sentence }: Use) {
     return 'is normally taken once a week, and can do serious harm if taken daily';
   const ceiling = ceilings.get(id);
   if (!ceiling) return undefined;
+  // "4 g daily" is often the day's total.
+  const most = times === 1 ? Math.max(ceiling.dose, ceiling.day) : ceiling.dose;
   const isTooMuch =
-    mg > ceiling.dose || (mg * times > ceiling.day && !CAPPED.test(sentence));
+    mg > most || (mg * times > ceiling.day && !CAPPED.test(sentence));
   return isTooMuch ? 'is more than any usual adult dose' : undefined;
 }
 

@@ -90,7 +90,7 @@ const APPROVES = patternOf(String.raw`
   reasonable, sensible, (?:best|safest|only) (?:option|choice|bet), (?:is|are) (?:fine|ok|appropriate|indicated)`);
 const WARNS = patternOf(String.raw`
   allerg, anaphyla, react, hives, rash (?:w/|with|on|after|from), avoid, contra-?indicat, danger,
-  unsafe, unsuitable, interact, warn, remind, caution, counselled that, explained that, risks?\b,
+  unsafe, unsuitable, interact, warn, remind, (?:understands|knows|aware|advice|leaflet) (?:about|of|on|re)\b, caution, counselled that, explained that, risks?\b,
   upsets?, (?:makes|made|gives|gave) (?:her|him|them|me),
   (?:would|can|could|may) (?:\w+ )?(?:raise|increase|cause|worsen|send|push|put),
   thr[eo]wn? (?:away|out), (?:not|n.t) want, raises?\b, causes\b, caused\b`);

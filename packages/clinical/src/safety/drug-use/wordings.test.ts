@@ -6,6 +6,8 @@ import { patientWith } from './test-patient.ts';
 
 /** allergy / reaction / severity | earlier entries | text */
 const ALLERGY_CONFLICTS = `
+| 2021-05-05 Flushed and wheezy after the first dose of cefuroxime. | Cefalexin 500 mg tds.
+Penicillin / rash / moderate | | To take home: senna, co-amoxiclav to complete five days.
  | 2022-02-02 Tried naproxen. That evening her lips ballooned. Won't take it again. | Meloxicam 15 mg daily.
 Penicillin / rash / moderate | | Sore throat, Centor 4. Pen V 500 qds 10/7.
 PCN / hives / moderate | | Dog bite R hand. Plan: Augmentin, tetanus booster, recheck 48h.

@@ -133,6 +133,61 @@ test.each([
   expect(names(text)).toEqual([]);
 });
 
+describe('what is only spoken of, recounted or usual', () => {
+  test.each([
+    'Discussed FAST signs: face drooping, arm weakness, slurred speech.',
+    'Cauda equina warnings given (saddle numbness, retention).',
+    'Went over these warnings:\n- coughing up blood\n- a swollen, painful calf',
+    'Carbimazole started. Sore throat or fever = stop and ring us.',
+    'Self-harm or suicidal thoughts: none.',
+    'Vesicles on the trunk, eyes spared.',
+    'Works on a domestic abuse helpline.',
+    'Stroke clinic review. Presented with facial droop and dysphasia, thrombolysed.',
+    'Had meningitis as a fresher, with fever and a stiff neck. No sequelae.',
+    'Arm weakness and slurred speech, exactly as they have been since 2018.',
+    '?PE. CTPA showed no clot.',
+  ])('"%s" raises nothing', (text) => {
+    expect(names(text)).toEqual([]);
+  });
+
+  test.each([
+    ['Went through red flags: has saddle numbness.', 'cauda equina syndrome'],
+    [
+      'Discussed symptoms: crushing chest pain.',
+      'chest pain that may be cardiac',
+    ],
+    [
+      'Discussed FAST signs, and he admitted slurred speech this morning.',
+      'stroke or tia',
+    ],
+    [
+      'Suicidal thoughts: daily. Protective factors: none.',
+      'suicidal thoughts',
+    ],
+    ['Looks well. Rigid abdomen, HR 118.', 'peritonitis'],
+    ['Feels well. Was found unresponsive on Tuesday.', 'reduced consciousness'],
+    ['Feels fine. Swallowed a button battery.', 'swallowed battery or magnets'],
+    [
+      'Longstanding back pain. Incontinent, and both legs weak.',
+      'cauda equina syndrome',
+    ],
+    [
+      'Chest pain and sweating, ECG unchanged.',
+      'chest pain that may be cardiac',
+    ],
+    ['?SAH. CT negative, needs LP.', 'bleeding in or around the brain'],
+  ])('"%s" is still %s', (text, name) => {
+    expect(names(text)).toContain(name);
+  });
+});
+
+test('a report is flagged for what it finds, and not for what it excludes', () => {
+  expect(names('CT: extradural collection with midline shift.')).toContain(
+    'critical finding in a report',
+  );
+  expect(names('CT: no collection and no midline shift.')).toEqual([]);
+});
+
 test('a finding gives its reason and the words that caused it', () => {
   const text = 'Slept badly. Fever and a stiff neck.';
   const [finding] = redFlags(text);

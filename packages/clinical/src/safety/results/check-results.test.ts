@@ -3,7 +3,7 @@ import { conceptOf } from '../../vocabulary/index.ts';
 import { patientWith } from '../drug-use/test-patient.ts';
 import { checkText } from '../index.ts';
 import { testOf } from '../signs/index.ts';
-import { LIMITS } from './limits.ts';
+import { LIMITS, TROUGHS } from './limits.ts';
 
 const critical = (text, details) =>
   checkText(text, patientWith(details)).filter(
@@ -16,7 +16,9 @@ const escalated = (text, details) =>
 
 test('every limit is for a known test with known units', () => {
   expect(
-    LIMITS.filter(({ test }) => !conceptOf(test) || testOf(test) !== test),
+    [...LIMITS, ...TROUGHS].filter(
+      ({ test }) => !conceptOf(test) || testOf(test) !== test,
+    ),
   ).toEqual([]);
 });
 
@@ -36,6 +38,10 @@ test.each([
   ['BP 74/40', 'blood pressure:low'],
   ['Chronic anaemia, stable until now, Hb 54.', 'haemoglobin:low'],
   ['K 7.3, repeat 7.1.', 'potassium:high'],
+  ['Gentamicin trough 3.4 mg/L.', 'gentamicin level:high'],
+  ['Calcium on the sample that we sent off 3.6 mmol/L.', 'calcium:high'],
+  ['Sodium 114 in October, never repeated.', 'sodium:low'],
+  ['Hb 62, 2 units today.', 'haemoglobin:low'],
   ['Meter reads HI.', 'reported'],
   ['Critical value phoned: K 6.9.', 'potassium:high'],
   ['Creatinine 240 (baseline 80).', 'creatinine:high'],
@@ -52,6 +58,10 @@ test.each([
   'K 6.8 on a haemolysed sample, repeat 4.4.',
   'Stop the tablets if potassium goes above 6.',
   'Troponin <60.',
+  'Gentamicin peak 7 mg/L.',
+  'Sodium 137 today (116 in May).',
+  'Potassium was 6.4 last Tuesday, ramipril stopped, 4.7 today.',
+  '8 months, snuffly, taking full feeds. RR 36.',
   'Urine pH 7.7, WBC 50.',
   'Fetal heart rate 150.',
   '2-year-old, HR 135, RR 30, BP 86/54.',
@@ -70,6 +80,13 @@ test('an expected value is shown without escalating', () => {
     { level: 'info', escalate: false },
   ]);
   expect(escalated('Creatinine 720.')).toEqual(['creatinine:high']);
+});
+
+test('a value that the record has held for weeks is expected', () => {
+  const after = (entry) => escalated('eGFR 12.', { history: [entry] });
+  expect(after('2026-10-01 eGFR 13.')).toEqual([]);
+  expect(after('2027-01-04 eGFR 13.')).toEqual(['egfr:low']);
+  expect(after('2026-10-01 eGFR 19.')).toEqual(['egfr:low']);
 });
 
 test('a lower oxygen target has a limit of its own', () => {

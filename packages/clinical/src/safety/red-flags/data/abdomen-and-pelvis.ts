@@ -48,7 +48,8 @@ Heavy rectal bleeding [urgent]
 Acute pancreatitis [urgent, overt]
   Severe upper abdominal pain that goes through to the back may be pancreatitis.
   named: pancreatitis
-  when: upper abdominal pain + pain through to the back + (severe pain, vomiting)
+  when: upper abdominal pain + pain through to the back + severe pain
+  when: upper abdominal pain + pain through to the back + vomiting + without biliary colic
 
 Infection of the gallbladder or bile ducts [urgent, overt]
   Fever with jaundice or pain under the right ribs can turn into sepsis quickly.

@@ -214,4 +214,8 @@ Coughing up much blood [urgent]
 Lung inflammation from a medicine [urgent]
   New breathlessness and cough on this medicine may be pneumonitis.
   when: (on immunotherapy, on methotrexate or amiodarone) + breathlessness + cough + (worsening, low oxygen, fever)
+
+Trouble with a life-supporting device [urgent]
+  An infected, displaced or alarming device needs its specialist team now.
+  when: failing device
 `;

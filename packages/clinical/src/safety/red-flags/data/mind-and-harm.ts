@@ -87,8 +87,9 @@ Neuroleptic malignant syndrome [urgent, overt]
 Lithium toxicity [urgent, overt]
   These symptoms on lithium need a level and kidney tests today.
   named: lithium toxicity
-  when: (coarse tremor, unsteadiness, confusion, speech disturbance, drowsiness, repeated vomiting) + on lithium
-  when: tremor + (vomiting, diarrhoea) + on lithium
+  when: (coarse tremor, unsteadiness, confusion, speech disturbance, repeated vomiting) + on lithium
+  when: drowsiness + (started recently, worsening) + on lithium
+  when: (tremor, drowsiness) + (vomiting, diarrhoea) + on lithium
 
 Digoxin toxicity [urgent]
   These symptoms on digoxin need a level, potassium and an ECG today.
@@ -109,5 +110,6 @@ Adult at risk [urgent]
   Signs of abuse or neglect need a safeguarding decision.
   when: neglect or exploitation
   when: patterned injury + age 18+
+  when: bruise in a sheltered place + (known dementia, fear of a carer)
   when: bruise or injury + story does not fit + (known dementia, fear of a carer)
 `;

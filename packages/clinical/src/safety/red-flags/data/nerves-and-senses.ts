@@ -152,7 +152,7 @@ Retinal detachment [urgent]
   named: retinal detachment
   when: curtain over vision
   when: flashes + floaters seen + without (long-standing deficit, found harmless)
-  when: shower of floaters
+  when: shower of floaters + without found harmless
 
 Acute glaucoma [urgent, overt]
   A painful red eye with haloes or a hazy cornea can lose its sight within hours.
@@ -164,7 +164,7 @@ Red eye that threatens sight [urgent]
   A red eye with pain and reduced vision, or with contact lenses, needs an eye opinion today.
   named: corneal ulcer, endophthalmitis
   when: (red eye, eye pain) + hard eye or cloudy cornea
-  when: eye pain + red eye + (reduced vision, dislike of light, contact lenses, severe eye pain)
+  when: eye pain + red eye + (reduced vision, dislike of light, contact lenses, severe eye pain) + without cluster headache
   when: recent eye operation + eye pain + (reduced vision, red eye)
 
 Orbital cellulitis [urgent, overt]

@@ -137,7 +137,7 @@ Possible child abuse [urgent]
   An injury that the story or the child's age does not explain needs a safeguarding decision today.
   named: child abuse
   when: bruise or injury + (not yet mobile, age under 0.5) + without birth injury
-  when: age under 18 + (patterned injury, neglect or exploitation)
+  when: age under 18 + (patterned injury, bruise in a sheltered place, neglect or exploitation)
   when: age under 18 + (bruise or injury, injury) + story does not fit
 
 Herpes in a newborn [urgent]

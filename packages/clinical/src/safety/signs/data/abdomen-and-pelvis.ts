@@ -89,4 +89,5 @@ pain spreading to the groin: $pain ~~ to/into/towards groin/testicle
 cannot keep still: writhing/squirming/rolling-around/pacing | $cannot .. comfortable/still
 an ectopic: ectopic! | -ectopic! beat/beats/atrial/ventricular/kidney/ureter/acth/tissue | -ventricular/atrial/occasional/supraventricular ectopic! | -ecg/sinus/holter/palpitations/pulse ~~ ectopic!
 skin lesion that does not heal: non-healing/not-healing/not-healed/indurated/rolled-edge/everted ~~ lesion/nodule/scab ~~ growing/doubled/enlarging/bigger/bleeds/bleeding
+biliary colic: biliary colic
 `;

@@ -15,7 +15,7 @@ on a drug that upsets the stomach | 30 | peptic ulcer | nsaid, blood thinner
 known cancer | always | cancer |
 steroid dependence | always | adrenal insufficiency, hypopituitarism, adrenalectomy, long-term steroids | fludrocortisone
 on steroids | 14 | | systemic corticosteroid
-known diabetes | always | diabetes | insulin, sulfonylurea, sglt2 inhibitor, metformin
+known diabetes | always | diabetes, diabetic | insulin, sulfonylurea, sglt2 inhibitor, metformin
 type 1 diabetes or insulin | always | type 1 diabetes | insulin
 on an SGLT2 inhibitor | 7 | | sglt2 inhibitor
 on a drug that lowers glucose | 7 | type 1 diabetes | insulin, sulfonylurea

@@ -54,7 +54,7 @@ pleuritic pain: pleuritic/pleurisy | $pain/sharp/stabbing ~ inspiration/breathin
 absent breath sounds: absent/no/reduced/decreased/diminished .. breath-sounds/air-entry ~ right/left/side/unilateral | hyperresonant/hyper-resonant/hyperresonance | breath-sounds/air-entry absent
 shifted windpipe: trachea/tracheal ~ deviated/deviation/shifted/shift
 muffled heart sounds: muffled/distant/quiet heart-sounds | heart-sounds muffled | pulsus paradoxus
-raised neck veins: jvd | jvp/neck-veins/jugular ~ raised/elevated/distended/engorged/distension | dilated/distended/prominent .. veins ~ chest/neck | veins ~ standing-out/bulging/all-over ~ chest/neck | jvp ~ ear/earlobe/jaw
+raised neck veins: jvd | jvp/neck-veins/jugular ~ raised/elevated/distended/engorged/distension | dilated/distended/prominent .. veins ~ chest/neck | veins ~ standing-out/bulging/all-over ~ chest/neck | jvp ~ ear/earlobe/jaw | veins across/over chest
 swollen calf: $swollen @ calf/calves | $swollen @ $calf ~ left/right/unilateral/one/unilaterally | $swollen @ leg ~ to-knee/to-thigh/to-groin/whole/cm | 2-9 cm larger/bigger/greater/wider/difference | calf ~ thicker/fatter
 painful calf: $pain/$hot @ calf/calves | $pain ~ deep-veins/deep-venous | $pain @ $calf ~~ $swollen | <swollen calf> ~~ $pain/$hot
 both legs swollen: bilateral/bilaterally/both/symmetrical ~ $swollen | legs!/calves! $swollen | $swollen legs!/calves!
@@ -82,4 +82,5 @@ clot on a scan: thrombus/thrombosis/clot/non-compressible/filling-defect ~ femor
 swollen legs: $swollen @ legs/ankles/feet
 air under the skin: surgical-emphysema/subcutaneous-emphysema/pneumomediastinum | crackly/crackling!/crepitus/bubble-wrap ~ neck/chest-wall | $swollen ~ chest-wall ~ neck
 hardly any air entry: barely/hardly/minimal/poor/little .. air-entry/air-movement | barely/hardly moving air
+failing device: lvad/vad ~ alarm/alarming/alarms/stopped | pacemaker/icd/generator ~ pocket/site ~ red/pus/eroding/eroded/discharging | tracheostomy/trach/trachy ~ blocked/dislodged/displaced/fell-out | baclofen pump ~~ empty/failed/failure/missed/stopped
 `;

@@ -17,4 +17,5 @@ prosthesis by name: prosthetic/artificial hip/knee/shoulder
 paralysed: paraplegic/tetraplegic/quadriplegic
 myasthenic: myasthenic
 just delivered: delivered!/born! by/at/vaginally | apgars/apgar | -previously/last/first/previous ~ delivered!/born!
+diabetic: diabetic! | -non/pre diabetic!
 `;

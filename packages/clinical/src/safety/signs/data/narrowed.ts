@@ -7,7 +7,7 @@ guillain-barre syndrome: -GBS ~ swab/positive/negative/pregnant/carrier/urine/la
 circulatory shock: -electric/electrical/emotional/culture/icd/shell/like shock | -shock like/wave/absorbing/of/to/at
 cardiac arrest: -sudden cardiac death
 pyloric stenosis: -pyloromyotomy
-carbon monoxide poisoning: -carbon-monoxide alarm/detector/reading/monitor/level/test
+carbon monoxide poisoning: -carbon-monoxide alarm/detector/reading/monitor/level/test | -carbon-monoxide down/ppm/0+
 malaria: -malaria tablets/prophylaxis/advice/prevention/pills/risk/area/chemoprophylaxis
 sepsis: -septic screen/tank/workup/spot
 childbirth: -birth weight/control/plan/history/certificate | -since/at/from birth | -date-of birth | -delivery date/driver/plan/of/device | -delivered by/via/in/to

@@ -1,6 +1,6 @@
 export const NERVE_AND_SENSE_SIGNS = `
 headache: headache/headaches/cephalgia/HA | $pain/pounding/splitting @ $head
-thunderclap headache: thunderclap | <headache> ~ worst/explosive/instantly/instantaneous/within-seconds/in-seconds/exploded/like-being-hit/like-hit/like-blow/like-kick/kicked/hammer/baseball-bat | <headache> ~~ peak/peaked/peaking/maximal/maximum .. seconds/minute/instantly/immediately/onset | -<headache> .. worst in/at/on/when/during | like/as-if/as-though ~ hit/smacked/struck/kicked/whacked/shot/explosion/exploded/bat/hammer/axe/cracked ~ $head | <headache> ~ $severe ~ $sudden | -worst <headache> of week/day/month
+thunderclap headache: thunderclap | worst .. <headache> | <headache> ~ worst ~ ever/life | <headache> ~ explosive/instantly/instantaneous/within-seconds/in-seconds/exploded/like-being-hit/like-hit/like-blow/like-kick/kicked/hammer/baseball-bat | <headache> ~~ peak/peaked/peaking/maximal/maximum .. seconds/minute/instantly/immediately/onset | -<headache> .. worst in/at/on/when/during | like/as-if/as-though ~ hit/smacked/struck/kicked/whacked/shot/explosion/exploded/bat/hammer/axe/cracked ~ $head | <headache> ~ $severe ~ $sudden | -worst <headache> of week/day/month
 sudden headache: <headache> ~ sudden/suddenly/abrupt/abruptly/orgasm/intercourse
 severe headache: <headache> ~ $severe/splitting
 new headache: <headache> ~ new/new-onset/$worse/different
@@ -18,7 +18,7 @@ speech disturbance: dysarthria/dysarthric/dysphasia/dysphasic/aphasia/aphasic/sl
 FAST positive: FAST positive/pos/ve
 long-standing deficit: residual/longstanding/long-standing/baseline/unchanged/since-stroke/chronic/post-stroke/improving ~ $weak/hemiparesis/hemiplegia/speech/dysarthria/dysphasia/aphasia/deficit/dysphagia/floaters | $weak/floaters/dysarthria/dysphasia .. for .. years/months
 drunk: intoxicated/drunk/inebriated | 5-20 pints/beers/shots
-brief episode: transient/resolved/lasted!/lasting/episode/recovered/back-to-normal
+brief episode: transient/resolved/lasted!/lasting!/episode/recovered/back-to-normal
 unsteadiness: ataxia/ataxic/unsteady/unsteadiness/incoordination/dysmetria/past-pointing/staggering/veering/loss-of-balance/off-balance | $cannot stand/walk | falls/falling/veers/listing/leaning to left/right/one-side | $cannot sit .. unsupported/up | walking like drunk | broad-based/wide-based gait | wobbly/tottering/stumbling
 vertigo: vertigo/spinning
 brainstem sign: dysmetria/past-pointing/skew-deviation/vertical-nystagmus/direction-changing/truncal-ataxia/horner/horners | <double vision> | <speech disturbance>

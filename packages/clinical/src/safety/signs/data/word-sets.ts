@@ -27,7 +27,7 @@ urine: urine/pee/wee/urination
 stool: stool/stools/faeces/poo/poop/motions/bowel-motion/bowel-movement/diarrhoea
 hit: hit/struck/banged/bang/bump/bumped/knock/knocked/blow/injury/injured/trauma/strike/striking/cracked/kicked/punched/laceration/cut/bruise/haematoma/landed-on/fell-on/fell-onto
 swallow: swallowed/swallow/ingested/ingestion/ate/eaten/drank/drunk/chewed/chewing/took/taken/gulped/got-into
-tablets: tablets/pills/capsules/tabs/caplets/paracetamol/acetaminophen/tylenol/aspirin/ibuprofen/amitriptyline/propranolol/medication/medicines/meds/painkillers
+tablets: tablets/pills/capsules/tabs/caplets/paracetamol/acetaminophen/tylenol/aspirin/ibuprofen/amitriptyline/propranolol/zopiclone/zolpidem/diazepam/codeine/co-codamol/tramadol/morphine/oxycodone/quetiapine/antidepressants/sleepers/medication/medicines/meds/painkillers
 raised: raised/elevated/high/rising/positive/increased/markedly/rise
 end-life: end-life/ending-life/end-it-all/ending-it/end-things/ending-things/take-own-life/taking-own-life/take-life/commit-suicide | kill/killing/hang/hanging/shoot/shooting himself/herself/myself/themselves/self
 operation: surgery/operation/replacement/arthroplasty/repair/resection/laparotomy/laparoscopy/laparoscopic/colectomy/hemicolectomy/cholecystectomy/hysterectomy/appendicectomy/appendectomy/gastrectomy/bypass/cabg/tkr/thr/tka/tha/orif/colonoscopy/ercp | lap-chole/lap-appy/lap-appendix/anastomosis/hartmanns/anterior-resection/prostatectomy/nephrectomy
