@@ -96,6 +96,11 @@ describe('findConcepts', () => {
     expect(inNote('Seen by Dr Graves, Mrs. Walker and Addison')).toEqual([]);
   });
 
+  it('does not take the initials that end a note for shorthand', () => {
+    expect(inNote('All settled. MI')).toEqual([]);
+    expect(inNote('Previous MI')).toEqual(['myocardial infarction']);
+  });
+
   it('takes loose words and uncapitalised shorthand in a question only', () => {
     expect(inQuestion('how is his sugar')).toEqual(['blood sugar test']);
     expect(inQuestion('ever had a pe or mi')).toEqual([

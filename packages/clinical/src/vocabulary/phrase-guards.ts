@@ -23,6 +23,8 @@ const LOOK_AROUND = 24;
 const SHOUTED_WORD = /^[A-Z]{5,}$/;
 const TITLE_BEFORE = /\b(?:Dr|Mr|Mrs|Ms|Miss|Prof)\.? $/;
 const SATURATION_BEFORE = /\d% $|\b(?:sats?|s[ap]o2):? \d{2,3} $/i;
+const INITIALS = /^[A-Z]{2}$/;
+const SENTENCE_BEFORE = /[a-z]\. $/;
 const CAPITALISED = /^[A-Z][a-z]/;
 
 const NARROWEST_WRAP = 40;
@@ -57,6 +59,9 @@ export function allowedAt<P extends Guards & { text: string }>(
   const before = text.slice(Math.max(0, start - LOOK_AROUND), start);
   const after = text.slice(end, end + LOOK_AROUND);
   if (CAPITALISED.test(written) && TITLE_BEFORE.test(before)) return [];
+  const signsOff =
+    INITIALS.test(written) && SENTENCE_BEFORE.test(before) && !after.trim();
+  if (signsOff && !question) return [];
 
   const allowed = phrases.filter((phrase) => {
     if (phrase.onlyInQuestions && !question) return false;

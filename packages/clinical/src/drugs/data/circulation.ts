@@ -14,7 +14,7 @@ aliskiren, Rasilez, Tekturna
 # ace inhibitor, acei, ace-i, ace inh, angiotensin converting enzyme inhibitor, ace blocker | renin-angiotensin blocker | heart failure, chronic kidney disease, myocardial infarction
 ramipril, Tritace, Altace, Delix, Triatec, Ramace, Vesdil
 lisinopril, Zestril, Prinivil, Qbrelis, Acerbon
-enalapril, Innovace, Vasotec, Renitec, Xanef, Enaladex
+enalapril, Innovace, Vasotec, Renitec, Xanef, Enaladex, Epaned
 perindopril, Coversyl, Aceon, Prestarium
 captopril, Capoten
 benazepril, Lotensin

@@ -7,7 +7,14 @@ co-fluampicil, Magnapen | flucloxacillin, ampicillin
 Timentin | ticarcillin, clavulanic acid
 Zavicefta, Avycaz | ceftazidime, avibactam
 Zerbaxa | ceftolozane, tazobactam
-co-trimoxazole, cotrimoxazole, cotrim, trimethoprim-sulfamethoxazole, sulfamethoxazole-trimethoprim, tmp-smx, smx-tmp, tmp-smz, Septrin, Septra, Bactrim, Resprim, Eusaprim, Kepinol | sulfamethoxazole, trimethoprim
+co-trimoxazole, cotrimoxazole, cotrim, trimethoprim-sulfamethoxazole, sulfamethoxazole-trimethoprim, tmp-smx, smx-tmp, tmp-smz, Septrin, Septra, Bactrim, Resprim, Sulfatrim, Eusaprim, Kepinol | sulfamethoxazole, trimethoprim
+Prevpac | amoxicillin, clarithromycin, lansoprazole
+Omeclamox | amoxicillin, clarithromycin, omeprazole
+Voquezna Triple Pak | amoxicillin, clarithromycin, vonoprazan
+Voquezna Dual Pak | amoxicillin, vonoprazan
+Talicia | amoxicillin, rifabutin, omeprazole
+Benzamycin | erythromycin, benzoyl peroxide
+Otovel | ciprofloxacin, fluocinolone
 Rifinah | rifampicin, isoniazid
 Rifater | rifampicin, isoniazid, pyrazinamide
 Voractiv | rifampicin, isoniazid, pyrazinamide, ethambutol
@@ -50,13 +57,25 @@ co-codamol, cocodamol, Solpadol, Zapain, Kapake, Panadeine, Codipar, Solpadeine,
 co-dydramol, codydramol, Paramol, Remedeine | dihydrocodeine, paracetamol
 Nurofen Plus | ibuprofen, codeine
 Percocet, Endocet | oxycodone, paracetamol
-Vicodin, Norco, Lortab | hydrocodone, paracetamol
+Vicodin, Norco, Lortab, Apadaz | hydrocodone, paracetamol
 Tramacet, Ultracet, Zaldiar | tramadol, paracetamol
 Targinact, Targin | oxycodone, naloxone
 Suboxone, Zubsolv | buprenorphine, naloxone
-Excedrin, Anadin Extra | aspirin, paracetamol
-Anadin | aspirin
+Excedrin, Anadin Extra, Goody's powder | aspirin, paracetamol
+Anadin, Alka-Seltzer, BC powder, Beechams Powders | aspirin
 Fioricet | butalbital, paracetamol
+Fioricet with codeine | butalbital, paracetamol, codeine
+Fiorinal | butalbital, aspirin
+Vicoprofen | hydrocodone, ibuprofen
+Tussionex | hydrocodone, chlorphenamine
+Hycodan, Hydromet | hydrocodone
+Tuzistra | codeine, chlorphenamine
+Cheratussin | codeine, guaifenesin
+Phenergan with codeine | promethazine, codeine
+Embeda | morphine, naltrexone
+Seglentis | celecoxib, tramadol
+Feminax | ibuprofen
+Yosprala | aspirin, omeprazole
 Lemsip | paracetamol, phenylephrine
 NyQuil | paracetamol, dextromethorphan
 Arthrotec | diclofenac, misoprostol
@@ -72,11 +91,14 @@ Zestoretic, Prinzide | lisinopril, hydrochlorothiazide
 Hyzaar, Cozaar Comp | losartan, hydrochlorothiazide
 Co-Diovan, Diovan HCT | valsartan, hydrochlorothiazide
 CoAprovel, Avalide | irbesartan, hydrochlorothiazide
+Vaseretic, Innozide | enalapril, hydrochlorothiazide
+Accuretic | quinapril, hydrochlorothiazide
+Tarka | trandolapril, verapamil
 Ziac | bisoprolol, hydrochlorothiazide
 Exforge | amlodipine, valsartan
 Sevikar, Azor | amlodipine, olmesartan
 Lotrel | amlodipine, benazepril
-Coveram | amlodipine, perindopril
+Coveram, Prestalia | amlodipine, perindopril
 Caduet | amlodipine, atorvastatin
 BiDil | hydralazine, isosorbide dinitrate
 Inegy, Vytorin | ezetimibe, simvastatin
@@ -153,7 +175,7 @@ Combivir | lamivudine, zidovudine
 Rezolsta, Prezcobix | darunavir, cobicistat
 Vosevi | sofosbuvir, velpatasvir, voxilaprevir
 Zepatier | elbasvir, grazoprevir
-Pylera | metronidazole, tetracycline
+Pylera, Helidac | metronidazole, tetracycline
 Orkambi | lumacaftor, ivacaftor
 Symkevi, Symdeko | tezacaftor, ivacaftor
 Bevespi | glycopyrronium, formoterol

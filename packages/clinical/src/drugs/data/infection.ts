@@ -26,12 +26,12 @@ relebactam
 vaborbactam
 # penicillin, pcn?, penicillin antibiotic, pen!, pnc! | beta-lactam
 amoxicillin, amoxycillin, amox, Amoxil, Trimox, Moxatag, Clamoxyl, Alphamox, Amoxypen | | chest infection, otitis media, sinusitis, helicobacter pylori, pneumonia
-ampicillin, Penbritin
+ampicillin, Penbritin, Principen
 phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pcn vk, penv, pen-vee, phenoxymethyl penicillin, Isocillin, Cilicaine | | tonsillitis, throat infection
 benzylpenicillin, penicillin g, pen g, benpen, ben pen, benzyl penicillin, Crystapen
 benzathine benzylpenicillin, benzathine penicillin, Bicillin | | syphilis
 flucloxacillin, fluclox, floxacillin, Floxapen, Staphylex, Flopen | | cellulitis, skin infection
-dicloxacillin | | cellulitis
+dicloxacillin, Dynapen | | cellulitis
 cloxacillin
 oxacillin
 nafcillin
@@ -51,7 +51,7 @@ cefaclor, Distaclor, Ceclor
 cefuroxime, Zinnat, Zinacef, Ceftin, Elobact, cefurox
 cefprozil, Cefzil
 cefoxitin, Mefoxin
-cefotetan
+cefotetan, Cefotan
 ceftriaxone, Rocephin, ceftriaxon | | meningitis, pneumonia, sepsis
 cefotaxime, Claforan
 ceftazidime, Fortum, Fortaz
@@ -75,20 +75,20 @@ imipenem, Primaxin, Zienam
 doripenem
 # macrolide | antibiotic
 clarithromycin, clari, clarith, clarithro, Klaricid, Biaxin, Klacid | | chest infection, helicobacter pylori
-erythromycin, Erythrocin, Erythroped, Ery-Tab, Erymax
-azithromycin, azithro, Zithromax, Z-Pak, Z-pack, Zpack, Zpak | | chest infection, chlamydia
+erythromycin, Erythrocin, Erythroped, Ery-Tab, Erymax, EryPed, ees?
+azithromycin, azithro, Zithromax, Z-Pak, Z-pack, Zpack, Zpak, AzaSite, Zmax | | chest infection, chlamydia
 roxithromycin, Rulid
 spiramycin
 # fluoroquinolone, quinolone | antibiotic
 ciprofloxacin, Cipro, Ciproxin, Ciloxan, Ciprobay, Cetraxal, ciproflox | | urinary tract infection
 levofloxacin, Levaquin, Tavanic, levoflox, levoflo | | chest infection
-moxifloxacin, Avelox, Vigamox, Avalox, moxi?
+moxifloxacin, Avelox, Vigamox, Avalox, moxi?, Moxeza
 ofloxacin, Tarivid, Floxin, Exocin, Ocuflox
 norfloxacin, Noroxin
 delafloxacin, Baxdela
 gemifloxacin
 gatifloxacin
-besifloxacin | eye drops
+besifloxacin, Besivance | eye drops
 # tetracycline antibiotic, tetracyclines | antibiotic
 doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea, Doxylin, Monodox, doxycyclin | | chest infection, chlamydia, acne, lyme disease, rosacea, cellulitis
 tetracycline, Sumycin
@@ -99,6 +99,7 @@ demeclocycline
 tigecycline, Tygacil
 eravacycline, Xerava
 omadacycline, Nuzyra
+sarecycline, Seysara | | acne | long
 # aminoglycoside | antibiotic
 gentamicin, gentamycin, gent?, Garamycin, Cidomycin
 tobramycin, Tobrex, Nebcin
@@ -127,14 +128,14 @@ tinidazole, Fasigyn, Tindamax
 # sulfonamide, sulphonamide, sulfa, sulpha, sulfa drug, sulpha drug, sulfur drug, sulphur drug, sulfa antibiotic, sulfur!, sulphur! | antibiotic
 sulfamethoxazole, sulphamethoxazole | | urinary tract infection, pneumocystis pneumonia
 sulfadiazine, sulphadiazine
-silver sulfadiazine, Flamazine, Silvadene | topical preparation
-sulfacetamide, Bleph-10 | eye drops
+silver sulfadiazine, Flamazine, Silvadene, ssd cream | topical preparation
+sulfacetamide, Bleph-10, Klaron | eye drops
 # rifamycin | antibiotic
 rifampicin, rifampin, Rifadin, Rimactane, Eremfat | antituberculous drug
 rifabutin, Mycobutin | antituberculous drug
 rifaximin, Xifaxan, Targaxan | | hepatic encephalopathy | long
 # antituberculous drug, tb treatment, tb medication, tuberculostatic, tb drug, tb tablet, anti-tb drug, antitubercular | | tuberculosis | long
-isoniazid, Isozid
+isoniazid, Isozid, inh therapy, inh prophylaxis
 pyrazinamide, Zinamide
 ethambutol, Myambutol
 bedaquiline, Sirturo

@@ -9,13 +9,13 @@ suzetrigine, Journavx | | | short
 # salicylate
 choline salicylate, Bonjela | topical preparation | | short
 # nsaid, non-steroidal, nonsteroidal, anti-inflammatory, anti-inflammatories, antiinflammatory, non-steroidal anti-inflammatory, nonsteroidal anti-inflammatory, nsar, non-steroidal anti-inflammatory drug, nonsteroidal anti-inflammatory drug, non-steroidal antirheumatic | analgesic | arthritis, gout
-ibuprofen, Brufen, Nurofen, Advil, Motrin, Calprofen, Ibugel, Ibuleve, Fenbid, Ibuflam, Caldolor, ibu?
+ibuprofen, Brufen, Nurofen, Advil, Motrin, Calprofen, Ibugel, Ibuleve, Fenbid, Ibuflam, Caldolor, ibu?, Nuprin, Midol
 naproxen, Naprosyn, Aleve, Anaprox, Naprelan, Naprogesic, Proxen
-diclofenac, Voltarol, Voltaren, Cataflam, Diclomax, Solaraze, Pennsaid
+diclofenac, Voltarol, Voltaren, Cataflam, Diclomax, Solaraze, Pennsaid, Flector, Cambia?, Zipsor
 indometacin, indomethacin, Indocid, Indocin
 meloxicam, Mobic
 mefenamic acid, Ponstan, Ponstel | | painful periods, heavy periods
-ketorolac, Toradol, Acular | | | short
+ketorolac, Toradol, Acular, Sprix | | | short
 ketoprofen, Oruvail, Orudis
 dexketoprofen, Keral, Enantyum
 piroxicam, Feldene
@@ -42,7 +42,7 @@ parecoxib, Dynastat | | | once
 # opioid, opiate, narcotic | analgesic
 codeine
 dihydrocodeine, dhc?, DF118
-morphine, mst?, Oramorph, Zomorph, Sevredol, MS Contin, MST Continus, Morphgesic, Roxanol, Kadian, Actimorph, Ordine, Capros, Kapanol, MXL
+morphine, mst?, Oramorph, Zomorph, Sevredol, MS Contin, MST Continus, Morphgesic, Roxanol, Kadian, Actimorph, Ordine, Capros, Kapanol, MXL, Duramorph
 diamorphine
 oxycodone, OxyContin, OxyNorm, Longtec, Shortec, Roxicodone, Oxygesic, Xtampza, Endone, Oxypro, Reltebon, Lynlor, Abtard
 hydrocodone, Hysingla, Zohydro
@@ -123,7 +123,7 @@ pamidronate, pamidronic acid, Aredia | | hypercalcaemia | once
 clodronate, Bonefos
 # local anaesthetic, local anesthetic | | | once
 # amide local anaesthetic | local anaesthetic
-lidocaine, lignocaine, Xylocaine, Versatis, Lidoderm
+lidocaine, lignocaine, Xylocaine, Versatis, Lidoderm, ZTlido, Glydo
 bupivacaine, Marcain, Marcaine, Sensorcaine
 levobupivacaine, Chirocaine
 ropivacaine, Naropin

@@ -267,15 +267,15 @@ wearable defibrillator, lifevest, life vest
 # test
 PR interval > ecg
 QRS duration, qrs > ecg
-valve gradient, mean gradient, peak gradient, valve area, aortic valve area, AVA #, valve opening area, vmax, peak velocity > valve disease
-pulmonary artery pressure, pasp, rvsp, spap, mpap, pap sys, wedge pressure, pcwp, pulmonary pressure > pulmonary hypertension
+valve gradient, mean gradient, peak gradient > valve disease
+pulmonary artery pressure, pasp, rvsp, spap, mpap, pap sys, pulmonary pressure > pulmonary hypertension
 fractional flow reserve, ffr > coronary angiogram
 device check, pacemaker check, device interrogation, icd interrogation, icd check, pacing check > cardiac device
 GRACE score, timi score, heart score > acute coronary syndrome
-cardiac output, cardiac index, stroke volume
+cardiac output
 TAPSE > right ventricle
 global longitudinal strain, gls > echocardiogram
-left ventricular diameter, lvedd, lvidd, lvesd > echocardiogram
+left ventricular diameter, lvedd, lvidd > echocardiogram
 septal thickness, ivsd > echocardiogram
 CCS class, canadian cardiovascular society > angina
 EHRA class, ehra > atrial fibrillation
@@ -284,6 +284,12 @@ Fontaine stage, fontaine, rutherford > peripheral arterial disease
 pulmonary embolism severity index, pesi, spesi > pulmonary embolism
 Duke criteria > endocarditis
 toe pressure, toe brachial index > peripheral arterial disease
+valve area, aortic valve area, valve opening area, AVA # > valve disease
+peak velocity, vmax > valve disease
+wedge pressure, pcwp > right heart catheterisation
+cardiac index > cardiac output
+stroke volume > cardiac output
+left ventricular end-systolic diameter, lvesd > echocardiogram
 # topic
 rate control, rate controlled, frequency control, heart rate control > atrial fibrillation
 rhythm control > atrial fibrillation

@@ -32,14 +32,14 @@ watchful waiting, active surveillance, watch and wait, conservative management, 
 palliative care, palliative, hospice, end of life care, comfort care, best supportive care, terminal care, anticipatory medicines, palliation, end of life, eol, comfort measures, symptom control, macmillan, marie curie, gold standards framework, just in case medicines, anticipatory medication, anticipatory prescribing, terminally ill, terminal illness, last days of life, sapv
 complementary therapy, alternative medicine, acupuncture, homeopathy, chiropractor, osteopath, naturopath, naturopathy, naturopathic, reflexology, aromatherapy, chiropractic, osteopathy, traditional chinese medicine, ayurvedic, mistletoe therapy, alternative therapy, complementary medicine
 screening, screened, preventive care, health maintenance, early detection
- cervical screening, smear, smear test, cervical smear, pap, pap smear, pap test, cervical cytology, hpv test, cervical cancer screening > cervix
+ cervical screening, smear, smear test, cervical smear, pap, pap smear, pap test, cervical cytology, hpv test, cervical cancer screening, cervical screen, hpv screening, hpv testing, cotest, co testing, papanicolaou, liquid based cytology > cervix
  breast screening, breast cancer screening, screening mammogram, screening mammography > mammogram
  bowel screening, bowel cancer screening, colorectal cancer screening, colon cancer screening, colorectal screening, colon screening, screening colonoscopy, bcsp, bowel screening kit, ?bowel kit > faecal immunochemical test, colonoscopy
  aneurysm screening, aaa screening > abdominal aortic aneurysm
  lung cancer screening, low dose ct, ldct, lung health check
  diabetic eye screening, retinal screening, retinopathy screening, diabetic eye check, diabetic eye exam, diabetic eye test, diabetic retinal screening, eye screening, retinal photography, desp > diabetic retinopathy
  diabetic foot check, foot check, foot exam, foot examination, monofilament, foot screening, foot risk, foot assessment, diabetic foot exam, ?feet checked > foot
- newborn screening, heel prick, blood spot, guthrie test
+ newborn screening, heel prick, blood spot, guthrie test, newborn screen, newborn hearing screen, neonatal screening
  sexual health screen, sti screen, std screen, sti test, std test > sexually transmitted infection
 specialist, consultant, secondary care, subspecialist, hospital doctor
  cardiology, cardiologist, heart specialist, heart doctor, heart failure nurse, cardiological, cardiac clinic, heart clinic, racpc, electrophysiologist, cardio clinic

@@ -1,44 +1,48 @@
 export const DIGESTIVE = `
 # condition, long-term
-gastro-oesophageal reflux disease, gord, gerd, reflux, acid reflux, gastroesophageal reflux, gastroesophageal reflux disease, gastro oesophageal reflux > oesophagus = acid reflux
-Barrett's oesophagus, barrett's > oesophagus
+gastro-oesophageal reflux disease, gord, gerd, reflux, acid reflux, gastroesophageal reflux, gastroesophageal reflux disease, gastro oesophageal reflux, reflux disease, oesophageal reflux, gastric reflux > oesophagus = acid reflux
+Barrett's oesophagus, barrett's, barrett's mucosa, barrett's metaplasia > oesophagus
 achalasia > oesophagus
 eosinophilic oesophagitis > oesophagus
-oesophageal stricture, schatzki ring > oesophagus
-oesophageal varices, varices, variceal > cirrhosis
-gastroparesis > stomach
-bowel disease, bowel problem, bowel condition > bowel
- inflammatory bowel disease, ibd
-  Crohn's disease, crohn
-  ulcerative colitis, UC, pancolitis < colitis
- irritable bowel syndrome, ibs, irritable bowel
- coeliac disease, coeliac, coeliac sprue < autoimmune disease > gluten
- diverticular disease, diverticulosis, diverticula > colon = small pouches in the bowel wall
- microscopic colitis, collagenous colitis < colitis
+oesophageal stricture, schatzki ring, oesophageal stenosis, peptic stricture > oesophagus
+oesophageal varices, varices, variceal, ?swollen veins in the gullet > cirrhosis, oesophagus
+ gastric varices, fundal varices
+gastroparesis, delayed gastric emptying, gastric emptying disorder < stomach problem > stomach
+bowel disease, bowel problem, bowel condition, bowel disorder, bowel trouble, intestinal disease, gut problem, gastrointestinal disease, gi disease, enteropathy, ?digestive problem > bowel
+ inflammatory bowel disease, ibd, chronic inflammatory bowel disease, indeterminate colitis
+  Crohn's disease, crohn, morbus crohn, crohn's colitis, crohn's ileitis, regional enteritis
+  ulcerative colitis, UC, pancolitis, colitis ulcerosa, ulcerative proctitis, ulcerative pancolitis < colitis
+ irritable bowel syndrome, ibs, irritable bowel, spastic colon, functional bowel disorder, ibs d, ibs c
+ coeliac disease, coeliac, coeliac sprue, gluten enteropathy, gluten sensitive enteropathy < autoimmune disease > gluten
+ diverticular disease, diverticulosis, diverticula, ?pouches in the bowel > colon = small pouches in the bowel wall
+ microscopic colitis, collagenous colitis, lymphocytic colitis < colitis
  bile acid malabsorption, bile acid diarrhoea
  short bowel syndrome
  small intestinal bacterial overgrowth, sibo
  angiodysplasia
-malabsorption
-lactose intolerance, lactose intolerant
-liver disease, liver problem, chronic liver disease, cld, liver damage > liver
- fatty liver, nafld, masld, hepatic steatosis, steatosis, fatty liver disease, non alcoholic fatty liver disease
+malabsorption, malassimilation, maldigestion
+ fructose malabsorption, fructose intolerance
+lactose intolerance, lactose intolerant, lactase deficiency, lactose malabsorption
+liver disease, liver problem, chronic liver disease, cld, liver damage, hepatopathy, hepatic disease, liver condition, liver disorder, liver trouble, hepatic impairment, hepatic dysfunction, liver dysfunction, liver impairment, liver parenchymal damage > liver
+ fatty liver, nafld, masld, hepatic steatosis, steatosis, fatty liver disease, non alcoholic fatty liver disease, steatosis hepatis, steatotic liver disease, mafld, fatty infiltration of the liver, liver steatosis, echogenic liver, ?fat in the liver
   steatohepatitis, NASH, MASH
- alcohol-related liver disease, alcoholic liver disease, arld, alcoholic hepatitis > alcohol
- cirrhosis, cirrhotic = scarring of the liver
-  decompensated cirrhosis, decompensated liver disease
+ alcohol-related liver disease, alcoholic liver disease, arld, alcoholic hepatitis, alcohol associated liver disease, alcoholic steatohepatitis, alcoholic fatty liver > alcohol
+ cirrhosis, cirrhotic, liver cirrhosis, hepatic cirrhosis, cirrhosis of the liver, end stage liver disease, esld, ?liver scarring, ?scarred liver, ?scarring of the liver = scarring of the liver
+  decompensated cirrhosis, decompensated liver disease, hepatic decompensation, decompensated liver cirrhosis
+  alcoholic cirrhosis, alcoholic liver cirrhosis, alcohol related cirrhosis, ethyltoxic cirrhosis, ethyl toxic liver cirrhosis < alcohol-related liver disease
  liver fibrosis, hepatic fibrosis
- portal hypertension
- hepatitis = inflammation of the liver
+ portal hypertension, portal hypertensive, portal hypertensive gastropathy
+ hepatitis, liver inflammation, ?inflamed liver = inflammation of the liver
   autoimmune hepatitis, aih < autoimmune disease
+  ischaemic hepatitis, shock liver
  primary biliary cholangitis, pbc, primary biliary cirrhosis
  primary sclerosing cholangitis, psc
- Gilbert's syndrome > bilirubin
+ Gilbert's syndrome, gilbert's disease, meulengracht > bilirubin
  Wilson's disease < genetic condition
  Budd-Chiari syndrome, budd chiari
 haemochromatosis, iron overload, haemosiderosis, siderosis, ?too much iron < genetic condition > ferritin
 chronic pancreatitis < pancreatitis
-pancreatic insufficiency, exocrine pancreatic insufficiency > pancreas
+pancreatic insufficiency, exocrine pancreatic insufficiency, PEI, pancreatic exocrine insufficiency > pancreas
 functional dyspepsia, non ulcer dyspepsia < indigestion
 cyclical vomiting syndrome, cyclic vomiting < vomiting
 cannabinoid hyperemesis < vomiting > cannabis
@@ -57,32 +61,29 @@ hernia, herniae
  inguinal hernia, groin hernia
  femoral hernia
  umbilical hernia, paraumbilical hernia
- incisional hernia, ventral hernia, parastomal hernia < surgical complication
- hiatus hernia, hiatal hernia
+ incisional hernia, ventral hernia, parastomal hernia, scar hernia, abdominal wall hernia < surgical complication
+ hiatus hernia, hiatal hernia, axial hernia, sliding hernia, paraoesophageal hernia
  epigastric hernia
  diaphragmatic hernia > diaphragm
-gallstones, gallstone, cholelithiasis, gall stones, biliary colic > gallbladder
- bile duct stone, choledocholithiasis, cbd stone
-bowel polyp, colonic polyp, colon polyp, colorectal polyp, tubular adenoma, tubulovillous adenoma, villous adenoma, sessile serrated lesion, hyperplastic polyp, adenomatous polyp < polyp > colon
-haemorrhoids, piles, haemorrhoid > anus = piles
-anal fissure > anus
+bowel polyp, colonic polyp, colon polyp, colorectal polyp, tubular adenoma, tubulovillous adenoma, villous adenoma, sessile serrated lesion, hyperplastic polyp, adenomatous polyp, rectal polyp, sigmoid polyp, caecal polyp, colonic adenoma, colon adenoma, colorectal adenoma, sessile polyp, pedunculated polyp, serrated adenoma, serrated polyp < polyp > colon
+haemorrhoids, piles, haemorrhoid, haemorrhoidal > anus = piles
+anal fissure, fissure in ano > anus
 anal fistula, fistula in ano, perianal fistula < fistula > anus
 rectal prolapse > rectum
 pilonidal sinus, pilonidal cyst, pilonidal abscess
-colitis < bowel disease > colon
+colitis, enterocolitis, ?inflamed bowel, ?bowel inflammation < bowel disease > colon
  ischaemic colitis
 proctitis > rectum
-oesophagitis > oesophagus
-gastritis > stomach = an inflamed stomach lining
+oesophagitis, reflux oesophagitis, erosive oesophagitis > oesophagus
 duodenitis > duodenum
-ascites > liver = fluid in the tummy
+ascites, ?fluid in the abdomen, ?fluid in the tummy, ?fluid in the belly, ?abdominal fluid > liver = fluid in the tummy
 cholestasis > liver
-pancreatic cyst, ipmn, pseudocyst < cyst > pancreas
+pancreatic cyst, ipmn, pseudocyst, intraductal papillary mucinous neoplasm, walled off necrosis < cyst > pancreas
 liver cyst, hepatic cyst < cyst > liver
-malnutrition, malnourished, underweight
+malnutrition, malnourished, underweight, undernutrition, undernourished, protein calorie malnutrition, nutritional deficiency
 refeeding syndrome
 gastric polyp, fundic gland polyp < polyp > stomach
-gallbladder polyp < polyp > gallbladder
+gallbladder polyp < polyp, gallbladder disease > gallbladder
 liver haemangioma, hepatic haemangioma < benign tumour > liver
 focal nodular hyperplasia < benign tumour > liver
 perianal abscess < abscess > anus
@@ -90,118 +91,161 @@ pruritus ani < itch > anus
 pouchitis > ulcerative colitis
 diastasis recti, divarication
 ileitis, terminal ileitis > small bowel
+stomach problem, stomach trouble, stomach condition, gastric disease, gastric problem > stomach
+ gastritis, gastropathy, antral gastritis, gastric erosions, pangastritis > stomach = an inflamed stomach lining
+gallbladder disease, gallbladder problem, gallbladder trouble, biliary disease > gallbladder
+ gallstones, gallstone, cholelithiasis, gall stones, biliary colic, cholecystolithiasis, gallbladder stone, gallbladder calculi, biliary calculi, ?stones in the gallbladder > gallbladder
+  bile duct stone, choledocholithiasis, cbd stone, common bile duct stone, cbd calculus, ductal stone
+bile duct stricture, biliary stricture, bile duct stenosis, biliary stenosis < stenosis > bile duct
+bowel stricture, ileal stricture, colonic stricture, small bowel stricture, ileal stenosis, intestinal stenosis < stenosis > bowel
+enterocutaneous fistula < fistula > bowel
+rectovaginal fistula < fistula > rectum
+colovesical fistula < fistula > colon, bladder
+high-output stoma, stoma prolapse, stoma retraction, stoma complication < complication > stoma
+liver adenoma, hepatic adenoma, hepatocellular adenoma < benign tumour > liver
+splenic infarct, splenic infarction < infarction > spleen
+hypersplenism > spleen
 # condition, major-event
-peptic ulcer, pud, peptic ulcer disease < ulcer
- gastric ulcer, stomach ulcer > stomach = a stomach ulcer
- duodenal ulcer, ?stomach ulcer, bleeding du, perforated du > duodenum
-gastrointestinal bleeding, gi bleed, gi bleeding, gastrointestinal bleed, gastrointestinal haemorrhage, gi haemorrhage, gib < bleeding = bleeding in the gut
- upper gastrointestinal bleeding, upper gi bleed, ugib, stomach bleed, bleeding ulcer
- variceal bleeding, variceal bleed
+peptic ulcer, pud, peptic ulcer disease, ulcer disease, gastroduodenal ulcer < ulcer
+ gastric ulcer, stomach ulcer, ulcus ventriculi, antral ulcer, prepyloric ulcer, gastric ulceration < stomach problem > stomach = a stomach ulcer
+ duodenal ulcer, ?stomach ulcer, bleeding du, perforated du, ulcus duodeni, duodenal ulceration, du bleed, bulbar ulcer > duodenum
+ marginal ulcer, anastomotic ulcer
+gastrointestinal bleeding, gi bleed, gi bleeding, gastrointestinal bleed, gastrointestinal haemorrhage, gi haemorrhage, gib, intestinal bleeding, gi blood loss, ?gut bleed, ?internal bleeding, ?bleeding from the gut < bleeding = bleeding in the gut
+ upper gastrointestinal bleeding, upper gi bleed, ugib, stomach bleed, bleeding ulcer, upper gi bleeding, upper gi haemorrhage, upper gastrointestinal haemorrhage, upper gastrointestinal bleed, ulcer bleeding, ulcer bleed, gastric bleeding
+ variceal bleeding, variceal bleed, variceal haemorrhage, bleeding varices, bleeding oesophageal varices > oesophageal varices
  Mallory-Weiss tear
- lower gastrointestinal bleeding, lower gi bleed, diverticular bleed
-pancreatitis > pancreas
- gallstone pancreatitis > gallstones
+ lower gastrointestinal bleeding, lower gi bleed, diverticular bleed, lower gi bleeding, lgib, diverticular bleeding
+pancreatitis, ?inflamed pancreas > pancreas
+ gallstone pancreatitis, biliary pancreatitis > gallstones
  necrotising pancreatitis
-cholecystitis > gallbladder = an inflamed gallbladder
-cholangitis, biliary sepsis < infection > bile duct
-appendicitis > appendix
+ autoimmune pancreatitis
+cholecystitis, gallbladder inflammation, gallbladder infection, gallbladder empyema, ?inflamed gallbladder, ?gallbladder attack < gallbladder disease > gallbladder = an inflamed gallbladder
+cholangitis, biliary sepsis, bile duct infection, cholangiosepsis < infection > bile duct
+appendicitis, inflamed appendix, burst appendix, ruptured appendix > appendix
 diverticulitis < diverticular disease
-peritonitis, spontaneous bacterial peritonitis, ?sbp < infection
-bowel obstruction, sbo, small bowel obstruction, intestinal obstruction, blocked bowel < bowel disease
+peritonitis, spontaneous bacterial peritonitis, ?sbp, faecal peritonitis < infection > peritoneum
+bowel obstruction, sbo, small bowel obstruction, intestinal obstruction, blocked bowel, large bowel obstruction, lbo, mechanical ileus, subileus, adhesive ileus, obstructed bowel, bowel blockage < bowel disease
  volvulus
  intussusception
-bowel perforation, perforated viscus, perforated bowel, perforated ulcer, perforated peptic ulcer, perforated duodenal ulcer, perforated diverticulitis, perforated appendix < perforation
+bowel perforation, perforated viscus, perforated bowel, perforated ulcer, perforated peptic ulcer, perforated duodenal ulcer, perforated diverticulitis, perforated appendix, intestinal perforation, colonic perforation, colon perforation, sigmoid perforation, hollow organ perforation, gastric perforation < perforation
 mesenteric ischaemia, ischaemic bowel, bowel ischaemia, ischaemic gut, mesenteric infarction < bowel disease
-liver failure, hepatic failure < liver disease
-hepatic encephalopathy < liver disease
-hepatorenal syndrome < liver disease
-drug-induced liver injury, dili, hepatotoxicity < liver disease, adverse drug reaction
+liver failure, hepatic failure, hepatic insufficiency, liver insufficiency, aclf, fulminant hepatitis < liver disease
+hepatic encephalopathy, portosystemic encephalopathy < liver disease, encephalopathy > ammonia
+hepatorenal syndrome < liver disease > kidney
+drug-induced liver injury, dili, hepatotoxicity, liver toxicity, hepatic toxicity, toxic hepatitis, drug induced hepatitis, toxic liver damage < liver disease, adverse drug reaction
 strangulated hernia, incarcerated hernia, strangulated inguinal hernia, strangulated femoral hernia, obstructed hernia < hernia
 toxic megacolon < bowel disease
 pseudo-obstruction, ogilvie syndrome < bowel disease
 gastric outlet obstruction > stomach
 oesophageal perforation, boerhaave < perforation > oesophagus
 food bolus obstruction, food impaction > oesophagus
-liver abscess < abscess > liver
-obstructive jaundice, biliary obstruction < jaundice > bile duct
+liver abscess, hepatic abscess < abscess > liver
+obstructive jaundice, biliary obstruction, bile duct obstruction, posthepatic jaundice, ?blocked bile duct < jaundice > bile duct
 # condition, self-limiting
-gastroenteritis, stomach bug, tummy bug, food poisoning, stomach flu, traveller's diarrhoea < infection = a tummy bug
-ileus > bowel
+gastroenteritis, stomach bug, tummy bug, food poisoning, stomach flu, traveller's diarrhoea, enteritis, gi bug, vomiting bug, sickness bug, gastrointestinal infection, gi infection < infection = a tummy bug
+ileus, paralytic ileus, intestinal atony, bowel atony > bowel
 # finding
-abnormal liver tests, deranged lfts, abnormal lfts, transaminitis, elevated liver enzymes, raised liver enzymes > liver function
+abnormal liver tests, deranged lfts, abnormal lfts, transaminitis, elevated liver enzymes, raised liver enzymes, raised lfts, elevated lfts, elevated transaminases, raised transaminases, lft derangement, elevated liver values, transaminase elevation > liver function
 pneumoperitoneum, free air > bowel perforation
 free fluid
 biliary sludge, gallbladder sludge > gallbladder
-duct dilatation, dilated cbd, biliary dilatation > bile duct
+duct dilatation, dilated cbd, biliary dilatation, dilated bile ducts, bile duct dilatation, dilated common bile duct, double duct sign > bile duct
 villous atrophy > coeliac disease
 spider naevi, palmar erythema, caput medusae > liver disease
 hypoalbuminaemia, low albumin > albumin
 hyperbilirubinaemia > bilirubin
+liver lesion, hepatic lesion, focal liver lesion, liver nodule, lesion in the liver, ?spot on the liver < lesion > liver
+pancreatic lesion < lesion > pancreas
+mucosal healing, endoscopic remission < remission > inflammatory bowel disease
 # test
-Child-Pugh score, child pugh > cirrhosis
-MELD score, MELD, ukeld > cirrhosis
-FibroScan, elastography, liver stiffness < imaging > liver
+Child-Pugh score, child pugh, child turcotte pugh, ctp score > cirrhosis
+MELD score, MELD, ukeld, meld na, labmeld > cirrhosis
+FibroScan, elastography, liver stiffness, transient elastography, fibro scan < imaging > liver
 oesophageal manometry, manometry, ph study > oesophagus
 Bristol stool scale, bristol stool
 hydrogen breath test > small intestinal bacterial overgrowth
 SeHCAT scan, sehcat < nuclear medicine scan > bile acid malabsorption
-Blatchford score, blatchford, rockall > upper gastrointestinal bleeding
-Harvey-Bradshaw index, harvey bradshaw > crohn's disease
+Blatchford score, blatchford, rockall, glasgow blatchford > upper gastrointestinal bleeding
+Harvey-Bradshaw index, harvey bradshaw, hbi, ses cd > crohn's disease
+Mayo score, mayo endoscopic, partial mayo, uceis, sccai > ulcerative colitis
+Montreal classification > inflammatory bowel disease
+Forrest class > upper gastrointestinal bleeding
+Los Angeles grade, la grade > oesophagitis
+Hinchey stage, hinchey > diverticulitis
+Marsh grade, marsh type, marsh classification > coeliac disease
+Milan criteria > liver cancer
+West Haven grade, west haven > hepatic encephalopathy
+hepatic venous pressure gradient, hvpg > portal hypertension
+fibrosis stage, metavir, ishak > liver fibrosis
+Maddrey score, maddrey, discriminant function, lille score > alcohol-related liver disease
+Alvarado score > appendicitis
 # procedure
-endoscopy, endoscopic, camera test, ?camera, ?scope < investigation = a camera test
- gastroscopy, ogd, egd, upper endoscopy, upper gi endoscopy, oesophagogastroduodenoscopy > stomach, oesophagus = a camera test of the stomach
- colonoscopy, bowel camera, lower gi endoscopy > colon = a camera test of the bowel
- sigmoidoscopy, flexi sig, flexible sigmoidoscopy > colon
- proctoscopy, anoscopy > rectum
+endoscopy, endoscopic, camera test, ?camera, ?scope, endoscopically, ?scoped < investigation = a camera test
+ gastroscopy, ogd, egd, upper endoscopy, upper gi endoscopy, oesophagogastroduodenoscopy, upper gastrointestinal endoscopy, gastroduodenoscopy, oesophagoscopy, ugi endoscopy, ?stomach camera, ?camera down the throat > stomach, oesophagus = a camera test of the stomach
+ colonoscopy, bowel camera, lower gi endoscopy, ileocolonoscopy, coloscopy, colonoscopic, ?bowel scope > colon = a camera test of the bowel
+ sigmoidoscopy, flexi sig, flexible sigmoidoscopy, rectosigmoidoscopy, flex sig > colon
+ proctoscopy, anoscopy, rectoscopy > rectum
  capsule endoscopy > small bowel
- ERCP, sphincterotomy > bile duct
- endoscopic ultrasound, eus
- endoscopic mucosal resection
-polypectomy > polyp
-variceal banding, band ligation, evl, variceal ligation
-paracentesis, ascitic tap, ascitic drain > ascites
-transjugular intrahepatic portosystemic shunt, tipss, TIPS, portosystemic shunt
-tube feeding, enteral feeding, feeding tube
- nasogastric tube, ng tube, ngt
- gastrostomy, PEG, peg tube, jejunostomy
-parenteral nutrition, tpn
-abdominal surgery, abdominal operation < surgery > abdomen
- laparotomy, relaparotomy
- appendicectomy, appendectomy, appendix removed, appendix out, appendix removal, lap appy > appendix = removal of the appendix
- cholecystectomy, lap chole, gallbladder removed, gallbladder removal, gallbladder out, gallbladder surgery > gallbladder = removal of the gallbladder
- hernia repair, herniorrhaphy, hernioplasty, mesh repair > hernia
- bowel resection, bowel surgery, bowel operation > bowel
-  colectomy, hemicolectomy, sigmoidectomy, proctocolectomy > colon = removal of part of the large bowel
-  anterior resection > rectum
-  abdominoperineal resection > rectum
-  Hartmann's procedure > colon
-  ileocaecal resection, ileal resection
-  stoma reversal, ileostomy reversal, colostomy reversal > stoma
-  ileoanal pouch, j pouch
- gastrectomy > stomach
- oesophagectomy > oesophagus
- fundoplication, nissen > gastro-oesophageal reflux disease
- bariatric surgery, weight loss surgery > obesity = weight-loss surgery
+ ERCP, sphincterotomy, endoscopic retrograde cholangiopancreatography, endoscopic retrograde cholangiography, erc, papillotomy > bile duct
+ endoscopic ultrasound, eus, endosonography, endosonographic < ultrasound
+ endoscopic mucosal resection, endoscopic submucosal dissection, endoscopic resection, mucosectomy
+ enteroscopy, balloon enteroscopy
+ pouchoscopy
+polypectomy, polyp removal, polyp removed, snare resection, cold snare, hot snare > polyp
+variceal banding, band ligation, evl, variceal ligation, variceal band ligation, banding of varices, varices banded, ?banding, ?banded > oesophageal varices
+paracentesis, ascitic tap, ascitic drain, ascites puncture, ascites drainage, abdominal tap, lvp < drainage > ascites
+transjugular intrahepatic portosystemic shunt, tipss, TIPS, portosystemic shunt > portal hypertension
+abdominal surgery, abdominal operation, ?tummy operation, ?tummy surgery < surgery > abdomen
+ laparotomy, relaparotomy, ex lap, open abdominal surgery
+ appendicectomy, appendectomy, appendix removed, appendix out, appendix removal, lap appy, ?appendix taken out, ?appendix operation, ?appendix surgery > appendix, appendicitis = removal of the appendix
+ cholecystectomy, lap chole, gallbladder removed, gallbladder removal, gallbladder out, gallbladder surgery, ccy, ?gallbladder taken out, ?gallbladder operation > gallbladder, gallstones = removal of the gallbladder
+ hernia repair, herniorrhaphy, hernioplasty, mesh repair, hernia surgery, hernia operation, herniotomy, lichtenstein, tapp, tep repair > hernia
+ bowel resection, bowel surgery, bowel operation, intestinal resection, ?bowel removed > bowel
+  colectomy, hemicolectomy, sigmoidectomy, proctocolectomy, colon resection, colonic resection, sigmoid resection, sigmoid colectomy, colon surgery, panproctocolectomy, ?colon removed > colon = removal of part of the large bowel
+  anterior resection, rectal resection, rectum resection, total mesorectal excision, tme, proctectomy > rectum
+  abdominoperineal resection, aper, rectal extirpation, rectal amputation > rectum
+  Hartmann's procedure, hartmann's operation, hartmann resection > colon
+  ileocaecal resection, ileal resection, ileocolic resection, ileocaecectomy
+  stoma reversal, ileostomy reversal, colostomy reversal, stoma closure, ileostomy closure, ileostomy takedown, colostomy takedown, reversal of ileostomy, reversal of hartmann's, hartmann's reversal, ileostomy relocation > stoma
+  ileoanal pouch, j pouch, ipaa, ileal pouch
+  small bowel resection, small intestine resection, jejunal resection
+ gastrectomy, gastric resection, stomach resection, billroth, ?stomach removed > stomach
+ oesophagectomy, oesophageal resection, ivor lewis, gastric pull up > oesophagus
+ fundoplication, nissen, anti reflux surgery, antireflux surgery, hiatoplasty, toupet > gastro-oesophageal reflux disease
+ bariatric surgery, weight loss surgery, obesity surgery, metabolic surgery > obesity = weight-loss surgery
   gastric bypass, roux en y, rygb
   sleeve gastrectomy, gastric sleeve
   gastric band, lap band
- pancreatectomy, whipple, pancreaticoduodenectomy > pancreas
- liver resection, hepatectomy > liver
+  duodenal switch
+  gastric balloon
+ pancreatectomy, whipple, pancreaticoduodenectomy, pancreatic resection, pancreatic head resection, pancreatoduodenectomy, duodenopancreatectomy, pylorus preserving, kausch whipple, whipple's procedure, pancreatic surgery, pancreatic tail resection > pancreas
+ liver resection, hepatectomy, hemihepatectomy, hepatic resection, liver surgery, liver segment resection, trisectionectomy > liver
  splenectomy, spleen removed, spleen removal > spleen, asplenia = removal of the spleen
  adhesiolysis
-haemorrhoidectomy < surgery > haemorrhoids
+ hepaticojejunostomy, biliodigestive anastomosis > bile duct
+ gastrojejunostomy, gastroenterostomy > stomach
+ strictureplasty, stricturoplasty > bowel
+ necrosectomy > necrotising pancreatitis
+haemorrhoidectomy, haemorrhoidopexy, haemorrhoid surgery, haemorrhoid banding, ?piles surgery, ?piles operation < surgery > haemorrhoids
 oesophageal dilatation, oesophageal dilation > oesophagus
 Heller myotomy < surgery > achalasia
 rectopexy < surgery > rectal prolapse
 fistulotomy, seton < surgery > anal fistula
 cholecystostomy > gallbladder
-faecal microbiota transplant, fmt > clostridioides difficile
-eradication therapy, h pylori eradication > helicobacter pylori
+faecal microbiota transplant, fmt, faecal transplant, stool transplant > clostridioides difficile
+eradication therapy, h pylori eradication, helicobacter eradication, ?eradication > helicobacter pylori
+nutritional support, nutrition support, artificial nutrition, ?feeding support
+ tube feeding, enteral feeding, feeding tube, enteral nutrition, tube feeds, tube fed, ng feeding, ng feeds, peg feeding, peg feeds, ?artificial feeding
+  nasogastric tube, ng tube, ngt, nasogastric, gastric tube, nasojejunal tube, nj tube, ryles tube, dobhoff
+  gastrostomy, PEG, peg tube, jejunostomy, percutaneous endoscopic gastrostomy, g tube, j tube, RIG, pej
+ parenteral nutrition, tpn, intravenous nutrition, parenteral feeding, iv nutrition, ?intravenous feeding
+percutaneous biliary drainage, ptcd, ptbd, percutaneous transhepatic cholangiography < drainage > bile duct
+endoscopic haemostasis, haemoclip, haemostatic clip, endoclip, clip application, argon plasma coagulation, haemospray > gastrointestinal bleeding
 # device
-stoma, ostomy, stoma bag
- colostomy
- ileostomy
+stoma, ostomy, stoma bag, anus praeter, stoma formation, artificial anus
+ colostomy, descendostomy, transversostomy, sigmoidostomy > colon
+ ileostomy, ileostoma > small bowel
  urostomy, ileal conduit
-biliary stent < stent > bile duct
+biliary stent, bile duct stent, cbd stent, biliary endoprosthesis < stent > bile duct
 oesophageal stent < stent > oesophagus
 `;

@@ -1,29 +1,29 @@
 export const EAR_NOSE_THROAT = `
 # condition, long-term
-hearing loss, deaf, deafness, hard of hearing, hearing impairment, hearing problem, reduced hearing > hearing, hearing test
- sensorineural hearing loss, snhl, presbycusis, noise induced hearing loss
+hearing loss, deaf, deafness, hard of hearing, hearing impairment, hearing problem, reduced hearing, hypacusis, hypoacusis, impaired hearing, poor hearing, hearing difficulty, difficulty hearing, decreased hearing, muffled hearing, hoh, hearing impaired, trouble hearing > hearing, hearing test
+ sensorineural hearing loss, snhl, presbycusis, noise induced hearing loss, presbyacusis, inner ear hearing loss, age related hearing loss
  conductive hearing loss
 otosclerosis > ear
 cholesteatoma > ear
 Meniere's disease, meniere > vertigo
 vestibular schwannoma, acoustic neuroma < benign tumour > ear
 rhinitis > nose
- allergic rhinitis, hay fever, hayfever, seasonal allergies < allergy > pollen = hay fever
+ allergic rhinitis, hay fever, hayfever, seasonal allergies, allergic rhinoconjunctivitis, rhinoconjunctivitis, environmental allergies, nasal allergies < allergy > pollen = hay fever
 nasal polyps, nasal polyp, nasal polyposis < polyp > nose
 deviated septum, deviated nasal septum, septal deviation > nose
-vocal cord palsy, vocal cord paralysis > larynx
-gum disease, gingivitis, periodontitis, periodontal disease > gums
+vocal cord palsy, vocal cord paralysis, recurrent laryngeal nerve palsy, recurrent nerve palsy, vocal fold paralysis, vocal cord paresis > larynx
+gum disease, gingivitis, periodontitis, periodontal disease, periodontosis > gums
 bruxism, teeth grinding > tooth
 # condition
-glue ear, otitis media with effusion, middle ear effusion > ear
+glue ear, otitis media with effusion, middle ear effusion, serous otitis media, tympanic effusion, fluid in the ear > ear
 eustachian tube dysfunction > ear
-perforated eardrum, tympanic membrane perforation, burst eardrum > eardrum
+perforated eardrum, tympanic membrane perforation, burst eardrum, ruptured eardrum, perforated tympanic membrane, eardrum perforation, tm perforation > eardrum
 benign paroxysmal positional vertigo, bppv, positional vertigo < vertigo
 vocal cord nodule > larynx
 laryngopharyngeal reflux, silent reflux
 pharyngeal pouch, zenker's diverticulum > throat
 salivary stone, sialolithiasis > salivary gland
-tooth decay, dental caries, caries > tooth
+tooth decay, dental caries, caries, carious, dental decay, ?cavities, ?bad teeth > tooth
 leukoplakia > mouth
 glossitis > tongue
 angular cheilitis, cheilitis > mouth
@@ -43,19 +43,19 @@ geographic tongue > tongue
 dry socket > tooth extraction
 pericoronitis > tooth
 malocclusion > tooth
-osteonecrosis of the jaw, onj, mronj > jaw
-Ludwig's angina < infection > mouth
+osteonecrosis of the jaw, onj, mronj, jaw necrosis, jaw osteonecrosis > jaw
+Ludwig's angina < infection, deep neck infection > mouth
 trismus, lockjaw > jaw
 # condition, self-limiting
-ear infection, otitis < infection > ear
- otitis media, aom, middle ear infection = a middle ear infection
+ear infection, otitis, infected ear < infection > ear
+ otitis media, aom, middle ear infection, csom = a middle ear infection
  otitis externa, swimmer's ear = an outer ear infection
  mastoiditis
-earwax, ear wax, cerumen, wax > ear
-labyrinthitis, vestibular neuritis, vestibular neuronitis > vertigo
-sinusitis, sinus infection, rhinosinusitis < infection > paranasal sinus
+earwax, ear wax, cerumen, wax, impacted wax, wax impaction > ear
+labyrinthitis, vestibular neuritis, vestibular neuronitis, inner ear infection, vestibulopathy > vertigo
+sinusitis, sinus infection, rhinosinusitis, pansinusitis < infection > paranasal sinus
 throat infection < infection > throat
- tonsillitis > tonsil
+ tonsillitis, tonsilitis, angina tonsillaris > tonsil
  pharyngitis, strep throat
  quinsy, peritonsillar abscess < abscess
  epiglottitis, supraglottitis
@@ -63,40 +63,42 @@ laryngitis > larynx
 parotitis, sialadenitis > salivary gland
 dental abscess, tooth abscess, dental infection, tooth infection < abscess > tooth
 # test
-hearing test, audiogram, audiometry, tympanometry, hearing screen < investigation > hearing
-otoscopy > ear
+hearing test, audiogram, audiometry, tympanometry, hearing screen, pure tone audiometry, audiometric, hearing assessment, hearing check, otoacoustic emissions, oae, abr, ?hearing tested, ?hearing checked < investigation > hearing
+otoscopy, otoscopic, ear examination, ear exam > ear
 Dix-Hallpike test, dix hallpike, hallpike > vertigo
 Centor score, centor, feverpain > sore throat
 tuning fork test, rinne, weber test > hearing
 # procedure
-nasendoscopy, laryngoscopy, nasal endoscopy < endoscopy > larynx
-ear syringing, ear irrigation, microsuction > earwax
+nasendoscopy, laryngoscopy, nasal endoscopy, panendoscopy, microlaryngoscopy, flexible laryngoscopy < endoscopy > larynx
+ear syringing, ear irrigation, microsuction, wax removal, ear lavage, cerumen removal, ears syringed > earwax
 Epley manoeuvre, epley > benign paroxysmal positional vertigo
-dental treatment, dental work, dental procedure, root canal > tooth
- tooth extraction, dental extraction, wisdom teeth, wisdom tooth
+dental treatment, dental work, dental procedure, root canal, dental surgery, oral surgery, dental filling, dental clearance, dental restoration > tooth
+ tooth extraction, dental extraction, wisdom teeth, wisdom tooth, teeth extracted, tooth extracted, tooth removed, teeth removed, tooth out, tooth pulled
 nasal cautery, nasal packing > nosebleed
 vestibular rehabilitation < rehabilitation > vertigo
 turbinate reduction, turbinectomy < surgery > nose
 uvulopalatopharyngoplasty, uppp < surgery > sleep apnoea
 nasal irrigation, saline rinse, sinus rinse > nose
 neck surgery, neck operation < surgery > neck
+ laryngectomy > larynx
+glossectomy, hemiglossectomy < surgery > tongue
+mandibulectomy < surgery > jaw
 # procedure < surgery
-tonsillectomy, tonsils removed, tonsils out, adenotonsillectomy > tonsil = removal of the tonsils
-adenoidectomy, adenotonsillectomy > adenoids
-grommets, grommet, ear tubes, myringotomy, tympanostomy > ear
+tonsillectomy, tonsils removed, tonsils out, adenotonsillectomy, tonsillotomy, tonsil removal, ?tonsils taken out > tonsil, tonsillitis = removal of the tonsils
+adenoidectomy, adenotonsillectomy, adenotomy, adenoids removed > adenoids
+grommets, grommet, ear tubes, myringotomy, tympanostomy, ventilation tubes, pe tubes, tympanostomy tubes > ear, glue ear
 tympanoplasty, myringoplasty > eardrum
 mastoidectomy > ear
 stapedectomy > ear
 septoplasty, rhinoplasty > nose
 sinus surgery, FESS > paranasal sinus
-laryngectomy > larynx
 parotidectomy > salivary gland
-neck dissection < lymph node dissection > neck
+neck dissection < lymph node dissection, neck surgery > neck
 # device
-hearing aid > hearing loss
+hearing aid, baha, bone anchored hearing aid > hearing loss
 cochlear implant < implant > hearing loss
-dentures, denture, false teeth > tooth
+dentures, denture, false teeth, dental prosthesis, dental plate > tooth
 dental implant < implant > tooth
 # condition, major-event
-deep neck infection, ludwig's angina, ludwig angina, retropharyngeal abscess, parapharyngeal abscess, deep neck space infection < infection = a deep infection of the neck
+deep neck infection, retropharyngeal abscess, parapharyngeal abscess, deep neck space infection < infection = a deep infection of the neck
 `;

@@ -1,55 +1,33 @@
 export const ENDOCRINE = `
 # condition, long-term
-diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sugar trouble < cardiovascular risk factor > hba1c
- type 1 diabetes, t1dm, type one diabetes, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1
- type 2 diabetes, t2dm, type two diabetes, non insulin dependent diabetes, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2
+diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sugar trouble, ?sugar disease < cardiovascular risk factor, endocrine disorder > hba1c
+ type 1 diabetes, t1dm, type one diabetes, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1, type i diabetes mellitus, diabetes mellitus type i, dm type 1, dm type i, t1 dm, juvenile diabetes, type one diabetic < autoimmune disease
+ type 2 diabetes, t2dm, type two diabetes, non insulin dependent diabetes, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2, type ii diabetes mellitus, diabetes mellitus type ii, dm type 2, dm type ii, t2 dm, dm 2, dm ii, adult onset diabetes, type two diabetic, t2 diabetes, diabetes type ii, type ii diabetic
  latent autoimmune diabetes, lada
  maturity-onset diabetes of the young, mody
- steroid-induced diabetes
+ steroid-induced diabetes, steroid diabetes
  pancreatogenic diabetes, type 3c diabetes
- post-transplant diabetes, nodat
-prediabetes, pre diabetes, prediabetic, pre diabetic, impaired glucose tolerance, impaired fasting glucose, non diabetic hyperglycaemia, borderline diabetes > hba1c
-diabetic complication < complication > diabetes
- diabetic foot, charcot foot > foot
+ post-transplant diabetes, nodat, ptdm
+prediabetes, pre diabetes, prediabetic, pre diabetic, impaired glucose tolerance, impaired fasting glucose, non diabetic hyperglycaemia, borderline diabetes, igt, ifg, ndh, impaired fasting glycaemia > hba1c
+diabetic complication, complications of diabetes, diabetes complication, microvascular complication, ?diabetic damage < complication > diabetes
+ diabetic foot, diabetic foot syndrome, diabetic foot disease > foot
+  diabetic foot infection < infection
 metabolic syndrome, insulin resistance
-obesity, obese, morbid obesity < cardiovascular risk factor > body mass index
-overweight > body mass index
-hyperlipidaemia, dyslipidaemia, hld < cardiovascular risk factor > lipids = raised blood fats
- hypercholesterolaemia, high cholesterol, raised cholesterol > cholesterol = high cholesterol
-  familial hypercholesterolaemia < genetic condition
+obesity, obese, morbid obesity, adiposity, adipositas, morbidly obese, severe obesity < cardiovascular risk factor > body mass index, weight
+overweight, excess weight > body mass index, weight
+hyperlipidaemia, dyslipidaemia, hld, hyperlipoproteinaemia, lipid disorder, lipid metabolism disorder, mixed hyperlipidaemia, high lipids, raised lipids < cardiovascular risk factor > lipids = raised blood fats
+ hypercholesterolaemia, high cholesterol, raised cholesterol, elevated cholesterol, ?cholesterol problem > cholesterol = high cholesterol
+  familial hypercholesterolaemia, hefh, familial hyperlipidaemia < genetic condition
  hypertriglyceridaemia, high triglycerides, raised triglycerides, elevated triglycerides > triglycerides
-thyroid disease, thyroid problem, thyroid disorder, thyroid condition > thyroid gland, thyroid function
- hypothyroidism, hypothyroid, underactive thyroid, myxoedema = an underactive thyroid
-  subclinical hypothyroidism
-  congenital hypothyroidism
- hyperthyroidism, hyperthyroid, overactive thyroid, thyrotoxicosis, thyrotoxic = an overactive thyroid
-  Graves' disease, graves < autoimmune disease
-  toxic nodular goitre, toxic adenoma, toxic multinodular goitre
-  subclinical hyperthyroidism
- thyroiditis
-  Hashimoto's thyroiditis, hashimoto, autoimmune thyroiditis < autoimmune disease
- goitre, multinodular goitre = a swollen thyroid
- thyroid nodule < nodule
-hyperparathyroidism, parathyroid adenoma > parathyroid hormone, calcium
- secondary hyperparathyroidism
-hypoparathyroidism > parathyroid hormone, calcium
-adrenal insufficiency, hypoadrenalism, adrenal suppression > adrenal gland
- Addison's disease, addison's
-Cushing's syndrome, cushing's, cushingoid, cushing's disease > cortisol
-primary aldosteronism, conn's syndrome, hyperaldosteronism > adrenal gland
+primary aldosteronism, conn's syndrome, hyperaldosteronism, primary hyperaldosteronism > adrenal gland
 phaeochromocytoma, paraganglioma < adrenal tumour > adrenal gland
 adrenal adenoma, adrenal nodule, adrenal incidentaloma < adrenal tumour > adrenal gland
 congenital adrenal hyperplasia > adrenal gland
-pituitary adenoma, pituitary tumour, macroadenoma, microadenoma < benign tumour > pituitary gland
+pituitary adenoma, pituitary tumour, macroadenoma, microadenoma, pituitary macroadenoma, pituitary microadenoma, pituitary mass, pituitary lesion < benign tumour > pituitary gland
  prolactinoma > prolactin
 hyperprolactinaemia > prolactin
-acromegaly > pituitary gland
-hypopituitarism, panhypopituitarism > pituitary gland
- Sheehan syndrome
 growth hormone deficiency
 diabetes insipidus, vasopressin deficiency
-hypogonadism, low testosterone, testosterone deficiency > testosterone level
- Kallmann syndrome
 multiple endocrine neoplasia, men1, men2 < genetic condition
 porphyria
 hypoglycaemia unawareness, hypo unawareness, impaired hypo awareness > hypoglycaemia
@@ -58,17 +36,44 @@ carcinoid syndrome > neuroendocrine tumour
 craniopharyngioma < brain tumour
 empty sella > pituitary gland
 lipodystrophy
+endocrine disorder, endocrine disease, endocrinopathy, hormone problem, hormone disorder, hormonal problem
+ thyroid disease, thyroid problem, thyroid disorder, thyroid condition, thyroid dysfunction, thyroid trouble, thyroid issue > thyroid gland, thyroid function
+  hypothyroidism, hypothyroid, underactive thyroid, myxoedema, autoimmune hypothyroidism, hypothyreosis, low thyroid, under active thyroid, thyroid underactivity, thyroid hypofunction, ?sluggish thyroid, ?slow thyroid = an underactive thyroid
+   subclinical hypothyroidism, latent hypothyroidism
+   congenital hypothyroidism
+  hyperthyroidism, hyperthyroid, overactive thyroid, thyrotoxicosis, thyrotoxic, hyperthyreosis, over active thyroid, thyroid overactivity, thyroid hyperfunction = an overactive thyroid
+   Graves' disease, graves, basedow < autoimmune disease
+   toxic nodular goitre, toxic adenoma, toxic multinodular goitre, thyroid autonomy, autonomous adenoma
+   subclinical hyperthyroidism
+  thyroiditis
+   Hashimoto's thyroiditis, hashimoto, autoimmune thyroiditis, lymphocytic thyroiditis < autoimmune disease
+  goitre, multinodular goitre, struma, enlarged thyroid, thyromegaly, thyroid enlargement, mng = a swollen thyroid
+  thyroid nodule, thyroid lump, nodule in the thyroid, cold nodule, hot nodule < nodule
+ hyperparathyroidism, parathyroid adenoma, phpt, ?overactive parathyroid > parathyroid hormone, calcium
+  secondary hyperparathyroidism
+ hypoparathyroidism > parathyroid hormone, calcium
+ adrenal insufficiency, hypoadrenalism, adrenal suppression, adrenal failure, adrenocortical insufficiency, hypocortisolism, cortisol deficiency > adrenal gland
+  Addison's disease, addison's < autoimmune disease
+ Cushing's syndrome, cushing's, cushing's disease, hypercortisolism, cortisol excess > cortisol
+ acromegaly > pituitary gland
+ hypopituitarism, panhypopituitarism, pituitary insufficiency, pituitary failure > pituitary gland
+  Sheehan syndrome
+ hypogonadism, low testosterone, testosterone deficiency, androgen deficiency, hypogonadal > testosterone level
+  Kallmann syndrome
+autoimmune polyendocrine syndrome, polyglandular syndrome < autoimmune disease
+familial hypocalciuric hypercalcaemia < genetic condition > calcium
+hyperandrogenism, androgen excess
 # condition
-hypoglycaemia, hypo, hypoglycaemic episode, hypoglycaemic, low blood sugar, low sugar > glucose = low blood sugar
-hyperglycaemia, hyperglycaemic, high blood sugar > glucose = high blood sugar
+hypoglycaemia, hypo, hypoglycaemic episode, hypoglycaemic, low blood sugar, low sugar, ?sugar drop > glucose = low blood sugar
+hyperglycaemia, hyperglycaemic, high blood sugar, blood sugar derailment > glucose = high blood sugar
 syndrome of inappropriate antidiuresis, siadh > hyponatraemia
 hyperuricaemia, high urate, raised urate, high uric acid, raised uric acid, elevated uric acid > urate
 gynaecomastia > breast
-hirsutism
-vitamin deficiency
- vitamin D deficiency, low vitamin d, vit d deficiency, vitamin d insufficiency, vit d def > vitamin d
- vitamin B12 deficiency, b12 deficiency, low b12, b12 def > vitamin b12
- folate deficiency, low folate > folate
+hirsutism, hypertrichosis, excess hair, unwanted hair
+vitamin deficiency, hypovitaminosis
+ vitamin D deficiency, low vitamin d, vit d deficiency, vitamin d insufficiency, vit d def, hypovitaminosis d, vitamin d3 deficiency, low vit d, vitamin d deficient > vitamin d
+ vitamin B12 deficiency, b12 deficiency, low b12, b12 def, cobalamin deficiency, low vitamin b12, b12 deficient, vit b12 deficiency > vitamin b12
+ folate deficiency, low folate, folic acid deficiency > folate
  thiamine deficiency
  scurvy
 lipohypertrophy > diabetes
@@ -78,26 +83,29 @@ sick euthyroid syndrome, non thyroidal illness > thyroid function
 zinc deficiency > zinc level
 iodine deficiency
 # condition, major-event
-diabetic ketoacidosis, dka, ketoacidosis < diabetic complication > ketones
-hyperosmolar hyperglycaemic state, hhs < diabetic complication
+diabetic ketoacidosis, dka, ketoacidosis, ketoacidotic < diabetic complication > ketones
+hyperosmolar hyperglycaemic state, hhs, hyperosmolar coma, hyperosmolar state < diabetic complication
 adrenal crisis, addisonian crisis > adrenal insufficiency
 thyroid storm, thyrotoxic crisis < hyperthyroidism
 Charcot foot, charcot arthropathy, acute charcot, charcot joint < diabetic foot
 myxoedema coma, myxoedema crisis
 # procedure
-thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery < surgery, neck surgery > thyroid gland = removal of the thyroid
-parathyroidectomy < surgery, neck surgery > parathyroid gland
-adrenalectomy < surgery > adrenal gland
-transsphenoidal surgery < surgery > pituitary gland
+thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery, thyroid resection, strumectomy, thyroid lobectomy, thyroid operation, thyroid removal, ?thyroid taken out, ?thyroid out < surgery, neck surgery > thyroid gland = removal of the thyroid
+parathyroidectomy, parathyroid surgery < surgery, neck surgery > parathyroid gland
+adrenalectomy, ?adrenal removed < surgery > adrenal gland
+transsphenoidal surgery, transsphenoidal, trans sphenoidal, pituitary surgery, hypophysectomy < surgery > pituitary gland
 radioiodine, radioactive iodine, rai, radioiodine therapy, radioiodine ablation, i 131, iodine 131 > thyroid gland
 # device
-insulin pump, csii, hybrid closed loop
-glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer > glucose
+insulin pump, csii, hybrid closed loop, omnipod, t slim, minimed
+glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer, glucose sensor, flash glucose monitoring, glucose meter, blood glucose meter, test strips, ?sensor > glucose
 # finding
 euthyroid > thyroid function
 xanthelasma, xanthoma, corneal arcus > hyperlipidaemia
 ketosis, ketonuria, ketonaemia > ketones
 striae, stretch marks
 # topic
-carbohydrate counting, carb counting, carb ratio > diabetes
+carbohydrate counting, carb counting, carb ratio, insulin to carb ratio, carbohydrate ratio, bread units > diabetes
+sliding scale, variable rate insulin, vriii, correction dose > diabetes
+basal-bolus regimen, basal bolus, intensified insulin therapy, multiple daily injections > diabetes
+steroid cover, stress dosing, stress dose > adrenal insufficiency
 `;

@@ -1,50 +1,51 @@
 export const EYES = `
 # condition, long-term
-eye disease, eye problem, eye condition > eye
- cataract = a cloudy lens in the eye
- glaucoma, open angle glaucoma, poag > intraocular pressure
- ocular hypertension > intraocular pressure
- macular degeneration, amd, armd, age related macular degeneration > retina
+eye disease, eye problem, eye condition, eye disorder, eye trouble, ocular disease, ocular history > eye
+ cataract, lens opacity, nuclear sclerosis, ?cloudy lens = a cloudy lens in the eye
+ glaucoma, open angle glaucoma, poag, glaucomatous, normal tension glaucoma > intraocular pressure
+ ocular hypertension, raised eye pressure, high eye pressure > intraocular pressure
+ macular degeneration, amd, armd, age related macular degeneration, macula degeneration > retina
   wet macular degeneration, wet amd, neovascular amd
   dry macular degeneration, dry amd, geographic atrophy
  retinopathy > retina = damage to the back of the eye
-  diabetic retinopathy, npdr, pdr, background retinopathy, diabetic eye disease, proliferative retinopathy < diabetic complication
+  diabetic retinopathy, npdr, pdr, background retinopathy, diabetic eye disease, proliferative retinopathy, nonproliferative retinopathy, non proliferative retinopathy, pre proliferative retinopathy, background dr, proliferative diabetic retinopathy < diabetic complication
   hypertensive retinopathy
   central serous retinopathy
  maculopathy, macular oedema > retina
-  diabetic macular oedema, dmo, diabetic maculopathy < diabetic complication
+  diabetic macular oedema, dmo, diabetic maculopathy, dme < diabetic complication
  macular hole, epiretinal membrane > retina
  retinitis pigmentosa < genetic condition
  keratoconus > cornea
  Fuchs' dystrophy > cornea
- dry eye, dry eye syndrome, keratoconjunctivitis sicca
+ dry eye, dry eye syndrome, keratoconjunctivitis sicca, sicca symptoms, ocular surface disease
  blepharitis, meibomian gland dysfunction > eyelid
- thyroid eye disease, exophthalmos, proptosis
+ thyroid eye disease, exophthalmos, proptosis, endocrine orbitopathy, graves' ophthalmopathy, graves' orbitopathy
  squint, strabismus, esotropia, exotropia
  amblyopia, lazy eye
  pterygium, pinguecula
  ectropion, entropion > eyelid
 refractive error > vision
- myopia, short sighted, nearsighted
+ myopia, short sighted, nearsighted, short sightedness, nearsightedness, myopic
  hypermetropia, hyperopia, long sighted, farsighted
  astigmatism
  presbyopia
-visual impairment, sight impaired, partially sighted, blindness, registered blind, legally blind, low vision, ?blind > vision
+visual impairment, sight impaired, partially sighted, blindness, registered blind, legally blind, low vision, ?blind, visually impaired, poor eyesight, severely sight impaired > vision
 colour blindness, colour blind > vision
 # condition, major-event < eye disease
-retinal detachment, detached retina, retinal tear > retina
+retinal detachment, detached retina, retinal tear, retinal break, retinal hole > retina
 acute angle-closure glaucoma, angle closure, acute glaucoma, narrow angle glaucoma, closed angle glaucoma < glaucoma
 retinal vein occlusion, crvo, brvo > retina
 retinal artery occlusion, crao > retina
 vitreous haemorrhage
-uveitis, iritis
+uveitis, iritis, iridocyclitis, chorioretinitis
+ retinitis
 scleritis
 endophthalmitis < infection
 orbital cellulitis, periorbital cellulitis, preseptal cellulitis < infection
 # condition, self-limiting < eye disease
-conjunctivitis, pink eye, sticky eye, eye infection
+conjunctivitis, pink eye, sticky eye, eye infection, pinkeye
  allergic conjunctivitis < allergy
-keratitis, corneal ulcer > cornea
+keratitis > cornea
 corneal abrasion < injury > cornea
 episcleritis
 stye, hordeolum, chalazion > eyelid
@@ -53,20 +54,23 @@ posterior vitreous detachment
 dacryocystitis < infection
 eye injury, hyphaema, globe rupture < injury
 # finding
-papilloedema, disc swelling > optic nerve
+papilloedema, disc swelling, optic disc swelling, optic disc oedema, swollen discs > optic nerve
 ptosis, droopy eyelid > eyelid
-pupil reaction, perrla, perrl, rapd > pupil
+pupil reaction, perrla, perrl, rapd, pearla, pupillary reflex, light reflex, isocoric > pupil
 drusen > macular degeneration
 cotton wool spots, microaneurysms, retinal haemorrhage > retinopathy
 cup-to-disc ratio, cup disc ratio, disc cupping > glaucoma
 red reflex > eye
 anisocoria, unequal pupils > pupil
+miosis, pinpoint pupils, constricted pupils > pupil
+mydriasis, dilated pupils > pupil
+eye movements, extraocular movements, eomi, ocular motility, ophthalmoplegia, gaze palsy > eye
 # test
-eye test, eye exam, eye examination, sight test, eye check, vision test < investigation > eye
- visual acuity, snellen, logmar, VA # > vision
- intraocular pressure, iop, eye pressure, tonometry > glaucoma
+eye test, eye exam, eye examination, sight test, eye check, vision test, ophthalmological examination, ophthalmic examination, vision screening, vision check, ?eyes checked, ?eyes tested < investigation > eye
+ visual acuity, snellen, logmar, VA #, bcva > vision
+ intraocular pressure, iop, eye pressure, tonometry, ?pressure in the eye > glaucoma
  visual field test, visual fields, perimetry
- fundoscopy, ophthalmoscopy, fundi, dilated eye exam > retina
+ fundoscopy, ophthalmoscopy, fundi, dilated eye exam, funduscopy, fundus examination, fundus exam, ocular fundus, retinal exam, dilated fundus > retina
  slit lamp
  optical coherence tomography, oct scan > retina
  fluorescein angiography > retina
@@ -75,18 +79,18 @@ eye test, eye exam, eye examination, sight test, eye check, vision test < invest
  Schirmer test, schirmer > dry eye
 # procedure
 eye surgery, eye operation < surgery > eye
- cataract surgery, phacoemulsification, phaco, cataract extraction, cataract operation, lens implant, intraocular lens, iol, pseudophakia > cataract
+ cataract surgery, phacoemulsification, phaco, cataract extraction, cataract operation, lens implant, intraocular lens, iol, pseudophakia, cataract removal, cataracts removed, cataracts done, pseudophakic, ce/iol, lens replacement > cataract
  trabeculectomy, trabeculoplasty, iridotomy > glaucoma
  vitrectomy, scleral buckle > retina
  laser eye surgery, lasik, prk
- retinal laser, photocoagulation, panretinal photocoagulation > retina
+ retinal laser, photocoagulation, panretinal photocoagulation, laser coagulation, prp laser > retina
  blepharoplasty > eyelid
  YAG capsulotomy, capsulotomy
  squint surgery, strabismus surgery > squint
  enucleation
-intravitreal injection, eye injection > retina
+intravitreal injection, eye injection, intravitreal, ivom > retina
 # device
-glasses, spectacles, eyeglasses > vision
+glasses, spectacles, eyeglasses, reading glasses, varifocals, bifocals, corrective lenses, ?specs > vision
 contact lenses, contact lens > vision
 # condition, long-term < eye disease
 optic neuropathy, optic atrophy, naion > optic nerve
@@ -94,6 +98,7 @@ posterior capsule opacification > cataract surgery
 choroidal naevus > retina
 Charles Bonnet syndrome > visual impairment
 blocked tear duct, nasolacrimal duct obstruction
+narrow angles, narrow anterior chamber angle, occludable angles, shallow anterior chamber, anatomically narrow angles > glaucoma
 # symptom
 metamorphopsia, distorted vision < visual disturbance
 night blindness < visual disturbance

@@ -21,8 +21,9 @@ sarcoidosis, sarcoid
  lofgren syndrome
  neurosarcoidosis
 immunodeficiency, immunocompromised, immunosuppressed, immunosuppression, weak immune system, immune deficiency, weakened immune system, immunoparesis, antibody deficiency, ?immune problem, ?immune system = a weakened immune system
- common variable immunodeficiency, cvid, hypogammaglobulinaemia
+ common variable immunodeficiency, cvid
  IgA deficiency
+ hypogammaglobulinaemia > immunoglobulins
 hereditary angioedema
 mastocytosis, mast cell activation syndrome
 multiple chemical sensitivity
@@ -74,6 +75,7 @@ erosion
 general condition, general state, general health, overall condition, state of health, general appearance, ?overall health
 nutritional status, nutritional state, nutritional condition, well nourished > weight, malnutrition
 deconditioning, deconditioned
+cushingoid > cushing's syndrome
 # topic
 risk factor, risk profile, ?predisposing factor
  cardiovascular risk factor, cardiac risk factor, vascular risk factor, cvrf, coronary risk factor, cardiovascular risk profile, ?heart risk factor, ?stroke risk factor

@@ -72,9 +72,9 @@ electrolytes, lytes, electrolyte, ?salts, u&e, u&es, urea and electrolytes, seru
  sodium, Na, na #, serum sodium, ?salt level
  potassium, K #, k #, serum potassium
  chloride, Cl #
- bicarbonate, bicarb, hco3, total co2, standard bicarbonate
+ bicarbonate, bicarb, hco3, total co2, standard bicarbonate, serum co2
  magnesium, Mg #, serum magnesium, mag #, mg2 #
- anion gap
+ anion gap, AG #
 osmolality, osmolarity, serum osmolality
 bone profile, bone panel
  calcium, Ca #, corrected calcium, adjusted calcium, serum calcium, corr ca, adj ca, cca #, ca2 #, total calcium, calcium level, cor ca
@@ -138,7 +138,7 @@ haematinics > anaemia
 methylmalonic acid, mma
 homocysteine
 zinc level, serum zinc
-copper level, serum copper, caeruloplasmin
+copper level, serum copper
 clotting screen, coagulation screen, coagulation, clotting, coags, coag, coagulation profile, coagulation studies, clotting test, coagulation parameters, coagulation status, coagulation values, coagulation panel, clotting studies, clotting profile, clotting time, ?blood clotting
  INR, international normalised ratio, ?warfarin level, ?warfarin test, ?warfarin blood test = blood clotting level
  prothrombin time, PT #, quick value, Quick #, protime
@@ -174,7 +174,7 @@ hormone test, hormone level, hormone profile, ?hormones
  synacthen test, short synacthen test, acth stimulation test, cosyntropin stimulation test > adrenal insufficiency
  dexamethasone suppression test > cushing's syndrome
  adrenocorticotropic hormone, acth
- aldosterone, aldosterone renin ratio
+ aldosterone
  renin
  metanephrines, catecholamines, normetanephrine > phaeochromocytoma
  prolactin > pituitary gland
@@ -193,6 +193,7 @@ hormone test, hormone level, hormone profile, ?hormones
  17-hydroxyprogesterone, 17 ohp
  copeptin
  insulin level, fasting insulin, homa ir
+ aldosterone-renin ratio > primary aldosteronism
 tumour marker, cancer marker, ?cancer blood test
  prostate-specific antigen, psa, ?prostate test, ?prostate blood test, ?prostate cancer screening, total psa, ipsa, psa level, ?prostate marker, ?prostate level > prostate, prostate cancer
  CA-125, ca125 > ovarian cancer
@@ -215,10 +216,15 @@ protein electrophoresis, spep, serum electrophoresis, myeloma screen, immunofixa
  serum free light chains, free light chains, sflc, kappa lambda ratio, flc, free light chain, light chain, kappa/lambda, k/l ratio, flc ratio, light chain ratio > myeloma
   kappa light chain, kappa free light chain, free light chain kappa, free kappa, kappa flc, free kappa light chain
   lambda light chain, lambda free light chain, free light chain lambda, free lambda, lambda flc, free lambda light chain
-immunoglobulins, igg, igm, iga, immunoglobulin level, immunoglobulin g, immunoglobulin a, immunoglobulin m, ?antibody level
+immunoglobulins, immunoglobulin level, ?antibody level
+ IgG, immunoglobulin g
+ IgM, immunoglobulin m
+ IgA, immunoglobulin a
 immunoglobulin E, ige, total ige, specific ige, rast < allergy test
 tryptase, mast cell tryptase > anaphylaxis
-complement level, complement c3, complement c4, complement factors, C3 #, C4 #, ch50
+complement level, complement factors, ch50
+ complement C3, C3 #
+ complement C4, C4 #
 autoantibodies, autoantibody, autoimmune screen, autoimmune serology, autoimmune panel, autoimmune diagnostics, autoimmune workup, autoimmune markers, rheumatological serology
  antinuclear antibody, ANA, ana positive, ana negative, antinuclear, ana titre > lupus
  anti-dsDNA, dsdna, double stranded dna > lupus
@@ -286,7 +292,7 @@ lead level, blood lead
 thiopurine methyltransferase, tpmt
 serology, antibody test, titre, serological, serologically, serostatus, antibody status, antibody titre
  hepatitis B serology, hbsag, anti hbs, anti hbc, hbeag, hepatitis b surface antigen, hbs antigen, hbs ag, hbsab, hbcab, anti hbe, hep b serology, hbv serology, hepatitis b core antibody, hepatitis b surface antibody < hepatitis screen > hepatitis b
- hepatitis C antibody, anti hcv, hcv antibody, hcv rna, hep c antibody, hcv serology, hepatitis c serology, hcv ab, hep c test < hepatitis screen > hepatitis c
+ hepatitis C antibody, anti hcv, hcv antibody, hep c antibody, hcv serology, hepatitis c serology, hcv ab, hep c test < hepatitis screen > hepatitis c
  HIV test, hiv serology, hiv antibody, hiv screen, hiv ag/ab, hiv testing, hiv status, hiv screening > hiv
  syphilis serology, rpr, vdrl, tpha, tppa > syphilis
  monospot, paul bunnell, heterophile antibody > glandular fever
@@ -295,7 +301,12 @@ serology, antibody test, titre, serological, serologically, serostatus, antibody
  CMV serology, cmv igg, cmv igm, cmv status, cmv serostatus > cytomegalovirus
  EBV serology, ebv igg, ebv igm, ebv status > epstein-barr virus
  Lyme serology, borrelia serology > lyme disease
-viral load, hiv rna, hbv dna, cmv dna, cmv pcr, ebv dna, hcv rna, bk pcr, hiv 1 rna, virus load, vl #, hiv vl, hiv pcr, hbv pcr, hcv pcr, ebv pcr
+viral load, hiv rna, hiv 1 rna, virus load, vl #, hiv vl, hiv pcr
+ CMV viral load, cmv dna, cmv pcr > cytomegalovirus
+ EBV viral load, ebv dna, ebv pcr > epstein-barr virus
+ BK viral load, bk pcr > bk virus
+ HBV viral load, hbv dna, hbv pcr > hepatitis b
+ HCV viral load, hcv rna, hcv pcr > hepatitis c
 CD4 count, cd4, cd4 cells, helper cells, t helper cells, t cell count > hiv
 interferon gamma release assay, igra, quantiferon, t spot, ?tb test, ?tb screening, ?tb screen, ?tb blood test > tuberculosis
 myoglobin
@@ -318,6 +329,7 @@ liver screen, non invasive liver screen > liver
 lymphocyte subsets, immune status, cd8, nk cells
 vitamin level, ?vitamins level, ?vitamin status
  vitamin D, vit d, 25 oh vitamin d, 25 hydroxyvitamin d, vitamin d level, 25 oh d, 25 oh d3, 25 hydroxy vitamin d, calcidiol
+caeruloplasmin > wilson's disease
 # test < urine test
 urinalysis, urine dip, urine dipstick, dipstick, UA, urine analysis, nitrites, leukocyte esterase, urine microscopy, urine sediment, urinary sediment, urine strip, urine stix, multistix, urine dipped, dip test
 urine albumin-creatinine ratio, acr, uacr, albumin creatinine ratio, urine acr, microalbumin, urine albumin, albumin to creatinine ratio, albumin/creatinine, urinary albumin, microalbumin ratio > kidney, proteinuria

@@ -1,51 +1,56 @@
 export const MUSCULOSKELETAL = `
 # condition, long-term
-arthritis, arthritic, arthropathy > joint
- osteoarthritis, oa, degenerative joint disease, djd, wear and tear, osteoarthritic = wear-and-tear arthritis
-  knee osteoarthritis, knee oa, oa knee, knee arthritis, gonarthrosis > knee
+arthritis, arthritic, arthropathy, joint disease, joint inflammation, arthritides, ?joint problem, ?joint trouble, ?rheumatism > joint
+ osteoarthritis, oa, degenerative joint disease, djd, wear and tear, osteoarthritic, arthrosis, osteoarthrosis, degenerative arthritis, polyarthrosis = wear-and-tear arthritis
+  knee osteoarthritis, knee oa, oa knee, knee arthritis, gonarthrosis, gonarthritis, tricompartmental, ?worn knee > knee
   hip osteoarthritis, hip oa, oa hip, hip arthritis, coxarthrosis > hip
-  hand osteoarthritis, hand oa, heberden's nodes, bouchard's nodes, thumb base arthritis > hand
+  hand osteoarthritis, hand oa, heberden's nodes, bouchard's nodes, thumb base arthritis, rhizarthrosis, cmc arthritis, nodal osteoarthritis > hand
+  shoulder osteoarthritis, omarthrosis, glenohumeral arthritis, shoulder oa
+  ankle osteoarthritis, ankle arthritis
  inflammatory arthritis, polyarthritis
-  rheumatoid arthritis, RA, rheumatoid < autoimmune disease
-  psoriatic arthritis, PsA > psoriasis
-  ankylosing spondylitis, axial spondyloarthritis, spondyloarthritis, axspa, sacroiliitis > spine
+  rheumatoid arthritis, RA, rheumatoid, chronic polyarthritis, seropositive ra, seronegative ra < autoimmune disease
+  psoriatic arthritis, PsA, psoriasis arthritis, psoriatic arthropathy < autoimmune disease > psoriasis
+  ankylosing spondylitis, axial spondyloarthritis, spondyloarthritis, axspa, sacroiliitis, bechterew, spondyloarthropathy, axial spa > spine
   juvenile idiopathic arthritis, jia, still's disease
   reactive arthritis
   palindromic rheumatism
   enteropathic arthritis
- gout, gouty, podagra, tophi, tophus > urate
- pseudogout, cppd, chondrocalcinosis
+ gout, gouty, podagra, tophi, tophus, gouty arthritis, arthritis urica, tophaceous > urate
+ pseudogout, cppd, chondrocalcinosis, calcium pyrophosphate
 connective tissue disease < autoimmune disease
- lupus, sle, systemic lupus erythematosus
+ lupus, sle, systemic lupus erythematosus, lupus erythematosus
  Sjogren's syndrome, sjogren, sicca syndrome
  systemic sclerosis, scleroderma, crest syndrome
  myositis, polymyositis, dermatomyositis > muscle
   inclusion body myositis
   antisynthetase syndrome
  mixed connective tissue disease, mctd
-vasculitis, vasculitic
- giant cell arteritis, gca, temporal arteritis
- granulomatosis with polyangiitis, wegener
+vasculitis, vasculitic, angiitis, arteritis < autoimmune disease
+ giant cell arteritis, gca, temporal arteritis, cranial arteritis, arteritis temporalis, horton's disease
+ granulomatosis with polyangiitis, wegener, wegener's granulomatosis < anca-associated vasculitis
  eosinophilic granulomatosis with polyangiitis, egpa, churg strauss
- microscopic polyangiitis
+ microscopic polyangiitis < anca-associated vasculitis
  polyarteritis nodosa
  Takayasu arteritis, takayasu
  Behcet's disease, behcet
  cryoglobulinaemia
-polymyalgia rheumatica, pmr, polymyalgia
-fibromyalgia, fibro < chronic pain
+ ANCA-associated vasculitis, anca vasculitis, aav
+ large vessel vasculitis, aortitis
+ leukocytoclastic vasculitis, cutaneous vasculitis
+polymyalgia rheumatica, pmr, polymyalgia > erythrocyte sedimentation rate
+fibromyalgia, fibro, fibromyalgia syndrome, chronic widespread pain < chronic pain
 hypermobility, hypermobile
  Ehlers-Danlos syndrome, ehlers danlos, heds < genetic condition
-osteoporosis, osteoporotic, brittle bones, thin bones, ?bone health > bone density scan = thinning of the bones
-osteopenia, low bone density, ?bone health > bone density scan = mild thinning of the bones
+osteoporosis, osteoporotic, brittle bones, thin bones, ?bone health, bone thinning, thinning of the bones, thinning bones, ?weak bones, ?bone loss > bone density scan = thinning of the bones
+osteopenia, low bone density, ?bone health, osteopenic, low bone mass, reduced bone density > bone density scan = mild thinning of the bones
 osteomalacia, rickets > vitamin d
 Paget's disease of bone, paget's disease > bone
 osteogenesis imperfecta < genetic condition
-avascular necrosis, avn, osteonecrosis > bone
-spondylosis, degenerative disc disease, facet joint arthropathy > spine = wear and tear of the spine
+avascular necrosis, avn, osteonecrosis, femoral head necrosis, aseptic necrosis > bone
+spondylosis, degenerative disc disease, facet joint arthropathy, osteochondrosis, spondylarthrosis, spondyloarthrosis, facet arthropathy, facet syndrome, disc degeneration, degenerative spine, degenerative disc > spine = wear and tear of the spine
  cervical spondylosis > neck
-spinal stenosis, canal stenosis, lumbar stenosis, foraminal stenosis > spine
-spondylolisthesis, spondylolysis > spine
+spinal stenosis, canal stenosis, lumbar stenosis, foraminal stenosis, spinal canal stenosis, neuroforaminal stenosis, foraminal narrowing, neurogenic claudication, spinal claudication > spine
+spondylolisthesis, spondylolysis, anterolisthesis, retrolisthesis, pars defect > spine
 scoliosis > spine = a curved spine
 kyphosis > spine
 Dupuytren's contracture, dupuytren > hand
@@ -66,12 +71,12 @@ bow legs, genu varum > knee
 pes cavus, high arches > foot
 fibrous dysplasia > bone
 # condition
-disc prolapse, slipped disc, herniated disc, disc herniation, prolapsed disc, disc bulge, disc protrusion, herniated disk > spine = a slipped disc
+disc prolapse, slipped disc, herniated disc, disc herniation, prolapsed disc, disc bulge, disc protrusion, herniated disk, bulging disc, ruptured disc, disc extrusion, herniated nucleus pulposus, hnp, prolapsed intervertebral disc, intervertebral disc prolapse, ?disc problem > spine = a slipped disc
 frozen shoulder, adhesive capsulitis > shoulder
-shoulder impingement, subacromial impingement, subacromial pain syndrome > shoulder
+shoulder impingement, subacromial impingement, subacromial pain syndrome, impingement syndrome, subacromial bursitis > shoulder
 femoroacetabular impingement > hip
 tendinopathy, tendinitis, tendonitis, tendinosis, tenosynovitis > tendon
- rotator cuff tendinopathy, calcific tendinitis > shoulder
+ rotator cuff tendinopathy, calcific tendinitis, rotator cuff tendinitis, rotator cuff tendonitis, supraspinatus tendinopathy, rotator cuff syndrome, calcific tendinopathy > shoulder
  tennis elbow, lateral epicondylitis > elbow
  golfer's elbow, medial epicondylitis > elbow
  Achilles tendinopathy, achilles tendinitis, achilles tendonitis > achilles tendon
@@ -81,7 +86,7 @@ tendinopathy, tendinitis, tendonitis, tendinosis, tenosynovitis > tendon
  biceps tendinopathy, biceps tendinitis > shoulder
  gluteal tendinopathy > hip
  tibialis posterior dysfunction, posterior tibial tendon dysfunction > ankle
-plantar fasciitis, heel spur > heel
+plantar fasciitis, heel spur, plantar fasciopathy, calcaneal spur > heel
 Morton's neuroma > foot
 ganglion cyst, ganglion < cyst
 Baker's cyst, popliteal cyst < cyst > knee
@@ -97,10 +102,12 @@ osteochondroma, enchondroma < benign tumour > bone
 bone cyst < cyst > bone
 mallet finger < injury > finger
 haemarthrosis < bleeding > joint
-non-union, nonunion, malunion, delayed union < complication > fracture
-prosthetic loosening, aseptic loosening < complication > joint replacement
+non-union, nonunion, malunion, delayed union, pseudarthrosis, pseudoarthrosis < complication > fracture
+prosthetic loosening, aseptic loosening, implant loosening, prosthesis loosening < complication > joint replacement
 heterotopic ossification
 wry neck < neck pain
+chondropathy, cartilage damage, cartilage defect, chondral defect, cartilage loss > cartilage
+periprosthetic fracture < fracture, complication > joint replacement
 # condition, self-limiting
 bursitis
  trochanteric bursitis, greater trochanteric pain syndrome, gtps > hip
@@ -108,64 +115,87 @@ bursitis
  prepatellar bursitis, housemaid's knee > knee
 shin splints > shin
 # condition, major-event
-septic arthritis, joint infection, prosthetic joint infection, septic joint, septic knee, septic hip < infection > joint
-osteomyelitis, bone infection < infection > bone
-discitis, epidural abscess < infection, spinal infection > spine
+septic arthritis, joint infection, prosthetic joint infection, septic joint, septic knee, septic hip, infected joint, periprosthetic infection, periprosthetic joint infection, pji, joint empyema < infection > joint
+osteomyelitis, bone infection, osteitis, infected bone < infection > bone
+discitis, spondylodiscitis < infection, spinal infection > spine
 compartment syndrome
 spinal infection, epidural abscess, spinal abscess, spinal epidural abscess, vertebral osteomyelitis < infection
 # test
-bone density scan, dexa, dxa, bone density, bone mineral density, bmd, bone densitometry, dexa scan < imaging > osteoporosis
- T-score
+bone density scan, dexa, dxa, bone density, bone mineral density, bmd, bone densitometry, dexa scan, bone density test, bone density measurement, osteodensitometry, densitometry, dual energy x ray absorptiometry, ?bone strength, ?osteoporosis scan < imaging > osteoporosis
+ T-score, tscore
 fracture risk score, frax, qfracture, fracture risk > osteoporosis
-DAS28, das 28, cdai > rheumatoid arthritis
-BASDAI > ankylosing spondylitis
+DAS28, das 28, ?disease activity score > rheumatoid arthritis
+BASDAI, asdas, basfi > ankylosing spondylitis
 HLA-B27 < genetic test > ankylosing spondylitis
 Beighton score, beighton > hypermobility
 Oxford joint score, oxford hip score, oxford knee score, womac > osteoarthritis
 Oswestry disability index, oswestry, start back > back pain
 bone turnover markers, p1np, ctx # > osteoporosis
-synovial fluid > joint aspiration
+synovial fluid, joint fluid, urate crystals, birefringent crystals, ?crystals > joint aspiration
 Cobb angle > scoliosis
+Kellgren-Lawrence grade, kellgren lawrence, kellgren > osteoarthritis
+health assessment questionnaire, haq > rheumatoid arthritis
+joint count, swollen joint count, tender joint count, sjc, tjc > inflammatory arthritis
+SLEDAI, bilag > lupus
+Z-score
+disease activity index, cdai, sdai > rheumatoid arthritis, crohn's disease
 # procedure
-orthopaedic surgery < surgery
- joint replacement, arthroplasty, artificial joint, prosthetic joint < implant
-  hip replacement, thr, THA, total hip replacement, total hip arthroplasty, hip arthroplasty, hemiarthroplasty, hip resurfacing, new hip, hip replaced, ?hip surgery, ?hip operation > hip
-  knee replacement, tkr, tka, total knee replacement, total knee arthroplasty, knee arthroplasty, new knee, knee replaced, ?knee surgery, ?knee operation > knee
-  shoulder replacement, shoulder arthroplasty > shoulder
- arthroscopy, arthroscopic > joint = keyhole surgery on a joint
- meniscectomy, meniscal repair > meniscus
- cruciate ligament reconstruction, acl reconstruction, acl repair > knee
- rotator cuff repair, subacromial decompression > shoulder
- fracture fixation, orif, open reduction and internal fixation, internal fixation, intramedullary nail, dynamic hip screw, dhs, k wire, external fixator > fracture
- spinal surgery, back surgery, back operation, spine surgery > spine
-  discectomy, microdiscectomy, acdf
-  laminectomy, spinal decompression, lumbar decompression
-  spinal fusion, lumbar fusion, cervical fusion
-  vertebroplasty, kyphoplasty
+orthopaedic surgery, orthopaedic operation, bone surgery < surgery
+ joint replacement, arthroplasty, artificial joint, prosthetic joint, endoprosthesis, joint prosthesis, total endoprosthesis, ?new joint, ?replaced joint < implant
+  hip replacement, thr, THA, total hip replacement, total hip arthroplasty, hip arthroplasty, hemiarthroplasty, hip resurfacing, new hip, hip replaced, hip prosthesis, hip endoprosthesis, hip tep, total hip endoprosthesis, artificial hip, prosthetic hip, hip implant, dual head prosthesis < hip surgery > hip
+  knee replacement, tkr, tka, total knee replacement, total knee arthroplasty, knee arthroplasty, new knee, knee replaced, knee prosthesis, knee endoprosthesis, knee tep, total knee endoprosthesis, artificial knee, prosthetic knee, unicompartmental knee, ukr < knee surgery > knee
+  shoulder replacement, shoulder arthroplasty, shoulder prosthesis, reverse shoulder < shoulder surgery > shoulder
+  ankle replacement
+  elbow replacement
+ arthroscopy, arthroscopic, arthroscopically > joint = keyhole surgery on a joint
+  knee arthroscopy, knee scope < knee surgery
+  shoulder arthroscopy < shoulder surgery
+  hip arthroscopy < hip surgery
+ meniscectomy, meniscal repair < knee surgery > meniscus
+ cruciate ligament reconstruction, acl reconstruction, acl repair, aclr, anterior cruciate ligament reconstruction < knee surgery > knee
+ rotator cuff repair, subacromial decompression < shoulder surgery > shoulder
+ fracture fixation, orif, open reduction and internal fixation, internal fixation, intramedullary nail, dynamic hip screw, dhs, k wire, external fixator, osteosynthesis, plate fixation, screw fixation, plate and screws, plates and screws, volar plate, locking plate, im nail, gamma nail, pfna, cephalomedullary nail, cannulated screws, percutaneous pinning, external fixation, ?pinned, ?plated > fracture
+ spinal surgery, back surgery, back operation, spine surgery, spinal operation, spine operation, disc surgery, disc operation > spine
+  discectomy, microdiscectomy, acdf, nucleotomy, sequestrectomy, disc replacement
+  laminectomy, spinal decompression, lumbar decompression, hemilaminectomy, laminotomy, foraminotomy
+  spinal fusion, lumbar fusion, cervical fusion, spondylodesis, tlif, plif, alif, dorsal stabilisation, spinal stabilisation, pedicle screws
+  vertebroplasty, kyphoplasty, cement augmentation
  arthrodesis, joint fusion
  osteotomy
- bunionectomy > bunion
+ bunionectomy < foot surgery > bunion
  tendon repair > tendon
  fasciotomy, fasciectomy
  amputation, amputated, amputee
-  below-knee amputation, bka > leg
-  above-knee amputation > leg
- hardware removal, removal of metalwork
- trapeziectomy > thumb
+  below-knee amputation, bka, transtibial amputation, lower leg amputation > leg
+  above-knee amputation, transfemoral amputation, thigh amputation > leg
+  toe amputation, ray amputation
+  forefoot amputation, transmetatarsal amputation
+  finger amputation
+ hardware removal, removal of metalwork, metal removal, implant removal, removal of hardware
+ trapeziectomy < hand surgery > thumb
  synovectomy > joint
-joint injection, steroid injection, cortisone injection, corticosteroid injection, intra articular injection, cortisone shot > joint
-joint aspiration, arthrocentesis, joint aspirate, knee aspirate, knee aspiration, ?joint tap, ?knee tap > joint, synovial fluid
-nerve block, nerve root block, facet joint injection, epidural steroid injection
-closed reduction, manipulation under anaesthesia, mua
+ hip surgery, hip operation > hip, fracture fixation
+ knee surgery, knee operation > knee
+ shoulder surgery, shoulder operation > shoulder
+ hand surgery, hand operation, trigger finger release > hand
+ foot surgery, foot operation > foot
+ ankle surgery, ankle operation > ankle
+ wrist surgery, wrist operation > wrist
+ bone graft, bone grafting
+joint injection, steroid injection, cortisone injection, corticosteroid injection, intra articular injection, cortisone shot, steroid shot, knee injection, shoulder injection, subacromial injection, hip injection, viscosupplementation, hyaluronic acid injection, ia injection, ia steroid > joint
+joint aspiration, arthrocentesis, joint aspirate, knee aspirate, knee aspiration, ?joint tap, ?knee tap, joint puncture, knee puncture > joint, synovial fluid
+nerve block, nerve root block, facet joint injection, epidural steroid injection, medial branch block, epidural injection, caudal epidural, periradicular therapy, radiofrequency denervation, rhizotomy, trigger point injection, facet injection
+closed reduction, manipulation under anaesthesia, mua, fracture reduction, closed reposition
 shockwave therapy
 hydrodilatation > frozen shoulder
 massage
+platelet-rich plasma, prp injection
 # device
-plaster cast, cast, backslab
-splint, brace, sling, walking boot
-orthotics, orthosis, insoles
+plaster cast, cast, backslab, plaster of paris, back slab, ?plaster
+splint, brace, sling, walking boot, splinted, splinting, moon boot, cam boot, aircast, knee brace, wrist brace, back brace, corset, immobiliser, buddy taping
+orthotics, orthosis, insoles, orthotic, orthoses, afo, arch support, shoe inserts, heel cups
 prosthetic limb, artificial leg, prosthetic leg
-TENS machine, TENS
+TENS machine, TENS, transcutaneous electrical nerve stimulation
 cervical collar, neck brace
 # finding
 degenerative changes, degenerative change
@@ -174,9 +204,9 @@ bone erosion, erosive changes > inflammatory arthritis
 dactylitis > psoriatic arthritis
 enthesitis
 rheumatoid nodule < nodule > rheumatoid arthritis
-lytic lesion, sclerotic lesion < lesion > bone
+lytic lesion, sclerotic lesion, osteolysis, osteolyses, osteolytic, osteolytic lesion, bone lesion, osseous lesion, bony lesion < lesion > bone
 deformity
-weight bearing, weightbearing, weight bear
+weight bearing, weightbearing, weight bear, wbat, pwb, partial weight bearing, full weight bearing, bear weight
 Lachman test, lachman, anterior drawer > knee
 McMurray test, mcmurray > knee
 painful arc, hawkins test, neer test, empty can test > shoulder

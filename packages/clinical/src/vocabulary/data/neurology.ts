@@ -1,33 +1,35 @@
 export const NEUROLOGY = `
 # condition, major-event
-cerebrovascular disease < cardiovascular disease > brain
- stroke, cva, cerebrovascular accident > brain
-  ischaemic stroke, cerebral infarct, cerebral infarction, lacunar infarct, lacunar stroke, mca infarct, cerebellar infarct, embolic stroke = a stroke caused by a clot
-  haemorrhagic stroke, intracerebral haemorrhage, ich < intracranial haemorrhage = a stroke caused by a bleed
- transient ischaemic attack, TIA, mini stroke, ministroke = a mini-stroke
+cerebrovascular disease, cerebrovascular event, cerebral ischaemia < cardiovascular disease, neurological disease > brain
+ stroke, cva, cerebrovascular accident, apoplexy, apoplectic insult, cerebral insult, brain attack > brain
+  ischaemic stroke, cerebral infarct, cerebral infarction, lacunar infarct, lacunar stroke, mca infarct, cerebellar infarct, embolic stroke, brain infarct, brain infarction, mca infarction, mca stroke, middle cerebral artery infarction, middle cerebral artery infarct, media infarction, posterior circulation stroke, posterior circulation infarct, pontine infarct, brainstem infarct, brainstem infarction, thalamic infarct, cerebellar infarction, cerebellar stroke, lacunar infarction, cardioembolic stroke, cryptogenic stroke, ischaemic insult, ischaemic cva, esus = a stroke caused by a clot
+  haemorrhagic stroke, intracerebral haemorrhage, ich, intracerebral bleeding, intracerebral bleed, intraparenchymal haemorrhage, cerebral haemorrhage, intracerebral haematoma, basal ganglia haemorrhage < intracranial haemorrhage = a stroke caused by a bleed
+ transient ischaemic attack, TIA, mini stroke, ministroke, transitory ischaemic attack, ?warning stroke = a mini-stroke
  amaurosis fugax
- carotid dissection, vertebral artery dissection
-intracranial haemorrhage, brain bleed, bleed on the brain, brain haemorrhage, intracranial bleed < bleeding > brain = a bleed in the head
- subarachnoid haemorrhage, sah
- subdural haematoma, sdh, subdural, subdural haemorrhage
+ carotid dissection, vertebral artery dissection < cervical artery dissection
+ large vessel occlusion, lvo, m1 occlusion, mca occlusion, basilar occlusion, basilar artery occlusion, basilar thrombosis
+intracranial haemorrhage, brain bleed, bleed on the brain, brain haemorrhage, intracranial bleed, intracranial bleeding, cerebral bleeding, bleed in the brain, bleeding in the brain, ?head bleed < bleeding > brain = a bleed in the head
+ subarachnoid haemorrhage, sah, subarachnoid bleed, subarachnoid bleeding
+ subdural haematoma, sdh, subdural, subdural haemorrhage, subdural bleed, csdh
  extradural haematoma, epidural haematoma
-meningitis < infection > lumbar puncture
+ haemorrhagic transformation > ischaemic stroke
+meningitis, meningoencephalitis < infection > lumbar puncture
  bacterial meningitis
  viral meningitis, aseptic meningitis
 encephalitis > brain
  autoimmune encephalitis, limbic encephalitis
 brain abscess, cerebral abscess < abscess > brain
-Guillain-Barre syndrome, guillain barre, gbs
+Guillain-Barre syndrome, guillain barre, gbs, aidp, miller fisher
 transverse myelitis > spinal cord
-optic neuritis > optic nerve
+optic neuritis, retrobulbar neuritis > optic nerve
 cauda equina syndrome, cauda equina, CES > spine
-spinal cord compression, cord compression, mscc > spinal cord
-seizure, convulsion, fitting episode, ?fits, ?a fit, ?last fit, ?first fit, ?recent fit, had a fit, postictal, post ictal > epilepsy = a fit
- tonic-clonic seizure, tonic clonic, grand mal, gtcs
- focal seizure, partial seizure
- absence seizure, petit mal
+spinal cord compression, cord compression, mscc, myelon compression, cord impingement > spinal cord
+seizure, convulsion, fitting episode, ?fits, ?a fit, ?last fit, ?first fit, ?recent fit, had a fit, postictal, post ictal, epileptic fit, epileptic attack, seizing, ictal, seizure activity > epilepsy = a fit
+ tonic-clonic seizure, tonic clonic, grand mal, gtcs, generalised seizure, generalised tonic clonic
+ focal seizure, partial seizure, complex partial seizure, focal aware seizure, focal impaired awareness, jacksonian
+ absence seizure, petit mal, staring spell, staring episode, vacant episode
  status epilepticus
- febrile convulsion, febrile seizure
+ febrile convulsion, febrile seizure, febrile fit, fever fit
 encephalopathy > brain
  Wernicke's encephalopathy, wernicke > thiamine deficiency
  hypoxic brain injury, anoxic brain injury, hypoxic ischaemic encephalopathy
@@ -38,75 +40,50 @@ progressive multifocal leukoencephalopathy, pml > jc virus
 autonomic dysreflexia > spinal cord injury
 myasthenic crisis > myasthenia gravis
 osmotic demyelination, central pontine myelinolysis
-cervical artery dissection, carotid dissection, carotid artery dissection, vertebral artery dissection, vertebral dissection = a tear in a neck artery
+cervical artery dissection, carotid artery dissection, vertebral dissection = a tear in a neck artery
+cerebral vasospasm, delayed cerebral ischaemia > subarachnoid haemorrhage
+brain herniation, uncal herniation, tonsillar herniation > brain
 # condition, long-term
-epilepsy, epileptic, seizure disorder > seizure
- temporal lobe epilepsy
- juvenile myoclonic epilepsy, jme
- Dravet syndrome, dravet
- Lennox-Gastaut syndrome, lennox gastaut
 functional neurological disorder, fnd, conversion disorder
- non-epileptic attacks, nead, pnes, dissociative seizures, non epileptic seizures
-migraine, migrainous < headache
+ non-epileptic attacks, nead, pnes, dissociative seizures, non epileptic seizures, functional seizures, psychogenic seizures, pseudoseizures
+migraine, migrainous, migraine attack, migraine headache, migraineur < headache, neurological disease
  migraine with aura, migraine and aura, migraine aura, migraine with visual aura, migraines with aura, migraines with visual aura, migraine with typical aura, migraine with sensory aura, classical migraine, focal migraine
  migraine without aura
  hemiplegic migraine
  vestibular migraine
  chronic migraine
  menstrual migraine
-cluster headache < headache
-medication-overuse headache < headache
+cluster headache, cluster attack < headache
+medication-overuse headache, rebound headache, analgesic overuse headache, analgesic headache < headache
 trigeminal neuralgia < nerve pain
 postherpetic neuralgia, post herpetic neuralgia < nerve pain > shingles
 idiopathic intracranial hypertension, iih, benign intracranial hypertension, pseudotumor cerebri
-cognitive impairment, cognitive decline, cognitive problem > cognitive test = problems with memory and thinking
+cognitive impairment, cognitive decline, cognitive problem, cognitive deficit, cognitive dysfunction, cognitive disorder, cognitive deterioration, neurocognitive disorder, cognitively impaired, cognitive difficulties > cognitive test = problems with memory and thinking
  mild cognitive impairment, mci
- dementia, major neurocognitive disorder
-  Alzheimer's disease, alzheimer, alzheimer's dementia
-  vascular dementia
+ dementia, major neurocognitive disorder, demented, dementia syndrome, senile dementia < neurological disease
+  Alzheimer's disease, alzheimer, alzheimer's dementia, alzheimer's type dementia
+  vascular dementia, multi infarct dementia
   Lewy body dementia, dementia with lewy bodies, dlb
   frontotemporal dementia, ftd
   mixed dementia
   primary progressive aphasia
   Creutzfeldt-Jakob disease, cjd
  Korsakoff syndrome, korsakoff
-small vessel disease, white matter changes, microvascular ischaemic changes > brain
-movement disorder
- parkinsonism, parkinsonian
-  Parkinson's disease, parkinson's
-  progressive supranuclear palsy, psp
-  multiple system atrophy
-  corticobasal degeneration
- essential tremor < tremor
- dystonia, torticollis
- dyskinesia, tardive dyskinesia
- akathisia
- Huntington's disease, huntington's, chorea < genetic condition
- Tourette syndrome, tourette, tic disorder, tics
- restless legs syndrome, restless legs, rls
- hemifacial spasm, blepharospasm
-multiple sclerosis, MS, rrms, spms, ppms, demyelination
+small vessel disease, white matter changes, microvascular ischaemic changes, cerebral microangiopathy, leukoaraiosis, leukoencephalopathy, white matter disease, white matter lesions, white matter hyperintensities, small vessel ischaemic changes, fazekas > brain
 neuromyelitis optica, nmosd
-motor neurone disease, mnd, ALS, amyotrophic lateral sclerosis, motor neuron disease
-myasthenia gravis, myasthenia < autoimmune disease
-myopathy > muscle
+myasthenia gravis, myasthenia < autoimmune disease, neurological disease
+myopathy, muscle disease, muscle disorder > muscle
  muscular dystrophy, duchenne, myotonic dystrophy < genetic condition
+ steroid myopathy
+ statin myopathy
 spinal muscular atrophy < genetic condition
-neuropathy, nerve damage > nerve = nerve damage
- peripheral neuropathy, polyneuropathy
-  diabetic neuropathy, diabetic peripheral neuropathy < diabetic complication
-  Charcot-Marie-Tooth disease, charcot marie tooth < genetic condition
-  chronic inflammatory demyelinating polyneuropathy, cidp
-  small fibre neuropathy
- autonomic neuropathy, dysautonomia
- mononeuritis multiplex
 complex regional pain syndrome, crps < chronic pain
-spinal cord injury, paraplegia, tetraplegia, quadriplegia, paraplegic > spinal cord
+spinal cord injury, paraplegia, tetraplegia, quadriplegia, paraplegic, cord injury, paraplegic syndrome, tetraplegic, quadriplegic > spinal cord
 myelopathy, cervical myelopathy > spinal cord
 syringomyelia, syrinx > spinal cord
 Chiari malformation, chiari
-hydrocephalus, normal pressure hydrocephalus, nph > brain
-arteriovenous malformation, avm, cavernoma
+hydrocephalus, normal pressure hydrocephalus, nph, ventriculomegaly, ?water on the brain > brain
+arteriovenous malformation, avm, cavernoma, vascular malformation, cavernous malformation, dural av fistula
 narcolepsy, cataplexy
 REM sleep behaviour disorder, parasomnia, sleepwalking
 cervicogenic headache < headache
@@ -122,17 +99,49 @@ post-polio syndrome > polio
 phantom limb pain < nerve pain > amputation
 idiopathic hypersomnia, hypersomnia
 arachnoid cyst < cyst > brain
+neurological disease, neurological condition, neurological disorder, neurological problem, neurologic disease, neurologic condition
+ epilepsy, epileptic, seizure disorder, structural epilepsy, symptomatic epilepsy > seizure
+  temporal lobe epilepsy
+  juvenile myoclonic epilepsy, jme
+  Dravet syndrome, dravet
+  Lennox-Gastaut syndrome, lennox gastaut
+  focal epilepsy
+  generalised epilepsy
+ movement disorder
+  parkinsonism, parkinsonian, extrapyramidal symptoms, extrapyramidal side effects, epse
+   Parkinson's disease, parkinson's, idiopathic parkinson's syndrome, morbus parkinson, parkinson syndrome
+   progressive supranuclear palsy, psp
+   multiple system atrophy
+   corticobasal degeneration
+  essential tremor, familial tremor, benign tremor < tremor
+  dystonia, torticollis
+  dyskinesia, tardive dyskinesia
+  akathisia
+  Huntington's disease, huntington's, chorea < genetic condition
+  Tourette syndrome, tourette, tic disorder, tics
+  restless legs syndrome, restless legs, rls, restless leg, periodic limb movements
+  hemifacial spasm, blepharospasm
+ multiple sclerosis, MS, rrms, spms, ppms, demyelination, encephalomyelitis disseminata, demyelinating disease, demyelinating lesions, clinically isolated syndrome < autoimmune disease
+ motor neurone disease, mnd, ALS, amyotrophic lateral sclerosis, motor neuron disease, lou gehrig's disease
+ neuropathy, nerve damage > nerve = nerve damage
+  peripheral neuropathy, polyneuropathy, pnp, sensorimotor neuropathy, sensory neuropathy, axonal neuropathy, peripheral polyneuropathy, ?nerve damage in the feet
+   diabetic neuropathy, diabetic peripheral neuropathy, diabetic polyneuropathy, dpn < diabetic complication
+   Charcot-Marie-Tooth disease, charcot marie tooth < genetic condition
+   chronic inflammatory demyelinating polyneuropathy, cidp
+   small fibre neuropathy
+  autonomic neuropathy, dysautonomia
+  mononeuritis multiplex
 # condition
 trapped nerve, pinched nerve, nerve entrapment, nerve compression > nerve
- carpal tunnel syndrome, carpal tunnel, CTS > wrist
- cubital tunnel syndrome, ulnar neuropathy > elbow
+ carpal tunnel syndrome, carpal tunnel, CTS, median nerve compression, median neuropathy > wrist
+ cubital tunnel syndrome, ulnar neuropathy, ulnar nerve entrapment, sulcus ulnaris syndrome > elbow
  meralgia paraesthetica
- radiculopathy, nerve root compression, radicular pain > spine
-  sciatica, lumbar radiculopathy > low back pain
-  cervical radiculopathy > neck pain
+ radiculopathy, nerve root compression, radicular pain, radicular syndrome, root compression, nerve root impingement, nerve root irritation, radiculitis > spine
+  sciatica, lumbar radiculopathy, sciatic pain, lumboischialgia, ischialgia > low back pain
+  cervical radiculopathy, cervicobrachialgia, brachialgia > neck pain
  tarsal tunnel syndrome > ankle
 Horner's syndrome
-raised intracranial pressure, raised icp, cerebral oedema > brain
+raised intracranial pressure, raised icp, cerebral oedema, increased intracranial pressure, elevated intracranial pressure, brain oedema, brain swelling, perifocal oedema, vasogenic oedema > brain
 cranial nerve palsy, third nerve palsy, sixth nerve palsy, fourth nerve palsy > nerve
 brachial plexus injury, brachial neuritis, erb's palsy > nerve
 peroneal nerve palsy > foot drop
@@ -141,41 +150,50 @@ piriformis syndrome > sciatica
 cerebrospinal fluid leak, csf leak, post dural puncture headache, intracranial hypotension
 # condition, self-limiting
 tension headache, tension type headache < headache
-Bell's palsy, facial palsy, facial nerve palsy
-delirium, delirious, acute confusion, acute confusional state < confusion = sudden confusion
+Bell's palsy, facial palsy, facial nerve palsy, peripheral facial palsy, facial nerve paresis, facial paralysis
+delirium, delirious, acute confusion, acute confusional state, acutely confused, transitional syndrome < confusion = sudden confusion
 # test < investigation
-EEG, electroencephalogram > epilepsy = a brain wave test
-nerve conduction study, ncs, emg, electromyography, nerve conduction > nerve
-evoked potentials
-lumbar puncture, LP, spinal tap > cerebrospinal fluid
-cognitive test, memory test, cognitive assessment, cognitive screen, cognitive testing, cognition, neuropsychological testing, ?cognitive, ?cognitive screening, ?memory score, ?memory screen
+EEG, electroencephalogram, electroencephalography, video eeg, ?brain wave test, ?brain waves > epilepsy = a brain wave test
+nerve conduction study, ncs, emg, electromyography, nerve conduction, electroneurography, neurography, electromyogram, nerve conduction velocity, ncv, neurophysiology, ?nerve study, ?muscle test > nerve
+ nerve conduction studies, ?nerve test
+evoked potentials, vep, ssep, visual evoked
+lumbar puncture, LP, spinal tap, csf puncture, spinal puncture > cerebrospinal fluid
+cognitive test, memory test, cognitive assessment, cognitive screen, cognitive testing, cognition, neuropsychological testing, ?cognitive, ?cognitive screening, ?memory score, ?memory screen, neuropsychological assessment, neuropsychological examination, neuropsychology, ?dementia test, memory testing, memory assessment, cognitive function, cognitive score
  MMSE, mini mental state examination, mini mental
  MoCA, montreal cognitive assessment
- Addenbrooke's cognitive examination, ace iii
+ Addenbrooke's cognitive examination, ace iii, addenbrooke's, ace r, ace 3, mini ace
  abbreviated mental test, amts, amt #
  6CIT
  GPCOG
  Mini-Cog, clock drawing
  4AT > delirium
+ SLUMS
+ DemTect
+ RUDAS
+ trail making test
 # test
-NIH stroke scale, nihss > stroke
+NIH stroke scale, nihss, ?stroke severity, ?stroke score, ?stroke scale > stroke
 modified Rankin scale, rankin, mRS > stroke
 ABCD2 score, abcd2 > transient ischaemic attack
-expanded disability status scale, edss > multiple sclerosis
-oligoclonal bands > multiple sclerosis
+expanded disability status scale, edss, ?disability score > multiple sclerosis
+oligoclonal bands, ocb > multiple sclerosis
 Parkinson's rating scale, updrs, hoehn and yahr > parkinson's disease
 migraine disability score, midas, hit 6 > migraine
 headache diary > headache
 multiple sleep latency test, mslt > narcolepsy
-nerve conduction studies, ?nerve test
+Hunt and Hess grade, hunt and hess, hunt hess, wfns, fisher grade > subarachnoid haemorrhage
+TICI grade, tici, mtici > thrombectomy
+ASPECTS score > stroke
+neurofilament, nfl level
+tau protein, phospho tau, p tau, total tau, amyloid beta, beta amyloid > alzheimer's disease
 # procedure
-brain surgery < surgery > brain
- craniotomy, craniectomy, burr hole
- aneurysm clipping > cerebral aneurysm
-carpal tunnel release, carpal tunnel decompression, carpal tunnel surgery < surgery > carpal tunnel syndrome
-external ventricular drain, evd > hydrocephalus
+brain surgery, brain operation, neurosurgical operation, neurosurgical resection, microsurgical resection, ?head operation < surgery > brain
+ craniotomy, craniectomy, burr hole, trepanation, hemicraniectomy, cranioplasty
+ aneurysm clipping, surgical clipping > cerebral aneurysm
+carpal tunnel release, carpal tunnel decompression, carpal tunnel surgery < surgery, hand surgery > carpal tunnel syndrome
+external ventricular drain, evd, ventricular drain, ventricular drainage, ventriculostomy < drainage > hydrocephalus
 # device < implant
-ventriculoperitoneal shunt, vp shunt, ?shunt > hydrocephalus
+ventriculoperitoneal shunt, vp shunt, ?shunt, csf shunt, ventriculo peritoneal shunt, ventricular shunt > hydrocephalus
 neurostimulator
  deep brain stimulator, deep brain stimulation, dbs
  vagus nerve stimulator, vns
@@ -183,27 +201,36 @@ neurostimulator
 # symptom
 allodynia, hyperalgesia
 apraxia
-clumsiness, incoordination, poor coordination
+clumsiness, incoordination, poor coordination, clumsy, coordination problems, fine motor impairment, ?coordination
 drooling, sialorrhoea
-personality change, behaviour change
-wandering > dementia
+personality change, behaviour change, behavioural change, change in personality, change in behaviour, disinhibition, disinhibited, bpsd
+wandering, wanders, getting lost > dementia
 sundowning > dementia
 freezing of gait, shuffling gait, festination > parkinsonism
 phonophobia
 sleep paralysis
 tongue biting, tongue bite, bitten tongue, bit her tongue, bit his tongue > seizure
+motor fluctuations, off periods, on off fluctuations > parkinson's disease
 # finding
 cranial nerves > neurological examination
-focal neurology, focal deficit, focal neurological deficit, neurological deficit
+focal neurology, focal deficit, focal neurological deficit, neurological deficit, neurologic deficit, focal signs, focal neurological signs, lateralising signs
 pronator drift
 Romberg's sign, romberg
 Kernig's sign, kernig, brudzinski > meningitis
 Tinel's sign, tinel, phalen > carpal tunnel syndrome
 Lhermitte's sign, lhermitte
 dysmetria, dysdiadochokinesia, past pointing > cerebellum
-proprioception, vibration sense
-hemineglect, visual neglect > stroke
-cerebral atrophy, brain atrophy, hippocampal atrophy > brain
+proprioception, vibration sense, pallaesthesia, pallhypaesthesia, joint position sense
+hemineglect, visual neglect, hemispatial neglect, visuospatial neglect > stroke
+cerebral atrophy, brain atrophy, hippocampal atrophy, cortical atrophy, cerebral volume loss, involutional changes, ?brain shrinkage > brain
 midline shift, mass effect > brain
 seizure free, seizure freedom > epilepsy
+brain lesion, cerebral lesion, intracranial lesion < lesion > brain
+epileptiform activity, epileptiform, spike and wave, spike wave, sharp waves > eeg
+gliosis, encephalomalacia, gliotic > brain
+pleocytosis > cerebrospinal fluid
+microbleeds, microhaemorrhages > brain
+# device
+intrathecal pump < implant
+Ommaya reservoir, ommaya, rickham < implant
 `;

@@ -76,7 +76,7 @@ gallbladder cancer > gallbladder
 gastrointestinal stromal tumour, GIST
 neuroendocrine tumour, carcinoid, neuroendocrine neoplasm, neuroendocrine neoplasia, NET, pnet
  neuroendocrine carcinoma
-prostate cancer, prostate carcinoma, prostate ca, ca prostate, prostatic adenocarcinoma, prostate adenocarcinoma, adenocarcinoma of the prostate, cancer of the prostate, prostatic carcinoma, acinar adenocarcinoma, PCa, mhspc < prostate tumour > prostate
+prostate cancer, prostate carcinoma, prostate ca, ca prostate, prostatic adenocarcinoma, prostate adenocarcinoma, adenocarcinoma of the prostate, cancer of the prostate, prostatic carcinoma, acinar adenocarcinoma, PCa, mhspc < prostate tumour, prostate problem > prostate
  castration-resistant prostate cancer, crpc, mcrpc
 bladder cancer, urothelial carcinoma, transitional cell carcinoma, tcc, urothelial cancer, nmibc, mibc, urinary bladder cancer < bladder tumour > bladder
 kidney cancer, renal cell carcinoma, rcc, renal cancer, renal cell cancer, clear cell renal cell carcinoma, ccrcc, hypernephroma < kidney tumour > kidney
@@ -186,7 +186,9 @@ pseudoprogression > disease progression
 plasma cell infiltration, plasma cells, marrow infiltration, bone marrow infiltration, bone marrow involvement > bone marrow
 treatment resistance, refractory disease, therapy resistant, treatment refractory, treatment failure, therapy failure, loss of response
 # test
-performance status, ecog, karnofsky, kps, ecog ps, who performance status, karnofsky index, zubrod, PS #
+performance status
+ ECOG status, ecog, ecog ps, who performance status, zubrod, PS #
+ Karnofsky index, karnofsky, kps
 histology, histopathology, ?pathology, pathology report, histological, histologically, histologic, histopathological, pathology:, histo, histopathologic, histopathologically, histomorphological, histomorphology, pathological examination, pathological findings, pathology findings, pathology result, surgical pathology, path report, tissue diagnosis, tissue examination, microscopic examination, microscopically, pathologist, ?microscopy, ?under the microscope, ?tissue result, ?tissue analysis < investigation > biopsy
  immunohistochemistry, ihc, immunohistochemical, immunohistochemically, immunohistology, immunohistological, immunostaining, immunostain, immunoprofile, immunoreactivity, ?staining, ?stains
   cytokeratin, ae1/ae3, pancytokeratin
@@ -270,7 +272,7 @@ biopsy, biopsied, bx, tissue sample, bioptic, tissue sampling, histological conf
 lymph node dissection, lymphadenectomy, axillary clearance, axillary node clearance, axillary dissection, alnd, nodal dissection, node dissection, lymph node clearance, lymph node removal, rplnd, plnd, ?nodes removed, ?lymph nodes removed < surgery > lymph node
 debulking, cytoreductive surgery, cytoreduction, tumour debulking < surgery
 cancer treatment, anticancer treatment, cancer therapy, oncological treatment, oncological therapy, tumour therapy, tumour specific therapy, antitumour therapy, antineoplastic therapy, anticancer therapy, anti cancer treatment
- chemotherapy, chemo, chemoradiotherapy, chemoradiation, polychemotherapy, chemotherapeutic, cytostatic therapy, cytotoxic therapy, radiochemotherapy, radio chemotherapy, chemo radiotherapy, chemo radiation, immunochemotherapy, chemoimmunotherapy, stupp protocol
+ chemotherapy, chemo, polychemotherapy, chemotherapeutic, cytostatic therapy, cytotoxic therapy
   FOLFOX
   FOLFIRI
   FOLFIRINOX
@@ -286,13 +288,15 @@ cancer treatment, anticancer treatment, cancer therapy, oncological treatment, o
   induction chemotherapy, induction therapy, induction cycle
   consolidation chemotherapy, consolidation therapy, consolidation cycle
   salvage chemotherapy
- radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, chemoradiotherapy, chemoradiation, irradiated, radiochemotherapy, radio chemotherapy, chemo radiotherapy, chemo radiation, stupp protocol, radiatio, external beam, percutaneous irradiation, vmat, radiotherapeutic, re irradiation
+  chemoradiotherapy, chemoradiation, radiochemotherapy, radio chemotherapy, chemo radiotherapy, chemo radiation, stupp protocol < radiotherapy
+  chemoimmunotherapy, immunochemotherapy < immunotherapy
+ radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, irradiated, radiatio, external beam, percutaneous irradiation, vmat, radiotherapeutic, re irradiation
   brachytherapy, seed implantation, afterloading
   stereotactic radiotherapy, sbrt, sabr, radiosurgery, gamma knife, cyberknife, stereotactic radiosurgery, stereotactic irradiation, stereotactic radiation, SRS
   proton therapy, proton beam
   total body irradiation
   whole-brain radiotherapy, wbrt, whole brain irradiation, whole brain radiation, cranial irradiation
- immunotherapy, immune therapy, immuno oncology, immunochemotherapy, chemoimmunotherapy
+ immunotherapy, immune therapy, immuno oncology
   CAR T-cell therapy, car t, car t cells, cart cell, chimeric antigen receptor
  targeted therapy, targeted treatment, molecular therapy, ?targeted drug
  endocrine therapy, ?hormone therapy, ?hormone treatment, antihormonal therapy, anti hormonal therapy, endocrine treatment, hormone ablation

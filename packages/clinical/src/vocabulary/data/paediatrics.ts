@@ -1,25 +1,30 @@
 export const PAEDIATRICS = `
 # topic
-birth history, born at, born by, ?born, perinatal history > birth weight, prematurity
-child development, milestones, developmental milestones, developmental check, ?development
-infant feeding, formula fed, bottle fed, formula feeding, ?feeding
-baby check, newborn examination, nipe, well child visit, six week check
+birth history, born at, born by, ?born, perinatal history, neonatal history, neonatal course, neonatal period, term baby, term infant > birth weight, prematurity
+child development, milestones, developmental milestones, developmental check, ?development, developmental assessment, developmental history, developmental review, psychomotor development, motor development, speech development, language development, ages and stages, first words
+infant feeding, formula fed, bottle fed, formula feeding, ?feeding, infant formula, formula milk, mixed feeding, mixed fed, bottle feeding, solids introduced, introduction of solids, starting solids, complementary feeding, ?formula, ?weaning
+ hydrolysed formula, extensively hydrolysed formula, ehf, nutramigen, aptamil pepti, alimentum, althera, hypoallergenic formula
+ amino acid formula, neocate, elecare, alfamino, puramino
+baby check, newborn examination, nipe, well child visit, six week check, well baby check, well baby visit, well child check, 6 week check, 8 week check, eight week check, newborn check, newborn exam, child health review
 toilet training, potty training
 puberty, pubertal, tanner stage
+corrected age, corrected gestational age, adjusted age > prematurity
+milk ladder, egg ladder, food reintroduction > food allergy
+parental responsibility, parental consent
 # test
 Apgar score, apgar > birth history
 bone age
 # condition, long-term
-developmental delay, global developmental delay, delayed milestones > child development
- speech delay, language delay, speech and language delay
- motor delay
+developmental delay, global developmental delay, delayed milestones, developmental disorder, delayed development, developmental retardation, gdd > child development
+ speech delay, language delay, speech and language delay, delayed speech, late talker, speech development delay, developmental language disorder
+ motor delay, delayed walking, late walker, gross motor delay
 stammer, stutter, stammering, stuttering
-cerebral palsy
-birth defect, congenital anomaly, congenital abnormality, ?congenital
+cerebral palsy, spastic diplegia, infantile cerebral palsy
+birth defect, congenital anomaly, congenital abnormality, ?congenital, malformation, congenital malformation, congenital defect, dysmorphism
  spina bifida, neural tube defect, myelomeningocele
  cleft lip and palate, cleft lip, cleft palate
  club foot, clubfoot, talipes > foot
- hip dysplasia, ddh, developmental dysplasia of the hip > hip
+ hip dysplasia, ddh, developmental dysplasia of the hip, clicky hip, congenital hip dislocation, dysplastic hip > hip
  hypospadias > penis
  Hirschsprung's disease, hirschsprung > bowel
  biliary atresia > bile duct
@@ -35,18 +40,18 @@ birth defect, congenital anomaly, congenital abnormality, ?congenital
  Pierre Robin sequence
  polydactyly, syndactyly
 fetal alcohol spectrum disorder, fasd, fetal alcohol syndrome
-bronchopulmonary dysplasia, chronic lung disease of prematurity < lung disease
-retinopathy of prematurity < retinopathy
-short stature > height
+bronchopulmonary dysplasia, chronic lung disease of prematurity, neonatal chronic lung disease < lung disease
+retinopathy of prematurity, ROP < retinopathy
+short stature, growth delay, small stature > height
 macrocephaly > head circumference
 developmental regression > child development
 periventricular leukomalacia > brain
 severe combined immunodeficiency, scid < immunodeficiency
 food protein-induced enterocolitis, fpies < food allergy
 # condition, major-event
-prematurity, preterm, born prematurely, premature baby, premature birth, born early, ?premature
-low birth weight > birth weight
-neonatal respiratory distress syndrome, respiratory distress syndrome
+prematurity, preterm, born prematurely, premature baby, premature birth, born early, ?premature, premature infant, preterm infant, ex preterm, ex prem, preemie, born preterm, ex premature
+low birth weight, lbw, vlbw, elbw > birth weight
+neonatal respiratory distress syndrome, respiratory distress syndrome, hyaline membrane disease, surfactant deficiency
 necrotising enterocolitis
 meconium aspiration, meconium
 neonatal abstinence syndrome
@@ -55,7 +60,7 @@ Kawasaki disease, kawasaki < vasculitis
 Henoch-Schonlein purpura, hsp, iga vasculitis < vasculitis
 Perthes disease, perthes > hip
 slipped upper femoral epiphysis, sufe, scfe > hip
-brief resolved unexplained event, brue
+brief resolved unexplained event, brue, alte, apparent life threatening event
 sudden infant death, sids, cot death
 infantile spasms, west syndrome < epilepsy
 neonatal sepsis < sepsis
@@ -66,28 +71,28 @@ birth asphyxia > birth history
 multisystem inflammatory syndrome, pims ts, mis c
 Reye syndrome
 # condition
-faltering growth, failure to thrive, ftt, poor weight gain > growth centile
-cow's milk protein allergy, cmpa, cow's milk allergy, milk allergy < food allergy > milk
-bedwetting, enuresis, nocturnal enuresis, bed wetting
-undescended testis, undescended testes, undescended testicle, cryptorchidism > testis
+faltering growth, failure to thrive, ftt, poor weight gain, growth faltering, weight faltering, growth failure, slow weight gain, dropping centiles, crossing centiles, growth retardation, poor growth > growth centile
+cow's milk protein allergy, cmpa, cow's milk allergy, milk allergy, cow's milk protein intolerance, cmpi, milk protein allergy, dairy allergy < food allergy > milk
+bedwetting, enuresis, nocturnal enuresis, bed wetting, wets the bed, wetting the bed, night wetting, ?wet the bed, ?dry at night
+undescended testis, undescended testes, undescended testicle, cryptorchidism, maldescended testis, retractile testis > testis
 tongue tie, ankyloglossia > tongue
 laryngomalacia > larynx
-plagiocephaly
+plagiocephaly, flat head syndrome
 precocious puberty > puberty
 delayed puberty > puberty
 Osgood-Schlatter disease, osgood schlatter > knee
 Sever's disease > heel
 school refusal, school avoidance
 # condition, self-limiting
-neonatal jaundice, newborn jaundice < jaundice
+neonatal jaundice, newborn jaundice, neonatal hyperbilirubinaemia, physiological jaundice, breast milk jaundice, icterus neonatorum < jaundice
 infantile colic, colic
 teething
-nappy rash, diaper rash < rash
+nappy rash, diaper rash, napkin dermatitis, diaper dermatitis < rash
 cradle cap
-viral wheeze, viral induced wheeze < wheeze
+viral wheeze, viral induced wheeze, obstructive bronchitis, wheezy bronchitis, preschool wheeze < wheeze
 hand foot and mouth disease, hand foot and mouth, hfmd < viral infection
 slapped cheek, fifth disease, parvovirus < viral infection
-roseola < viral infection
+roseola, exanthema subitum, three day fever < viral infection
 scarlet fever, scarlatina < bacterial infection
 mesenteric adenitis
 transient synovitis, irritable hip > hip
@@ -103,13 +108,13 @@ toddler's diarrhoea < diarrhoea
 labial adhesions
 in-toeing, toe walking > gait
 # symptom
-poor feeding, not feeding, feeding difficulty, reduced feeding > infant feeding
+poor feeding, not feeding, feeding difficulty, reduced feeding, feeding problem, refusing feeds, off feeds, feeding poorly, food refusal > infant feeding
 fussy eating, picky eating, picky eater
 tantrums
 inconsolable crying, high pitched cry
 # finding
-fontanelle
-wet nappies, wet diapers > urine output
+fontanelle, fontanel
+wet nappies, wet diapers, wet nappy, wet diaper > urine output
 innocent murmur, flow murmur < heart murmur
 sacral dimple
 hip examination, barlow test, ortolani > hip dysplasia

@@ -1,20 +1,22 @@
 export const RENAL = `
 # condition, long-term
-kidney disease, renal disease, kidney problem, nephropathy, kidney damage > kidney
- renal impairment, kidney impairment, renal insufficiency, renal dysfunction, kidney failure, renal failure, impaired renal function > kidney function
-  chronic kidney disease, ckd, chronic renal failure, chronic renal disease, ckd3, ckd3a, ckd3b, ckd4 > egfr = long-term reduced kidney function
-   end-stage kidney disease, esrd, eskd, esrf, end stage renal disease, end stage renal failure, ckd5 > dialysis
- diabetic nephropathy, diabetic kidney disease < diabetic complication
- polycystic kidney disease, adpkd, pkd, polycystic kidneys < genetic condition
- glomerulonephritis, nephritis, nephritic syndrome
-  IgA nephropathy
-  membranous nephropathy
+kidney disease, renal disease, kidney problem, nephropathy, kidney damage, kidney condition, kidney trouble, kidney disorder, renal problem, renal disorder, renal damage > kidney
+ renal impairment, kidney impairment, renal insufficiency, renal dysfunction, kidney failure, renal failure, impaired renal function, kidney insufficiency, kidney dysfunction, impaired kidney function, renal function impairment, azotaemia, ?weak kidneys > kidney function
+  chronic kidney disease, ckd, chronic renal failure, chronic renal disease, ckd3, ckd3a, ckd3b, ckd4, chronic renal insufficiency, chronic kidney insufficiency, chronic kidney failure, chronic renal impairment, ckd2 > egfr = long-term reduced kidney function
+   end-stage kidney disease, esrd, eskd, esrf, end stage renal disease, end stage renal failure, ckd5, terminal renal failure, terminal renal insufficiency, terminal kidney failure, end stage kidney failure, established renal failure > dialysis
+ diabetic nephropathy, diabetic kidney disease, dkd, diabetic renal disease < diabetic complication
+ polycystic kidney disease, adpkd, pkd, polycystic kidneys, cystic kidney disease, cystic kidneys < genetic condition
+ glomerulonephritis, nephritis, nephritic syndrome, glomerulopathy, glomerular disease
+  IgA nephropathy, igan, iga nephritis, berger's disease, iga glomerulonephritis
+  membranous nephropathy, membranous glomerulonephritis
   focal segmental glomerulosclerosis, fsgs
   minimal change disease
   lupus nephritis > lupus
   Goodpasture syndrome, anti gbm disease
- nephrotic syndrome
- renal artery stenosis
+  rapidly progressive glomerulonephritis, rpgn, crescentic glomerulonephritis
+  membranoproliferative glomerulonephritis, mpgn, c3 glomerulopathy
+ nephrotic syndrome > proteinuria
+ renal artery stenosis, renovascular disease
  renal tubular acidosis
  Alport syndrome
  single kidney, solitary kidney, one kidney, renal agenesis
@@ -26,45 +28,45 @@ kidney disease, renal disease, kidney problem, nephropathy, kidney damage > kidn
  thin basement membrane disease
  Gitelman syndrome, bartter syndrome
 vesicoureteric reflux, vesicoureteral reflux, vur, reflux nephropathy
-benign prostatic hyperplasia, bph, enlarged prostate, benign prostatic hypertrophy, prostatic enlargement, prostatism > prostate = an enlarged prostate
-overactive bladder, oab, detrusor overactivity > bladder
-neurogenic bladder > bladder
+benign prostatic hyperplasia, bph, enlarged prostate, benign prostatic hypertrophy, prostatic enlargement, prostatism, prostate hyperplasia, prostatic hyperplasia, prostate enlargement, benign prostatic enlargement, benign prostatic syndrome, bpe, prostatomegaly, prostate adenoma, ?big prostate, ?swollen prostate < prostate problem > prostate = an enlarged prostate
+overactive bladder, oab, detrusor overactivity, irritable bladder, detrusor instability, unstable bladder > bladder
+neurogenic bladder, neuropathic bladder > bladder
 interstitial cystitis, bladder pain syndrome > bladder
-erectile dysfunction, impotence, erection problem, ?erections
+erectile dysfunction, impotence, erection problem, ?erections, impotent, erectile problems, erectile difficulties, erectile failure < sexual dysfunction
 Peyronie's disease > penis
 urethral stricture > urethra
 duplex kidney, duplex collecting system < birth defect > kidney
-renal bone disease, renal osteodystrophy, ckd mbd > chronic kidney disease
+renal bone disease, renal osteodystrophy, ckd mbd, mineral bone disorder > chronic kidney disease
 cardiorenal syndrome > heart failure, renal impairment
 cystinuria > kidney stone
 angiomyolipoma < benign tumour > kidney
 pelviureteric junction obstruction, puj obstruction, upj obstruction > kidney
 bladder outlet obstruction, bladder outflow obstruction > bladder
-recurrent urinary tract infection, recurrent uti, recurrent cystitis < urinary tract infection
+recurrent urinary tract infection, recurrent uti, recurrent cystitis, ruti < urinary tract infection
 chronic pelvic pain syndrome, chronic prostatitis < chronic pain
 # condition, major-event
-acute kidney injury, aki, acute renal failure, acute tubular necrosis, atn < renal impairment > creatinine = a sudden drop in kidney function
+acute kidney injury, aki, acute renal failure, acute tubular necrosis, atn, acute kidney failure, acute renal insufficiency, acute renal injury, acute on chronic kidney injury, acute on chronic renal failure, acute on chronic kidney failure, prerenal failure, prerenal azotaemia, acute renal impairment, ?kidney injury < renal impairment > creatinine = a sudden drop in kidney function
  contrast nephropathy, contrast induced nephropathy > contrast medium
-interstitial nephritis < kidney disease
+interstitial nephritis, tubulointerstitial nephritis < kidney disease
 rhabdomyolysis, rhabdo > creatine kinase
 haemolytic uraemic syndrome, hus
 testicular torsion, torsion of the testis, torted testis, twisted testicle > testis
-kidney stone, renal stone, renal calculus, renal calculi, nephrolithiasis, urolithiasis, ureteric stone, ureteral stone, ureteric calculus, renal colic, ureteric colic > kidney
+kidney stone, renal stone, renal calculus, renal calculi, nephrolithiasis, urolithiasis, ureteric stone, ureteral stone, ureteric calculus, renal colic, ureteric colic, urinary stone, urinary calculi, kidney calculi, ureteral calculus, ureteral calculi, ureteric calculi, ureterolithiasis, staghorn calculus, staghorn, renal concrement, vuj stone > kidney
 calciphylaxis
 Fournier's gangrene < necrotising fasciitis
 # condition, self-limiting
-urinary tract infection, uti, urine infection, water infection, urinary infection, waterworks infection < infection > urine culture = a urine infection
+urinary tract infection, uti, urine infection, water infection, urinary infection, waterworks infection, urine tract infection < infection > urine culture = a urine infection
  cystitis, bladder infection > bladder
- pyelonephritis, kidney infection, pyelo > kidney = a kidney infection
+ pyelonephritis, kidney infection, pyelo, upper uti, renal infection > kidney = a kidney infection
  urosepsis < sepsis
  catheter-associated urinary tract infection, cauti < complication > urinary catheter
-prostatitis > prostate
+prostatitis < prostate problem > prostate
 epididymo-orchitis, epididymitis, orchitis < infection > testis
 urethritis > urethra
 balanitis > penis
 # condition
-urinary retention, retention of urine, acute retention > bladder = being unable to pass urine
-hydronephrosis, obstructive uropathy > kidney
+urinary retention, retention of urine, acute retention, aur, chronic retention, bladder retention > bladder, urinary catheter = being unable to pass urine
+hydronephrosis, obstructive uropathy, hydroureter, hydroureteronephrosis, pelvicalyceal dilatation, urinary stasis, ureteric obstruction, ureteral obstruction, urinary obstruction, obstructed kidney, ?swollen kidney, ?blocked kidney > kidney
 renal cyst, kidney cyst < cyst > kidney
 bladder stone > bladder
 hydrocele > testis
@@ -72,8 +74,8 @@ varicocele > testis
 epididymal cyst, spermatocele < cyst > testis
 phimosis, paraphimosis > penis
 priapism > penis
-premature ejaculation
-electrolyte disturbance, electrolyte imbalance, electrolyte abnormality
+premature ejaculation < sexual dysfunction
+electrolyte disturbance, electrolyte imbalance, electrolyte abnormality, electrolyte disorder, electrolyte derangement, dyselectrolytaemia, ?salt imbalance > electrolytes
  hyperkalaemia, high potassium, raised potassium, high k, raised k, elevated potassium, hyperkalaemic > potassium = high potassium
  hypokalaemia, low potassium, low k, hypokalaemic, potassium deficiency > potassium = low potassium
  hyponatraemia, low sodium, low na, hyponatraemic, low salt level, sodium deficiency > sodium = low sodium
@@ -83,53 +85,67 @@ electrolyte disturbance, electrolyte imbalance, electrolyte abnormality
  hypomagnesaemia, low magnesium, magnesium deficiency > magnesium
  hypophosphataemia, low phosphate, low phosphorus > phosphate
  hyperphosphataemia, high phosphate, raised phosphate, high phosphorus > phosphate
-acidosis, metabolic acidosis, respiratory acidosis
+acidosis, metabolic acidosis, respiratory acidosis, acidaemia > blood gas
  lactic acidosis > lactate
-alkalosis
+alkalosis > blood gas
 uraemia, uraemic > urea
+prostate problem, prostate trouble, prostate disease, prostate condition > prostate
+cast nephropathy < kidney disease > myeloma
+renal infarct, renal infarction, kidney infarction < infarction > kidney
+renal atrophy, atrophic kidney, shrunken kidney, small kidney < kidney disease
+ureteric stricture, ureteral stricture, ureteral stenosis < stenosis > ureter
 # finding
-proteinuria, albuminuria, microalbuminuria, protein in the urine, protein in urine > urine albumin-creatinine ratio = protein in the urine
-glycosuria
-pyuria
+proteinuria, albuminuria, microalbuminuria, protein in the urine, protein in urine, macroalbuminuria, protein leak, proteinuric, ?leaking protein > urine albumin-creatinine ratio = protein in the urine
+glycosuria, glucosuria, sugar in the urine
+pyuria, leukocyturia
 bacteriuria
 renal angle tenderness, cva tenderness, costovertebral angle tenderness > kidney
 urinary casts, red cell casts, granular casts > urinalysis
 raised PSA, elevated psa, high psa > prostate-specific antigen
+renal lesion, kidney lesion < lesion > kidney
+tubular atrophy, ifta > kidney biopsy
 # test
-post-void residual, bladder scan, pvr, residual volume > bladder
-urodynamics, uroflowmetry > bladder
+post-void residual, bladder scan, pvr, residual volume, residual urine, postvoid residual, post micturition residual > bladder
+urodynamics, uroflowmetry, urodynamic, flow rate study, uroflow, qmax, cystometry > bladder
 prostate symptom score, ipss > prostate
 dialysis adequacy, kt/v > dialysis
 bladder diary, frequency volume chart > bladder
+KDIGO stage, kdigo, akin stage > renal impairment
+resistive index, resistance index > renal ultrasound
+prostate volume, prostate size > prostate
+PSA density, psa doubling time > prostate-specific antigen
 # procedure
-dialysis, renal replacement therapy, rrt, dialysed, ?kidney machine < organ support > kidney
- haemodialysis, haemofiltration, cvvh, crrt, HD
- peritoneal dialysis, capd
-cystoscopy, ?bladder camera < endoscopy > bladder = a camera test of the bladder
-ureteroscopy < endoscopy > ureter
-lithotripsy, eswl, pcnl, nephrolithotomy > kidney stone
-nephrostomy > kidney
+dialysis, renal replacement therapy, rrt, dialysed, ?kidney machine, dialysis dependent, dialysis requirement, kidney replacement therapy, renal replacement < organ support > kidney
+ haemodialysis, haemofiltration, cvvh, crrt, HD, haemodiafiltration, hdf, cvvhd, cvvhdf, intermittent dialysis, continuous renal replacement therapy
+ peritoneal dialysis, capd, ccpd, automated peritoneal dialysis, ?home dialysis
+cystoscopy, ?bladder camera, flexi cystoscopy, urethrocystoscopy, cystoscopic, cysto, cystourethroscopy < endoscopy > bladder = a camera test of the bladder
+ureteroscopy, ureterorenoscopy, urs < endoscopy > ureter
+lithotripsy, eswl, pcnl, nephrolithotomy, stone removal, stone extraction, stone fragmentation, litholapaxy, ?stone treatment > kidney stone
+nephrostomy, percutaneous nephrostomy < drainage > kidney
 pyeloplasty < surgery > kidney
 urethroplasty, urethral dilatation, urethrotomy < surgery > urethra
 bladder training, bladder retraining > bladder
 vasectomy reversal < surgery > vasectomy
+prostate surgery, prostate operation < surgery > prostate
+ prostatectomy, prostate removed, ralp, rarp, prostate removal, prostatovesiculectomy, ?prostate taken out, ?prostate out > prostate = removal of the prostate
+ transurethral resection of the prostate, turp, holep, urolift, tur p, transurethral prostate resection, prostate enucleation, greenlight laser, rezum, aquablation > prostate
+neobladder, urinary diversion < surgery > bladder
 # procedure < surgery
-nephrectomy, kidney removed, nephroureterectomy > kidney = removal of a kidney
-prostatectomy, prostate removed, ralp, rarp > prostate = removal of the prostate
-transurethral resection of the prostate, turp, holep, urolift > prostate
-transurethral resection of bladder tumour, turbt > bladder
-cystectomy > bladder
-orchidectomy, orchiectomy > testis
+nephrectomy, kidney removed, nephroureterectomy, kidney removal, kidney resection, ?kidney taken out, ?kidney out, ?kidney surgery, ?kidney operation > kidney = removal of a kidney
+transurethral resection of bladder tumour, turbt, tur b, turb, transurethral resection of the bladder, transurethral bladder resection > bladder
+cystectomy, cystoprostatectomy, bladder removal, ?bladder removed > bladder
+orchidectomy, orchiectomy, ablatio testis, semicastration, ?testicle removed > testis
 orchidopexy, orchiopexy > testis
 circumcision, circumcised > penis
 # device
 catheter, catheterised, catheterisation
- urinary catheter, foley, indwelling catheter, idc, suprapubic catheter, self catheterisation, twoc > bladder
-ureteric stent, jj stent, ureteral stent, double j stent < stent
-arteriovenous fistula, av fistula, avf, dialysis access > haemodialysis
-continence pads, incontinence pads > incontinence
+ urinary catheter, foley, indwelling catheter, idc, suprapubic catheter, self catheterisation, twoc, bladder catheter, urethral catheter, transurethral catheter, long term catheter, intermittent catheterisation, self cath, cisc, spc, voiding trial, trial of void, trial without catheter, leg bag > bladder
+ureteric stent, jj stent, ureteral stent, double j stent, dj stent, dj catheter, double j catheter, ureteral splint < stent > ureter
+arteriovenous fistula, av fistula, avf, dialysis access, dialysis fistula, cimino, dialysis shunt, av graft, arteriovenous graft, brachiocephalic fistula, radiocephalic fistula > haemodialysis
+continence pads, incontinence pads, adult diapers, ?pads > incontinence
 penile prosthesis < implant > erectile dysfunction
 artificial urinary sphincter < implant > urinary incontinence
+dialysis catheter, dialysis line, permcath, permacath, vascath, shaldon, demers catheter, tenckhoff, pd catheter > dialysis
 # symptom
 haematospermia, blood in semen
 frothy urine, foamy urine > proteinuria

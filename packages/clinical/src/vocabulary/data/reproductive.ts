@@ -1,24 +1,24 @@
 export const REPRODUCTIVE = `
 # topic
-pregnancy, pregnant, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, booking visit, dating scan, anomaly scan, edd, positive pregnancy test, pregnancy test positive, gestation, gravid, ?expecting
- multiple pregnancy, twin pregnancy, twins, triplets
+pregnancy, pregnant, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, booking visit, dating scan, anomaly scan, edd, positive pregnancy test, pregnancy test positive, gestation, gravid, ?expecting, intrauterine pregnancy, ?weeks along, ?how far along
+ multiple pregnancy, twin pregnancy, twins, triplets, dcda, mcda, dichorionic, monochorionic
  trimester
-obstetric history, gravida, parity, nulliparous, multiparous, primigravida, primip, multip > pregnancy, childbirth
-antenatal care, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, antenatal, prenatal, booking appointment, booking visit > pregnancy
-due date, edd, estimated date of delivery, estimated due date > pregnancy
-postnatal period, postnatal, postpartum, post partum, puerperium > childbirth
-breastfeeding, breast feeding, breastfed, lactation, lactating
-preconception, pre conception, trying to conceive, planning pregnancy, trying for a baby > pregnancy
-menstruation, menstrual, menses, periods, menstrual cycle, ?period
- last menstrual period, lmp, last period
+obstetric history, gravida, parity, nulliparous, multiparous, primigravida, primip, multip, ob history, previous pregnancies, nullip, primiparous, multigravida, primipara, nullipara, multipara > pregnancy, childbirth
+antenatal care, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, antenatal, prenatal, booking appointment, booking visit, prenatal care, maternity care > pregnancy
+due date, edd, estimated date of delivery, estimated due date, expected date of delivery, edc, ?baby due > pregnancy
+postnatal period, postnatal, postpartum, post partum, puerperium, post natal, puerperal, after the birth, postnatal check > childbirth
+breastfeeding, breast feeding, breastfed, lactation, lactating, breastfeed, breast fed, breast milk, breastmilk, expressing milk, ebm, ebf, latching
+preconception, pre conception, trying to conceive, planning pregnancy, trying for a baby, preconceptual, ttc, planning a pregnancy, wish to conceive, desire to have children, wish for children, ?conceive, ?get pregnant > pregnancy
+menstruation, menstrual, menses, periods, menstrual cycle, ?period, menstruating, monthly bleed, cycle length, ?monthlies
+ last menstrual period, lmp, last period, last menses, lnmp
  menarche
-menopause, menopausal, postmenopausal, post menopausal, ?change of life
+menopause, menopausal, postmenopausal, post menopausal, ?change of life, climacteric, postmenopause
  perimenopause, perimenopausal
-contraception, birth control, contraceptive, family planning
+contraception, birth control, contraceptive, family planning, contracepting, larc, ?pregnancy prevention, ?not getting pregnant
  condom, barrier contraception
- emergency contraception, morning after pill
+ emergency contraception, morning after pill, ehc, emergency pill
  contraceptive pill, ?the pill, on the pill, ocp, cocp, oral contraceptive, mini pill, combined pill, progestogen only pill, birth control pill
- contraceptive injection, depo injection, depo provera
+ contraceptive injection, depo injection, depo provera, depo shot, contraceptive jab
  contraceptive patch
  vaginal ring
  natural family planning, fertility awareness
@@ -26,41 +26,35 @@ ovulation, ovulating
 birth plan > childbirth
 surrogacy, egg donation, sperm donation < fertility treatment
 # device
-intrauterine device, iud, ius, iucd, coil, intrauterine system, copper coil, mirena, kyleena, jaydess, paragard < contraception = a coil
-contraceptive implant, nexplanon, implanon, subdermal implant < contraception, implant
+intrauterine device, iud, ius, iucd, coil, intrauterine system, copper coil, mirena, kyleena, jaydess, paragard, hormonal coil, lng ius, cu iud, levosert, liletta, skyla, intrauterine contraception < contraception = a coil
+contraceptive implant, nexplanon, implanon, subdermal implant, arm implant, birth control implant, etonogestrel implant < contraception, implant
 ring pessary, shelf pessary, ?pessary > pelvic organ prolapse
 breast implant, breast augmentation < implant > breast
 # condition, long-term
-endometriosis, endometrioma > pelvic pain
-adenomyosis > uterus
-fibroids, fibroid, leiomyoma, leiomyomata, myoma < benign tumour > uterus
-polycystic ovary syndrome, pcos, polycystic ovaries, polycystic ovarian syndrome > ovary
-premature ovarian insufficiency, premature menopause, early menopause, premature ovarian failure < menopause
-pelvic organ prolapse, ?prolapse, uterine prolapse, vaginal prolapse, cystocele, rectocele
-vaginal atrophy, atrophic vaginitis, genitourinary syndrome of menopause > menopause
+endometriosis, endometrioma, endometriotic, chocolate cyst < gynaecological condition > pelvic pain
+adenomyosis < gynaecological condition > uterus
+fibroids, fibroid, leiomyoma, leiomyomata, myoma, uterine myoma, uterus myomatosus, myomata, fibroid uterus < benign tumour, gynaecological condition > uterus
+polycystic ovary syndrome, pcos, polycystic ovaries, polycystic ovarian syndrome, pco syndrome, polycystic ovarian disease < gynaecological condition > ovary
+premature ovarian insufficiency, premature menopause, early menopause, premature ovarian failure, primary ovarian insufficiency < menopause
+pelvic organ prolapse, ?prolapse, uterine prolapse, vaginal prolapse, cystocele, rectocele, genital prolapse, procidentia, vault prolapse, bladder prolapse, womb prolapse, descensus < gynaecological condition
+vaginal atrophy, atrophic vaginitis, genitourinary syndrome of menopause, vulvovaginal atrophy, urogenital atrophy, gsm > menopause
 premenstrual syndrome, pms, pmdd, premenstrual dysphoric disorder
 vulvodynia, vaginismus
-infertility, subfertility, ?fertility, infertile
+infertility, subfertility, ?fertility, infertile, fertility problem, difficulty conceiving, trouble conceiving, subfertile, involuntary childlessness
 recurrent miscarriage, recurrent pregnancy loss < miscarriage
 Asherman syndrome > uterus
 bicornuate uterus, septate uterus < birth defect > uterus
 hydrosalpinx, blocked tubes > fallopian tube
 azoospermia, oligospermia, low sperm count > infertility
 anovulation > infertility
-sexual dysfunction, anorgasmia
+sexual dysfunction, anorgasmia, sexual problem, sexual difficulties, ?sexual side effects
 vulval intraepithelial neoplasia > vulva
 # condition
-menstrual problem, period problem, abnormal uterine bleeding, aub > menstruation
- heavy periods, menorrhagia, heavy menstrual bleeding, hmb = heavy periods
- painful periods, dysmenorrhoea, period pain
- irregular periods, oligomenorrhoea
- amenorrhoea, missed period
-ovarian cyst, dermoid cyst < cyst > ovary
+ovarian cyst, dermoid cyst, adnexal cyst, follicular cyst, corpus luteum cyst, cystadenoma < cyst, gynaecological condition > ovary
 endometrial hyperplasia, thickened endometrium > endometrium
 endometrial polyp, uterine polyp < polyp > endometrium
 cervical polyp < polyp > cervix
 cervical ectropion > cervix
-cervical dysplasia, CIN, cin1, cin2, cin3, cervical intraepithelial neoplasia, dyskaryosis, lsil, hsil, ascus, asc us, abnormal smear, abnormal pap > cervical screening = abnormal cells on the cervix
 Bartholin's cyst, bartholin's abscess < cyst > vulva
 fibroadenoma < benign tumour > breast
 breast cyst, fibrocystic change < cyst > breast
@@ -71,11 +65,21 @@ duct ectasia > breast
 intraductal papilloma < benign tumour > breast
 fat necrosis > breast
 threatened miscarriage > pregnancy
+gynaecological condition, gynaecological problem, gynaecological history, gynae problem
+ menstrual problem, period problem, abnormal uterine bleeding, aub, menstrual disorder, menstrual disturbance, dysfunctional uterine bleeding, period trouble > menstruation
+  heavy periods, menorrhagia, heavy menstrual bleeding, hmb, hypermenorrhoea, heavy menses, menometrorrhagia = heavy periods
+  painful periods, dysmenorrhoea, period pain, menstrual cramps, menstrual pain, period cramps
+  irregular periods, oligomenorrhoea, irregular menses, irregular cycles, menstrual irregularity, irregular menstruation
+  amenorrhoea, missed period, amenorrhoeic, absent periods, periods stopped
+ cervical dysplasia, CIN, cin1, cin2, cin3, cervical intraepithelial neoplasia, dyskaryosis, lsil, hsil, ascus, asc us, abnormal smear, abnormal pap, cin i, cin ii, cin iii, abnormal cervical cytology, cgin > cervical screening = abnormal cells on the cervix
+subchorionic haematoma, subchorionic haemorrhage > pregnancy
+placental insufficiency < pregnancy complication > placenta
+lactation problem, low milk supply, cracked nipples, sore nipples > breastfeeding
 # condition, self-limiting
 bacterial vaginosis, bv < infection > vagina
 vaginitis, vulvovaginitis > vagina
 mastitis, breast abscess < infection > breast
-morning sickness < nausea > pregnancy
+morning sickness, nvp < nausea > pregnancy
 pelvic girdle pain, symphysis pubis dysfunction > pregnancy
 # condition, major-event
 pelvic inflammatory disease, pid, salpingitis < infection
@@ -83,13 +87,13 @@ ovarian torsion, adnexal torsion, torted ovary, twisted ovary > ovary
 ovarian hyperstimulation syndrome, ohss
 pregnancy complication, obstetric complication < complication > pregnancy
  pregnancy loss, lost a baby
-  miscarriage, miscarried, spontaneous abortion, missed abortion
-  stillbirth, stillborn, intrauterine death, fetal demise
-  ectopic pregnancy, tubal pregnancy, ruptured ectopic, ?ectopic
+  miscarriage, miscarried, spontaneous abortion, missed abortion, early pregnancy loss, blighted ovum, incomplete abortion, missed miscarriage, anembryonic pregnancy, ?miscarry
+  stillbirth, stillborn, intrauterine death, fetal demise, iufd, intrauterine fetal death
+  ectopic pregnancy, tubal pregnancy, ruptured ectopic, ?ectopic, extrauterine pregnancy
   molar pregnancy, hydatidiform mole
  gestational diabetes, gdm, gestational diabetes mellitus, diabetes in pregnancy > glucose tolerance test, diabetes
  gestational hypertension, pregnancy induced hypertension, pih > blood pressure
- pre-eclampsia, preeclampsia, toxaemia > blood pressure
+ pre-eclampsia, preeclampsia, toxaemia, pre eclamptic, preeclamptic, gestosis > blood pressure
  eclampsia
  HELLP syndrome, hellp
  hyperemesis gravidarum, hyperemesis
@@ -99,35 +103,36 @@ pregnancy complication, obstetric complication < complication > pregnancy
  placenta accreta > placenta
  retained placenta, retained products of conception, rpoc
  antepartum haemorrhage, aph < bleeding
- postpartum haemorrhage, pph, post partum haemorrhage < bleeding
- preterm labour, premature labour, preterm delivery, preterm birth
- prelabour rupture of membranes, pprom
- fetal growth restriction, iugr, fgr, small for gestational age, sga
- macrosomia, large for gestational age
+ postpartum haemorrhage, pph, post partum haemorrhage, postpartum bleeding, uterine atony, atonic bleeding, ?bleeding after delivery, ?bleeding after the birth < bleeding
+ preterm labour, premature labour, preterm delivery, preterm birth, premature delivery, threatened preterm labour
+ prelabour rupture of membranes, pprom, premature rupture of membranes
+ fetal growth restriction, iugr, fgr, small for gestational age, sga, intrauterine growth restriction, growth restricted, intrauterine growth retardation, small for dates, ?small baby
+ macrosomia, large for gestational age, lga, large for dates, macrosomic, ?big baby
  polyhydramnios
  oligohydramnios
  shoulder dystocia
- perineal tear, third degree tear, second degree tear, obstetric anal sphincter injury
+ perineal tear, third degree tear, second degree tear, obstetric anal sphincter injury, perineal laceration, perineal trauma, first degree tear, fourth degree tear, 2nd degree tear, 3rd degree tear, oasi, second degree laceration, third degree laceration
  chorioamnionitis, endometritis < infection
  cervical insufficiency, cervical incompetence, short cervix
- fetal distress
+ fetal distress, pathological ctg, non reassuring fetal status, fetal compromise, fetal bradycardia
 # finding
 breech, breech presentation > pregnancy
-fetal movements, fetal movement > pregnancy
+fetal movements, fetal movement, baby's movements > pregnancy
  reduced fetal movements, rfm, decreased fetal movement
 contractions > labour
 cephalic presentation > pregnancy
-rupture of membranes, srom, waters broke > labour
+rupture of membranes, srom, waters broke, waters broken, water broke, amniotomy > labour
 amniotic fluid, liquor volume > pregnancy
 lochia > postnatal period
 nipple inversion, inverted nipple, peau d'orange > breast
 microcalcification < calcification > mammogram
 # test
 fundal height, sfh > pregnancy
-fetal heart rate, fetal heart, fhr, ctg, cardiotocography, non stress test > pregnancy
-pregnancy scan, obstetric ultrasound, dating scan, anomaly scan, anatomy scan, growth scan, nuchal translucency < ultrasound > pregnancy
-prenatal screening, nipt, combined test, quadruple test < screening > pregnancy
-amniocentesis, chorionic villus sampling > pregnancy
+fetal heart rate, fetal heart, fhr, ctg, cardiotocography, non stress test, fht, fetal heart tones, fetal heartbeat, ?baby's heartbeat > pregnancy
+pregnancy scan, obstetric ultrasound, dating scan, anomaly scan, anatomy scan, growth scan, nuchal translucency, viability scan, early pregnancy scan, morphology scan, fetal ultrasound, prenatal ultrasound, antenatal scan, 20 week scan, 12 week scan, nt scan, biophysical profile, ?baby scan < ultrasound > pregnancy
+ umbilical artery Doppler, umbilical doppler, uterine artery doppler
+prenatal screening, nipt, combined test, quadruple test, first trimester screening, quad screen, cell free dna screening, cfdna, aneuploidy screening, down syndrome screening, papp a < screening > pregnancy
+amniocentesis, chorionic villus sampling, amnio > pregnancy
 hysterosalpingogram, hsg, hycosy < imaging > fallopian tube
 endometrial thickness > endometrium
 crown-rump length, crl > pregnancy scan
@@ -135,41 +140,45 @@ estimated fetal weight, efw > pregnancy scan
 Bishop score > labour
 Kleihauer test, kleihauer > rhesus status
 antral follicle count > infertility
+cervical length > cervical insufficiency
+sFlt-1/PlGF ratio, sflt 1, plgf > pre-eclampsia
+fetal fibronectin > preterm labour
+cord blood gas, cord ph, umbilical artery ph, cord gases > birth history
 # procedure
-childbirth, gave birth, given birth, ?delivery, ?birth, ?give birth, ?delivered, ?mode of delivery, ?deliver > pregnancy
- vaginal delivery, svd, nvd, nsvd, vaginal birth, normal delivery, vbac
- assisted delivery, forceps delivery, ventouse, vacuum delivery, instrumental delivery
- caesarean section, caesarean, c section, lscs, emcs, elcs, caesarian < surgery
-labour, induction of labour > childbirth
+childbirth, gave birth, given birth, ?delivery, ?birth, ?give birth, ?delivered, ?mode of delivery, ?deliver, delivered a baby, parturition, ?had the baby, ?had her baby > pregnancy
+ vaginal delivery, svd, nvd, nsvd, vaginal birth, normal delivery, vbac, spontaneous delivery, spontaneous birth, normal birth, natural birth, water birth, delivered vaginally
+ assisted delivery, forceps delivery, ventouse, vacuum delivery, instrumental delivery, vacuum extraction, forceps birth, kiwi cup, operative vaginal delivery, ?forceps
+ caesarean section, caesarean, c section, lscs, emcs, elcs, caesarian, caesarean delivery, caesarean birth, sectio, ltcs, csection < surgery
+labour, induction of labour, in labor, labour induction, active labor, spontaneous labor, ?induced labour > childbirth
 episiotomy > childbirth
 cervical cerclage, cerclage, cervical stitch > cervix
-termination of pregnancy, abortion, ?termination > pregnancy
-fertility treatment, assisted conception > infertility
- in vitro fertilisation, ivf, icsi, embryo transfer
+termination of pregnancy, abortion, ?termination, medical abortion, surgical abortion, induced abortion, elective abortion, mtop, pregnancy termination > pregnancy
+fertility treatment, assisted conception, assisted reproduction, assisted reproductive technology > infertility
+ in vitro fertilisation, ivf, icsi, embryo transfer, egg retrieval, egg collection, oocyte retrieval, frozen embryo
  intrauterine insemination, iui
- egg freezing, sperm banking, fertility preservation
+ egg freezing, sperm banking, fertility preservation, oocyte cryopreservation, sperm cryopreservation, sperm freezing, sperm storage
  ovulation induction
 colposcopy > cervix
 hysteroscopy < endoscopy > uterus
-pelvic floor exercises, pelvic floor, kegel
+pelvic floor exercises, pelvic floor, kegel, pelvic floor training, pelvic floor muscle training, pfmt, pelvic floor physio
 sterilisation, sterilised < contraception, surgery
- tubal ligation, tubes tied, tubal occlusion > fallopian tube
+ tubal ligation, tubes tied, tubal occlusion, tubal sterilisation, btl > fallopian tube
  vasectomy, ?the snip
-gynaecological surgery < surgery
- hysterectomy, tah, tlh, womb removed, uterus removed > uterus, cervix = removal of the womb
- oophorectomy, bso, salpingo oophorectomy, ovaries removed, ovary removed > ovary = removal of an ovary
+gynaecological surgery, gynae surgery, gynaecological operation < surgery
+ hysterectomy, tah, tlh, womb removed, uterus removed, womb removal, uterus removal, lavh, wertheim, ?womb taken out, ?womb out > uterus, cervix = removal of the womb
+ oophorectomy, bso, salpingo oophorectomy, ovaries removed, ovary removed, adnexectomy, ovariectomy, ovarectomy, rso, lso, ?ovaries taken out > ovary = removal of an ovary
  salpingectomy, bso, salpingo oophorectomy > fallopian tube
  ovarian cystectomy > ovary
  myomectomy > fibroids
  endometrial ablation, novasure > endometrium
- dilation and curettage, d&c, erpc > uterus
- loop excision of the cervix, lletz, leep, cone biopsy > cervix
+ dilation and curettage, d&c, erpc, dilatation and curettage, uterine curettage, suction curettage, uterine evacuation > uterus
+ loop excision of the cervix, lletz, leep, cone biopsy, conisation, cervical cone > cervix
  prolapse repair, colporrhaphy, sacrocolpopexy > pelvic organ prolapse
- mid-urethral sling, tvt, colposuspension > stress incontinence
-breast surgery < surgery > breast
- mastectomy, breast removed = removal of a breast
- lumpectomy, breast conserving surgery, wle
- breast reconstruction, diep flap
+ mid-urethral sling, tvt, colposuspension, tension free vaginal tape, transobturator tape, bladder sling > stress incontinence
+breast surgery, breast operation < surgery > breast
+ mastectomy, breast removed, ablatio mammae, breast removal = removal of a breast
+ lumpectomy, breast conserving surgery, wle, breast conserving therapy, breast conservation, breast preserving surgery, segmental mastectomy, partial mastectomy, quadrantectomy
+ breast reconstruction, diep flap, tissue expander, tram flap
  breast reduction
 gender-affirming surgery, gender reassignment < surgery > gender identity
 external cephalic version, ecv > breech

@@ -69,7 +69,7 @@ respiratory infection, respiratory tract infection, rti, airway infection, respi
  influenza, flu, influenza a, influenza b, h1n1, ?grippe
  COVID-19, covid, covid19, coronavirus, sars cov 2, sars cov2, sarscov2, corona infection
  whooping cough, pertussis
- croup, laryngotracheobronchitis
+ croup, laryngotracheobronchitis, pseudocroup
 asthma attack, asthma exacerbation, acute asthma, exacerbation of asthma, asthma flare, asthma flare up < flare > asthma
 COPD exacerbation, aecopd, iecopd, ecopd, exacerbation of copd, copd flare, exacerbated copd, copd flare up, ae copd, ie copd < flare > copd
 costochondritis, tietze syndrome
@@ -105,8 +105,8 @@ lung function test, lung function, pft, pulmonary function test, pulmonary funct
  total lung capacity, lung volumes, plethysmography, body plethysmography, bodyplethysmography
  bronchial challenge test, methacholine challenge > asthma
 sleep study, polysomnography, polysomnogram, overnight oximetry, polygraphy, sleep test, home sleep test, psg, hsat < investigation > sleep apnoea
-apnoea-hypopnoea index, ahi, oxygen desaturation index, apnoea index > sleep apnoea
-Epworth score, epworth, stop bang, epworth sleepiness scale, ESS #, ?sleepiness score > sleep apnoea
+apnoea-hypopnoea index, ahi, apnoea index > sleep apnoea
+Epworth score, epworth, epworth sleepiness scale, ESS #, ?sleepiness score > sleep apnoea
 MRC dyspnoea scale, mrc, mmrc, ?breathlessness score > breathlessness
 asthma control test, act score, ACT #, acq, asthma control questionnaire, ?asthma score > asthma
 COPD assessment test, cat score > copd
@@ -114,6 +114,8 @@ CURB-65, curb65, crb 65, crb65 > pneumonia
 six-minute walk test, 6mwt, 6 minute walk, six minute walk, 6mwd, walk test, shuttle walk
 bronchoalveolar lavage, BAL, bronchial lavage, bronchial washings > bronchoscopy
 GOLD stage, gold grade, gold group, GOLD #, gold i, gold ii, gold iii, gold iv > copd
+STOP-BANG score, stop bang > sleep apnoea
+oxygen desaturation index > sleep apnoea
 # procedure
 bronchoscopy, ebus, bronchoscopic, bronchoscopically, endobronchial ultrasound, ?lung camera < endoscopy > lung
 lung surgery, thoracotomy, vats, thoracoscopy, lung resection, thoracic surgery, lung operation, chest surgery, thoracoscopic < surgery > lung

@@ -1,18 +1,18 @@
 export const SKIN = `
 # condition, long-term
-skin condition, skin disease, skin problem, dermatosis > skin
+skin condition, skin disease, skin problem, dermatosis, skin disorder, skin complaint, skin trouble, dermatological condition > skin
  eczema, dermatitis, eczematous
-  atopic eczema, atopic dermatitis
-  seborrhoeic dermatitis, dandruff
-  venous eczema, varicose eczema, stasis dermatitis
+  atopic eczema, atopic dermatitis, neurodermatitis, flexural eczema, infantile eczema
+  seborrhoeic dermatitis, dandruff, seborrhoeic eczema, seb derm
+  venous eczema, varicose eczema, stasis dermatitis, gravitational eczema, stasis eczema
   discoid eczema, nummular eczema
   pompholyx, dyshidrotic eczema
- psoriasis, psoriatic, plaque psoriasis, guttate psoriasis
+ psoriasis, psoriatic, plaque psoriasis, guttate psoriasis, psoriasis vulgaris
   palmoplantar pustulosis, pustular psoriasis
- acne, acne vulgaris
+ acne, acne vulgaris, acneiform, pimples, cystic acne
  rosacea
   rhinophyma
- hidradenitis suppurativa, hidradenitis
+ hidradenitis suppurativa, hidradenitis, acne inversa
  vitiligo
  lichen planus
  lichen sclerosus
@@ -35,69 +35,69 @@ skin condition, skin disease, skin problem, dermatosis > skin
  polymorphic light eruption > photosensitivity
  Darier disease
  porokeratosis
-hyperhidrosis < sweating
-hair loss, alopecia, baldness, thinning hair > hair
+hyperhidrosis, excessive sweating < sweating
+hair loss, alopecia, baldness, thinning hair, hair thinning, hair shedding, hair falling out, losing hair, effluvium, ?lose her hair, ?lose his hair > hair
  alopecia areata
  androgenetic alopecia, male pattern baldness
  telogen effluvium
  frontal fibrosing alopecia, lichen planopilaris, scarring alopecia
 chronic urticaria, chronic spontaneous urticaria, dermographism < urticaria
 # condition
-urticaria, hives, urticarial, nettle rash, wheals, weals < rash = hives
-ulcer, ulceration, ulcerated
- leg ulcer > leg
-  venous ulcer, venous leg ulcer
+urticaria, hives, urticarial, nettle rash, wheals, weals, welts < rash = hives
+ulcer, ulceration, ulcerated, ulcus
+ leg ulcer, ulcus cruris, crural ulcer, leg ulceration, lower leg ulcer > leg
+  venous ulcer, venous leg ulcer, venous stasis ulcer, stasis ulcer, varicose ulcer, venous ulceration
   arterial ulcer
- foot ulcer, diabetic foot ulcer > foot
- pressure ulcer, pressure sore, bedsore, bed sore, decubitus ulcer, pressure injury
- mouth ulcer, aphthous ulcer, canker sore, oral ulcer, stomatitis > mouth
-skin lesion < lesion > skin
- mole, naevus, naevi, pigmented lesion, dysplastic naevus
- seborrhoeic keratosis, seborrhoeic keratoses, seb k
- actinic keratosis, actinic keratoses, solar keratosis, solar keratoses, sun damage
+ foot ulcer, diabetic foot ulcer, dfu, neuropathic ulcer, plantar ulcer, foot ulceration, malum perforans, toe ulcer, heel ulcer > foot
+ pressure ulcer, pressure sore, bedsore, bed sore, decubitus ulcer, pressure injury, decubital ulcer, sacral ulcer, sacral sore, pressure damage, pressure wound, ?skin breakdown, sacral decubitus
+ mouth ulcer, aphthous ulcer, canker sore, oral ulcer, stomatitis, aphthae, mouth sore, oral ulceration, aphthous > mouth
+skin lesion, cutaneous lesion, skin growth, ?skin spot < lesion > skin
+ mole, naevus, naevi, pigmented lesion, dysplastic naevus, melanocytic naevus, atypical naevus, melanocytic lesion
+ seborrhoeic keratosis, seborrhoeic keratoses, seb k, seborrhoeic wart, senile wart
+ actinic keratosis, actinic keratoses, solar keratosis, solar keratoses, sun damage, actinic damage
  keratoacanthoma
  dermatofibroma
  skin tag
- sebaceous cyst, epidermoid cyst, pilar cyst < cyst
+ sebaceous cyst, epidermoid cyst, pilar cyst, epidermal cyst, epidermal inclusion cyst < cyst
  lipoma < benign tumour = a harmless fatty lump
  haemangioma, cherry angioma
  pyogenic granuloma
  birthmark, port wine stain
  lentigo
-scar, scarring
+scar, scarring, cicatrix
  keloid, hypertrophic scar
-callus, corns
-ingrown toenail, ingrowing toenail, ingrown nail > nail
+callus, corns, callosity
+ingrown toenail, ingrowing toenail, ingrown nail, igtn, onychocryptosis, unguis incarnatus > nail
 erythema nodosum < rash
 intertrigo < rash
-contact dermatitis < eczema
+contact dermatitis, contact eczema, irritant dermatitis, allergic contact dermatitis < eczema
 # condition, major-event
-Stevens-Johnson syndrome, sjs, stevens johnson, toxic epidermal necrolysis < drug rash
+Stevens-Johnson syndrome, sjs, stevens johnson, toxic epidermal necrolysis, lyell syndrome < drug rash
 DRESS syndrome, DRESS < drug rash
-necrotising fasciitis, nec fasc, necrotising soft tissue infection, gas gangrene < skin infection
+necrotising fasciitis, nec fasc, necrotising soft tissue infection, gas gangrene, ?flesh eating < skin infection
 erythroderma
 # condition, self-limiting
-drug rash, drug eruption < rash, adverse drug reaction
+drug rash, drug eruption, drug exanthema, drug exanthem, medication rash < rash, adverse drug reaction
  fixed drug eruption
  acute generalised exanthematous pustulosis, agep
 erythema multiforme < rash
 pityriasis rosea < rash
 heat rash, prickly heat < rash
 chilblains
-skin infection, soft tissue infection < infection > skin
- cellulitis, erysipelas = a skin infection
+skin infection, soft tissue infection, ssti, skin and soft tissue infection < infection > skin
+ cellulitis, erysipelas, cellulitic = a skin infection
  impetigo
  folliculitis
- boil, furuncle, carbuncle
- paronychia, whitlow > nail
- wound infection, surgical site infection, infected wound < surgical complication
- wart, verruca, plantar wart
+ boil, furuncle, carbuncle, furunculosis
+ paronychia, a whitlow, herpetic whitlow > nail
+ wound infection, surgical site infection, infected wound, ssi, infected incision < surgical complication
+ wart, verruca, plantar wart, verrucae, viral wart
  molluscum contagiosum, molluscum
  scabies
- head lice, nits, lice
- tinea, ringworm, tinea corporis, tinea capitis, tinea cruris, jock itch < fungal infection
-  athlete's foot, tinea pedis > foot
-  fungal nail infection, onychomycosis, fungal nail, toenail fungus, nail fungus > nail
+ head lice, nits, lice, pediculosis
+ tinea, ringworm, tinea corporis, tinea capitis, tinea cruris, jock itch, dermatophyte, dermatomycosis, fungal rash, fungal skin infection < fungal infection
+  athlete's foot, tinea pedis, foot fungus > foot
+  fungal nail infection, onychomycosis, fungal nail, toenail fungus, nail fungus, tinea unguium, nail mycosis, fungal toenail > nail
  pityriasis versicolor, tinea versicolor < fungal infection
  eczema herpeticum > eczema
  staphylococcal scalded skin syndrome
@@ -114,19 +114,23 @@ Sweet syndrome
 # test
 psoriasis area and severity index, pasi > psoriasis
 dermatology life quality index, dlqi
+eczema area and severity index, easi, scorad, poem score > eczema
+Hurley stage, hurley > hidradenitis suppurativa
+wound grade, wagner grade, wagner armstrong, sinbad > foot ulcer
 # procedure
-cryotherapy, liquid nitrogen
+cryotherapy, liquid nitrogen, cryosurgery, ?frozen off
 curettage, cautery, cauterised
 Mohs surgery, mohs < surgery > skin cancer
-skin graft, skin flap < surgery
-phototherapy, uvb, puva, light therapy
-wound care, dressing change, dressings, negative pressure wound therapy, wound vac
-debridement, debrided
-incision and drainage, i&d
-sutures, stitches, sutured, staples, steri strips
+skin graft, skin flap, skin grafting, split skin graft, split thickness graft, stsg, ftsg < surgery
+phototherapy, uvb, puva, light therapy, bili lights, biliblanket
+wound care, dressing change, dressings, negative pressure wound therapy, wound vac, wound dressing, wound management, wound treatment, redressed, dressing applied, vac therapy, vacuum therapy, npwt, wound packing, hydrocolloid, foam dressing, ?dressing, ?bandage, ?bandaging > wound
+debridement, debrided, wound debridement, larval therapy
+incision and drainage, i&d, lanced, incised and drained < drainage > abscess
+sutures, stitches, sutured, staples, steri strips, suturing, stitched, skin glue, wound closure, suture removal
 nail avulsion, nail surgery < minor surgery > nail
 photodynamic therapy, pdt
-sun protection, sunscreen, sun cream
+sun protection, sunscreen, sun cream, sunblock, spf, photoprotection
+laser treatment, laser therapy
 # finding
 papule, papular
 pustule, pustular
@@ -137,7 +141,7 @@ excoriation, excoriated
 lichenification
 desquamation, peeling skin
 induration, indurated
-pus, purulent, exudate
+pus, purulent, exudate, suppurative
 granulation tissue, slough, eschar > wound
 hyperpigmentation, pigmentation
 hypopigmentation, depigmentation
