@@ -43,7 +43,7 @@ const PASSING_SIGNS = [
 const SIGN_MONTHS = 1;
 const CHANGES = ['started', 'changed', 'held', 'restarted', 'stopped'];
 const TASK =
-  /\b(?:re-?check|repeat (?!prescription|med)|refer\b|referred|referral (?:sent|made|to)|book(?:ed)?\b|arrange|request(?:ed)?\b|await|pending|chase|outstanding|to be (?:done|arranged|booked)|due (?:in|on|next|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*|(?:review|follow[- ]?up|f\/u|r\/v|rv|bloods|recall|see|rtc|return)\b[^.;]{0,30}\b(?:in|after|within|next|\d+\/(?:7|52|12)|\d+ ?(?:days?|w(?:ee)?ks?|mo(?:nth)?s?))\b)/i;
+  /\b(?:re-?check|repeat (?!prescription|med)|refer\b|referred|referral (?:sent|made|to)|book(?:ed)?\b|arrange|request(?:ed)?\b|await|pending|chase|outstanding|to be (?:done|arranged|booked)|due (?:in|on|next|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\b(?! \d{4})|(?:review|follow[- ]?up|f\/u|r\/v|rv|bloods|recall|see|rtc|return)\b[^.;]{0,30}\b(?:in|after|within|next|\d+\/(?:7|52|12)|\d+ ?(?:days?|w(?:ee)?ks?|mo(?:nth)?s?))\b)/i;
 const ALREADY_DONE =
   /\b(?:was|were|showed|shows|attend(?:s|ed)|declined?|came back|here for|seen for)\b/i;
 
