@@ -14,7 +14,13 @@ import {
 } from './match-sentence.ts';
 import { isEvents } from './question/focus.ts';
 import { isMember } from './question/need-keys.ts';
-import { isKind, isSubject, RELATED, SYNONYM } from './question/need.ts';
+import {
+  isKind,
+  isSubject,
+  RELATED,
+  SAME_STEM,
+  SYNONYM,
+} from './question/need.ts';
 import { subjectsOf, type Query } from './question/parse-question.ts';
 import { contextOf, isLetter, type RecordSentence } from './sentences.ts';
 import { CUES } from './cues.ts';
@@ -24,7 +30,7 @@ const VALUE_REACH = 45;
 const EXAMINATIONS = ['endoscopy', 'biopsy', 'physical examination'];
 const NEVER_TAKEN = ['avoided', 'considered', 'other-person'];
 
-const actionAt = ({ passage }: RecordSentence, span: Span) =>
+export const actionAt = ({ passage }: RecordSentence, span: Span) =>
   passage.entry.facts.flatMap((fact) =>
     fact.kind === 'medicine' && overlaps(fact, span) ? fact.action : [],
   );
@@ -171,7 +177,9 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
   // question names that other thing too.
   const isSubjects =
     !subject ||
-    subject.own >= RELATED ||
+    subject.own >= SAME_STEM ||
+    (subject.own >= RELATED &&
+      (!isKind(subject.need, 'test') || subject.terms.some(ownsAValue))) ||
     subject.label >= SYNONYM ||
     (Math.max(subject.inPassage, subject.nearby) >= RELATED &&
       !CUES.arranged.test(sentence.text) &&

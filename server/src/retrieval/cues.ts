@@ -25,10 +25,10 @@ export const CUES = {
   ),
   arranged: anyOf(`
     order(?:ed)? | request(?:ed)? | arranged? | book(?:ed)? | due(?! to) | overdue | await(?:ed|ing) | pending | scheduled? | plan(?:ned)?
-    recommend(?:ed)? | advised? | ask(?:ed)? for | please | should | needs? | consider(?:ed)? | offered | declined | send | sent | will | to be | if
+    recommend(?:ed)? | advised? | ask(?:ed)? for | please | should | needs? | consider(?:ed)? | offered | declined | send | sent | taken | obtained | will | to be | if
     monitor(?:ing)? | recheck | ^check | repeat .*\\bin | refer(?:red)? | not (?:done|indicated|processed|performed)`),
   openQuestion:
-    /(?:^|\s)\?\p{L}|\b(?:2WW|suspect(?:ed)?|query|possible|a concern|urgent(?:ly)? refer\w*|(?:send|sent)(?! home))\b/iu,
+    /(?:^|\s)\?\p{L}|\b(?:2WW|suspect(?:ed)?|query|possible|a concern|urgent(?:ly)?|refer(?:red|ral)?|ref|(?:send|sent)(?! home))\b/iu,
   level: anyOf('levels? | trough | concentration | serum | plasma'),
   plans: anyOf('plan(?:ned)? | next steps | recommendations? | follow-up'),
   reason: anyOf(`

@@ -149,12 +149,12 @@ export function factAnswerTo(
   if (query.overview === 'events')
     return { kind: 'events', entries: entriesAsked(chart, query) };
   if (query.overview) return { kind: query.overview };
-  const series = readingsAsked(chart, query, after);
-  if (series.length > 0) return { kind: 'readings', series };
   const medicines = medicinesFor(chart, query);
   const lacksDose =
     query.answerKind === 'dose' && !medicines.some(({ dose }) => dose);
-  return medicines.length > 0 && !lacksDose
-    ? { kind: 'status', medicines }
-    : undefined;
+  // Lithium is a medicine and a test: "Is she still on it?" is not answered by a level.
+  if (medicines.length > 0 && !lacksDose && !query.asks.has('quantity'))
+    return { kind: 'status', medicines };
+  const series = readingsAsked(chart, query, after);
+  return series.length > 0 ? { kind: 'readings', series } : undefined;
 }

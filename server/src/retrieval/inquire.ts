@@ -50,10 +50,11 @@ function nearestFirst(
 ) {
   const wanted =
     query.asks.has('yesOrNo') || WHAT_FOLLOWED.test(query.text) ? 1 : 0;
+  const isAboutCause = query.asks.has('reason') || query.asks.has('date');
   const at = chart.entries.indexOf(occasion.entry);
   const nearness = ({ sentence: { passage } }: Hit) => {
     const later = chart.entries.indexOf(passage.entry) - at;
-    if (later < 0) return 0;
+    if (later < 0) return isAboutCause ? 0 : -ENTRY_BY_ENTRY;
     const steps =
       Math.abs(later - wanted) + (wanted || passage === occasion ? 0 : 1);
     return ENTRY_BY_ENTRY ** steps;

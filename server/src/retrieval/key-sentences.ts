@@ -4,13 +4,13 @@ import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
 import type { RecordSentence } from './sentences.ts';
-import { supportingHits } from './support.ts';
+import { lackOf, NAMED, supportingHits } from './support.ts';
 
 /** The share of the best sentence's coverage that another needs to join it. */
 const PEER = { member: 0.75, otherItem: 0.95, inTrend: 0.8 };
 const MOST_IN_A_TREND = 4;
 /** In points of score. A second entry is one more for the reader to open, so it must come closer. */
-const CLOSE = { sameEntry: 3, otherEntry: 1.5 };
+const CLOSE = { sameEntry: 3, otherEntry: 1.5, complement: 4 };
 const LEAST_NEW_TERMS = 0.3;
 
 const entryOf = ({ sentence }: Hit) => sentence.passage.entry;
@@ -74,6 +74,21 @@ function closeRival([best, ...rest]: Hit[]) {
   return rival && best!.score - rival.score < margin ? [rival] : [];
 }
 
+/** "When was the port put in and removed?" needs a sentence for what the best one leaves out. */
+function complement({ needs }: Query, [best, ...rest]: Hit[]) {
+  const lacking = needs.filter(
+    (need) => need.role !== 'period' && lackOf(mentionOf(best!, need)!) > NAMED,
+  );
+  return rest
+    .filter(
+      (hit) =>
+        hit.holdsAnswerKind &&
+        best!.score - hit.score < CLOSE.complement &&
+        lacking.some((need) => mentionOf(hit, need)!.own >= SYNONYM),
+    )
+    .slice(0, 1);
+}
+
 /** A letter's "Medication at discharge" is complete, and the drugs of other days would only spoil it. */
 const isWholeList = ({ answerKind, subject }: Query, section: Hit, best: Hit) =>
   answerKind === 'medicine' && (section === best || !subject);
@@ -97,6 +112,11 @@ export function keySentences(query: Query, hits: Hit[]): RecordSentence[] {
       return [section.sentence];
     chosen.push(...[section ?? []].flat(), ...listed(query, supporting));
   } else if (query.order !== 'trend' && query.order !== 'latest')
-    chosen.push(...closeRival(supporting));
+    chosen.push(
+      ...[...complement(query, supporting), ...closeRival(supporting)].slice(
+        0,
+        1,
+      ),
+    );
   return [...new Set(chosen.map(({ sentence }) => sentence))];
 }

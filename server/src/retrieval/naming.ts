@@ -15,7 +15,7 @@ import { contextOf, type RecordSentence } from './sentences.ts';
 
 type Worth = (span: Span) => number;
 
-const WORTH = { wrongPerson: 0.4, neverHappened: 0.5, supposed: 0.8 };
+export const WORTH = { wrongPerson: 0.4, neverHappened: 0.5, supposed: 0.8 };
 
 /** "What set off his gout?" is not answered by "No gout". */
 const TAKES_FOR_GRANTED =

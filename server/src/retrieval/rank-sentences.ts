@@ -4,6 +4,7 @@ import { dateIn } from '../indexing/terms.ts';
 import type { Models } from '../models/index.ts';
 import type { Chart } from '../record/chart.ts';
 import {
+  actionAt,
   holdsAnswerKind,
   introducesList,
   isConclusion,
@@ -20,6 +21,7 @@ import {
 } from './model-input.ts';
 import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
+import { anyOf } from './question/wording.ts';
 import { contextOf, isLetter } from './sentences.ts';
 import { weighNeeds } from './term-index.ts';
 
@@ -36,7 +38,7 @@ export interface Hit extends SentenceMatch {
 const POINTS = {
   coverage: 10,
   relevance: 0.25,
-  /** It holds the kind of answer asked for. Again if the facts show that it tells the event asked about. */
+  /** It holds the kind of answer asked for. Again if the facts show that it tells the event asked about; lost if they show the opposite. */
   answer: 3,
   /** It introduces the list asked for, or draws a conclusion; less if it only suspects. */
   form: 1.5,
@@ -49,6 +51,9 @@ const UNRANKED = -5;
 /** As a share of the best coverage. */
 const CONTENDER = 0.75;
 const NEXT_IN_TIME = 0.4;
+const ABOUT_AN_END = anyOf(
+  'stop(?:ped)? | discontinued? | dropped | quit | ceased? | withdrawn | happened | swapped | switched',
+);
 
 /** "?DVT" is a question that a later entry answers. */
 const isOnlySuspected = ({ sentence, mentions }: SentenceMatch) =>
@@ -58,6 +63,14 @@ const isOnlySuspected = ({ sentence, mentions }: SentenceMatch) =>
       own >= SYNONYM &&
       contextOf(sentence.passage.entry)(terms[0]!).uncertain,
   );
+
+const onlyStarts = ({ sentence, mentions }: SentenceMatch) => {
+  const drugs = mentions.flatMap(({ need, terms }) =>
+    need.drugs.length > 0 ? terms : [],
+  );
+  const actions = drugs.flatMap((term) => actionAt(sentence, term));
+  return actions.length > 0 && actions.every((action) => action === 'started');
+};
 
 function scored(
   query: Query,
@@ -76,16 +89,18 @@ function scored(
   const form =
     Number(introducesList(query, match) || isConclusion(query, match)) -
     Number(isOnlySuspected(match));
+  const isWrongEnd = ABOUT_AN_END.test(query.text) && onlyStarts(match);
   const score =
     POINTS.coverage * coverage +
     POINTS.relevance * relevance +
-    POINTS.answer * (Number(holds) * coverage + Number(tellsEvent)) +
+    POINTS.answer *
+      (Number(holds) * coverage + Number(tellsEvent) - Number(isWrongEnd)) +
     POINTS.form * form;
   return { ...match, relevance, holdsAnswerKind: holds, score };
 }
 
 function pointsForTime(
-  { order, asks }: Query,
+  { order, asks, text }: Query,
   oldness: number,
   newness: number,
 ) {
@@ -93,6 +108,7 @@ function pointsForTime(
   if (order === 'latest') return asked * newness;
   if (order === 'first') return asked * oldness;
   if (order === 'trend') return asked * Math.max(oldness, newness);
+  if (ABOUT_AN_END.test(text)) return 0;
   // When and why are told at the time, and only recalled later.
   if (asks.has('reason') || asks.has('date')) return implied * oldness;
   return (asks.has('present') ? implied : tieBreak) * newness;

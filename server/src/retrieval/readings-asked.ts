@@ -77,7 +77,7 @@ function asTest(need: Need, { text }: Query): Need[] {
 
 /** None when the query says more than which tests it wants, since only the text can then answer it. A trend is the same whatever else it says. */
 function testsAsked(query: Query) {
-  const { text, answerKind, asks, order, subject } = query;
+  const { text, answerKind, asks, order, subject, describers } = query;
   if (
     ABNORMAL.test(text) ||
     asks.has('reason') ||
@@ -92,7 +92,8 @@ function testsAsked(query: Query) {
   const tests = subjects.flatMap((need) => asTest(need, query));
   const isAllThatIsAsked =
     order === 'trend'
-      ? tests[0]?.label === subject?.label
+      ? tests[0]?.label === subject?.label &&
+        describers.every(({ start }) => start > subject!.start)
       : tests.length === subjects.length;
   return isAllThatIsAsked ? tests : [];
 }
@@ -162,7 +163,10 @@ export function readingsAsked(
       .filter((series) => series.length > 0);
     return narrowPanel(all, need, order);
   });
-  if (byNeed.some((all) => all.length === 0)) return [];
+  // One value is no trend, and the text may tell of others.
+  const least = order === 'trend' ? 2 : 1;
+  if (byNeed.some((all) => all.every(({ length }) => length < least)))
+    return [];
   return byNeed
     .flat()
     .map((series) => choose(series, order, countIn(query.text)));

@@ -4,7 +4,7 @@ import type { Evidence, Inquiry } from './evidence.ts';
 import { factsBehind, type FactAnswer } from './fact-answer.ts';
 import { mentionOf } from './match-sentence.ts';
 import type { AnswerKind } from './question/kind-asked.ts';
-import { isBroad, type Need } from './question/need.ts';
+import { isBroad, isTechnical, type Need } from './question/need.ts';
 import { subjectsOf } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
 import { isMissing, lackOf, NAMED, settingsOf } from './support.ts';
@@ -12,6 +12,7 @@ import { isMissing, lackOf, NAMED, settingsOf } from './support.ts';
 export const EMPTY_RECORD = 'Nothing is recorded for this patient yet.';
 const NOTHING_NEAR = 'Nothing in the record bears on this question.';
 const UNRECORDED_ALLERGY = 'An allergy may be unrecorded: ask the patient.';
+const UNKNOWN_TERM = 'If it goes by another name, ask again with that.';
 const WANTED: Partial<Record<AnswerKind, string>> = {
   dose: 'gives no dose',
   quantity: 'gives no figure',
@@ -34,7 +35,14 @@ function describeGap({ query, hits }: Inquiry) {
   const subjects = subjectsOf(query);
   if (subjects.length === 0) return NOTHING_NEAR;
   const missing = subjects.filter((need) => isMissing(need, hits));
-  if (missing.length > 0) return notMentioned(missing);
+  if (missing.length > 0) {
+    const names = missing.filter(isTechnical);
+    const isUnknown = ({ role }: Need) => role === 'word';
+    return (
+      notMentioned(names.length > 0 ? names : missing) +
+      (names.some(isUnknown) ? ` ${UNKNOWN_TERM}` : '')
+    );
+  }
 
   const period = query.needs.find(({ role }) => role === 'period');
   const wanted =

@@ -1,7 +1,7 @@
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import type { Inquiry } from './evidence.ts';
 import { mentionOf, type Mention } from './match-sentence.ts';
-import { isKin } from './naming.ts';
+import { isKin, WORTH } from './naming.ts';
 import type { AnswerKind } from './question/kind-asked.ts';
 import {
   isBroad,
@@ -34,6 +34,8 @@ const LEAST_SUPPORT = -1.2;
 const PER_LOGIT = 0.08;
 /** The reranker rates any terse note very low, and any sentence that echoes the question very high. */
 const LOGITS = { least: -7, most: 3 };
+/** A question that names nothing has only the reranker to go by. */
+const UNRELATED = -10;
 /** The most that a need may lack and still count as named. */
 export const NAMED = 0.2;
 const SPOKEN_TO = 0.7;
@@ -150,14 +152,22 @@ function supportOf(query: Query, hit: Hit, settings: Need[]) {
   );
 }
 
+/** "His sister had a stroke" is never the answer to "Has he had a stroke?", whatever stands around it. */
+const isSomeoneElses = (hit: Hit, { subject }: Query) =>
+  mentionOf(hit, subject)?.own === WORTH.wrongPerson;
+
 /** The hits that hold what is asked about, and the kind of answer that is asked for. Best first. */
 export function supportingHits(
   inquiry: Pick<Inquiry, 'query' | 'hits'>,
 ): Hit[] {
   const settings = settingsOf(inquiry);
+  const { query, hits } = inquiry;
+  const toThePoint = hits.filter((hit) =>
+    query.subject ? !isSomeoneElses(hit, query) : hit.relevance > UNRELATED,
+  );
   const supported = (leniently: Need[]) =>
-    inquiry.hits.filter(
-      (hit) => supportOf(inquiry.query, hit, leniently) >= LEAST_SUPPORT,
+    toThePoint.filter(
+      (hit) => supportOf(query, hit, leniently) >= LEAST_SUPPORT,
     );
   const inSetting = supported([]);
   return inSetting.length > 0 ? inSetting : supported(settings);

@@ -18,11 +18,12 @@ import { treatableAs } from './question/need-keys.ts';
 import { isKind, SAME_STEM, SYNONYM, type Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { anyOf } from './question/wording.ts';
+import { spellOut } from './spell-out.ts';
 import { holdsTerm, termsHeld, timesHeld } from './term-index.ts';
 
 const PREVENTION = anyOf('prevent\\w* | prophyla\\w+ | protect\\w* | cover');
 const MAY_BE_GIVEN = anyOf(
-  '^(?:can|could|should|may) | safe(?:ly)? to | ok(?:ay)? (?:to|for) | avoid | contraindicated',
+  '^(?:can|could|should|may) | safe(?:ly)? to | ok(?:ay)? (?:to|for) | avoid | contraindicated | why .* not',
 );
 /** What the record names more often than this belongs to no one episode. */
 const MOST_MENTIONS = 6;
@@ -119,5 +120,6 @@ export function widenNeeds(chart: Chart, query: Query) {
   admitTreatments(chart, query);
   admitClippedNames(chart, query);
   admitClasses(query);
+  for (const need of query.needs) spellOut(chart, need);
   admitParents(chart, query);
 }

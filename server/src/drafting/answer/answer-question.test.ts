@@ -211,6 +211,13 @@ describe('a question in other words than the record', () => {
         ['2025-07-01', 'Feet', 'Gout. Start allopurinol 100 mg daily.'],
         ['2025-08-05', 'Walking', 'Swapped her stick for a frame.'],
         ['2025-09-02', 'Skin', 'Stop allopurinol because of a rash.'],
+        [
+          '2025-10-07',
+          'Mood',
+          'Continue lithium 400 mg at night. Lithium level 0.7 mmol/L.',
+        ],
+        ['2025-11-04', 'Mood clinic', 'Stop lithium.'],
+        ['2025-12-02', 'Echo', 'Mean transmitral gradient 4 mmHg.'],
         ['2026-01-06', 'Review', 'No migraine this year.'],
       ],
       { models },
@@ -226,6 +233,15 @@ describe('a question in other words than the record', () => {
     ['When did she have clinda?', /^Start clindamycin/],
     ['What set off her migraine?', /^Migraine triggered by night shifts/],
     ['Any nephrolithiasis?', /a cyst and no stones/],
+    ['Is she still on lithium?', /^Lithium was stopped/],
+    [
+      'Gout: why did she stop allopurinol?',
+      /^Stop allopurinol because of a rash/,
+    ],
+    [
+      'Latest MTG?',
+      /gradient 4 mmHg[^]*"MTG" was read as "Mean transmitral gradient"/,
+    ],
     ['last calpro', /Calprotectin 41/],
     ['Which vessel was stented?', /circumflex/],
     [

@@ -16,11 +16,17 @@ function sequelPieces(inquiry: Inquiry, chart: Chart): Piece[] {
   return entry ? [framing('The next entry reads:'), openingOf(entry)] : [];
 }
 
+const readingsOfShorthand = ({ query }: Inquiry) =>
+  query.needs.flatMap(({ label, readAs }) =>
+    readAs ? `"${label}" was read as "${readAs}".` : [],
+  );
+
 function piecesFor(inquiry: Inquiry, chart: Chart): Piece[] {
   const gap = gapIn(inquiry, chart);
   if (gap) return [framing(gap)];
   const stated = inquiry.fromFacts ? factLines(chart, inquiry.fromFacts) : [];
-  if (stated.length > 0) return stated;
+  if (stated.length > 0)
+    return [...stated, ...readingsOfShorthand(inquiry).map(framing)];
   const { quotes, isCut } = quotesFor(inquiry);
   return [
     ...allergiesAsked(chart, inquiry.query).map(listedLine),
@@ -32,7 +38,9 @@ function piecesFor(inquiry: Inquiry, chart: Chart): Piece[] {
     ...(isCut
       ? [framing('The record has more. Ask about a shorter period to see it.')]
       : []),
-    ...(quotes.length > 0 ? caveatsOn(inquiry).map(framing) : []),
+    ...(quotes.length > 0
+      ? [...readingsOfShorthand(inquiry), ...caveatsOn(inquiry)].map(framing)
+      : []),
   ];
 }
 

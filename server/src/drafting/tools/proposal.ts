@@ -1,3 +1,4 @@
+import { withInitials } from '@clinical-record/clinical/safety';
 import type { Finding } from '@clinical-record/contract';
 import { concernsMedicine } from '../../escalation/overtaken.ts';
 import type { Chart } from '../../record/chart.ts';
@@ -16,7 +17,7 @@ export function verdictOn(
   findings: Finding[],
   chart: Chart,
 ): Line[] {
-  const names = proposed.join(' and ');
+  const names = proposed.map((name) => withInitials(name)).join(' and ');
   const concerns = findings.filter(concernsMedicine).map((finding) => ({
     text: `- ${finding.reason}`,
     sources: [citeFinding(finding), ...finding.citations],

@@ -18,6 +18,11 @@ const CLAUSE_BREAK = new RegExp(
 );
 const SENTENCE_BREAK =
   /(?<=[\p{L}\d]{2}(?<!\b(?:Dr|vs|St))[.!]) (?=\p{Lu})|(?<=\?) /u;
+/** "Leg ulcer: has it healed?" names its topic and then asks. */
+const AFTER_TOPIC = new RegExp(
+  `(?::| [-–—]) (?=${QUESTION_WORD}|${VERB})|, (?=any\\b)`,
+  'i',
+);
 const ASKS_SOMETHING = new RegExp(
   `^(?:${VERB}|list|summari)|\\b${QUESTION_WORD}`,
   'i',
@@ -79,7 +84,13 @@ function clausesOf(sentence: string) {
 /** "Ordering a CT. Any trouble with contrast, and when?" has one premise and two clauses. */
 export function splitQuestion(question: string, fullName: string) {
   const plain = plainly(question, fullName);
-  const sentences = plain.split(SENTENCE_BREAK);
+  const sentences = plain
+    .split(SENTENCE_BREAK)
+    .flatMap((sentence) =>
+      ASKS_SOMETHING.test(sentence.split(AFTER_TOPIC)[0]!)
+        ? sentence
+        : sentence.split(AFTER_TOPIC),
+    );
   const asked = sentences.filter(
     (text) => text.endsWith('?') || ASKS_SOMETHING.test(text),
   );

@@ -1,6 +1,7 @@
 import { overlaps, words, type Span } from '@clinical-record/clinical/text';
 import { keysOfKind, periodKeys } from './need-keys.ts';
 import {
+  isTechnical,
   needAt,
   runsOf,
   spanning,
@@ -17,7 +18,7 @@ const JOINT = /^[-*(;:]?$/;
 const ALTERNATIVE = /^(?:,? or (?:an? |the |other )?|\/)$/i;
 
 const RATHER_THAN =
-  /^why\b.*\b(?:rather than|instead of|and not) (?:an? |the )?$/i;
+  /(?:^why\b.*\b(?:rather than|instead of|and not)|\b(?:besides|apart from|other than|except|on top of)) (?:an? |the )?$/i;
 
 const mergedKeys = (needs: Need[]) =>
   new Map(needs.flatMap(({ keys }) => [...keys]).sort((a, b) => a[1] - b[1]));
@@ -41,7 +42,7 @@ function asEveryday(text: string, need: Need, all: Need[]): Need {
 function asAnySymptom(need: Need, all: Need[]): Need {
   if (
     !need.concepts.includes('adverse drug reaction') ||
-    !all.some(({ drugs }) => drugs.length > 0)
+    !all.some((other) => other !== need && isTechnical(other))
   )
     return need;
   const keys = strongest([

@@ -42,7 +42,7 @@ const PLURAL = /[^sui]s$/;
 const ORDINAL = /^(?:third|(?:four|fif|six|seven|eigh|nin|ten)th)$/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
 const WHERE_OR_WHEN =
-  /\b(?:on|in|at|during|after|before) (?:the|his|her|their) $/i;
+  /\b(?:(?:on|in|at) (?:the|his|her|their)|(?:during|after|before|since|under|following)(?: the| his| her| their)?) $/i;
 
 /** The likelier a need is to be what the question is about, the earlier the test that it passes. */
 const SUBJECTS = [
@@ -65,6 +65,7 @@ const hasMembers = (need: Need) =>
 /** "Previous operations?" asks for a list as surely as "Which operations…?" does. */
 const pluralIn = (text: string, [first = []]: Need[][]) =>
   first
+    .filter((need) => !isVerb(need))
     .slice(-1)
     .find(
       (need) =>

@@ -16,7 +16,8 @@ export type AnswerKind =
 
 const HOW_MUCH = anyOf('how much | how many units');
 const STRENGTH = anyOf('strength');
-const WHAT_IT_SHOWED = /^what did\b.*\b(?:show|reveal|find|grow)\b/i;
+const WHAT_IT_SHOWED =
+  /^what did\b.*\b(?:show|reveal|find|grow)\b|\bresults?\b(?<!as a result)/i;
 const WAS_TREATED = anyOf('treated');
 const LEVEL = anyOf('levels?');
 const TAKING_FOR = anyOf(
@@ -43,7 +44,10 @@ export function kindAsked(
       (asks.has('result') &&
         (isKind(subject, 'procedure') || WHAT_IT_SHOWED.test(text))));
 
-  if ((category && isMedicines(category)) || TAKING_FOR.test(text))
+  if (
+    (category && isMedicines(category)) ||
+    (TAKING_FOR.test(text) && !asks.has('dose'))
+  )
     return 'medicine';
   if (
     asks.has('dose') ||

@@ -19,6 +19,8 @@ export interface Need extends Span {
   pieces: Need[];
   /** The vocabulary's phrases for it, word by word: "gallbladder" and "stones" for "gallstones". */
   rewordings: Need[][];
+  /** The record's phrase that its initials were taken to mean. */
+  readAs?: string;
 }
 
 export const SAME = 1;

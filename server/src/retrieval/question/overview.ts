@@ -35,7 +35,7 @@ const OVERVIEWS = {
 
 const BY_OTHER_WORDS: [RegExp, Overview][] = [
   [
-    /^what(?:'s| is) (?:he|she|the patient) (?:currently )?on(?: now| at the moment)?\W*$/i,
+    /^what(?:'s| is) (?:he|she|the patient) (?:currently )?on(?: now| at the moment)?\W*$|^what(?:'s| is) on (?:his |her |the )?repeat/i,
     'medicines',
   ],
   [
@@ -47,6 +47,7 @@ const BY_OTHER_WORDS: [RegExp, Overview][] = [
     'summary',
   ],
 ];
+const INCLUDING = /\bincl(?:uding)?\b.*/i;
 const NARROWER = /\b(?:why|when|who|not|no)\b|n't/i;
 const REFERS_BACK =
   /\b(?:it|its|that|them|those|then|after|afterwards|next|later|how(?! old)|where)\b/i;
@@ -57,7 +58,7 @@ export function overviewOf(
   text: string,
   hasPeriod: boolean,
 ): Overview | undefined {
-  const content = words(text)
+  const content = words(text.replace(INCLUDING, ''))
     .map(({ word }) => word)
     .filter((word) => !FUNCTION_WORDS.has(word) && !FILLER.has(word));
   const named = (Object.keys(OVERVIEWS) as Overview[]).find((overview) => {

@@ -5,7 +5,7 @@ import { findNeeds } from './find-needs.ts';
 import { focusOf, type Focus } from './focus.ts';
 import { asksOf, orderOf, type Ask, type Order } from './intent.ts';
 import { kindAsked, type AnswerKind } from './kind-asked.ts';
-import { isKind, isSubject, type Need } from './need.ts';
+import { isKind, isSubject, SYNONYM, type Need } from './need.ts';
 import { overviewOf, type Overview } from './overview.ts';
 import { findPeriods, type Period } from './period.ts';
 import { anyOf } from './wording.ts';
@@ -66,7 +66,8 @@ function readClause(text: string, today: string): Query {
 }
 
 const namesSomething = ({ role, keys }: Need) =>
-  role === 'term' || [...keys.keys()].some(conceptIdOf);
+  role === 'term' ||
+  [...keys].some(([key, strength]) => conceptIdOf(key) && strength >= SYNONYM);
 
 function leaningOn(earlier: Query[], query: Query): Query {
   const last = earlier.at(-1);

@@ -19,6 +19,7 @@ import {
 import { once } from '../once.ts';
 import { conceptKeys, drugKeys } from './need-keys.ts';
 import {
+  isTechnical,
   needAt,
   SAME_STEM,
   SHORTHAND,
@@ -44,6 +45,10 @@ const GENERIC_NOUNS = [
 const BEFORE_GENERIC_NOUN = new RegExp(
   String.raw`([\w-]+) (?:${GENERIC_NOUNS.join('|')}|med|pill)s?\b`,
   'gi',
+);
+/** A record says "HIV negative", and leaves out that this is a status. */
+const ATTRIBUTES = new Set(
+  words('status result history general').map(({ stem }) => stem),
 );
 const EFFECT = /\b([a-z]{3,}?)(?:ation|ated|ion|ed)\b/gi;
 const LEVEL = /\b(?:trough|levels?|concentrations?)\b/gi;
@@ -141,8 +146,9 @@ function pieceOf(text: string): Need {
     : wordNeed(text, word!);
 }
 
-const rewordingsOf = once(({ terms }: Concept) =>
-  terms
+/** A test is known by its name, and the same words apart are something else. */
+const rewordingsOf = once(({ kind, terms }: Concept) =>
+  (kind === 'test' ? [] : terms)
     .map((term) => words(term))
     .filter((all) => all.length > 1 && all.every(isContent))
     .map((all) => all.map(({ word }) => pieceOf(word))),
@@ -159,6 +165,9 @@ const needsItsCapitals = (label: string, { concepts }: Name) =>
 export function termNeed(text: string, name: Name): Need {
   const label = text.slice(name.start, name.end);
   const typed = words(label).filter(isContent);
+  const named = typed
+    .filter(({ stem }) => !ATTRIBUTES.has(stem))
+    .map(({ word }) => pieceOf(word));
   const isPhrase = typed.length > 1;
   // Shorthand such as "CXR" may be spelt out in the record, and in another order.
   const spelt = isPhrase
@@ -178,6 +187,11 @@ export function termNeed(text: string, name: Name): Need {
         : SYNONYM,
     ),
     pieces: spelt.length > 1 ? spelt.map(({ word }) => pieceOf(word)) : [],
-    rewordings: name.concepts.flatMap((id) => rewordingsOf(conceptOf(id)!)),
+    rewordings: [
+      ...name.concepts.flatMap((id) => rewordingsOf(conceptOf(id)!)),
+      ...(named.length < typed.length && named.some(isTechnical)
+        ? [named]
+        : []),
+    ],
   };
 }

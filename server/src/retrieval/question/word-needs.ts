@@ -19,7 +19,6 @@ import {
 } from './need.ts';
 import {
   familyOf,
-  FUNCTION_WORDS,
   irregularFormsOf,
   KIND_WORDS,
   MEDICINE_WORDS,
@@ -43,7 +42,6 @@ const ENDINGS = [
   'ness',
   'th',
 ];
-const INITIALS = /^[A-Z]{3,5}$/;
 const SHORTEST_ROOT = 4;
 
 /** The stemmer leaves "seize" apart from "seizure", and "lose" from "loss". */
@@ -58,22 +56,6 @@ function formsOf({ word }: Word) {
   ]);
 }
 
-const initialsOf = (term: string) =>
-  term
-    .split(/[ -]/)
-    .filter((word) => !FUNCTION_WORDS.has(word))
-    .map((word) => word[0])
-    .join('')
-    .toUpperCase();
-
-/** Shorthand that the vocabulary lacks stands for whatever has those initials. */
-const spelledBy = (typed: string) =>
-  INITIALS.test(typed)
-    ? allConcepts()
-        .filter(({ terms }) => terms.some((term) => initialsOf(term) === typed))
-        .map(({ id }) => conceptKey(id))
-    : [];
-
 export function wordNeed(text: string, word: Word): Need {
   const kind = KIND_WORDS.get(word.stem);
   const family = [
@@ -86,15 +68,7 @@ export function wordNeed(text: string, word: Word): Need {
     text,
     word,
     isHint ? 'hint' : 'word',
-    strongest(
-      [[word.stem], SAME],
-      [
-        isHint
-          ? family
-          : [...formsOf(word), ...spelledBy(text.slice(word.start, word.end))],
-        SYNONYM,
-      ],
-    ),
+    strongest([[word.stem], SAME], [isHint ? family : formsOf(word), SYNONYM]),
   );
 }
 

@@ -11,7 +11,7 @@ down during each either else ever every for from had hadnt has hasnt have havent
 including into is isnt it its itself ive just may me might mine miss more most mr mrs ms much must mx my neither no nor not of off on once one ones only onto or
 other others our ours out over own per please pt pts re regarding same shall she shes should since so some someone something still such than that thats the
 their theirs them then there theres these they this those though through throughout till to too under until up upon us versus very via vs was wasnt we were
-werent what whats when whens where wheres whether which while whilst who whom whos whose why will with within without wont would yes yet you your cannot onward onwards became become becomes
+werent what whats when whens where wheres whether which while whilst who whom whos whose why will with within without wont would yes yet incl you your cannot onward onwards became become becomes
 patient patients many long often far well now today currently current present presently latest last recent recently newest first earliest oldest
 previous previously prior past earlier later afterwards afterward originally initially eventually finally subsequently actually exactly really
 tell show shows showed shown showing list give get gets got getting go goes going gone went make makes made come comes came put
@@ -63,7 +63,7 @@ refer referral ref
 review follow followup recheck repeat next due surveillance
 check monitor test measure screen assess assessment evaluate examine examination exam study investigate
 perform undergo underwent conduct carried
-remove removal excise resect
+remove removal excise resect explant
 locate location site region area side level
 size large big measure diameter cm mm
 target goal aim
@@ -85,7 +85,7 @@ happen occur episode event attack flare bout
 develop suffer experience
 agent product preparation
 method modality technique approach
-state status situation
+state status situation class category
 outcome happened
 old age aged
 hospital clinic department unit
@@ -172,7 +172,7 @@ const PHRASES: [RegExp, string][] = [
   [/\b(?:first|second|third)[ -]line\b/gi, 'usual'],
   [/(?<!\b(?:his|her|the|low|lower) )\bback (?=(?:to|on|in)\b)/gi, 'again '],
   [/\b(?:to|in) (?:theatre|the OR)\b/g, 'to surgery'],
-  [/\btaken out\b|\btake out\b/gi, 'removed'],
+  [/\b(?:taken?|c[ao]me) out\b/gi, 'removed'],
   [
     /\b(?:set(?:s|ting)? off|br(?:ought|ings?) on|trigger(?:ed|s)|provoked|precipitated|led to)\b/gi,
     'caused',
@@ -191,6 +191,10 @@ const PHRASES: [RegExp, string][] = [
     'given as discharge medications',
   ],
   [/\b(?<!drug )toxicit(?:y|ies) (?=from|with|after)/gi, 'reaction '],
+  [
+    /\bwhat was done(?: (?:about|for) (?:it|that|this))?(?=\W*$)/gi,
+    'how was it treated',
+  ],
   [/\bon hold\b/gi, 'paused'],
   [/\bget better\b|\bclear(?:ed)? up\b/gi, 'resolve'],
 ];
