@@ -11,7 +11,7 @@ import learnt from './data/meaning-weights.json' with { type: 'json' };
 import { featuresOf } from './meaning-features.ts';
 
 /** The log odds from which a passage is flagged. */
-const THRESHOLD = 1;
+const THRESHOLD = 0.8;
 /** Every passage is another chance of a false alarm, so a long text must be more convincing. */
 const LENGTH_PENALTY = 0.7;
 /** Bounds the wait on a long document. The rules read all of it. */

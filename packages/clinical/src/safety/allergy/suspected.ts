@@ -11,11 +11,11 @@ const PART = '(?:lips?|tongue|throat|face|eyes|eyelids)';
 const SEVERE_REACTION = patternOf(String.raw`
   anaphyla, angio-?o?edema, stevens.johnson, sjs, epidermal necrolysis, dress syndrome,
   hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister|off\b), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos),
-  cholestatic, jaundiced? (?:after|from|with|on), tryptase, drug.induced, pf4, medic.?alert, implicat, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
+  serum sickness, drug eruption, \w+(?:penia|itis) (?:attributed to|induced by|caused by|secondary to), cholestatic, jaundiced? (?:after|from|with|on), tryptase, drug.induced, pf4, medic.?alert, implicat, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
   (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine), epi ?(?:x ?\d|given|pen used),
   (?:hypotens|collaps)\w+\W+(?:and )?(?:wheez|hives|urticari|bronchospasm), stridor,
   testing (?:identified|confirmed), (?:skin|prick|patch|intradermal|ige) (?:\w+ ){0,2}positive, lifelong avoidance, culprit, re-?expos, re-?challeng,
-  (?:makes|made|triggers|triggered) (?:\w+ ){0,2}(?:asthma|wheez)`);
+  (?:makes|made|triggers|triggered) (?:\w+ ){0,2}(?:asthma|wheez|break out|swell)`);
 /** Told as following the drug, one of these is a reaction to it; so are two of the next. */
 const TELLING_SIGN = patternOf(`
   hives, urticari, welts, (?:broke|came) out, asthma attack, bronchospasm`);
@@ -35,7 +35,7 @@ const WITHDRAWN = ['stopped', 'avoided'];
 const NEVER_AGAIN =
   /\b(?:never|not)\b[^.;]{0,30}\b(?:again|re-?expos|re-?challeng)|\bnever (?:give|prescribe)/i;
 const OTHER_CAUSE =
-  /\b(?:sting|stung|wasp|bee|nuts?|peanuts?|food|hereditary|idiopathic|dental|abscess|infection|cellulitis|injur\w+|trauma)\b/i;
+  /\b(?:sting|stung|wasp|bee|nuts?|peanuts?|food|hereditary|idiopathic|dental|abscess|infection|cellulitis|(?<!liver |kidney )injur\w+|trauma)\b/i;
 const DIAGNOSED = ['active', 'suspected', 'past'];
 const DRUG_REACTIONS = [
   'stevens-johnson syndrome',

@@ -8,6 +8,9 @@ const NEEDS_IODINATED_CONTRAST = [
   'ct pulmonary angiogram',
   'ct coronary angiogram',
   'coronary angiogram',
+  'ct angiogram',
+  'angiogram',
+  'intravenous urogram',
 ];
 const WORN_OR_APPLIED = ['latex', 'adhesive', 'lanolin'];
 const LIVE_BRANDS = /zostavax|fluenz|flumist|laiv/;
@@ -15,6 +18,8 @@ const BRAND_REACH = 12;
 
 const ORDERED =
   /\b(?:giv(?:e|en|ing)|gave|administer(?:ed)?|book(?:ed)?|arrang(?:e|ed|ing)|request(?:ed)?|order(?:ed)?|schedul(?:e|ed)|plan(?:ned)?|will|today|tomorrow|consented|listed|proceed|us(?:e|ed|ing)|insert(?:ed)?|fit(?:ted)?|appl(?:y|ied)|supplied|can|safe|start(?:ed)?|prescribed?|continue|tak(?:e|es|ing)|mg|daily)\b/i;
+const BOOKED =
+  /\b(?:book|arrang|request|order|schedul|plan|will|need|refer|listed|consented|proceed|await|today|tomorrow|next)/i;
 const NOT_GOING_AHEAD =
   /\b(?:avoid(?:ed)?|contra-?indicated|declined?|defer(?:red)?|cancel(?:led)?|withh[eo]ld|cannot|can't|unsuitable|exemption|rather than|instead of|show(?:s|ed))\b/i;
 const ABOUT_THE_ALLERGY =
@@ -22,7 +27,7 @@ const ABOUT_THE_ALLERGY =
 const ALLERGY_WORDS = /allerg|anaphyla|react|sensitiv/i;
 
 function keysOf(id: string, written: string): string[] | undefined {
-  if (NEEDS_IODINATED_CONTRAST.includes(id))
+  if (NEEDS_IODINATED_CONTRAST.includes(id) || written.startsWith('ct urogra'))
     return ['iodinated contrast', ...classesOf('iodinated contrast')];
   if (WORN_OR_APPLIED.includes(id)) return [id];
   if (!isA(id, 'vaccine')) return undefined;
@@ -53,7 +58,8 @@ export function productAt(signs: Signs, span: Span, keys: string[]): Use[] {
     signs.matchAt(span),
   );
   const isOrdered =
-    ORDERED.test(sentence) && !NOT_GOING_AHEAD.test(clause + after);
+    (keys[0] === 'iodinated contrast' ? BOOKED : ORDERED).test(sentence) &&
+    !NOT_GOING_AHEAD.test(clause + after);
   const label = text.slice(span.start, span.end).toLowerCase();
   return [
     {

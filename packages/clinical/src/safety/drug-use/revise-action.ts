@@ -1,6 +1,12 @@
 import type { MedicineAction, MedicineFact } from '../../facts/index.ts';
 import { daysSince } from './days.ts';
-import { DRUG, isBarred, isRuledOut, type Surroundings } from './ruled-out.ts';
+import {
+  DRUG,
+  isBarred,
+  isFirstThought,
+  isRuledOut,
+  type Surroundings,
+} from './ruled-out.ts';
 import { isShortCourse } from './use.ts';
 import { patternOf } from './wording.ts';
 
@@ -22,6 +28,8 @@ const TO_BE_HELD =
 const FOR_A_WHILE = /^ (?:while|whilst|until|during|meanwhile|for (?:the|\d))/i;
 const STILL_TO_TAKE = /^[^.;§]{0,25}\bto (?:complete|finish)\b/i;
 const COME_OFF = /\b(?:once|since|now|been|coming|came) off (?:the )?$/i;
+const FOR_ANOTHER =
+  /^ (?:is |was )?for (?:her|his) (?:grand)?(?:son|daughter|wife|husband|mother|father|child|dog|cat)\b(?!['’])/i;
 const NEVER_TAKEN = /\b(?:never|not) (?:dispensed|collected)\b/i;
 const BORROWED =
   /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$/i;
@@ -128,6 +136,8 @@ export function reviseAction(
   if (isBare && COME_OFF.test(before)) return 'not-taking';
   if (action === 'completed' && STILL_TO_TAKE.test(after)) return 'taking';
   if (isBare && isBarred(around)) return 'avoided';
+  if (isBare && isFirstThought(around)) return 'spoken-of';
+  if (FOR_ANOTHER.test(after)) return 'other-person';
   if (isLongAgo(fact, around, today)) {
     const isKeptOn =
       !isShortCourse(fact) &&

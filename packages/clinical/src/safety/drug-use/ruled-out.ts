@@ -37,7 +37,7 @@ const CANNOT =
   anyOf(`can.?t, cannot, can not, must not, mustn.?t, should not, shouldn.?t, won.?t,
   will not, unable to, not able to, not to, never, do not, don.?t`);
 const RECEIVE = `(?:to )?(?:be |ever )?${anyOf(`have, take, use, give, prescribe, receive, go near,
-  touch, taken, used, given, prescribed, administered`)}`;
+  touch, taken, used, given, prescribed, issued, dispensed, administered`)}`;
 const LIST_WORD =
   anyOf(String.raw`and, or, nor, all, any, other, the, including, such as, like,
   e\.?g\.?, etc, related, similar, drugs, products, class, containing, based, oral, iv, otc, usual, both`);
@@ -61,7 +61,7 @@ const SET_ASIDE_BEFORE = new RegExp(
 );
 const BARRED_AFTER = new RegExp(
   String.raw`^${LIST}(?:(?:is|are|was|were|being|remains?) )?(?:all |both )?${anyOf(`
-    out, off.limits, off the table, ruled out, a no-?go, unsafe, not an option, not safe,
+    out, off.limits, off the table, ruled out, a no-?go, unsafe, ukmec [34], (?:considered (?:and|but) )?rejected, not an option, not safe,
     not possible, best avoided, contra-?indicated, ${CANNOT} ${RECEIVE},
     not (?:given|used|prescribed|started|chosen)`)}\b(?! (?:with|if|unless|more|until|within|before)\b)`,
   'i',
@@ -104,6 +104,21 @@ const ALL_CLEAR =
 export const isBarred = ({ before, after }: Surroundings) =>
   BARRED_AFTER.test(after) ||
   (BARRED_BEFORE.test(before) && !ONLY_AT_TIMES.test(after));
+
+const FIRST_THOUGHT = new RegExp(
+  String.raw`\b${anyOf(String.raw`
+    (?:was|were) (?:about|going) to, would (?:normally|usually|ordinarily), wanted, asked for, requested,
+    suggest\w+, recommend\w+, first.(?:line|choice), unable to, ideally, thought (?:of|about)`)}(?: [\w-]+){0,3} $`,
+  'i',
+);
+const THEN_ANOTHER = new RegExp(
+  String.raw`\b(?:but|however|therefore|not|alert|allerg\w+)\b[^]*${DRUG}|${DRUG}[\w ]{0,15}(?:instead|in its place)`,
+  'i',
+);
+
+/** "Would normally use X, but allergic, so Y." */
+export const isFirstThought = ({ before, after, next }: Surroundings) =>
+  FIRST_THOUGHT.test(before) && THEN_ANOTHER.test(`${after} ${next}`);
 
 /** Whether a drug that is named with no verb and no dose is spoken of as one not to give. */
 export function isRuledOut({ before, after, next }: Surroundings) {

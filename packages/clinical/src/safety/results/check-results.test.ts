@@ -42,6 +42,7 @@ test.each([
   ['Calcium on the sample that we sent off 3.6 mmol/L.', 'calcium:high'],
   ['Sodium 114 in October, never repeated.', 'sodium:low'],
   ['Hb 62, 2 units today.', 'haemoglobin:low'],
+  ['Na 136, Cl 101, CO2 9.', 'bicarbonate:low'],
   ['Meter reads HI.', 'reported'],
   ['Critical value phoned: K 6.9.', 'potassium:high'],
   ['Creatinine 240 (baseline 80).', 'creatinine:high'],

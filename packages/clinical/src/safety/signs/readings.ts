@@ -1,7 +1,7 @@
 import type { ResultFact } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
 import { conceptOf, isA } from '../../vocabulary/index.ts';
-import { farResults } from './far-results.ts';
+import { looseResults } from './loose-results.ts';
 import type { Note } from './note.ts';
 import { distance, type Match } from './proximity.ts';
 import { isAffirmed, isRecounted } from './standing.ts';
@@ -109,7 +109,7 @@ function readingsIn(note: Note, fact: ResultFact): Reading[] {
 
 /** The results and vital signs that a note gives as current. A repeat replaces the value before it. */
 export function currentReadings(note: Note): Reading[] {
-  const readings = [...note.facts, ...farResults(note)].flatMap((fact) =>
+  const readings = [...note.facts, ...looseResults(note)].flatMap((fact) =>
     fact.kind === 'result' ? readingsIn(note, fact) : [],
   );
   const repeats = readings.filter(

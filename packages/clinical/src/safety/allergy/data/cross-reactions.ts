@@ -72,6 +72,7 @@ alpha-gal | cetuximab | always | it carries alpha-gal
 macrogol, polyethylene glycol allergen | macrogol, covid-19 vaccine, Depo-Provera, Depo-Medrone, Depo-Medrol | allergic | it may contain polyethylene glycol
 neomycin | mmr vaccine, chickenpox vaccine | severe | it contains a trace of neomycin
 milk | Relvar, Trelegy, Anoro, Incruse, Breo | severe | the powder holds lactose with traces of milk protein
+yeast | hepatitis b vaccine, hpv vaccine | severe | it is made in yeast
 shellfish | glucosamine | allergic | it is often made from shellfish
 fish | protamine, omega-3 fatty acids, icosapent ethyl | severe | it is made from fish
 `;

@@ -48,7 +48,8 @@ metoclopramide | bowel obstruction, phaeochromocytoma | serious | perforation or
 bupropion, tramadol, mefloquine | epilepsy | new | seizures
 bupropion | eating disorder | new | seizures
 mefloquine | depression, psychosis, bipolar disorder | new | severe psychiatric reactions
-strong anticholinergic | acute angle-closure glaucoma, urinary retention, myasthenia gravis, dementia | new | dangerous anticholinergic effects
+thiopurine | tpmt deficiency | serious | bone marrow failure
+strong anticholinergic | acute angle-closure glaucoma, narrow angles, urinary retention, myasthenia gravis, dementia | new | dangerous anticholinergic effects
 benzodiazepine, strong opioid | respiratory failure, sleep apnoea + copd, obesity hypoventilation syndrome | new | respiratory depression
 nitrofurantoin, sulfonamide, dapsone, primaquine, rasburicase, fluoroquinolone, methylthioninium chloride | g6pd deficiency | serious | haemolysis
 fluoropyrimidine | dihydropyrimidine dehydrogenase deficiency | never | fatal toxicity
@@ -119,7 +120,7 @@ export const LASTS_DAYS: Record<string, number> = {
   preconception: 365,
   breastfeeding: 365,
   'acute kidney injury': 14,
-  dialysis: 365,
+  dialysis: 1095,
   'lactic acidosis': 30,
   'bowel obstruction': 14,
   'urinary retention': 90,

@@ -48,6 +48,9 @@ anti-xa level | | >= 2 | There is a risk of serious bleeding. |
 blood alcohol | | >= 400 | It can stop the breathing. |
 lead level | | >= 45 | This is lead poisoning, which needs treatment. |
 gentamicin level | | >= 12 | This is in the toxic range. | once-daily dosing
+phenobarbital level | | >= 60 | This is in the toxic range. |
+methaemoglobin | | >= 20 | The blood cannot carry enough oxygen. |
+bile acids | | >= 100 | In pregnancy this carries a risk of stillbirth. |
 lithium level | | >= 1.5 | This is in the toxic range. |
 digoxin level | | >= 2.4 | This is in the toxic range. |
 phenytoin level | | >= 25 | This is in the toxic range. |
@@ -65,6 +68,8 @@ qt interval | | >= 500 | It can cause a fatal heart rhythm. |
 /** The same columns, for a level taken just before a dose. */
 export const TROUGH_LIMITS = `
 gentamicin level | | > 2 | The drug is building up, which harms the kidneys and ears. |
+tobramycin level | | > 2 | The drug is building up, which harms the kidneys and ears. |
+amikacin level | | > 8 | The drug is building up, which harms the kidneys and ears. |
 vancomycin level | | >= 25 | The drug is building up, which harms the kidneys. |
 ciclosporin level | | >= 450 | The drug is building up, which harms the kidneys. |
 `;

@@ -49,7 +49,7 @@ known colitis | always | inflammatory bowel disease |
 known dementia | always | dementia |
 known eating disorder | always | eating disorder |
 brain shunt | always | ventriculoperitoneal shunt, hydrocephalus |
-on dialysis | always | dialysis |
+on dialysis | always | dialysis, dialysis in short |
 has a central line | 180 | central line |
 spinal cord injury in the past | always | spinal cord injury, paralysed |
 past the menopause | always | years since the menopause |

@@ -18,4 +18,5 @@ paralysed: paraplegic/tetraplegic/quadriplegic
 myasthenic: myasthenic
 just delivered: delivered!/born! by/at/vaginally | apgars/apgar | -previously/last/first/previous ~ delivered!/born!
 diabetic: diabetic! | -non/pre diabetic!
+dialysis in short: on PD/HD/CAPD/APD | pre-dialysis/predialysis | -pre-dialysis/predialysis clinic/education
 `;

@@ -14,4 +14,5 @@ leukaemia on a film: blasts!/blast-cells/auer-rods/schistocytes/red-cell-fragmen
 infected spinal fluid: csf ~~ turbid/cloudy/purulent/polymorphs/xanthochromia/xanthochromic
 infectious tuberculosis: afb/acid-fast/genexpert/xpert ~ positive/seen/detected
 paraprotein found: paraprotein/m-protein/m-spike/monoclonal-band/bence-jones | -mgus/stable/unchanged ~~ paraprotein/m-protein/m-spike
+chemistry panel: BMP/CMP/chloride/cl/electrolytes/lytes/anion
 `;

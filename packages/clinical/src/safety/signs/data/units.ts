@@ -62,6 +62,11 @@ salicylate level | mg/L [150-1500] | µg/mL 1 | mg/dL 10 | mmol/L 138
 ca-125 | U/mL [0-90000] | kU/L 1 | U/L 1
 prostate-specific antigen | ng/mL [0-9000] | µg/L 1
 gentamicin level | mg/L [0-40] | µg/mL 1
+tobramycin level | mg/L [0-40] | µg/mL 1
+amikacin level | mg/L [0-120] | µg/mL 1
+phenobarbital level | mg/L | µg/mL 1 | µmol/L 0.232
+methaemoglobin | % [0-80]
+bile acids | µmol/L [0-600]
 thyroid-stimulating hormone | mU/L [0-2000] | mIU/L 1 | µIU/mL 1 | µU/mL 1
 peak flow | L/min [40-900]
 qt interval | ms [300-800]

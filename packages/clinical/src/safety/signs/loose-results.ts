@@ -1,5 +1,5 @@
 import type { ResultFact } from '../../facts/index.ts';
-import { overlaps, type Span } from '../../text/index.ts';
+import { overlaps, spanOf, type Span } from '../../text/index.ts';
 import type { Note } from './note.ts';
 import { hasUnits, inStandardUnit } from './units.ts';
 
@@ -9,22 +9,50 @@ const VERDICT =
   /(?:\b(?:and|it|now) ?(?:is|are|was|['’]s)|\bback (?:at|as)) (?<value>\d+(?:\.\d+)?)(?=[,;]|\.?$)/i;
 const CARRIES_ON = /^\s*It(?:['’]s| is| was) \d\S*/;
 
+const resultAt = (
+  note: Note,
+  span: Span,
+  id: string,
+  value: number,
+  unit?: string,
+): ResultFact => ({
+  ...span,
+  kind: 'result',
+  id,
+  name: id,
+  sentence: note.sentenceAt(span.start),
+  value,
+  unit,
+  display: [value, unit].join(' ').trim(),
+  earlier: false,
+});
+
 /** Each test that the text names, and each drug whose level has limits. */
 const namedTests = ({ concepts, facts }: Note) =>
   [
     ...concepts,
     ...facts.flatMap((fact) =>
-      fact.kind === 'medicine' && !fact.isClass
-        ? { ...fact, id: `${fact.ingredients.join()} level` }
+      fact.kind === 'medicine'
+        ? { ...fact, id: `${fact.ingredients.join() || fact.name} level` }
         : [],
     ),
   ].filter(({ id }) => hasUnits(id));
+
+const CARBON_DIOXIDE = /\bCO2:? (?<value>\d+)(?![.\d]\d| ?kPa| ?mmHg)/;
+
+/** Beside a chloride, "CO2" is the bicarbonate and not a gas. */
+function bicarbonateAsCO2(note: Note): ResultFact[] {
+  const found = CARBON_DIOXIDE.exec(note.text);
+  if (!found || note.find('chemistry panel').length === 0) return [];
+  const value = Number(found.groups!.value);
+  return [resultAt(note, spanOf(found), 'bicarbonate', value)];
+}
 
 /**
  * "Troponin on the sample from this morning's clinic 480 ng/L". The facts leave a value this far
  * from its test alone, which suits a trend; a safety check takes it if its unit fits the test.
  */
-export function farResults(note: Note): ResultFact[] {
+function farResults(note: Note): ResultFact[] {
   const read = note.facts.filter(({ kind }) => kind === 'result');
   const isRead = (span: Span) => read.some((fact) => overlaps(fact, span));
   const tests = namedTests(note);
@@ -43,18 +71,14 @@ export function farResults(note: Note): ResultFact[] {
         !isRead(rest) &&
         !tests.some((other) => other.id !== id && overlaps(other, rest)) &&
         inStandardUnit(id, value, unit).length > 0;
-      if (!isItsOwn) return [];
-      return {
-        kind: 'result',
-        id,
-        name: note.text.slice(start, end),
-        start,
-        end: rest.end,
-        sentence,
-        value,
-        unit,
-        display: [value, unit].join(' ').trim(),
-        earlier: false,
-      };
+      return isItsOwn
+        ? resultAt(note, { start, end: rest.end }, id, value, unit)
+        : [];
     });
 }
+
+/** Results that are too loosely written to be facts. */
+export const looseResults = (note: Note) => [
+  ...farResults(note),
+  ...bicarbonateAsCO2(note),
+];
