@@ -29,11 +29,17 @@ const wordBefore = (place: Place, cue: ContextCue) =>
   );
 
 const NAME = /^,? \p{Lu}\p{Ll}+(?:,| (?=\p{Ll}))|^,(?= who )/u;
-const LONGEST_NAME = 24;
+const ASIDE = /^, who [^,.]{1,50},/;
+const LONGEST_ASIDE = 60;
 
-/** Where a relative's mention ends, with their name: "husband Tom", "Mum, Asha,". */
-function afterName({ text, tokens }: Place, relative: ContextCue): number {
-  const name = NAME.exec(text.slice(relative.end, relative.end + LONGEST_NAME));
+/** Where a relative's mention ends, with their name or an aside: "husband Tom", "his sister, who lives abroad,". */
+function afterName(
+  { text, tokens, first }: Place,
+  relative: ContextCue,
+): number {
+  const upTo = Math.min(relative.end + LONGEST_ASIDE, tokens[first]?.end ?? 0);
+  const rest = text.slice(relative.end, upTo);
+  const name = ASIDE.exec(rest) ?? NAME.exec(rest);
   return name
     ? indexAt(tokens, relative.end + name[0].length - 1) + 1
     : relative.next;
@@ -50,8 +56,9 @@ function isSubject(place: Place, relative: ContextCue): boolean {
     INFORMANT_WORDS.has(word) && !(isPassive && word === 'given');
   if (following.slice(0, VERB_WINDOW).some(informs)) return false;
   if (COMPANION_WORDS.has(wordBefore(place, relative) ?? '')) {
-    return /^(?:who\b|, who (?:has|had|suffers|takes|died|was diagnosed))/.test(
-      wordsIn(place, relative.next, relative.next + VERB_WINDOW).join(' '),
+    const clause = wordsIn(place, relative.next, place.first).join(' ');
+    return /^(?:who\b|, who (?:has|had|suffers|takes|died|was diagnosed)[^,]*$)/.test(
+      clause,
     );
   }
   const [verb] = following;

@@ -49,6 +49,7 @@ const CASES = {
   ],
   otherPerson: [
     'Mother had {breast cancer}.',
+    'Her aunt, who lives abroad, had a {stroke}.',
     'Lives with his brother, who has {epilepsy}.',
     'Her mother does have {diabetes}.',
     'Husband Tom has {dementia}.',
@@ -90,6 +91,7 @@ describe('readContext', () => {
     'Told her friends about her {epilepsy}.',
     'Came with his wife, who is alarmed by the {chest pain}.',
     'No change in {chest pain}.',
+    'Lives with her son, who has asthma, and has {chest pain}.',
     'No fever but has {chest pain}.',
     'No rash, {drowsy} and floppy.',
     'No trauma, {headache} since this morning.',

@@ -1,5 +1,6 @@
 import { cueFinder, within, wordSet, type Span } from '../text/index.ts';
 import { conceptOf, isA, type Concept } from '../vocabulary/index.ts';
+import { isOnlyTestedFor, namesNoDiagnosis } from './non-diagnoses.ts';
 import {
   bounds,
   quote,
@@ -18,8 +19,7 @@ const findCues = cueFinder({
     awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|want|recommend|recommends|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options,
     decided|advised against, refrained from, asked|asks|asking|thinking about, suitable|fit|eligible for`,
   intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts|indicated, not indicated|required|needed|necessary|pursued|done|performed`,
-  topic: `unit|ward|clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
-  tested: `antibody|antibodies|ab|ag|antigen|serology|serologies|igg|titre|titer`,
+  topic: `specialist|psychiatrist|office|assessment|unit|ward|clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
   died: `died of|from|with`,
   over: `now|since|fully|completely resolved|settled|cleared|healed, spontaneously closed`,
   dismissed: `ruled|rules out, excluded, not, rather than`,
@@ -43,70 +43,9 @@ const PROBLEM_KINDS = new Set(['condition', 'procedure', 'device']);
 const NOT_BLOOD = wordSet(
   'wife husband spouse partner boyfriend girlfriend friend neighbour neighbor colleague coworker contact carer cares friends neighbours neighbors',
 );
-const ANOTHERS =
-  /\b(?:from|avoid|with|his|her) pregnant\b|\bpregnant (?:women|people|wife|partner)\b/;
-const VACCINATION = /^(?:vaccin|vacc$|vax|immuni[sz]|jabs?$|boosters?$)/;
-const FELL_ILL = wordSet(
-  'despite had has after since with because positive diagnosed unvaccinated no not , ;',
-);
-const SIGNING = wordSet('filed signed dr by per initials');
 // Not the operation D&C.
 const DISCONTINUE = /^d\/c$/i;
 const NEAR = 3;
-
-/** Pregnancy is far more often a topic than a finding, so it needs "is pregnant" or a number of weeks. */
-function isUnderWay(around: string[]): boolean {
-  const phrase = around.join(' ');
-  if (ANOTHERS.test(phrase)) return false;
-  if (
-    /\b(?:get|getting|become|becomes|becoming|fall|falls|be|future|planning|previous|last|first|preterm|premature|born|infant)\b/.test(
-      phrase,
-    )
-  )
-    return false;
-  return /\bpregnant\b|\d (?:weeks?|wks?|w|\/ 40)\b|\b(?:ongoing|confirmed|resolved|ruled|positive|visit|antenatal|prenatal|booking|scan|edd)\b/.test(
-    phrase,
-  );
-}
-
-/** "Filed RA:" and a last "AF" on its own are someone's initials. */
-function isSignature(
-  { text, sentences }: Reading,
-  sentence: ReadSentence,
-  mention: Span,
-): boolean {
-  if (!/^[A-Z]{2,3}$/.test(text.slice(mention.start, mention.end)))
-    return false;
-  const { tokens } = sentence;
-  const { first, next } = rangeOf(tokens, mention);
-  const isSignedOff =
-    tokens.length === 1 &&
-    mention.end === sentence.end &&
-    !sentence.opens &&
-    sentence === sentences.at(-1);
-  return (
-    isSignedOff ||
-    (SIGNING.has(tokens[first - 1]?.word ?? '') &&
-      [':', undefined].includes(tokens[next]?.word))
-  );
-}
-
-/** In "flu and Covid boosters" and "Imvanex for mpox" the infection is what is being prevented. */
-function isVaccinatedAgainst(
-  { concepts }: Reading,
-  sentence: ReadSentence,
-  { id }: Concept,
-): boolean {
-  const words = sentence.tokens.map(({ word }) => word);
-  return (
-    isA(id, 'infection') &&
-    !words.some((word) => FELL_ILL.has(word)) &&
-    (words.some((word) => VACCINATION.test(word)) ||
-      within(concepts, sentence).some(
-        (named) => conceptOf(named.id)!.kind === 'vaccine',
-      ))
-  );
-}
 
 function readStatus(
   reading: Reading,
@@ -131,13 +70,7 @@ function readStatus(
   if (
     assertion.hypothetical ||
     mention.end > sentence.end ||
-    isSignature(reading, sentence, mention) ||
-    isVaccinatedAgainst(reading, sentence, concept)
-  )
-    return undefined;
-  if (
-    concept.id === 'pregnancy' &&
-    !isUnderWay(wordsBetween(tokens, first - 2 * NEAR, next + NEAR))
+    namesNoDiagnosis(reading, sentence, mention, concept)
   )
     return undefined;
   if (assertion.otherPerson) {
@@ -191,17 +124,8 @@ function readStatus(
     )
   )
     return undefined;
-  // Only a positive test is a diagnosis, and IgG shows no more than immunity.
-  const isOnlyTested = has(
-    'tested',
-    (cue) =>
-      cue.first === next &&
-      (tokens[next]!.word === 'igg' ||
-        !wordsBetween(tokens, next, next + 2 * NEAR).some((word) =>
-          /^(?:pos|positive|detected|reactive)$/.test(word),
-        )),
-  );
-  if (isOnlyTested) return undefined;
+  if (isOnlyTestedFor(concept, wordsBetween(tokens, next, next + 2 * NEAR + 1)))
+    return undefined;
   if (concept.kind === 'procedure' && tokens[first - 1]?.word !== 'ongoing')
     return /\bplan\b/.test(sentence.label) && !assertion.historical
       ? undefined

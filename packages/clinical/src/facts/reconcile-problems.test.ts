@@ -30,6 +30,7 @@ it('keeps the onset of a long-term condition that was wrongly called resolved', 
 it.each([
   'Flu and Covid jabs today.',
   'Immune to measles.',
+  'HIV types 1 and 2 negative.',
   'Mumps IgG positive.',
   'Keep away from pregnant women.',
   'Decided against a hysterectomy.',

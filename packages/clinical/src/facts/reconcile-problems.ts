@@ -54,7 +54,6 @@ const TOO_GENERAL = new Set([
 ]);
 /** These add nothing beside a kind of them. */
 const LOOSE_NAMES = new Set([
-  'tumour',
   'cancer',
   'ulcer',
   'fracture',
@@ -69,6 +68,7 @@ const LOOSE_NAMES = new Set([
   'adenocarcinoma',
   'myocardial infarction',
 ]);
+const isLoose = (id: string) => LOOSE_NAMES.has(id) || id.endsWith('tumour');
 /** The first has given way once the second is diagnosed. */
 const EARLY_STAGES: Record<string, string> = {
   osteopenia: 'osteoporosis',
@@ -253,7 +253,7 @@ export function reconcileProblems(
         (namesKindOf(other.id, problem.id) ||
           (EARLY_STAGES[problem.id] === other.id &&
             other.since >= problem.since) ||
-          (LOOSE_NAMES.has(problem.id) && isA(other.id, problem.id))),
+          (isLoose(problem.id) && isA(other.id, problem.id))),
     );
   return all
     .filter((problem) => !isImplied(problem))

@@ -27,7 +27,7 @@ export const LINKING_WORDS = wordSet(`
 
 /** The test for a condition speaks for it: "coeliac antibodies negative". */
 export const TEST_WORDS = wordSet(`
-  test tests testing screen swab swabs culture cultures serology serologies antibody antibodies ab ag antigen pcr igg igm iga ttg naat eia rna dna toxin workup`);
+  test tests testing screen screens swab swabs culture cultures serology serologies antibody antibodies ab ag antigen pcr igg igm iga ttg naat eia rna dna toxin workup`);
 
 /** Before a relative, these make them a companion or an informant. */
 export const COMPANION_WORDS = wordSet(

@@ -20,16 +20,16 @@ export const MEDICINE_VERBS = {
   confirm: `currently taking|takes|using|uses|on, confirms|confirmed [he|she] [is] taking|takes|on`,
   change: `
     increase|increased|increasing|incr|inc|raise|raised|raising|uptitrate|uptitrated|up_titrate|up_titrated|titrate|titrated|titrating|double|doubled|doubling|↑ [up],
-    reduce|reduced|reducing|reduction|decrease|decreased|decreasing|lower|lowered|lowering|halve|halved|halving|cut|cutting|↓ [down|back], adjust|adjusted, upped, up|down by, step|stepped|go|goes|went|going up|down`,
+    reduce|reduced|reducing|reduction|decrease|decreased|decreasing|lower|lowered|lowering|halve|halved|halving|trim|trimmed|cut|cutting|↓ [down|back], adjust|adjusted, upped, up|down by, step|stepped|go|goes|went|going up|down`,
   /** A change, unless it follows the starting dose: "5 mg, up to 10 mg". */
   step: `up|down|back to, >, →`,
   taper: `wean|weaning|taper|tapering|tapered|tail, wind|winding down`,
   switch: `cross taper|tapered|tapering|titrate|titrated|titrating [from], moving [from], switch|switches|switched|switching|swap|swaps|swapped|swapping|change|changed|changing|convert|converted|converting|transition|transitioned|transitioning|move|moves|moved|replace|replaced|replacing|rotate|rotated|exchange|exchanged|upgrade|upgraded|revert|reverted|supersede|superseded|substitute|substituted|substituting [him|her|you|it|this|them|the_patient] [over|out|on] [from]`,
   restart: `
-    restart|restarts|restarted|restarting|re_start|re_started|resume|resumes|resumed|resuming|resumption|recommence|recommenced|recommencing|reintroduce|reintroduced|reintroducing|reinstate|reinstated|reinitiated [on], back on|onto, rechallenged with`,
+    restart|restarts|restarted|restarting|re_start|re_started|resume|resumes|resumed|resuming|resumption|recommence|recommenced|recommencing|reintroduce|reintroduced|reintroducing|reinstate|reinstated|reinitiated [on], back on|onto, go|goes|going|gone|went back to, rechallenged with`,
   give: `given|gave|administer|administered|received|injected|infused|took|taken|used|treated_with|injection_of|bolus`,
   hold: `
-    hold|held|holding|withhold|withheld|withholding|pause|paused|pausing|suspend|suspended|suspending|omit|omitted|omitting|interrupt|interrupted [off], [remain|remains|stay|stays|keep|kept|put|placed] on hold,
+    hold|held|holding|withhold|withheld|withholding|pause|paused|pausing|suspend|suspended|suspending|omit|omitted|interrupt|interrupted [off], [remain|remains|stay|stays|keep|kept|put|placed] on hold,
     temporarily stop|stopped|discontinue|discontinued, stop|stopped|discontinued temporarily, break|holiday from, holiday`,
   stop: `
     stop|stops|stopped|stopping|discontinue|discontinues|discontinued|discontinuing|discontinuation|cease|ceases|ceased|ceasing|cessation|withdraw|withdrawing|withdrawn|withdrew|deprescribe|deprescribed|deprescribing|dc|dcd|d/c|d/cd|d/c_d|d/ced|quit|terminate|terminated|abandon|abandoned|abandoning|cancel|cancelled|canceled|cancelling,
@@ -95,4 +95,4 @@ export const AUXILIARIES = wordSet(`
 export const NO_OBJECT = wordSet(`
   , ; : - ( ) > → it them this these that both and but so due because as for after on in by at to from since until while whilst when if with without
   today now yesterday last again altogether completely permanently immediately himself herself secondary owing following given pending
-  dose here during pre prior before further well ago over per tonight tomorrow or afterwards thereafter left right intact`);
+  dose here during pre prior before further well ago over per tonight tomorrow or afterwards thereafter left right intact too also early`);

@@ -220,8 +220,9 @@ export function actionOf(
     sentence.tokens.some(
       (token, i) =>
         i >= verb.next &&
-        ['to', 'by'].includes(token.word) &&
-        isNumber(sentence.tokens[i + 1]),
+        ((token.word === 'to' && isNumber(sentence.tokens[i + 1])) ||
+          (token.word === 'by' &&
+            (i === verb.next || isNumber(sentence.tokens[i + 1])))),
     )
   )
     return { action: 'changed', isPlain: true };
@@ -235,7 +236,7 @@ export function actionOf(
   // A start with its dose is a decision, even when it waits for a day or a result.
   const isSet =
     mood === 'later' &&
-    verb.role === 'start' &&
+    (verb.role === 'start' || verb.role === 'restart') &&
     sentence.details.doses.some(({ start }) => start > verb.start);
   return {
     action: (!isSet && actions[mood]) || actions.plain,

@@ -9,6 +9,7 @@ import type { Dosage, MedicineAction, MedicineFact } from '../types.ts';
 import { dateWithoutYear } from '../vague-dates.ts';
 import { IN_USE, isInPastTense } from './action.ts';
 import type { MedicineSentence, Verb } from './clause.ts';
+import { listOf } from './lists.ts';
 import {
   dosageOf,
   hasSetEnd,
@@ -57,6 +58,23 @@ const TITRATED =
   /^(?!.*\b(?:taper|wean|reduc|course))[^.;]{0,40}\bover (?:\d|a |two|three|four|six|eight)/i;
 const SO_FAR = /^(?:been|on|taking|using|takes|uses)\b/i;
 
+const AT_HAND =
+  /\b(?:kit|take[- ]home|keeps?|kept|carr(?:y|ies)|(?:on (?:her |his )?|to )repeats?|renewed|in date)\b/i;
+const SPACED_OUT = /(?:weekly|monthly|weeks|\d\d days)$/;
+
+const isGivenOnce = (mention: DrugMention) =>
+  drugIdsOf(mention).every((id) => usualCourseOf(id) === 'once');
+
+/** A rescue medicine such as naloxone is a single dose, unless it is prescribed to be kept. */
+const isKeptAtHand = (
+  text: string,
+  sentence: MedicineSentence,
+  mention: DrugMention,
+) =>
+  isGivenOnce(mention) &&
+  (listOf(sentence)?.list !== undefined ||
+    AT_HAND.test(text.slice(sentence.start, sentence.end)));
+
 /** The particulars can overrule the verb: "give 500 mg stat" is one dose, and "stop while unwell" a pause. */
 function refine(
   reading: Reading,
@@ -65,9 +83,8 @@ function refine(
   { frequency, route }: Dosage,
 ): MedicineAction {
   const { text } = reading;
-  const isForOneOccasion = drugIdsOf(mention).every(
-    (id) => usualCourseOf(id) === 'once',
-  );
+  const isForOneOccasion =
+    isGivenOnce(mention) && !isKeptAtHand(text, sentence, mention);
   const isOnce =
     isForOneOccasion ||
     isSingleDose(text, stretch) ||
@@ -167,6 +184,9 @@ export function describe(
     (verb && isInPastTense(sentence, verb)
       ? dateWithoutYear(text, dated, reading.date)
       : undefined);
+  const isProphylaxis =
+    mention.classes.includes('antibiotic') &&
+    SPACED_OUT.test(dosage.frequency ?? '');
   const fact: MedicineFact = {
     kind: 'medicine',
     ...bounds(mention),
@@ -188,6 +208,8 @@ export function describe(
       undefined,
     longTerm:
       isOpenEnded(text, stretch) ||
+      (IN_USE.has(action) &&
+        (isKeptAtHand(text, sentence, mention) || isProphylaxis)) ||
       (action === 'avoided' &&
         FOR_GOOD.test(text.slice(sentence.start, stretch.tail.end))) ||
       undefined,

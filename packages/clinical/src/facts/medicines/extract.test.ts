@@ -159,6 +159,8 @@ Stepped up from Qvar to Symbicort. | qvar stopped, symbicort started
 She does not want to continue fluoxetine. | fluoxetine stopped
 I suggest stopping the digoxin. | digoxin stopped
 I would stop digoxin if she is nauseated. | digoxin mentioned
+Digoxin did nothing, so it is stopped too. | digoxin stopped
+Stopped edoxaban and has gone back to warfarin. | edoxaban stopped, warfarin restarted
 Leaflet on alendronic acid. | alendronic acid mentioned
 Discontinued medications\\n- Aspirin 75 mg daily | aspirin stopped
 Her husband takes warfarin. | warfarin other-person
@@ -233,6 +235,10 @@ describe('particulars', () => {
     ['Cross-taper to sertraline over 4 weeks', { action: 'started' }],
     ['Amoxicillin and prednisolone, both for 5 days', { courseDays: 5 }],
     ['Given 1 g of paracetamol and 500 mL of fluid', { dose: '1 g' }],
+    [
+      'Steadier on Madopar and has joined a walking group twice a week',
+      { frequency: undefined },
+    ],
     ['Metformin was started in March 2019.', { statedDate: '2019-03' }],
   ])('%j', (text, expected) => {
     const [fact] = medicinesIn(text);

@@ -48,7 +48,7 @@ const LABELS: [RegExp, MedicineAction, MedicineFact['list']?][] = [
     'complete',
   ],
   [
-    /medications?\b|medicines?\b|\bmeds\b|^(?:scripts?|refills?|refilled)$|^dhx?$|drug history|^(?:current|regular) (?:therapy|treatment)|^continue|^unchanged/,
+    /medications?\b|medicines?\b|\bmeds\b|^(?:scripts?|refills?|refilled|taking(?: as \w+)?)$|^dhx?$|drug history|^(?:current|regular) (?:therapy|treatment)|^continue|^unchanged/,
     'taking',
     'partial',
   ],

@@ -5,11 +5,11 @@ import { substanceOf, type MedicineSentence } from './clause.ts';
 import { doSameJob } from './switches.ts';
 
 const LIKEWISE =
-  /(?:^| )(?:(?:along|together) with|as well as|as (?:was|is|has|were)|so (?:was|is|too))$/;
+  /(?:^| )(?:(?:along|together) with|as well as|as (?:was|is|has|were)|so (?:was|is|too))(?: the| her| his)?$/;
 const ACCOMPANIES =
   /^(?:\) ?)?(?:, )?(?:and|plus|\+|accompanied by|combined with|with)?$/;
 const ENDS_NAME =
-  /^(?:,|;|and|with|while|whilst|as|before|after|cover|in|on|due|because)?$/;
+  /^(?:,|;|and|with|while|whilst|as|before|after|cover|meals|mealtimes|in|on|due|because)?$/;
 
 /** In "A was stopped, along with B" and "A 5 mg daily with B", what is said of A goes for B. */
 export function carriedOver(
@@ -35,7 +35,8 @@ export function carriedOver(
   return isAlongside ? shared : undefined;
 }
 
-const FORMERLY = /\b(?:previously|formerly|used to|rather than)\b/;
+const FORMERLY =
+  /\b(?:previously|formerly|used to|rather than|(?:his|her) last)\b/;
 
 /** "03-06/2022: dabrafenib", "from 2019 to 2021". */
 const hasClosedPeriod = (

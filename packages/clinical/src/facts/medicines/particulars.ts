@@ -55,16 +55,22 @@ function bareDose(
 
 const LEADS_TO_NEW = new Set(['to', '>', '→']);
 
-const MOST_WORDS_BETWEEN = 5;
-const OPENS_CLAUSE = /^(?:which|whereupon|but)$/;
+const MOST_WORDS_BETWEEN = 4;
+const OPENS_CLAUSE = /^(?:which|whereupon|but|and)$/;
 
 /** In "psyllium, after which the output fell to 900 mL" the amount is no dose. */
 function isFarAfter(sentence: MedicineSentence, tail: Span, detail: Span) {
-  const [from, to] = [tail, detail].map(
+  const previous = within(sentence.details.frequencies, {
+    start: tail.start,
+    end: detail.start,
+  }).at(-1);
+  const start = previous?.end ?? tail.start;
+  const [from, to] = [{ start, end: start }, detail].map(
     (span) => rangeOf(sentence.tokens, span).first,
   );
   const between = substanceOf(sentence, from!, to!);
   return (
+    sentence.kind !== 'row' &&
     between.length > MOST_WORDS_BETWEEN &&
     between.some((word) => OPENS_CLAUSE.test(word))
   );
@@ -120,10 +126,15 @@ export function dosageOf(
         )),
   );
   const after = turn ? { start: turn.end, end: tail.end } : tail;
+  // In "changed the oral tablets to Buvidal" and "daily with macrogol" the details are not its own.
+  const link = within(tokens, lead).findLast(
+    ({ word }) => word === 'to' || word === 'with',
+  );
+  const ownLead = { start: link?.end ?? lead.start, end: lead.end };
   const pick = (found: Detail[]) =>
     within(found, after)[0] ??
     within(found, tail)[0] ??
-    within(found, lead).at(-1);
+    within(found, ownLead).at(-1);
   const doses = details.doses.filter(
     (dose) =>
       (isChange || !isFarAfter(sentence, tail, dose)) &&
@@ -195,7 +206,7 @@ const NOT_A_LENGTH_AFTER = new Set([
 const SINGLE_DOSE =
   /\b(?:stat|single dose|one[- ]off|once only|one dose|x ?1(?![\d/]| ?(?:week|wk|month|day|year))|loading dose)\b/i;
 const OPEN_ENDED =
-  /\b(?:long[- ]term|life-?long|for life|indefinite(?:ly)?|maintenance|on repeat|to repeats?|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|next (?:dose |injection )?(?:is )?due|(?<!no )refills?)\b/i;
+  /\b(?:long[- ]term|life-?long|for life|to continue|indefinite(?:ly)?|maintenance|on repeat|to repeats?|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|next (?:dose |injection )?(?:is )?due|(?<!no )refills?)\b/i;
 const ENDS_THERE =
   /\b(?:until|till|then (?:stop|discontinue|cease)|stop (?:after|in|on)|(?:more|further) (?:days?|weeks?|months?)|(?:further|another) \w+ (?:days?|weeks?|months?))\b/i;
 const ONE_DAY =
@@ -238,7 +249,14 @@ export function lengthOf(
     const [after = '', later] = wordsBetween(tokens, next, next + 3).filter(
       (word) => word !== ',',
     );
+    // In "A for a month, then B" the tail ends with the word "then".
+    const handsOver =
+      after === 'then' &&
+      before === 'for' &&
+      tail.end < sentence.end &&
+      substanceOf(sentence, next, rangeOf(tokens, tail).next).at(-1) === 'then';
     if (
+      handsOver ||
       (earlier === 'stop' && ['after', 'in'].includes(before)) ||
       (after === 'then' && later === 'stop')
     )

@@ -19,7 +19,7 @@ const WEAK_ACTIONS = new Set<MedicineAction>([
   'mentioned',
 ]);
 const FURTHEST_DOSAGE = 50;
-const PAST_TENSE = new Set(['was', 'were', 'had', 'used']);
+const PAST_TENSE = new Set(['was', 'were', 'had', 'used', 'needing']);
 const WHICH_WAS = /(?:\(|which was|which had been|previously)$/;
 const OWN = new Set(['her', 'his', 'my']);
 

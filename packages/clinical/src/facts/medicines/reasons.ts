@@ -13,7 +13,7 @@ const BECAUSE = new RegExp(
 const PURPOSE =
   /\b(?:for|to treat|to prevent)\s+(?!\d|a (?:week|month|year|few|further)|now\b|life\b|(?:one|two|three|four|five|six|seven|ten|twelve|another|the next|at least)\b)(?:her |his |the |your )?(\p{L}[^;.,()]{1,50})/u;
 const TRAILING_CLAUSE =
-  /(?:,|\s+(?:and|but|so))\s+(?:start|switch|chang|try|will|review|continu|restart|replac|commenc|recheck).*$|(?:[,\s]+(?:and|with|to|of|the|by))+\s*$|[,\s]+$/i;
+  /(?:,|\s+(?:and|but|so))\s+(?:start|switch|chang|gone|went|try|will|review|continu|restart|replac|commenc|recheck).*$|(?:[,\s]+(?:and|along|with|to|of|the|by))+\s*$|[,\s]+$/i;
 
 function phraseAfter(
   pattern: RegExp,

@@ -212,6 +212,22 @@ describe('reconcileMedicines', () => {
     ).toEqual(current);
   });
 
+  it.each([
+    ['Naloxone kit issued.', { Naloxone: 'current' }],
+    ['Naloxone given by the paramedics.', { Naloxone: 'completed' }],
+    [
+      'Start azithromycin 250 mg three times weekly.',
+      { Azithromycin: 'current' },
+    ],
+    ['Hydrocortisone 1% bd.', { Hydrocortisone: 'completed' }],
+    [
+      'Digoxin 250 mcg daily for two weeks, then bisoprolol 5 mg daily.',
+      { Digoxin: 'completed', Bisoprolol: 'current' },
+    ],
+  ])('knows what lasts after %j', (text, expected) => {
+    expect(statuses({ '2020-01-01': text })).toEqual(expected);
+  });
+
   it('is not revived by a letter that recounts the old prescription', () => {
     expect(
       medicinesAfter({

@@ -1,4 +1,4 @@
-import { drugIdsOf, usesOf } from '../../drugs/index.ts';
+import { drugIdsOf, isDrugGroup, usesOf } from '../../drugs/index.ts';
 import { wordsBetween } from '../reading.ts';
 import type { MedicineAction } from '../types.ts';
 import { moodOf } from './action.ts';
@@ -23,7 +23,7 @@ const ARROW = /^(?:- )*(?:>|→)$/;
 export type Switch = { action: MedicineAction; replaces?: true };
 
 const jobsOf = (mention: Mention) => [
-  ...mention.classes,
+  ...mention.classes.filter((id) => !isDrugGroup(id)),
   ...drugIdsOf(mention).flatMap(usesOf),
 ];
 

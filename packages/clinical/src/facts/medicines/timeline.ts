@@ -78,12 +78,15 @@ function usualDaysOf({
   classes,
   ingredients,
   route,
+  dose,
 }: Event): number | undefined {
   const ids = isClass ? classes.slice(0, 1) : ingredients;
   const isAmong = (groups: string[]) =>
     ids.some((id) => groups.some((group) => isDrugA(id, group)));
   if (ids.some((id) => usualCourseOf(id) !== 'long')) return SHORT_COURSE_DAYS;
-  if (route === 'topical') return ONE_ILLNESS_DAYS;
+  const isSteroidCream =
+    dose?.endsWith('%') && classes.includes('corticosteroid');
+  if (route === 'topical' || isSteroidCream) return ONE_ILLNESS_DAYS;
   return isAmong(TAKEN_FOR_A_WHILE) &&
     !isAmong(TAKEN_FOR_YEARS) &&
     route !== 'eye drops'

@@ -14,7 +14,7 @@ const WORDED = new RegExp(
 );
 /** "Phenytoin 31 mg/L" and "lithium 0.8" are levels; "lithium 800" and "morphine 10 mg/mL" are not. */
 const MEASURED =
-  /^[ :]+(?:[\d.]+ ?(?:[mµμun](?:g|mol)\/d?l|(?:mc|[µμun])g\/ml|meq\/l)\b|\d\.\d+(?![\d.]| ?(?:m?g|mcg|micro\w+|ml|daily|nocte|mane|od|bd|bid)\b))/i;
+  /^[ :]+(?:[\d.]+ ?(?:[mµμun](?:g|mol)\/d?l|(?:mc|[µμun])g\/ml|meq\/l)\b|\d\.\d+(?![\d.]| ?%| ?(?:m?g|mcg|micro\w+|ml|daily|nocte|mane|od|bd|bid)\b))/i;
 const LONGEST_VALUE = 20;
 
 const testFor = ({ ingredients }: DrugMention) =>

@@ -108,7 +108,8 @@ function placeValues(
     if (isSizeOfChange(test, link)) continue;
 
     const isRecent =
-      !previous && link.some((word) => word === 'week' || word === 'wk');
+      !previous &&
+      [...lead, ...link].some((word) => word === 'week' || word === 'wk');
     const isCompared =
       !isRecent &&
       !['to', 'now'].includes(link.at(-1) ?? '') &&
