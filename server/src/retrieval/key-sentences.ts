@@ -7,7 +7,7 @@ import type { RecordSentence } from './sentences.ts';
 import { lackOf, NAMED, supportingHits } from './support.ts';
 
 /** The share of the best sentence's coverage that another needs to join it. */
-const PEER = { member: 0.75, otherItem: 0.95, inTrend: 0.8 };
+const PEER = { member: 0.75, otherItem: 0.82, inTrend: 0.8 };
 const MOST_IN_A_TREND = 4;
 /** In points of score. A second entry is one more for the reader to open, so it must come closer. */
 const CLOSE = { sameEntry: 3, otherEntry: 1.5, complement: 4 };

@@ -17,16 +17,16 @@ import type { Query } from './question/parse-question.ts';
 import { anyOf } from './question/wording.ts';
 import type { Hit } from './rank-sentences.ts';
 
-/** What it costs a sentence to lack each thing. Any of the first five is enough to rule it out. */
+/** What it costs a sentence to lack each thing. Any of the first four is enough to rule it out. */
 const COST = {
   subject: 3,
   name: 2,
   period: 2,
   answerKind: 2,
-  describer: 1.5,
   otherWords: 1,
   /** "Which vessel was stented?" is answered by a sentence that never says "vessel". */
   asked: 0.8,
+  describer: 0.6,
   setting: 0.6,
 };
 /** The similarity threshold. It is not fixed: the more a sentence lacks, the surer the reranker must be. */

@@ -40,7 +40,9 @@ const admit = ({ keys }: Need, key: string, strength: number) =>
 function admitTreatments(chart: Chart, { answerKind, subject, text }: Query) {
   if (!subject || (answerKind !== 'medicine' && answerKind !== 'treatment'))
     return;
-  const conditions = subject.concepts.flatMap(treatableAs);
+  const conditions = [subject, ...subject.pieces]
+    .flatMap(({ concepts }) => concepts)
+    .flatMap(treatableAs);
   if (
     PREVENTION.test(text) ||
     conditions.some((id) => holdsTerm(chart, conceptKey(id)))

@@ -9,7 +9,7 @@ import { lengthOf, type Quote } from './quotes.ts';
 export type Piece = Line | Quote;
 
 /** Context is added only while the quoted characters stay within this. */
-const ROOM = { oneQuote: 370, several: 460 };
+const ROOM = { oneQuote: 370, several: 600 };
 const FARTHEST_CONTEXT = 4;
 
 const isQuote = (piece: Piece) => 'entry' in piece;

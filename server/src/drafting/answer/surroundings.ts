@@ -10,7 +10,7 @@ export interface Neighbour {
   distance: number;
 }
 
-const DISTANCE = { next: 1, previous: 1.4, paragraph: 1.5 };
+const DISTANCE = { next: 1, previous: 1.8, paragraph: 1.5 };
 /** A terse note's fragments count as half a sentence each. */
 const FRAGMENT = 35;
 const IF_OF_THE_KIND_ASKED = 0.4;

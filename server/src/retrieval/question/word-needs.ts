@@ -80,7 +80,9 @@ let byWord: Map<string, Set<string>> | undefined;
 function conceptsByWord() {
   if (byWord) return byWord;
   byWord = new Map<string, Set<string>>();
-  for (const { id, terms } of allConcepts())
+  for (const { id, terms } of allConcepts().filter(
+    ({ kind }) => kind !== 'test',
+  ))
     for (const { stem } of words(terms.join(' ')))
       byWord.set(stem, (byWord.get(stem) ?? new Set<string>()).add(id));
   return byWord;

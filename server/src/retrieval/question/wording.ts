@@ -11,7 +11,7 @@ down during each either else ever every for from had hadnt has hasnt have havent
 including into is isnt it its itself ive just may me might mine miss more most mr mrs ms much must mx my neither no nor not of off on once one ones only onto or
 other others our ours out over own per please pt pts re regarding same shall she shes should since so some someone something still such than that thats the
 their theirs them then there theres these they this those though through throughout till to too under until up upon us versus very via vs was wasnt we were
-werent what whats when whens where wheres whether which while whilst who whom whos whose why will with within without wont would yes yet incl you your cannot onward onwards became become becomes
+werent what whats when whens where wheres whether which while whilst who whom whos whose why will with within without wont would yes yet non incl you your cannot onward onwards became become becomes
 patient patients many long often far well now today currently current present presently latest last recent recently newest first earliest oldest
 previous previously prior past earlier later afterwards afterward originally initially eventually finally subsequently actually exactly really
 tell show shows showed shown showing list give get gets got getting go goes going gone went make makes made come comes came put
@@ -222,6 +222,9 @@ const IRREGULAR_FORMS = `
 lose loses lost loss
 bleed bled bleeding
 break broke broken
+bite bit bitten
+rise rose risen
+drive drove driven driving
 born birth
 die died death
 grow grew grown growth
