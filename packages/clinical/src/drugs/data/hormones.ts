@@ -49,7 +49,7 @@ soluble insulin, regular insulin, Actrapid, Humulin S, Humulin R, Novolin R, Ins
 # mixed insulin, premixed insulin | insulin
 biphasic insulin, NovoMix, Humalog Mix, Humulin M3, Mixtard, Insuman Comb, Actraphane
 # hypoglycaemia treatment | | hypoglycaemia | once
-glucagon, GlucaGen, Baqsimi, Gvoke | | | long
+glucagon, GlucaGen, Baqsimi, Gvoke, Ogluo | | | long
 glucose gel, Glucogel
 # weight-loss medicine, weight loss medication | | obesity
 orlistat, Xenical

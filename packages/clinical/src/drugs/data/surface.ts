@@ -16,7 +16,7 @@ prednicarbate, Dermatop
 halobetasol, Ultravate
 hydrocortisone butyrate, Locoid
 # emollient, moisturiser, moisturizer | topical preparation | eczema, dry skin
-emollient cream, Diprobase, Cetraben, Doublebase, Epaderm, Zerobase, Hydromol, Aveeno, E45, Dermol, Oilatum, Epimax, aqueous cream, Dermeze, CeraVe, Cetaphil, Aquaphor, Zeroderm, Adex, QV cream, sorbolene
+emollient cream, Diprobase, Cetraben, Doublebase, Epaderm, Zerobase, Hydromol, Aveeno, E45, Dermol, Oilatum, Epimax, aqueous cream, Dermeze, CeraVe, Cetaphil, Aquaphor, Zeroderm, Adex, QV cream, sorbolene, cetomacrogol, QV
 urea cream, Eucerin, Flexitol, Balneum
 zinc oxide, Sudocrem
 calamine

@@ -3,18 +3,18 @@ export const CARDIOVASCULAR = `
 cardiovascular disease, cvd, ascvd
  heart disease, cardiac disease, heart problem, heart condition, heart trouble, ?cardiac history, cardiac problem, cardiac condition, cardiac disorder, heart issue, cardiopathy > heart
   hypertensive heart disease < hypertension
- vascular disease, circulation problem, poor circulation, vasculopathy, angiopathy, circulatory disorder, arteriopathy, arterial disease, macroangiopathy, ?blocked arteries
-  fibromuscular dysplasia
+ vascular disease, circulation problem, poor circulation, vasculopathy, angiopathy, circulatory disorder, arteriopathy, arterial disease, macroangiopathy, ?blocked arteries > blood vessel
+  fibromuscular dysplasia > artery
   Buerger's disease, thromboangiitis obliterans
   subclavian steal
  hypertension, htn, high blood pressure, high bp, hypertensive, essential hypertension, raised blood pressure, arterial hypertension, art hypertension, primary hypertension, systemic hypertension, hbp, ?blood pressure problem < cardiovascular risk factor > blood pressure = high blood pressure
-  resistant hypertension
-  white coat hypertension, white coat effect
+  resistant hypertension > blood pressure
+  white coat hypertension, white coat effect > blood pressure
   secondary hypertension, renovascular hypertension
 cardiac amyloidosis, cardiac amyloid, attr cardiomyopathy, attr cm < amyloidosis, heart disease
 constrictive pericarditis < pericarditis
 dextrocardia, situs inversus < birth defect
-atrial myxoma < benign tumour > heart
+atrial myxoma < benign tumour, heart disease > heart
 carotid sinus hypersensitivity > syncope
 thoracic outlet syndrome
 lipodermatosclerosis > venous insufficiency
@@ -81,22 +81,22 @@ congenital heart disease, heart defect, congenital heart defect, cardiac malform
  atrioventricular septal defect, avsd
 left ventricular hypertrophy, lvh, lv hypertrophy, concentric hypertrophy, septal hypertrophy, ?thickened heart = a thickened heart muscle
 # condition, long-term < vascular disease
-atherosclerosis, atheroma, arteriosclerosis, atherosclerotic, arteriosclerotic, atheromatous, atheromatosis, vascular calcification, calcified plaque, ?hardening of the arteries, ?furred arteries = furring of the arteries
-peripheral arterial disease, PAD, pvd, peripheral vascular disease, peripheral artery disease, peripheral arterial occlusive disease, paod, pavk, arterial occlusive disease, lower extremity arterial disease, ?leg circulation, ?circulation in the legs > claudication = poor blood flow to the legs
- critical limb ischaemia, chronic limb threatening ischaemia, clti
+atherosclerosis, atheroma, arteriosclerosis, atherosclerotic, arteriosclerotic, atheromatous, atheromatosis, vascular calcification, calcified plaque, ?hardening of the arteries, ?furred arteries > artery = furring of the arteries
+peripheral arterial disease, PAD, pvd, peripheral vascular disease, peripheral artery disease, peripheral arterial occlusive disease, paod, pavk, arterial occlusive disease, lower extremity arterial disease, ?leg circulation, ?circulation in the legs > claudication, leg = poor blood flow to the legs
+ critical limb ischaemia, chronic limb threatening ischaemia, clti > leg
 carotid stenosis, carotid artery stenosis, carotid disease, ica stenosis, internal carotid artery stenosis, carotid plaque, carotid occlusion, carotid artery disease, ?narrowed neck artery > carotid artery
-aneurysm, aneurysmal = a bulge in an artery
+aneurysm, aneurysmal > artery = a bulge in an artery
  aortic aneurysm > aorta
   abdominal aortic aneurysm, aaa, triple a
   thoracic aortic aneurysm, dilated aortic root, ascending aortic aneurysm, aortic root dilatation, dilated ascending aorta, aortic ectasia
  cerebral aneurysm, brain aneurysm, berry aneurysm, intracranial aneurysm > brain
  ventricular aneurysm, lv aneurysm > heart
  popliteal aneurysm
-varicose veins, varicosities, varicose vein, varicosis > vein
+varicose veins, varicosities, varicose vein, varicosis > vein, leg
 venous insufficiency, venous stasis, post thrombotic syndrome, chronic venous disease, cvi, venous reflux, venous hypertension, venous incompetence > vein
 Raynaud's phenomenon, raynaud, raynauds
-lymphoedema, lymphatic oedema, lymphostasis
-pulmonary hypertension, pulmonary arterial hypertension, pah, cteph, phtn, pulmonary htn, ?high pressure in the lungs
+lymphoedema, lymphatic oedema, lymphostasis > lymph node
+pulmonary hypertension, pulmonary arterial hypertension, pah, cteph, phtn, pulmonary htn, ?high pressure in the lungs > lung
 postural hypotension, orthostatic hypotension, postural drop, orthostatic dysregulation, orthostasis, postural bp drop, orthostatic drop, orthostatic intolerance > blood pressure = a drop in blood pressure on standing
 postural tachycardia syndrome, POTS, PoTS
 # condition, major-event
@@ -117,23 +117,23 @@ pericardial effusion, fluid around the heart, pericardial fluid, haemopericardiu
 cardiac tamponade, tamponade, pericardial tamponade < heart disease
 rheumatic fever
 aortic dissection, dissecting aneurysm, type a dissection, type b dissection, acute aortic syndrome < vascular disease > aorta
-acute limb ischaemia, acutely ischaemic leg, acutely ischaemic limb, ischaemic leg, ischaemic limb, ischaemic foot < vascular disease
+acute limb ischaemia, acutely ischaemic leg, acutely ischaemic limb, ischaemic leg, ischaemic limb, ischaemic foot < vascular disease > leg
 hypertensive emergency, hypertensive crisis, malignant hypertension, hypertensive urgency, accelerated hypertension, hypertensive encephalopathy, hypertensive derailment > hypertension
-pulmonary oedema, fluid on the lungs, ?water on the lung, lung oedema, flash pulmonary oedema, fluid in the lungs > heart failure = fluid on the lungs
+pulmonary oedema, fluid on the lungs, ?water on the lung, lung oedema, flash pulmonary oedema, fluid in the lungs > heart failure, lung = fluid on the lungs
 blood clot, thrombosis, thrombus, embolism, embolus, thromboembolism, ?clot, thrombosed, thrombi, emboli, thromboembolic, ?clotting event
- venous thromboembolism, vte, venous thrombosis, vein thrombosis = a blood clot in a vein
+ venous thromboembolism, vte, venous thrombosis, vein thrombosis > vein = a blood clot in a vein
   deep vein thrombosis, dvt, deep venous thrombosis, clot in the leg, leg clot, deep leg vein thrombosis, leg vein thrombosis, phlebothrombosis, calf vein thrombosis, femoral vein thrombosis, popliteal vein thrombosis, pelvic vein thrombosis, iliofemoral thrombosis, blood clot in the leg, clot in the calf > leg = a blood clot in a deep vein
   pulmonary embolism, PE, pulmonary embolus, pulmonary emboli, clot on the lung, clot in the lung, lung clot, pulmonary artery embolism, pulmonary arterial embolism, pulmonary thromboembolism, lung embolism, saddle embolus, blood clot in the lung, blood clot on the lung > lung = a blood clot in the lung
  portal vein thrombosis, portal thrombosis < venous thromboembolism > portal vein
  cerebral venous thrombosis, venous sinus thrombosis, cvst, sinus vein thrombosis, sinus thrombosis, cerebral vein thrombosis < venous thromboembolism > brain
- left ventricular thrombus, lv thrombus
- arterial thrombosis, arterial embolism, arterial thromboembolism
+ left ventricular thrombus, lv thrombus < heart disease
+ arterial thrombosis, arterial embolism, arterial thromboembolism > artery
  atrial thrombus, laa thrombus, left atrial thrombus, atrial appendage thrombus
- mesenteric vein thrombosis
+ mesenteric vein thrombosis > vein
  splenic vein thrombosis
- renal vein thrombosis
+ renal vein thrombosis > kidney
  hepatic artery thrombosis
- jugular vein thrombosis
+ jugular vein thrombosis > vein
  ovarian vein thrombosis
  graft thrombosis
 circulatory shock, ?shock
@@ -155,18 +155,18 @@ bradycardia, bradycardic, slow heart rate, sinus bradycardia, slow pulse, slow h
 sinus rhythm, nsr, normal rhythm, normofrequent > ecg
 ectopic beats, ectopics, ectopy, pvc, extrasystoles, premature ventricular contractions, ventricular ectopics, atrial ectopics, premature atrial contractions, premature beats, extra beats, bigeminy, sves, ectopic heartbeats < arrhythmia = extra heartbeats
 irregular pulse, irregularly irregular > arrhythmia
-heart murmur, murmur, systolic murmur, diastolic murmur, esm, cardiac murmur, systolicum, systolic ejection murmur, ejection systolic murmur, pansystolic murmur, holosystolic murmur > heart valve
+heart murmur, murmur, systolic murmur, diastolic murmur, esm, cardiac murmur, systolicum, systolic ejection murmur, ejection systolic murmur, pansystolic murmur, holosystolic murmur > heart valve, heart
 heart sounds, gallop, heart tones, hs i+ii, s1 s2, cardiac auscultation > heart
 jugular venous pressure, jvp, jvd, jugular venous distension, jugular venous distention, neck vein distension, jugular vein congestion
-bruit
-foot pulses, pedal pulses, peripheral pulses, dorsalis pedis, posterior tibial pulse, dp pulse, distal pulses, pulse status
+bruit > blood vessel
+foot pulses, pedal pulses, peripheral pulses, dorsalis pedis, posterior tibial pulse, dp pulse, distal pulses, pulse status > foot
 ST elevation, st segment elevation > ecg
 ST depression, st segment depression > ecg
 T wave inversion, twi, inverted t waves, negative t waves, t wave negativity > ecg
 cardiomegaly, enlarged heart > heart = an enlarged heart
 diastolic dysfunction, impaired relaxation, relaxation disorder > echocardiogram
 wall motion abnormality, hypokinesis, hypokinesia, akinesis, rwma, hypokinetic, akinetic, akinesia, wall motion disorder > echocardiogram
-fluid overload, volume overload, fluid retention, fluid overloaded, volume overloaded, hypervolaemia, hypervolaemic, overhydration, pulmonary congestion, pulmonary venous congestion, ?too much fluid, ?overloaded
+fluid overload, volume overload, fluid retention, fluid overloaded, volume overloaded, hypervolaemia, hypervolaemic, overhydration, pulmonary congestion, pulmonary venous congestion, ?too much fluid, ?overloaded > oedema
 ischaemia, hypoperfusion, reduced perfusion, perfusion defect = too little blood supply
 rapid ventricular response, rvr, fast ventricular response, rapid ventricular rate > atrial fibrillation
 Q waves, q wave > ecg
@@ -201,13 +201,13 @@ heart test, cardiac test, cardiac investigation, cardiac workup, cardiac work up
  cardiopulmonary exercise test, cpet, cpex, spiroergometry, vo2 max, peak vo2
 QT interval, qtc, qt > ecg
 ankle-brachial index, abpi, abi, ankle brachial pressure index > peripheral arterial disease
-cardiovascular risk score, qrisk, qrisk2, qrisk3, framingham, ascvd risk, cardiovascular risk, cvd risk, score2, 10 year risk, ten year risk, pooled cohort, ?heart risk
+cardiovascular risk score, qrisk, qrisk2, qrisk3, framingham, ascvd risk, cardiovascular risk, cvd risk, score2, 10 year risk, ten year risk, pooled cohort, ?heart risk > cardiovascular risk factor
 CHA2DS2-VASc, chadsvasc, chads vasc, chads2, stroke risk, cha2ds2, cha2ds2vasc, chads2vasc, chads, cha2ds2 va > atrial fibrillation
 HAS-BLED, hasbled, orbit score, ?bleeding risk
 Wells score > venous thromboembolism
 NYHA class, nyha, new york heart association, ?heart failure class, ?functional class > heart failure
 # procedure
-heart surgery, cardiac surgery, heart operation, open heart surgery, sternotomy, cardiothoracic surgery, ?heart op, ?heart procedure < surgery > heart
+heart surgery, cardiac surgery, heart operation, open heart surgery, sternotomy, cardiothoracic surgery, ?heart op < surgery, cardiac procedure > heart
  coronary artery bypass graft, cabg, heart bypass, coronary bypass, coronary artery bypass, triple bypass, ?bypass, aortocoronary bypass, coronary bypass surgery, coronary artery bypass grafting, acb, acvb, quadruple bypass, double bypass, LIMA, cardiac bypass > ischaemic heart disease = a heart bypass
  valve replacement, valve surgery, valve operation, ?new valve > heart valve
   aortic valve replacement, avr, savr > aortic valve
@@ -221,23 +221,23 @@ heart surgery, cardiac surgery, heart operation, open heart surgery, sternotomy,
  septal myectomy, septal ablation > hypertrophic cardiomyopathy
  Fontan procedure, fontan
  pericardial window, pericardiectomy > pericardium
-angioplasty, revascularisation, balloon angioplasty, percutaneous transluminal angioplasty, balloon dilatation, recanalisation, atherectomy, rotablation, drug coated balloon
- percutaneous coronary intervention, pci, ppci, ptca, coronary angioplasty, coronary intervention, coronary stenting, primary pci, coronary revascularisation > coronary stent, ischaemic heart disease = opening a heart artery with a stent
-cardioversion, dccv, cardioverted, ?shocked, ?shocked back, electrical cardioversion, dc cardioversion, electrocardioversion, dc shock > arrhythmia = resetting the heart rhythm
+angioplasty, revascularisation, balloon angioplasty, percutaneous transluminal angioplasty, balloon dilatation, recanalisation, atherectomy, rotablation, drug coated balloon > blood vessel
+ percutaneous coronary intervention, pci, ppci, ptca, coronary angioplasty, coronary intervention, coronary stenting, primary pci, coronary revascularisation < cardiac procedure > coronary stent, ischaemic heart disease, heart = opening a heart artery with a stent
+cardioversion, dccv, cardioverted, ?shocked, ?shocked back, electrical cardioversion, dc cardioversion, electrocardioversion, dc shock < cardiac procedure > arrhythmia, heart = resetting the heart rhythm
 ablation
- cardiac ablation, catheter ablation, pulmonary vein isolation, pvi, flutter ablation, isthmus ablation, cti ablation, av node ablation, slow pathway ablation, vt ablation, cryoballoon, ?heart ablation > arrhythmia
-thrombolysis, thrombolysed, clot busting, lysis therapy, systemic lysis, fibrinolysis, thrombolytic therapy
-thrombectomy, embolectomy, clot retrieval, mechanical thrombectomy, endovascular thrombectomy, thrombus aspiration, ?clot removal, ?clot removed
+ cardiac ablation, catheter ablation, pulmonary vein isolation, pvi, flutter ablation, isthmus ablation, cti ablation, av node ablation, slow pathway ablation, vt ablation, cryoballoon, ?heart ablation < cardiac procedure > arrhythmia, heart
+thrombolysis, thrombolysed, clot busting, lysis therapy, systemic lysis, fibrinolysis, thrombolytic therapy > blood clot
+thrombectomy, embolectomy, clot retrieval, mechanical thrombectomy, endovascular thrombectomy, thrombus aspiration, ?clot removal, ?clot removed > blood clot
 embolisation, coiling, embolised, coil embolisation
-pericardiocentesis
-cardiac rehabilitation, cardiac rehab < rehabilitation
-vascular surgery < surgery
+pericardiocentesis < cardiac procedure, drainage
+cardiac rehabilitation, cardiac rehab < rehabilitation > heart
+vascular surgery < surgery > blood vessel
  carotid endarterectomy, endarterectomy, carotid surgery, thromboendarterectomy, carotid tea < neck surgery > carotid artery
  aneurysm repair, evar, aaa repair, tevar, fevar, stent graft, endograft, aortic graft, aortic repair, aortic prosthesis, endovascular repair > aortic aneurysm
  femoropopliteal bypass, fem pop bypass, leg bypass, femoral bypass, femorodistal bypass, peripheral bypass > peripheral arterial disease
  varicose vein surgery, vein stripping, sclerotherapy, evla, endovenous ablation, endovenous laser, phlebectomy, crossectomy > varicose veins
-left atrial appendage closure, watchman, laa closure, laa occlusion, laao, laa occluder, appendage occlusion > atrial fibrillation
-valvuloplasty, valvotomy > heart valve
+left atrial appendage closure, watchman, laa closure, laa occlusion, laao, laa occluder, appendage occlusion < cardiac procedure > atrial fibrillation
+valvuloplasty, valvotomy < cardiac procedure > heart valve
 cardiopulmonary bypass, heart lung machine, extracorporeal circulation > heart surgery
 intra-aortic balloon pump, iabp, impella
 vagal manoeuvre, valsalva, carotid sinus massage > supraventricular tachycardia
@@ -247,10 +247,10 @@ temporary pacing, temporary pacemaker, pacing wire, transcutaneous pacing
 lymphatic drainage, manual lymph drainage, lymph drainage > lymphoedema
 # device
 stent, stented, stenting, stent implantation, stent placement, stent insertion < implant
- coronary stent, drug eluting stent, DES, cardiac stent, heart stent, bare metal stent, des implantation > coronary artery
+ coronary stent, drug eluting stent, DES, cardiac stent, heart stent, bare metal stent, des implantation > coronary artery, heart
  carotid stent, carotid stenting
  iliac stent
- pancreatic stent
+ pancreatic stent > pancreas
  colonic stent
  airway stent, bronchial stent, tracheal stent
 cardiac device, heart device, cardiac implant, cied, generator change, box change < implant > heart
@@ -261,8 +261,8 @@ cardiac device, heart device, cardiac implant, cied, generator change, box chang
  ventricular assist device, lvad, heartmate, vad implantation, rvad, bivad, artificial heart
 prosthetic heart valve, artificial valve, prosthetic valve, tissue valve, bioprosthetic valve, bioprosthesis, valve prosthesis, biological valve, porcine valve, bovine valve, replacement valve < implant > valve replacement
  mechanical heart valve, mechanical valve, metallic valve, metal valve, mechanical mitral valve, mechanical aortic valve, mechanical prosthesis, mechanical avr, mechanical mvr, st jude valve, on x valve
-vena cava filter, ivc filter < implant
-compression stockings, compression hosiery, compression bandaging, ted stockings, compression therapy, compression socks, support stockings, compression garment, compression sleeve, compression bandage, anti embolism stockings, ?stockings
+vena cava filter, ivc filter < implant > vein, blood clot
+compression stockings, compression hosiery, compression bandaging, ted stockings, compression therapy, compression socks, support stockings, compression garment, compression sleeve, compression bandage, anti embolism stockings, ?stockings > leg
 wearable defibrillator, lifevest, life vest
 # test
 PR interval > ecg

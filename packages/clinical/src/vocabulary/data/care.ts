@@ -32,12 +32,12 @@ watchful waiting, active surveillance, watch and wait, conservative management, 
 palliative care, palliative, hospice, end of life care, comfort care, best supportive care, terminal care, anticipatory medicines, palliation, end of life, eol, comfort measures, symptom control, macmillan, marie curie, gold standards framework, just in case medicines, anticipatory medication, anticipatory prescribing, terminally ill, terminal illness, last days of life, sapv
 complementary therapy, alternative medicine, acupuncture, homeopathy, chiropractor, osteopath, naturopath, naturopathy, naturopathic, reflexology, aromatherapy, chiropractic, osteopathy, traditional chinese medicine, ayurvedic, mistletoe therapy, alternative therapy, complementary medicine
 screening, screened, preventive care, health maintenance, early detection
- cervical screening, smear, smear test, cervical smear, pap, pap smear, pap test, cervical cytology, hpv test, cervical cancer screening, cervical screen, hpv screening, hpv testing, cotest, co testing, papanicolaou, liquid based cytology > cervix
- breast screening, breast cancer screening, screening mammogram, screening mammography > mammogram
- bowel screening, bowel cancer screening, colorectal cancer screening, colon cancer screening, colorectal screening, colon screening, screening colonoscopy, bcsp, bowel screening kit, ?bowel kit > faecal immunochemical test, colonoscopy
+ cervical screening, smear, smear test, cervical smear, pap, pap smear, pap test, cervical cytology, hpv test, cervical cancer screening, cervical screen, hpv screening, hpv testing, cotest, co testing, papanicolaou, liquid based cytology < cancer screening > cervix
+ breast screening, breast cancer screening, screening mammogram, screening mammography < cancer screening > mammogram, breast
+ bowel screening, bowel cancer screening, colorectal cancer screening, colon cancer screening, colorectal screening, colon screening, screening colonoscopy, bcsp, bowel screening kit, ?bowel kit < cancer screening > faecal immunochemical test, colonoscopy
  aneurysm screening, aaa screening > abdominal aortic aneurysm
- lung cancer screening, low dose ct, ldct, lung health check
- diabetic eye screening, retinal screening, retinopathy screening, diabetic eye check, diabetic eye exam, diabetic eye test, diabetic retinal screening, eye screening, retinal photography, desp > diabetic retinopathy
+ lung cancer screening, low dose ct, ldct, lung health check < cancer screening
+ diabetic eye screening, retinal screening, retinopathy screening, diabetic eye check, diabetic eye exam, diabetic eye test, diabetic retinal screening, eye screening, retinal photography, desp > diabetic retinopathy, eye
  diabetic foot check, foot check, foot exam, foot examination, monofilament, foot screening, foot risk, foot assessment, diabetic foot exam, ?feet checked > foot
  newborn screening, heel prick, blood spot, guthrie test, newborn screen, newborn hearing screen, neonatal screening
  sexual health screen, sti screen, std screen, sti test, std test > sexually transmitted infection
@@ -51,11 +51,11 @@ specialist, consultant, secondary care, subspecialist, hospital doctor
  endocrinology, endocrinologist, diabetologist, diabetes clinic, endocrinological, endocrine clinic, diabetology, diabetes nurse, diabetes specialist, diabetes team, diabetic nurse, diabetic clinic, dsn, hormone specialist, thyroid specialist
  neurology, neurologist, neuro clinic, nerve specialist, brain specialist, first fit clinic, movement disorder clinic
  neurosurgery, neurosurgeon, neurosurgical, brain surgeon
- psychiatry, psychiatrist, cmht, community mental health team, camhs, crisis team, mental health team, mental health services, mental health nurse, cpn, community psychiatric nurse, home treatment team, early intervention team, liaison psychiatry, behavioral health, psychosomatic medicine, psych consult
+ psychiatry, psychiatrist, cmht, community mental health team, camhs, crisis team, mental health team, mental health services, mental health nurse, cpn, community psychiatric nurse, home treatment team, early intervention team, liaison psychiatry, behavioral health, psychosomatic medicine, psych consult > mental health
  rheumatology, rheumatologist, rheumatological, rheum, arthritis specialist, joint specialist
  orthopaedics, orthopaedic, orthopaedist, ortho, fracture clinic, orthopod, orthopaedic surgeon, t&o, bone specialist, bone doctor, hand surgeon, spinal surgeon, sports medicine
  dermatology, dermatologist, derm, skin specialist, skin doctor, skin clinic, teledermatology
- ophthalmology, ophthalmologist, eye clinic, eye specialist, eye doctor, ophthalmological, eye hospital, eye casualty, eye unit, retina specialist, orthoptist
+ ophthalmology, ophthalmologist, eye clinic, eye specialist, eye doctor, ophthalmological, eye hospital, eye casualty, eye unit, retina specialist, orthoptist > eye
  ENT, otolaryngology, otolaryngologist, ear nose and throat, otorhinolaryngology, ear specialist, throat specialist
  gynaecology, gynaecologist, gynae, gyn, ob/gyn, obgyn, gynaecological, women's health
  obstetrics, obstetrician, obstetric, maternity unit, maternal fetal medicine, mfm, labour ward, labor and delivery
@@ -70,9 +70,9 @@ specialist, consultant, secondary care, subspecialist, hospital doctor
  surgeon, surgical team, surgical opinion, surgical review, general surgery, visceral surgery, surgical consult
  maxillofacial surgery, maxillofacial, maxfax
  clinical genetics, geneticist, genetic counselling, genetic counseling, human genetics, genetic counsellor, genetic counselor, genetics clinic, family history clinic
- pain clinic, pain team, pain specialist, pain service, pain management clinic, pain management programme, pain doctor
+ pain clinic, pain team, pain specialist, pain service, pain management clinic, pain management programme, pain doctor > pain
  memory clinic, memory service, memory assessment service
- falls clinic, falls team, falls service, strength and balance
+ falls clinic, falls team, falls service, strength and balance > fall
  sleep clinic, sleep medicine, sleep specialist, sleep laboratory, sleep lab
  anticoagulation clinic, anticoagulant clinic
  sexual health clinic, gum clinic, genitourinary medicine
@@ -93,15 +93,11 @@ district nurse, community nurse, visiting nurse, district nursing, community nur
 midwife, midwifery, midwives
 health visitor
 pharmacist, pharmacy
-dietitian, dietician, dietetics, nutritionist, dietetic, nutritional counselling, nutritional counseling, nutrition counseling, nutrition consult, nutrition team, nutritional therapy, ?diet specialist
-podiatry, podiatrist, chiropodist, chiropody, foot clinic, foot specialist, foot doctor, foot protection team > foot
-optometrist, optician, optometry > eye test
-audiology, audiologist > hearing test
 dentist, orthodontist, dental surgeon, dental hygienist, dental check > tooth
-psychologist, psychology, psycho oncology, psycho oncological, psychooncological, neuropsychologist, psychological support
+psychologist, psychology, psycho oncology, psycho oncological, psychooncological, neuropsychologist, psychological support > mental health
 social worker, social work, social prescriber, social prescribing, case manager, care coordinator, key worker, support worker, link worker, social care
 addiction service, drug and alcohol service, alcoholics anonymous, alcohol service, alcohol team, alcohol liaison, drug service, substance misuse service, narcotics anonymous, aa meetings, addiction counselling, recovery service, twelve step
-weight management, weight loss programme, weight loss program, slimming world, weight watchers, weight loss clinic
+weight management, weight loss programme, weight loss program, slimming world, weight watchers, weight loss clinic > weight
 diabetes education, DESMOND, dafne, diabetes training, diabetes educator, structured education, diabetes prevention programme
 outpatient care, outpatient, outpatient clinic, outpatients, opd, ambulatory care, day clinic, day hospital, day unit
 hospital transfer, transferred to, transferred from, repatriated, repatriation
@@ -126,22 +122,27 @@ controlled drug agreement, opioid agreement, pain contract, opioid contract, con
 formal complaint, significant event, incident report, datix, duty of candour
 autopsy, post mortem, postmortem, coroner, death certificate > death
 quality of life, qol
+allied health professional, allied health
+ dietitian, dietician, dietetics, nutritionist, dietetic, nutritional counselling, nutritional counseling, nutrition counseling, nutrition consult, nutrition team, nutritional therapy, ?diet specialist > diet
+ podiatry, podiatrist, chiropodist, chiropody, foot clinic, foot specialist, foot doctor, foot protection team > foot
+ optometrist, optician, optometry > eye test, eye
+ audiology, audiologist > hearing test, hearing
 # procedure
 rehabilitation, rehab, rehabilitative, reablement, neurorehabilitation, early rehabilitation, convalescence, intermediate care, subacute rehab, prehabilitation
- physiotherapy, physio, physiotherapist, physical therapy, physical therapist, hydrotherapy, physiotherapeutic, home exercise programme, exercise therapy, manual therapy, gait training, strengthening exercises, PT/OT
- occupational therapy, occupational therapist, OT, ergotherapy, PT/OT
- speech therapy, speech and language therapy, speech therapist, SALT, slt, slp, swallow assessment, speech language pathology, speech pathologist, logopaedics, logopaedic, speech and language therapist, swallow evaluation, swallow screen, swallowing assessment
+ physiotherapy, physio, physiotherapist, physical therapy, physical therapist, hydrotherapy, physiotherapeutic, home exercise programme, exercise therapy, manual therapy, gait training, strengthening exercises, PT/OT < allied health professional
+ occupational therapy, occupational therapist, OT, ergotherapy, PT/OT < allied health professional
+ speech therapy, speech and language therapy, speech therapist, SALT, slt, slp, swallow assessment, speech language pathology, speech pathologist, logopaedics, logopaedic, speech and language therapist, swallow evaluation, swallow screen, swallowing assessment < allied health professional
 physical examination, examination, physical exam, o/e, PE:, clinical examination, physical findings, clinical findings, examination findings, exam findings
- rectal examination, dre, pr exam, digital rectal examination, rectal exam, pr examination, prostate exam, prostate examination
- pelvic examination, pelvic exam, speculum, bimanual, vaginal examination, internal examination, gynaecological examination
- breast examination, breast exam
+ rectal examination, dre, pr exam, digital rectal examination, rectal exam, pr examination, prostate exam, prostate examination > rectum, prostate
+ pelvic examination, pelvic exam, speculum, bimanual, vaginal examination, internal examination, gynaecological examination > pelvis
+ breast examination, breast exam > breast
  neurological examination, neuro exam, neurological exam, neurological status, neurologic exam, neurologic examination, neurological findings, neuro obs
  skin check, mole check, dermoscopy, dermatoscopy, mole mapping, skin exam, skin examination, skin cancer screening, dermoscopic
  auscultation, auscultatory, ?listening to the chest
 # test
 frailty score, clinical frailty scale, rockwood, frailty index, efi > frailty
 falls risk, fall risk, falls assessment, timed up and go, risk of falls, risk of falling, tendency to fall, morse fall scale, tinetti, berg balance > fall
-Barthel index, barthel
+Barthel index, barthel > activities of daily living
 Waterlow score, waterlow, braden, pressure risk, norton score > pressure ulcer
 malnutrition score, must score, nutritional risk screening, mini nutritional assessment, MUST # > malnutrition
 # device
@@ -151,10 +152,10 @@ walking aid, mobility aid, assistive device, gait aid, ?aid to walk
  walking frame, zimmer, rollator, walker, zimmer frame, wheeled walker, wheeled frame, with a frame, uses a frame, ?frame
  crutches, crutch
  wheelchair, mobility scooter, wheel chair, powerchair
-home adaptation, stairlift, stair lift, grab rail, commode, hoist, grab bar, hand rail, handrail, raised toilet seat, shower chair, shower seat, wet room, perching stool, hospital bed, key safe, keysafe, home modification, ?adaptations, ?equipment
-personal alarm, pendant alarm, falls alarm, care alarm, careline, lifeline, telecare, life alert, emergency call system
+home adaptation, stairlift, stair lift, grab rail, commode, hoist, grab bar, hand rail, handrail, raised toilet seat, shower chair, shower seat, wet room, perching stool, hospital bed, key safe, keysafe, home modification, ?adaptations, ?equipment > housing
+personal alarm, pendant alarm, falls alarm, care alarm, careline, lifeline, telecare, life alert, emergency call system > fall
 medical alert bracelet, medicalert, medic alert, steroid card, alert card, emergency card, allergy passport, alert bracelet, medical id
-syringe driver, syringe pump, csci, continuous subcutaneous infusion
+syringe driver, syringe pump, csci, continuous subcutaneous infusion > palliative care
 pressure-relieving mattress, pressure mattress, air mattress, pressure cushion > pressure ulcer
 offloading footwear, offloading, total contact cast, therapeutic footwear, diabetic shoes, orthopaedic shoes > foot
 `;

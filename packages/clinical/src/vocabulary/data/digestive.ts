@@ -35,15 +35,15 @@ liver disease, liver problem, chronic liver disease, cld, liver damage, hepatopa
  hepatitis, liver inflammation, ?inflamed liver = inflammation of the liver
   autoimmune hepatitis, aih < autoimmune disease
   ischaemic hepatitis, shock liver
- primary biliary cholangitis, pbc, primary biliary cirrhosis
- primary sclerosing cholangitis, psc
+ primary biliary cholangitis, pbc, primary biliary cirrhosis < autoimmune disease > bile duct
+ primary sclerosing cholangitis, psc > bile duct
  Gilbert's syndrome, gilbert's disease, meulengracht > bilirubin
  Wilson's disease < genetic condition
  Budd-Chiari syndrome, budd chiari
 haemochromatosis, iron overload, haemosiderosis, siderosis, ?too much iron < genetic condition > ferritin
 chronic pancreatitis < pancreatitis
 pancreatic insufficiency, exocrine pancreatic insufficiency, PEI, pancreatic exocrine insufficiency > pancreas
-functional dyspepsia, non ulcer dyspepsia < indigestion
+functional dyspepsia, non ulcer dyspepsia < indigestion > stomach
 cyclical vomiting syndrome, cyclic vomiting < vomiting
 cannabinoid hyperemesis < vomiting > cannabis
 dumping syndrome > gastrectomy
@@ -57,12 +57,12 @@ radiation proctitis, radiation enteritis > radiotherapy
 non-coeliac gluten sensitivity, gluten intolerance, gluten sensitivity > gluten
 food intolerance
 # condition
-hernia, herniae
- inguinal hernia, groin hernia
- femoral hernia
+hernia, herniae > abdomen
+ inguinal hernia, groin hernia > groin
+ femoral hernia > groin
  umbilical hernia, paraumbilical hernia
  incisional hernia, ventral hernia, parastomal hernia, scar hernia, abdominal wall hernia < surgical complication
- hiatus hernia, hiatal hernia, axial hernia, sliding hernia, paraoesophageal hernia
+ hiatus hernia, hiatal hernia, axial hernia, sliding hernia, paraoesophageal hernia > stomach
  epigastric hernia
  diaphragmatic hernia > diaphragm
 bowel polyp, colonic polyp, colon polyp, colorectal polyp, tubular adenoma, tubulovillous adenoma, villous adenoma, sessile serrated lesion, hyperplastic polyp, adenomatous polyp, rectal polyp, sigmoid polyp, caecal polyp, colonic adenoma, colon adenoma, colorectal adenoma, sessile polyp, pedunculated polyp, serrated adenoma, serrated polyp < polyp > colon
@@ -76,11 +76,11 @@ colitis, enterocolitis, ?inflamed bowel, ?bowel inflammation < bowel disease > c
 proctitis > rectum
 oesophagitis, reflux oesophagitis, erosive oesophagitis > oesophagus
 duodenitis > duodenum
-ascites, ?fluid in the abdomen, ?fluid in the tummy, ?fluid in the belly, ?abdominal fluid > liver = fluid in the tummy
+ascites, ?fluid in the abdomen, ?fluid in the tummy, ?fluid in the belly, ?abdominal fluid > liver, abdomen = fluid in the tummy
 cholestasis > liver
 pancreatic cyst, ipmn, pseudocyst, intraductal papillary mucinous neoplasm, walled off necrosis < cyst > pancreas
 liver cyst, hepatic cyst < cyst > liver
-malnutrition, malnourished, underweight, undernutrition, undernourished, protein calorie malnutrition, nutritional deficiency
+malnutrition, malnourished, underweight, undernutrition, undernourished, protein calorie malnutrition
 refeeding syndrome
 gastric polyp, fundic gland polyp < polyp > stomach
 gallbladder polyp < polyp, gallbladder disease > gallbladder
@@ -106,19 +106,19 @@ liver adenoma, hepatic adenoma, hepatocellular adenoma < benign tumour > liver
 splenic infarct, splenic infarction < infarction > spleen
 hypersplenism > spleen
 # condition, major-event
-peptic ulcer, pud, peptic ulcer disease, ulcer disease, gastroduodenal ulcer < ulcer
+peptic ulcer, pud, peptic ulcer disease, ulcer disease, gastroduodenal ulcer < ulcer > stomach
  gastric ulcer, stomach ulcer, ulcus ventriculi, antral ulcer, prepyloric ulcer, gastric ulceration < stomach problem > stomach = a stomach ulcer
  duodenal ulcer, ?stomach ulcer, bleeding du, perforated du, ulcus duodeni, duodenal ulceration, du bleed, bulbar ulcer > duodenum
  marginal ulcer, anastomotic ulcer
-gastrointestinal bleeding, gi bleed, gi bleeding, gastrointestinal bleed, gastrointestinal haemorrhage, gi haemorrhage, gib, intestinal bleeding, gi blood loss, ?gut bleed, ?internal bleeding, ?bleeding from the gut < bleeding = bleeding in the gut
- upper gastrointestinal bleeding, upper gi bleed, ugib, stomach bleed, bleeding ulcer, upper gi bleeding, upper gi haemorrhage, upper gastrointestinal haemorrhage, upper gastrointestinal bleed, ulcer bleeding, ulcer bleed, gastric bleeding
+gastrointestinal bleeding, gi bleed, gi bleeding, gastrointestinal bleed, gastrointestinal haemorrhage, gi haemorrhage, gib, intestinal bleeding, gi blood loss, ?gut bleed, ?internal bleeding, ?bleeding from the gut < bleeding > bowel = bleeding in the gut
+ upper gastrointestinal bleeding, upper gi bleed, ugib, stomach bleed, bleeding ulcer, upper gi bleeding, upper gi haemorrhage, upper gastrointestinal haemorrhage, upper gastrointestinal bleed, ulcer bleeding, ulcer bleed, gastric bleeding > stomach
  variceal bleeding, variceal bleed, variceal haemorrhage, bleeding varices, bleeding oesophageal varices > oesophageal varices
  Mallory-Weiss tear
  lower gastrointestinal bleeding, lower gi bleed, diverticular bleed, lower gi bleeding, lgib, diverticular bleeding
 pancreatitis, ?inflamed pancreas > pancreas
  gallstone pancreatitis, biliary pancreatitis > gallstones
  necrotising pancreatitis
- autoimmune pancreatitis
+ autoimmune pancreatitis < autoimmune disease
 cholecystitis, gallbladder inflammation, gallbladder infection, gallbladder empyema, ?inflamed gallbladder, ?gallbladder attack < gallbladder disease > gallbladder = an inflamed gallbladder
 cholangitis, biliary sepsis, bile duct infection, cholangiosepsis < infection > bile duct
 appendicitis, inflamed appendix, burst appendix, ruptured appendix > appendix
@@ -127,7 +127,7 @@ peritonitis, spontaneous bacterial peritonitis, ?sbp, faecal peritonitis < infec
 bowel obstruction, sbo, small bowel obstruction, intestinal obstruction, blocked bowel, large bowel obstruction, lbo, mechanical ileus, subileus, adhesive ileus, obstructed bowel, bowel blockage < bowel disease
  volvulus
  intussusception
-bowel perforation, perforated viscus, perforated bowel, perforated ulcer, perforated peptic ulcer, perforated duodenal ulcer, perforated diverticulitis, perforated appendix, intestinal perforation, colonic perforation, colon perforation, sigmoid perforation, hollow organ perforation, gastric perforation < perforation
+bowel perforation, perforated viscus, perforated bowel, perforated ulcer, perforated peptic ulcer, perforated duodenal ulcer, perforated diverticulitis, perforated appendix, intestinal perforation, colonic perforation, colon perforation, sigmoid perforation, hollow organ perforation, gastric perforation < perforation > bowel
 mesenteric ischaemia, ischaemic bowel, bowel ischaemia, ischaemic gut, mesenteric infarction < bowel disease
 liver failure, hepatic failure, hepatic insufficiency, liver insufficiency, aclf, fulminant hepatitis < liver disease
 hepatic encephalopathy, portosystemic encephalopathy < liver disease, encephalopathy > ammonia
@@ -212,7 +212,7 @@ abdominal surgery, abdominal operation, ?tummy operation, ?tummy surgery < surge
  gastrectomy, gastric resection, stomach resection, billroth, ?stomach removed > stomach
  oesophagectomy, oesophageal resection, ivor lewis, gastric pull up > oesophagus
  fundoplication, nissen, anti reflux surgery, antireflux surgery, hiatoplasty, toupet > gastro-oesophageal reflux disease
- bariatric surgery, weight loss surgery, obesity surgery, metabolic surgery > obesity = weight-loss surgery
+ bariatric surgery, weight loss surgery, obesity surgery, metabolic surgery > obesity, stomach = weight-loss surgery
   gastric bypass, roux en y, rygb
   sleeve gastrectomy, gastric sleeve
   gastric band, lap band
@@ -231,18 +231,18 @@ oesophageal dilatation, oesophageal dilation > oesophagus
 Heller myotomy < surgery > achalasia
 rectopexy < surgery > rectal prolapse
 fistulotomy, seton < surgery > anal fistula
-cholecystostomy > gallbladder
+cholecystostomy < drainage > gallbladder
 faecal microbiota transplant, fmt, faecal transplant, stool transplant > clostridioides difficile
 eradication therapy, h pylori eradication, helicobacter eradication, ?eradication > helicobacter pylori
-nutritional support, nutrition support, artificial nutrition, ?feeding support
+nutritional support, nutrition support, artificial nutrition, ?feeding support > diet
  tube feeding, enteral feeding, feeding tube, enteral nutrition, tube feeds, tube fed, ng feeding, ng feeds, peg feeding, peg feeds, ?artificial feeding
   nasogastric tube, ng tube, ngt, nasogastric, gastric tube, nasojejunal tube, nj tube, ryles tube, dobhoff
-  gastrostomy, PEG, peg tube, jejunostomy, percutaneous endoscopic gastrostomy, g tube, j tube, RIG, pej
+  gastrostomy, PEG, peg tube, jejunostomy, percutaneous endoscopic gastrostomy, g tube, j tube, RIG, pej > stomach
  parenteral nutrition, tpn, intravenous nutrition, parenteral feeding, iv nutrition, ?intravenous feeding
 percutaneous biliary drainage, ptcd, ptbd, percutaneous transhepatic cholangiography < drainage > bile duct
 endoscopic haemostasis, haemoclip, haemostatic clip, endoclip, clip application, argon plasma coagulation, haemospray > gastrointestinal bleeding
 # device
-stoma, ostomy, stoma bag, anus praeter, stoma formation, artificial anus
+stoma, ostomy, stoma bag, anus praeter, stoma formation, artificial anus > bowel
  colostomy, descendostomy, transversostomy, sigmoidostomy > colon
  ileostomy, ileostoma > small bowel
  urostomy, ileal conduit

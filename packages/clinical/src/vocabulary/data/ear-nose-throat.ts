@@ -1,29 +1,29 @@
 export const EAR_NOSE_THROAT = `
 # condition, long-term
-hearing loss, deaf, deafness, hard of hearing, hearing impairment, hearing problem, reduced hearing, hypacusis, hypoacusis, impaired hearing, poor hearing, hearing difficulty, difficulty hearing, decreased hearing, muffled hearing, hoh, hearing impaired, trouble hearing > hearing, hearing test
+hearing loss, deaf, deafness, hard of hearing, hearing impairment, hearing problem, reduced hearing, hypacusis, hypoacusis, impaired hearing, poor hearing, hearing difficulty, difficulty hearing, decreased hearing, muffled hearing, hoh, hearing impaired, trouble hearing < ear problem > hearing, hearing test
  sensorineural hearing loss, snhl, presbycusis, noise induced hearing loss, presbyacusis, inner ear hearing loss, age related hearing loss
  conductive hearing loss
-otosclerosis > ear
-cholesteatoma > ear
-Meniere's disease, meniere > vertigo
+otosclerosis < ear problem > ear
+cholesteatoma < ear problem > ear
+Meniere's disease, meniere < ear problem > vertigo
 vestibular schwannoma, acoustic neuroma < benign tumour > ear
 rhinitis > nose
- allergic rhinitis, hay fever, hayfever, seasonal allergies, allergic rhinoconjunctivitis, rhinoconjunctivitis, environmental allergies, nasal allergies < allergy > pollen = hay fever
+ allergic rhinitis, hay fever, hayfever, seasonal allergies, allergic rhinoconjunctivitis, rhinoconjunctivitis, environmental allergies, nasal allergies < allergy, atopy > pollen = hay fever
 nasal polyps, nasal polyp, nasal polyposis < polyp > nose
 deviated septum, deviated nasal septum, septal deviation > nose
 vocal cord palsy, vocal cord paralysis, recurrent laryngeal nerve palsy, recurrent nerve palsy, vocal fold paralysis, vocal cord paresis > larynx
-gum disease, gingivitis, periodontitis, periodontal disease, periodontosis > gums
+gum disease, gingivitis, periodontitis, periodontal disease, periodontosis < dental problem > gums
 bruxism, teeth grinding > tooth
 # condition
-glue ear, otitis media with effusion, middle ear effusion, serous otitis media, tympanic effusion, fluid in the ear > ear
-eustachian tube dysfunction > ear
-perforated eardrum, tympanic membrane perforation, burst eardrum, ruptured eardrum, perforated tympanic membrane, eardrum perforation, tm perforation > eardrum
+glue ear, otitis media with effusion, middle ear effusion, serous otitis media, tympanic effusion, fluid in the ear < ear problem > ear
+eustachian tube dysfunction < ear problem > ear
+perforated eardrum, tympanic membrane perforation, burst eardrum, ruptured eardrum, perforated tympanic membrane, eardrum perforation, tm perforation < ear problem > eardrum
 benign paroxysmal positional vertigo, bppv, positional vertigo < vertigo
 vocal cord nodule > larynx
-laryngopharyngeal reflux, silent reflux
+laryngopharyngeal reflux, silent reflux > throat
 pharyngeal pouch, zenker's diverticulum > throat
 salivary stone, sialolithiasis > salivary gland
-tooth decay, dental caries, caries, carious, dental decay, ?cavities, ?bad teeth > tooth
+tooth decay, dental caries, caries, carious, dental decay, ?cavities, ?bad teeth < dental problem > tooth
 leukoplakia > mouth
 glossitis > tongue
 angular cheilitis, cheilitis > mouth
@@ -40,19 +40,19 @@ branchial cyst < cyst > neck
 pleomorphic adenoma < benign tumour > salivary gland
 burning mouth syndrome > mouth
 geographic tongue > tongue
-dry socket > tooth extraction
-pericoronitis > tooth
+dry socket < dental problem > tooth extraction
+pericoronitis < dental problem > tooth
 malocclusion > tooth
 osteonecrosis of the jaw, onj, mronj, jaw necrosis, jaw osteonecrosis > jaw
 Ludwig's angina < infection, deep neck infection > mouth
 trismus, lockjaw > jaw
 # condition, self-limiting
-ear infection, otitis, infected ear < infection > ear
+ear infection, otitis, infected ear < infection, ear problem > ear
  otitis media, aom, middle ear infection, csom = a middle ear infection
  otitis externa, swimmer's ear = an outer ear infection
  mastoiditis
-earwax, ear wax, cerumen, wax, impacted wax, wax impaction > ear
-labyrinthitis, vestibular neuritis, vestibular neuronitis, inner ear infection, vestibulopathy > vertigo
+earwax, ear wax, cerumen, wax, impacted wax, wax impaction < ear problem > ear
+labyrinthitis, vestibular neuritis, vestibular neuronitis, inner ear infection, vestibulopathy > vertigo, ear
 sinusitis, sinus infection, rhinosinusitis, pansinusitis < infection > paranasal sinus
 throat infection < infection > throat
  tonsillitis, tonsilitis, angina tonsillaris > tonsil
@@ -61,7 +61,7 @@ throat infection < infection > throat
  epiglottitis, supraglottitis
 laryngitis > larynx
 parotitis, sialadenitis > salivary gland
-dental abscess, tooth abscess, dental infection, tooth infection < abscess > tooth
+dental abscess, tooth abscess, dental infection, tooth infection < abscess, dental problem > tooth
 # test
 hearing test, audiogram, audiometry, tympanometry, hearing screen, pure tone audiometry, audiometric, hearing assessment, hearing check, otoacoustic emissions, oae, abr, ?hearing tested, ?hearing checked < investigation > hearing
 otoscopy, otoscopic, ear examination, ear exam > ear
@@ -95,8 +95,8 @@ sinus surgery, FESS > paranasal sinus
 parotidectomy > salivary gland
 neck dissection < lymph node dissection, neck surgery > neck
 # device
-hearing aid, baha, bone anchored hearing aid > hearing loss
-cochlear implant < implant > hearing loss
+hearing aid, baha, bone anchored hearing aid > hearing loss, ear, hearing
+cochlear implant < implant > hearing loss, hearing
 dentures, denture, false teeth, dental prosthesis, dental plate > tooth
 dental implant < implant > tooth
 # condition, major-event

@@ -1,8 +1,8 @@
 export const ENDOCRINE = `
 # condition, long-term
 diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sugar trouble, ?sugar disease < cardiovascular risk factor, endocrine disorder > hba1c
- type 1 diabetes, t1dm, type one diabetes, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1, type i diabetes mellitus, diabetes mellitus type i, dm type 1, dm type i, t1 dm, juvenile diabetes, type one diabetic < autoimmune disease
- type 2 diabetes, t2dm, type two diabetes, non insulin dependent diabetes, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2, type ii diabetes mellitus, diabetes mellitus type ii, dm type 2, dm type ii, t2 dm, dm 2, dm ii, adult onset diabetes, type two diabetic, t2 diabetes, diabetes type ii, type ii diabetic
+ type 1 diabetes, t1dm, type one diabetes, t1d, dm1, type 1 diabetes mellitus, type 1 diabetic, type i diabetes, type 1 dm, iddm, diabetes type 1, diabetes mellitus type 1, type i diabetes mellitus, diabetes mellitus type i, dm type 1, dm type i, t1 dm, juvenile diabetes, type one diabetic < autoimmune disease > hba1c
+ type 2 diabetes, t2dm, type two diabetes, non insulin dependent diabetes, t2d, dm2, dmii, type 2 diabetes mellitus, type 2 diabetic, type ii diabetes, type 2 dm, niddm, diabetes type 2, diabetes mellitus type 2, type ii diabetes mellitus, diabetes mellitus type ii, dm type 2, dm type ii, t2 dm, dm 2, dm ii, adult onset diabetes, type two diabetic, t2 diabetes, diabetes type ii, type ii diabetic > hba1c
  latent autoimmune diabetes, lada
  maturity-onset diabetes of the young, mody
  steroid-induced diabetes, steroid diabetes
@@ -10,7 +10,7 @@ diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sug
  post-transplant diabetes, nodat, ptdm
 prediabetes, pre diabetes, prediabetic, pre diabetic, impaired glucose tolerance, impaired fasting glucose, non diabetic hyperglycaemia, borderline diabetes, igt, ifg, ndh, impaired fasting glycaemia > hba1c
 diabetic complication, complications of diabetes, diabetes complication, microvascular complication, ?diabetic damage < complication > diabetes
- diabetic foot, diabetic foot syndrome, diabetic foot disease > foot
+ diabetic foot, diabetic foot syndrome, diabetic foot disease < foot problem > foot
   diabetic foot infection < infection
 metabolic syndrome, insulin resistance
 obesity, obese, morbid obesity, adiposity, adipositas, morbidly obese, severe obesity < cardiovascular risk factor > body mass index, weight
@@ -25,13 +25,13 @@ adrenal adenoma, adrenal nodule, adrenal incidentaloma < adrenal tumour > adrena
 congenital adrenal hyperplasia > adrenal gland
 pituitary adenoma, pituitary tumour, macroadenoma, microadenoma, pituitary macroadenoma, pituitary microadenoma, pituitary mass, pituitary lesion < benign tumour > pituitary gland
  prolactinoma > prolactin
-hyperprolactinaemia > prolactin
-growth hormone deficiency
-diabetes insipidus, vasopressin deficiency
+hyperprolactinaemia > prolactin, pituitary gland
+growth hormone deficiency > pituitary gland
+diabetes insipidus, vasopressin deficiency > pituitary gland
 multiple endocrine neoplasia, men1, men2 < genetic condition
 porphyria
 hypoglycaemia unawareness, hypo unawareness, impaired hypo awareness > hypoglycaemia
-insulinoma < neuroendocrine tumour
+insulinoma < neuroendocrine tumour > pancreas
 carcinoid syndrome > neuroendocrine tumour
 craniopharyngioma < brain tumour
 empty sella > pituitary gland
@@ -49,12 +49,12 @@ endocrine disorder, endocrine disease, endocrinopathy, hormone problem, hormone 
    Hashimoto's thyroiditis, hashimoto, autoimmune thyroiditis, lymphocytic thyroiditis < autoimmune disease
   goitre, multinodular goitre, struma, enlarged thyroid, thyromegaly, thyroid enlargement, mng = a swollen thyroid
   thyroid nodule, thyroid lump, nodule in the thyroid, cold nodule, hot nodule < nodule
- hyperparathyroidism, parathyroid adenoma, phpt, ?overactive parathyroid > parathyroid hormone, calcium
+ hyperparathyroidism, parathyroid adenoma, phpt, ?overactive parathyroid > parathyroid hormone, calcium, parathyroid gland
   secondary hyperparathyroidism
- hypoparathyroidism > parathyroid hormone, calcium
+ hypoparathyroidism > parathyroid hormone, calcium, parathyroid gland
  adrenal insufficiency, hypoadrenalism, adrenal suppression, adrenal failure, adrenocortical insufficiency, hypocortisolism, cortisol deficiency > adrenal gland
   Addison's disease, addison's < autoimmune disease
- Cushing's syndrome, cushing's, cushing's disease, hypercortisolism, cortisol excess > cortisol
+ Cushing's syndrome, cushing's, cushing's disease, hypercortisolism, cortisol excess > cortisol, adrenal gland
  acromegaly > pituitary gland
  hypopituitarism, panhypopituitarism, pituitary insufficiency, pituitary failure > pituitary gland
   Sheehan syndrome
@@ -70,7 +70,7 @@ syndrome of inappropriate antidiuresis, siadh > hyponatraemia
 hyperuricaemia, high urate, raised urate, high uric acid, raised uric acid, elevated uric acid > urate
 gynaecomastia > breast
 hirsutism, hypertrichosis, excess hair, unwanted hair
-vitamin deficiency, hypovitaminosis
+vitamin deficiency, hypovitaminosis < nutritional deficiency
  vitamin D deficiency, low vitamin d, vit d deficiency, vitamin d insufficiency, vit d def, hypovitaminosis d, vitamin d3 deficiency, low vit d, vitamin d deficient > vitamin d
  vitamin B12 deficiency, b12 deficiency, low b12, b12 def, cobalamin deficiency, low vitamin b12, b12 deficient, vit b12 deficiency > vitamin b12
  folate deficiency, low folate, folic acid deficiency > folate
@@ -80,8 +80,8 @@ lipohypertrophy > diabetes
 subacute thyroiditis, de quervain's thyroiditis < thyroiditis
 postpartum thyroiditis < thyroiditis
 sick euthyroid syndrome, non thyroidal illness > thyroid function
-zinc deficiency > zinc level
-iodine deficiency
+zinc deficiency < nutritional deficiency > zinc level
+iodine deficiency < nutritional deficiency
 # condition, major-event
 diabetic ketoacidosis, dka, ketoacidosis, ketoacidotic < diabetic complication > ketones
 hyperosmolar hyperglycaemic state, hhs, hyperosmolar coma, hyperosmolar state < diabetic complication
@@ -96,7 +96,7 @@ adrenalectomy, ?adrenal removed < surgery > adrenal gland
 transsphenoidal surgery, transsphenoidal, trans sphenoidal, pituitary surgery, hypophysectomy < surgery > pituitary gland
 radioiodine, radioactive iodine, rai, radioiodine therapy, radioiodine ablation, i 131, iodine 131 > thyroid gland
 # device
-insulin pump, csii, hybrid closed loop, omnipod, t slim, minimed
+insulin pump, csii, hybrid closed loop, omnipod, t slim, minimed > diabetes
 glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer, glucose sensor, flash glucose monitoring, glucose meter, blood glucose meter, test strips, ?sensor > glucose
 # finding
 euthyroid > thyroid function

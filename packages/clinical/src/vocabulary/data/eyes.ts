@@ -1,10 +1,10 @@
 export const EYES = `
 # condition, long-term
 eye disease, eye problem, eye condition, eye disorder, eye trouble, ocular disease, ocular history > eye
- cataract, lens opacity, nuclear sclerosis, ?cloudy lens = a cloudy lens in the eye
+ cataract, lens opacity, nuclear sclerosis, ?cloudy lens > vision = a cloudy lens in the eye
  glaucoma, open angle glaucoma, poag, glaucomatous, normal tension glaucoma > intraocular pressure
  ocular hypertension, raised eye pressure, high eye pressure > intraocular pressure
- macular degeneration, amd, armd, age related macular degeneration, macula degeneration > retina
+ macular degeneration, amd, armd, age related macular degeneration, macula degeneration > retina, vision
   wet macular degeneration, wet amd, neovascular amd
   dry macular degeneration, dry amd, geographic atrophy
  retinopathy > retina = damage to the back of the eye
@@ -90,7 +90,7 @@ eye surgery, eye operation < surgery > eye
  enucleation
 intravitreal injection, eye injection, intravitreal, ivom > retina
 # device
-glasses, spectacles, eyeglasses, reading glasses, varifocals, bifocals, corrective lenses, ?specs > vision
+glasses, spectacles, eyeglasses, reading glasses, varifocals, bifocals, corrective lenses, ?specs > vision, eye
 contact lenses, contact lens > vision
 # condition, long-term < eye disease
 optic neuropathy, optic atrophy, naion > optic nerve

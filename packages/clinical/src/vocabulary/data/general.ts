@@ -15,7 +15,7 @@ chronic pain, persistent pain, long term pain, chronic pain syndrome, pain disor
 chronic fatigue syndrome, cfs, me/cfs, myalgic encephalomyelitis > fatigue
 long COVID, post covid syndrome, post covid condition > covid-19
 frailty, frail
-sarcopenia, muscle loss
+sarcopenia, muscle loss > muscle
 amyloidosis, amyloid
 sarcoidosis, sarcoid
  lofgren syndrome
@@ -80,4 +80,14 @@ cushingoid > cushing's syndrome
 risk factor, risk profile, ?predisposing factor
  cardiovascular risk factor, cardiac risk factor, vascular risk factor, cvrf, coronary risk factor, cardiovascular risk profile, ?heart risk factor, ?stroke risk factor
  clot risk factor, vte risk factor, thrombotic risk factor, thrombosis risk factor, thrombotic risk, provoking factor
+childhood illness, childhood disease
+ear problem, ear trouble, ear disease, ear condition > ear
+dental problem, tooth problem, teeth problem, dental disease > tooth
+back condition, spinal problem, spine problem, spinal disease > spine, back pain
+foot problem, foot trouble, feet problem > foot
+sleep disorder > poor sleep
+neurodevelopmental disorder, neurodevelopmental condition, neurodivergent, neurodivergence
+rheumatic disease, rheumatological disease, rheumatological condition, rheumatic condition
+bone disease, bone problem, bone disorder, bone condition > bone
+nutritional deficiency, nutrient deficiency, micronutrient deficiency
 `;

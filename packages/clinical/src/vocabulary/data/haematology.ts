@@ -1,14 +1,14 @@
 export const HAEMATOLOGY = `
 # condition
-iron deficiency, low iron, iron deficient, low ferritin, iron def, fe deficiency, depleted iron stores, low iron stores, sideropenia, ?lack of iron > ferritin = low iron
+iron deficiency, low iron, iron deficient, low ferritin, iron def, fe deficiency, depleted iron stores, low iron stores, sideropenia, ?lack of iron < nutritional deficiency > ferritin = low iron
 blood disorder, haematological disorder, haematological disease, blood disease, ?blood condition, ?blood problem
  anaemia, anaemic, low haemoglobin, low hb, low blood count, low hgb, ?low red cells > haemoglobin = too few red blood cells
-  iron deficiency anaemia, IDA, iron deficient anaemia, fe deficiency anaemia, fe def anaemia, sideropenic anaemia < iron deficiency = anaemia from low iron
+  iron deficiency anaemia, IDA, iron deficient anaemia, fe deficiency anaemia, fe def anaemia, sideropenic anaemia < iron deficiency > haemoglobin, ferritin = anaemia from low iron
   microcytic anaemia
   macrocytic anaemia, megaloblastic anaemia
   normocytic anaemia
   anaemia of chronic disease, renal anaemia, anaemia of inflammation, tumour anaemia
-  haemolytic anaemia, aiha, autoimmune haemolytic anaemia, cold agglutinin disease, evans syndrome
+  haemolytic anaemia, aiha, autoimmune haemolytic anaemia, cold agglutinin disease, evans syndrome > haemolysis
   blood loss anaemia, haemorrhagic anaemia, bleeding anaemia
   sideroblastic anaemia
  thrombocytopenia, low platelets, thrombocytopenic, low platelet count, thrombopenia > platelets = low platelets
@@ -30,7 +30,7 @@ hereditary spherocytosis, spherocytosis < genetic condition
 bleeding disorder, coagulopathy, bleeding tendency, ?clotting disorder, coagulation disorder, haemorrhagic diathesis, bleeding diathesis, clotting problem, clotting abnormality, ?bleeding problem, ?bleeds easily < blood disorder > clotting screen
  haemophilia, factor viii deficiency, factor ix deficiency, haemophilia a, haemophilia b, haemophiliac, christmas disease < genetic condition
  von Willebrand disease, von willebrand, vwd
- immune thrombocytopenia, itp, idiopathic thrombocytopenic purpura, immune thrombocytopenic purpura, werlhof < thrombocytopenia
+ immune thrombocytopenia, itp, idiopathic thrombocytopenic purpura, immune thrombocytopenic purpura, werlhof < thrombocytopenia, autoimmune disease
  platelet function disorder, thrombocytopathy
  factor XI deficiency
  factor VII deficiency
@@ -44,8 +44,8 @@ thrombophilia, clotting disorder, hypercoagulable, clotting tendency, hypercoagu
 myeloproliferative neoplasm, mpn, myeloproliferative disorder, myeloproliferative disease, myeloproliferative syndrome < blood cancer
  polycythaemia vera, polycythaemia rubra vera
  essential thrombocythaemia, essential thrombocytosis
- myelofibrosis, osteomyelofibrosis
-myelodysplastic syndrome, mds, myelodysplasia, myelodysplastic neoplasm < blood cancer
+ myelofibrosis, osteomyelofibrosis > bone marrow
+myelodysplastic syndrome, mds, myelodysplasia, myelodysplastic neoplasm < blood cancer > bone marrow
 monoclonal gammopathy, mgus, monoclonal gammopathy of undetermined significance < blood disorder > paraprotein
 asplenia, hyposplenism, asplenic, no spleen > spleen
 paroxysmal nocturnal haemoglobinuria, pnh
@@ -62,7 +62,7 @@ post-transplant lymphoproliferative disorder, ptld < lymphoproliferative disorde
 agranulocytosis < neutropenia
 thrombotic microangiopathy, tma, microangiopathic haemolytic anaemia
 hyperviscosity syndrome, hyperviscosity, leukostasis
-sinusoidal obstruction syndrome, veno occlusive disease, VOD < complication > liver
+sinusoidal obstruction syndrome, veno occlusive disease, VOD < complication, liver disease > liver
 graft dysfunction, delayed graft function, dgf, allograft dysfunction, primary non function, chronic allograft nephropathy, transplant glomerulopathy, allograft vasculopathy < complication > transplant
 BK nephropathy, bk virus nephropathy, polyomavirus nephropathy, bkvan < kidney disease, viral infection > bk virus
 blast crisis > chronic myeloid leukaemia
@@ -90,7 +90,7 @@ blood transfusion, transfusion, transfused, packed red cells, packed red blood c
  plasma transfusion, ffp, fresh frozen plasma, cryoprecipitate
  exchange transfusion
 iron infusion, iv iron, intravenous iron > iron deficiency
-venesection, therapeutic phlebotomy, venesected, bloodletting, blood letting, ?blood removed
+venesection, therapeutic phlebotomy, venesected, bloodletting, blood letting, ?blood removed > haemochromatosis
 plasma exchange, plasmapheresis, apheresis, plex, plasma separation, immunoadsorption
 transplant, transplantation, transplanted, allograft, organ transplant, solid organ transplant, retransplantation, re transplantation, ?new organ
  kidney transplant, renal transplant, renal transplantation, kidney transplantation, renal allograft, kidney allograft, kidney graft, renal graft, transplant kidney, transplanted kidney, ktx, ntx, ddrt, lrrt, ddkt, ldkt, renal tx, kidney tx, ?new kidney < surgery > kidney

@@ -1,14 +1,14 @@
 export const INFECTIONS = `
 # condition, self-limiting < infection
 viral infection, viral illness, virus, viraemia, viral syndrome, virus infection, viral disease
- chickenpox, chicken pox, varicella, varicella infection
+ chickenpox, chicken pox, varicella, varicella infection < childhood illness
  shingles, herpes zoster, zoster, ramsay hunt syndrome, zoster ophthalmicus, herpes zoster ophthalmicus
  herpes simplex, herpes, hsv, hsv 1, hsv 2, hsv1, hsv2, herpetic
   cold sore, herpes labialis, fever blister, oral herpes
  glandular fever, infectious mononucleosis, mononucleosis, ?mono, pfeiffer's disease > epstein-barr virus
- measles
- mumps
- rubella, german measles
+ measles < childhood illness
+ mumps < childhood illness
+ rubella, german measles < childhood illness
  mpox, monkeypox
  dengue
  chikungunya

@@ -97,6 +97,6 @@ abdominal injury, abdominal trauma > abdomen
 # topic
 accident > injury
  road traffic collision, rta, rtc, mva, mvc, car accident, car crash, road traffic accident, motor vehicle accident, motor vehicle collision, motorcycle accident, road accident, traffic accident, auto accident, motorbike accident, bicycle accident, bike accident, cycling accident, hit by a car, rear ended, ?crash, ?collision
- accident at work, work injury, workplace injury, workers compensation, occupational accident, work accident, industrial injury, work related injury
+ accident at work, work injury, workplace injury, workers compensation, occupational accident, work accident, industrial injury, work related injury > occupation
 assault, assaulted, punched, mugged, beaten up, ?attacked > injury
 `;

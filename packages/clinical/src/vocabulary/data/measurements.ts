@@ -27,13 +27,13 @@ glasgow coma scale, gcs, glasgow coma score, coma scale, coma score > level of c
 level of consciousness, avpu, acvpu, conscious level, alertness, vigilance, mentation, sensorium, ?conscious
 capillary refill, crt #, cap refill, capillary refill time
 urine output, uop, urinary output, urine production, urine volume, urinary excretion
-pain score, pain scale, visual analogue scale, VAS #, NRS #, numeric rating scale, pain rating, pain level, pain intensity
+pain score, pain scale, visual analogue scale, VAS #, NRS #, numeric rating scale, pain rating, pain level, pain intensity > pain
 peak flow, pefr, pef, peak expiratory flow, peak expiratory flow rate < lung function test > asthma
 investigation, ?test, ?result, workup, work up, diagnostics, diagnostic workup, diagnostic tests
  blood test, bloods, blood work, bloodwork, labs, lab results, laboratory results, laboratory tests, lab tests, blood results, laboratory values, lab values, laboratory findings, laboratory parameters, laboratory chemistry, lab work, labwork, blood sample, blood values, blood panel, blood chemistry
   alpha-1 antitrypsin, a1at > alpha-1 antitrypsin deficiency
  urine test, urine sample, urine studies, urine specimen, urine status, urine diagnostics, ?water sample, ?wee sample, ?pee test
-  urinary antigen test, urinary antigen, legionella antigen, pneumococcal antigen > pneumonia
+  urinary antigen test, urinary antigen, legionella antigen, pneumococcal antigen < microbiology > pneumonia
  stool test, stool sample, stool studies, ?poo test, stool specimen, faecal sample, stool examination, stool microscopy, ?poo sample
  COVID-19 test, covid test, covid swab, covid pcr, sars cov 2 pcr > covid-19
 donor-specific antibodies, dsa, donor specific antibody, hla antibodies, panel reactive antibodies < tissue typing
@@ -76,7 +76,7 @@ electrolytes, lytes, electrolyte, ?salts, u&e, u&es, urea and electrolytes, seru
  magnesium, Mg #, serum magnesium, mag #, mg2 #
  anion gap, AG #
 osmolality, osmolarity, serum osmolality
-bone profile, bone panel
+bone profile, bone panel > bone
  calcium, Ca #, corrected calcium, adjusted calcium, serum calcium, corr ca, adj ca, cca #, ca2 #, total calcium, calcium level, cor ca
  ionised calcium
  phosphate, phosphorus, po4, phos, inorganic phosphate
@@ -105,7 +105,7 @@ blood sugar test, ?sugar, ?sugars, sugar level, glycaemic control, diabetes cont
  fructosamine
  time in range, TIR, glucose management indicator, gmi
 ketones, blood ketones, ketone, beta hydroxybutyrate
-c-peptide
+c-peptide > diabetes
 lipids, lipid profile, lipid panel, lipid, ?blood fats, lipid status, lipid levels, blood lipids, fasting lipids, cholesterol panel, ?cholesterol test > hyperlipidaemia
  cholesterol, total cholesterol, chol, TC #, serum cholesterol > ldl cholesterol, hdl cholesterol, hyperlipidaemia
  LDL cholesterol, ldl, ldl c, low density lipoprotein, bad cholesterol, ldlc, ldl chol
@@ -119,7 +119,7 @@ thyroid function, tft, tfts, thyroid function test, thyroid test, thyroid level,
  thyroid-stimulating hormone, tsh, thyrotropin
  free T4, ft4, free thyroxine, t4 #
  free T3, ft3, triiodothyronine
-inflammatory markers, inflammation markers, infection markers, acute phase reactants, inflammatory parameters, inflammation parameters, infection parameters, inflammation values, inflammatory values, infection values, infectious parameters, markers of inflammation, inflammatory indices, ?inflammation level, ?inflammation test
+inflammatory markers, inflammation markers, infection markers, acute phase reactants, inflammatory parameters, inflammation parameters, infection parameters, inflammation values, inflammatory values, infection values, infectious parameters, markers of inflammation, inflammatory indices, ?inflammation level, ?inflammation test > inflammation
  C-reactive protein, crp, hscrp, hs crp
  erythrocyte sedimentation rate, esr, sed rate, sedimentation rate, blood sedimentation
  plasma viscosity
@@ -135,7 +135,7 @@ haematinics > anaemia
   total iron binding capacity, tibc
  vitamin B12, b12, vit b12, cobalamin, b12 level, holotranscobalamin, active b12 < vitamin level
  folate, serum folate, folate level, folic acid level, red cell folate < vitamin level
-methylmalonic acid, mma
+methylmalonic acid, mma > vitamin b12 deficiency
 homocysteine
 zinc level, serum zinc
 copper level, serum copper
@@ -155,9 +155,9 @@ cardiac markers, cardiac enzymes, cardiac biomarkers, heart enzymes, ?heart bloo
  troponin, trop, hs troponin t, hs troponin i, hs tnt, hs tni, hs ctnt, hs ctni, tni, tnt, troponin i, troponin t, hs troponin, ctni, ctnt, hstnt, trop t, trop i, high sensitivity troponin, cardiac troponin, hs trop, hstni > myocardial infarction
  natriuretic peptide, bnp, nt probnp, ntprobnp, probnp, nt pro bnp, brain natriuretic peptide, b type natriuretic peptide, pro bnp, nt bnp, ?heart failure blood test, ?heart failure marker > heart failure
  CK-MB
-creatine kinase, ck, cpk, creatine phosphokinase, muscle enzymes, creatinine kinase, creatinkinase
+creatine kinase, ck, cpk, creatine phosphokinase, muscle enzymes, creatinine kinase, creatinkinase > muscle
 lactate dehydrogenase, ldh
-haptoglobin
+haptoglobin > haemolysis
 urate, uric acid, serum urate, uric acid level > gout
 blood gas, abg, vbg, arterial blood gas, venous blood gas, blood gas analysis, bga, capillary blood gas, acid base status, acid base balance, ?gases
  pH
@@ -165,7 +165,7 @@ blood gas, abg, vbg, arterial blood gas, venous blood gas, blood gas analysis, b
  carbon dioxide partial pressure, paco2, pco2
  base excess, base deficit
  lactate, lactic acid, serum lactate
- carboxyhaemoglobin
+ carboxyhaemoglobin > carbon monoxide poisoning
  methaemoglobin, methb, met hb
 hormone test, hormone level, hormone profile, ?hormones
  cortisol, morning cortisol, 9am cortisol, serum cortisol, am cortisol > adrenal gland
@@ -174,18 +174,18 @@ hormone test, hormone level, hormone profile, ?hormones
  synacthen test, short synacthen test, acth stimulation test, cosyntropin stimulation test > adrenal insufficiency
  dexamethasone suppression test > cushing's syndrome
  adrenocorticotropic hormone, acth
- aldosterone
+ aldosterone > adrenal gland
  renin
- metanephrines, catecholamines, normetanephrine > phaeochromocytoma
+ metanephrines, catecholamines, normetanephrine > phaeochromocytoma, adrenal gland
  prolactin > pituitary gland
- insulin-like growth factor, igf 1, igf1
- follicle-stimulating hormone, fsh
+ insulin-like growth factor, igf 1, igf1 > acromegaly
+ follicle-stimulating hormone, fsh > menopause
  luteinising hormone, lh
  oestradiol level, serum oestradiol
  progesterone level, day 21 progesterone
  testosterone level, serum testosterone, total testosterone, testosterone #
  sex hormone binding globulin, shbg
- anti-Mullerian hormone, amh, ovarian reserve
+ anti-Mullerian hormone, amh, ovarian reserve > ovary
  human chorionic gonadotropin, hcg, beta hcg, bhcg, b hcg, ß hcg, β hcg, pregnancy hormone < tumour marker > pregnancy
  growth hormone level, gh level
  DHEA sulphate, dheas, dhea s
@@ -200,7 +200,7 @@ tumour marker, cancer marker, ?cancer blood test
  CA 19-9, ca19 9, ca199 > pancreatic cancer
  CA 15-3, ca15 3 > breast cancer
  carcinoembryonic antigen, cea > colorectal cancer
- alpha-fetoprotein, afp
+ alpha-fetoprotein, afp > liver cancer
  thyroglobulin > thyroid cancer
  calcitonin level, serum calcitonin
  chromogranin, chromogranin a > neuroendocrine tumour
@@ -209,7 +209,7 @@ tumour marker, cancer marker, ?cancer blood test
  CA 72-4
  CA 27-29
  HE4
- 5-HIAA
+ 5-HIAA > neuroendocrine tumour
  beta-2 microglobulin, b2m, b2 microglobulin, ß2 microglobulin, β2 microglobulin > myeloma
 protein electrophoresis, spep, serum electrophoresis, myeloma screen, immunofixation, serum protein electrophoresis, electrophoresis, upep > myeloma
  paraprotein, m protein, m spike, monoclonal protein, m gradient, m component, m band, monoclonal band, monoclonal spike, paraproteinaemia, ?myeloma protein, ?myeloma marker > myeloma
@@ -242,17 +242,17 @@ autoantibodies, autoantibody, autoimmune screen, autoimmune serology, autoimmune
  antimitochondrial antibody > primary biliary cholangitis
  smooth muscle antibody > autoimmune hepatitis
  acetylcholine receptor antibody, achr > myasthenia gravis
- anti-GBM
- anti-PLA2R, pla2r
- aquaporin-4 antibody, aquaporin 4, aqp4
+ anti-GBM > goodpasture syndrome
+ anti-PLA2R, pla2r > membranous nephropathy
+ aquaporin-4 antibody, aquaporin 4, aqp4 > neuromyelitis optica
  MOG antibody, anti mog, mog igg
  NMDA receptor antibody, anti nmda
  MuSK antibody, anti musk
  anti-LKM, lkm
- myositis antibodies, myositis panel
+ myositis antibodies, myositis panel > myositis
  paraneoplastic antibodies, onconeural antibodies, anti hu, anti yo
  thyroglobulin antibodies, anti thyroglobulin
-direct antiglobulin test, coombs test, coombs
+direct antiglobulin test, coombs test, coombs > haemolytic anaemia
 haemoglobin electrophoresis, haemoglobinopathy screen > haemoglobinopathy
 blood group, blood type, abo, group and save, group and screen, type and screen, crossmatch, o positive, o negative, o pos, o neg, AB positive, AB negative, group a positive, group a negative, group b positive, group b negative, blood grouping, rh d, type and cross, cross match, crossmatched
  rhesus status, rhesus, rhd, rh negative, rh positive, rhesus negative, rhesus positive, ?rh, ?rh status
@@ -268,7 +268,7 @@ drug level, trough level, trough, therapeutic drug monitoring
  theophylline level
  vancomycin level, vanc trough, vanc level, vancomycin trough
  gentamicin level, gent level
- paracetamol level, acetaminophen level, apap level
+ paracetamol level, acetaminophen level, apap level > paracetamol overdose
  salicylate level
  lamotrigine level
  levetiracetam level
@@ -288,20 +288,20 @@ blood alcohol, ethanol level, alcohol level, bac #, breathalyser > alcohol
  phosphatidylethanol, peth
  carbohydrate-deficient transferrin, cdt #
  ethyl glucuronide, etg
-lead level, blood lead
+lead level, blood lead > lead poisoning
 thiopurine methyltransferase, tpmt
 serology, antibody test, titre, serological, serologically, serostatus, antibody status, antibody titre
  hepatitis B serology, hbsag, anti hbs, anti hbc, hbeag, hepatitis b surface antigen, hbs antigen, hbs ag, hbsab, hbcab, anti hbe, hep b serology, hbv serology, hepatitis b core antibody, hepatitis b surface antibody < hepatitis screen > hepatitis b
  hepatitis C antibody, anti hcv, hcv antibody, hep c antibody, hcv serology, hepatitis c serology, hcv ab, hep c test < hepatitis screen > hepatitis c
- HIV test, hiv serology, hiv antibody, hiv screen, hiv ag/ab, hiv testing, hiv status, hiv screening > hiv
+ HIV test, hiv serology, hiv antibody, hiv screen, hiv ag/ab, hiv testing, hiv status, hiv screening < virology > hiv
  syphilis serology, rpr, vdrl, tpha, tppa > syphilis
  monospot, paul bunnell, heterophile antibody > glandular fever
  antistreptolysin, asot, aso titre
- hepatitis screen, hepatitis serology, hepatitis panel, viral hepatitis screen > viral hepatitis
- CMV serology, cmv igg, cmv igm, cmv status, cmv serostatus > cytomegalovirus
- EBV serology, ebv igg, ebv igm, ebv status > epstein-barr virus
+ hepatitis screen, hepatitis serology, hepatitis panel, viral hepatitis screen < virology > viral hepatitis
+ CMV serology, cmv igg, cmv igm, cmv status, cmv serostatus < virology > cytomegalovirus
+ EBV serology, ebv igg, ebv igm, ebv status < virology > epstein-barr virus
  Lyme serology, borrelia serology > lyme disease
-viral load, hiv rna, hiv 1 rna, virus load, vl #, hiv vl, hiv pcr
+viral load, hiv rna, hiv 1 rna, virus load, vl #, hiv vl, hiv pcr < virology
  CMV viral load, cmv dna, cmv pcr > cytomegalovirus
  EBV viral load, ebv dna, ebv pcr > epstein-barr virus
  BK viral load, bk pcr > bk virus
@@ -320,7 +320,7 @@ IgG4 level, serum igg4
 cryoglobulins
 vitamin A level, retinol level
 selenium level, serum selenium
-galactomannan, aspergillus antigen, beta d glucan > fungal infection
+galactomannan, aspergillus antigen, beta d glucan < microbiology > fungal infection
 cryptococcal antigen, crag > cryptococcosis
 malaria film, thick film, thick and thin films, thick smear, malaria test, malaria screen, parasitaemia > malaria
 anti-drug antibodies, antidrug antibodies
@@ -343,35 +343,14 @@ Bence Jones protein, bence jones > myeloma
 pregnancy test, positive pregnancy test, pregnancy test positive, upt, urine hcg, urine pregnancy test, preg test > pregnancy
 drug screen, toxicology, tox screen, urine drug screen, uds, drug test, urine toxicology, utox, drug screening, toxicological > recreational drug use
 # test < stool test
-faecal immunochemical test, FIT, fit test, qfit, fob, fobt, faecal occult blood, occult blood, cologuard, haemoccult, guaiac, ifobt, fit kit, fit result, stool occult blood, ?stool blood test > bowel screening
-faecal calprotectin, calprotectin, fcp, ?stool marker, ?stool inflammatory marker, ?faecal inflammatory marker > inflammatory bowel disease
+faecal immunochemical test, FIT, fit test, qfit, fob, fobt, faecal occult blood, occult blood, cologuard, haemoccult, guaiac, ifobt, fit kit, fit result, stool occult blood, ?stool blood test > bowel screening, bowel
+faecal calprotectin, calprotectin, fcp, ?stool marker, ?stool inflammatory marker, ?faecal inflammatory marker > inflammatory bowel disease, bowel
 faecal elastase > pancreas
 stool culture, ova and parasites, stool mc&s, stool pcr, stool pathogens, gi panel < culture
 # test < investigation
-culture, microbiology, mc&s, culture and sensitivity, gram stain, microbiological, microbiologically, cultured, mcs, pathogen detection, pathogen diagnostics, ?micro, ?isolate > micro-organism
- blood culture, blood cx, bcx
- sputum culture, sputum sample, sputum mc&s, tracheal secretion, tracheal aspirate, bronchial secretion, respiratory culture
- swab, swabbed
-  throat swab, throat culture, rapid strep test, rapid strep, strep test
-  wound swab, wound culture
-  vaginal swab, hvs, high vaginal swab, endocervical swab
-  nasal swab, nasopharyngeal swab
-  rectal swab
-  skin swab
-  ear swab
-  eye swab
-  MRSA screen, mrsa swab, mrsa screening
- antibiotic sensitivities, susceptibilities, susceptibility testing, antibiogram, resistogram, resistance testing, resistance profile, pansensitive, pan sensitive
- catheter tip culture, line tip culture, tip culture
- tissue culture
- fungal culture, mycology, nail clippings, skin scrapings, koh prep
- mycobacterial culture, tb culture
- CSF culture
-polymerase chain reaction, pcr, naat, rt pcr, multiplex pcr, respiratory panel, viral panel, viral swab
 lateral flow test, rapid antigen test, lateral flow, antigen test, rapid test
 helicobacter test, urea breath test, clo test, stool antigen, h pylori test, urease test, rapid urease test, h pylori breath test, h pylori stool antigen > helicobacter pylori
 tuberculin test, mantoux, ppd, tuberculin skin test > tuberculosis
-acid-fast bacilli, afb, ziehl neelsen, acid fast, genexpert > tuberculosis
 cerebrospinal fluid, csf, spinal fluid, csf analysis, liquor cerebrospinalis, liquor diagnostics > lumbar puncture
 allergy test, allergy testing, allergological testing, skin testing, allergy workup > allergy
  skin prick test, skin prick testing, prick test, intradermal test, spt
@@ -379,5 +358,28 @@ allergy test, allergy testing, allergological testing, skin testing, allergy wor
  challenge test, oral challenge, drug challenge, food challenge, provocation test, graded challenge, delabelling, de labelling, delabeled, delabelled
 sweat test, sweat chloride > cystic fibrosis
 semen analysis, sperm count, spermiogram, sperm test, sperm analysis > infertility
-ejection fraction, ef, lvef, left ventricular ejection fraction, ?pump function, ?heart function, ?cardiac function, ?lv function, lv ef, systolic function, left ventricular function, left ventricular systolic function, lv systolic function, pumping function, simpson's biplane, ?heart pumping, ?heart pump, ?pumping > echocardiogram, heart failure = heart pumping strength
+ejection fraction, ef, lvef, left ventricular ejection fraction, ?pump function, ?heart function, ?cardiac function, ?lv function, lv ef, systolic function, left ventricular function, left ventricular systolic function, lv systolic function, pumping function, simpson's biplane, ?heart pumping, ?heart pump, ?pumping > echocardiogram, heart failure, heart = heart pumping strength
+microbiology, microbiological, microbiologically, pathogen detection, pathogen diagnostics, ?micro, ?infection screen, ?septic screen > micro-organism
+ culture, mc&s, culture and sensitivity, gram stain, cultured, mcs, ?isolate > micro-organism
+  blood culture, blood cx, bcx
+  sputum culture, sputum sample, sputum mc&s, tracheal secretion, tracheal aspirate, bronchial secretion, respiratory culture
+  swab, swabbed
+   throat swab, throat culture, rapid strep test, rapid strep, strep test
+   wound swab, wound culture
+   vaginal swab, hvs, high vaginal swab, endocervical swab
+   nasal swab, nasopharyngeal swab
+   rectal swab
+   skin swab
+   ear swab
+   eye swab
+   MRSA screen, mrsa swab, mrsa screening
+  antibiotic sensitivities, susceptibilities, susceptibility testing, antibiogram, resistogram, resistance testing, resistance profile, pansensitive, pan sensitive
+  catheter tip culture, line tip culture, tip culture
+  tissue culture
+  fungal culture, mycology, nail clippings, skin scrapings, koh prep
+  mycobacterial culture, tb culture
+  CSF culture
+ polymerase chain reaction, pcr, naat, rt pcr, multiplex pcr, respiratory panel, viral panel, viral swab
+ acid-fast bacilli, afb, ziehl neelsen, acid fast, genexpert > tuberculosis
+virology, virological, viral serology, ?virus test
 `;

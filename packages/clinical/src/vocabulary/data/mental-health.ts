@@ -25,7 +25,7 @@ mental illness, mental health problem, mental health condition, ?psychiatric his
  obsessive-compulsive disorder, ocd
  body dysmorphic disorder, bdd
  post-traumatic stress disorder, ptsd, cptsd, posttraumatic stress disorder, post traumatic stress, complex ptsd, combat stress
- psychosis, psychotic, psychotic episode, psychotic symptoms, psychotic disorder
+ psychosis, psychotic, psychotic episode, psychotic disorder
   schizophrenia, schizophrenic, paranoid schizophrenia
   schizoaffective disorder, schizoaffective
   delusional disorder
@@ -59,21 +59,21 @@ addiction, substance use disorder, substance misuse, substance abuse, addicted, 
   cocaine dependence, cocaine use disorder < cocaine
   stimulant dependence, stimulant use disorder, methamphetamine use disorder
  gambling disorder, problem gambling < gambling
-attention deficit hyperactivity disorder, adhd, attention deficit disorder, hyperkinetic disorder, attention deficit
-autism, autistic, asd, autism spectrum disorder, asperger, autistic spectrum, autism spectrum
-learning disability, intellectual disability, learning difficulty, intellectual impairment, mental retardation, developmental disability
-dyslexia, dyslexic
-dyspraxia, developmental coordination disorder
+attention deficit hyperactivity disorder, adhd, attention deficit disorder, hyperkinetic disorder, attention deficit < neurodevelopmental disorder
+autism, autistic, asd, autism spectrum disorder, asperger, autistic spectrum, autism spectrum < neurodevelopmental disorder
+learning disability, intellectual disability, learning difficulty, intellectual impairment, mental retardation, developmental disability < neurodevelopmental disorder
+dyslexia, dyslexic < neurodevelopmental disorder
+dyspraxia, developmental coordination disorder < neurodevelopmental disorder
 conduct disorder, oppositional defiant disorder
 sensory processing disorder
 dyscalculia
 pica
 # condition
-insomnia, sleeplessness, sleep onset insomnia < poor sleep = trouble sleeping
+insomnia, sleeplessness, sleep onset insomnia < poor sleep, sleep disorder = trouble sleeping
 adjustment disorder, acute stress reaction, adjustment reaction, stress reaction < mental illness
 mania, manic, hypomania, hypomanic > bipolar disorder
 catatonia
-alcohol withdrawal, etoh withdrawal, alcohol withdrawal syndrome, withdrawing from alcohol > alcohol dependence
+alcohol withdrawal, etoh withdrawal, alcohol withdrawal syndrome, withdrawing from alcohol > alcohol dependence, alcohol
 drug withdrawal, opioid withdrawal, withdrawal symptoms, discontinuation syndrome, opiate withdrawal, benzodiazepine withdrawal, withdrawal syndrome
 intoxication, intoxicated, inebriated, alcohol intoxication, ?drunk
 # condition, major-event
@@ -84,12 +84,12 @@ suicide risk, suicide, suicidality, ?risk to self, ?risk to herself, ?risk to hi
  suicidal thoughts, suicidal ideation, suicidal, thoughts of suicide, SI, better off dead, suicidal thinking, thoughts of ending her life, thoughts of ending his life, death wish, life not worth living, weariness of life, ?ending her life, ?ending his life, ?kill herself, ?kill himself, ?take her own life, ?take his own life
 self-harm, self harming, self harmed, dsh, deliberate self harm, self injury, nssi, ?harm herself, ?harm himself, ?hurt herself, ?hurt himself, self mutilation, self injurious behaviour, self inflicted, ?cut herself, ?cut himself, ?harming herself, ?harming himself > suicide risk, overdose
 homicidal thoughts, homicidal ideation, homicidal
-intrusive thoughts, obsessions, compulsions > obsessive-compulsive disorder
+intrusive thoughts, obsessions, compulsions < psychological symptoms > obsessive-compulsive disorder
 rumination, excessive worry, ruminating, brooding, overthinking, racing thoughts
 hypervigilance > post-traumatic stress disorder
-thought disorder, flight of ideas, pressured speech
+thought disorder, flight of ideas, pressured speech < psychological symptoms, psychotic symptoms
 grandiosity, grandiose
-apathy, low motivation, apathetic, lack of motivation, lack of drive, reduced drive, amotivation, avolition
+apathy, low motivation, apathetic, lack of motivation, lack of drive, reduced drive, amotivation, avolition < psychological symptoms
 social withdrawal, socially withdrawn, isolating herself, isolating himself
 impulsivity, impulsive
 inattention, hyperactivity > attention deficit hyperactivity disorder
@@ -113,7 +113,7 @@ CIWA, ciwa ar > alcohol withdrawal
 clinical opiate withdrawal scale, COWS > drug withdrawal
 PCL-5 > post-traumatic stress disorder
 Columbia suicide severity rating scale, c ssrs > suicide risk
-mental state examination, mse, mental status exam, mental state, psychopathological findings, mental status examination
+mental state examination, mse, mental status exam, mental state, psychopathological findings, mental status examination > mental health
 autism assessment, ados, aq 10, m chat > autism
 ADHD rating scale, asrs, conners, vanderbilt > attention deficit hyperactivity disorder
 Young mania rating scale, ymrs > mania
@@ -130,7 +130,7 @@ Fagerstrom score, fagerstrom > smoking
 drug abuse screening test, dast > recreational drug use
 intelligence test, iq, wisc, wais
 # procedure
-talking therapy, psychotherapy, psychological therapy, talk therapy, iapt, therapist, ?therapy, psychotherapeutic, psychotherapist, psychological treatment, psychological intervention, talking treatment, behavioural therapy, guided self help
+talking therapy, psychotherapy, psychological therapy, talk therapy, iapt, therapist, ?therapy, psychotherapeutic, psychotherapist, psychological treatment, psychological intervention, talking treatment, behavioural therapy, guided self help > mental health
  counselling, counseling, counsellor, counselor
  cognitive behavioural therapy, cbt, cognitive behavioral therapy, cognitive behaviour therapy, cbt i, cbti
   exposure therapy, exposure and response prevention

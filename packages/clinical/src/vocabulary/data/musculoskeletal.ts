@@ -7,17 +7,17 @@ arthritis, arthritic, arthropathy, joint disease, joint inflammation, arthritide
   hand osteoarthritis, hand oa, heberden's nodes, bouchard's nodes, thumb base arthritis, rhizarthrosis, cmc arthritis, nodal osteoarthritis > hand
   shoulder osteoarthritis, omarthrosis, glenohumeral arthritis, shoulder oa
   ankle osteoarthritis, ankle arthritis
- inflammatory arthritis, polyarthritis
+ inflammatory arthritis, polyarthritis < rheumatic disease
   rheumatoid arthritis, RA, rheumatoid, chronic polyarthritis, seropositive ra, seronegative ra < autoimmune disease
   psoriatic arthritis, PsA, psoriasis arthritis, psoriatic arthropathy < autoimmune disease > psoriasis
   ankylosing spondylitis, axial spondyloarthritis, spondyloarthritis, axspa, sacroiliitis, bechterew, spondyloarthropathy, axial spa > spine
-  juvenile idiopathic arthritis, jia, still's disease
+  juvenile idiopathic arthritis, jia, still's disease < autoimmune disease
   reactive arthritis
   palindromic rheumatism
   enteropathic arthritis
  gout, gouty, podagra, tophi, tophus, gouty arthritis, arthritis urica, tophaceous > urate
  pseudogout, cppd, chondrocalcinosis, calcium pyrophosphate
-connective tissue disease < autoimmune disease
+connective tissue disease < autoimmune disease, rheumatic disease
  lupus, sle, systemic lupus erythematosus, lupus erythematosus
  Sjogren's syndrome, sjogren, sicca syndrome
  systemic sclerosis, scleroderma, crest syndrome
@@ -25,7 +25,7 @@ connective tissue disease < autoimmune disease
   inclusion body myositis
   antisynthetase syndrome
  mixed connective tissue disease, mctd
-vasculitis, vasculitic, angiitis, arteritis < autoimmune disease
+vasculitis, vasculitic, angiitis, arteritis < autoimmune disease, rheumatic disease > blood vessel
  giant cell arteritis, gca, temporal arteritis, cranial arteritis, arteritis temporalis, horton's disease
  granulomatosis with polyangiitis, wegener, wegener's granulomatosis < anca-associated vasculitis
  eosinophilic granulomatosis with polyangiitis, egpa, churg strauss
@@ -37,27 +37,27 @@ vasculitis, vasculitic, angiitis, arteritis < autoimmune disease
  ANCA-associated vasculitis, anca vasculitis, aav
  large vessel vasculitis, aortitis
  leukocytoclastic vasculitis, cutaneous vasculitis
-polymyalgia rheumatica, pmr, polymyalgia > erythrocyte sedimentation rate
+polymyalgia rheumatica, pmr, polymyalgia < rheumatic disease > erythrocyte sedimentation rate
 fibromyalgia, fibro, fibromyalgia syndrome, chronic widespread pain < chronic pain
-hypermobility, hypermobile
+hypermobility, hypermobile > joint
  Ehlers-Danlos syndrome, ehlers danlos, heds < genetic condition
-osteoporosis, osteoporotic, brittle bones, thin bones, ?bone health, bone thinning, thinning of the bones, thinning bones, ?weak bones, ?bone loss > bone density scan = thinning of the bones
-osteopenia, low bone density, ?bone health, osteopenic, low bone mass, reduced bone density > bone density scan = mild thinning of the bones
-osteomalacia, rickets > vitamin d
-Paget's disease of bone, paget's disease > bone
+osteoporosis, osteoporotic, brittle bones, thin bones, ?bone health, bone thinning, thinning of the bones, thinning bones, ?weak bones, ?bone loss < bone disease > bone density scan, bone = thinning of the bones
+osteopenia, low bone density, ?bone health, osteopenic, low bone mass, reduced bone density < bone disease > bone density scan, bone = mild thinning of the bones
+osteomalacia, rickets < bone disease > vitamin d
+Paget's disease of bone, paget's disease < bone disease > bone
 osteogenesis imperfecta < genetic condition
-avascular necrosis, avn, osteonecrosis, femoral head necrosis, aseptic necrosis > bone
-spondylosis, degenerative disc disease, facet joint arthropathy, osteochondrosis, spondylarthrosis, spondyloarthrosis, facet arthropathy, facet syndrome, disc degeneration, degenerative spine, degenerative disc > spine = wear and tear of the spine
+avascular necrosis, avn, osteonecrosis, femoral head necrosis, aseptic necrosis < bone disease > bone
+spondylosis, degenerative disc disease, facet joint arthropathy, osteochondrosis, spondylarthrosis, spondyloarthrosis, facet arthropathy, facet syndrome, disc degeneration, degenerative spine, degenerative disc < back condition > spine = wear and tear of the spine
  cervical spondylosis > neck
-spinal stenosis, canal stenosis, lumbar stenosis, foraminal stenosis, spinal canal stenosis, neuroforaminal stenosis, foraminal narrowing, neurogenic claudication, spinal claudication > spine
-spondylolisthesis, spondylolysis, anterolisthesis, retrolisthesis, pars defect > spine
-scoliosis > spine = a curved spine
+spinal stenosis, canal stenosis, lumbar stenosis, foraminal stenosis, spinal canal stenosis, neuroforaminal stenosis, foraminal narrowing, neurogenic claudication, spinal claudication < back condition > spine
+spondylolisthesis, spondylolysis, anterolisthesis, retrolisthesis, pars defect < back condition > spine
+scoliosis < back condition > spine = a curved spine
 kyphosis > spine
 Dupuytren's contracture, dupuytren > hand
-bunion, hallux valgus > toe
+bunion, hallux valgus < foot problem > toe
 hallux rigidus > toe
-hammer toe, claw toe > toe
-flat feet, pes planus, flat foot > foot
+hammer toe, claw toe < foot problem > toe
+flat feet, pes planus, flat foot < foot problem > foot
 contracture
 IgG4-related disease, igg4 disease
 relapsing polychondritis
@@ -71,7 +71,7 @@ bow legs, genu varum > knee
 pes cavus, high arches > foot
 fibrous dysplasia > bone
 # condition
-disc prolapse, slipped disc, herniated disc, disc herniation, prolapsed disc, disc bulge, disc protrusion, herniated disk, bulging disc, ruptured disc, disc extrusion, herniated nucleus pulposus, hnp, prolapsed intervertebral disc, intervertebral disc prolapse, ?disc problem > spine = a slipped disc
+disc prolapse, slipped disc, herniated disc, disc herniation, prolapsed disc, disc bulge, disc protrusion, herniated disk, bulging disc, ruptured disc, disc extrusion, herniated nucleus pulposus, hnp, prolapsed intervertebral disc, intervertebral disc prolapse, ?disc problem < back condition > spine = a slipped disc
 frozen shoulder, adhesive capsulitis > shoulder
 shoulder impingement, subacromial impingement, subacromial pain syndrome, impingement syndrome, subacromial bursitis > shoulder
 femoroacetabular impingement > hip
@@ -86,8 +86,8 @@ tendinopathy, tendinitis, tendonitis, tendinosis, tenosynovitis > tendon
  biceps tendinopathy, biceps tendinitis > shoulder
  gluteal tendinopathy > hip
  tibialis posterior dysfunction, posterior tibial tendon dysfunction > ankle
-plantar fasciitis, heel spur, plantar fasciopathy, calcaneal spur > heel
-Morton's neuroma > foot
+plantar fasciitis, heel spur, plantar fasciopathy, calcaneal spur < foot problem > heel
+Morton's neuroma < foot problem > foot
 ganglion cyst, ganglion < cyst
 Baker's cyst, popliteal cyst < cyst > knee
 patellofemoral pain, chondromalacia, runner's knee < knee pain
@@ -109,7 +109,7 @@ wry neck < neck pain
 chondropathy, cartilage damage, cartilage defect, chondral defect, cartilage loss > cartilage
 periprosthetic fracture < fracture, complication > joint replacement
 # condition, self-limiting
-bursitis
+bursitis > joint
  trochanteric bursitis, greater trochanteric pain syndrome, gtps > hip
  olecranon bursitis > elbow
  prepatellar bursitis, housemaid's knee > knee
@@ -119,9 +119,9 @@ septic arthritis, joint infection, prosthetic joint infection, septic joint, sep
 osteomyelitis, bone infection, osteitis, infected bone < infection > bone
 discitis, spondylodiscitis < infection, spinal infection > spine
 compartment syndrome
-spinal infection, epidural abscess, spinal abscess, spinal epidural abscess, vertebral osteomyelitis < infection
+spinal infection, epidural abscess, spinal abscess, spinal epidural abscess, vertebral osteomyelitis < infection > spine
 # test
-bone density scan, dexa, dxa, bone density, bone mineral density, bmd, bone densitometry, dexa scan, bone density test, bone density measurement, osteodensitometry, densitometry, dual energy x ray absorptiometry, ?bone strength, ?osteoporosis scan < imaging > osteoporosis
+bone density scan, dexa, dxa, bone density, bone mineral density, bmd, bone densitometry, dexa scan, bone density test, bone density measurement, osteodensitometry, densitometry, dual energy x ray absorptiometry, ?bone strength, ?osteoporosis scan < imaging > osteoporosis, bone
  T-score, tscore
 fracture risk score, frax, qfracture, fracture risk > osteoporosis
 DAS28, das 28, ?disease activity score > rheumatoid arthritis
@@ -159,17 +159,17 @@ orthopaedic surgery, orthopaedic operation, bone surgery < surgery
   discectomy, microdiscectomy, acdf, nucleotomy, sequestrectomy, disc replacement
   laminectomy, spinal decompression, lumbar decompression, hemilaminectomy, laminotomy, foraminotomy
   spinal fusion, lumbar fusion, cervical fusion, spondylodesis, tlif, plif, alif, dorsal stabilisation, spinal stabilisation, pedicle screws
-  vertebroplasty, kyphoplasty, cement augmentation
- arthrodesis, joint fusion
- osteotomy
+  vertebroplasty, kyphoplasty, cement augmentation > spine
+ arthrodesis, joint fusion > joint
+ osteotomy > bone
  bunionectomy < foot surgery > bunion
  tendon repair > tendon
  fasciotomy, fasciectomy
  amputation, amputated, amputee
   below-knee amputation, bka, transtibial amputation, lower leg amputation > leg
   above-knee amputation, transfemoral amputation, thigh amputation > leg
-  toe amputation, ray amputation
-  forefoot amputation, transmetatarsal amputation
+  toe amputation, ray amputation > foot
+  forefoot amputation, transmetatarsal amputation > foot
   finger amputation
  hardware removal, removal of metalwork, metal removal, implant removal, removal of hardware
  trapeziectomy < hand surgery > thumb
@@ -181,7 +181,7 @@ orthopaedic surgery, orthopaedic operation, bone surgery < surgery
  foot surgery, foot operation > foot
  ankle surgery, ankle operation > ankle
  wrist surgery, wrist operation > wrist
- bone graft, bone grafting
+ bone graft, bone grafting > bone
 joint injection, steroid injection, cortisone injection, corticosteroid injection, intra articular injection, cortisone shot, steroid shot, knee injection, shoulder injection, subacromial injection, hip injection, viscosupplementation, hyaluronic acid injection, ia injection, ia steroid > joint
 joint aspiration, arthrocentesis, joint aspirate, knee aspirate, knee aspiration, ?joint tap, ?knee tap, joint puncture, knee puncture > joint, synovial fluid
 nerve block, nerve root block, facet joint injection, epidural steroid injection, medial branch block, epidural injection, caudal epidural, periradicular therapy, radiofrequency denervation, rhizotomy, trigger point injection, facet injection
@@ -193,7 +193,7 @@ platelet-rich plasma, prp injection
 # device
 plaster cast, cast, backslab, plaster of paris, back slab, ?plaster
 splint, brace, sling, walking boot, splinted, splinting, moon boot, cam boot, aircast, knee brace, wrist brace, back brace, corset, immobiliser, buddy taping
-orthotics, orthosis, insoles, orthotic, orthoses, afo, arch support, shoe inserts, heel cups
+orthotics, orthosis, insoles, orthotic, orthoses, afo, arch support, shoe inserts, heel cups > foot
 prosthetic limb, artificial leg, prosthetic leg
 TENS machine, TENS, transcutaneous electrical nerve stimulation
 cervical collar, neck brace

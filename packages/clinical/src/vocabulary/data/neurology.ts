@@ -13,11 +13,11 @@ intracranial haemorrhage, brain bleed, bleed on the brain, brain haemorrhage, in
  subdural haematoma, sdh, subdural, subdural haemorrhage, subdural bleed, csdh
  extradural haematoma, epidural haematoma
  haemorrhagic transformation > ischaemic stroke
-meningitis, meningoencephalitis < infection > lumbar puncture
- bacterial meningitis
- viral meningitis, aseptic meningitis
+meningitis, meningoencephalitis < infection > lumbar puncture, brain
+ bacterial meningitis < bacterial infection
+ viral meningitis, aseptic meningitis < viral infection
 encephalitis > brain
- autoimmune encephalitis, limbic encephalitis
+ autoimmune encephalitis, limbic encephalitis < autoimmune disease
 brain abscess, cerebral abscess < abscess > brain
 Guillain-Barre syndrome, guillain barre, gbs, aidp, miller fisher
 transverse myelitis > spinal cord
@@ -40,7 +40,7 @@ progressive multifocal leukoencephalopathy, pml > jc virus
 autonomic dysreflexia > spinal cord injury
 myasthenic crisis > myasthenia gravis
 osmotic demyelination, central pontine myelinolysis
-cervical artery dissection, carotid artery dissection, vertebral dissection = a tear in a neck artery
+cervical artery dissection, carotid artery dissection, vertebral dissection > artery = a tear in a neck artery
 cerebral vasospasm, delayed cerebral ischaemia > subarachnoid haemorrhage
 brain herniation, uncal herniation, tonsillar herniation > brain
 # condition, long-term
@@ -57,10 +57,10 @@ cluster headache, cluster attack < headache
 medication-overuse headache, rebound headache, analgesic overuse headache, analgesic headache < headache
 trigeminal neuralgia < nerve pain
 postherpetic neuralgia, post herpetic neuralgia < nerve pain > shingles
-idiopathic intracranial hypertension, iih, benign intracranial hypertension, pseudotumor cerebri
+idiopathic intracranial hypertension, iih, benign intracranial hypertension, pseudotumor cerebri > brain
 cognitive impairment, cognitive decline, cognitive problem, cognitive deficit, cognitive dysfunction, cognitive disorder, cognitive deterioration, neurocognitive disorder, cognitively impaired, cognitive difficulties > cognitive test = problems with memory and thinking
  mild cognitive impairment, mci
- dementia, major neurocognitive disorder, demented, dementia syndrome, senile dementia < neurological disease
+ dementia, major neurocognitive disorder, demented, dementia syndrome, senile dementia < neurological disease > brain, cognitive test
   Alzheimer's disease, alzheimer, alzheimer's dementia, alzheimer's type dementia
   vascular dementia, multi infarct dementia
   Lewy body dementia, dementia with lewy bodies, dlb
@@ -70,7 +70,7 @@ cognitive impairment, cognitive decline, cognitive problem, cognitive deficit, c
   Creutzfeldt-Jakob disease, cjd
  Korsakoff syndrome, korsakoff
 small vessel disease, white matter changes, microvascular ischaemic changes, cerebral microangiopathy, leukoaraiosis, leukoencephalopathy, white matter disease, white matter lesions, white matter hyperintensities, small vessel ischaemic changes, fazekas > brain
-neuromyelitis optica, nmosd
+neuromyelitis optica, nmosd < autoimmune disease
 myasthenia gravis, myasthenia < autoimmune disease, neurological disease
 myopathy, muscle disease, muscle disorder > muscle
  muscular dystrophy, duchenne, myotonic dystrophy < genetic condition
@@ -81,11 +81,11 @@ complex regional pain syndrome, crps < chronic pain
 spinal cord injury, paraplegia, tetraplegia, quadriplegia, paraplegic, cord injury, paraplegic syndrome, tetraplegic, quadriplegic > spinal cord
 myelopathy, cervical myelopathy > spinal cord
 syringomyelia, syrinx > spinal cord
-Chiari malformation, chiari
+Chiari malformation, chiari > brain
 hydrocephalus, normal pressure hydrocephalus, nph, ventriculomegaly, ?water on the brain > brain
 arteriovenous malformation, avm, cavernoma, vascular malformation, cavernous malformation, dural av fistula
-narcolepsy, cataplexy
-REM sleep behaviour disorder, parasomnia, sleepwalking
+narcolepsy, cataplexy < sleep disorder
+REM sleep behaviour disorder, parasomnia, sleepwalking < sleep disorder
 cervicogenic headache < headache
 occipital neuralgia < nerve pain
 hemicrania continua, paroxysmal hemicrania < headache
@@ -97,10 +97,10 @@ hereditary spastic paraplegia < genetic condition
 Lambert-Eaton syndrome, lambert eaton
 post-polio syndrome > polio
 phantom limb pain < nerve pain > amputation
-idiopathic hypersomnia, hypersomnia
+idiopathic hypersomnia, hypersomnia < sleep disorder
 arachnoid cyst < cyst > brain
 neurological disease, neurological condition, neurological disorder, neurological problem, neurologic disease, neurologic condition
- epilepsy, epileptic, seizure disorder, structural epilepsy, symptomatic epilepsy > seizure
+ epilepsy, epileptic, seizure disorder, structural epilepsy, symptomatic epilepsy > seizure, brain
   temporal lobe epilepsy
   juvenile myoclonic epilepsy, jme
   Dravet syndrome, dravet
@@ -118,10 +118,10 @@ neurological disease, neurological condition, neurological disorder, neurologica
   dyskinesia, tardive dyskinesia
   akathisia
   Huntington's disease, huntington's, chorea < genetic condition
-  Tourette syndrome, tourette, tic disorder, tics
-  restless legs syndrome, restless legs, rls, restless leg, periodic limb movements
+  Tourette syndrome, tourette, tic disorder, tics < neurodevelopmental disorder
+  restless legs syndrome, restless legs, rls, restless leg, periodic limb movements > leg
   hemifacial spasm, blepharospasm
- multiple sclerosis, MS, rrms, spms, ppms, demyelination, encephalomyelitis disseminata, demyelinating disease, demyelinating lesions, clinically isolated syndrome < autoimmune disease
+ multiple sclerosis, MS, rrms, spms, ppms, demyelination, encephalomyelitis disseminata, demyelinating disease, demyelinating lesions, clinically isolated syndrome < autoimmune disease > brain
  motor neurone disease, mnd, ALS, amyotrophic lateral sclerosis, motor neuron disease, lou gehrig's disease
  neuropathy, nerve damage > nerve = nerve damage
   peripheral neuropathy, polyneuropathy, pnp, sensorimotor neuropathy, sensory neuropathy, axonal neuropathy, peripheral polyneuropathy, ?nerve damage in the feet
@@ -137,7 +137,7 @@ trapped nerve, pinched nerve, nerve entrapment, nerve compression > nerve
  cubital tunnel syndrome, ulnar neuropathy, ulnar nerve entrapment, sulcus ulnaris syndrome > elbow
  meralgia paraesthetica
  radiculopathy, nerve root compression, radicular pain, radicular syndrome, root compression, nerve root impingement, nerve root irritation, radiculitis > spine
-  sciatica, lumbar radiculopathy, sciatic pain, lumboischialgia, ischialgia > low back pain
+  sciatica, lumbar radiculopathy, sciatic pain, lumboischialgia, ischialgia < back condition > low back pain
   cervical radiculopathy, cervicobrachialgia, brachialgia > neck pain
  tarsal tunnel syndrome > ankle
 Horner's syndrome
@@ -153,11 +153,6 @@ tension headache, tension type headache < headache
 Bell's palsy, facial palsy, facial nerve palsy, peripheral facial palsy, facial nerve paresis, facial paralysis
 delirium, delirious, acute confusion, acute confusional state, acutely confused, transitional syndrome < confusion = sudden confusion
 # test < investigation
-EEG, electroencephalogram, electroencephalography, video eeg, ?brain wave test, ?brain waves > epilepsy = a brain wave test
-nerve conduction study, ncs, emg, electromyography, nerve conduction, electroneurography, neurography, electromyogram, nerve conduction velocity, ncv, neurophysiology, ?nerve study, ?muscle test > nerve
- nerve conduction studies, ?nerve test
-evoked potentials, vep, ssep, visual evoked
-lumbar puncture, LP, spinal tap, csf puncture, spinal puncture > cerebrospinal fluid
 cognitive test, memory test, cognitive assessment, cognitive screen, cognitive testing, cognition, neuropsychological testing, ?cognitive, ?cognitive screening, ?memory score, ?memory screen, neuropsychological assessment, neuropsychological examination, neuropsychology, ?dementia test, memory testing, memory assessment, cognitive function, cognitive score
  MMSE, mini mental state examination, mini mental
  MoCA, montreal cognitive assessment
@@ -171,6 +166,12 @@ cognitive test, memory test, cognitive assessment, cognitive screen, cognitive t
  DemTect
  RUDAS
  trail making test
+neurological test, neurological investigation, neurological workup, neurological diagnostics
+ EEG, electroencephalogram, electroencephalography, video eeg, ?brain wave test, ?brain waves > epilepsy, brain = a brain wave test
+ nerve conduction study, ncs, emg, electromyography, nerve conduction, electroneurography, neurography, electromyogram, nerve conduction velocity, ncv, neurophysiology, ?nerve study, ?muscle test > nerve
+  nerve conduction studies, ?nerve test
+ evoked potentials, vep, ssep, visual evoked
+ lumbar puncture, LP, spinal tap, csf puncture, spinal puncture > cerebrospinal fluid
 # test
 NIH stroke scale, nihss, ?stroke severity, ?stroke score, ?stroke scale > stroke
 modified Rankin scale, rankin, mRS > stroke
@@ -195,12 +196,12 @@ external ventricular drain, evd, ventricular drain, ventricular drainage, ventri
 # device < implant
 ventriculoperitoneal shunt, vp shunt, ?shunt, csf shunt, ventriculo peritoneal shunt, ventricular shunt > hydrocephalus
 neurostimulator
- deep brain stimulator, deep brain stimulation, dbs
+ deep brain stimulator, deep brain stimulation, dbs > brain
  vagus nerve stimulator, vns
- spinal cord stimulator
+ spinal cord stimulator > spine
 # symptom
 allodynia, hyperalgesia
-apraxia
+apraxia < neurological symptoms
 clumsiness, incoordination, poor coordination, clumsy, coordination problems, fine motor impairment, ?coordination
 drooling, sialorrhoea
 personality change, behaviour change, behavioural change, change in personality, change in behaviour, disinhibition, disinhibited, bpsd
@@ -221,7 +222,7 @@ Tinel's sign, tinel, phalen > carpal tunnel syndrome
 Lhermitte's sign, lhermitte
 dysmetria, dysdiadochokinesia, past pointing > cerebellum
 proprioception, vibration sense, pallaesthesia, pallhypaesthesia, joint position sense
-hemineglect, visual neglect, hemispatial neglect, visuospatial neglect > stroke
+hemineglect, visual neglect, hemispatial neglect, visuospatial neglect < neurological symptoms > stroke
 cerebral atrophy, brain atrophy, hippocampal atrophy, cortical atrophy, cerebral volume loss, involutional changes, ?brain shrinkage > brain
 midline shift, mass effect > brain
 seizure free, seizure freedom > epilepsy

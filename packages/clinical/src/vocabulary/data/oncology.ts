@@ -114,7 +114,7 @@ neuroblastoma
 Wilms' tumour, nephroblastoma > kidney
 retinoblastoma > retina
 blood cancer, haematological malignancy, haematological neoplasm, haematologic malignancy, haematological cancer, ?bone marrow cancer < blood disorder
- leukaemia
+ leukaemia > bone marrow
   acute myeloid leukaemia, aml, acute myelogenous leukaemia, acute promyelocytic leukaemia, acute myeloblastic leukaemia, apml, acute myelomonocytic leukaemia
   acute lymphoblastic leukaemia, ALL, acute lymphocytic leukaemia, acute lymphatic leukaemia, B-ALL, T-ALL, c-ALL, lymphoblastic lymphoma
   chronic lymphocytic leukaemia, cll, chronic lymphatic leukaemia, b cll, small lymphocytic lymphoma
@@ -151,13 +151,13 @@ superior vena cava obstruction, svco, svc syndrome
 cytokine release syndrome, cytokine storm < adverse drug reaction
 paraneoplastic syndrome, paraneoplastic
 # condition, self-limiting
-mucositis, oral mucositis
-hand-foot syndrome, palmar plantar erythrodysaesthesia, hand foot skin reaction < adverse drug reaction
+mucositis, oral mucositis > mouth
+hand-foot syndrome, palmar plantar erythrodysaesthesia, hand foot skin reaction < adverse drug reaction, skin reaction
 # finding
 cancer stage, staging, tnm, figo, dukes, ann arbor, ?stage, restaging, tumour stage, uicc, ajcc, clinical stage, pathological stage, disease stage, tnm classification, r iss, iss stage, durie salmon, salmon and durie, binet, rai stage, lugano, bclc, ?staged, ?how advanced
  T category, ?t stage, pT1, pT1a, pT1b, pT1c, pT2, pT2a, pT2b, pT2c, pT3, pT3a, pT3b, pT4, pT4a, pT4b, cT1, cT1c, cT2, cT3, cT4, ypT0, ypT1, ypT2, ypT3, ypT4
-tumour grade, ?grade, well differentiated, moderately differentiated, poorly differentiated, histological grade, who grade, nottingham grade, degree of differentiation, undifferentiated, ?differentiation
- Gleason score, gleason, grade group, isup, isup grade > prostate cancer
+tumour grade, ?grade, well differentiated, moderately differentiated, poorly differentiated, histological grade, who grade, nottingham grade, degree of differentiation, undifferentiated, ?differentiation > histology
+ Gleason score, gleason, grade group, isup, isup grade > prostate cancer, prostate
 Breslow thickness, breslow, tumour thickness, clark level, depth of invasion > melanoma
 resection margin, margins, clear margins, surgical margin, R0, R1 resection, positive margins, resection status, negative margins, involved margins, tumour free margins, safety margin, excision margin, circumferential resection margin, CRM, R2 resection, in sano, completely excised, incompletely excised, ?margin > histology
 lymph node involvement, node positive, node negative, nodal involvement, nodal status, lymph node status, positive nodes, positive lymph nodes, nodal disease, extranodal extension, extracapsular spread, pN0, pN1, pN2, pN3, cN0, cN1, cN2, ypN0, ypN1, ?nodes involved, ?nodes affected, ?spread to the lymph nodes, ?spread to the nodes > lymph node, lymph node metastases
@@ -166,9 +166,9 @@ receptor status, ?receptors > breast cancer
  progesterone receptor, pr positive, pr negative, er/pr, pr status, pgr < hormone receptor status
  HER2, her2 positive, her2 negative, her 2, her2/neu, her2neu, erbb2, her2 status, her2 low
 treatment response, complete response, partial response, stable disease, recist, vgpr, response to treatment, response to therapy, therapy response, tumour response, response assessment, response evaluation, mixed response, pathological complete response, metabolic response, very good partial response, tumour regression, regression grade, tumour shrinkage, size regression, ?shrink, ?shrunk > remission
- disease progression, progressive disease, ?progression, tumour progression, tumour progress, progression of disease, progressive tumour, size progression, tumour growth > relapse
+ disease progression, progressive disease, ?progression, tumour progression, tumour progress, progression of disease, progressive tumour, size progression, tumour growth > relapse, tumour
 no evidence of disease, NED, disease free, cancer free, tumour free, recurrence free, relapse free, ?all clear < remission
-dysplasia, dysplastic, atypia, precancerous, premalignant, precancer, intraepithelial neoplasia, atypical hyperplasia, ?pre cancerous
+dysplasia, dysplastic, atypia, precancerous, premalignant, precancer, intraepithelial neoplasia, atypical hyperplasia, ?pre cancerous > histology
 biochemical recurrence, biochemical relapse, psa recurrence, psa relapse, psa progression, biochemical failure < relapse > prostate-specific antigen
 B symptoms, b symptomatology, constitutional symptoms > lymphoma, night sweats, weight loss
 Deauville score, deauville > pet scan
@@ -181,7 +181,7 @@ lymphovascular invasion, lvi, vascular invasion, venous invasion, lymphatic inva
 tracer uptake, fdg uptake, hypermetabolic, hypermetabolism, metabolically active, increased uptake, pet positive, psma positive, psma avid > pet scan
  standardised uptake value, suvmax, fdg avid, suv, suv max > pet scan
 locally advanced, local invasion, extracapsular extension, extraprostatic extension, muscle invasive > cancer stage
-residual tumour, residual disease, tumour remnant, tumour residue > resection
+residual tumour, residual disease, tumour remnant, tumour residue > resection, tumour
 pseudoprogression > disease progression
 plasma cell infiltration, plasma cells, marrow infiltration, bone marrow infiltration, bone marrow involvement > bone marrow
 treatment resistance, refractory disease, therapy resistant, treatment refractory, treatment failure, therapy failure, loss of response
@@ -234,8 +234,8 @@ tumour genetics, molecular profiling < genetic test, molecular testing > gene mu
  ALK rearrangement, alk positive, alk fusion, alk translocation, eml4 alk
  PD-L1, pdl1, tumour proportion score, combined positive score, tps #, cps # < immunohistochemistry
  mismatch repair, microsatellite instability, msi, dmmr, mss, msi h, microsatellite stable, microsatellite status, pmmr, mmr deficient, mmr proficient, mlh1, msh2, msh6, pms2
- JAK2, jak 2, v617f
- BCR-ABL, philadelphia chromosome, bcr abl1 < cytogenetics
+ JAK2, jak 2, v617f > polycythaemia vera
+ BCR-ABL, philadelphia chromosome, bcr abl1 < cytogenetics > chronic myeloid leukaemia
  Oncotype DX, oncotype, recurrence score, mammaprint, endopredict, gene expression test
 minimal residual disease, mrd, measurable residual disease
 hormone receptor status, hormone receptor, hr positive, hr negative, ?hormone sensitive < receptor status > breast cancer, oestrogen receptor, progesterone receptor
@@ -317,7 +317,7 @@ omentectomy < abdominal surgery
 metastasectomy < surgery > metastatic cancer
 # condition
 immune-related adverse event, irae, checkpoint inhibitor colitis, checkpoint inhibitor pneumonitis, immune mediated toxicity, immune related toxicity, immunotherapy toxicity < adverse drug reaction > immunotherapy
-cardiotoxicity < adverse drug reaction > heart
+cardiotoxicity < adverse drug reaction, heart disease > heart
 chemotherapy-induced neuropathy, cipn, chemotherapy induced peripheral neuropathy, chemotherapy induced polyneuropathy < peripheral neuropathy, adverse drug reaction > chemotherapy
 infusion reaction, infusion related reaction < adverse drug reaction
 extravasation, paravasation, tissued < complication
@@ -327,10 +327,10 @@ teratoma < tumour
 radiation necrosis, radionecrosis, osteoradionecrosis < complication > radiotherapy
 radiation cystitis < complication > radiotherapy, bladder
 neurotoxicity, icans < adverse drug reaction
-nephrotoxicity, renal toxicity, ?kidney toxicity < adverse drug reaction > kidney
+nephrotoxicity, renal toxicity, ?kidney toxicity < adverse drug reaction, kidney disease > kidney
 haematological toxicity, haematotoxicity, myelotoxicity < adverse drug reaction > pancytopenia
-pulmonary toxicity, lung toxicity < adverse drug reaction > lung
-skin toxicity, cutaneous toxicity < adverse drug reaction > skin
+pulmonary toxicity, lung toxicity < adverse drug reaction, lung disease > lung
+skin toxicity, cutaneous toxicity < adverse drug reaction, skin reaction > skin
 hypophysitis > pituitary gland
 differentiation syndrome < adverse drug reaction
 # topic

@@ -12,16 +12,16 @@ corrected age, corrected gestational age, adjusted age > prematurity
 milk ladder, egg ladder, food reintroduction > food allergy
 parental responsibility, parental consent
 # test
-Apgar score, apgar > birth history
+Apgar score, apgar > birth history, childbirth
 bone age
 # condition, long-term
-developmental delay, global developmental delay, delayed milestones, developmental disorder, delayed development, developmental retardation, gdd > child development
+developmental delay, global developmental delay, delayed milestones, developmental disorder, delayed development, developmental retardation, gdd < neurodevelopmental disorder > child development
  speech delay, language delay, speech and language delay, delayed speech, late talker, speech development delay, developmental language disorder
  motor delay, delayed walking, late walker, gross motor delay
 stammer, stutter, stammering, stuttering
 cerebral palsy, spastic diplegia, infantile cerebral palsy
 birth defect, congenital anomaly, congenital abnormality, ?congenital, malformation, congenital malformation, congenital defect, dysmorphism
- spina bifida, neural tube defect, myelomeningocele
+ spina bifida, neural tube defect, myelomeningocele > spine
  cleft lip and palate, cleft lip, cleft palate
  club foot, clubfoot, talipes > foot
  hip dysplasia, ddh, developmental dysplasia of the hip, clicky hip, congenital hip dislocation, dysplastic hip > hip
@@ -49,10 +49,10 @@ periventricular leukomalacia > brain
 severe combined immunodeficiency, scid < immunodeficiency
 food protein-induced enterocolitis, fpies < food allergy
 # condition, major-event
-prematurity, preterm, born prematurely, premature baby, premature birth, born early, ?premature, premature infant, preterm infant, ex preterm, ex prem, preemie, born preterm, ex premature
+prematurity, preterm, born prematurely, premature baby, premature birth, born early, ?premature, premature infant, preterm infant, ex preterm, ex prem, preemie, born preterm, ex premature > birth history
 low birth weight, lbw, vlbw, elbw > birth weight
 neonatal respiratory distress syndrome, respiratory distress syndrome, hyaline membrane disease, surfactant deficiency
-necrotising enterocolitis
+necrotising enterocolitis > bowel
 meconium aspiration, meconium
 neonatal abstinence syndrome
 pyloric stenosis, pyloromyotomy > stomach
@@ -82,7 +82,7 @@ precocious puberty > puberty
 delayed puberty > puberty
 Osgood-Schlatter disease, osgood schlatter > knee
 Sever's disease > heel
-school refusal, school avoidance
+school refusal, school avoidance > education
 # condition, self-limiting
 neonatal jaundice, newborn jaundice, neonatal hyperbilirubinaemia, physiological jaundice, breast milk jaundice, icterus neonatorum < jaundice
 infantile colic, colic
@@ -90,16 +90,16 @@ teething
 nappy rash, diaper rash, napkin dermatitis, diaper dermatitis < rash
 cradle cap
 viral wheeze, viral induced wheeze, obstructive bronchitis, wheezy bronchitis, preschool wheeze < wheeze
-hand foot and mouth disease, hand foot and mouth, hfmd < viral infection
-slapped cheek, fifth disease, parvovirus < viral infection
-roseola, exanthema subitum, three day fever < viral infection
-scarlet fever, scarlatina < bacterial infection
+hand foot and mouth disease, hand foot and mouth, hfmd < viral infection, childhood illness
+slapped cheek, fifth disease, parvovirus < viral infection, childhood illness
+roseola, exanthema subitum, three day fever < viral infection, childhood illness
+scarlet fever, scarlatina < bacterial infection, childhood illness
 mesenteric adenitis
 transient synovitis, irritable hip > hip
 pulled elbow, nursemaid's elbow < injury > elbow
 growing pains
 breath-holding spell, breath holding
-night terrors
+night terrors < sleep disorder
 transient tachypnoea of the newborn, ttn
 erythema toxicum < rash
 cephalohaematoma, caput succedaneum

@@ -41,18 +41,20 @@ venepuncture, venipuncture, blood draw, phlebotomy
 preoperative assessment, pre op, preop, preoperative, pre operative, pre assessment, preoperatively, pre operatively, surgical clearance, cardiac clearance, fit for surgery, fitness for surgery, operative risk, surgical risk, ?before surgery, ?before the operation > surgery
 postoperative period, post op, postop, postoperative, post operative, postoperatively, post operatively, postoperative course, postinterventional, post interventional, post procedure, pod # > surgery
 nil by mouth, nbm, npo, nothing by mouth, nil per os, food abstinence
-thromboprophylaxis, vte prophylaxis, dvt prophylaxis, thrombosis prophylaxis, thromboembolism prophylaxis, prophylactic anticoagulation, prophylactic dose, ?clot prevention, ?prevent clots, ?prevent blood clots
+thromboprophylaxis, vte prophylaxis, dvt prophylaxis, thrombosis prophylaxis, thromboembolism prophylaxis, prophylactic anticoagulation, prophylactic dose, ?clot prevention, ?prevent clots, ?prevent blood clots > blood clot
 organ support, life sustaining treatment
  breathing support, respiratory support, ventilatory support, ?help with breathing, ?help breathing
 bridging anticoagulation, heparin bridging, heparin bridge, perioperative anticoagulation, ?bridging
 emergency surgery, emergency operation, emergent surgery, urgent surgery < surgery
 premedication, premedicated, premed
+vascular access, venous access
+cardiac procedure, cardiac intervention, heart intervention, ?heart procedure
 # test
 ASA grade, asa class, asa physical status > anaesthesia
 Mallampati score, mallampati > airway
 sequential organ failure assessment, sofa score, qsofa, apache ii, SOFA #, saps ii, apache score > intensive care
 central venous pressure, cvp
-fraction of inspired oxygen, fio2
+fraction of inspired oxygen, fio2 > oxygen therapy
 fluid balance, fluid status, volume status, input and output, intake and output, fluid chart
 estimated blood loss, ebl > surgery
 positive end-expiratory pressure, PEEP > mechanical ventilation
@@ -69,24 +71,24 @@ anaesthetic problem, anaesthetic complication, anaesthetic reaction, reaction to
  anaesthetic awareness
  laryngospasm
 surgical complication, postoperative complication, post op complication, operative complication, perioperative complication, intraoperative complication, procedural complication, complication of surgery, ?problems after surgery < complication > surgery
- anastomotic leak, anastomotic insufficiency, anastomotic leakage, anastomosis insufficiency, anastomotic dehiscence, anastomotic breakdown, suture insufficiency, staple line leak, stump insufficiency
- wound dehiscence, dehiscence, wound breakdown, ?wound healing disorder, ?impaired wound healing, ?delayed wound healing, ?poor wound healing, burst abdomen, dehisced
+ anastomotic leak, anastomotic insufficiency, anastomotic leakage, anastomosis insufficiency, anastomotic dehiscence, anastomotic breakdown, suture insufficiency, staple line leak, stump insufficiency > anastomosis
+ wound dehiscence, dehiscence, wound breakdown, ?wound healing disorder, ?impaired wound healing, ?delayed wound healing, ?poor wound healing, burst abdomen, dehisced > wound
  seroma
  bile leak, biliary leak, biloma, bilioma, bile leakage, biliary fistula
  postoperative bleeding, postoperative haemorrhage, post op bleed, secondary haemorrhage, secondary bleeding, post tonsillectomy bleed, post polypectomy bleed < bleeding
  pancreatic fistula, pancreatic leak, popf < fistula > pancreas
- anastomotic stricture, anastomotic stenosis < stenosis
+ anastomotic stricture, anastomotic stenosis < stenosis > anastomosis
  lymphocele, lymph fistula, chyle leak, lymphatic fistula
  bile duct injury > bile duct
 line thrombosis, catheter thrombosis, port thrombosis, catheter associated thrombosis, catheter related thrombosis, picc thrombosis < blood clot, complication > central line
-critical illness neuropathy, critical illness polyneuropathy, critical illness myopathy, icu acquired weakness < complication > intensive care
+critical illness neuropathy, critical illness polyneuropathy, critical illness myopathy, icu acquired weakness < complication, neuropathy > intensive care
 post-intensive care syndrome, post icu syndrome > intensive care
 # device
-central line, central venous catheter, cvc, hickman line, tunnelled line, central venous line, central venous access, central access, central catheter, cvl, hickman, broviac, tunnelled catheter, midline catheter
+central line, central venous catheter, cvc, hickman line, tunnelled line, central venous line, central venous access, central access, central catheter, cvl, hickman, broviac, tunnelled catheter, midline catheter < vascular access
  PICC line, picc, peripherally inserted central catheter
  implanted port, portacath, port a cath, chemo port, port catheter, port system, port implantation, port placement, port insertion, venous port, port explantation, port removal, mediport, powerport, ?port < implant
-cannula, iv line, iv access, peripheral line, peripheral venous catheter, venflon, intravenous access, venous access
-arterial line, art line, arterial catheter
+cannula, iv line, iv access, peripheral line, peripheral venous catheter, venflon, intravenous access < vascular access
+arterial line, art line, arterial catheter < vascular access
 surgical mesh, mesh < implant
 # finding
 inoperable, unresectable, irresectable, non resectable > surgery

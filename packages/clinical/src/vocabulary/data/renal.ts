@@ -12,7 +12,7 @@ kidney disease, renal disease, kidney problem, nephropathy, kidney damage, kidne
   focal segmental glomerulosclerosis, fsgs
   minimal change disease
   lupus nephritis > lupus
-  Goodpasture syndrome, anti gbm disease
+  Goodpasture syndrome, anti gbm disease < autoimmune disease
   rapidly progressive glomerulonephritis, rpgn, crescentic glomerulonephritis
   membranoproliferative glomerulonephritis, mpgn, c3 glomerulopathy
  nephrotic syndrome > proteinuria
@@ -27,7 +27,7 @@ kidney disease, renal disease, kidney problem, nephropathy, kidney damage, kidne
  renal scarring
  thin basement membrane disease
  Gitelman syndrome, bartter syndrome
-vesicoureteric reflux, vesicoureteral reflux, vur, reflux nephropathy
+vesicoureteric reflux, vesicoureteral reflux, vur, reflux nephropathy > kidney
 benign prostatic hyperplasia, bph, enlarged prostate, benign prostatic hypertrophy, prostatic enlargement, prostatism, prostate hyperplasia, prostatic hyperplasia, prostate enlargement, benign prostatic enlargement, benign prostatic syndrome, bpe, prostatomegaly, prostate adenoma, ?big prostate, ?swollen prostate < prostate problem > prostate = an enlarged prostate
 overactive bladder, oab, detrusor overactivity, irritable bladder, detrusor instability, unstable bladder > bladder
 neurogenic bladder, neuropathic bladder > bladder
@@ -36,7 +36,7 @@ erectile dysfunction, impotence, erection problem, ?erections, impotent, erectil
 Peyronie's disease > penis
 urethral stricture > urethra
 duplex kidney, duplex collecting system < birth defect > kidney
-renal bone disease, renal osteodystrophy, ckd mbd, mineral bone disorder > chronic kidney disease
+renal bone disease, renal osteodystrophy, ckd mbd, mineral bone disorder < bone disease > chronic kidney disease
 cardiorenal syndrome > heart failure, renal impairment
 cystinuria > kidney stone
 angiomyolipoma < benign tumour > kidney
@@ -48,26 +48,26 @@ chronic pelvic pain syndrome, chronic prostatitis < chronic pain
 acute kidney injury, aki, acute renal failure, acute tubular necrosis, atn, acute kidney failure, acute renal insufficiency, acute renal injury, acute on chronic kidney injury, acute on chronic renal failure, acute on chronic kidney failure, prerenal failure, prerenal azotaemia, acute renal impairment, ?kidney injury < renal impairment > creatinine = a sudden drop in kidney function
  contrast nephropathy, contrast induced nephropathy > contrast medium
 interstitial nephritis, tubulointerstitial nephritis < kidney disease
-rhabdomyolysis, rhabdo > creatine kinase
-haemolytic uraemic syndrome, hus
+rhabdomyolysis, rhabdo > creatine kinase, muscle
+haemolytic uraemic syndrome, hus > kidney
 testicular torsion, torsion of the testis, torted testis, twisted testicle > testis
-kidney stone, renal stone, renal calculus, renal calculi, nephrolithiasis, urolithiasis, ureteric stone, ureteral stone, ureteric calculus, renal colic, ureteric colic, urinary stone, urinary calculi, kidney calculi, ureteral calculus, ureteral calculi, ureteric calculi, ureterolithiasis, staghorn calculus, staghorn, renal concrement, vuj stone > kidney
+kidney stone, renal stone, renal calculus, renal calculi, nephrolithiasis, urolithiasis, ureteric stone, ureteral stone, ureteric calculus, renal colic, ureteric colic, urinary stone, urinary calculi, kidney calculi, ureteral calculus, ureteral calculi, ureteric calculi, ureterolithiasis, staghorn calculus, staghorn, renal concrement, vuj stone < kidney disease > kidney
 calciphylaxis
 Fournier's gangrene < necrotising fasciitis
 # condition, self-limiting
-urinary tract infection, uti, urine infection, water infection, urinary infection, waterworks infection, urine tract infection < infection > urine culture = a urine infection
+urinary tract infection, uti, urine infection, water infection, urinary infection, waterworks infection, urine tract infection < infection > urine culture, bladder = a urine infection
  cystitis, bladder infection > bladder
  pyelonephritis, kidney infection, pyelo, upper uti, renal infection > kidney = a kidney infection
  urosepsis < sepsis
  catheter-associated urinary tract infection, cauti < complication > urinary catheter
-prostatitis < prostate problem > prostate
+prostatitis < prostate problem, infection > prostate
 epididymo-orchitis, epididymitis, orchitis < infection > testis
 urethritis > urethra
 balanitis > penis
 # condition
-urinary retention, retention of urine, acute retention, aur, chronic retention, bladder retention > bladder, urinary catheter = being unable to pass urine
-hydronephrosis, obstructive uropathy, hydroureter, hydroureteronephrosis, pelvicalyceal dilatation, urinary stasis, ureteric obstruction, ureteral obstruction, urinary obstruction, obstructed kidney, ?swollen kidney, ?blocked kidney > kidney
-renal cyst, kidney cyst < cyst > kidney
+urinary retention, retention of urine, acute retention, aur, chronic retention, bladder retention < urinary symptoms > bladder, urinary catheter = being unable to pass urine
+hydronephrosis, obstructive uropathy, hydroureter, hydroureteronephrosis, pelvicalyceal dilatation, urinary stasis, ureteric obstruction, ureteral obstruction, urinary obstruction, obstructed kidney, ?swollen kidney, ?blocked kidney < kidney disease > kidney
+renal cyst, kidney cyst < cyst, kidney disease > kidney
 bladder stone > bladder
 hydrocele > testis
 varicocele > testis
@@ -91,17 +91,17 @@ alkalosis > blood gas
 uraemia, uraemic > urea
 prostate problem, prostate trouble, prostate disease, prostate condition > prostate
 cast nephropathy < kidney disease > myeloma
-renal infarct, renal infarction, kidney infarction < infarction > kidney
+renal infarct, renal infarction, kidney infarction < infarction, kidney disease > kidney
 renal atrophy, atrophic kidney, shrunken kidney, small kidney < kidney disease
 ureteric stricture, ureteral stricture, ureteral stenosis < stenosis > ureter
 # finding
-proteinuria, albuminuria, microalbuminuria, protein in the urine, protein in urine, macroalbuminuria, protein leak, proteinuric, ?leaking protein > urine albumin-creatinine ratio = protein in the urine
-glycosuria, glucosuria, sugar in the urine
-pyuria, leukocyturia
-bacteriuria
+proteinuria, albuminuria, microalbuminuria, protein in the urine, protein in urine, macroalbuminuria, protein leak, proteinuric, ?leaking protein > urine albumin-creatinine ratio, kidney = protein in the urine
+glycosuria, glucosuria, sugar in the urine > urinalysis
+pyuria, leukocyturia > urinalysis
+bacteriuria > urine culture
 renal angle tenderness, cva tenderness, costovertebral angle tenderness > kidney
 urinary casts, red cell casts, granular casts > urinalysis
-raised PSA, elevated psa, high psa > prostate-specific antigen
+raised PSA, elevated psa, high psa > prostate-specific antigen, prostate
 renal lesion, kidney lesion < lesion > kidney
 tubular atrophy, ifta > kidney biopsy
 # test
@@ -141,14 +141,14 @@ circumcision, circumcised > penis
 catheter, catheterised, catheterisation
  urinary catheter, foley, indwelling catheter, idc, suprapubic catheter, self catheterisation, twoc, bladder catheter, urethral catheter, transurethral catheter, long term catheter, intermittent catheterisation, self cath, cisc, spc, voiding trial, trial of void, trial without catheter, leg bag > bladder
 ureteric stent, jj stent, ureteral stent, double j stent, dj stent, dj catheter, double j catheter, ureteral splint < stent > ureter
-arteriovenous fistula, av fistula, avf, dialysis access, dialysis fistula, cimino, dialysis shunt, av graft, arteriovenous graft, brachiocephalic fistula, radiocephalic fistula > haemodialysis
+arteriovenous fistula, av fistula, avf, dialysis access, dialysis fistula, cimino, dialysis shunt, av graft, arteriovenous graft, brachiocephalic fistula, radiocephalic fistula < vascular access > haemodialysis
 continence pads, incontinence pads, adult diapers, ?pads > incontinence
 penile prosthesis < implant > erectile dysfunction
 artificial urinary sphincter < implant > urinary incontinence
-dialysis catheter, dialysis line, permcath, permacath, vascath, shaldon, demers catheter, tenckhoff, pd catheter > dialysis
+dialysis catheter, dialysis line, permcath, permacath, vascath, shaldon, demers catheter, tenckhoff, pd catheter < vascular access > dialysis
 # symptom
 haematospermia, blood in semen
 frothy urine, foamy urine > proteinuria
-cloudy urine, smelly urine, offensive urine
+cloudy urine, smelly urine, offensive urine < urinary symptoms
 incomplete emptying < urinary symptoms
 `;

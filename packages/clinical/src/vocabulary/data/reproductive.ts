@@ -26,7 +26,7 @@ ovulation, ovulating
 birth plan > childbirth
 surrogacy, egg donation, sperm donation < fertility treatment
 # device
-intrauterine device, iud, ius, iucd, coil, intrauterine system, copper coil, mirena, kyleena, jaydess, paragard, hormonal coil, lng ius, cu iud, levosert, liletta, skyla, intrauterine contraception < contraception = a coil
+intrauterine device, iud, ius, iucd, coil, intrauterine system, copper coil, mirena, kyleena, jaydess, paragard, hormonal coil, lng ius, cu iud, levosert, liletta, skyla, intrauterine contraception < contraception > uterus = a coil
 contraceptive implant, nexplanon, implanon, subdermal implant, arm implant, birth control implant, etonogestrel implant < contraception, implant
 ring pessary, shelf pessary, ?pessary > pelvic organ prolapse
 breast implant, breast augmentation < implant > breast
@@ -35,9 +35,9 @@ endometriosis, endometrioma, endometriotic, chocolate cyst < gynaecological cond
 adenomyosis < gynaecological condition > uterus
 fibroids, fibroid, leiomyoma, leiomyomata, myoma, uterine myoma, uterus myomatosus, myomata, fibroid uterus < benign tumour, gynaecological condition > uterus
 polycystic ovary syndrome, pcos, polycystic ovaries, polycystic ovarian syndrome, pco syndrome, polycystic ovarian disease < gynaecological condition > ovary
-premature ovarian insufficiency, premature menopause, early menopause, premature ovarian failure, primary ovarian insufficiency < menopause
-pelvic organ prolapse, ?prolapse, uterine prolapse, vaginal prolapse, cystocele, rectocele, genital prolapse, procidentia, vault prolapse, bladder prolapse, womb prolapse, descensus < gynaecological condition
-vaginal atrophy, atrophic vaginitis, genitourinary syndrome of menopause, vulvovaginal atrophy, urogenital atrophy, gsm > menopause
+premature ovarian insufficiency, premature menopause, early menopause, premature ovarian failure, primary ovarian insufficiency < menopause > ovary
+pelvic organ prolapse, ?prolapse, uterine prolapse, vaginal prolapse, cystocele, rectocele, genital prolapse, procidentia, vault prolapse, bladder prolapse, womb prolapse, descensus < gynaecological condition > pelvis
+vaginal atrophy, atrophic vaginitis, genitourinary syndrome of menopause, vulvovaginal atrophy, urogenital atrophy, gsm > menopause, vagina
 premenstrual syndrome, pms, pmdd, premenstrual dysphoric disorder
 vulvodynia, vaginismus
 infertility, subfertility, ?fertility, infertile, fertility problem, difficulty conceiving, trouble conceiving, subfertile, involuntary childlessness
@@ -52,7 +52,7 @@ vulval intraepithelial neoplasia > vulva
 # condition
 ovarian cyst, dermoid cyst, adnexal cyst, follicular cyst, corpus luteum cyst, cystadenoma < cyst, gynaecological condition > ovary
 endometrial hyperplasia, thickened endometrium > endometrium
-endometrial polyp, uterine polyp < polyp > endometrium
+endometrial polyp, uterine polyp < polyp > endometrium, uterus
 cervical polyp < polyp > cervix
 cervical ectropion > cervix
 Bartholin's cyst, bartholin's abscess < cyst > vulva
@@ -82,9 +82,9 @@ mastitis, breast abscess < infection > breast
 morning sickness, nvp < nausea > pregnancy
 pelvic girdle pain, symphysis pubis dysfunction > pregnancy
 # condition, major-event
-pelvic inflammatory disease, pid, salpingitis < infection
+pelvic inflammatory disease, pid, salpingitis < infection > pelvis
 ovarian torsion, adnexal torsion, torted ovary, twisted ovary > ovary
-ovarian hyperstimulation syndrome, ohss
+ovarian hyperstimulation syndrome, ohss > ovary
 pregnancy complication, obstetric complication < complication > pregnancy
  pregnancy loss, lost a baby
   miscarriage, miscarried, spontaneous abortion, missed abortion, early pregnancy loss, blighted ovum, incomplete abortion, missed miscarriage, anembryonic pregnancy, ?miscarry
@@ -103,15 +103,15 @@ pregnancy complication, obstetric complication < complication > pregnancy
  placenta accreta > placenta
  retained placenta, retained products of conception, rpoc
  antepartum haemorrhage, aph < bleeding
- postpartum haemorrhage, pph, post partum haemorrhage, postpartum bleeding, uterine atony, atonic bleeding, ?bleeding after delivery, ?bleeding after the birth < bleeding
+ postpartum haemorrhage, pph, post partum haemorrhage, postpartum bleeding, uterine atony, atonic bleeding, ?bleeding after delivery, ?bleeding after the birth < bleeding > childbirth
  preterm labour, premature labour, preterm delivery, preterm birth, premature delivery, threatened preterm labour
  prelabour rupture of membranes, pprom, premature rupture of membranes
  fetal growth restriction, iugr, fgr, small for gestational age, sga, intrauterine growth restriction, growth restricted, intrauterine growth retardation, small for dates, ?small baby
  macrosomia, large for gestational age, lga, large for dates, macrosomic, ?big baby
  polyhydramnios
  oligohydramnios
- shoulder dystocia
- perineal tear, third degree tear, second degree tear, obstetric anal sphincter injury, perineal laceration, perineal trauma, first degree tear, fourth degree tear, 2nd degree tear, 3rd degree tear, oasi, second degree laceration, third degree laceration
+ shoulder dystocia > childbirth
+ perineal tear, third degree tear, second degree tear, obstetric anal sphincter injury, perineal laceration, perineal trauma, first degree tear, fourth degree tear, 2nd degree tear, 3rd degree tear, oasi, second degree laceration, third degree laceration > childbirth
  chorioamnionitis, endometritis < infection
  cervical insufficiency, cervical incompetence, short cervix
  fetal distress, pathological ctg, non reassuring fetal status, fetal compromise, fetal bradycardia

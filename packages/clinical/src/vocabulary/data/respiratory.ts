@@ -7,7 +7,7 @@ lung disease, respiratory disease, lung problem, lung condition, chest problem, 
   aspirin-sensitive asthma, samter's triad, aspirin exacerbated respiratory disease
   eosinophilic asthma
   cough-variant asthma
-  allergic asthma, atopic asthma
+  allergic asthma, atopic asthma < atopy
  COPD, chronic obstructive pulmonary disease, coad, chronic obstructive airways disease, chronic obstructive lung disease, chronic obstructive bronchitis, chronic airflow limitation, ?smoker's lung > spirometry = a long-term lung condition
   emphysema, emphysematous, pulmonary emphysema, lung emphysema
   chronic bronchitis
@@ -25,7 +25,7 @@ lung disease, respiratory disease, lung problem, lung condition, chest problem, 
  allergic bronchopulmonary aspergillosis, abpa
  bronchiolitis obliterans
  lymphangioleiomyomatosis
-sleep apnoea, osa, obstructive sleep apnoea, osahs, sleep apnoea syndrome, sleep disordered breathing, sleep related breathing disorder > cpap, sleep study = pauses in breathing during sleep
+sleep apnoea, osa, obstructive sleep apnoea, osahs, sleep apnoea syndrome, sleep disordered breathing, sleep related breathing disorder < sleep disorder > cpap, sleep study = pauses in breathing during sleep
  central sleep apnoea, cheyne stokes
 obesity hypoventilation syndrome, obesity hypoventilation
 tracheomalacia > trachea
@@ -33,10 +33,10 @@ tracheal stenosis, subglottic stenosis > trachea
 vocal cord dysfunction, inducible laryngeal obstruction > larynx
 diaphragm paralysis, phrenic nerve palsy > diaphragm
 # condition, major-event
-pneumothorax, collapsed lung, ptx, punctured lung, seropneumothorax, hydropneumothorax < lung disease = a collapsed lung
+pneumothorax, collapsed lung, ptx, punctured lung, seropneumothorax, hydropneumothorax < lung disease > chest = a collapsed lung
  tension pneumothorax
 haemothorax < lung disease
-pleural effusion, fluid around the lung, parapneumonic effusion, hydrothorax, ?fluid on the chest, ?fluid in the chest < lung disease = fluid around the lung
+pleural effusion, fluid around the lung, parapneumonic effusion, hydrothorax, ?fluid on the chest, ?fluid in the chest < lung disease > chest = fluid around the lung
  chylothorax
  malignant pleural effusion, malignant effusion < metastatic cancer
 empyema, pleural empyema, pyothorax < infection > pleura
@@ -54,25 +54,25 @@ respiratory depression
 severe asthma attack, acute severe asthma, life threatening asthma, near fatal asthma, severe asthma exacerbation, status asthmaticus < asthma attack
 # condition, self-limiting
 respiratory infection, respiratory tract infection, rti, airway infection, respiratory viral infection < infection
- chest infection, lower respiratory tract infection, lrti, lung infection, pulmonary infection, bronchopulmonary infection, lower respiratory infection > lung
+ chest infection, lower respiratory tract infection, lrti, lung infection, pulmonary infection, bronchopulmonary infection, lower respiratory infection > lung, chest
   pneumonia, CAP, community acquired pneumonia, bronchopneumonia, pna, pneumonic, pleuropneumonia = a lung infection
    hospital-acquired pneumonia, HAP, ventilator associated pneumonia, nosocomial pneumonia, vap < hospital-acquired infection
    aspiration pneumonia
-   pneumocystis pneumonia, pjp, pneumocystis, pneumocystis jirovecii, pcp pneumonia < opportunistic infection
+   pneumocystis pneumonia, pjp, pneumocystis, pneumocystis jirovecii, pcp pneumonia < opportunistic infection, fungal infection
    Legionnaires' disease, legionella
    atypical pneumonia, walking pneumonia
-   fungal pneumonia
-   viral pneumonia
+   fungal pneumonia < fungal infection
+   viral pneumonia < viral infection
   bronchitis, acute bronchitis, tracheobronchitis
-  bronchiolitis
+  bronchiolitis < viral infection
  upper respiratory tract infection, urti, uri, upper respiratory infection, common cold, head cold, ?cold, viral urti, coryzal illness, nasopharyngitis, cold symptoms, a bad cold = a cold
- influenza, flu, influenza a, influenza b, h1n1, ?grippe
- COVID-19, covid, covid19, coronavirus, sars cov 2, sars cov2, sarscov2, corona infection
- whooping cough, pertussis
- croup, laryngotracheobronchitis, pseudocroup
+ influenza, flu, influenza a, influenza b, h1n1, ?grippe < viral infection
+ COVID-19, covid, covid19, coronavirus, sars cov 2, sars cov2, sarscov2, corona infection < viral infection
+ whooping cough, pertussis < bacterial infection, childhood illness
+ croup, laryngotracheobronchitis, pseudocroup < childhood illness
 asthma attack, asthma exacerbation, acute asthma, exacerbation of asthma, asthma flare, asthma flare up < flare > asthma
 COPD exacerbation, aecopd, iecopd, ecopd, exacerbation of copd, copd flare, exacerbated copd, copd flare up, ae copd, ie copd < flare > copd
-costochondritis, tietze syndrome
+costochondritis, tietze syndrome > chest
 hyperventilation, dysfunctional breathing, breathing pattern disorder, hyperventilating
 # finding
 lung nodule, pulmonary nodule, spot on the lung, shadow on the lung, pulmonary round lesion, round focus, coin lesion, lung lesion, pulmonary lesion, nodule in the lung, ?lung spot < nodule > lung
@@ -111,7 +111,7 @@ MRC dyspnoea scale, mrc, mmrc, ?breathlessness score > breathlessness
 asthma control test, act score, ACT #, acq, asthma control questionnaire, ?asthma score > asthma
 COPD assessment test, cat score > copd
 CURB-65, curb65, crb 65, crb65 > pneumonia
-six-minute walk test, 6mwt, 6 minute walk, six minute walk, 6mwd, walk test, shuttle walk
+six-minute walk test, 6mwt, 6 minute walk, six minute walk, 6mwd, walk test, shuttle walk > exercise tolerance
 bronchoalveolar lavage, BAL, bronchial lavage, bronchial washings > bronchoscopy
 GOLD stage, gold grade, gold group, GOLD #, gold i, gold ii, gold iii, gold iv > copd
 STOP-BANG score, stop bang > sleep apnoea
@@ -127,7 +127,7 @@ lung surgery, thoracotomy, vats, thoracoscopy, lung resection, thoracic surgery,
  lung volume reduction, lvrs, endobronchial valve
 chest drain, chest tube, thoracostomy, thoracic drain, thoracic drainage, chest drainage, pleural drain, pleural drainage, intercostal drain, bulau, indwelling pleural catheter, pleurx < drainage > pleura
 thoracentesis, pleural tap, pleural aspiration, thoracocentesis, pleural puncture, pleurocentesis < drainage > pleural effusion
-pulmonary rehabilitation, pulmonary rehab < rehabilitation
+pulmonary rehabilitation, pulmonary rehab < rehabilitation > lung
 oxygen therapy, oxygen, supplemental oxygen, nasal cannula, supplemental o2, o2 therapy, oxygen supplementation, oxygen administration, oxygen requirement, o2 requirement, oxygen insufflation, nasal prongs, nasal specs, venturi mask, non rebreather, non rebreathe mask, oxygen mask, on o2 < breathing support
  home oxygen, ltot, long term oxygen therapy, oxygen concentrator, ambulatory oxygen, home o2, domiciliary oxygen, long term oxygen, oxygen at home, portable oxygen, nocturnal oxygen
  high-flow oxygen, hfnc, hfno, optiflow, high flow nasal cannula, high flow therapy, nasal high flow, airvo > oxygen therapy

@@ -2,7 +2,7 @@ export const SKIN = `
 # condition, long-term
 skin condition, skin disease, skin problem, dermatosis, skin disorder, skin complaint, skin trouble, dermatological condition > skin
  eczema, dermatitis, eczematous
-  atopic eczema, atopic dermatitis, neurodermatitis, flexural eczema, infantile eczema
+  atopic eczema, atopic dermatitis, neurodermatitis, flexural eczema, infantile eczema < atopy
   seborrhoeic dermatitis, dandruff, seborrhoeic eczema, seb derm
   venous eczema, varicose eczema, stasis dermatitis, gravitational eczema, stasis eczema
   discoid eczema, nummular eczema
@@ -13,12 +13,12 @@ skin condition, skin disease, skin problem, dermatosis, skin disorder, skin comp
  rosacea
   rhinophyma
  hidradenitis suppurativa, hidradenitis, acne inversa
- vitiligo
+ vitiligo < autoimmune disease
  lichen planus
  lichen sclerosus
  lichen simplex
- bullous pemphigoid, pemphigoid
- pemphigus
+ bullous pemphigoid, pemphigoid < autoimmune disease
+ pemphigus < autoimmune disease
  dermatitis herpetiformis > coeliac disease
  pyoderma gangrenosum
  discoid lupus, cutaneous lupus
@@ -37,19 +37,19 @@ skin condition, skin disease, skin problem, dermatosis, skin disorder, skin comp
  porokeratosis
 hyperhidrosis, excessive sweating < sweating
 hair loss, alopecia, baldness, thinning hair, hair thinning, hair shedding, hair falling out, losing hair, effluvium, ?lose her hair, ?lose his hair > hair
- alopecia areata
+ alopecia areata < autoimmune disease
  androgenetic alopecia, male pattern baldness
  telogen effluvium
  frontal fibrosing alopecia, lichen planopilaris, scarring alopecia
 chronic urticaria, chronic spontaneous urticaria, dermographism < urticaria
 # condition
-urticaria, hives, urticarial, nettle rash, wheals, weals, welts < rash = hives
+urticaria, hives, urticarial, nettle rash, wheals, weals, welts < rash, skin reaction = hives
 ulcer, ulceration, ulcerated, ulcus
- leg ulcer, ulcus cruris, crural ulcer, leg ulceration, lower leg ulcer > leg
+ leg ulcer, ulcus cruris, crural ulcer, leg ulceration, lower leg ulcer > leg, skin
   venous ulcer, venous leg ulcer, venous stasis ulcer, stasis ulcer, varicose ulcer, venous ulceration
   arterial ulcer
- foot ulcer, diabetic foot ulcer, dfu, neuropathic ulcer, plantar ulcer, foot ulceration, malum perforans, toe ulcer, heel ulcer > foot
- pressure ulcer, pressure sore, bedsore, bed sore, decubitus ulcer, pressure injury, decubital ulcer, sacral ulcer, sacral sore, pressure damage, pressure wound, ?skin breakdown, sacral decubitus
+ foot ulcer, diabetic foot ulcer, dfu, neuropathic ulcer, plantar ulcer, foot ulceration, malum perforans, toe ulcer, heel ulcer < foot problem > foot
+ pressure ulcer, pressure sore, bedsore, bed sore, decubitus ulcer, pressure injury, decubital ulcer, sacral ulcer, sacral sore, pressure damage, pressure wound, ?skin breakdown, sacral decubitus > skin
  mouth ulcer, aphthous ulcer, canker sore, oral ulcer, stomatitis, aphthae, mouth sore, oral ulceration, aphthous > mouth
 skin lesion, cutaneous lesion, skin growth, ?skin spot < lesion > skin
  mole, naevus, naevi, pigmented lesion, dysplastic naevus, melanocytic naevus, atypical naevus, melanocytic lesion
@@ -66,8 +66,8 @@ skin lesion, cutaneous lesion, skin growth, ?skin spot < lesion > skin
  lentigo
 scar, scarring, cicatrix
  keloid, hypertrophic scar
-callus, corns, callosity
-ingrown toenail, ingrowing toenail, ingrown nail, igtn, onychocryptosis, unguis incarnatus > nail
+callus, corns, callosity > foot
+ingrown toenail, ingrowing toenail, ingrown nail, igtn, onychocryptosis, unguis incarnatus < foot problem > nail
 erythema nodosum < rash
 intertrigo < rash
 contact dermatitis, contact eczema, irritant dermatitis, allergic contact dermatitis < eczema
@@ -77,7 +77,7 @@ DRESS syndrome, DRESS < drug rash
 necrotising fasciitis, nec fasc, necrotising soft tissue infection, gas gangrene, ?flesh eating < skin infection
 erythroderma
 # condition, self-limiting
-drug rash, drug eruption, drug exanthema, drug exanthem, medication rash < rash, adverse drug reaction
+drug rash, drug eruption, drug exanthema, drug exanthem, medication rash < rash, adverse drug reaction, skin reaction
  fixed drug eruption
  acute generalised exanthematous pustulosis, agep
 erythema multiforme < rash
@@ -85,18 +85,18 @@ pityriasis rosea < rash
 heat rash, prickly heat < rash
 chilblains
 skin infection, soft tissue infection, ssti, skin and soft tissue infection < infection > skin
- cellulitis, erysipelas, cellulitic = a skin infection
- impetigo
+ cellulitis, erysipelas, cellulitic < bacterial infection = a skin infection
+ impetigo < bacterial infection
  folliculitis
  boil, furuncle, carbuncle, furunculosis
  paronychia, a whitlow, herpetic whitlow > nail
- wound infection, surgical site infection, infected wound, ssi, infected incision < surgical complication
+ wound infection, surgical site infection, infected wound, ssi, infected incision < surgical complication > wound
  wart, verruca, plantar wart, verrucae, viral wart
  molluscum contagiosum, molluscum
  scabies
  head lice, nits, lice, pediculosis
  tinea, ringworm, tinea corporis, tinea capitis, tinea cruris, jock itch, dermatophyte, dermatomycosis, fungal rash, fungal skin infection < fungal infection
-  athlete's foot, tinea pedis, foot fungus > foot
+  athlete's foot, tinea pedis, foot fungus < foot problem > foot
   fungal nail infection, onychomycosis, fungal nail, toenail fungus, nail fungus, tinea unguium, nail mycosis, fungal toenail > nail
  pityriasis versicolor, tinea versicolor < fungal infection
  eczema herpeticum > eczema
@@ -106,9 +106,9 @@ lymphangitis < infection
 pubic lice < sexually transmitted infection
 bed bugs, bedbug < insect bite
 cutaneous larva migrans < parasitic infection
-radiation dermatitis > radiotherapy
+radiation dermatitis < skin reaction > radiotherapy
 moisture lesion, moisture associated skin damage
-injection site reaction < adverse drug reaction
+injection site reaction < adverse drug reaction, skin reaction
 panniculitis
 Sweet syndrome
 # test
@@ -121,12 +121,12 @@ wound grade, wagner grade, wagner armstrong, sinbad > foot ulcer
 cryotherapy, liquid nitrogen, cryosurgery, ?frozen off
 curettage, cautery, cauterised
 Mohs surgery, mohs < surgery > skin cancer
-skin graft, skin flap, skin grafting, split skin graft, split thickness graft, stsg, ftsg < surgery
-phototherapy, uvb, puva, light therapy, bili lights, biliblanket
+skin graft, skin flap, skin grafting, split skin graft, split thickness graft, stsg, ftsg < surgery > skin
+phototherapy, uvb, puva, light therapy, bili lights, biliblanket > skin
 wound care, dressing change, dressings, negative pressure wound therapy, wound vac, wound dressing, wound management, wound treatment, redressed, dressing applied, vac therapy, vacuum therapy, npwt, wound packing, hydrocolloid, foam dressing, ?dressing, ?bandage, ?bandaging > wound
-debridement, debrided, wound debridement, larval therapy
+debridement, debrided, wound debridement, larval therapy > wound
 incision and drainage, i&d, lanced, incised and drained < drainage > abscess
-sutures, stitches, sutured, staples, steri strips, suturing, stitched, skin glue, wound closure, suture removal
+sutures, stitches, sutured, staples, steri strips, suturing, stitched, skin glue, wound closure, suture removal > wound
 nail avulsion, nail surgery < minor surgery > nail
 photodynamic therapy, pdt
 sun protection, sunscreen, sun cream, sunblock, spf, photoprotection
@@ -155,4 +155,5 @@ koilonychia > nail
 splinter haemorrhages > nail
 skin turgor > dehydration
 skin type, fitzpatrick
+skin reaction, cutaneous reaction > rash
 `;

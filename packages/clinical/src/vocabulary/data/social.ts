@@ -57,7 +57,7 @@ social history, lifestyle, social circumstances, social situation, social anamne
   care home, nursing home, residential home, residential care, skilled nursing facility, snf, long term care, nursing facility, care facility, residential facility, retirement home, old people's home, memory care, group home, ?into care
   sheltered housing, assisted living, supported living, sheltered accommodation, warden controlled, extra care housing, retirement flat, senior housing, independent living facility
   homelessness, homeless, rough sleeping, no fixed abode, sofa surfing, hostel, unhoused, eviction, sleeping rough, nfa, temporary accommodation, housing insecurity, couch surfing, evicted, homeless shelter
-  housebound, homebound
+  housebound, homebound > mobility
  marital status, married, marriage, divorced, divorce, widow, widowed, widower, remarried, separated from, unmarried, cohabiting, relationship status, relationship breakdown, break up, breakup, marital problems > partner
  travel, travelled, traveled, travelling, traveling, abroad, overseas, holiday, vacation, long haul flight, trip to, ?trip, ?flight, travel history, foreign travel, foreign trip, returning traveller, stay abroad, backpacking, pilgrimage, hajj, air travel, fit to fly, fitness to fly, ?fly, ?flying, on a cruise
  diet, dietary, nutrition, eating habits, ?eat, dietary advice, nutritional, food intake, eating and drinking, food diary, meal plan, ?eating, salt intake
@@ -68,7 +68,7 @@ social history, lifestyle, social circumstances, social situation, social anamne
   low-carbohydrate diet, low carb, ketogenic diet, keto
   low-FODMAP diet, fodmap
   fluid restriction, fluid restrict, fluid restricted, restrict fluids, fluid limit, drinking restriction
-  modified texture diet, thickened fluids, pureed diet, soft diet, iddsi, minced and moist, thickener, texture modified, liquid diet
+  modified texture diet, thickened fluids, pureed diet, soft diet, iddsi, minced and moist, thickener, texture modified, liquid diet > dysphagia
   intermittent fasting
   Mediterranean diet
   high-fibre diet, high fibre
@@ -85,7 +85,7 @@ social history, lifestyle, social circumstances, social situation, social anamne
  exercise, physical activity, exercising, gym, sport, jogging, swimming, cycling, yoga, pilates, sedentary, football, tennis, golf, rugby, runner, activity level, works out, workout, walks daily, daily walk, walks the dog, brisk walking, weightlifting, weight training, hiking, marathon, parkrun, soccer, basketball, baseball, cricket, skiing, dancing, tai chi, physical inactivity, ?keep fit
   scuba diving, diver
 gambling, gambler, betting, casino
-occupational exposure, dust exposure, chemical exposure, workplace exposure, solvent exposure, fume exposure, welding fumes, coal dust, wood dust, flour dust, pesticide, ?exposed at work, ?exposures
+occupational exposure, dust exposure, chemical exposure, workplace exposure, solvent exposure, fume exposure, welding fumes, coal dust, wood dust, flour dust, pesticide, ?exposed at work, ?exposures > occupation
  asbestos, asbestos exposure
  silica
  noise exposure
@@ -191,8 +191,8 @@ advance care planning, advance care plan, end of life wishes, goals of care, ?wi
   full code, for resuscitation, for full resuscitation, wishes to be resuscitated, wants to be resuscitated, full resuscitation, for full escalation
  advance directive, advance decision, living will, adrt, advance statement, patient decree, patient directive, advance healthcare directive, advance refusal
  ceiling of care, treatment escalation plan, ceiling of treatment, ward based care, not for escalation, not for icu, not for itu, limitation of therapy, therapy limitation, treatment limitation, withdrawal of care, ?escalation plan
- preferred place of death, preferred place of care, die at home, place of death, ?want to die, ?wish to die
-power of attorney, lpa, poa, lasting power of attorney, attorney, healthcare proxy, health care proxy, surrogate decision maker, legal guardian, guardianship, dpoa, hcpoa, health care agent, healthcare agent, medical proxy, legal representative, court appointed deputy, conservator, conservatorship, ?proxy, ?decision maker, ?decisions for her, ?decisions for him, ?decisions on her behalf
+ preferred place of death, preferred place of care, die at home, place of death, ?want to die, ?wish to die > death, palliative care
+ power of attorney, lpa, poa, lasting power of attorney, attorney, healthcare proxy, health care proxy, surrogate decision maker, legal guardian, guardianship, dpoa, hcpoa, health care agent, healthcare agent, medical proxy, legal representative, court appointed deputy, conservator, conservatorship, ?proxy, ?decision maker, ?decisions for her, ?decisions for him, ?decisions on her behalf
 mental capacity, capacity assessment, lacks capacity, has capacity, ?capacity, best interests, dols, deprivation of liberty, decision making capacity, capacity to consent, lacked capacity, lack of capacity, retains capacity, mental capacity act, gillick, fraser competent, ?own decisions
 consent, consented, informed consent, consent form, written consent, verbal consent, ?permission
 organ donation, organ donor

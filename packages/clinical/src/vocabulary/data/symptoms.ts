@@ -1,9 +1,9 @@
 export const SYMPTOMS = `
 # symptom
 pain, painful, ache, aching, sore, soreness, discomfort, ?hurt, hurts, painfulness, ?agony
- chest pain, chest discomfort, chest tightness, tight chest, chest pressure, chest heaviness, pain in the chest, CP, thoracic pain, retrosternal pain, substernal pain, precordial pain, chest ache, thoracic pressure, retrosternal pressure, pectanginal, tightness in the chest, pressure in the chest > chest
+ chest pain, chest discomfort, chest tightness, tight chest, chest pressure, chest heaviness, pain in the chest, CP, thoracic pain, retrosternal pain, substernal pain, precordial pain, chest ache, thoracic pressure, retrosternal pressure, pectanginal, tightness in the chest, pressure in the chest < cardiac symptoms > chest
   pleuritic pain, pleuritic chest pain, pleurisy
- abdominal pain, abdo pain, abd pain, tummy pain, tummy ache, stomach ache, stomach pain, belly pain, abdominal cramps, abdominal discomfort, abdominal complaints, abdominal ache, bellyache, stomach cramps, tummy cramps, abdominal cramping, pain in the abdomen, sore tummy, colicky pain, abdominal colic > abdomen = tummy pain
+ abdominal pain, abdo pain, abd pain, tummy pain, tummy ache, stomach ache, stomach pain, belly pain, abdominal cramps, abdominal discomfort, abdominal complaints, abdominal ache, bellyache, stomach cramps, tummy cramps, abdominal cramping, pain in the abdomen, sore tummy, colicky pain, abdominal colic < gastrointestinal symptoms > abdomen = tummy pain
   epigastric pain, epigastric discomfort, epigastric burning, pain in the epigastrium
   right upper quadrant pain, ruq pain
   right iliac fossa pain, rif pain, rlq pain, right lower quadrant pain
@@ -11,7 +11,7 @@ pain, painful, ache, aching, sore, soreness, discomfort, ?hurt, hurts, painfulne
   suprapubic pain
   left upper quadrant pain, luq pain
   periumbilical pain
- loin pain, flank pain, kidney pain, renal angle pain, loin to groin pain
+ loin pain, flank pain, kidney pain, renal angle pain, loin to groin pain > kidney
  pelvic pain > pelvis
  groin pain > groin
  back pain, backache, bad back, back problem, back trouble, dorsalgia, sore back, back ache, spinal pain > spine
@@ -33,7 +33,7 @@ pain, painful, ache, aching, sore, soreness, discomfort, ?hurt, hurts, painfulne
  heel pain > heel
  leg pain > leg
   calf pain, calf tenderness > calf
-  claudication, intermittent claudication, claudicant, claudicating, ?leg pain on walking, ?leg pain when walking > peripheral arterial disease = leg pain on walking
+  claudication, intermittent claudication, claudicant, claudicating, ?leg pain on walking, ?leg pain when walking > peripheral arterial disease, leg = leg pain on walking
   thigh pain > thigh
  muscle pain, myalgia, muscle ache, aching muscles, body aches, muscle soreness, sore muscles, muscular pain, muscle symptoms, muscular aches, muscle aching, aching limbs > muscle = aching muscles
  bone pain > bone
@@ -43,9 +43,9 @@ pain, painful, ache, aching, sore, soreness, discomfort, ?hurt, hurts, painfulne
  facial pain > face
   sinus pain, sinus pressure
  jaw pain, jaw claudication > jaw
- earache, otalgia, ear pain, ear ache, sore ear > ear
- eye pain, painful eye > eye
- sore throat, throat pain, painful throat, scratchy throat, pharyngalgia > throat
+ earache, otalgia, ear pain, ear ache, sore ear < ent symptoms > ear
+ eye pain, painful eye < eye symptoms > eye
+ sore throat, throat pain, painful throat, scratchy throat, pharyngalgia < ent symptoms > throat
  toothache, dental pain, tooth pain > tooth
  breast pain, mastalgia, mastodynia, breast tenderness, tender breasts, sore breasts > breast
  testicular pain, scrotal pain > testis
@@ -57,7 +57,7 @@ pain, painful, ache, aching, sore, soreness, discomfort, ?hurt, hurts, painfulne
  rib pain, chest wall pain > chest wall
  mouth pain, sore mouth, sore tongue > mouth
 fever, pyrexia, febrile, pyrexial, feverish, high temperature, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, febrile episode, raised temperature, elevated temperature, subfebrile, running a temperature, temperature spike > temperature
-rigors, rigor, chills, shivering, shaking chills, shivers, shivery
+rigors, rigor, chills, shivering, shaking chills, shivers, shivery > temperature
 sweating, sweats, sweaty, diaphoresis, diaphoretic, clammy, perspiration, cold sweat
  night sweats, nocturnal sweating, sweating at night, drenching sweats
 fatigue, tiredness, tired, lethargy, lethargic, tatt, exhaustion, exhausted, low energy, fatigued, asthenia, worn out, lack of energy, lassitude, listless, listlessness, adynamia, fatigability, weariness, ?energy level = tiredness
@@ -69,10 +69,10 @@ thirst, polydipsia, thirsty, excessive thirst
 cold intolerance, feels the cold, feeling the cold, sensitivity to cold
 heat intolerance
 flushing
- hot flushes, hot flashes, hot flush, vasomotor symptoms > menopause
+ hot flushes, hot flashes, hot flush, vasomotor symptoms < menopausal symptoms > menopause
 swelling, swollen, puffy, puffiness
  oedema, oedematous, anasarca, ?water retention, ?fluid in the legs = swelling from fluid
-  ankle swelling, swollen ankles, leg swelling, swollen legs, swollen leg, peripheral oedema, ankle oedema, pedal oedema, leg oedema, pitting oedema, lower extremity oedema, lower leg oedema, lower limb oedema, le oedema, swollen feet, puffy ankles, dependent oedema, pretibial oedema, bipedal oedema, ankles swollen, soa
+  ankle swelling, swollen ankles, leg swelling, swollen legs, swollen leg, peripheral oedema, ankle oedema, pedal oedema, leg oedema, pitting oedema, lower extremity oedema, lower leg oedema, lower limb oedema, le oedema, swollen feet, puffy ankles, dependent oedema, pretibial oedema, bipedal oedema, ankles swollen, soa > leg, ankle
  calf swelling, swollen calf > calf
  joint swelling, swollen joint, joint effusion, synovitis, knee effusion, swollen knee, knee swelling, fluid on the knee, water on the knee > joint
  facial swelling, lip swelling, swollen lips, tongue swelling, swollen tongue, swollen face, periorbital oedema, facial oedema, throat swelling
@@ -92,92 +92,56 @@ lump, mass, ?growth, palpable mass, tumorous mass, mass lesion, ?bump
  pancreatic mass > pancreas
 bleeding, bleed, bled, haemorrhage, blood loss, haemorrhaging
  nosebleed, epistaxis, nose bleed, bleeding nose, bloody nose, nasal bleeding > nose
- haemoptysis, coughing up blood, coughing blood, blood in sputum, coughed up blood, blood stained sputum, bloody sputum, blood streaked sputum, blood tinged sputum, ?cough up blood = coughing up blood
+ haemoptysis, coughing up blood, coughing blood, blood in sputum, coughed up blood, blood stained sputum, bloody sputum, blood streaked sputum, blood tinged sputum, ?cough up blood < respiratory symptoms > lung = coughing up blood
  haematemesis, vomiting blood, coffee ground vomit, coffee ground emesis, vomited blood, blood in vomit, ?vomit blood < gastrointestinal bleeding = vomiting blood
  melaena, black stools, tarry stools, black stool, black tarry stools, melaenic, ?black poo < gastrointestinal bleeding = black stools from bleeding
- rectal bleeding, pr bleeding, pr bleed, blood in stool, blood in the stool, haematochezia, brbpr, bloody stools, bleeding per rectum, blood pr, blood per rectum, bright red blood per rectum, peranal bleeding, anal bleeding, blood on wiping, blood on the paper, blood in poo, bleeding from the back passage, blood in faeces < gastrointestinal bleeding
- haematuria, blood in urine, blood in the urine, bloody urine, erythrocyturia, ?blood in his water, ?blood in the wee, ?passing blood = blood in the urine
+ rectal bleeding, pr bleeding, pr bleed, blood in stool, blood in the stool, haematochezia, brbpr, bloody stools, bleeding per rectum, blood pr, blood per rectum, bright red blood per rectum, peranal bleeding, anal bleeding, blood on wiping, blood on the paper, blood in poo, bleeding from the back passage, blood in faeces < gastrointestinal bleeding, gastrointestinal symptoms, bowel symptoms
+ haematuria, blood in urine, blood in the urine, bloody urine, erythrocyturia, ?blood in his water, ?blood in the wee, ?passing blood < urinary symptoms > urinalysis = blood in the urine
   visible haematuria, frank haematuria, gross haematuria, macroscopic haematuria, macrohaematuria
   microscopic haematuria, non visible haematuria, microhaematuria, nvh, dipstick haematuria
- vaginal bleeding, pv bleeding, pv bleed, spotting, bleeding pv, pv spotting, uterine bleeding, metrorrhagia
+ vaginal bleeding, pv bleeding, pv bleed, spotting, bleeding pv, pv spotting, uterine bleeding, metrorrhagia > vagina
   postmenopausal bleeding, pmb, post menopausal bleeding
   intermenstrual bleeding, imb, breakthrough bleeding
   postcoital bleeding, pcb, post coital bleeding
- bleeding gums
+ bleeding gums > gums
 bruising, bruise, ecchymosis, contusion, bruised, ecchymoses, easy bruising
-breathlessness, shortness of breath, short of breath, sob, dyspnoea, breathless, difficulty breathing, trouble breathing, breathing difficulty, breathing problem, dib, dyspnoeic, out of breath, puffed out, winded, air hunger, laboured breathing, difficulty in breathing, short winded = breathlessness
- exertional breathlessness, soboe, sobe, DOE, dyspnoea on exertion, exertional dyspnoea, breathless on exertion, breathlessness on exertion, shortness of breath on exertion, short of breath on exertion, sob on exertion, exercise induced dyspnoea, stress dyspnoea, exertional sob
- orthopnoea, ?breathless lying flat, ?breathless lying down, ?lie flat = breathlessness when lying flat
- paroxysmal nocturnal dyspnoea, pnd = waking up breathless
-cough, coughing, coughed, tussis
- productive cough, chesty cough, wet cough
- dry cough, tickly cough, non productive cough, nonproductive cough, irritable cough
- chronic cough, persistent cough
- nocturnal cough, night cough, night time cough
- barking cough
-sputum, phlegm, expectoration, catarrh
-wheeze, wheezing, wheezy, bronchospasm, sibilant, ?whistling
-stridor
-snoring, snore
+snoring, snore > sleep apnoea
 hiccups
 choking
-palpitations, palpitation, racing heart, heart racing, heart flutter, fluttering, skipped beats, missed beats, pounding heart, heart pounding, heart stumbling, palps = a racing or thumping heartbeat
 loss of consciousness, LOC, unconscious, unresponsive, blackout, blacked out, passed out, lost consciousness, unconsciousness, tloc, passing out, blacking out, ?pass out, ?black out
- syncope, fainted, fainting, ?faint, syncopal, vasovagal, fainting spell, fainting episode = fainting
+ syncope, fainted, fainting, ?faint, syncopal, vasovagal, fainting spell, fainting episode < cardiac symptoms = fainting
 collapse, collapsed
 dizziness, dizzy, giddy, giddiness, dizzy spell, woozy, wooziness, ?funny turn
  light-headedness, lightheaded, light headed, lightheadedness, presyncope, near syncope, pre syncope, presyncopal, feeling faint, felt faint, orthostatic dizziness, postural dizziness
- vertigo, room spinning, vertiginous, spinning sensation, rotatory vertigo, rotational vertigo = a spinning feeling
+ vertigo, room spinning, vertiginous, spinning sensation, rotatory vertigo, rotational vertigo < neurological symptoms = a spinning feeling
 fall, fell over, fell in, fallen over, fallen down, fallen off, ?fallen, fell down, fell off, fell from, fell at, fell on, tripped, ?fell, mechanical fall, had a fall, falling over, slipped on, slipped and fell, found on the floor, long lie
-unsteadiness, unsteady, poor balance, ataxia, imbalance, off balance, ?balance, gait instability, gait disturbance, gait disorder, gait unsteadiness, unsteady gait, balance problem, balance disorder, loss of balance, ataxic, wobbly, off legs, disequilibrium, postural instability
 weakness, muscle weakness, loss of strength, reduced strength, reduced power, paresis, motor deficit, motor weakness
- limb weakness, arm weakness, leg weakness, weak legs, weak arm, monoparesis
+ limb weakness, arm weakness, leg weakness, weak legs, weak arm, monoparesis < neurological symptoms
   paraparesis
   tetraparesis, quadriparesis
- hemiparesis, hemiplegia, one sided weakness, left sided weakness, right sided weakness, hemiparetic, hemiplegic, unilateral weakness, hemisyndrome = weakness of one side
- facial droop, facial weakness, facial asymmetry, facial paresis, drooping mouth, drooping of the mouth
- foot drop, dropped foot, drop foot, foot dorsiflexion weakness, foot lifter weakness
- paralysis, paralysed
-numbness, numb, sensory loss, loss of sensation, reduced sensation, hypoaesthesia, hypesthesia, sensory deficit, sensory disturbance, sensory impairment, loss of feeling, decreased sensation, diminished sensation, altered sensation
- saddle anaesthesia, saddle numbness
-tingling, paraesthesia, pins and needles, paraesthesiae, tingly, prickling, formication = pins and needles
-tremor, shaking, shaky, tremulous, trembling, the shakes, jittery, tremulousness, shakiness
-muscle cramps, muscle cramp, muscle spasm, cramp, cramping, spasm, leg cramps, night cramps, calf cramps, charley horse
+ hemiparesis, hemiplegia, one sided weakness, left sided weakness, right sided weakness, hemiparetic, hemiplegic, unilateral weakness, hemisyndrome < neurological symptoms = weakness of one side
+ facial droop, facial weakness, facial asymmetry, facial paresis, drooping mouth, drooping of the mouth < neurological symptoms
+ foot drop, dropped foot, drop foot, foot dorsiflexion weakness, foot lifter weakness < neurological symptoms > foot
+ paralysis, paralysed < neurological symptoms
+muscle cramps, muscle cramp, muscle spasm, cramp, cramping, spasm, leg cramps, night cramps, calf cramps, charley horse > muscle
 twitching, fasciculation, myoclonus
 stiffness, joint stiffness
- morning stiffness
+ morning stiffness > joint
  neck stiffness, stiff neck, meningism, nuchal rigidity
 limp, limping
-speech difficulty, speech problem, ?speech, speech disorder, speech disturbance, speech impairment, difficulty speaking
- slurred speech, dysarthria, slurring, dysarthric
- aphasia, dysphasia, word finding difficulty, aphasic, dysphasic, word finding problems, word finding disorder, anomia
 confusion, confused, disorientated, disoriented, disorientation, altered mental status, muddled, AMS, altered mentation, confusional state, mental status change
 drowsiness, drowsy, somnolence, sleepiness, sleepy, somnolent, daytime sleepiness, oversedation, over sedated, groggy, grogginess, obtunded, stupor, stuporous, soporous, reduced vigilance, hard to rouse
 memory loss, memory problem, forgetful, forgetfulness, poor memory, amnesia, ?memory, memory impairment, memory difficulty, memory decline, memory lapses, memory deficit, memory disturbance, memory concerns, memory issues, amnestic, short term memory, ?forgetting things > cognitive test, cognitive impairment
 poor concentration, brain fog, difficulty concentrating, trouble concentrating, concentration difficulties, concentration problems, impaired concentration, concentration disorder, ?concentrate
-aura
-nausea, nauseated, nauseous, feeling sick, n&v, n/v, queasy, felt sick, feels sick, ?sickness = feeling sick
-vomiting, vomit, vomited, emesis, being sick, throwing up, n&v, n/v, d&v, threw up, retching, vomitus, ?throw up = being sick
-diarrhoea, loose stools, loose motions, watery stools, d&v, diarrhoeal, loose bowels, loose bowel movements, liquid stools, runny stools, runny poo, loose poo
-constipation, constipated, faecal impaction, faecal loading, obstipation, hard stools, coprostasis, straining at stool, bunged up
-change in bowel habit, altered bowel habit, bowel habit, cibh, change of bowel habit, stool irregularities, irregular bowel movements, altered bowels > bowel
-bloating, bloated, abdominal distension, distension, meteorism, distended abdomen, abdominal fullness, abdominal swelling, increased abdominal girth, ?swollen tummy
-flatulence, belching, burping, flatus, trapped wind, gassy, eructation, ?wind
-indigestion, dyspepsia, dyspeptic, upset stomach, stomach upset, gi upset, gastrointestinal upset, gi intolerance, tummy upset
-heartburn, waterbrash, pyrosis, acid regurgitation, retrosternal burning, acid brash > gastro-oesophageal reflux disease
-dysphagia, difficulty swallowing, trouble swallowing, swallowing difficulty, swallowing problem, ?swallowing, swallowing disorder, impaired swallow, unsafe swallow, food sticking, difficulty in swallowing, problems swallowing, ?swallow = difficulty swallowing
 odynophagia, painful swallowing
-early satiety
-tenesmus
-steatorrhoea, pale stools
 jaundice, jaundiced, icterus, icteric, yellow skin, yellow eyes, scleral icterus, ?yellow > liver = yellowing of the skin
 incontinence, incontinent, ?continence
- urinary incontinence, leaking urine, urine leakage, incontinent of urine, incontinence of urine, bladder leakage, urinary leakage, leaks urine, bladder weakness, weak bladder, ?wetting, ?bladder control < urinary symptoms
+ urinary incontinence, leaking urine, urine leakage, incontinent of urine, incontinence of urine, bladder leakage, urinary leakage, leaks urine, bladder weakness, weak bladder, ?wetting, ?bladder control < urinary symptoms > bladder
   stress incontinence, stress urinary incontinence, sui
   urge incontinence
   mixed incontinence, mixed urinary incontinence
   overflow incontinence
- faecal incontinence, bowel incontinence, soiling, encopresis, stool incontinence, incontinent of faeces, incontinent of stool, anal incontinence, ?bowel control
+ faecal incontinence, bowel incontinence, soiling, encopresis, stool incontinence, incontinent of faeces, incontinent of stool, anal incontinence, ?bowel control < bowel symptoms > bowel
 urinary symptoms, luts, lower urinary tract symptoms, waterworks, voiding symptoms, storage symptoms, voiding dysfunction, voiding difficulty, micturition problems, micturition disorder, micturition complaints, urinary complaints, urinary problems, bladder symptoms, bladder problem, bladder trouble, difficulty passing urine, difficulty urinating, trouble urinating, ?passing urine, ?passing water, ?peeing, ?weeing, ?urinating, ?urination, ?water works > bladder
  dysuria, painful urination, burning on urination, pain passing urine, alguria, stinging on passing urine, burning micturition, burning with urination, pain on urination, pain on passing urine, painful micturition, burning when passing urine, strangury = pain on passing urine
  urinary frequency, pollakiuria, pollakisuria, frequent urination, frequency of micturition, frequency and urgency
@@ -185,98 +149,144 @@ urinary symptoms, luts, lower urinary tract symptoms, waterworks, voiding sympto
  nocturia, nycturia, up at night to pass urine, nighttime urination, ?getting up at night = passing urine at night
  hesitancy, poor stream, weak stream, terminal dribbling, poor flow, slow stream, weak flow, weak urinary stream, post void dribbling, straining to void
  polyuria
-oliguria, anuria, reduced urine output, oliguric, anuric, low urine output, poor urine output, decreased urine output
+oliguria, anuria, reduced urine output, oliguric, anuric, low urine output, poor urine output, decreased urine output > urine output
 dark urine
-vaginal discharge, pv discharge, fluor vaginalis, leukorrhoea
+vaginal discharge, pv discharge, fluor vaginalis, leukorrhoea > vagina
 urethral discharge, penile discharge
 nipple discharge, galactorrhoea > breast
 dyspareunia, painful sex, painful intercourse, pain during sex, pain with intercourse
-vaginal dryness
 low libido, loss of libido, libido, sex drive
 rash, skin eruption, exanthem, exanthema, skin rash, efflorescence, ?spots > skin
  maculopapular rash, morbilliform rash
  non-blanching rash, petechiae, purpura, petechial rash, purpuric rash
-itch, itching, itchy, pruritus, pruritic, itchiness = itching
+itch, itching, itchy, pruritus, pruritic, itchiness > skin = itching
 blister, blistering, vesicle, bullae, vesicular
 redness, erythema, erythematous, reddening, reddened, inflamed skin
-dry skin, xerosis
+dry skin, xerosis > skin
 photosensitivity
-visual disturbance, vision problem, visual symptoms, vision changes, visual problem, visual change, vision disturbance, vision disorder, visual complaints, eyesight problem, ?trouble seeing > vision
- blurred vision, blurry vision, blurring, blurriness, hazy vision, cloudy vision
- double vision, diplopia, seeing double, double images
- loss of vision, vision loss, visual loss, sight loss, reduced vision, decreased vision, visual deterioration, deterioration of vision, worsening vision, amaurosis
- floaters, flashes and floaters, photopsia, flashing lights
- visual field defect, hemianopia, scotoma, visual field loss, visual field deficit, hemianopsia, quadrantanopia, tunnel vision
-photophobia, light sensitivity
-red eye > eye
-watery eye, epiphora > eye
-tinnitus, ringing in the ears, ringing ears, buzzing in the ears, ear noise, ?ringing > ear = ringing in the ears
-ear discharge, otorrhoea > ear
-runny nose, rhinorrhoea, coryza, coryzal, postnasal drip, post nasal drip > nose
-blocked nose, nasal congestion, nasal obstruction, stuffy nose > nose
 sneezing
 loss of smell, anosmia, hyposmia, olfactory dysfunction, ?sense of smell
 loss of taste, ageusia, dysgeusia, metallic taste, taste disturbance, altered taste, taste changes, taste disorder, ?sense of taste
-hoarseness, hoarse, dysphonia, voice change, husky voice, croaky, lost her voice, lost his voice, aphonia, ?voice > larynx
-dry mouth, xerostomia
+dry mouth, xerostomia > mouth
 bad breath, halitosis
-globus
-low mood, depressed mood, feeling down, tearful, ?mood, feeling low, feels low, mood low, low in mood, sadness, depressive symptoms, depressive mood, dysphoria, dysphoric, tearfulness, crying spells, ?sad > depression
-anhedonia, loss of interest, loss of pleasure, lack of interest, loss of enjoyment
-hopelessness, hopeless
-irritability, irritable
+globus > throat
 agitation, agitated, restlessness, inner restlessness, psychomotor agitation
 aggression, aggressive behaviour, aggressive behavior, violent, combative, physically aggressive, verbally aggressive, anger outbursts, ?anger, ?violence
-mood swings, emotional lability
-hallucinations, hallucination, hearing voices, hallucinating, seeing things, hears voices
- auditory hallucinations
- visual hallucinations
-delusions, delusion, paranoia, paranoid, delusional, persecutory, ideas of reference
 nightmares, flashbacks, vivid dreams, bad dreams
 stress, stressed, burnout, stressful, stressor, overwhelmed, psychological distress, emotional distress
-poor sleep, sleep problem, sleep disturbance, trouble sleeping, ?sleep, ?sleeping, sleeping badly, sleeping poorly, sleeps poorly, disturbed sleep, broken sleep, sleep disorder, difficulty sleeping, sleep difficulties, sleeping problems, difficulty falling asleep, trouble falling asleep, sleep quality, night waking > insomnia
+poor sleep, sleep problem, sleep disturbance, trouble sleeping, ?sleep, ?sleeping, sleeping badly, sleeping poorly, sleeps poorly, disturbed sleep, broken sleep, difficulty sleeping, sleep difficulties, sleeping problems, difficulty falling asleep, trouble falling asleep, sleep quality, night waking > insomnia
 bowel movements, bowel motions, bowels open, bowels opening, opening bowels, stool frequency, stools per day, stools a day, defecation, bowel function, stooling, ?stools, ?poo, ?motions > bowel
 scalp tenderness, temporal tenderness, tender scalp < tenderness > giant cell arteritis
 exercise tolerance, exercise capacity, effort tolerance, exercise intolerance, physical capacity, physical resilience, ?stamina
 increased appetite, hyperphagia, polyphagia
 regurgitation of food, possetting, spitting up
-mucus in stool, mucous stools, mucus pr
-faecal urgency, bowel urgency, stool urgency
 giving way, gives way, gave way, joint instability > joint
 joint locking, locked knee, knee locking > joint
-gritty eyes, foreign body sensation > eye
-blocked ear, ear fullness, aural fullness > ear
 cold extremities, cold feet, cold hands, cool peripheries
 aspiration of food, aspirating, silent aspiration, aspiration risk, aspiration event > dysphagia
 nervousness, on edge, jumpy > anxiety
+gastrointestinal symptoms, gi symptoms, digestive symptoms, gastrointestinal complaints, gi side effects, gastrointestinal side effects, abdominal symptoms, ?tummy trouble, ?gut symptoms, ?stomach symptoms
+ nausea, nauseated, nauseous, feeling sick, n&v, n/v, queasy, felt sick, feels sick, ?sickness = feeling sick
+ vomiting, vomit, vomited, emesis, being sick, throwing up, n&v, n/v, d&v, threw up, retching, vomitus, ?throw up = being sick
+ diarrhoea, loose stools, loose motions, watery stools, d&v, diarrhoeal, loose bowels, loose bowel movements, liquid stools, runny stools, runny poo, loose poo < bowel symptoms > bowel
+ constipation, constipated, faecal impaction, faecal loading, obstipation, hard stools, coprostasis, straining at stool, bunged up < bowel symptoms > bowel
+ change in bowel habit, altered bowel habit, bowel habit, cibh, change of bowel habit, stool irregularities, irregular bowel movements, altered bowels < bowel symptoms > bowel
+ bloating, bloated, abdominal distension, distension, meteorism, distended abdomen, abdominal fullness, abdominal swelling, increased abdominal girth, ?swollen tummy > abdomen
+ flatulence, belching, burping, flatus, trapped wind, gassy, eructation, ?wind
+ indigestion, dyspepsia, dyspeptic, upset stomach, stomach upset, gi upset, gastrointestinal upset, gi intolerance, tummy upset > stomach
+ heartburn, waterbrash, pyrosis, acid regurgitation, retrosternal burning, acid brash > gastro-oesophageal reflux disease
+ dysphagia, difficulty swallowing, trouble swallowing, swallowing difficulty, swallowing problem, ?swallowing, swallowing disorder, impaired swallow, unsafe swallow, food sticking, difficulty in swallowing, problems swallowing, ?swallow > throat = difficulty swallowing
+ early satiety
+ tenesmus < bowel symptoms
+ steatorrhoea, pale stools
+ mucus in stool, mucous stools, mucus pr < bowel symptoms
+ faecal urgency, bowel urgency, stool urgency < bowel symptoms
+ bowel symptoms > bowel
+respiratory symptoms, chest symptoms, breathing symptoms, pulmonary symptoms, respiratory complaints
+ breathlessness, shortness of breath, short of breath, sob, dyspnoea, breathless, difficulty breathing, trouble breathing, breathing difficulty, breathing problem, dib, dyspnoeic, out of breath, puffed out, winded, air hunger, laboured breathing, difficulty in breathing, short winded = breathlessness
+  exertional breathlessness, soboe, sobe, DOE, dyspnoea on exertion, exertional dyspnoea, breathless on exertion, breathlessness on exertion, shortness of breath on exertion, short of breath on exertion, sob on exertion, exercise induced dyspnoea, stress dyspnoea, exertional sob < cardiac symptoms
+  orthopnoea, ?breathless lying flat, ?breathless lying down, ?lie flat < cardiac symptoms = breathlessness when lying flat
+  paroxysmal nocturnal dyspnoea, pnd < cardiac symptoms = waking up breathless
+ cough, coughing, coughed, tussis
+  productive cough, chesty cough, wet cough
+  dry cough, tickly cough, non productive cough, nonproductive cough, irritable cough
+  chronic cough, persistent cough
+  nocturnal cough, night cough, night time cough
+  barking cough
+ sputum, phlegm, expectoration, catarrh
+ wheeze, wheezing, wheezy, bronchospasm, sibilant, ?whistling
+ stridor
+cardiac symptoms, heart symptoms, cardiac complaints, cardiovascular symptoms
+ palpitations, palpitation, racing heart, heart racing, heart flutter, fluttering, skipped beats, missed beats, pounding heart, heart pounding, heart stumbling, palps > heart = a racing or thumping heartbeat
+neurological symptoms, neurologic symptoms, neuro symptoms, neurological complaints, ?nerve symptoms, ?stroke symptoms > focal neurology
+ unsteadiness, unsteady, poor balance, ataxia, imbalance, off balance, ?balance, gait instability, gait disturbance, gait disorder, gait unsteadiness, unsteady gait, balance problem, balance disorder, loss of balance, ataxic, wobbly, off legs, disequilibrium, postural instability > mobility
+ numbness, numb, sensory loss, loss of sensation, reduced sensation, hypoaesthesia, hypesthesia, sensory deficit, sensory disturbance, sensory impairment, loss of feeling, decreased sensation, diminished sensation, altered sensation
+  saddle anaesthesia, saddle numbness
+ tingling, paraesthesia, pins and needles, paraesthesiae, tingly, prickling, formication = pins and needles
+ tremor, shaking, shaky, tremulous, trembling, the shakes, jittery, tremulousness, shakiness
+ speech difficulty, speech problem, ?speech, speech disorder, speech disturbance, speech impairment, difficulty speaking
+  slurred speech, dysarthria, slurring, dysarthric
+  aphasia, dysphasia, word finding difficulty, aphasic, dysphasic, word finding problems, word finding disorder, anomia
+ aura
+psychological symptoms, psychiatric symptoms, mental health symptoms, mood symptoms > mental health
+ low mood, depressed mood, feeling down, tearful, ?mood, feeling low, feels low, mood low, low in mood, sadness, depressive symptoms, depressive mood, dysphoria, dysphoric, tearfulness, crying spells, ?sad > depression
+ anhedonia, loss of interest, loss of pleasure, lack of interest, loss of enjoyment
+ hopelessness, hopeless
+ irritability, irritable
+ mood swings, emotional lability
+ hallucinations, hallucination, hearing voices, hallucinating, seeing things, hears voices < psychotic symptoms
+  auditory hallucinations
+  visual hallucinations
+ delusions, delusion, paranoia, paranoid, delusional, persecutory, ideas of reference < psychotic symptoms
+?psychotic symptoms, ?psychotic features > psychosis
+?menopausal symptoms, ?menopause symptoms > menopause
+ vaginal dryness > vagina
+ENT symptoms
+ tinnitus, ringing in the ears, ringing ears, buzzing in the ears, ear noise, ?ringing > ear = ringing in the ears
+ ear discharge, otorrhoea > ear
+ runny nose, rhinorrhoea, coryza, coryzal, postnasal drip, post nasal drip > nose
+ blocked nose, nasal congestion, nasal obstruction, stuffy nose > nose
+ hoarseness, hoarse, dysphonia, voice change, husky voice, croaky, lost her voice, lost his voice, aphonia, ?voice > larynx
+ blocked ear, ear fullness, aural fullness > ear
+eye symptoms, ocular symptoms > eye
+ visual disturbance, vision problem, visual symptoms, vision changes, visual problem, visual change, vision disturbance, vision disorder, visual complaints, eyesight problem, ?trouble seeing > vision
+  blurred vision, blurry vision, blurring, blurriness, hazy vision, cloudy vision
+  double vision, diplopia, seeing double, double images < neurological symptoms
+  loss of vision, vision loss, visual loss, sight loss, reduced vision, decreased vision, visual deterioration, deterioration of vision, worsening vision, amaurosis
+  floaters, flashes and floaters, photopsia, flashing lights
+  visual field defect, hemianopia, scotoma, visual field loss, visual field deficit, hemianopsia, quadrantanopia, tunnel vision < neurological symptoms
+ photophobia, light sensitivity
+ red eye > eye
+ watery eye, epiphora > eye
+ gritty eyes, foreign body sensation > eye
 # finding
 pallor, pale skin, looks pale, pale conjunctivae
 cyanosis, cyanosed, cyanotic, blue lips
 clubbing
 tenderness, tender, pressure pain, pain on palpation, tender to palpation, pain on pressure
-guarding, rebound tenderness, peritonism, defensive tension, rigid abdomen, peritonitic
+guarding, rebound tenderness, peritonism, defensive tension, rigid abdomen, peritonitic > abdomen
 crackles, crepitations, creps, rales, rhonchi, crepitation, moist rales, crackly > lung
 breath sounds, air entry, lung sounds, vesicular breathing, vesicular breath sounds, chest clear, clear to auscultation, ctab, bronchial breathing > lung
 tachypnoea, tachypnoeic, rapid breathing, fast breathing > respiratory rate = fast breathing
 hypoxia, hypoxaemia, hypoxic, desaturation, low oxygen, hypoxaemic, desaturated, desaturating, low sats, low saturations, oxygen desaturation > oxygen saturation = low oxygen
-hypercapnia, co2 retention, co2 retainer, hypercapnic, hypercarbia, co2 narcosis
+hypercapnia, co2 retention, co2 retainer, hypercapnic, hypercarbia, co2 narcosis > blood gas
 hepatomegaly, enlarged liver, hepatosplenomegaly, liver enlargement, palpable liver, liver edge > liver
 splenomegaly, enlarged spleen, hepatosplenomegaly, splenic enlargement, palpable spleen > spleen
-bowel sounds, peristalsis
-Murphy's sign
+bowel sounds, peristalsis > bowel
+Murphy's sign > gallbladder
 reflexes, hyperreflexia, areflexia, babinski, clonus, tendon reflexes, dtrs, ankle jerks, knee jerks, plantar response, hyporeflexia, reflex status
 spasticity, hypertonia
 hypotonia, floppy
 rigidity, cogwheeling
-bradykinesia
-muscle wasting, muscle atrophy, amyotrophy, muscular atrophy
-gait
+bradykinesia > parkinsonism
+muscle wasting, muscle atrophy, amyotrophy, muscular atrophy > muscle
+gait > mobility
 nystagmus
-asterixis
-straight leg raise, slr
-range of movement, range of motion, ROM, restricted movement, limited movement, restricted mobility
+asterixis > hepatic encephalopathy
+straight leg raise, slr > sciatica
+range of movement, range of motion, ROM, restricted movement, limited movement, restricted mobility > joint
 crepitus
 afebrile, apyrexial, normothermic, defervescence, defervesced > temperature
 orientation, orientated, fully oriented, oriented to person, alert and oriented, a&o
-muscle power, muscle strength, motor strength, mrc grade, strength grade
+muscle power, muscle strength, motor strength, mrc grade, strength grade > muscle
 `;
