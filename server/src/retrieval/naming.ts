@@ -1,8 +1,10 @@
-import { contains, type Span } from '@clinical-record/clinical/text';
+import { contains } from '@clinical-record/clinical/text';
 import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
 import { conceptIdOf, type Term } from '../indexing/terms.ts';
 import {
+  BROADER,
   isKind,
+  SAME_STEM,
   phraseStrength,
   RELATED,
   rewordingStrength,
@@ -13,7 +15,7 @@ import {
 import type { Query } from './question/parse-question.ts';
 import { contextOf, type RecordSentence } from './sentences.ts';
 
-type Worth = (span: Span) => number;
+type Worth = (term: Term) => number;
 
 export const WORTH = { wrongPerson: 0.4, neverHappened: 0.5, supposed: 0.8 };
 
@@ -30,9 +32,9 @@ const isIllness = (need: Need) =>
 function worthIn({ passage }: RecordSentence, need: Need, query: Query): Worth {
   if (need.role !== 'term' || isKin(need)) return () => 1;
   const isAboutKin = query.needs.some(isKin);
-  return (span) => {
+  return (term) => {
     const { otherPerson, hypothetical, negated } = contextOf(passage.entry)(
-      span,
+      term,
     );
     if (otherPerson ? !isAboutKin : isAboutKin && isIllness(need))
       return WORTH.wrongPerson;
@@ -42,6 +44,9 @@ function worthIn({ passage }: RecordSentence, need: Need, query: Query): Worth {
       (query.asks.has('date') || TAKES_FOR_GRANTED.test(query.text))
     )
       return WORTH.neverHappened;
+    // "No neuropathy" also rules out a diabetic one.
+    if (negated && !query.answerKind && need.keys.get(term.key) === BROADER)
+      return SAME_STEM / BROADER;
     return hypothetical ? WORTH.supposed : 1;
   };
 }

@@ -20,7 +20,8 @@ export type RecordSentence = Sentence & {
 };
 
 /** A letter's greeting or a bullet is no part of what is said. */
-const OPENING = /^(?:Dear [^,\n]{1,40},\s+|\\?-(?=\p{L}|\d\d?\/))(?=\S)/u;
+export const OPENING =
+  /^(?:Dear [^,\n]{1,40},\s+|\\?-(?=\p{L}|\d\d?\/))(?=\S)/u;
 const UNFINISHED = /\w/;
 const ENDS_IN_COLON = /:[\s*]{0,4}$/;
 

@@ -6,6 +6,7 @@ import type { AnswerKind } from './question/kind-asked.ts';
 import {
   isBroad,
   isKind,
+  isOrdinal,
   isSubject,
   isTechnical,
   isVerb,
@@ -79,7 +80,7 @@ const isPartOfItsName = (need: Need, subject: Need) =>
 
 /** A record has many ways to tell of travel or a waiting list, so beside a definite subject they need not be named. */
 const isNameBeside = (subject: Need | undefined) => (need: Need) =>
-  isTechnical(need) &&
+  (isTechnical(need) || isOrdinal(need)) &&
   !isVerb(need) &&
   (isKin(need) ||
     !isCircumstance(need) ||

@@ -1,4 +1,3 @@
-import { classesOf } from '@clinical-record/clinical/drugs';
 import {
   conceptOf,
   descendantsOf,
@@ -9,12 +8,11 @@ import {
   conceptIdOf,
   conceptKey,
   drugIdOf,
-  drugKey,
   treatsKey,
 } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
 import type { Inquiry } from './evidence.ts';
-import { treatableAs } from './question/need-keys.ts';
+import { nearestClassKeys, treatableAs } from './question/need-keys.ts';
 import { isKind, SAME_STEM, SYNONYM, type Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { anyOf } from './question/wording.ts';
@@ -40,7 +38,10 @@ const admit = ({ keys }: Need, key: string, strength: number) =>
 function admitTreatments(chart: Chart, { answerKind, subject, text }: Query) {
   if (!subject || (answerKind !== 'medicine' && answerKind !== 'treatment'))
     return;
-  const conditions = [subject, ...subject.pieces]
+  const conditions = [
+    subject,
+    ...subject.pieces.filter((piece) => isKind(piece, 'condition', 'organism')),
+  ]
     .flatMap(({ concepts }) => concepts)
     .flatMap(treatableAs);
   if (
@@ -70,8 +71,7 @@ function admitClippedNames(chart: Chart, { needs }: Query) {
 function admitClasses({ text, needs }: Query) {
   if (!MAY_BE_GIVEN.test(text)) return;
   for (const { drugs, keys } of needs)
-    for (const id of drugs.flatMap((drug) => [...classesOf(drug)].slice(0, 1)))
-      keys.set(drugKey(id), SYNONYM);
+    for (const key of drugs.flatMap(nearestClassKeys)) keys.set(key, SYNONYM);
 }
 
 /** Once a record has named a biopsy of the liver and no other, its "biopsy" is that one. */

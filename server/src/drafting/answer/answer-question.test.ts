@@ -209,7 +209,11 @@ describe('a question in other words than the record', () => {
         ],
         ['2025-06-03', 'Chest', 'Stent to the circumflex.'],
         ['2025-07-01', 'Feet', 'Gout. Start allopurinol 100 mg daily.'],
-        ['2025-08-05', 'Walking', 'Swapped her stick for a frame.'],
+        [
+          '2025-08-05',
+          'Walking',
+          'Swapped her stick for a frame. No peripheral neuropathy.',
+        ],
         ['2025-09-02', 'Skin', 'Stop allopurinol because of a rash.'],
         [
           '2025-10-07',
@@ -242,6 +246,7 @@ describe('a question in other words than the record', () => {
       'Latest MTG?',
       /gradient 4 mmHg[^]*"MTG" was read as "Mean transmitral gradient"/,
     ],
+    ['Any diabetic neuropathy?', /No peripheral neuropathy/],
     ['last calpro', /Calprotectin 41/],
     ['Which vessel was stented?', /circumflex/],
     [

@@ -9,20 +9,22 @@ import { lengthOf, type Quote } from './quotes.ts';
 export type Piece = Line | Quote;
 
 /** Context is added only while the quoted characters stay within this. */
-const ROOM = { oneQuote: 370, several: 600 };
+const ROOM = { oneQuote: 370, several: 500 };
 const FARTHEST_CONTEXT = 4;
 
 const isQuote = (piece: Piece) => 'entry' in piece;
 const inOrder = (sentences: RecordSentence[]) =>
   sentences.toSorted((a, b) => a.start - b.start);
 
-const cites = (piece: Piece, sentence: RecordSentence) =>
+/** A line that only names a medicine cites the whole sentence, and leaves the rest of it unsaid. */
+const tells = (piece: Piece, sentence: RecordSentence) =>
   !isQuote(piece) &&
   piece.sources.some(
     (source) =>
       source.entryId === sentence.passage.entry.id &&
       contains(source, sentence),
-  );
+  ) &&
+  piece.text.length >= sentence.text.length;
 
 /** The sentences nearest to the quotes, while the answer stays short. */
 function contextFor(
@@ -62,7 +64,7 @@ export function arrange(chart: Chart, pieces: Piece[]): Line[] {
   const quoted = new Set<RecordSentence>();
   const claim = (sentence: RecordSentence) =>
     !quoted.has(sentence) &&
-    !pieces.some((piece) => cites(piece, sentence)) &&
+    !pieces.some((piece) => tells(piece, sentence)) &&
     Boolean(quoted.add(sentence));
   const fresh = pieces.map((piece) =>
     isQuote(piece)

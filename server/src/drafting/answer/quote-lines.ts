@@ -2,7 +2,7 @@ import type { DatedFact } from '@clinical-record/clinical/facts';
 import { findDates, tidy, type Span } from '@clinical-record/clinical/text';
 import type { Chart, ChartEntry } from '../../record/chart.ts';
 import { citeEntry } from '../../record/cite.ts';
-import { isLetter } from '../../retrieval/sentences.ts';
+import { isLetter, OPENING } from '../../retrieval/sentences.ts';
 import type { Line } from '../written.ts';
 import { formatDate } from './dates.ts';
 
@@ -13,7 +13,9 @@ export const capitalise = (text: string) =>
   /^\p{Ll}\P{Lu}/u.test(text) ? text[0]!.toUpperCase() + text.slice(1) : text;
 
 const wordsAt = (entry: ChartEntry, { start, end }: Span) =>
-  tidy(entry.body.slice(start, end)).replace(LIST_NUMBER, '');
+  tidy(entry.body.slice(start, end))
+    .replace(LIST_NUMBER, '')
+    .replace(OPENING, '');
 
 /** The entry's own words, with no date. A list item or a table row becomes a sentence. */
 export function quotation(entry: ChartEntry, spans: Span[]): Line {

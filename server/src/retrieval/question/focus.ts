@@ -6,6 +6,7 @@ import type { Ask } from './intent.ts';
 import {
   isBroad,
   isKind,
+  isOrdinal,
   isSubject,
   isTechnical,
   isVerb,
@@ -39,7 +40,6 @@ const AFTER_SETTING =
 const HOW_MUCH = /\bhow (?:much|many) $/i;
 const HISTORY = /^\w+ (?:history|hx)\b|^psh\b/i;
 const PLURAL = /[^sui]s$/;
-const ORDINAL = /^(?:third|(?:four|fif|six|seven|eigh|nin|ten)th)$/i;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
 const WHERE_OR_WHEN =
   /\b(?:(?:on|in|at) (?:the|his|her|their)|(?:during|after|before|since|under|following)(?: the| his| her| their)?) $/i;
@@ -135,14 +135,17 @@ export function focusOf(
   return {
     subject,
     category,
-    isList: asks.has('list') || !!plural || isEvents(counted),
+    isList:
+      asks.has('list') ||
+      !!plural ||
+      (isBare && HISTORY.test(text)) ||
+      isEvents(counted),
     counted,
     asked: category ?? chosen.findLast(({ label }) => !LIKE_A_VERB.test(label)),
     describers: needs.filter(
       (need) =>
         need !== subject &&
-        (ORDINAL.test(need.label) ||
-          (phrase.includes(need) && describes(need))),
+        (isOrdinal(need) || (phrase.includes(need) && describes(need))),
     ),
     alongside: list.flatMap(({ needs }) =>
       needs === phrase ? [] : (nounOf(needs) ?? []),

@@ -29,7 +29,7 @@ const ASKS = {
     'why | reasons? | caused? | explain(?:s|ed) | source of | what for | indication | how come | what (?:is|was) .* for(?=\\W*$)',
   ),
   date: anyOf(
-    '^when | how long has .* been (?:on|taking) | and when | (?:what|which) (?:date|year|month|day)s? | how long ago | since when',
+    '^when | how long has .* been (?:on|taking) | and when | (?:what|which) (?:date|year|month|day)s? | how long ago | since when | due(?=\\W*$)',
   ),
   duration: anyOf('how long(?! ago| has .* been (?:on|taking)) | duration'),
   dose: anyOf(

@@ -1,4 +1,8 @@
-import { classesOf, isDrugClass } from '@clinical-record/clinical/drugs';
+import {
+  classesOf,
+  isDrugClass,
+  isDrugGroup,
+} from '@clinical-record/clinical/drugs';
 import { words } from '@clinical-record/clinical/text';
 import {
   allConcepts,
@@ -63,11 +67,18 @@ export const keysOfKind = (kind: ConceptKind) =>
     .filter((concept) => concept.kind === kind)
     .map(({ id }) => conceptKey(id));
 
+/** Its own class, and no grouping by effect. */
+export const nearestClassKeys = (drug: string) =>
+  [...classesOf(drug)]
+    .filter((id) => !isDrugGroup(id))
+    .slice(0, 1)
+    .map(drugKey);
+
 export const drugKeys = (id: string): KeyGroup[] => [
   [[drugKey(id), memberKey(id)], SAME],
   // In "lithium level" the name is only a word.
   [words(id).length === 1 ? [words(id)[0]!.stem] : [], SYNONYM],
-  [[...classesOf(id)].slice(0, 1).map(drugKey), BROADER],
+  [nearestClassKeys(id), BROADER],
 ];
 
 export function periodKeys(period: Period): KeyGroup[] {

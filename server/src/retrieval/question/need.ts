@@ -83,6 +83,9 @@ export const isTechnical = ({ role, label }: Need) =>
 /** "Delivered" and "drained" are in the vocabulary, but a question that names something else is about that. */
 export const isVerb = ({ label }: Need) => /^[a-z]+[^e]ed$/.test(label);
 
+export const isOrdinal = ({ label }: Need) =>
+  /^(?:third|(?:four|fif|six|seven|eigh|nin|ten)th)$/i.test(label);
+
 export const needAt = (
   text: string,
   { start, end }: Span,

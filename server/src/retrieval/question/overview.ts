@@ -5,7 +5,7 @@ export type Overview = keyof typeof OVERVIEWS;
 
 const FILLER = wordSet(`
   medical clinical full complete whole brief briefly quick short key main major significant important relevant active ongoing
-  regular repeat usual chronic term moment need see describe provide write man woman lady gentleman child person case please`);
+  regular prn otc repeat usual chronic term moment need see describe provide write man woman lady gentleman child person case please`);
 
 /** Each has the words that name it, and those that may stand beside them. */
 const OVERVIEWS = {

@@ -169,7 +169,7 @@ const PHRASES: [RegExp, string][] = [
   [/\bput (?:(?:her|him|them) )?on\b/gi, 'started'],
   [/\bturn\w* out to be\b/gi, 'found to be'],
   [/\bfirst[ -]line(?= (?:\w+ )?(?:treatment|therapy|chemo))/gi, 'first'],
-  [/\b(?:first|second|third)[ -]line\b/gi, 'usual'],
+  [/\b(?:first|second|third)[ -](?:line|party)\b/gi, 'usual'],
   [/(?<!\b(?:his|her|the|low|lower) )\bback (?=(?:to|on|in)\b)/gi, 'again '],
   [/\b(?:to|in) (?:theatre|the OR)\b/g, 'to surgery'],
   [/\b(?:taken?|c[ao]me) out\b/gi, 'removed'],
