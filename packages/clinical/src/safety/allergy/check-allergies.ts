@@ -56,7 +56,7 @@ export function checkAllergies(signs: Signs): SafetyFinding[] {
   const recorded = recordedAllergens(context);
   const earlier = [
     ...allergensInProse(context),
-    ...suspectedAllergens(context),
+    ...suspectedAllergens(context.facts),
   ].filter((allergen) => !facts.some((fact) => disproves(fact, allergen)));
   const known = [...recorded, ...earlier];
   const stated = facts

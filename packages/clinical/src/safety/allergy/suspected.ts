@@ -3,7 +3,7 @@ import type { Dated, DatedFact, MedicineFact } from '../../facts/index.ts';
 import { spanOf } from '../../text/index.ts';
 import { isA } from '../../vocabulary/index.ts';
 import { dayOf, patternOf, withInitials } from '../drug-use/index.ts';
-import type { SafetyContext } from '../types.ts';
+import { oncePer } from '../once.ts';
 import type { Allergen, Reaction } from './allergens.ts';
 import { disproves } from './doubts.ts';
 
@@ -147,7 +147,7 @@ function suspectIn(entry: DatedFact[]): Suspect | undefined {
 }
 
 /** Reactions that an entry describes without ever calling them an allergy. */
-export function suspectedAllergens({ facts }: SafetyContext): Allergen[] {
+export const suspectedAllergens = oncePer((facts: DatedFact[]): Allergen[] => {
   const entries = new Map<string, DatedFact[]>();
   for (const fact of facts) {
     if (!entries.has(fact.entryId)) entries.set(fact.entryId, []);
@@ -175,4 +175,4 @@ export function suspectedAllergens({ facts }: SafetyContext): Allergen[] {
             later.date > allergen.facts[0]!.date && disproves(later, allergen),
         ),
     );
-}
+});

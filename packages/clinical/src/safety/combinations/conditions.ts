@@ -4,7 +4,7 @@ import { daysSince } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
 import { lapses, stillCounts, type Party } from './party.ts';
 import { ENDS_PREGNANCY, mayConceive, pregnancyMentions } from './pregnancy.ts';
-import { factsAbout } from './record-index.ts';
+import { factsAbout } from '../record-index.ts';
 
 const SUSPICION_DAYS = 60;
 

@@ -9,7 +9,7 @@ import {
 } from '../signs/index.ts';
 import { findCondition } from './conditions.ts';
 import { stillCounts, type Party } from './party.ts';
-import { factsAbout } from './record-index.ts';
+import { factsAbout } from '../record-index.ts';
 
 const SAME_AS: Record<string, string> = { 'creatinine clearance': 'egfr' };
 const KIDNEY_STAGE =

@@ -1,4 +1,3 @@
-export { oncePer } from './once.ts';
 export { productAt } from './products.ts';
 export {
   isAny,

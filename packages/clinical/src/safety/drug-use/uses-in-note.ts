@@ -1,7 +1,7 @@
 import type { MedicineFact } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
 import type { Signs } from '../signs/index.ts';
-import { oncePer } from './once.ts';
+import { oncePer } from '../once.ts';
 import { productsInNote } from './products.ts';
 import { reviseAction, type RevisedAction } from './revise-action.ts';
 import { surroundingsOf } from './ruled-out.ts';

@@ -5,7 +5,7 @@ import type {
   MedicineFact,
 } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
-import { isA } from '../../vocabulary/index.ts';
+import { factsAbout } from '../record-index.ts';
 import { BACKGROUND_TABLE } from './data/backgrounds.ts';
 import type { Note } from './note.ts';
 import type { Match } from './proximity.ts';
@@ -84,11 +84,9 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
   const isWithin = (date: string, limit: number) =>
     limit === Infinity ||
     Date.parse(today) - Date.parse(date) <= limit * DAY_MS;
-  const problem = facts.findLast(
+  const problem = factsAbout(facts, conditions).findLast(
     (fact) =>
       fact.kind === 'problem' &&
-      fact.status !== 'family' &&
-      conditions.some((id) => isA(fact.id, id)) &&
       HAD.has(fact.status) &&
       isWithin(fact.statedDate ?? fact.date, days),
   );
@@ -99,14 +97,15 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
         isWithin(each.since, days === Infinity ? 30 : days)),
   );
   // "Mechanical valve, warfarin" never says that the drug is taken, and nothing says otherwise.
-  const last = medicines.some((each) => isAmong(each, drugs))
-    ? undefined
-    : facts.findLast(
-        (fact): fact is Dated<MedicineFact> =>
-          fact.kind === 'medicine' &&
-          LAST_WORDS.has(fact.action) &&
-          isAmong(fact, drugs),
-      );
+  const last =
+    drugs.length === 0 || medicines.some((each) => isAmong(each, drugs))
+      ? undefined
+      : facts.findLast(
+          (fact): fact is Dated<MedicineFact> =>
+            fact.kind === 'medicine' &&
+            LAST_WORDS.has(fact.action) &&
+            isAmong(fact, drugs),
+        );
   const mention =
     last?.action === 'mentioned' &&
     isWithin(last.date, isAmong(last, FOR_LIFE) ? Infinity : MENTION_DAYS)

@@ -1,6 +1,6 @@
-import type { DatedFact } from '../../facts/index.ts';
-import { isA } from '../../vocabulary/index.ts';
-import { oncePer } from '../drug-use/index.ts';
+import type { DatedFact } from '../facts/index.ts';
+import { isA } from '../vocabulary/index.ts';
+import { oncePer } from './once.ts';
 
 const placesById = oncePer((facts: DatedFact[]) => {
   const places = new Map<string, number[]>();
