@@ -14,7 +14,7 @@ export const CUES = {
   ),
   measure: /\d\s?(?:%|[a-zµμ]{1,5}\/[a-z]{1,3}\b)/i,
   duration: new RegExp(
-    String.raw`${AMOUNT}-?(?:min|hour|hr|day|night|week|wk|month|year|yr)|\d/(?:7|52|12)\b|\b(?:duration|until|lifelong|for life|indefinitely|long.term)\b`,
+    String.raw`${AMOUNT}-?(?:min|hour|hr|day|night|week|wk|month|year|yr)|(?<![\d/])\d\d?/(?:7|52|12)(?![\d/])|\b(?:duration|until|lifelong|for life|indefinitely|long.term)\b`,
     'i',
   ),
   verdict: anyOf(`
@@ -24,7 +24,7 @@ export const CUES = {
     'normal | unremarkable | patent | intact | inconspicuous | free of | clear | no evidence | without',
   ),
   arranged: anyOf(`
-    order(?:ed)? | request(?:ed)? | arranged? | book(?:ed)? | due(?! to) | overdue | await(?:ed|ing) | pending | scheduled? | plan(?:ned)?
+    ^(?:clinical )?(?:indication|technique|question) | order(?:ed)? | request(?:ed)? | arranged? | book(?:ed)? | due(?! to) | overdue | await(?:ed|ing) | pending | scheduled? | plan(?:ned)?
     recommend(?:ed)? | advised? | ask(?:ed)? for | please | should | needs? | consider(?:ed)? | offered | declined | send | sent | taken | obtained | will | to be | if
     monitor(?:ing)? | recheck | ^check | repeat .*\\bin | refer(?:red)? | not (?:done|indicated|processed|performed)`),
   openQuestion:

@@ -27,10 +27,19 @@ const peersOf = ([best, ...rest]: Hit[], share: number) =>
 /** Each sentence that adds something to the list. */
 function listed(query: Query, supporting: Hit[]) {
   const seen = new Set(itemsIn(query, supporting[0]!));
-  return peersOf(
+  const peers = peersOf(
     supporting,
     query.category ? PEER.member : PEER.otherItem,
-  ).filter((hit) => {
+  );
+  // A block that gives some of a list gives the rest of it too.
+  const blocks = new Set(
+    [supporting[0]!, ...peers].map(({ sentence }) => sentence.passage),
+  );
+  const inBlocks = supporting.filter(
+    (hit) =>
+      query.category && hit.holdsAnswerKind && blocks.has(hit.sentence.passage),
+  );
+  return [...peers, ...inBlocks].filter((hit) => {
     const before = seen.size;
     itemsIn(query, hit).forEach((item) => seen.add(item));
     return seen.size > before;
@@ -110,7 +119,7 @@ export function keySentences(query: Query, hits: Hit[]): RecordSentence[] {
     );
     if (section && isWholeList(query, section, supporting[0]!))
       return [section.sentence];
-    chosen.push(...[section ?? []].flat(), ...listed(query, supporting));
+    chosen.push(...listed(query, supporting), ...[section ?? []].flat());
   } else if (query.order !== 'trend' && query.order !== 'latest')
     chosen.push(
       ...[...complement(query, supporting), ...closeRival(supporting)].slice(

@@ -100,7 +100,7 @@ function scored(
 }
 
 function pointsForTime(
-  { order, asks, text }: Query,
+  { order, asks }: Query,
   oldness: number,
   newness: number,
 ) {
@@ -108,7 +108,6 @@ function pointsForTime(
   if (order === 'latest') return asked * newness;
   if (order === 'first') return asked * oldness;
   if (order === 'trend') return asked * Math.max(oldness, newness);
-  if (ABOUT_AN_END.test(text)) return 0;
   // When and why are told at the time, and only recalled later.
   if (asks.has('reason') || asks.has('date')) return implied * oldness;
   return (asks.has('present') ? implied : tieBreak) * newness;
