@@ -38,7 +38,7 @@ food allergen
  gelatin, gelatine
  sulphites, sulphite
  alpha-gal
- yeast, baker's yeast, brewer's yeast
+ yeast, baker's yeast
  peas, lentils, chickpea, legumes
  maize, sweetcorn
  peach, stone fruit
@@ -56,7 +56,7 @@ polyethylene glycol allergen, polysorbate
 insect venom, venom
  bee venom, bee
  wasp venom, wasp, hornet
-pollen, grass pollen, tree pollen, birch pollen, ragweed, mugwort, hazel pollen
+pollen, grass pollen, tree pollen, birch pollen, ragweed, mugwort
 house dust mite, dust mite, hdm, ?dust, house dust
 mould, mold
 animal dander, dander, cat dander, dog dander, cat hair, animal fur > pet

@@ -12,20 +12,20 @@ heart, cardiac, myocardium, myocardial, cardiovascular system, ?ticker
   atrial appendage, laa
   right atrium
  pericardium, pericardial
- coronary artery, coronary, LAD, rca, lcx, circumflex, left anterior descending, rcx, RIVA, obtuse marginal, diagonal branch, heart arteries, coronary vessel
+ coronary artery, coronary, LAD, rca, lcx, circumflex, left anterior descending, rcx, RIVA, obtuse marginal, diagonal branch, heart arteries
   left main stem
   right coronary artery
  interventricular septum, septal wall
 blood vessel, vascular, circulation, vessel, vasculature
  artery, arterial
-  aorta, aortic, aortic arch, aortic root, ascending aorta, descending aorta, infrarenal
-  carotid artery, carotid, internal carotid, ica, neck artery
+  aorta, aortic, infrarenal
+  carotid artery, carotid, ica, neck artery
   pulmonary artery
   iliac artery
-  femoral artery, sfa, superficial femoral artery, common femoral artery
+  femoral artery, sfa
   popliteal artery
   subclavian artery
-  cerebral artery, mca, basilar artery, middle cerebral artery, anterior cerebral artery, posterior cerebral artery, circle of willis
+  cerebral artery, mca, basilar artery, circle of willis
   renal artery > kidney
   hepatic artery > liver
   mesenteric artery, coeliac trunk, coeliac axis, coeliac artery > bowel
@@ -34,7 +34,7 @@ blood vessel, vascular, circulation, vessel, vasculature
   tibial artery > leg
   temporal artery
  vein, venous
-  vena cava, ivc, inferior vena cava, superior vena cava, svc
+  vena cava, ivc, svc
   jugular vein
   portal vein
   pulmonary vein
@@ -45,7 +45,7 @@ blood vessel, vascular, circulation, vessel, vasculature
   hepatic vein > liver
   splenic vein
   renal vein
-lung, pulmonary, respiratory system, pulmonary parenchyma, intrapulmonary, bipulmonary, pulmo
+lung, pulmonary, respiratory system, intrapulmonary, bipulmonary, pulmo
  pleura, pleural
  bronchus, bronchi, bronchial, endobronchial, peribronchial
  lung lobe, upper lobe, middle lobe, lower lobe, lingula, RUL, RML, RLL, LUL, LLL, lung base, lung apex
@@ -56,16 +56,16 @@ chest, thorax, thoracic, intrathoracic, thoracal, hemithorax
  chest wall
 mediastinum, mediastinal
 diaphragm, diaphragmatic, hemidiaphragm, subphrenic
-abdomen, abdominal, abdo, tummy, belly, intra abdominal, intraabdominal, epigastrium, epigastric, hypochondrium, iliac fossa, umbilicus, umbilical, periumbilical, navel, belly button, abdominal wall
- omentum, omental, mesentery, mesenteric, greater omentum
+abdomen, abdominal, abdo, tummy, belly, intraabdominal, epigastrium, epigastric, hypochondrium, iliac fossa, umbilicus, umbilical, periumbilical, navel
+ omentum, omental, mesentery, mesenteric
  retroperitoneum, retroperitoneal, para aortic, paraaortic
  flank, loin
 peritoneum, peritoneal, intraperitoneal
 oesophagus, oesophageal, gullet, food pipe, gastro oesophageal junction, gastroesophageal junction, goj = gullet
-stomach, gastric, gastric body, gastric fundus, cardia
+stomach, gastric, cardia
  gastric antrum, antrum, antral, pylorus, pyloric
-bowel, intestine, intestinal, gut, gastrointestinal, gi, gi tract, digestive tract, digestive system, enteric, ?digestion
- small bowel, small intestine, ileum, jejunum, ileal, terminal ileum, jejunal, ileocaecal
+bowel, intestine, intestinal, gut, gastrointestinal, gi, digestive tract, digestive system, enteric, ?digestion
+ small bowel, small intestine, ileum, jejunum, ileal, jejunal, ileocaecal
   duodenum, duodenal
  colon, colonic, large bowel, colorectal, sigmoid, caecum, caecal, large intestine, rectosigmoid, splenic flexure, hepatic flexure
   sigmoid colon
@@ -73,33 +73,33 @@ bowel, intestine, intestinal, gut, gastrointestinal, gi, gi tract, digestive tra
   transverse colon
   descending colon
  rectum, rectal, back passage, anorectal, mesorectum, mesorectal, perirectal
-anus, anal, perianal, anal canal, anal sphincter
+anus, anal, perianal
 appendix, appendiceal
 liver, hepatic, intrahepatic, hepatobiliary, hepatocellular, perihepatic
  liver lobe, hepatic lobe, liver segment, porta hepatis, lobe of liver
 gallbladder, gall bladder, cystic duct
-bile duct, biliary, common bile duct, biliary tree, hepatic duct, choledochal, ampulla of vater, papilla of vater
-pancreas, pancreatic, peripancreatic, pancreatic duct
+bile duct, biliary, common bile duct, hepatic duct, choledochal, ampulla of vater, papilla of vater
+pancreas, pancreatic, peripancreatic
  pancreatic head, head of the pancreas, pancreatic tail, uncinate process, tail of the pancreas, pancreatic body
 spleen, splenic, lienal
 kidney, renal, perinephric, nephrological, pararenal
  renal pelvis, calyx, calyces
-prostate, prostatic, prostate gland
+prostate, prostatic
 uterus, womb, uterine, myometrium, myometrial, intrauterine = womb
  endometrium, endometrial = womb lining
-cervix, neck of the womb, cervix uteri, uterine cervix, endocervical, endocervix = neck of the womb
+cervix, neck of the womb, endocervical, endocervix = neck of the womb
 ovary, ovarian, adnexa, adnexal, adnexae
 fallopian tube, tubal
 vagina, vaginal
 perineum, perineal
 placenta, placental
 breast, nipple, mammary, mamma, areola
-thyroid gland, thyroid, thyroid lobe
+thyroid gland, thyroid
 parathyroid gland, parathyroid
 adrenal gland, adrenal, suprarenal, adrenocortical
 pituitary gland, pituitary, hypophysis, sella, sellar, suprasellar
 thymus, thymic
-lymph node, nodal, lymph gland, lymphatic, LN, lymphonodal, ?glands, ?nodes
+lymph node, nodal, lymph gland, lymphatic, LN, lymphonodal, ?nodes, ?glands
 bone marrow, marrow
 brain, cerebral, intracranial, intracerebral, cerebrum, central nervous system, cns, supratentorial, infratentorial, subcortical
  cerebellum, cerebellar
@@ -112,7 +112,7 @@ brain, cerebral, intracranial, intracerebral, cerebrum, central nervous system, 
  white matter, periventricular, corpus callosum
  cerebral ventricle, lateral ventricle, third ventricle, fourth ventricle, ventricular system
 spinal cord, myelon, conus medullaris, intramedullary
-nerve, neural, nerve root, ?nervous system
+nerve, neural, ?nervous system
  median nerve
  ulnar nerve
  sciatic nerve
@@ -133,11 +133,11 @@ ear, aural, pinna, mastoid, auditory canal
  eardrum, tympanic membrane, ear drum
  cochlea, inner ear, middle ear, ear canal
 hearing
-nose, nasal, nostril, nares, nasal septum, turbinate
+nose, nasal, nostril, nares, turbinate
 paranasal sinus, sinuses, maxillary sinus, frontal sinus, ethmoid, sphenoid sinus
-mouth, lip, palate, oral cavity, oral mucosa, buccal mucosa, floor of mouth
+mouth, lip, palate, oral cavity, oral mucosa, buccal mucosa
  tongue
- tooth, teeth, dental, molar tooth, incisor, dentition
+ tooth, teeth, dental, incisor, dentition
  gums, gingiva, gingival
 salivary gland, parotid, submandibular gland
 throat, pharynx, pharyngeal, oropharynx, oropharyngeal, nasopharynx, nasopharyngeal, hypopharynx
@@ -147,7 +147,7 @@ larynx, voice box, vocal cord, laryngeal, vocal fold, glottis, glottic, epiglott
 neck, supraclavicular, nuchal
 skin, cutaneous, dermal, integument, epidermis, dermis, dermatological
 hair
-nail, toenail, fingernail, nail bed, subungual
+nail, toenail, fingernail, subungual
 muscle, muscular, musculature
  psoas
  quadriceps
@@ -162,9 +162,9 @@ tendon
 ligament, ligamentous
 cartilage, chondral
 bone, bony, skeletal, osseous, skeleton
- skull, cranium, calvarium, calvarial, skull base
+ skull, cranium, calvarium, calvarial
  jaw, mandible, mandibular, maxilla
- rib, costal, ribcage, rib cage
+ rib, costal, ribcage
  sternum, breastbone, sternal
  clavicle, collarbone, clavicular, collar bone
  scapula, shoulder blade, scapular
@@ -183,17 +183,17 @@ bone, bony, skeletal, osseous, skeleton
  calcaneus, calcaneum, calcaneal < heel
  acetabulum, acetabular, femoral neck, femoral head < hip
  ilium, iliac crest, iliac bone, pubic ramus, pubic rami, ischium < pelvis
-spine, spinal, vertebra, vertebrae, vertebral, ?back, vertebral body, spinal column, vertebral column, backbone, spinal canal, paravertebral, paraspinal, thoracolumbar
+spine, spinal, vertebra, vertebrae, vertebral, ?back, backbone, paravertebral, paraspinal, thoracolumbar
  cervical spine, c spine, cervical vertebra, C5, C6, C7
  thoracic spine, thoracic vertebra, T5, T6, T7, T8, T9, T10, T11, T12, Th1, Th2, Th3, Th4, Th5, Th6, Th7, Th8, Th9, Th10, Th11, Th12, t spine
  lumbar spine, lumbar, lower back, lumbosacral, lumbar vertebra, L1, L2, L3, L4, L5, l spine, low back
  sacrum, sacral, coccyx, sacroiliac, tailbone, presacral
  intervertebral disc
-pelvis, pelvic, lesser pelvis, pouch of douglas
+pelvis, pelvic, pouch of douglas
 groin, inguinal
 buttock, gluteal
 axilla, armpit, axillary
-joint, articular, intra articular
+joint, articular
  shoulder, glenohumeral, acromioclavicular, acromion, subacromial
  elbow, olecranon, antecubital fossa
  wrist
@@ -204,22 +204,22 @@ joint, articular, intra articular
 hand, palm, palmar, knuckle
  finger, fingertip
  thumb
-foot, feet, forefoot, midfoot, hindfoot, sole of foot, plantar
+foot, feet, forefoot, midfoot, hindfoot, plantar
  heel
  toe, hallux, big toe, great toe
 meninges, meningeal, leptomeningeal, dura, dural, leptomeninges > brain
 seminal vesicle > prostate
 urinary tract, urinary system, urogenital, genitourinary, urological > kidney, bladder
  ureter, ureteric, ureteral
- bladder, urinary bladder, vesical, intravesical, detrusor
+ bladder, vesical, intravesical, detrusor
  urethra, urethral
 genitals, genital, genitalia, ?private parts
  testis, testes, testicle, testicular, scrotum, scrotal, epididymis, epididymal
  penis, penile, foreskin
  vulva, vulval, vulvar
 limb, extremity
- arm, upper limb, upper extremity, forearm, upper arm
- leg, lower limb, lower extremity, lower leg
+ arm, upper limb, upper extremity, forearm
+ leg, lower limb, lower extremity
   thigh
   calf, calves
   shin, pretibial

@@ -7,7 +7,7 @@ cardiovascular disease, cvd, ascvd
   fibromuscular dysplasia > artery
   Buerger's disease, thromboangiitis obliterans
   subclavian steal
- hypertension, htn, high blood pressure, high bp, hypertensive, essential hypertension, raised blood pressure, arterial hypertension, art hypertension, primary hypertension, systemic hypertension, hbp, ?blood pressure problem < cardiovascular risk factor > blood pressure = high blood pressure
+ hypertension, htn, high blood pressure, high bp, hypertensive, essential hypertension, raised blood pressure, hbp, ?blood pressure problem < cardiovascular risk factor > blood pressure = high blood pressure
   resistant hypertension > blood pressure
   white coat hypertension, white coat effect > blood pressure
   secondary hypertension, renovascular hypertension
@@ -21,11 +21,11 @@ lipodermatosclerosis > venous insufficiency
 lipoedema
 # condition, long-term < heart disease
 ischaemic heart disease, ihd, coronary artery disease, cad, coronary heart disease, chd, coronary disease, triple vessel disease, three vessel disease, two vessel disease, single vessel disease, one vessel disease, 3 vessel disease, 2 vessel disease, 1 vessel disease, multivessel disease, coronary sclerosis, coronary atherosclerosis, chronic coronary syndrome, coronary stenosis, myocardial ischaemia, cardiac ischaemia, ?narrowed heart arteries, ?blocked heart artery > coronary artery = narrowed heart arteries
- angina, angina pectoris, stable angina, anginal, exertional angina, stenocardia = chest pain from the heart
+ angina, angina pectoris, stable angina, anginal, stenocardia = chest pain from the heart
   vasospastic angina, prinzmetal angina, coronary spasm
   microvascular angina, cardiac syndrome x
 heart failure, hf, chf, ccf, cardiac failure, congestive heart failure, congestive cardiac failure, lvf, cardiac insufficiency, heart insufficiency, myocardial insufficiency, left heart failure, left ventricular failure, biventricular failure, ?weak heart, ?failing heart > ejection fraction, natriuretic peptide = a heart that pumps less well
- heart failure with reduced ejection fraction, hfref, systolic heart failure, lvsd, left ventricular systolic dysfunction, lv dysfunction, systolic dysfunction, lv systolic dysfunction, left ventricular dysfunction, lv impairment, impaired lv function
+ heart failure with reduced ejection fraction, hfref, systolic heart failure, lvsd, left ventricular systolic dysfunction, lv dysfunction, systolic dysfunction, left ventricular dysfunction, lv impairment, impaired lv function
  heart failure with preserved ejection fraction, hfpef, diastolic heart failure, hfmref
  right heart failure, cor pulmonale, right ventricular failure, right sided heart failure, rv failure, right ventricular dysfunction, rv dysfunction
 cardiomyopathy, heart muscle disease = heart muscle disease
@@ -39,8 +39,8 @@ cardiomyopathy, heart muscle disease = heart muscle disease
  alcoholic cardiomyopathy > alcohol
  non-compaction cardiomyopathy, lvnc, noncompaction
  tachycardia-induced cardiomyopathy, tachycardiomyopathy, tachymyopathy
-arrhythmia, dysrhythmia, irregular heartbeat, abnormal heart rhythm, heart rhythm problem, ?heart rhythm, rhythm disturbance, rhythm disorder, heart rhythm disorder, tachyarrhythmia, bradyarrhythmia, ?rhythm problem > ecg = an abnormal heart rhythm
- atrial fibrillation, af, afib, a fib, paf, paroxysmal atrial fibrillation, paroxysmal af, absolute arrhythmia, arrhythmia absoluta, tachyarrhythmia absoluta, fast af = an irregular heartbeat
+arrhythmia, dysrhythmia, irregular heartbeat, abnormal heart rhythm, heart rhythm problem, ?heart rhythm, rhythm disturbance, rhythm disorder, tachyarrhythmia, bradyarrhythmia, ?rhythm problem > ecg = an abnormal heart rhythm
+ atrial fibrillation, af, afib, a fib, paf, paroxysmal atrial fibrillation, paroxysmal af, absolute arrhythmia, arrhythmia absoluta, tachyarrhythmia absoluta = an irregular heartbeat
  atrial flutter
  supraventricular tachycardia, svt, avnrt, avrt, atrial tachycardia
  ventricular tachycardia, vt, nsvt, v tach, torsades
@@ -55,19 +55,19 @@ arrhythmia, dysrhythmia, irregular heartbeat, abnormal heart rhythm, heart rhyth
   fascicular block, bifascicular block, trifascicular block, hemiblock
  bundle branch block, lbbb, rbbb
 valve disease, valvular heart disease, heart valve disease, valve problem, leaky valve, valvular disease, valvulopathy, valve defect, valvular defect, heart valve problem, heart valve defect, valve lesion, valvular lesion, valve insufficiency, valvular regurgitation, ?leaking valve > heart valve, echocardiogram
- aortic stenosis, AS, aortic valve stenosis, ?narrow valve, narrowed aortic valve, calcific aortic stenosis > aortic valve = a narrowed heart valve
+ aortic stenosis, AS, aortic valve stenosis, ?narrow valve, narrowed aortic valve, calcific aortic stenosis < stenosis > aortic valve = a narrowed heart valve
  aortic regurgitation, aortic insufficiency, aortic valve insufficiency, aortic valve regurgitation, aortic incompetence, mild ar, moderate ar, severe ar > aortic valve = a leaky heart valve
  aortic sclerosis > aortic valve
  bicuspid aortic valve > aortic valve
  mitral regurgitation, mitral insufficiency, mild mr, moderate mr, severe mr, mitral valve insufficiency, mitral valve regurgitation, mitral incompetence, trivial mr, functional mr > mitral valve = a leaky heart valve
- mitral stenosis, mitral valve stenosis > mitral valve
+ mitral stenosis, mitral valve stenosis < stenosis > mitral valve
  mitral valve prolapse, mvp > mitral valve
  tricuspid regurgitation, tricuspid insufficiency, tricuspid valve insufficiency, tricuspid valve regurgitation, mild tr, moderate tr, severe tr > tricuspid valve
- pulmonary stenosis
+ pulmonary stenosis < stenosis
  rheumatic heart disease
  pulmonary regurgitation
- tricuspid stenosis
-congenital heart disease, heart defect, congenital heart defect, cardiac malformation
+ tricuspid stenosis < stenosis
+congenital heart disease, heart defect, cardiac malformation
  atrial septal defect, asd, hole in the heart
  ventricular septal defect, vsd, hole in the heart
  patent foramen ovale, pfo, hole in the heart
@@ -79,12 +79,12 @@ congenital heart disease, heart defect, congenital heart defect, cardiac malform
  hypoplastic left heart
  Eisenmenger syndrome, eisenmenger
  atrioventricular septal defect, avsd
-left ventricular hypertrophy, lvh, lv hypertrophy, concentric hypertrophy, septal hypertrophy, ?thickened heart = a thickened heart muscle
+left ventricular hypertrophy, lvh, lv hypertrophy, concentric hypertrophy, septal hypertrophy, ?thickened heart < hypertrophy = a thickened heart muscle
 # condition, long-term < vascular disease
 atherosclerosis, atheroma, arteriosclerosis, atherosclerotic, arteriosclerotic, atheromatous, atheromatosis, vascular calcification, calcified plaque, ?hardening of the arteries, ?furred arteries > artery = furring of the arteries
-peripheral arterial disease, PAD, pvd, peripheral vascular disease, peripheral artery disease, peripheral arterial occlusive disease, paod, pavk, arterial occlusive disease, lower extremity arterial disease, ?leg circulation, ?circulation in the legs > claudication, leg = poor blood flow to the legs
+peripheral arterial disease, PAD, pvd, peripheral vascular disease, peripheral artery disease, paod, pavk, arterial occlusive disease, lower extremity arterial disease, ?leg circulation, ?circulation in the legs > claudication, leg = poor blood flow to the legs
  critical limb ischaemia, chronic limb threatening ischaemia, clti > leg
-carotid stenosis, carotid artery stenosis, carotid disease, ica stenosis, internal carotid artery stenosis, carotid plaque, carotid occlusion, carotid artery disease, ?narrowed neck artery > carotid artery
+carotid stenosis, carotid artery stenosis, carotid disease, ica stenosis, internal carotid artery stenosis, carotid plaque, carotid occlusion, carotid artery disease, ?narrowed neck artery < stenosis > carotid artery
 aneurysm, aneurysmal > artery = a bulge in an artery
  aortic aneurysm > aorta
   abdominal aortic aneurysm, aaa, triple a
@@ -100,8 +100,8 @@ pulmonary hypertension, pulmonary arterial hypertension, pah, cteph, phtn, pulmo
 postural hypotension, orthostatic hypotension, postural drop, orthostatic dysregulation, orthostasis, postural bp drop, orthostatic drop, orthostatic intolerance > blood pressure = a drop in blood pressure on standing
 postural tachycardia syndrome, POTS, PoTS
 # condition, major-event
-acute coronary syndrome, acs, coronary event, nste acs < ischaemic heart disease > troponin
- myocardial infarction, MI, heart attack, ami, myocardial infarct, cardiac infarction, heart infarction, anterior wall infarction, posterior wall infarction, inferior wall infarction, anterior infarct, inferior infarct, coronary thrombosis = a heart attack
+acute coronary syndrome, acs, coronary event < ischaemic heart disease > troponin
+ myocardial infarction, MI, heart attack, ami, myocardial infarct, cardiac infarction, heart infarction, anterior wall infarction, posterior wall infarction, inferior wall infarction, anterior infarct, inferior infarct, coronary thrombosis < infarction = a heart attack
   STEMI, st elevation myocardial infarction, st elevation mi, st segment elevation myocardial infarction, st elevation infarction
   NSTEMI, non st elevation myocardial infarction, non st elevation mi, non stemi, non st segment elevation myocardial infarction, non st elevation infarction
  unstable angina
@@ -109,26 +109,26 @@ acute coronary syndrome, acs, coronary event, nste acs < ischaemic heart disease
 cardiac arrest, asystole, pulseless electrical activity, ohca, cardiopulmonary arrest, cardiorespiratory arrest, circulatory arrest, cardiovascular arrest, pea arrest, ?heart stopped, ?heart stop < heart disease
  sudden cardiac death, sudden death
 ventricular fibrillation, vf arrest, vfib, v fib < arrhythmia
-endocarditis, infective endocarditis, IE, bacterial endocarditis, heart valve infection, valve infection, ?infected valve < heart disease, infection > heart valve
+endocarditis, infective endocarditis, IE, heart valve infection, valve infection, ?infected valve < heart disease, infection > heart valve
 myocarditis, myopericarditis, perimyocarditis, ?inflamed heart, ?heart inflammation < heart disease
 pericarditis < heart disease > pericardium
  Dressler syndrome
-pericardial effusion, fluid around the heart, pericardial fluid, haemopericardium < heart disease > pericardium = fluid around the heart
-cardiac tamponade, tamponade, pericardial tamponade < heart disease
+pericardial effusion, fluid around the heart, pericardial fluid, haemopericardium < heart disease, effusion > pericardium = fluid around the heart
+cardiac tamponade, tamponade < heart disease
 rheumatic fever
 aortic dissection, dissecting aneurysm, type a dissection, type b dissection, acute aortic syndrome < vascular disease > aorta
 acute limb ischaemia, acutely ischaemic leg, acutely ischaemic limb, ischaemic leg, ischaemic limb, ischaemic foot < vascular disease > leg
 hypertensive emergency, hypertensive crisis, malignant hypertension, hypertensive urgency, accelerated hypertension, hypertensive encephalopathy, hypertensive derailment > hypertension
-pulmonary oedema, fluid on the lungs, ?water on the lung, lung oedema, flash pulmonary oedema, fluid in the lungs > heart failure, lung = fluid on the lungs
+pulmonary oedema, fluid on the lungs, ?water on the lung, lung oedema, fluid in the lungs > heart failure, lung = fluid on the lungs
 blood clot, thrombosis, thrombus, embolism, embolus, thromboembolism, ?clot, thrombosed, thrombi, emboli, thromboembolic, ?clotting event
  venous thromboembolism, vte, venous thrombosis, vein thrombosis > vein = a blood clot in a vein
-  deep vein thrombosis, dvt, deep venous thrombosis, clot in the leg, leg clot, deep leg vein thrombosis, leg vein thrombosis, phlebothrombosis, calf vein thrombosis, femoral vein thrombosis, popliteal vein thrombosis, pelvic vein thrombosis, iliofemoral thrombosis, blood clot in the leg, clot in the calf > leg = a blood clot in a deep vein
+  deep vein thrombosis, dvt, deep venous thrombosis, clot in the leg, leg clot, leg vein thrombosis, phlebothrombosis, calf vein thrombosis, femoral vein thrombosis, popliteal vein thrombosis, pelvic vein thrombosis, iliofemoral thrombosis, blood clot in the leg, clot in the calf > leg = a blood clot in a deep vein
   pulmonary embolism, PE, pulmonary embolus, pulmonary emboli, clot on the lung, clot in the lung, lung clot, pulmonary artery embolism, pulmonary arterial embolism, pulmonary thromboembolism, lung embolism, saddle embolus, blood clot in the lung, blood clot on the lung > lung = a blood clot in the lung
  portal vein thrombosis, portal thrombosis < venous thromboembolism > portal vein
  cerebral venous thrombosis, venous sinus thrombosis, cvst, sinus vein thrombosis, sinus thrombosis, cerebral vein thrombosis < venous thromboembolism > brain
  left ventricular thrombus, lv thrombus < heart disease
  arterial thrombosis, arterial embolism, arterial thromboembolism > artery
- atrial thrombus, laa thrombus, left atrial thrombus, atrial appendage thrombus
+ atrial thrombus, laa thrombus, atrial appendage thrombus
  mesenteric vein thrombosis > vein
  splenic vein thrombosis
  renal vein thrombosis > kidney
@@ -142,20 +142,20 @@ circulatory shock, ?shock
  distributive shock, vasoplegia, vasoplegic shock
 gangrene, gangrenous
 stent thrombosis, in stent restenosis, restenosis, stent occlusion < complication > coronary stent
-decompensated heart failure, acute heart failure, heart failure exacerbation, chf exacerbation, adhf, cardiac decompensation, acute decompensated heart failure, decompensated hf, decompensated chf, decompensated ccf, acute on chronic heart failure, hydropic decompensation < heart failure
+decompensated heart failure, acute heart failure, heart failure exacerbation, chf exacerbation, adhf, cardiac decompensation, decompensated hf, decompensated chf, decompensated ccf, acute on chronic heart failure, hydropic decompensation < heart failure
 ruptured aortic aneurysm, ruptured aaa, leaking aaa, leaking aneurysm, ruptured aneurysm, ruptured abdominal aortic aneurysm, symptomatic aaa < aortic aneurysm
 pseudoaneurysm, false aneurysm, aneurysma spurium < complication > artery
 endoleak < complication > aneurysm repair
 # condition, self-limiting
-thrombophlebitis, phlebitis, superficial vein thrombosis, superficial venous thrombosis, superficial thrombophlebitis > vein
+thrombophlebitis, phlebitis, superficial vein thrombosis, superficial venous thrombosis > vein
 # finding
 hypotension, low blood pressure, low bp, hypotensive, hypotonic blood pressure, drop in blood pressure, blood pressure drop > blood pressure = low blood pressure
 tachycardia, tachycardic, fast heart rate, sinus tachycardia, rapid heart rate, rapid pulse, fast pulse, fast heartbeat, rapid heartbeat > heart rate = a fast heart rate
-bradycardia, bradycardic, slow heart rate, sinus bradycardia, slow pulse, slow heartbeat, low heart rate, low pulse > heart rate = a slow heart rate
+bradycardia, bradycardic, slow heart rate, sinus bradycardia, slow pulse, slow heartbeat, low heart rate > heart rate = a slow heart rate
 sinus rhythm, nsr, normal rhythm, normofrequent > ecg
-ectopic beats, ectopics, ectopy, pvc, extrasystoles, premature ventricular contractions, ventricular ectopics, atrial ectopics, premature atrial contractions, premature beats, extra beats, bigeminy, sves, ectopic heartbeats < arrhythmia = extra heartbeats
+ectopic beats, ectopics, ectopy, pvc, extrasystoles, premature ventricular contractions, premature atrial contractions, premature beats, extra beats, bigeminy, sves, ectopic heartbeats < arrhythmia = extra heartbeats
 irregular pulse, irregularly irregular > arrhythmia
-heart murmur, murmur, systolic murmur, diastolic murmur, esm, cardiac murmur, systolicum, systolic ejection murmur, ejection systolic murmur, pansystolic murmur, holosystolic murmur > heart valve, heart
+heart murmur, murmur, systolic murmur, diastolic murmur, esm, systolicum, systolic ejection murmur > heart valve, heart
 heart sounds, gallop, heart tones, hs i+ii, s1 s2, cardiac auscultation > heart
 jugular venous pressure, jvp, jvd, jugular venous distension, jugular venous distention, neck vein distension, jugular vein congestion
 bruit > blood vessel
@@ -171,7 +171,7 @@ ischaemia, hypoperfusion, reduced perfusion, perfusion defect = too little blood
 rapid ventricular response, rvr, fast ventricular response, rapid ventricular rate > atrial fibrillation
 Q waves, q wave > ecg
 axis deviation > ecg
-left atrial enlargement, dilated left atrium, la dilatation, left atrial dilatation, enlarged left atrium, la enlargement, atrial dilatation > echocardiogram
+left atrial enlargement, dilated left atrium, la dilatation, enlarged left atrium, la enlargement, atrial dilatation > echocardiogram
 right heart strain, rv strain > right ventricle
 apex beat, pmi > heart
 pericardial rub, friction rub
@@ -183,14 +183,14 @@ late gadolinium enhancement, lge, late enhancement > cardiac mri
 repolarisation abnormality, repolarisation disorder, st changes, st t changes, t wave changes > ecg
 paravalvular leak > prosthetic heart valve
 defibrillator shock, icd shock, icd discharge, icd therapy, inappropriate shock > implantable defibrillator
-ventricular dilatation, dilated left ventricle, lv dilatation, dilated lv, rv dilatation, dilated right ventricle > echocardiogram
+ventricular dilatation, dilated left ventricle, lv dilatation, dilated lv, rv dilatation, dilated right ventricle < dilatation > echocardiogram
 # test < investigation
 heart test, cardiac test, cardiac investigation, cardiac workup, cardiac work up, cardiac diagnostics, ?heart investigation, ?heart check > heart
- ECG, ekg, electrocardiogram, heart tracing, heart trace, electrocardiography, electrocardiographic, 12 lead, twelve lead, rhythm strip, resting ecg = a heart tracing
+ ECG, ekg, electrocardiogram, heart tracing, heart trace, electrocardiography, electrocardiographic, 12 lead, twelve lead, rhythm strip = a heart tracing
   Holter monitor, holter, 24 hour tape, ambulatory ecg, event monitor, heart monitor, zio patch, long term ecg, 24 hour ecg, 24 h ecg, 48 hour tape, 72 hour tape, 7 day ecg, cardiac monitor, telemetry, event recorder, patch monitor, rhythm monitoring, heart monitoring, kardia
- echocardiogram, echo, echocardiography, tte, heart scan, heart ultrasound, echocardiographic, echocardiographically, transthoracic echo, cardiac ultrasound, cardiac echo < ultrasound > ejection fraction = an ultrasound scan of the heart
+ echocardiogram, echo, echocardiography, tte, heart scan, heart ultrasound, echocardiographic, echocardiographically, cardiac ultrasound < ultrasound > ejection fraction = an ultrasound scan of the heart
   transoesophageal echocardiogram, TOE, TEE, transoesophageal echo, transoesophageal echocardiography
- stress test, exercise tolerance test, exercise ecg, treadmill test, stress echo, exercise test, exercise stress test, cardiac stress test, ett, ergometry, bicycle ergometry, stress ecg, stress echocardiography, stress echocardiogram, dobutamine stress, bruce protocol, ischaemia testing
+ stress test, exercise tolerance test, exercise ecg, treadmill test, stress echo, exercise test, exercise stress test, cardiac stress test, ett, ergometry, stress ecg, stress echocardiography, stress echocardiogram, dobutamine stress, bruce protocol, ischaemia testing
  myocardial perfusion scan, nuclear stress test, myocardial perfusion imaging, nuclear study, nuclear stress, perfusion imaging, myocardial scintigraphy, mps scan, lexiscan, myoview < nuclear medicine scan, stress test
  coronary angiogram, coronary angiography, cardiac catheterisation, cardiac cath, heart cath, left heart catheterisation, ?cath, ?angio, cardiac catheter, coronary catheterisation, heart catheterisation, heart catheter, left heart cath, lhc, cardiac angiogram, heart angiogram < angiogram > coronary artery
  CT coronary angiogram, ctca, ccta, calcium score, coronary ct, cardiac ct, coronary cta, coronary calcium, agatston, cac score, ct coronary angiography < ct scan > coronary artery
@@ -202,13 +202,13 @@ heart test, cardiac test, cardiac investigation, cardiac workup, cardiac work up
 QT interval, qtc, qt > ecg
 ankle-brachial index, abpi, abi, ankle brachial pressure index > peripheral arterial disease
 cardiovascular risk score, qrisk, qrisk2, qrisk3, framingham, ascvd risk, cardiovascular risk, cvd risk, score2, 10 year risk, ten year risk, pooled cohort, ?heart risk > cardiovascular risk factor
-CHA2DS2-VASc, chadsvasc, chads vasc, chads2, stroke risk, cha2ds2, cha2ds2vasc, chads2vasc, chads, cha2ds2 va > atrial fibrillation
+CHA2DS2-VASc, chadsvasc, chads vasc, chads2, stroke risk, cha2ds2, cha2ds2vasc, chads2vasc, chads > atrial fibrillation
 HAS-BLED, hasbled, orbit score, ?bleeding risk
 Wells score > venous thromboembolism
 NYHA class, nyha, new york heart association, ?heart failure class, ?functional class > heart failure
 # procedure
 heart surgery, cardiac surgery, heart operation, open heart surgery, sternotomy, cardiothoracic surgery, ?heart op < surgery, cardiac procedure > heart
- coronary artery bypass graft, cabg, heart bypass, coronary bypass, coronary artery bypass, triple bypass, ?bypass, aortocoronary bypass, coronary bypass surgery, coronary artery bypass grafting, acb, acvb, quadruple bypass, double bypass, LIMA, cardiac bypass > ischaemic heart disease = a heart bypass
+ coronary artery bypass graft, cabg, heart bypass, coronary bypass, coronary artery bypass, triple bypass, ?bypass, aortocoronary bypass, coronary bypass surgery, acb, acvb, quadruple bypass, double bypass, LIMA, cardiac bypass > ischaemic heart disease = a heart bypass
  valve replacement, valve surgery, valve operation, ?new valve > heart valve
   aortic valve replacement, avr, savr > aortic valve
   transcatheter aortic valve implantation, tavi, tavr, transcatheter aortic valve replacement < aortic valve replacement > aortic valve
@@ -221,13 +221,13 @@ heart surgery, cardiac surgery, heart operation, open heart surgery, sternotomy,
  septal myectomy, septal ablation > hypertrophic cardiomyopathy
  Fontan procedure, fontan
  pericardial window, pericardiectomy > pericardium
-angioplasty, revascularisation, balloon angioplasty, percutaneous transluminal angioplasty, balloon dilatation, recanalisation, atherectomy, rotablation, drug coated balloon > blood vessel
- percutaneous coronary intervention, pci, ppci, ptca, coronary angioplasty, coronary intervention, coronary stenting, primary pci, coronary revascularisation < cardiac procedure > coronary stent, ischaemic heart disease, heart = opening a heart artery with a stent
-cardioversion, dccv, cardioverted, ?shocked, ?shocked back, electrical cardioversion, dc cardioversion, electrocardioversion, dc shock < cardiac procedure > arrhythmia, heart = resetting the heart rhythm
+angioplasty, revascularisation, balloon angioplasty, balloon dilatation, recanalisation, atherectomy, rotablation, drug coated balloon > blood vessel
+ percutaneous coronary intervention, pci, ppci, ptca, coronary angioplasty, coronary intervention, coronary stenting, coronary revascularisation < cardiac procedure > coronary stent, ischaemic heart disease, heart = opening a heart artery with a stent
+cardioversion, dccv, cardioverted, ?shocked, ?shocked back, electrocardioversion, dc shock < cardiac procedure > arrhythmia, heart = resetting the heart rhythm
 ablation
  cardiac ablation, catheter ablation, pulmonary vein isolation, pvi, flutter ablation, isthmus ablation, cti ablation, av node ablation, slow pathway ablation, vt ablation, cryoballoon, ?heart ablation < cardiac procedure > arrhythmia, heart
 thrombolysis, thrombolysed, clot busting, lysis therapy, systemic lysis, fibrinolysis, thrombolytic therapy > blood clot
-thrombectomy, embolectomy, clot retrieval, mechanical thrombectomy, endovascular thrombectomy, thrombus aspiration, ?clot removal, ?clot removed > blood clot
+thrombectomy, embolectomy, clot retrieval, thrombus aspiration, ?clot removal, ?clot removed > blood clot
 embolisation, coiling, embolised, coil embolisation
 pericardiocentesis < cardiac procedure, drainage
 cardiac rehabilitation, cardiac rehab < rehabilitation > heart
@@ -244,9 +244,9 @@ vagal manoeuvre, valsalva, carotid sinus massage > supraventricular tachycardia
 endomyocardial biopsy, myocardial biopsy, heart biopsy, cardiac biopsy < biopsy > heart
 renal denervation > hypertension
 temporary pacing, temporary pacemaker, pacing wire, transcutaneous pacing
-lymphatic drainage, manual lymph drainage, lymph drainage > lymphoedema
+lymphatic drainage, lymph drainage > lymphoedema
 # device
-stent, stented, stenting, stent implantation, stent placement, stent insertion < implant
+stent, stented, stenting, stent implantation < implant
  coronary stent, drug eluting stent, DES, cardiac stent, heart stent, bare metal stent, des implantation > coronary artery, heart
  carotid stent, carotid stenting
  iliac stent
@@ -254,8 +254,8 @@ stent, stented, stenting, stent implantation, stent placement, stent insertion <
  colonic stent
  airway stent, bronchial stent, tracheal stent
 cardiac device, heart device, cardiac implant, cied, generator change, box change < implant > heart
- pacemaker, permanent pacemaker, pacer, pace maker, cardiac pacemaker, ddd pacemaker, dddr, vvi, vvir, micra, PPM
- implantable defibrillator, icd, aicd, defibrillator, implantable cardioverter defibrillator, s icd, implanted defibrillator, ?defib
+ pacemaker, permanent pacemaker, pacer, pace maker, dddr, vvi, vvir, micra, PPM
+ implantable defibrillator, icd, aicd, defibrillator, implantable cardioverter defibrillator, implanted defibrillator, ?defib
  cardiac resynchronisation therapy, crt d, crt p, biventricular pacemaker, biventricular pacing, resynchronisation, crtd, crtp
  loop recorder, ilr, reveal device, linq, implantable cardiac monitor
  ventricular assist device, lvad, heartmate, vad implantation, rvad, bivad, artificial heart

@@ -1,7 +1,7 @@
 export const CARE = `
 # topic
-hospital admission, admission, admitted, hospitalised, hospitalisation, inpatient, hospital stay, readmission, readmitted, in hospital, ?hospital, inpatient stay, inpatient treatment, inpatient care, inpatient admission, under our inpatient care, kept in overnight, overnight stay, length of stay, rehospitalisation, hospital course, ?stay in hospital, ?time in hospital, ?taken into hospital, ?kept in > hospital discharge
- intensive care, icu, itu, critical care, hdu, high dependency, ccu, micu, picu, intensive care unit, intensive therapy unit, intensive medical care, intensive care ward, intermediate care unit, coronary care unit, sicu, cicu, step down unit, intensivist, critically ill, critical illness
+hospital admission, admission, admitted, hospitalised, hospitalisation, inpatient, hospital stay, readmission, readmitted, in hospital, ?hospital, inpatient admission, kept in overnight, overnight stay, length of stay, rehospitalisation, hospital course > hospital discharge
+ intensive care, icu, itu, critical care, hdu, high dependency, ccu, micu, picu, intensive therapy unit, intensive medical care, intermediate care unit, coronary care unit, sicu, cicu, step down unit, intensivist, critically ill, critical illness
  neonatal intensive care, nicu, scbu, special care baby unit, neonatal unit, neonatal intensive care unit, special care nursery
  psychiatric admission, psychiatric hospital, psychiatric ward, psychiatric unit, psychiatric inpatient, inpatient psychiatry, mental health unit > mental health
 hospital discharge, discharged, discharge summary, discharge letter, sent home, went home, discharge date, discharge destination, discharge report, date of discharge, ?leave hospital, ?left hospital
@@ -9,21 +9,21 @@ hospital discharge, discharged, discharge summary, discharge letter, sent home, 
 emergency department, a&e, ED, the ER, ER visit, to ER, in ER, ?er, emergency room, accident and emergency, casualty, urgent care, walk in centre, emergency dept, emergency unit, emergency ward, emergency attendance, ed attendance, minor injuries unit, urgent treatment centre, resuscitation room, shock room
 ambulance, paramedic, ems, emergency services, emergency medical services, rescue service, blue lighted, biba, called 999, called 911, rang 999, emergency physician
 out of hours, ooh, after hours, nhs 111
-referral, referred, refer, e referral, ?sent to see
+referral, referred, refer
  urgent cancer referral, two week wait, 2ww, 2 week wait, suspected cancer pathway, fast track referral, urgent suspected cancer, cancer pathway
 waiting list, waitlist, wait list, waitlisted
-follow-up, followup, f/u, next appointment, recall, aftercare, after care, follow up care, control examination, re presentation, return visit, ?next seen, ?next visit, ?seen again, ?see her again, ?see him again
+follow-up, followup, f/u, next appointment, recall, aftercare, after care, control examination, re presentation, return visit, ?next visit
 missed appointment, did not attend, DNA, no show, was not brought, failed to attend, dna'd, non attendance, no showed, missed her appointment, missed his appointment, did not turn up, did not show, wnb, ?miss appointments, ?miss any appointments, ?fail to attend
 home visit, house call, visited at home, seen at home, domiciliary visit
 telephone consultation, phone consultation, telehealth, video consultation, telephone call, phone call, telephone review, tel consult, telemedicine, video visit, virtual visit, remote consultation, e consult, portal message
 annual review, health check, annual physical, wellness visit, check up, checkup, annual exam, annual wellness, yearly review, annual check, chronic disease review, preventive visit, well woman, routine physical
-medication review, medicines review, medication reconciliation, polypharmacy, med review, meds review, med rec, structured medication review, deprescribing, deprescribe, pill burden
-adherence, compliance, non adherence, non compliance, nonadherence, adherent, compliant, missed doses, concordance, non adherent, nonadherent, non compliant, noncompliant, noncompliance, incompliance, missing doses, misses doses, skipped doses, skips doses, skipping doses, forgets her tablets, forgets his tablets, forgets to take, forgetting to take, forgot to take, not taking regularly, taking as prescribed, takes as prescribed, irregular intake, ?miss doses, ?miss any doses, ?stick to, ?sticking to, ?reliably, ?forget to take
-medication aid, dosette, blister pack, pill organiser, pill box, dosette box, dossette, nomad tray, monitored dosage system, compliance aid, pillbox, pill dispenser
-multidisciplinary meeting, mdt, tumour board, multidisciplinary team, tumour conference, interdisciplinary conference, interdisciplinary tumour conference, interdisciplinary tumour board, case conference, cancer conference, cancer board, multidisciplinary conference, heart team, transplant conference, mdm, ?team meeting, ?cancer meeting
+medication review, medicines review, medication reconciliation, polypharmacy, med review, meds review, med rec, deprescribing, deprescribe, pill burden
+adherence, compliance, non adherence, non compliance, nonadherence, adherent, compliant, missed doses, concordance, non adherent, nonadherent, non compliant, noncompliant, noncompliance, incompliance, missing doses, misses doses, skipped doses, skips doses, skipping doses, forgets her tablets, forgets his tablets, forgets to take, forgetting to take, forgot to take, not taking regularly, taking as prescribed, takes as prescribed, irregular intake, ?miss doses, ?miss any doses, ?forget to take
+medication aid, dosette, blister pack, pill organiser, pill box, dossette, nomad tray, monitored dosage system, compliance aid, pillbox, pill dispenser
+multidisciplinary meeting, mdt, tumour board, multidisciplinary team, tumour conference, interdisciplinary conference, case conference, cancer conference, cancer board, multidisciplinary conference, heart team, transplant conference, mdm, ?team meeting, ?cancer meeting
 second opinion
-clinical trial, research study, clinical study, study protocol, trial protocol, study participation, study medication, study drug, randomised to, compassionate use, expanded access, ?research
-care plan, action plan, self management plan, management plan, self management, rescue plan, personalised care plan, support plan
+clinical trial, research study, clinical study, study protocol, trial protocol, study participation, study medication, study drug, randomised to, compassionate use, expanded access
+care plan, action plan, self management plan, management plan, self management, rescue plan, support plan
 safety netting, safety net, safety netted, return precautions, worsening advice, red flag advice, er precautions, ed precautions, warning signs
 sick day rules, sick day guidance, sick day advice, sick day plan
 shared care
@@ -34,7 +34,7 @@ complementary therapy, alternative medicine, acupuncture, homeopathy, chiropract
 screening, screened, preventive care, health maintenance, early detection
  cervical screening, smear, smear test, cervical smear, pap, pap smear, pap test, cervical cytology, hpv test, cervical cancer screening, cervical screen, hpv screening, hpv testing, cotest, co testing, papanicolaou, liquid based cytology < cancer screening > cervix
  breast screening, breast cancer screening, screening mammogram, screening mammography < cancer screening > mammogram, breast
- bowel screening, bowel cancer screening, colorectal cancer screening, colon cancer screening, colorectal screening, colon screening, screening colonoscopy, bcsp, bowel screening kit, ?bowel kit < cancer screening > faecal immunochemical test, colonoscopy
+ bowel screening, bowel cancer screening, colorectal cancer screening, colon cancer screening, colorectal screening, colon screening, screening colonoscopy, bcsp, ?bowel kit < cancer screening > faecal immunochemical test, colonoscopy
  aneurysm screening, aaa screening > abdominal aortic aneurysm
  lung cancer screening, low dose ct, ldct, lung health check < cancer screening
  diabetic eye screening, retinal screening, retinopathy screening, diabetic eye check, diabetic eye exam, diabetic eye test, diabetic retinal screening, eye screening, retinal photography, desp > diabetic retinopathy, eye
@@ -51,7 +51,7 @@ specialist, consultant, secondary care, subspecialist, hospital doctor
  endocrinology, endocrinologist, diabetologist, diabetes clinic, endocrinological, endocrine clinic, diabetology, diabetes nurse, diabetes specialist, diabetes team, diabetic nurse, diabetic clinic, dsn, hormone specialist, thyroid specialist
  neurology, neurologist, neuro clinic, nerve specialist, brain specialist, first fit clinic, movement disorder clinic
  neurosurgery, neurosurgeon, neurosurgical, brain surgeon
- psychiatry, psychiatrist, cmht, community mental health team, camhs, crisis team, mental health team, mental health services, mental health nurse, cpn, community psychiatric nurse, home treatment team, early intervention team, liaison psychiatry, behavioral health, psychosomatic medicine, psych consult > mental health
+ psychiatry, psychiatrist, cmht, community mental health team, camhs, crisis team, mental health team, mental health services, mental health nurse, cpn, community psychiatric nurse, home treatment team, early intervention team, behavioral health, psychosomatic medicine, psych consult > mental health
  rheumatology, rheumatologist, rheumatological, rheum, arthritis specialist, joint specialist
  orthopaedics, orthopaedic, orthopaedist, ortho, fracture clinic, orthopod, orthopaedic surgeon, t&o, bone specialist, bone doctor, hand surgeon, spinal surgeon, sports medicine
  dermatology, dermatologist, derm, skin specialist, skin doctor, skin clinic, teledermatology
@@ -60,9 +60,9 @@ specialist, consultant, secondary care, subspecialist, hospital doctor
  gynaecology, gynaecologist, gynae, gyn, ob/gyn, obgyn, gynaecological, women's health
  obstetrics, obstetrician, obstetric, maternity unit, maternal fetal medicine, mfm, labour ward, labor and delivery
  paediatrics, paediatrician, paediatric, paeds, children's hospital, children's doctor, neonatologist, neonatology
- geriatrics, geriatrician, care of the elderly, geriatric, elderly care, frailty team, comprehensive geriatric assessment
+ geriatrics, geriatrician, care of the elderly, geriatric, elderly care, frailty team
  haematology, haematologist, haematological, blood specialist, haem onc, haemato oncology, haemostaseology
- oncology, oncologist, cancer specialist, oncological, cancer centre, cancer doctor, cancer team, radiation oncology, radiation oncologist, acute oncology
+ oncology, oncologist, cancer specialist, oncological, cancer centre, cancer doctor, cancer team
  immunology, immunologist, allergist, allergy clinic, allergy specialist, allergology
  radiology, radiologist, radiological, radiologically, neuroradiology
   interventional radiology, interventional radiologist
@@ -88,7 +88,7 @@ specialist, consultant, secondary care, subspecialist, hospital doctor
  tissue viability nurse, tissue viability, tvn
  continence service, continence nurse, continence clinic, bladder and bowel service
  stroke service, hasu, ?stroke unit, ?stroke team, ?stroke specialist > stroke
-general practitioner, gp, pcp, family doctor, primary care, family physician, primary care physician, primary care provider, primary doctor, general practice
+general practitioner, gp, pcp, family doctor, primary care, family physician, primary doctor, general practice
 district nurse, community nurse, visiting nurse, district nursing, community nursing, home health nurse, home nursing, nursing service, community matron, DN
 midwife, midwifery, midwives
 health visitor
@@ -99,11 +99,11 @@ social worker, social work, social prescriber, social prescribing, case manager,
 addiction service, drug and alcohol service, alcoholics anonymous, alcohol service, alcohol team, alcohol liaison, drug service, substance misuse service, narcotics anonymous, aa meetings, addiction counselling, recovery service, twelve step
 weight management, weight loss programme, weight loss program, slimming world, weight watchers, weight loss clinic > weight
 diabetes education, DESMOND, dafne, diabetes training, diabetes educator, structured education, diabetes prevention programme
-outpatient care, outpatient, outpatient clinic, outpatients, opd, ambulatory care, day clinic, day hospital, day unit
-hospital transfer, transferred to, transferred from, repatriated, repatriation
+outpatient care, outpatient, outpatients, opd, ambulatory care, day clinic, day hospital, day unit
+hospital transfer, repatriated, repatriation
 virtual ward, hospital at home
 stoma nurse, stoma therapist, ostomy nurse, stoma care > stoma
-specialist nurse, nurse specialist, clinical nurse specialist
+specialist nurse, nurse specialist
 practice nurse, nurse practitioner, healthcare assistant
 school nurse
 lactation consultant, infant feeding team > breastfeeding
@@ -112,7 +112,7 @@ lifestyle advice, lifestyle modification, lifestyle changes, lifestyle measures,
 patient information, information leaflet, written information, handout, patient education
 self-monitoring, home monitoring, self monitor, self testing, remote monitoring, telemonitoring
 repeat prescription, refill, repeat script, repeat medication
-over-the-counter use, over the counter, otc, self medicating, self medication, non prescription, without prescription, ?buys herself, ?buys himself, ?bought
+over-the-counter use, over the counter, otc, self medicating, self medication, non prescription, without prescription, ?buys herself, ?buys himself
 prior authorisation, prior auth, funding request, cost coverage, cost approval > health insurance
 off-label use, off label
 private care, privately, private clinic, private hospital, self pay
@@ -128,11 +128,11 @@ allied health professional, allied health
  optometrist, optician, optometry > eye test, eye
  audiology, audiologist > hearing test, hearing
 # procedure
-rehabilitation, rehab, rehabilitative, reablement, neurorehabilitation, early rehabilitation, convalescence, intermediate care, subacute rehab, prehabilitation
+rehabilitation, rehab, rehabilitative, reablement, neurorehabilitation, convalescence, intermediate care, prehabilitation
  physiotherapy, physio, physiotherapist, physical therapy, physical therapist, hydrotherapy, physiotherapeutic, home exercise programme, exercise therapy, manual therapy, gait training, strengthening exercises, PT/OT < allied health professional
  occupational therapy, occupational therapist, OT, ergotherapy, PT/OT < allied health professional
  speech therapy, speech and language therapy, speech therapist, SALT, slt, slp, swallow assessment, speech language pathology, speech pathologist, logopaedics, logopaedic, speech and language therapist, swallow evaluation, swallow screen, swallowing assessment < allied health professional
-physical examination, examination, physical exam, o/e, PE:, clinical examination, physical findings, clinical findings, examination findings, exam findings
+physical examination, examination, physical exam, o/e, PE:, physical findings, clinical findings, exam findings
  rectal examination, dre, pr exam, digital rectal examination, rectal exam, pr examination, prostate exam, prostate examination > rectum, prostate
  pelvic examination, pelvic exam, speculum, bimanual, vaginal examination, internal examination, gynaecological examination > pelvis
  breast examination, breast exam > breast
@@ -146,13 +146,13 @@ Barthel index, barthel > activities of daily living
 Waterlow score, waterlow, braden, pressure risk, norton score > pressure ulcer
 malnutrition score, must score, nutritional risk screening, mini nutritional assessment, MUST # > malnutrition
 # device
-implant, implanted, prosthesis, prosthetic, metalwork, ?metal, ?device, implantation, hardware, ?foreign material
+implant, implanted, prosthesis, prosthetic, metalwork, ?metal, ?device, hardware, ?foreign material
 walking aid, mobility aid, assistive device, gait aid, ?aid to walk
- walking stick, cane, ?stick, walking cane, quad stick, with a stick, uses a stick, two sticks, one stick
- walking frame, zimmer, rollator, walker, zimmer frame, wheeled walker, wheeled frame, with a frame, uses a frame, ?frame
+ walking stick, cane, ?stick, quad stick, with a stick, uses a stick, two sticks, one stick
+ walking frame, zimmer, rollator, walker, wheeled frame, with a frame, uses a frame
  crutches, crutch
  wheelchair, mobility scooter, wheel chair, powerchair
-home adaptation, stairlift, stair lift, grab rail, commode, hoist, grab bar, hand rail, handrail, raised toilet seat, shower chair, shower seat, wet room, perching stool, hospital bed, key safe, keysafe, home modification, ?adaptations, ?equipment > housing
+home adaptation, stairlift, stair lift, grab rail, commode, hoist, grab bar, hand rail, handrail, raised toilet seat, shower chair, shower seat, wet room, perching stool, hospital bed, key safe, keysafe, home modification, ?adaptations > housing
 personal alarm, pendant alarm, falls alarm, care alarm, careline, lifeline, telecare, life alert, emergency call system > fall
 medical alert bracelet, medicalert, medic alert, steroid card, alert card, emergency card, allergy passport, alert bracelet, medical id
 syringe driver, syringe pump, csci, continuous subcutaneous infusion > palliative care

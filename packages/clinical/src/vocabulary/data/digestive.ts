@@ -1,7 +1,7 @@
 export const DIGESTIVE = `
 # condition, long-term
-gastro-oesophageal reflux disease, gord, gerd, reflux, acid reflux, gastroesophageal reflux, gastroesophageal reflux disease, gastro oesophageal reflux, reflux disease, oesophageal reflux, gastric reflux > oesophagus = acid reflux
-Barrett's oesophagus, barrett's, barrett's mucosa, barrett's metaplasia > oesophagus
+gastro-oesophageal reflux disease, gord, gerd, reflux, acid reflux, gastroesophageal reflux, gastroesophageal reflux disease, gastro oesophageal reflux > oesophagus = acid reflux
+Barrett's oesophagus, barrett's, barrett's metaplasia > oesophagus
 achalasia > oesophagus
 eosinophilic oesophagitis > oesophagus
 oesophageal stricture, schatzki ring, oesophageal stenosis, peptic stricture > oesophagus
@@ -9,10 +9,10 @@ oesophageal varices, varices, variceal, ?swollen veins in the gullet > cirrhosis
  gastric varices, fundal varices
 gastroparesis, delayed gastric emptying, gastric emptying disorder < stomach problem > stomach
 bowel disease, bowel problem, bowel condition, bowel disorder, bowel trouble, intestinal disease, gut problem, gastrointestinal disease, gi disease, enteropathy, ?digestive problem > bowel
- inflammatory bowel disease, ibd, chronic inflammatory bowel disease, indeterminate colitis
-  Crohn's disease, crohn, morbus crohn, crohn's colitis, crohn's ileitis, regional enteritis
-  ulcerative colitis, UC, pancolitis, colitis ulcerosa, ulcerative proctitis, ulcerative pancolitis < colitis
- irritable bowel syndrome, ibs, irritable bowel, spastic colon, functional bowel disorder, ibs d, ibs c
+ inflammatory bowel disease, ibd, indeterminate colitis
+  Crohn's disease, crohn, crohn's colitis, crohn's ileitis, regional enteritis
+  ulcerative colitis, UC, pancolitis, colitis ulcerosa, ulcerative proctitis < colitis
+ irritable bowel syndrome, ibs, irritable bowel, spastic colon, functional bowel disorder
  coeliac disease, coeliac, coeliac sprue, gluten enteropathy, gluten sensitive enteropathy < autoimmune disease > gluten
  diverticular disease, diverticulosis, diverticula, ?pouches in the bowel > colon = small pouches in the bowel wall
  microscopic colitis, collagenous colitis, lymphocytic colitis < colitis
@@ -24,13 +24,13 @@ malabsorption, malassimilation, maldigestion
  fructose malabsorption, fructose intolerance
 lactose intolerance, lactose intolerant, lactase deficiency, lactose malabsorption
 liver disease, liver problem, chronic liver disease, cld, liver damage, hepatopathy, hepatic disease, liver condition, liver disorder, liver trouble, hepatic impairment, hepatic dysfunction, liver dysfunction, liver impairment, liver parenchymal damage > liver
- fatty liver, nafld, masld, hepatic steatosis, steatosis, fatty liver disease, non alcoholic fatty liver disease, steatosis hepatis, steatotic liver disease, mafld, fatty infiltration of the liver, liver steatosis, echogenic liver, ?fat in the liver
+ fatty liver, nafld, masld, hepatic steatosis, steatosis, fatty liver disease, non alcoholic fatty liver disease, steatotic liver disease, mafld, fatty infiltration of the liver, echogenic liver, ?fat in the liver
   steatohepatitis, NASH, MASH
  alcohol-related liver disease, alcoholic liver disease, arld, alcoholic hepatitis, alcohol associated liver disease, alcoholic steatohepatitis, alcoholic fatty liver > alcohol
- cirrhosis, cirrhotic, liver cirrhosis, hepatic cirrhosis, cirrhosis of the liver, end stage liver disease, esld, ?liver scarring, ?scarred liver, ?scarring of the liver = scarring of the liver
+ cirrhosis, cirrhotic, end stage liver disease, esld, ?liver scarring, ?scarred liver, ?scarring of the liver = scarring of the liver
   decompensated cirrhosis, decompensated liver disease, hepatic decompensation, decompensated liver cirrhosis
   alcoholic cirrhosis, alcoholic liver cirrhosis, alcohol related cirrhosis, ethyltoxic cirrhosis, ethyl toxic liver cirrhosis < alcohol-related liver disease
- liver fibrosis, hepatic fibrosis
+ liver fibrosis, hepatic fibrosis < fibrosis
  portal hypertension, portal hypertensive, portal hypertensive gastropathy
  hepatitis, liver inflammation, ?inflamed liver = inflammation of the liver
   autoimmune hepatitis, aih < autoimmune disease
@@ -40,7 +40,7 @@ liver disease, liver problem, chronic liver disease, cld, liver damage, hepatopa
  Gilbert's syndrome, gilbert's disease, meulengracht > bilirubin
  Wilson's disease < genetic condition
  Budd-Chiari syndrome, budd chiari
-haemochromatosis, iron overload, haemosiderosis, siderosis, ?too much iron < genetic condition > ferritin
+haemochromatosis, iron overload, ?too much iron < genetic condition > ferritin
 chronic pancreatitis < pancreatitis
 pancreatic insufficiency, exocrine pancreatic insufficiency, PEI, pancreatic exocrine insufficiency > pancreas
 functional dyspepsia, non ulcer dyspepsia < indigestion > stomach
@@ -66,7 +66,7 @@ hernia, herniae > abdomen
  epigastric hernia
  diaphragmatic hernia > diaphragm
 bowel polyp, colonic polyp, colon polyp, colorectal polyp, tubular adenoma, tubulovillous adenoma, villous adenoma, sessile serrated lesion, hyperplastic polyp, adenomatous polyp, rectal polyp, sigmoid polyp, caecal polyp, colonic adenoma, colon adenoma, colorectal adenoma, sessile polyp, pedunculated polyp, serrated adenoma, serrated polyp < polyp > colon
-haemorrhoids, piles, haemorrhoid, haemorrhoidal > anus = piles
+haemorrhoids, piles, haemorrhoid > anus = piles
 anal fissure, fissure in ano > anus
 anal fistula, fistula in ano, perianal fistula < fistula > anus
 rectal prolapse > rectum
@@ -74,13 +74,13 @@ pilonidal sinus, pilonidal cyst, pilonidal abscess
 colitis, enterocolitis, ?inflamed bowel, ?bowel inflammation < bowel disease > colon
  ischaemic colitis
 proctitis > rectum
-oesophagitis, reflux oesophagitis, erosive oesophagitis > oesophagus
+oesophagitis, reflux oesophagitis > oesophagus
 duodenitis > duodenum
 ascites, ?fluid in the abdomen, ?fluid in the tummy, ?fluid in the belly, ?abdominal fluid > liver, abdomen = fluid in the tummy
 cholestasis > liver
 pancreatic cyst, ipmn, pseudocyst, intraductal papillary mucinous neoplasm, walled off necrosis < cyst > pancreas
 liver cyst, hepatic cyst < cyst > liver
-malnutrition, malnourished, underweight, undernutrition, undernourished, protein calorie malnutrition
+malnutrition, malnourished, underweight, undernutrition, undernourished
 refeeding syndrome
 gastric polyp, fundic gland polyp < polyp > stomach
 gallbladder polyp < polyp, gallbladder disease > gallbladder
@@ -92,7 +92,7 @@ pouchitis > ulcerative colitis
 diastasis recti, divarication
 ileitis, terminal ileitis > small bowel
 stomach problem, stomach trouble, stomach condition, gastric disease, gastric problem > stomach
- gastritis, gastropathy, antral gastritis, gastric erosions, pangastritis > stomach = an inflamed stomach lining
+ gastritis, gastropathy, gastric erosions, pangastritis > stomach = an inflamed stomach lining
 gallbladder disease, gallbladder problem, gallbladder trouble, biliary disease > gallbladder
  gallstones, gallstone, cholelithiasis, gall stones, biliary colic, cholecystolithiasis, gallbladder stone, gallbladder calculi, biliary calculi, ?stones in the gallbladder > gallbladder
   bile duct stone, choledocholithiasis, cbd stone, common bile duct stone, cbd calculus, ductal stone
@@ -123,8 +123,8 @@ cholecystitis, gallbladder inflammation, gallbladder infection, gallbladder empy
 cholangitis, biliary sepsis, bile duct infection, cholangiosepsis < infection > bile duct
 appendicitis, inflamed appendix, burst appendix, ruptured appendix > appendix
 diverticulitis < diverticular disease
-peritonitis, spontaneous bacterial peritonitis, ?sbp, faecal peritonitis < infection > peritoneum
-bowel obstruction, sbo, small bowel obstruction, intestinal obstruction, blocked bowel, large bowel obstruction, lbo, mechanical ileus, subileus, adhesive ileus, obstructed bowel, bowel blockage < bowel disease
+peritonitis, spontaneous bacterial peritonitis, ?sbp < infection > peritoneum
+bowel obstruction, sbo, small bowel obstruction, intestinal obstruction, blocked bowel, large bowel obstruction, lbo, mechanical ileus, subileus, adhesive ileus, obstructed bowel, bowel blockage < bowel disease, obstruction
  volvulus
  intussusception
 bowel perforation, perforated viscus, perforated bowel, perforated ulcer, perforated peptic ulcer, perforated duodenal ulcer, perforated diverticulitis, perforated appendix, intestinal perforation, colonic perforation, colon perforation, sigmoid perforation, hollow organ perforation, gastric perforation < perforation > bowel
@@ -136,36 +136,36 @@ drug-induced liver injury, dili, hepatotoxicity, liver toxicity, hepatic toxicit
 strangulated hernia, incarcerated hernia, strangulated inguinal hernia, strangulated femoral hernia, obstructed hernia < hernia
 toxic megacolon < bowel disease
 pseudo-obstruction, ogilvie syndrome < bowel disease
-gastric outlet obstruction > stomach
+gastric outlet obstruction < obstruction > stomach
 oesophageal perforation, boerhaave < perforation > oesophagus
-food bolus obstruction, food impaction > oesophagus
+food bolus obstruction, food impaction < obstruction > oesophagus
 liver abscess, hepatic abscess < abscess > liver
 obstructive jaundice, biliary obstruction, bile duct obstruction, posthepatic jaundice, ?blocked bile duct < jaundice > bile duct
 # condition, self-limiting
-gastroenteritis, stomach bug, tummy bug, food poisoning, stomach flu, traveller's diarrhoea, enteritis, gi bug, vomiting bug, sickness bug, gastrointestinal infection, gi infection < infection = a tummy bug
-ileus, paralytic ileus, intestinal atony, bowel atony > bowel
+gastroenteritis, stomach bug, tummy bug, food poisoning, stomach flu, traveller's diarrhoea, gi bug, vomiting bug, sickness bug, gastrointestinal infection, gi infection < infection = a tummy bug
+ileus, intestinal atony, bowel atony > bowel
 # finding
 abnormal liver tests, deranged lfts, abnormal lfts, transaminitis, elevated liver enzymes, raised liver enzymes, raised lfts, elevated lfts, elevated transaminases, raised transaminases, lft derangement, elevated liver values, transaminase elevation > liver function
 pneumoperitoneum, free air > bowel perforation
 free fluid
 biliary sludge, gallbladder sludge > gallbladder
-duct dilatation, dilated cbd, biliary dilatation, dilated bile ducts, bile duct dilatation, dilated common bile duct, double duct sign > bile duct
-villous atrophy > coeliac disease
+duct dilatation, dilated cbd, biliary dilatation, dilated bile ducts, bile duct dilatation, dilated common bile duct, double duct sign < dilatation > bile duct
+villous atrophy < atrophy > coeliac disease
 spider naevi, palmar erythema, caput medusae > liver disease
 hypoalbuminaemia, low albumin > albumin
 hyperbilirubinaemia > bilirubin
-liver lesion, hepatic lesion, focal liver lesion, liver nodule, lesion in the liver, ?spot on the liver < lesion > liver
+liver lesion, hepatic lesion, liver nodule, lesion in the liver, ?spot on the liver < lesion > liver
 pancreatic lesion < lesion > pancreas
 mucosal healing, endoscopic remission < remission > inflammatory bowel disease
 # test
 Child-Pugh score, child pugh, child turcotte pugh, ctp score > cirrhosis
 MELD score, MELD, ukeld, meld na, labmeld > cirrhosis
-FibroScan, elastography, liver stiffness, transient elastography, fibro scan < imaging > liver
+FibroScan, elastography, liver stiffness, fibro scan < imaging > liver
 oesophageal manometry, manometry, ph study > oesophagus
 Bristol stool scale, bristol stool
 hydrogen breath test > small intestinal bacterial overgrowth
 SeHCAT scan, sehcat < nuclear medicine scan > bile acid malabsorption
-Blatchford score, blatchford, rockall, glasgow blatchford > upper gastrointestinal bleeding
+Blatchford score, blatchford, rockall > upper gastrointestinal bleeding
 Harvey-Bradshaw index, harvey bradshaw, hbi, ses cd > crohn's disease
 Mayo score, mayo endoscopic, partial mayo, uceis, sccai > ulcerative colitis
 Montreal classification > inflammatory bowel disease
@@ -189,7 +189,7 @@ endoscopy, endoscopic, camera test, ?camera, ?scope, endoscopically, ?scoped < i
  ERCP, sphincterotomy, endoscopic retrograde cholangiopancreatography, endoscopic retrograde cholangiography, erc, papillotomy > bile duct
  endoscopic ultrasound, eus, endosonography, endosonographic < ultrasound
  endoscopic mucosal resection, endoscopic submucosal dissection, endoscopic resection, mucosectomy
- enteroscopy, balloon enteroscopy
+ enteroscopy
  pouchoscopy
 polypectomy, polyp removal, polyp removed, snare resection, cold snare, hot snare > polyp
 variceal banding, band ligation, evl, variceal ligation, variceal band ligation, banding of varices, varices banded, ?banding, ?banded > oesophageal varices
@@ -201,7 +201,7 @@ abdominal surgery, abdominal operation, ?tummy operation, ?tummy surgery < surge
  cholecystectomy, lap chole, gallbladder removed, gallbladder removal, gallbladder out, gallbladder surgery, ccy, ?gallbladder taken out, ?gallbladder operation > gallbladder, gallstones = removal of the gallbladder
  hernia repair, herniorrhaphy, hernioplasty, mesh repair, hernia surgery, hernia operation, herniotomy, lichtenstein, tapp, tep repair > hernia
  bowel resection, bowel surgery, bowel operation, intestinal resection, ?bowel removed > bowel
-  colectomy, hemicolectomy, sigmoidectomy, proctocolectomy, colon resection, colonic resection, sigmoid resection, sigmoid colectomy, colon surgery, panproctocolectomy, ?colon removed > colon = removal of part of the large bowel
+  colectomy, hemicolectomy, sigmoidectomy, proctocolectomy, colon resection, colonic resection, sigmoid resection, colon surgery, panproctocolectomy, ?colon removed > colon = removal of part of the large bowel
   anterior resection, rectal resection, rectum resection, total mesorectal excision, tme, proctectomy > rectum
   abdominoperineal resection, aper, rectal extirpation, rectal amputation > rectum
   Hartmann's procedure, hartmann's operation, hartmann resection > colon
@@ -218,7 +218,7 @@ abdominal surgery, abdominal operation, ?tummy operation, ?tummy surgery < surge
   gastric band, lap band
   duodenal switch
   gastric balloon
- pancreatectomy, whipple, pancreaticoduodenectomy, pancreatic resection, pancreatic head resection, pancreatoduodenectomy, duodenopancreatectomy, pylorus preserving, kausch whipple, whipple's procedure, pancreatic surgery, pancreatic tail resection > pancreas
+ pancreatectomy, whipple, pancreaticoduodenectomy, pancreatic resection, pancreatic head resection, pancreatoduodenectomy, duodenopancreatectomy, pylorus preserving, pancreatic surgery, pancreatic tail resection > pancreas
  liver resection, hepatectomy, hemihepatectomy, hepatic resection, liver surgery, liver segment resection, trisectionectomy > liver
  splenectomy, spleen removed, spleen removal > spleen, asplenia = removal of the spleen
  adhesiolysis
@@ -242,7 +242,7 @@ nutritional support, nutrition support, artificial nutrition, ?feeding support >
 percutaneous biliary drainage, ptcd, ptbd, percutaneous transhepatic cholangiography < drainage > bile duct
 endoscopic haemostasis, haemoclip, haemostatic clip, endoclip, clip application, argon plasma coagulation, haemospray > gastrointestinal bleeding
 # device
-stoma, ostomy, stoma bag, anus praeter, stoma formation, artificial anus > bowel
+stoma, ostomy, stoma bag, anus praeter, artificial anus > bowel
  colostomy, descendostomy, transversostomy, sigmoidostomy > colon
  ileostomy, ileostoma > small bowel
  urostomy, ileal conduit

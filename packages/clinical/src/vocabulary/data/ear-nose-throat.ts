@@ -32,7 +32,7 @@ hyperacusis > hearing
 ototoxicity < adverse drug reaction > hearing
 persistent postural-perceptual dizziness, pppd < dizziness
 chronic sinusitis, chronic rhinosinusitis < sinusitis
-septal perforation > nose
+septal perforation < perforation > nose
 enlarged tonsils, tonsillar hypertrophy, adenotonsillar hypertrophy > tonsil
 tonsil stones, tonsillolith > tonsil
 thyroglossal cyst < cyst > neck
@@ -51,7 +51,7 @@ ear infection, otitis, infected ear < infection, ear problem > ear
  otitis media, aom, middle ear infection, csom = a middle ear infection
  otitis externa, swimmer's ear = an outer ear infection
  mastoiditis
-earwax, ear wax, cerumen, wax, impacted wax, wax impaction < ear problem > ear
+earwax, ear wax, cerumen, wax < ear problem > ear
 labyrinthitis, vestibular neuritis, vestibular neuronitis, inner ear infection, vestibulopathy > vertigo, ear
 sinusitis, sinus infection, rhinosinusitis, pansinusitis < infection > paranasal sinus
 throat infection < infection > throat
@@ -63,13 +63,13 @@ laryngitis > larynx
 parotitis, sialadenitis > salivary gland
 dental abscess, tooth abscess, dental infection, tooth infection < abscess, dental problem > tooth
 # test
-hearing test, audiogram, audiometry, tympanometry, hearing screen, pure tone audiometry, audiometric, hearing assessment, hearing check, otoacoustic emissions, oae, abr, ?hearing tested, ?hearing checked < investigation > hearing
+hearing test, audiogram, audiometry, tympanometry, hearing screen, audiometric, hearing assessment, hearing check, otoacoustic emissions, oae, abr, ?hearing tested, ?hearing checked < investigation > hearing
 otoscopy, otoscopic, ear examination, ear exam > ear
 Dix-Hallpike test, dix hallpike, hallpike > vertigo
 Centor score, centor, feverpain > sore throat
 tuning fork test, rinne, weber test > hearing
 # procedure
-nasendoscopy, laryngoscopy, nasal endoscopy, panendoscopy, microlaryngoscopy, flexible laryngoscopy < endoscopy > larynx
+nasendoscopy, laryngoscopy, nasal endoscopy, panendoscopy, microlaryngoscopy < endoscopy > larynx
 ear syringing, ear irrigation, microsuction, wax removal, ear lavage, cerumen removal, ears syringed > earwax
 Epley manoeuvre, epley > benign paroxysmal positional vertigo
 dental treatment, dental work, dental procedure, root canal, dental surgery, oral surgery, dental filling, dental clearance, dental restoration > tooth
@@ -86,7 +86,7 @@ mandibulectomy < surgery > jaw
 # procedure < surgery
 tonsillectomy, tonsils removed, tonsils out, adenotonsillectomy, tonsillotomy, tonsil removal, ?tonsils taken out > tonsil, tonsillitis = removal of the tonsils
 adenoidectomy, adenotonsillectomy, adenotomy, adenoids removed > adenoids
-grommets, grommet, ear tubes, myringotomy, tympanostomy, ventilation tubes, pe tubes, tympanostomy tubes > ear, glue ear
+grommets, grommet, ear tubes, myringotomy, tympanostomy, ventilation tubes, pe tubes > ear, glue ear
 tympanoplasty, myringoplasty > eardrum
 mastoidectomy > ear
 stapedectomy > ear
@@ -95,7 +95,7 @@ sinus surgery, FESS > paranasal sinus
 parotidectomy > salivary gland
 neck dissection < lymph node dissection, neck surgery > neck
 # device
-hearing aid, baha, bone anchored hearing aid > hearing loss, ear, hearing
+hearing aid, baha > hearing loss, ear, hearing
 cochlear implant < implant > hearing loss, hearing
 dentures, denture, false teeth, dental prosthesis, dental plate > tooth
 dental implant < implant > tooth

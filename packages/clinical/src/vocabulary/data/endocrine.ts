@@ -10,20 +10,20 @@ diabetes, diabetes mellitus, diabetic, dm, sugar diabetes, ?sugar problems, ?sug
  post-transplant diabetes, nodat, ptdm
 prediabetes, pre diabetes, prediabetic, pre diabetic, impaired glucose tolerance, impaired fasting glucose, non diabetic hyperglycaemia, borderline diabetes, igt, ifg, ndh, impaired fasting glycaemia > hba1c
 diabetic complication, complications of diabetes, diabetes complication, microvascular complication, ?diabetic damage < complication > diabetes
- diabetic foot, diabetic foot syndrome, diabetic foot disease < foot problem > foot
+ diabetic foot < foot problem > foot
   diabetic foot infection < infection
 metabolic syndrome, insulin resistance
-obesity, obese, morbid obesity, adiposity, adipositas, morbidly obese, severe obesity < cardiovascular risk factor > body mass index, weight
+obesity, obese, morbid obesity, adiposity, adipositas < cardiovascular risk factor > body mass index, weight
 overweight, excess weight > body mass index, weight
-hyperlipidaemia, dyslipidaemia, hld, hyperlipoproteinaemia, lipid disorder, lipid metabolism disorder, mixed hyperlipidaemia, high lipids, raised lipids < cardiovascular risk factor > lipids = raised blood fats
+hyperlipidaemia, dyslipidaemia, hld, hyperlipoproteinaemia, lipid disorder, lipid metabolism disorder, high lipids, raised lipids < cardiovascular risk factor > lipids = raised blood fats
  hypercholesterolaemia, high cholesterol, raised cholesterol, elevated cholesterol, ?cholesterol problem > cholesterol = high cholesterol
   familial hypercholesterolaemia, hefh, familial hyperlipidaemia < genetic condition
  hypertriglyceridaemia, high triglycerides, raised triglycerides, elevated triglycerides > triglycerides
-primary aldosteronism, conn's syndrome, hyperaldosteronism, primary hyperaldosteronism > adrenal gland
+primary aldosteronism, conn's syndrome, hyperaldosteronism > adrenal gland
 phaeochromocytoma, paraganglioma < adrenal tumour > adrenal gland
 adrenal adenoma, adrenal nodule, adrenal incidentaloma < adrenal tumour > adrenal gland
 congenital adrenal hyperplasia > adrenal gland
-pituitary adenoma, pituitary tumour, macroadenoma, microadenoma, pituitary macroadenoma, pituitary microadenoma, pituitary mass, pituitary lesion < benign tumour > pituitary gland
+pituitary adenoma, pituitary tumour, macroadenoma, microadenoma, pituitary mass, pituitary lesion < benign tumour > pituitary gland
  prolactinoma > prolactin
 hyperprolactinaemia > prolactin, pituitary gland
 growth hormone deficiency > pituitary gland
@@ -38,7 +38,7 @@ empty sella > pituitary gland
 lipodystrophy
 endocrine disorder, endocrine disease, endocrinopathy, hormone problem, hormone disorder, hormonal problem
  thyroid disease, thyroid problem, thyroid disorder, thyroid condition, thyroid dysfunction, thyroid trouble, thyroid issue > thyroid gland, thyroid function
-  hypothyroidism, hypothyroid, underactive thyroid, myxoedema, autoimmune hypothyroidism, hypothyreosis, low thyroid, under active thyroid, thyroid underactivity, thyroid hypofunction, ?sluggish thyroid, ?slow thyroid = an underactive thyroid
+  hypothyroidism, hypothyroid, underactive thyroid, myxoedema, hypothyreosis, under active thyroid, thyroid underactivity, thyroid hypofunction, ?sluggish thyroid = an underactive thyroid
    subclinical hypothyroidism, latent hypothyroidism
    congenital hypothyroidism
   hyperthyroidism, hyperthyroid, overactive thyroid, thyrotoxicosis, thyrotoxic, hyperthyreosis, over active thyroid, thyroid overactivity, thyroid hyperfunction = an overactive thyroid
@@ -94,7 +94,7 @@ thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery, thyroid rese
 parathyroidectomy, parathyroid surgery < surgery, neck surgery > parathyroid gland
 adrenalectomy, ?adrenal removed < surgery > adrenal gland
 transsphenoidal surgery, transsphenoidal, trans sphenoidal, pituitary surgery, hypophysectomy < surgery > pituitary gland
-radioiodine, radioactive iodine, rai, radioiodine therapy, radioiodine ablation, i 131, iodine 131 > thyroid gland
+radioiodine, radioactive iodine, rai, radioiodine ablation, i 131, iodine 131 > thyroid gland
 # device
 insulin pump, csii, hybrid closed loop, omnipod, t slim, minimed > diabetes
 glucose monitor, cgm, continuous glucose monitor, continuous glucose monitoring, freestyle libre, libre, dexcom, glucometer, glucose sensor, flash glucose monitoring, glucose meter, blood glucose meter, test strips, ?sensor > glucose
@@ -104,7 +104,7 @@ xanthelasma, xanthoma, corneal arcus > hyperlipidaemia
 ketosis, ketonuria, ketonaemia > ketones
 striae, stretch marks
 # topic
-carbohydrate counting, carb counting, carb ratio, insulin to carb ratio, carbohydrate ratio, bread units > diabetes
+carbohydrate counting, carb counting, carb ratio, carbohydrate ratio, bread units > diabetes
 sliding scale, variable rate insulin, vriii, correction dose > diabetes
 basal-bolus regimen, basal bolus, intensified insulin therapy, multiple daily injections > diabetes
 steroid cover, stress dosing, stress dose > adrenal insufficiency

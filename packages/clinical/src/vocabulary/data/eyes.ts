@@ -2,13 +2,13 @@ export const EYES = `
 # condition, long-term
 eye disease, eye problem, eye condition, eye disorder, eye trouble, ocular disease, ocular history > eye
  cataract, lens opacity, nuclear sclerosis, ?cloudy lens > vision = a cloudy lens in the eye
- glaucoma, open angle glaucoma, poag, glaucomatous, normal tension glaucoma > intraocular pressure
+ glaucoma, open angle glaucoma, poag, glaucomatous > intraocular pressure
  ocular hypertension, raised eye pressure, high eye pressure > intraocular pressure
  macular degeneration, amd, armd, age related macular degeneration, macula degeneration > retina, vision
   wet macular degeneration, wet amd, neovascular amd
   dry macular degeneration, dry amd, geographic atrophy
  retinopathy > retina = damage to the back of the eye
-  diabetic retinopathy, npdr, pdr, background retinopathy, diabetic eye disease, proliferative retinopathy, nonproliferative retinopathy, non proliferative retinopathy, pre proliferative retinopathy, background dr, proliferative diabetic retinopathy < diabetic complication
+  diabetic retinopathy, npdr, pdr, background retinopathy, diabetic eye disease, proliferative retinopathy, nonproliferative retinopathy, non proliferative retinopathy, pre proliferative retinopathy, background dr < diabetic complication
   hypertensive retinopathy
   central serous retinopathy
  maculopathy, macular oedema > retina
@@ -29,13 +29,13 @@ refractive error > vision
  hypermetropia, hyperopia, long sighted, farsighted
  astigmatism
  presbyopia
-visual impairment, sight impaired, partially sighted, blindness, registered blind, legally blind, low vision, ?blind, visually impaired, poor eyesight, severely sight impaired > vision
+visual impairment, sight impaired, partially sighted, blindness, registered blind, legally blind, low vision, ?blind, visually impaired, poor eyesight > vision
 colour blindness, colour blind > vision
 # condition, major-event < eye disease
 retinal detachment, detached retina, retinal tear, retinal break, retinal hole > retina
 acute angle-closure glaucoma, angle closure, acute glaucoma, narrow angle glaucoma, closed angle glaucoma < glaucoma
-retinal vein occlusion, crvo, brvo > retina
-retinal artery occlusion, crao > retina
+retinal vein occlusion, crvo, brvo < occlusion > retina
+retinal artery occlusion, crao < occlusion > retina
 vitreous haemorrhage
 uveitis, iritis, iridocyclitis, chorioretinitis
  retinitis
@@ -90,7 +90,7 @@ eye surgery, eye operation < surgery > eye
  enucleation
 intravitreal injection, eye injection, intravitreal, ivom > retina
 # device
-glasses, spectacles, eyeglasses, reading glasses, varifocals, bifocals, corrective lenses, ?specs > vision, eye
+glasses, spectacles, eyeglasses, varifocals, bifocals, corrective lenses, ?specs > vision, eye
 contact lenses, contact lens > vision
 # condition, long-term < eye disease
 optic neuropathy, optic atrophy, naion > optic nerve
@@ -98,7 +98,7 @@ posterior capsule opacification > cataract surgery
 choroidal naevus > retina
 Charles Bonnet syndrome > visual impairment
 blocked tear duct, nasolacrimal duct obstruction
-narrow angles, narrow anterior chamber angle, occludable angles, shallow anterior chamber, anatomically narrow angles > glaucoma
+narrow angles, narrow anterior chamber angle, occludable angles, shallow anterior chamber > glaucoma
 # symptom
 metamorphopsia, distorted vision < visual disturbance
 night blindness < visual disturbance

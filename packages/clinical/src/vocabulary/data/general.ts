@@ -1,17 +1,17 @@
 export const GENERAL = `
 # condition
-infection, infected, infectious disease, infective, superinfection, focus of infection, infectious focus, infective episode
-allergy, allergic, hypersensitivity, allergic reaction, allergic response, sensitised to
+infection, infected, infectious disease, infective, superinfection, infectious focus
+allergy, allergic, hypersensitivity, allergic reaction, sensitised to
  drug allergy, medication allergy, medicine allergy
  food allergy
-adverse drug reaction, adr, side effect, adverse effect, adverse reaction, intolerance, intolerant, adverse event, drug reaction, reaction to medication, medication reaction, treatment related toxicity, treatment toxicity, drug toxicity, ?chemotherapy toxicity, ?chemo toxicity, poorly tolerated, ?unwanted effect, ?ill effects, ?bad reaction, ?tolerability
-injury, injured, trauma, ?hurt herself badly
-complication, sequela, ?went wrong, ?go wrong, ?setback
+adverse drug reaction, adr, side effect, adverse effect, adverse reaction, intolerance, intolerant, adverse event, drug reaction, reaction to medication, medication reaction, treatment related toxicity, treatment toxicity, drug toxicity, ?chemotherapy toxicity, ?chemo toxicity, poorly tolerated, ?unwanted effect, ?ill effects, ?bad reaction
+injury, injured, trauma
+complication, sequela, ?setback
 # condition, long-term
 autoimmune disease, ?autoimmune, autoimmune condition, autoimmune disorder, autoimmunity, immune mediated disease
 genetic condition, genetic disorder, inherited condition, ?hereditary, ?inherited, genetic disease, hereditary disease, hereditary condition, inherited disorder, inherited disease, genetic syndrome, autosomal dominant, autosomal recessive, x linked
-disability, disabled, degree of disability, handicap
-chronic pain, persistent pain, long term pain, chronic pain syndrome, pain disorder < pain
+disability, disabled, handicap
+chronic pain, persistent pain, long term pain, pain disorder < pain
 chronic fatigue syndrome, cfs, me/cfs, myalgic encephalomyelitis > fatigue
 long COVID, post covid syndrome, post covid condition > covid-19
 frailty, frail
@@ -30,7 +30,7 @@ multiple chemical sensitivity
 autoinflammatory disease, periodic fever syndrome
 # condition, major-event
 anaphylaxis, anaphylactic, anaphylactic shock, anaphylactoid, severe allergic reaction < allergy = a severe allergic reaction
-organ failure, multi organ failure, multiorgan failure, multiple organ failure, multiorgan dysfunction, multi organ dysfunction, end organ damage
+organ failure, multi organ failure, multiorgan failure, multiorgan dysfunction, multi organ dysfunction, end organ damage
 serotonin syndrome, serotonin toxicity < adverse drug reaction
 neuroleptic malignant syndrome, NMS < adverse drug reaction
 malignant hyperthermia, malignant hyperpyrexia < anaesthetic problem
@@ -38,7 +38,7 @@ suxamethonium apnoea, sux apnoea, pseudocholinesterase deficiency < anaesthetic 
 transfusion reaction, trali < complication > blood transfusion
 # condition, self-limiting
 angioedema, angio oedema = deep swelling of the skin
-dehydration, dehydrated, exsiccosis, volume depletion, volume depleted, fluid depleted, dry mucous membranes
+dehydration, dehydrated, exsiccosis, volume depletion, volume depleted, fluid depleted
 hypothermia, hypothermic > temperature
 heatstroke, heat stroke, heat exhaustion
 motion sickness, travel sickness
@@ -48,7 +48,7 @@ inflammation, inflamed, inflammatory changes, inflammatory process, inflammatory
 cyst, cystic, cystic lesion
 polyp
 nodule, nodular, micronodule, nodularity
-lesion, space occupying lesion, focal lesion
+lesion
 calcification, calcified, calcific
 fibrosis, fibrotic = scarring
 stenosis, stricture, narrowing, narrowed, stenosed, stenotic = narrowing
@@ -60,7 +60,7 @@ incidental finding, incidentaloma, ?chance finding, ?unexpected finding
 remission, quiescent
  complete remission, cr1, molecular remission, full remission
  partial remission
-relapse, recurrence, relapsed, recurred, recurrent disease, recurrent tumour, tumour recurrence, local recurrence, recidive
+relapse, recurrence, relapsed, recurred, recurrent disease, recurrent tumour, tumour recurrence, recidive
 flare, flare up, exacerbation, flared, flaring, exacerbated, acute episode
 occlusion, occluded, blockage = a blockage
 obstruction, obstructed, obstructing, obstructive lesion
@@ -69,7 +69,7 @@ dilatation, dilation, dilated, ectasia, ectatic = widening
 atrophy, atrophic, atrophied, ?shrinkage
 hypertrophy, hypertrophic, hypertrophied
 wall thickening, thickened wall, mural thickening
-rupture, ruptured, ?burst
+rupture, ruptured
 infarction, infarct, infarcted
 erosion
 general condition, general state, general health, overall condition, state of health, general appearance, ?overall health

@@ -1,6 +1,6 @@
 export const GENETICS = `
 # test
-genetic test, genetic testing, gene test, genotype, genotyping, gene panel, exome sequencing, genome sequencing, genetics, ?gene, ?genetic, genetic analysis, genetic diagnostics, genetic workup, germline testing, germline test, genetic screening, genetic panel, genomic testing, genetic result, whole exome, molecular genetic, molecular genetics, panel sequencing, ?dna testing, ?genomics, wild type, wildtype < investigation > gene mutation
+genetic test, genetic testing, gene test, genotype, genotyping, gene panel, exome sequencing, genome sequencing, genetics, ?gene, ?genetic, genetic analysis, genetic diagnostics, genetic workup, germline testing, germline test, genetic screening, genetic panel, genomic testing, genetic result, whole exome, molecular genetic, panel sequencing, ?dna testing, ?genomics, wild type, wildtype < investigation > gene mutation
  karyotype, chromosome analysis, microarray, chromosomal analysis, array cgh, karyotyping, ?chromosomes < cytogenetics
  pharmacogenetic test, pharmacogenomics, cyp2d6, cyp2c19, dpyd, poor metaboliser, dpd testing, dpd status, ugt1a1, nudt15, cyp2c9
  HLA-B5701, hla b 5701, hla b57, hla b 57 01, b5701
@@ -18,10 +18,10 @@ genetic test, genetic testing, gene test, genotype, genotyping, gene panel, exom
   hypodiploidy, hypodiploid
   complex karyotype
 molecular testing, molecular pathology, next generation sequencing, ngs, mutation analysis, molecular analysis, molecular diagnostics, molecular markers, molecular profile, molecular findings, molecular pathological, molecular workup, mutation status, mutational analysis, mutation testing, genomic profiling, liquid biopsy, ctdna, foundationone, ?molecular, ?biomarkers, ?driver mutation, ?targetable < investigation, genetic test > gene mutation
- MGMT methylation, mgmt, mgmt promoter, mgmt status < tumour genetics
- IDH mutation, idh, idh1, idh2, idh status, isocitrate dehydrogenase < tumour genetics
+ MGMT methylation, mgmt < tumour genetics
+ IDH mutation, idh, idh1, idh2, isocitrate dehydrogenase < tumour genetics
 TP53, p53 < tumour genetics
-FLT3, flt3 itd < tumour genetics > acute myeloid leukaemia
+FLT3 < tumour genetics > acute myeloid leukaemia
 NPM1 < tumour genetics > acute myeloid leukaemia
 CEBPA < tumour genetics
 DNMT3A < tumour genetics
@@ -34,7 +34,7 @@ PML-RARA < tumour genetics
 CALR, calreticulin < tumour genetics
 IGHV < tumour genetics > chronic lymphocytic leukaemia
 MYD88 < tumour genetics
-MYC, c myc, mycn, n myc < tumour genetics
+MYC, mycn < tumour genetics
 BCL2, bcl 2 < tumour genetics
 BCL6, bcl 6 < tumour genetics
 PIK3CA < tumour genetics
@@ -61,7 +61,7 @@ gene mutation, mutation, pathogenic variant, gene variant, genetic variant, muta
  CFTR mutation, cftr, f508del > cystic fibrosis
  APOE4, apoe
 variant of uncertain significance, vus > genetic test
-carrier status, carrier, gene carrier, mutation carrier > genetic test
+carrier status, carrier, mutation carrier > genetic test
 consanguinity, consanguineous
 # condition, long-term < genetic condition
 chromosomal disorder, trisomy

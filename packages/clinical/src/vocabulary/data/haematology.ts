@@ -28,7 +28,7 @@ haemoglobinopathy < genetic condition, blood disorder
 G6PD deficiency, g6pd, favism < genetic condition
 hereditary spherocytosis, spherocytosis < genetic condition
 bleeding disorder, coagulopathy, bleeding tendency, ?clotting disorder, coagulation disorder, haemorrhagic diathesis, bleeding diathesis, clotting problem, clotting abnormality, ?bleeding problem, ?bleeds easily < blood disorder > clotting screen
- haemophilia, factor viii deficiency, factor ix deficiency, haemophilia a, haemophilia b, haemophiliac, christmas disease < genetic condition
+ haemophilia, factor viii deficiency, factor ix deficiency, haemophiliac, christmas disease < genetic condition
  von Willebrand disease, von willebrand, vwd
  immune thrombocytopenia, itp, idiopathic thrombocytopenic purpura, immune thrombocytopenic purpura, werlhof < thrombocytopenia, autoimmune disease
  platelet function disorder, thrombocytopathy
@@ -46,7 +46,7 @@ myeloproliferative neoplasm, mpn, myeloproliferative disorder, myeloproliferativ
  essential thrombocythaemia, essential thrombocytosis
  myelofibrosis, osteomyelofibrosis > bone marrow
 myelodysplastic syndrome, mds, myelodysplasia, myelodysplastic neoplasm < blood cancer > bone marrow
-monoclonal gammopathy, mgus, monoclonal gammopathy of undetermined significance < blood disorder > paraprotein
+monoclonal gammopathy, mgus < blood disorder > paraprotein
 asplenia, hyposplenism, asplenic, no spleen > spleen
 paroxysmal nocturnal haemoglobinuria, pnh
 hereditary haemorrhagic telangiectasia, hht < genetic condition
@@ -56,7 +56,7 @@ disseminated intravascular coagulation, dic, consumptive coagulopathy, consumpti
 thrombotic thrombocytopenic purpura, moschcowitz < thrombocytopenia
 heparin-induced thrombocytopenia, HIT < thrombocytopenia, adverse drug reaction
 haemophagocytic lymphohistiocytosis, hlh, macrophage activation syndrome, haemophagocytosis
-transplant rejection, rejection, graft rejection, graft failure, allograft rejection, acute rejection, chronic rejection, cellular rejection, humoral rejection, antibody mediated rejection, t cell mediated rejection, rejection episode, rejection reaction, abmr, tcmr, graft loss, transplant failure, ?reject, ?rejected < complication > transplant
+transplant rejection, rejection, graft rejection, graft failure, allograft rejection, abmr, tcmr, graft loss, transplant failure < complication > transplant
 graft-versus-host disease, gvhd, graft versus host, graft vs host, agvhd, cgvhd, gvh < complication > stem cell transplant
 post-transplant lymphoproliferative disorder, ptld < lymphoproliferative disorder, complication > transplant
 agranulocytosis < neutropenia
@@ -85,29 +85,29 @@ left shift, bandaemia > white cell count
 hyperferritinaemia > ferritin
 red cell antibodies, irregular antibodies, alloantibodies, antibody screen > blood group
 # procedure
-blood transfusion, transfusion, transfused, packed red cells, packed red blood cells, prbc, units of blood, units of red cells, ?blood products, received blood products, given blood products, blood products given, blood products transfused, red cell transfusion, rbc transfusion, red cell concentrate, red blood cell concentrate, erythrocyte concentrate, packed cells, units of prbc, unit of blood, red cell units, transfusion dependent, ?given blood, ?need blood, ?receive blood, ?received blood
+blood transfusion, transfusion, transfused, packed red cells, packed red blood cells, prbc, units of blood, units of red cells, ?blood products, received blood products, given blood products, blood products given, rbc transfusion, red cell concentrate, red blood cell concentrate, erythrocyte concentrate, packed cells, unit of blood, red cell units
  platelet transfusion, platelet concentrate, thrombocyte concentrate, pool of platelets, units of platelets
  plasma transfusion, ffp, fresh frozen plasma, cryoprecipitate
  exchange transfusion
 iron infusion, iv iron, intravenous iron > iron deficiency
 venesection, therapeutic phlebotomy, venesected, bloodletting, blood letting, ?blood removed > haemochromatosis
 plasma exchange, plasmapheresis, apheresis, plex, plasma separation, immunoadsorption
-transplant, transplantation, transplanted, allograft, organ transplant, solid organ transplant, retransplantation, re transplantation, ?new organ
- kidney transplant, renal transplant, renal transplantation, kidney transplantation, renal allograft, kidney allograft, kidney graft, renal graft, transplant kidney, transplanted kidney, ktx, ntx, ddrt, lrrt, ddkt, ldkt, renal tx, kidney tx, ?new kidney < surgery > kidney
- liver transplant, liver transplantation, olt, ldlt, liver graft, liver allograft, oltx, hepatic transplant, transplanted liver, ?new liver < surgery > liver
- heart transplant, cardiac transplant, heart transplantation, htx, oht, cardiac allograft, cardiac transplantation, ?new heart < surgery > heart
- lung transplant, lung transplantation, lutx, lung allograft, dltx, ?new lungs < surgery > lung
- pancreas transplant, pancreas transplantation, kidney pancreas transplant, islet transplant < surgery > pancreas
+transplant, transplantation, transplanted, allograft, retransplantation
+ kidney transplant, renal transplant, renal transplantation, kidney transplantation, renal allograft, kidney allograft, kidney graft, renal graft, transplant kidney, transplanted kidney, ktx, ntx, ddrt, lrrt, ddkt, ldkt, renal tx, kidney tx < surgery > kidney
+ liver transplant, liver transplantation, olt, ldlt, liver graft, liver allograft, oltx, hepatic transplant, transplanted liver < surgery > liver
+ heart transplant, cardiac transplant, heart transplantation, htx, oht, cardiac allograft, cardiac transplantation < surgery > heart
+ lung transplant, lung transplantation, lutx, lung allograft, dltx < surgery > lung
+ pancreas transplant, pancreas transplantation, islet transplant < surgery > pancreas
  corneal transplant, corneal graft, keratoplasty < eye surgery > cornea
- stem cell transplant, bone marrow transplant, hsct, bmt, stem cell transplantation, sct, bone marrow transplantation, pbsct, haematopoietic cell transplant, haematopoietic cell transplantation, blood stem cell transplantation, marrow transplant, ?stem cells > bone marrow
+ stem cell transplant, bone marrow transplant, hsct, bmt, stem cell transplantation, sct, bone marrow transplantation, pbsct, haematopoietic cell transplant, haematopoietic cell transplantation, marrow transplant > bone marrow
   autologous stem cell transplant, autologous stem cell transplantation, autologous transplant, autologous transplantation, asct, auto sct, auto hsct, autologous sct, autologous hsct, stem cell rescue
   allogeneic stem cell transplant, allogeneic stem cell transplantation, allogeneic transplant, allogeneic transplantation, allo sct, allo hsct, allosct, allogeneic sct, allogeneic hsct
 stem cell collection, stem cell harvest, stem cell apheresis, stem cell mobilisation, leukapheresis > stem cell transplant
 donor lymphocyte infusion, dli > stem cell transplant
 extracorporeal photopheresis, photopheresis > graft-versus-host disease
 # topic
-transplant donor, donor, living donor, deceased donor, living donation, live donor, cadaveric, postmortem donation, dbd, dcd donor, unrelated donor, sibling donor, matched donor, haploidentical, ?donated > transplant
-tissue typing, hla, hla typing, hla match, hla mismatch, hla identical, hla matched > transplant
+transplant donor, donor, living donor, deceased donor, living donation, cadaveric, postmortem donation, dbd, sibling donor, haploidentical > transplant
+tissue typing, hla > transplant
 # test
 Banff grade, banff > transplant rejection
 cold ischaemia time, cold ischaemic time, ischaemia time > transplant

@@ -2,8 +2,8 @@ export const INFECTIONS = `
 # condition, self-limiting < infection
 viral infection, viral illness, virus, viraemia, viral syndrome, virus infection, viral disease
  chickenpox, chicken pox, varicella, varicella infection < childhood illness
- shingles, herpes zoster, zoster, ramsay hunt syndrome, zoster ophthalmicus, herpes zoster ophthalmicus
- herpes simplex, herpes, hsv, hsv 1, hsv 2, hsv1, hsv2, herpetic
+ shingles, herpes zoster, zoster, ramsay hunt syndrome
+ herpes simplex, herpes, hsv, hsv1, hsv2, herpetic
   cold sore, herpes labialis, fever blister, oral herpes
  glandular fever, infectious mononucleosis, mononucleosis, ?mono, pfeiffer's disease > epstein-barr virus
  measles < childhood illness
@@ -31,7 +31,7 @@ bacterial infection, bacterial superinfection
  cat scratch disease, bartonella
  botulism
 fungal infection, fungal, mycosis, fungus, fungi, mycotic
- candidiasis, candida, thrush, yeast infection, candidosis, candidal, candida albicans, candida glabrata = thrush
+ candidiasis, candida, thrush, yeast infection, candidosis, candidal = thrush
   oral thrush, oral candidiasis, oral candida, oropharyngeal candidiasis > mouth
   vaginal thrush, vaginal candidiasis, vulvovaginal candidiasis > vagina
   oesophageal candidiasis, candida oesophagitis, oesophageal thrush < opportunistic infection
@@ -62,7 +62,7 @@ sepsis, septic, septicaemia, blood poisoning, septicaemic, ?blood infection = a 
 bacteraemia, bloodstream infection, bacteraemic, blood stream infection, ?infection in the blood > blood culture
 toxic shock syndrome
 meningococcal disease, meningococcal, meningococcus, neisseria meningitidis, meningococcaemia, meningococcal sepsis, meningococcal septicaemia < bacterial infection > meningitis
-tuberculosis, tb, tuberculous, mycobacterium tuberculosis < bacterial infection
+tuberculosis, tb, tuberculous < bacterial infection
  latent tuberculosis, latent tb, ltbi
 malaria, plasmodium, falciparum, vivax < parasitic infection
 polio, poliomyelitis < viral infection
@@ -99,16 +99,16 @@ neutropenic colitis, typhlitis, neutropenic enterocolitis > bowel
 line sepsis, catheter sepsis, port sepsis < line infection, sepsis
 # condition, long-term
 blood-borne virus, bbv < viral infection
- HIV, human immunodeficiency virus, AIDS, hiv infection, hiv 1, plwh, retroviral disease < sexually transmitted infection > cd4 count, viral load
- hepatitis B, hep b, hbv, chronic hepatitis b, hbv infection < viral hepatitis
- hepatitis C, hep c, hcv, chronic hepatitis c, hcv infection < viral hepatitis
+ HIV, human immunodeficiency virus, AIDS, hiv infection, plwh, retroviral disease < sexually transmitted infection > cd4 count, viral load
+ hepatitis B, hep b, hbv, hbv infection < viral hepatitis
+ hepatitis C, hep c, hcv, hcv infection < viral hepatitis
 hepatitis D, hep d, hdv < viral hepatitis
 genital herpes < herpes simplex, sexually transmitted infection
 # condition
 genital warts, condyloma < wart, sexually transmitted infection > human papillomavirus
 fever of unknown origin, puo, fuo, pyrexia of unknown origin, unexplained fever, fever of unclear origin, fever without source, fever without focus < fever
 # organism
-micro-organism, organism, pathogen, ?bug, ?germ, microorganism, microbe, causative organism, infectious agent, causative agent
+micro-organism, organism, pathogen, ?bug, ?germ, microorganism, microbe, infectious agent, causative agent
  bacteria, bacterium, bacilli, cocci
   Staphylococcus, staph, staphylococcal, staphylococci
    Staphylococcus aureus, staph aureus, s aureus, mssa
@@ -123,22 +123,22 @@ micro-organism, organism, pathogen, ?bug, ?germ, microorganism, microbe, causati
    Streptococcus gallolyticus, streptococcus bovis, strep bovis
   Enterococcus, enterococci, e faecalis, e faecium, enterococcal
   Escherichia coli, e coli, ecoli, coliform, escherichia
-  Klebsiella, klebsiella pneumoniae, k pneumoniae
+  Klebsiella, k pneumoniae
   Proteus
-  Pseudomonas, pseudomonas aeruginosa, p aeruginosa, pseudomonal
+  Pseudomonas, p aeruginosa, pseudomonal
   Enterobacter
   Serratia
   Acinetobacter
   Haemophilus, haemophilus influenzae, h influenzae
   Moraxella
-  Mycoplasma, mycoplasma pneumoniae
+  Mycoplasma
   Salmonella, salmonellosis
   Campylobacter
   Shigella
   Listeria, listeriosis
   Helicobacter pylori, h pylori, helicobacter, hpylori, ?stomach bacteria > stomach
   non-tuberculous mycobacteria, ntm, mycobacterium avium, atypical mycobacteria, mycobacterium abscessus, nontuberculous mycobacteria
-  resistant organism, superbug, multidrug resistant, multi drug resistant, antibiotic resistance, mdro, resistant bacteria, multiresistant, multi resistant, mrgn, 3mrgn, 4mrgn, mdr, drug resistant organism, resistant pathogen, resistant germ, antimicrobial resistance, ?resistant bug
+  resistant organism, superbug, multidrug resistant, multi drug resistant, antibiotic resistance, mdro, resistant bacteria, multiresistant, multi resistant, mrgn, 3mrgn, 4mrgn, mdr, resistant pathogen, resistant germ, antimicrobial resistance, ?resistant bug
    MRSA, methicillin resistant staphylococcus aureus < staphylococcus aureus
    ESBL, extended spectrum beta lactamase
    VRE, vancomycin resistant enterococcus < enterococcus

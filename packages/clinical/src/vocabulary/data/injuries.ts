@@ -1,14 +1,14 @@
 export const INJURIES = `
 # condition, major-event < injury
-fracture, fractured, fx, broken bone, broke, ?broken, ?break, ?break a bone, ?broken a bone, ?broken any bones, bone fracture, hairline fracture, avulsion fracture, ?broken anything, ?break anything > bone = a broken bone
+fracture, fractured, fx, broken bone, broke, ?broken, ?break, ?break a bone, ?broken a bone, ?broken any bones > bone = a broken bone
  hip fracture, fractured neck of femur, neck of femur fracture, nof, fractured hip, broken hip, femoral neck fracture, intertrochanteric fracture, proximal femur fracture, proximal femoral fracture, pertrochanteric fracture, subtrochanteric fracture, subcapital fracture, intracapsular fracture, extracapsular fracture, fractured nof, nof fracture, broke her hip, broke his hip, ?break her hip, ?break his hip > hip = a broken hip
  wrist fracture, colles, distal radius fracture, distal radial fracture, broken wrist, fractured wrist, scaphoid fracture, radius fracture, smith's fracture, broke her wrist, broke his wrist, ?break her wrist, ?break his wrist < wrist injury > wrist = a broken wrist
  ankle fracture, broken ankle, fractured ankle, malleolar fracture, malleolus fracture, bimalleolar fracture, trimalleolar fracture, weber a, weber b, weber c, pilon fracture, broke her ankle, broke his ankle < ankle injury > ankle = a broken ankle
  vertebral fracture, compression fracture, wedge fracture, crush fracture, spinal fracture, broken back, vertebral body fracture, vertebral collapse, vertebral compression, collapsed vertebra, sintering fracture, burst fracture, endplate fracture, spine fracture, odontoid fracture, dens fracture, lumbar fracture > spine = a broken bone in the spine
- rib fracture, broken rib, fractured rib, flail chest, cracked rib, serial rib fracture, rib series fracture < chest injury > rib
+ rib fracture, broken rib, fractured rib, flail chest, cracked rib, rib series fracture < chest injury > rib
  clavicle fracture, broken collarbone, fractured clavicle, clavicular fracture > clavicle
  arm fracture, broken arm, broke her arm, broke his arm > arm
-  humeral fracture, humerus fracture, fractured humerus, supracondylar fracture, proximal humerus fracture, humeral head fracture, subcapital humerus fracture, shoulder fracture > humerus
+  humeral fracture, humerus fracture, fractured humerus, supracondylar fracture, humeral head fracture, shoulder fracture > humerus
   forearm fracture, radial fracture, ulnar fracture
   elbow fracture, radial head fracture, olecranon fracture > elbow
  leg fracture, broken leg, broke her leg, broke his leg, lower leg fracture, tib fib fracture > leg
@@ -31,7 +31,7 @@ fracture, fractured, fx, broken bone, broke, ?broken, ?break, ?break a bone, ?br
  sacral fracture
 head injury, head trauma, head strike, hit her head, hit his head, banged her head, banged his head, knocked out, bump to the head, bang to the head, blow to the head, knock to the head, bumped her head, bumped his head, struck her head, struck his head, cranial trauma, ?hit the head, ?bang her head, ?bang his head > head
  concussion, concussed, post concussion syndrome, commotio cerebri, mild tbi, mtbi, postconcussive
- traumatic brain injury, tbi, brain injury, craniocerebral trauma, cerebral contusion, brain contusion, diffuse axonal injury, acquired brain injury > brain
+ traumatic brain injury, tbi, brain injury, craniocerebral trauma, cerebral contusion, brain contusion, diffuse axonal injury > brain
 dislocation, dislocated, subluxation, luxation > joint
  shoulder dislocation, dislocated shoulder < shoulder injury > shoulder
  patellar dislocation < knee injury > patella
@@ -39,22 +39,22 @@ dislocation, dislocated, subluxation, luxation > joint
  elbow dislocation
  finger dislocation
 ligament injury, ligament tear, torn ligament > ligament
- cruciate ligament tear, acl, acl tear, acl rupture, anterior cruciate ligament, pcl tear, torn acl, cruciate ligament rupture, acl injury < knee injury > knee
+ cruciate ligament tear, acl, acl tear, acl rupture, anterior cruciate ligament, pcl tear, cruciate ligament rupture, acl injury < knee injury > knee
  collateral ligament injury, mcl tear, mcl sprain < knee injury > knee
 meniscal tear, torn meniscus, meniscus tear, torn cartilage, meniscus lesion, meniscal lesion, meniscal injury, meniscus injury, bucket handle tear < knee injury > knee
-tendon rupture, tendon tear, torn tendon > tendon
+tendon rupture, tendon tear, torn tendon < rupture > tendon
  Achilles rupture, achilles tendon rupture, ruptured achilles > achilles tendon
  rotator cuff tear, supraspinatus tear, torn rotator cuff, rotator cuff rupture, cuff tear, supraspinatus rupture < shoulder injury > shoulder
 labral tear
 major trauma, polytrauma, crush injury, multiple injuries, multiple trauma
-splenic rupture, splenic laceration, ruptured spleen > spleen
+splenic rupture, splenic laceration, ruptured spleen < rupture > spleen
 stab wound, stabbed
 gunshot wound, gsw, shrapnel
 drowning, near drowning
 electrical injury, electric shock, electrocution
 smoke inhalation
 poisoning, toxicity, poisoned, toxic ingestion, accidental ingestion
- overdose, overdosed, overdosage, intentional overdose, staggered overdose, self poisoning, ?too many tablets, ?too many pills
+ overdose, overdosed, overdosage, self poisoning, ?too many tablets, ?too many pills
   paracetamol overdose, acetaminophen overdose
   opioid overdose, opiate overdose, heroin overdose
  carbon monoxide poisoning, carbon monoxide
@@ -67,15 +67,15 @@ sprain, sprained, twisted ankle, distortion injury, supination trauma, inversion
 muscle strain, pulled muscle, muscle tear, ?strain, strained muscle, muscular strain, torn muscle, hamstring strain, groin strain, calf strain > muscle
 whiplash, neck strain, cervical strain, neck sprain > neck
 sports injury
-wound, surgical wound, incision site, ?incision
+wound, surgical wound, incision site
  laceration, ?cut, gash, skin tear
  abrasion, graze
  puncture wound
 haematoma, haematomata = a collection of blood
-burn, scald, scalded, burnt, burn injury, thermal injury, chemical burn
+burn, scald, scalded, burnt, burn injury, thermal injury
  sunburn
 frostbite
-bite, bitten, animal bite, human bite
+bite, bitten
  dog bite > dog
  cat bite > cat
  insect bite, mosquito bite, spider bite
@@ -98,5 +98,5 @@ abdominal injury, abdominal trauma > abdomen
 accident > injury
  road traffic collision, rta, rtc, mva, mvc, car accident, car crash, road traffic accident, motor vehicle accident, motor vehicle collision, motorcycle accident, road accident, traffic accident, auto accident, motorbike accident, bicycle accident, bike accident, cycling accident, hit by a car, rear ended, ?crash, ?collision
  accident at work, work injury, workplace injury, workers compensation, occupational accident, work accident, industrial injury, work related injury > occupation
-assault, assaulted, punched, mugged, beaten up, ?attacked > injury
+assault, assaulted, punched, mugged, beaten up > injury
 `;

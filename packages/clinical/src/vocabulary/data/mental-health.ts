@@ -1,16 +1,16 @@
 export const MENTAL_HEALTH = `
 # condition, long-term
-mental illness, mental health problem, mental health condition, ?psychiatric history, psychiatric illness, mental disorder, psychiatric disorder, psychiatric condition, psychiatric diagnosis, psychiatric problem, psychological problem, mental health issue, mental health disorder, mental health diagnosis, severe mental illness, smi, ?mental health history, ?psych history < mental health
+mental illness, mental health problem, mental health condition, ?psychiatric history, psychiatric illness, mental disorder, psychiatric disorder, psychiatric condition, psychiatric diagnosis, psychiatric problem, psychological problem, mental health issue, mental health disorder, mental health diagnosis, smi, ?mental health history, ?psych history < mental health
  mood disorder, affective disorder
-  depression, depressed, depressive, major depression, major depressive disorder, mdd, depressive disorder, depressive episode, clinical depression, recurrent depressive disorder, depressive illness, depressive syndrome, unipolar depression, reactive depression > phq-9
+  depression, depressed, depressive, major depression, major depressive disorder, mdd, depressive disorder, depressive episode > phq-9
    postnatal depression, postpartum depression, perinatal depression, post natal depression, post partum depression
    dysthymia, persistent depressive disorder
    seasonal affective disorder
    treatment-resistant depression
    psychotic depression < psychosis
-  bipolar disorder, bipolar, bipolar affective disorder, bpad, manic depression, bipolar i, bipolar ii, bipolar 1, bipolar 2, manic depressive
+  bipolar disorder, bipolar, bipolar affective disorder, bpad, manic depression, manic depressive
   cyclothymia
- anxiety, anxiety disorder, ?anxious, anxiousness, anxiety state > gad-7
+ anxiety, anxiety disorder, ?anxious, anxiousness > gad-7
   generalised anxiety disorder, GAD, generalised anxiety
   panic disorder, panic attack, panic symptoms, panicky, anxiety attack, ?panic
   social anxiety, social phobia
@@ -24,8 +24,8 @@ mental illness, mental health problem, mental health condition, ?psychiatric his
   selective mutism
  obsessive-compulsive disorder, ocd
  body dysmorphic disorder, bdd
- post-traumatic stress disorder, ptsd, cptsd, posttraumatic stress disorder, post traumatic stress, complex ptsd, combat stress
- psychosis, psychotic, psychotic episode, psychotic disorder
+ post-traumatic stress disorder, ptsd, cptsd, posttraumatic stress disorder, post traumatic stress, combat stress
+ psychosis, psychotic
   schizophrenia, schizophrenic, paranoid schizophrenia
   schizoaffective disorder, schizoaffective
   delusional disorder
@@ -41,7 +41,7 @@ mental illness, mental health problem, mental health condition, ?psychiatric his
   bulimia, bulimia nervosa
   binge eating disorder, binge eating
   avoidant restrictive food intake disorder, arfid
- somatic symptom disorder, somatisation, medically unexplained symptoms, somatoform disorder, somatoform, psychosomatic disorder
+ somatic symptom disorder, somatisation, medically unexplained symptoms, somatoform, psychosomatic disorder
  dissociative disorder, depersonalisation
  hoarding disorder, hoarding
  prolonged grief disorder, complicated grief > bereavement
@@ -60,7 +60,7 @@ addiction, substance use disorder, substance misuse, substance abuse, addicted, 
   stimulant dependence, stimulant use disorder, methamphetamine use disorder
  gambling disorder, problem gambling < gambling
 attention deficit hyperactivity disorder, adhd, attention deficit disorder, hyperkinetic disorder, attention deficit < neurodevelopmental disorder
-autism, autistic, asd, autism spectrum disorder, asperger, autistic spectrum, autism spectrum < neurodevelopmental disorder
+autism, autistic, asd, autism spectrum disorder, asperger < neurodevelopmental disorder
 learning disability, intellectual disability, learning difficulty, intellectual impairment, mental retardation, developmental disability < neurodevelopmental disorder
 dyslexia, dyslexic < neurodevelopmental disorder
 dyspraxia, developmental coordination disorder < neurodevelopmental disorder
@@ -69,7 +69,7 @@ sensory processing disorder
 dyscalculia
 pica
 # condition
-insomnia, sleeplessness, sleep onset insomnia < poor sleep, sleep disorder = trouble sleeping
+insomnia, sleeplessness < poor sleep, sleep disorder = trouble sleeping
 adjustment disorder, acute stress reaction, adjustment reaction, stress reaction < mental illness
 mania, manic, hypomania, hypomanic > bipolar disorder
 catatonia
@@ -81,7 +81,7 @@ suicide attempt, attempted suicide, parasuicide, suicidal attempt, tried to kill
 delirium tremens, DTs, withdrawal seizure, withdrawal delirium, alcohol withdrawal delirium < alcohol withdrawal
 # symptom
 suicide risk, suicide, suicidality, ?risk to self, ?risk to herself, ?risk to himself < mental health
- suicidal thoughts, suicidal ideation, suicidal, thoughts of suicide, SI, better off dead, suicidal thinking, thoughts of ending her life, thoughts of ending his life, death wish, life not worth living, weariness of life, ?ending her life, ?ending his life, ?kill herself, ?kill himself, ?take her own life, ?take his own life
+ suicidal thoughts, suicidal ideation, suicidal, thoughts of suicide, SI, better off dead, thoughts of ending her life, thoughts of ending his life, death wish, life not worth living, weariness of life, ?ending her life, ?ending his life, ?kill herself, ?kill himself, ?take her own life, ?take his own life
 self-harm, self harming, self harmed, dsh, deliberate self harm, self injury, nssi, ?harm herself, ?harm himself, ?hurt herself, ?hurt himself, self mutilation, self injurious behaviour, self inflicted, ?cut herself, ?cut himself, ?harming herself, ?harming himself > suicide risk, overdose
 homicidal thoughts, homicidal ideation, homicidal
 intrusive thoughts, obsessions, compulsions < psychological symptoms > obsessive-compulsive disorder
@@ -132,7 +132,7 @@ intelligence test, iq, wisc, wais
 # procedure
 talking therapy, psychotherapy, psychological therapy, talk therapy, iapt, therapist, ?therapy, psychotherapeutic, psychotherapist, psychological treatment, psychological intervention, talking treatment, behavioural therapy, guided self help > mental health
  counselling, counseling, counsellor, counselor
- cognitive behavioural therapy, cbt, cognitive behavioral therapy, cognitive behaviour therapy, cbt i, cbti
+ cognitive behavioural therapy, cbt, cognitive behavioral therapy, cognitive behaviour therapy, cbti
   exposure therapy, exposure and response prevention
  dialectical behaviour therapy, dbt
  EMDR
@@ -156,9 +156,9 @@ detoxification, detox, detoxed, withdrawal treatment, qualified withdrawal > add
 opioid substitution therapy, opioid substitution, opioid agonist therapy, medication assisted treatment, moud, supervised consumption > opioid dependence
 motivational interviewing
 # topic
-compulsory admission, sectioned, mental health act, involuntary admission, involuntary hold, community treatment order, involuntary commitment, section 136, under section, mha assessment, 5150, baker act, psychiatric hold, ?detained < hospital admission
+compulsory admission, sectioned, mental health act, involuntary admission, involuntary hold, community treatment order, involuntary commitment, section 136, under section, mha assessment, 5150, baker act, psychiatric hold < hospital admission
 safety plan, crisis plan, crisis line, crisis numbers, crisis contact, samaritans, safety planning > suicide risk
-mental health, psychiatric, psychological, wellbeing, mental wellbeing, emotional health, ?mentally, ?emotionally
+mental health, psychiatric, psychological, wellbeing, emotional health, ?mentally, ?emotionally
 sleep hygiene > insomnia
 adverse childhood experiences, childhood trauma
 challenging behaviour, challenging behavior, behavioural problems, behaviour problems, behavioral issues, behavioural disturbance, meltdowns

@@ -1,6 +1,6 @@
 export const MUSCULOSKELETAL = `
 # condition, long-term
-arthritis, arthritic, arthropathy, joint disease, joint inflammation, arthritides, ?joint problem, ?joint trouble, ?rheumatism > joint
+arthritis, arthritic, arthropathy, joint disease, joint inflammation, arthritides, ?rheumatism > joint
  osteoarthritis, oa, degenerative joint disease, djd, wear and tear, osteoarthritic, arthrosis, osteoarthrosis, degenerative arthritis, polyarthrosis = wear-and-tear arthritis
   knee osteoarthritis, knee oa, oa knee, knee arthritis, gonarthrosis, gonarthritis, tricompartmental, ?worn knee > knee
   hip osteoarthritis, hip oa, oa hip, hip arthritis, coxarthrosis > hip
@@ -18,7 +18,7 @@ arthritis, arthritic, arthropathy, joint disease, joint inflammation, arthritide
  gout, gouty, podagra, tophi, tophus, gouty arthritis, arthritis urica, tophaceous > urate
  pseudogout, cppd, chondrocalcinosis, calcium pyrophosphate
 connective tissue disease < autoimmune disease, rheumatic disease
- lupus, sle, systemic lupus erythematosus, lupus erythematosus
+ lupus, sle, systemic lupus erythematosus
  Sjogren's syndrome, sjogren, sicca syndrome
  systemic sclerosis, scleroderma, crest syndrome
  myositis, polymyositis, dermatomyositis > muscle
@@ -27,7 +27,7 @@ connective tissue disease < autoimmune disease, rheumatic disease
  mixed connective tissue disease, mctd
 vasculitis, vasculitic, angiitis, arteritis < autoimmune disease, rheumatic disease > blood vessel
  giant cell arteritis, gca, temporal arteritis, cranial arteritis, arteritis temporalis, horton's disease
- granulomatosis with polyangiitis, wegener, wegener's granulomatosis < anca-associated vasculitis
+ granulomatosis with polyangiitis, wegener < anca-associated vasculitis
  eosinophilic granulomatosis with polyangiitis, egpa, churg strauss
  microscopic polyangiitis < anca-associated vasculitis
  polyarteritis nodosa
@@ -38,7 +38,7 @@ vasculitis, vasculitic, angiitis, arteritis < autoimmune disease, rheumatic dise
  large vessel vasculitis, aortitis
  leukocytoclastic vasculitis, cutaneous vasculitis
 polymyalgia rheumatica, pmr, polymyalgia < rheumatic disease > erythrocyte sedimentation rate
-fibromyalgia, fibro, fibromyalgia syndrome, chronic widespread pain < chronic pain
+fibromyalgia, fibro, chronic widespread pain < chronic pain
 hypermobility, hypermobile > joint
  Ehlers-Danlos syndrome, ehlers danlos, heds < genetic condition
 osteoporosis, osteoporotic, brittle bones, thin bones, ?bone health, bone thinning, thinning of the bones, thinning bones, ?weak bones, ?bone loss < bone disease > bone density scan, bone = thinning of the bones
@@ -46,10 +46,10 @@ osteopenia, low bone density, ?bone health, osteopenic, low bone mass, reduced b
 osteomalacia, rickets < bone disease > vitamin d
 Paget's disease of bone, paget's disease < bone disease > bone
 osteogenesis imperfecta < genetic condition
-avascular necrosis, avn, osteonecrosis, femoral head necrosis, aseptic necrosis < bone disease > bone
+avascular necrosis, avn, osteonecrosis, femoral head necrosis, aseptic necrosis < bone disease, necrosis > bone
 spondylosis, degenerative disc disease, facet joint arthropathy, osteochondrosis, spondylarthrosis, spondyloarthrosis, facet arthropathy, facet syndrome, disc degeneration, degenerative spine, degenerative disc < back condition > spine = wear and tear of the spine
  cervical spondylosis > neck
-spinal stenosis, canal stenosis, lumbar stenosis, foraminal stenosis, spinal canal stenosis, neuroforaminal stenosis, foraminal narrowing, neurogenic claudication, spinal claudication < back condition > spine
+spinal stenosis, canal stenosis, lumbar stenosis, foraminal stenosis, spinal canal stenosis, neuroforaminal stenosis, foraminal narrowing, neurogenic claudication, spinal claudication < back condition, stenosis > spine
 spondylolisthesis, spondylolysis, anterolisthesis, retrolisthesis, pars defect < back condition > spine
 scoliosis < back condition > spine = a curved spine
 kyphosis > spine
@@ -115,13 +115,13 @@ bursitis > joint
  prepatellar bursitis, housemaid's knee > knee
 shin splints > shin
 # condition, major-event
-septic arthritis, joint infection, prosthetic joint infection, septic joint, septic knee, septic hip, infected joint, periprosthetic infection, periprosthetic joint infection, pji, joint empyema < infection > joint
+septic arthritis, joint infection, prosthetic joint infection, septic joint, septic knee, septic hip, infected joint, periprosthetic infection, pji, joint empyema < infection > joint
 osteomyelitis, bone infection, osteitis, infected bone < infection > bone
 discitis, spondylodiscitis < infection, spinal infection > spine
 compartment syndrome
 spinal infection, epidural abscess, spinal abscess, spinal epidural abscess, vertebral osteomyelitis < infection > spine
 # test
-bone density scan, dexa, dxa, bone density, bone mineral density, bmd, bone densitometry, dexa scan, bone density test, bone density measurement, osteodensitometry, densitometry, dual energy x ray absorptiometry, ?bone strength, ?osteoporosis scan < imaging > osteoporosis, bone
+bone density scan, dexa, dxa, bone density, bone mineral density, bmd, bone densitometry, dexa scan, osteodensitometry, densitometry, dual energy x ray absorptiometry, ?bone strength, ?osteoporosis scan < imaging > osteoporosis, bone
  T-score, tscore
 fracture risk score, frax, qfracture, fracture risk > osteoporosis
 DAS28, das 28, ?disease activity score > rheumatoid arthritis
@@ -133,7 +133,7 @@ Oswestry disability index, oswestry, start back > back pain
 bone turnover markers, p1np, ctx # > osteoporosis
 synovial fluid, joint fluid, urate crystals, birefringent crystals, ?crystals > joint aspiration
 Cobb angle > scoliosis
-Kellgren-Lawrence grade, kellgren lawrence, kellgren > osteoarthritis
+Kellgren-Lawrence grade, kellgren > osteoarthritis
 health assessment questionnaire, haq > rheumatoid arthritis
 joint count, swollen joint count, tender joint count, sjc, tjc > inflammatory arthritis
 SLEDAI, bilag > lupus
@@ -141,9 +141,9 @@ Z-score
 disease activity index, cdai, sdai > rheumatoid arthritis, crohn's disease
 # procedure
 orthopaedic surgery, orthopaedic operation, bone surgery < surgery
- joint replacement, arthroplasty, artificial joint, prosthetic joint, endoprosthesis, joint prosthesis, total endoprosthesis, ?new joint, ?replaced joint < implant
-  hip replacement, thr, THA, total hip replacement, total hip arthroplasty, hip arthroplasty, hemiarthroplasty, hip resurfacing, new hip, hip replaced, hip prosthesis, hip endoprosthesis, hip tep, total hip endoprosthesis, artificial hip, prosthetic hip, hip implant, dual head prosthesis < hip surgery > hip
-  knee replacement, tkr, tka, total knee replacement, total knee arthroplasty, knee arthroplasty, new knee, knee replaced, knee prosthesis, knee endoprosthesis, knee tep, total knee endoprosthesis, artificial knee, prosthetic knee, unicompartmental knee, ukr < knee surgery > knee
+ joint replacement, arthroplasty, artificial joint, prosthetic joint, endoprosthesis, joint prosthesis, ?replaced joint < implant
+  hip replacement, thr, THA, total hip replacement, total hip arthroplasty, hip arthroplasty, hemiarthroplasty, hip resurfacing, new hip, hip replaced, hip prosthesis, hip endoprosthesis, hip tep, artificial hip, prosthetic hip, hip implant, dual head prosthesis < hip surgery > hip
+  knee replacement, tkr, tka, total knee replacement, total knee arthroplasty, knee arthroplasty, new knee, knee replaced, knee prosthesis, knee endoprosthesis, knee tep, artificial knee, prosthetic knee, unicompartmental knee, ukr < knee surgery > knee
   shoulder replacement, shoulder arthroplasty, shoulder prosthesis, reverse shoulder < shoulder surgery > shoulder
   ankle replacement
   elbow replacement
@@ -192,7 +192,7 @@ massage
 platelet-rich plasma, prp injection
 # device
 plaster cast, cast, backslab, plaster of paris, back slab, ?plaster
-splint, brace, sling, walking boot, splinted, splinting, moon boot, cam boot, aircast, knee brace, wrist brace, back brace, corset, immobiliser, buddy taping
+splint, brace, sling, walking boot, splinted, splinting, moon boot, cam boot, aircast, corset, immobiliser, buddy taping
 orthotics, orthosis, insoles, orthotic, orthoses, afo, arch support, shoe inserts, heel cups > foot
 prosthetic limb, artificial leg, prosthetic leg
 TENS machine, TENS, transcutaneous electrical nerve stimulation
@@ -200,13 +200,13 @@ cervical collar, neck brace
 # finding
 degenerative changes, degenerative change
 osteophyte, bone spur, joint space narrowing > osteoarthritis
-bone erosion, erosive changes > inflammatory arthritis
+bone erosion, erosive changes < erosion > inflammatory arthritis
 dactylitis > psoriatic arthritis
 enthesitis
 rheumatoid nodule < nodule > rheumatoid arthritis
 lytic lesion, sclerotic lesion, osteolysis, osteolyses, osteolytic, osteolytic lesion, bone lesion, osseous lesion, bony lesion < lesion > bone
 deformity
-weight bearing, weightbearing, weight bear, wbat, pwb, partial weight bearing, full weight bearing, bear weight
+weight bearing, weightbearing, weight bear, wbat, pwb, bear weight
 Lachman test, lachman, anterior drawer > knee
 McMurray test, mcmurray > knee
 painful arc, hawkins test, neer test, empty can test > shoulder

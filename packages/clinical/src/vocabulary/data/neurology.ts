@@ -7,7 +7,7 @@ cerebrovascular disease, cerebrovascular event, cerebral ischaemia < cardiovascu
  transient ischaemic attack, TIA, mini stroke, ministroke, transitory ischaemic attack, ?warning stroke = a mini-stroke
  amaurosis fugax
  carotid dissection, vertebral artery dissection < cervical artery dissection
- large vessel occlusion, lvo, m1 occlusion, mca occlusion, basilar occlusion, basilar artery occlusion, basilar thrombosis
+ large vessel occlusion, lvo, m1 occlusion, mca occlusion, basilar occlusion, basilar artery occlusion, basilar thrombosis < occlusion
 intracranial haemorrhage, brain bleed, bleed on the brain, brain haemorrhage, intracranial bleed, intracranial bleeding, cerebral bleeding, bleed in the brain, bleeding in the brain, ?head bleed < bleeding > brain = a bleed in the head
  subarachnoid haemorrhage, sah, subarachnoid bleed, subarachnoid bleeding
  subdural haematoma, sdh, subdural, subdural haemorrhage, subdural bleed, csdh
@@ -24,9 +24,9 @@ transverse myelitis > spinal cord
 optic neuritis, retrobulbar neuritis > optic nerve
 cauda equina syndrome, cauda equina, CES > spine
 spinal cord compression, cord compression, mscc, myelon compression, cord impingement > spinal cord
-seizure, convulsion, fitting episode, ?fits, ?a fit, ?last fit, ?first fit, ?recent fit, had a fit, postictal, post ictal, epileptic fit, epileptic attack, seizing, ictal, seizure activity > epilepsy = a fit
- tonic-clonic seizure, tonic clonic, grand mal, gtcs, generalised seizure, generalised tonic clonic
- focal seizure, partial seizure, complex partial seizure, focal aware seizure, focal impaired awareness, jacksonian
+seizure, convulsion, fitting episode, ?fits, ?a fit, ?last fit, ?first fit, ?recent fit, had a fit, postictal, post ictal, epileptic fit, epileptic attack, seizing, ictal > epilepsy = a fit
+ tonic-clonic seizure, tonic clonic, grand mal, gtcs, generalised seizure
+ focal seizure, partial seizure, focal aware seizure, focal impaired awareness, jacksonian
  absence seizure, petit mal, staring spell, staring episode, vacant episode
  status epilepticus
  febrile convulsion, febrile seizure, febrile fit, fever fit
@@ -46,7 +46,7 @@ brain herniation, uncal herniation, tonsillar herniation > brain
 # condition, long-term
 functional neurological disorder, fnd, conversion disorder
  non-epileptic attacks, nead, pnes, dissociative seizures, non epileptic seizures, functional seizures, psychogenic seizures, pseudoseizures
-migraine, migrainous, migraine attack, migraine headache, migraineur < headache, neurological disease
+migraine, migrainous, migraine headache, migraineur < headache, neurological disease
  migraine with aura, migraine and aura, migraine aura, migraine with visual aura, migraines with aura, migraines with visual aura, migraine with typical aura, migraine with sensory aura, classical migraine, focal migraine
  migraine without aura
  hemiplegic migraine
@@ -60,7 +60,7 @@ postherpetic neuralgia, post herpetic neuralgia < nerve pain > shingles
 idiopathic intracranial hypertension, iih, benign intracranial hypertension, pseudotumor cerebri > brain
 cognitive impairment, cognitive decline, cognitive problem, cognitive deficit, cognitive dysfunction, cognitive disorder, cognitive deterioration, neurocognitive disorder, cognitively impaired, cognitive difficulties > cognitive test = problems with memory and thinking
  mild cognitive impairment, mci
- dementia, major neurocognitive disorder, demented, dementia syndrome, senile dementia < neurological disease > brain, cognitive test
+ dementia, major neurocognitive disorder, demented < neurological disease > brain, cognitive test
   Alzheimer's disease, alzheimer, alzheimer's dementia, alzheimer's type dementia
   vascular dementia, multi infarct dementia
   Lewy body dementia, dementia with lewy bodies, dlb
@@ -78,7 +78,7 @@ myopathy, muscle disease, muscle disorder > muscle
  statin myopathy
 spinal muscular atrophy < genetic condition
 complex regional pain syndrome, crps < chronic pain
-spinal cord injury, paraplegia, tetraplegia, quadriplegia, paraplegic, cord injury, paraplegic syndrome, tetraplegic, quadriplegic > spinal cord
+spinal cord injury, paraplegia, tetraplegia, quadriplegia, paraplegic, cord injury, tetraplegic, quadriplegic > spinal cord
 myelopathy, cervical myelopathy > spinal cord
 syringomyelia, syrinx > spinal cord
 Chiari malformation, chiari > brain
@@ -100,7 +100,7 @@ phantom limb pain < nerve pain > amputation
 idiopathic hypersomnia, hypersomnia < sleep disorder
 arachnoid cyst < cyst > brain
 neurological disease, neurological condition, neurological disorder, neurological problem, neurologic disease, neurologic condition
- epilepsy, epileptic, seizure disorder, structural epilepsy, symptomatic epilepsy > seizure, brain
+ epilepsy, epileptic, seizure disorder > seizure, brain
   temporal lobe epilepsy
   juvenile myoclonic epilepsy, jme
   Dravet syndrome, dravet
@@ -109,7 +109,7 @@ neurological disease, neurological condition, neurological disorder, neurologica
   generalised epilepsy
  movement disorder
   parkinsonism, parkinsonian, extrapyramidal symptoms, extrapyramidal side effects, epse
-   Parkinson's disease, parkinson's, idiopathic parkinson's syndrome, morbus parkinson, parkinson syndrome
+   Parkinson's disease, parkinson's, morbus parkinson, parkinson syndrome
    progressive supranuclear palsy, psp
    multiple system atrophy
    corticobasal degeneration
@@ -124,7 +124,7 @@ neurological disease, neurological condition, neurological disorder, neurologica
  multiple sclerosis, MS, rrms, spms, ppms, demyelination, encephalomyelitis disseminata, demyelinating disease, demyelinating lesions, clinically isolated syndrome < autoimmune disease > brain
  motor neurone disease, mnd, ALS, amyotrophic lateral sclerosis, motor neuron disease, lou gehrig's disease
  neuropathy, nerve damage > nerve = nerve damage
-  peripheral neuropathy, polyneuropathy, pnp, sensorimotor neuropathy, sensory neuropathy, axonal neuropathy, peripheral polyneuropathy, ?nerve damage in the feet
+  peripheral neuropathy, polyneuropathy, pnp, sensorimotor neuropathy, sensory neuropathy, axonal neuropathy, ?nerve damage in the feet
    diabetic neuropathy, diabetic peripheral neuropathy, diabetic polyneuropathy, dpn < diabetic complication
    Charcot-Marie-Tooth disease, charcot marie tooth < genetic condition
    chronic inflammatory demyelinating polyneuropathy, cidp
@@ -150,7 +150,7 @@ piriformis syndrome > sciatica
 cerebrospinal fluid leak, csf leak, post dural puncture headache, intracranial hypotension
 # condition, self-limiting
 tension headache, tension type headache < headache
-Bell's palsy, facial palsy, facial nerve palsy, peripheral facial palsy, facial nerve paresis, facial paralysis
+Bell's palsy, facial palsy, facial nerve palsy, facial nerve paresis, facial paralysis
 delirium, delirious, acute confusion, acute confusional state, acutely confused, transitional syndrome < confusion = sudden confusion
 # test < investigation
 cognitive test, memory test, cognitive assessment, cognitive screen, cognitive testing, cognition, neuropsychological testing, ?cognitive, ?cognitive screening, ?memory score, ?memory screen, neuropsychological assessment, neuropsychological examination, neuropsychology, ?dementia test, memory testing, memory assessment, cognitive function, cognitive score
@@ -167,8 +167,8 @@ cognitive test, memory test, cognitive assessment, cognitive screen, cognitive t
  RUDAS
  trail making test
 neurological test, neurological investigation, neurological workup, neurological diagnostics
- EEG, electroencephalogram, electroencephalography, video eeg, ?brain wave test, ?brain waves > epilepsy, brain = a brain wave test
- nerve conduction study, ncs, emg, electromyography, nerve conduction, electroneurography, neurography, electromyogram, nerve conduction velocity, ncv, neurophysiology, ?nerve study, ?muscle test > nerve
+ EEG, electroencephalogram, electroencephalography, ?brain wave test, ?brain waves > epilepsy, brain = a brain wave test
+ nerve conduction study, ncs, emg, electromyography, nerve conduction, electroneurography, neurography, electromyogram, ncv, neurophysiology, ?nerve study, ?muscle test > nerve
   nerve conduction studies, ?nerve test
  evoked potentials, vep, ssep, visual evoked
  lumbar puncture, LP, spinal tap, csf puncture, spinal puncture > cerebrospinal fluid
@@ -202,7 +202,7 @@ neurostimulator
 # symptom
 allodynia, hyperalgesia
 apraxia < neurological symptoms
-clumsiness, incoordination, poor coordination, clumsy, coordination problems, fine motor impairment, ?coordination
+clumsiness, incoordination, poor coordination, clumsy, coordination problems, fine motor impairment
 drooling, sialorrhoea
 personality change, behaviour change, behavioural change, change in personality, change in behaviour, disinhibition, disinhibited, bpsd
 wandering, wanders, getting lost > dementia
@@ -223,7 +223,7 @@ Lhermitte's sign, lhermitte
 dysmetria, dysdiadochokinesia, past pointing > cerebellum
 proprioception, vibration sense, pallaesthesia, pallhypaesthesia, joint position sense
 hemineglect, visual neglect, hemispatial neglect, visuospatial neglect < neurological symptoms > stroke
-cerebral atrophy, brain atrophy, hippocampal atrophy, cortical atrophy, cerebral volume loss, involutional changes, ?brain shrinkage > brain
+cerebral atrophy, brain atrophy, hippocampal atrophy, cortical atrophy, cerebral volume loss, involutional changes, ?brain shrinkage < atrophy > brain
 midline shift, mass effect > brain
 seizure free, seizure freedom > epilepsy
 brain lesion, cerebral lesion, intracranial lesion < lesion > brain

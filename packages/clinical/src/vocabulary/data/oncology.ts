@@ -1,6 +1,6 @@
 export const ONCOLOGY = `
 # condition, long-term
-tumour, neoplasm, neoplasia, neoplastic, tumoural, tumorous, neoplastic lesion, neoformation, primary tumour, primarius
+tumour, neoplasm, neoplasia, neoplastic, tumoural, tumorous, neoplastic lesion, neoformation, primarius
  benign tumour, adenoma, benign neoplasm, benign growth
   meningioma < brain tumour
   neurofibroma, schwannoma
@@ -11,7 +11,7 @@ tumour, neoplasm, neoplasia, neoplastic, tumoural, tumorous, neoplastic lesion, 
   osteoma
   myxoma
  brain tumour, cerebral tumour, intracranial tumour, brain mass, intracranial mass, cns tumour, ?brain growth > brain
- cancer, malignancy, malignant, carcinoma, cancerous, malignant tumour, malignant neoplasm, malignant disease, tumour disease, malignoma, oncological disease, ?the big c
+ cancer, malignancy, malignant, carcinoma, cancerous, malignant tumour, malignant neoplasm, tumour disease, malignoma, oncological disease, ?the big c
  lung tumour, pulmonary tumour, lung neoplasm, bronchial tumour > lung, lung cancer
  breast tumour, breast neoplasm > breast, breast cancer
  bowel tumour, colon tumour, colonic tumour, rectal tumour, sigmoid tumour, caecal tumour, colorectal neoplasm > bowel, colorectal cancer
@@ -38,7 +38,7 @@ adenocarcinoma, adenoca, adeno ca
 squamous cell carcinoma, scc, squamous cell cancer, squamous carcinoma, squamous cell ca, epidermoid carcinoma
 carcinoma in situ, in situ carcinoma, pTis
  lobular carcinoma in situ, lcis > breast
-metastatic cancer, metastasis, metastases, metastatic, mets, secondaries, metastasised, ?spread, carcinomatosis, metastatic disease, metastasising, metastasize, distant metastasis, distant spread, metastatic spread, filiae, filiarisation, oligometastatic, secondary deposits, secondary cancer, disseminated cancer, ?spread elsewhere = cancer that has spread
+metastatic cancer, metastasis, metastases, metastatic, mets, secondaries, metastasised, ?spread, carcinomatosis, metastasising, metastasize, distant spread, filiae, filiarisation, oligometastatic, secondary deposits, secondary cancer, disseminated cancer = cancer that has spread
  bone metastases, bone metastasis, bone mets, bony metastases, bony mets, osseous metastases, osseous metastasis, skeletal metastases, skeletal metastasis, bony metastasis, osseous mets, spinal metastases, spinal metastasis, vertebral metastases, vertebral metastasis, metastatic bone disease, bone secondaries, osteolytic metastases, osteoblastic metastases, ?spread to the bones > bone
  liver metastases, liver metastasis, liver mets, hepatic metastases, hepatic metastasis, hepatic mets, liver secondaries, liver filiae, hepatic filiae, ?spread to the liver > liver
  lung metastases, lung metastasis, lung mets, pulmonary metastases, pulmonary metastasis, pulmonary mets, lung secondaries, pulmonary filiae, ?spread to the lungs > lung
@@ -52,8 +52,8 @@ metastatic cancer, metastasis, metastases, metastatic, mets, secondaries, metast
  lymphangitic carcinomatosis, lymphangitis carcinomatosa, lymphangiosis carcinomatosa
  soft tissue metastases, soft tissue metastasis
 cancer of unknown primary, unknown primary, cup syndrome
-breast cancer, breast carcinoma, breast ca, ca breast, carcinoma of the breast, cancer of the breast, mammary carcinoma, mamma carcinoma, mamma ca, invasive breast carcinoma < breast tumour > breast
- invasive ductal carcinoma, ductal carcinoma, invasive ductal, infiltrating ductal carcinoma, invasive carcinoma of no special type, invasive carcinoma nst
+breast cancer, breast carcinoma, breast ca, ca breast, carcinoma of the breast, cancer of the breast, mammary carcinoma, mamma carcinoma, mamma ca < breast tumour > breast
+ invasive ductal carcinoma, ductal carcinoma, invasive ductal, invasive carcinoma of no special type, invasive carcinoma nst
  invasive lobular carcinoma, lobular carcinoma, invasive lobular, ilc
  ductal carcinoma in situ, dcis < carcinoma in situ
  triple-negative breast cancer, tnbc, triple negative
@@ -69,7 +69,7 @@ anal cancer > anus
 oesophageal cancer, oesophageal carcinoma, oesophageal adenocarcinoma, oesophagus cancer, gullet cancer, adenocarcinoma of the oesophagus, barrett's carcinoma < oesophageal tumour > oesophagus
  gastro-oesophageal junction cancer, aeg, goj adenocarcinoma, gej adenocarcinoma, cardia carcinoma
 stomach cancer, gastric cancer, gastric carcinoma, gastric adenocarcinoma, adenocarcinoma of the stomach, linitis plastica < stomach tumour > stomach
-pancreatic cancer, pancreatic adenocarcinoma, pancreatic carcinoma, cancer of the pancreas, pancreas cancer, pdac, pancreatic ductal adenocarcinoma, ductal adenocarcinoma of the pancreas, pancreatic head carcinoma, pancreatic head cancer, adenocarcinoma of the pancreas, adenocarcinoma of the pancreatic head < pancreatic tumour > pancreas
+pancreatic cancer, pancreatic adenocarcinoma, pancreatic carcinoma, cancer of the pancreas, pancreas cancer, pdac, pancreatic ductal adenocarcinoma, pancreatic head carcinoma, pancreatic head cancer, adenocarcinoma of the pancreas, adenocarcinoma of the pancreatic head < pancreatic tumour > pancreas
 liver cancer, hepatocellular carcinoma, hcc, hepatoma, hepatocellular cancer, liver cell carcinoma < liver tumour > liver
 cholangiocarcinoma, bile duct cancer, cholangiocellular carcinoma, klatskin tumour, biliary tract cancer > bile duct
 gallbladder cancer > gallbladder
@@ -79,14 +79,14 @@ neuroendocrine tumour, carcinoid, neuroendocrine neoplasm, neuroendocrine neopla
 prostate cancer, prostate carcinoma, prostate ca, ca prostate, prostatic adenocarcinoma, prostate adenocarcinoma, adenocarcinoma of the prostate, cancer of the prostate, prostatic carcinoma, acinar adenocarcinoma, PCa, mhspc < prostate tumour, prostate problem > prostate
  castration-resistant prostate cancer, crpc, mcrpc
 bladder cancer, urothelial carcinoma, transitional cell carcinoma, tcc, urothelial cancer, nmibc, mibc, urinary bladder cancer < bladder tumour > bladder
-kidney cancer, renal cell carcinoma, rcc, renal cancer, renal cell cancer, clear cell renal cell carcinoma, ccrcc, hypernephroma < kidney tumour > kidney
+kidney cancer, renal cell carcinoma, rcc, renal cancer, renal cell cancer, ccrcc, hypernephroma < kidney tumour > kidney
 testicular cancer, seminoma, germ cell tumour, testis cancer, non seminoma, nonseminomatous, nsgct < testicular tumour > testis
 penile cancer > penis
-ovarian cancer, ovarian carcinoma, ovarian ca, ovary cancer, high grade serous carcinoma, hgsoc, serous ovarian carcinoma < ovarian tumour > ovary
+ovarian cancer, ovarian carcinoma, ovarian ca, ovary cancer, high grade serous carcinoma, hgsoc < ovarian tumour > ovary
 endometrial cancer, womb cancer, uterine cancer, endometrial carcinoma, endometrial adenocarcinoma, uterus cancer, endometrioid adenocarcinoma, endometrioid carcinoma, corpus carcinoma > uterus
 cervical cancer, cervical carcinoma, cancer of the cervix, cervix cancer > cervix
 vulval cancer, vulvar cancer > vulva
-thyroid cancer, thyroid carcinoma, papillary thyroid carcinoma, medullary thyroid carcinoma, papillary thyroid cancer, follicular thyroid carcinoma, medullary thyroid cancer, anaplastic thyroid carcinoma < thyroid tumour > thyroid gland
+thyroid cancer, thyroid carcinoma, papillary thyroid carcinoma, medullary thyroid carcinoma < thyroid tumour > thyroid gland
 head and neck cancer, hnscc
  laryngeal cancer, throat cancer, larynx cancer, glottic cancer > larynx
  oral cancer, mouth cancer, tongue cancer > mouth
@@ -94,15 +94,15 @@ head and neck cancer, hnscc
  salivary gland cancer, adenoid cystic carcinoma > salivary gland
  hypopharyngeal cancer
 skin cancer, non melanoma skin cancer, nmsc < skin tumour > skin
- melanoma, malignant melanoma, lentigo maligna, nodular melanoma, superficial spreading melanoma, melanoma in situ, acral lentiginous melanoma, ?cancerous mole
+ melanoma, malignant melanoma, lentigo maligna, nodular melanoma, ?cancerous mole
   uveal melanoma, ocular melanoma > eye
  basal cell carcinoma, bcc, rodent ulcer, basalioma, basal cell cancer, basal cell ca
  cutaneous squamous cell carcinoma, cscc, bowen's disease < squamous cell carcinoma
  Merkel cell carcinoma
 glioma, astrocytoma, oligodendroglioma, brain cancer < brain tumour
- glioblastoma, gbm, glioblastoma multiforme
+ glioblastoma, gbm
 medulloblastoma < brain tumour
-sarcoma, liposarcoma, leiomyosarcoma, rhabdomyosarcoma, soft tissue sarcoma
+sarcoma, liposarcoma, leiomyosarcoma, rhabdomyosarcoma
  osteosarcoma, ewing sarcoma, chondrosarcoma, bone cancer < bone tumour > bone
  Kaposi's sarcoma, kaposi
  angiosarcoma
@@ -117,13 +117,13 @@ blood cancer, haematological malignancy, haematological neoplasm, haematologic m
  leukaemia > bone marrow
   acute myeloid leukaemia, aml, acute myelogenous leukaemia, acute promyelocytic leukaemia, acute myeloblastic leukaemia, apml, acute myelomonocytic leukaemia
   acute lymphoblastic leukaemia, ALL, acute lymphocytic leukaemia, acute lymphatic leukaemia, B-ALL, T-ALL, c-ALL, lymphoblastic lymphoma
-  chronic lymphocytic leukaemia, cll, chronic lymphatic leukaemia, b cll, small lymphocytic lymphoma
+  chronic lymphocytic leukaemia, cll, chronic lymphatic leukaemia, small lymphocytic lymphoma
   chronic myeloid leukaemia, cml, chronic myelogenous leukaemia
   hairy cell leukaemia
   chronic myelomonocytic leukaemia, cmml
  lymphoma, ?lymph gland cancer, ?lymph node cancer > lymph node
-  Hodgkin lymphoma, hodgkin's, hodgkin's lymphoma, hodgkin's disease, classical hodgkin lymphoma, nodular sclerosis, morbus hodgkin
-  non-Hodgkin lymphoma, nhl, non hodgkin, non hodgkin's lymphoma, b nhl, b cell lymphoma
+  Hodgkin lymphoma, hodgkin's, hodgkin's lymphoma, hodgkin's disease, nodular sclerosis, morbus hodgkin
+  non-Hodgkin lymphoma, nhl, non hodgkin, non hodgkin's lymphoma, b cell lymphoma
    diffuse large B-cell lymphoma, dlbcl
    follicular lymphoma
    mantle cell lymphoma
@@ -133,7 +133,7 @@ blood cancer, haematological malignancy, haematological neoplasm, haematologic m
    Waldenstrom macroglobulinaemia, waldenstrom
    anaplastic large cell lymphoma, alcl
   CNS lymphoma, pcnsl, cerebral lymphoma
- myeloma, multiple myeloma, plasmacytoma, plasma cell myeloma, plasma cell dyscrasia, plasma cell neoplasm, light chain myeloma, kahler's disease, ?marrow cancer > bone marrow
+ myeloma, multiple myeloma, plasmacytoma, plasma cell dyscrasia, plasma cell neoplasm, light chain myeloma, kahler's disease, ?marrow cancer > bone marrow
   smouldering myeloma, smoldering myeloma
  lymphoproliferative disorder
 adrenocortical carcinoma, adrenal cancer < adrenal tumour > adrenal gland
@@ -147,27 +147,27 @@ hepatoblastoma > liver
 # condition, major-event
 neutropenic sepsis, febrile neutropenia, neutropenic fever, fever in neutropenia, fever in aplasia, neutropenic infection < sepsis, complication > neutropenia
 tumour lysis syndrome, tumour lysis < complication
-superior vena cava obstruction, svco, svc syndrome
+superior vena cava obstruction, svco, svc syndrome < obstruction
 cytokine release syndrome, cytokine storm < adverse drug reaction
 paraneoplastic syndrome, paraneoplastic
 # condition, self-limiting
-mucositis, oral mucositis > mouth
+mucositis > mouth
 hand-foot syndrome, palmar plantar erythrodysaesthesia, hand foot skin reaction < adverse drug reaction, skin reaction
 # finding
-cancer stage, staging, tnm, figo, dukes, ann arbor, ?stage, restaging, tumour stage, uicc, ajcc, clinical stage, pathological stage, disease stage, tnm classification, r iss, iss stage, durie salmon, salmon and durie, binet, rai stage, lugano, bclc, ?staged, ?how advanced
+cancer stage, staging, tnm, figo, dukes, ann arbor, ?stage, restaging, tumour stage, uicc, ajcc, clinical stage, pathological stage, disease stage, r iss, iss stage, durie salmon, salmon and durie, binet, rai stage, lugano, bclc, ?how advanced
  T category, ?t stage, pT1, pT1a, pT1b, pT1c, pT2, pT2a, pT2b, pT2c, pT3, pT3a, pT3b, pT4, pT4a, pT4b, cT1, cT1c, cT2, cT3, cT4, ypT0, ypT1, ypT2, ypT3, ypT4
 tumour grade, ?grade, well differentiated, moderately differentiated, poorly differentiated, histological grade, who grade, nottingham grade, degree of differentiation, undifferentiated, ?differentiation > histology
- Gleason score, gleason, grade group, isup, isup grade > prostate cancer, prostate
+ Gleason score, gleason, grade group, isup > prostate cancer, prostate
 Breslow thickness, breslow, tumour thickness, clark level, depth of invasion > melanoma
-resection margin, margins, clear margins, surgical margin, R0, R1 resection, positive margins, resection status, negative margins, involved margins, tumour free margins, safety margin, excision margin, circumferential resection margin, CRM, R2 resection, in sano, completely excised, incompletely excised, ?margin > histology
+resection margin, margins, clear margins, surgical margin, R0, R1 resection, positive margins, resection status, negative margins, tumour free margins, safety margin, excision margin, CRM, R2 resection, in sano, completely excised, incompletely excised, ?margin > histology
 lymph node involvement, node positive, node negative, nodal involvement, nodal status, lymph node status, positive nodes, positive lymph nodes, nodal disease, extranodal extension, extracapsular spread, pN0, pN1, pN2, pN3, cN0, cN1, cN2, ypN0, ypN1, ?nodes involved, ?nodes affected, ?spread to the lymph nodes, ?spread to the nodes > lymph node, lymph node metastases
 receptor status, ?receptors > breast cancer
  oestrogen receptor, er positive, er negative, er/pr, er status, allred < hormone receptor status
  progesterone receptor, pr positive, pr negative, er/pr, pr status, pgr < hormone receptor status
- HER2, her2 positive, her2 negative, her 2, her2/neu, her2neu, erbb2, her2 status, her2 low
-treatment response, complete response, partial response, stable disease, recist, vgpr, response to treatment, response to therapy, therapy response, tumour response, response assessment, response evaluation, mixed response, pathological complete response, metabolic response, very good partial response, tumour regression, regression grade, tumour shrinkage, size regression, ?shrink, ?shrunk > remission
+ HER2, her2 positive, her2 negative, her 2, her2/neu, her2neu, erbb2
+treatment response, complete response, partial response, stable disease, recist, vgpr, response to treatment, response to therapy, therapy response, tumour response, response assessment, response evaluation, mixed response, metabolic response, tumour regression, regression grade, tumour shrinkage, size regression, ?shrink, ?shrunk > remission
  disease progression, progressive disease, ?progression, tumour progression, tumour progress, progression of disease, progressive tumour, size progression, tumour growth > relapse, tumour
-no evidence of disease, NED, disease free, cancer free, tumour free, recurrence free, relapse free, ?all clear < remission
+no evidence of disease, NED, disease free, cancer free, tumour free, recurrence free, relapse free < remission
 dysplasia, dysplastic, atypia, precancerous, premalignant, precancer, intraepithelial neoplasia, atypical hyperplasia, ?pre cancerous > histology
 biochemical recurrence, biochemical relapse, psa recurrence, psa relapse, psa progression, biochemical failure < relapse > prostate-specific antigen
 B symptoms, b symptomatology, constitutional symptoms > lymphoma, night sweats, weight loss
@@ -176,18 +176,19 @@ perineural invasion > histology
 granuloma, granulomatous, granulomata > histology
 hyperplasia
 metaplasia
-benign, ?harmless
+benign
 lymphovascular invasion, lvi, vascular invasion, venous invasion, lymphatic invasion, angioinvasion, emvi > histology
 tracer uptake, fdg uptake, hypermetabolic, hypermetabolism, metabolically active, increased uptake, pet positive, psma positive, psma avid > pet scan
- standardised uptake value, suvmax, fdg avid, suv, suv max > pet scan
+ standardised uptake value, suvmax, fdg avid, suv > pet scan
 locally advanced, local invasion, extracapsular extension, extraprostatic extension, muscle invasive > cancer stage
 residual tumour, residual disease, tumour remnant, tumour residue > resection, tumour
 pseudoprogression > disease progression
-plasma cell infiltration, plasma cells, marrow infiltration, bone marrow infiltration, bone marrow involvement > bone marrow
 treatment resistance, refractory disease, therapy resistant, treatment refractory, treatment failure, therapy failure, loss of response
+bone marrow infiltration, marrow infiltration, bone marrow involvement, marrow involvement > bone marrow
+ plasma cell infiltration, plasma cells > bone marrow
 # test
 performance status
- ECOG status, ecog, ecog ps, who performance status, zubrod, PS #
+ ECOG status, ecog, who performance status, zubrod, PS #
  Karnofsky index, karnofsky, kps
 histology, histopathology, ?pathology, pathology report, histological, histologically, histologic, histopathological, pathology:, histo, histopathologic, histopathologically, histomorphological, histomorphology, pathological examination, pathological findings, pathology findings, pathology result, surgical pathology, path report, tissue diagnosis, tissue examination, microscopic examination, microscopically, pathologist, ?microscopy, ?under the microscope, ?tissue result, ?tissue analysis < investigation > biopsy
  immunohistochemistry, ihc, immunohistochemical, immunohistochemically, immunohistology, immunohistological, immunostaining, immunostain, immunoprofile, immunoreactivity, ?staining, ?stains
@@ -225,7 +226,7 @@ histology, histopathology, ?pathology, pathology report, histological, histologi
    CD56
    CD138
   Ki-67, ki67, mib 1, mib1, proliferation index, proliferation rate, proliferative index, proliferation fraction, proliferative activity
- cytology, cytological, cytologically, cytopathology, cell block, brush cytology
+ cytology, cytological, cytologically, cytopathology, cell block
  frozen section
 tumour genetics, molecular profiling < genetic test, molecular testing > gene mutation
  KRAS, nras, k ras, ras mutation, ras status, g12c, g12d
@@ -233,7 +234,7 @@ tumour genetics, molecular profiling < genetic test, molecular testing > gene mu
  EGFR mutation, egfr mutated, egfr mutant, egfr exon, egfr amplification, egfr status, l858r, t790m, exon 19 deletion
  ALK rearrangement, alk positive, alk fusion, alk translocation, eml4 alk
  PD-L1, pdl1, tumour proportion score, combined positive score, tps #, cps # < immunohistochemistry
- mismatch repair, microsatellite instability, msi, dmmr, mss, msi h, microsatellite stable, microsatellite status, pmmr, mmr deficient, mmr proficient, mlh1, msh2, msh6, pms2
+ mismatch repair, microsatellite instability, msi, dmmr, mss, microsatellite stable, microsatellite status, pmmr, mmr deficient, mmr proficient, mlh1, msh2, msh6, pms2
  JAK2, jak 2, v617f > polycythaemia vera
  BCR-ABL, philadelphia chromosome, bcr abl1 < cytogenetics > chronic myeloid leukaemia
  Oncotype DX, oncotype, recurrence score, mammaprint, endopredict, gene expression test
@@ -241,12 +242,12 @@ minimal residual disease, mrd, measurable residual disease
 hormone receptor status, hormone receptor, hr positive, hr negative, ?hormone sensitive < receptor status > breast cancer, oestrogen receptor, progesterone receptor
 flow cytometry, immunophenotyping, immunophenotype, facs < investigation
 mitotic rate, mitotic count, mitotic index, mitoses > histology
-prognostic index, ipi score, international prognostic index, flipi, mipi, ipss r, eln risk, nottingham prognostic index, imdc > prognosis
+prognostic index, ipi score, flipi, mipi, ipss r, eln risk, imdc > prognosis
 toxicity grade, ctcae > adverse drug reaction
 # procedure
 biopsy, biopsied, bx, tissue sample, bioptic, tissue sampling, histological confirmation < investigation > histology = a tissue sample
  skin biopsy, punch biopsy, shave biopsy, excision biopsy > skin
- core biopsy, needle biopsy, core needle biopsy, trucut, tru cut, vacuum biopsy, vacuum assisted biopsy, ct guided puncture
+ core biopsy, needle biopsy, trucut, tru cut, vacuum biopsy, vacuum assisted biopsy, ct guided puncture
  fine needle aspiration, fna, fnac, fine needle biopsy, fine needle puncture, fnab, fnb, tbna
  breast biopsy > breast
  prostate biopsy, trus biopsy, transperineal biopsy, fusion biopsy, prostate punch biopsy, template biopsy > prostate
@@ -271,7 +272,7 @@ biopsy, biopsied, bx, tissue sample, bioptic, tissue sampling, histological conf
  graft biopsy, transplant biopsy, allograft biopsy, protocol biopsy > transplant
 lymph node dissection, lymphadenectomy, axillary clearance, axillary node clearance, axillary dissection, alnd, nodal dissection, node dissection, lymph node clearance, lymph node removal, rplnd, plnd, ?nodes removed, ?lymph nodes removed < surgery > lymph node
 debulking, cytoreductive surgery, cytoreduction, tumour debulking < surgery
-cancer treatment, anticancer treatment, cancer therapy, oncological treatment, oncological therapy, tumour therapy, tumour specific therapy, antitumour therapy, antineoplastic therapy, anticancer therapy, anti cancer treatment
+cancer treatment, anticancer treatment, cancer therapy, oncological treatment, oncological therapy, tumour therapy, tumour specific therapy, antitumour therapy, antineoplastic therapy, anticancer therapy
  chemotherapy, chemo, polychemotherapy, chemotherapeutic, cytostatic therapy, cytotoxic therapy
   FOLFOX
   FOLFIRI
@@ -285,26 +286,26 @@ cancer treatment, anticancer treatment, cancer therapy, oncological treatment, o
   conditioning therapy, conditioning regimen, conditioning chemotherapy, conditioning chemo, ?conditioning, myeloablative, reduced intensity conditioning > stem cell transplant
   high-dose chemotherapy, high dose melphalan, hdct
   intrathecal chemotherapy
-  induction chemotherapy, induction therapy, induction cycle
+  induction chemotherapy
   consolidation chemotherapy, consolidation therapy, consolidation cycle
   salvage chemotherapy
   chemoradiotherapy, chemoradiation, radiochemotherapy, radio chemotherapy, chemo radiotherapy, chemo radiation, stupp protocol < radiotherapy
   chemoimmunotherapy, immunochemotherapy < immunotherapy
- radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, irradiated, radiatio, external beam, percutaneous irradiation, vmat, radiotherapeutic, re irradiation
+ radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, irradiated, radiatio, external beam, vmat, radiotherapeutic
   brachytherapy, seed implantation, afterloading
-  stereotactic radiotherapy, sbrt, sabr, radiosurgery, gamma knife, cyberknife, stereotactic radiosurgery, stereotactic irradiation, stereotactic radiation, SRS
+  stereotactic radiotherapy, sbrt, sabr, radiosurgery, gamma knife, cyberknife, stereotactic irradiation, stereotactic radiation, SRS
   proton therapy, proton beam
   total body irradiation
   whole-brain radiotherapy, wbrt, whole brain irradiation, whole brain radiation, cranial irradiation
  immunotherapy, immune therapy, immuno oncology
-  CAR T-cell therapy, car t, car t cells, cart cell, chimeric antigen receptor
+  CAR T-cell therapy, car t, cart cell, chimeric antigen receptor
  targeted therapy, targeted treatment, molecular therapy, ?targeted drug
  endocrine therapy, ?hormone therapy, ?hormone treatment, antihormonal therapy, anti hormonal therapy, endocrine treatment, hormone ablation
   androgen deprivation therapy, adt, androgen deprivation, hormone deprivation, androgen blockade, chemical castration > prostate cancer
   ovarian suppression
  adjuvant therapy, adjuvant, adjuvantly, additive chemotherapy
- neoadjuvant therapy, neoadjuvant, neo adjuvant, nact, total neoadjuvant therapy
- chemoembolisation, tace, transarterial chemoembolisation
+ neoadjuvant therapy, neoadjuvant, neo adjuvant, nact
+ chemoembolisation, tace
  radiofrequency ablation, rfa < ablation
  intravesical therapy, intravesical bcg, bcg instillation, bladder instillation > bladder cancer
  radioligand therapy, lutetium, radium 223, prrt, lu 177, lutathera, pluvicto, xofigo, psma therapy, radionuclide therapy
@@ -324,7 +325,7 @@ extravasation, paravasation, tissued < complication
 radiation pneumonitis < pneumonitis > radiotherapy
 desmoid tumour < benign tumour
 teratoma < tumour
-radiation necrosis, radionecrosis, osteoradionecrosis < complication > radiotherapy
+radiation necrosis, radionecrosis, osteoradionecrosis < complication, necrosis > radiotherapy
 radiation cystitis < complication > radiotherapy, bladder
 neurotoxicity, icans < adverse drug reaction
 nephrotoxicity, renal toxicity, ?kidney toxicity < adverse drug reaction, kidney disease > kidney
@@ -337,6 +338,6 @@ differentiation syndrome < adverse drug reaction
 cancer screening < screening
 cancer surveillance, survivorship, tumour aftercare, oncological follow up, oncological aftercare, tumour follow up
 curative intent, curatively, ?curable
-maintenance therapy, maintenance treatment
+maintenance therapy, maintenance treatment, maintenance
 palliative intent, non curative, incurable < palliative care
 `;

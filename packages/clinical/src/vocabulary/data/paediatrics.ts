@@ -2,10 +2,10 @@ export const PAEDIATRICS = `
 # topic
 birth history, born at, born by, ?born, perinatal history, neonatal history, neonatal course, neonatal period, term baby, term infant > birth weight, prematurity
 child development, milestones, developmental milestones, developmental check, ?development, developmental assessment, developmental history, developmental review, psychomotor development, motor development, speech development, language development, ages and stages, first words
-infant feeding, formula fed, bottle fed, formula feeding, ?feeding, infant formula, formula milk, mixed feeding, mixed fed, bottle feeding, solids introduced, introduction of solids, starting solids, complementary feeding, ?formula, ?weaning
- hydrolysed formula, extensively hydrolysed formula, ehf, nutramigen, aptamil pepti, alimentum, althera, hypoallergenic formula
+infant feeding, formula fed, bottle fed, formula feeding, ?feeding, infant formula, formula milk, mixed feeding, mixed fed, bottle feeding, solids introduced, introduction of solids, starting solids, complementary feeding, ?formula
+ hydrolysed formula, ehf, nutramigen, aptamil pepti, alimentum, althera, hypoallergenic formula
  amino acid formula, neocate, elecare, alfamino, puramino
-baby check, newborn examination, nipe, well child visit, six week check, well baby check, well baby visit, well child check, 6 week check, 8 week check, eight week check, newborn check, newborn exam, child health review
+baby check, newborn examination, nipe, well child visit, six week check, well baby visit, well child check, 6 week check, 8 week check, eight week check, newborn check, newborn exam, child health review
 toilet training, potty training
 puberty, pubertal, tanner stage
 corrected age, corrected gestational age, adjusted age > prematurity
@@ -17,10 +17,10 @@ bone age
 # condition, long-term
 developmental delay, global developmental delay, delayed milestones, developmental disorder, delayed development, developmental retardation, gdd < neurodevelopmental disorder > child development
  speech delay, language delay, speech and language delay, delayed speech, late talker, speech development delay, developmental language disorder
- motor delay, delayed walking, late walker, gross motor delay
+ motor delay, delayed walking, late walker
 stammer, stutter, stammering, stuttering
-cerebral palsy, spastic diplegia, infantile cerebral palsy
-birth defect, congenital anomaly, congenital abnormality, ?congenital, malformation, congenital malformation, congenital defect, dysmorphism
+cerebral palsy, spastic diplegia
+birth defect, congenital anomaly, congenital abnormality, ?congenital, malformation, congenital defect, dysmorphism
  spina bifida, neural tube defect, myelomeningocele > spine
  cleft lip and palate, cleft lip, cleft palate
  club foot, clubfoot, talipes > foot
@@ -49,13 +49,13 @@ periventricular leukomalacia > brain
 severe combined immunodeficiency, scid < immunodeficiency
 food protein-induced enterocolitis, fpies < food allergy
 # condition, major-event
-prematurity, preterm, born prematurely, premature baby, premature birth, born early, ?premature, premature infant, preterm infant, ex preterm, ex prem, preemie, born preterm, ex premature > birth history
+prematurity, preterm, born prematurely, premature baby, premature birth, born early, ?premature, premature infant, ex preterm, ex prem, preemie, ex premature > birth history
 low birth weight, lbw, vlbw, elbw > birth weight
 neonatal respiratory distress syndrome, respiratory distress syndrome, hyaline membrane disease, surfactant deficiency
 necrotising enterocolitis > bowel
 meconium aspiration, meconium
 neonatal abstinence syndrome
-pyloric stenosis, pyloromyotomy > stomach
+pyloric stenosis, pyloromyotomy < stenosis > stomach
 Kawasaki disease, kawasaki < vasculitis
 Henoch-Schonlein purpura, hsp, iga vasculitis < vasculitis
 Perthes disease, perthes > hip

@@ -1,31 +1,31 @@
 export const PROCEDURES = `
 # procedure
-surgery, operation, operated, surgical, surgical history, psh, ?op, ?procedure, ?theatre, ?operating room, surgically, operatively, surgical treatment, surgical therapy, surgical intervention, surgical procedure, surgical repair, operative treatment, intraoperative, intraoperatively, ?operate, ?under the knife
+surgery, operation, operated, surgical, surgical history, psh, ?op, ?procedure, ?theatre, ?operating room, surgically, operatively, operative treatment, ?under the knife
  laparoscopy, laparoscopic, keyhole, keyhole surgery, minimally invasive surgery, robotic surgery, laparoscopically, robot assisted, robotic assisted, da vinci, minimally invasive = keyhole surgery
- excision, excised, wide local excision, extirpation, extirpated, exstirpation, re excision, surgical removal, ?cut out
- resection, resected, re resection, tumour resection, en bloc resection, gross total resection, subtotal resection, tumour removal
- revision surgery, reoperation, re operation, surgical revision, operative revision, redo surgery, return to theatre, returned to theatre, second look, re exploration, ?second operation, ?further surgery, ?repeat surgery
+ excision, excised, wide local excision, extirpation, extirpated, exstirpation, surgical removal
+ resection, resected, tumour resection, tumour removal
+ revision surgery, reoperation, re operation, surgical revision, operative revision, redo surgery, return to theatre, returned to theatre, second look, re exploration
  minor surgery, minor op
- day surgery, day case, outpatient surgery, same day surgery
+ day surgery, day case, outpatient surgery
  plastic surgery, cosmetic surgery, reconstructive surgery, abdominoplasty, liposuction
   flap reconstruction, flap coverage, flap surgery, myocutaneous flap, pedicled flap, radial forearm flap, fibula flap, latissimus dorsi flap
    free flap
  tracheostomy, trach, tracheotomy, tracheostoma, tracheal cannula, decannulation, decannulated > airway
  surgical exploration, exploratory surgery, explorative surgery
-anaesthesia, anaesthetic, anaesthetised, narcosis, ?put to sleep, ?put under
+anaesthesia, anaesthetic, anaesthetised, narcosis, ?put to sleep
  general anaesthetic, general anaesthesia, GA, intubation anaesthesia, tiva
  local anaesthetic, local anaesthesia, under local
  spinal anaesthetic, spinal anaesthesia, spinal block
- epidural, peridural, epidural catheter, epidural analgesia
+ epidural, peridural, epidural catheter
  regional anaesthesia, regional block
- sedation, sedated, conscious sedation, analgosedation, procedural sedation, induced coma
+ sedation, sedated, analgosedation, induced coma
 intubation, intubated, endotracheal tube, extubated, extubation, ?ventilated, intubate, reintubation, reintubated, rapid sequence induction, breathing tube, orotracheal, laryngeal mask < breathing support > airway
-mechanical ventilation, ventilated, ventilator, life support, breathing machine, invasive ventilation, mechanically ventilated, artificial ventilation, artificial respiration, invasively ventilated, controlled ventilation, on the vent, respirator, ventilator weaning, ?ventilation < breathing support > intensive care
+mechanical ventilation, ventilated, ventilator, life support, breathing machine, invasive ventilation, artificial ventilation, artificial respiration, controlled ventilation, on the vent, respirator < breathing support > intensive care
 extracorporeal membrane oxygenation, ecmo, ecls, extracorporeal life support, extracorporeal lung support < breathing support > intensive care
 vasopressor support, inotropes, inotropic support, vasopressors, pressors, catecholamine therapy, catecholamine support, catecholamine requirement, catecholamine dependent, circulatory support, vasoactive support, haemodynamic support, ?blood pressure support < organ support > intensive care
-cardiopulmonary resuscitation, cpr, chest compressions, rosc, defibrillation, resuscitated, defibrillated, return of spontaneous circulation, cardiac massage, bystander cpr > cardiac arrest
+cardiopulmonary resuscitation, cpr, chest compressions, rosc, defibrillation, resuscitated, defibrillated, return of spontaneous circulation, cardiac massage > cardiac arrest
 intravenous fluids, iv fluids, fluid resuscitation, fluid bolus, drip, iv hydration, intravenous hydration, volume therapy, volume substitution, volume resuscitation, fluid replacement, fluid therapy, fluid substitution, infusion therapy, rehydration, rehydrated, crystalloid
-drainage, drain, drained, pigtail, percutaneous drainage, redon, robinson drain, jp drain, surgical drain, evacuation of haematoma, haematoma evacuation
+drainage, drain, drained, pigtail, redon, surgical drain, evacuation of haematoma, haematoma evacuation
 desensitisation, allergen immunotherapy, allergy shots, venom immunotherapy, hyposensitisation, sublingual immunotherapy, specific immunotherapy > allergy
 hyperbaric oxygen
 enema
@@ -38,12 +38,12 @@ targeted temperature management, therapeutic hypothermia > cardiac arrest
 patient-controlled analgesia, pca pump, pain pump
 venepuncture, venipuncture, blood draw, phlebotomy
 # topic
-preoperative assessment, pre op, preop, preoperative, pre operative, pre assessment, preoperatively, pre operatively, surgical clearance, cardiac clearance, fit for surgery, fitness for surgery, operative risk, surgical risk, ?before surgery, ?before the operation > surgery
-postoperative period, post op, postop, postoperative, post operative, postoperatively, post operatively, postoperative course, postinterventional, post interventional, post procedure, pod # > surgery
+preoperative assessment, pre op, preop, preoperative, pre operative, pre assessment, preoperatively, pre operatively, surgical clearance, cardiac clearance, fit for surgery, fitness for surgery, operative risk, surgical risk > surgery
+postoperative period, post op, postop, postoperative, post operative, postoperatively, post operatively, postinterventional, post interventional, post procedure, pod # > surgery
 nil by mouth, nbm, npo, nothing by mouth, nil per os, food abstinence
 thromboprophylaxis, vte prophylaxis, dvt prophylaxis, thrombosis prophylaxis, thromboembolism prophylaxis, prophylactic anticoagulation, prophylactic dose, ?clot prevention, ?prevent clots, ?prevent blood clots > blood clot
 organ support, life sustaining treatment
- breathing support, respiratory support, ventilatory support, ?help with breathing, ?help breathing
+ breathing support, respiratory support, ventilatory support, ?help with breathing, ?help breathing, ?ventilation
 bridging anticoagulation, heparin bridging, heparin bridge, perioperative anticoagulation, ?bridging
 emergency surgery, emergency operation, emergent surgery, urgent surgery < surgery
 premedication, premedicated, premed
@@ -62,7 +62,7 @@ oxygenation index, horowitz index, p/f ratio > respiratory failure
 Richmond agitation-sedation scale, rass > sedation
 confusion assessment method, cam icu > delirium
 intracranial pressure, icp > brain
-Clavien-Dindo grade, clavien dindo, clavien > surgical complication
+Clavien-Dindo grade, clavien > surgical complication
 revised cardiac risk index, rcri, euroscore, sts score > preoperative assessment
 # condition, major-event
 anaesthetic problem, anaesthetic complication, anaesthetic reaction, reaction to anaesthetic, problem with anaesthetic, problem with anaesthesia < complication > anaesthesia
@@ -93,7 +93,7 @@ surgical mesh, mesh < implant
 # finding
 inoperable, unresectable, irresectable, non resectable > surgery
 resectable, resectability, operable, operability > surgery
-normal healing, ?wound healing, healing well, healed well, well healed, primary intention, per primam, secondary intention, ?healing, ?heal > wound
+normal healing, healing well, healed well, well healed, primary intention, per primam, secondary intention > wound
 haemodynamic instability, haemodynamically unstable, circulatory instability, circulatory failure, circulatory insufficiency > blood pressure
 haemodynamic stability, haemodynamically stable, cardiopulmonary stable, circulatory stable > blood pressure
 `;

@@ -16,7 +16,7 @@ kidney disease, renal disease, kidney problem, nephropathy, kidney damage, kidne
   rapidly progressive glomerulonephritis, rpgn, crescentic glomerulonephritis
   membranoproliferative glomerulonephritis, mpgn, c3 glomerulopathy
  nephrotic syndrome > proteinuria
- renal artery stenosis, renovascular disease
+ renal artery stenosis, renovascular disease < stenosis
  renal tubular acidosis
  Alport syndrome
  single kidney, solitary kidney, one kidney, renal agenesis
@@ -40,8 +40,8 @@ renal bone disease, renal osteodystrophy, ckd mbd, mineral bone disorder < bone 
 cardiorenal syndrome > heart failure, renal impairment
 cystinuria > kidney stone
 angiomyolipoma < benign tumour > kidney
-pelviureteric junction obstruction, puj obstruction, upj obstruction > kidney
-bladder outlet obstruction, bladder outflow obstruction > bladder
+pelviureteric junction obstruction, puj obstruction, upj obstruction < obstruction > kidney
+bladder outlet obstruction, bladder outflow obstruction < obstruction > bladder
 recurrent urinary tract infection, recurrent uti, recurrent cystitis, ruti < urinary tract infection
 chronic pelvic pain syndrome, chronic prostatitis < chronic pain
 # condition, major-event
@@ -51,7 +51,7 @@ interstitial nephritis, tubulointerstitial nephritis < kidney disease
 rhabdomyolysis, rhabdo > creatine kinase, muscle
 haemolytic uraemic syndrome, hus > kidney
 testicular torsion, torsion of the testis, torted testis, twisted testicle > testis
-kidney stone, renal stone, renal calculus, renal calculi, nephrolithiasis, urolithiasis, ureteric stone, ureteral stone, ureteric calculus, renal colic, ureteric colic, urinary stone, urinary calculi, kidney calculi, ureteral calculus, ureteral calculi, ureteric calculi, ureterolithiasis, staghorn calculus, staghorn, renal concrement, vuj stone < kidney disease > kidney
+kidney stone, renal stone, renal calculus, renal calculi, nephrolithiasis, urolithiasis, ureteric stone, ureteral stone, ureteric calculus, renal colic, ureteric colic, urinary stone, urinary calculi, kidney calculi, ureteral calculus, ureteral calculi, ureteric calculi, ureterolithiasis, staghorn, renal concrement, vuj stone < kidney disease > kidney
 calciphylaxis
 Fournier's gangrene < necrotising fasciitis
 # condition, self-limiting
@@ -80,8 +80,8 @@ electrolyte disturbance, electrolyte imbalance, electrolyte abnormality, electro
  hypokalaemia, low potassium, low k, hypokalaemic, potassium deficiency > potassium = low potassium
  hyponatraemia, low sodium, low na, hyponatraemic, low salt level, sodium deficiency > sodium = low sodium
  hypernatraemia, high sodium, high na, raised sodium, elevated sodium, hypernatraemic > sodium = high sodium
- hypercalcaemia, high calcium, raised calcium, elevated calcium, raised ca, hypercalcaemic > calcium = high calcium
- hypocalcaemia, low calcium, low ca, hypocalcaemic > calcium = low calcium
+ hypercalcaemia, high calcium, raised calcium, elevated calcium, hypercalcaemic > calcium = high calcium
+ hypocalcaemia, low calcium, hypocalcaemic > calcium = low calcium
  hypomagnesaemia, low magnesium, magnesium deficiency > magnesium
  hypophosphataemia, low phosphate, low phosphorus > phosphate
  hyperphosphataemia, high phosphate, raised phosphate, high phosphorus > phosphate
@@ -92,7 +92,7 @@ uraemia, uraemic > urea
 prostate problem, prostate trouble, prostate disease, prostate condition > prostate
 cast nephropathy < kidney disease > myeloma
 renal infarct, renal infarction, kidney infarction < infarction, kidney disease > kidney
-renal atrophy, atrophic kidney, shrunken kidney, small kidney < kidney disease
+renal atrophy, atrophic kidney, shrunken kidney < kidney disease, atrophy
 ureteric stricture, ureteral stricture, ureteral stenosis < stenosis > ureter
 # finding
 proteinuria, albuminuria, microalbuminuria, protein in the urine, protein in urine, macroalbuminuria, protein leak, proteinuric, ?leaking protein > urine albumin-creatinine ratio, kidney = protein in the urine
@@ -103,7 +103,7 @@ renal angle tenderness, cva tenderness, costovertebral angle tenderness > kidney
 urinary casts, red cell casts, granular casts > urinalysis
 raised PSA, elevated psa, high psa > prostate-specific antigen, prostate
 renal lesion, kidney lesion < lesion > kidney
-tubular atrophy, ifta > kidney biopsy
+tubular atrophy, ifta < atrophy > kidney biopsy
 # test
 post-void residual, bladder scan, pvr, residual volume, residual urine, postvoid residual, post micturition residual > bladder
 urodynamics, uroflowmetry, urodynamic, flow rate study, uroflow, qmax, cystometry > bladder
@@ -115,13 +115,13 @@ resistive index, resistance index > renal ultrasound
 prostate volume, prostate size > prostate
 PSA density, psa doubling time > prostate-specific antigen
 # procedure
-dialysis, renal replacement therapy, rrt, dialysed, ?kidney machine, dialysis dependent, dialysis requirement, kidney replacement therapy, renal replacement < organ support > kidney
+dialysis, renal replacement therapy, rrt, dialysed, ?kidney machine, kidney replacement therapy, renal replacement < organ support > kidney
  haemodialysis, haemofiltration, cvvh, crrt, HD, haemodiafiltration, hdf, cvvhd, cvvhdf, intermittent dialysis, continuous renal replacement therapy
- peritoneal dialysis, capd, ccpd, automated peritoneal dialysis, ?home dialysis
-cystoscopy, ?bladder camera, flexi cystoscopy, urethrocystoscopy, cystoscopic, cysto, cystourethroscopy < endoscopy > bladder = a camera test of the bladder
+ peritoneal dialysis, capd, ccpd
+cystoscopy, ?bladder camera, urethrocystoscopy, cystoscopic, cysto, cystourethroscopy < endoscopy > bladder = a camera test of the bladder
 ureteroscopy, ureterorenoscopy, urs < endoscopy > ureter
 lithotripsy, eswl, pcnl, nephrolithotomy, stone removal, stone extraction, stone fragmentation, litholapaxy, ?stone treatment > kidney stone
-nephrostomy, percutaneous nephrostomy < drainage > kidney
+nephrostomy < drainage > kidney
 pyeloplasty < surgery > kidney
 urethroplasty, urethral dilatation, urethrotomy < surgery > urethra
 bladder training, bladder retraining > bladder

@@ -1,12 +1,12 @@
 export const REPRODUCTIVE = `
 # topic
-pregnancy, pregnant, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, booking visit, dating scan, anomaly scan, edd, positive pregnancy test, pregnancy test positive, gestation, gravid, ?expecting, intrauterine pregnancy, ?weeks along, ?how far along
+pregnancy, pregnant, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, booking visit, dating scan, anomaly scan, edd, positive pregnancy test, pregnancy test positive, gestation, gravid, ?expecting, ?weeks along
  multiple pregnancy, twin pregnancy, twins, triplets, dcda, mcda, dichorionic, monochorionic
  trimester
 obstetric history, gravida, parity, nulliparous, multiparous, primigravida, primip, multip, ob history, previous pregnancies, nullip, primiparous, multigravida, primipara, nullipara, multipara > pregnancy, childbirth
-antenatal care, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, antenatal, prenatal, booking appointment, booking visit, prenatal care, maternity care > pregnancy
+antenatal care, prenatal visit, antenatal visit, antenatal check, antenatal clinic, ob visit, antenatal, prenatal, booking appointment, booking visit, maternity care > pregnancy
 due date, edd, estimated date of delivery, estimated due date, expected date of delivery, edc, ?baby due > pregnancy
-postnatal period, postnatal, postpartum, post partum, puerperium, post natal, puerperal, after the birth, postnatal check > childbirth
+postnatal period, postnatal, postpartum, post partum, puerperium, post natal, puerperal, after the birth > childbirth
 breastfeeding, breast feeding, breastfed, lactation, lactating, breastfeed, breast fed, breast milk, breastmilk, expressing milk, ebm, ebf, latching
 preconception, pre conception, trying to conceive, planning pregnancy, trying for a baby, preconceptual, ttc, planning a pregnancy, wish to conceive, desire to have children, wish for children, ?conceive, ?get pregnant > pregnancy
 menstruation, menstrual, menses, periods, menstrual cycle, ?period, menstruating, monthly bleed, cycle length, ?monthlies
@@ -26,18 +26,18 @@ ovulation, ovulating
 birth plan > childbirth
 surrogacy, egg donation, sperm donation < fertility treatment
 # device
-intrauterine device, iud, ius, iucd, coil, intrauterine system, copper coil, mirena, kyleena, jaydess, paragard, hormonal coil, lng ius, cu iud, levosert, liletta, skyla, intrauterine contraception < contraception > uterus = a coil
+intrauterine device, iud, ius, iucd, coil, intrauterine system, copper coil, mirena, kyleena, jaydess, paragard, levosert, liletta, skyla, intrauterine contraception < contraception > uterus = a coil
 contraceptive implant, nexplanon, implanon, subdermal implant, arm implant, birth control implant, etonogestrel implant < contraception, implant
 ring pessary, shelf pessary, ?pessary > pelvic organ prolapse
 breast implant, breast augmentation < implant > breast
 # condition, long-term
 endometriosis, endometrioma, endometriotic, chocolate cyst < gynaecological condition > pelvic pain
 adenomyosis < gynaecological condition > uterus
-fibroids, fibroid, leiomyoma, leiomyomata, myoma, uterine myoma, uterus myomatosus, myomata, fibroid uterus < benign tumour, gynaecological condition > uterus
+fibroids, fibroid, leiomyoma, leiomyomata, myoma, uterus myomatosus, myomata < benign tumour, gynaecological condition > uterus
 polycystic ovary syndrome, pcos, polycystic ovaries, polycystic ovarian syndrome, pco syndrome, polycystic ovarian disease < gynaecological condition > ovary
 premature ovarian insufficiency, premature menopause, early menopause, premature ovarian failure, primary ovarian insufficiency < menopause > ovary
 pelvic organ prolapse, ?prolapse, uterine prolapse, vaginal prolapse, cystocele, rectocele, genital prolapse, procidentia, vault prolapse, bladder prolapse, womb prolapse, descensus < gynaecological condition > pelvis
-vaginal atrophy, atrophic vaginitis, genitourinary syndrome of menopause, vulvovaginal atrophy, urogenital atrophy, gsm > menopause, vagina
+vaginal atrophy, atrophic vaginitis, genitourinary syndrome of menopause, vulvovaginal atrophy, urogenital atrophy, gsm < atrophy > menopause, vagina
 premenstrual syndrome, pms, pmdd, premenstrual dysphoric disorder
 vulvodynia, vaginismus
 infertility, subfertility, ?fertility, infertile, fertility problem, difficulty conceiving, trouble conceiving, subfertile, involuntary childlessness
@@ -50,7 +50,7 @@ anovulation > infertility
 sexual dysfunction, anorgasmia, sexual problem, sexual difficulties, ?sexual side effects
 vulval intraepithelial neoplasia > vulva
 # condition
-ovarian cyst, dermoid cyst, adnexal cyst, follicular cyst, corpus luteum cyst, cystadenoma < cyst, gynaecological condition > ovary
+ovarian cyst, dermoid cyst, adnexal cyst, follicular cyst, corpus luteum cyst < cyst, gynaecological condition > ovary
 endometrial hyperplasia, thickened endometrium > endometrium
 endometrial polyp, uterine polyp < polyp > endometrium, uterus
 cervical polyp < polyp > cervix
@@ -63,7 +63,7 @@ cervicitis > cervix
 tubo-ovarian abscess < abscess, pelvic inflammatory disease
 duct ectasia > breast
 intraductal papilloma < benign tumour > breast
-fat necrosis > breast
+fat necrosis < necrosis > breast
 threatened miscarriage > pregnancy
 gynaecological condition, gynaecological problem, gynaecological history, gynae problem
  menstrual problem, period problem, abnormal uterine bleeding, aub, menstrual disorder, menstrual disturbance, dysfunctional uterine bleeding, period trouble > menstruation
@@ -87,7 +87,7 @@ ovarian torsion, adnexal torsion, torted ovary, twisted ovary > ovary
 ovarian hyperstimulation syndrome, ohss > ovary
 pregnancy complication, obstetric complication < complication > pregnancy
  pregnancy loss, lost a baby
-  miscarriage, miscarried, spontaneous abortion, missed abortion, early pregnancy loss, blighted ovum, incomplete abortion, missed miscarriage, anembryonic pregnancy, ?miscarry
+  miscarriage, miscarried, spontaneous abortion, missed abortion, early pregnancy loss, blighted ovum, incomplete abortion, anembryonic pregnancy, ?miscarry
   stillbirth, stillborn, intrauterine death, fetal demise, iufd, intrauterine fetal death
   ectopic pregnancy, tubal pregnancy, ruptured ectopic, ?ectopic, extrauterine pregnancy
   molar pregnancy, hydatidiform mole
@@ -104,7 +104,7 @@ pregnancy complication, obstetric complication < complication > pregnancy
  retained placenta, retained products of conception, rpoc
  antepartum haemorrhage, aph < bleeding
  postpartum haemorrhage, pph, post partum haemorrhage, postpartum bleeding, uterine atony, atonic bleeding, ?bleeding after delivery, ?bleeding after the birth < bleeding > childbirth
- preterm labour, premature labour, preterm delivery, preterm birth, premature delivery, threatened preterm labour
+ preterm labour, premature labour, preterm delivery, preterm birth, premature delivery
  prelabour rupture of membranes, pprom, premature rupture of membranes
  fetal growth restriction, iugr, fgr, small for gestational age, sga, intrauterine growth restriction, growth restricted, intrauterine growth retardation, small for dates, ?small baby
  macrosomia, large for gestational age, lga, large for dates, macrosomic, ?big baby
@@ -129,7 +129,7 @@ microcalcification < calcification > mammogram
 # test
 fundal height, sfh > pregnancy
 fetal heart rate, fetal heart, fhr, ctg, cardiotocography, non stress test, fht, fetal heart tones, fetal heartbeat, ?baby's heartbeat > pregnancy
-pregnancy scan, obstetric ultrasound, dating scan, anomaly scan, anatomy scan, growth scan, nuchal translucency, viability scan, early pregnancy scan, morphology scan, fetal ultrasound, prenatal ultrasound, antenatal scan, 20 week scan, 12 week scan, nt scan, biophysical profile, ?baby scan < ultrasound > pregnancy
+pregnancy scan, obstetric ultrasound, dating scan, anomaly scan, anatomy scan, growth scan, nuchal translucency, viability scan, morphology scan, fetal ultrasound, prenatal ultrasound, antenatal scan, 20 week scan, 12 week scan, nt scan, biophysical profile, ?baby scan < ultrasound > pregnancy
  umbilical artery Doppler, umbilical doppler, uterine artery doppler
 prenatal screening, nipt, combined test, quadruple test, first trimester screening, quad screen, cell free dna screening, cfdna, aneuploidy screening, down syndrome screening, papp a < screening > pregnancy
 amniocentesis, chorionic villus sampling, amnio > pregnancy
@@ -146,13 +146,13 @@ fetal fibronectin > preterm labour
 cord blood gas, cord ph, umbilical artery ph, cord gases > birth history
 # procedure
 childbirth, gave birth, given birth, ?delivery, ?birth, ?give birth, ?delivered, ?mode of delivery, ?deliver, delivered a baby, parturition, ?had the baby, ?had her baby > pregnancy
- vaginal delivery, svd, nvd, nsvd, vaginal birth, normal delivery, vbac, spontaneous delivery, spontaneous birth, normal birth, natural birth, water birth, delivered vaginally
+ vaginal delivery, svd, nvd, nsvd, vaginal birth, normal delivery, vbac, spontaneous delivery, spontaneous birth, natural birth, water birth, delivered vaginally
  assisted delivery, forceps delivery, ventouse, vacuum delivery, instrumental delivery, vacuum extraction, forceps birth, kiwi cup, operative vaginal delivery, ?forceps
- caesarean section, caesarean, c section, lscs, emcs, elcs, caesarian, caesarean delivery, caesarean birth, sectio, ltcs, csection < surgery
-labour, induction of labour, in labor, labour induction, active labor, spontaneous labor, ?induced labour > childbirth
+ caesarean section, caesarean, c section, lscs, emcs, elcs, caesarian, sectio, ltcs, csection < surgery
+labour, induction of labour > childbirth
 episiotomy > childbirth
 cervical cerclage, cerclage, cervical stitch > cervix
-termination of pregnancy, abortion, ?termination, medical abortion, surgical abortion, induced abortion, elective abortion, mtop, pregnancy termination > pregnancy
+termination of pregnancy, abortion, ?termination, surgical abortion, mtop, pregnancy termination > pregnancy
 fertility treatment, assisted conception, assisted reproduction, assisted reproductive technology > infertility
  in vitro fertilisation, ivf, icsi, embryo transfer, egg retrieval, egg collection, oocyte retrieval, frozen embryo
  intrauterine insemination, iui
@@ -160,7 +160,7 @@ fertility treatment, assisted conception, assisted reproduction, assisted reprod
  ovulation induction
 colposcopy > cervix
 hysteroscopy < endoscopy > uterus
-pelvic floor exercises, pelvic floor, kegel, pelvic floor training, pelvic floor muscle training, pfmt, pelvic floor physio
+pelvic floor exercises, pelvic floor, kegel, pfmt, pelvic floor physio
 sterilisation, sterilised < contraception, surgery
  tubal ligation, tubes tied, tubal occlusion, tubal sterilisation, btl > fallopian tube
  vasectomy, ?the snip
@@ -186,7 +186,7 @@ membrane sweep > labour
 uterine artery embolisation < embolisation > fibroids
 # condition, major-event < pregnancy complication
 rhesus disease, haemolytic disease of the newborn, isoimmunisation > rhesus status
-uterine rupture > uterus
+uterine rupture < rupture > uterus
 cord prolapse
 vasa praevia
 amniotic fluid embolism

@@ -1,7 +1,7 @@
 export const RESPIRATORY = `
 # condition, long-term
-lung disease, respiratory disease, lung problem, lung condition, chest problem, pulmonary disease, respiratory condition, respiratory problem, respiratory illness, lung disorder, airway disease, airways disease, chest condition, chest trouble, lung trouble, lung damage > lung
- asthma, asthmatic, reactive airway disease, bronchial asthma, asthma bronchiale > peak flow
+lung disease, respiratory disease, lung problem, lung condition, chest problem, pulmonary disease, respiratory condition, respiratory problem, lung disorder, airway disease, airways disease, chest condition, chest trouble, lung trouble, lung damage > lung
+ asthma, asthmatic, reactive airway disease > peak flow
   occupational asthma
   exercise-induced asthma
   aspirin-sensitive asthma, samter's triad, aspirin exacerbated respiratory disease
@@ -9,12 +9,12 @@ lung disease, respiratory disease, lung problem, lung condition, chest problem, 
   cough-variant asthma
   allergic asthma, atopic asthma < atopy
  COPD, chronic obstructive pulmonary disease, coad, chronic obstructive airways disease, chronic obstructive lung disease, chronic obstructive bronchitis, chronic airflow limitation, ?smoker's lung > spirometry = a long-term lung condition
-  emphysema, emphysematous, pulmonary emphysema, lung emphysema
+  emphysema, emphysematous
   chronic bronchitis
  bronchiectasis, bronchiectatic, bronchiectases
  cystic fibrosis, CF, mucoviscidosis < genetic condition
  interstitial lung disease, ild, interstitial pneumonia, diffuse parenchymal lung disease, lung scarring, scarring of the lungs = scarring of the lungs
-  pulmonary fibrosis, ipf, idiopathic pulmonary fibrosis, lung fibrosis, usual interstitial pneumonia, uip, fibrosing alveolitis, fibrotic lung disease
+  pulmonary fibrosis, ipf, idiopathic pulmonary fibrosis, lung fibrosis, usual interstitial pneumonia, uip, fibrosing alveolitis, fibrotic lung disease < fibrosis
   hypersensitivity pneumonitis, extrinsic allergic alveolitis, farmer's lung, bird fancier's lung
   pneumoconiosis, silicosis
   asbestosis > asbestos
@@ -25,21 +25,21 @@ lung disease, respiratory disease, lung problem, lung condition, chest problem, 
  allergic bronchopulmonary aspergillosis, abpa
  bronchiolitis obliterans
  lymphangioleiomyomatosis
-sleep apnoea, osa, obstructive sleep apnoea, osahs, sleep apnoea syndrome, sleep disordered breathing, sleep related breathing disorder < sleep disorder > cpap, sleep study = pauses in breathing during sleep
+sleep apnoea, osa, obstructive sleep apnoea, osahs, sleep disordered breathing, sleep related breathing disorder < sleep disorder > cpap, sleep study = pauses in breathing during sleep
  central sleep apnoea, cheyne stokes
 obesity hypoventilation syndrome, obesity hypoventilation
 tracheomalacia > trachea
-tracheal stenosis, subglottic stenosis > trachea
+tracheal stenosis, subglottic stenosis < stenosis > trachea
 vocal cord dysfunction, inducible laryngeal obstruction > larynx
 diaphragm paralysis, phrenic nerve palsy > diaphragm
 # condition, major-event
 pneumothorax, collapsed lung, ptx, punctured lung, seropneumothorax, hydropneumothorax < lung disease > chest = a collapsed lung
  tension pneumothorax
 haemothorax < lung disease
-pleural effusion, fluid around the lung, parapneumonic effusion, hydrothorax, ?fluid on the chest, ?fluid in the chest < lung disease > chest = fluid around the lung
+pleural effusion, fluid around the lung, parapneumonic effusion, hydrothorax, ?fluid on the chest, ?fluid in the chest < lung disease, effusion > chest = fluid around the lung
  chylothorax
  malignant pleural effusion, malignant effusion < metastatic cancer
-empyema, pleural empyema, pyothorax < infection > pleura
+empyema, pyothorax < infection > pleura
 respiratory failure, t1rf, t2rf, respiratory insufficiency, pulmonary insufficiency, lung failure, ventilatory failure, respiratory decompensation, respiratory exhaustion, ?breathing failure < lung disease
 acute respiratory distress syndrome, ards, acute lung injury, acute lung failure < lung disease
 respiratory arrest
@@ -49,7 +49,7 @@ pneumomediastinum > mediastinum
 pulmonary contusion < injury > lung
 pulmonary haemorrhage < bleeding > lung
 fat embolism
-airway obstruction, airway compromise, compromised airway, threatened airway > airway
+airway obstruction, airway compromise, compromised airway, threatened airway < obstruction > airway
 respiratory depression
 severe asthma attack, acute severe asthma, life threatening asthma, near fatal asthma, severe asthma exacerbation, status asthmaticus < asthma attack
 # condition, self-limiting
@@ -58,15 +58,15 @@ respiratory infection, respiratory tract infection, rti, airway infection, respi
   pneumonia, CAP, community acquired pneumonia, bronchopneumonia, pna, pneumonic, pleuropneumonia = a lung infection
    hospital-acquired pneumonia, HAP, ventilator associated pneumonia, nosocomial pneumonia, vap < hospital-acquired infection
    aspiration pneumonia
-   pneumocystis pneumonia, pjp, pneumocystis, pneumocystis jirovecii, pcp pneumonia < opportunistic infection, fungal infection
+   pneumocystis pneumonia, pjp, pneumocystis, pcp pneumonia < opportunistic infection, fungal infection
    Legionnaires' disease, legionella
    atypical pneumonia, walking pneumonia
    fungal pneumonia < fungal infection
    viral pneumonia < viral infection
   bronchitis, acute bronchitis, tracheobronchitis
   bronchiolitis < viral infection
- upper respiratory tract infection, urti, uri, upper respiratory infection, common cold, head cold, ?cold, viral urti, coryzal illness, nasopharyngitis, cold symptoms, a bad cold = a cold
- influenza, flu, influenza a, influenza b, h1n1, ?grippe < viral infection
+ upper respiratory tract infection, urti, uri, upper respiratory infection, common cold, head cold, ?cold, coryzal illness, nasopharyngitis, cold symptoms, a bad cold = a cold
+ influenza, flu, h1n1, ?grippe < viral infection
  COVID-19, covid, covid19, coronavirus, sars cov 2, sars cov2, sarscov2, corona infection < viral infection
  whooping cough, pertussis < bacterial infection, childhood illness
  croup, laryngotracheobronchitis, pseudocroup < childhood illness
@@ -76,14 +76,14 @@ costochondritis, tietze syndrome > chest
 hyperventilation, dysfunctional breathing, breathing pattern disorder, hyperventilating
 # finding
 lung nodule, pulmonary nodule, spot on the lung, shadow on the lung, pulmonary round lesion, round focus, coin lesion, lung lesion, pulmonary lesion, nodule in the lung, ?lung spot < nodule > lung
-consolidation, infiltrate, pulmonary infiltrate, airspace disease, airspace opacity, air space shadowing > pneumonia
+consolidation, infiltrate, airspace disease, airspace opacity, air space shadowing > pneumonia
 atelectasis, atelectatic, dystelectasis, lobar collapse > lung
 ground-glass opacity, ground glass, ggo > lung
 hyperinflation, hyperinflated, air trapping, overinflation > lung
 room air, on air, on RA, ambient air > oxygen saturation
 respiratory distress, work of breathing, accessory muscle use, intercostal recession, retractions, increased wob, nasal flaring, grunting, tracheal tug, subcostal recession
 apnoea, apnoeic
-airflow obstruction, obstructive pattern, obstructive ventilatory defect, obstructive ventilation disorder, obstructive ventilatory disorder, obstructive defect, airflow limitation > spirometry
+airflow obstruction, obstructive pattern, obstructive ventilatory defect, obstructive ventilation disorder, obstructive ventilatory disorder, obstructive defect, airflow limitation < obstruction > spirometry
 restrictive pattern, restrictive ventilatory defect, restrictive ventilation disorder, restrictive ventilatory disorder, restrictive defect > spirometry
 bronchodilator reversibility, reversibility > spirometry
 hilar lymphadenopathy, mediastinal lymphadenopathy < lymphadenopathy > chest
@@ -95,16 +95,16 @@ pleural thickening > pleura
 mucus plugging, mucus plug, secretion retention > lung
 bronchial hyperreactivity, bronchial hyperresponsiveness, airway hyperresponsiveness > asthma
 # test
-lung function test, lung function, pft, pulmonary function test, pulmonary function, breathing test, respiratory function, respiratory function test, ?lung capacity, lung function testing, pulmonary function testing, lufu, ?blowing test, ?lung test < investigation > lung
+lung function test, lung function, pft, pulmonary function test, pulmonary function, breathing test, respiratory function, respiratory function test, ?lung capacity, lufu, ?blowing test, ?lung test < investigation > lung
  spirometry, spirometric
   FEV1, forced expiratory volume, fev 1, one second capacity
   FVC, forced vital capacity, vital capacity
   FEV1/FVC, fev1/fvc ratio, tiffeneau, fev1/vc
  gas transfer, dlco, tlco, diffusing capacity, transfer factor, diffusion capacity, kco
  exhaled nitric oxide, feno > asthma
- total lung capacity, lung volumes, plethysmography, body plethysmography, bodyplethysmography
+ total lung capacity, lung volumes, plethysmography, bodyplethysmography
  bronchial challenge test, methacholine challenge > asthma
-sleep study, polysomnography, polysomnogram, overnight oximetry, polygraphy, sleep test, home sleep test, psg, hsat < investigation > sleep apnoea
+sleep study, polysomnography, polysomnogram, overnight oximetry, polygraphy, sleep test, psg, hsat < investigation > sleep apnoea
 apnoea-hypopnoea index, ahi, apnoea index > sleep apnoea
 Epworth score, epworth, epworth sleepiness scale, ESS #, ?sleepiness score > sleep apnoea
 MRC dyspnoea scale, mrc, mmrc, ?breathlessness score > breathlessness
@@ -128,7 +128,7 @@ lung surgery, thoracotomy, vats, thoracoscopy, lung resection, thoracic surgery,
 chest drain, chest tube, thoracostomy, thoracic drain, thoracic drainage, chest drainage, pleural drain, pleural drainage, intercostal drain, bulau, indwelling pleural catheter, pleurx < drainage > pleura
 thoracentesis, pleural tap, pleural aspiration, thoracocentesis, pleural puncture, pleurocentesis < drainage > pleural effusion
 pulmonary rehabilitation, pulmonary rehab < rehabilitation > lung
-oxygen therapy, oxygen, supplemental oxygen, nasal cannula, supplemental o2, o2 therapy, oxygen supplementation, oxygen administration, oxygen requirement, o2 requirement, oxygen insufflation, nasal prongs, nasal specs, venturi mask, non rebreather, non rebreathe mask, oxygen mask, on o2 < breathing support
+oxygen therapy, oxygen, supplemental oxygen, nasal cannula, supplemental o2, o2 therapy, o2 requirement, nasal prongs, nasal specs, venturi mask, non rebreather, non rebreathe mask, on o2 < breathing support
  home oxygen, ltot, long term oxygen therapy, oxygen concentrator, ambulatory oxygen, home o2, domiciliary oxygen, long term oxygen, oxygen at home, portable oxygen, nocturnal oxygen
  high-flow oxygen, hfnc, hfno, optiflow, high flow nasal cannula, high flow therapy, nasal high flow, airvo > oxygen therapy
 non-invasive ventilation, niv, bipap, noninvasive ventilation, nippv, bilevel, mask ventilation, home ventilation < breathing support
@@ -136,7 +136,7 @@ inhaler technique
 airway clearance, chest physiotherapy, chest physio, respiratory therapy, breathing exercises, incentive spirometry, flutter valve < physiotherapy
 mediastinoscopy < endoscopy > mediastinum
 # device
-CPAP, continuous positive airway pressure, apap, ncpap, cpap mask, pap therapy, ?sleep machine, ?sleep mask < breathing support > sleep apnoea
+CPAP, continuous positive airway pressure, apap, ncpap, pap therapy, ?sleep machine, ?sleep mask < breathing support > sleep apnoea
 spacer, aerochamber, volumatic
 nebuliser, neb, nebulised
 mandibular advancement device > sleep apnoea

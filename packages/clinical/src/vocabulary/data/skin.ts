@@ -7,7 +7,7 @@ skin condition, skin disease, skin problem, dermatosis, skin disorder, skin comp
   venous eczema, varicose eczema, stasis dermatitis, gravitational eczema, stasis eczema
   discoid eczema, nummular eczema
   pompholyx, dyshidrotic eczema
- psoriasis, psoriatic, plaque psoriasis, guttate psoriasis, psoriasis vulgaris
+ psoriasis, psoriatic, plaque psoriasis, guttate psoriasis
   palmoplantar pustulosis, pustular psoriasis
  acne, acne vulgaris, acneiform, pimples, cystic acne
  rosacea
@@ -52,7 +52,7 @@ ulcer, ulceration, ulcerated, ulcus
  pressure ulcer, pressure sore, bedsore, bed sore, decubitus ulcer, pressure injury, decubital ulcer, sacral ulcer, sacral sore, pressure damage, pressure wound, ?skin breakdown, sacral decubitus > skin
  mouth ulcer, aphthous ulcer, canker sore, oral ulcer, stomatitis, aphthae, mouth sore, oral ulceration, aphthous > mouth
 skin lesion, cutaneous lesion, skin growth, ?skin spot < lesion > skin
- mole, naevus, naevi, pigmented lesion, dysplastic naevus, melanocytic naevus, atypical naevus, melanocytic lesion
+ mole, naevus, naevi, pigmented lesion, dysplastic naevus, melanocytic lesion
  seborrhoeic keratosis, seborrhoeic keratoses, seb k, seborrhoeic wart, senile wart
  actinic keratosis, actinic keratoses, solar keratosis, solar keratoses, sun damage, actinic damage
  keratoacanthoma
@@ -84,14 +84,14 @@ erythema multiforme < rash
 pityriasis rosea < rash
 heat rash, prickly heat < rash
 chilblains
-skin infection, soft tissue infection, ssti, skin and soft tissue infection < infection > skin
+skin infection, soft tissue infection, ssti < infection > skin
  cellulitis, erysipelas, cellulitic < bacterial infection = a skin infection
  impetigo < bacterial infection
  folliculitis
  boil, furuncle, carbuncle, furunculosis
  paronychia, a whitlow, herpetic whitlow > nail
  wound infection, surgical site infection, infected wound, ssi, infected incision < surgical complication > wound
- wart, verruca, plantar wart, verrucae, viral wart
+ wart, verruca, plantar wart, verrucae
  molluscum contagiosum, molluscum
  scabies
  head lice, nits, lice, pediculosis
@@ -121,9 +121,9 @@ wound grade, wagner grade, wagner armstrong, sinbad > foot ulcer
 cryotherapy, liquid nitrogen, cryosurgery, ?frozen off
 curettage, cautery, cauterised
 Mohs surgery, mohs < surgery > skin cancer
-skin graft, skin flap, skin grafting, split skin graft, split thickness graft, stsg, ftsg < surgery > skin
+skin graft, skin flap, skin grafting, split thickness graft, stsg, ftsg < surgery > skin
 phototherapy, uvb, puva, light therapy, bili lights, biliblanket > skin
-wound care, dressing change, dressings, negative pressure wound therapy, wound vac, wound dressing, wound management, wound treatment, redressed, dressing applied, vac therapy, vacuum therapy, npwt, wound packing, hydrocolloid, foam dressing, ?dressing, ?bandage, ?bandaging > wound
+wound care, dressing change, dressings, negative pressure wound therapy, wound vac, wound dressing, wound management, wound treatment, redressed, dressing applied, vac therapy, vacuum therapy, npwt, wound packing, hydrocolloid, foam dressing, ?bandage, ?bandaging > wound
 debridement, debrided, wound debridement, larval therapy > wound
 incision and drainage, i&d, lanced, incised and drained < drainage > abscess
 sutures, stitches, sutured, staples, steri strips, suturing, stitched, skin glue, wound closure, suture removal > wound

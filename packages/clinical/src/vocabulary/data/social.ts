@@ -1,20 +1,20 @@
 export const SOCIAL = `
 # social
 social history, lifestyle, social circumstances, social situation, social anamnesis, psychosocial history, social background, ?personal circumstances
- smoking, smoker, smoke, smoked, smoking status, smoking history, tobacco, cigarette, cigs, roll ups, cigar, nicotine dependence, tobacco use, nicotine abuse, nicotine consumption, nicotine use, tobacco abuse, tobacco dependence, tobacco consumption, tobacco use disorder, fags, rollies, pipe smoker, cigarettes a day, cigarettes per day, cpd #, ?nicotine < cardiovascular risk factor
-  current smoker, smokes, smoker #, heavy smoker, active smoker, still smoking, continues to smoke, still smokes, currently smokes, daily smoker, everyday smoker, social smoker, light smoker
+ smoking, smoker, smoke, smoked, smoking status, smoking history, tobacco, cigarette, cigs, roll ups, cigar, nicotine dependence, tobacco use, nicotine abuse, nicotine consumption, nicotine use, fags, rollies, cpd #, ?nicotine < cardiovascular risk factor
+  current smoker, smokes, smoker #, heavy smoker, active smoker, still smoking, continues to smoke, daily smoker, everyday smoker, social smoker, light smoker
   ex-smoker, former smoker, exsmoker, quit smoking, stopped smoking, gave up smoking, last cigarette, previous smoker, past smoker, former tobacco use, used to smoke, given up smoking, smoke free, quit tobacco, former nicotine abuse, ex nicotine abuse
   never smoked, non smoker, nonsmoker, never smoker, lifelong non smoker
   pack years, pack year, ppd #, packs per day, pack a day, py #, packyears, pack yr, pk yr
-  smoking cessation, stop smoking, quit date, quit attempt, quitline, quit line, stop smoking service, nicotine abstinence, tobacco cessation, ?give up smoking, ?giving up smoking, ?quitting smoking, ?stopping smoking
+  smoking cessation, stop smoking, quit date, quit attempt, quitline, quit line, nicotine abstinence, tobacco cessation, ?give up smoking, ?giving up smoking, ?quitting smoking, ?stopping smoking
   passive smoking, secondhand smoke, second hand smoke
   smokeless tobacco, chewing tobacco, snus, betel nut, shisha
  vaping, vape, e cigarette, e cig, vaped, electronic cigarette, juul > smoking
- alcohol, etoh, alcohol intake, alcohol use, drinker, alcoholic drink, alcoholic beverage, ?drink, ?drinking, ?booze, beer, wine, lager, cider, vodka, whisky, whiskey, gin, pint, units a week, units per week, units/week, drinks per week, drinks a week, sherry, rum, brandy, prosecco, champagne, bourbon, tequila, liquor, ale, alcohol consumption, alcohol history, drinks alcohol, drinks socially, social drinker, units weekly, units/wk, u/wk, u/week, standard drinks, spirits a day, ?units of alcohol
+ alcohol, etoh, alcohol intake, alcohol use, drinker, alcoholic drink, alcoholic beverage, ?drink, ?drinking, ?booze, beer, wine, lager, cider, vodka, whisky, whiskey, gin, pint, units a week, units per week, units/week, drinks per week, drinks a week, sherry, rum, brandy, prosecco, champagne, bourbon, tequila, liquor, ale, drinks socially, units weekly, units/wk, u/wk, u/week, standard drinks, spirits a day
   teetotal, non drinker, teetotaller, sober, sobriety, abstinent, abstinence from alcohol, alcohol abstinence, abstains from alcohol, stopped drinking, quit drinking, gave up drinking, alcohol free
   heavy drinking, binge drinking, alcohol excess, hazardous drinking, harmful drinking, drinks heavily, heavy drinker, excess alcohol, excessive alcohol, etoh excess, excessive drinking, drinking heavily, heavy alcohol use, increasing risk drinking, at risk drinking, ?drink too much, ?drinking too much
- recreational drug use, recreational drugs, illicit drugs, illegal drugs, street drugs, drug use, substance use, illicits, drugs of abuse, illicit drug use, illicit substances, drug consumption, party drugs, legal highs, chemsex
-  cannabis, marijuana, weed, thc, hashish, skunk, cannabis use, edibles
+ recreational drug use, recreational drugs, illicit drugs, illegal drugs, street drugs, drug use, substance use, illicits, drugs of abuse, illicit substances, drug consumption, party drugs, legal highs, chemsex
+  cannabis, marijuana, weed, thc, hashish, skunk, edibles
   cocaine, crack cocaine
   heroin
   ecstasy, mdma
@@ -27,8 +27,8 @@ social history, lifestyle, social circumstances, social situation, social anamne
   khat
   synthetic cannabinoid
  caffeine, coffee, energy drink, caffeinated, espresso, cups of tea
- occupation, job, employment, employed, employer, works as, worked as, working as, works in, works at, works for, self employed, profession, workplace, occupational, ?work, ?career, for a living, ?line of work, ?for a living, occupational history, work history, employment status, works full time, works part time, full time job, part time job, by trade, by profession, professional activity, ?day job, ?earn a living
-  retired, retirement, pensioner, retiree, early retirement, ill health retirement, medically retired, ?pension
+ occupation, job, employment, employed, employer, works as, worked as, working as, works in, works at, works for, self employed, profession, workplace, occupational, ?work, ?career, for a living, ?line of work, ?for a living, work history, works full time, works part time, by trade, professional activity, ?earn a living
+  retired, retirement, pensioner, retiree, ?pension
   unemployed, unemployment, redundancy, made redundant, out of work, lost her job, lost his job, job loss, laid off, jobless, not in work, job seeking
   shift work, night shift, shift worker, works nights, night work, rotating shifts, works shifts
   student, undergraduate, apprentice, apprenticeship
@@ -37,9 +37,9 @@ social history, lifestyle, social circumstances, social situation, social anamne
   teacher, lecturer, teaching assistant, headteacher, schoolteacher, professor of, tutor
   farmer, farm worker
   construction worker, builder, bricklayer, roofer, scaffolder, plasterer, labourer
-  tradesperson, plumber, electrician, carpenter, joiner, welder, mechanic, decorator, gardener, hairdresser, painter and decorator, locksmith, pipefitter, boilermaker, lagger, stonemason, landscaper, barber, seamstress, florist
+  tradesperson, plumber, electrician, carpenter, joiner, welder, mechanic, decorator, gardener, hairdresser, locksmith, pipefitter, boilermaker, lagger, stonemason, landscaper, barber, seamstress, florist
   office worker, office job, desk job, accountant, administrator, clerk, engineer, programmer, lawyer, librarian, secretary, receptionist, civil servant, bookkeeper, solicitor, architect, software developer, banker, journalist, sales representative, salesman, estate agent
-  industrial worker, factory worker, warehouse worker, miner, shipyard, machinist, steelworker, foundry, docker, dockyard, coal miner, quarry, mill worker
+  industrial worker, factory worker, warehouse worker, miner, shipyard, machinist, steelworker, foundry, docker, dockyard, quarry, mill worker
   catering worker, chef, baker, waiter, waitress, bartender, butcher, publican, barista, caterer, food handler, dinner lady
   healthcare worker, care worker, works as a nurse, retired nurse, care assistant, nursing assistant
   emergency worker, firefighter, police officer
@@ -52,15 +52,15 @@ social history, lifestyle, social circumstances, social situation, social anamne
   fisherman, seafarer
   homemaker, housewife, stay at home
   manual work, manual labour, manual job, heavy lifting, physical job, physically demanding
- housing, accommodation, living situation, living arrangements, home situation, lives in, lives at, lives with, living with, ?live, bungalow, apartment, home circumstances, living conditions, home environment, domestic situation, home setting, place of residence, resides in, resides with, resides at, council flat, ground floor flat, first floor flat, second floor flat, landlord, tenancy, overcrowding, ?at home with
-  lives alone, living alone, lives on her own, lives on his own, lives by herself, lives by himself, living on her own, ?live alone, ?on her own
+ housing, accommodation, living situation, living arrangements, home situation, lives in, lives at, lives with, living with, ?live, bungalow, apartment, home circumstances, living conditions, home environment, domestic situation, home setting, place of residence, resides in, resides with, resides at, council flat, ground floor flat, first floor flat, second floor flat, landlord, tenancy, overcrowding
+  lives alone, living alone, lives on her own, lives on his own, lives by herself, lives by himself, living on her own
   care home, nursing home, residential home, residential care, skilled nursing facility, snf, long term care, nursing facility, care facility, residential facility, retirement home, old people's home, memory care, group home, ?into care
   sheltered housing, assisted living, supported living, sheltered accommodation, warden controlled, extra care housing, retirement flat, senior housing, independent living facility
-  homelessness, homeless, rough sleeping, no fixed abode, sofa surfing, hostel, unhoused, eviction, sleeping rough, nfa, temporary accommodation, housing insecurity, couch surfing, evicted, homeless shelter
+  homelessness, homeless, rough sleeping, no fixed abode, sofa surfing, hostel, unhoused, eviction, sleeping rough, nfa, temporary accommodation, housing insecurity, couch surfing, evicted
   housebound, homebound > mobility
  marital status, married, marriage, divorced, divorce, widow, widowed, widower, remarried, separated from, unmarried, cohabiting, relationship status, relationship breakdown, break up, breakup, marital problems > partner
- travel, travelled, traveled, travelling, traveling, abroad, overseas, holiday, vacation, long haul flight, trip to, ?trip, ?flight, travel history, foreign travel, foreign trip, returning traveller, stay abroad, backpacking, pilgrimage, hajj, air travel, fit to fly, fitness to fly, ?fly, ?flying, on a cruise
- diet, dietary, nutrition, eating habits, ?eat, dietary advice, nutritional, food intake, eating and drinking, food diary, meal plan, ?eating, salt intake
+ travel, travelled, traveled, travelling, traveling, abroad, overseas, holiday, vacation, long haul flight, trip to, ?trip, ?flight, foreign trip, returning traveller, backpacking, pilgrimage, hajj, fit to fly, fitness to fly, ?fly, ?flying, on a cruise
+ diet, dietary, nutrition, eating habits, ?eat, nutritional, food intake, eating and drinking, food diary, meal plan, salt intake
   vegetarian, pescatarian
   vegan, plant based diet
   gluten-free diet, gluten free
@@ -90,17 +90,17 @@ occupational exposure, dust exposure, chemical exposure, workplace exposure, sol
  silica
  noise exposure
  radiation exposure
-sick note, fit note, med3, sick leave, off work, signed off, sick certificate, medical certificate, work note, time off work, fmla, phased return, return to work, sicknote, fitnote, med 3, sick line, sickness absence, off sick, signed off work, unfit for work, not fit for work, unable to work, incapacity for work, incapacitated for work, inability to work, work incapacity, certificate of incapacity, medical leave, short term disability, out of work note, work excuse, doctor's note, ?fit for work, fitness for work, fitness to work, back to work, back at work, returned to work, returning to work, ?time off, ?absence from work, ?stay off work, ?go back to work
+sick note, fit note, med3, sick leave, off work, signed off, sick certificate, medical certificate, work note, time off work, fmla, phased return, return to work, sicknote, fitnote, med 3, sick line, sickness absence, off sick, unfit for work, not fit for work, unable to work, incapacity for work, incapacitated for work, inability to work, work incapacity, certificate of incapacity, medical leave, short term disability, out of work note, work excuse, doctor's note, ?fit for work, fitness for work, fitness to work, back to work, back at work, returned to work, returning to work, ?time off, ?absence from work
  work adjustment, amended duties, light duties, light duty, altered hours, reduced hours, modified duty, modified duties, work restrictions, workplace adjustments, reasonable adjustments, gradual reintegration
-education, school, college, university, nursery, daycare, ehcp, iep, schooling, kindergarten, preschool, special school, special educational needs, senco, 504 plan, school performance, school attendance
-carer, caregiver, cares for, caring for, ?looks after, ?support at home, ?help at home, care giver, caretaker for, main carer, informal carer, unpaid carer, young carer, cared for by, looked after by, caring responsibilities, caring role, family support, social support, support network, ?look after, ?looking after, ?who helps, ?home support
- care package, package of care, home care, home help, home health aide, domiciliary care, care agency, care visits, care calls, poc bd, home carers, paid carers, live in carer, home health, home aide, personal care aide, care level, level of care, nursing care level, care needs assessment, continuing healthcare, outpatient nursing service, ?care arrangements, ?care needs
+education, school, college, university, nursery, daycare, ehcp, iep, schooling, kindergarten, preschool, special educational needs, senco, 504 plan
+carer, caregiver, cares for, caring for, ?looks after, ?support at home, ?help at home, care giver, caretaker for, cared for by, looked after by, caring responsibilities, caring role, family support, social support, support network, ?look after, ?looking after, ?who helps, ?home support
+ care package, package of care, home care, home help, home health aide, domiciliary care, care agency, care visits, care calls, poc bd, home carers, paid carers, live in carer, home health, home aide, personal care aide, care level, level of care, care needs assessment, continuing healthcare, outpatient nursing service, ?care arrangements, ?care needs
   meals on wheels
   day centre
  respite care, respite, short term care
 next of kin, nok, emergency contact, contact person, ?nearest relative, ?closest relative, ?who to contact > relative
-relative, family member, ?family, first degree relative
- partner, spouse, girlfriend, boyfriend, fiance, fiancee, life partner, significant other, civil partner, other half
+relative, family member, ?family
+ partner, spouse, girlfriend, boyfriend, fiance, fiancee, significant other, other half
   wife
   husband
  parent
@@ -125,10 +125,10 @@ bereavement, bereaved, grief, grieving, mourning, funeral
 loneliness, lonely, social isolation, socially isolated, feels isolated, lives in isolation
 financial difficulty, debt, money worries, finances, food bank, food insecurity, financial stress, financial strain, financial hardship, financial problems, financial worries, financial concerns, cannot afford, can't afford, could not afford, couldn't afford, unable to afford, unaffordable, too expensive, copay, co pay, out of pocket, arrears, ?money, ?afford
 welfare benefits, universal credit, personal independence payment, attendance allowance, disability benefits, blue badge, PIP claim, ESA claim, carer's allowance, disability living allowance, dla, ssdi, social security, disability pension, food stamps, disability claim, sr1, ds1500
-health insurance, insurance, medicare, medicaid, uninsured, insurer, insurance coverage, health insurance company, insured
+health insurance, insurance, medicare, medicaid, uninsured, insurer, insured
 prison, imprisonment, incarcerated, probation, jail, prisoner, parole, remand, criminal record, forensic history, arrested by police
 asylum seeker, refugee, immigration, asylum, migrant, immigrant, immigrated, emigrated
-safeguarding, child protection, vulnerable adult, social services, adult protective services, safeguarding concern, child in need, marac, mash referral, cps referral, adult at risk, ?abuse, ?abused, ?safe at home
+safeguarding, child protection, vulnerable adult, social services, adult protective services, child in need, marac, mash referral, cps referral, adult at risk, ?safe at home
  domestic abuse, domestic violence, intimate partner violence, coercive control, abusive partner, abusive relationship, partner violence, spousal abuse, controlling partner, idva, women's refuge
  child abuse, non accidental injury, child neglect, NAI, abusive head trauma, shaken baby, inflicted injury
  elder abuse, financial abuse
@@ -136,17 +136,17 @@ safeguarding, child protection, vulnerable adult, social services, adult protect
  female genital mutilation, fgm
  self-neglect
  bullying, bullied
-driving, drive, driver, dvla, dmv, driving licence, driver's license, fitness to drive, driving license, ?licence, drive a car, behind the wheel, driving ban, driving restriction, ?fit to drive, ?unfit to drive, licence revoked, surrendered licence, ability to drive, road traffic participation, ?license
+driving, drive, driver, dvla, dmv, driving licence, driver's license, fitness to drive, driving license, ?licence, behind the wheel, licence revoked, surrendered licence, road traffic participation, ?license
 hobby, pastime, allotment, gardening, choir, leisure, spare time, free time, knitting, woodworking, fishing, ?interests
-pet, ?animal, ?pets at home
+pet, ?animal
  cat, kitten
  dog, puppy
  pet bird, parrot, pigeon, budgie, budgerigar
  horse
-language, first language, preferred language, ?speak, interpreter, translator, sign language, bsl interpreter, limited english, language barrier, native language, mother tongue, language line, interpreting, translated by, ?translate, ?communication needs
+language, first language, preferred language, ?speak, interpreter, translator, sign language, bsl interpreter, limited english, mother tongue, interpreting, translated by, ?translate, ?communication needs
  spoken language, english, spanish, polish speaking, urdu, punjabi, bengali, gujarati, hindi, tamil, arabic, somali, mandarin, cantonese, portuguese, romanian, turkish, vietnamese, farsi, russian, tagalog, speaks german, speaks french, speaks italian, speaks polish, sylheti, kurdish, ukrainian, korean, creole, tigrinya, pashto
-literacy, illiterate, easy read, unable to read, reading difficulty, health literacy, large print
-religion, religious, faith, spiritual, chaplain, religious beliefs, pastoral care, spiritual care, ?beliefs
+literacy, illiterate, easy read, unable to read, reading difficulty, large print
+religion, religious, faith, spiritual, chaplain, pastoral care, ?beliefs
  Jehovah's Witness > blood refusal
  Muslim, islam, ramadan, halal
  Jewish, kosher
@@ -158,20 +158,20 @@ blood refusal, refuses blood, declines blood products, no blood products, refuse
 ethnicity, ethnic origin, ancestry, ethnic background, country of origin, originally from, ethnic group, ?heritage
 sexual orientation, gay, lesbian, bisexual, heterosexual, msm
 gender identity, transgender, non binary, trans man, trans woman, pronouns, gender dysphoria
-sexual history, sexually active, sexual partner, unprotected sex, upsi, sexual activity, sexual intercourse, intercourse, sexual contact, sex life, new partner, condomless
+sexual history, sexually active, sexual partner, unprotected sex, upsi, sexual activity, intercourse, sexual contact, sex life, new partner, condomless
 handedness, right handed, left handed, dominant hand, hand dominance
 tattoo, piercing
 sun exposure, sunbed, tanning bed, uv exposure, sunbathing, solarium
 firearm, gun, shotgun, rifle, pistol, handgun
 activities of daily living, adl, iadl, functional status, self care, daily life, everyday life, daily activities, independent with, independently mobile, fully independent, self caring, personal care, washing and dressing, bathing and dressing, toileting, needs help with, needs assistance, requires assistance, functional baseline, functional decline, functional capacity, level of function, self sufficient, ?independence, ?manage at home, ?managing at home, ?cope at home, ?coping at home, ?look after herself, ?look after himself
-mobility, mobilises, mobilising, ambulates, ambulation, ?walk, ?get around, mobilise, mobilised, mobilisation, ambulatory status, ambulate, ambulating, walks with, walks unaided, walking distance, ?able to walk, ?unable to walk, walking ability, transfers with, ?walking, ?mobile, ?getting around, ?get about, ?getting about > walking aid
+mobility, mobilises, mobilising, ambulates, ambulation, ?walk, ?get around, mobilise, mobilised, mobilisation, ambulatory status, ambulate, ambulating, walks with, walks unaided, walking distance, walking ability, transfers with, ?getting around, ?get about, ?getting about > walking aid
  bedbound, bedridden, immobile, immobility, bed bound, confined to bed, bed rest, bedrest, immobilised, immobilisation, chairbound < clot risk factor
 volunteering, volunteer, voluntary work, charity work
 maternity leave, paternity leave, parental leave, mat leave
 occupational health, occ health, company doctor, occupational physician > occupation
 fluid intake, oral intake, drinking fluids, hydration, push fluids, oral fluids
 child custody, custody
-stairs, staircase, upstairs, flight of stairs > housing
+stairs, staircase, upstairs > housing
 carer strain, caregiver burden, carer stress, carer's assessment, carer fatigue, carer burnout, caregiver stress, caregiver strain, carer breakdown > carer
 hospital transport, patient transport
 screen time
@@ -185,7 +185,7 @@ damp housing, damp and mould, mouldy > housing
 sex work, sex worker > sexual history
 animal contact, livestock, farm animals, animal exposure
 # topic
-advance care planning, advance care plan, end of life wishes, goals of care, ?wishes, acp discussion, future care planning, anticipatory care plan, end of life plan, serious illness conversation, treatment wishes, treatment goals, therapy goal, ?preferences
+advance care planning, advance care plan, end of life wishes, goals of care, ?wishes, acp discussion, future care planning, anticipatory care plan, end of life plan, serious illness conversation, treatment wishes, treatment goals, therapy goal
  resuscitation status, code status, resus status, ?resuscitation, ?resuscitated, ?cpr, respect form, polst, molst, ?resus, resuscitation decision, cpr status, cpr decision, resuscitation order, ReSPECT
   do not resuscitate, dnr, dnar, dnacpr, do not attempt resuscitation, do not attempt cpr, not for resuscitation, not for cpr, not for resus, dni, allow natural death, dnr/dni, do not intubate, not to be resuscitated, not wish to be resuscitated, not want to be resuscitated, not wish resuscitation, not want resuscitation, not want cpr, declines resuscitation, declines cpr, not for attempted resuscitation
   full code, for resuscitation, for full resuscitation, wishes to be resuscitated, wants to be resuscitated, full resuscitation, for full escalation
@@ -193,9 +193,9 @@ advance care planning, advance care plan, end of life wishes, goals of care, ?wi
  ceiling of care, treatment escalation plan, ceiling of treatment, ward based care, not for escalation, not for icu, not for itu, limitation of therapy, therapy limitation, treatment limitation, withdrawal of care, ?escalation plan
  preferred place of death, preferred place of care, die at home, place of death, ?want to die, ?wish to die > death, palliative care
  power of attorney, lpa, poa, lasting power of attorney, attorney, healthcare proxy, health care proxy, surrogate decision maker, legal guardian, guardianship, dpoa, hcpoa, health care agent, healthcare agent, medical proxy, legal representative, court appointed deputy, conservator, conservatorship, ?proxy, ?decision maker, ?decisions for her, ?decisions for him, ?decisions on her behalf
-mental capacity, capacity assessment, lacks capacity, has capacity, ?capacity, best interests, dols, deprivation of liberty, decision making capacity, capacity to consent, lacked capacity, lack of capacity, retains capacity, mental capacity act, gillick, fraser competent, ?own decisions
-consent, consented, informed consent, consent form, written consent, verbal consent, ?permission
+mental capacity, capacity assessment, lacks capacity, has capacity, ?capacity, best interests, dols, deprivation of liberty, decision making capacity, capacity to consent, lacked capacity, lack of capacity, retains capacity, gillick, fraser competent, ?own decisions
+consent, consented
 organ donation, organ donor
 blood donation, blood donor
-death, died, deceased, passed away, ?die, exitus, cause of death, ?dying, ?pass away
+death, died, deceased, passed away, ?die, exitus, ?dying, ?pass away
 `;

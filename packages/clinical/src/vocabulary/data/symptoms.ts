@@ -56,7 +56,7 @@ pain, painful, ache, aching, sore, soreness, discomfort, ?hurt, hurts, painfulne
  buttock pain, gluteal pain > buttock
  rib pain, chest wall pain > chest wall
  mouth pain, sore mouth, sore tongue > mouth
-fever, pyrexia, febrile, pyrexial, feverish, high temperature, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, febrile episode, raised temperature, elevated temperature, subfebrile, running a temperature, temperature spike > temperature
+fever, pyrexia, febrile, pyrexial, feverish, high temperature, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, raised temperature, elevated temperature, subfebrile, running a temperature, temperature spike > temperature
 rigors, rigor, chills, shivering, shaking chills, shivers, shivery > temperature
 sweating, sweats, sweaty, diaphoresis, diaphoretic, clammy, perspiration, cold sweat
  night sweats, nocturnal sweating, sweating at night, drenching sweats
@@ -65,7 +65,7 @@ malaise, generally unwell, feeling unwell, feels unwell, under the weather, off 
 weight loss, lost weight, losing weight, cachexia, loss of weight, cachectic, emaciated, weight dropped, weight has dropped, ?lose weight, ?lost any weight, ?getting thinner > weight
 weight gain, gained weight, put on weight, putting on weight, gaining weight, weight increase, increase in weight, ?gain weight, ?put weight on > weight
 loss of appetite, poor appetite, reduced appetite, decreased appetite, anorexia, off food, ?appetite, inappetence, appetite loss, lack of appetite, appetite reduced, appetite poor, off her food, off his food, poor oral intake, reduced oral intake, decreased oral intake, poor intake, eating less, diminished appetite
-thirst, polydipsia, thirsty, excessive thirst
+thirst, polydipsia, thirsty
 cold intolerance, feels the cold, feeling the cold, sensitivity to cold
 heat intolerance
 flushing
@@ -77,7 +77,7 @@ swelling, swollen, puffy, puffiness
  joint swelling, swollen joint, joint effusion, synovitis, knee effusion, swollen knee, knee swelling, fluid on the knee, water on the knee > joint
  facial swelling, lip swelling, swollen lips, tongue swelling, swollen tongue, swollen face, periorbital oedema, facial oedema, throat swelling
  arm swelling, swollen arm > arm
-lump, mass, ?growth, palpable mass, tumorous mass, mass lesion, ?bump
+lump, mass, ?growth, tumorous mass, mass lesion
  breast lump, breast mass > breast
  neck lump, neck mass > neck
  testicular lump, scrotal swelling, testicular mass > testis
@@ -94,28 +94,28 @@ bleeding, bleed, bled, haemorrhage, blood loss, haemorrhaging
  nosebleed, epistaxis, nose bleed, bleeding nose, bloody nose, nasal bleeding > nose
  haemoptysis, coughing up blood, coughing blood, blood in sputum, coughed up blood, blood stained sputum, bloody sputum, blood streaked sputum, blood tinged sputum, ?cough up blood < respiratory symptoms > lung = coughing up blood
  haematemesis, vomiting blood, coffee ground vomit, coffee ground emesis, vomited blood, blood in vomit, ?vomit blood < gastrointestinal bleeding = vomiting blood
- melaena, black stools, tarry stools, black stool, black tarry stools, melaenic, ?black poo < gastrointestinal bleeding = black stools from bleeding
- rectal bleeding, pr bleeding, pr bleed, blood in stool, blood in the stool, haematochezia, brbpr, bloody stools, bleeding per rectum, blood pr, blood per rectum, bright red blood per rectum, peranal bleeding, anal bleeding, blood on wiping, blood on the paper, blood in poo, bleeding from the back passage, blood in faeces < gastrointestinal bleeding, gastrointestinal symptoms, bowel symptoms
- haematuria, blood in urine, blood in the urine, bloody urine, erythrocyturia, ?blood in his water, ?blood in the wee, ?passing blood < urinary symptoms > urinalysis = blood in the urine
+ melaena, black stools, tarry stools, black stool, melaenic, ?black poo < gastrointestinal bleeding = black stools from bleeding
+ rectal bleeding, pr bleeding, pr bleed, blood in stool, blood in the stool, haematochezia, brbpr, bloody stools, bleeding per rectum, blood pr, blood per rectum, peranal bleeding, anal bleeding, blood on wiping, blood on the paper, blood in poo, bleeding from the back passage, blood in faeces < gastrointestinal bleeding, gastrointestinal symptoms, bowel symptoms
+ haematuria, blood in urine, blood in the urine, bloody urine, erythrocyturia, ?blood in his water, ?blood in the wee < urinary symptoms > urinalysis = blood in the urine
   visible haematuria, frank haematuria, gross haematuria, macroscopic haematuria, macrohaematuria
   microscopic haematuria, non visible haematuria, microhaematuria, nvh, dipstick haematuria
- vaginal bleeding, pv bleeding, pv bleed, spotting, bleeding pv, pv spotting, uterine bleeding, metrorrhagia > vagina
+ vaginal bleeding, pv bleeding, pv bleed, spotting, bleeding pv, uterine bleeding, metrorrhagia > vagina
   postmenopausal bleeding, pmb, post menopausal bleeding
   intermenstrual bleeding, imb, breakthrough bleeding
   postcoital bleeding, pcb, post coital bleeding
  bleeding gums > gums
-bruising, bruise, ecchymosis, contusion, bruised, ecchymoses, easy bruising
+bruising, bruise, ecchymosis, contusion, bruised, ecchymoses
 snoring, snore > sleep apnoea
 hiccups
 choking
 loss of consciousness, LOC, unconscious, unresponsive, blackout, blacked out, passed out, lost consciousness, unconsciousness, tloc, passing out, blacking out, ?pass out, ?black out
- syncope, fainted, fainting, ?faint, syncopal, vasovagal, fainting spell, fainting episode < cardiac symptoms = fainting
+ syncope, fainted, fainting, ?faint, syncopal, vasovagal < cardiac symptoms = fainting
 collapse, collapsed
-dizziness, dizzy, giddy, giddiness, dizzy spell, woozy, wooziness, ?funny turn
+dizziness, dizzy, giddy, giddiness, woozy, wooziness, ?funny turn
  light-headedness, lightheaded, light headed, lightheadedness, presyncope, near syncope, pre syncope, presyncopal, feeling faint, felt faint, orthostatic dizziness, postural dizziness
- vertigo, room spinning, vertiginous, spinning sensation, rotatory vertigo, rotational vertigo < neurological symptoms = a spinning feeling
-fall, fell over, fell in, fallen over, fallen down, fallen off, ?fallen, fell down, fell off, fell from, fell at, fell on, tripped, ?fell, mechanical fall, had a fall, falling over, slipped on, slipped and fell, found on the floor, long lie
-weakness, muscle weakness, loss of strength, reduced strength, reduced power, paresis, motor deficit, motor weakness
+ vertigo, room spinning, vertiginous, spinning sensation < neurological symptoms = a spinning feeling
+fall, fell over, fell in, fallen over, fallen down, fallen off, ?fallen, fell down, fell off, fell from, fell at, fell on, tripped, ?fell, falling over, slipped on, slipped and fell, found on the floor, long lie
+weakness, loss of strength, reduced strength, reduced power, paresis, motor deficit
  limb weakness, arm weakness, leg weakness, weak legs, weak arm, monoparesis < neurological symptoms
   paraparesis
   tetraparesis, quadriparesis
@@ -123,18 +123,18 @@ weakness, muscle weakness, loss of strength, reduced strength, reduced power, pa
  facial droop, facial weakness, facial asymmetry, facial paresis, drooping mouth, drooping of the mouth < neurological symptoms
  foot drop, dropped foot, drop foot, foot dorsiflexion weakness, foot lifter weakness < neurological symptoms > foot
  paralysis, paralysed < neurological symptoms
-muscle cramps, muscle cramp, muscle spasm, cramp, cramping, spasm, leg cramps, night cramps, calf cramps, charley horse > muscle
+muscle cramps, muscle cramp, muscle spasm, cramp, cramping, spasm, charley horse > muscle
 twitching, fasciculation, myoclonus
-stiffness, joint stiffness
+stiffness
  morning stiffness > joint
  neck stiffness, stiff neck, meningism, nuchal rigidity
 limp, limping
 confusion, confused, disorientated, disoriented, disorientation, altered mental status, muddled, AMS, altered mentation, confusional state, mental status change
-drowsiness, drowsy, somnolence, sleepiness, sleepy, somnolent, daytime sleepiness, oversedation, over sedated, groggy, grogginess, obtunded, stupor, stuporous, soporous, reduced vigilance, hard to rouse
+drowsiness, drowsy, somnolence, sleepiness, sleepy, somnolent, oversedation, over sedated, groggy, grogginess, obtunded, stupor, stuporous, soporous, reduced vigilance, hard to rouse
 memory loss, memory problem, forgetful, forgetfulness, poor memory, amnesia, ?memory, memory impairment, memory difficulty, memory decline, memory lapses, memory deficit, memory disturbance, memory concerns, memory issues, amnestic, short term memory, ?forgetting things > cognitive test, cognitive impairment
-poor concentration, brain fog, difficulty concentrating, trouble concentrating, concentration difficulties, concentration problems, impaired concentration, concentration disorder, ?concentrate
+poor concentration, brain fog, difficulty concentrating, trouble concentrating, concentration difficulties, concentration problems, impaired concentration, concentration disorder
 odynophagia, painful swallowing
-jaundice, jaundiced, icterus, icteric, yellow skin, yellow eyes, scleral icterus, ?yellow > liver = yellowing of the skin
+jaundice, jaundiced, icterus, icteric, yellow skin, yellow eyes > liver = yellowing of the skin
 incontinence, incontinent, ?continence
  urinary incontinence, leaking urine, urine leakage, incontinent of urine, incontinence of urine, bladder leakage, urinary leakage, leaks urine, bladder weakness, weak bladder, ?wetting, ?bladder control < urinary symptoms > bladder
   stress incontinence, stress urinary incontinence, sui
@@ -156,7 +156,7 @@ urethral discharge, penile discharge
 nipple discharge, galactorrhoea > breast
 dyspareunia, painful sex, painful intercourse, pain during sex, pain with intercourse
 low libido, loss of libido, libido, sex drive
-rash, skin eruption, exanthem, exanthema, skin rash, efflorescence, ?spots > skin
+rash, skin eruption, exanthem, exanthema, efflorescence > skin
  maculopapular rash, morbilliform rash
  non-blanching rash, petechiae, purpura, petechial rash, purpuric rash
 itch, itching, itchy, pruritus, pruritic, itchiness > skin = itching
@@ -170,7 +170,7 @@ loss of taste, ageusia, dysgeusia, metallic taste, taste disturbance, altered ta
 dry mouth, xerostomia > mouth
 bad breath, halitosis
 globus > throat
-agitation, agitated, restlessness, inner restlessness, psychomotor agitation
+agitation, agitated, restlessness
 aggression, aggressive behaviour, aggressive behavior, violent, combative, physically aggressive, verbally aggressive, anger outbursts, ?anger, ?violence
 nightmares, flashbacks, vivid dreams, bad dreams
 stress, stressed, burnout, stressful, stressor, overwhelmed, psychological distress, emotional distress
@@ -186,13 +186,13 @@ cold extremities, cold feet, cold hands, cool peripheries
 aspiration of food, aspirating, silent aspiration, aspiration risk, aspiration event > dysphagia
 nervousness, on edge, jumpy > anxiety
 gastrointestinal symptoms, gi symptoms, digestive symptoms, gastrointestinal complaints, gi side effects, gastrointestinal side effects, abdominal symptoms, ?tummy trouble, ?gut symptoms, ?stomach symptoms
- nausea, nauseated, nauseous, feeling sick, n&v, n/v, queasy, felt sick, feels sick, ?sickness = feeling sick
+ nausea, nauseated, nauseous, feeling sick, n&v, n/v, queasy, felt sick, feels sick = feeling sick
  vomiting, vomit, vomited, emesis, being sick, throwing up, n&v, n/v, d&v, threw up, retching, vomitus, ?throw up = being sick
  diarrhoea, loose stools, loose motions, watery stools, d&v, diarrhoeal, loose bowels, loose bowel movements, liquid stools, runny stools, runny poo, loose poo < bowel symptoms > bowel
  constipation, constipated, faecal impaction, faecal loading, obstipation, hard stools, coprostasis, straining at stool, bunged up < bowel symptoms > bowel
- change in bowel habit, altered bowel habit, bowel habit, cibh, change of bowel habit, stool irregularities, irregular bowel movements, altered bowels < bowel symptoms > bowel
+ change in bowel habit, altered bowel habit, bowel habit, cibh, stool irregularities, irregular bowel movements, altered bowels < bowel symptoms > bowel
  bloating, bloated, abdominal distension, distension, meteorism, distended abdomen, abdominal fullness, abdominal swelling, increased abdominal girth, ?swollen tummy > abdomen
- flatulence, belching, burping, flatus, trapped wind, gassy, eructation, ?wind
+ flatulence, belching, burping, flatus, trapped wind, gassy, eructation
  indigestion, dyspepsia, dyspeptic, upset stomach, stomach upset, gi upset, gastrointestinal upset, gi intolerance, tummy upset > stomach
  heartburn, waterbrash, pyrosis, acid regurgitation, retrosternal burning, acid brash > gastro-oesophageal reflux disease
  dysphagia, difficulty swallowing, trouble swallowing, swallowing difficulty, swallowing problem, ?swallowing, swallowing disorder, impaired swallow, unsafe swallow, food sticking, difficulty in swallowing, problems swallowing, ?swallow > throat = difficulty swallowing
@@ -203,7 +203,7 @@ gastrointestinal symptoms, gi symptoms, digestive symptoms, gastrointestinal com
  faecal urgency, bowel urgency, stool urgency < bowel symptoms
  bowel symptoms > bowel
 respiratory symptoms, chest symptoms, breathing symptoms, pulmonary symptoms, respiratory complaints
- breathlessness, shortness of breath, short of breath, sob, dyspnoea, breathless, difficulty breathing, trouble breathing, breathing difficulty, breathing problem, dib, dyspnoeic, out of breath, puffed out, winded, air hunger, laboured breathing, difficulty in breathing, short winded = breathlessness
+ breathlessness, shortness of breath, short of breath, sob, dyspnoea, breathless, difficulty breathing, trouble breathing, breathing difficulty, breathing problem, dib, dyspnoeic, out of breath, puffed out, winded, air hunger, laboured breathing, difficulty in breathing = breathlessness
   exertional breathlessness, soboe, sobe, DOE, dyspnoea on exertion, exertional dyspnoea, breathless on exertion, breathlessness on exertion, shortness of breath on exertion, short of breath on exertion, sob on exertion, exercise induced dyspnoea, stress dyspnoea, exertional sob < cardiac symptoms
   orthopnoea, ?breathless lying flat, ?breathless lying down, ?lie flat < cardiac symptoms = breathlessness when lying flat
   paroxysmal nocturnal dyspnoea, pnd < cardiac symptoms = waking up breathless
@@ -214,7 +214,7 @@ respiratory symptoms, chest symptoms, breathing symptoms, pulmonary symptoms, re
   nocturnal cough, night cough, night time cough
   barking cough
  sputum, phlegm, expectoration, catarrh
- wheeze, wheezing, wheezy, bronchospasm, sibilant, ?whistling
+ wheeze, wheezing, wheezy, bronchospasm, sibilant
  stridor
 cardiac symptoms, heart symptoms, cardiac complaints, cardiovascular symptoms
  palpitations, palpitation, racing heart, heart racing, heart flutter, fluttering, skipped beats, missed beats, pounding heart, heart pounding, heart stumbling, palps > heart = a racing or thumping heartbeat
@@ -229,7 +229,7 @@ neurological symptoms, neurologic symptoms, neuro symptoms, neurological complai
   aphasia, dysphasia, word finding difficulty, aphasic, dysphasic, word finding problems, word finding disorder, anomia
  aura
 psychological symptoms, psychiatric symptoms, mental health symptoms, mood symptoms > mental health
- low mood, depressed mood, feeling down, tearful, ?mood, feeling low, feels low, mood low, low in mood, sadness, depressive symptoms, depressive mood, dysphoria, dysphoric, tearfulness, crying spells, ?sad > depression
+ low mood, depressed mood, feeling down, tearful, ?mood, feeling low, feels low, mood low, low in mood, sadness, depressive symptoms, depressive mood, dysphoria, dysphoric, tearfulness, crying spells > depression
  anhedonia, loss of interest, loss of pleasure, lack of interest, loss of enjoyment
  hopelessness, hopeless
  irritability, irritable
@@ -242,11 +242,11 @@ psychological symptoms, psychiatric symptoms, mental health symptoms, mood sympt
 ?menopausal symptoms, ?menopause symptoms > menopause
  vaginal dryness > vagina
 ENT symptoms
- tinnitus, ringing in the ears, ringing ears, buzzing in the ears, ear noise, ?ringing > ear = ringing in the ears
+ tinnitus, ringing in the ears, ringing ears, buzzing in the ears, ear noise > ear = ringing in the ears
  ear discharge, otorrhoea > ear
  runny nose, rhinorrhoea, coryza, coryzal, postnasal drip, post nasal drip > nose
  blocked nose, nasal congestion, nasal obstruction, stuffy nose > nose
- hoarseness, hoarse, dysphonia, voice change, husky voice, croaky, lost her voice, lost his voice, aphonia, ?voice > larynx
+ hoarseness, hoarse, dysphonia, voice change, husky voice, croaky, lost her voice, lost his voice, aphonia > larynx
  blocked ear, ear fullness, aural fullness > ear
 eye symptoms, ocular symptoms > eye
  visual disturbance, vision problem, visual symptoms, vision changes, visual problem, visual change, vision disturbance, vision disorder, visual complaints, eyesight problem, ?trouble seeing > vision
@@ -263,9 +263,9 @@ eye symptoms, ocular symptoms > eye
 pallor, pale skin, looks pale, pale conjunctivae
 cyanosis, cyanosed, cyanotic, blue lips
 clubbing
-tenderness, tender, pressure pain, pain on palpation, tender to palpation, pain on pressure
+tenderness, tender, pressure pain, pain on palpation, pain on pressure
 guarding, rebound tenderness, peritonism, defensive tension, rigid abdomen, peritonitic > abdomen
-crackles, crepitations, creps, rales, rhonchi, crepitation, moist rales, crackly > lung
+crackles, crepitations, creps, rales, rhonchi, crepitation, crackly > lung
 breath sounds, air entry, lung sounds, vesicular breathing, vesicular breath sounds, chest clear, clear to auscultation, ctab, bronchial breathing > lung
 tachypnoea, tachypnoeic, rapid breathing, fast breathing > respiratory rate = fast breathing
 hypoxia, hypoxaemia, hypoxic, desaturation, low oxygen, hypoxaemic, desaturated, desaturating, low sats, low saturations, oxygen desaturation > oxygen saturation = low oxygen
@@ -274,7 +274,7 @@ hepatomegaly, enlarged liver, hepatosplenomegaly, liver enlargement, palpable li
 splenomegaly, enlarged spleen, hepatosplenomegaly, splenic enlargement, palpable spleen > spleen
 bowel sounds, peristalsis > bowel
 Murphy's sign > gallbladder
-reflexes, hyperreflexia, areflexia, babinski, clonus, tendon reflexes, dtrs, ankle jerks, knee jerks, plantar response, hyporeflexia, reflex status
+reflexes, hyperreflexia, areflexia, babinski, clonus, dtrs, ankle jerks, knee jerks, plantar response, hyporeflexia, reflex status
 spasticity, hypertonia
 hypotonia, floppy
 rigidity, cogwheeling
