@@ -37,7 +37,6 @@ export function readPassages(
   const flagged = checkSigns(signs).flatMap(({ escalate, spans }) =>
     escalate ? spans : [],
   );
-  const results = signs.facts.filter(({ kind }) => kind === 'result');
   return joinSentences(signs.sentences).map((passage) => {
     const current = within(phrases, passage);
     const weighed = weigh(signs, passage).filter(
@@ -51,7 +50,7 @@ export function readPassages(
       current,
       warning: totalOf(weighed.filter(({ points }) => points > 0)),
       reassurance: -totalOf(weighed.filter(({ points }) => points < 0)),
-      hasResults: results.some((fact) => overlaps(fact, passage)),
+      hasResults: within(signs.results, passage).length > 0,
       isFlagged: flagged.some((span) => overlaps(span, passage)),
     };
   });

@@ -164,8 +164,11 @@ describe('what is only spoken of, recounted or usual', () => {
       'Suicidal thoughts: daily. Protective factors: none.',
       'suicidal thoughts',
     ],
-    ['Looks well. Rigid abdomen, HR 118.', 'peritonitis'],
-    ['Feels well. Was found unresponsive on Tuesday.', 'reduced consciousness'],
+    ['Covered the warning signs, then mottled, BP 72/40.', 'shock'],
+    ['Counselled on alcohol, vomiting blood.', 'bleeding from the stomach'],
+    ['Coping fine at work. Rigid abdomen.', 'peritonitis'],
+    ['Rigid abdomen, HR 118. Looks well.', 'peritonitis'],
+    ['Was found unresponsive on Tuesday. Feels well.', 'reduced consciousness'],
     ['Feels fine. Swallowed a button battery.', 'swallowed battery or magnets'],
     [
       'Longstanding back pain. Incontinent, and both legs weak.',

@@ -3,7 +3,7 @@ import {
   concernsIn,
   isAsAlways,
   isFresh,
-  isSaidToBeWell,
+  settledFrom,
   type Evidence,
   type Signs,
 } from '../signs/index.ts';
@@ -16,13 +16,17 @@ const BAD_OBSERVATIONS = [
   'low oxygen',
 ];
 
-const seemsWell = (signs: Signs) =>
-  isSaidToBeWell(signs) &&
-  !BAD_OBSERVATIONS.some((name) => signs.evidenceOf(name));
+function endsWell(signs: Signs, spans: Span[]) {
+  const settled = settledFrom(signs);
+  return (
+    spans.every((span) => signs.matchAt(span).start < settled) &&
+    !BAD_OBSERVATIONS.some((name) => signs.evidenceOf(name))
+  );
+}
 
 /**
  * Whether the rest of the text shows that the words which met a rule are not what is happening:
- * most of the signs are the patient's usual ones, or they tell of an overt illness in someone who is well.
+ * most of the signs are the patient's usual ones, or they tell of an overt illness in someone who is then said to be well.
  */
 export function isSetAside(
   { isOvert, level }: Pick<Rule, 'isOvert' | 'level'>,
@@ -33,13 +37,14 @@ export function isSetAside(
   const usual = worded.filter(({ spans }) =>
     spans.every((span) => isAsAlways(signs, signs.matchAt(span))),
   );
+  const spans = worded.flatMap((each) => each.spans);
   const isNow = (span: Span) =>
     isFresh(signs, signs.matchAt(span)) ||
     signs.readings.some(({ fact }) => fact.start === span.start);
   const isUsual = level === 'urgent' && usual.length > worded.length / 2;
   return (
-    (isUsual || (isOvert && seemsWell(signs))) &&
+    (isUsual || (isOvert && endsWell(signs, spans))) &&
     concernsIn(signs).length === 0 &&
-    !worded.some(({ spans }) => spans.some(isNow))
+    !spans.some(isNow)
   );
 }

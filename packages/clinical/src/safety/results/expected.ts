@@ -40,13 +40,10 @@ export function laterValues({ test, fact }: Reading, signs: Signs): number[] {
   );
   const isLater = (number: Span) =>
     number.start >= match.end &&
-    within(
-      signs.facts.filter(({ kind }) => kind === 'result'),
-      {
-        start: fact.end,
-        end: signs.spanOf(number).end,
-      },
-    ).length === 0 &&
+    within(signs.results, {
+      start: fact.end,
+      end: signs.spanOf(number).end,
+    }).length === 0 &&
     ((isSpurious && signs.opensPhrase(number)) ||
       (!isItselfLatest &&
         cues('later value').some((cue) => signs.sharesPhrase(cue, number))));

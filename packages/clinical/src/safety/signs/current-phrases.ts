@@ -1,6 +1,6 @@
 import type { Span } from '../../text/index.ts';
 import type { Note } from './note.ts';
-import { isAsAlways, isFresh, isSettled } from './outlook.ts';
+import { isAsAlways, isFresh, settledFrom } from './outlook.ts';
 import { isRecent } from './standing.ts';
 
 const OPENS_DENIAL = /^(?:no|nil|not|never|denies|denied|without)$/;
@@ -12,13 +12,13 @@ export function currentPhrases(note: Note): Span[] {
     if (phrase === note.terms[i - 1]?.phrase) phrases.at(-1)!.end = i + 1;
     else phrases.push({ start: i, end: i + 1 });
   }
-  const isQuiet = isSettled(note);
+  const settled = settledFrom(note);
   const stands = (at: number) => {
     const term = { start: at, end: at + 1 };
     return (
       isRecent(note, { ...term, parts: [term] }) &&
       !isAsAlways(note, term) &&
-      (!isQuiet || isFresh(note, term))
+      (at >= settled || isFresh(note, term))
     );
   };
   return phrases

@@ -53,8 +53,8 @@ function bicarbonateAsCO2(note: Note): ResultFact[] {
  * from its test alone, which suits a trend; a safety check takes it if its unit fits the test.
  */
 function farResults(note: Note): ResultFact[] {
-  const read = note.facts.filter(({ kind }) => kind === 'result');
-  const isRead = (span: Span) => read.some((fact) => overlaps(fact, span));
+  const isRead = (span: Span) =>
+    note.results.some((fact) => overlaps(fact, span));
   const tests = namedTests(note);
   return tests
     .filter((test) => !isRead(test))

@@ -1,19 +1,10 @@
-import type { Span } from '../../text/index.ts';
+import { within, type Span } from '../../text/index.ts';
+import { isA } from '../../vocabulary/index.ts';
 import type { Note } from './note.ts';
 import type { Match } from './proximity.ts';
 
 const LONGEST_LIST = 14;
 const LONGEST_LAST_ITEM = 4;
-const LOOK_AROUND = 200;
-
-const textBefore = (note: Note, terms: Span) => {
-  const { start } = note.spanOf(terms);
-  return note.text.slice(Math.max(0, start - LOOK_AROUND), start);
-};
-const textAfter = (note: Note, terms: Span) => {
-  const { end } = note.spanOf(terms);
-  return note.text.slice(end, end + LOOK_AROUND);
-};
 
 /** "A, B or C" beside words of advice is a list of things to watch for, as nobody has one symptom or another. */
 function isListedToWatchFor(note: Note, match: Span): boolean {
@@ -34,6 +25,18 @@ function isListedToWatchFor(note: Note, match: Span): boolean {
 const HAS_IT = /\b(?:has|had|having|got)\b/i;
 const ON_CONDITION = /\b(?:if|when|whenever|should|unless|who|anyone)\b/i;
 
+/** Advice gives limits, as in "38 or more"; a plain value was measured. */
+function isMeasured(note: Note, cue: Span, match: Span): boolean {
+  const { end } = note.sentenceAt(note.spanOf(match).start);
+  const rest = { start: note.spanOf(cue).end, end };
+  return (
+    note.findBeside('or', match).length === 0 &&
+    within(note.results, rest).some(
+      ({ id, comparator }) => !comparator && isA(id, 'vital signs'),
+    )
+  );
+}
+
 /** "Went over the signs, and she now has…" leaves the topic for the patient. */
 function returnsToPatient(note: Note, cue: Span, match: Span): boolean {
   const cues = (name: string) => note.findBeside(name, match);
@@ -51,14 +54,16 @@ function returnsToPatient(note: Note, cue: Span, match: Span): boolean {
     cues('told with its onset').some(
       (onset) => onset.start >= cue.end && note.sharesPhrase(onset, match),
     ) ||
+    isMeasured(note, cue, match) ||
     (HAS_IT.test(between) && !ON_CONDITION.test(between))
   );
 }
 
 /** Unlike "the symptoms of a stroke", "her symptoms" and "discussed symptoms" are the patient's own. */
 const OWN_SYMPTOMS =
-  /(?:\b(?:his|her|my|their|these|current|presenting|ongoing) (?:\w+ )?(?:symptoms|signs)|^\w+ (?:the )?symptoms(?! (?:of|to|that|which)))\b/i;
+  /(?:\b(?:his|her|my|their|these|current|presenting|ongoing) (?:\w+ )?(?:symptoms|signs)|^\w+ (?:the )?symptoms(?! (?:of|to|that|which))|^\w+ ?[-–—:] (?:signs|symptoms))\b/i;
 const NEXT_WORD = 7;
+const OPENS_LIST = /^[^,;.]*(?:[:(]| [-–—] )/;
 
 function isTopic(note: Note, match: Span): boolean {
   const isAbout = (cue: Span) => {
@@ -72,9 +77,15 @@ function isTopic(note: Note, match: Span): boolean {
   return (
     note.findBeside('topic of the sentence', match).some(isAbout) ||
     note.findAbove('topic of the sentence', match).some(isAbout) ||
+    note.findAbove('topic of the phrase', match).some(isAbout) ||
     note
       .findBeside('topic of the phrase', match)
-      .some((cue) => note.sharesPhrase(cue, match) && isAbout(cue))
+      .some(
+        (cue) =>
+          (note.sharesPhrase(cue, match) ||
+            OPENS_LIST.test(note.textAfter(cue))) &&
+          isAbout(cue),
+      )
   );
 }
 
@@ -89,7 +100,7 @@ export function isOnlySpokenOf(note: Note, match: Span): boolean {
     cues('list of advice').some((cue) => cue.end >= match.end) ||
     cues('topic of advice').some((cue) => cue.start === match.end) ||
     isListedToWatchFor(note, match) ||
-    RULE_OF_THUMB.test(textAfter(note, match))
+    RULE_OF_THUMB.test(note.textAfter(match))
   );
 }
 
@@ -98,7 +109,7 @@ const DENIED_AFTERWARDS =
 
 /** "Thoughts of self-harm: none", "eyes spared". */
 export const isDeniedAfterwards = (note: Note, { parts }: Match) =>
-  parts.some((part) => DENIED_AFTERWARDS.test(textAfter(note, part)));
+  parts.some((part) => DENIED_AFTERWARDS.test(note.textAfter(part)));
 
 const RELATIVE_CALLED = new Map([
   ['he', /\bher (?:father|dad|husband|brother|uncle|grandfather)/i],
@@ -112,5 +123,5 @@ export function isOfRelative(note: Note, match: Span): boolean {
     .findLast(({ start }) => start < match.start);
   if (!pronoun) return false;
   const { word } = note.terms[pronoun.start]!;
-  return RELATIVE_CALLED.get(word)!.test(textBefore(note, pronoun));
+  return RELATIVE_CALLED.get(word)!.test(note.textBefore(pronoun));
 }

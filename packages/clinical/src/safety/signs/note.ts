@@ -1,5 +1,5 @@
 import { readContext, type Assertion } from '../../context/index.ts';
-import { extractFacts, type Fact } from '../../facts/index.ts';
+import { extractFacts, type Fact, type ResultFact } from '../../facts/index.ts';
 import {
   indexAt,
   splitSentences,
@@ -24,6 +24,8 @@ export type Note = {
   terms: Term[];
   concepts: ConceptMention[];
   facts: Fact[];
+  /** In the order of the text. */
+  results: ResultFact[];
   find: (name: string) => Match[];
   /** Matches of a sign in the sentence of another match. */
   findBeside: (name: string, match: Span) => Match[];
@@ -34,10 +36,15 @@ export type Note = {
   assertionOf: (match: Match) => Assertion;
   /** From terms to characters. */
   spanOf: (match: Span) => Span;
+  /** The line or two on either side of some terms, with the words that terms leave out. */
+  textBefore: (match: Span) => string;
+  textAfter: (match: Span) => string;
   sentenceAt: (offset: number) => Span;
   /** From characters to terms. */
   matchAt: (span: Span) => Match;
 };
+
+const LOOK_AROUND = 200;
 
 /** For each item of a list, the sentence that ends in a colon and opens the list. */
 function introductionsOf(text: string, sentences: Sentence[]) {
@@ -55,6 +62,7 @@ export function readNote(text: string, context: SafetyContext): Note {
   const termsOfSentence = sentences.map((sentence) => matchAt(terms, sentence));
   const concepts = findConcepts(text);
   const find = createFinder(terms, concepts);
+  const facts = extractFacts(text, { date: context.today, fuzzy: true });
   const assertionAt = readContext(text, { date: context.today });
   const spanOf = ({ start, end }: Span) => ({
     start: terms[start]!.start,
@@ -92,7 +100,10 @@ export function readNote(text: string, context: SafetyContext): Note {
     sentences,
     terms,
     concepts,
-    facts: extractFacts(text, { date: context.today, fuzzy: true }),
+    facts,
+    results: facts
+      .filter((fact) => fact.kind === 'result')
+      .sort((a, b) => a.start - b.start),
     find,
     findBeside: (name, { start }) => findIn(name, terms[start]!.sentence),
     findAbove: (name, { start }) =>
@@ -102,6 +113,14 @@ export function readNote(text: string, context: SafetyContext): Note {
     sharesPhrase: (a, b) => terms[a.start]!.phrase === terms[b.start]!.phrase,
     assertionOf,
     spanOf,
+    textBefore(match) {
+      const { start } = spanOf(match);
+      return text.slice(Math.max(0, start - LOOK_AROUND), start);
+    },
+    textAfter(match) {
+      const { end } = spanOf(match);
+      return text.slice(end, end + LOOK_AROUND);
+    },
     sentenceAt: (offset) => sentences[Math.max(0, indexAt(sentences, offset))]!,
     matchAt: (span) => matchAt(terms, span),
   };

@@ -3,13 +3,11 @@ import type { Note } from './note.ts';
 import { NEGATIVES } from './proximity.ts';
 
 const WAS = /\b(?:was|were|had been) (?:\w+ )?$/i;
-const LOOK_BACK = 30;
 const DENIAL_REACH = 3;
 
 /** Where a cue is said of this patient now. */
 const stated = (note: Note, name: string) =>
   note.find(name).filter((cue) => {
-    const { start } = note.spanOf(cue);
     const { hypothetical, historical, otherPerson } = note.assertionOf(cue);
     const isDenied = note.terms
       .slice(Math.max(0, cue.start - DENIAL_REACH), cue.start)
@@ -19,7 +17,7 @@ const stated = (note: Note, name: string) =>
       );
     return (
       !(hypothetical || historical || otherPerson || isDenied) &&
-      !WAS.test(note.text.slice(Math.max(0, start - LOOK_BACK), start))
+      !WAS.test(note.textBefore(cue))
     );
   });
 
@@ -29,9 +27,11 @@ export const isSaidToBeWell = (note: Note) =>
 /** The writer is acting on something, or is waiting to. */
 export const concernsIn = (note: Note) => stated(note, 'cause for concern');
 
-/** The patient is well, and nothing is being done in haste. */
-export const isSettled = (note: Note) =>
-  isSaidToBeWell(note) && concernsIn(note).length === 0;
+/** What comes before this place was followed by word that the patient is well, and nothing is being done in haste. */
+export const settledFrom = (note: Note) =>
+  concernsIn(note).length > 0
+    ? 0
+    : (stated(note, 'all is well').at(-1)?.start ?? 0);
 
 /** Its sentence places it in the last few days. */
 export const isFresh = (note: Note, match: Span) =>

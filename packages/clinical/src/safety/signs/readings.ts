@@ -109,8 +109,8 @@ function readingsIn(note: Note, fact: ResultFact): Reading[] {
 
 /** The results and vital signs that a note gives as current. A repeat replaces the value before it. */
 export function currentReadings(note: Note): Reading[] {
-  const readings = [...note.facts, ...looseResults(note)].flatMap((fact) =>
-    fact.kind === 'result' ? readingsIn(note, fact) : [],
+  const readings = [...note.results, ...looseResults(note)].flatMap((fact) =>
+    readingsIn(note, fact),
   );
   const repeats = readings.filter(
     ({ fact }) =>

@@ -110,6 +110,12 @@ function wasRuledOut(note: Note, match: Span, id: string): boolean {
   );
 }
 
+const KNOWN_ALREADY = /\b(?:the|his|her|that) $/i;
+
+/** "The stroke" and "his stroke" are no news. */
+const isSpokenOfAsKnown = (note: Note, match: Span) =>
+  KNOWN_ALREADY.test(note.textBefore(match)) && !isFresh(note, match);
+
 /** Whether a diagnosis is being made or suspected now, and is not just the reason for a routine visit. */
 export function isDiagnosed(note: Note, match: Match, id: string): boolean {
   if (!isPresent(note, match) || wasRuledOut(note, match, id)) return false;
@@ -130,7 +136,8 @@ export function isDiagnosed(note: Note, match: Match, id: string): boolean {
   if (acute <= BESIDE) return !(isRoutine(note) && isAlreadyKnown(note, id));
   const isOver =
     note.findBeside('dated as past', match).length > 0 ||
-    note.findBeside('test was clear', match).length > 0;
+    note.findBeside('test was clear', match).length > 0 ||
+    isSpokenOfAsKnown(note, match);
   return (
     background > NEARBY &&
     !isRoutine(note) &&

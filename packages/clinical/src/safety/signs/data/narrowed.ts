@@ -17,4 +17,5 @@ unsteadiness: -balance exercises/training/of/good/normal/intact | -fluid/work-li
 drowsiness: -daytime sleepiness | -sleepy ~ daytime/afternoons/driving | barely/hardly/not/slow-to .. answering/responding/opening-eyes | sleepy/dopey/groggy/sedated/lethargic ~ barely/hard/still/new/since/unusually/confused/today
 surgery: -in/to/at/gp/morning/evening/attended/rang/phoned/for/before/awaiting/discussed/consider/planned surgery | -surgical history/options/referral/opinion/team
 pulmonary oedema: -mild/minimal/trace/slight ~ fluid/oedema/congestion
+meningitis: -meningitis .. vaccine/vaccination/jab/booster
 `;
