@@ -12,7 +12,7 @@ import { recoveryHash, stepOfCode } from './authenticator.ts';
 import { credentials, type Secrets } from './tables.ts';
 
 export const MAX_FAILURES = 5;
-export const FIRST_LOCK_MINUTES = 15;
+const FIRST_LOCK_MINUTES = 15;
 
 /** Argon2id. The same password typed on another keyboard gives the same bytes. */
 export const hashPassword = (password: string) =>

@@ -29,7 +29,7 @@ export interface Surroundings {
   logStream?: DestinationStream;
 }
 
-export async function openDatabase(settings: Settings, log: Log) {
+async function openDatabase(settings: Settings, log: Log) {
   const { dataDir, databaseUrl, databaseConnections } = settings;
   await mkdir(filesFolder(dataDir), { recursive: true, mode: 0o700 });
   return databaseUrl

@@ -30,6 +30,13 @@ test('a quiet voice over hiss is kept', () => {
   expect(piece.speechSeconds).toBeGreaterThan(6);
 });
 
+test('each piece is as full as its pauses allow, and the last is no scrap', () => {
+  const pieces = cutIntoPieces(
+    sound(60, (second) => (second % 4 > 3.5 ? 0 : 5000 * syllables(second))),
+  );
+  expect(pieces.map(({ end }) => Math.round(end))).toEqual([28, 48, 60]);
+});
+
 test('a long recording is cut in its pauses, into pieces that Whisper can hear whole', () => {
   const isPause = (second) => second % 23 > 22;
   const pieces = cutIntoPieces(

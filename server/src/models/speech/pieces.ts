@@ -18,6 +18,8 @@ const frames = (seconds: number) => Math.round(seconds / FRAME_SECONDS);
 
 const SHORTEST_PIECE = frames(18);
 const LONGEST_PIECE = frames(29);
+/** A scrap of speech is misheard more often, and then heard twice. */
+const SHORTEST_LAST_PIECE = frames(10);
 const PAUSE = frames(0.3);
 const SHORTEST_SOUND = frames(0.12);
 const LEAST_SPEECH = frames(0.3);
@@ -89,7 +91,10 @@ function frameEnergy(samples: Int16Array) {
 function endOfPiece(energy: Float32Array, start: number) {
   if (energy.length - start <= LONGEST_PIECE) return energy.length;
   const from = start + SHORTEST_PIECE;
-  const to = Math.min(start + LONGEST_PIECE, energy.length - 2 * MARGIN);
+  const to = Math.min(
+    start + LONGEST_PIECE,
+    energy.length - SHORTEST_LAST_PIECE,
+  );
   const powers = Array.from(
     { length: to - from },
     (_, at) =>

@@ -17,8 +17,6 @@ const opened = (scope: Scope, { details, ...row }: Row) => ({
   ...scope.open(row.id, details),
 });
 
-export type StoredRecording = ReturnType<typeof opened>;
-
 /** With `lock`, its transcription cannot end until this transaction has. */
 export async function readRecording(scope: Scope, id: string, lock?: 'lock') {
   const query = scope.tx.select().from(recordings).where(eq(recordings.id, id));
