@@ -6,7 +6,7 @@ const HESITATIONS: Rewrite[] = [
   [/’/g, "'"],
   [/ (?=n't\b|[,;:.](?: |$))/g, ''],
   [
-    /(?:, )?(?<![\w-])(?:(?<!\d )[Uu]m+|[Uu]h+|[Ee]rm|er(?=,)(?<!the er)|[Hh]m+)(?![\w-])[,.]?/g,
+    /(?:, )?(?<![\w-])(?:(?<!\d )[Uu]m+|[Uu]h+|[Ee]rm|[Ee]r(?=,)(?<!the er)|[Hh]m+)(?![\w-])[,.]?/g,
     '',
   ],
   [/ {2,}/g, ' '],
@@ -31,9 +31,26 @@ const LOOSE_SPEECH: Rewrite[] = [
   [/\b((?:[a-z']+ ){0,3}[a-z']+)(?:,? \1(?![\w']))+/gi, '$1'],
 ];
 
+/** Only words that carry nothing: "no, no" and "two two" may be meant. */
+const DICTATED_FILLERS: Rewrite[] = [
+  [
+    /^(?:[\s,]*(?:(?:okay|ok|alright|all right|right|well|oh|now)(?=[,.]| so\b| and I\b)|so\b(?! (?:far|much|long|many|that (?!is)))|you know,|(?:and )?I forgot to (?:say|mention)(?: that)?))+/i,
+    '',
+  ],
+  [/, you know,/gi, ','],
+  [
+    /\b((?:(?:the|a|to|of|in|and|is|it's|he|she|he's|she's|i|we) ?){1,2}),? \1(?![\w'])/g,
+    '$1',
+  ],
+];
+
 /** A dictated sentence as it would be typed. */
 export const cleanDictated = (said: string) =>
   writeNumbers(rewrite(tidy(said), HESITATIONS)).trim();
+
+/** A lone speaker's sentence also loses the words that only get it going. */
+export const cleanMonologue = (said: string) =>
+  rewrite(cleanDictated(said), DICTATED_FILLERS).trim();
 
 /** Conversation also loses its asides, false starts and stammers. */
 export const cleanConversation = (said: string) =>

@@ -1,14 +1,69 @@
-import { spanOf, type Span } from '../text/index.ts';
-import { anyOf, phrases } from './patterns.ts';
+import { findDrugs } from '../drugs/index.ts';
+import { overlaps, spanOf, type Span } from '../text/index.ts';
+import type { Doubt } from './drug-names.ts';
+import { NUMBER, UNIT } from './numbers.ts';
+import { anyOf, inPlaceOf, phrases } from './patterns.ts';
 
-const AMOUNT = anyOf(
-  '\\d{1,4}, milligrams?, micrograms?, mg, units, daily, left, (?<=the )right',
-);
+const TAKES_BACK = `[,.]? (?:(?:no|oh|uh|um|erm?|actually),? ){0,2}${anyOf('sorry, i mean, make that, or rather, correction, no,? wait')}(?! to\\b)[,.:]?`;
+const TAKES_BACK_A_DRUG = new RegExp(`^${TAKES_BACK}`, 'i');
+const REACH = 40;
+
+const PAIR = `${NUMBER}(?: over |/)${NUMBER}`;
+const LONE = `(?<!over |[/.,-])${NUMBER}`;
+const NOTHING_MORE =
+  '(?=[,.;](?!\\d)|$| (?:once|twice|daily|a day|at night)\\b)';
+
+/** A value and then another of its kind, which says plainly what it replaces. */
+const REPLACEMENTS = [
+  `${PAIR}${TAKES_BACK} (?<value>${PAIR})`,
+  `${LONE}(?<unit> ?${UNIT})${TAKES_BACK} (?<value>${NUMBER})(?:\\k<unit>|${NOTHING_MORE})`,
+  `${LONE}${TAKES_BACK} (?<value>${NUMBER})(?:(?= ${UNIT}\\b)|${NOTHING_MORE})`,
+  `(?:left|right)(?<part>(?: \\w+){0,2})${TAKES_BACK} (?:the )?(?<value>left|right)(?=\\k<part>)(?!, so)`,
+].map((said) => new RegExp(`\\b${said}(?!\\w|[^.]{0,20}\\?)`, 'gi'));
+
 const SECOND_THOUGHT = phrases(
-  `(?:scratch|strike|delete|ignore) that, correction(?=[,:]), ${AMOUNT},? (?:no,? )?(?:sorry|i mean|make that|or rather)(?! to)`,
+  `(?:scratch|strike|delete|ignore) that, correction(?=[,:]), (?:${NUMBER}|${UNIT}|daily|a day|left|(?<=the )right|(?:left|right) \\w+)${TAKES_BACK}`,
   'gi',
 );
 
-/** Where a speaker takes something back. Both versions stay in the note, for the clinician to choose. */
-export const findSecondThoughts = (transcript: string): Span[] =>
-  [...transcript.matchAll(SECOND_THOUGHT)].map((match) => spanOf(match));
+const REPLACED = 'This was corrected, and the note holds the later version.';
+const UNCLEAR =
+  'Something seems to be corrected here, and the note may hold both versions.';
+
+function replacementsIn(text: string) {
+  const found: (Span & { meant: string })[] = [];
+  for (const pattern of REPLACEMENTS)
+    for (const match of text.matchAll(pattern))
+      if (!found.some((span) => overlaps(span, spanOf(match))))
+        found.push({
+          ...spanOf(match),
+          meant: match.groups!.value! + (match.groups!.unit ?? ''),
+        });
+  return found;
+}
+
+/** "Left, sorry, right knee" becomes "right knee". The length stays the same. */
+export const withoutSlips = (text: string) =>
+  replacementsIn(text).reduce(
+    (result, { start, end, meant }) =>
+      result.slice(0, start) +
+      inPlaceOf(text.slice(start, end), meant) +
+      result.slice(end),
+    text,
+  );
+
+/** Where a speaker takes something back, for the clinician to check. */
+export function findSecondThoughts(transcript: string): Doubt[] {
+  const replaced = replacementsIn(transcript);
+  const unclear = [
+    ...[...transcript.matchAll(SECOND_THOUGHT)].map((match) => spanOf(match)),
+    ...findDrugs(transcript).flatMap(({ start, end }) => {
+      const cue = TAKES_BACK_A_DRUG.exec(transcript.slice(end, end + REACH));
+      return cue ? { start, end: end + cue[0].length } : [];
+    }),
+  ].filter((span) => !replaced.some((other) => overlaps(other, span)));
+  return [
+    ...replaced.map(({ start, end }) => ({ start, end, reason: REPLACED })),
+    ...unclear.map((span) => ({ ...span, reason: UNCLEAR })),
+  ];
+}

@@ -30,7 +30,7 @@ const ORDERED = new RegExp(
   'i',
 );
 const DOSED = new RegExp(
-  `^,? (?:of )?(?:[\\d.]+ ?|(?:${NUMBER_WORDS}[ -]){1,5})${STRENGTH_UNITS}\\b(?! ?(?:/|per) ?(?:d?l|deci|lit))`,
+  `^[,.]? (?:of )?(?:[\\d.]+ ?|(?:${NUMBER_WORDS}[ -]){1,5})${STRENGTH_UNITS}\\b(?! ?(?:/|per) ?(?:d?l|deci|lit))`,
   'i',
 );
 const DIRECTED = new RegExp(`^ ${DIRECTIONS}\\b`, 'i');

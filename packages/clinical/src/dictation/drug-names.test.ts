@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { isDrugId } from '../drugs/index.ts';
+import { COMMON_DRUGS } from './data/common-drugs.ts';
 import { correctDrugNames } from './drug-names.ts';
 
 /** The corrected text, with doubtful words in brackets. */
@@ -17,6 +19,8 @@ test.each([
     'Rash. Sertralene is the likely cause.',
     'Rash. Sertraline is the likely cause.',
   ],
+  ['Start on oxicillin. 500 mg.', 'Start on [oxacillin]. 500 mg.'],
+  ['Add sertralene50 mg.', 'Add sertraline 50 mg.'],
   ['Start a moxy sillin 500 mg.', 'Start amoxicillin 500 mg.'],
   ['Add met for men 500 mg daily.', 'Add [metformin] 500 mg daily.'],
   [
@@ -31,6 +35,7 @@ test.each([
 
 test.each([
   ['Start on oxacillin 500 mg.', 'Start on [oxacillin] 500 mg.'],
+  ['Start oxacillin. 500 mg.', 'Start [oxacillin]. 500 mg.'],
   ['Her treatment is citalopram.', 'Her treatment is [citalopram].'],
   ['Start brobdangle 20 mg.', 'Start [brobdangle] 20 mg.'],
   [
@@ -44,6 +49,8 @@ test.each([
 test.each([
   'He is on omeprazole and on amlodipine.',
   'Continue her tablets twice a day, and stop the other tablet.',
+  'She is on citalopram, and has a saline spray and a dose of albuterol.',
+  'The abdomen is nondistended.',
   'She met four men at the station on Saturday.',
   'Seen by Dr Lisino in April, with her daughter Karen.',
   'Continue hydroxyzine 25 mg, and stop hydralazine.',
@@ -58,3 +65,6 @@ test('says what was heard', () => {
   const { doubtful } = correctDrugNames('Add met for men 500 mg.', []);
   expect(doubtful[0].reason).toContain('Heard as “met for men”');
 });
+
+test('every common drug is in the drug table', () =>
+  expect(COMMON_DRUGS.filter((id) => !isDrugId(id))).toEqual([]));

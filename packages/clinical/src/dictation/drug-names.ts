@@ -12,6 +12,7 @@ import {
   PROTECTED_WORD,
   RUN_ON_ACTION,
 } from './drug-names-cues.ts';
+import { findLookAlikes, isExpected } from './look-alikes.ts';
 
 /** Words that the clinician should check, and why. */
 export type Doubt = Span & { reason: string };
@@ -26,13 +27,14 @@ type Suspect = Span &
 type Finding = Span & { rank: number; name?: string; reason?: string };
 
 const WORD = /[\p{L}\d]+(?:['’]\p{L}+)?/gu;
+const RUN_ON_NUMBER = /(\p{Ll}{6})(?=\d{2})/gu;
 const MOST_WORDS = 4;
 const SHORTEST_STRANGE_WORD = 5;
 const LONG_NAME = 9;
 const BEYOND_DOUBT = 0.9;
-const LIKELY_OTHER = 0.82;
-const SYLLABLE_BEFORE = /\b\p{L}{1,3} $/u;
 const BRAND_CAUTION = 0.08;
+const CLINICAL_PREFIX =
+  /^(?:non|sub|retro|normo|neuro|antero|postero|supero|infero)(?=\p{L}{6})/iu;
 const CALENDAR_WORD =
   /^(?:\p{L}{3,6}days?|january|february|april|august|(?:septem|octo|novem|decem)ber)$/iu;
 
@@ -41,16 +43,17 @@ const CALENDAR_WORD =
  * drug was meant at all, it marks the words and leaves them as heard.
  */
 export function correctDrugNames(
-  heard: string,
+  transcript: string,
   medicines: string[],
 ): { text: string; doubtful: Doubt[] } {
+  const heard = transcript.replace(RUN_ON_NUMBER, '$1 ');
   const own = medicines
     .flatMap((name) => findDrugs(name, { loose: true }))
     .flatMap(({ ingredients }) => ingredients);
   const candidates = suspectsIn(heard).flatMap(
     (suspect) => judge(heard, suspect, own) ?? [],
   );
-  const findings = splitOffSyllables(heard, own);
+  const findings: Finding[] = [];
   for (const candidate of candidates.sort((a, b) => b.rank - a.rank)) {
     if (!findings.some((finding) => overlaps(finding, candidate)))
       findings.push(candidate);
@@ -74,25 +77,15 @@ export function correctDrugNames(
     text += written;
     copied = end;
   }
-  return { text: text + heard.slice(copied), doubtful };
-}
-
-/** A name that loses its first syllable can be another real drug: amoxicillin is heard as "on oxacillin". */
-function splitOffSyllables(text: string, own: string[]): Finding[] {
-  return findDrugs(text).flatMap(({ start, end, ingredients }) => {
-    const syllable = SYLLABLE_BEFORE.exec(
-      text.slice(Math.max(0, start - 6), start),
-    );
-    if (!syllable || ingredients.every((id) => own.includes(id))) return [];
-    const match = soundsLikeDrug(syllable[0] + text.slice(start, end), own);
-    const isOther =
-      match &&
-      match.confidence >= LIKELY_OTHER &&
-      !match.ingredients.some((id) => ingredients.includes(id));
-    return isOther
-      ? { start, end, rank: 1, reason: `This may be ${match.name}.` }
-      : [];
-  });
+  text += heard.slice(copied);
+  // A name that was put right may itself be the wrong drug.
+  const lookAlikes = findLookAlikes(text, own).filter(
+    (span) => !doubtful.some((doubt) => overlaps(doubt, span)),
+  );
+  return {
+    text,
+    doubtful: [...doubtful, ...lookAlikes].sort((a, b) => a.start - b.start),
+  };
 }
 
 const fitted = (name: string, before: string) =>
@@ -147,6 +140,7 @@ const isStrange = (word: string) =>
   word.length >= SHORTEST_STRANGE_WORD &&
   !/['’]/.test(word) &&
   !isOrdinaryWord(word) &&
+  !isOrdinaryWord(word.replace(CLINICAL_PREFIX, '')) &&
   !CALENDAR_WORD.test(word);
 
 /** How alike it must sound to be marked, and to be replaced. The less else points to a drug, the more. */
@@ -175,7 +169,7 @@ function judge(
   suspect: Suspect,
   own: string[],
 ): Finding | undefined {
-  const { start, end, hasStrangeWord, dosed, wordCount } = suspect;
+  const { start, end, hasStrangeWord, dosed, suggested, wordCount } = suspect;
   const needed = likenessNeeded(suspect);
   if (!needed) return undefined;
   const heard = text.slice(start, end);
@@ -196,7 +190,9 @@ function judge(
         reason: isSure ? undefined : whyChanged(heard, match),
       };
     }
-    if (likeness >= needed.mark)
+    const isPlausible =
+      dosed || suggested || isExpected(match.ingredients, own);
+    if (likeness >= needed.mark && isPlausible)
       return {
         start,
         end,

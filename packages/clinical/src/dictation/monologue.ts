@@ -1,14 +1,23 @@
 import type { Sentence, Span } from '../text/index.ts';
 import { sentencesOfSpeech } from './clauses.ts';
-import { cleanDictated } from './clean.ts';
+import { cleanMonologue } from './clean.ts';
+import { withoutSlips } from './corrections.ts';
 import { SECTION_NAMES } from './data/section-cues.ts';
+import { withoutStrayStops } from './stray-stops.ts';
+import { UNIT } from './numbers.ts';
 import { anyOf, asSentence } from './patterns.ts';
 import { punctuate } from './punctuation.ts';
 import { SOAP, type Placeable } from './sections.ts';
 
 type Said = Span & { text: string };
 
-const LIST_NUMBER = /^(?:\d{1,2}[.)]|number \d{1,2}[,.:]?) (?=\D)/i;
+const LIST_NUMBER = /^(?:\d{1,2}[.)]|number (?:\d{1,2}|one)[,.:]?) (?=\D)/i;
+const COUNTED = new RegExp(
+  `^(one|\\d)[,.:]? (?!\\d|(?:${UNIT}|or|to|of|in|at|a|more|times|drops?|sachets?|daily)\\b)`,
+  'i',
+);
+const TO_THE_TYPIST =
+  /^(?:(?:thanks?(?: you)?(?: very much)?|that(?:'s| is) (?:all|it)|end (?:of )?(?:the )?(?:dictation|note)|this is (?:doctor|dr\.?) [\p{L} '-]{2,30} dictating)[\s,.]*)+$/iu;
 const OF_RELATIVES = /family|^fhx?$/i;
 /** "Examination: normal" needs its first word. */
 const NAMES_EXAMINATION = /^(?:physical|exam|o\/e)/i;
@@ -57,17 +66,28 @@ function keepLabelsWithTheirText(sentences: (Sentence & Said)[]): Said[] {
   return joined;
 }
 
+/** A plan may count its items, "one rest, two ice", and those numbers must not read as amounts. */
+function withoutCounting(items: string[]) {
+  const counts = items.flatMap((item) => COUNTED.exec(item)?.[1] ?? []);
+  const isCounted =
+    counts.length > 1 &&
+    counts.every((count, at) => count.replace(/one/i, '1') === `${at + 1}`);
+  return isCounted ? items.map((item) => item.replace(COUNTED, '')) : items;
+}
+
 /** Every sentence of a dictation. One that follows a section's name stays there, or in a section that goes unnamed. */
 export function readMonologue(transcript: string): (Span & Placeable)[] {
-  const text = punctuate(transcript);
+  const text = withoutStrayStops(withoutSlips(punctuate(transcript)));
   const sentences = keepLabelsWithTheirText(
-    sentencesOfSpeech(text).map((sentence) => ({
-      ...sentence,
-      text: cleanDictated(text.slice(sentence.start, sentence.end)).replace(
-        LIST_NUMBER,
-        '',
-      ),
-    })),
+    sentencesOfSpeech(text)
+      .map((sentence) => ({
+        ...sentence,
+        text: cleanMonologue(text.slice(sentence.start, sentence.end)).replace(
+          LIST_NUMBER,
+          '',
+        ),
+      }))
+      .filter((sentence) => !TO_THE_TYPIST.test(sentence.text)),
   );
   const announced = sentences.map((sentence) => announcedBy(sentence.text));
   // Findings are often dictated before the word "examination" comes.
@@ -76,9 +96,16 @@ export function readMonologue(transcript: string): (Span & Placeable)[] {
   );
   let current = -1;
   let isOpening = false;
+  const rests = sentences.map(({ text }, at) =>
+    text
+      .replace(ANNOUNCEMENTS[announced[at]!] ?? '', '')
+      .replace(LIST_NUMBER, ''),
+  );
+  const planAt = announced.lastIndexOf(SOAP.indexOf('Plan'));
+  if (planAt >= 0) rests.push(...withoutCounting(rests.splice(planAt)));
   return sentences.flatMap(({ start, end, text }, at) => {
     if (announced[at]! >= 0) [current, isOpening] = [announced[at]!, true];
-    const rest = text.replace(ANNOUNCEMENTS[announced[at]!] ?? '', '');
+    const rest = rests[at]!;
     if (!HAS_WORDS.test(rest)) return [];
     const own = NAMES_EXAMINATION.test(text) ? text : rest;
     const allowed = SOAP.filter(
@@ -86,7 +113,7 @@ export function readMonologue(transcript: string): (Span & Placeable)[] {
         section === current ||
         (!isOpening &&
           section > current &&
-          (current < 0 || !named.has(section))),
+          (section === 0 || !named.has(section))),
     );
     isOpening = false;
     return { start, end, text: asSentence(own), allowed };

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { extractFacts } from '../facts/index.ts';
 import { verifyStatement } from '../verify/index.ts';
+import { findSecondThoughts } from './corrections.ts';
 import { readingsOf, writeNote } from './note.ts';
 
 const linesOf = (said, sex = 'female') =>
@@ -56,6 +57,8 @@ describe('a dictation', () => {
     'History of asthma.',
     'Plan is to wait.',
     'Take two five hundred milligram tablets.',
+    'Take two fifty milligram tablets.',
+    'Strength thirty five hundred.',
     'At one point she fell.',
     'Lost 70 over 12 months.',
     'Sent to the ER.',
@@ -72,12 +75,68 @@ describe('a dictation', () => {
       'levothyroxine a hundred and twenty five micrograms',
       'Levothyroxine 125 micrograms.',
     ],
+    ['sodium one two nine', 'Sodium 129.'],
+    ['cefalexin two fifty milligrams', 'Cefalexin 250 mg.'],
+    ['co-codamol fifteen five hundred', 'Co-codamol 15/500.'],
     ['stent in twenty nineteen', 'Stent in 2019.'],
     ['sats ninety six percent', 'Sats 96%.'],
     ['Um, two and a half weeks', '2.5 weeks.'],
   ])('writes numbers: %s', (said, written) =>
     expect(linesOf(said)).toEqual([written]),
   );
+
+  test.each([
+    [
+      'Start cefalexin. 250 milligrams. Twice a day.',
+      ['Start cefalexin 250 mg twice a day.'],
+    ],
+    ['Blood pressure. 128 over 76.', ['Blood pressure 128/76.']],
+    [
+      'Stop codeine. 400 mg ibuprofen instead.',
+      ['Stop codeine.', '400 mg ibuprofen instead.'],
+    ],
+    [
+      'Takes thiamine. 40 units a week.',
+      ['Takes thiamine.', '40 units a week.'],
+    ],
+  ])('mends only stray full stops: %s', (said, lines) =>
+    expect(linesOf(said)).toEqual(lines),
+  );
+
+  test.each([
+    ['Sore left ear, sorry, right ear.', 'Sore right ear.'],
+    ['Atenolol 25. Sorry. 50 milligrams.', 'Atenolol 50 mg.'],
+    ['Ramipril five mg, make that ten.', 'Ramipril 10 mg.'],
+    ['BP 130 over 80, I mean 150 over 80.', 'BP 150/80.'],
+    ['Left ear, sorry, right eye.', 'Left ear, sorry, right eye.'],
+    [
+      'Aspirin 75, sorry, two times a day.',
+      'Aspirin 75, sorry, 2 times a day.',
+    ],
+    ['Give codeine, sorry, tramadol.', 'Give codeine, sorry, tramadol.'],
+  ])('marks a slip, and mends it if it is plain: %s', (said, written) => {
+    expect(linesOf(said)).toEqual([written]);
+    expect(findSecondThoughts(said)).toHaveLength(1);
+  });
+
+  test('drops what is said to the typist, and the counting of a plan', () => {
+    expect(
+      linesOf(
+        'Okay, so, er, one fall this year. Two sprains. Plan. One strapping. Two paracetamol. End of dictation.',
+      ),
+    ).toEqual([
+      'One fall this year.',
+      '2 sprains.',
+      'Strapping.',
+      'Paracetamol.',
+    ]);
+  });
+
+  test('hears "period" after a word that could describe one', () =>
+    expect(linesOf('worse at rest period recheck in a week period')).toEqual([
+      'Worse at rest.',
+      'Recheck in a week.',
+    ]));
 
   test('keeps a list with its label', () => {
     expect(factsOf('Family history:\n- Asthma\n- Stroke\n\nHas gout.')).toEqual(

@@ -22,3 +22,10 @@ export function asSentence(text: string) {
     : bare;
   return /[.!?:]["”)]?$/.test(opened) ? opened : `${opened}.`;
 }
+
+/** Takes up room without being seen; `tidy` removes it. */
+const PADDING = '\u200B';
+
+/** A replacement as long as what it replaces, so that offsets into the transcript still hold. */
+export const inPlaceOf = (said: string, written: string) =>
+  written.padStart(said.length, PADDING);

@@ -1,14 +1,12 @@
-import { anyOf } from './patterns.ts';
-
-/** Takes up room without being seen; `tidy` removes it. */
-export const PADDING = '\u200B';
+import { SECTION_NAMES } from './data/section-cues.ts';
+import { anyOf, inPlaceOf } from './patterns.ts';
 
 const NOT_AFTER = (list: string) => `(?<!\\b${anyOf(list)} )`;
 const ARTICLES = 'a, an, the, her, his, my, your, this, that';
-const KINDS_OF_PERIOD = `${ARTICLES}, last, next, first, missed, late, heavy, light, painful, normal, regular, irregular, menstrual, no, per, each, every,
-  day, week, month, year, hour, time, short, long, brief, extended, prolonged, same, trial, recovery, rest, \\w+operative, \\w+natal, postpartum`;
-const LABELS =
-  'subjective, objective, assessment, plan, impression, diagnosis, history, examination, medications?, allergies, results, follows';
+const KINDS_OF_PERIOD = `${ARTICLES}, last, next, first, missed, late, menstrual, no, per, each, every, same, \\w+operative, \\w+natal, postpartum,
+  ${anyOf(ARTICLES)} (?:\\w+[ -])?(?:heavy|light|painful|normal|regular|irregular|time|short|long|brief|extended|prolonged|trial|recovery|rest),
+  ${anyOf(ARTICLES)} [\\w-]+[ -](?:day|week|month|year|hour)`;
+const LABELS = `${SECTION_NAMES.join(', ')}, history, medications?, allergies, results, follows, vitals, signs, systems, labs`;
 
 /** Each word is also an ordinary one somewhere: a last period, the sigmoid colon, a new line of treatment. */
 const COMMANDS = Object.entries({
@@ -44,9 +42,7 @@ export function punctuate(text: string) {
   return COMMANDS.reduce(
     (result, { mark, pattern }) =>
       result.replace(pattern, (said) =>
-        /period/i.test(said) && !meansPeriod
-          ? said
-          : mark.padStart(said.length, PADDING),
+        /period/i.test(said) && !meansPeriod ? said : inPlaceOf(said, mark),
       ),
     text,
   );

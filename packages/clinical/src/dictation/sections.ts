@@ -1,3 +1,4 @@
+import { findDrugs } from '../drugs/index.ts';
 import { extractFacts } from '../facts/index.ts';
 import { cueFinder, tokenize } from '../text/index.ts';
 import { conceptOf, findConcepts } from '../vocabulary/index.ts';
@@ -23,6 +24,7 @@ const MOVES = [
   [5, 5, 1.2, 0],
 ];
 const OF_AN_ACCOUNT = [1.5, 0, 0, 0];
+const OF_A_MEDICINE = 1;
 const MOST_EVIDENCE = 6;
 const LONGEST_DIAGNOSIS = 9;
 
@@ -37,6 +39,11 @@ function evidenceIn(text: string) {
   for (const role of findCues(tokens).flatMap(({ roles }) => roles))
     weights[role[0] as keyof typeof weights] += Number(role[1]);
   if (OPENS_INSTRUCTION.test(text)) weights.P += 4;
+  // A medicine belongs to the history or to the plan, and the neighbours say which.
+  if (findDrugs(text).some(({ isClass }) => !isClass)) {
+    weights.S += OF_A_MEDICINE;
+    weights.P += OF_A_MEDICINE;
+  }
   const kinds = findConcepts(text).map(({ id }) => conceptOf(id)!.kind);
   if (kinds.includes('finding')) weights.O += 0.7;
   if (kinds.includes('symptom')) weights.S += 0.4;

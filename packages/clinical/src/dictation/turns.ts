@@ -1,8 +1,9 @@
 import { spanOf, trimSpan, type Span } from '../text/index.ts';
 import { isUnpunctuated, splitRunOn } from './clauses.ts';
 import { cleanConversation } from './clean.ts';
-import { PADDING } from './punctuation.ts';
-import { anyOf, openers, phrases } from './patterns.ts';
+import { withoutSlips } from './corrections.ts';
+import { withoutStrayStops } from './stray-stops.ts';
+import { anyOf, inPlaceOf, openers, phrases } from './patterns.ts';
 
 export type Speaker = 'clinician' | 'patient' | 'companion';
 
@@ -89,7 +90,8 @@ function speakerOf(
   return previous?.speaker ?? 'clinician';
 }
 
-export function utterancesOf(transcript: string): Utterance[] {
+export function utterancesOf(heard: string): Utterance[] {
+  const transcript = withoutStrayStops(withoutSlips(heard));
   const runsOn = isUnpunctuated(transcript);
   const utterances: Utterance[] = [];
   for (const { start, end, label } of turnsOf(transcript)) {
@@ -142,5 +144,5 @@ export function isConsultation(transcript: string) {
 /** Keeps the length, so that offsets still hold. */
 export const withoutLabels = (transcript: string) =>
   transcript.replace(LABEL, (label) =>
-    label.startsWith('[') ? ' '.padEnd(label.length, PADDING) : label,
+    label.startsWith('[') ? inPlaceOf(label, ' ') : label,
   );

@@ -1,7 +1,7 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { respell } from './spelling.ts';
-import { DRUG_NAMES, isDrugClass } from './table.ts';
+import { DRUG_NAMES, isDrugClass, type DrugName } from './table.ts';
 
 export type SoundMatch = {
   /** The generic or brand name to write. */
@@ -49,11 +49,13 @@ const likeness = (a: string, b: string) =>
 export function soundsLikeDrug(
   heard: string,
   preferred: string[] = [],
+  isCandidate: (drug: DrugName) => boolean = () => true,
 ): SoundMatch | undefined {
   const { spelt, blurred, skeleton } = soundsOf(heard);
   if (spelt.length < 5) return undefined;
   const [best, ...others] = CANDIDATES.filter(
-    (drug) => Math.abs(drug.spelt.length - spelt.length) <= 4,
+    (drug) =>
+      Math.abs(drug.spelt.length - spelt.length) <= 4 && isCandidate(drug),
   )
     .map((drug) => ({ drug, bySkeleton: likeness(skeleton, drug.skeleton) }))
     .filter(({ bySkeleton }) => bySkeleton >= 0.5)

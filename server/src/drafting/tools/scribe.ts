@@ -18,8 +18,6 @@ export interface Dictation {
   notices?: string[];
 }
 
-const CORRECTED =
-  'Something seems to be corrected here, and the note may hold both versions.';
 const MOST_TOPICS = 6;
 
 const toCheckByEar = ({
@@ -27,21 +25,20 @@ const toCheckByEar = ({
   doubtful,
   notices = [],
 }: Dictation): Finding[] => [
-  ...[
-    ...doubtful,
-    ...findSecondThoughts(text).map((span) => ({ ...span, reason: CORRECTED })),
-  ].map(({ start, end, reason = '' }) => {
-    const heard = text.slice(start, end);
-    return notice(
-      'Check transcript',
-      'caution',
-      `Check “${heard}”. ${reason}`.trim(),
-      {
-        key: `transcript:doubt:${start}`,
-        spans: [{ start, end, text: heard }],
-      },
-    );
-  }),
+  ...[...doubtful, ...findSecondThoughts(text)].map(
+    ({ start, end, reason = '' }) => {
+      const heard = text.slice(start, end);
+      return notice(
+        'Check transcript',
+        'caution',
+        `Check “${heard}”. ${reason}`.trim(),
+        {
+          key: `transcript:doubt:${start}`,
+          spans: [{ start, end, text: heard }],
+        },
+      );
+    },
+  ),
   ...notices.map((reason, at) =>
     notice('Check transcript', 'caution', reason, {
       key: `transcript:notice:${at}`,
