@@ -17,12 +17,15 @@ export type ReadPassage = Span & {
 };
 
 const PASSAGE_LENGTH = 400;
+/** A signature or a last few words mean nothing alone. */
+const SHORTEST_ENDING = 80;
 
 function joinSentences(sentences: Span[]): Span[] {
   const passages: Span[] = [];
   for (const { start, end } of sentences) {
     const open = passages.at(-1);
-    if (open && end - open.start <= PASSAGE_LENGTH) open.end = end;
+    const isScrap = sentences.at(-1)!.end - start < SHORTEST_ENDING;
+    if (open && (isScrap || end - open.start <= PASSAGE_LENGTH)) open.end = end;
     else passages.push({ start, end });
   }
   return passages;

@@ -48,7 +48,7 @@ Meningitis [urgent, overt]
 Encephalitis [urgent, overt]
   Fever with changed behaviour or seizures may be an infection of the brain.
   named: encephalitis
-  when: fever + (personality change, seizure, speech disturbance) + age 6+
+  when: fever + (personality change, seizure, speech disturbance) + age 6+ + without febrile convulsion
   when: fever + headache + (confusion, drowsiness)
 
 Raised pressure in the head [urgent]

@@ -8,7 +8,7 @@ pressure: tight/tightness/heavy/heaviness/pressure/crushing/squeezing/gripping/v
 severe: severe!/severely!/excruciating/unbearable/agonising/agony/intense/terrible/extreme/extremely/worst/exquisite/exquisitely/violent/marked!/markedly/horrible/awful/horrendous/screaming/writhing/doubled-over | 8-10 10 | 8-10 out-of 10/ten
 sudden: sudden/suddenly/abrupt/abruptly/acute/acutely/instant/instantly/instantaneous/explosive/within-seconds/in-seconds/all-at-once/out-of-nowhere/out-of-blue/woke-with/woke-up-with/woken-by
 new: new/newly/today/this-morning/tonight/overnight/last-night/yesterday/now/since/developed/started/began/onset | $sudden | -now clear/better/fine/well/resolved/settled/normal/back/gone/recovered
-worse: worse/worsening/worsened/increasing/increasingly/progressive/progressively/progressing/escalating/deteriorating/spreading/ascending/climbing
+worse: worse/worsening/worsened/increasing/increasingly/progressive/progressively/progressing/escalating/deteriorating/spreading/ascending/climbing | -increase! .. to/dose
 lasting: persistent/persistently/persisting/ongoing/unexplained/recurrent/months/most-days/non-resolving/not-settling/not-going-away/several!-weeks/for-weeks/for-month/past-month/last-month | 3+ weeks/week/wks/wk/52 | 1+ month/mths | 0+ 12 | since .. summer/spring/autumn/easter | few/couple-of/several/many months | over weeks
 swollen: swollen/swelling/swelled/oedema/oedematous/puffy/puffed/enlarged/bigger/larger/distended/effusion/ballooned
 red: red/redness/erythema/erythematous/inflamed/injected!/injection!/bloodshot/angry
