@@ -70,22 +70,6 @@ function misvalued(claim: Clause, value: Value, known: Clause[]) {
   );
 }
 
-/** Whether the sources never tie the two together, and tie each to another of the other's sort. */
-function areCrossed(claim: Clause, a: Thing, b: Thing, known: Clause[]) {
-  const isTakenUp = (thing: Thing, partner: Thing) => {
-    const places = known.filter((clause) => names(clause, thing));
-    return (
-      !places.some((clause) => names(clause, partner)) &&
-      places.some(({ things }) =>
-        things.some(
-          (other) => other.sort === partner.sort && !names(claim, other),
-        ),
-      )
-    );
-  };
-  return a.sort !== b.sort && isTakenUp(a, b) && isTakenUp(b, a);
-}
-
 /** What the sources say of no one else is not said of a relative: "her daughter lives alone". */
 function misattributed({ things }: Clause, known: Clause[]) {
   const relative = things.find(({ sort }) => sort === 'relative');
@@ -126,18 +110,11 @@ export function checkBindings(statement: Read, sources: Read[]): string[] {
   return clausesOf(statement).flatMap((claim) => {
     if (isBorrowed(claim, known))
       return `The source says ${quoted(statement, claim.things[0]!)} of someone else, not the patient.`;
-    const named = claim.things.filter(({ sort }) => sort !== 'word');
     const pairs = [
       ...claim.values.flatMap((value) => {
         const thing = misvalued(claim, value, known);
         return thing ? [[value, thing] as const] : [];
       }),
-      ...named.flatMap((a, i) =>
-        named
-          .slice(i + 1)
-          .filter((b) => areCrossed(claim, a, b, known))
-          .map((b) => [a, b] as const),
-      ),
       ...misattributed(claim, known),
     ];
     return pairs

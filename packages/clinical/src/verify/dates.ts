@@ -1,6 +1,6 @@
 import type { Fact } from '../facts/index.ts';
 import { overlaps, within, type FoundDate } from '../text/index.ts';
-import { isEmptyWord, phraseAround } from './stems.ts';
+import { isEmptyWord, phraseAround, sentenceAround } from './stems.ts';
 import { quoted, type Read } from './read.ts';
 
 const readings = ({ date, alternative }: FoundDate) =>
@@ -56,7 +56,7 @@ function mistakesDayOfWriting(
   );
   if (isGiven || phrase.some(({ word }) => WAS_WRITTEN.test(word)))
     return false;
-  const stems = phrase
+  const stems = within(statement.words, sentenceAround(statement, date))
     .filter((word) => !isEmptyWord(word) && !overlaps(word, date))
     .map(({ stem }) => stem);
   const tellings = sources.flatMap((source) =>

@@ -1,64 +1,9 @@
-import { isDrugA } from '../drugs/index.ts';
-import type { MedicineFact } from '../facts/index.ts';
-import { indexAt, within, words, type Span } from '../text/index.ts';
+import { indexAt, words, type Span } from '../text/index.ts';
 import { conceptOf } from '../vocabulary/index.ts';
 import { RELATIVES } from './data/wording.ts';
 import { quoted, type Read, type Subject } from './read.ts';
 import { phraseAround, synonymsOf } from './stems.ts';
 import { sameSubject } from './subjects.ts';
-
-const mentions = (source: Read, range: Span, subject: Subject) =>
-  within(source.subjects, range).some((found) => sameSubject(found, subject));
-
-const BECAUSE =
-  /\b(?:because|due to|owing to|as a result of|secondary to)\b[^.;]*/i;
-const NEEDS_REASON = new Set(['stopped', 'held', 'changed']);
-
-/** The reason given for a stop or a change stands beside that medicine in a source. */
-function checkReasons(statement: Read, sources: Read[]): string[] {
-  const because = BECAUSE.exec(statement.text);
-  if (!because) return [];
-  const reasons = within(statement.subjects, {
-    start: because.index,
-    end: because.index + because[0].length,
-  }).filter(({ kind }) => kind !== 'drug' && kind !== 'topic');
-  const claimed = statement.facts.findLast(
-    (fact): fact is MedicineFact =>
-      fact.kind === 'medicine' &&
-      fact.start < because.index &&
-      NEEDS_REASON.has(fact.action),
-  );
-  if (!claimed?.ingredients.length || !reasons.length) return [];
-
-  const isBeside = (source: Read) =>
-    source.subjects.some((drug) => {
-      if (
-        drug.kind !== 'drug' ||
-        !drug.ids.some((id) =>
-          claimed.ingredients.some((own) => isDrugA(own, id)),
-        )
-      )
-        return false;
-      const at = indexAt(source.sentences, drug.start);
-      const near = {
-        start: source.sentences[Math.max(0, at - 1)]!.start,
-        end: source.sentences[at]!.end,
-      };
-      const stems = within(source.words, near).map(({ stem }) => stem);
-      return reasons.some(
-        (reason) =>
-          mentions(source, near, reason) ||
-          within(statement.words, reason).every(({ stem }) =>
-            stems.includes(stem),
-          ),
-      );
-    });
-  return sources.some(isBeside)
-    ? []
-    : [
-        `The sources do not give ${quoted(statement, reasons[0]!)} as the reason.`,
-      ];
-}
 
 const RELATIVE = new RegExp(
   `\\b(?:${RELATIVES.replaceAll(' ', '|')})\\b`,
@@ -160,6 +105,6 @@ function checkTests(statement: Read, sources: Read[]): string[] {
 
 /** Things that are each in the sources are also tied together there. */
 export const checkLinks = (statement: Read, sources: Read[]) =>
-  [checkReasons, checkRelatives, checkProcedures, checkTests].flatMap((check) =>
+  [checkRelatives, checkProcedures, checkTests].flatMap((check) =>
     check(statement, sources),
   );

@@ -2,6 +2,7 @@ import { neighbourOf, placesIn, saySame, type Place } from './places.ts';
 import { quoted, type Read } from './read.ts';
 
 const PARTS_CLAIMS = /[,;:()]|\b(?:and|or|nor|but|while|whereas|although)\b/i;
+const GIVES_REASON = /\b(?:because|(?:due|owing|secondary) to)\b/i;
 
 /** A note tells a cause first, and its effect at most `reach` sentences on. */
 const CAUSAL_LINKS = [
@@ -85,7 +86,10 @@ export function checkSplices(statement: Read, sources: Read[]): string[] {
     let reached = known.filter((place) => saySame(place, own));
     if (reached.length === 0) continue;
     const link = statement.text.slice(last?.own.end, own.start);
-    if (last?.own.sentence === own.sentence && !PARTS_CLAIMS.test(link)) {
+    if (
+      last?.own.sentence === own.sentence &&
+      (GIVES_REASON.test(link) || !PARTS_CLAIMS.test(link))
+    ) {
       const from = last.reached;
       reached = reached.filter((b) =>
         from.some((a) => areTied(a, b, link, rivals)),

@@ -118,6 +118,10 @@ describe('verifyStatement', () => {
       'Furosemide was stopped because of headache.',
       'Stop furosemide, sodium too low. Sleeping well. Also has a headache.',
     ],
+    [
+      'Furosemide was stopped, because of headache.',
+      'Stop furosemide, sodium too low. Also has a headache.',
+    ],
     ['His mother had glaucoma.', 'Father had glaucoma; mother has asthma.'],
     [
       'Aspirin was discontinued.',

@@ -22,6 +22,7 @@ const REPLY_SHARE = 0.3;
 /** A note is shorter than its dictation, so this much input fits the reply. */
 const INPUT_SHARE = 0.25;
 const MOST_STATEMENTS_A_SECTION = 15;
+const FEWEST_TOKENS_A_STATEMENT = 3;
 
 const NO_ROOM =
   'The request leaves the language model no room for the record. Ask your operator to raise its limits.';
@@ -37,12 +38,20 @@ const distinct = (lines: Line[]) => [
 
 const isAnswer = ({ headings }: Assignment) => headings.join('') === '';
 
-/** An answer may have a statement for each line of the digest, and one that draws them together. */
-const mostStatements = (assignment: Assignment, digest: Exhibit[]) =>
-  digest.length +
-  (isAnswer(assignment)
-    ? 1
-    : MOST_STATEMENTS_A_SECTION * assignment.headings.length);
+/** Besides a statement for each line of the digest, an answer gets one to draw them together. */
+function mostStatements(
+  assignment: Assignment,
+  digest: Exhibit[],
+  part: Exhibit[],
+) {
+  if (isAnswer(assignment)) return digest.length + 1;
+  return (
+    digest.length +
+    (assignment.input
+      ? Math.ceil(tokensOf(part) / FEWEST_TOKENS_A_STATEMENT)
+      : MOST_STATEMENTS_A_SECTION * assignment.headings.length)
+  );
+}
 
 export function modelWriter(settings: NonNullable<Settings['writer']>): Writer {
   const complete = languageModel(settings);
@@ -58,7 +67,7 @@ export function modelWriter(settings: NonNullable<Settings['writer']>): Writer {
       const room =
         contextTokens -
         replyTokens -
-        countTokens(SYSTEM + promptWith([])) -
+        countTokens(SYSTEM + promptWith([], 0)) -
         Math.max(...parts.map(tokensOf));
       const { digest, caveats } = await digestOf(assignment, reading);
       const { exhibits, leftOut, hasEssentials, hasWholeDigest } =
@@ -69,14 +78,14 @@ export function modelWriter(settings: NonNullable<Settings['writer']>): Writer {
       )
         throw new LanguageModelError(NO_ROOM);
 
-      const most = mostStatements(assignment, digest);
       const written: SectionLine[] = [];
       let escalate: string | undefined;
       for (const part of parts) {
         const shown = [...exhibits, ...part];
         if (shown.length === 0) continue;
+        const most = mostStatements(assignment, digest, part);
         const reply = await complete(
-          { system: SYSTEM, user: promptWith(shown), replyTokens },
+          { system: SYSTEM, user: promptWith(shown, most), replyTokens },
           askedForm(headings, shown, most),
           acceptedForm(headings),
           signal,

@@ -16,6 +16,7 @@ export function userPrompt(
   { brief, headings, question, previousQuestions = [] }: Assignment,
   { patient, today, allergies }: Chart,
   exhibits: Numbered[],
+  mostStatements: number,
 ) {
   const earlier = previousQuestions.at(-1);
   return [
@@ -25,6 +26,7 @@ export function userPrompt(
     `Today is ${formatDate(today)}. Age ${ageOn(patient.dob, today)}, sex ${patient.sex}.`,
     allergies.length === 0 && 'No allergies are recorded; none are ruled out.',
     ...exhibits.map(({ id, text }) => `${id} ${JSON.stringify(text)}`),
+    `At most ${mostStatements} statements.`,
     earlier && `The question before: ${JSON.stringify(earlier)}`,
     question && `Request: ${JSON.stringify(question)}`,
   ]

@@ -19,8 +19,20 @@ async function recordWith(settings) {
   });
 }
 
-// The server's own context must be 4,096 tokens.
-describe.runIf(TEST_WRITER_URL)('through a real language-model server', () => {
+const complete = ({
+  model = TEST_WRITER_MODEL,
+  user = 'Tell a story.',
+  replyTokens = 1000,
+  signal = new AbortController().signal,
+}) =>
+  languageModel({ url: TEST_WRITER_URL, model })(
+    { system: 'Reply in JSON.', user, replyTokens },
+    z.object({ story: z.string().min(500) }),
+    z.unknown(),
+    signal,
+  );
+
+describe.runIf(TEST_WRITER_URL)('through a real Ollama server', () => {
   test('a dictation becomes a cited draft, and the checks hold whatever it writes', async () => {
     const record = await recordWith();
     const draft = await record.dictate(
@@ -45,24 +57,28 @@ describe.runIf(TEST_WRITER_URL)('through a real language-model server', () => {
     });
   });
 
-  const complete = (user, replyTokens, signal = new AbortController().signal) =>
-    languageModel({ url: TEST_WRITER_URL, model: TEST_WRITER_MODEL })(
-      { system: 'Reply in JSON.', user, replyTokens },
-      z.object({ story: z.string().min(500) }),
-      z.unknown(),
-      signal,
-    );
-
   test('a reply that runs out of tokens is not read', () =>
-    expect(complete('Tell a story.', 3)).rejects.toThrow('cut off'));
+    expect(complete({ replyTokens: 3 })).rejects.toThrow('cut off'));
 
   test('the wait ends with the time limit', () =>
-    expect(
-      complete('Tell a story.', 2000, AbortSignal.timeout(50)),
-    ).rejects.toMatchObject({ name: 'TimeoutError' }));
-
-  test("a prompt beyond the server's context is not answered from a part", () =>
-    expect(complete('Dry skin on day 1. '.repeat(700), 1)).rejects.toThrow(
-      'context is too small',
+    expect(complete({ signal: AbortSignal.timeout(50) })).rejects.toMatchObject(
+      { name: 'TimeoutError' },
     ));
+
+  test('a prompt that Ollama cuts without a word is not answered from a part', async () => {
+    const model = `${TEST_WRITER_MODEL}-cramped`;
+    await fetch(new URL('/api/create', TEST_WRITER_URL), {
+      method: 'POST',
+      body: JSON.stringify({
+        model,
+        from: TEST_WRITER_MODEL,
+        parameters: { num_ctx: 256 },
+        stream: false,
+      }),
+    });
+    const user = 'Dry skin on day 1. '.repeat(100);
+    await expect(complete({ model, user, replyTokens: 1 })).rejects.toThrow(
+      'context is too small',
+    );
+  });
 });
