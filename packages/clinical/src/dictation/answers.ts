@@ -28,7 +28,11 @@ const LEAD_IN = new RegExp(
 const TRAILING =
   /,? (?:or )?(?:anything(?: else| like that)?|at all|or|or no|or not|things like that)$/i;
 const ROUTINE = phrases(
-  'questions?, concerns?, else, other, medications?, that, this, it, you',
+  'questions?, concerns?, ideas?, i, your name, else, other, medications?, that, this, it, you',
+);
+/** A list of symptoms that runs on into other talk. */
+const RAMBLES = phrases(
+  'i, can you, you (?:said|mentioned), comes? to mind, ideas?, please',
 );
 const SMALL_TALK =
   /^how (?:was|is|are|were) (?:your|the) (?:holiday|vacation|trip|weekend|family|kids|wife|husband|journey)\b/i;
@@ -94,6 +98,7 @@ function asStatement(question: string, isYes: boolean, pronouns: Pronouns) {
   const symptoms = ASKS_OF_SYMPTOMS.exec(coreOf(question))?.groups;
   // "No fever?" "Yes." could mean either.
   if (symptoms?.denied && isYes) return undefined;
+  if (symptoms && RAMBLES.test(symptoms.items!)) return undefined;
   if (symptoms)
     return aboutListener(
       `${isYes ? 'reports' : 'denies'} ${symptoms.items!.replace(/\bany /gi, '')}`,

@@ -24,6 +24,10 @@ const OPENS_INSTRUCTION = openers(INSTRUCTIONS);
 const STAGE_DIRECTION =
   phrases(`show me, let me(?! know), look at, we talked, (?:take|have) a (?:quick )?(?:look|listen), (?:talk|tell you) (?:a little )?(?:bit )?about, do a (?:quick )?(?:physical )?exam\\w*,
   (?:any|other) questions, (?:good|nice) to (?:see|meet), thank you, thanks, sorry to hear, (?:going to|want to) (?:press|push|listen|feel|examine|look), review of (?:systems|symptoms)`);
+/** A question with no question mark, and with other words before it. */
+const ASKS_IN_PASSING = phrases(
+  '(?<!(?:if|when|what|that) )(?:do|did|are|were) you, has anyone, what (?:is|kind of) (?:your|going on)',
+);
 const STATES = phrases('no, is, are, has');
 const FEWEST_WORDS = 3;
 
@@ -54,6 +58,13 @@ function isWorthNoting(text: string, { speaker, text: said }: Utterance) {
   const namesIllness =
     kinds.has('symptom') || kinds.has('condition') || kinds.has('finding');
   if (
+    speaker === 'clinician' &&
+    ASKS_IN_PASSING.test(said) &&
+    !/\d/.test(said) &&
+    !ADVICE.test(said)
+  )
+    return false;
+  if (
     STAGE_DIRECTION.test(said) &&
     !(namesIllness && (speaker !== 'clinician' || STATES.test(text)))
   )
@@ -82,6 +93,30 @@ function isRecap({ speaker, text }: Utterance, noted: Set<string>) {
   return findConcepts(text).every(({ id }) => noted.has(id));
 }
 
+/** Names what comes next: "On neck exam.", "For your asthma.", "If it spreads." */
+const LEADS_ON =
+  /^(?:(?:on|for|regarding|in terms of|with regards? to)(?: (?!(?:no|not|is|are|was|but)\b)[\w-]+){1,6}|(?:\w+ ){0,3}if (?:(?!\b(?:then|call|come|let|go|take|stop|can|should|will|would|need|want|please|see|ring)\b).)+)$/i;
+
+/** A lead-in alone says nothing, and advice without its "if" says too much. */
+function withLeadInsJoined(utterances: Utterance[]) {
+  const joined: Utterance[] = [];
+  for (const next of utterances) {
+    const last = joined.at(-1);
+    const goesOn =
+      last &&
+      [last, next].every(
+        ({ speaker, isQuestion, text }) =>
+          speaker === 'clinician' && !isQuestion && text,
+      ) &&
+      LEADS_ON.test(last.text);
+    if (goesOn) {
+      last.text += `, ${next.text.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase())}`;
+      last.end = next.end;
+    } else joined.push({ ...next });
+  }
+  return joined;
+}
+
 /** All that was stated, in the third person. A question states nothing until it is answered. */
 export function readConsultation(
   transcript: string,
@@ -90,7 +125,7 @@ export function readConsultation(
   const remarks: Remark[] = [];
   const noted = new Set<string>();
   let questions: Utterance[] = [];
-  for (const utterance of utterancesOf(transcript)) {
+  for (const utterance of withLeadInsJoined(utterancesOf(transcript))) {
     const { start, end, speaker, isQuestion, reply } = utterance;
     if (isQuestion) {
       questions =

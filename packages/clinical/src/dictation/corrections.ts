@@ -1,5 +1,5 @@
 import { findDrugs } from '../drugs/index.ts';
-import { overlaps, spanOf, type Span } from '../text/index.ts';
+import { spanOf, type Span } from '../text/index.ts';
 import type { Doubt } from './drug-names.ts';
 import { NUMBER, UNIT } from './numbers.ts';
 import { anyOf, inPlaceOf, phrases } from './patterns.ts';
@@ -30,40 +30,39 @@ const REPLACED = 'This was corrected, and the note holds the later version.';
 const UNCLEAR =
   'Something seems to be corrected here, and the note may hold both versions.';
 
-function replacementsIn(text: string) {
-  const found: (Span & { meant: string })[] = [];
-  for (const pattern of REPLACEMENTS)
-    for (const match of text.matchAll(pattern))
-      if (!found.some((span) => overlaps(span, spanOf(match))))
-        found.push({
-          ...spanOf(match),
-          meant: match.groups!.value! + (match.groups!.unit ?? ''),
-        });
-  return found;
+function mendSlips(transcript: string) {
+  const mended: Span[] = [];
+  const text = REPLACEMENTS.reduce(
+    (result, pattern) =>
+      result.replace(pattern, (said: string, ...rest: unknown[]) => {
+        const [start, , { value, unit = '' }] = rest.slice(-3) as [
+          number,
+          string,
+          { value: string; unit?: string },
+        ];
+        mended.push({ start, end: start + said.length });
+        return inPlaceOf(said, value + unit);
+      }),
+    transcript,
+  );
+  return { text, mended };
 }
 
 /** "Left, sorry, right knee" becomes "right knee". The length stays the same. */
-export const withoutSlips = (text: string) =>
-  replacementsIn(text).reduce(
-    (result, { start, end, meant }) =>
-      result.slice(0, start) +
-      inPlaceOf(text.slice(start, end), meant) +
-      result.slice(end),
-    text,
-  );
+export const withoutSlips = (transcript: string) => mendSlips(transcript).text;
 
 /** Where a speaker takes something back, for the clinician to check. */
 export function findSecondThoughts(transcript: string): Doubt[] {
-  const replaced = replacementsIn(transcript);
+  const { text, mended } = mendSlips(transcript);
   const unclear = [
-    ...[...transcript.matchAll(SECOND_THOUGHT)].map((match) => spanOf(match)),
-    ...findDrugs(transcript).flatMap(({ start, end }) => {
-      const cue = TAKES_BACK_A_DRUG.exec(transcript.slice(end, end + REACH));
+    ...[...text.matchAll(SECOND_THOUGHT)].map((match) => spanOf(match)),
+    ...findDrugs(text).flatMap(({ start, end }) => {
+      const cue = TAKES_BACK_A_DRUG.exec(text.slice(end, end + REACH));
       return cue ? { start, end: end + cue[0].length } : [];
     }),
-  ].filter((span) => !replaced.some((other) => overlaps(other, span)));
+  ];
   return [
-    ...replaced.map(({ start, end }) => ({ start, end, reason: REPLACED })),
+    ...mended.map((span) => ({ ...span, reason: REPLACED })),
     ...unclear.map((span) => ({ ...span, reason: UNCLEAR })),
   ];
 }

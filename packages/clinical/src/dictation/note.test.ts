@@ -59,6 +59,10 @@ describe('a dictation', () => {
     'Take two five hundred milligram tablets.',
     'Take two fifty milligram tablets.',
     'Strength thirty five hundred.',
+    'Right, red drum.',
+    'Well, no rash.',
+    'Codeine two thirty at night.',
+    'Heavy period in May, normal period in June.',
     'At one point she fell.',
     'Lost 70 over 12 months.',
     'Sent to the ER.',
@@ -90,6 +94,8 @@ describe('a dictation', () => {
       'Start cefalexin. 250 milligrams. Twice a day.',
       ['Start cefalexin 250 mg twice a day.'],
     ],
+    ['On two . five of ramipril .', ['On 2.5 of ramipril.']],
+    ['Warfarin 3 mg. 4 mg for 2 days.', ['Warfarin 3 mg.', '4 mg for 2 days.']],
     ['Blood pressure. 128 over 76.', ['Blood pressure 128/76.']],
     [
       'Stop codeine. 400 mg ibuprofen instead.',
@@ -246,3 +252,39 @@ test.each([
     lines,
   );
 });
+
+const consultationOf = (...turns) =>
+  linesOf(turns.map(([who, words]) => `${who}: ${words}`).join('\n'), 'male');
+
+test('advice keeps its condition', () =>
+  expect(
+    consultationOf(
+      ['Doctor', 'Any rash?'],
+      ['Patient', 'No.'],
+      ['Doctor', 'If the fever lasts. Ring 111.'],
+    ),
+  ).toEqual(['Denies rash.', 'If the fever lasts, ring 111.']));
+
+test('what is said back is noted once, unless it was about someone else', () =>
+  expect(
+    consultationOf(
+      ['Patient', 'My father has gout.'],
+      ['Patient', 'I have gout. I had a sore toe on Friday.'],
+      ['Doctor', 'A sore toe.'],
+    ),
+  ).toEqual([
+    'His father has gout.',
+    'He has gout.',
+    'He had a sore toe on Friday.',
+  ]));
+
+test('swapped labels are put right', () =>
+  expect(
+    consultationOf(
+      ['Patient', 'How is your knee?'],
+      ['Doctor', 'I never take naproxen.'],
+      ['Patient', 'Let me see.'],
+      ['Doctor', 'Okay.'],
+      ['Patient', 'Your knee is swollen.'],
+    ),
+  ).toEqual(['He never takes naproxen.', 'Knee is swollen.']));

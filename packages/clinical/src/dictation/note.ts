@@ -3,6 +3,7 @@ import { cleanDictated } from './clean.ts';
 import { readConsultation } from './consultation.ts';
 import { readMonologue } from './monologue.ts';
 import { punctuate } from './punctuation.ts';
+import { withoutRepeats } from './repeats.ts';
 import {
   placeInSections,
   type Placeable,
@@ -38,9 +39,9 @@ export function writeNote(transcript: string, sex: string): Note {
   if (isConsultation(transcript)) {
     const remarks = readConsultation(transcript, pronounsFor(sex));
     const noted = remarks.filter(({ isWorthNoting }) => isWorthNoting);
-    const distinct = [
+    const distinct = withoutRepeats([
       ...new Map(noted.map((remark) => [remark.text, remark])).values(),
-    ];
+    ]);
     if (distinct.length > 0)
       return { lines: placed(distinct), stated: textOf(remarks) };
   }

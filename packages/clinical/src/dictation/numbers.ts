@@ -1,4 +1,3 @@
-import { findDrugs } from '../drugs/index.ts';
 import { inDigits } from '../facts/index.ts';
 import { anyOf, rewrite, type Rewrite } from './patterns.ts';
 
@@ -9,7 +8,7 @@ const TEENS = anyOf(
 const TENS = anyOf(
   'twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety',
 );
-const DIGIT = `(?:${ONES}|zero)`;
+export const DIGIT = `(?:${ONES}|zero)`;
 const TWO_FIGURES = `(?:${TEENS}|${TENS}(?: ${ONES})?)`;
 const SMALL = `(?:${TWO_FIGURES}|${DIGIT})`;
 /** "Fifteen hundred" is one number, but "thirty five hundred" may be the two strengths of a tablet. */
@@ -32,25 +31,22 @@ const WELL_FORMED = new RegExp(
 const HUNDRED_UNSAID = new RegExp(`^${ONES} ${TWO_FIGURES}${DECIMALS}$`);
 const YEAR = new RegExp(`^(nineteen|twenty) (${TWO_FIGURES})$`);
 
-const DIGIT_BY_DIGIT = new RegExp(`^${ONES}(?: ${DIGIT}){1,2}$`);
+const TWO_DIGITS = new RegExp(`^${ONES} ${DIGIT}$`);
+const DIGIT_BY_DIGIT = new RegExp(`^${ONES}(?: ${DIGIT}){2}$`);
 
 export const UNIT = anyOf(
-  `${DOSE_UNIT}, milli\\w+, micro\\w+, units?, puffs?, tablets?, centimet\\w+, lit(?:re|er)s?, percent, weeks?, months?, years?, hours?, days?`,
+  `${DOSE_UNIT}, milli\\w+, micro\\w+, units?, puffs?, tablets?, centimet\\w+, lit(?:re|er)s?, percent, weeks?, months?, years?, hours?, days?, minutes?`,
 );
 const BEFORE_UNIT = new RegExp(`^[ -]${UNIT}\\b`, 'i');
 /** "Two fifty milligrams" is one dose, and "two fifty milligram tablets" may be two tablets. */
 const BEFORE_DOSE_UNIT =
   /^ (?:(?:milli|micro)grams|mg|mcg|mics)\b(?! (?:tab|cap|pill|dose))/i;
-const BEFORE_DIRECTION =
-  /^(?:$|[,.;]| (?:once|twice|daily|nightly|every|at|[bqt]\.?[id]\.?[ds]?)\b)/i;
+const USUAL_STRENGTH = /^one | (?:twenty five|fifty|seventy five)$/;
 const AFTER_MEASURE =
   /\b(?:pressure|bp|pulse|rate|over|sugars?|glucose|sodium|creatinine|ha?emoglobin|platelets|cholesterol|ldl|flow|best|weight|temp(?:erature)?)\b(?: \w+){0,3} $/i;
 /** As in "L five S one". */
 const AFTER_LETTER = /(?:^| )[CTLSGP] $/;
 const LOOK_AROUND = 40;
-
-const endsWithDrug = (text: string) =>
-  findDrugs(text).some(({ end }) => /^(?: to)? $/.test(text.slice(end)));
 
 /** A run that could be two numbers, as in "two five hundred milligram tablets", stays in words. */
 function figureFor(run: string, at: number, text: string) {
@@ -67,12 +63,12 @@ function figureFor(run: string, at: number, text: string) {
   if (WELL_FORMED.test(said)) return inDigits(said);
   const isReading =
     !hasUnit && (AFTER_MEASURE.test(before) || after.startsWith(' over '));
-  const isDose =
-    BEFORE_DOSE_UNIT.test(after) ||
-    (BEFORE_DIRECTION.test(after) && endsWithDrug(before));
+  const isDose = USUAL_STRENGTH.test(said) && BEFORE_DOSE_UNIT.test(after);
   if (HUNDRED_UNSAID.test(said) && (isReading || isDose)) return inDigits(said);
-  if (DIGIT_BY_DIGIT.test(said) && isReading && !/^ times/i.test(after))
-    return said.split(' ').map(inDigits).join('');
+  const isSpeltOut =
+    DIGIT_BY_DIGIT.test(said) ||
+    (TWO_DIGITS.test(said) && before.endsWith(' over '));
+  if (isSpeltOut && isReading) return said.split(' ').map(inDigits).join('');
   const year = !hasUnit && YEAR.exec(said);
   return year ? inDigits(year[1]!) + inDigits(year[2]!) : run;
 }

@@ -3,8 +3,8 @@ import { anyOf, inPlaceOf } from './patterns.ts';
 
 const NOT_AFTER = (list: string) => `(?<!\\b${anyOf(list)} )`;
 const ARTICLES = 'a, an, the, her, his, my, your, this, that';
-const KINDS_OF_PERIOD = `${ARTICLES}, last, next, first, missed, late, menstrual, no, per, each, every, same, \\w+operative, \\w+natal, postpartum,
-  ${anyOf(ARTICLES)} (?:\\w+[ -])?(?:heavy|light|painful|normal|regular|irregular|time|short|long|brief|extended|prolonged|trial|recovery|rest),
+const KINDS_OF_PERIOD = `${ARTICLES}, last, next, first, missed, late, menstrual, heavy, light, painful, irregular, no, per, each, every, same, \\w+operative, \\w+natal, postpartum,
+  ${anyOf(ARTICLES)} (?:\\w+[ -])?(?:normal|regular|time|short|long|brief|extended|prolonged|trial|recovery|rest),
   ${anyOf(ARTICLES)} [\\w-]+[ -](?:day|week|month|year|hour)`;
 const LABELS = `${SECTION_NAMES.join(', ')}, history, medications?, allergies, results, follows, vitals, signs, systems, labs`;
 
@@ -34,7 +34,7 @@ const COMMANDS = Object.entries({
 /** "Period" is a command only to someone who dictates their punctuation. */
 const dictatesPunctuation = (text: string) =>
   /\b(?:comma|(?:new|next) (?:paragraph|line))\b/i.test(text) ||
-  (text.match(/\bperiod\b/gi)?.length ?? 0) > 1;
+  (text.match(/(?<!normal |regular )\bperiod\b/gi)?.length ?? 0) > 1;
 
 /** Turns spoken punctuation into marks. The length stays the same, so offsets still hold. */
 export function punctuate(text: string) {

@@ -25,7 +25,7 @@ const LABEL = new RegExp(
 const SENTENCE = /(?:[^.?!\n]|\.(?=\S)|(?<=\.|\b(?:mrs?|ms|dr))\.)+[.?!]?/gi;
 
 const OPENING = new RegExp(
-  `^(?:[\\s,.]|${anyOf('okay, ok, alright, all right, right(?=[,.]), so, and, but, well(?![ -]\\w+ed), now, then, yeah, yes, yep, yup, no(?=[,.]|$| (?:no|i|it|not|nothing|never)\\b), nope, great, good(?=[,.]), sure, perfect, like i said, also, again')}(?![\\w']))+`,
+  `^(?:[\\s,.]|${anyOf('hey,? \\w+(?=,), hey, hi, hello, okay, ok, alright, all right, right(?=[,.]), so, and, but, well(?![ -]\\w+ed), now, then, yeah, yes, yep, yup, no(?=[,.]|$| (?:no|i|it|not|nothing|never)\\b), nope, great, good(?=[,.]), sure, perfect, like i said, also, again')}(?![\\w']))+`,
   'i',
 );
 const CLOSING =
@@ -35,7 +35,7 @@ const NO =
 const YES =
   /^(?:\W|well|so)*(?:yes|yeah|yep|yup|correct|absolutely|that's (?:right|correct)|i (?:do|am|have|did)\W*$)(?!\w)/i;
 const ASKS =
-  openers(`(?:do|does|did|have|has|are|is|was|were|can|could|would|should|will)(?:n't)? (?:you|i|it|there|your|they|he|she|(?<!do |have )(?:that|this|any\\w*)),
+  openers(`if i (?:was|were) to ask, (?:do|does|did|have|has|are|is|was|were|can|could|would|should|will)(?:n't)? (?:you|i|it|there|your|they|he|she|(?<!do |have )(?:that|this|any\\w*)),
   any(?:thing)?(?!.*\\b(?:call|ring|come|go|return|seek|let|stop|should|need)\\b), how, what(?! (?:i|we)\\b)(?:'s)?, (?:when|where|why|which|who) (?:did|do|does|is|was|are|were|would), tell me`);
 const TAG = /,? (?:okay|ok|alright|all right)\s?\?$/i;
 
@@ -45,11 +45,30 @@ const SAID_BY_CLINICIAN =
 const SAID_BY_PATIENT = phrases(
   `my(?! (?:assessment|plan|impression|nurse|hand|office|exam\\w*|concern|recommendation|assistant|colleague|notes?|advice)), i've (?:been|had|got), i (?:have been|had|was|felt|take|took|get|got|fell|tried|noticed), hurts`,
 );
+/** Weaker signs, which decide only where there is no label. */
+const HINTS_CLINICIAN = phrases(
+  `you, yourself, we (?:need|can|should|will|would|may|might|are going|have to), we(?:'ll|'re|'d), sorry to hear, (?:sounds|seems) like, worth, i(?:'d| would)? (?:recommend|suggest|advise|suspect|wonder|can imagine|understand),
+  i (?:want|need|have) to (?:ask|make sure), i (?:don't )?think (?:this|that|the), questions?, that's (?:good|great|perfect)`,
+);
+const HINTS_PATIENT = phrases(
+  `i(?:'m| am) (?!going|doctor|dr|sorry|afraid|sure|glad|happy|not sure if you)\\w+, i (?:feel|haven't|can't|didn't|keep|went|did|live|work|smoke|drink|use|guess|don't (?:know|have|feel|take|smoke|drink)), i have (?!to\\b)\\w+, doctor(?! \\w)`,
+);
+/** Says nothing of who speaks. */
+const EITHER_SAYS = phrases(
+  `(?:thanks?|appreciate)(?: you)?(?:[\\w ]{0,14} for)?(?: your \\w+)?, (?:hear|meet|telling|told|(?:to|can|can't really) see) you(?! (?:in|back|again)), if you (?:see|know) what, my (?:next |first |last )?question, my mind`,
+  'gi',
+);
 const ASKS_THE_PATIENT = phrases(
   '(?:do|did|have|are|were|can) you, how (?:long|can i help)',
   'gi',
 );
 const FEWEST_QUESTIONS = 2;
+const SWAP_MARGIN = 2;
+const OTHER = {
+  clinician: 'patient',
+  patient: 'clinician',
+  companion: 'companion',
+} as const;
 
 function turnsOf(text: string): (Span & { label?: Speaker })[] {
   const labels = [...text.matchAll(LABEL)];
@@ -70,13 +89,30 @@ function turnsOf(text: string): (Span & { label?: Speaker })[] {
   ];
 }
 
+/** A transcriber can give each speaker the other's label throughout. */
+function labelledTurnsOf(text: string) {
+  const turns = turnsOf(text);
+  const soundLikeClinician = (speaker: Speaker) =>
+    turns.filter(
+      ({ start, end, label }) =>
+        label === speaker && SAID_BY_CLINICIAN.test(text.slice(start, end)),
+    ).length;
+  const areSwapped =
+    soundLikeClinician('patient') >
+    soundLikeClinician('clinician') + SWAP_MARGIN;
+  return areSwapped
+    ? turns.map((turn) => ({ ...turn, label: turn.label && OTHER[turn.label] }))
+    : turns;
+}
+
 /** Labels can be wrong, and a recogniser gives none, so the words come first. */
 function speakerOf(
-  text: string,
+  said: string,
   label: Speaker | undefined,
   isQuestion: boolean,
   previous?: Utterance,
 ): Speaker {
+  const text = said.replace(EITHER_SAYS, '');
   const [asClinician, asPatient] = [
     SAID_BY_CLINICIAN.test(text),
     SAID_BY_PATIENT.test(text) && !/\byou\b/i.test(text),
@@ -85,8 +121,11 @@ function speakerOf(
   if (asClinician !== asPatient) return asClinician ? 'clinician' : 'patient';
   if (label) return label;
   if (isQuestion) return /^\w+ i\b/i.test(text) ? 'patient' : 'clinician';
-  if (previous?.isQuestion)
-    return previous.speaker === 'clinician' ? 'patient' : 'clinician';
+  if (previous?.isQuestion && previous.speaker === 'patient')
+    return 'clinician';
+  if (HINTS_CLINICIAN.test(text) !== HINTS_PATIENT.test(text))
+    return HINTS_PATIENT.test(text) ? 'patient' : 'clinician';
+  if (previous?.isQuestion) return 'patient';
   return previous?.speaker ?? 'clinician';
 }
 
@@ -94,7 +133,7 @@ export function utterancesOf(heard: string): Utterance[] {
   const transcript = withoutStrayStops(withoutSlips(heard));
   const runsOn = isUnpunctuated(transcript);
   const utterances: Utterance[] = [];
-  for (const { start, end, label } of turnsOf(transcript)) {
+  for (const { start, end, label } of labelledTurnsOf(transcript)) {
     const sentences = [...transcript.slice(start, end).matchAll(SENTENCE)].map(
       (match) => trimSpan(transcript, spanOf(match, start)),
     );

@@ -26,7 +26,8 @@ const ADVERB = anyOf(
 );
 const REGULAR =
   anyOf(`feel, think, get, take, need, want, know, like, work, live, smoke, drink, eat, sleep, use, keep, walk, run, see, notice, seem, look, wake, play, make, start, stop,
-  come, move, bend, stand, sit, lie, lay, turn, lift, check, cough, breathe, believe, remember, find, love, enjoy, drive, wear, exercise, tend, experience, say, continue, develop, become, suffer, forget`);
+  come, move, bend, stand, sit, lie, lay, turn, lift, check, cough, breathe, believe, remember, find, love, enjoy, drive, wear, exercise, tend, experience, say, continue, develop, become, suffer, forget,
+  monitor, swallow, vomit, hope, mean, understand, wonder, put, give, lose, spend, struggle, manage, stay, hear, travel, weigh, bleed`);
 const IRREGULAR: Record<string, string> = {
   am: 'is',
   are: 'is',
