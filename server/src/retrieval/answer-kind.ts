@@ -35,9 +35,18 @@ export const actionAt = ({ passage }: RecordSentence, span: Span) =>
     fact.kind === 'medicine' && overlaps(fact, span) ? fact.action : [],
   );
 
-const isUntaken = ({ text }: Query, sentence: RecordSentence, term: Term) =>
-  !CUES.notTaking.test(text) &&
-  actionAt(sentence, term).some((action) => NEVER_TAKEN.includes(action));
+/** A medicine that was only considered, or an operation that was turned down. */
+function isUntaken({ text }: Query, sentence: RecordSentence, term: Term) {
+  if (CUES.notTaking.test(text)) return false;
+  if (conceptOf(conceptIdOf(term.key) ?? '')?.kind !== 'procedure')
+    return actionAt(sentence, term).some((action) =>
+      NEVER_TAKEN.includes(action),
+    );
+  const { negated, hypothetical, otherPerson } = contextOf(
+    sentence.passage.entry,
+  )(term);
+  return negated || hypothetical || otherPerson;
+}
 
 const membersIn = (query: Query, sentence: RecordSentence) =>
   sentence.terms.filter(
@@ -216,6 +225,16 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
       );
     case 'reason':
       return CUES.reason.test(sentence.text);
+    case 'reaction':
+      return (
+        CUES.reaction.test(sentence.passage.text) ||
+        sentence.passage.entry.facts.some(
+          (fact) =>
+            overlaps(fact, sentence) &&
+            (fact.kind === 'allergy' ||
+              (fact.kind === 'medicine' && !!fact.reason)),
+        )
+      );
     case 'treatment':
       return sentence.terms.some(
         (term) => isTreatment(term) && !isUntaken(query, sentence, term),

@@ -20,9 +20,6 @@ export const CUES = {
   verdict: anyOf(`
     normal | abnormal | negative | positive | neg | pos | detected | undetectable | raised | elevated | low | high | clear
     unremarkable | nad | stable | satisfactory | (?:non-?)?reactive | in range | show(?:s|ed|n)? | found | reveal(?:s|ed) | grew | confirm(?:s|ed)`),
-  healthy: anyOf(
-    'normal | unremarkable | patent | intact | inconspicuous | free of | clear | no evidence | without',
-  ),
   arranged: anyOf(`
     ^(?:clinical )?(?:indication|technique|question) | order(?:ed)? | request(?:ed)? | arranged? | book(?:ed)? | due(?! to) | overdue | await(?:ed|ing) | pending | scheduled? | plan(?:ned)?
     recommend(?:ed)? | advised? | ask(?:ed)? for | please | should | needs? | consider(?:ed)? | offered | declined | send | sent | taken | obtained | will | to be | if
@@ -34,11 +31,14 @@ export const CUES = {
   reason: anyOf(`
     because | due to | owing to | as | since | secondary to | 2ary | caused? | related | induced | given | so | for | after
     reason | source | likely | attributed | provoked | triggered | responsible | in view of`),
+  reaction: anyOf(`
+    react\\w* | allerg\\w+ | nkda | \\w*tolera\\w+ | sensitivit\\w+ | side.effects? | adverse | induced | toxic\\w* | anaphyla\\w+ | rash | hives
+    (?:no|without(?: any)?) (?:trouble|problems?|ill effects?|incident) | uneventful\\w* | never again | avoid\\w*`),
   conclusion: anyOf(`
     conclusion | impression | imp | interpretation | diagnosis | dx | pathology | histology | summary
     rul(?:ed|ing) out | excluded | confirmed`),
   /** In a question: it asks about medicines that were not taken. */
   notTaking: anyOf(
-    'declin\\w+ | refus\\w+ | avoid\\w* | consider\\w* | offer\\w* | recommend\\w* | suggest\\w* | advis\\w+ | allerg\\w+ | contraindicat\\w+ | not',
+    'declin\\w+ | refus\\w+ | avoid\\w* | consider\\w* | offer\\w* | recommend\\w* | suggest\\w* | advis\\w+ | plan\\w* | should | allerg\\w+ | contraindicat\\w+ | not',
   ),
 };

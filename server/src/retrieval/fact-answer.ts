@@ -7,6 +7,7 @@ import {
 import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
 import { medicineKeys } from '../indexing/terms.ts';
 import type { Chart, ChartEntry } from '../record/chart.ts';
+import { factsThatTell } from './facts-about.ts';
 import { strengthAmong, SYNONYM } from './question/need.ts';
 import type { Overview } from './question/overview.ts';
 import { subjectsOf, type Query } from './question/parse-question.ts';
@@ -25,7 +26,11 @@ const ABOUT_THE_PAST =
 const ABOUT_TAKING =
   /\b(?:on|tak(?:e|es|ing)|us(?:e|es|ing)|still|current(?:ly)?|prescribed)\b/i;
 
-const ABOUT_ONE_VISIT = /\b(?:visit|appointment|consultation|plan|seen)\b/i;
+const STOPPED = /\b(?:stopped|discontinued)\W*$/i;
+const UNDER_ITS_EFFECT = /^is (?:he|she|the patient) \w+ed\W*$/i;
+
+const ABOUT_ONE_VISIT =
+  /\b(?:last time|decided?|visit|appointment|consultation|plan|seen)\b/i;
 const ENDED_SHOWN = 3;
 const MOST_EVENTS = 8;
 export const RECENT_EVENTS = 3;
@@ -45,7 +50,9 @@ function medicinesFor(chart: Chart, query: Query): Medicine[] {
   const { text, asks, periods, order } = query;
   const subjects = subjectsOf(query);
   const isAboutNow =
-    (query.answerKind === 'dose' || ABOUT_TAKING.test(text)) &&
+    (query.answerKind === 'dose' ||
+      ABOUT_TAKING.test(text) ||
+      UNDER_ITS_EFFECT.test(text)) &&
     !ABOUT_THE_PAST.test(text) &&
     !asks.has('reason') &&
     !asks.has('date') &&
@@ -53,8 +60,12 @@ function medicinesFor(chart: Chart, query: Query): Medicine[] {
     (!order || order === 'latest');
   const asksWhatFor =
     query.answerKind === 'treatment' || query.answerKind === 'medicine';
+  const asksIfStopped =
+    asks.has('yesOrNo') &&
+    STOPPED.test(text) &&
+    factsThatTell(chart, query).length === 0;
   if (
-    !isAboutNow ||
+    !(isAboutNow || asksIfStopped) ||
     subjects.some(({ drugs }) => drugs.length === 0 && !asksWhatFor)
   )
     return [];

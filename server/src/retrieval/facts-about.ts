@@ -1,11 +1,18 @@
-import type {
-  DatedFact,
-  MedicineAction,
+import {
+  reconcileProblems,
+  type DatedFact,
+  type MedicineAction,
 } from '@clinical-record/clinical/facts';
 import { conceptKey, medicineKeys } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
 import { once } from './once.ts';
-import { SAME, strengthAmong, SYNONYM, type Need } from './question/need.ts';
+import {
+  isKind,
+  SAME,
+  strengthAmong,
+  SYNONYM,
+  type Need,
+} from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 
 const keysOf = once((fact: DatedFact) =>
@@ -56,16 +63,31 @@ const EVENTS: [asked: RegExp, actions: MedicineAction[]][] = [
     ['started'],
   ],
 ];
+const ASKS_OF_AN_EVENT = ['reason', 'date', 'yesOrNo'] as const;
 const MOST_EVENTS = 4;
+
+/** Whether he has a condition is settled by its diagnosis or its exclusion, and not by each mention in passing. */
+function factsThatSettle(chart: Chart, { subject }: Query): DatedFact[] {
+  if (!subject || !isKind(subject, 'condition')) return [];
+  const facts = factsNaming(chart, [subject]);
+  const known = reconcileProblems(facts, chart.today).filter(
+    ({ status }) => status !== 'suspected' && status !== 'ruled-out',
+  );
+  return known.length > 0
+    ? known.flatMap(({ sources }) => sources.slice(0, 1)).slice(0, MOST_EVENTS)
+    : facts.filter((fact) => fact.kind === 'problem' && fact.denial).slice(-1);
+}
 
 /** The starts, changes and stops of a medicine that "why?" or "when?" asks about, however they are worded. */
 export function factsThatTell(chart: Chart, query: Query): DatedFact[] {
+  if (query.asks.has('yesOrNo') && query.needs.length === 1)
+    return factsThatSettle(chart, query);
   const asksWhich =
     query.answerKind === 'medicine' &&
     query.category &&
     (query.subject ?? query.category) === query.category &&
     query.periods.length === 0;
-  if (!query.asks.has('reason') && !query.asks.has('date') && !asksWhich)
+  if (!asksWhich && !ASKS_OF_AN_EVENT.some((ask) => query.asks.has(ask)))
     return [];
   const actions = EVENTS.find(([asked]) => asked.test(query.whole))?.[1] ?? [];
   const drugs = termsIn(query).filter(({ drugs }) => drugs.length > 0);

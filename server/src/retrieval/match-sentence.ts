@@ -1,7 +1,6 @@
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
 import { conceptIdOf, dateIn, type Term } from '../indexing/terms.ts';
 import type { Candidate } from './candidates.ts';
-import { CUES } from './cues.ts';
 import { isRelativesIllness, namingOf } from './naming.ts';
 import {
   isBroad,
@@ -40,20 +39,14 @@ const FROM_AROUND = 0.6;
 const FROM_AROUND_IF_BACKGROUND = 0.85;
 const TELLS_OF_AN_ILLNESS = ['test', 'condition', 'procedure', 'vaccine'];
 
-/** A disease's test, or its organ found healthy, can say whether he has it, but not why, when or how it was treated. */
-function speaksTo(
-  need: Need,
-  { key }: Term,
-  { answerKind }: Query,
-  { text }: RecordSentence,
-) {
+/** A disease's test can say whether he has it, but not why, when or how it was treated. */
+function speaksTo(need: Need, { key }: Term, { answerKind }: Query) {
   const kind = conceptOf(conceptIdOf(key) ?? '')?.kind ?? '';
   return (
     isBroad(need) ||
     (!answerKind &&
       isKind(need, 'condition', 'symptom', 'organism') &&
-      (TELLS_OF_AN_ILLNESS.includes(kind) ||
-        (kind === 'anatomy' && CUES.healthy.test(text))))
+      TELLS_OF_AN_ILLNESS.includes(kind))
   );
 }
 
@@ -68,9 +61,8 @@ function mentionsOf(
   const isSpokenTo =
     (isBroad(need) && label[position]! >= RELATED) ||
     namings.some(
-      ({ own, terms }, at) =>
-        own >= RELATED &&
-        terms.some((term) => speaksTo(need, term, query, sentences[at]!)),
+      ({ own, terms }) =>
+        own >= RELATED && terms.some((term) => speaksTo(need, term, query)),
     );
   return namings.map(({ own, terms, headed }, at): Mention => {
     // A line of a timeline has its own date, whatever the lines around it say.

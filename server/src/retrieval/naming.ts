@@ -1,5 +1,9 @@
 import { contains } from '@clinical-record/clinical/text';
-import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
+import {
+  conceptOf,
+  descendantsOf,
+  isA,
+} from '@clinical-record/clinical/vocabulary';
 import { conceptIdOf, type Term } from '../indexing/terms.ts';
 import {
   BROADER,
@@ -28,6 +32,13 @@ export const isKin = ({ concepts }: Need) =>
 const isIllness = (need: Need) =>
   isKind(need, 'condition', 'symptom', 'finding');
 
+/** A denial of something as wide as "malignancy" is meant of one site only. */
+const MOST_KINDS = 15;
+
+const isCloseParent = (need: Need, { key }: Term) =>
+  need.keys.get(key) === BROADER &&
+  descendantsOf(conceptIdOf(key) ?? '').size <= MOST_KINDS;
+
 /** What a mention is worth once it is known whose it is, and whether it happened. */
 function worthIn({ passage }: RecordSentence, need: Need, query: Query): Worth {
   if (need.role !== 'term' || isKin(need)) return () => 1;
@@ -45,7 +56,7 @@ function worthIn({ passage }: RecordSentence, need: Need, query: Query): Worth {
     )
       return WORTH.neverHappened;
     // "No neuropathy" also rules out a diabetic one.
-    if (negated && !query.answerKind && need.keys.get(term.key) === BROADER)
+    if (negated && !query.answerKind && isCloseParent(need, term))
       return SAME_STEM / BROADER;
     return hypothetical ? WORTH.supposed : 1;
   };

@@ -65,7 +65,14 @@ function countIn(text: string) {
 }
 
 /** A test, or the tests that tell how a condition is doing. */
-function asTest(need: Need, { text }: Query): Need[] {
+function asTest(need: Need, { text, asks }: Query): Need[] {
+  // Lithium is a medicine too, and "When did it stop?" asks for no level.
+  if (
+    need.drugs.length > 0 &&
+    (asks.has('date') || asks.has('dose') || asks.has('yesOrNo')) &&
+    !asks.has('quantity')
+  )
+    return [];
   if (isKind(need, 'test')) return [need];
   if (!isKind(need, 'condition') || !CONTROL.test(text)) return [];
   const tests = [...need.keys].filter(

@@ -18,6 +18,7 @@ const WANTED: Partial<Record<AnswerKind, string>> = {
   quantity: 'gives no figure',
   level: 'gives no level',
   result: 'gives no result',
+  reaction: 'tells of no reaction',
   medicine: 'does not name the medicine',
 };
 const UNLINKED = 0.8;

@@ -44,6 +44,7 @@ const SPOKEN_TO = 0.7;
 const VISIBLE_KINDS: (AnswerKind | undefined)[] = [
   'dose',
   'duration',
+  'reaction',
   'level',
   'quantity',
   'result',

@@ -222,7 +222,12 @@ describe('a question in other words than the record', () => {
         ],
         ['2025-11-04', 'Mood clinic', 'Stop lithium.'],
         ['2025-12-02', 'Echo', 'Mean transmitral gradient 4 mmHg.'],
-        ['2026-01-06', 'Review', 'No migraine this year.'],
+        [
+          '2025-12-09',
+          'Scope',
+          'Anaemia, Hb 98. Colonoscopy shows no malignancy.',
+        ],
+        ['2026-01-06', 'Review', 'No migraine this year. Hb 131 g/L.'],
       ],
       { models },
     );
@@ -247,6 +252,7 @@ describe('a question in other words than the record', () => {
       /gradient 4 mmHg[^]*"MTG" was read as "Mean transmitral gradient"/,
     ],
     ['Any diabetic neuropathy?', /No peripheral neuropathy/],
+    ['Is she anaemic?', /Anaemia[^]*The latest result:\n- Hb 131/],
     ['last calpro', /Calprotectin 41/],
     ['Which vessel was stented?', /circumflex/],
     [
@@ -258,6 +264,13 @@ describe('a question in other words than the record', () => {
     expect(text).toMatch(expected);
     expect(doubts).toEqual([]);
   });
+
+  it.each(['Has she had breast cancer?', 'Any reaction to clindamycin?'])(
+    'does not stretch the record to answer: %s',
+    async (question) => {
+      expect((await ask(question, chart)).refusal).toBeTruthy();
+    },
+  );
 
   it('does not take a word for the shorthand that is spelt like it', async () => {
     expect((await ask('FIT result?', chart)).refusal).toContain('"FIT');

@@ -10,6 +10,7 @@ import { factLines } from './fact-lines.ts';
 import { sinceEndedLines } from './medicine-lines.ts';
 import { framing } from './quote-lines.ts';
 import { openingOf, quotesFor } from './quotes.ts';
+import { sinceMeasuredLines } from './result-lines.ts';
 
 function sequelPieces(inquiry: Inquiry, chart: Chart): Piece[] {
   const entry = sequelTo(chart, inquiry);
@@ -33,7 +34,10 @@ function piecesFor(inquiry: Inquiry, chart: Chart): Piece[] {
     ...quotes,
     ...sequelPieces(inquiry, chart),
     ...(inquiry.query.asks.has('present')
-      ? sinceEndedLines(chart, inquiry.keySentences)
+      ? [
+          ...sinceEndedLines(chart, inquiry.keySentences),
+          ...sinceMeasuredLines(chart, inquiry),
+        ]
       : []),
     ...(isCut
       ? [framing('The record has more. Ask about a shorter period to see it.')]

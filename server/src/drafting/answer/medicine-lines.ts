@@ -63,7 +63,13 @@ function standingOf(chart: Chart, medicine: Medicine): Line {
 /** Where each medicine stands now. For one alone, also the words that decided it. */
 export function statusLines(chart: Chart, medicines: Medicine[]): Line[] {
   const [medicine, ...more] = medicines;
-  if (!medicine || more.length > 0) return medicineLines(chart, medicines);
+  if (!medicine || more.length > 0)
+    return [
+      ...(medicines.some(isTaken)
+        ? []
+        : [framing('None is current. Earlier:')]),
+      ...medicineLines(chart, medicines),
+    ];
   return [
     standingOf(chart, medicine),
     quoteFact(chart, medicine.sources[0]!),

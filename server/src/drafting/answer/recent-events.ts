@@ -1,5 +1,9 @@
 import type { Chart, ChartEntry } from '../../record/chart.ts';
-import { sentencesOf, type RecordSentence } from '../../retrieval/sentences.ts';
+import {
+  isLetter,
+  sentencesOf,
+  type RecordSentence,
+} from '../../retrieval/sentences.ts';
 import { contains } from '@clinical-record/clinical/text';
 import { eventsIn, RECENT_EVENTS } from '../../retrieval/fact-answer.ts';
 import type { Line } from '../written.ts';
@@ -8,14 +12,18 @@ import { isSignature } from './surroundings.ts';
 
 const SENTENCES = { inList: 2, alone: 6 };
 const WEIGHT = { problem: 2, allergy: 2, medicine: 1, result: 0.3 };
-const PASSAGES_READ = 6;
+const PASSAGES_READ = 12;
+const OLD_NEWS = /diagnos[ei]s|history|medication|allerg|lab/i;
 
 /** The sentences of an entry that name most problems, medicines and results; failing those, its opening. */
 function gistOf(entry: ChartEntry, count: number) {
   const weightOf = (sentence: RecordSentence) =>
-    entry.facts
-      .filter((fact) => contains(sentence, fact))
-      .reduce((sum, { kind }) => sum + WEIGHT[kind], 0);
+    // A letter's list of diagnoses is old news.
+    isLetter(entry) && OLD_NEWS.test(sentence.heading ?? '')
+      ? -1
+      : entry.facts
+          .filter((fact) => contains(sentence, fact))
+          .reduce((sum, { kind }) => sum + WEIGHT[kind], 0);
   return entry.passages
     .filter(({ restated }) => !restated)
     .slice(0, PASSAGES_READ)

@@ -2,6 +2,8 @@ import { contains } from '@clinical-record/clinical/text';
 import type { Chart } from '../../record/chart.ts';
 import { citeFact } from '../../record/cite.ts';
 import { latestResults } from '../../retrieval/fact-answer.ts';
+import type { Inquiry } from '../../retrieval/evidence.ts';
+import { isKind } from '../../retrieval/question/need.ts';
 import type { Series } from '../../retrieval/readings-asked.ts';
 import { dateOfReading, type Reading } from '../../retrieval/readings.ts';
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
@@ -14,6 +16,7 @@ const SHORT_SENTENCE = 110;
 const SHORTHAND = 1;
 
 const FEW_VALUES = 2;
+const IS_IT_SO_NOW = /^is\b|\bstill\b/i;
 
 const nameOf = ({ id }: Reading) => conceptOf(id)!.name;
 
@@ -45,6 +48,26 @@ export const latestResultLines = (
   chart: Chart,
   readings = latestResults(chart),
 ): Line[] => readings.map((reading) => asItem(readingLine(chart, reading)));
+
+/** An old diagnosis must not pass for the present state: this is the newest value of a test for it. */
+export function sinceMeasuredLines(
+  chart: Chart,
+  { query, keySentences }: Inquiry,
+): Line[] {
+  const { subject, text } = query;
+  if (!subject || !IS_IT_SO_NOW.test(text) || !isKind(subject, 'condition'))
+    return [];
+  const tests = subject.concepts.flatMap((id) => conceptOf(id)!.related);
+  const latest = latestResults(chart).find(({ id }) => tests.includes(id));
+  const isNewer =
+    latest &&
+    keySentences.every(
+      ({ passage }) => (passage.entry.date ?? '') < dateOfReading(latest),
+    );
+  return isNewer
+    ? [framing('The latest result:'), ...latestResultLines(chart, [latest])]
+    : [];
+}
 
 function leadIn({ readings, isAbridged }: Series) {
   const name = capitalise(nameOf(readings[0]!));

@@ -17,6 +17,8 @@ const IF_OF_THE_KIND_ASKED = 0.4;
 const PASSAGES_AFTER = 2;
 const NAME_AND_ROLE =
   /^(?:Dr\.? )?(?:\p{Lu}[\p{L}'-]*\.? ){0,2}\p{Lu}[\p{L}'-]*(?:(?:,| \()[\p{L}\d ()-]{2,30})?$/u;
+const TABLE_HEAD =
+  /^(?:(?:parameter|test|results?|value|units?|reference|range|medication|drug|dos(?:e|age)|frequency)\W*){2,}$/i;
 const FAREWELL = /^(?:\w+ regards|(?:yours )?(?:sincerely|faithfully))\b/i;
 
 /** A letter's restated parts may repeat an entry that has since been withdrawn. */
@@ -74,6 +76,7 @@ function pullOf(sentence: RecordSentence, { query, hits }: Inquiry) {
   );
   if (
     isSignature(sentence) ||
+    TABLE_HEAD.test(sentence.text) ||
     (sentence.kind === 'heading' && named === 0) ||
     (isResultRow(sentence) && named === 0 && !isInReport)
   )

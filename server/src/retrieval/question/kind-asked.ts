@@ -11,6 +11,7 @@ export type AnswerKind =
   | 'quantity'
   | 'result'
   | 'reason'
+  | 'reaction'
   | 'medicine'
   | 'treatment';
 
@@ -19,6 +20,9 @@ const STRENGTH = anyOf('strength');
 const WHAT_IT_SHOWED =
   /^what did\b.*\b(?:show|reveal|find|grow)\b|\bresults?\b(?<!as a result)/i;
 const WAS_TREATED = anyOf('treated');
+const REACTION = anyOf(
+  'react\\w* | allerg\\w+ | intoleran\\w+ | side.effects? | adverse',
+);
 const LEVEL = anyOf('levels?');
 const TAKING_FOR = anyOf(
   '(?:taking|on) (?:anything|something) | ^what\\b.*\\b(?:taking|take|on) for',
@@ -68,6 +72,7 @@ export function kindAsked(
     return 'quantity';
   if (asks.has('duration')) return 'duration';
   if (asks.has('date')) return 'date';
+  if (asks.has('yesOrNo') && isDrug && REACTION.test(text)) return 'reaction';
   if (asks.has('yesOrNo'))
     return WAS_TREATED.test(text) ? 'treatment' : undefined;
   if (TREATMENT.test(text.replace(TREATMENT_AS_A_TIME, ''))) return 'treatment';

@@ -26,7 +26,7 @@ const OVERVIEWS = {
     'health co diagnosed suffer',
   ],
   events: [
-    'happened happening events new news plan seen',
+    'happened happening events new news plan seen decide decided changed',
     'visit visits appointment appointments consultation consultations lately us',
   ],
   age: ['old age dob birth born', 'sex'],

@@ -21,6 +21,7 @@ import { conceptKeys, drugKeys } from './need-keys.ts';
 import {
   isTechnical,
   needAt,
+  SAME,
   SAME_STEM,
   SHORTHAND,
   strongest,
@@ -141,9 +142,12 @@ function namedBy(
 function pieceOf(text: string): Need {
   const [word] = words(text);
   const [name] = findNames(text);
-  return name
-    ? namedBy(text, name, [word!.stem], SYNONYM)
-    : wordNeed(text, word!);
+  if (name) return namedBy(text, name, [word!.stem], SYNONYM);
+  const need = wordNeed(text, word!);
+  // In a name, an everyday word has no synonyms: an episode of the heart is no heart attack.
+  return need.role === 'hint'
+    ? { ...need, keys: strongest([[word!.stem], SAME]) }
+    : need;
 }
 
 /** A test is known by its name, and the same words apart are something else. */

@@ -166,7 +166,7 @@ const PHRASES: [RegExp, string][] = [
   [/\b(?:c[ao]m\w+|t[ao]\w+) (?:(?:her|him|them) )?off\b/gi, 'stopped'],
   [/\bg[ai]v\w+ up\b/gi, 'quit'],
   [/\bturn\w* down\b|\bsa\w+ no to\b/gi, 'declined'],
-  [/\bput (?:(?:her|him|them) )?on\b/gi, 'started'],
+  [/\bput (?:(?:her|him|them) )?on\b(?! weight)/gi, 'started'],
   [/\bturn\w* out to be\b/gi, 'found to be'],
   [/\bfirst[ -]line(?= (?:\w+ )?(?:treatment|therapy|chemo))/gi, 'first'],
   [/\b(?:first|second|third)[ -](?:line|party)\b/gi, 'usual'],
@@ -190,10 +190,18 @@ const PHRASES: [RegExp, string][] = [
     /\b(?:discharged|sent home|go home) on(?=\W*$| (?:in|after|from)\b)/gi,
     'given as discharge medications',
   ],
-  [/\b(?<!drug )toxicit(?:y|ies) (?=from|with|after)/gi, 'reaction '],
+  [/\b(?<!drug |al |ic )toxicit(?:y|ies) (?=from|with|after)/gi, 'reaction '],
   [
     /\bwhat was done(?: (?:about|for) (?:it|that|this))?(?=\W*$)/gi,
     'how was it treated',
+  ],
+  [
+    /^(?:has|is) (?:he|she|the patient) (?:lost|losing|gained|gaining|put on|putting on) (?:any )?weight(?=\W*$)/gi,
+    'how has weight changed',
+  ],
+  [
+    /^(?:what is (?:his |her |the )?)?social (?:history|hx)(?=\W*$)/gi,
+    'smoking, alcohol, occupation and living situation',
   ],
   [/\bon hold\b/gi, 'paused'],
   [/\bget better\b|\bclear(?:ed)? up\b/gi, 'resolve'],
@@ -244,12 +252,12 @@ export const irregularFormsOf = (word: string) =>
 
 export const isContent = ({ word }: Word) => !FUNCTION_WORDS.has(word);
 
-/** Matches any of these patterns, which are parted by bars or lines, as whole words. */
+/** Matches any of these patterns, which are parted by spaced bars or by lines, as whole words. */
 export const anyOf = (phrases: string) =>
   new RegExp(
     String.raw`\b(?:${phrases
       .trim()
-      .split(/\s*[|\n]\s*/)
+      .split(/ \| |\s*\n\s*/)
       .join('|')})\b`,
     'i',
   );
