@@ -59,6 +59,16 @@ describe('links', () => {
     expect(descendantsOf('kidney function')).toContain('egfr');
   });
 
+  it.each([
+    ['line infection', 'complication'],
+    ['smoking', 'cardiovascular risk factor'],
+    ['dialysis', 'organ support'],
+    ['blood culture', 'microbiology'],
+    ['bladder cancer', 'bladder tumour'],
+  ])('make %s a kind of %s', (id, group) => {
+    expect(isA(id, group)).toBe(true);
+  });
+
   it('lead from an organ to its operations', () => {
     expect(relatedFrom('gallbladder')).toContain('cholecystectomy');
   });

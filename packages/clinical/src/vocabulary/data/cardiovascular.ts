@@ -243,7 +243,7 @@ intra-aortic balloon pump, iabp, impella
 vagal manoeuvre, valsalva, carotid sinus massage > supraventricular tachycardia
 endomyocardial biopsy, myocardial biopsy, heart biopsy, cardiac biopsy < biopsy > heart
 renal denervation > hypertension
-temporary pacing, temporary pacemaker, pacing wire, transcutaneous pacing
+temporary pacing, temporary pacemaker, pacing wire, transcutaneous pacing > pacemaker
 lymphatic drainage, lymph drainage > lymphoedema
 # device
 stent, stented, stenting, stent implantation < implant
@@ -268,7 +268,7 @@ wearable defibrillator, lifevest, life vest
 PR interval > ecg
 QRS duration, qrs > ecg
 valve gradient, mean gradient, peak gradient > valve disease
-pulmonary artery pressure, pasp, rvsp, spap, mpap, pap sys, pulmonary pressure > pulmonary hypertension
+pulmonary artery pressure, pasp, rvsp, spap, mpap, pulmonary pressure > pulmonary hypertension
 fractional flow reserve, ffr > coronary angiogram
 device check, pacemaker check, device interrogation, icd interrogation, icd check, pacing check > cardiac device
 GRACE score, timi score, heart score > acute coronary syndrome

@@ -10,7 +10,7 @@ emergency department, a&e, ED, the ER, ER visit, to ER, in ER, ?er, emergency ro
 ambulance, paramedic, ems, emergency services, emergency medical services, rescue service, blue lighted, biba, called 999, called 911, rang 999, emergency physician
 out of hours, ooh, after hours, nhs 111
 referral, referred, refer
- urgent cancer referral, two week wait, 2ww, 2 week wait, suspected cancer pathway, fast track referral, urgent suspected cancer, cancer pathway
+ urgent cancer referral, two week wait, 2ww, 2 week wait, suspected cancer pathway, fast track referral
 waiting list, waitlist, wait list, waitlisted
 follow-up, followup, f/u, next appointment, recall, aftercare, after care, control examination, re presentation, return visit, ?next visit
 missed appointment, did not attend, DNA, no show, was not brought, failed to attend, dna'd, non attendance, no showed, missed her appointment, missed his appointment, did not turn up, did not show, wnb, ?miss appointments, ?miss any appointments, ?fail to attend
@@ -48,12 +48,12 @@ specialist, consultant, secondary care, subspecialist, hospital doctor
  hepatology, hepatologist, liver specialist, liver clinic, liver doctor, liver team, liver unit, liver outpatient clinic
  nephrology, nephrologist, renal clinic, renal team, kidney specialist, kidney doctor, kidney clinic, renal unit, renal physician, kidney team, low clearance clinic, renal consultant
  urology, urologist, bladder specialist, prostate specialist, urogynaecology
- endocrinology, endocrinologist, diabetologist, diabetes clinic, endocrinological, endocrine clinic, diabetology, diabetes nurse, diabetes specialist, diabetes team, diabetic nurse, diabetic clinic, dsn, hormone specialist, thyroid specialist
+ endocrinology, endocrinologist, diabetologist, diabetes clinic, endocrinological, endocrine clinic, diabetology, dsn, hormone specialist, thyroid specialist
  neurology, neurologist, neuro clinic, nerve specialist, brain specialist, first fit clinic, movement disorder clinic
- neurosurgery, neurosurgeon, neurosurgical, brain surgeon
+ neurosurgery, neurosurgeon, neurosurgical, brain surgeon < surgeon
  psychiatry, psychiatrist, cmht, community mental health team, camhs, crisis team, mental health team, mental health services, mental health nurse, cpn, community psychiatric nurse, home treatment team, early intervention team, behavioral health, psychosomatic medicine, psych consult > mental health
  rheumatology, rheumatologist, rheumatological, rheum, arthritis specialist, joint specialist
- orthopaedics, orthopaedic, orthopaedist, ortho, fracture clinic, orthopod, orthopaedic surgeon, t&o, bone specialist, bone doctor, hand surgeon, spinal surgeon, sports medicine
+ orthopaedics, orthopaedic, orthopaedist, ortho, fracture clinic, orthopod, t&o, bone specialist, bone doctor, sports medicine
  dermatology, dermatologist, derm, skin specialist, skin doctor, skin clinic, teledermatology
  ophthalmology, ophthalmologist, eye clinic, eye specialist, eye doctor, ophthalmological, eye hospital, eye casualty, eye unit, retina specialist, orthoptist > eye
  ENT, otolaryngology, otolaryngologist, ear nose and throat, otorhinolaryngology, ear specialist, throat specialist
@@ -77,10 +77,10 @@ specialist, consultant, secondary care, subspecialist, hospital doctor
  anticoagulation clinic, anticoagulant clinic
  sexual health clinic, gum clinic, genitourinary medicine
  breast clinic, breast centre, breast care nurse, breast unit, triple assessment
- vascular surgeon, vascular team, vascular clinic, angiology, angiologist
- cardiothoracic surgeon, cardiac surgeon, thoracic surgeon, cardiothoracic, heart surgeon
- colorectal surgeon, colorectal team, colorectal clinic, proctology, proctologist
- plastic surgeon, plastics
+ vascular surgeon, vascular team, vascular clinic, angiology, angiologist < surgeon
+ cardiothoracic surgeon, cardiac surgeon, thoracic surgeon, cardiothoracic, heart surgeon < surgeon
+ colorectal surgeon, colorectal team, colorectal clinic, proctology, proctologist < surgeon
+ plastic surgeon, plastics < surgeon
  fertility clinic, reproductive medicine, fertility specialist
  lipid clinic
  internal medicine, internist, hospitalist, general medicine, acute medicine
@@ -88,13 +88,14 @@ specialist, consultant, secondary care, subspecialist, hospital doctor
  tissue viability nurse, tissue viability, tvn
  continence service, continence nurse, continence clinic, bladder and bowel service
  stroke service, hasu, ?stroke unit, ?stroke team, ?stroke specialist > stroke
+ specialist nurse, nurse specialist
 general practitioner, gp, pcp, family doctor, primary care, family physician, primary doctor, general practice
 district nurse, community nurse, visiting nurse, district nursing, community nursing, home health nurse, home nursing, nursing service, community matron, DN
 midwife, midwifery, midwives
 health visitor
 pharmacist, pharmacy
 dentist, orthodontist, dental surgeon, dental hygienist, dental check > tooth
-psychologist, psychology, psycho oncology, psycho oncological, psychooncological, neuropsychologist, psychological support > mental health
+psychologist, psychology, psycho oncology, psycho oncological, psychooncological, neuropsychologist > mental health
 social worker, social work, social prescriber, social prescribing, case manager, care coordinator, key worker, support worker, link worker, social care
 addiction service, drug and alcohol service, alcoholics anonymous, alcohol service, alcohol team, alcohol liaison, drug service, substance misuse service, narcotics anonymous, aa meetings, addiction counselling, recovery service, twelve step
 weight management, weight loss programme, weight loss program, slimming world, weight watchers, weight loss clinic > weight
@@ -103,10 +104,9 @@ outpatient care, outpatient, outpatients, opd, ambulatory care, day clinic, day 
 hospital transfer, repatriated, repatriation
 virtual ward, hospital at home
 stoma nurse, stoma therapist, ostomy nurse, stoma care > stoma
-specialist nurse, nurse specialist
 practice nurse, nurse practitioner, healthcare assistant
 school nurse
-lactation consultant, infant feeding team > breastfeeding
+lactation consultant > breastfeeding
 chaperone, chaperoned
 lifestyle advice, lifestyle modification, lifestyle changes, lifestyle measures, lifestyle counselling, lifestyle intervention, diet and exercise > diet, exercise
 patient information, information leaflet, written information, handout, patient education

@@ -29,7 +29,7 @@ liver disease, liver problem, chronic liver disease, cld, liver damage, hepatopa
  alcohol-related liver disease, alcoholic liver disease, arld, alcoholic hepatitis, alcohol associated liver disease, alcoholic steatohepatitis, alcoholic fatty liver > alcohol
  cirrhosis, cirrhotic, end stage liver disease, esld, ?liver scarring, ?scarred liver, ?scarring of the liver = scarring of the liver
   decompensated cirrhosis, decompensated liver disease, hepatic decompensation, decompensated liver cirrhosis
-  alcoholic cirrhosis, alcoholic liver cirrhosis, alcohol related cirrhosis, ethyltoxic cirrhosis, ethyl toxic liver cirrhosis < alcohol-related liver disease
+  alcoholic cirrhosis, alcoholic liver cirrhosis, alcohol related cirrhosis, ethyltoxic cirrhosis, ethyl toxic liver cirrhosis < alcohol-related liver disease > alcohol
  liver fibrosis, hepatic fibrosis < fibrosis
  portal hypertension, portal hypertensive, portal hypertensive gastropathy
  hepatitis, liver inflammation, ?inflamed liver = inflammation of the liver
@@ -145,7 +145,7 @@ obstructive jaundice, biliary obstruction, bile duct obstruction, posthepatic ja
 gastroenteritis, stomach bug, tummy bug, food poisoning, stomach flu, traveller's diarrhoea, gi bug, vomiting bug, sickness bug, gastrointestinal infection, gi infection < infection = a tummy bug
 ileus, intestinal atony, bowel atony > bowel
 # finding
-abnormal liver tests, deranged lfts, abnormal lfts, transaminitis, elevated liver enzymes, raised liver enzymes, raised lfts, elevated lfts, elevated transaminases, raised transaminases, lft derangement, elevated liver values, transaminase elevation > liver function
+abnormal liver tests, deranged lfts, abnormal lfts, transaminitis, elevated liver enzymes, raised liver enzymes, raised lfts, elevated lfts, lft derangement, elevated liver values, transaminase elevation > liver function
 pneumoperitoneum, free air > bowel perforation
 free fluid
 biliary sludge, gallbladder sludge > gallbladder
@@ -188,7 +188,7 @@ endoscopy, endoscopic, camera test, ?camera, ?scope, endoscopically, ?scoped < i
  capsule endoscopy > small bowel
  ERCP, sphincterotomy, endoscopic retrograde cholangiopancreatography, endoscopic retrograde cholangiography, erc, papillotomy > bile duct
  endoscopic ultrasound, eus, endosonography, endosonographic < ultrasound
- endoscopic mucosal resection, endoscopic submucosal dissection, endoscopic resection, mucosectomy
+ endoscopic mucosal resection, endoscopic submucosal dissection, endoscopic resection, mucosectomy < resection
  enteroscopy
  pouchoscopy
 polypectomy, polyp removal, polyp removed, snare resection, cold snare, hot snare > polyp
@@ -200,7 +200,7 @@ abdominal surgery, abdominal operation, ?tummy operation, ?tummy surgery < surge
  appendicectomy, appendectomy, appendix removed, appendix out, appendix removal, lap appy, ?appendix taken out, ?appendix operation, ?appendix surgery > appendix, appendicitis = removal of the appendix
  cholecystectomy, lap chole, gallbladder removed, gallbladder removal, gallbladder out, gallbladder surgery, ccy, ?gallbladder taken out, ?gallbladder operation > gallbladder, gallstones = removal of the gallbladder
  hernia repair, herniorrhaphy, hernioplasty, mesh repair, hernia surgery, hernia operation, herniotomy, lichtenstein, tapp, tep repair > hernia
- bowel resection, bowel surgery, bowel operation, intestinal resection, ?bowel removed > bowel
+ bowel resection, bowel surgery, bowel operation, intestinal resection, ?bowel removed < resection > bowel
   colectomy, hemicolectomy, sigmoidectomy, proctocolectomy, colon resection, colonic resection, sigmoid resection, colon surgery, panproctocolectomy, ?colon removed > colon = removal of part of the large bowel
   anterior resection, rectal resection, rectum resection, total mesorectal excision, tme, proctectomy > rectum
   abdominoperineal resection, aper, rectal extirpation, rectal amputation > rectum
@@ -209,8 +209,8 @@ abdominal surgery, abdominal operation, ?tummy operation, ?tummy surgery < surge
   stoma reversal, ileostomy reversal, colostomy reversal, stoma closure, ileostomy closure, ileostomy takedown, colostomy takedown, reversal of ileostomy, reversal of hartmann's, hartmann's reversal, ileostomy relocation > stoma
   ileoanal pouch, j pouch, ipaa, ileal pouch
   small bowel resection, small intestine resection, jejunal resection
- gastrectomy, gastric resection, stomach resection, billroth, ?stomach removed > stomach
- oesophagectomy, oesophageal resection, ivor lewis, gastric pull up > oesophagus
+ gastrectomy, gastric resection, stomach resection, billroth, ?stomach removed < resection > stomach
+ oesophagectomy, oesophageal resection, ivor lewis, gastric pull up < resection > oesophagus
  fundoplication, nissen, anti reflux surgery, antireflux surgery, hiatoplasty, toupet > gastro-oesophageal reflux disease
  bariatric surgery, weight loss surgery, obesity surgery, metabolic surgery > obesity, stomach = weight-loss surgery
   gastric bypass, roux en y, rygb
@@ -218,8 +218,8 @@ abdominal surgery, abdominal operation, ?tummy operation, ?tummy surgery < surge
   gastric band, lap band
   duodenal switch
   gastric balloon
- pancreatectomy, whipple, pancreaticoduodenectomy, pancreatic resection, pancreatic head resection, pancreatoduodenectomy, duodenopancreatectomy, pylorus preserving, pancreatic surgery, pancreatic tail resection > pancreas
- liver resection, hepatectomy, hemihepatectomy, hepatic resection, liver surgery, liver segment resection, trisectionectomy > liver
+ pancreatectomy, whipple, pancreaticoduodenectomy, pancreatic resection, pancreatic head resection, pancreatoduodenectomy, duodenopancreatectomy, pylorus preserving, pancreatic surgery, pancreatic tail resection < resection > pancreas
+ liver resection, hepatectomy, hemihepatectomy, hepatic resection, liver surgery, liver segment resection, trisectionectomy < resection > liver
  splenectomy, spleen removed, spleen removal > spleen, asplenia = removal of the spleen
  adhesiolysis
  hepaticojejunostomy, biliodigestive anastomosis > bile duct

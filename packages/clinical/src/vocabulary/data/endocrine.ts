@@ -90,7 +90,7 @@ thyroid storm, thyrotoxic crisis < hyperthyroidism
 Charcot foot, charcot arthropathy, acute charcot, charcot joint < diabetic foot
 myxoedema coma, myxoedema crisis
 # procedure
-thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery, thyroid resection, strumectomy, thyroid lobectomy, thyroid operation, thyroid removal, ?thyroid taken out, ?thyroid out < surgery, neck surgery > thyroid gland = removal of the thyroid
+thyroidectomy, hemithyroidectomy, thyroid removed, thyroid surgery, thyroid resection, strumectomy, thyroid lobectomy, thyroid operation, thyroid removal, ?thyroid taken out, ?thyroid out < surgery, neck surgery, resection > thyroid gland = removal of the thyroid
 parathyroidectomy, parathyroid surgery < surgery, neck surgery > parathyroid gland
 adrenalectomy, ?adrenal removed < surgery > adrenal gland
 transsphenoidal surgery, transsphenoidal, trans sphenoidal, pituitary surgery, hypophysectomy < surgery > pituitary gland

@@ -9,7 +9,7 @@ blood disorder, haematological disorder, haematological disease, blood disease, 
   normocytic anaemia
   anaemia of chronic disease, renal anaemia, anaemia of inflammation, tumour anaemia
   haemolytic anaemia, aiha, autoimmune haemolytic anaemia, cold agglutinin disease, evans syndrome > haemolysis
-  blood loss anaemia, haemorrhagic anaemia, bleeding anaemia
+  blood loss anaemia, haemorrhagic anaemia, bleeding anaemia > bleeding
   sideroblastic anaemia
  thrombocytopenia, low platelets, thrombocytopenic, low platelet count, thrombopenia > platelets = low platelets
  neutropenia, neutropenic, low neutrophils, low neutrophil count, granulocytopenia > neutrophils = too few infection-fighting blood cells
@@ -68,7 +68,7 @@ BK nephropathy, bk virus nephropathy, polyomavirus nephropathy, bkvan < kidney d
 blast crisis > chronic myeloid leukaemia
 Richter transformation, richter syndrome > chronic lymphocytic leukaemia
 # finding
-polycythaemia, erythrocytosis, polyglobulia, raised haematocrit, high haemoglobin > haemoglobin
+polycythaemia, erythrocytosis, polyglobulia, high haemoglobin > haemoglobin
 thrombocytosis, high platelets, raised platelets, high platelet count, thrombocythaemia > platelets
 leukocytosis, neutrophilia, raised white cell count, raised wcc, high white count, elevated white count, elevated wbc, high white cell count > white cell count
 leukopenia, low white count, low white cell count, low wcc, low white cells, leukocytopenia, leukopenic > white cell count
@@ -86,7 +86,7 @@ hyperferritinaemia > ferritin
 red cell antibodies, irregular antibodies, alloantibodies, antibody screen > blood group
 # procedure
 blood transfusion, transfusion, transfused, packed red cells, packed red blood cells, prbc, units of blood, units of red cells, ?blood products, received blood products, given blood products, blood products given, rbc transfusion, red cell concentrate, red blood cell concentrate, erythrocyte concentrate, packed cells, unit of blood, red cell units
- platelet transfusion, platelet concentrate, thrombocyte concentrate, pool of platelets, units of platelets
+ platelet transfusion, platelet concentrate, thrombocyte concentrate, pool of platelets, units of platelets > platelets
  plasma transfusion, ffp, fresh frozen plasma, cryoprecipitate
  exchange transfusion
 iron infusion, iv iron, intravenous iron > iron deficiency

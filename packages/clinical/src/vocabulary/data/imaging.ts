@@ -52,7 +52,7 @@ imaging, scan, scanned, imaged, image morphology, radiological examination, ?pic
   CT angiogram, ct angiography, ct angio, cta < ct scan
  venogram, venography, phlebography, mrv, ctv < vascular imaging > vein
  nuclear medicine scan, scintigraphy, isotope scan, spect, scintigraphic, scintigram, radionuclide scan, nuclear scan
-  PET scan, PET, pet ct, positron emission tomography, psma pet, fdg pet, pet mri, petct, dotatate, dotatoc, fet pet, amyloid pet
+  PET scan, PET, pet ct, positron emission tomography, psma pet, fdg pet, petct, dotatate, dotatoc, fet pet, amyloid pet
   bone scan, bone scintigraphy, skeletal scintigraphy, bone scintigram > bone
   V/Q scan, v/q, vq scan, ventilation perfusion scan, lung perfusion scan, lung scintigraphy, perfusion scintigraphy < chest imaging > pulmonary embolism
   thyroid uptake scan, thyroid scintigraphy, radioiodine uptake, radioiodine scan > thyroid gland

@@ -50,7 +50,7 @@ parasitic infection, parasite, worms
  leishmaniasis
  tapeworm, hookworm, roundworm
 abscess, abscessed, pus collection, infected collection, phlegmon = a collection of pus
-line infection, clabsi, catheter related bloodstream infection, catheter infection, central line infection, port infection, picc infection, picc line infection, infected line, infected port, crbsi, catheter related infection, catheter associated infection, catheter associated bloodstream infection, central line associated bloodstream infection, port catheter infection, exit site infection, tunnel infection, cvc infection < complication > central line
+line infection, clabsi, catheter related bloodstream infection, catheter infection, central line infection, port infection, picc infection, picc line infection, infected line, infected port, crbsi, catheter related infection, catheter associated infection, catheter associated bloodstream infection, central line associated bloodstream infection, port catheter infection, exit site infection, tunnel infection, cvc infection < complication > central line, catheter
 sexually transmitted infection, sti, std, sexually transmitted disease, venereal disease, ?sexual infection
  chlamydia, chlamydial
  gonorrhoea, gonococcal, neisseria gonorrhoeae, gonococcus
@@ -183,8 +183,8 @@ post-exposure prophylaxis, PEP, pepse
 pre-exposure prophylaxis, PrEP > hiv
 contact tracing, partner notification
 antibiotic prophylaxis, prophylactic antibiotics, antimicrobial prophylaxis, infection prophylaxis, anti infective prophylaxis, antibiotic cover, perioperative antibiotics, ?preventive antibiotics, ?preventative antibiotics
- pneumocystis prophylaxis, pjp prophylaxis, pcp prophylaxis
- endocarditis prophylaxis, sbe prophylaxis
+ pneumocystis prophylaxis, pjp prophylaxis, pcp prophylaxis > pneumocystis pneumonia
+ endocarditis prophylaxis, sbe prophylaxis > endocarditis
 malaria prophylaxis, malaria prevention > travel
 outpatient parenteral antibiotic therapy, opat
 sick contact, unwell contact, ill contact, infectious contact, household contact

@@ -35,14 +35,14 @@ investigation, ?test, ?result, workup, work up, diagnostics, diagnostic tests
  urine test, urine sample, urine studies, urine specimen, urine status, urine diagnostics, ?water sample, ?wee sample, ?pee test
   urinary antigen test, urinary antigen, legionella antigen, pneumococcal antigen < microbiology > pneumonia
  stool test, stool sample, stool studies, ?poo test, stool specimen, faecal sample, stool examination, stool microscopy, ?poo sample
- COVID-19 test, covid test, covid swab, covid pcr, sars cov 2 pcr > covid-19
+ COVID-19 test, covid test, covid swab, covid pcr, sars cov 2 pcr > covid-19, swab
 donor-specific antibodies, dsa, donor specific antibody, hla antibodies, panel reactive antibodies < tissue typing
 stone analysis > kidney stone
 pleural fluid, light's criteria > pleural effusion
 ascitic fluid, ascites fluid, saag > ascites
 opening pressure > lumbar puncture
 exhaled carbon monoxide, carbon monoxide reading, co reading, carbon monoxide level, co level > smoking
-Charlson comorbidity index, charlson, hct ci
+Charlson comorbidity index, charlson
 # test < blood test
 full blood count, fbc, cbc, complete blood count, blood count, fbe, haemogram, differential count, blood picture, cell counts
  haemoglobin, hb, hgb, h/h #, h&h #, ?red blood count > anaemia
@@ -297,13 +297,13 @@ serology, antibody test, titre, serological, serologically, serostatus, antibody
  syphilis serology, rpr, vdrl, tpha, tppa > syphilis
  monospot, paul bunnell, heterophile antibody > glandular fever
  antistreptolysin, asot, aso titre
- hepatitis screen, hepatitis serology, hepatitis panel, viral hepatitis screen < virology > viral hepatitis
+ hepatitis screen, hepatitis serology, hepatitis panel, viral hepatitis screen < virology > viral hepatitis, hepatitis
  CMV serology, cmv igg, cmv igm, cmv status, cmv serostatus < virology > cytomegalovirus
  EBV serology, ebv igg, ebv igm, ebv status < virology > epstein-barr virus
  Lyme serology, borrelia serology > lyme disease
 viral load, hiv rna, hiv 1 rna, virus load, vl #, hiv vl, hiv pcr < virology
- CMV viral load, cmv dna, cmv pcr > cytomegalovirus
- EBV viral load, ebv dna, ebv pcr > epstein-barr virus
+ CMV viral load, cmv dna, cmv pcr < polymerase chain reaction > cytomegalovirus
+ EBV viral load, ebv dna, ebv pcr < polymerase chain reaction > epstein-barr virus
  BK viral load, bk pcr > bk virus
  HBV viral load, hbv dna, hbv pcr > hepatitis b
  HCV viral load, hcv rna, hcv pcr > hepatitis c
@@ -324,7 +324,7 @@ galactomannan, aspergillus antigen, beta d glucan < microbiology > fungal infect
 cryptococcal antigen, crag > cryptococcosis
 malaria film, thick film, thick and thin films, thick smear, malaria test, malaria screen, parasitaemia > malaria
 anti-drug antibodies, antidrug antibodies
-chimerism, donor chimerism > stem cell transplant
+chimerism, donor chimerism > stem cell transplant, transplant donor
 liver screen, non invasive liver screen > liver
 lymphocyte subsets, immune status, cd8, nk cells
 vitamin level, ?vitamins level, ?vitamin status
@@ -351,7 +351,7 @@ stool culture, ova and parasites, stool mc&s, stool pcr, stool pathogens, gi pan
 lateral flow test, rapid antigen test, lateral flow, antigen test, rapid test
 helicobacter test, urea breath test, clo test, stool antigen, h pylori test, urease test, h pylori breath test, h pylori stool antigen > helicobacter pylori
 tuberculin test, mantoux, ppd, tuberculin skin test > tuberculosis
-cerebrospinal fluid, csf, spinal fluid, liquor cerebrospinalis, liquor diagnostics > lumbar puncture
+cerebrospinal fluid, csf, spinal fluid > lumbar puncture
 allergy test, allergy testing, allergological testing, skin testing, allergy workup > allergy
  skin prick test, skin prick testing, prick test, intradermal test, spt
  patch test, patch testing, epicutaneous test
@@ -372,13 +372,13 @@ microbiology, microbiological, microbiologically, pathogen detection, pathogen d
    skin swab
    ear swab
    eye swab
-   MRSA screen, mrsa swab, mrsa screening
+   MRSA screen, mrsa swab, mrsa screening > mrsa
   antibiotic sensitivities, susceptibilities, susceptibility testing, antibiogram, resistogram, resistance testing, resistance profile, pansensitive, pan sensitive
   catheter tip culture, tip culture
   tissue culture
   fungal culture, mycology, nail clippings, skin scrapings, koh prep
   mycobacterial culture, tb culture
-  CSF culture
+  CSF culture > cerebrospinal fluid
  polymerase chain reaction, pcr, naat, respiratory panel, viral panel, viral swab
  acid-fast bacilli, afb, ziehl neelsen, acid fast, genexpert > tuberculosis
 virology, virological, viral serology, ?virus test

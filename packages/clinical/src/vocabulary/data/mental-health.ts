@@ -53,7 +53,7 @@ mental illness, mental health problem, mental health condition, ?psychiatric his
 addiction, substance use disorder, substance misuse, substance abuse, addicted, substance dependence, dependence syndrome, polysubstance, polytoxicomania, SUD
  alcohol dependence, alcohol use disorder, alcoholism, alcoholic, alcohol misuse, alcohol abuse, drinking problem, drink problem, alcohol problem, alcohol addiction, alcohol dependency, alcohol dependent, etoh abuse, etoh dependence, ethanol abuse, c2 abuse, AUD, problem drinking, ?dependent on alcohol < alcohol
  drug dependence, drug addiction, drug misuse, drug abuse, drug dependency, drug problem < recreational drug use
-  opioid dependence, opioid use disorder, oud, opiate dependence, opioid addiction, opiate addiction, heroin addiction, heroin dependence, opioid misuse, opioid abuse
+  opioid dependence, opioid use disorder, oud, opiate dependence, opioid addiction, opiate addiction, opioid misuse, opioid abuse
   benzodiazepine dependence
   cannabis dependence, cannabis use disorder < cannabis
   cocaine dependence, cocaine use disorder < cocaine
@@ -75,7 +75,7 @@ mania, manic, hypomania, hypomanic > bipolar disorder
 catatonia
 alcohol withdrawal, etoh withdrawal, alcohol withdrawal syndrome, withdrawing from alcohol > alcohol dependence, alcohol
 drug withdrawal, opioid withdrawal, withdrawal symptoms, discontinuation syndrome, opiate withdrawal, benzodiazepine withdrawal, withdrawal syndrome
-intoxication, intoxicated, inebriated, alcohol intoxication, ?drunk
+intoxication, intoxicated, inebriated, ?drunk
 # condition, major-event
 suicide attempt, attempted suicide, parasuicide, suicidal attempt, tried to kill herself, tried to kill himself, attempt on her life, ?tried to end her life, ?tried to end his life, ?attempt suicide < suicide risk, self-harm > overdose
 delirium tremens, DTs, withdrawal seizure, withdrawal delirium, alcohol withdrawal delirium < alcohol withdrawal

@@ -34,7 +34,7 @@ vasculitis, vasculitic, angiitis, arteritis < autoimmune disease, rheumatic dise
  Takayasu arteritis, takayasu
  Behcet's disease, behcet
  cryoglobulinaemia
- ANCA-associated vasculitis, anca vasculitis, aav
+ ANCA-associated vasculitis, anca vasculitis, aav > anca
  large vessel vasculitis, aortitis
  leukocytoclastic vasculitis, cutaneous vasculitis
 polymyalgia rheumatica, pmr, polymyalgia < rheumatic disease > erythrocyte sedimentation rate

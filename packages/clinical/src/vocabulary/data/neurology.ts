@@ -108,7 +108,7 @@ neurological disease, neurological condition, neurological disorder, neurologica
   focal epilepsy
   generalised epilepsy
  movement disorder
-  parkinsonism, parkinsonian, extrapyramidal symptoms, extrapyramidal side effects, epse
+  parkinsonism, parkinsonian, extrapyramidal symptoms, epse
    Parkinson's disease, parkinson's, morbus parkinson, parkinson syndrome
    progressive supranuclear palsy, psp
    multiple system atrophy
@@ -188,7 +188,7 @@ ASPECTS score > stroke
 neurofilament, nfl level
 tau protein, phospho tau, p tau, total tau, amyloid beta, beta amyloid > alzheimer's disease
 # procedure
-brain surgery, brain operation, neurosurgical operation, neurosurgical resection, microsurgical resection, ?head operation < surgery > brain
+brain surgery, brain operation, neurosurgical operation, ?head operation < surgery > brain
  craniotomy, craniectomy, burr hole, trepanation, hemicraniectomy, cranioplasty
  aneurysm clipping, surgical clipping > cerebral aneurysm
 carpal tunnel release, carpal tunnel decompression, carpal tunnel surgery < surgery, hand surgery > carpal tunnel syndrome

@@ -167,7 +167,7 @@ receptor status, ?receptors > breast cancer
  HER2, her2 positive, her2 negative, her 2, her2/neu, her2neu, erbb2
 treatment response, complete response, partial response, stable disease, recist, vgpr, response to treatment, response to therapy, therapy response, tumour response, response assessment, response evaluation, mixed response, metabolic response, tumour regression, regression grade, tumour shrinkage, size regression, ?shrink, ?shrunk > remission
  disease progression, progressive disease, ?progression, tumour progression, tumour progress, progression of disease, progressive tumour, size progression, tumour growth > relapse, tumour
-no evidence of disease, NED, disease free, cancer free, tumour free, recurrence free, relapse free < remission
+no evidence of disease, NED, disease free, cancer free < remission
 dysplasia, dysplastic, atypia, precancerous, premalignant, precancer, intraepithelial neoplasia, atypical hyperplasia, ?pre cancerous > histology
 biochemical recurrence, biochemical relapse, psa recurrence, psa relapse, psa progression, biochemical failure < relapse > prostate-specific antigen
 B symptoms, b symptomatology, constitutional symptoms > lymphoma, night sweats, weight loss

@@ -25,7 +25,7 @@ extracorporeal membrane oxygenation, ecmo, ecls, extracorporeal life support, ex
 vasopressor support, inotropes, inotropic support, vasopressors, pressors, catecholamine therapy, catecholamine support, catecholamine requirement, catecholamine dependent, circulatory support, vasoactive support, haemodynamic support, ?blood pressure support < organ support > intensive care
 cardiopulmonary resuscitation, cpr, chest compressions, rosc, defibrillation, resuscitated, defibrillated, return of spontaneous circulation, cardiac massage > cardiac arrest
 intravenous fluids, iv fluids, fluid resuscitation, fluid bolus, drip, iv hydration, intravenous hydration, volume therapy, volume substitution, volume resuscitation, fluid replacement, fluid therapy, fluid substitution, infusion therapy, rehydration, rehydrated, crystalloid
-drainage, drain, drained, pigtail, redon, surgical drain, evacuation of haematoma, haematoma evacuation
+drainage, drain, drained, pigtail, redon, surgical drain
 desensitisation, allergen immunotherapy, allergy shots, venom immunotherapy, hyposensitisation, sublingual immunotherapy, specific immunotherapy > allergy
 hyperbaric oxygen
 enema
@@ -56,7 +56,7 @@ sequential organ failure assessment, sofa score, qsofa, apache ii, SOFA #, saps 
 central venous pressure, cvp
 fraction of inspired oxygen, fio2 > oxygen therapy
 fluid balance, fluid status, volume status, input and output, intake and output, fluid chart
-estimated blood loss, ebl > surgery
+EBL, ?estimated blood loss > surgery, bleeding
 positive end-expiratory pressure, PEEP > mechanical ventilation
 oxygenation index, horowitz index, p/f ratio > respiratory failure
 Richmond agitation-sedation scale, rass > sedation
@@ -75,13 +75,13 @@ surgical complication, postoperative complication, post op complication, operati
  wound dehiscence, dehiscence, wound breakdown, ?wound healing disorder, ?impaired wound healing, ?delayed wound healing, ?poor wound healing, burst abdomen, dehisced > wound
  seroma
  bile leak, biliary leak, biloma, bilioma, bile leakage, biliary fistula
- postoperative bleeding, postoperative haemorrhage, post op bleed, secondary haemorrhage, secondary bleeding, post tonsillectomy bleed, post polypectomy bleed < bleeding
+ postoperative bleeding, postoperative haemorrhage, post op bleed, secondary haemorrhage, secondary bleeding < bleeding > postoperative period
  pancreatic fistula, pancreatic leak, popf < fistula > pancreas
  anastomotic stricture, anastomotic stenosis < stenosis > anastomosis
  lymphocele, lymph fistula, chyle leak, lymphatic fistula
  bile duct injury > bile duct
 line thrombosis, catheter thrombosis, port thrombosis, catheter associated thrombosis, catheter related thrombosis, picc thrombosis < blood clot, complication > central line
-critical illness neuropathy, critical illness polyneuropathy, critical illness myopathy, icu acquired weakness < complication, neuropathy > intensive care
+critical illness neuropathy, critical illness polyneuropathy, critical illness myopathy, icu acquired weakness < complication, neuropathy, peripheral neuropathy > intensive care
 post-intensive care syndrome, post icu syndrome > intensive care
 # device
 central line, central venous catheter, cvc, hickman line, tunnelled line, central venous line, central venous access, central access, central catheter, cvl, hickman, broviac, tunnelled catheter, midline catheter < vascular access

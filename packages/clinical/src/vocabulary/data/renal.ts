@@ -45,7 +45,7 @@ bladder outlet obstruction, bladder outflow obstruction < obstruction > bladder
 recurrent urinary tract infection, recurrent uti, recurrent cystitis, ruti < urinary tract infection
 chronic pelvic pain syndrome, chronic prostatitis < chronic pain
 # condition, major-event
-acute kidney injury, aki, acute renal failure, acute tubular necrosis, atn, acute kidney failure, acute renal insufficiency, acute renal injury, acute on chronic kidney injury, acute on chronic renal failure, acute on chronic kidney failure, prerenal failure, prerenal azotaemia, acute renal impairment, ?kidney injury < renal impairment > creatinine = a sudden drop in kidney function
+acute kidney injury, aki, acute renal failure, acute tubular necrosis, atn, acute kidney failure, acute renal insufficiency, acute renal injury, acute on chronic kidney injury, acute on chronic kidney failure, prerenal failure, prerenal azotaemia, acute renal impairment, ?kidney injury < renal impairment > creatinine = a sudden drop in kidney function
  contrast nephropathy, contrast induced nephropathy > contrast medium
 interstitial nephritis, tubulointerstitial nephritis < kidney disease
 rhabdomyolysis, rhabdo > creatine kinase, muscle
@@ -127,12 +127,12 @@ urethroplasty, urethral dilatation, urethrotomy < surgery > urethra
 bladder training, bladder retraining > bladder
 vasectomy reversal < surgery > vasectomy
 prostate surgery, prostate operation < surgery > prostate
- prostatectomy, prostate removed, ralp, rarp, prostate removal, prostatovesiculectomy, ?prostate taken out, ?prostate out > prostate = removal of the prostate
- transurethral resection of the prostate, turp, holep, urolift, tur p, transurethral prostate resection, prostate enucleation, greenlight laser, rezum, aquablation > prostate
+ prostatectomy, prostate removed, ralp, rarp, prostate removal, prostatovesiculectomy, ?prostate taken out, ?prostate out < resection > prostate = removal of the prostate
+ transurethral resection of the prostate, turp, holep, urolift, tur p, transurethral prostate resection, prostate enucleation, greenlight laser, rezum, aquablation < resection > prostate
 neobladder, urinary diversion < surgery > bladder
 # procedure < surgery
-nephrectomy, kidney removed, nephroureterectomy, kidney removal, kidney resection, ?kidney taken out, ?kidney out, ?kidney surgery, ?kidney operation > kidney = removal of a kidney
-transurethral resection of bladder tumour, turbt, tur b, turb, transurethral resection of the bladder, transurethral bladder resection > bladder
+nephrectomy, kidney removed, nephroureterectomy, kidney removal, kidney resection, ?kidney taken out, ?kidney out, ?kidney surgery, ?kidney operation < resection > kidney = removal of a kidney
+transurethral resection of bladder tumour, turbt, tur b, turb, transurethral resection of the bladder, transurethral bladder resection < resection > bladder
 cystectomy, cystoprostatectomy, bladder removal, ?bladder removed > bladder
 orchidectomy, orchiectomy, ablatio testis, semicastration, ?testicle removed > testis
 orchidopexy, orchiopexy > testis
@@ -145,7 +145,7 @@ arteriovenous fistula, av fistula, avf, dialysis access, dialysis fistula, cimin
 continence pads, incontinence pads, adult diapers, ?pads > incontinence
 penile prosthesis < implant > erectile dysfunction
 artificial urinary sphincter < implant > urinary incontinence
-dialysis catheter, dialysis line, permcath, permacath, vascath, shaldon, demers catheter, tenckhoff, pd catheter < vascular access > dialysis
+dialysis catheter, dialysis line, permcath, permacath, vascath, shaldon, demers catheter, tenckhoff, pd catheter < vascular access, catheter > dialysis
 # symptom
 haematospermia, blood in semen
 frothy urine, foamy urine > proteinuria

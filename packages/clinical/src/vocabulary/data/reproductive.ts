@@ -31,7 +31,7 @@ contraceptive implant, nexplanon, implanon, subdermal implant, arm implant, birt
 ring pessary, shelf pessary, ?pessary > pelvic organ prolapse
 breast implant, breast augmentation < implant > breast
 # condition, long-term
-endometriosis, endometrioma, endometriotic, chocolate cyst < gynaecological condition > pelvic pain
+endometriosis, endometrioma, endometriotic < gynaecological condition > pelvic pain
 adenomyosis < gynaecological condition > uterus
 fibroids, fibroid, leiomyoma, leiomyomata, myoma, uterus myomatosus, myomata < benign tumour, gynaecological condition > uterus
 polycystic ovary syndrome, pcos, polycystic ovaries, polycystic ovarian syndrome, pco syndrome, polycystic ovarian disease < gynaecological condition > ovary
@@ -114,7 +114,7 @@ pregnancy complication, obstetric complication < complication > pregnancy
  perineal tear, third degree tear, second degree tear, obstetric anal sphincter injury, perineal laceration, perineal trauma, first degree tear, fourth degree tear, 2nd degree tear, 3rd degree tear, oasi, second degree laceration, third degree laceration > childbirth
  chorioamnionitis, endometritis < infection
  cervical insufficiency, cervical incompetence, short cervix
- fetal distress, pathological ctg, non reassuring fetal status, fetal compromise, fetal bradycardia
+ fetal distress, non reassuring fetal status, fetal compromise
 # finding
 breech, breech presentation > pregnancy
 fetal movements, fetal movement, baby's movements > pregnancy

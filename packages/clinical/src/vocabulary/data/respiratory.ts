@@ -75,7 +75,7 @@ COPD exacerbation, aecopd, iecopd, ecopd, exacerbation of copd, copd flare, exac
 costochondritis, tietze syndrome > chest
 hyperventilation, dysfunctional breathing, breathing pattern disorder, hyperventilating
 # finding
-lung nodule, pulmonary nodule, spot on the lung, shadow on the lung, pulmonary round lesion, round focus, coin lesion, lung lesion, pulmonary lesion, nodule in the lung, ?lung spot < nodule > lung
+lung nodule, pulmonary nodule, spot on the lung, shadow on the lung, pulmonary round lesion, round focus, coin lesion, lung lesion, pulmonary lesion, nodule in the lung, ?lung spot < nodule, lesion > lung
 consolidation, infiltrate, airspace disease, airspace opacity, air space shadowing > pneumonia
 atelectasis, atelectatic, dystelectasis, lobar collapse > lung
 ground-glass opacity, ground glass, ggo > lung
@@ -119,8 +119,8 @@ oxygen desaturation index > sleep apnoea
 # procedure
 bronchoscopy, ebus, bronchoscopic, bronchoscopically, endobronchial ultrasound, ?lung camera < endoscopy > lung
 lung surgery, thoracotomy, vats, thoracoscopy, lung resection, thoracic surgery, lung operation, chest surgery, thoracoscopic < surgery > lung
- lobectomy, wedge resection, lobe resection, bilobectomy, ?lobe removed
- pneumonectomy, ?lung removed
+ lobectomy, wedge resection, lobe resection, bilobectomy, ?lobe removed < resection
+ pneumonectomy, ?lung removed < resection
  pleurodesis, pleurectomy
  decortication
  bullectomy

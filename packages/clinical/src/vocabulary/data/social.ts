@@ -41,7 +41,7 @@ social history, lifestyle, social circumstances, social situation, social anamne
   office worker, office job, desk job, accountant, administrator, clerk, engineer, programmer, lawyer, librarian, secretary, receptionist, civil servant, bookkeeper, solicitor, architect, software developer, banker, journalist, sales representative, salesman, estate agent
   industrial worker, factory worker, warehouse worker, miner, shipyard, machinist, steelworker, foundry, docker, dockyard, quarry, mill worker
   catering worker, chef, baker, waiter, waitress, bartender, butcher, publican, barista, caterer, food handler, dinner lady
-  healthcare worker, care worker, works as a nurse, retired nurse, care assistant, nursing assistant
+  healthcare worker, care worker, works as a nurse, care assistant, nursing assistant
   emergency worker, firefighter, police officer
   pilot, cabin crew
   retail worker, shop assistant, cashier, shopkeeper
@@ -64,7 +64,7 @@ social history, lifestyle, social circumstances, social situation, social anamne
   vegetarian, pescatarian
   vegan, plant based diet
   gluten-free diet, gluten free
-  low-salt diet, low salt, low sodium diet, salt restriction, dash diet, reduce salt, sodium restriction, salt reduction
+  low-salt diet, low salt, low sodium diet, salt restriction, dash diet, reduce salt, salt reduction
   low-carbohydrate diet, low carb, ketogenic diet, keto
   low-FODMAP diet, fodmap
   fluid restriction, fluid restrict, fluid restricted, restrict fluids, fluid limit, drinking restriction
@@ -82,7 +82,7 @@ social history, lifestyle, social circumstances, social situation, social anamne
   dairy-free diet, dairy free, lactose free, milk free
   elimination diet, exclusion diet
   sugary drinks, fizzy drinks, soft drinks
- exercise, physical activity, exercising, gym, sport, jogging, swimming, cycling, yoga, pilates, sedentary, football, tennis, golf, rugby, runner, activity level, works out, workout, walks daily, daily walk, walks the dog, brisk walking, weightlifting, weight training, hiking, marathon, parkrun, soccer, basketball, baseball, cricket, skiing, dancing, tai chi, physical inactivity, ?keep fit
+ exercise, physical activity, exercising, gym, sport, jogging, swimming, cycling, yoga, pilates, sedentary, football, tennis, golf, rugby, runner, activity level, works out, workout, walks daily, daily walk, brisk walking, weightlifting, weight training, hiking, marathon, parkrun, soccer, basketball, baseball, cricket, skiing, dancing, tai chi, physical inactivity, ?keep fit
   scuba diving, diver
 gambling, gambler, betting, casino
 occupational exposure, dust exposure, chemical exposure, workplace exposure, solvent exposure, fume exposure, welding fumes, coal dust, wood dust, flour dust, pesticide, ?exposed at work, ?exposures > occupation
@@ -123,13 +123,13 @@ family history, fh, fhx, fam hx, family hx, runs in the family, ?in the family, 
 adoption, adopted, foster care, fostered, looked after child
 bereavement, bereaved, grief, grieving, mourning, funeral
 loneliness, lonely, social isolation, socially isolated, feels isolated, lives in isolation
-financial difficulty, debt, money worries, finances, food bank, food insecurity, financial stress, financial strain, financial hardship, financial problems, financial worries, financial concerns, cannot afford, can't afford, could not afford, couldn't afford, unable to afford, unaffordable, too expensive, copay, co pay, out of pocket, arrears, ?money, ?afford
+financial difficulty, debt, money worries, finances, food bank, food insecurity, financial strain, financial hardship, financial problems, financial worries, financial concerns, cannot afford, can't afford, could not afford, couldn't afford, unable to afford, unaffordable, too expensive, copay, co pay, out of pocket, arrears, ?money, ?afford
 welfare benefits, universal credit, personal independence payment, attendance allowance, disability benefits, blue badge, PIP claim, ESA claim, carer's allowance, disability living allowance, dla, ssdi, social security, disability pension, food stamps, disability claim, sr1, ds1500
 health insurance, insurance, medicare, medicaid, uninsured, insurer, insured
 prison, imprisonment, incarcerated, probation, jail, prisoner, parole, remand, criminal record, forensic history, arrested by police
 asylum seeker, refugee, immigration, asylum, migrant, immigrant, immigrated, emigrated
 safeguarding, child protection, vulnerable adult, social services, adult protective services, child in need, marac, mash referral, cps referral, adult at risk, ?safe at home
- domestic abuse, domestic violence, intimate partner violence, coercive control, abusive partner, abusive relationship, partner violence, spousal abuse, controlling partner, idva, women's refuge
+ domestic abuse, domestic violence, intimate partner violence, coercive control, abusive relationship, partner violence, spousal abuse, idva, women's refuge
  child abuse, non accidental injury, child neglect, NAI, abusive head trauma, shaken baby, inflicted injury
  elder abuse, financial abuse
  sexual assault, sexual abuse, rape
@@ -158,7 +158,7 @@ blood refusal, refuses blood, declines blood products, no blood products, refuse
 ethnicity, ethnic origin, ancestry, ethnic background, country of origin, originally from, ethnic group, ?heritage
 sexual orientation, gay, lesbian, bisexual, heterosexual, msm
 gender identity, transgender, non binary, trans man, trans woman, pronouns, gender dysphoria
-sexual history, sexually active, sexual partner, unprotected sex, upsi, sexual activity, intercourse, sexual contact, sex life, new partner, condomless
+sexual history, sexually active, sexual partner, unprotected sex, upsi, sexual activity, intercourse, sexual contact, sex life, condomless
 handedness, right handed, left handed, dominant hand, hand dominance
 tattoo, piercing
 sun exposure, sunbed, tanning bed, uv exposure, sunbathing, solarium

@@ -64,7 +64,7 @@ fatigue, tiredness, tired, lethargy, lethargic, tatt, exhaustion, exhausted, low
 malaise, generally unwell, feeling unwell, feels unwell, under the weather, off colour, flu like symptoms, flu like illness
 weight loss, lost weight, losing weight, cachexia, loss of weight, cachectic, emaciated, weight dropped, weight has dropped, ?lose weight, ?lost any weight, ?getting thinner > weight
 weight gain, gained weight, put on weight, putting on weight, gaining weight, weight increase, increase in weight, ?gain weight, ?put weight on > weight
-loss of appetite, poor appetite, reduced appetite, decreased appetite, anorexia, off food, ?appetite, inappetence, appetite loss, lack of appetite, appetite reduced, appetite poor, off her food, off his food, poor oral intake, reduced oral intake, decreased oral intake, poor intake, eating less, diminished appetite
+loss of appetite, poor appetite, reduced appetite, decreased appetite, anorexia, off food, ?appetite, inappetence, appetite loss, lack of appetite, appetite reduced, appetite poor, off her food, off his food, poor intake, eating less, diminished appetite
 thirst, polydipsia, thirsty
 cold intolerance, feels the cold, feeling the cold, sensitivity to cold
 heat intolerance
@@ -177,7 +177,7 @@ stress, stressed, burnout, stressful, stressor, overwhelmed, psychological distr
 poor sleep, sleep problem, sleep disturbance, trouble sleeping, ?sleep, ?sleeping, sleeping badly, sleeping poorly, sleeps poorly, disturbed sleep, broken sleep, difficulty sleeping, sleep difficulties, sleeping problems, difficulty falling asleep, trouble falling asleep, sleep quality, night waking > insomnia
 bowel movements, bowel motions, bowels open, bowels opening, opening bowels, stool frequency, stools per day, stools a day, defecation, bowel function, stooling, ?stools, ?poo, ?motions > bowel
 scalp tenderness, temporal tenderness, tender scalp < tenderness > giant cell arteritis
-exercise tolerance, exercise capacity, effort tolerance, exercise intolerance, physical capacity, physical resilience, ?stamina
+exercise tolerance, exercise capacity, effort tolerance, exercise intolerance, physical capacity, physical resilience, ?stamina > exercise
 increased appetite, hyperphagia, polyphagia
 regurgitation of food, possetting, spitting up
 giving way, gives way, gave way, joint instability > joint
@@ -185,7 +185,7 @@ joint locking, locked knee, knee locking > joint
 cold extremities, cold feet, cold hands, cool peripheries
 aspiration of food, aspirating, silent aspiration, aspiration risk, aspiration event > dysphagia
 nervousness, on edge, jumpy > anxiety
-gastrointestinal symptoms, gi symptoms, digestive symptoms, gastrointestinal complaints, gi side effects, gastrointestinal side effects, abdominal symptoms, ?tummy trouble, ?gut symptoms, ?stomach symptoms
+gastrointestinal symptoms, gi symptoms, digestive symptoms, gastrointestinal complaints, abdominal symptoms, ?tummy trouble, ?gut symptoms, ?stomach symptoms
  nausea, nauseated, nauseous, feeling sick, n&v, n/v, queasy, felt sick, feels sick = feeling sick
  vomiting, vomit, vomited, emesis, being sick, throwing up, n&v, n/v, d&v, threw up, retching, vomitus, ?throw up = being sick
  diarrhoea, loose stools, loose motions, watery stools, d&v, diarrhoeal, loose bowels, loose bowel movements, liquid stools, runny stools, runny poo, loose poo < bowel symptoms > bowel
@@ -219,7 +219,7 @@ respiratory symptoms, chest symptoms, breathing symptoms, pulmonary symptoms, re
 cardiac symptoms, heart symptoms, cardiac complaints, cardiovascular symptoms
  palpitations, palpitation, racing heart, heart racing, heart flutter, fluttering, skipped beats, missed beats, pounding heart, heart pounding, heart stumbling, palps > heart = a racing or thumping heartbeat
 neurological symptoms, neurologic symptoms, neuro symptoms, neurological complaints, ?nerve symptoms, ?stroke symptoms > focal neurology
- unsteadiness, unsteady, poor balance, ataxia, imbalance, off balance, ?balance, gait instability, gait disturbance, gait disorder, gait unsteadiness, unsteady gait, balance problem, balance disorder, loss of balance, ataxic, wobbly, off legs, disequilibrium, postural instability > mobility
+ unsteadiness, unsteady, poor balance, ataxia, imbalance, off balance, ?balance, balance problem, balance disorder, loss of balance, ataxic, wobbly, off legs, disequilibrium, postural instability > mobility, gait
  numbness, numb, sensory loss, loss of sensation, reduced sensation, hypoaesthesia, hypesthesia, sensory deficit, sensory disturbance, sensory impairment, loss of feeling, decreased sensation, diminished sensation, altered sensation
   saddle anaesthesia, saddle numbness
  tingling, paraesthesia, pins and needles, paraesthesiae, tingly, prickling, formication = pins and needles
@@ -284,7 +284,7 @@ gait > mobility
 nystagmus
 asterixis > hepatic encephalopathy
 straight leg raise, slr > sciatica
-range of movement, range of motion, ROM, restricted movement, limited movement, restricted mobility > joint
+range of movement, range of motion, ROM, restricted movement, limited movement > joint
 crepitus
 afebrile, apyrexial, normothermic, defervescence, defervesced > temperature
 orientation, orientated, fully oriented, oriented to person, alert and oriented, a&o
