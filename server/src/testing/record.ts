@@ -10,6 +10,16 @@ import { until } from './until.ts';
 
 export type Client = ReturnType<typeof clientFor>;
 
+export const NORMAL_VITALS = {
+  hr: 72,
+  rr: 16,
+  sbp: 130,
+  spo2: 97,
+  tempC: 37,
+  consciousness: 'alert',
+  onOxygen: false,
+};
+
 export const daysAgo = (days: number) =>
   dayjs().subtract(days, 'day').format('YYYY-MM-DD');
 

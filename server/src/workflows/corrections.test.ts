@@ -5,7 +5,7 @@ import { queueReindexing } from '../record/reindex.ts';
 import { entryIndexes } from '../record/tables.ts';
 import { verifyIndex } from '../record/verify-index.ts';
 import { serverForTests } from '../testing/index.ts';
-import { newRecord } from '../testing/record.ts';
+import { newRecord, NORMAL_VITALS } from '../testing/record.ts';
 
 const server = await serverForTests();
 const { services } = server;
@@ -72,8 +72,10 @@ test('an index from another version is rebuilt, and search works meanwhile', asy
   const entry = await record.type(
     'Gout in the left big toe. Start allopurinol 100 mg daily.',
   );
-  // Too long to be read again on the request thread.
-  await record.type(`Knee pain.${' '.repeat(LONG_TEXT)}Better with rest.`, 9);
+  // Too long for the request thread, whether filed together or read again.
+  const long = `Knee pain.${' '.repeat(LONG_TEXT)}Better with rest.`;
+  await Promise.all([record.type(long, 9), record.type(long, 8)]);
+  expect(await record.timeline()).toHaveLength(3);
   await services.db
     .update(entryIndexes)
     .set({ extractor: 'older', embedder: 'other' });
@@ -185,15 +187,7 @@ test('after any sequence of changes, the index equals one rebuilt from the entri
 
 test('the trend follows what a vitals text says after an edit or an amendment', async () => {
   const record = await newRecord(me);
-  const draft = await record.draft('vitals', {
-    hr: 120,
-    rr: 16,
-    sbp: 130,
-    spo2: 97,
-    tempC: 37,
-    consciousness: 'alert',
-    onOxygen: false,
-  });
+  const draft = await record.draft('vitals', { ...NORMAL_VITALS, hr: 120 });
   const sections = draft.content.sections.map((section) => ({
     ...section,
     text: section.text.replace('Heart rate 120', 'Heart rate 102'),

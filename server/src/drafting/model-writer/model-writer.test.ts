@@ -5,7 +5,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { MINUTE } from '../../platform/index.ts';
 import { chartOf } from '../../testing/chart.ts';
 import { serverForTests } from '../../testing/index.ts';
-import { newRecord, whenWritten } from '../../testing/record.ts';
+import { newRecord, NORMAL_VITALS, whenWritten } from '../../testing/record.ts';
 import { report } from '../tools/report.ts';
 
 const prompts = [];
@@ -180,15 +180,7 @@ test('a red flag that the model leaves out of its note stays flagged', async () 
 
 test("the score, the address and the blanks are not the model's to write", async () => {
   replyWith([[...TRUE, 'Comment']]);
-  const vitals = await record.draft('vitals', {
-    hr: 120,
-    rr: 16,
-    sbp: 130,
-    spo2: 97,
-    tempC: 37,
-    consciousness: 'alert',
-    onOxygen: false,
-  });
+  const vitals = await record.draft('vitals', { ...NORMAL_VITALS, hr: 120 });
   expect(vitals.content.sections).toMatchObject([
     { text: expect.stringContaining('Early warning score 2') },
     { heading: 'Since the last set' },
