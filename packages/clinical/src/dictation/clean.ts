@@ -35,7 +35,7 @@ const LOOSE_SPEECH: Rewrite[] = [
 ];
 
 const GETS_GOING =
-  anyOf(`(?:okay|ok|alright|all right|right|well|now)(?=,? so\\b), (?:okay|ok|alright|oh)(?=,| and I\\b),
+  anyOf(`(?:okay|ok|alright|all right|right|well|now),? so\\b(?! far), (?:okay|ok|alright|oh)(?=,| and I\\b),
   so(?=,| (?:this|that's|he|she|i|we|it's|the)\\b), you know(?=,), (?:and )?I forgot to (?:say|mention)(?: that)?`);
 
 /** Only words that carry nothing: "right" may be a side, "well" a finding and "no, no" meant. */

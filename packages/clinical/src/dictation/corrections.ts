@@ -26,7 +26,8 @@ const SECOND_THOUGHT = phrases(
   'gi',
 );
 
-const REPLACED = 'This was corrected, and the note holds the later version.';
+const REPLACED =
+  'This was corrected, so the note should hold the later version.';
 const UNCLEAR =
   'Something seems to be corrected here, and the note may hold both versions.';
 

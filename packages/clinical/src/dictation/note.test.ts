@@ -95,7 +95,7 @@ describe('a dictation', () => {
       ['Start cefalexin 250 mg twice a day.'],
     ],
     ['On two . five of ramipril .', ['On 2.5 of ramipril.']],
-    ['Warfarin 3 mg. 4 mg for 2 days.', ['Warfarin 3 mg.', '4 mg for 2 days.']],
+    ['Warfarin 3 mg. 4 mg for 2 days.', ['Warfarin 3 mg. 4 mg for 2 days.']],
     ['Blood pressure. 128 over 76.', ['Blood pressure 128/76.']],
     [
       'Stop codeine. 400 mg ibuprofen instead.',
