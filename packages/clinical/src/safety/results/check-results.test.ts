@@ -59,6 +59,7 @@ test.each([
   'K 6.8 on a haemolysed sample, repeat 4.4.',
   'Stop the tablets if potassium goes above 6.',
   'Troponin <60.',
+  'Cl 101, CO2 41 mmHg.',
   'Gentamicin peak 7 mg/L.',
   'Sodium 137 today (116 in May).',
   'Potassium was 6.4 last Tuesday, ramipril stopped, 4.7 today.',

@@ -38,7 +38,7 @@ const namedTests = ({ concepts, facts }: Note) =>
     ),
   ].filter(({ id }) => hasUnits(id));
 
-const CARBON_DIOXIDE = /\bCO2:? (?<value>\d+)(?![.\d]\d| ?kPa| ?mmHg)/;
+const CARBON_DIOXIDE = /\bCO2:? (?<value>\d+)\b(?!\.\d| ?kPa| ?mmHg)/;
 
 /** Beside a chloride, "CO2" is the bicarbonate and not a gas. */
 function bicarbonateAsCO2(note: Note): ResultFact[] {
