@@ -1,5 +1,11 @@
 import type { Fact } from '../facts/index.ts';
-import { overlaps, within, type FoundDate } from '../text/index.ts';
+import {
+  findDates,
+  overlaps,
+  spanOf,
+  within,
+  type FoundDate,
+} from '../text/index.ts';
 import { isEmptyWord, phraseAround, sentenceAround } from './stems.ts';
 import { quoted, type Read } from './read.ts';
 
@@ -9,6 +15,24 @@ const readings = ({ date, alternative }: FoundDate) =>
 /** A statement may be vaguer than its source, but not more exact. */
 const covers = (claimed: string[], known: (string | undefined)[]) =>
   claimed.some((date) => known.some((other) => other?.startsWith(date)));
+
+const MONTH = /\b(?:\d\d? )?\p{Lu}\p{Ll}{2,8}\b/gu;
+
+/** The dates that a source gives. A month without a year is the last one before the entry. */
+function datesIn({ text, dates, date }: Read): string[] {
+  const written = dates.flatMap(readings);
+  if (!date) return written;
+  const year = parseInt(date);
+  const implied = [...text.matchAll(MONTH)]
+    .filter((match) => !dates.some((each) => overlaps(each, spanOf(match))))
+    .flatMap(
+      ([month]) =>
+        findDates(`${month} ${year}; ${month} ${year - 1}`).find(
+          (found) => found.date.includes('-') && found.date <= date,
+        )?.date ?? [],
+    );
+  return [...written, ...implied];
+}
 
 const DATED_ACTIONS = new Set([
   'started',
@@ -52,7 +76,7 @@ function mistakesDayOfWriting(
 ) {
   const phrase = phraseAround(statement, date);
   const isGiven = sources.some((source) =>
-    covers(readings(date), source.dates.flatMap(readings)),
+    covers(readings(date), datesIn(source)),
   );
   if (isGiven || phrase.some(({ word }) => WAS_WRITTEN.test(word)))
     return false;
@@ -86,7 +110,7 @@ export function checkDates(statement: Read, sources: Read[]): string[] {
     const written = quoted(statement, date);
     if (
       !sources.some((source) =>
-        covers(claimed, [source.date, ...source.dates.flatMap(readings)]),
+        covers(claimed, [source.date, ...datesIn(source)]),
       )
     )
       return `The sources do not give the date ${written}.`;

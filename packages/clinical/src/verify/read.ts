@@ -44,6 +44,8 @@ export type Read = {
 
 // A value that fell is not a fall.
 const TREND = /^(?:fell|fallen|fall) (?:from|to|by) \d/i;
+// After a drug's name these are no X-ray, creatinine or mitral regurgitation.
+const RELEASE_FORM = /^ (?:[CDEIMSX]R|XL|LA|CD|EC)$/;
 const WINDOW = 8;
 
 function findSubjects(text: string): Subject[] {
@@ -56,7 +58,11 @@ function findSubjects(text: string): Subject[] {
   const concepts = new Map<number, Subject>();
   for (const { start, end, id } of findConcepts(text)) {
     if (
-      drugs.some((drug) => drug.start <= start && end <= drug.end) ||
+      drugs.some(
+        (drug) =>
+          drug.start <= start &&
+          (end <= drug.end || RELEASE_FORM.test(text.slice(drug.end, end))),
+      ) ||
       TREND.test(text.slice(start, end + WINDOW))
     )
       continue;

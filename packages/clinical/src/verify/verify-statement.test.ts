@@ -190,6 +190,16 @@ describe('verifyStatement', () => {
       'Bisoprolol was continued.',
       'Ramipril was continued.',
     ],
+    [
+      'The heparin ended in November.',
+      'Heparin (completed Nov 2021)',
+      'Heparin (completed Nov 2022)',
+    ],
+    [
+      'Continue Tegretol XR 200 mg.',
+      'Carbamazepine 200 mg.',
+      'Carbamazepine 400 mg.',
+    ],
     ['Ferritin <5.', 'Ferritin was less than 5.', 'Ferritin was 5.'],
     [
       'On 3 Jan 2022 the wound was closed with glue.',

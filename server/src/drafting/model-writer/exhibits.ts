@@ -130,7 +130,9 @@ export function chooseExhibits(
   return {
     exhibits,
     leftOut,
-    hasEssentials: [...allergies, ...warnings].every(isChosen),
+    hasEssentials: [...allergies, ...warnings, ...digest.slice(0, 1)].every(
+      isChosen,
+    ),
     hasWholeDigest: digest.every(isChosen),
   };
 }

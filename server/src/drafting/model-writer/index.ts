@@ -72,11 +72,7 @@ export function modelWriter(settings: NonNullable<Settings['writer']>): Writer {
       const { digest, caveats } = await digestOf(assignment, reading);
       const { exhibits, leftOut, hasEssentials, hasWholeDigest } =
         chooseExhibits(reading, digest, Math.min(room, evidenceTokens));
-      if (
-        !hasEssentials ||
-        (!input && leftOut.length > 0 && exhibits.length === 0)
-      )
-        throw new LanguageModelError(NO_ROOM);
+      if (!hasEssentials) throw new LanguageModelError(NO_ROOM);
 
       const written: SectionLine[] = [];
       let escalate: string | undefined;
