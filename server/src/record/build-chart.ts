@@ -1,4 +1,7 @@
-import { reconcileMedicines } from '@clinical-record/clinical/facts';
+import {
+  reconcileMedicines,
+  withoutRelatives,
+} from '@clinical-record/clinical/facts';
 import type { TextIndex } from '../indexing/index-text.ts';
 import type { Chart, ChartEntry } from './chart.ts';
 
@@ -27,7 +30,11 @@ export function buildChartEntry(
 export function buildChart(
   parts: Pick<Chart, 'patient' | 'version' | 'today' | 'allergies' | 'entries'>,
 ): Chart {
-  const facts = parts.entries.flatMap((entry) => entry.facts);
+  const facts = withoutRelatives(
+    parts.entries.flatMap((entry) => entry.facts),
+    parts.entries.map((entry) => entry.body),
+    parts.patient,
+  );
   const entryById = new Map(parts.entries.map((entry) => [entry.id, entry]));
   return {
     ...parts,

@@ -1,4 +1,4 @@
-import { indexAt, isNumber } from '../text/index.ts';
+import { indexAt, isNumber, words } from '../text/index.ts';
 import {
   COMPANION_WORDS,
   DETERMINERS,
@@ -118,6 +118,16 @@ function isAttributedTo(place: Place, cue: ContextCue): boolean {
       !INFORMANT_WORDS.has(place.tokens[cue.next]?.word ?? ''))
   );
 }
+
+/** Whether the words after a relative's name have turned to the patient: "Anne is worried that he has…". */
+export const tellsOfPatient = (lead: string) =>
+  words(lead)
+    .slice(1)
+    .some(
+      ({ word }) =>
+        INFORMANT_WORDS.has(word) ||
+        (PATIENT_WORDS.has(word) && word !== 'own'),
+    );
 
 export const isOtherPerson = (place: Place) =>
   cuesBefore(place, 'relative', 'owner', 'family').some((cue) =>

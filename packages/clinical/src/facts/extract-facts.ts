@@ -11,7 +11,7 @@ import type { Fact } from './types.ts';
 export type ExtractOptions = {
   /** The day the text was written, YYYY-MM-DD. */
   date?: string;
-  /** Also read misspelt drug names. */
+  /** Also read misspelt drug names, and products that the drug table lacks. */
   fuzzy?: boolean;
 };
 
@@ -30,7 +30,7 @@ export function extractFacts(
   const levels = findLevels(reading, drugs);
   const allergies = extractAllergies(reading);
   return [
-    ...extractMedicines(reading, drugs, levels, allergies),
+    ...extractMedicines(reading, drugs, levels, allergies, fuzzy),
     ...extractProblems(reading, outsideDrugs),
     ...extractResults(reading, drugs, levels),
     ...allergies,

@@ -6,3 +6,4 @@ export { disproves, reconcileProblems } from './reconcile-problems.ts';
 export type * from './types.ts';
 export { inDigits } from './spoken-numbers.ts';
 export { sameDose } from './medicines/doses.ts';
+export { withoutRelatives } from './named-relatives.ts';

@@ -14,6 +14,7 @@ const FELL_ILL = wordSet(
   'despite had has after since with because positive diagnosed unvaccinated no not , ;',
 );
 const SIGNING = wordSet('filed signed dr by per initials');
+const NORMAL_AMOUNT = wordSet('trace trivial physiological minimal');
 const AROUND = 3;
 
 /** Pregnancy is far more often a topic than a finding, so it needs "is pregnant" or a number of weeks. */
@@ -102,6 +103,8 @@ export function namesNoDiagnosis(
   );
   return (
     isSignature(reading, sentence, mention) ||
+    (concept.id.endsWith('regurgitation') &&
+      NORMAL_AMOUNT.has(sentence.tokens[first - 1]?.word ?? '')) ||
     isVaccinatedAgainst(reading, sentence, concept) ||
     (concept.id === 'pregnancy' && !isUnderWay(around))
   );

@@ -1,17 +1,8 @@
 import { expect, it } from 'vitest';
-import { extractFacts, reconcileProblems } from './index.ts';
+import { reconcileProblems } from './index.ts';
+import { factsOf } from './testing.ts';
 
-const problemsAfter = (notes) =>
-  reconcileProblems(
-    Object.entries(notes).flatMap(([date, text]) =>
-      extractFacts(text, { date }).map((fact) => ({
-        ...fact,
-        entryId: date,
-        date,
-        excerpt: text,
-      })),
-    ),
-  );
+const problemsAfter = (notes) => reconcileProblems(factsOf(notes));
 
 it('reads a resolution after a comma', () =>
   expect(

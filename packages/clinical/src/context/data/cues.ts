@@ -72,7 +72,7 @@ export const CONTEXT_CUES = {
 
   relative: RELATIVES,
   owner: `${OWNERS}, cat|dog is|was on, cat|dog takes, a pupil|stranger|bystander had`,
-  family: `family [medical] history|hx|h/o [of], fh|fhx|f/h|fmhx [of], contact|contacts with [someone|a_case_of], carer|cares|caring for, looks|looking after`,
+  family: `family [medical] history|hx|h/o [of], fh|fhx|f/h|fmhx [of], contact|contacts with [someone|a_case_of], carer|cares|caring for, looks|looking after, every|each|any child, offspring`,
   inFamily: `runs|run in [the|her|his|my] family, in [the|her|his|my] family, on [her|his|my|the] mothers|fathers|maternal|paternal side`,
 
   /** What follows is long past. */

@@ -54,7 +54,7 @@ export const FORMAL_RELATIVES = wordSet(
 export const INFORMANT_WORDS = wordSet(`
   says said say reports reported states stated tells told noticed notices noted found finds thinks thought feels felt
   concerned worried worries anxious rang called calls phoned phones brought brings present attends attended here
-  report describe describes described witnessed saw seen observed heard asks asked asking wonders wondered queries requests wants mentions giving given gave
+  rating ratings scale scales questionnaire questionnaires report describe describes described witnessed saw seen observed heard asks asked asking wonders wondered queries requests wants mentions giving given gave
   unable struggling hit hits hitting threatened threatening violent abusive controlling assaulted strangled trouble difficulty`);
 
 /** After a relative's story, these return to the patient. */

@@ -21,7 +21,7 @@ ipratropium, Atrovent
 tiotropium, Spiriva, Braltus
 umeclidinium, Incruse
 aclidinium, Eklira, Tudorza
-glycopyrronium, glycopyrrolate, Seebri, Robinul
+glycopyrronium, glycopyrrolate, Seebri, Robinul, Sialanar
 revefenacin, Yupelri
 # inhaled corticosteroid, inhaled steroid, steroid inhaler, preventer inhaler, brown inhaler, preventer, ics?, inhaled glucocorticoid | inhaler, corticosteroid
 beclometasone, beclomethasone, Clenil, Qvar, Soprobec, Kelhale, Becotide, Junik, Ventolair
@@ -48,7 +48,7 @@ caffeine citrate | | apnoea | short
 poractant alfa, Curosurf, surfactant? | | | once
 # mucolytic, expectorant, secretolytic | | cough
 carbocisteine, Mucodyne | | copd
-acetylcysteine, n-acetylcysteine, nac?, Parvolex, Mucomyst, Fluimucil, acc akut | | paracetamol overdose
+acetylcysteine, n-acetylcysteine, nac?, Parvolex, Mucomyst, Fluimucil, acc akut, NACSYS | | paracetamol overdose
 dornase alfa, Pulmozyme | | cystic fibrosis
 guaifenesin, Mucinex | | | short
 ambroxol, Mucosolvan | | | short

@@ -275,7 +275,7 @@ sarilumab, Kevzara | | rheumatoid arthritis
 abatacept, Orencia | | rheumatoid arthritis
 anakinra, Kineret | | rheumatoid arthritis
 belimumab, Benlysta | | lupus
-ustekinumab, Stelara, Wezlana, Pyzchiva | | psoriasis, crohn's disease, ulcerative colitis, psoriatic arthritis
+ustekinumab, Stelara, Wezlana, Pyzchiva, Wezenla | | psoriasis, crohn's disease, ulcerative colitis, psoriatic arthritis
 secukinumab, Cosentyx | | psoriasis, ankylosing spondylitis, psoriatic arthritis
 ixekizumab, Taltz | | psoriasis
 guselkumab, Tremfya | | psoriasis

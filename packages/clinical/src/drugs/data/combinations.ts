@@ -135,7 +135,7 @@ co-careldopa, carbidopa-levodopa, levodopa-carbidopa, Sinemet, Nacom, Isicom, Ki
 co-beneldopa, Madopar | levodopa, benserazide
 Stalevo, Sastravi | levodopa, carbidopa, entacapone
 Xonvea, Diclegis | doxylamine, pyridoxine
-Microgynon, Rigevidon, Ovranette, Levest, Logynon, Maexeni, Alesse, Aviane, Seasonique | ethinylestradiol, levonorgestrel
+Microgynon, Rigevidon, Ovranette, Levest, Logynon, Maexeni, Alesse, Aviane, Levlen, Seasonique | ethinylestradiol, levonorgestrel
 Yasmin?, Yaz?, Lucette?, Yacella, Eloine, Dretine, Ocella | ethinylestradiol, drospirenone
 Marvelon, Mercilon, Gedarel, Apri | ethinylestradiol, desogestrel
 Femodene, Femodette, Millinette | ethinylestradiol, gestodene
@@ -153,10 +153,11 @@ Bijuve, Bijuva | estradiol, progesterone
 Prempro, Premique | conjugated oestrogens, medroxyprogesterone
 Combodart, Duodart, Jalyn | dutasteride, tamsulosin
 Vesomni | solifenacin, tamsulosin
-calcium and vitamin d?, Adcal-D3, Calcichew-D3, Accrete D3, Evacal, Calceos, theiCal-D3 | calcium carbonate, colecalciferol
+calcium and vitamin d?, Adcal-D3, Calcichew-D3, Accrete D3, Evacal, Calceos, theiCal-D3, theiCal | calcium carbonate, colecalciferol
 Pregaday | ferrous fumarate, folic acid
 Cosopt | dorzolamide, timolol
-Xalacom | latanoprost, timolol
+Rocklatan, Roclanda | latanoprost, netarsudil
+Xalacom, Fixapost | latanoprost, timolol
 Ganfort | bimatoprost, timolol
 DuoTrav | travoprost, timolol
 Combigan | brimonidine, timolol

@@ -40,6 +40,7 @@ methylnaltrexone, Relistor
 naldemedine, Rizmoic, Symproic
 methylcellulose, Citrucel
 sterculia, Normacol
+co-danthramer
 sodium citrate enema, Micralax, Microlax | | | once
 # antidiarrhoeal, antidiarrheal | | diarrhoea | short
 loperamide, Imodium, Gastro-Stop
@@ -67,7 +68,7 @@ olsalazine, Dipentum
 pancreatin, pancrelipase, Creon, Kreon, Nutrizym, Zenpep, pancreatic enzyme replacement, pancreatic enzyme supplement, pancreatic enzymes?, enzyme replacement!, pert!, Pangrol, Panzytrat, Pancreaze | | pancreatic insufficiency
 ursodeoxycholic acid, ursodiol, udca, Ursofalk, Actigall, urso?, Destolit | | gallstones, primary biliary cholangitis, obstetric cholestasis, primary sclerosing cholangitis
 obeticholic acid, Ocaliva | | primary biliary cholangitis
-cinchocaine, Proctosedyl, Scheriproct | topical preparation | haemorrhoids | short
+cinchocaine, Proctosedyl, Scheriproct, Anusol | topical preparation | haemorrhoids | short
 ornithine aspartate, l-ornithine l-aspartate, Hepa-Merz | | hepatic encephalopathy
 resmetirom, Rezdiffra | | steatohepatitis
 teduglutide, Revestive, Gattex | | short bowel syndrome
@@ -80,21 +81,28 @@ riboflavin, vitamin b2?
 ascorbic acid, vitamin c?
 vitamin b compound, vitamin b complex, vitamin b co
 vitamin e?, tocopherol
-multivitamin, Forceval, Centrum?, Pregnacare, prenatal vitamin
+multivitamin, Forceval, Centrum?, Pregnacare, prenatal vitamin, Sanatogen, Abidec, Dalivit, Paravit, DEKAs, Renavit, Ketovite
 calcium carbonate, calcium?, calcium supplement, Calcichew, Tums, Adcal, Caltrate, Os-Cal, Cacit | | osteoporosis
 calcium gluconate | | hyperkalaemia, hypocalcaemia | once
 potassium chloride, potassium?, potassium supplement, kcl, Sando-K, Slow-K, Klor-Con, K-Dur, Kay-Cee-L, Kalinor, Span-K, K-Tab | | hypokalaemia
 magnesium?, magnesium supplement, magnesium oxide, magnesium citrate, magnesium glycerophosphate, magnesium aspartate, Magnaspartate | | hypomagnesaemia
 magnesium sulfate, magnesium sulphate, mgso4 | | pre-eclampsia, hypomagnesaemia | once
 zinc sulfate, zinc sulphate, zinc?
-sodium bicarbonate, sodium hydrogen carbonate | | acidosis
+sodium bicarbonate, sodium hydrogen carbonate, bicarbonate tablet, bicarb tablet, oral bicarbonate | | acidosis
 phosphate supplement, Phosphate-Sandoz | | hypophosphataemia | short
 glucosamine | | osteoarthritis
 chondroitin | | osteoarthritis
 coenzyme q10, coq10
 ginkgo, ginkgo biloba
 turmeric?, curcumin
-oral nutritional supplement, Fortisip, Fresubin, Complan, Ensure Plus, nutritional supplement, sip feed, nutrition drink, supplement drink, Aymes, Fortijuce, Fortimel, Ensure Compact | | malnutrition
+oral nutritional supplement, Fortisip, Fresubin, Complan, Ensure Plus, nutritional supplement, sip feed, nutrition drink, supplement drink, Aymes, Fortijuce, Fortimel, Ensure Compact, Scandishake, Calogen, Glucerna, Nepro, Altraplen, Fortini, Pediasure, Paediasure | | malnutrition
+enteral feed, Nutrison, Jevity, Osmolite, Peptamen, Modulen, Infatrini | | malnutrition
+hypoallergenic formula, Neocate, Nutramigen, Aptamil Pepti, Alfamino
+fluid thickener, Nutilis, Carobel, Thick & Easy, SimplyThick | | dysphagia
+areds2, PreserVision | | macular degeneration
+sodium chloride tablet, Slow Sodium | | hyponatraemia
+artificial saliva, Salivix, Biotene, Glandosane, Oralieve | | dry mouth
+sodium fluoride, Duraphat, PreviDent
 probiotic
 calcium citrate, Citracal | | osteoporosis
 biotin?

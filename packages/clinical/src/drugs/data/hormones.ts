@@ -98,7 +98,7 @@ ulipristal, ulipristal acetate, ellaOne, Esmya | | | once
 ethinylestradiol, ethinyl estradiol, ethinyloestradiol
 estetrol
 # progestogen, progestin
-progesterone?, micronised progesterone, Utrogestan, Prometrium, Cyclogest
+progesterone?, micronised progesterone, Utrogestan, Gepretix, Prometrium, Cyclogest
 norethisterone, norethindrone, Primolut, Utovlan, Noriday, Micronor, Aygestin | | heavy periods, contraception
 medroxyprogesterone, dmpa, Provera, Depo-Provera, Sayana Press | contraceptive
 dydrogesterone, Duphaston
@@ -108,14 +108,14 @@ gestodene
 norgestimate
 norelgestromin
 nomegestrol
-levonorgestrel, Mirena, Kyleena, Jaydess, Levosert, Benilexa, Liletta, Skyla, Levonelle, Norgeston | contraceptive | heavy periods
+levonorgestrel, Mirena, Kyleena, Jaydess, Levosert, Benilexa, Liletta, Skyla, Jadelle, Levonelle, Norgeston | contraceptive | heavy periods
 desogestrel, Cerazette, Cerelle, Zelleta, Feanolla | contraceptive
 drospirenone, Slynd | contraceptive
 etonogestrel, Nexplanon, Implanon | contraceptive
 # progestogen-only pill, progesterone-only pill, progestin-only pill, mini pill, minipill | contraceptive, progestogen
 # oestrogen, estrogen
 # hormone replacement therapy, hrt, menopausal hormone therapy, menopause hormone therapy, mht | oestrogen | menopause
-estradiol, oestradiol, Evorel, Estradot, Oestrogel, Sandrena, Lenzetto, Elleste Solo, Progynova, Estrace, Climara, Vivelle, Estraderm, Zumenon, Estrogel, Gynokadin, Divigel, Bedol, Progynon
+estradiol, oestradiol, Evorel, Estradot, Oestrogel, Sandrena, Lenzetto, Elleste Solo, Elleste, Progynova, Estrace, Climara, Vivelle, Estraderm, Zumenon, Estrogel, Gynokadin, Divigel, Bedol, Progynon
 conjugated oestrogens, conjugated estrogens, Premarin
 tibolone, Livial
 # vaginal oestrogen, vaginal estrogen, topical oestrogen, topical estrogen | topical preparation | vaginal atrophy, menopause

@@ -9,14 +9,14 @@ fusidic acid, sodium fusidate, Fucidin, Fucithalmic | | impetigo
 mupirocin, Bactroban | topical preparation | impetigo
 bacitracin | topical preparation
 daptomycin, Cubicin
-colistin, colistimethate, Colomycin
+colistin, colistimethate, Colomycin, Promixin
 polymyxin b, polymyxin
 fidaxomicin, Dificlir, Dificid | | clostridioides difficile
 dapsone | | | long
 nitroxoline | | urinary tract infection
 pristinamycin
 # beta-lactam, β-lactam, betalactam, beta-lactam antibiotic | antibiotic
-aztreonam, Azactam
+aztreonam, Azactam, Cayston
 # beta-lactamase inhibitor | | | short
 clavulanic acid, clavulanate
 tazobactam

@@ -210,7 +210,7 @@ fingolimod, Gilenya | immunosuppressant | multiple sclerosis
 siponimod, Mayzent | immunosuppressant | multiple sclerosis
 teriflunomide, Aubagio | immunosuppressant | multiple sclerosis
 glatiramer, Copaxone | | multiple sclerosis
-interferon beta, Avonex, Rebif, Betaferon, Betaseron | | multiple sclerosis
+interferon beta, Avonex, Rebif, Betaferon, Betaseron, Plegridy | | multiple sclerosis
 fampridine, dalfampridine, Fampyra, Ampyra | | multiple sclerosis
 armodafinil, Nuvigil | | narcolepsy
 sodium oxybate, Xyrem | | narcolepsy

@@ -3,7 +3,7 @@ export const PAIN = `
 paracetamol, acetaminophen, apap?, pcm?, Tylenol, Panadol, Calpol, Perfalgan, Doliprane, Dafalgan, Ben-u-ron, Ofirmev, Panamax, Efferalgan, Dymadon | | fever
 nefopam, Acupan
 metamizole, dipyrone, Novalgin, Novaminsulfon, Nolotil, metamizol, novaminsulfone, novamine sulfone, Analgin, Berlosin
-capsaicin, Zacin, Axsain, Qutenza | topical preparation
+capsaicin, Zacin, Axsain, Qutenza, Zostrix | topical preparation
 flupirtine, Katadolon
 suzetrigine, Journavx | | | short
 # salicylate

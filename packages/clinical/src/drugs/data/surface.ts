@@ -1,7 +1,7 @@
 export const SURFACE = `
 # topical preparation
 # topical corticosteroid, topical steroid, steroid cream, steroid ointment | corticosteroid, topical preparation | eczema, psoriasis
-betamethasone, betamethasone valerate, betamethasone dipropionate, Betnovate, Diprosone, Betnesol, Betacap, Diprolene, Celestone, Celestan, Betnelan, Antroquoril
+betamethasone, betamethasone valerate, betamethasone dipropionate, Betnovate, Diprosone, Betnesol, Betacap, Diprosalic, Diprolene, Celestone, Celestan, Betnelan, Antroquoril
 clobetasol, clobetasol propionate, Dermovate, Temovate, Clobex
 clobetasone, clobetasone butyrate, Eumovate
 fluocinolone, Synalar
@@ -16,13 +16,15 @@ prednicarbate, Dermatop
 halobetasol, Ultravate
 hydrocortisone butyrate, Locoid
 # emollient, moisturiser, moisturizer | topical preparation | eczema, dry skin
-emollient cream, Diprobase, Cetraben, Doublebase, Epaderm, Zerobase, Hydromol, Aveeno, E45, Dermol, Oilatum, Epimax, aqueous cream, Dermeze, CeraVe, Cetaphil, Aquaphor, Zeroderm, Adex, QV cream, sorbolene, cetomacrogol, QV
+emollient cream, Diprobase, Cetraben, Doublebase, Epaderm, Zerobase, Hydromol, Aveeno, E45, Dermol, Oilatum, Epimax, aqueous cream, Dermeze, CeraVe, Cetaphil, Aquaphor, Zeroderm, Adex, QV cream, sorbolene, cetomacrogol, QV, Zerodouble, Zerocream, ZeroAQS, Isomol, Exocream, Ultrabase, Unguentum M, emulsifying ointment, white soft paraffin, Vanicream, fatty cream
+ammonium lactate, AmLactin
+barrier cream, Cavilon, Conotrane
 urea cream, Eucerin, Flexitol, Balneum
 zinc oxide, Sudocrem
 calamine
 # skin preparation | topical preparation
 calcipotriol, calcipotriene, Dovonex | | psoriasis
-coal tar, Exorex, Capasal | | psoriasis
+coal tar, Exorex, Capasal, Cocois, Sebco | | psoriasis
 dithranol, anthralin | | psoriasis
 pimecrolimus, Elidel | | eczema
 tacrolimus ointment, Protopic | | eczema
@@ -35,6 +37,12 @@ podophyllotoxin, podofilox, Warticon | | wart | short
 crotamiton, Eurax | | itch | short
 benzydamine, Difflam | | sore throat | short
 selenium sulfide, Selsun | | seborrhoeic dermatitis
+ruxolitinib cream, Opzelura | | eczema, vitiligo
+roflumilast cream, Zoryve | | psoriasis
+tapinarof, Vtama | | psoriasis
+clascoterone, Winlevi | | acne
+aluminium chloride, Driclor, Drysol
+eflornithine, Vaniqa
 crisaborole, Eucrisa | | eczema
 tirbanibulin, Klisyri | | actinic keratosis | short
 polidocanol
@@ -61,15 +69,17 @@ dorzolamide, Trusopt | carbonic anhydrase inhibitor
 brinzolamide, Azopt | carbonic anhydrase inhibitor
 tropicamide, Mydriacyl | | | once
 cyclopentolate, Mydrilate | | | once
-hypromellose, artificial tears, lubricating eye drops, lubricant eye drops, Systane | | dry eye
-carmellose, carboxymethylcellulose, Celluvisc | | dry eye
+hypromellose, artificial tears, lubricating eye drops, lubricant eye drops, Systane, Refresh Tears, Isopto Plain | | dry eye
+carmellose, carboxymethylcellulose, Celluvisc, Optive, Carmize | | dry eye
 carbomer, Viscotears | | dry eye
-sodium hyaluronate, Hylo-Forte, Hylo-Tear | | dry eye
+sodium hyaluronate, Hylo-Forte, Hylo-Tear, Thealoz Duo, Hycosan, Evolve HA, Clinitas, Hyabak | | dry eye
+paraffin eye ointment, Lacri-Lube, Xailin Night, VitA-POS, Hylo Night | | dry eye
 sodium cromoglicate, cromoglycate, cromolyn, Opticrom | | allergic conjunctivitis
 fluorometholone | corticosteroid | | short
 loteprednol, Lotemax | corticosteroid | | short
 nepafenac, Nevanac | nsaid | | short
 bromfenac | nsaid | | short
+latanoprostene bunod, Vyzulta | | glaucoma
 netarsudil, Rhopressa | | glaucoma
 lifitegrast, Xiidra | | dry eye
 ciclosporin eye drops, cyclosporine eye drops, Ikervis, Restasis | | dry eye

@@ -10,7 +10,7 @@ export const MEDICINE_VERBS = {
     start|starts|started|starting|commence|commences|commenced|commencing|begin|begins|beginning|began|begun|initiate|initiated|initiating|initiation [him|her|you|patient] [on|with],
     add|adds|added|adding|addition|introduce|introduced|introducing [in|on], prescribe|prescribed|prescribing|prescription|script|rx|rxd|issue|issued|supplied|dispensed [for],
     try, trial|trialling, put|place|placed|putting [him|her|you|the_patient] on, treat|treating [him|her|it|this] with, treat the rash|infection|pain with, give|giving, order|ordered, recommend|recommended|advise|advised,
-    discharged [home] on|with, home on|with, load|loaded [with], cover with, agreed|agrees to, opted for, escalate|escalated to, chose|prefers, sent, called in, new, erx|instituted|institute, prescription|prescriptions|script|scripts|rx provided|given|written|sent|issued [for], go|going|went ahead with, proceed with, fitted|inserted`,
+    discharged [home] on|with, home on|with, load|loaded [with], cover with, agreed|agrees to, opted for, escalate|escalated to, chose|prefers, sent, called in, new, erx|instituted|institute, prescription|prescriptions|script|scripts|rx provided|given|written|sent|issued [for], go|going|went ahead with, proceed with, fitted|inserted|placed|implanted`,
   take: `
     take|takes|taking, use|uses|using, on, continue|continues|continued|continuing|cont|ct|c/w [on|with], carry|carries|carrying on [with],
     remain|remains|stay|stays|staying|keep|kept|maintain|maintained|stable|established [on], refill|refills|refilled|renew|renewed|reissued|reauthorised|reauthorized,
@@ -37,11 +37,11 @@ export const MEDICINE_VERBS = {
     taken|came|removed|deleted off|from [her|his|the] repeat|repeats [list|prescription], left off, gave|given it|them up, threw|thrown away|out, can go, reduced|tapered|weaned|down to zero|nil|nothing|stop, taken|came out, out today, listed|included|entered|issued in error, not needed|required now|any_more|anymore, [self] weaned from,
     ${NOT} [to] [be|been] continued|renewed|represcribed|re_prescribed, withdrawal of, phase|phased out, taken|came|removed off|from [her|his|the] list,
     no longer need|needs|has|have to, no longer [being] prescribed|given|issued, no longer part of [her|his|the] regimen|treatment,
-    get|got rid of, scrap|scrapped, dispense|dispensed with, inactivated, knocked|crossed off, run its course, no need|indication for further, ${NOT} needed|required any_longer, no longer wishes|wants to take|continue, ${NOT} want|wish to continue [with], advised|decided against continuing [with], ${NOT} to reissue|represcribe, eliminate|eliminated, crossed|struck off [the] [chart|list], ${NOT} take any more, trial|try|do|manage without, trial off|of_stopping, remain|remains stopped|discontinued, no longer on repeat|repeats, ${NOT} [be] reissue|reissued,
+    get|got rid of, do|done|did away with, scrap|scrapped, dispense|dispensed with, inactivated, knocked|crossed off, run its course, no need|indication for further, ${NOT} needed|required any_longer, no longer wishes|wants to take|continue, ${NOT} want|wish to continue [with], advised|decided against continuing [with], ${NOT} to reissue|represcribe, eliminate|eliminated, crossed|struck off [the] [chart|list], ${NOT} take any more, trial|try|do|manage without, trial off|of_stopping, remain|remains stopped|discontinued, no longer on repeat|repeats, ${NOT} [be] reissue|reissued,
     no longer [has] [an|any] indication|need for, no longer [needed|required|indicated|appropriate|necessary|suitable|tolerated|needs|requires|on|taking|takes|using|uses], not tolerated, ${NOT} tolerate, couldnt|could_not|unable_to tolerate`,
   /** A stop, unless a new dose follows: "drop it to 5 mg". */
   drop: `drop|dropped|dropping`,
-  forgo: `${NOT} [yet] fill|filled|collect|collected|pick_up|picked_up, never refilled|renewed`,
+  forgo: `${NOT} [yet] fill|filled|collect|collected|pick_up|picked_up, never refilled|renewed, ${NOT} refill|renew`,
   complete: `complete|completed|completing|completion|finish|finishes|finished|ends|ended|ending, end of, final [dose|injection|cycle] [of], course done|over, used up`,
   avoid: `
     avoid|avoids|avoided|avoiding|avoidance, contraindicated|contraindication [to], declined|declines|decline|refused|refuses|refusing, advised|decided against,
@@ -73,7 +73,7 @@ export const MEDICINE_MOODS = {
     next week|month|year|visit|time|appointment|step, in ${COUNT} ${UNITS}, in # / #, after ${COUNT} ${UNITS}, after # / #, then, later, eventually, in future|the_future|due_course,
     once|when|pending|awaiting, rescue|standby pack, ${UNITS} before|prior|pre|after|post, before|after [the] surgery|operation|procedure|op, post op, due to start, planned|scheduled`,
   inert: `
-    if needed|required|necessary|tolerated|possible, when needed|required, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in|since|last may, may now, i would|suggest|would_suggest stop|stopping|discontinue|discontinuing, and|she|he|patient|pt may stop|discontinue, discussed with, holiday after ${COUNT} ${UNITS}, suggest|suggested [that] we|you, if you could|would|can, would be grateful, agreed|decided|said [that] he|she|we|i would, see if, if he|she|you wishes|wish|likes|like, could|would you, would recommend|advise`,
+    if needed|required|necessary|tolerated|possible, when needed|required, at once, once daily|weekly|monthly|a|per|every|only, as|even if, would like to start|try, in|since|last may, may now, may restart|resume|recommence|go_back, i would|suggest|would_suggest stop|stopping|discontinue|discontinuing, and|she|he|patient|pt may stop|discontinue, discussed with, holiday after ${COUNT} ${UNITS}, suggest|suggested [that] we|you, if you could|would|can, would be grateful, agreed|decided|said [that] he|she|we|i would, see if, if he|she|you wishes|wish|likes|like, could|would you, would recommend|advise`,
 };
 
 /** May stand between a verb and its medicine. */
@@ -81,7 +81,7 @@ export const FILLERS = wordSet(`
   the a an her his their your my our its him you all both any some this that these of with also just only now today back again
   dose doses dosage tablet tablets tab tabs capsule capsules caps therapy treatment regimen medication course courses short
   low high higher lower full max maximum small regular usual current daily long term maintenance rescue otc prophylactic empiric empirical adjuvant
-  taking using take use spray drops injection injections liquid solution suspension syrup sachet sachets pen kit taper
+  taking using take use spray drops shot shots jab jabs depot infusion infusions pill pills injection injections liquid solution suspension syrup sachet sachets pen kit taper
   mr sr xl xr er ec la cr modified extended slow immediate release x at for to home over counter other drug drugs medicine inhaler patient pt um uh erm`);
 
 /** May stand between a medicine and a verb that looks back to it: "ramipril has now been stopped". */
@@ -95,4 +95,7 @@ export const AUXILIARIES = wordSet(`
 export const NO_OBJECT = wordSet(`
   , ; : - ( ) > → it them this these that both and but so due because as for after on in by at to from since until while whilst when if with without
   today now yesterday last again altogether completely permanently immediately himself herself secondary owing following given pending
-  dose here during pre prior before further well ago over per tonight tomorrow or afterwards thereafter left right intact too also early`);
+  dose here during pre prior before further well ago over per tonight tomorrow or afterwards thereafter left right intact too also early
+  monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thurs fri christmas xmas easter
+  january february march april june july august september october november december jan feb mar apr jun jul aug sep sept oct nov dec
+  about around approx several two three four five six months weeks years earlier once under outright`);

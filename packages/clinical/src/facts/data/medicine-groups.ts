@@ -7,6 +7,7 @@ export const TAKEN_FOR_YEARS = [
   'tizanidine',
   'clonazepam',
   'hydrocortisone',
+  'eye drops',
 ];
 
 /** Given for one illness and rarely stopped in writing, so they lapse unless the record shows lasting use. */
@@ -27,6 +28,29 @@ export const TAKEN_FOR_A_WHILE = [
   'nasal steroid',
 ];
 
+/** Given for months and not for life, so they lapse after a year's silence unless the record says long term. */
+export const TAKEN_FOR_MONTHS = [
+  'iron supplement',
+  'isotretinoin',
+  'antituberculous drug',
+  'anti-vegf injection',
+  'checkpoint inhibitor',
+  'romosozumab',
+];
+
+/** Dangerous to leave off a list, so a mention that merely says nothing of their use never ends them. */
+export const NEVER_ENDS_QUIETLY = [
+  'anticoagulant',
+  'insulin',
+  'antiepileptic',
+  'mood stabiliser',
+  'antiretroviral',
+  'calcineurin inhibitor',
+  'systemic corticosteroid',
+  'thyroid hormone replacement',
+  'vasopressor',
+];
+
 /** Two from one of these groups are not normally taken together, so a new one takes the place of the old. */
 export const ONE_AT_A_TIME = [
   ['statin'],
@@ -34,7 +58,7 @@ export const ONE_AT_A_TIME = [
   ['vitamin k antagonist', 'direct oral anticoagulant'],
   ['p2y12 inhibitor'],
   ['proton pump inhibitor'],
-  ['ssri'],
+  ['ssri', 'snri'],
   ['beta blocker'],
   ['dihydropyridine'],
   ['loop diuretic'],
@@ -47,9 +71,23 @@ export const ONE_AT_A_TIME = [
   ['bisphosphonate'],
   ['inhaled corticosteroid'],
   ['long-acting muscarinic antagonist'],
-  ['tnf inhibitor'],
+  ['long-acting beta agonist'],
+  ['tnf inhibitor', 'jak inhibitor'],
+  ['aldosterone antagonist'],
+  ['mealtime insulin'],
+  ['aromatase inhibitor'],
+  ['gnrh agonist'],
+  ['thiopurine'],
+  ['antithyroid drug'],
+  ['bladder antimuscarinic'],
+  ['5-alpha reductase inhibitor'],
+  ['gabapentinoid'],
+  ['cholinesterase inhibitor'],
+  ['mao-b inhibitor'],
+  ['pcsk9 inhibitor'],
+  ['nasal steroid'],
   ['triptan'],
-  ['combined hormonal contraceptive', 'progestogen-only pill'],
+  ['contraceptive', 'combined hormonal contraceptive', 'progestogen-only pill'],
 ];
 
 /** Classes that say enough to be listed when the record never names the ingredient. */
@@ -57,7 +95,6 @@ export const LISTED_BY_CLASS = [
   ...ONE_AT_A_TIME.flat(),
   'insulin',
   'anticoagulant',
-  'contraceptive',
   'hormone replacement therapy',
   'vaginal oestrogen',
   'iron supplement',

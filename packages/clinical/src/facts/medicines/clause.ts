@@ -11,7 +11,12 @@ import {
   MEDICINE_MOODS,
   MEDICINE_VERBS,
 } from '../data/medicine-cues.ts';
-import { rangeOf, type ReadSentence, type TokenRange } from '../reading.ts';
+import {
+  rangeOf,
+  wordsBetween,
+  type ReadSentence,
+  type TokenRange,
+} from '../reading.ts';
 import { findDetails, type Details } from './dosage.ts';
 
 export type VerbRole = keyof typeof MEDICINE_VERBS;
@@ -30,16 +35,27 @@ export type MedicineSentence = ReadSentence & {
 
 const IN_CONTENTS = new Set([',', '/', '+', 'and', 'with', 'mg', 'mcg']);
 
+const QUANTITY = /^(?:#|x\d+)$/;
+const AS_A = /^(?:\w+ )?as(?: an?| her| his)?$/;
+
 const findVerbs = cueFinder(MEDICINE_VERBS);
 const findMoods = cueFinder(MEDICINE_MOODS);
 
-/** In "atorvastatin (Lipitor)" the second name repeats the first. */
+/** In "atorvastatin (Lipitor)" and "Epaderm as emollient" the second name repeats the first. */
 function withoutAliases(
   mentions: Mention[],
   { tokens }: ReadSentence,
 ): Mention[] {
   return mentions.filter((mention, i) => {
     const previous = mentions[i - 1];
+    if (
+      previous &&
+      mention.isClass &&
+      previous.classes.includes(mention.classes[0]!)
+    )
+      return !AS_A.test(
+        wordsBetween(tokens, previous.next, mention.first).join(' '),
+      );
     if (
       !previous ||
       mention.isClass ||
@@ -94,7 +110,8 @@ export function markUp(
   const mentions = drugs.map((drug) => ({ ...drug, ...rangeOf(tokens, drug) }));
   const details = findDetails(text, sentence, tokens);
   const isFiller = tokens.map(
-    (token) => FILLERS.has(token.word) || isNumber(token),
+    (token) =>
+      FILLERS.has(token.word) || isNumber(token) || QUANTITY.test(token.word),
   );
   const trimmings: Span[] = [
     ...mentions,

@@ -59,7 +59,7 @@ const TITRATED =
 const SO_FAR = /^(?:been|on|taking|using|takes|uses)\b/i;
 
 const AT_HAND =
-  /\b(?:kit|take[- ]home|keeps?|kept|carr(?:y|ies)|(?:on (?:her |his )?|to )repeats?|renewed|in date)\b/i;
+  /\b(?:kit|take[- ]home|keeps?|kept|carr(?:y|ies)|(?:on (?:her |his )?|to )repeats?|will repeat|renewed|in date|(?:in )?(?:her|his) (?:bag|pocket)|at (?:home|school))\b/i;
 const SPACED_OUT = /(?:weekly|monthly|weeks|\d\d days)$/;
 
 const isGivenOnce = (mention: DrugMention) =>
@@ -71,7 +71,7 @@ const isKeptAtHand = (
   sentence: MedicineSentence,
   mention: DrugMention,
 ) =>
-  isGivenOnce(mention) &&
+  (isGivenOnce(mention) || mention.ingredients.includes('adrenaline')) &&
   (listOf(sentence)?.list !== undefined ||
     AT_HAND.test(text.slice(sentence.start, sentence.end)));
 
@@ -130,7 +130,7 @@ function refine(
     action === 'given' &&
     !isOnce &&
     isOpenEnded(text, stretch) &&
-    drugIdsOf(mention).every((id) => usualCourseOf(id) === 'long')
+    drugIdsOf(mention).every((id) => usualCourseOf(id) !== 'short')
   )
     return 'taking';
   const isCourse =
@@ -185,8 +185,9 @@ export function describe(
       ? dateWithoutYear(text, dated, reading.date)
       : undefined);
   const isProphylaxis =
-    mention.classes.includes('antibiotic') &&
-    SPACED_OUT.test(dosage.frequency ?? '');
+    sentence.label === 'suppression' ||
+    (mention.classes.includes('antibiotic') &&
+      SPACED_OUT.test(dosage.frequency ?? ''));
   const fact: MedicineFact = {
     kind: 'medicine',
     ...bounds(mention),
@@ -208,7 +209,7 @@ export function describe(
       undefined,
     longTerm:
       isOpenEnded(text, stretch) ||
-      (IN_USE.has(action) &&
+      ((IN_USE.has(action) || action === 'mentioned') &&
         (isKeptAtHand(text, sentence, mention) || isProphylaxis)) ||
       (action === 'avoided' &&
         FOR_GOOD.test(text.slice(sentence.start, stretch.tail.end))) ||

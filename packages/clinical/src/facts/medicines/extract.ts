@@ -8,9 +8,11 @@ import { markUp, type MedicineSentence } from './clause.ts';
 import { describe } from './describe.ts';
 import { hasUnit } from './doses.ts';
 import { asImplied, findImplied } from './implied.ts';
+import { markEnded } from './leaning.ts';
 import { markReactions } from './reactions.ts';
 import { readSentence } from './read-sentence.ts';
 import { doSameJob } from './switches.ts';
+import { asUnlisted, findUnlisted } from './unlisted.ts';
 import { looksBack, verbsBefore } from './verbs.ts';
 
 const FOLLOW_UPS = new Set([
@@ -116,9 +118,12 @@ export function extractMedicines(
   drugs: DrugMention[],
   levels: Level[],
   allergies: AllergyFact[],
+  fuzzy = false,
 ): MedicineFact[] {
   const implied = findImplied(reading.text, drugs, levels);
+  const unlisted = fuzzy ? findUnlisted(reading, drugs) : [];
   const mentions = [
+    ...unlisted,
     ...drugs.filter((drug) => !overlapsAny(implied, drug)),
     ...implied,
   ].sort((a, b) => a.start - b.start);
@@ -138,12 +143,23 @@ export function extractMedicines(
     facts.push(...readSentence(reading, sentence, allergies));
     const replaced = source && readReplaced(sentence, source.sentence, facts);
     if (replaced) facts.push(replaced);
+    const last = sentence.mentions.at(-1);
+    if (last)
+      markEnded(
+        reading,
+        sentence,
+        { start: last.end, end: sentence.end },
+        facts,
+      );
+    else if (source && !followUp)
+      markEnded(reading, source.sentence, sentence, facts);
     if (named.length) source = { sentence, index };
   });
   return markReactions(
     reading,
-    facts.flatMap((fact) =>
-      overlapsAny(implied, fact) ? asImplied(fact) : fact,
-    ),
+    facts.flatMap((fact) => {
+      if (overlapsAny(unlisted, fact)) return asUnlisted(fact);
+      return overlapsAny(implied, fact) ? asImplied(fact) : fact;
+    }),
   );
 }

@@ -36,5 +36,6 @@ export function asImplied(fact: MedicineFact): MedicineFact | [] {
     dose: undefined,
     frequency: undefined,
     list: undefined,
+    leaning: undefined,
   };
 }

@@ -43,12 +43,12 @@ const LABELS: [RegExp, MedicineAction, MedicineFact['list']?][] = [
     'discharge',
   ],
   [
-    /^(?:current|regular|repeat|active|all) (?:medications?|medicines|meds)(?: list)?$|^(?:medications?(?: list)?|repeats?)$/,
+    /^(?:current|regular|repeat|active|all) (?:medications?|medicines|meds)(?: list)?$|^(?:medications?(?: list)?|repeats?|rpts?)$/,
     'taking',
     'complete',
   ],
   [
-    /medications?\b|medicines?\b|\bmeds\b|^(?:scripts?|refills?|refilled|taking(?: as \w+)?)$|^dhx?$|drug history|^(?:current|regular) (?:therapy|treatment)|^continue|^unchanged/,
+    /medications?\b|medicines?\b|\bmeds\b|^(?:scripts?|med rec|refills?|refilled|taking(?: as \w+)?)$|^dhx?$|drug history|^(?:current|regular) (?:therapy|treatment)|^continue|^unchanged/,
     'taking',
     'partial',
   ],
@@ -56,7 +56,7 @@ const LABELS: [RegExp, MedicineAction, MedicineFact['list']?][] = [
 ];
 
 /** "DH amlodipine 5 mg" needs no colon. */
-const BARE_LABEL = /^(?:dhx?|meds|medications?|repeats)$/;
+const BARE_LABEL = /^(?:dhx?|meds|medications?|repeats|rpts)$/;
 
 export function listOf({ label, section, tokens, kind }: ReadSentence) {
   if (kind === 'heading') return undefined;

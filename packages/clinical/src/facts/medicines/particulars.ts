@@ -76,15 +76,17 @@ function isFarAfter(sentence: MedicineSentence, tail: Span, detail: Span) {
   );
 }
 
+const COLLECTS = /\b(?:collects|orders) \S+$/i;
 const CHECKING = /^(?:(?:re)?check|review|monitor|seen?$)/;
 
-/** "Warfarin 3 mg, INR every 6 weeks", "with daily calcium". */
+/** "Warfarin 3 mg, INR every 6 weeks", "with daily calcium", "collects it monthly". */
 function timesSomethingElse(
   { text, concepts }: Reading,
   sentence: MedicineSentence,
   tail: Span,
   frequency: Span,
 ): boolean {
+  if (COLLECTS.test(text.slice(sentence.start, tail.start))) return true;
   const words = within(sentence.tokens, {
     start: tail.start,
     end: frequency.start,
@@ -204,9 +206,9 @@ const NOT_A_LENGTH_AFTER = new Set([
   'trial',
 ]);
 const SINGLE_DOSE =
-  /\b(?:stat|single dose|one[- ]off|once only|one dose|x ?1(?![\d/]| ?(?:week|wk|month|day|year))|loading dose)\b/i;
+  /\b(?:stat|single dose|one[- ]off|once only|one dose|x ?1(?![\d/]| ?(?:week|wk|mo|mth|day|year|yr))|loading dose)\b/i;
 const OPEN_ENDED =
-  /\b(?:long[- ]term|life-?long|for life|to continue|indefinite(?:ly)?|maintenance|on repeat|to repeats?|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|next (?:dose |injection )?(?:is )?due|(?<!no )refills?)\b/i;
+  /\b(?:long[- ]term|life-?long|for life|to continue|indefinite(?:ly)?|maintenance|(?:on|to) (?:her |his )?(?:repeats?|rpts?)|all year|year[- ]round|suppressi(?:on|ve)|for good|will repeat|rest of (?:her|his) life|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|next (?:dose |injection )?(?:is )?(?:due|in \d)|(?<!no )refills?)\b/i;
 const ENDS_THERE =
   /\b(?:until|till|then (?:stop|discontinue|cease)|stop (?:after|in|on)|(?:more|further) (?:days?|weeks?|months?)|(?:further|another) \w+ (?:days?|weeks?|months?))\b/i;
 const ONE_DAY =

@@ -4,6 +4,7 @@ import type { AllergyFact, MedicineAction, MedicineFact } from '../types.ts';
 import { actionOf, moodOf } from './action.ts';
 import type { MedicineSentence, Mention, Verb } from './clause.ts';
 import { describe } from './describe.ts';
+import { leaningOf } from './leaning.ts';
 import { listOf } from './lists.ts';
 import { carriedOver, markFormer, shareCourses } from './neighbours.ts';
 import { dosageOf, lengthOf, type Stretch } from './particulars.ts';
@@ -223,8 +224,15 @@ export function readSentence(
     const action = isAllergy
       ? 'allergy'
       : inContext(reading, sentence, mention, said, verb);
+    const fact = describe(reading, sentence, {
+      mention,
+      stretch,
+      action,
+      verb,
+    });
     facts.push({
-      ...describe(reading, sentence, { mention, stretch, action, verb }),
+      ...fact,
+      leaning: leaningOf(reading, sentence, i, fact.action),
       list: action === 'taking' ? listOf(sentence)?.list : undefined,
       confirmed: (action === 'taking' && verb?.role === 'confirm') || undefined,
       replaces: switches[i]?.replaces,

@@ -1,19 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { extractFacts, reconcileMedicines } from '../index.ts';
+import { reconcileMedicines } from '../index.ts';
+import { factsOf } from '../testing.ts';
 
 const TODAY = '2026-05-01';
 
-function medicinesAfter(entries) {
-  const facts = Object.entries(entries).flatMap(([date, text]) =>
-    extractFacts(text, { date }).map((fact) => ({
-      ...fact,
-      date,
-      entryId: date,
-      excerpt: text,
-    })),
-  );
-  return reconcileMedicines(facts, TODAY);
-}
+const medicinesAfter = (entries) => reconcileMedicines(factsOf(entries), TODAY);
 
 const statuses = (entries) =>
   Object.fromEntries(
@@ -31,6 +22,15 @@ describe('reconcileMedicines', () => {
     expect(medicinesAfter(STARTED)).toMatchObject([
       { status: 'current', dose: '5 mg', lastSeen: '2019-03-04' },
     ]);
+  });
+
+  it('stops both parts of HRT under that name', () => {
+    expect(
+      statuses({
+        '2022-03-01': 'Start Oestrogel daily and progesterone 100 mg nocte.',
+        '2025-03-03': 'HRT stopped.',
+      }),
+    ).toEqual({ 'Estradiol (Oestrogel)': 'stopped', Progesterone: 'stopped' });
   });
 
   it('follows a change of dose and cites it', () => {
@@ -73,9 +73,11 @@ describe('reconcileMedicines', () => {
   it('lets a painkiller lapse unless the record shows lasting use', () => {
     const sprain = { '2020-01-01': 'Sprain. Start naproxen 500 mg bd.' };
     expect(statuses(sprain)).toEqual({ Naproxen: 'completed' });
-    expect(statuses({ ...sprain, '2020-09-01': 'Continue naproxen.' })).toEqual(
-      { Naproxen: 'current' },
-    );
+    const continued = { ...sprain, '2020-09-01': 'Continue naproxen.' };
+    expect(statuses(continued)).toEqual({ Naproxen: 'completed' });
+    expect(
+      statuses({ ...continued, '2023-09-01': 'Continue naproxen.' }),
+    ).toEqual({ Naproxen: 'current' });
   });
 
   it('does not end long-term steroids with a short burst', () => {

@@ -1,6 +1,7 @@
 import { IN_USE } from './action.ts';
 import { ONE_AT_A_TIME } from '../data/medicine-groups.ts';
 import type { DatedFact, Medicine } from '../types.ts';
+import { asLeaning, noteDoubt, settleDoubt } from './doubts.ts';
 import {
   advance,
   end,
@@ -51,6 +52,21 @@ function displace(timelines: Timelines, timeline: Timeline, fact: Event): void {
   }
 }
 
+/** One that takes over from a long-term antiviral, laxative or the like is long-term too. */
+function inheritTerm(timelines: Timelines, fact: Event): Event {
+  const takesOver =
+    fact.action === 'started' &&
+    fact.courseDays === undefined &&
+    [...timelines].some(
+      ({ isLasting, status, classes, history }) =>
+        isLasting &&
+        status === 'stopped' &&
+        classes[0] === fact.classes[0] &&
+        history.at(-1)!.entryId === fact.entryId,
+    );
+  return takesOver ? { ...fact, longTerm: true } : fact;
+}
+
 function apply(timelines: Timelines, fact: Event, entry: Event[]): void {
   const status = endsOnlyIfTaken(fact) ? 'stopped' : ENDS[fact.action];
   const isEarlier = fact.action === 'past' || fact.action === 'given';
@@ -79,7 +95,7 @@ function apply(timelines: Timelines, fact: Event, entry: Event[]): void {
       });
     } else {
       const wasActive = isActive(timeline);
-      use(timeline, fact);
+      use(timeline, inheritTerm(timelines, fact));
       if (!wasActive && timeline.status === 'current' && !fact.isClass)
         displace(timelines, timeline, fact);
     }
@@ -152,18 +168,25 @@ export function reconcileMedicines(
 
   const timelines: Timelines = new Set();
   let entry: Event[] = [];
-  events.forEach((fact, i) => {
-    if (!entry.length || fact.statedDate)
-      for (const timeline of timelines) advance(timeline, happenedOn(fact));
+  events.forEach((said, i) => {
+    if (!entry.length || said.statedDate)
+      for (const timeline of timelines) advance(timeline, happenedOn(said));
+    const fact = asLeaning(timelines, said);
     apply(timelines, fact, entry);
+    noteDoubt(timelines, fact, entry);
     entry.push(fact);
     if (events[i + 1]?.entryId === fact.entryId) return;
     noteOmissions(timelines, entry);
     entry = [];
   });
 
+  for (const timeline of timelines) {
+    advance(timeline, today);
+    settleDoubt(timeline, events);
+  }
+
   return [...timelines]
-    .map((timeline) => toMedicine(timeline, today))
+    .map(toMedicine)
     .sort(
       (a, b) =>
         STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status) ||
@@ -171,8 +194,7 @@ export function reconcileMedicines(
     );
 }
 
-function toMedicine(timeline: Timeline, today: string): Medicine {
-  advance(timeline, today);
+function toMedicine(timeline: Timeline): Medicine {
   const {
     name,
     ingredients,

@@ -11,6 +11,8 @@ import {
   type Timeline,
 } from './timeline.ts';
 
+/** An oestrogen and its progesterone are stopped together under this name. */
+const HRT = 'hormone replacement therapy';
 export const NOT_SYSTEMIC = ['inhaler', 'nasal steroid', 'topical preparation'];
 /** These end a medicine that is being taken, and say nothing of any other. */
 export const endsOnlyIfTaken = ({ action, longTerm, isFormer }: Event) =>
@@ -38,6 +40,15 @@ function membersOfClass(
   entry: Event[],
 ): Timeline[] | undefined {
   const named = fact.classes[0]!;
+  if (named === HRT && fact.action === 'stopped') {
+    const parts = timelines.filter(
+      (timeline) =>
+        isActive(timeline) &&
+        (timeline.key === 'progesterone' || timeline.classes.includes(HRT)),
+    );
+    if (parts.every(({ lastUse }) => lastUse?.entryId !== fact.entryId))
+      return parts;
+  }
   const isSpecific = belongsTo(fact, LISTED_BY_CLASS);
   const meant = isSpecific
     ? undefined
@@ -49,7 +60,18 @@ function membersOfClass(
       !(named === 'nsaid' && belongsTo(timeline, ['antiplatelet'])) &&
       !(named === 'corticosteroid' && belongsTo(timeline, NOT_SYSTEMIC)),
   );
-  const active = members.filter(isActive);
+  // In "Mirena fitted, contraceptive stopped" the class names what went before.
+  const isSuccessor = (member: Timeline) =>
+    member.lastUse?.action === 'started' &&
+    member.lastUse.entryId === fact.entryId &&
+    members.some(
+      (other) =>
+        other !== member &&
+        (isActive(other) || other.history.at(-1) === member.lastUse),
+    );
+  const active = members.filter(
+    (member) => isActive(member) && !(ENDS[fact.action] && isSuccessor(member)),
+  );
   if (active.length) {
     const isMeant =
       isSpecific ||

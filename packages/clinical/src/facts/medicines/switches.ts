@@ -11,7 +11,7 @@ import {
 import { areListed } from './verbs.ts';
 
 const OLD_FOLLOWS =
-  /(?:^| )(?:instead of|(?:in|taken) (?:the )?place of|in exchange for|substituted for|to replace|replaces|replacing|in lieu of|(?:takes?|taken|took) over from)(?: the| her| his)?$/;
+  /(?:^| )(?:instead of|(?:in|taken?|takes|took) (?:the )?place of|in exchange for|substituted for|to replace|replaces|replacing|in lieu of|(?:takes?|taken|took) over from)(?: the| her| his)?(?: oral| daily| usual| old)?$/;
 const HAS_REPLACED =
   /^(?:(?:has|have|now|which|will) )*(?:replaced?|superseded|supersedes)$/;
 const INSTEAD = /^(?:instead(?! of)|in (?:its|their) place)\b/;
@@ -161,6 +161,9 @@ export function readSwitches(
     else if (
       previous &&
       (ARROW.test(rest.join(' ')) ||
+        (gap.join(' ') === 'to' &&
+          !before[i - 1] &&
+          doSameJob(previous, mention)) ||
         (NEW_FOLLOWS.test(gap.join(' ')) && !verb && !rest.includes(',')))
     )
       settle(i - 1, i, before[i - 1]);

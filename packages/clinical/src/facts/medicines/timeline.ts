@@ -1,5 +1,9 @@
 import { isDrugA, usualCourseOf } from '../../drugs/index.ts';
-import { TAKEN_FOR_A_WHILE, TAKEN_FOR_YEARS } from '../data/medicine-groups.ts';
+import {
+  TAKEN_FOR_A_WHILE,
+  TAKEN_FOR_MONTHS,
+  TAKEN_FOR_YEARS,
+} from '../data/medicine-groups.ts';
 import { addDays } from '../reading.ts';
 import type { Dated, Medicine, MedicineFact } from '../types.ts';
 
@@ -13,6 +17,8 @@ export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
   usualDays?: number;
   /** The last fact that showed it being taken. */
   lastUse?: Event;
+  /** A mention since then that may have ended it. */
+  doubt?: Event;
   /** The facts that gave the present dose and frequency. */
   doseFrom?: Event;
   frequencyFrom?: Event;
@@ -20,6 +26,8 @@ export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
   ends?: { on: string; isStated: boolean };
   /** The record shows that it is taken for longer than one illness. */
   isLasting: boolean;
+  /** Only its being seen in several entries shows that, so years of silence end it. */
+  mayLapse?: boolean;
   /** Its end was inferred, so later use contradicts nothing. */
   isPresumed: boolean;
 };
@@ -36,6 +44,7 @@ export const isActive = ({ status }: Timeline) =>
 
 export const SHORT_COURSE_DAYS = 14;
 const ONE_ILLNESS_DAYS = 90;
+export const MONTHS_OF_TREATMENT_DAYS = 365;
 const ACTS_ON_ITS_DATE = new Set([
   'started',
   'restarted',
@@ -68,9 +77,10 @@ export function displayName({
   name,
   ingredients: [only, second],
 }: Event): string {
-  return only && !second && !name.includes(only) && !only.startsWith(name)
-    ? `${capital(only)} (${capital(name)})`
-    : capital(name);
+  if (!only || second || name.includes(only)) return capital(name);
+  return only.startsWith(name)
+    ? capital(only)
+    : `${capital(only)} (${capital(name)})`;
 }
 
 function usualDaysOf({
@@ -84,6 +94,7 @@ function usualDaysOf({
   const isAmong = (groups: string[]) =>
     ids.some((id) => groups.some((group) => isDrugA(id, group)));
   if (ids.some((id) => usualCourseOf(id) !== 'long')) return SHORT_COURSE_DAYS;
+  if (isAmong(TAKEN_FOR_MONTHS)) return MONTHS_OF_TREATMENT_DAYS;
   const isSteroidCream =
     dose?.endsWith('%') && classes.includes('corticosteroid');
   if (route === 'topical' || isSteroidCream) return ONE_ILLNESS_DAYS;

@@ -5,12 +5,14 @@ import {
   decideBy,
   displayName,
   happenedOn,
+  MONTHS_OF_TREATMENT_DAYS,
   SHORT_COURSE_DAYS,
   type Event,
   type Timeline,
 } from './timeline.ts';
 
 const LONGEST_GAP_IN_USE = 730;
+const LONGEST_SILENCE = 4 * 365;
 const RUNS_OUT = /\b(?:taper|wean|then stop)/i;
 const ONCE_A_DAY =
   /^(?:once daily|in the morning|at night|once daily (?:in|at) .*)$/;
@@ -108,27 +110,32 @@ function resume(timeline: Timeline, fact: Event): void {
   decideBy(timeline, fact);
 }
 
-function showsLastingUse(timeline: Timeline, fact: Event): boolean {
-  const isShort = timeline.usualDays === SHORT_COURSE_DAYS;
+function noteLastingUse(timeline: Timeline, fact: Event): void {
+  const { usualDays, lastUse, isLasting } = timeline;
+  const isCourse =
+    usualDays === SHORT_COURSE_DAYS || usualDays === MONTHS_OF_TREATMENT_DAYS;
   const gap =
-    timeline.lastUse && timeline.lastUse.courseDays === undefined
+    lastUse && lastUse.courseDays === undefined
       ? daysBetween(timeline.lastSeen, fact.date)
       : 0;
   const isSeenAgain =
     fact.action !== 'started' &&
     gap > SHORT_COURSE_DAYS &&
     (gap <= LONGEST_GAP_IN_USE || !timeline.ends) &&
-    !isShort;
+    !isCourse;
   const isOnList =
     fact.list !== undefined &&
-    !(fact.list === 'discharge' && timeline.usualDays && !timeline.lastUse);
-  return Boolean(fact.longTerm || fact.confirmed) || isOnList || isSeenAgain;
+    !(fact.list === 'discharge' && usualDays && !lastUse);
+  if (usualDays === undefined || fact.longTerm || fact.confirmed || isOnList)
+    Object.assign(timeline, { isLasting: true, mayLapse: false });
+  else if (isSeenAgain && !isLasting)
+    Object.assign(timeline, { isLasting: true, mayLapse: true });
 }
 
 function setEnd(timeline: Timeline, fact: Event, wasOpenEnded: boolean): void {
   const date = happenedOn(fact);
   // A short burst does not end a medicine that was being taken anyway.
-  if (wasOpenEnded && !fact.setEnd) return;
+  if (wasOpenEnded && fact.courseDays !== undefined && !fact.setEnd) return;
   if (fact.courseDays !== undefined)
     timeline.ends = { on: addDays(date, fact.courseDays), isStated: true };
   else if (
@@ -137,7 +144,8 @@ function setEnd(timeline: Timeline, fact: Event, wasOpenEnded: boolean): void {
     fact.confirmed ||
     fact.action === 'changed'
   ) {
-    const days = timeline.isLasting ? undefined : timeline.usualDays;
+    const lasting = timeline.mayLapse ? LONGEST_SILENCE : undefined;
+    const days = timeline.isLasting ? lasting : timeline.usualDays;
     timeline.ends =
       days === undefined
         ? undefined
@@ -206,7 +214,10 @@ export function use(timeline: Timeline, fact: Event): void {
   }
 
   const wasOpenEnded =
-    wasCurrent && !timeline.ends && timeline.lastUse?.entryId !== fact.entryId;
+    wasCurrent &&
+    timeline.isLasting &&
+    !timeline.ends?.isStated &&
+    timeline.lastUse?.entryId !== fact.entryId;
   if (!wasCurrent) resume(timeline, fact);
   const isOtherBrand =
     !fact.isClass &&
@@ -214,8 +225,7 @@ export function use(timeline: Timeline, fact: Event): void {
     !fact.name.includes(fact.ingredients[0]!);
   if (isOtherBrand && (fact.action !== 'taking' || !wasCurrent))
     timeline.name = displayName(fact);
-  timeline.isLasting ||=
-    timeline.usualDays === undefined || showsLastingUse(timeline, fact);
+  noteLastingUse(timeline, fact);
   if (!fact.isClass || !timeline.ingredients.length) takeDosage(timeline, fact);
   if (conflict) timeline.conflict = conflict;
   setEnd(timeline, fact, wasOpenEnded);

@@ -1,0 +1,98 @@
+import { NEVER_ENDS_QUIETLY } from '../data/medicine-groups.ts';
+import { daysBetween } from '../reading.ts';
+import { IN_USE } from './action.ts';
+import { formsMeant } from './forms.ts';
+import { belongsTo, subjectsOf } from './subjects.ts';
+import { end, isActive, keyOf, type Event, type Timeline } from './timeline.ts';
+
+/** How long the record must go on, and how many other medicines it must show in use, before silence means an end. */
+const SILENCE = {
+  end: { days: 90, others: 1 },
+  doubt: { days: 730, others: 3 },
+  unclear: { days: 1095, others: 3 },
+};
+
+/** A mention that leans to use counts as use, but does not undo a stated stop, nor list a medicine taken only in passing. */
+export function asLeaning(timelines: Set<Timeline>, fact: Event): Event {
+  if (fact.leaning !== 'use') return fact;
+  const forms = [...timelines].filter(({ key }) => key === keyOf(fact));
+  const isTaken =
+    forms.some((form) => isActive(form) || (form.isPresumed && form.lastUse)) ||
+    (fact.longTerm && forms.every(({ isPresumed }) => isPresumed));
+  const isOneDose =
+    fact.action === 'given' && forms.every((form) => !form.isLasting);
+  return isTaken && !isOneDose ? { ...fact, action: 'taking' } : fact;
+}
+
+/** Keeps, for each medicine in use, a last mention that may have ended it. */
+export function noteDoubt(
+  timelines: Set<Timeline>,
+  fact: Event,
+  entry: Event[],
+): void {
+  const { leaning, action, entryId } = fact;
+  const forms = [...timelines].filter(
+    (timeline) => timeline.key === keyOf(fact) && isActive(timeline),
+  );
+  const meant =
+    fact.isClass && leaning
+      ? subjectsOf(timelines, fact, entry)
+      : formsMeant(forms, fact);
+  for (const form of meant) {
+    const isInUse = IN_USE.has(action);
+    const isSeenSince =
+      form.doubt?.entryId !== entryId &&
+      (action === 'given' ||
+        (action === 'mentioned' && !leaning && form.doubt?.leaning !== 'end'));
+    if (isInUse || isSeenSince) form.doubt = undefined;
+    if (!leaning || leaning === 'use') continue;
+    const isBesideUse = !isInUse && form.lastUse?.entryId === entryId;
+    const isTooSlight =
+      (leaning !== 'end' && isBesideUse) ||
+      (leaning === 'unclear' &&
+        (form.doubt !== undefined || belongsTo(form, NEVER_ENDS_QUIETLY)));
+    if (!isTooSlight && form.doubt?.leaning !== 'end') form.doubt = fact;
+  }
+}
+
+/** After such a mention, the medicine has ended if its entry starts another for the job, or the record goes on without it. */
+export function settleDoubt(timeline: Timeline, events: Event[]): void {
+  const { doubt, lastUse } = timeline;
+  const leaning = doubt?.leaning;
+  if (!doubt || !leaning || leaning === 'use' || !lastUse) return;
+  if (timeline.status !== 'current') return;
+  const others = events.filter(
+    (fact) =>
+      fact.date >= doubt.date &&
+      IN_USE.has(fact.action) &&
+      keyOf(fact) !== timeline.key,
+  );
+  const { days, others: needed } = SILENCE[leaning];
+  const later = others.filter(
+    ({ date }) => daysBetween(doubt.date, date) >= days,
+  );
+  const isReplaced = others.some(
+    (fact) =>
+      fact.entryId === doubt.entryId &&
+      fact.action === 'started' &&
+      !IN_USE.has(doubt.action) &&
+      leaning !== 'unclear' &&
+      fact.classes[0] === timeline.classes[0],
+  );
+  const hasEnded = isReplaced || new Set(later.map(keyOf)).size >= needed;
+  if (hasEnded)
+    end(
+      timeline,
+      'stopped',
+      doubt,
+      'Presumed stopped: its last mention is unclear, and it has not been recorded since',
+    );
+  const [earlier, after] =
+    doubt === lastUse ? [doubt, later[0]] : [lastUse, doubt];
+  if (after && (hasEnded || leaning === 'end'))
+    timeline.conflict = {
+      reason:
+        'Its last mention may mean that it has ended, but does not plainly say so.',
+      sources: [earlier, after],
+    };
+}
