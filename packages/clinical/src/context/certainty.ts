@@ -1,8 +1,10 @@
+import { conceptOf, findConcepts } from '../vocabulary/index.ts';
 import {
   cuesAfter,
   cuesBefore,
   isCutOff,
   isSubjectOf,
+  plays,
   reaches,
   sharesPhrase,
   wordsIn,
@@ -15,25 +17,76 @@ const STATES_A_FACT =
   /(?:,|and) (?:\w+ ){0,2}(?:today|presents|presented|admits|reports|currently)\b|(?:,|and) now\b|(?<!\b(?:or|and|that|if)|,) (?:he|she) gets\b/;
 const NEW_CLAUSE = /, (?:has|had|is)\b/;
 
+const offersChoice = (place: Place, cue: ContextCue) =>
+  wordsIn(place, cue.next, place.tokens.length).includes('or');
+
 function isConditionalOn(place: Place, cue: ContextCue): boolean {
   const between = wordsIn(place, cue.next, place.first);
   const isList = between.includes(':');
   if (isCutOff(place, cue, 'turn') && !(isList && !between.includes('but')))
     return false;
   const phrase = between.join(' ');
-  const offersChoice = wordsIn(place, cue.next, place.tokens.length).includes(
-    'or',
-  );
   return (
-    !STATES_A_FACT.test(phrase) && (offersChoice || !NEW_CLAUSE.test(phrase))
+    !STATES_A_FACT.test(phrase) &&
+    (offersChoice(place, cue) || !NEW_CLAUSE.test(phrase))
   );
 }
+
+const HAS_ONSET =
+  /\b(?:since|yesterday|last night|this (?:morning|afternoon|evening)|ago|for \d+ (?:hours|days|weeks))\b/;
+const STATES_HAVING = /(?:^|\b(?:he|she|and) )(?:is|has|had|was)\b/;
+const MOVES_ON = /^(?:yesterday|last \w+|earlier) ,|^, then\b/;
+const LOOKS_AHEAD = /\b(?:if|when|should|risks?|may|might|can|could|to)\b/;
+
+/** "Advice re cough since Monday", "advised that he has…": advice has no onset, and nobody has it. */
+function isToldAsFact(place: Place, cue: ContextCue): boolean {
+  const before = wordsIn(place, cue.next, place.first).join(' ');
+  const after = wordsIn(place, place.next, place.tokens.length).join(' ');
+  const [restOfPhrase] = after.split(/[,;(-]/);
+  const lastPhrase = before.split(',').at(-1)!.trim();
+  const isOnOwn = before.includes(',') || !LOOKS_AHEAD.test(after);
+  return (
+    !LOOKS_AHEAD.test(lastPhrase) &&
+    isOnOwn &&
+    (HAS_ONSET.test(restOfPhrase!) ||
+      MOVES_ON.test(before) ||
+      (STATES_HAVING.test(lastPhrase) && !/\b(?:if|when)\b/.test(before)))
+  );
+}
+
+const NAMES_HAZARDS =
+  /\b(?:risks?|signs|symptoms|flags?|effects?|complications|toxicity|precautions|if|when)\b/;
+
+function isHazard({ id }: { id: string }): boolean {
+  const { kind, course } = conceptOf(id)!;
+  return kind === 'symptom' || (kind === 'condition' && course !== 'long-term');
+}
+
+/** "Warned about rash, fever" goes on listing; "advised on diet, coughing blood" has moved on to the patient. */
+function isPartOfTopic(place: Place, cue: ContextCue): boolean {
+  const between = wordsIn(place, cue.next, place.first);
+  if (!between.includes(',') || between.includes(':')) return true;
+  const subject = between.slice(0, between.indexOf(',')).join(' ');
+  return (
+    offersChoice(place, cue) ||
+    NAMES_HAZARDS.test(between.join(' ')) ||
+    findConcepts(subject).some(isHazard)
+  );
+}
+
+const isAdvisedOn = (place: Place, cue: ContextCue) =>
+  isConditionalOn(place, cue) &&
+  !isToldAsFact(place, cue) &&
+  (plays(cue, 'warning') || isPartOfTopic(place, cue));
 
 const LONGEST_TOPIC = 2;
 
 export const isHypothetical = (place: Place) =>
   place.tokens[place.first - 1]?.word === 'should' ||
   cuesBefore(place, 'condition').some((cue) => isConditionalOn(place, cue)) ||
+  cuesBefore(place, 'topic', 'warning').some((cue) =>
+    isAdvisedOn(place, cue),
+  ) ||
   cuesBefore(place, 'risk').some(
     (cue) =>
       !isCutOff(place, cue, 'turn', 'aside') && reaches(place, cue, 'short'),

@@ -40,6 +40,9 @@ const CASES = {
   hypothetical: [
     'Return if fever, {vomiting} or drowsiness.',
     'Warned about {bleeding}.',
+    'Warned about rash, {mouth ulcers}, fever.',
+    'Counselled on side effects, {nausea}, headache.',
+    'Advised on the pill, {calf swelling} or chest pain.',
     'Advised to call 999 for {chest pain}.',
     'To come back should {bleeding} recur.',
     '{Cauda equina} red flags discussed.',
@@ -85,6 +88,12 @@ describe('readContext', () => {
   }
 
   it.each([
+    'Asking for advice re {chest pain} and sweating',
+    'Counselled on alcohol, {vomiting blood}',
+    'Advice re {chest pain} since this morning.',
+    'Phone call for {chest pain}.',
+    'Care home informed that he is {vomiting blood}.',
+    'Safety netted yesterday, {vomiting blood}.',
     'Relief of {chest pain} with GTN: none.',
     '{Headache}, vomiting: none.',
     '{Chest pain}: no radiation.',

@@ -3,6 +3,7 @@ const OWNERS = `mothers|fathers|mums|moms|dads|wifes|husbands|partners|friends|n
 const NOT = `not|never|didnt|doesnt|dont|hasnt|havent|hadnt|isnt|wasnt|arent|werent`;
 const EVIDENCE = `evidence|sign|signs|suggestion|indication|indications|features|symptoms|history|hx|h/o|complaints|complaint|episodes|episode|reports|findings`;
 const TOLD = `warned|counselled|counseled|advised|educated|informed|cautioned|advice|warning|warnings|education|leaflet|leaflets|information`;
+const SEEKS = `ask|asks|asked|asking|want|wants|wanted|wanting|like|need|needs|needing|seeks|seeking|sought|request|requests|requested|requesting|rang|rings|ringing|called|calls|calling|phoned|phones|phoning|came|attends|attended|here|looking`;
 const LONG_UNITS = `years|year|yrs|yr|y|decades|decade`;
 const SHORT_UNITS = `minute|minutes|min|hour|hours|hr|hrs|h|day|days|d|week|weeks|wk|wks|month|months|recent|short|brief|sudden|acute`;
 
@@ -18,6 +19,8 @@ export const CONTEXT_CUES = {
     as|even|worse|better|only|asked|asks|asking|wonders|wondering|hurts|painful if, if anything|needed|required|necessary|possible|tolerated,
     ${SHORT_UNITS} history|hx|h/o [of], # / # history|hx|h/o [of], history of present|presenting|the_present, prior to,
     social|drug|medication|travel history|hx, since childhood, since [the] age [of] #, to|at|from [the] previous|prior, than previous|previously|before,
+    ${SEEKS} [for] [some|urgent|medical|further|telephone] advice|information about|re|regarding|on, phone|telephone|video|triage|emergency|duty call for|with,
+    advice please|sought|requested|wanted|needed, [was|were] informed of,
     free t4|t3|fluid|air|thyroxine, most likely cause, as soon as possible, in|since|on|of|from|until may`,
 
   /** Denies what follows, and the rest of its list however long. */
@@ -47,22 +50,27 @@ export const CONTEXT_CUES = {
     resolved, settled, disappeared, cleared [up], healed, cured, eradicated, [has|have] closed spontaneously, spontaneously closed, gone [away], subsided, in [complete|full] remission, outgrown, recovered, went away`,
   resolvedNext: `resolved, resolution of, in remission from|of, recovered|recovery from, healed, outgrown, grew|grown out of, cured of`,
 
-  /** The rest of the sentence is a condition or advice. */
+  /** The rest of the sentence is a condition, or what to do on one. */
   condition: `
     if, unless, in case [of], in the event [of], should he|she|they|you|there|symptoms|any|this|it|the_patient,
-    ${TOLD} [him|her|them|patient|pt|given] about|re|regarding|on|of|that, warned, safety net|netted|netting|nets, safetynet|safetynetted|safetynetting, sn advice|given|re,
-    return|er|ed precautions, worsening advice, watch|look|monitor|observe|monitoring|watching [out] for, to report, report any,
+    watch|look|monitor|observe|monitoring|watching [out] for, to report, report any,
     return|call|ring|phone|attend|reattend|come_back|tcb [immediately|urgently|sooner|us] for|with|when [any],
     call|ring|dial|phone 999|911|111|000|112 for|with, go|return [straight] to [the] er|ed|a&e|hospital|emergency_room|emergency_department for, what to do,
-    side effects|effect including|such_as,
-    seek [urgent|immediate|emergency|medical] [medical] help|advice|care|attention|review,
+    seek [urgent|immediate|emergency|medical] [medical] help|advice|care|attention|review, can|may|might|could cause|lead_to`,
+
+  /** What follows was the subject of advice, which may be one thing or a list. */
+  topic: `${TOLD} [him|her|them|patient|pt|given] about|re|regarding|on|of|that, warned, counselled|counseled`,
+
+  /** What follows is a list of things to watch for. */
+  warning: `
+    safety net|netted|netting|nets, safetynet|safetynetted|safetynetting, sn advice|given|re, return|er|ed precautions, worsening advice, side effects|effect including|such_as,
     discussed|explained|reviewed|covered|knows|understands|aware_of [the] [possible|potential|common] risks|risk|signs|symptoms_of|red_flags|red_flag|warning|side_effects|complications,
-    red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, risks discussed|explained|include|including, can|may|might|could cause|lead_to`,
+    red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, risks discussed|explained|include|including`,
 
   /** What follows is a risk or an aim. */
   risk: `
     risk|risks|chance|fear|prevention of, risk|risks|risk_factors|risk_factor|prophylaxis|screening|screen|screened|vaccinated|vaccination|vaccine for|against,
-    counselled|counseled, prevent|prevents|preventing, to avoid, protect|protection against|from, immune|immunity to, afraid|scared|frightened of`,
+    prevent|prevents|preventing, to avoid, protect|protection against|from, immune|immunity to, afraid|scared|frightened of`,
 
   /** What comes just before is a topic of advice, a risk or an aim. */
   advice: `

@@ -22,7 +22,7 @@ function isListedToWatchFor(note: Note, match: Span): boolean {
   );
 }
 
-const HAS_IT = /\b(?:has|had|having|got)\b/i;
+const HAS_IT = /\b(?:has|had|having|got|and is)\b/i;
 const ON_CONDITION = /\b(?:if|when|whenever|should|unless|who|anyone)\b/i;
 
 /** Advice gives limits, as in "38 or more"; a plain value was measured. */
