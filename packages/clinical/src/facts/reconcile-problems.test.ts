@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { reconcileProblems } from './index.ts';
+import { extractFacts, reconcileProblems } from './index.ts';
 import { factsOf } from './testing.ts';
 
 const problemsAfter = (notes) => reconcileProblems(factsOf(notes));
@@ -37,3 +37,11 @@ it('keeps the condition behind an episode that has passed', () =>
       '2026-01-05': 'Asthma.',
     }).find(({ id }) => id === 'heart failure'),
   ).toMatchObject({ status: 'active' }));
+
+it.each([
+  ['Parent and teacher questionnaires do not support autism.', ['ruled-out']],
+  ['Needs endocarditis cover.', []],
+  ['Trace mitral regurgitation.', []],
+])('gives the patient no diagnosis from "%s"', (text, statuses) =>
+  expect(extractFacts(text).map(({ status }) => status)).toEqual(statuses),
+);

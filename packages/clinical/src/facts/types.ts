@@ -68,8 +68,8 @@ export type MedicineFact = Found &
     replaces?: boolean;
     /** The sentence sets it against the medicine now in use, or closes its period, so it has ended if it was being taken. */
     isFormer?: boolean;
-    /** Which way its words point when its verb settles nothing. Only the history can say what follows from that. */
-    leaning?: 'use' | 'unclear' | 'doubt' | 'end';
+    /** Which way its words point when its verb settles nothing. `company` is a place in a list and no more. */
+    leaning?: 'use' | 'company' | 'unclear' | 'doubt' | 'end';
     isSlowRelease?: boolean;
     /** The text tells of what seems an allergic reaction to it. */
     isBlamed?: boolean;

@@ -74,7 +74,7 @@ export const CONTEXT_CUES = {
 
   /** What comes just before is a topic of advice, a risk or an aim. */
   advice: `
-    advice, precautions, warning signs, red flags, leaflet, prophylaxis, prevention, protection, screening, risk, vaccine|vaccination|vacc|vax|shot|booster|jab|vaccines|shots|boosters|jabs|immunisation|immunization, awareness, education,
+    advice, precautions, warning signs, red flags, leaflet, prophylaxis, cover, prevention, protection, screening, risk, vaccine|vaccination|vacc|vax|shot|booster|jab|vaccines|shots|boosters|jabs|immunisation|immunization, awareness, education,
     signs|symptoms|red_flags|warning_signs|risks|risk [were|was] discussed|explained|covered,
     red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, safety net|netted|netting`,
 
@@ -105,7 +105,7 @@ export const CONTEXT_CUES = {
   doubt: `
     ?, possible|possibly|poss, probable|probably|prob, likely, unlikely [to_be], suspect|suspected|suspicious|susp [of|for], suspicion of|for, query, questionable, presumed|presumptive,
     r/o, rule out, exclude, suggestive of, concern|concerning|worrisome for, concerned|worried about, question of, possibility of, differential|differentials|ddx|dd [diagnosis|diagnoses],
-    may|might|could be|have|represent, thought it was, wonders|wondered|wondering [about], maybe|perhaps, versus|vs, evaluate|assess|test|check|investigate|evaluation|workup|work_up for,
+    may|might|could be|have|represent, thought it was, convinced [that] he|she has, wonders|wondered|wondering [about], maybe|perhaps, versus|vs, evaluate|assess|test|check|investigate|evaluation|workup|work_up for,
     cannot|cant|can_not|could_not|unable_to|not|doesnt [fully|completely] exclude|rule_out, not sure|certain|clear [if|whether], unsure|unclear|uncertain if|whether`,
   doubted: `
     suspected, possible, probable, likely, unlikely, queried, a concern|possibility, versus|vs,

@@ -3,7 +3,14 @@ import { daysBetween } from '../reading.ts';
 import { IN_USE } from './action.ts';
 import { formsMeant } from './forms.ts';
 import { belongsTo, subjectsOf } from './subjects.ts';
-import { end, isActive, keyOf, type Event, type Timeline } from './timeline.ts';
+import {
+  end,
+  isActive,
+  keyOf,
+  open,
+  type Event,
+  type Timeline,
+} from './timeline.ts';
 
 /** How long the record must go on, and how many other medicines it must show in use, before silence means an end. */
 const SILENCE = {
@@ -12,16 +19,32 @@ const SILENCE = {
   unclear: { days: 1095, others: 3 },
 };
 
-/** A mention that leans to use counts as use, but does not undo a stated stop, nor list a medicine taken only in passing. */
-export function asLeaning(timelines: Set<Timeline>, fact: Event): Event {
-  if (fact.leaning !== 'use') return fact;
+const isDoubt = (leaning = ''): leaning is keyof typeof SILENCE =>
+  leaning in SILENCE;
+
+/**
+ * A mention that leans to use counts as use, but never undoes a stated stop.
+ * It lists a new medicine only if that is called long-term, or an earlier entry has named it.
+ */
+export function asLeaning(
+  timelines: Set<Timeline>,
+  fact: Event,
+  namedEarlier: Set<string>,
+): Event {
+  const { leaning, action, longTerm } = fact;
+  if (leaning !== 'use' && leaning !== 'company') return fact;
   const forms = [...timelines].filter(({ key }) => key === keyOf(fact));
-  const isTaken =
-    forms.some((form) => isActive(form) || (form.isPresumed && form.lastUse)) ||
-    (fact.longTerm && forms.every(({ isPresumed }) => isPresumed));
-  const isOneDose =
-    fact.action === 'given' && forms.every((form) => !form.isLasting);
-  return isTaken && !isOneDose ? { ...fact, action: 'taking' } : fact;
+  const isNew =
+    leaning === 'use' &&
+    forms.every(({ isPresumed }) => isPresumed) &&
+    (longTerm ??
+      (namedEarlier.has(keyOf(fact)) && open(fact).usualDays === undefined));
+  const isTaken = forms.some(
+    (form) =>
+      (isActive(form) || (form.isPresumed && form.lastUse)) &&
+      (action !== 'given' || form.isLasting),
+  );
+  return isNew || isTaken ? { ...fact, action: 'taking' } : fact;
 }
 
 /** Keeps, for each medicine in use, a last mention that may have ended it. */
@@ -45,7 +68,7 @@ export function noteDoubt(
       (action === 'given' ||
         (action === 'mentioned' && !leaning && form.doubt?.leaning !== 'end'));
     if (isInUse || isSeenSince) form.doubt = undefined;
-    if (!leaning || leaning === 'use') continue;
+    if (!isDoubt(leaning)) continue;
     const isBesideUse = !isInUse && form.lastUse?.entryId === entryId;
     const isTooSlight =
       (leaning !== 'end' && isBesideUse) ||
@@ -59,7 +82,7 @@ export function noteDoubt(
 export function settleDoubt(timeline: Timeline, events: Event[]): void {
   const { doubt, lastUse } = timeline;
   const leaning = doubt?.leaning;
-  if (!doubt || !leaning || leaning === 'use' || !lastUse) return;
+  if (!doubt || !isDoubt(leaning) || !lastUse) return;
   if (timeline.status !== 'current') return;
   const others = events.filter(
     (fact) =>

@@ -124,8 +124,9 @@ export function leaningOf(
     !negated &&
     !historical &&
     !TELLS_OF_PAST.test(words);
-  const isInCompany = action === 'mentioned' && listed >= SHORTEST_LIST;
-  if (isPresent && (hasUse || isInCompany)) return 'use';
+  if (isPresent && hasUse) return 'use';
+  if (isPresent && action === 'mentioned' && listed >= SHORTEST_LIST)
+    return 'company';
   return action === 'given' || hasUse ? undefined : 'unclear';
 }
 

@@ -23,6 +23,12 @@ import { use } from './use.ts';
 type Timelines = Set<Timeline>;
 
 const STATUS_ORDER = ['current', 'held', 'stopped', 'completed'];
+const MAY_LEAD_TO_USE = new Set([
+  'mentioned',
+  'considered',
+  'planned',
+  'given',
+]);
 const SHORTEST_FULL_LIST = 3;
 const SHORTEST_TRUSTED_LIST = 5;
 
@@ -167,16 +173,19 @@ export function reconcileMedicines(
     .map(({ fact }) => fact);
 
   const timelines: Timelines = new Set();
+  const namedEarlier = new Set<string>();
   let entry: Event[] = [];
   events.forEach((said, i) => {
     if (!entry.length || said.statedDate)
       for (const timeline of timelines) advance(timeline, happenedOn(said));
-    const fact = asLeaning(timelines, said);
+    const fact = asLeaning(timelines, said, namedEarlier);
     apply(timelines, fact, entry);
     noteDoubt(timelines, fact, entry);
     entry.push(fact);
     if (events[i + 1]?.entryId === fact.entryId) return;
     noteOmissions(timelines, entry);
+    for (const each of entry)
+      if (MAY_LEAD_TO_USE.has(each.action)) namedEarlier.add(keyOf(each));
     entry = [];
   });
 

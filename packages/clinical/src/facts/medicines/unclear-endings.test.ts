@@ -66,6 +66,12 @@ describe('a last mention that no verb settles', () => {
     expect(find('apixaban', entries).status).toBe('current');
   });
 
+  it('lists one that was proposed and is later supplied', () => {
+    const supplied = { '2021-01-05': 'Mirabegron supplied.' };
+    const proposed = { '2020-02-03': 'Consider mirabegron.', ...supplied };
+    expect(find('mirabegron', proposed).status).toBe('current');
+  });
+
   it('does not undo a stated stop', () => {
     const entries = {
       '2019-03-04': 'Start amlodipine 5 mg od.',
