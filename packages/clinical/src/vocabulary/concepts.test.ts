@@ -39,6 +39,7 @@ describe('findConcepts', () => {
     ['pain in her left knee', 'knee pain'],
     ['carcinoma of the prostate', 'prostate cancer'],
     ['malignancy of the bile duct', 'cholangiocarcinoma'],
+    ['Lp(a)', 'lipoprotein a'],
     ['pre-dose amikacin', 'amikacin level'],
   ])('reads %j as %s', (text, id) => {
     expect(inNote(text)).toEqual([id]);

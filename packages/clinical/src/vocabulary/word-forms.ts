@@ -8,6 +8,7 @@ const ABBREVIATION_PLURAL = /^[A-Z]{2,}s$/;
 const PLURAL = /..[^isu]s$/;
 const PLURAL_IN_ES = /(?:[sx]|[cs]h)es$/;
 const PLAIN_WORDS = /^[a-z ]+$/;
+const BRACKETED_ENDING = /^\w\(a\)$/;
 const LINKS = new Set(['of', 'in', 'on', 'to']);
 const AFTER_LINK = new Set([
   'the',
@@ -20,7 +21,7 @@ const AFTER_LINK = new Set([
   'right',
 ]);
 
-/** In "pain in the left knee", "in the left" is one word, "in". */
+/** In "pain in the left knee", "in the left" is one word, "in". In "Lp(a)" the brackets belong to the "a". */
 export function phraseWordsOf(text: string): PhraseWord[] {
   const found: PhraseWord[] = [];
   for (const { start, end, word } of words(text)) {
@@ -32,6 +33,8 @@ export function phraseWordsOf(text: string): PhraseWord[] {
       start === last.end + 1
     )
       last.end = end;
+    else if (BRACKETED_ENDING.test(text.slice(start - 2, end + 1)))
+      found.push({ start: start - 1, end: end + 1, word, written: word });
     else found.push({ start, end, word, written: text.slice(start, end) });
   }
   return found;

@@ -22,7 +22,7 @@ decitabine, Dacogen
 fludarabine, Fludara
 cladribine, Mavenclad, Leustat
 pemetrexed, Alimta
-hydroxycarbamide, hydroxyurea, Hydrea, Litalir, Siklos, Droxia | | sickle cell disease, polycythaemia, essential thrombocythaemia
+hydroxycarbamide, hydroxyurea, Hydrea, Litalir, Siklos, Droxia, hu! | | sickle cell disease, polycythaemia, essential thrombocythaemia
 trifluridine, Lonsurf
 irinotecan, Campto, Camptosar, Onivyde
 topotecan, Hycamtin

@@ -200,7 +200,7 @@ daclatasvir, Daklinza | | hepatitis c
 bulevirtide, Hepcludex | | hepatitis d | long
 adefovir, Hepsera | | hepatitis b | long
 # antiretroviral, haart, arv, hiv medication, art!, hiv treatment!, hiv drug, hiv tablet, anti-retroviral | antiviral | hiv | long
-tenofovir, tenofovir disoproxil, tenofovir alafenamide, Viread, Vemlidy | | hepatitis b
+tenofovir, tenofovir disoproxil, tenofovir alafenamide, Viread, Vemlidy, tdf, taf? | | hepatitis b
 emtricitabine, Emtriva
 lamivudine, Epivir, Zeffix
 abacavir, Ziagen

@@ -40,7 +40,7 @@ liver disease, liver problem, chronic liver disease, cld, liver damage, hepatopa
  Gilbert's syndrome, gilbert's disease, meulengracht > bilirubin
  Wilson's disease < genetic condition
  Budd-Chiari syndrome, budd chiari
-haemochromatosis, iron overload, ?too much iron < genetic condition > ferritin
+haemochromatosis, ?too much iron < genetic condition, iron overload > ferritin
 chronic pancreatitis < pancreatitis
 pancreatic insufficiency, exocrine pancreatic insufficiency, PEI, pancreatic exocrine insufficiency > pancreas
 functional dyspepsia, non ulcer dyspepsia < indigestion > stomach

@@ -17,6 +17,7 @@ blood disorder, haematological disorder, haematological disease, blood disease, 
 over-anticoagulation, supratherapeutic inr, overanticoagulation, over anticoagulated > inr
 clonal haematopoiesis, ccus
 methaemoglobinaemia > methaemoglobin
+iron overload, transfusional haemosiderosis > ferritin
 # condition, long-term
 pernicious anaemia < anaemia, vitamin b12 deficiency, autoimmune disease
 aplastic anaemia < anaemia > bone marrow

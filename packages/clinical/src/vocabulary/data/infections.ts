@@ -153,7 +153,7 @@ micro-organism, organism, pathogen, ?bug, ?germ, microorganism, microbe, infecti
   Gram-positive bacteria, gram positive
   Morganella
   Corynebacterium
-  Cutibacterium, propionibacterium
+  Cutibacterium, propionibacterium, cutibacterium acnes, propionibacterium acnes
   Clostridium perfringens
   Ureaplasma
   Gardnerella

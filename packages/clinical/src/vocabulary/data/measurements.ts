@@ -107,7 +107,7 @@ blood sugar test, ?sugar, ?sugars, sugar level, glycaemic control, diabetes cont
 ketones, blood ketones, ketone, beta hydroxybutyrate
 c-peptide > diabetes
 lipids, lipid profile, lipid panel, lipid, ?blood fats, cholesterol panel, ?cholesterol test > hyperlipidaemia
- cholesterol, total cholesterol, chol, TC #, serum cholesterol > ldl cholesterol, hdl cholesterol, hyperlipidaemia
+ cholesterol, total cholesterol, chol, TC #, serum cholesterol > ldl cholesterol, hdl cholesterol, hyperlipidaemia, non-hdl cholesterol
  LDL cholesterol, ldl, ldl c, low density lipoprotein, bad cholesterol, ldlc, ldl chol
  HDL cholesterol, hdl, hdl c, high density lipoprotein, good cholesterol
  non-HDL cholesterol, non hdl

@@ -153,7 +153,7 @@ talking therapy, psychotherapy, psychological therapy, talk therapy, iapt, thera
 electroconvulsive therapy, ECT, electroshock, ?shock therapy, ?shock treatment
 transcranial magnetic stimulation, rtms
 detoxification, detox, detoxed, withdrawal treatment, qualified withdrawal > addiction
-opioid substitution therapy, opioid substitution, opioid agonist therapy, medication assisted treatment, moud, supervised consumption > opioid dependence
+opioid substitution therapy, opioid substitution, opioid agonist therapy, medication assisted treatment, moud, supervised consumption, OST > opioid dependence
 motivational interviewing
 # topic
 compulsory admission, sectioned, mental health act, involuntary admission, involuntary hold, community treatment order, involuntary commitment, section 136, under section, mha assessment, 5150, baker act, psychiatric hold < hospital admission

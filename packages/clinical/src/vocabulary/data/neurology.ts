@@ -24,7 +24,7 @@ transverse myelitis > spinal cord
 optic neuritis, retrobulbar neuritis > optic nerve
 cauda equina syndrome, cauda equina, CES > spine
 spinal cord compression, cord compression, mscc, myelon compression, cord impingement > spinal cord
-seizure, convulsion, fitting episode, ?fits, ?a fit, ?last fit, ?first fit, ?recent fit, had a fit, postictal, post ictal, epileptic fit, epileptic attack, seizing, ictal > epilepsy = a fit
+seizure, convulsion, fitting episode, ?fits, ?a fit, ?last fit, ?first fit, ?recent fit, had a fit, postictal, post ictal, epileptic fit, epileptic attack, seizing, ictal, sz > epilepsy = a fit
  tonic-clonic seizure, tonic clonic, grand mal, gtcs, generalised seizure
  focal seizure, partial seizure, focal aware seizure, focal impaired awareness, jacksonian
  absence seizure, petit mal, staring spell, staring episode, vacant episode

@@ -76,7 +76,7 @@ gallbladder cancer > gallbladder
 gastrointestinal stromal tumour, GIST
 neuroendocrine tumour, carcinoid, neuroendocrine neoplasm, neuroendocrine neoplasia, NET, pnet
  neuroendocrine carcinoma
-prostate cancer, prostate carcinoma, prostate ca, ca prostate, prostatic adenocarcinoma, prostate adenocarcinoma, adenocarcinoma of the prostate, cancer of the prostate, prostatic carcinoma, acinar adenocarcinoma, PCa, mhspc < prostate tumour, prostate problem > prostate
+prostate cancer, prostate carcinoma, prostate ca, ca prostate, prostatic adenocarcinoma, prostate adenocarcinoma, adenocarcinoma of the prostate, cancer of the prostate, prostatic carcinoma, PCa, mhspc < prostate tumour, prostate problem > prostate
  castration-resistant prostate cancer, crpc, mcrpc
 bladder cancer, urothelial carcinoma, transitional cell carcinoma, tcc, urothelial cancer, nmibc, mibc, urinary bladder cancer < bladder tumour > bladder
 kidney cancer, renal cell carcinoma, rcc, renal cancer, renal cell cancer, ccrcc, hypernephroma < kidney tumour > kidney

@@ -171,7 +171,7 @@ gynaecological surgery, gynae surgery, gynaecological operation < surgery
  ovarian cystectomy > ovary
  myomectomy > fibroids
  endometrial ablation, novasure > endometrium
- dilation and curettage, d&c, erpc, dilatation and curettage, uterine curettage, suction curettage, uterine evacuation > uterus
+ dilation and curettage, erpc, dilatation and curettage, uterine curettage, suction curettage, uterine evacuation, D&C > uterus
  loop excision of the cervix, lletz, leep, cone biopsy, conisation, cervical cone > cervix
  prolapse repair, colporrhaphy, sacrocolpopexy > pelvic organ prolapse
  mid-urethral sling, tvt, colposuspension, tension free vaginal tape, transobturator tape, bladder sling > stress incontinence

@@ -89,7 +89,7 @@ bronchodilator reversibility, reversibility > spirometry
 hilar lymphadenopathy, mediastinal lymphadenopathy < lymphadenopathy > chest
 honeycombing > pulmonary fibrosis
 cavitation, cavitating lesion > lung
-subcutaneous emphysema, surgical emphysema
+subcutaneous emphysema, surgical emphysema, skin emphysema, soft tissue emphysema
 dullness to percussion
 pleural thickening > pleura
 mucus plugging, mucus plug, secretion retention > lung

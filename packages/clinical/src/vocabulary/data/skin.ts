@@ -111,6 +111,7 @@ moisture lesion, moisture associated skin damage
 injection site reaction < adverse drug reaction, skin reaction
 panniculitis
 Sweet syndrome
+poison ivy dermatitis, poison oak dermatitis < rash > poison ivy
 # test
 psoriasis area and severity index, pasi > psoriasis
 dermatology life quality index, dlqi
