@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import { takingTurns } from '../../models/processes.ts';
 
 /** Enough to keep the encoders busy. More only share the request thread, and hold up reads. */
-const AT_ONCE = 3;
+const AT_ONCE = 2;
 /** By then a question is waiting for a language model, which takes nothing from the others. */
 const LONGEST_TURN_MS = 1_000;
 
