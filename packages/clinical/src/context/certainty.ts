@@ -35,7 +35,7 @@ function isConditionalOn(place: Place, cue: ContextCue): boolean {
 const HAS_ONSET =
   /\b(?:since|yesterday|last night|this (?:morning|afternoon|evening)|ago|for \d+ (?:hours|days|weeks))\b/;
 const STATES_HAVING = /(?:^|\b(?:he|she|and) )(?:is|has|had|was)\b/;
-const MOVES_ON = /^(?:yesterday|last \w+|earlier) ,|^, then\b/;
+const MOVES_ON = /^(?:yesterday|last \w+|earlier) ,|^(?:\w+ )?, then\b/;
 const LOOKS_AHEAD = /\b(?:if|when|should|risks?|may|might|can|could|to)\b/;
 
 /** "Advice re cough since Monday", "advised that he has…": advice has no onset, and nobody has it. */

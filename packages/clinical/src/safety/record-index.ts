@@ -1,6 +1,8 @@
 import type { DatedFact } from '../facts/index.ts';
 import { isA } from '../vocabulary/index.ts';
+import { daysSince } from './drug-use/days.ts';
 import { oncePer } from './once.ts';
+import type { SafetyContext } from './types.ts';
 
 const placesById = oncePer((facts: DatedFact[]) => {
   const places = new Map<string, number[]>();
@@ -20,3 +22,17 @@ export const factsAbout = (facts: DatedFact[], concepts: string[]) =>
     )
     .sort((a, b) => a - b)
     .map((at) => facts[at]!);
+
+/** The latest fact from these last days whose sentence has this wording, for what the facts do not read themselves. */
+export const latelySaid = (
+  { facts, today }: SafetyContext,
+  wording: RegExp,
+  days: number,
+) => {
+  const lastOld = facts.findLastIndex(
+    ({ date }) => daysSince(date, today) > days,
+  );
+  return facts
+    .slice(lastOld + 1)
+    .findLast(({ excerpt }) => wording.test(excerpt));
+};

@@ -1,4 +1,4 @@
-import { classesOf } from '../../drugs/index.ts';
+import { classesOf, findDrugs } from '../../drugs/index.ts';
 import {
   reconcileAllergies,
   type AllergyFact,
@@ -86,9 +86,24 @@ const RETRACTED =
 const CLEARED =
   /\bcan (?:now |safely )?(?:have|take|receive)|safe to|confirm|\btest|challenge/i;
 
+const PROVED_TO_BE = /\b(?:proved|turned out) to be (.*)/i;
+const STILL_A_REACTION =
+  /allerg|reaction|drug|medic|tablet|caus|true|real|genuine|anaphyla|oedema|edema|urticari|hives|syndrome|sjs|dress|severe|serious/i;
+
+/** "Rash put down to X proved to be scabies." */
+function hadAnotherCause(sentence: string) {
+  const cause = PROVED_TO_BE.exec(sentence)?.[1];
+  return (
+    cause !== undefined &&
+    !STILL_A_REACTION.test(cause) &&
+    findDrugs(cause).length === 0
+  );
+}
+
 /** A bare denial cancels nothing, but a later "not allergic, and can have it" does. */
 const isCleared = ({ substance, sources }: ProseAllergy, facts: DatedFact[]) =>
   RETRACTED.test(sources.at(-1)!.excerpt) ||
+  hadAnotherCause(sources.at(-1)!.excerpt) ||
   facts.some(
     (fact) =>
       fact.kind === 'allergy' &&

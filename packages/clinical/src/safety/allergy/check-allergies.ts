@@ -17,6 +17,7 @@ import {
   recordedAllergens,
   type Allergen,
 } from './allergens.ts';
+import { clippedUses } from './clipped-names.ts';
 import { findConflicts } from './conflict.ts';
 import { disproves, doubtsIn } from './doubts.ts';
 import { tellingWords } from './read-substance.ts';
@@ -75,6 +76,7 @@ export function checkAllergies(signs: Signs): SafetyFinding[] {
 
   const uses = [
     ...usesInNote(signs),
+    ...clippedUses(signs),
     ...recorded.flatMap((each) => unlistedUses(signs, each)),
   ];
   const unmentioned = currentMedicines(context).filter(

@@ -15,15 +15,15 @@ const SEVERE_REACTION = patternOf(String.raw`
   (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine), epi ?(?:x ?\d|given|pen used),
   (?:hypotens|collaps)\w+\W+(?:and )?(?:wheez|hives|urticari|bronchospasm), stridor,
   testing (?:identified|confirmed), (?:skin|prick|patch|intradermal|ige) (?:\w+ ){0,2}positive, lifelong avoidance, culprit, re-?expos, re-?challeng,
-  (?:makes|made|triggers|triggered) (?:\w+ ){0,2}(?:asthma|wheez|break out|swell)`);
+  (?:makes|made|triggers|triggered|brings on|brought on|sets? off) (?:\w+ ){0,2}(?:asthma|wheez|break out|swell)`);
 /** Told as following the drug, one of these is a reaction to it; so are two of the next. */
 const TELLING_SIGN = patternOf(`
-  hives, urticari, welts, (?:broke|came) out, asthma attack, bronchospasm`);
+  hives, urticari, welts, blistering, (?:broke|came) out, asthma attack, bronchospasm`);
 const SIGN = patternOf(
   'wheez, flush, rash, collaps, hypotens, swell, swollen, breathless, tight',
 );
 const FOLLOWS_DRUG =
-  /\b(?:after|following|during|(?:minutes|hours?) (?:of|into)) (?:(?:the|her|his|an?|iv|im|oral|ct|first|second|doses?|of|taking|starting|having) ){0,4}$/i;
+  /\b(?:after|following|during|(?:minutes|hours?) of|(?:minutes|hours?|days?|weeks?) into) (?:(?:the|her|his|an?|iv|im|oral|ct|first|second|doses?|of|taking|starting|having) ){0,4}$/i;
 const GOT_BETTER = patternOf(
   'better, cleared, improv, settled, resolved, eased',
 );
@@ -111,6 +111,20 @@ function onlyDrug(facts: Dated<MedicineFact>[]) {
     : undefined;
 }
 
+const TAKEN_BEFOREHAND = /\b(?:took|first (?:dose|tablet))\b/i;
+
+/** A drug taken, and then adrenaline given for no other reason, is anaphylaxis by another name. */
+const neededAdrenaline = (entry: DatedFact[], drugs: Dated<MedicineFact>[]) =>
+  drugs.some(({ excerpt }) => TAKEN_BEFOREHAND.test(excerpt)) &&
+  !entry.some(({ excerpt }) => OTHER_CAUSE.test(excerpt)) &&
+  entry.some(
+    (fact) =>
+      fact.kind === 'medicine' &&
+      fact.action === 'given' &&
+      fact.ingredients.includes('adrenaline') &&
+      fact.start > drugs[0]!.sentence.end,
+  );
+
 type Suspect = { fact: Dated<MedicineFact>; reaction: Reaction };
 
 /** The drug that a story blames, the only one in a sentence that tells of a reaction, or the only one in an entry that diagnoses one. */
@@ -131,7 +145,7 @@ function suspectIn(entry: DatedFact[]): Suspect | undefined {
         (fact) => tellsOf(SEVERE_REACTION, fact) || isFollowedBySigns(fact),
       ),
     ) ??
-    (isDiagnosed && onlyDrug(drugs)
+    ((isDiagnosed || neededAdrenaline(entry, drugs)) && onlyDrug(drugs)
       ? drugs.find(({ action }) => EXPOSURES.includes(action))
       : undefined);
   if (severe) return { fact: severe, reaction: 'severe' };

@@ -3,7 +3,8 @@ import { conceptOf } from '../../vocabulary/index.ts';
 import { daysSince } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
 import { lapses, stillCounts, type Party } from './party.ts';
-import { ENDS_PREGNANCY, mayConceive, pregnancyMentions } from './pregnancy.ts';
+import { ENDS_PREGNANCY, gestationOnRecord } from '../gestation.ts';
+import { mayConceive, pregnancyMentions } from './pregnancy.ts';
 import { factsAbout } from '../record-index.ts';
 
 const SUSPICION_DAYS = 60;
@@ -90,7 +91,10 @@ export function findCondition(
   if (id === 'pregnancy' && signs.evidenceOf('just delivered'))
     return undefined;
   const { spans, isEnded } = inNote(signs, id, ever);
-  const recorded = isEnded ? undefined : inRecord(signs, id, ever);
+  const recorded = isEnded
+    ? undefined
+    : (inRecord(signs, id, ever) ??
+      (id === 'pregnancy' ? gestationOnRecord(signs.context) : undefined));
   const fact =
     recorded && id === 'pregnancy' && hasPregnancyEnded(signs, recorded.date)
       ? undefined

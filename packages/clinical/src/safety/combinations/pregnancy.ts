@@ -1,5 +1,6 @@
 import { spanOf } from '../../text/index.ts';
 import { anyOf } from '../drug-use/index.ts';
+import { latelySaid } from '../record-index.ts';
 import type { Signs } from '../signs/index.ts';
 import type { Party } from './party.ts';
 
@@ -12,13 +13,10 @@ const PREGNANT = String.raw`\b${anyOf(String.raw`
   (?:lmp|period) (?:\S+ ){1,8}test (?:\w+ )?positive, home test (?:\w+ )?positive, viable pregnancy, dating scan, pregnancy\W+(?:at |now )?\d\d? weeks, weeks into (?:her|the) pregnancy,
   edd, primigravida, (?:antenatal|prenatal|ob) (?:visit|check|review|appointment), booking (?:visit|appointment)`)}\b`;
 
-export const ENDS_PREGNANCY = [
-  'childbirth',
-  'pregnancy loss',
-  'termination of pregnancy',
-];
-
 const SAYS_FEMALE = /\b(?:she|her|woman|female|girl|lady|\d\d ?F)\b/i;
+const TRYING =
+  /(?<!\b(?:not|no longer|wife|partner|daughter)(?: is)? )\b(?:trying (?:for a baby|to conceive|to get pregnant)|planning (?:a )?pregnancy)/i;
+const TRYING_DAYS = 365;
 const FERTILE_AGES = { from: 12, to: 50 };
 
 export const pregnancyMentions = ({ text, context, matchAt }: Signs) =>
@@ -29,6 +27,14 @@ export const pregnancyMentions = ({ text, context, matchAt }: Signs) =>
       );
 
 export function mayConceive({ age, text, context }: Signs): Party | undefined {
+  const trying = latelySaid(context, TRYING, TRYING_DAYS);
+  if (context.sex !== 'male' && (trying || TRYING.test(text)))
+    return {
+      id: 'may conceive',
+      label: 'plans for a pregnancy',
+      spans: [],
+      facts: trying ? [trying] : [],
+    };
   const isFemale =
     context.sex === 'female' ||
     (context.sex !== 'male' && SAYS_FEMALE.test(text));

@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** NaN for an undated document, which is then neither recent nor old. */
 export const daysSince = (date: string, today: string) =>

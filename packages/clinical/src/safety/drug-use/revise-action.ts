@@ -20,6 +20,15 @@ const ISSUED = patternOf(`
   (?:script|prescription|rx) (?:sent|issued|done|given|written), (?:continue|finish|complete) the course`);
 const CHOSEN =
   /(?<!\b(?:not|never|n.t) )\b(?:go for|go with|opt for|with (?:and|&) without(?: iv)?|treat [^.;]{0,30}with) $/i;
+/** Dictation has no commas, so an earlier "no" or relative may seem to reach the order. */
+const ORDERED =
+  /\b(?:let.?s|we.ll|i.ll|(?:we|i) will|going to|gonna)(?: just| go ahead and)? (?:do|start|give|try|add|use|prescribe|send(?: in)?|put (?:him|her|you) on)(?: (?:him|her|you|on|some|the|a course of))* $/i;
+const NOT_ORDERED = /\b(?:not|never|n.t|was|were) going to [\w ]*$/i;
+/** In "no exudate amoxicillin 500 mg" the denial has its own object. */
+const DENIES_ANOTHER =
+  /\b(?:no|nil|denies) (?:(?!(?:more|further|longer|for|of|to|or|nor|on|with|from|any|taking|using|oral|iv|regular|extra|additional|repeat|new|other|the) )[a-z]+ ){1,5}$/i;
+const FIRST_TIME = /^[^.;§]{0,40}\bnever (?:\w+ ){1,2}before\b/i;
+const ORDER_OPENS = /^\W*(?:start|give|prescribe|try|add|commence) $/i;
 const ONLY_ADVICE = /^\W*not to be taken (?:with|if)\b/i;
 const LEFT_BEHIND =
   /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|switched off |cancell?ed (?:the |her |his )?|bracelet for |would (?:\w+ )?have (?:\w+ ){1,2})$/i;
@@ -27,12 +36,18 @@ const TO_BE_HELD =
   /^[^.;§]{0,20}\b(?:which|that) (?:\w+ )?(?:will|(?:is|are|has been told|knows) to) (?:be )?(?:hold|held|pause|stop|omit|withh|suspend)/i;
 const FOR_A_WHILE = /^ (?:while|whilst|until|during|meanwhile|for (?:the|\d))/i;
 const STILL_TO_TAKE = /^[^.;§]{0,25}\bto (?:complete|finish)\b/i;
+const WORN_IN_TURNS =
+  /^[^.;§]{0,40}(?:\d ?(?:h|hours?|hrs?|days?|weeks?)? on\b[^.;§]{0,15}\boff\b|\boff (?:at night|overnight|at bedtime))/i;
+const STOPS = /\b(?:stop|discontinu|ceas)/i;
 const COME_OFF = /\b(?:once|since|now|been|coming|came) off (?:the )?$/i;
 const FOR_ANOTHER =
   /^ (?:is |was )?for (?:her|his) (?:grand)?(?:son|daughter|wife|husband|mother|father|child|dog|cat)\b(?!['’])/i;
-const NEVER_TAKEN = /\b(?:never|not) (?:dispensed|collected)\b/i;
+const NEVER_TAKEN =
+  /\b(?:never|not) (?:dispensed|collected)\b|\bwas never (?:prescribed|supplied|issued)\b(?! before)/i;
+const TRIED_BEFORE =
+  /^\W*(?:failed|previous|prior|past) (?:therap\w+|treatments?|medications?|agents|drugs):[^.;]*$/i;
 const BORROWED =
-  /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$/i;
+  /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$|['’]s (?:leftover|left-over|spare) $/i;
 
 const QUESTION =
   /^\W*(?:is|are|was|were|has|have|had|does|did|do|what|when|why|which|who|how|any)\b/i;
@@ -96,6 +111,8 @@ function isTakenUp(
   action: MedicineAction,
   { before, after, next }: Surroundings,
 ) {
+  if (ORDERED.test(before) && !NOT_ORDERED.test(before))
+    return ['avoided', 'other-person', ...UNSETTLED].includes(action);
   if (action === 'avoided')
     return CHOSEN.test(before) || ONLY_ADVICE.test(after);
   if (!UNSETTLED.includes(action)) return false;
@@ -120,7 +137,12 @@ export function reviseAction(
   const { action, dose, frequency } = fact;
   const { before, after } = around;
   const isBare = !dose && !frequency;
-  if (isTakenUp(action, around)) return 'planned';
+  const isDenied = ['avoided', 'not-taking', 'allergy'].includes(action);
+  const isOrderedAnyway =
+    (!isBare && DENIES_ANOTHER.test(before) && !isBarred(around)) ||
+    (ORDER_OPENS.test(before) && FIRST_TIME.test(after));
+  if (isTakenUp(action, around) || (isDenied && isOrderedAnyway))
+    return 'planned';
   if (action === 'allergy' || action === 'avoided') return action;
   const asked = actionAsked(action, around);
   if (asked) return asked;
@@ -133,6 +155,10 @@ export function reviseAction(
     (/\bno $/i.test(before) && FOR_A_WHILE.test(after))
   )
     return 'held';
+  if (action === 'stopped' && WORN_IN_TURNS.test(after) && !STOPS.test(before))
+    return 'taking';
+  if (isBare && action === 'mentioned' && TRIED_BEFORE.test(before))
+    return 'past';
   if (isBare && COME_OFF.test(before)) return 'not-taking';
   if (action === 'completed' && STILL_TO_TAKE.test(after)) return 'taking';
   if (isBare && isBarred(around)) return 'avoided';

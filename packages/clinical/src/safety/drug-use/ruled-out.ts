@@ -68,6 +68,7 @@ const BARRED_AFTER = new RegExp(
 );
 const CULTURE =
   /\b(?:[Ss]ensitiv\w+|[Ss]usceptib\w+|[Rr]esistan\w+)\b[^.;]*$|\b[RS](?::| to)? [§, ]*$/;
+const SENSITIVITY = /^[ :(=-]+[SRI]\)?(?:[,;.]|$)/;
 const REFUSED_NEXT = patternOf(
   `${CANNOT} ${RECEIVE} (?:it|this|that|them), (?:said|say|told(?: her| him| them)?) no\\b, (?:must|should) not take, returned it, before it was (?:dispensed|given|taken), advised against, not with\\b,
   explained why, contra-?indicated, not (?:suitable|safe|possible|appropriate), unsafe, unsuitable`,
@@ -126,6 +127,7 @@ export function isRuledOut({ before, after, next }: Surroundings) {
   if (
     SET_ASIDE_BEFORE.test(before) ||
     CULTURE.test(before) ||
+    SENSITIVITY.test(after) ||
     BEING_TESTED.test(after)
   )
     return true;

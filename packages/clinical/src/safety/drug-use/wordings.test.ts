@@ -6,6 +6,16 @@ import { patientWith } from './test-patient.ts';
 
 /** allergy / reaction / severity | earlier entries | text */
 const ALLERGY_CONFLICTS = `
+Ibuprofen / wheeze / severe | | ankle is sore no swelling let's do naproxen five hundred twice a day
+Penicillin / hives / moderate | | throat is red no exudate amoxicillin 500 mg three times a day
+Penicillin / hives / moderate | | Start amoxicillin, never taken it before.
+Penicillin / hives / moderate | | Febrile overnight, taz 4.5 g q8h.
+Lidocaine / anaphylaxis / severe | | Lidocaine patch to the shoulder, 12 hours on and 12 hours off.
+GTN / collapse / severe | | Glyceryl trinitrate patch, off at night.
+Penicillin / hives / moderate | | Mum's leftover amoxicillin started yesterday, carry on.
+| 2015-03-02 Cannot take ibuprofen, brings on her asthma. | Naproxen 250 bd.
+| 2015-03-02 Blistering rash three weeks into lamotrigine, admitted. | Start Lamictal 25.
+| 2015-03-02 Took diclofenac at 2pm. By 3 had facial swelling and wheeze. Given adrenaline. | Ibuprofen 400 tds.
 | 2021-05-05 Flushed and wheezy after the first dose of cefuroxime. | Cefalexin 500 mg tds.
 Penicillin / rash / moderate | | To take home: senna, co-amoxiclav to complete five days.
  | 2022-02-02 Tried naproxen. That evening her lips ballooned. Won't take it again. | Meloxicam 15 mg daily.
@@ -171,6 +181,11 @@ Ondansetron / anaphylaxis / severe | | Zofran ODT prn.
 `;
 
 const NO_ALLERGY_CONFLICTS = `
+Penicillin / hives / moderate | | we're not going to give amoxicillin
+Penicillin / hives / moderate | | no need for amoxicillin 500 mg tds
+Penicillin / hives / moderate | | Swab: flucloxacillin S, doxycycline S, erythromycin R.
+Ramipril / angioedema / severe | | Previous treatments: ramipril, atenolol.
+| 2026-02-02 Rash thought to be from amlodipine turned out to be ringworm. | Continue amlodipine.
  | 2022-02-02 Naproxen for a week. Two days later hives after eating prawns. | Meloxicam 15 mg daily.
 Penicillin / rash / moderate | | The dentist suggested amoxicillin, and I rang to say no.
 Penicillin / rash / moderate | | Penicillin allergic so doxycycline 100 mg od.
@@ -305,6 +320,7 @@ Bee stings / anaphylaxis / severe | | Amoxicillin 500 tds.
 
 /** earlier entries | text */
 const DANGEROUS = `
+| 2026-12-10 Hoping for twins, trying to conceive, on folic acid. | Start valproate 300 mg bd.
 2022-06-01 Warfarin for a mechanical valve. | Naproxen 500 bd 5/7.
 2026-11-20 INR 2.6, same dose. | Fluconazole 50 mg daily for a week.
 2026-06-01 AF. Warfarin started, target 2-3. | Gout L hallux. Naproxen 500 bd 5/7.

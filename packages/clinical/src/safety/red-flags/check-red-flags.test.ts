@@ -106,6 +106,8 @@ test.each([
     'Unclear picture. Surgeons will see her immediately.',
     'emergency care called for',
   ],
+  ['Woke with no hearing in the right ear.', 'sudden deafness'],
+  ['Gran saw that the toddler has a white pupil.', 'white pupil in a child'],
   ['Thunderclap headache last week.', 'bleeding in or around the brain'],
 ])('"%s" is flagged as %s', (text, name) => {
   expect(names(text)).toContain(name);
@@ -121,6 +123,8 @@ test.each([
   'Advised to call 999 if chest pain spreads to the arm.',
   'Went over the plan: a swollen painful calf or coughing blood needs same-day care.',
   'Meningitis unlikely.',
+  'Back screen: saddle numbness N, incontinence N.',
+  'Green: carry on.\nRed: lips blue, gasping.',
   'Soft systolic ejection murmur. Several days of back pain.',
   'Stroke in 2021 with residual left-sided weakness, reviewed today.',
   'Has a 6-week-old at home. Temp 38.2 with a cold.',
@@ -249,6 +253,14 @@ describe('history', () => {
       ({ rule }) => rule === `red-flag:${name}`,
     );
     expect(finding.facts).toHaveLength(1);
+  });
+
+  test('a gestation in an earlier entry counts until its term', () => {
+    const text = 'Headache and flashing lights, BP 152/100.';
+    const after = (date) =>
+      names(text, { history: [`${date} 30/40, BP 118/70.`] });
+    expect(after('2026-12-10')).toContain('pre-eclampsia');
+    expect(after('2026-06-10')).not.toContain('pre-eclampsia');
   });
 
   test('treatment that ended long ago no longer counts', () => {

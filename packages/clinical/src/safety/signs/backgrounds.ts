@@ -5,6 +5,8 @@ import type {
   MedicineFact,
 } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
+import { DAY_MS } from '../drug-use/days.ts';
+import { gestationOnRecord } from '../gestation.ts';
 import { factsAbout } from '../record-index.ts';
 import { BACKGROUND_TABLE } from './data/backgrounds.ts';
 import type { Note } from './note.ts';
@@ -17,7 +19,6 @@ export type Evidence = { spans: Span[]; facts: DatedFact[] };
 
 type Background = { days: number; conditions: string[]; drugs: string[] };
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MENTION_DAYS = 180;
 /** Mostly taken for good, so even an old mention counts when nothing later speaks of the drug. */
 const FOR_LIFE = [
@@ -111,7 +112,10 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
     isWithin(last.date, isAmong(last, FOR_LIFE) ? Infinity : MENTION_DAYS)
       ? last
       : undefined;
-  return [problem, medicine?.sources[0] ?? mention].filter(
+  const gestation = conditions.includes('pregnancy')
+    ? gestationOnRecord(note.context)
+    : undefined;
+  return [problem ?? gestation, medicine?.sources[0] ?? mention].filter(
     (fact) => fact !== undefined,
   );
 }

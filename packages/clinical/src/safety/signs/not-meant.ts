@@ -92,6 +92,13 @@ function isTopic(note: Note, match: Span): boolean {
 const RULE_OF_THUMB =
   /^[^.;:=\n]*= ?(?:stop|call|ring|phone|go|seek|attend|urgent|emergency|ambulance|999|911|a&e|e[dr]\b|hospital|same.day)/i;
 
+const ZONE = /(?:^|[\n.])\W*(?:red|amber|yellow)(?: zone)? ?[:=][^.\n]*$/i;
+
+/** "Red: …" in an action plan, which has a green zone too, where a triage colour stands alone. */
+const isZoneOfPlan = (note: Note, match: Span) =>
+  ZONE.test(note.textBefore(match)) &&
+  /\bgreen(?: zone)? ?[:=]/i.test(note.text);
+
 /** Advice, teaching and talk: "Discussed the signs of X", "X means 999", "works on an X helpline". */
 export function isOnlySpokenOf(note: Note, match: Span): boolean {
   const cues = (name: string) => note.findBeside(name, match);
@@ -100,16 +107,20 @@ export function isOnlySpokenOf(note: Note, match: Span): boolean {
     cues('list of advice').some((cue) => cue.end >= match.end) ||
     cues('topic of advice').some((cue) => cue.start === match.end) ||
     isListedToWatchFor(note, match) ||
-    RULE_OF_THUMB.test(note.textAfter(match))
+    RULE_OF_THUMB.test(note.textAfter(match)) ||
+    isZoneOfPlan(note, match)
   );
 }
 
+const TICKED_NO = /^[ :=-]+N(?:[,;.\n]|$)/;
 const DENIED_AFTERWARDS =
   /^(?:[\p{L} ]{0,20}\)?(?::| [-–—]) ?(?:no|none|nil|never|0|denie[sd]|negative|absent)(?: ?[.,;)\n]|$)|(?: and \w+)? (?:(?:is|are) )?(?:spared|unaffected|not (?:involved|affected)))/iu;
 
 /** "Thoughts of self-harm: none", "eyes spared". */
 export const isDeniedAfterwards = (note: Note, { parts }: Match) =>
-  parts.some((part) => DENIED_AFTERWARDS.test(note.textAfter(part)));
+  parts
+    .map(note.textAfter)
+    .some((after) => DENIED_AFTERWARDS.test(after) || TICKED_NO.test(after));
 
 const RELATIVE_CALLED = new Map([
   ['he', /\bher (?:father|dad|husband|brother|uncle|grandfather)/i],

@@ -117,6 +117,7 @@ Bone pain at night [caution]
 White pupil in a child [urgent]
   A white pupil may be a tumour of the eye.
   when: white pupil + age under 12
+  when: white pupil + a young child
 
 Possible myeloma [caution]
   A paraprotein, or bone pain with high calcium, needs urgent investigation.

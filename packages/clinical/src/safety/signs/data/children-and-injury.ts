@@ -67,4 +67,5 @@ missed dialysis: missed/skipped/not-attended .. dialysis/haemodialysis | dialysi
 recent dive: scuba/diver/dive! ~~ surfaced/ascent/surfacing/hour/hours/today/yesterday
 muscle spasms: spasm/spasms ~ muscle/muscles/painful/back/body/generalised
 joint injection: steroid/cortisone/joint/intra-articular injection
+a young child: baby/babys!/infant/toddler/newborn/child/childs!
 `;

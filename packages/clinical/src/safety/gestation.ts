@@ -1,0 +1,33 @@
+import { daysSince } from './drug-use/days.ts';
+import { factsAbout, latelySaid } from './record-index.ts';
+import type { SafetyContext } from './types.ts';
+
+export const ENDS_PREGNANCY = [
+  'childbirth',
+  'pregnancy loss',
+  'termination of pregnancy',
+];
+
+/** A gestation that opens a sentence, as in "34/40" or "30+2" or "34 weeks, BP…". */
+const GESTATION =
+  /^\W*(?:(?:antenatal|anc|midwife|now|g\d ?p\d)\W+(?:\w+ )?)?(?:([1-3]\d|4[0-2])(?:\+[0-6])?\/40\b(?!\/| ?mg)|([1-3]\d|4[01])\+[0-6]\b|([23]\d|40) (?:weeks|wks)[,.:] ?(?:bp|sfh|fundal|fh|fm|urine)\b)/i;
+const LONGEST_PREGNANCY_WEEKS = 42;
+const OLDEST_MOTHER = 60;
+const YOUNGEST_MOTHER = 12;
+
+/** An entry that gives a gestation which has not yet run its course or ended. */
+export function gestationOnRecord(context: SafetyContext) {
+  const { sex, age = YOUNGEST_MOTHER, facts, today } = context;
+  if (sex === 'male' || age < YOUNGEST_MOTHER || age > OLDEST_MOTHER)
+    return undefined;
+  const fact = latelySaid(context, GESTATION, 7 * LONGEST_PREGNANCY_WEEKS);
+  if (!fact) return undefined;
+  const weeks = Number(GESTATION.exec(fact.excerpt)!.slice(1).find(Boolean));
+  const weeksSince = daysSince(fact.date, today) / 7;
+  const hasEnded = factsAbout(facts, ENDS_PREGNANCY).some(
+    ({ date }) => date >= fact.date,
+  );
+  return !hasEnded && weeks + weeksSince <= LONGEST_PREGNANCY_WEEKS
+    ? fact
+    : undefined;
+}
