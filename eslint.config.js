@@ -23,8 +23,8 @@ const layers = {
   ],
   'packages/clinical/src': [
     'text',
-    'context',
     'vocabulary',
+    'context',
     'drugs',
     'facts',
     'verify',

@@ -155,16 +155,18 @@ describe('an upload', () => {
           file: sampleFiles.uploadDocument,
         })
       ).status;
-    const stalled = Array.from({ length: 4 }, () => {
+    const stalled = [];
+    async function statusWithOneMoreStalled() {
       const socket = connect(server.services.settings.port, '127.0.0.1');
+      stalled.push(socket.on('error', () => {}));
       socket.write(
         `POST /recordings HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer ${admin.token}\r\nContent-Type: ${multipart}\r\nContent-Length: ${64 * 1024 * 1024}\r\n\r\n${opening}`,
       );
-      return socket;
-    });
-    await Promise.all(stalled.map((socket) => once(socket, 'connect')));
-    await admin.call('getProfile');
-    await expect.poll(status, { timeout: 20_000 }).toBe(429);
+      await once(socket, 'connect');
+      return status();
+    }
+    await expect.poll(statusWithOneMoreStalled, { timeout: 20_000 }).toBe(429);
+    expect(stalled.length).toBeGreaterThanOrEqual(4);
     for (const socket of stalled) socket.destroy();
     await expect.poll(status, { timeout: 20_000 }).toBe(200);
   });

@@ -45,7 +45,8 @@ arrhythmia, dysrhythmia, irregular heartbeat, abnormal heart rhythm, heart rhyth
  supraventricular tachycardia, svt, avnrt, avrt, atrial tachycardia
  ventricular tachycardia, vt, nsvt, v tach, torsades
  Wolff-Parkinson-White syndrome, wpw, wolff parkinson white
- long QT syndrome, long qt, prolonged qt, qt prolongation, prolonged qtc, lqts, qtc prolongation
+ prolonged QT, long qt, qt prolongation, prolonged qtc, qtc prolongation
+  long QT syndrome, lqts
  Brugada syndrome, brugada
  sick sinus syndrome, tachy brady syndrome, sinus node dysfunction, sinus node disease, sinus arrest, sinus pause, tachycardia bradycardia syndrome
  heart block, av block, atrioventricular block, wenckebach, conduction disorder, conduction disease, conduction abnormality, conduction disturbance, sinoatrial block

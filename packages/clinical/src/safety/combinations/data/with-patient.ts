@@ -37,7 +37,7 @@ flecainide, propafenone | myocardial infarction, ischaemic heart disease, brugad
 pioglitazone | ever bladder cancer | serious | bladder cancer
 beta blocker, rate-limiting calcium blocker, digoxin, ivabradine, amiodarone, cholinesterase inhibitor | complete heart block, second-degree heart block, sick sinus syndrome, heart rate<50 | new | severe bradycardia | pacemaker
 rate-limiting calcium blocker, digoxin | wolff-parkinson-white syndrome | serious | ventricular fibrillation
-strong qt prolonger, qt prolonger, lesser qt prolonger | long qt syndrome, qt interval>499 | serious | torsades de pointes
+strong qt prolonger, qt prolonger, lesser qt prolonger | prolonged qt, qt interval>499 | serious | torsades de pointes
 strong qt prolonger, qt prolonger | qt interval>469 | new | torsades de pointes
 ace inhibitor, sacubitril | ever angioedema, hereditary angioedema | serious | angioedema
 renin-angiotensin blocker | renal artery stenosis | new | acute kidney injury

@@ -30,7 +30,7 @@ recent fertility treatment | 30 | in vitro fertilisation |
 recent head injury | 90 | head injury |
 clot risk | 90 | long journey or immobility, venous thromboembolism, fracture or cast | oestrogen, tamoxifen
 heart risk | always | ischaemic heart disease, myocardial infarction, diabetes, peripheral arterial disease |
-known heart disease | always | heart failure, cardiomyopathy, aortic stenosis, myocardial infarction, long qt syndrome |
+known heart disease | always | heart failure, cardiomyopathy, aortic stenosis, myocardial infarction, prolonged qt |
 known atrial fibrillation | always | atrial fibrillation |
 known aneurysm | always | aortic aneurysm, marfan syndrome |
 heart valve or injecting | always | valve replacement, mechanical heart valve, injects drugs |
