@@ -1,4 +1,4 @@
-import { conceptOf, findConcepts } from '../vocabulary/index.ts';
+import { HAZARD_WORDS } from './data/words.ts';
 import {
   cuesAfter,
   cuesBefore,
@@ -54,23 +54,15 @@ function isToldAsFact(place: Place, cue: ContextCue): boolean {
   );
 }
 
-const NAMES_HAZARDS =
-  /\b(?:risks?|signs|symptoms|flags?|effects?|complications|toxicity|precautions|if|when)\b/;
-
-function isHazard({ id }: { id: string }): boolean {
-  const { kind, course } = conceptOf(id)!;
-  return kind === 'symptom' || (kind === 'condition' && course !== 'long-term');
-}
-
 /** "Warned about rash, fever" goes on listing; "advised on diet, coughing blood" has moved on to the patient. */
 function isPartOfTopic(place: Place, cue: ContextCue): boolean {
   const between = wordsIn(place, cue.next, place.first);
   if (!between.includes(',') || between.includes(':')) return true;
-  const subject = between.slice(0, between.indexOf(',')).join(' ');
   return (
     offersChoice(place, cue) ||
-    NAMES_HAZARDS.test(between.join(' ')) ||
-    findConcepts(subject).some(isHazard)
+    between
+      .slice(0, between.indexOf(','))
+      .some((word) => HAZARD_WORDS.has(word))
   );
 }
 

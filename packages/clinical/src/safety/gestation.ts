@@ -10,7 +10,7 @@ export const ENDS_PREGNANCY = [
 
 /** A gestation that opens a sentence, as in "34/40" or "30+2" or "34 weeks, BP…". */
 const GESTATION =
-  /^\W*(?:(?:antenatal|anc|midwife|now|g\d ?p\d)\W+(?:\w+ )?)?(?:([1-3]\d|4[0-2])(?:\+[0-6])?\/40\b(?!\/| ?mg)|([1-3]\d|4[01])\+[0-6]\b|([23]\d|40) (?:weeks|wks)[,.:] ?(?:bp|sfh|fundal|fh|fm|urine)\b)/i;
+  /^\W*(?:(?:antenatal|anc|midwife|now|g\d ?p\d)\W+(?:\w+ )?)?(?:([1-3]\d|4[0-2])(?:\+[0-6])?\/40\b(?!\/| ?(?:mg|o[dsu]\b|vision|acuity|left|right|both|[lr]e?\b))|([1-3]\d|4[01])\+[0-6]\b|([23]\d|40) (?:weeks|wks)[,.:] ?(?:bp|sfh|fundal|fh|fm|urine)\b)/i;
 const LONGEST_PREGNANCY_WEEKS = 42;
 const OLDEST_MOTHER = 60;
 const YOUNGEST_MOTHER = 12;

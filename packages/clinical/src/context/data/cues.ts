@@ -64,7 +64,7 @@ export const CONTEXT_CUES = {
   /** What follows is a list of things to watch for. */
   warning: `
     safety net|netted|netting|nets, safetynet|safetynetted|safetynetting, sn advice|given|re, return|er|ed precautions, worsening advice, side effects|effect including|such_as,
-    discussed|explained|reviewed|covered|knows|understands|aware_of [the] [possible|potential|common] risks|risk|signs|symptoms_of|red_flags|red_flag|warning|side_effects|complications,
+    discussed|explained|reviewed|covered|knows|understands|aware_of|was_informed_of|were_informed_of [the] [possible|potential|common] risks|risk|signs|symptoms_of|red_flags|red_flag|warning|side_effects|complications,
     red|warning flags|flag|signs|symptoms [symptoms] discussed|explained|given|covered, risks discussed|explained|include|including`,
 
   /** What follows is a risk or an aim. */

@@ -74,3 +74,9 @@ export const YES_WORDS = wordSet(
   `yes yeah yep yup definitely sometimes occasionally`,
 );
 export const NO_WORDS = wordSet(`no nope none never not nothing nah`);
+
+/** Advice that opens with one of these goes on to list more things to watch for. */
+export const HAZARD_WORDS = wordSet(`
+  risk risks signs symptoms flag flags effect effects complications toxicity precautions if when
+  bleeding bruising rash nausea vomiting diarrhoea diarrhea constipation indigestion fever infection swelling
+  drowsiness sedation dizziness headache headaches breathlessness hypos hypoglycaemia hypoglycemia dehydration`);

@@ -1,4 +1,5 @@
 import type { MedicineAction, MedicineFact } from '../../facts/index.ts';
+import { conceptOf, findConcepts } from '../../vocabulary/index.ts';
 import { daysSince } from './days.ts';
 import {
   DRUG,
@@ -22,11 +23,11 @@ const CHOSEN =
   /(?<!\b(?:not|never|n.t) )\b(?:go for|go with|opt for|with (?:and|&) without(?: iv)?|treat [^.;]{0,30}with) $/i;
 /** Dictation has no commas, so an earlier "no" or relative may seem to reach the order. */
 const ORDERED =
-  /\b(?:let.?s|we.ll|i.ll|(?:we|i) will|going to|gonna)(?: just| go ahead and)? (?:do|start|give|try|add|use|prescribe|send(?: in)?|put (?:him|her|you) on)(?: (?:him|her|you|on|some|the|a course of))* $/i;
-const NOT_ORDERED = /\b(?:not|never|n.t|was|were) going to [\w ]*$/i;
-/** In "no exudate amoxicillin 500 mg" the denial has its own object. */
-const DENIES_ANOTHER =
-  /\b(?:no|nil|denies) (?:(?!(?:more|further|longer|for|of|to|or|nor|on|with|from|any|taking|using|oral|iv|regular|extra|additional|repeat|new|other|the) )[a-z]+ ){1,5}$/i;
+  /\b(?:let.?s|we.ll|i.ll|(?:we|i) will|(?:i.?m|i am|we.?re|we are) (?:going to|gonna))(?: just| go ahead and)? (?:do|start|give|try|add|use|prescribe|send(?: in)?|put (?:him|her|you) on)(?: (?:him|her|you|on|some|the|a course of))* $/i;
+const NOT_ORDERED =
+  /\b(?:think|doubt|normally|usually|ordinarily) (?:\S+ ){1,4}$/i;
+const DENIED_WORDS = /\b(?:no|nil|denies) ((?:[a-z]+ ){1,5})$/i;
+const DENIABLE = ['symptom', 'finding', 'condition'];
 const FIRST_TIME = /^[^.;§]{0,40}\bnever (?:\w+ ){1,2}before\b/i;
 const ORDER_OPENS = /^\W*(?:start|give|prescribe|try|add|commence) $/i;
 const ONLY_ADVICE = /^\W*not to be taken (?:with|if)\b/i;
@@ -106,6 +107,18 @@ function actionAsked(action: MedicineAction, { before, after }: Surroundings) {
   return isProposed ? 'planned' : action;
 }
 
+/** In "no fever amoxicillin 500 mg" the denial has an object of its own. */
+function deniesAnother(before: string) {
+  const denied = DENIED_WORDS.exec(before)?.[1] ?? '';
+  return (
+    !/\b(?:with|on|from|to|after|or|of|for)\b/.test(denied) &&
+    (/allergies/.test(denied) ||
+      findConcepts(denied).some(({ id }) =>
+        DENIABLE.includes(conceptOf(id)!.kind),
+      ))
+  );
+}
+
 /** "Sensitive to X. Script sent" prescribes X, if no other drug is named. */
 function isTakenUp(
   action: MedicineAction,
@@ -139,7 +152,7 @@ export function reviseAction(
   const isBare = !dose && !frequency;
   const isDenied = ['avoided', 'not-taking', 'allergy'].includes(action);
   const isOrderedAnyway =
-    (!isBare && DENIES_ANOTHER.test(before) && !isBarred(around)) ||
+    (!isBare && deniesAnother(before) && !isBarred(around)) ||
     (ORDER_OPENS.test(before) && FIRST_TIME.test(after));
   if (isTakenUp(action, around) || (isDenied && isOrderedAnyway))
     return 'planned';

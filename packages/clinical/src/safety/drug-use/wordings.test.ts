@@ -181,6 +181,8 @@ Ondansetron / anaphylaxis / severe | | Zofran ODT prn.
 `;
 
 const NO_ALLERGY_CONFLICTS = `
+Ibuprofen / hives / moderate | | No OTC ibuprofen 400 mg.
+Ibuprofen / hives / moderate | | I don't think we'll use naproxen
 Penicillin / hives / moderate | | we're not going to give amoxicillin
 Penicillin / hives / moderate | | no need for amoxicillin 500 mg tds
 Penicillin / hives / moderate | | Swab: flucloxacillin S, doxycycline S, erythromycin R.
@@ -437,6 +439,7 @@ const DANGEROUS = `
 `;
 
 const SAFE = `
+| 2026-12-01 20/40 vision in left eye, BP 130/80. | Start ramipril 2.5 mg.
 2020-01-01 DVT, apixaban. ;; 2020-07-01 Anticoagulation completed. | Naproxen 500 bd.
 2012-01-01 Viral rash and fever, Calpol given. | Paracetamol prn.
 2012-01-01 Loose stools on co-amoxiclav, not an allergy. | Amoxicillin 500 tds.
