@@ -7,3 +7,4 @@ export type * from './types.ts';
 export { inDigits } from './spoken-numbers.ts';
 export { sameDose } from './medicines/doses.ts';
 export { withoutRelatives } from './named-relatives.ts';
+export { mayStillBeTaken } from './medicines/doubts.ts';

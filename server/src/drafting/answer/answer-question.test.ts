@@ -86,6 +86,21 @@ describe('lists', () => {
     ]);
   });
 
+  it('owns up to a medicine that is only presumed stopped', async () => {
+    const chart = await chartOf([
+      ['2019-03-04', 'Start', 'Start amlodipine 5 mg od.'],
+      ['2020-02-03', 'Doubt', 'Amlodipine is the culprit.'],
+      [
+        '2024-05-06',
+        'Later',
+        'Continue ramipril 5 mg, atorvastatin 20 mg and metformin 500 mg.',
+      ],
+    ]);
+    expect((await ask('Current medications?', chart)).text).toMatch(
+      /Metformin[^]*Presumed stopped.*\n- Amlodipine is the culprit/,
+    );
+  });
+
   it('does not give a problem that has cleared as an active one', async () => {
     const chart = await chartOf([
       ['2021-01-06', 'Visit', 'Tonsillitis.'],

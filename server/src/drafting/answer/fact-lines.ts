@@ -1,3 +1,4 @@
+import { mayStillBeTaken } from '@clinical-record/clinical/facts';
 import type { Chart } from '../../record/chart.ts';
 import {
   currentProblems,
@@ -14,7 +15,7 @@ import {
   statusLines,
 } from './medicine-lines.ts';
 import { problemLines } from './problem-lines.ts';
-import { framing } from './quote-lines.ts';
+import { asItem, framing, quoteFact } from './quote-lines.ts';
 import { recentEventLines } from './recent-events.ts';
 import { latestResultLines, seriesLines } from './result-lines.ts';
 
@@ -30,9 +31,17 @@ export function factLines(chart: Chart, answer: FactAnswer): Line[] {
     case 'status':
       return statusLines(chart, answer.medicines);
     case 'medicines':
-      return chart.medicines.some(isTaken)
-        ? under('Current medicines', medicineLines(chart))
-        : noneCurrentLines(chart);
+      return [
+        ...(chart.medicines.some(isTaken)
+          ? under('Current medicines', medicineLines(chart))
+          : noneCurrentLines(chart)),
+        ...under(
+          'Presumed stopped, though no entry says so plainly',
+          chart.medicines
+            .filter(mayStillBeTaken)
+            .map(({ sources }) => asItem(quoteFact(chart, sources[0]!))),
+        ),
+      ];
     case 'problems':
       return currentProblems(chart).length > 0
         ? under('Problems', problemLines(chart))

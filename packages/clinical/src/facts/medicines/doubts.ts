@@ -1,5 +1,6 @@
 import { NEVER_ENDS_QUIETLY } from '../data/medicine-groups.ts';
 import { daysBetween } from '../reading.ts';
+import type { Medicine } from '../types.ts';
 import { IN_USE } from './action.ts';
 import { formsMeant } from './forms.ts';
 import { belongsTo, subjectsOf } from './subjects.ts';
@@ -18,6 +19,13 @@ const SILENCE = {
   doubt: { days: 730, others: 3 },
   unclear: { days: 1095, others: 3 },
 };
+
+const PRESUMED_STOPPED =
+  'Presumed stopped: its last mention is unclear, and it has not been recorded since';
+
+/** Off the list of current medicines, but not safe to forget. */
+export const mayStillBeTaken = ({ status, reason }: Medicine) =>
+  status === 'stopped' && reason === PRESUMED_STOPPED;
 
 const isDoubt = (leaning = ''): leaning is keyof typeof SILENCE =>
   leaning in SILENCE;
@@ -103,13 +111,7 @@ export function settleDoubt(timeline: Timeline, events: Event[]): void {
       fact.classes[0] === timeline.classes[0],
   );
   const hasEnded = isReplaced || new Set(later.map(keyOf)).size >= needed;
-  if (hasEnded)
-    end(
-      timeline,
-      'stopped',
-      doubt,
-      'Presumed stopped: its last mention is unclear, and it has not been recorded since',
-    );
+  if (hasEnded) end(timeline, 'stopped', doubt, PRESUMED_STOPPED);
   const [earlier, after] =
     doubt === lastUse ? [doubt, later[0]] : [lastUse, doubt];
   if (after && (hasEnded || leaning === 'end'))

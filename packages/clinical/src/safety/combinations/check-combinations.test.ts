@@ -107,3 +107,13 @@ test('a summary that recounts old treatment escalates nothing', () => {
     check(summary, { history }).filter(({ escalate }) => escalate),
   ).toEqual([]);
 });
+
+test('a medicine that is only presumed stopped is still checked', () => {
+  const history = [
+    WARFARIN,
+    '2020-02-03 Warfarin is the culprit, she thinks.',
+    '2024-05-06 Continue ramipril 5 mg, atorvastatin 20 mg and metformin 500 mg.',
+  ];
+  const [finding] = check('Start naproxen 500 mg bd.', { history });
+  expect(finding.reason).toContain('warfarin (if still taken)');
+});

@@ -1,9 +1,10 @@
 import { classesOf, findDrugs, usualCourseOf } from '../../drugs/index.ts';
-import type {
-  Dated,
-  DatedFact,
-  Medicine,
-  MedicineFact,
+import {
+  mayStillBeTaken,
+  type Dated,
+  type DatedFact,
+  type Medicine,
+  type MedicineFact,
 } from '../../facts/index.ts';
 import type { SafetyContext } from '../types.ts';
 import { dayOf, daysSince } from './days.ts';
@@ -147,7 +148,8 @@ export function usesInRecord({
   const lapsed = listed
     .filter(
       ({ medicine, use }) =>
-        !isStale(medicine.lastSeen) && hasOnlyLapsed(medicine, use),
+        mayStillBeTaken(medicine) ||
+        (!isStale(medicine.lastSeen) && hasOnlyLapsed(medicine, use)),
     )
     .map(({ use }) => use);
   // "Takes a blood thinner", in a record that never says which.
