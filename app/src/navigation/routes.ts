@@ -53,7 +53,7 @@ export type ScreenProps<Name extends keyof StackRoutes> =
 export function useStack() {
   const stack = useNavigation<NativeStackNavigationProp<StackRoutes>>();
   const whileShown = <Move extends (...route: never) => void>(move: Move) =>
- ((...route: never) => {
+    ((...route: never) => {
       if (stack.isFocused()) move(...route);
     }) as Move;
   return {
