@@ -1,3 +1,3 @@
 export { audit } from './audit.ts';
 export type { RecordHooks } from './hooks.ts';
-export { getMember, listMembers, readPeople } from './members.ts';
+export { readPeople } from './members.ts';

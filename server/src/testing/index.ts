@@ -2,7 +2,6 @@ import { afterAll } from 'vitest';
 import { startTestServer } from './test-server.ts';
 
 export { startTestServer };
-export type { TestPractice, TestServer } from './test-server.ts';
 
 /** One server for a whole test file: `const server = await serverForTests()`. */
 export async function serverForTests(env?: NodeJS.ProcessEnv) {

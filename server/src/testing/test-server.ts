@@ -116,4 +116,3 @@ export async function startTestServer(
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-export type TestPractice = Awaited<ReturnType<TestServer['practice']>>;

@@ -3,7 +3,7 @@ import {
   correctSlip,
   isOrdinaryWord,
 } from '@clinical-record/clinical/vocabulary';
-import { withPlainVerbs } from './wording.ts';
+import { withoutIdioms } from './idioms.ts';
 
 /** The models read no more than this, and nobody asks more at once. */
 export const LONGEST_QUERY = 300;
@@ -66,7 +66,7 @@ function plainly(question: string, fullName: string) {
     .replace(/[αβγκλ]/g, (letter) => `${GREEK[letter]} `)
     .trim()
     .slice(-LONGEST_QUERY);
-  return withPlainVerbs(withoutSlips(withoutName(typed, fullName)));
+  return withoutIdioms(withoutSlips(withoutName(typed, fullName)));
 }
 
 function clausesOf(sentence: string) {
