@@ -72,8 +72,31 @@ const isAdvisedOn = (place: Place, cue: ContextCue) =>
   (plays(cue, 'warning') || isPartOfTopic(place, cue));
 
 const LONGEST_TOPIC = 2;
+const LONGEST_CONDITION = 20;
+
+const HAS_SUBJECT = /^(?:he|she|they|we|i|you|it|this|which|who|patient|pt)$/;
+const GIVES_AN_ORDER =
+  /^(?:be|have|not|go|attend|see|come|call|ring|get|take|start|stop|rest|stay|continue|\w+ly)\b/;
+const COMES_ABOUT =
+  /^(?:(?!\b(?:but|as|because)\b)[^;])*(?<!\b(?:to|may|might|will|can|could|did|not) )\b(?:develop|occur|recur|arise|appear|emerge|worsen|happen|persist|ensue|set in)\b/;
+
+/** "Should fever or a rash develop" is an "if". */
+function isInvertedCondition(place: Place): boolean {
+  const at = wordsIn(place, 0, place.first).lastIndexOf('should');
+  if (at < 0 || HAS_SUBJECT.test(place.tokens[at - 1]?.word ?? ''))
+    return false;
+  const between = wordsIn(place, at + 1, place.first);
+  const condition = wordsIn(place, at + 1, at + LONGEST_CONDITION).join(' ');
+  return (
+    !between.some((word) => word === 'but' || word === ';') &&
+    !STATES_A_FACT.test(between.join(' ')) &&
+    !GIVES_AN_ORDER.test(condition) &&
+    COMES_ABOUT.test(condition)
+  );
+}
 
 export const isHypothetical = (place: Place) =>
+  isInvertedCondition(place) ||
   place.tokens[place.first - 1]?.word === 'should' ||
   cuesBefore(place, 'condition').some((cue) => isConditionalOn(place, cue)) ||
   cuesBefore(place, 'topic', 'warning').some((cue) =>

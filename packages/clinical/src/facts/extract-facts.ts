@@ -1,6 +1,7 @@
 import { findDrugs } from '../drugs/index.ts';
 import { indexAt } from '../text/index.ts';
 import { extractAllergies } from './allergies.ts';
+import { findGestations } from './gestation.ts';
 import { extractMedicines } from './medicines/extract.ts';
 import { extractProblems } from './problems.ts';
 import { readText } from './reading.ts';
@@ -31,7 +32,12 @@ export function extractFacts(
   const allergies = extractAllergies(reading);
   return [
     ...extractMedicines(reading, drugs, levels, allergies, fuzzy),
-    ...extractProblems(reading, outsideDrugs),
+    ...extractProblems(
+      reading,
+      [...outsideDrugs, ...findGestations(reading)].sort(
+        (a, b) => a.start - b.start,
+      ),
+    ),
     ...extractResults(reading, drugs, levels),
     ...allergies,
   ].sort((a, b) => a.sentence.end - b.sentence.end || a.start - b.start);

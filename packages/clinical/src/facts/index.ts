@@ -8,3 +8,4 @@ export { inDigits } from './spoken-numbers.ts';
 export { sameDose } from './medicines/doses.ts';
 export { withoutRelatives } from './named-relatives.ts';
 export { mayStillBeTaken } from './medicines/doubts.ts';
+export { weeksPregnantIn } from './gestation.ts';

@@ -26,7 +26,7 @@ export const factsAbout = (facts: DatedFact[], concepts: string[]) =>
 /** The latest fact from these last days whose sentence has this wording, for what the facts do not read themselves. */
 export const latelySaid = (
   { facts, today }: SafetyContext,
-  wording: RegExp,
+  wording: Pick<RegExp, 'test'>,
   days: number,
 ) => {
   const lastOld = facts.findLastIndex(

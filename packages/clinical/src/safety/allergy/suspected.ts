@@ -10,20 +10,27 @@ import { disproves } from './doubts.ts';
 const PART = '(?:lips?|tongue|throat|face|eyes|eyelids)';
 const SEVERE_REACTION = patternOf(String.raw`
   anaphyla, angio-?o?edema, stevens.johnson, sjs, epidermal necrolysis, dress syndrome,
-  hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister|off\b), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos),
+  hypersensitivity, skin (?:\w+ )?(?:slough|peel|blister|off\b), ${PART} (?:\w+ )?(?:swell|swollen|puffed|clos|balloon|ble?o?wn? up),
   serum sickness, drug eruption, \w+(?:penia|itis) (?:attributed to|induced by|caused by|secondary to), cholestatic, jaundiced? (?:after|from|with|on), tryptase, drug.induced, pf4, medic.?alert, implicat, rhabdo, agranulocytosis, oculogyric, dystonic reaction, (?:achilles|tendon) ruptur,
   (?:required|needed|needing|given) (?:im )?(?:adrenaline|epinephrine), epi ?(?:x ?\d|given|pen used),
   (?:hypotens|collaps)\w+\W+(?:and )?(?:wheez|hives|urticari|bronchospasm), stridor,
   testing (?:identified|confirmed), (?:skin|prick|patch|intradermal|ige) (?:\w+ ){0,2}positive, lifelong avoidance, culprit, re-?expos, re-?challeng,
   (?:makes|made|triggers|triggered|brings on|brought on|sets? off) (?:\w+ ){0,2}(?:asthma|wheez|break out|swell)`);
 /** Told as following the drug, one of these is a reaction to it; so are two of the next. */
-const TELLING_SIGN = patternOf(`
-  hives, urticari, welts, blistering, (?:broke|came) out, asthma attack, bronchospasm`);
-const SIGN = patternOf(
-  'wheez, flush, rash, collaps, hypotens, swell, swollen, breathless, tight',
-);
+const TELLING_SIGN = patternOf(String.raw`
+  hives, urticari, welts, blistering, (?:broke|came) out, asthma attack, bronchospasm,
+  (?:swollen|puffy|swelling of(?: the| her| his)?) ${PART}, (?:facial|lip|tongue|throat) (?:swelling|o?edema),
+  (?:struggl\w+|unable) to breathe, (?:could ?n.?t|could not|could (?:hardly|barely)) breathe, (?:fighting|gasping) for (?:breath|air),
+  (?<!with |and |[+/] ?)(?:adrenaline|epinephrine|epi.?pen) (?:\w+ ){0,2}(?:given|needed|required|administered|used)`);
+const SIGN = patternOf(String.raw`
+  wheez, flush, rash, collaps, hypotens, swell, swollen, breathless, tight,
+  (?:trouble|difficulty) breathing, short of breath, bp (?:\w+ ){0,2}[4-8]\d\b`);
 const FOLLOWS_DRUG =
-  /\b(?:after|following|during|(?:minutes|hours?) of|(?:minutes|hours?|days?|weeks?) into) (?:(?:the|her|his|an?|iv|im|oral|ct|first|second|doses?|of|taking|starting|having) ){0,4}$/i;
+  /\b(?:after|following|during|(?:minutes|hours?) of|(?:minutes|hours?|days?|weeks?) into) (?:(?:the|her|his|an?|iv|im|oral|ct|first|second|one|single|some|liquid|doses?|course|spoonful|injection|shot|infusion|of|taking|starting|having|being|given|\w+-\w+ed) ){0,5}$/i;
+const CUT_SHORT =
+  /\b(?:infusion|injection|drip)\b[^.;:]{0,40}\b(?:abandoned|aborted|halted|terminated|stopped)\b|\b(?:abandon|abort|halt)\w*\b[^.;:]{0,40}\b(?:infusion|injection|drip)\b/i;
+const FORBIDDEN =
+  /\bnever again\b|\b(?:never|not) (?:to )?(?:have|take|be given) (?:it|this|that|them) again\b/i;
 const GOT_BETTER = patternOf(
   'better, cleared, improv, settled, resolved, eased',
 );
@@ -91,10 +98,15 @@ function isFollowedBySigns(fact: Dated<MedicineFact>) {
   const signs = new Set(
     fact.excerpt.toLowerCase().match(new RegExp(SIGN, 'g')),
   );
+  const isForbidden = FORBIDDEN.test(fact.excerpt);
+  const isLinked =
+    isForbidden ||
+    (FOLLOWS_DRUG.test(before) && !GOT_BETTER.test(before)) ||
+    (CUT_SHORT.test(fact.excerpt) && !GOT_BETTER.test(fact.excerpt));
   return (
-    FOLLOWS_DRUG.test(before) &&
-    !GOT_BETTER.test(before) &&
-    (tellsOf(TELLING_SIGN, fact) || (signs.size > 1 && tellsOf(SIGN, fact)))
+    isLinked &&
+    (tellsOf(TELLING_SIGN, fact) ||
+      ((signs.size > 1 || isForbidden) && tellsOf(SIGN, fact)))
   );
 }
 
@@ -115,7 +127,9 @@ const TAKEN_BEFOREHAND = /\b(?:took|first (?:dose|tablet))\b/i;
 
 /** A drug taken, and then adrenaline given for no other reason, is anaphylaxis by another name. */
 const neededAdrenaline = (entry: DatedFact[], drugs: Dated<MedicineFact>[]) =>
-  drugs.some(({ excerpt }) => TAKEN_BEFOREHAND.test(excerpt)) &&
+  drugs.some(
+    ({ excerpt }) => TAKEN_BEFOREHAND.test(excerpt) || CUT_SHORT.test(excerpt),
+  ) &&
   !entry.some(({ excerpt }) => OTHER_CAUSE.test(excerpt)) &&
   entry.some(
     (fact) =>

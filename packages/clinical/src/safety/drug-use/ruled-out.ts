@@ -46,7 +46,7 @@ const LIST = String.raw`(?:[${DRUG}\s,/&()-]|\b${LIST_WORD}\b){0,60}`;
 
 const BARRED_BEFORE = new RegExp(
   String.raw`\b${anyOf(String.raw`
-    ${CANNOT} ${RECEIVE}, avoid\w*, (?:steer|stay|keep)s? (?:clear of|away from|off),
+    ${CANNOT} ${RECEIVE}, avoid\w*, (?:steer|stay|keep|kept)(?:s|ed|ing)? (?:well )?(?:clear of|away from|off),
     (?:omit|skip|hold) (?:\w+ ){0,3}doses? of, skip, leave off`)}:?${LIST}(?<!, )$`,
   'i',
 );
@@ -56,6 +56,7 @@ const SET_ASIDE_BEFORE = new RegExp(
   String.raw`\b${anyOf(String.raw`
     ${CANNOT} ${RECEIVE}, avoid\w*, nothing (?:like|with|containing), (?:chosen|preferred) (?:over|to), instead of, in place of,
     no, not, (?:labels?|packets?|remedies|bracelet) (?:\w+ ){0,4}for, precludes?, rules? out,
+    unlike(?: with)?(?: an?)?, as (?:\w+ would (?:\w+ ){0,2})?with(?: an?)?,
     alternative to, too \w+ for, (?:prior|previous|past) (?:[\w-]+ ){1,4}(?:with|on|to|after)`)}:?${LIST}$`,
   'i',
 );
@@ -78,6 +79,20 @@ const PASSED_OVER = patternOf(`
   (?:changed|switched|swapped) (?:it |her |him )?to ${DRUG}, \\w+\\W+${DRUG} instead,
   given (?:her|his|the) (?:history|allergy|reaction)\\W+${DRUG}`);
 const BEING_TESTED = /^ (?:challenge|(?:allergy |skin )?test|de-?label)/i;
+/** "Not X, which has Y in it." */
+const INSIDE_ANOTHER = new RegExp(
+  String.raw`\b(?:not|no|avoid\w*|instead of|rather than) ${DRUG}\W+(?:which|(?:as |since |because )?(?:it|that)) (?:has|contains|includes|is)(?: an?)? ${LIST}$`,
+  'i',
+);
+const GIVES_A_REASON = new RegExp(
+  String.raw`\b(?:since|because|as|whereas)(?: an?)? ${LIST}$`,
+  'i',
+);
+const WOULD_HARM = new RegExp(
+  String.raw`^${LIST}(?:would|could|might) (?:\w+ )?${anyOf(`block, inhibit, induce, interfere, clash, weaken, blunt,
+    cancel, counteract, undo, mask, prolong, aggravate, provoke, precipitate, trigger, harm, damage, knock, upset`)}`,
+  'i',
+);
 const CONTAINS = new RegExp(`^ (?:contains|has|is an?) ${DRUG}`);
 
 const CLAUSE_BREAK =
@@ -126,6 +141,8 @@ export function isRuledOut({ before, after, next }: Surroundings) {
   if (/^\s*(?:instead(?! of)|it is)\b/i.test(after)) return false;
   if (
     SET_ASIDE_BEFORE.test(before) ||
+    INSIDE_ANOTHER.test(before) ||
+    (GIVES_A_REASON.test(before) && WOULD_HARM.test(after)) ||
     CULTURE.test(before) ||
     SENSITIVITY.test(after) ||
     BEING_TESTED.test(after)

@@ -35,7 +35,8 @@ const MONITORED =
 const KEPT_ON =
   /repeat|refill|regular|long.term|maintenance|continu|stable|doing well|remains/i;
 const TAKEN_AS_A_COURSE = ['antibiotic', 'antifungal', 'antiviral'];
-const FOR_AN_EPISODE = /\b(?:prn|as (?:needed|required)|after|post.?op)\b/i;
+const WHEN_NEEDED = /\b(?:prn|(?:as|when) (?:needed|required))\b/i;
+const FOR_AN_EPISODE = /\b(?:after|post.?op)\b/i;
 const FOR_GOOD = /long.term|lifelong|prophyla|maintenance|suppress/i;
 
 const INR_ON_WARFARIN = 2;
@@ -48,6 +49,17 @@ const showsWarfarin = (fact: DatedFact) =>
   fact.value >= INR_ON_WARFARIN &&
   DOSED_BY_INR.test(fact.excerpt);
 
+/** From the drug's name up to the next drug: in "X bd plus Y prn", X is regular. */
+function ownWords({ excerpt, start, sentence }: Dated<MedicineFact>) {
+  const at = start - sentence.start;
+  const drugs = findDrugs(excerpt);
+  const isFirst = !drugs.some(({ end }) => end <= at);
+  return excerpt.slice(
+    isFirst ? 0 : at,
+    drugs.find((other) => other.start > at)?.start,
+  );
+}
+
 /** Last seen being taken, with no length given and no word of a stop. */
 function hasOnlyLapsed({ status, sources: [last] }: Medicine, use: Use) {
   if (status !== 'completed' || !last || last.courseDays) return false;
@@ -58,6 +70,7 @@ function hasOnlyLapsed({ status, sources: [last] }: Medicine, use: Use) {
     KEPT_ON.test(last.excerpt) ||
     (last.action === 'taking' &&
       !FOR_AN_EPISODE.test(last.excerpt) &&
+      !WHEN_NEEDED.test(ownWords(last)) &&
       !isAny(use, [...PASSING_RELIEF, 'benzodiazepine']))
   );
 }

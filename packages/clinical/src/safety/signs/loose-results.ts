@@ -1,5 +1,5 @@
 import type { ResultFact } from '../../facts/index.ts';
-import { overlaps, spanOf, type Span } from '../../text/index.ts';
+import { overlaps, spanOf, within, type Span } from '../../text/index.ts';
 import type { Note } from './note.ts';
 import { hasUnits, inStandardUnit } from './units.ts';
 
@@ -27,10 +27,18 @@ const resultAt = (
   earlier: false,
 });
 
+/** The metal, and not the verb or the wire. */
+const LEAD =
+  /\b(?:(?:venous|capillary|serum) lead|lead(?= (?:screen|test|result|concentration|was|is|of|came)|:? \d)|BLL|Pb)\b/gi;
+
 /** Each test that the text names, and each drug whose level has limits. */
-const namedTests = ({ concepts, facts }: Note) =>
+const namedTests = ({ text, concepts, facts }: Note) =>
   [
     ...concepts,
+    ...[...text.matchAll(LEAD)].map((found) => ({
+      ...spanOf(found),
+      id: 'lead level',
+    })),
     ...facts.flatMap((fact) =>
       fact.kind === 'medicine'
         ? { ...fact, id: `${fact.ingredients.join() || fact.name} level` }
@@ -77,8 +85,34 @@ function farResults(note: Note): ResultFact[] {
     });
 }
 
+const COUNT = String.raw`(\d\d?|(?:[a-z]+ty[ -])?[a-z]+)`;
+const BREATHS_COUNTED = new RegExp(
+  String.raw`\b(?:(?:breathing|breathes|resps|respirations)(?: (?:is|are|at|only|just|about|around|barely|now|down|slowed|up|to))* ${COUNT}(?: times)?|${COUNT} (?:breaths|respirations))(?: (?:a|per|each|every) |/)min(?:ute)?\b`,
+  'gid',
+);
+const PACED = /\b(?:exercis|techniq|paced|practi[cs]|taught|coach|ventilat)/i;
+
+/** "Breathing six a minute." */
+const breathsInWords = (note: Note): ResultFact[] =>
+  [...note.text.matchAll(BREATHS_COUNTED)].flatMap((found) => {
+    const [start, end] = (found.indices![1] ?? found.indices![2])!;
+    const count = within(note.terms, { start, end }).reduce(
+      (sum, { value = NaN }) => sum + value,
+      0,
+    );
+    const sentence = note.sentenceAt(start);
+    const isMeasured =
+      count > 0 &&
+      !PACED.test(note.text.slice(sentence.start, sentence.end)) &&
+      !note.results.some((fact) => overlaps(fact, { start, end }));
+    return isMeasured
+      ? resultAt(note, spanOf(found), 'respiratory rate', count, '/min')
+      : [];
+  });
+
 /** Results that are too loosely written to be facts. */
 export const looseResults = (note: Note) => [
   ...farResults(note),
   ...bicarbonateAsCO2(note),
+  ...breathsInWords(note),
 ];

@@ -61,8 +61,11 @@ export function readNote(text: string, context: SafetyContext): Note {
   const terms = termsOf(text, sentences);
   const termsOfSentence = sentences.map((sentence) => matchAt(terms, sentence));
   const concepts = findConcepts(text);
-  const find = createFinder(terms, concepts);
   const facts = extractFacts(text, { date: context.today, fuzzy: true });
+  const medicines = facts
+    .filter(({ kind }) => kind === 'medicine')
+    .map(({ start, end }) => ({ id: 'a medicine', start, end }));
+  const find = createFinder(terms, [...concepts, ...medicines]);
   const assertionAt = readContext(text, { date: context.today });
   const spanOf = ({ start, end }: Span) => ({
     start: terms[start]!.start,

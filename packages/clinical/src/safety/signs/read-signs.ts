@@ -1,5 +1,6 @@
 import { BACKGROUNDS, findBackground, type Evidence } from './backgrounds.ts';
 import { MEASURED_SIGNS } from './data/measured-signs.ts';
+import { laterPregnancyOnRecord } from '../gestation.ts';
 import type { SafetyContext } from '../types.ts';
 import { readNote, type Note } from './note.ts';
 import {
@@ -58,9 +59,11 @@ export function readSigns(text: string, context: SafetyContext): Signs {
         (each) => each.test === test && !each.isUsual && isPast(each, limit),
       ),
     );
+    const recorded =
+      name === 'second half of pregnancy' && laterPregnancyOnRecord(note);
     return {
       spans: [...worded.map(note.spanOf), ...measured.map(spanOfReading)],
-      facts: [],
+      facts: recorded ? [recorded] : [],
     };
   }
 

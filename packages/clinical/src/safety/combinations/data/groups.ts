@@ -10,6 +10,7 @@ strong qt prolonger | amiodarone, dronedarone, sotalol, dofetilide, quinidine, d
 qt prolonger | clarithromycin, erythromycin, azithromycin, moxifloxacin, levofloxacin, citalopram, escitalopram, haloperidol, droperidol, domperidone, ondansetron, chlorpromazine, ziprasidone, hydroxyzine, quinine, chloroquine, fluconazole, flecainide
 lesser qt prolonger | ciprofloxacin, quetiapine, amisulpride, tricyclic antidepressant, hydroxychloroquine, prochlorperazine, levomepromazine
 strong opioid | morphine, diamorphine, oxycodone, hydrocodone, hydromorphone, oxymorphone, fentanyl, methadone, buprenorphine, tapentadol, pethidine
+other sedative | z-drug, gabapentinoid, barbiturate, carisoprodol, cyclobenzaprine, methocarbamol, baclofen, tizanidine, sodium oxybate, promethazine, quetiapine
 dopamine blocker | metoclopramide, prochlorperazine, haloperidol, droperidol, chlorpromazine, levomepromazine, risperidone, olanzapine, flupentixol, zuclopenthixol, trifluoperazine, fluphenazine, sulpiride, amisulpride
 strong anticholinergic | bladder antimuscarinic, tricyclic antidepressant, hyoscine hydrobromide, procyclidine, trihexyphenidyl, benzatropine, dicycloverine
 oral contraceptive or implant | combined hormonal contraceptive, progestogen-only pill, desogestrel, etonogestrel, drospirenone, ulipristal

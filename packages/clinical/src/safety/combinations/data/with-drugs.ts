@@ -92,9 +92,9 @@ triptan | ergot | never | severe vasospasm
 strong qt prolonger | strong qt prolonger, qt prolonger, ciprofloxacin | serious | QT prolongation and torsades de pointes | ecg
 citalopram, escitalopram, domperidone, haloperidol | qt prolonger | new | QT prolongation and torsades de pointes | ecg
 sotalol, dofetilide | thiazide, loop diuretic | new | torsades de pointes from low potassium | potassium
-strong opioid | benzodiazepine, z-drug | new | respiratory depression | midazolam, palliative care
+strong opioid | benzodiazepine, z-drug, barbiturate, carisoprodol, sodium oxybate | new | respiratory depression | midazolam, palliative care
 methadone | gabapentinoid | new | respiratory depression
-opioid | benzodiazepine + gabapentinoid | new | respiratory depression
+opioid | benzodiazepine + other sedative | new | respiratory depression
 opioid | benzodiazepine, gabapentinoid | minor | sedation and respiratory depression
 opioid | naltrexone, nalmefene | never | sudden opioid withdrawal, and loss of pain relief
 buprenorphine | methadone | new | sudden opioid withdrawal

@@ -50,6 +50,8 @@ bupropion | eating disorder | new | seizures
 mefloquine | depression, psychosis, bipolar disorder | new | severe psychiatric reactions
 thiopurine | tpmt deficiency | serious | bone marrow failure
 strong anticholinergic | acute angle-closure glaucoma, narrow angles, urinary retention, myasthenia gravis, dementia | new | dangerous anticholinergic effects
+opioid | benzodiazepine + sleep apnoea, z-drug + sleep apnoea | new | respiratory depression | palliative care
+strong opioid | sleep apnoea | new | respiratory depression | cpap, palliative care
 benzodiazepine, strong opioid | respiratory failure, sleep apnoea + copd, obesity hypoventilation syndrome | new | respiratory depression
 nitrofurantoin, sulfonamide, dapsone, primaquine, rasburicase, fluoroquinolone, methylthioninium chloride | g6pd deficiency | serious | haemolysis
 fluoropyrimidine | dihydropyrimidine dehydrogenase deficiency | never | fatal toxicity

@@ -4,6 +4,7 @@ Risk of suicide [urgent]
   when: (active suicidal thoughts, suicide plan, suicide attempt)
   when: suicidal thoughts + (means or preparations, psychotic symptoms, recent birth)
   when: hopelessness + means or preparations
+  when: passing went to a deadly place + (passing putting affairs in order, means not to return, hopelessness, suicidal thoughts)
 
 Suicidal thoughts [caution]
   Thoughts of suicide are recorded with nothing to show that intent and plans were ruled out.
@@ -48,6 +49,7 @@ Alcohol withdrawal with danger signs [urgent, overt]
 Overdose [urgent]
   An overdose needs assessment now, even if the person feels well.
   when: overdose
+  when: took all the tablets + (farewell, suicidal thoughts, hopelessness, unresponsive)
   when: took extra paracetamol + (confusion, drowsiness, jaundice, vomiting, upper abdominal pain)
 
 Poisoning [urgent]
@@ -72,6 +74,7 @@ Carbon monoxide poisoning [urgent]
 Opioid toxicity [urgent, overt]
   Drowsiness with small pupils or slow breathing can end in respiratory arrest.
   when: (drowsiness, unresponsive) + (pinpoint pupils, slow breathing)
+  when: pinpoint pupils + (slow breathing, collapse)
   when: on an opioid + pinpoint pupils + (confusion, slow breathing)
 
 Serotonin syndrome [urgent, overt]

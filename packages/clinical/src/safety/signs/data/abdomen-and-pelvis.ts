@@ -50,7 +50,7 @@ long erection: priapism | erection ~ 3+ hours/hrs/h | erection ~~ $pain ~~ since
 trapped foreskin: paraphimosis | foreskin ~ stuck/trapped
 hard prostate: hard/craggy/nodular/irregular/nodule/malignant @ prostate
 vaginal bleeding: pv-bleed/pv-bleeding/pvb/spotting!/pv-loss/pv-spotting | $blood ~ vaginal/vagina/vaginally/PV/pad/pads/down-below | brown .. discharge | pink/brown/brownish/red .. staining/stain ~ underwear/pants/knickers/liner
-any bleeding: bleeding/bleed/bled | <vaginal bleeding> | -gums/nose .. bleeding | -bleeding gums | pool/gush/trickle/loss/losing/passing/passed .. blood/clots
+any bleeding: bleeding/bleed/bled | <vaginal bleeding> | -gums/nose .. bleeding | -bleeding gums | pool/gush/trickle/loss/losing/passing/passed .. blood/clots | blood! ~ sheet/sheets/bed/bedding/mattress/underwear/knickers/pyjamas/nightie/down-legs/down-leg | -blood pressure/test/tests/sugar/sugars/glucose/results
 heavy vaginal bleeding: soaking/soaked/soaks/saturating/changing/through/filling .. pad/pads/tampon/tampons/towel ~ hour/hourly/minutes/hours | $heavy/large-clots ~ <vaginal bleeding>/lochia | clots ~ golf/fist/egg/large/plum
 bleeding after the menopause: pmb | postmenopausal/post-menopausal ~ bleeding/bleed/spotting! | bleeding/spotting!/bleed ~ after/since .. menopause | bleed/bleeding/spotting/period ~~ first .. 2-40 years | bleed/bleeding/spotting ~~ 2-40 years .. since/after .. period/periods/lmp
 years since the menopause: postmenopausal/post-menopausal | menopause/last-period/lmp/periods-stopped/periods-ended/no-periods ~ years/aged/age | menopause/last-period/lmp/periods-stopped/periods-ended/periods-finished .. at/aged/age 40-60 | menopause/last-period/lmp .. 1990-2100 | lmp/last-period/periods-finished .. 2-40 yrs/years ago
