@@ -8,6 +8,8 @@ it.each([
   ['cholestrol', 'cholesterol'],
   ['hemoglobbin', 'haemoglobin'],
   ['hypothyriodism', 'hypothyroidism'],
+  ['kidmey', 'kidney'],
+  ['hypertenshun', 'hypertension'],
 ])('corrects %s to %s', (typed, meant) => {
   expect(correctSlip(typed)).toBe(meant);
 });
@@ -20,6 +22,12 @@ it.each([
   'xqzvwkjh',
   'hyperthermic',
   'afb',
+  'paracaval',
+  'portogram',
+  'transradial',
+  'thrombogenic',
+  'bursectomy',
+  'periaortic',
 ])('leaves %s alone', (typed) => {
   expect(correctSlip(typed)).toBeUndefined();
 });

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { usSpelling } from '../text/index.ts';
 import { allConcepts } from './concepts.ts';
@@ -8,7 +9,15 @@ const SHORTEST_CORRECTED = 5;
 const SHORTEST_WITH_TWO_SLIPS = 9;
 const LETTERS = /[a-z]+/g;
 /** Close in spelling and far apart in meaning, so never a slip for each other. */
-const OPPOSITE_PARTS = [/hypo|hyper/, /ectomy|ostomy|otomy/, /micro|macro/];
+const OPPOSITE_PARTS = [
+  /hypo|hyper/,
+  /ectomy|ostomy|otomy/,
+  /micro|macro/,
+  /^(?:peri|para|pre)/,
+  /inter|intra/,
+  /^il[ei]/,
+];
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 
 /** Each clinical word as the tables write it, by its US spelling. */
 let clinicalWords: Map<string, string> | undefined;
@@ -59,7 +68,13 @@ export function correctSlip(typed: string): string | undefined {
       slipsBetween(spelling, known),
       slipsBetween(word, written),
     );
-    if (slips < slipsToBeat && !areOpposites(word, written)) {
+    if (slips >= slipsToBeat || areOpposites(word, written)) continue;
+    // No dictionary holds every medical word, so nearness is not enough: "caval" is one letter from "canal".
+    if (
+      soundAlike(word, written) ||
+      isKeySlip(word, written) ||
+      isKeySlip(spelling, known)
+    ) {
       slipsToBeat = slips;
       nearest = written;
     }
@@ -71,11 +86,27 @@ export function correctSlip(typed: string): string | undefined {
 function slipsBetween(a: string, b: string): number {
   const edits = distance(a, b);
   if (edits !== 2) return edits;
-  const at = [...a].findIndex((letter, index) => letter !== b[index]);
+  const at = firstDifference(a, b);
   const swapped =
     a.slice(0, at) + a.charAt(at + 1) + a.charAt(at) + a.slice(at + 2);
   return swapped === b ? 1 : edits;
 }
+
+const firstDifference = (a: string, b: string) =>
+  [...a].findIndex((letter, index) => letter !== b[index]);
+
+/** One letter dropped, added, swapped with the next, or struck in place of the key beside it. */
+function isKeySlip(a: string, b: string): boolean {
+  if (slipsBetween(a, b) !== 1) return false;
+  const isWrongLetter = a.length === b.length && distance(a, b) === 1;
+  if (!isWrongLetter) return true;
+  const at = firstDifference(a, b);
+  const keyOf = (word: string) => KEYBOARD_ROWS.indexOf(word.charAt(at));
+  return Math.abs(keyOf(a) - keyOf(b)) === 1;
+}
+
+const soundAlike = (a: string, b: string) =>
+  doubleMetaphone(a).some((sound) => doubleMetaphone(b).includes(sound));
 
 function areOpposites(a: string, b: string): boolean {
   return OPPOSITE_PARTS.some((part) => {
