@@ -65,6 +65,10 @@ describe('links', () => {
     ['dialysis', 'organ support'],
     ['blood culture', 'microbiology'],
     ['bladder cancer', 'bladder tumour'],
+    ['dysphagia', 'swallowing'],
+    ['portal vein thrombosis', 'thrombotic event'],
+    ['birch pollen', 'aeroallergen'],
+    ['commode', 'equipment'],
   ])('make %s a kind of %s', (id, group) => {
     expect(isA(id, group)).toBe(true);
   });

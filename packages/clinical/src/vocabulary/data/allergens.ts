@@ -56,10 +56,21 @@ polyethylene glycol allergen, polysorbate
 insect venom, venom
  bee venom, bee
  wasp venom, wasp, hornet
-pollen, grass pollen, tree pollen, birch pollen, ragweed, mugwort
-house dust mite, dust mite, hdm, ?dust, house dust
-mould, mold
-animal dander, dander, cat dander, dog dander, cat hair, animal fur > pet
+aeroallergen, aero allergen, inhalant allergen, airborne allergen, inhaled allergen, environmental allergen > allergic rhinitis
+pollen < aeroallergen
+ grass pollen, timothy grass, rye grass, ryegrass, grass mix, ?grass
+ tree pollen, tree mix
+  birch pollen, silver birch, ?birch
+ weed pollen
+  ragweed
+  mugwort
+house dust mite, dust mite, hdm, ?dust, house dust, dermatophagoides, pteronyssinus < aeroallergen
+mould, mold < aeroallergen
+ Alternaria
+ Cladosporium
+animal dander, dander, animal fur, pet dander, animal hair, animal epithelia < aeroallergen > pet
+ cat dander, cat hair, cat fur, cat epithelium
+ dog dander, dog hair, dog epithelium
 cobalt
 chromate
 colophony, rosin
@@ -68,7 +79,7 @@ methylisothiazolinone
 parabens
 thiomersal, thimerosal
 food colouring, tartrazine
-cockroach
+cockroach < aeroallergen
 poison ivy, poison oak
 # condition, long-term
 nut allergy < food allergy > nuts
@@ -79,7 +90,7 @@ latex allergy < allergy > latex
 contrast allergy, contrast reaction < allergy > contrast medium
 venom allergy, bee sting allergy, wasp sting allergy < allergy > insect venom
 oral allergy syndrome, pollen food syndrome < food allergy
-atopy, atopic
+atopy, atopic, ?atopic disease, ?atopic condition, ?atopic history, atopic diathesis
 fish allergy < food allergy > fish
 soya allergy, soy allergy < food allergy > soya
 wheat allergy < food allergy > wheat

@@ -1,7 +1,7 @@
 export const ANATOMY = `
 # anatomy
 heart, cardiac, myocardium, myocardial, cardiovascular system, ?ticker
- heart valve, ?valve
+ heart valve, ?valve, valvular
   aortic valve
   mitral valve, mitral
   tricuspid valve
@@ -34,7 +34,7 @@ blood vessel, vascular, circulation, vessel, vasculature
   tibial artery > leg
   temporal artery
  vein, venous
-  vena cava, ivc, svc
+  vena cava, ivc, svc, caval, ?cava
   jugular vein
   portal vein
   pulmonary vein
@@ -46,19 +46,19 @@ blood vessel, vascular, circulation, vessel, vasculature
   splenic vein
   renal vein
 lung, pulmonary, respiratory system, intrapulmonary, bipulmonary, pulmo
- pleura, pleural
+ pleura, pleural, subpleural
  bronchus, bronchi, bronchial, endobronchial, peribronchial
  lung lobe, upper lobe, middle lobe, lower lobe, lingula, RUL, RML, RLL, LUL, LLL, lung base, lung apex
  hilum, hilar, perihilar < chest
 airway
 trachea, windpipe, tracheal
-chest, thorax, thoracic, intrathoracic, thoracal, hemithorax
+chest, thorax, thoracic, intrathoracic, thoracal, hemithorax, intercostal
  chest wall
-mediastinum, mediastinal
+mediastinum, mediastinal, subcarinal, paratracheal
 diaphragm, diaphragmatic, hemidiaphragm, subphrenic
 abdomen, abdominal, abdo, tummy, belly, intraabdominal, epigastrium, epigastric, hypochondrium, iliac fossa, umbilicus, umbilical, periumbilical, navel
  omentum, omental, mesentery, mesenteric
- retroperitoneum, retroperitoneal, para aortic, paraaortic
+ retroperitoneum, retroperitoneal, para aortic, paraaortic, aortocaval, interaortocaval, retrocaval
  flank, loin
 peritoneum, peritoneal, intraperitoneal
 oesophagus, oesophageal, gullet, food pipe, gastro oesophageal junction, gastroesophageal junction, goj = gullet
@@ -67,24 +67,24 @@ stomach, gastric, cardia
 bowel, intestine, intestinal, gut, gastrointestinal, gi, digestive tract, digestive system, enteric, ?digestion
  small bowel, small intestine, ileum, jejunum, ileal, jejunal, ileocaecal
   duodenum, duodenal
- colon, colonic, large bowel, colorectal, sigmoid, caecum, caecal, large intestine, rectosigmoid, splenic flexure, hepatic flexure
+ colon, colonic, large bowel, colorectal, sigmoid, caecum, caecal, large intestine, rectosigmoid, splenic flexure, hepatic flexure, pericolic, paracolic, colon sigmoideum
   sigmoid colon
   ascending colon
   transverse colon
   descending colon
- rectum, rectal, back passage, anorectal, mesorectum, mesorectal, perirectal
+ rectum, rectal, back passage, anorectal, mesorectum, mesorectal, perirectal, pararectal
 anus, anal, perianal
 appendix, appendiceal
-liver, hepatic, intrahepatic, hepatobiliary, hepatocellular, perihepatic
+liver, hepatic, intrahepatic, hepatobiliary, hepatocellular, perihepatic, periportal, hepar
  liver lobe, hepatic lobe, liver segment, porta hepatis, lobe of liver
-gallbladder, gall bladder, cystic duct
-bile duct, biliary, common bile duct, hepatic duct, choledochal, ampulla of vater, papilla of vater
+gallbladder, gall bladder, cystic duct, pericholecystic
+bile duct, biliary, common bile duct, hepatic duct, choledochal, ampulla of vater, papilla of vater, ductus choledochus, bile tract, DHC
 pancreas, pancreatic, peripancreatic
  pancreatic head, head of the pancreas, pancreatic tail, uncinate process, tail of the pancreas, pancreatic body
 spleen, splenic, lienal
-kidney, renal, perinephric, nephrological, pararenal
+kidney, renal, perinephric, nephrological, pararenal, perirenal
  renal pelvis, calyx, calyces
-prostate, prostatic
+prostate, prostatic, periprostatic
 uterus, womb, uterine, myometrium, myometrial, intrauterine = womb
  endometrium, endometrial = womb lining
 cervix, neck of the womb, endocervical, endocervix = neck of the womb
@@ -94,10 +94,10 @@ vagina, vaginal
 perineum, perineal
 placenta, placental
 breast, nipple, mammary, mamma, areola
-thyroid gland, thyroid
+thyroid gland, thyroid, thyroidal
 parathyroid gland, parathyroid
 adrenal gland, adrenal, suprarenal, adrenocortical
-pituitary gland, pituitary, hypophysis, sella, sellar, suprasellar
+pituitary gland, pituitary, hypophysis, sella, sellar, suprasellar, hypophyseal
 thymus, thymic
 lymph node, nodal, lymph gland, lymphatic, LN, lymphonodal, ?nodes, ?glands
 bone marrow, marrow
@@ -111,7 +111,7 @@ brain, cerebral, intracranial, intracerebral, cerebrum, central nervous system, 
  basal ganglia, thalamus, thalamic, caudate, putamen, internal capsule
  white matter, periventricular, corpus callosum
  cerebral ventricle, lateral ventricle, third ventricle, fourth ventricle, ventricular system
-spinal cord, myelon, conus medullaris, intramedullary
+spinal cord, myelon, conus medullaris, intramedullary, thoracic cord, cervical cord
 nerve, neural, ?nervous system
  median nerve
  ulnar nerve
@@ -158,7 +158,7 @@ muscle, muscular, musculature
  gastrocnemius
 tendon
  Achilles tendon, achilles
- rotator cuff, supraspinatus, infraspinatus, subscapularis
+ rotator cuff, supraspinatus, infraspinatus, subscapularis > shoulder
 ligament, ligamentous
 cartilage, chondral
 bone, bony, skeletal, osseous, skeleton
@@ -172,7 +172,7 @@ bone, bony, skeletal, osseous, skeleton
  femur, femoral, thigh bone
  tibia, tibial, shinbone, shin bone
  fibula, fibular
- patella, kneecap, patellar, knee cap
+ patella, kneecap, patellar, knee cap > knee
  radius > arm
   distal radius, distal radial < wrist
  ulna > arm
@@ -193,7 +193,7 @@ pelvis, pelvic, pouch of douglas
 groin, inguinal
 buttock, gluteal
 axilla, armpit, axillary
-joint, articular
+joint, articular, intra articular, intraarticular, periarticular
  shoulder, glenohumeral, acromioclavicular, acromion, subacromial
  elbow, olecranon, antecubital fossa
  wrist
@@ -210,7 +210,7 @@ foot, feet, forefoot, midfoot, hindfoot, plantar
 meninges, meningeal, leptomeningeal, dura, dural, leptomeninges > brain
 seminal vesicle > prostate
 urinary tract, urinary system, urogenital, genitourinary, urological > kidney, bladder
- ureter, ureteric, ureteral
+ ureter, ureteric, ureteral, vuj, vesicoureteric junction
  bladder, vesical, intravesical, detrusor
  urethra, urethral
 genitals, genital, genitalia, ?private parts

@@ -1,7 +1,7 @@
 export const EYES = `
 # condition, long-term
 eye disease, eye problem, eye condition, eye disorder, eye trouble, ocular disease, ocular history > eye
- cataract, lens opacity, nuclear sclerosis, ?cloudy lens > vision = a cloudy lens in the eye
+ cataract, lens opacity, nuclear sclerosis, ?cloudy lens, cataracta > vision = a cloudy lens in the eye
  glaucoma, open angle glaucoma, poag, glaucomatous > intraocular pressure
  ocular hypertension, raised eye pressure, high eye pressure > intraocular pressure
  macular degeneration, amd, armd, age related macular degeneration, macula degeneration > retina, vision
@@ -13,7 +13,8 @@ eye disease, eye problem, eye condition, eye disorder, eye trouble, ocular disea
   central serous retinopathy
  maculopathy, macular oedema > retina
   diabetic macular oedema, dmo, diabetic maculopathy, dme < diabetic complication
- macular hole, epiretinal membrane > retina
+ macular hole > retina
+ epiretinal membrane, macular pucker > retina
  retinitis pigmentosa < genetic condition
  keratoconus > cornea
  Fuchs' dystrophy > cornea
@@ -23,23 +24,24 @@ eye disease, eye problem, eye condition, eye disorder, eye trouble, ocular disea
  squint, strabismus, esotropia, exotropia
  amblyopia, lazy eye
  pterygium, pinguecula
- ectropion, entropion > eyelid
-refractive error > vision
+ ectropion > eyelid
+ entropion > eyelid
+refractive error > vision, eye
  myopia, short sighted, nearsighted, short sightedness, nearsightedness, myopic
  hypermetropia, hyperopia, long sighted, farsighted
  astigmatism
  presbyopia
-visual impairment, sight impaired, partially sighted, blindness, registered blind, legally blind, low vision, ?blind, visually impaired, poor eyesight > vision
+visual impairment, sight impaired, partially sighted, blindness, registered blind, legally blind, low vision, ?blind, visually impaired, poor eyesight > vision, eye
 colour blindness, colour blind > vision
 # condition, major-event < eye disease
 retinal detachment, detached retina, retinal tear, retinal break, retinal hole > retina
 acute angle-closure glaucoma, angle closure, acute glaucoma, narrow angle glaucoma, closed angle glaucoma < glaucoma
-retinal vein occlusion, crvo, brvo < occlusion > retina
-retinal artery occlusion, crao < occlusion > retina
-vitreous haemorrhage
-uveitis, iritis, iridocyclitis, chorioretinitis
+retinal vein occlusion, crvo, brvo, retinal vein thrombosis < occlusion, thrombotic event > retina
+retinal artery occlusion, crao < occlusion, thrombotic event > retina
+vitreous haemorrhage < bleeding
+uveitis, iritis, iridocyclitis, chorioretinitis, uveitic < extraintestinal manifestation, extra-articular manifestation
  retinitis
-scleritis
+scleritis < extraintestinal manifestation, extra-articular manifestation
 endophthalmitis < infection
 orbital cellulitis, periorbital cellulitis, preseptal cellulitis < infection
 # condition, self-limiting < eye disease
@@ -47,19 +49,20 @@ conjunctivitis, pink eye, sticky eye, eye infection, pinkeye
  allergic conjunctivitis < allergy
 keratitis > cornea
 corneal abrasion < injury > cornea
-episcleritis
-stye, hordeolum, chalazion > eyelid
-subconjunctival haemorrhage
+episcleritis < extraintestinal manifestation, extra-articular manifestation
+stye, hordeolum > eyelid
+chalazion, meibomian cyst > eyelid
+subconjunctival haemorrhage < bleeding
 posterior vitreous detachment
 dacryocystitis < infection
 eye injury, hyphaema, globe rupture < injury
 # finding
-papilloedema, disc swelling, optic disc swelling, optic disc oedema, swollen discs > optic nerve
+papilloedema, disc swelling, optic disc swelling, optic disc oedema, swollen discs > optic nerve, raised intracranial pressure
 ptosis, droopy eyelid > eyelid
 pupil reaction, perrla, perrl, rapd, pearla, pupillary reflex, light reflex, isocoric > pupil
-drusen > macular degeneration
-cotton wool spots, microaneurysms, retinal haemorrhage > retinopathy
-cup-to-disc ratio, cup disc ratio, disc cupping > glaucoma
+drusen > macular degeneration, retina
+cotton wool spots, microaneurysms, retinal haemorrhage > retinopathy, retina
+cup-to-disc ratio, cup disc ratio, disc cupping, cupped disc, optic disc cupping, c/d ratio > glaucoma
 red reflex > eye
 anisocoria, unequal pupils > pupil
 miosis, pinpoint pupils, constricted pupils > pupil
@@ -67,28 +70,30 @@ mydriasis, dilated pupils > pupil
 eye movements, extraocular movements, eomi, ocular motility, ophthalmoplegia, gaze palsy > eye
 # test
 eye test, eye exam, eye examination, sight test, eye check, vision test, ophthalmological examination, ophthalmic examination, vision screening, vision check, ?eyes checked, ?eyes tested < investigation > eye
- visual acuity, snellen, logmar, VA #, bcva > vision
+ visual acuity, snellen, logmar, VA #, bcva, visus, ?acuity > vision
  intraocular pressure, iop, eye pressure, tonometry, ?pressure in the eye > glaucoma
- visual field test, visual fields, perimetry
- fundoscopy, ophthalmoscopy, fundi, dilated eye exam, funduscopy, fundus examination, fundus exam, ocular fundus, retinal exam, dilated fundus > retina
+ visual field test, visual fields, perimetry, humphrey visual field > glaucoma, vision
+ fundoscopy, ophthalmoscopy, fundi, dilated eye exam, funduscopy, fundus examination, fundus exam, ocular fundus, retinal exam, dilated fundus, fundoscopic, funduscopic > retina, retinopathy, papilloedema
  slit lamp
- optical coherence tomography, oct scan > retina
+ optical coherence tomography, oct scan, macular oct, oct macula, rnfl > retina, macular degeneration, maculopathy
  fluorescein angiography > retina
- Amsler grid, amsler
+ Amsler grid, amsler > macular degeneration
  colour vision test, ishihara
  Schirmer test, schirmer > dry eye
 # procedure
 eye surgery, eye operation < surgery > eye
  cataract surgery, phacoemulsification, phaco, cataract extraction, cataract operation, lens implant, intraocular lens, iol, pseudophakia, cataract removal, cataracts removed, cataracts done, pseudophakic, ce/iol, lens replacement > cataract
- trabeculectomy, trabeculoplasty, iridotomy > glaucoma
- vitrectomy, scleral buckle > retina
+ trabeculectomy > glaucoma
+ iridotomy, yag pi > glaucoma, narrow angles
+ laser trabeculoplasty, trabeculoplasty, selective laser trabeculoplasty > glaucoma
+ vitrectomy, scleral buckle > retina, retinal detachment
  laser eye surgery, lasik, prk
- retinal laser, photocoagulation, panretinal photocoagulation, laser coagulation, prp laser > retina
+ retinal laser, photocoagulation, panretinal photocoagulation, laser coagulation, prp laser > retina, diabetic retinopathy
  blepharoplasty > eyelid
  YAG capsulotomy, capsulotomy
  squint surgery, strabismus surgery > squint
  enucleation
-intravitreal injection, eye injection, intravitreal, ivom > retina
+intravitreal injection, eye injection, intravitreal, ivom > retina, wet macular degeneration, maculopathy
 # device
 glasses, spectacles, eyeglasses, varifocals, bifocals, corrective lenses, ?specs > vision, eye
 contact lenses, contact lens > vision

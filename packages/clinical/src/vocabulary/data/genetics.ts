@@ -1,8 +1,8 @@
 export const GENETICS = `
 # test
 genetic test, genetic testing, gene test, genotype, genotyping, gene panel, exome sequencing, genome sequencing, genetics, ?gene, ?genetic, genetic analysis, genetic diagnostics, genetic workup, germline testing, germline test, genetic screening, genetic panel, genomic testing, genetic result, whole exome, molecular genetic, panel sequencing, ?dna testing, ?genomics, wild type, wildtype < investigation > gene mutation
- karyotype, chromosome analysis, microarray, chromosomal analysis, array cgh, karyotyping, ?chromosomes < cytogenetics
- pharmacogenetic test, pharmacogenomics, cyp2d6, cyp2c19, dpyd, poor metaboliser, dpd testing, dpd status, ugt1a1, nudt15, cyp2c9
+ karyotype, chromosome analysis, microarray, chromosomal analysis, array cgh, karyotyping, ?chromosomes < cytogenetics > chromosomal disorder
+ pharmacogenetic test, pharmacogenomics, cyp2d6, cyp2c19, dpyd, poor metaboliser, dpd testing, dpd status, ugt1a1, nudt15, cyp2c9 > dihydropyrimidine dehydrogenase deficiency
  HLA-B5701, hla b 5701, hla b57, hla b 57 01, b5701
  cytogenetics, cytogenetic, cytogenetically, FISH analysis, FISH panel, iFISH, fluorescence in situ hybridisation, chromosomal aberration, chromosomal abnormality, cytogenetic risk
   chromosomal translocation
@@ -18,8 +18,8 @@ genetic test, genetic testing, gene test, genotype, genotyping, gene panel, exom
   hypodiploidy, hypodiploid
   complex karyotype
 molecular testing, molecular pathology, next generation sequencing, ngs, mutation analysis, molecular analysis, molecular diagnostics, molecular markers, molecular profile, molecular findings, molecular pathological, molecular workup, mutation status, mutational analysis, mutation testing, genomic profiling, liquid biopsy, ctdna, foundationone, ?molecular, ?biomarkers, ?driver mutation, ?targetable < investigation, genetic test > gene mutation
- MGMT methylation, mgmt < tumour genetics
- IDH mutation, idh, idh1, idh2, isocitrate dehydrogenase < tumour genetics
+ MGMT methylation, mgmt < tumour genetics > glioma
+ IDH mutation, idh, idh1, idh2, isocitrate dehydrogenase < tumour genetics > glioma
 TP53, p53 < tumour genetics
 FLT3 < tumour genetics > acute myeloid leukaemia
 NPM1 < tumour genetics > acute myeloid leukaemia
@@ -82,7 +82,7 @@ achondroplasia
 neurofibromatosis, nf1, nf2, von recklinghausen
 tuberous sclerosis
 von Hippel-Lindau disease, von hippel lindau, vhl
-Lynch syndrome, hnpcc, mlh1 mutation, msh2 mutation, msh6 mutation > colorectal cancer
+Lynch syndrome, hnpcc, mlh1 mutation, msh2 mutation, msh6 mutation > colorectal cancer, mismatch repair
 familial adenomatous polyposis, fap > colorectal cancer
 Li-Fraumeni syndrome, li fraumeni
 Peutz-Jeghers syndrome, peutz jeghers

@@ -2,18 +2,21 @@ export const HAEMATOLOGY = `
 # condition
 iron deficiency, low iron, iron deficient, low ferritin, iron def, fe deficiency, depleted iron stores, low iron stores, sideropenia, ?lack of iron < nutritional deficiency > ferritin = low iron
 blood disorder, haematological disorder, haematological disease, blood disease, ?blood condition, ?blood problem
- anaemia, anaemic, low haemoglobin, low hb, low blood count, low hgb, ?low red cells > haemoglobin = too few red blood cells
+ anaemia, anaemic, low haemoglobin, low hb, low blood count, low hgb, ?low red cells < cytopenia > haemoglobin = too few red blood cells
   iron deficiency anaemia, IDA, iron deficient anaemia, fe deficiency anaemia, fe def anaemia, sideropenic anaemia < iron deficiency > haemoglobin, ferritin = anaemia from low iron
   microcytic anaemia
   macrocytic anaemia, megaloblastic anaemia
   normocytic anaemia
   anaemia of chronic disease, renal anaemia, anaemia of inflammation, tumour anaemia
-  haemolytic anaemia, aiha, autoimmune haemolytic anaemia, cold agglutinin disease, evans syndrome > haemolysis
+  haemolytic anaemia > haemolysis
+   autoimmune haemolytic anaemia, aiha, cold agglutinin disease, evans syndrome < autoimmune disease > direct antiglobulin test
   blood loss anaemia, haemorrhagic anaemia, bleeding anaemia > bleeding
   sideroblastic anaemia
- thrombocytopenia, low platelets, thrombocytopenic, low platelet count, thrombopenia > platelets = low platelets
- neutropenia, neutropenic, low neutrophils, low neutrophil count, granulocytopenia > neutrophils = too few infection-fighting blood cells
- pancytopenia, cytopenia, myelosuppression, bone marrow suppression, bicytopenia, tricytopenia, bone marrow failure, marrow failure, marrow suppression, bone marrow aplasia, bone marrow insufficiency, haematopoietic insufficiency, ?low counts > full blood count
+ thrombocytopenia, low platelets, thrombocytopenic, low platelet count, thrombopenia, thrombopenic < cytopenia > platelets = low platelets
+ neutropenia, neutropenic, low neutrophils, low neutrophil count, granulocytopenia < cytopenia > neutrophils = too few infection-fighting blood cells
+ pancytopenia, tricytopenia, bone marrow failure, marrow failure, bone marrow aplasia, bone marrow insufficiency, haematopoietic insufficiency, pancytopenic < cytopenia > full blood count, bone marrow
+ cytopenia, cytopenic, bicytopenia, ?low counts, ?haematological toxicity, ?haematologic toxicity, ?haematological side effects, ?blood toxicity > full blood count
+  myelosuppression, bone marrow suppression, marrow suppression, bone marrow depression, myelosuppressed > bone marrow
 over-anticoagulation, supratherapeutic inr, overanticoagulation, over anticoagulated > inr
 clonal haematopoiesis, ccus
 methaemoglobinaemia > methaemoglobin
@@ -29,13 +32,13 @@ haemoglobinopathy < genetic condition, blood disorder
 G6PD deficiency, g6pd, favism < genetic condition
 hereditary spherocytosis, spherocytosis < genetic condition
 bleeding disorder, coagulopathy, bleeding tendency, ?clotting disorder, coagulation disorder, haemorrhagic diathesis, bleeding diathesis, clotting problem, clotting abnormality, ?bleeding problem, ?bleeds easily < blood disorder > clotting screen
- haemophilia, factor viii deficiency, factor ix deficiency, haemophiliac, christmas disease < genetic condition
- von Willebrand disease, von willebrand, vwd
+ haemophilia, factor viii deficiency, factor ix deficiency, haemophiliac, christmas disease < genetic condition > clotting factor level
+ von Willebrand disease, von willebrand, vwd > clotting factor level
  immune thrombocytopenia, itp, idiopathic thrombocytopenic purpura, immune thrombocytopenic purpura, werlhof < thrombocytopenia, autoimmune disease
  platelet function disorder, thrombocytopathy
  factor XI deficiency
  factor VII deficiency
-thrombophilia, clotting disorder, hypercoagulable, clotting tendency, hypercoagulability, prothrombotic, thrombotic tendency, ?sticky blood < clot risk factor, blood disorder > blood clot
+thrombophilia, clotting disorder, hypercoagulable, clotting tendency, hypercoagulability, prothrombotic, thrombotic tendency, ?sticky blood, thrombophilic < clot risk factor, blood disorder > blood clot
  factor V Leiden, factor 5 leiden, fvl, apc resistance, activated protein c resistance < genetic condition
  prothrombin gene mutation, prothrombin mutation, g20210a, factor ii mutation
  protein C deficiency
@@ -57,7 +60,7 @@ disseminated intravascular coagulation, dic, consumptive coagulopathy, consumpti
 thrombotic thrombocytopenic purpura, moschcowitz < thrombocytopenia
 heparin-induced thrombocytopenia, HIT < thrombocytopenia, adverse drug reaction
 haemophagocytic lymphohistiocytosis, hlh, macrophage activation syndrome, haemophagocytosis
-transplant rejection, rejection, graft rejection, graft failure, allograft rejection, abmr, tcmr, graft loss, transplant failure < complication > transplant
+transplant rejection, rejection, graft rejection, graft failure, allograft rejection, abmr, tcmr, graft loss, transplant failure < complication > transplant, donor-specific antibodies
 graft-versus-host disease, gvhd, graft versus host, graft vs host, agvhd, cgvhd, gvh < complication > stem cell transplant
 post-transplant lymphoproliferative disorder, ptld < lymphoproliferative disorder, complication > transplant
 agranulocytosis < neutropenia
@@ -65,20 +68,20 @@ thrombotic microangiopathy, tma, microangiopathic haemolytic anaemia
 hyperviscosity syndrome, hyperviscosity, leukostasis
 sinusoidal obstruction syndrome, veno occlusive disease, VOD < complication, liver disease > liver
 graft dysfunction, delayed graft function, dgf, allograft dysfunction, primary non function, chronic allograft nephropathy, transplant glomerulopathy, allograft vasculopathy < complication > transplant
-BK nephropathy, bk virus nephropathy, polyomavirus nephropathy, bkvan < kidney disease, viral infection > bk virus
+BK nephropathy, bk virus nephropathy, polyomavirus nephropathy, bkvan < kidney disease, viral infection, opportunistic infection > bk virus
 blast crisis > chronic myeloid leukaemia
 Richter transformation, richter syndrome > chronic lymphocytic leukaemia
 # finding
 polycythaemia, erythrocytosis, polyglobulia, high haemoglobin > haemoglobin
 thrombocytosis, high platelets, raised platelets, high platelet count, thrombocythaemia > platelets
 leukocytosis, neutrophilia, raised white cell count, raised wcc, high white count, elevated white count, elevated wbc, high white cell count > white cell count
-leukopenia, low white count, low white cell count, low wcc, low white cells, leukocytopenia, leukopenic > white cell count
+leukopenia, low white count, low white cell count, low wcc, low white cells, leukocytopenia, leukopenic, leucopenia < cytopenia > white cell count
 lymphocytosis > lymphocytes
-lymphopenia > lymphocytes
+lymphopenia, lymphocytopenia, lymphopenic < cytopenia > lymphocytes
 eosinophilia > eosinophils
 macrocytosis, macrocytic > mean cell volume
 microcytosis, microcytic > mean cell volume
-haemolysis, schistocytes, fragmentocytes
+haemolysis, schistocytes, fragmentocytes > lactate dehydrogenase, reticulocytes
 blast cells, blasts, blast count, blast percentage, myeloblasts, lymphoblasts, blast infiltration, auer rods > blood film
 engraftment, engrafted, haematopoietic reconstitution, count recovery, haematological recovery > stem cell transplant
 monocytosis > monocytes
@@ -94,7 +97,7 @@ iron infusion, iv iron, intravenous iron > iron deficiency
 venesection, therapeutic phlebotomy, venesected, bloodletting, blood letting, ?blood removed > haemochromatosis
 plasma exchange, plasmapheresis, apheresis, plex, plasma separation, immunoadsorption
 transplant, transplantation, transplanted, allograft, retransplantation
- kidney transplant, renal transplant, renal transplantation, kidney transplantation, renal allograft, kidney allograft, kidney graft, renal graft, transplant kidney, transplanted kidney, ktx, ntx, ddrt, lrrt, ddkt, ldkt, renal tx, kidney tx < surgery > kidney
+ kidney transplant, renal transplant, renal transplantation, kidney transplantation, renal allograft, kidney allograft, kidney graft, renal graft, transplant kidney, transplanted kidney, ktx, ntx, ddrt, lrrt, ddkt, ldkt, renal tx, kidney tx < surgery, kidney surgery > kidney
  liver transplant, liver transplantation, olt, ldlt, liver graft, liver allograft, oltx, hepatic transplant, transplanted liver < surgery > liver
  heart transplant, cardiac transplant, heart transplantation, htx, oht, cardiac allograft, cardiac transplantation < surgery > heart
  lung transplant, lung transplantation, lutx, lung allograft, dltx < surgery > lung

@@ -17,7 +17,7 @@ viral infection, viral illness, virus, viraemia, viral syndrome, virus infection
  Japanese encephalitis
  tick-borne encephalitis
  rabies
- CMV infection, cmv reactivation, cmv viraemia, cmv disease, cytomegalovirus infection, cytomegalovirus reactivation < cytomegalovirus
+ CMV infection, cmv reactivation, cmv viraemia, cmv disease, cytomegalovirus infection, cytomegalovirus reactivation < cytomegalovirus > cmv viral load
 bacterial infection, bacterial superinfection
  tetanus
  diphtheria
@@ -31,10 +31,10 @@ bacterial infection, bacterial superinfection
  cat scratch disease, bartonella
  botulism
 fungal infection, fungal, mycosis, fungus, fungi, mycotic
- candidiasis, candida, thrush, yeast infection, candidosis, candidal = thrush
+ candidiasis, candida, thrush, yeast infection, candidosis, candidal, soor = thrush
   oral thrush, oral candidiasis, oral candida, oropharyngeal candidiasis > mouth
   vaginal thrush, vaginal candidiasis, vulvovaginal candidiasis > vagina
-  oesophageal candidiasis, candida oesophagitis, oesophageal thrush < opportunistic infection
+  oesophageal candidiasis, candida oesophagitis, oesophageal thrush < opportunistic infection > oesophagus
  aspergillosis, aspergillus, aspergilloma
  cryptococcosis, cryptococcus, cryptococcal < opportunistic infection
  histoplasmosis
@@ -48,8 +48,10 @@ parasitic infection, parasite, worms
  schistosomiasis, bilharzia
  strongyloidiasis, strongyloides
  leishmaniasis
- tapeworm, hookworm, roundworm
-abscess, abscessed, pus collection, infected collection, phlegmon = a collection of pus
+ tapeworm
+ roundworm
+ hookworm
+abscess, abscessed, pus collection, infected collection, phlegmon, abscessing, abscess formation = a collection of pus
 line infection, clabsi, catheter related bloodstream infection, catheter infection, central line infection, port infection, picc infection, picc line infection, infected line, infected port, crbsi, catheter related infection, catheter associated infection, catheter associated bloodstream infection, central line associated bloodstream infection, port catheter infection, exit site infection, tunnel infection, cvc infection < complication > central line, catheter
 sexually transmitted infection, sti, std, sexually transmitted disease, venereal disease, ?sexual infection
  chlamydia, chlamydial
@@ -57,17 +59,17 @@ sexually transmitted infection, sti, std, sexually transmitted disease, venereal
  trichomoniasis, trichomonas
  mycoplasma genitalium
 # condition, major-event < infection
-sepsis, septic, septicaemia, blood poisoning, septicaemic, ?blood infection = a severe reaction to infection
+sepsis, septic, septicaemia, blood poisoning, septicaemic, ?blood infection > blood culture, bacteraemia = a severe reaction to infection
  septic shock < circulatory shock
 bacteraemia, bloodstream infection, bacteraemic, blood stream infection, ?infection in the blood > blood culture
 toxic shock syndrome
 meningococcal disease, meningococcal, meningococcus, neisseria meningitidis, meningococcaemia, meningococcal sepsis, meningococcal septicaemia < bacterial infection > meningitis
-tuberculosis, tb, tuberculous < bacterial infection
- latent tuberculosis, latent tb, ltbi
+tuberculosis, tb, tuberculous < bacterial infection > mycobacterial culture
+ latent tuberculosis, latent tb, ltbi > interferon gamma release assay, tuberculin test
 malaria, plasmodium, falciparum, vivax < parasitic infection
 polio, poliomyelitis < viral infection
-syphilis, neurosyphilis < sexually transmitted infection
-Clostridioides difficile, c diff, cdiff, c difficile, clostridium difficile, pseudomembranous colitis, cdi, clostridial colitis, cdad, c diff colitis, cdiff colitis < bacterial infection
+syphilis, neurosyphilis, lues, luetic, syphilitic < sexually transmitted infection
+Clostridioides difficile, c diff, cdiff, c difficile, clostridium difficile, pseudomembranous colitis, cdi, clostridial colitis, cdad, c diff colitis, cdiff colitis < bacterial infection > stool culture
 viral hepatitis < viral infection, hepatitis > liver
  hepatitis A, hep a, hav
  hepatitis E, hep e, hev
@@ -83,13 +85,13 @@ leprosy, hansen's disease < bacterial infection
 melioidosis < bacterial infection
 psittacosis < bacterial infection > pet bird
 actinomycosis, actinomyces < bacterial infection
-nocardiosis, nocardia < bacterial infection
-mucormycosis < fungal infection
+nocardiosis, nocardia < bacterial infection, opportunistic infection
+mucormycosis < fungal infection, opportunistic infection
 candidaemia, invasive candidiasis < candidiasis
 Lemierre syndrome < bacterial infection
 psoas abscess < abscess
 intra-abdominal abscess, intra abdominal collection, pelvic abscess, abdominal abscess, subphrenic abscess, abdominal collection, pelvic collection < abscess > abdomen
-opportunistic infection
+opportunistic infection > cmv infection, aspergillosis, toxoplasmosis, non-tuberculous mycobacteria, oral thrush
 lymphogranuloma venereum, lgv infection < chlamydia
 device infection, implant infection, pacemaker infection, pocket infection, lead infection, driveline infection, shunt infection, graft infection, mesh infection, hardware infection, infected implant < complication
 hospital-acquired infection, nosocomial infection, healthcare associated infection, hospital infection

@@ -1,6 +1,6 @@
 export const INJURIES = `
 # condition, major-event < injury
-fracture, fractured, fx, broken bone, broke, ?broken, ?break, ?break a bone, ?broken a bone, ?broken any bones > bone = a broken bone
+fracture, fractured, fx, broken bone, broke, ?broken, ?break, ?break a bone, ?broken a bone, ?broken any bones, refracture > bone = a broken bone
  hip fracture, fractured neck of femur, neck of femur fracture, nof, fractured hip, broken hip, femoral neck fracture, intertrochanteric fracture, proximal femur fracture, proximal femoral fracture, pertrochanteric fracture, subtrochanteric fracture, subcapital fracture, intracapsular fracture, extracapsular fracture, fractured nof, nof fracture, broke her hip, broke his hip, ?break her hip, ?break his hip > hip = a broken hip
  wrist fracture, colles, distal radius fracture, distal radial fracture, broken wrist, fractured wrist, scaphoid fracture, radius fracture, smith's fracture, broke her wrist, broke his wrist, ?break her wrist, ?break his wrist < wrist injury > wrist = a broken wrist
  ankle fracture, broken ankle, fractured ankle, malleolar fracture, malleolus fracture, bimalleolar fracture, trimalleolar fracture, weber a, weber b, weber c, pilon fracture, broke her ankle, broke his ankle < ankle injury > ankle = a broken ankle
@@ -30,21 +30,21 @@ fracture, fractured, fx, broken bone, broke, ?broken, ?break, ?break a bone, ?br
  scapular fracture
  sacral fracture
 head injury, head trauma, head strike, hit her head, hit his head, banged her head, banged his head, knocked out, bump to the head, bang to the head, blow to the head, knock to the head, bumped her head, bumped his head, struck her head, struck his head, cranial trauma, ?hit the head, ?bang her head, ?bang his head > head
- concussion, concussed, post concussion syndrome, commotio cerebri, mild tbi, mtbi, postconcussive
+ concussion, concussed, post concussion syndrome, commotio cerebri, mild tbi, mtbi, postconcussive > brain
  traumatic brain injury, tbi, brain injury, craniocerebral trauma, cerebral contusion, brain contusion, diffuse axonal injury > brain
 dislocation, dislocated, subluxation, luxation > joint
  shoulder dislocation, dislocated shoulder < shoulder injury > shoulder
  patellar dislocation < knee injury > patella
- hip dislocation, dislocated hip
- elbow dislocation
- finger dislocation
+ hip dislocation, dislocated hip > hip
+ elbow dislocation > elbow
+ finger dislocation > finger
 ligament injury, ligament tear, torn ligament > ligament
  cruciate ligament tear, acl, acl tear, acl rupture, anterior cruciate ligament, pcl tear, cruciate ligament rupture, acl injury < knee injury > knee
  collateral ligament injury, mcl tear, mcl sprain < knee injury > knee
-meniscal tear, torn meniscus, meniscus tear, torn cartilage, meniscus lesion, meniscal lesion, meniscal injury, meniscus injury, bucket handle tear < knee injury > knee
+meniscal tear, torn meniscus, meniscus tear, torn cartilage, meniscus lesion, meniscal lesion, meniscal injury, meniscus injury, bucket handle tear < knee injury > knee, meniscus
 tendon rupture, tendon tear, torn tendon < rupture > tendon
- Achilles rupture, achilles tendon rupture, ruptured achilles > achilles tendon
- rotator cuff tear, supraspinatus tear, torn rotator cuff, rotator cuff rupture, cuff tear, supraspinatus rupture < shoulder injury > shoulder
+ Achilles rupture, achilles tendon rupture, ruptured achilles > achilles tendon, ankle
+ rotator cuff tear, supraspinatus tear, torn rotator cuff, rotator cuff rupture, cuff tear, supraspinatus rupture < shoulder injury > shoulder, rotator cuff
 labral tear
 major trauma, polytrauma, crush injury, multiple injuries, multiple trauma
 splenic rupture, splenic laceration, ruptured spleen < rupture > spleen
@@ -65,7 +65,7 @@ poisoning, toxicity, poisoned, toxic ingestion, accidental ingestion
 sprain, sprained, twisted ankle, distortion injury, supination trauma, inversion injury, rolled ankle
  ankle sprain, sprained ankle < ankle injury > ankle
 muscle strain, pulled muscle, muscle tear, ?strain, strained muscle, muscular strain, torn muscle, hamstring strain, groin strain, calf strain > muscle
-whiplash, neck strain, cervical strain, neck sprain > neck
+whiplash, neck strain, cervical strain, neck sprain > neck, cervical spine
 sports injury
 wound, surgical wound, incision site
  laceration, ?cut, gash, skin tear
@@ -73,7 +73,7 @@ wound, surgical wound, incision site
  puncture wound
 haematoma, haematomata = a collection of blood
 burn, scald, scalded, burnt, burn injury, thermal injury
- sunburn
+ sunburn > skin
 frostbite
 bite, bitten
  dog bite > dog

@@ -13,13 +13,13 @@ metformin xr, glucophage xr, venlafaxine xr, effexor xr, quetiapine xr, seroquel
 old surgery, gp surgery, at the surgery, to the surgery, ring the surgery, morning surgery, evening surgery, branch surgery
 piles of, hearing from, hearing about, hearing back, on hearing, in sight, sight of, tired of, stressed the, stressed that, stressed to, admitted that, admitted he, admitted she, discharged pus
 bipolar forceps, bipolar diathermy, bipolar cautery, bipolar electrocautery, bipolar coagulation, bipolar lead, field was sterilised, sterilised and draped, sterilised with
-coeliac plexus, coeliac node, coeliac lymph node, nasal tamponade, balloon tamponade, interface dermatitis
+crab criteria, coeliac plexus, coeliac node, coeliac lymph node, nasal tamponade, balloon tamponade, interface dermatitis
 cauda equina nerve roots, cauda equina roots, conus and cauda equina, normal cauda equina, cauda equina is normal, cauda equina appears normal
 `;
 
 /** Shorthand that, typed in lower case, is far more likely to be an everyday word or a unit. */
 export const EVERYDAY_WORDS = `
-act, ag, aids, all, als, alt, as, audit, ava, bun, ca, cap, chop, cons, cows, des, dna, doe, dress, fit, flair, gist, gold, got
-ha, hit, lad, lima, map, mash, meld, mg, must, ned, net, news, p, pad, peep, peg, pep, pet, pots, prep, pt, quick, respect, rig
-salt, sirs, slums, sofa, t, tee, tens, tips, toe, ur
+act, ag, aids, all, als, alt, as, audit, ava, bun, ca, cap, child a, chop, cons, cows, des, dna, doe, dress, fees, fit, flair
+gist, gold, got, ha, hit, lad, lima, map, marsh, mash, meld, mg, must, ned, net, news, p, pad, peep, peg, pep, pet, pots, prep
+pt, quick, respect, rig, salt, sirs, slums, sofa, t, tee, tens, tips, toe, ur
 `;

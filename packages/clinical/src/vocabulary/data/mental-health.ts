@@ -24,7 +24,7 @@ mental illness, mental health problem, mental health condition, ?psychiatric his
   selective mutism
  obsessive-compulsive disorder, ocd
  body dysmorphic disorder, bdd
- post-traumatic stress disorder, ptsd, cptsd, posttraumatic stress disorder, post traumatic stress, combat stress
+ post-traumatic stress disorder, ptsd, cptsd, posttraumatic stress disorder, post traumatic stress, combat stress, ?psychological trauma
  psychosis, psychotic
   schizophrenia, schizophrenic, paranoid schizophrenia
   schizoaffective disorder, schizoaffective
@@ -38,7 +38,7 @@ mental illness, mental health problem, mental health condition, ?psychiatric his
   avoidant personality disorder
  eating disorder, disordered eating
   anorexia nervosa
-  bulimia, bulimia nervosa
+  bulimia, bulimia nervosa, bulimic
   binge eating disorder, binge eating
   avoidant restrictive food intake disorder, arfid
  somatic symptom disorder, somatisation, medically unexplained symptoms, somatoform, psychosomatic disorder
@@ -51,7 +51,7 @@ mental illness, mental health problem, mental health condition, ?psychiatric his
  factitious disorder, munchausen
  attachment disorder
 addiction, substance use disorder, substance misuse, substance abuse, addicted, substance dependence, dependence syndrome, polysubstance, polytoxicomania, SUD
- alcohol dependence, alcohol use disorder, alcoholism, alcoholic, alcohol misuse, alcohol abuse, drinking problem, drink problem, alcohol problem, alcohol addiction, alcohol dependency, alcohol dependent, etoh abuse, etoh dependence, ethanol abuse, c2 abuse, AUD, problem drinking, ?dependent on alcohol < alcohol
+ alcohol dependence, alcohol use disorder, alcoholism, alcoholic, alcohol misuse, alcohol abuse, drinking problem, drink problem, alcohol problem, alcohol addiction, alcohol dependency, alcohol dependent, etoh abuse, etoh dependence, ethanol abuse, c2 abuse, AUD, problem drinking, ?dependent on alcohol, ethylism, ethanol dependence, c2 dependence < alcohol > audit score, detoxification, heavy drinking
  drug dependence, drug addiction, drug misuse, drug abuse, drug dependency, drug problem < recreational drug use
   opioid dependence, opioid use disorder, oud, opiate dependence, opioid addiction, opiate addiction, opioid misuse, opioid abuse
   benzodiazepine dependence
@@ -69,10 +69,10 @@ sensory processing disorder
 dyscalculia
 pica
 # condition
-insomnia, sleeplessness < poor sleep, sleep disorder = trouble sleeping
+insomnia, sleeplessness, insomniac < poor sleep, sleep disorder = trouble sleeping
 adjustment disorder, acute stress reaction, adjustment reaction, stress reaction < mental illness
 mania, manic, hypomania, hypomanic > bipolar disorder
-catatonia
+catatonia, catatonic
 alcohol withdrawal, etoh withdrawal, alcohol withdrawal syndrome, withdrawing from alcohol > alcohol dependence, alcohol
 drug withdrawal, opioid withdrawal, withdrawal symptoms, discontinuation syndrome, opiate withdrawal, benzodiazepine withdrawal, withdrawal syndrome
 intoxication, intoxicated, inebriated, ?drunk
@@ -81,7 +81,7 @@ suicide attempt, attempted suicide, parasuicide, suicidal attempt, tried to kill
 delirium tremens, DTs, withdrawal seizure, withdrawal delirium, alcohol withdrawal delirium < alcohol withdrawal
 # symptom
 suicide risk, suicide, suicidality, ?risk to self, ?risk to herself, ?risk to himself < mental health
- suicidal thoughts, suicidal ideation, suicidal, thoughts of suicide, SI, better off dead, thoughts of ending her life, thoughts of ending his life, death wish, life not worth living, weariness of life, ?ending her life, ?ending his life, ?kill herself, ?kill himself, ?take her own life, ?take his own life
+ suicidal thoughts, suicidal ideation, suicidal, thoughts of suicide, SI, better off dead, thoughts of ending her life, thoughts of ending his life, death wish, life not worth living, weariness of life, ?ending her life, ?ending his life, ?kill herself, ?kill himself, ?take her own life, ?take his own life, passive death wish, wish to be dead, wishes she was dead, wishes he was dead
 self-harm, self harming, self harmed, dsh, deliberate self harm, self injury, nssi, ?harm herself, ?harm himself, ?hurt herself, ?hurt himself, self mutilation, self injurious behaviour, self inflicted, ?cut herself, ?cut himself, ?harming herself, ?harming himself > suicide risk, overdose
 homicidal thoughts, homicidal ideation, homicidal
 intrusive thoughts, obsessions, compulsions < psychological symptoms > obsessive-compulsive disorder
@@ -97,8 +97,10 @@ craving, urge to drink > addiction
 purging, self induced vomiting, laxative abuse, laxative misuse > eating disorder
 low self-esteem, worthlessness, feelings of guilt, low confidence
 early morning waking < poor sleep
-flat affect, blunted affect
+flat affect, blunted affect < mood
 baby blues > postnatal period
+hypersexuality, hypersexual
+compulsive shopping, compulsive spending, compulsive buying
 # test
 PHQ-9, phq9, phq, depression score, depression screen, patient health questionnaire, ?mood score, ?depression questionnaire, ?depression scale, ?mood questionnaire > depression
  PHQ-2, phq2
@@ -119,7 +121,7 @@ ADHD rating scale, asrs, conners, vanderbilt > attention deficit hyperactivity d
 Young mania rating scale, ymrs > mania
 Hamilton depression rating scale, ham d, madrs > depression
 Yale-Brown obsessive compulsive scale, y bocs > obsessive-compulsive disorder
-SCOFF questionnaire > eating disorder
+SCOFF questionnaire, SCOFF #, scoff score > eating disorder
 insomnia severity index > insomnia
 abnormal involuntary movement scale > dyskinesia
 positive and negative syndrome scale, panss, bprs > psychosis
@@ -128,7 +130,7 @@ Kessler scale, k10, dass 21, core 10 > mental health
 distress thermometer > stress
 Fagerstrom score, fagerstrom > smoking
 drug abuse screening test, dast > recreational drug use
-intelligence test, iq, wisc, wais
+intelligence test, iq, wisc, wais > learning disability
 # procedure
 talking therapy, psychotherapy, psychological therapy, talk therapy, iapt, therapist, ?therapy, psychotherapeutic, psychotherapist, psychological treatment, psychological intervention, talking treatment, behavioural therapy, guided self help > mental health
  counselling, counseling, counsellor, counselor
@@ -150,27 +152,29 @@ talking therapy, psychotherapy, psychological therapy, talk therapy, iapt, thera
  music therapy
  play therapy
  trauma therapy, trauma focused therapy
-electroconvulsive therapy, ECT, electroshock, ?shock therapy, ?shock treatment
+electroconvulsive therapy, ECT, electroshock, ?shock therapy, ?shock treatment > mental health
 transcranial magnetic stimulation, rtms
 detoxification, detox, detoxed, withdrawal treatment, qualified withdrawal > addiction
 opioid substitution therapy, opioid substitution, opioid agonist therapy, medication assisted treatment, moud, supervised consumption, OST > opioid dependence
 motivational interviewing
 # topic
-compulsory admission, sectioned, mental health act, involuntary admission, involuntary hold, community treatment order, involuntary commitment, section 136, under section, mha assessment, 5150, baker act, psychiatric hold < hospital admission
+compulsory admission, sectioned, mental health act, involuntary admission, involuntary hold, community treatment order, involuntary commitment, section 136, under section, mha assessment, 5150, baker act, psychiatric hold, detained under, involuntary placement, involuntary hospitalisation, involuntarily admitted, ?detained, ?sectioning, MHA < hospital admission
 safety plan, crisis plan, crisis line, crisis numbers, crisis contact, samaritans, safety planning > suicide risk
 mental health, psychiatric, psychological, wellbeing, emotional health, ?mentally, ?emotionally
 sleep hygiene > insomnia
-adverse childhood experiences, childhood trauma
-challenging behaviour, challenging behavior, behavioural problems, behaviour problems, behavioral issues, behavioural disturbance, meltdowns
+adverse childhood experiences, childhood trauma, ?psychological trauma
+challenging behaviour, challenging behavior, behavioural problems, behaviour problems, behavioral issues, behavioural disturbance, meltdowns < behaviour
 depot injection, long acting injectable, ?depot
 relapse prevention
 harm reduction, needle exchange
 psychoeducation
 residential rehabilitation, residential rehab, residential treatment, sober living > addiction
+impulse control, ?impulse control problem, ?compulsive behaviour > gambling, hypersexuality, compulsive shopping, impulsivity
+risk to others, danger to others, harm to others, endangerment of others > aggression, homicidal thoughts
 # finding
 psychomotor retardation, psychomotor slowing > depression
-euthymic, euthymia > mood disorder
-elevated mood, euphoria, euphoric > mania
+euthymic, euthymia < mood > mood disorder
+elevated mood, euphoria, euphoric, elated < mood > mania
 insight into illness, lacks insight, poor insight, good insight, limited insight, ?insight
 negative symptoms > schizophrenia
 protective factors > suicide risk

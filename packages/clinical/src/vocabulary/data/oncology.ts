@@ -3,7 +3,8 @@ export const ONCOLOGY = `
 tumour, neoplasm, neoplasia, neoplastic, tumoural, tumorous, neoplastic lesion, neoformation, primarius
  benign tumour, adenoma, benign neoplasm, benign growth
   meningioma < brain tumour
-  neurofibroma, schwannoma
+  neurofibroma
+  schwannoma, neurinoma
   hamartoma
   papilloma
   fibroma
@@ -38,16 +39,16 @@ adenocarcinoma, adenoca, adeno ca
 squamous cell carcinoma, scc, squamous cell cancer, squamous carcinoma, squamous cell ca, epidermoid carcinoma
 carcinoma in situ, in situ carcinoma, pTis
  lobular carcinoma in situ, lcis > breast
-metastatic cancer, metastasis, metastases, metastatic, mets, secondaries, metastasised, ?spread, carcinomatosis, metastasising, metastasize, distant spread, filiae, filiarisation, oligometastatic, secondary deposits, secondary cancer, disseminated cancer = cancer that has spread
- bone metastases, bone metastasis, bone mets, bony metastases, bony mets, osseous metastases, osseous metastasis, skeletal metastases, skeletal metastasis, bony metastasis, osseous mets, spinal metastases, spinal metastasis, vertebral metastases, vertebral metastasis, metastatic bone disease, bone secondaries, osteolytic metastases, osteoblastic metastases, ?spread to the bones > bone
+metastatic cancer, metastasis, metastases, metastatic, mets, secondaries, metastasised, ?spread, carcinomatosis, metastasising, metastasize, distant spread, filiae, filiarisation, oligometastatic, secondary deposits, secondary cancer, disseminated cancer, carcinosis, filia, metastatically, metastasise, metastasisation, micrometastasis, micrometastases, ?distant disease = cancer that has spread
+ bone metastases, bone metastasis, bone mets, bony metastases, bony mets, osseous metastases, osseous metastasis, skeletal metastases, skeletal metastasis, bony metastasis, osseous mets, spinal metastases, spinal metastasis, vertebral metastases, vertebral metastasis, metastatic bone disease, bone secondaries, osteolytic metastases, osteoblastic metastases, ?spread to the bones, osseous filiae, bone filiae > bone, lytic lesion
  liver metastases, liver metastasis, liver mets, hepatic metastases, hepatic metastasis, hepatic mets, liver secondaries, liver filiae, hepatic filiae, ?spread to the liver > liver
  lung metastases, lung metastasis, lung mets, pulmonary metastases, pulmonary metastasis, pulmonary mets, lung secondaries, pulmonary filiae, ?spread to the lungs > lung
- brain metastases, brain metastasis, brain mets, cerebral metastases, cerebral metastasis, intracranial metastases, cerebral mets, cerebellar metastasis, brain secondaries, ?spread to the brain > brain
- peritoneal metastases, peritoneal carcinomatosis, peritoneal metastasis, peritoneal carcinosis, omental cake, peritoneal deposits, peritoneal spread, peritoneal seeding > peritoneum
- leptomeningeal disease, meningeal carcinomatosis, meningeosis, leptomeningeal metastases, leptomeningeal spread, carcinomatous meningitis
+ brain metastases, brain metastasis, brain mets, cerebral metastases, cerebral metastasis, intracranial metastases, cerebral mets, cerebellar metastasis, brain secondaries, ?spread to the brain, cerebral filiae > brain
+ peritoneal metastases, peritoneal carcinomatosis, peritoneal metastasis, peritoneal carcinosis, omental cake, peritoneal deposits, peritoneal spread, peritoneal seeding, peritoneal mets > peritoneum
+ leptomeningeal disease, meningeal carcinomatosis, meningeosis, leptomeningeal metastases, leptomeningeal spread, carcinomatous meningitis > meninges
  lymph node metastases, lymph node metastasis, nodal metastases, nodal metastasis, lymph node mets, nodal mets, lymphogenic metastasis > lymph node
  adrenal metastases, adrenal metastasis > adrenal gland
- skin metastases, skin metastasis, cutaneous metastases
+ skin metastases, skin metastasis, cutaneous metastases > skin
  pleural metastases, pleural carcinomatosis, pleural carcinosis > pleura
  lymphangitic carcinomatosis, lymphangitis carcinomatosa, lymphangiosis carcinomatosa
  soft tissue metastases, soft tissue metastasis
@@ -63,8 +64,8 @@ lung cancer, lung carcinoma, lung ca, bronchial carcinoma, lung adenocarcinoma, 
  small cell lung cancer, sclc, small cell carcinoma, small cell lung carcinoma, small cell bronchial carcinoma
 mesothelioma > asbestos, pleura
 colorectal cancer, bowel cancer, crc, colorectal carcinoma, colorectal adenocarcinoma, mcrc, large bowel cancer, intestinal cancer < bowel tumour > colon = bowel cancer
- colon cancer, colonic cancer, colon carcinoma, colon ca, sigmoid cancer, sigmoid adenocarcinoma, caecal cancer, adenocarcinoma of the colon, colon adenocarcinoma, colonic adenocarcinoma, sigmoid colon cancer, adenocarcinoma of the sigmoid colon, adenocarcinoma of the ascending colon, caecal adenocarcinoma
- rectal cancer, rectal carcinoma, rectal adenocarcinoma, rectum cancer, adenocarcinoma of the rectum > rectum
+ colon cancer, colonic cancer, colon carcinoma, colon ca, sigmoid cancer, sigmoid adenocarcinoma, caecal cancer, adenocarcinoma of the colon, colon adenocarcinoma, colonic adenocarcinoma, sigmoid colon cancer, adenocarcinoma of the sigmoid colon, adenocarcinoma of the ascending colon, caecal adenocarcinoma > carcinoembryonic antigen
+ rectal cancer, rectal carcinoma, rectal adenocarcinoma, rectum cancer, adenocarcinoma of the rectum > rectum, carcinoembryonic antigen
 anal cancer > anus
 oesophageal cancer, oesophageal carcinoma, oesophageal adenocarcinoma, oesophagus cancer, gullet cancer, adenocarcinoma of the oesophagus, barrett's carcinoma < oesophageal tumour > oesophagus
  gastro-oesophageal junction cancer, aeg, goj adenocarcinoma, gej adenocarcinoma, cardia carcinoma
@@ -92,29 +93,37 @@ head and neck cancer, hnscc
  oral cancer, mouth cancer, tongue cancer > mouth
  oropharyngeal cancer, tonsil cancer, nasopharyngeal carcinoma, throat cancer > throat
  salivary gland cancer, adenoid cystic carcinoma > salivary gland
- hypopharyngeal cancer
+ hypopharyngeal cancer > throat
 skin cancer, non melanoma skin cancer, nmsc < skin tumour > skin
  melanoma, malignant melanoma, lentigo maligna, nodular melanoma, ?cancerous mole
   uveal melanoma, ocular melanoma > eye
  basal cell carcinoma, bcc, rodent ulcer, basalioma, basal cell cancer, basal cell ca
- cutaneous squamous cell carcinoma, cscc, bowen's disease < squamous cell carcinoma
+ cutaneous squamous cell carcinoma, cscc, bowen's disease, spinalioma, spinocellular carcinoma, morbus bowen < squamous cell carcinoma
  Merkel cell carcinoma
-glioma, astrocytoma, oligodendroglioma, brain cancer < brain tumour
+glioma, brain cancer < brain tumour
  glioblastoma, gbm
+ astrocytoma
+ oligodendroglioma
 medulloblastoma < brain tumour
-sarcoma, liposarcoma, leiomyosarcoma, rhabdomyosarcoma
- osteosarcoma, ewing sarcoma, chondrosarcoma, bone cancer < bone tumour > bone
+sarcoma
+ osteosarcoma < bone tumour, bone cancer > bone
+ chondrosarcoma < bone cancer
+ Ewing sarcoma, ewing's sarcoma < bone cancer
  Kaposi's sarcoma, kaposi
  angiosarcoma
  synovial sarcoma
  fibrosarcoma, myxofibrosarcoma
  dermatofibrosarcoma, dfsp
+ liposarcoma
+ leiomyosarcoma
+ rhabdomyosarcoma
+bone cancer < bone tumour > bone
 thymoma > thymus
 neuroblastoma
 Wilms' tumour, nephroblastoma > kidney
 retinoblastoma > retina
 blood cancer, haematological malignancy, haematological neoplasm, haematologic malignancy, haematological cancer, ?bone marrow cancer < blood disorder
- leukaemia > bone marrow
+ leukaemia > bone marrow, blast cells
   acute myeloid leukaemia, aml, acute myelogenous leukaemia, acute promyelocytic leukaemia, acute myeloblastic leukaemia, apml, acute myelomonocytic leukaemia
   acute lymphoblastic leukaemia, ALL, acute lymphocytic leukaemia, acute lymphatic leukaemia, B-ALL, T-ALL, c-ALL, lymphoblastic lymphoma
   chronic lymphocytic leukaemia, cll, chronic lymphatic leukaemia, small lymphocytic lymphoma
@@ -133,7 +142,7 @@ blood cancer, haematological malignancy, haematological neoplasm, haematologic m
    Waldenstrom macroglobulinaemia, waldenstrom
    anaplastic large cell lymphoma, alcl
   CNS lymphoma, pcnsl, cerebral lymphoma
- myeloma, multiple myeloma, plasmacytoma, plasma cell dyscrasia, plasma cell neoplasm, light chain myeloma, kahler's disease, ?marrow cancer > bone marrow
+ myeloma, multiple myeloma, plasmacytoma, plasma cell dyscrasia, plasma cell neoplasm, light chain myeloma, kahler's disease, ?marrow cancer > bone marrow, plasma cell infiltration
   smouldering myeloma, smoldering myeloma
  lymphoproliferative disorder
 adrenocortical carcinoma, adrenal cancer < adrenal tumour > adrenal gland
@@ -147,30 +156,34 @@ hepatoblastoma > liver
 # condition, major-event
 neutropenic sepsis, febrile neutropenia, neutropenic fever, fever in neutropenia, fever in aplasia, neutropenic infection < sepsis, complication > neutropenia
 tumour lysis syndrome, tumour lysis < complication
-superior vena cava obstruction, svco, svc syndrome < obstruction
+superior vena cava obstruction, svco, svc syndrome < obstruction > vena cava
 cytokine release syndrome, cytokine storm < adverse drug reaction
-paraneoplastic syndrome, paraneoplastic
+paraneoplastic syndrome, paraneoplastic > paraneoplastic antibodies
 # condition, self-limiting
-mucositis > mouth
+mucositis > mouth, adverse drug reaction
 hand-foot syndrome, palmar plantar erythrodysaesthesia, hand foot skin reaction < adverse drug reaction, skin reaction
 # finding
 cancer stage, staging, tnm, figo, dukes, ann arbor, ?stage, restaging, tumour stage, uicc, ajcc, clinical stage, pathological stage, disease stage, r iss, iss stage, durie salmon, salmon and durie, binet, rai stage, lugano, bclc, ?how advanced
  T category, ?t stage, pT1, pT1a, pT1b, pT1c, pT2, pT2a, pT2b, pT2c, pT3, pT3a, pT3b, pT4, pT4a, pT4b, cT1, cT1c, cT2, cT3, cT4, ypT0, ypT1, ypT2, ypT3, ypT4
-tumour grade, ?grade, well differentiated, moderately differentiated, poorly differentiated, histological grade, who grade, nottingham grade, degree of differentiation, undifferentiated, ?differentiation > histology
+tumour grade, ?grade, well differentiated, moderately differentiated, poorly differentiated, histological grade, who grade, nottingham grade, degree of differentiation, undifferentiated, ?differentiation, ?grading > histology
  Gleason score, gleason, grade group, isup > prostate cancer, prostate
 Breslow thickness, breslow, tumour thickness, clark level, depth of invasion > melanoma
-resection margin, margins, clear margins, surgical margin, R0, R1 resection, positive margins, resection status, negative margins, tumour free margins, safety margin, excision margin, CRM, R2 resection, in sano, completely excised, incompletely excised, ?margin > histology
+resection margin, margins, clear margins, surgical margin, R0, R1 resection, positive margins, resection status, negative margins, tumour free margins, safety margin, excision margin, CRM, R2 resection, in sano, completely excised, incompletely excised, ?margin, r0 resection, ?completely removed, ?fully excised, ?complete resection > histology
 lymph node involvement, node positive, node negative, nodal involvement, nodal status, lymph node status, positive nodes, positive lymph nodes, nodal disease, extranodal extension, extracapsular spread, pN0, pN1, pN2, pN3, cN0, cN1, cN2, ypN0, ypN1, ?nodes involved, ?nodes affected, ?spread to the lymph nodes, ?spread to the nodes > lymph node, lymph node metastases
 receptor status, ?receptors > breast cancer
  oestrogen receptor, er positive, er negative, er/pr, er status, allred < hormone receptor status
  progesterone receptor, pr positive, pr negative, er/pr, pr status, pgr < hormone receptor status
  HER2, her2 positive, her2 negative, her 2, her2/neu, her2neu, erbb2
-treatment response, complete response, partial response, stable disease, recist, vgpr, response to treatment, response to therapy, therapy response, tumour response, response assessment, response evaluation, mixed response, metabolic response, tumour regression, regression grade, tumour shrinkage, size regression, ?shrink, ?shrunk > remission
+treatment response, recist, response to treatment, response to therapy, therapy response, tumour response, response assessment, response evaluation, mixed response, metabolic response, tumour regression, regression grade, tumour shrinkage, size regression, ?shrink, ?shrunk > remission
  disease progression, progressive disease, ?progression, tumour progression, tumour progress, progression of disease, progressive tumour, size progression, tumour growth > relapse, tumour
-no evidence of disease, NED, disease free, cancer free < remission
+ complete response, pathological complete response > complete remission
+ partial response > partial remission
+  very good partial response, vgpr, very good partial remission
+ stable disease
+no evidence of disease, NED, disease free, cancer free, recurrence free, relapse free < remission
 dysplasia, dysplastic, atypia, precancerous, premalignant, precancer, intraepithelial neoplasia, atypical hyperplasia, ?pre cancerous > histology
 biochemical recurrence, biochemical relapse, psa recurrence, psa relapse, psa progression, biochemical failure < relapse > prostate-specific antigen
-B symptoms, b symptomatology, constitutional symptoms > lymphoma, night sweats, weight loss
+B symptoms, b symptomatology, constitutional symptoms < systemic symptoms > lymphoma, night sweats, weight loss
 Deauville score, deauville > pet scan
 perineural invasion > histology
 granuloma, granulomatous, granulomata > histology
@@ -190,7 +203,7 @@ bone marrow infiltration, marrow infiltration, bone marrow involvement, marrow i
 performance status
  ECOG status, ecog, who performance status, zubrod, PS #
  Karnofsky index, karnofsky, kps
-histology, histopathology, ?pathology, pathology report, histological, histologically, histologic, histopathological, pathology:, histo, histopathologic, histopathologically, histomorphological, histomorphology, pathological examination, pathological findings, pathology findings, pathology result, surgical pathology, path report, tissue diagnosis, tissue examination, microscopic examination, microscopically, pathologist, ?microscopy, ?under the microscope, ?tissue result, ?tissue analysis < investigation > biopsy
+histology, histopathology, ?pathology, pathology report, histological, histologically, histologic, histopathological, pathology:, histo, histopathologic, histopathologically, histomorphological, histomorphology, pathological examination, pathological findings, pathology findings, pathology result, surgical pathology, path report, tissue diagnosis, tissue examination, microscopic examination, microscopically, pathologist, ?microscopy, ?under the microscope, ?tissue result, ?tissue analysis < investigation > biopsy, tumour grade
  immunohistochemistry, ihc, immunohistochemical, immunohistochemically, immunohistology, immunohistological, immunostaining, immunostain, immunoprofile, immunoreactivity, ?staining, ?stains
   cytokeratin, ae1/ae3, pancytokeratin
    CK7, ck 7
@@ -229,7 +242,9 @@ histology, histopathology, ?pathology, pathology report, histological, histologi
  cytology, cytological, cytologically, cytopathology, cell block
  frozen section
 tumour genetics, molecular profiling < genetic test, molecular testing > gene mutation
- KRAS, nras, k ras, ras mutation, ras status, g12c, g12d
+ KRAS, k ras, g12c, g12d < ras status
+ RAS status, ras mutation, ras wild type
+ NRAS, n ras < ras status
  BRAF, b raf, v600e, v600
  EGFR mutation, egfr mutated, egfr mutant, egfr exon, egfr amplification, egfr status, l858r, t790m, exon 19 deletion
  ALK rearrangement, alk positive, alk fusion, alk translocation, eml4 alk
@@ -249,31 +264,31 @@ biopsy, biopsied, bx, tissue sample, bioptic, tissue sampling, histological conf
  skin biopsy, punch biopsy, shave biopsy, excision biopsy > skin
  core biopsy, needle biopsy, trucut, tru cut, vacuum biopsy, vacuum assisted biopsy, ct guided puncture
  fine needle aspiration, fna, fnac, fine needle biopsy, fine needle puncture, fnab, fnb, tbna
- breast biopsy > breast
- prostate biopsy, trus biopsy, transperineal biopsy, fusion biopsy, prostate punch biopsy, template biopsy > prostate
- liver biopsy, liver puncture, hepatic biopsy > liver
- kidney biopsy, renal biopsy, kidney puncture, renal puncture > kidney
+ breast biopsy > breast, breast cancer
+ prostate biopsy, trus biopsy, transperineal biopsy, fusion biopsy, prostate punch biopsy, template biopsy > prostate, prostate cancer
+ liver biopsy, liver puncture, hepatic biopsy > liver, liver fibrosis
+ kidney biopsy, renal biopsy, kidney puncture, renal puncture > kidney, glomerulonephritis
  lung biopsy, transbronchial biopsy, bronchial biopsy, cryobiopsy > lung
  bone marrow biopsy, bone marrow aspirate, trephine, bone marrow aspiration, bone marrow puncture, bone marrow examination, bone marrow cytology, bone marrow histology, marrow biopsy, marrow aspirate, bmbx, bmat, iliac crest biopsy, ?bone marrow test, ?marrow test > bone marrow
- endometrial biopsy, pipelle > endometrium
+ endometrial biopsy, pipelle > endometrium, endometrial hyperplasia
  temporal artery biopsy > giant cell arteritis
  lymph node biopsy, sentinel node biopsy, sentinel lymph node biopsy, slnb, sentinel node, node biopsy, sentinel lymph node, sentinel lymphadenectomy, snb, lymph node extirpation, lymph node excision > lymph node
  stereotactic biopsy, brain biopsy > brain
  muscle biopsy > muscle
- nerve biopsy
- bone biopsy
- thyroid biopsy > thyroid gland
+ nerve biopsy > nerve
+ bone biopsy > bone
+ thyroid biopsy > thyroid gland, thyroid nodule
  gastric biopsy, stomach biopsy > stomach
- duodenal biopsy, small bowel biopsy, d2 biopsy > duodenum
+ duodenal biopsy, small bowel biopsy, d2 biopsy > duodenum, coeliac disease
  colonic biopsy, colon biopsy, rectal biopsy > colon
- pleural biopsy
- cervical biopsy
+ pleural biopsy > pleura
+ cervical biopsy > cervix
  pancreatic biopsy > pancreas
- graft biopsy, transplant biopsy, allograft biopsy, protocol biopsy > transplant
+ graft biopsy, transplant biopsy, allograft biopsy, protocol biopsy > transplant, transplant rejection
 lymph node dissection, lymphadenectomy, axillary clearance, axillary node clearance, axillary dissection, alnd, nodal dissection, node dissection, lymph node clearance, lymph node removal, rplnd, plnd, ?nodes removed, ?lymph nodes removed < surgery > lymph node
 debulking, cytoreductive surgery, cytoreduction, tumour debulking < surgery
-cancer treatment, anticancer treatment, cancer therapy, oncological treatment, oncological therapy, tumour therapy, tumour specific therapy, antitumour therapy, antineoplastic therapy, anticancer therapy
- chemotherapy, chemo, polychemotherapy, chemotherapeutic, cytostatic therapy, cytotoxic therapy
+cancer treatment, anticancer treatment, cancer therapy, oncological treatment, oncological therapy, tumour therapy, tumour specific therapy, antitumour therapy, antineoplastic therapy, anticancer therapy, ?lines of therapy, ?lines of treatment, ?antineoplastic treatment, sact
+ chemotherapy, chemo, polychemotherapy, chemotherapeutic, cytostatic therapy, cytotoxic therapy, cytostatics, cytostatic treatment < systemic therapy
   FOLFOX
   FOLFIRI
   FOLFIRINOX
@@ -291,34 +306,36 @@ cancer treatment, anticancer treatment, cancer therapy, oncological treatment, o
   salvage chemotherapy
   chemoradiotherapy, chemoradiation, radiochemotherapy, radio chemotherapy, chemo radiotherapy, chemo radiation, stupp protocol < radiotherapy
   chemoimmunotherapy, immunochemotherapy < immunotherapy
- radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, irradiated, radiatio, external beam, vmat, radiotherapeutic
+ radiotherapy, radiation therapy, ?radiation, irradiation, xrt, ebrt, imrt, radiation treatment, irradiated, radiatio, external beam, vmat, radiotherapeutic, reirradiation, re irradiation
   brachytherapy, seed implantation, afterloading
   stereotactic radiotherapy, sbrt, sabr, radiosurgery, gamma knife, cyberknife, stereotactic irradiation, stereotactic radiation, SRS
   proton therapy, proton beam
   total body irradiation
-  whole-brain radiotherapy, wbrt, whole brain irradiation, whole brain radiation, cranial irradiation
- immunotherapy, immune therapy, immuno oncology
+  whole-brain radiotherapy, wbrt, whole brain irradiation, whole brain radiation, cranial irradiation > brain
+ immunotherapy, immune therapy, immuno oncology < systemic therapy
   CAR T-cell therapy, car t, cart cell, chimeric antigen receptor
- targeted therapy, targeted treatment, molecular therapy, ?targeted drug
- endocrine therapy, ?hormone therapy, ?hormone treatment, antihormonal therapy, anti hormonal therapy, endocrine treatment, hormone ablation
+ targeted therapy, targeted treatment, molecular therapy, ?targeted drug < systemic therapy
+ endocrine therapy, ?hormone therapy, ?hormone treatment, antihormonal therapy, anti hormonal therapy, endocrine treatment, hormone ablation < systemic therapy
   androgen deprivation therapy, adt, androgen deprivation, hormone deprivation, androgen blockade, chemical castration > prostate cancer
   ovarian suppression
  adjuvant therapy, adjuvant, adjuvantly, additive chemotherapy
  neoadjuvant therapy, neoadjuvant, neo adjuvant, nact
- chemoembolisation, tace
- radiofrequency ablation, rfa < ablation
+ chemoembolisation, tace < locoregional therapy > liver
+ radiofrequency ablation, rfa < ablation, locoregional therapy
  intravesical therapy, intravesical bcg, bcg instillation, bladder instillation > bladder cancer
  radioligand therapy, lutetium, radium 223, prrt, lu 177, lutathera, pluvicto, xofigo, psma therapy, radionuclide therapy
  tumour treating fields, ttfields, optune
- radioembolisation, sirt, selective internal radiation therapy, y 90 > liver
-cryoablation, microwave ablation, hifu < ablation
+ radioembolisation, sirt, selective internal radiation therapy, y 90 < locoregional therapy > liver
+cryoablation < ablation
+high-intensity focused ultrasound, hifu < ablation
+microwave ablation, mwa < ablation, locoregional therapy
 scalp cooling, cold cap > chemotherapy
 pelvic exenteration < surgery
 omentectomy < abdominal surgery
 metastasectomy < surgery > metastatic cancer
 # condition
-immune-related adverse event, irae, checkpoint inhibitor colitis, checkpoint inhibitor pneumonitis, immune mediated toxicity, immune related toxicity, immunotherapy toxicity < adverse drug reaction > immunotherapy
-cardiotoxicity < adverse drug reaction, heart disease > heart
+immune-related adverse event, irae, checkpoint inhibitor colitis, checkpoint inhibitor pneumonitis, immune mediated toxicity, immune related toxicity, immunotherapy toxicity, ?immune related side effect, ?immune toxicity, ?immunotherapy side effect, immune mediated side effect < adverse drug reaction > immunotherapy, pneumonitis, hypophysitis, thyroiditis, autoimmune hepatitis
+cardiotoxicity, cardiac toxicity < adverse drug reaction, heart disease > heart, ejection fraction
 chemotherapy-induced neuropathy, cipn, chemotherapy induced peripheral neuropathy, chemotherapy induced polyneuropathy < peripheral neuropathy, adverse drug reaction > chemotherapy
 infusion reaction, infusion related reaction < adverse drug reaction
 extravasation, paravasation, tissued < complication
@@ -327,11 +344,12 @@ desmoid tumour < benign tumour
 teratoma < tumour
 radiation necrosis, radionecrosis, osteoradionecrosis < complication, necrosis > radiotherapy
 radiation cystitis < complication > radiotherapy, bladder
-neurotoxicity, icans < adverse drug reaction
-nephrotoxicity, renal toxicity, ?kidney toxicity < adverse drug reaction, kidney disease > kidney
-haematological toxicity, haematotoxicity, myelotoxicity < adverse drug reaction > pancytopenia
-pulmonary toxicity, lung toxicity < adverse drug reaction, lung disease > lung
-skin toxicity, cutaneous toxicity < adverse drug reaction, skin reaction > skin
+neurotoxicity, icans, ?neurological toxicity < adverse drug reaction > chemotherapy-induced neuropathy, peripheral neuropathy
+nephrotoxicity, renal toxicity, ?kidney toxicity < adverse drug reaction, kidney disease > kidney, acute kidney injury
+haematological toxicity, haematotoxicity, myelotoxicity, haematologic toxicity, haematotoxic, myelotoxic < adverse drug reaction > cytopenia, neutropenic sepsis
+pulmonary toxicity, lung toxicity < adverse drug reaction, lung disease > lung, pneumonitis
+skin toxicity, cutaneous toxicity, dermatological toxicity < adverse drug reaction, skin reaction > skin, hand-foot syndrome, radiation dermatitis, drug rash
+gastrointestinal toxicity, gi toxicity, ?gastrointestinal side effects, ?gi side effects < adverse drug reaction > nausea, vomiting, diarrhoea, mucositis, indigestion
 hypophysitis > pituitary gland
 differentiation syndrome < adverse drug reaction
 # topic
@@ -340,4 +358,6 @@ cancer surveillance, survivorship, tumour aftercare, oncological follow up, onco
 curative intent, curatively, ?curable
 maintenance therapy, maintenance treatment, maintenance
 palliative intent, non curative, incurable < palliative care
+?systemic therapy, ?systemic treatment, ?systemic anticancer therapy
+?locoregional therapy, ?locoregional treatment, ?liver directed therapy, ?local ablative therapy
 `;

@@ -20,7 +20,7 @@ skin condition, skin disease, skin problem, dermatosis, skin disorder, skin comp
  bullous pemphigoid, pemphigoid < autoimmune disease
  pemphigus < autoimmune disease
  dermatitis herpetiformis > coeliac disease
- pyoderma gangrenosum
+ pyoderma gangrenosum < extraintestinal manifestation
  discoid lupus, cutaneous lupus
  morphoea
  ichthyosis
@@ -44,12 +44,12 @@ hair loss, alopecia, baldness, thinning hair, hair thinning, hair shedding, hair
 chronic urticaria, chronic spontaneous urticaria, dermographism < urticaria
 # condition
 urticaria, hives, urticarial, nettle rash, wheals, weals, welts < rash, skin reaction = hives
-ulcer, ulceration, ulcerated, ulcus
+ulcer, ulceration, ulcerated, ulcus, ulcerating, ulcera
  leg ulcer, ulcus cruris, crural ulcer, leg ulceration, lower leg ulcer > leg, skin
   venous ulcer, venous leg ulcer, venous stasis ulcer, stasis ulcer, varicose ulcer, venous ulceration
   arterial ulcer
  foot ulcer, diabetic foot ulcer, dfu, neuropathic ulcer, plantar ulcer, foot ulceration, malum perforans, toe ulcer, heel ulcer < foot problem > foot
- pressure ulcer, pressure sore, bedsore, bed sore, decubitus ulcer, pressure injury, decubital ulcer, sacral ulcer, sacral sore, pressure damage, pressure wound, ?skin breakdown, sacral decubitus > skin
+ pressure ulcer, pressure sore, bedsore, bed sore, decubitus ulcer, pressure injury, decubital ulcer, sacral ulcer, sacral sore, pressure damage, pressure wound, ?skin breakdown, sacral decubitus, ?decubitus, decubiti, heel decubitus, decubitus grade, ?pressure areas, ?skin integrity, ?pressure care, ?pressure area care > skin
  mouth ulcer, aphthous ulcer, canker sore, oral ulcer, stomatitis, aphthae, mouth sore, oral ulceration, aphthous > mouth
 skin lesion, cutaneous lesion, skin growth, ?skin spot < lesion > skin
  mole, naevus, naevi, pigmented lesion, dysplastic naevus, melanocytic lesion
@@ -65,17 +65,17 @@ skin lesion, cutaneous lesion, skin growth, ?skin spot < lesion > skin
  birthmark, port wine stain
  lentigo
 scar, scarring, cicatrix
- keloid, hypertrophic scar
+ keloid, hypertrophic scar > skin
 callus, corns, callosity > foot
-ingrown toenail, ingrowing toenail, ingrown nail, igtn, onychocryptosis, unguis incarnatus < foot problem > nail
-erythema nodosum < rash
+ingrown toenail, ingrowing toenail, ingrown nail, igtn, onychocryptosis, unguis incarnatus < foot problem > nail, toe
+erythema nodosum < rash, extraintestinal manifestation
 intertrigo < rash
 contact dermatitis, contact eczema, irritant dermatitis, allergic contact dermatitis < eczema
 # condition, major-event
 Stevens-Johnson syndrome, sjs, stevens johnson, toxic epidermal necrolysis, lyell syndrome < drug rash
 DRESS syndrome, DRESS < drug rash
 necrotising fasciitis, nec fasc, necrotising soft tissue infection, gas gangrene, ?flesh eating < skin infection
-erythroderma
+erythroderma > skin
 # condition, self-limiting
 drug rash, drug eruption, drug exanthema, drug exanthem, medication rash < rash, adverse drug reaction, skin reaction
  fixed drug eruption
@@ -85,7 +85,7 @@ pityriasis rosea < rash
 heat rash, prickly heat < rash
 chilblains
 skin infection, soft tissue infection, ssti < infection > skin
- cellulitis, erysipelas, cellulitic < bacterial infection = a skin infection
+ cellulitis, erysipelas, cellulitic, erysipelatous < bacterial infection = a skin infection
  impetigo < bacterial infection
  folliculitis
  boil, furuncle, carbuncle, furunculosis
@@ -107,24 +107,24 @@ pubic lice < sexually transmitted infection
 bed bugs, bedbug < insect bite
 cutaneous larva migrans < parasitic infection
 radiation dermatitis < skin reaction > radiotherapy
-moisture lesion, moisture associated skin damage
+moisture lesion, moisture associated skin damage > skin
 injection site reaction < adverse drug reaction, skin reaction
-panniculitis
+panniculitis > skin
 Sweet syndrome
 poison ivy dermatitis, poison oak dermatitis < rash > poison ivy
 # test
 psoriasis area and severity index, pasi > psoriasis
-dermatology life quality index, dlqi
+dermatology life quality index, dlqi > psoriasis, eczema, quality of life
 eczema area and severity index, easi, scorad, poem score > eczema
 Hurley stage, hurley > hidradenitis suppurativa
 wound grade, wagner grade, wagner armstrong, sinbad > foot ulcer
 # procedure
 cryotherapy, liquid nitrogen, cryosurgery, ?frozen off
 curettage, cautery, cauterised
-Mohs surgery, mohs < surgery > skin cancer
+Mohs surgery, mohs < surgery > skin cancer, skin
 skin graft, skin flap, skin grafting, split thickness graft, stsg, ftsg < surgery > skin
-phototherapy, uvb, puva, light therapy, bili lights, biliblanket > skin
-wound care, dressing change, dressings, negative pressure wound therapy, wound vac, wound dressing, wound management, wound treatment, redressed, dressing applied, vac therapy, vacuum therapy, npwt, wound packing, hydrocolloid, foam dressing, ?bandage, ?bandaging > wound
+phototherapy, uvb, puva, light therapy, bili lights, biliblanket > skin, psoriasis, neonatal jaundice
+wound care, dressing change, dressings, negative pressure wound therapy, wound vac, wound dressing, wound management, wound treatment, redressed, dressing applied, vac therapy, vacuum therapy, npwt, wound packing, hydrocolloid, foam dressing, ?bandage, ?bandaging > wound, wound healing
 debridement, debrided, wound debridement, larval therapy > wound
 incision and drainage, i&d, lanced, incised and drained < drainage > abscess
 sutures, stitches, sutured, staples, steri strips, suturing, stitched, skin glue, wound closure, suture removal > wound
@@ -143,8 +143,8 @@ lichenification
 desquamation, peeling skin
 induration, indurated
 pus, purulent, exudate, suppurative
-granulation tissue, slough, eschar > wound
-hyperpigmentation, pigmentation
+granulation tissue, slough, eschar, granulating, epithelialising, epithelialised < wound healing > wound
+hyperpigmentation, pigmentation > skin
 hypopigmentation, depigmentation
 telangiectasia, thread veins, spider veins
 livedo reticularis, livedo
@@ -156,5 +156,5 @@ koilonychia > nail
 splinter haemorrhages > nail
 skin turgor > dehydration
 skin type, fitzpatrick
-skin reaction, cutaneous reaction > rash
+skin reaction, cutaneous reaction > rash, skin
 `;
