@@ -1,5 +1,11 @@
 import { findDrugs, type DrugMention } from '../drugs/index.ts';
-import { cueFinder, overlaps, within, type Span } from '../text/index.ts';
+import {
+  cueFinder,
+  overlaps,
+  within,
+  wordSet,
+  type Span,
+} from '../text/index.ts';
 import { conceptOf } from '../vocabulary/index.ts';
 import {
   ALLERGY_CUES,
@@ -7,6 +13,7 @@ import {
   CAUSE_FOLLOWS,
   CAUSE_PRECEDES,
 } from './data/allergy-cues.ts';
+import { treatsReactions } from './medicines/reactions.ts';
 import {
   bounds,
   quote,
@@ -26,7 +33,7 @@ type AllergyCue = ReturnType<typeof findCues>[number];
 
 const findCues = cueFinder(ALLERGY_CUES);
 
-const JOINERS = new Set([',', 'and', 'or', '&', '/', '+', ';']);
+const JOINERS = wordSet(', and or & / + ; all other also including incl');
 const ENDS_LIST =
   /^(?:so|but|therefore|instead|however|tolerat\w+|start\w*|giv\w+|gave|prescrib\w+|us\w+|tak\w+|on|continu\w+|tr(?:y|ied|eat\w*)|switch\w*|chang\w+|for|plan|rx|will|meds|medications?|dh|needs?|has|had|fine|ok)$/;
 const PRESCRIPTION =
@@ -152,14 +159,14 @@ function subjectsOf(
         tail.length <= LONGEST_STORY &&
         !isTreatment(tail) &&
         CAUSE_FOLLOWS.test(tail.join(' ')) &&
-        !relieves(after)
+        !treatsReactions(after)
       )
         return [after];
       return lead &&
         lead.length <= LONGEST_STORY &&
         !isTreatment(lead) &&
         CAUSE_PRECEDES.test(lead.join(' ')) &&
-        !relieves(before)
+        !treatsReactions(before)
         ? [before]
         : [];
     }
@@ -167,15 +174,6 @@ function subjectsOf(
       return [];
   }
 }
-
-/** Named beside a reaction, these are its treatment and not its cause. */
-const relieves = ({ classes, ingredients }: Substance) =>
-  ingredients.includes('adrenaline') ||
-  classes.some((id) =>
-    ['antihistamine', 'corticosteroid', 'emollient', 'bronchodilator'].includes(
-      id,
-    ),
-  );
 
 const STATED_REACTION =
   /^\s*(?:allergy\s*)?(?:\(([^()]{2,60})\)|[-–:]\s+([^,;.]{2,60}))/i;
@@ -272,5 +270,36 @@ function readSentence(reading: Reading, sentence: ReadSentence): AllergyFact[] {
   return [...facts, ...none];
 }
 
+const CLEARS_THE_DRUG =
+  /^\W*(?:not (?:drug[- ]related|a drug (?:rash|reaction))|de-?label+ed|(?:allergy|label|alert)(?: \w+)? (?:removed|deleted|retired))\b/i;
+
+/** "Rash was scabies, and went while still on X. Not drug related." The verdict is on the medicine just named. */
+function readVerdict(
+  reading: Reading,
+  sentence: ReadSentence,
+  previous: ReadSentence | undefined,
+): AllergyFact[] {
+  const { text } = reading;
+  if (!previous || !CLEARS_THE_DRUG.test(quote(text, sentence))) return [];
+  const drug = substancesIn(reading, previous).at(-1);
+  if (!drug || substancesIn(reading, sentence).length > 0) return [];
+  const { ingredients, classes, isClass } = drug;
+  return [
+    {
+      kind: 'allergy',
+      ...bounds(drug),
+      sentence: { start: previous.start, end: sentence.end },
+      substance: quote(text, drug).toLowerCase(),
+      ingredients,
+      classes,
+      isClass,
+      status: 'disproved',
+    },
+  ];
+}
+
 export const extractAllergies = (reading: Reading): AllergyFact[] =>
-  reading.sentences.flatMap((sentence) => readSentence(reading, sentence));
+  reading.sentences.flatMap((sentence, at, all) => [
+    ...readSentence(reading, sentence),
+    ...readVerdict(reading, sentence, all[at - 1]),
+  ]);

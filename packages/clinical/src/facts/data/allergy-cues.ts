@@ -7,10 +7,10 @@ export const ALLERGY_CUES = {
   allergicTo: `
     allergic|allergy|allergies|hypersensitive|hypersensitivity|anaphylaxis|anaphylactic [reaction|reactions|shock] to,
     reaction|reactions|reacted|reacts [badly] to, allergy|allergies|allergic|adr|adrs :|-|=, allergies include|are,
-    medicalert|medic_alert [bracelet] for`,
+    medicalert|medic_alert [bracelet] for, red|allergy|alert wristband|band|bracelet|sticker for|says|reads|lists`,
   intolerantOf: `intolerant|intolerance|intolerances of|to|:, cannot|cant|could_not|couldnt|unable_to|did_not|didnt|does_not|doesnt tolerate`,
   /** The substance comes just before, or just after. */
-  allergy: `allergy|allergies|allergic|hypersensitivity [reaction]`,
+  allergy: `allergy|allergies|allergic|hypersensitivity|hypersensitive [reaction]`,
   intolerance: `intolerance|intolerant, not tolerated`,
   inert: `seasonal|environmental|nasal|spring allergy|allergies, for allergy|allergies, allergy medication|medicine|tablet|tablets|shots|clinic, allergic rhinitis|conjunctivitis|asthma`,
   noneKnown: `
@@ -19,9 +19,74 @@ export const ALLERGY_CUES = {
   reaction: `${REACTIONS}, ${PARTS} swelling|swell|swelled|swollen|oedema|edema|tightness|closing|closed, swollen|swelling_of [the|her|his] [upper|lower] ${PARTS}`,
   disproved: `
     delabelled|delabeled|de_labelled|de_labeled|delabelling|de_labelling, disproved|disproven|refuted|excluded|outgrown, ruled out,
-    allergy|label|alert|record [has_been|was|is|now|can_be|to_be] removed|retired|deleted|withdrawn, remove|removed [the] [allergy] label,
+    allergy|label|alert|record [has_been|was|is|now|can_be|to_be] removed|retired|deleted|withdrawn|closed|inactivated|lifted, remove|removed [the] [allergy] label,
     challenge|testing|tests|test [was|were|is] negative|passed|uneventful|tolerated, negative|passed|tolerated|uneventful [a|an|the] [supervised|graded] [oral|skin|drug] challenge|testing,
     not [a] [true|truly|genuine] allergy, not truly|actually|really allergic, no longer allergic`,
+};
+
+const SWELLS = `swelling|swell|swells|swelled|swollen|oedema|edema|puffed|puffy|puff|ballooned|balloon|blew_up|blow_up|blown_up|closing|closed|close_up|tight|tightness|tightened`;
+const BECOMES = `was|were|became|went|felt|had|got|all|started|started_to|began_to`;
+const WHILE = `minute|minutes|min|mins|seconds|hour|hours|hr|hrs|h|day|days|week|weeks`;
+const EPINEPHRINE = `adrenaline|epinephrine|epi|epipen|epi_pen`;
+
+/** The signs of a reaction that is told as a story, by kind. */
+export const REACTION_SIGNS = {
+  named: `
+    anaphylaxis|anaphylactic|anaphylactoid|angioedema|angio_oedema|angiooedema|angio_edema|angioneurotic|tryptase,
+    sjs|stevens_johnson|epidermal_necrolysis|dress_syndrome|agep|serum_sickness|hypersensitivity|erythroderma,
+    drug eruption|induced|rash|fever, allergic|dystonic reaction, oculogyric|agranulocytosis|pseudocholinesterase|pf4|dili, hit confirmed|positive|antibodies|antibody,
+    skin [${BECOMES}] sloughed|sloughing|peeled|came_off|come_off|fell_off|coming_off|peeling_off|detachment, sheets of skin, ten secondary|due|from|caused|induced,
+    skin|prick|patch|intradermal|ige [test|tests|testing] [was|were] [strongly] positive`,
+  telling: `
+    hives|urticaria|urticarial|welts|wheals|weals|nettle_rash|bronchospasm|stridor|dystonia|erythema_multiforme|target_lesions,
+    ${PARTS}|eyes|laryngeal|periorbital [${BECOMES}] [very|so|badly] ${SWELLS},
+    swollen|puffy|fat|swelling_of|oedema_of|edema_of [the|her|his] [upper|lower] ${PARTS}|eyes,
+    widespread|generalised|generalized|maculopapular|morbilliform|blistering|florid|whole_body [itchy|red] [raised] rash|eruption,
+    rash all_over|head_to_toe|everywhere, came|broke|broken|come out|up in, skin peel|peeling|blister|blistered|blistering, blistering,
+    couldnt|could_not|could_hardly|could_barely|unable_to|struggled_to|struggling_to breathe, fighting|gasping for breath|air,
+    went blue, eyes rolled, nearly|almost died|killed, burns|burn unit, body|skin broke out, life threatening reaction,
+     asthma attack, rhabdo|rhabdomyolysis|cholestatic, achilles|tendon rupture|ruptured|snapped`,
+  rescue: `adrenaline|epinephrine|epi, needed|required|used [her|his|an] epipen|epi_pen, epipen|epi_pen [was] used|given`,
+  skin: `rash|itch|itchy|itching|flushed|flushing|blotches|blotchy|blisters|blistered|bright_red|swelled_up|swell_up|break_out`,
+  breathing: `wheeze|wheezes|wheezy|wheezing|wheezed|tight_chest|chest_tightness, trouble|difficulty breathing, her|his asthma`,
+  circulation: `collapse|collapsed|collapsing|hypotension|hypotensive|passed_out, bp|pressure unrecordable|crashed|dropped|plummeted`,
+  /** Harm that is peculiar to a patient, and so would come again. */
+  injury: `
+    jaundice|jaundiced|hepatitis|liver_injury|liver_failure|pancreatitis|pneumonitis|nephritis|myocarditis|aseptic_meningitis,
+    myositis|thrombocytopenia|haemolysis|hemolysis|aplastic|eosinophilia, platelets fell|dropped|crashed|halved,
+    prolonged apnoea|apnea|paralysis, cardiac arrest, went|turned yellow`,
+  inert: `
+    for|prevent|prevents|against [her|his|the] hives|urticaria|anaphylaxis|angioedema|rash|itch|itching|wheeze|asthma,
+    and|plus|without|+|/|nebulised|nebulized|racemic|topical|carries ${EPINEPHRINE}, ${EPINEPHRINE} auto|autoinjector|pen|pens|free|1_:|soaked,
+    lidocaine|lignocaine|xylocaine|articaine|bupivacaine|marcaine|# with|w/ ${EPINEPHRINE}, dentine|dentin|sinus|visceral|bronchial hypersensitivity, hepatitis a|b|c, purpuric|petechial|vesicular|fungal|nappy|heat rash, eye|eyes|mouth closed`,
+};
+
+/** What ties such a story to a medicine, or to something else. */
+export const REACTION_LINKS = {
+  /** The medicine comes next. */
+  blames: `
+    attributed|ascribed|put_down|due|secondary|traced|linked|related|reaction|reacted|hypersensitivity|positive to, blamed|blames [it] [on],
+    caused|induced|triggered|provoked|brought_on by, culprit|cause|trigger [was|is|:], testing identified|confirmed, 2/2`,
+  follows: `
+    after|following|during|post, ${WHILE} of|into|on, day|week # of|on, while|whilst on|taking|receiving, since starting, after [the] start|initiation of,
+    when|whenever|time [she|he] took|takes|had|has|given|was_given|tried`,
+  /** The medicine came just before. */
+  caused: `
+    caused|causes|triggered|triggers|provoked|induced|implicated, made|makes|gave|gives|brought|brings|put|landed|left her|him|me|them|his|my,
+    brought|brings on, set|sets off, led to, resulted in, complicated by, to blame, [later] confirmed|identified as, [likely|probable|presumed] culprit`,
+  later: `
+    ${WHILE} later|afterwards|in, within, soon|shortly|immediate|immediately|afterwards, that evening|night|afternoon,
+    next day|morning, first|second|third dose|tablet|capsule|infusion, developed|became`,
+  withdrawn: `stopped|discontinued|withdrawn|withdrawal|abandoned|aborted|halted|terminated|ceased|stop_it`,
+  forbidden: `
+    never again, never|not|wont|mustnt [to] [be] [ever] have|take|use|given|prescribed|used|receive|touch [it|this|that|them] again,
+    never|not [to|for] [be] rechallenge|rechallenged|re_challenge|re_challenged|reexposed|re_exposed|re_expose,
+    never [to] [be] restart|restarted|represcribed, lifelong avoidance, avoid [it] lifelong|for_life|in_future|permanently`,
+  otherCause: `
+    sting|stung|wasp|bee|nut|nuts|peanut|peanuts|cashew|cashews|sesame|prawn|prawns|shrimp|shellfish|kiwi|strawberries|ate|after_eating|food_allergy,
+    hay_fever|hayfever|hereditary|idiopathic|spontaneous|chronic_urticaria|exanthem|scabies|unrelated|coincidental|coincidence,
+    likely|probably|presumed|be|was|looks viral, viral rash|urticaria, cause unknown, no link, before the|starting,
+    not [thought] [to_be] [an|a] due|drug|allergy|allergic|related|caused`,
 };
 
 const ALLERGY_WORDS =

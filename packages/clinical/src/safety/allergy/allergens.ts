@@ -6,9 +6,9 @@ import {
   type ProseAllergy,
 } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
-import { dayOf } from '../drug-use/index.ts';
+import { dayOf, daysSince, patternOf } from '../drug-use/index.ts';
 import type { SafetyContext } from '../types.ts';
-import { readSubstance, type Substance } from './read-substance.ts';
+import { HEADINGS, readSubstance, type Substance } from './read-substance.ts';
 
 export type Reaction = 'severe' | 'allergic' | 'side effect';
 
@@ -22,14 +22,20 @@ export type Allergen = Substance & {
   facts: DatedFact[];
 };
 
-const SEVERE =
-  /anaphyla|angio-?o?edema|airway|throat|tongue|\blips?\b|fac(?:e|ial) sw|stevens|\bsjs\b|\bTEN\b|necrolysis|\bdress\b|collapse|bronchospasm|dystoni|oculogyric|\bi[ct]u\b/i;
+const SEVERE = patternOf(String.raw`
+  anaphyla, angio-?o?edema, airway, throat, tongue, lips?\b, fac(?:e|ial) (?:\w+ )?(?:sw|balloon|puff|o?edema), laryn, stridor,
+  stevens, sjs\b, ten\b(?! \w), necrolysis, dress\b, agep, (?:peel|slough)\w*, sheets of skin, mucosal, burns unit,
+  collaps, hypotens, shock, arrest, bronchospasm, breathe, adrenaline, epinephrine, epi\b, intubat, i[ct]u\b, intensive care,
+  dystoni, oculogyric, agranulocyt, rhabdo, hypersensitivity syndrome, life.threatening`);
 const ALLERGIC =
-  /rash|hives|urticari|swell|wheez|itch|prurit|breath|blister|jaundice|hepat|rhabdo|bleed/i;
+  /rash|hives|urticari|wh?eals|welts|swell|swollen|eruption|pneumonitis|pancreatitis|wheez|itch|prurit|breath|blister|jaundice|hepat|rhabdo|bleed/i;
 const SIDE_EFFECT =
   /nause|vomit|sick|diarrh|constipat|upset|dyspep|indigest|heartburn|gastritis|cough|myalg|muscle|ache|cramp|drows|sedat|dizz|confus|hallucinat|thrush|ankle|intoleran|side.effect|\bgi\b/i;
 
-function reactionOf(description: string, severity: string): Reaction {
+const DENIED_SIGNS = /\b(?:no|nil|without)\b[^.;,]*/gi;
+
+export function reactionOf(told: string, severity: string): Reaction {
+  const description = told.replace(DENIED_SIGNS, '');
   if (severity === 'severe' || SEVERE.test(description)) return 'severe';
   const isSideEffect =
     SIDE_EFFECT.test(description) &&
@@ -51,7 +57,11 @@ function fromProse(
   sentence: string,
 ) {
   const isIntolerance = status === 'intolerant';
-  const read = reactionOf(reaction ?? sentence, '');
+  const isOnlySubject = findDrugs(sentence).length === 1;
+  const read =
+    isOnlySubject && reactionOf(sentence, '') === 'severe'
+      ? 'severe'
+      : reactionOf(reaction ?? sentence, '');
   return {
     ...readSubstance(substance),
     label: `the ${isIntolerance ? 'intolerance of' : 'allergy to'} ${substance}${detail(reaction)} ${where}`,
@@ -112,6 +122,29 @@ const isCleared = ({ substance, sources }: ProseAllergy, facts: DatedFact[]) =>
         (fact.status === 'denied' && CLEARED.test(fact.excerpt))) &&
       concernsSame(readSubstance(substance), fact.substance),
   );
+
+const COURSE_DAYS = 30;
+
+/** "Hives on the antibiotic" is about the one that had just been prescribed, if the record names it. */
+export function narrowed(allergen: Allergen, facts: DatedFact[]): Allergen {
+  const [[id = ''], [noted]] = [allergen.ids, allergen.facts];
+  if (!noted || !HEADINGS.includes(id)) return allergen;
+  if (
+    !/\b(?:the|this|new) $/i.test(
+      noted.excerpt.slice(0, noted.start - noted.sentence.start),
+    )
+  )
+    return allergen;
+  const ids = facts.flatMap((fact) =>
+    fact.kind === 'medicine' &&
+    fact.classes.includes(id) &&
+    fact.date < noted.date &&
+    daysSince(fact.date, noted.date) <= COURSE_DAYS
+      ? fact.ingredients
+      : [],
+  );
+  return ids.length > 0 ? { ...allergen, ids } : allergen;
+}
 
 export const allergensInProse = ({ facts }: SafetyContext): Allergen[] =>
   reconcileAllergies(facts).flatMap((allergy) => {

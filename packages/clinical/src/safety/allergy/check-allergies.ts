@@ -14,14 +14,14 @@ import {
   allergenInText,
   allergensInProse,
   concernsSame,
+  narrowed,
   recordedAllergens,
   type Allergen,
 } from './allergens.ts';
-import { clippedUses } from './clipped-names.ts';
 import { findConflicts } from './conflict.ts';
 import { disproves, doubtsIn } from './doubts.ts';
 import { tellingWords } from './read-substance.ts';
-import { suspectedAllergens } from './suspected.ts';
+import { suspectedAllergens, suspectedInText } from './suspected.ts';
 
 const currentMedicines = ({ medicines }: SafetyContext) =>
   medicines.map(useInRecord).filter(isInUse);
@@ -58,7 +58,9 @@ export function checkAllergies(signs: Signs): SafetyFinding[] {
   const earlier = [
     ...allergensInProse(context),
     ...suspectedAllergens(context.facts),
-  ].filter((allergen) => !facts.some((fact) => disproves(fact, allergen)));
+  ]
+    .map((allergen) => narrowed(allergen, context.facts))
+    .filter((allergen) => !facts.some((fact) => disproves(fact, allergen)));
   const known = [...recorded, ...earlier];
   const stated = facts
     .filter((fact) => fact.kind === 'allergy')
@@ -72,11 +74,11 @@ export function checkAllergies(signs: Signs): SafetyFinding[] {
         ),
     )
     .map((fact) => allergenInText(fact, text))
+    .concat(suspectedInText(facts, text))
     .filter((allergen) => !facts.some((fact) => disproves(fact, allergen)));
 
   const uses = [
     ...usesInNote(signs),
-    ...clippedUses(signs),
     ...recorded.flatMap((each) => unlistedUses(signs, each)),
   ];
   const unmentioned = currentMedicines(context).filter(

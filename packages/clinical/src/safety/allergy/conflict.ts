@@ -1,4 +1,5 @@
 import type { DatedFact } from '../../facts/index.ts';
+import { overlapsAny } from '../../text/index.ts';
 import { capitalised, isInUse, type Use } from '../drug-use/index.ts';
 import type { SafetyFinding } from '../types.ts';
 import type { Allergen } from './allergens.ts';
@@ -56,7 +57,10 @@ export function findConflicts(
   for (const use of uses)
     for (const allergen of allergens) {
       const kinship = findKinship(allergen, use);
-      if (!kinship) continue;
+      const isItsOwnStory = allergen.spans.some((span) =>
+        overlapsAny(use.spans, span),
+      );
+      if (!kinship || isItsOwnStory) continue;
       const pair = `${allergen.label} ${use.id}`;
       if (!doubts.has(pair)) doubts.set(pair, doubtOf(allergen, use, kinship));
       const found = findingOf(allergen, use, kinship, doubts.get(pair));

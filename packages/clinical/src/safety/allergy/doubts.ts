@@ -1,5 +1,10 @@
 import { findDrugs } from '../../drugs/index.ts';
-import type { AllergyFact, DatedFact, Fact } from '../../facts/index.ts';
+import type {
+  AllergyFact,
+  DatedFact,
+  Fact,
+  MedicineFact,
+} from '../../facts/index.ts';
 import { dayOf, type Use } from '../drug-use/index.ts';
 import type { SafetyContext } from '../types.ts';
 import { concernsSame, type Allergen } from './allergens.ts';
@@ -49,16 +54,19 @@ export function doubtsIn(
     };
   }
 
-  function tolerance(
-    { facts: [noted] }: Allergen,
-    use: Use,
-  ): Doubt | undefined {
+  function tolerance(allergen: Allergen, use: Use): Doubt | undefined {
+    const [noted] = allergen.facts;
+    // A mild rash that was never listed says little once amoxicillin or its like has been taken without harm.
+    const standsIn = ({ classes }: MedicineFact) =>
+      isOnlyMildProse(allergen) &&
+      use.keys.has('penicillin') &&
+      classes.includes('aminopenicillin');
     const shows = (fact: Fact, sentence: string) =>
       fact.kind === 'medicine' &&
       fact.action !== 'other-person' &&
       (fact.isClass
         ? use.keys.has(fact.classes[0]!)
-        : fact.ingredients.toSorted().join('+') === use.id) &&
+        : fact.ingredients.toSorted().join('+') === use.id || standsIn(fact)) &&
       saysTolerated(sentence, fact.name);
     const earlier = context.facts.findLast(
       (fact: DatedFact) =>

@@ -87,7 +87,7 @@ export function readSubstance(typed: string): Substance {
   };
 }
 
-const HEADINGS = [
+export const HEADINGS = [
   'antibiotic',
   'analgesic',
   'antihypertensive',

@@ -6,7 +6,7 @@ import { checkMedicines, checkText } from '../index.ts';
 import { cellsOf } from '../signs/index.ts';
 import { CEILINGS, WEEKLY } from './data/doses.ts';
 import { STAND_INS } from './data/groups.ts';
-import { RULES } from './rules.ts';
+import { parseTerm, RULES } from './rules.ts';
 
 const WARFARIN = '2019-02-01 Started warfarin 3 mg daily, lifelong.';
 const check = (text, details) =>
@@ -18,12 +18,15 @@ test('the rules name only what can be found', () => {
   const builtIn = [
     'age',
     'may conceive',
+    'neuraxial block',
     'transdermal',
     'pregnancy prevention',
   ];
   const names = RULES.flatMap(({ drugs, ways, managedBy }) => [
     ...drugs,
-    ...managedBy,
+    ...managedBy.flatMap(
+      (name) => parseTerm(name).names ?? parseTerm(name).name,
+    ),
     ...ways.flat().flatMap((term) => term.names ?? term.name),
   ]).concat(Object.entries(STAND_INS).flat(2));
   const isKnown = (name) =>

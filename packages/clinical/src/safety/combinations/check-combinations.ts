@@ -1,24 +1,35 @@
-import { capitalised, isAny, usesInNote } from '../drug-use/index.ts';
+import {
+  capitalised,
+  daysSince,
+  isAny,
+  usesInNote,
+  type Use,
+} from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
 import type { SafetyFinding } from '../types.ts';
 import { findCondition } from './conditions.ts';
-import { checkDoses } from './doses.ts';
+import { checkDoses, dailyMilligrams } from './doses.ts';
 import { drugsInPlay, type DrugParty } from './drugs-in-play.ts';
 import { isDuplication, isManaged } from './management.ts';
 import type { Party } from './party.ts';
 import { findPastLimit } from './results.ts';
-import { RULES, type Rule, type Term } from './rules.ts';
+import { RULES, type DrugTerm, type Rule, type Term } from './rules.ts';
 
 const KEEPS_BOTH =
   /\b(?:continu\w+|carry on|add|added|adding|also tak\w+|as well|alongside|on top|together)\b/i;
 const ALREADY_TRIED = /\b(?:took|tried|had|has taken|been)\b/i;
 
+const RECENT_DAYS = 90;
+
 const startedFirst = (a: Party, b: Party) =>
   Number(b.news === 'started') - Number(a.news === 'started');
 
+const meets = (use: Use, { names, daily }: DrugTerm) =>
+  isAny(use, names) &&
+  (!daily || (dailyMilligrams(use) > 0 && daily.holds(dailyMilligrams(use))));
+
 function partiesFor(signs: Signs, term: Term, drugs: DrugParty[]): Party[] {
-  if (term.kind === 'drug')
-    return drugs.filter(({ use }) => isAny(use, term.names));
+  if (term.kind === 'drug') return drugs.filter(({ use }) => meets(use, term));
   const found =
     term.kind === 'limit'
       ? findPastLimit(signs, term.name, term.limit)
@@ -32,7 +43,9 @@ function combinationsOf(
   rule: Rule,
   drugs: DrugParty[],
 ): Party[][] {
-  const leads = drugs.filter(({ use }) => isAny(use, rule.drugs));
+  const leads = drugs.filter(({ use }) =>
+    rule.leads.some((term) => meets(use, term)),
+  );
   if (leads.length === 0) return [];
   return rule.ways.flatMap((terms) =>
     terms.reduce<Party[][]>(
@@ -65,7 +78,23 @@ function isReplacement(rule: Rule, parties: Party[]) {
   );
 }
 
-function calls(rule: Rule, parties: Party[]) {
+/** The text carries a drug on, although a condition, a result or a recent prescription stands against it. */
+const isCarriedOnRegardless = (parties: Party[], today: string) =>
+  parties.some(
+    (drug) =>
+      drug.use &&
+      drug.spans.length > 0 &&
+      parties.some(
+        ({ use, spans, facts: [fact] }) =>
+          fact &&
+          spans.length === 0 &&
+          (!use ||
+            (fact.date > (drug.facts[0]?.date ?? '') &&
+              daysSince(fact.date, today) <= RECENT_DAYS)),
+      ),
+  );
+
+function calls(rule: Rule, parties: Party[], today: string) {
   if (isReplacement(rule, parties)) return false;
   if (parties.some(({ news }) => news === 'started')) return true;
 
@@ -73,7 +102,8 @@ function calls(rule: Rule, parties: Party[]) {
     return parties.some(({ spans }) => spans.length > 0);
   return (
     rule.gravity === 'serious' &&
-    parties.some(({ news }) => news) &&
+    (parties.some(({ news }) => news) ||
+      isCarriedOnRegardless(parties, today)) &&
     !parties.some(({ use }) => use?.isStale)
   );
 }
@@ -117,12 +147,15 @@ export function checkCombinations(signs: Signs): SafetyFinding[] {
   const holds = (term: Term) => partiesFor(signs, term, taken).length > 0;
   const findings = RULES.flatMap((rule) => {
     const isAbsolute = rule.gravity === 'never';
+    const isBetweenDrugs = rule.ways
+      .flat()
+      .every(({ kind }) => kind === 'drug');
     return combinationsOf(
       signs,
       rule,
-      isAbsolute ? [...taken, ...lingering] : taken,
+      isAbsolute && isBetweenDrugs ? [...taken, ...lingering] : taken,
     )
-      .filter((parties) => calls(rule, parties))
+      .filter((parties) => calls(rule, parties, signs.context.today))
       .map((parties) =>
         findingOf(
           rule,

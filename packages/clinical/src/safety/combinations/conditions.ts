@@ -1,7 +1,11 @@
+import { readContext } from '../../context/index.ts';
 import { disproves, type Dated, type ProblemFact } from '../../facts/index.ts';
+import { spanOf } from '../../text/index.ts';
 import { conceptOf } from '../../vocabulary/index.ts';
-import { daysSince } from '../drug-use/index.ts';
+import { daysSince, patternOf } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
+import type { SafetyContext } from '../types.ts';
+import { IMPLIED_BY_WORDS } from './data/implied-conditions.ts';
 import { lapses, stillCounts, type Party } from './party.ts';
 import { ENDS_PREGNANCY, gestationOnRecord } from '../gestation.ts';
 import { mayConceive, pregnancyMentions } from './pregnancy.ts';
@@ -9,9 +13,45 @@ import { factsAbout } from '../record-index.ts';
 
 const SUSPICION_DAYS = 60;
 
+const IMPLIED = new Map(
+  Object.entries(IMPLIED_BY_WORDS).map(([id, wordings]) => [
+    id,
+    new RegExp(patternOf(wordings), 'gi'),
+  ]),
+);
+const DISOWNED =
+  /^(?: \w+){0,2} (?:screen\w*|test\w*|gene\w*|serology|work.?up)(?: was| is|:)? (?:negative|normal|clear)\b|^\W+(?:outgrown|grew out)/i;
+
+const impliedIn = (text: string, id: string) =>
+  IMPLIED.has(id)
+    ? Array.from(text.matchAll(IMPLIED.get(id)!), (match) => spanOf(match))
+    : [];
+
+function impliedInRecord({ context }: Signs, id: string) {
+  if (!IMPLIED.has(id)) return undefined;
+  const fact = context.facts.findLast(
+    ({ excerpt }) => impliedIn(excerpt, id).length > 0,
+  );
+  if (!fact || !stillCounts(id, fact, context.today)) return undefined;
+  const { negated, hypothetical, otherPerson, resolved } = readContext(
+    fact.excerpt,
+  )(impliedIn(fact.excerpt, id)[0]!);
+  const isRuledOutSince = problemsAbout(context, [id]).some(
+    ({ status, date }) => status === 'ruled-out' && date >= fact.date,
+  );
+  return negated || hypothetical || otherPerson || resolved || isRuledOutSince
+    ? undefined
+    : fact;
+}
+
 function inNote(signs: Signs, id: string, ever: boolean) {
   const mentions = (
-    id === 'pregnancy' ? pregnancyMentions(signs) : signs.find(id)
+    id === 'pregnancy'
+      ? pregnancyMentions(signs)
+      : [
+          ...(conceptOf(id) ? signs.find(id) : []),
+          ...impliedIn(signs.text, id).map(signs.matchAt),
+        ]
   )
     .map((match) => ({
       span: signs.spanOf(match),
@@ -30,14 +70,16 @@ function inNote(signs: Signs, id: string, ever: boolean) {
   };
 }
 
-const problemsAbout = ({ context }: Signs, ids: string[]) =>
+const problemsAbout = (context: SafetyContext, ids: string[]) =>
   factsAbout(context.facts, ids).filter(
     (fact): fact is Dated<ProblemFact> =>
-      fact.kind === 'problem' && fact.status !== 'family',
+      fact.kind === 'problem' &&
+      fact.status !== 'family' &&
+      !DISOWNED.test(fact.excerpt.slice(fact.end - fact.sentence.start)),
   );
 
 function inRecord(signs: Signs, id: string, ever: boolean) {
-  const mentions = problemsAbout(signs, [id]);
+  const mentions = problemsAbout(signs.context, [id]);
   const at = mentions.findLastIndex(
     ({ status, date }) =>
       status !== 'ruled-out' &&
@@ -74,7 +116,7 @@ function hasPregnancyEnded(signs: Signs, since: string) {
   );
   return (
     isToldHere ||
-    problemsAbout(signs, ENDS_PREGNANCY).some(
+    problemsAbout(signs.context, ENDS_PREGNANCY).some(
       ({ date, status }) =>
         date > since && status !== 'ruled-out' && status !== 'suspected',
     )
@@ -94,7 +136,9 @@ export function findCondition(
   const recorded = isEnded
     ? undefined
     : (inRecord(signs, id, ever) ??
-      (id === 'pregnancy' ? gestationOnRecord(signs.context) : undefined));
+      (id === 'pregnancy'
+        ? gestationOnRecord(signs.context)
+        : impliedInRecord(signs, id)));
   const fact =
     recorded && id === 'pregnancy' && hasPregnancyEnded(signs, recorded.date)
       ? undefined

@@ -44,6 +44,10 @@ function timesADay(frequency = '') {
     : (TIMES_A_DAY.find(([words]) => words.test(frequency))?.[1] ?? 0);
 }
 
+/** A dose without a frequency is taken to be the day's. Zero when it is not known. */
+export const dailyMilligrams = ({ dose, frequency }: Use) =>
+  milligrams(dose) * (timesADay(frequency) || 1);
+
 function faultOf({ id, dose, frequency, sentence }: Use) {
   const [mg, times] = [milligrams(dose), timesADay(frequency)];
   if (times >= 1 && mg >= (weeklyFrom.get(id) ?? Infinity))

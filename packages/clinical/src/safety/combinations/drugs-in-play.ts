@@ -3,6 +3,7 @@ import {
   isAny,
   isInUse,
   isNamedBy,
+  patternOf,
   useInRecord,
   usesInNote,
   usesInRecord,
@@ -23,9 +24,13 @@ const ABSORBED = [
   'nitrate',
 ];
 const SELF_STARTED =
-  /\b(?:otc|over.the.counter|bought|buying|self.(?:medicat|treat)\w+|borrow\w+)\b/i;
-const WASHOUT =
-  /wash.?out|drug.free|\b(?:after|wait|in) (?:\d+|two|three|five|six) (?:weeks|days)|\b(?:weeks|months) (?:ago|later|after)/i;
+  /\b(?:otc|over.the.counter|bought|buying|self.(?:medicat|treat)\w+|borrow\w+|online|health (?:food )?(?:shop|store)|st\.? john\S*|(?:for|past|last) (?:a|the (?:last|past)|a few|\d|two|three) (?:days|weeks?|fortnight))\b/i;
+const WASHOUT = patternOf(String.raw`
+  (?<!\b(?:no|without|without a) )(?:wash.?out|gap\b), drug.free, (?:weeks|months) (?:ago|later|after),
+  (?:after|wait|in|for) (?:at least )?(?:(?:[2-9]|two|three|five|six) (?:full |clear )?weeks|\d\d (?:full |clear )?days|a fortnight)`);
+const SHORT_WASHOUT = patternOf(String.raw`
+  (?:36|48|72).?h, days (?:ago|later|after), (?:after|wait|in) \w+ days, last (?:week|month), (?:mon|tues|wednes|thurs|fri|satur|sun)day`);
+const SHORT_WASHOUT_DAYS = 2;
 
 const isSystemic = (use: Use) => !use.isLocal || isAny(use, ABSORBED);
 
@@ -99,8 +104,13 @@ export function drugsInPlay(signs: Signs): {
     ),
   );
 
+  const daysWaited = WASHOUT.test(signs.text)
+    ? Infinity
+    : SHORT_WASHOUT.test(signs.text)
+      ? SHORT_WASHOUT_DAYS
+      : 0;
   const lingering = [
-    ...ended.filter((use) => washoutDays(use) > 0 && !WASHOUT.test(signs.text)),
+    ...ended.filter((use) => washoutDays(use) > daysWaited),
     ...record
       .filter(
         ({ use, since }) =>

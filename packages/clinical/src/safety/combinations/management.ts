@@ -19,7 +19,7 @@ const ACKNOWLEDGED = patternOf(String.raw`
   (?:on|following|per) (?:the )?(?:\w+ ){0,2}advice, as (?:advised|recommended|planned|directed) by,
   (?:as )?per (?:\w+olog\w+|\w+iatr\w+|specialist), specialist (?:supervis|initiat|advice|plan),
   (?:intentional|deliberate), (?:renal(?:ly)?|kidney)[ -](?:dos|adjust), dose[ -]adjusted,
-  cross[ -]?taper, bridg(?:e|ing)\b, benefits? outweigh`);
+  cross[ -]?taper, bridg(?:e|ing)\b, benefits? outweigh, (?:chosen|picked|selected) with (?:\w+ ){1,3}in mind`);
 const REDUCED = /\b(?:reduc|halv|lower|decreas|quarter|cut|taper|wean)/i;
 const SWITCHED =
   /\b(?:switch|chang(?:e|ed|ing) (?:\w+ )?to|swap|instead|replac|in place of|step up|not enough|or\b)/i;
@@ -88,7 +88,9 @@ export function isManaged(
     isAcknowledged(signs, parties) ||
     parties.some(
       ({ use, facts }) =>
-        use?.intent === 'new' && facts.length > 0 && REDUCED.test(use.sentence),
+        use?.intent === 'new' &&
+        (facts.length > 0 || use.isHabit) &&
+        REDUCED.test(use.sentence),
     ) ||
     (isDuplication(rule, parties) &&
       sentences.some((sentence) => SWITCHED.test(sentence))) ||

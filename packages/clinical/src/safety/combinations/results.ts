@@ -3,6 +3,7 @@ import { conceptOf, isA } from '../../vocabulary/index.ts';
 import { dayOf } from '../drug-use/index.ts';
 import {
   inStandardUnit,
+  parseLimit,
   testOf,
   type Limit,
   type Signs,
@@ -21,6 +22,8 @@ const EGFR_BELOW: Record<string, number> = {
   5: 14,
   v: 14,
 };
+
+const STAGE_4_CREATININE = parseLimit('> 240');
 
 const isResultOf =
   (test: string) =>
@@ -42,7 +45,7 @@ function isPastLimit(
   );
 }
 
-/** With no eGFR to go by, dialysis or a stated stage of kidney disease stands in for it. */
+/** With no eGFR to go by, dialysis, a stated stage of kidney disease or a high creatinine stands in for it. */
 function kidneyFailure(signs: Signs, limit: Limit): Party | undefined {
   const disease = findCondition(signs, 'chronic kidney disease', false);
   const [, after, before] =
@@ -52,7 +55,10 @@ function kidneyFailure(signs: Signs, limit: Limit): Party | undefined {
     return { ...disease, label: `stage ${stage} kidney disease` };
   return (
     findCondition(signs, 'end-stage kidney disease', false) ??
-    findCondition(signs, 'dialysis', false)
+    findCondition(signs, 'dialysis', false) ??
+    (limit.holds(EGFR_BELOW[4]!)
+      ? findPastLimit(signs, 'creatinine', STAGE_4_CREATININE)
+      : undefined)
   );
 }
 

@@ -1,7 +1,9 @@
 import { isDrugId } from '../../drugs/index.ts';
+import { conceptOf } from '../../vocabulary/index.ts';
 import { listOf } from '../drug-use/index.ts';
 import { cellsOf, parseLimit, type Limit } from '../signs/index.ts';
 import { GROUPS } from './data/groups.ts';
+import { IMPLIED_BY_RESULTS } from './data/implied-conditions.ts';
 import { WITH_DRUGS } from './data/with-drugs.ts';
 import {
   WITH_AGE,
@@ -15,12 +17,22 @@ import {
  */
 export type Gravity = 'never' | 'serious' | 'new' | 'minor';
 
+/** With `daily`, only at a daily dose in mg that is known to be past that limit. */
+export type DrugTerm = {
+  kind: 'drug';
+  name: string;
+  names: string[];
+  daily?: Limit;
+};
+
 export type Term =
-  | { kind: 'drug'; name: string; names: string[] }
+  | DrugTerm
   | { kind: 'condition'; name: string; ever: boolean }
   | { kind: 'limit'; name: string; limit: Limit };
 
 export type Rule = {
+  leads: DrugTerm[];
+  /** Every name that `leads` stands for. */
   drugs: string[];
   /** Any one of these, each with all of its terms. */
   ways: Term[][];
@@ -35,12 +47,18 @@ const groups = new Map(
 );
 const membersOf = (name: string) => groups.get(name) ?? [name];
 
-export function parseTerm(source: string): Term {
+function parseDrug(source: string): DrugTerm {
   const [name = '', sign, bound] = source.split(/([<>])/);
-  if (sign)
-    return { kind: 'limit', name, limit: parseLimit(`${sign} ${bound}`) };
-  if (groups.has(name) || isDrugId(name))
-    return { kind: 'drug', name, names: membersOf(name) };
+  const daily = sign ? parseLimit(`${sign} ${bound}`) : undefined;
+  return { kind: 'drug', name, names: membersOf(name), daily };
+}
+
+export function parseTerm(source: string): Term {
+  const drug = parseDrug(source);
+  const { name, daily: limit } = drug;
+  const isTest = limit && conceptOf(name)?.kind === 'test';
+  if (!isTest && (groups.has(name) || isDrugId(name))) return drug;
+  if (limit) return { kind: 'limit', name, limit };
   return {
     kind: 'condition',
     name: name.replace(/^ever /, ''),
@@ -56,8 +74,11 @@ export const RULES: Rule[] = [
 ]
   .flatMap(cellsOf)
   .map(([drugs, ways, gravity, risk, managedBy]) => ({
-    drugs: listOf(drugs).flatMap(membersOf),
-    ways: listOf(ways).map((way) => way.split(' + ').map(parseTerm)),
+    leads: listOf(drugs).map(parseDrug),
+    drugs: listOf(drugs).flatMap((drug) => parseDrug(drug).names),
+    ways: listOf(ways)
+      .flatMap((way) => [way, IMPLIED_BY_RESULTS[way] ?? []].flat())
+      .map((way) => way.split(' + ').map(parseTerm)),
     gravity: gravity as Gravity,
     risk: risk!,
     managedBy: listOf(managedBy),

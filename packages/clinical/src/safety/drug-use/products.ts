@@ -21,7 +21,7 @@ const ORDERED =
 const BOOKED =
   /\b(?:book|arrang|request|order|schedul|plan|will|need|refer|listed|consented|proceed|await|today|tomorrow|next)/i;
 const NOT_GOING_AHEAD =
-  /\b(?:avoid(?:ed)?|contra-?indicated|declined?|defer(?:red)?|cancel(?:led)?|withh[eo]ld|cannot|can't|unsuitable|exemption|rather than|instead of|show(?:s|ed))\b/i;
+  /\b(?:avoid(?:ed)?|contra-?indicated|declined?|defer(?:red)?|cancel(?:led)?|withh[eo]ld|cannot|can't|unsuitable|exemption|not (?:used|given|suitable|needed|for)|rather than|instead of|show(?:s|ed))\b/i;
 const ABOUT_THE_ALLERGY =
   /^[\s-]*(?:free|allerg|anaphyla|sensitiv|precaution|safe)|\bnon[\s-]?$/i;
 const ALLERGY_WORDS = /allerg|anaphyla|react|sensitiv/i;

@@ -8,6 +8,7 @@ import {
   isRuledOut,
   type Surroundings,
 } from './ruled-out.ts';
+import { isBesideThePoint, isTakenBack } from './set-aside.ts';
 import { isShortCourse } from './use.ts';
 import { patternOf } from './wording.ts';
 
@@ -32,15 +33,23 @@ const FIRST_TIME = /^[^.;§]{0,40}\bnever (?:\w+ ){1,2}before\b/i;
 const ORDER_OPENS = /^\W*(?:start|give|prescribe|try|add|commence) $/i;
 const ONLY_ADVICE = /^\W*not to be taken (?:with|if)\b/i;
 const LEFT_BEHIND =
-  /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|switched off |cancell?ed (?:the |her |his )?|bracelet for |would (?:\w+ )?have (?:\w+ ){1,2})$/i;
+  /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|(?:as an? |in )(?:substitut|replacement)\w* for (?:the |her |his )?|(?:blocked|rejected|intercepted|voided|deselected|unticked) (?:the )?|switched off |cancell?ed (?:the |her |his )?|bracelet for |would (?:\w+ )?have (?:\w+ ){1,2})$/i;
 const TO_BE_HELD =
   /^[^.;§]{0,20}\b(?:which|that) (?:\w+ )?(?:will|(?:is|are|has been told|knows) to) (?:be )?(?:hold|held|pause|stop|omit|withh|suspend)/i;
 const FOR_A_WHILE = /^ (?:while|whilst|until|during|meanwhile|for (?:the|\d))/i;
 const STILL_TO_TAKE = /^[^.;§]{0,25}\bto (?:complete|finish)\b/i;
 const WORN_IN_TURNS =
   /^[^.;§]{0,40}(?:\d ?(?:h|hours?|hrs?|days?|weeks?)? on\b[^.;§]{0,15}\boff\b|\boff (?:at night|overnight|at bedtime))/i;
+const ENDS_NOW = /^ (?:course )?(?:ends|finishes|stops) (?:today|now|here)\b/i;
+/** "Admission advised, declined" refuses no medicine. */
+const DECLINES_ANOTHER_THING =
+  /\. [^.§]*\b(?:admission|admit|referral|hospital|theatre|surgery|appointment|scan|x-ray|bloods|test|swab|chaperone|physio)\w*[^.§]*\b(?:declined|refused|cancell?ed)\W*$/i;
+const LAST_HAD_DAYS_AGO =
+  /^ (?:dose )?(?:was )?(?:taken )?\w+ (?:days|weeks) ago\b[^.§]*\b(?:discard|dispos|none since|stopped|binned|thrown)/i;
+const IN_VIEW_OF = /§[^.;,]* given (?:her |his |the )?$/i;
 const STOPS = /\b(?:stop|discontinu|ceas)/i;
-const COME_OFF = /\b(?:once|since|now|been|coming|came) off (?:the )?$/i;
+const COME_OFF =
+  /\b(?:once|since|now|been|coming|came|weeks|months|years?) off (?:the )?$/i;
 const FOR_ANOTHER =
   /^ (?:is |was )?for (?:her|his) (?:grand)?(?:son|daughter|wife|husband|mother|father|child|dog|cat)\b(?!['’])/i;
 const NEVER_TAKEN =
@@ -48,7 +57,7 @@ const NEVER_TAKEN =
 const TRIED_BEFORE =
   /^\W*(?:failed|previous|prior|past) (?:therap\w+|treatments?|medications?|agents|drugs):[^.;]*$/i;
 const BORROWED =
-  /\b(?:took|taken|taking|borrowed|using)\b[^.;]*['’]s (?:\w+ )?$|['’]s (?:leftover|left-over|spare) $/i;
+  /\b(?:took|taken|taking|borrowed|using|helping|helped|tried)\b[^.;]*['’]s (?:\w+ )?$|['’]s (?:leftover|left-over|spare) $/i;
 
 const QUESTION =
   /^\W*(?:is|are|was|were|has|have|had|does|did|do|what|when|why|which|who|how|any)\b/i;
@@ -63,6 +72,8 @@ const OF_TODAY = patternOf(String.raw`
 const DATE_LEADS = /^\W*(?:(?:in|on) )?(?:\d{1,2} )?(?:[a-z]{3,9} )?\d{4}\b/i;
 const YEAR = /\b(?:19|20)\d\d\b/;
 const RECENT_DAYS = 60;
+
+const USED_IN_PROCEDURES = ['local anaesthetic', 'antiseptic'];
 
 const UNSETTLED: MedicineAction[] = [
   'mentioned',
@@ -95,6 +106,16 @@ function isLongAgo(
     daysSince(statedDate, today) > RECENT_DAYS
   );
 }
+
+/** "Previously X, now Y", and the steps of a procedure: "after X, the lesion was excised". */
+const isOfToday = (
+  { classes, statedDate }: MedicineFact,
+  { before }: Surroundings,
+) =>
+  /\bnow $/i.test(before) ||
+  (!statedDate &&
+    /^\W*(?:after|following)\b[^,;]*$/i.test(before) &&
+    classes.some((id) => USED_IN_PROCEDURES.includes(id)));
 
 /** Asking whether to give a drug is checked as a plan to; asking about its past is not. */
 function actionAsked(action: MedicineAction, { before, after }: Surroundings) {
@@ -156,6 +177,11 @@ export function reviseAction(
     (ORDER_OPENS.test(before) && FIRST_TIME.test(after));
   if (isTakenUp(action, around) || (isDenied && isOrderedAnyway))
     return 'planned';
+  if (
+    ['avoided', 'stopped'].includes(action) &&
+    DECLINES_ANOTHER_THING.test(after)
+  )
+    return 'spoken-of';
   if (action === 'allergy' || action === 'avoided') return action;
   const asked = actionAsked(action, around);
   if (asked) return asked;
@@ -172,9 +198,14 @@ export function reviseAction(
     return 'taking';
   if (isBare && action === 'mentioned' && TRIED_BEFORE.test(before))
     return 'past';
+  if (isBare && action === 'given' && IN_VIEW_OF.test(before)) return 'taking';
+  if (action === 'past' && isOfToday(fact, around)) return 'given';
   if (isBare && COME_OFF.test(before)) return 'not-taking';
   if (action === 'completed' && STILL_TO_TAKE.test(after)) return 'taking';
+  if (ENDS_NOW.test(after) || LAST_HAD_DAYS_AGO.test(after)) return 'stopped';
   if (isBare && isBarred(around)) return 'avoided';
+  if (isTakenBack(fact, around) || (isBare && isBesideThePoint(fact, around)))
+    return 'spoken-of';
   if (isBare && isFirstThought(around)) return 'spoken-of';
   if (FOR_ANOTHER.test(after)) return 'other-person';
   if (isLongAgo(fact, around, today)) {

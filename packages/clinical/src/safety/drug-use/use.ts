@@ -35,12 +35,14 @@ export type Use = Dosage & {
 
 type Drug = Dosage & { name: string; ingredients: string[]; classes: string[] };
 
-const LOCAL_FORM = String.raw`(?:topical(?:ly)?|gel|cream|ointment|lotion|shampoo|pessary|vaginal|eye|ear|ophthalmic|nasal|intranasal)\b`;
+const LOCAL_FORM = String.raw`(?:topical(?:ly)?|gel|cream|ointment|lotion|shampoo|pessary|vaginal|eye|ear|ophthalmic|otic|lacquer|mouthwash|nasal|intranasal)\b`;
 const LOCAL_ROUTE = new RegExp(`^${LOCAL_FORM}`);
 const LOCAL_BEFORE = new RegExp(String.raw`\b(?:topical|vaginal|nasal) $`);
 const LOCAL_AFTER = new RegExp(
   String.raw`^[\s(\d.%]*(?:emul|oral )?${LOCAL_FORM}`,
 );
+const LOCAL_DIRECTIONS =
+  /^(?:(?!mg|\b(?:and|plus|with)\b)[^.;,+]){0,25}\b(?:(?:drops?|gtts?|sprays?)\b[^.;,]{0,20}\b(?:ears?|eyes?|canal|nostrils?)|appl(?:y|ied) (?:thinly|sparingly)|rub(?:bed)? in(?:to)?|(?<=% )to the)\b/;
 const ORAL_TOO = /\boral (?!gel)|\btablets?\b|\d ?mg\b/;
 
 function isLocal(
@@ -58,6 +60,7 @@ function isLocal(
     LOCAL_ROUTE.test(route) ||
     LOCAL_BEFORE.test(before) ||
     LOCAL_AFTER.test(after) ||
+    LOCAL_DIRECTIONS.test(after) ||
     (isLocalOnly && !ORAL_TOO.test(after.slice(0, 12)))
   );
 }

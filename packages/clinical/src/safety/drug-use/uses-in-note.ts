@@ -2,10 +2,12 @@ import type { MedicineFact } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
 import type { Signs } from '../signs/index.ts';
 import { oncePer } from '../once.ts';
+import { withOtherNames } from './other-names.ts';
 import { productsInNote } from './products.ts';
 import { reviseAction, type RevisedAction } from './revise-action.ts';
-import { surroundingsOf } from './ruled-out.ts';
+import { LIST, surroundingsOf } from './ruled-out.ts';
 import { describeDrug, isNamedBy, type Intent, type Use } from './use.ts';
+import { patternOf } from './wording.ts';
 
 const INTENTS: Record<RevisedAction, Intent> = {
   started: 'new',
@@ -31,20 +33,30 @@ const INTENTS: Record<RevisedAction, Intent> = {
 /** Only being weighed, so a refusal anywhere in the text settles it. */
 const TENTATIVE = new Set<RevisedAction>(['considered', 'mentioned']);
 
-const SAYS_ALREADY_TAKEN =
-  /\b(?:on|takes|taking|uses|using|cont\w*|remains?|repeats?|refill\w*|discontinu\w+|stop\w*|hold\w*|renew\w*|meds|medications?|medicines|dh|dhx|unchanged|stable|controlled|managed|usual|long.term|since|currently|regular\w*)\b/i;
+const ALREADY_TAKEN = patternOf(String.raw`
+  cont(?:inu\w+|d)?\b, remains?\b, discontinu, stop, hold, renew, unchanged, stable, controlled, managed, usual\b, since, currently`);
+/** After a drug's name these words may be part of a new order: "on Mondays", "regularly", "with refills". */
+const LEADS_TO_HABIT = patternOf(String.raw`
+  (?:on|takes|taking|uses|using|repeats?|meds|medications?|medicines|dhx?)\b, refill, long.term, regular`);
+const LISTS_ALLERGENS = new RegExp(`allergic to${LIST}$`, 'i');
 const REFUSALS = new Set<RevisedAction>(['avoided', 'stopped', 'held']);
 
 type Mention = { action: RevisedAction; use: Use };
 
 function mentionOf(
   fact: MedicineFact,
-  { text, context }: Signs,
+  { text, context, facts }: Signs,
   drugs: Span[],
 ): Mention {
   const sentence = text.slice(fact.sentence.start, fact.sentence.end);
   const around = surroundingsOf(text, fact, fact.sentence, drugs);
-  const action = reviseAction(fact, around, context.today);
+  const isAllergen =
+    !fact.dose &&
+    LISTS_ALLERGENS.test(around.before) &&
+    facts.some(({ kind, start }) => kind === 'allergy' && start === fact.start);
+  const action = isAllergen
+    ? 'allergy'
+    : reviseAction(fact, around, context.today);
   const isListed = fact.list !== undefined || fact.confirmed === true;
   return {
     action,
@@ -52,10 +64,12 @@ function mentionOf(
       ...describeDrug(fact, sentence),
       intent: INTENTS[action],
       isHabit:
-        INTENTS[action] === 'ongoing' &&
-        (isListed ||
-          fact.statedDate !== undefined ||
-          SAYS_ALREADY_TAKEN.test(sentence)),
+        action === 'changed' ||
+        (INTENTS[action] === 'ongoing' &&
+          (isListed ||
+            fact.statedDate !== undefined ||
+            ALREADY_TAKEN.test(sentence) ||
+            LEADS_TO_HABIT.test(around.before))),
       isTentative: TENTATIVE.has(action),
       spans: [{ start: fact.start, end: fact.end }],
       facts: [],
@@ -101,7 +115,7 @@ function settle(
 
 /** Every mention of a medicine or product in the text, bar the restating of an allergy. */
 export const usesInNote = oncePer((signs: Signs): Use[] => {
-  const medicineFacts = signs.facts.filter((fact) => fact.kind === 'medicine');
+  const medicineFacts = withOtherNames(signs);
   const drugs = [...medicineFacts].sort((a, b) => a.start - b.start);
   const mentions = medicineFacts.map((fact) => mentionOf(fact, signs, drugs));
   const medicines = mentions

@@ -12,7 +12,9 @@ antithyroid drug, proton pump inhibitor, h2 blocker, 5-ht3 antagonist, phenothia
 barbiturate, gabapentinoid, ssri, tricyclic antidepressant, bisphosphonate, pde5 inhibitor, thiopurine,
 amide local anaesthetic, ester local anaesthetic, neuromuscular blocker, volatile anaesthetic,
 iodinated contrast, gadolinium contrast, intravenous iron, platinum chemotherapy, taxane,
-fluoropyrimidine, anthracycline, carbonic anhydrase inhibitor, retinoid, vitamin b12 supplement`;
+fluoropyrimidine, anthracycline, carbonic anhydrase inhibitor, retinoid, vitamin b12 supplement,
+thiazolidinedione, calcineurin inhibitor, mtor inhibitor, 5-alpha reductase inhibitor, prostaglandin analogue,
+gnrh agonist, colony-stimulating factor, erythropoiesis-stimulating agent, vinca alkaloid`;
 
 /** In these families even a side effect of one member is to be expected from the rest. */
 export const SHARED_SIDE_EFFECTS = `
@@ -54,20 +56,31 @@ loratadine, desloratadine | loratadine, desloratadine | allergic | one becomes t
 quinine, quinidine, chloroquine, hydroxychloroquine, mefloquine | quinine, quinidine, chloroquine, hydroxychloroquine, mefloquine | allergic | they are closely related
 theophylline, aminophylline | theophylline, aminophylline | always | aminophylline is a salt of theophylline
 prednisolone, prednisone, methylprednisolone, hydrocortisone | prednisolone, prednisone, methylprednisolone, hydrocortisone | allergic | they are closely related steroids
+zopiclone, eszopiclone | zopiclone, eszopiclone | always | they are forms of one drug
+modafinil, armodafinil | modafinil, armodafinil | always | they are forms of one drug
+methylphenidate, dexmethylphenidate | methylphenidate, dexmethylphenidate | always | they are forms of one drug
+dexamfetamine, lisdexamfetamine | dexamfetamine, lisdexamfetamine | always | one becomes the other in the body
+salbutamol, levalbuterol | salbutamol, levalbuterol | allergic | they are forms of one drug
+diphenhydramine, dimenhydrinate | diphenhydramine, dimenhydrinate | always | dimenhydrinate is a salt of diphenhydramine
+aprepitant, fosaprepitant | aprepitant, fosaprepitant | always | one becomes the other in the body
+ergotamine, dihydroergotamine, ergometrine, bromocriptine, cabergoline | ergotamine, dihydroergotamine, ergometrine, bromocriptine, cabergoline | allergic | both are made from ergot
+atropine, hyoscine hydrobromide, hyoscine butylbromide, hyoscyamine | atropine, hyoscine hydrobromide, hyoscine butylbromide, hyoscyamine | allergic | they are closely related
+dexamethasone, betamethasone | dexamethasone, betamethasone | severe | they are closely related steroids
 venlafaxine, desvenlafaxine | venlafaxine, desvenlafaxine | always | one becomes the other in the body
 risperidone, paliperidone | risperidone, paliperidone | always | one becomes the other in the body
 levetiracetam, brivaracetam | levetiracetam, brivaracetam | allergic | they are closely related
 leflunomide, teriflunomide | leflunomide, teriflunomide | always | one becomes the other in the body
-metoclopramide, prochlorperazine | metoclopramide, prochlorperazine, haloperidol, droperidol | severe | both can cause dystonia
+metoclopramide, prochlorperazine, haloperidol, droperidol | metoclopramide, prochlorperazine, haloperidol, droperidol | severe | both can cause dystonia
 fluticasone, beclometasone, budesonide | nasal fluticasone, nasal beclometasone, nasal budesonide | severe | they are the same or related steroids
 povidone-iodine, iodinated contrast | povidone-iodine, iodinated contrast, amiodarone | severe | it contains iodine
-peanut, nuts | arachis oil, Naseptin | always | it may contain peanut oil
+lanolin | E45, Sudocrem, Aquaphor, Lacri-Lube, Oilatum | allergic | it may contain lanolin
+peanut, nuts | arachis oil, Naseptin, Sustanon, Abidec, Prometrium | always | it may contain peanut oil
 peanut, soya | isotretinoin, alitretinoin, Utrogestan, intralipid | allergic | it contains soya oil, which its makers bar in peanut or soya allergy
 soya | arachis oil, Naseptin | allergic | it may contain peanut oil, which its makers bar in soya allergy
 egg | yellow fever vaccine, intralipid | allergic | it contains egg protein
 egg | influenza vaccine | severe | most are grown in eggs
 egg, soya, peanut | propofol | never | it contains egg and soya lipids, though reactions are rare
-gelatin, alpha-gal | gelatin infusion, mmr vaccine, chickenpox vaccine, Zostavax, Fluenz, yellow fever vaccine | allergic | it may contain gelatin
+gelatin, alpha-gal | gelatin, gelatin infusion, mmr vaccine, chickenpox vaccine, Zostavax, Fluenz, yellow fever vaccine | allergic | it may contain gelatin
 alpha-gal | cetuximab | always | it carries alpha-gal
 macrogol, polyethylene glycol allergen | macrogol, covid-19 vaccine, Depo-Provera, Depo-Medrone, Depo-Medrol | allergic | it may contain polyethylene glycol
 neomycin | mmr vaccine, chickenpox vaccine | severe | it contains a trace of neomycin

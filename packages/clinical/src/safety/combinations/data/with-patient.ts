@@ -11,7 +11,7 @@ teratogen, renin-angiotensin blocker | preconception | serious | serious harm to
 codeine, tetracycline antibiotic, amiodarone, lithium, methotrexate, systemic retinoid, chemotherapy | breastfeeding | new | harm to the infant
 valproate, systemic retinoid, topiramate | may conceive | new | serious birth defects in a pregnancy | pregnancy prevention, contraceptive, contraception, sterilisation, hysterectomy
 non-selective beta blocker | asthma | serious | severe bronchospasm
-beta blocker | asthma | new | bronchospasm
+beta blocker | asthma | new | bronchospasm | peak flow
 nsaid, aspirin | aspirin-sensitive asthma | never | severe bronchospasm
 nsaid | ever peptic ulcer, ever bowel perforation, ever gastrointestinal bleeding, oesophageal varices | serious | gastrointestinal bleeding
 aspirin | peptic ulcer, ever gastrointestinal bleeding | new | gastrointestinal bleeding | proton pump inhibitor
@@ -46,7 +46,7 @@ fluoroquinolone, aminoglycoside, macrolide, magnesium sulfate, quinine, botulinu
 dopamine blocker | parkinsonism, lewy body dementia | serious | severe worsening of parkinsonism
 metoclopramide | bowel obstruction, phaeochromocytoma | serious | perforation or a hypertensive crisis
 bupropion, tramadol, mefloquine | epilepsy | new | seizures
-bupropion | eating disorder | new | seizures
+bupropion | eating disorder, seizure, alcohol withdrawal | new | seizures
 mefloquine | depression, psychosis, bipolar disorder | new | severe psychiatric reactions
 thiopurine | tpmt deficiency | serious | bone marrow failure
 strong anticholinergic | acute angle-closure glaucoma, narrow angles, urinary retention, myasthenia gravis, dementia | new | dangerous anticholinergic effects
@@ -79,7 +79,37 @@ anticoagulant, thrombolytic | gastrointestinal bleeding + haemoglobin<100 | new 
 oestrogen | cirrhosis, liver failure | new | liver injury | transdermal
 desmopressin | heart failure | serious | fluid overload and hyponatraemia
 amiodarone, bleomycin, nitrofurantoin | pulmonary fibrosis | new | further lung damage
-live vaccine | immunodeficiency, transplant, leukaemia, lymphoma | serious | infection from the vaccine
+live vaccine | immunodeficiency, transplant, leukaemia, lymphoma, cd4 count<200 | serious | infection from the vaccine
+anti-cd20 antibody, tnf inhibitor, jak inhibitor | hepatitis b | new | reactivation of hepatitis B | hepatitis b cover
+tnf inhibitor, jak inhibitor | latent tuberculosis | new | reactivation of tuberculosis | isoniazid, rifampicin
+tnf inhibitor, itraconazole, disopyramide, saxagliptin, moxonidine | heart failure, ejection fraction<40 | new | worsening heart failure
+jak inhibitor, tamoxifen | ever venous thromboembolism | new | venous thrombosis | anticoagulant
+romosozumab, strontium ranelate | myocardial infarction, stroke | new | myocardial infarction and stroke
+natalizumab | ever progressive multifocal leukoencephalopathy | never | its return
+oral anticoagulant, p2y12 inhibitor, thrombolytic, fondaparinux, enoxaparin>60 | neuraxial block | serious | a spinal haematoma
+thrombolytic | gastrointestinal bleeding, aortic dissection, brain tumour, blood pressure>185, inr>1.7 | new | major bleeding
+ergometrine | pre-eclampsia, hypertension, gestational hypertension, blood pressure>139 | serious | a hypertensive crisis and stroke
+carboprost, adenosine | asthma | new | severe bronchospasm
+misoprostol | pregnancy + nsaid | serious | miscarriage
+hormone replacement therapy | stroke, myocardial infarction | new | stroke and thrombosis | transdermal
+medroxyprogesterone, desogestrel, etonogestrel, progestogen-only pill | breast cancer | new | growth or return of the cancer
+tricyclic antidepressant | brugada syndrome, complete heart block, second-degree heart block | new | fatal arrhythmia | pacemaker
+beta blocker | cardiogenic shock, vasospastic angina | new | circulatory collapse or coronary spasm
+domperidone, prucalopride, stimulant laxative, loperamide, naloxegol | bowel obstruction | new | perforation
+loperamide, co-phenotrope | toxic megacolon, dysentery | new | toxic megacolon
+tropicamide, cyclopentolate, topiramate | acute angle-closure glaucoma, narrow angles | new | acute glaucoma
+valproate | urea cycle disorder, mitochondrial disease | serious | liver failure and encephalopathy
+suxamethonium | muscular dystrophy, motor neurone disease, spinal cord injury, potassium>5.5 | new | hyperkalaemic cardiac arrest
+mivacurium | ever suxamethonium apnoea | never | prolonged paralysis
+nitrous oxide | vitamin b12 deficiency | new | spinal cord damage | vitamin b12 supplement
+disulfiram | ischaemic heart disease, heart failure, psychosis, cirrhosis | new | a severe reaction
+paracetamol>3000 | cirrhosis, liver failure, weight<45 | new | liver injury
+agomelatine, duloxetine, isoniazid, pyrazinamide, dronedarone, tolvaptan | cirrhosis, liver failure | new | liver failure
+statin | decompensated cirrhosis, liver failure | new | liver injury
+teriparatide | osteosarcoma, bone metastases | new | bone cancer
+dopamine agonist | gambling disorder | new | compulsive behaviour
+stimulant | psychosis | new | psychosis
+eluxadoline | cholecystectomy, ever pancreatitis | serious | pancreatitis
 `;
 
 export const WITH_RESULTS = `
@@ -90,16 +120,31 @@ nsaid | egfr<45 | new | kidney injury | kidney function
 nsaid | chronic kidney disease, egfr<60 | minor | kidney injury
 dabigatran, methotrexate, lithium, glibenclamide, aldosterone antagonist, amiloride, bisphosphonate, fibrate, baclofen | egfr<30 | serious | build-up and toxicity
 rivaroxaban, edoxaban | egfr<15 | serious | build-up and bleeding
-morphine, codeine, dihydrocodeine, pethidine, digoxin, colchicine, aminoglycoside, sulfamethoxazole, trimethoprim, gabapentinoid, valaciclovir, duloxetine, sotalol, potassium chloride, phosphate enema, gadolinium contrast, iodinated contrast | egfr<30 | new | toxicity in kidney failure
+morphine, codeine, dihydrocodeine, pethidine, digoxin, colchicine, aminoglycoside, sulfamethoxazole, trimethoprim, gabapentinoid, valaciclovir, duloxetine, sotalol, potassium chloride, phosphate enema, gadolinium contrast, iodinated contrast | egfr<30 | new | toxicity in kidney failure | gabapentin<301, pregabalin<76, digoxin<0.07, valaciclovir<1001, colchicine<0.61
+dofetilide, fondaparinux, amantadine, acetazolamide, potassium citrate, magnesium hydroxide, cisplatin, capecitabine, exenatide, enoxaparin>119, aciclovir>2400, allopurinol>299, tramadol>200 | egfr<30 | new | toxicity in kidney failure
+metformin>1999 | egfr<45 | new | lactic acidosis
+digoxin | digoxin level>2 | serious | digoxin toxicity
+lithium | lithium level>1.2 | serious | lithium toxicity
+phenytoin | phenytoin level>22 | serious | phenytoin toxicity
+carbamazepine | carbamazepine level>13 | serious | carbamazepine toxicity
+theophylline, aminophylline | theophylline level>20 | serious | theophylline toxicity
+clozapine | clozapine level>1000 | serious | clozapine toxicity
+vancomycin | vancomycin level>25 | serious | kidney injury
+tacrolimus | tacrolimus level>20 | serious | tacrolimus toxicity
+testosterone | haematocrit>54 | serious | thrombosis
+erythropoiesis-stimulating agent | haemoglobin>130 | serious | thrombosis
+systemic retinoid | triglycerides>9 | serious | pancreatitis
+nitrate, pde5 inhibitor | blood pressure<90 | new | profound hypotension
 potassium-sparing diuretic, potassium chloride, potassium citrate | potassium>5.5 | serious | dangerous hyperkalaemia
 renin-angiotensin blocker, trimethoprim | potassium>5.9 | serious | dangerous hyperkalaemia
 potassium-sparing diuretic, potassium chloride, renin-angiotensin blocker, trimethoprim | potassium>5.4 | new | dangerous hyperkalaemia
 potassium-sparing diuretic | potassium>5 | new | hyperkalaemia | potassium
 digoxin, strong qt prolonger, thiazide | potassium<3 | serious | arrhythmia | potassium chloride
+loop diuretic, thiazide | digoxin + potassium<3.3 | new | digoxin toxicity | potassium chloride
 thiazide, desmopressin, ssri, carbamazepine | sodium<130 | new | severe hyponatraemia
 thiazide, desmopressin | sodium<126 | serious | severe hyponatraemia
 denosumab, zoledronic acid | calcium<2.1 | serious | severe hypocalcaemia
-thiazide, alfacalcidol, calcitriol, teriparatide | calcium>2.75 | serious | severe hypercalcaemia
+thiazide, alfacalcidol, calcitriol, teriparatide, calcium carbonate, colecalciferol | calcium>2.75 | serious | severe hypercalcaemia
 statin | creatine kinase>2000 | serious | rhabdomyolysis
 vitamin k antagonist | inr>5 | serious | bleeding
 anticoagulant, antiplatelet, nsaid | platelets<50 | serious | bleeding
@@ -109,10 +154,11 @@ methotrexate, leflunomide, isoniazid, statin, terbinafine, valproate | alanine a
 `;
 
 export const WITH_AGE = `
-aspirin | age<16 | serious | Reye's syndrome | kawasaki disease
+aspirin, bismuth subsalicylate, choline salicylate | age<16 | serious | Reye's syndrome | kawasaki disease
 codeine, tramadol | age<12 | serious | fatal respiratory depression in children
 tetracycline antibiotic | age<8 | new | damage to growing teeth
-promethazine, loperamide | age<2 | serious | serious harm in infants
+citalopram>20, escitalopram>10 | age>65 | new | QT prolongation | ecg
+promethazine, loperamide, benzocaine | age<2 | serious | serious harm in infants
 sulfonamide, nitrofurantoin | age<0.1 | serious | kernicterus and haemolysis in the newborn
 `;
 
@@ -136,6 +182,22 @@ export const LASTS_DAYS: Record<string, number> = {
   haemoglobin: 30,
   'creatine kinase': 30,
   inr: 7,
+  creatinine: 365,
+  'human chorionic gonadotropin': 60,
+  'neuraxial block': 1,
+  'cardiogenic shock': 14,
+  'toxic megacolon': 60,
+  dysentery: 14,
+  haematocrit: 90,
+  triglycerides: 90,
+  'digoxin level': 14,
+  'lithium level': 14,
+  'phenytoin level': 14,
+  'carbamazepine level': 14,
+  'theophylline level': 14,
+  'clozapine level': 14,
+  'vancomycin level': 3,
+  'tacrolimus level': 14,
   platelets: 90,
   neutrophils: 30,
   'alanine aminotransferase': 90,
