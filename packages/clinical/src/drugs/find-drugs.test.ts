@@ -153,3 +153,13 @@ test.each([
 ])('a product number is told from a count in “%s”', (text, hasCodeine) => {
   expect(findDrugs(text)[0].ingredients.includes('codeine')).toBe(hasCodeine);
 });
+
+test.each([
+  ['CGRP drug', 'erenumab'],
+  ['antimalarial', 'hydroxychloroquine'],
+  ['lipid-lowering', 'ezetimibe'],
+  ['migraine preventive', 'topiramate'],
+])('a question about “%s” reaches %s', (asked, drug) => {
+  const [named] = findDrugs(asked, { loose: true }).flatMap(drugIdsOf);
+  expect(isDrugA(drug, named)).toBe(true);
+});

@@ -162,6 +162,8 @@ export function findDrugs(
   );
 }
 
+export type Drug = Pick<DrugMention, 'isClass' | 'classes' | 'ingredients'>;
+
 /** What a mention stands for: its ingredients, or the class that it names. */
-export const drugIdsOf = ({ isClass, classes, ingredients }: DrugMention) =>
+export const drugIdsOf = ({ isClass, classes, ingredients }: Drug) =>
   isClass ? classes.slice(0, 1) : ingredients;

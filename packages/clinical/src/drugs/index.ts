@@ -1,7 +1,13 @@
-export { drugIdsOf, findDrugs, type DrugMention } from './find-drugs.ts';
+export {
+  drugIdsOf,
+  findDrugs,
+  type Drug,
+  type DrugMention,
+} from './find-drugs.ts';
 export { soundsLikeDrug, type SoundMatch } from './sounds-like.ts';
 export { isOrdinaryWord } from '../vocabulary/index.ts';
 export {
+  brandSpellingOf,
   classesOf,
   isDrugA,
   isDrugClass,

@@ -7,11 +7,13 @@ const TAKING = anyOf(`
   on, takes?, taking, took, (?:re)?start(?:ed|ing)?, commenc(?:e|ed|ing), continu(?:e|es|ed|ing),
   stop(?:ped|ping)?, discontinued?, hold, held, give, given, gave, prescribed?, rx, issued?,
   add(?:ed)?, oral, iv, po, im, low[- ]dose, high[- ]dose, course of, switch(?:ed)? to,
+  cont, resumed?, renew(?:ed)?, refill(?:ed)?, quit, ceased?, off, finished, ditched, gave up, no more, otc,
   treat(?:ed)? with, with (?:and|&) without`);
 const FORM_OR_TIMING = anyOf(`
   tab(?:let)?s?, caps?(?:ules?)?, pills?, supplement(?:s|ation)?, replacement, injections?,
   infusion, spray, gel, patch(?:es)?, pessar(?:y|ies), inhaler, nebs?, daily, weekly, od, bd, bid,
-  tds, tid, qds, qid, prn, po, iv, sl`);
+  tds, tid, qds, qid, prn, po, iv, sl, nocte, nightly, qd, qhs, shots?, jabs?, drops,
+  (?:is |was )?(?:stopped|ceased|discontinued|restarted)`);
 const AMOUNT = String.raw`\d[\d.,]*\s?`;
 const DOSE = String.raw`${AMOUNT}(?:mg|mcg|micrograms?|[µμ]g|g|iu|units)\b(?!\s?/\s?[dm]?l)`;
 const REPEATED_SALT_DOSE = String.raw`${AMOUNT}(?:meq|mmol) ${FORM_OR_TIMING}\b`;
@@ -37,7 +39,7 @@ const ALLERGY_BEFORE =
   /\b(?:allerg(?:y|ic|ies)|reaction|anaphylaxis)(?: to| to the|:| -)? $/i;
 const ALLERGY_AFTER = /^[ -](?:allerg|anaphyla)/i;
 const OTHER_MEANING_BEFORE =
-  /\b(?:serum|plasma|lupus|silver|urinary|hair|food) $|\bnon[ -]?$/i;
+  /\b(?:serum|plasma|lupus|silver|urinary|urine|corrected|adjusted|ioni[sz]ed|dietary|hair|food) $|\bnon[ -]?$/i;
 const OTHER_MEANING_AFTER = new RegExp(`^[ -]${NOT_A_MEDICINE}\\b`, 'i');
 const SALT_AFTER = new RegExp(
   `^ ${SALT}\\b(?![ :]*\\d+\\.\\d(?!\\d* ?m?g))`,

@@ -126,6 +126,15 @@ const classes = new Map(
 );
 const NO_CLASSES = new Set<string>();
 
+const brands = new Map(
+  DRUG_NAMES.flatMap(({ name, isBrand }) =>
+    isBrand ? [[name.toLowerCase(), name]] : [],
+  ),
+);
+
+/** A lower-case brand as its maker writes it. */
+export const brandSpellingOf = (name: string) => brands.get(name);
+
 export const isDrugId = (id: string) => rows.has(id);
 
 export const isDrugClass = (id: string) => rows.get(id)?.isClass === true;

@@ -1,13 +1,13 @@
 /** Products with several ingredients: names | ingredients. */
 export const COMBINATIONS = `
-co-amoxiclav, coamoxiclav, co-amox, coamox, amoxiclav, amox-clav, amoxicillin-clavulanate, amoxicillin-clavulanic acid, Augmentin, Amoclav, Clavulin | amoxicillin, clavulanic acid
+co-amoxiclav, coamoxiclav, co-amox, coamox, amoxiclav, amox-clav, amoxicillin-clavulanate, amoxicillin-clavulanic acid, Augmentin, Amoclav, Clavulin, Curam, Clamoxyl Duo, Germentin, Pinaclav | amoxicillin, clavulanic acid
 piperacillin-tazobactam, pip-taz, pip-tazo, piptaz, piptazo, Tazocin, Zosyn, Tazobac | piperacillin, tazobactam
 ampicillin-sulbactam, sultamicillin, Unasyn, Unacid | ampicillin, sulbactam
 co-fluampicil, Magnapen | flucloxacillin, ampicillin
 Timentin | ticarcillin, clavulanic acid
 Zavicefta, Avycaz | ceftazidime, avibactam
 Zerbaxa | ceftolozane, tazobactam
-co-trimoxazole, cotrimoxazole, cotrim, trimethoprim-sulfamethoxazole, sulfamethoxazole-trimethoprim, tmp-smx, smx-tmp, tmp-smz, Septrin, Septra, Bactrim, Resprim, Sulfatrim, Eusaprim, Kepinol | sulfamethoxazole, trimethoprim
+co-trimoxazole, cotrimoxazole, cotrim, trimethoprim-sulfamethoxazole, sulfamethoxazole-trimethoprim, tmp-smx, smx-tmp, tmp-smz, Septrin, Septra, Bactrim, Resprim, Sulfatrim, Eusaprim, Kepinol, Deprim | sulfamethoxazole, trimethoprim
 Prevpac | amoxicillin, clarithromycin, lansoprazole
 Omeclamox | amoxicillin, clarithromycin, omeprazole
 Voquezna Triple Pak | amoxicillin, clarithromycin, vonoprazan
@@ -18,7 +18,7 @@ Otovel | ciprofloxacin, fluocinolone
 Rifinah | rifampicin, isoniazid
 Rifater | rifampicin, isoniazid, pyrazinamide
 Voractiv | rifampicin, isoniazid, pyrazinamide, ethambutol
-Malarone | atovaquone, proguanil
+Malarone, Maloff | atovaquone, proguanil
 Riamet, Coartem | artemether, lumefantrine
 Paxlovid | nirmatrelvir, ritonavir
 Kaletra | lopinavir, ritonavir
@@ -48,12 +48,12 @@ Daktacort | miconazole, hydrocortisone
 Trimovate | clobetasone, oxytetracycline, nystatin
 Timodine | hydrocortisone, nystatin
 Lotriderm, Lotrisone | clotrimazole, betamethasone
-Dovobet, Enstilar, Taclonex | calcipotriol, betamethasone
+Dovobet, Enstilar, Taclonex, Daivobet, Wynzora, Dalonev | calcipotriol, betamethasone
 Duac, Benzaclin | benzoyl peroxide, clindamycin
 Epiduo | adapalene, benzoyl peroxide
 Treclin | clindamycin, tretinoin
 Zineryt | erythromycin, zinc sulfate
-co-codamol, cocodamol, Solpadol, Zapain, Kapake, Panadeine, Codipar, Solpadeine, Migraleve, Tylenol with codeine, Tylenol no 3, Tylenol no 4, Tylenol n3, Tylenol n4 | codeine, paracetamol
+co-codamol, cocodamol, Solpadol, Zapain, Kapake, Panadeine, Codipar, Solpadeine, Migraleve, Tylenol with codeine, Tylenol no 3, Tylenol no 4, Tylenol n3, Tylenol n4, Panadeine Forte, Tylex, Prodeine, Codalgin | codeine, paracetamol
 co-dydramol, codydramol, Paramol, Remedeine | dihydrocodeine, paracetamol
 Nurofen Plus | ibuprofen, codeine
 Percocet, Endocet | oxycodone, paracetamol
@@ -90,7 +90,7 @@ co-triamterzide, Dyazide, Maxzide | triamterene, hydrochlorothiazide
 Zestoretic, Prinzide | lisinopril, hydrochlorothiazide
 Hyzaar, Cozaar Comp | losartan, hydrochlorothiazide
 Co-Diovan, Diovan HCT | valsartan, hydrochlorothiazide
-CoAprovel, Avalide | irbesartan, hydrochlorothiazide
+CoAprovel, Avalide, Karvezide, Avapro HCT | irbesartan, hydrochlorothiazide
 Vaseretic, Innozide | enalapril, hydrochlorothiazide
 Accuretic | quinapril, hydrochlorothiazide
 Tarka | trandolapril, verapamil
@@ -98,24 +98,24 @@ Ziac | bisoprolol, hydrochlorothiazide
 Exforge | amlodipine, valsartan
 Sevikar, Azor | amlodipine, olmesartan
 Lotrel | amlodipine, benazepril
-Coveram, Prestalia | amlodipine, perindopril
+Coveram, Prestalia, Acerycal, Reaptan | amlodipine, perindopril
 Caduet | amlodipine, atorvastatin
 BiDil | hydralazine, isosorbide dinitrate
 Inegy, Vytorin | ezetimibe, simvastatin
 Atozet | ezetimibe, atorvastatin
 Nustendi, Nexlizet | bempedoic acid, ezetimibe
 Janumet, Velmetia | sitagliptin, metformin
-Jentadueto | linagliptin, metformin
-Eucreas | vildagliptin, metformin
-Synjardy | empagliflozin, metformin
+Jentadueto, Trajentamet | linagliptin, metformin
+Eucreas, Galvumet | vildagliptin, metformin
+Synjardy, Jardiamet | empagliflozin, metformin
 Xigduo | dapagliflozin, metformin
 Glyxambi | empagliflozin, linagliptin
 Competact | pioglitazone, metformin
 Xultophy | insulin degludec, liraglutide
 Suliqua, Soliqua | insulin glargine, lixisenatide
 Mysimba, Contrave | naltrexone, bupropion
-Seretide, Advair, Sirdupla, AirFluSal, Wixela, Viani, Combisal | fluticasone, salmeterol
-Symbicort, DuoResp, Fobumix, Breyna, WockAIR | budesonide, formoterol
+Seretide, Advair, Sirdupla, AirFluSal, Wixela, Viani, Combisal, Sereflo, Pavtide, Fusacomb, Aloflute, AirDuo | fluticasone, salmeterol
+Symbicort, DuoResp, Fobumix, Breyna, WockAIR, Vannair, Bufomix, BiResp, Rilast | budesonide, formoterol
 Fostair, Luforbec, Inuvair, Bibecfo | beclometasone, formoterol
 Flutiform | fluticasone, formoterol
 Relvar, Breo | fluticasone, vilanterol
@@ -126,36 +126,36 @@ Trixeo, Breztri | budesonide, formoterol, glycopyrronium
 Anoro | umeclidinium, vilanterol
 Spiolto, Stiolto | tiotropium, olodaterol
 Ultibro | indacaterol, glycopyrronium
-Duaklir | aclidinium, formoterol
+Duaklir, Brimica | aclidinium, formoterol
 Combivent, DuoNeb | ipratropium, salbutamol
 Berodual | ipratropium, fenoterol
 Dymista | azelastine, nasal fluticasone
 Kaftrio, Trikafta | elexacaftor, tezacaftor, ivacaftor
-co-careldopa, carbidopa-levodopa, levodopa-carbidopa, Sinemet, Nacom, Isicom, Kinson, Rytary, Duodopa | levodopa, carbidopa
+co-careldopa, carbidopa-levodopa, levodopa-carbidopa, Sinemet, Nacom, Isicom, Kinson, Rytary, Duodopa, Caramet, Crexont, Duopa | levodopa, carbidopa
 co-beneldopa, Madopar | levodopa, benserazide
 Stalevo, Sastravi | levodopa, carbidopa, entacapone
 Xonvea, Diclegis | doxylamine, pyridoxine
-Microgynon, Rigevidon, Ovranette, Levest, Logynon, Maexeni, Alesse, Aviane, Levlen, Seasonique | ethinylestradiol, levonorgestrel
+Microgynon, Rigevidon, Ovranette, Levest, Logynon, Maexeni, Alesse, Aviane, Levlen, Seasonique, Ovreena, Femme-Tab, Monofeme, Lutera, Vienva, Levora, Evelyn ED | ethinylestradiol, levonorgestrel
 Yasmin?, Yaz?, Lucette?, Yacella, Eloine, Dretine, Ocella | ethinylestradiol, drospirenone
 Marvelon, Mercilon, Gedarel, Apri | ethinylestradiol, desogestrel
 Femodene, Femodette, Millinette | ethinylestradiol, gestodene
-Cilest, Cilique, Lizinna, Sprintec, Tri-Sprintec, Ortho Tri-Cyclen | ethinylestradiol, norgestimate
-Loestrin, Brevinor, Norimin, Junel, Microgestin | ethinylestradiol, norethisterone
+Cilest, Cilique, Lizinna, Sprintec, Tri-Sprintec, Ortho Tri-Cyclen, Estarylla, Tri-Lo-Sprintec | ethinylestradiol, norgestimate
+Loestrin, Brevinor, Norimin, Junel, Microgestin, Lo Loestrin, Blisovi, Nortrel, Necon | ethinylestradiol, norethisterone
 co-cyprindiol, Dianette | ethinylestradiol, cyproterone
 Evra, Xulane | ethinylestradiol, norelgestromin
-NuvaRing | ethinylestradiol, etonogestrel
+NuvaRing, EluRyng, SyreniRing | ethinylestradiol, etonogestrel
 Drovelis, Nextstellis | estetrol, drospirenone
 Qlaira, Natazia | estradiol, dienogest
 Zoely | estradiol, nomegestrol
-Evorel Conti, Evorel Sequi, Kliovance, Kliofem, Elleste Duet, Activella, CombiPatch | estradiol, norethisterone
+Evorel Conti, Evorel Sequi, Kliovance, Kliofem, Elleste Duet, Activella, CombiPatch, Estalis, Kliogest, Novofem, Trisequens, Activelle | estradiol, norethisterone
 Femoston | estradiol, dydrogesterone
 Bijuve, Bijuva | estradiol, progesterone
 Prempro, Premique | conjugated oestrogens, medroxyprogesterone
 Combodart, Duodart, Jalyn | dutasteride, tamsulosin
 Vesomni | solifenacin, tamsulosin
-calcium and vitamin d?, Adcal-D3, Calcichew-D3, Accrete D3, Evacal, Calceos, theiCal-D3, theiCal | calcium carbonate, colecalciferol
+calcium and vitamin d?, calcium with vitamin d, calcium plus vitamin d, calcium/vitamin d?, calcium and vit d?, calcium/vit d?, calcium with d, calcium and colecalciferol, Calci-D, Natecal D3, Ideos, Kalcipos-D, Caltrate Plus, Adcal-D3, Calcichew-D3, Accrete D3, Evacal, Calceos, theiCal-D3, theiCal | calcium carbonate, colecalciferol
 Pregaday | ferrous fumarate, folic acid
-Cosopt | dorzolamide, timolol
+Cosopt, Dortimopt, Eylamdo | dorzolamide, timolol
 Rocklatan, Roclanda | latanoprost, netarsudil
 Xalacom, Fixapost | latanoprost, timolol
 Ganfort | bimatoprost, timolol
@@ -209,9 +209,20 @@ Tylenol PM | paracetamol, diphenhydramine
 Advil PM | ibuprofen, diphenhydramine
 Nuromol, Maxigesic | ibuprofen, paracetamol
 Duexis | ibuprofen, famotidine
-Senokot-S, Senna-S, Peri-Colace | senna, docusate
+Senokot-S, Senna-S, Peri-Colace, Laxsol, Coloxyl with senna, Coloxyl and senna, Senna Plus | senna, docusate
 Canesten HC | clotrimazole, hydrocortisone
 Fucidin H | fusidic acid, hydrocortisone
 Cortisporin, Otosporin | neomycin, polymyxin b, hydrocortisone
 Phesgo | pertuzumab, trastuzumab
+Evotaz | atazanavir, cobicistat
+Mersyndol | paracetamol, codeine, doxylamine
+Atectura | indacaterol, mometasone
+Trijardy | empagliflozin, linagliptin, metformin
+Qtern | saxagliptin, dapagliflozin
+Vipdomet, Kazano | alogliptin, metformin
+Zan-Extra, Lercaril | lercanidipine, enalapril
+Inhibace Plus | cilazapril, hydrochlorothiazide
+Angeliq | estradiol, drospirenone
+Indivina, Tridestra | estradiol, medroxyprogesterone
+Ryeqo, Myfembree | relugolix, estradiol, norethisterone
 `;

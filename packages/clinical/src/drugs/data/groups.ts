@@ -17,6 +17,7 @@ anxiety medication!, anti-anxiety medication!, antianxiety medication!, nerve ta
 sleep aid, sleep medication, sleep medicine, sleeping medication, sleep tablet, sleeper! | sleeping tablet, trazodone, doxylamine, diphenhydramine, promethazine
 controlled drug!, controlled substance!, controlled medication!, habit-forming drug!, addictive drug! | opioid, benzodiazepine, z-drug, gabapentinoid, barbiturate, stimulant
 stimulant!, psychostimulant! | methylphenidate, dexmethylphenidate, lisdexamfetamine, dexamfetamine, modafinil, armodafinil, phentermine
+non-stimulant!, nonstimulant! | atomoxetine, guanfacine, viloxazine
 enzyme inducer!, enzyme-inducing drug! | carbamazepine, oxcarbazepine, eslicarbazepine, phenytoin, phenobarbital, primidone, rifampicin, rifabutin, efavirenz, st john's wort
 rate-control drug!, rate-limiting drug!, av nodal blocker!, av nodal agent! | beta blocker, cardiac glycoside, verapamil, diltiazem
 rhythm-control drug!, heart rhythm medication! | antiarrhythmic
@@ -46,7 +47,14 @@ incretin! | glp-1 agonist, dpp-4 inhibitor
 somatostatin analogue, somatostatin analog | octreotide, lanreotide, pasireotide
 antiresorptive!, anti-resorptive! | bisphosphonate, denosumab, raloxifene
 xanthine oxidase inhibitor! | allopurinol, febuxostat
-cgrp inhibitor!, cgrp antagonist!, cgrp antibody!, anti-cgrp!, gepant! | erenumab, fremanezumab, galcanezumab, eptinezumab, rimegepant, ubrogepant, atogepant
+cgrp inhibitor!, cgrp antagonist!, cgrp antibody!, anti-cgrp!, gepant!, cgrp!, cgrp drug!, cgrp blocker!, cgrp mab!, cgrp therapy! | erenumab, fremanezumab, galcanezumab, eptinezumab, rimegepant, ubrogepant, atogepant
+glaucoma drops!, glaucoma medication!, pressure-lowering drops! | prostaglandin analogue, carbonic anhydrase inhibitor, timolol, betaxolol, levobunolol, brimonidine, apraclonidine, netarsudil
+neuropathic agent!, nerve pain medication!, nerve painkiller!, neuropathic pain medication! | gabapentinoid, amitriptyline, nortriptyline, duloxetine
+prostate medication!, prostate tablet!, prostate drug! | 5-alpha reductase inhibitor, tamsulosin, alfuzosin, silodosin
+anti-craving drug!, anti-craving!, relapse prevention medication! | acamprosate, naltrexone, nalmefene, disulfiram
+opioid substitution therapy!, opioid substitution!, opioid agonist therapy!, opiate substitute!, moud! | methadone, buprenorphine
+smoking cessation medication!, stop smoking medication!, stop smoking aid!, smoking cessation aid! | nicotine replacement therapy, varenicline, cytisinicline, bupropion
+migraine preventive!, migraine preventer!, migraine preventative!, migraine prophylaxis!, migraine prevention! | propranolol, topiramate, amitriptyline, nortriptyline, candesartan, pizotifen, flunarizine, erenumab, fremanezumab, galcanezumab, eptinezumab, atogepant
 prostaglandin analogue!, prostaglandin analog! | latanoprost, bimatoprost, travoprost, tafluprost
 anti-infective!, antiinfective! | antibiotic, antifungal, antiviral, antiparasitic, antituberculous drug
 aminopenicillin | amoxicillin, ampicillin | penicillin
@@ -85,4 +93,10 @@ il-6 inhibitor!, il6 inhibitor!, anti-il-6! | tocilizumab, sarilumab
 il-17 inhibitor!, anti-il-17! | secukinumab, ixekizumab, brodalumab, bimekizumab
 il-23 inhibitor!, anti-il-23! | ustekinumab, guselkumab, risankizumab, tildrakizumab, mirikizumab
 complement inhibitor! | eculizumab, ravulizumab
+selective oestrogen receptor modulator!, serm! | tamoxifen, raloxifene, toremifene, ospemifene
+androgen receptor inhibitor!, arpi!, novel hormonal agent! | enzalutamide, apalutamide, darolutamide, abiraterone
+endothelin antagonist!, endothelin receptor antagonist! | bosentan, ambrisentan, macitentan
+integrin inhibitor!, anti-integrin! | vedolizumab, natalizumab
+il-5 inhibitor!, anti-il-5! | mepolizumab, benralizumab, reslizumab
+s1p modulator!, s1p receptor modulator! | fingolimod, siponimod, ozanimod, ponesimod, etrasimod
 `;

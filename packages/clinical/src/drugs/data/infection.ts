@@ -3,13 +3,13 @@ export const INFECTION = `
 nitrofurantoin, Macrobid, Macrodantin, Furadantin, nitrofur | | urinary tract infection
 trimethoprim, Monotrim, tmp?, Alprim, Triprim | | urinary tract infection
 fosfomycin, Monuril, Monurol | | urinary tract infection
-methenamine, Hiprex | | urinary tract infection | long
-chloramphenicol, Chloromycetin | | conjunctivitis
+methenamine, Hiprex, Uramet | | urinary tract infection | long
+chloramphenicol, Chloromycetin, Chlorsig | | conjunctivitis
 fusidic acid, sodium fusidate, Fucidin, Fucithalmic | | impetigo
 mupirocin, Bactroban | topical preparation | impetigo
 bacitracin | topical preparation
 daptomycin, Cubicin
-colistin, colistimethate, Colomycin, Promixin
+colistin, colistimethate, Colomycin, Promixin, Colobreathe | | cystic fibrosis, bronchiectasis
 polymyxin b, polymyxin
 fidaxomicin, Dificlir, Dificid | | clostridioides difficile
 dapsone | | | long
@@ -76,7 +76,7 @@ doripenem
 # macrolide | antibiotic
 clarithromycin, clari, clarith, clarithro, Klaricid, Biaxin, Klacid | | chest infection, helicobacter pylori
 erythromycin, Erythrocin, Erythroped, Ery-Tab, Erymax, EryPed, ees?
-azithromycin, azithro, Zithromax, Z-Pak, Z-pack, Zpack, Zpak, AzaSite, Zmax | | chest infection, chlamydia
+azithromycin, azithro, Zithromax, Z-Pak, Z-pack, Zpack, Zpak, AzaSite, Zmax | | chest infection, chlamydia, bronchiectasis
 roxithromycin, Rulid
 spiramycin
 # fluoroquinolone, quinolone | antibiotic
@@ -90,7 +90,7 @@ gemifloxacin
 gatifloxacin
 besifloxacin, Besivance | eye drops
 # tetracycline antibiotic, tetracyclines | antibiotic
-doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea, Doxylin, Monodox, doxycyclin | | chest infection, chlamydia, acne, lyme disease, rosacea, cellulitis
+doxycycline, doxy, Vibramycin, Doryx, Efracea, Oracea, Doxylin, Monodox, doxycyclin, Doxine, Doxsig, Periostat | | chest infection, chlamydia, acne, lyme disease, rosacea, cellulitis
 tetracycline, Sumycin
 lymecycline, Tetralysal | | acne | long
 minocycline, Minocin, Solodyn | | acne
@@ -102,7 +102,7 @@ omadacycline, Nuzyra
 sarecycline, Seysara | | acne | long
 # aminoglycoside | antibiotic
 gentamicin, gentamycin, gent?, Garamycin, Cidomycin
-tobramycin, Tobrex, Nebcin
+tobramycin, Tobrex, Nebcin, Tobi Podhaler, Bramitob, Bethkis | | cystic fibrosis
 amikacin, Amikin
 neomycin
 streptomycin
@@ -123,7 +123,7 @@ lincomycin
 linezolid, Zyvox
 tedizolid, Sivextro
 # nitroimidazole | antibiotic
-metronidazole, Flagyl, Metrogel, Rozex, metro?, Clont | | bacterial vaginosis, helicobacter pylori, diverticulitis, trichomoniasis
+metronidazole, Flagyl, Metrogel, Rozex, metro?, Clont | | bacterial vaginosis, helicobacter pylori, diverticulitis, trichomoniasis, rosacea
 tinidazole, Fasigyn, Tindamax
 # sulfonamide, sulphonamide, sulfa, sulpha, sulfa drug, sulpha drug, sulfur drug, sulphur drug, sulfa antibiotic, sulfur!, sulphur! | antibiotic
 sulfamethoxazole, sulphamethoxazole | | urinary tract infection, pneumocystis pneumonia
@@ -151,13 +151,14 @@ griseofulvin
 flucytosine, Ancotil
 amorolfine, Loceryl | topical preparation
 ciclopirox, Penlac | topical preparation
+efinaconazole, Jublia | topical preparation
 # azole antifungal, azole | antifungal
 fluconazole, Diflucan | | candidiasis
 itraconazole, Sporanox
 voriconazole, Vfend | | aspergillosis
 posaconazole, Noxafil | | aspergillosis
 isavuconazole, Cresemba
-ketoconazole, Nizoral
+ketoconazole, Nizoral, Sebizole | | seborrhoeic dermatitis
 miconazole, Daktarin, Monistat | | candidiasis
 clotrimazole, Canesten, Lotrimin | topical preparation | candidiasis
 econazole | topical preparation
@@ -169,7 +170,7 @@ micafungin, Mycamine
 anidulafungin, Ecalta, Eraxis
 # antiviral, anti-viral, virostatic, virustatic | | viral infection | short
 aciclovir, acyclovir, Zovirax | | shingles, herpes simplex, chickenpox
-valaciclovir, valacyclovir, Valtrex | | shingles, herpes simplex
+valaciclovir, valacyclovir, Valtrex, Vaclovir, Zelitrex | | shingles, herpes simplex
 famciclovir, Famvir | | shingles
 ganciclovir, Cymevene | | cytomegalovirus
 valganciclovir, Valcyte | | cytomegalovirus
@@ -199,7 +200,7 @@ grazoprevir | | hepatitis c
 daclatasvir, Daklinza | | hepatitis c
 bulevirtide, Hepcludex | | hepatitis d | long
 adefovir, Hepsera | | hepatitis b | long
-# antiretroviral, haart, arv, hiv medication, art!, hiv treatment!, hiv drug, hiv tablet, anti-retroviral | antiviral | hiv | long
+# antiretroviral, haart, arv, hiv medication, art!, hiv treatment!, hiv drug, hiv tablet, anti-retroviral, hiv med, hiv medicine, hiv therapy!, hiv regimen!, antiretroviral therapy | antiviral | hiv | long
 tenofovir, tenofovir disoproxil, tenofovir alafenamide, Viread, Vemlidy, tdf, taf? | | hepatitis b
 emtricitabine, Emtriva
 lamivudine, Epivir, Zeffix
@@ -218,6 +219,7 @@ cobicistat, Tybost
 etravirine, Intelence
 maraviroc, Celsentri, Selzentry
 lenacapavir, Sunlenca
+fostemsavir, Rukobia
 stavudine
 didanosine
 # protease inhibitor | antiretroviral
@@ -225,21 +227,22 @@ ritonavir, Norvir
 darunavir, Prezista
 atazanavir, Reyataz
 lopinavir
-# antimalarial | | malaria | short
-quinine, Qualaquin | | muscle cramps | long
-chloroquine, Avloclor
-mefloquine, Lariam
-primaquine
-atovaquone, Wellvone, Mepron | | pneumocystis pneumonia
-proguanil, Paludrine
-artemether
-lumefantrine
-artesunate
+# antimalarial, anti-malarial, malaria tablet, malaria pill, malaria prophylaxis!, malaria medication | | | short
+quinine, Qualaquin | | muscle cramps, malaria | long
+chloroquine, Avloclor | | malaria
+mefloquine, Lariam | | malaria
+primaquine | | malaria
+tafenoquine | | malaria
+atovaquone, Wellvone, Mepron | | pneumocystis pneumonia, malaria
+proguanil, Paludrine | | malaria
+artemether | | malaria
+lumefantrine | | malaria
+artesunate | | malaria
 pyrimethamine, Daraprim
 # antiparasitic, anthelmintic | | | short
 mebendazole, Vermox, Ovex | | threadworm
 albendazole, Albenza
-ivermectin, Stromectol, Soolantra | | scabies
+ivermectin, Stromectol, Soolantra | | scabies, rosacea
 praziquantel, Biltricide
 permethrin, Lyclear, Elimite | topical preparation | scabies
 malathion, Derbac | topical preparation | scabies

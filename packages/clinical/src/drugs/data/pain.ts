@@ -1,6 +1,6 @@
 export const PAIN = `
 # analgesic, painkiller, pain killer, analgesia, pain relief, pain medication, pain medicine, pain med, pain reliever, pain tablet, pain pill, analgetic, pain drug | | pain
-paracetamol, acetaminophen, apap?, pcm?, Tylenol, Panadol, Calpol, Perfalgan, Doliprane, Dafalgan, Ben-u-ron, Ofirmev, Panamax, Efferalgan, Dymadon | | fever
+paracetamol, acetaminophen, apap?, pcm?, Tylenol, Panadol, Calpol, Perfalgan, Doliprane, Dafalgan, Ben-u-ron, Ofirmev, Panamax, Efferalgan, Dymadon, Panadol Osteo, Osteomol, Paralief, Pamol, Paracare, Tylenol Arthritis | | fever
 nefopam, Acupan
 metamizole, dipyrone, Novalgin, Novaminsulfon, Nolotil, metamizol, novaminsulfone, novamine sulfone, Analgin, Berlosin
 capsaicin, Zacin, Axsain, Qutenza, Zostrix | topical preparation
@@ -10,10 +10,10 @@ suzetrigine, Journavx | | | short
 choline salicylate, Bonjela | topical preparation | | short
 # nsaid, non-steroidal, nonsteroidal, anti-inflammatory, anti-inflammatories, antiinflammatory, non-steroidal anti-inflammatory, nonsteroidal anti-inflammatory, nsar, non-steroidal anti-inflammatory drug, nonsteroidal anti-inflammatory drug, non-steroidal antirheumatic | analgesic | arthritis, gout
 ibuprofen, Brufen, Nurofen, Advil, Motrin, Calprofen, Ibugel, Ibuleve, Fenbid, Ibuflam, Caldolor, ibu?, Nuprin, Midol
-naproxen, Naprosyn, Aleve, Anaprox, Naprelan, Naprogesic, Proxen
-diclofenac, Voltarol, Voltaren, Cataflam, Diclomax, Solaraze, Pennsaid, Flector, Cambia?, Zipsor
+naproxen, Naprosyn, Aleve, Anaprox, Naprelan, Naprogesic, Proxen, Noflam, Stirlescent
+diclofenac, Voltarol, Voltaren, Cataflam, Diclomax, Solaraze, Pennsaid, Flector, Cambia?, Zipsor, Difene, Diclac, Fenac, Motifene
 indometacin, indomethacin, Indocid, Indocin
-meloxicam, Mobic
+meloxicam, Mobic, Moxicam, Vivlodex
 mefenamic acid, Ponstan, Ponstel | | painful periods, heavy periods
 ketorolac, Toradol, Acular, Sprix | | | short
 ketoprofen, Oruvail, Orudis
@@ -36,13 +36,13 @@ lornoxicam
 nimesulide
 dexibuprofen
 # cox-2 inhibitor, coxib | nsaid
-celecoxib, Celebrex
+celecoxib, Celebrex, Celaxib
 etoricoxib, Arcoxia
 parecoxib, Dynastat | | | once
 # opioid, opiate, narcotic | analgesic
 codeine
 dihydrocodeine, dhc?, DF118
-morphine, mst?, Oramorph, Zomorph, Sevredol, MS Contin, MST Continus, Morphgesic, Roxanol, Kadian, Actimorph, Ordine, Capros, Kapanol, MXL, Duramorph
+morphine, mst?, Oramorph, Zomorph, Sevredol, MS Contin, MST Continus, Morphgesic, Roxanol, Kadian, Actimorph, Ordine, Capros, Kapanol, MXL, Duramorph, m-Eslon, Sevre-Long, RA-Morph
 diamorphine
 oxycodone, OxyContin, OxyNorm, Longtec, Shortec, Roxicodone, Oxygesic, Xtampza, Endone, Oxypro, Reltebon, Lynlor, Abtard
 hydrocodone, Hysingla, Zohydro
@@ -55,7 +55,7 @@ remifentanil, Ultiva | | | once
 sufentanil | | | once
 pethidine, meperidine, Demerol | | | short
 methadone, Physeptone, Dolophine, Methadose, levomethadone, Polamidon | | opioid dependence
-tramadol, Zydol, Ultram, Tramal, Marol, Zamadol, Tramulief, Maxitram, ConZip
+tramadol, Zydol, Ultram, Tramal, Marol, Zamadol, Tramulief, Maxitram, ConZip, Tramedo
 tapentadol, Palexia, Nucynta
 tilidine, Valoron
 piritramide, Dipidolor | | | short
@@ -65,15 +65,15 @@ levorphanol
 butorphanol
 pentazocine
 # triptan | | migraine
-sumatriptan, Imigran, Imitrex
-rizatriptan, Maxalt
+sumatriptan, Imigran, Imitrex, Sumagran, Tosimra, Zembrace | | cluster headache
+rizatriptan, Maxalt, Rizamelt
 zolmitriptan, Zomig
 naratriptan, Naramig, Amerge
 almotriptan, Almogran, Axert
 eletriptan, Relpax
 frovatriptan, Migard, Frova
-# migraine medicine, migraine medication | | migraine
-pizotifen, Sanomigran
+# migraine medicine, migraine medication, migraine drug, migraine tablet, migraine med | | migraine
+pizotifen, Sanomigran, Sandomigran
 ergotamine, Cafergot
 dihydroergotamine, Migranal
 rimegepant, Vydura, Nurtec
@@ -85,45 +85,46 @@ galcanezumab, Emgality
 eptinezumab, Vyepti
 lasmiditan, Reyvow
 flunarizine, Sibelium
-# muscle relaxant, muscle relaxer | | muscle cramps
-baclofen, Lioresal | | spasticity
+zavegepant, Zavzpret
+# muscle relaxant, muscle relaxer, antispasticity drug!, anti-spasticity!, antispastic! | | muscle cramps
+baclofen, Lioresal, Pacifen, Clofen, Lyflex, Gablofen | | spasticity
 tizanidine, Zanaflex, Sirdalud | | spasticity
 methocarbamol, Robaxin
 cyclobenzaprine, Flexeril, Amrix
-carisoprodol
+carisoprodol, Soma?
 metaxalone, Skelaxin
 dantrolene, Dantrium
 orphenadrine, Norflex
-botulinum toxin, onabotulinumtoxina, Botox, Dysport, Xeomin | | spasticity, dystonia, migraine | once
+botulinum toxin, onabotulinumtoxina, onabotulinumtoxin, incobotulinumtoxina, incobotulinumtoxin, abobotulinumtoxina, abobotulinumtoxin, Botox, Dysport, Xeomin | | spasticity, dystonia, migraine, overactive bladder
 tolperisone, Mydocalm
 chlorzoxazone
-# gout medicine, gout medication, gout tablet | | gout
-colchicine, Colcrys, Mitigare | | pericarditis | short
-# urate-lowering therapy, urate-lowering drug | gout medicine
-allopurinol, Zyloric, Zyloprim
+# gout medicine, gout medication, gout tablet, gout drug, gout pill, gout med | | gout
+colchicine, Colcrys, Mitigare, Colgout, Lengout, Lodoco, Gloperba | | pericarditis | short
+# urate-lowering therapy, urate-lowering drug, urate-lowering!, ult!, uric acid lowering!, gout preventer | gout medicine
+allopurinol, Zyloric, Zyloprim, Progout, Allosig, Purinol
 febuxostat, Adenuric, Uloric
 probenecid
 rasburicase, Fasturtec, Elitek | | tumour lysis syndrome | once
 benzbromarone
 pegloticase, Krystexxa
-# bone protection, bone-sparing agent, bone tablet, bone medication, osteoporosis medication, osteoporosis tablet, bone-strengthening drug, bone-modifying agent | | osteoporosis
-denosumab, Prolia, Xgeva | | bone metastases
-teriparatide, Forsteo, Forteo
+# bone protection, bone-sparing agent, bone tablet, bone medication, osteoporosis medication, osteoporosis tablet, bone-strengthening drug, bone-modifying agent, osteoporosis drug, bone drug, bone-protective drug, bone-strengthening! | | osteoporosis
+denosumab, Prolia, Xgeva, Jubbonti, Wyost, Stoboclo, Obodence | | bone metastases
+teriparatide, Forsteo, Forteo, Movymia, Terrosa
 romosozumab, Evenity
 raloxifene, Evista
 calcitonin?, Miacalcin
 abaloparatide, Tymlos, Eladynos
 strontium ranelate, Protelos
 # bisphosphonate | bone protection
-alendronic acid, alendronate, Fosamax, Binosto, Fosavance
-risedronate, risedronic acid, Actonel
-ibandronic acid, ibandronate, Bonviva, Boniva
+alendronic acid, alendronate, Fosamax, Binosto, Fosavance, Fostolin, Alendro
+risedronate, risedronic acid, Actonel, Atelvia
+ibandronic acid, ibandronate, Bonviva, Boniva, Bondronat
 zoledronic acid, zoledronate, Aclasta, Zometa, Reclast | | bone metastases, hypercalcaemia, myeloma
 pamidronate, pamidronic acid, Aredia | | hypercalcaemia | once
 clodronate, Bonefos
 # local anaesthetic, local anesthetic | | | once
 # amide local anaesthetic | local anaesthetic
-lidocaine, lignocaine, Xylocaine, Versatis, Lidoderm, ZTlido, Glydo
+lidocaine, lignocaine, Xylocaine, Versatis, Lidoderm, ZTlido, Glydo, Ralvo, Nervoderm
 bupivacaine, Marcain, Marcaine, Sensorcaine
 levobupivacaine, Chirocaine
 ropivacaine, Naropin
