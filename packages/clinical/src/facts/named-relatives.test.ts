@@ -10,14 +10,23 @@ const kept = (text, patient = { fullName: 'Tom Hale', dob: '1950-04-02' }) => {
   return withoutRelatives(factsOf(entries), Object.values(entries), patient);
 };
 
-it.each(['Nora has asthma.', 'Nora takes warfarin.', 'Baby has eczema.'])(
-  'leaves out what belongs to a relative: %s',
-  (text) => expect(kept(text)).toEqual([]),
+it.each([
+  'Nora has asthma.',
+  'Nora takes warfarin.',
+  'Baby has eczema.',
+  'Nora recently started donepezil.',
+  'Cooks for Nora (on insulin).',
+  'Sister fell in May, now on alendronate.',
+])('leaves out what belongs to a relative: %s', (text) =>
+  expect(kept(text)).toEqual([]),
 );
 
-it.each(['Tom has asthma.', 'Nora is worried about his asthma.'])(
-  'keeps what belongs to the patient: %s',
-  (text) => expect(kept(text)).toHaveLength(1),
+it.each([
+  'Tom has asthma.',
+  'Nora is worried about his asthma.',
+  'Nora collected the ramipril 5 mg.',
+])('keeps what belongs to the patient: %s', (text) =>
+  expect(kept(text)).toHaveLength(1),
 );
 
 it('takes "Baby" for the patient in an infant\'s record', () => {

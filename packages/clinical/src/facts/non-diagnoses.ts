@@ -14,8 +14,13 @@ const FELL_ILL = wordSet(
   'despite had has after since with because positive diagnosed unvaccinated no not , ;',
 );
 const SIGNING = wordSet('filed signed dr by per initials');
-const NORMAL_AMOUNT = wordSet('trace trivial physiological minimal');
+const NORMAL_AMOUNT =
+  /\b(?:trace|trivial|physiological|minimal)(?: of| \w+ and)?$/;
+const AFTER_TITLE = /\b(?:Dr|Mrs?|Ms|Prof)\.? (?:[A-Z]\.? )?$/;
+const TOLD_OF_RISKS =
+  /\b(?:was informed\b.* about|risks (?:of|including|include|such as))\b(?!.*\b(?:her|his|the diagnosis|she|he|given)\b)/;
 const AROUND = 3;
+const LONGEST_LEAD = 25;
 
 /** Pregnancy is far more often a topic than a finding, so it needs "is pregnant" or a number of weeks. */
 function isUnderWay(around: string[]): boolean {
@@ -75,10 +80,31 @@ const TESTED =
   /^(?:antibod(?:y|ies)|ab|ag|antigen|serolog(?:y|ies)|tit(?:re|er))\b/;
 const FOUND = /\b(?:pos|positive|detected|reactive)\b/;
 const NOT_FOUND =
-  /^(?:[\w/]+ ){0,5}(?:negative|nonreactive|normal|not detected)$/;
+  /^(?:[\w/]+ ){0,5}(?:neg|negative|non ?reactive|normal|not detected)(?:$| [,;])/;
 
-/** "HIV 1 and 2 negative" and "rubella IgG positive" diagnose nothing. */
-export function isOnlyTestedFor({ id }: Concept, following: string[]): boolean {
+const JOINS_NAMES = /^(?:,? (?:and |& )?| ?\/ ?)$/;
+
+/** "HIV, hepatitis B and syphilis negative" and "rubella IgG positive" diagnose nothing. */
+export function isOnlyTestedFor(
+  { text, concepts }: Reading,
+  sentence: ReadSentence,
+  mention: Span,
+  { id }: Concept,
+): boolean {
+  let last = mention;
+  if (isA(id, 'infection'))
+    for (const other of within(concepts, sentence))
+      if (
+        other.start > last.end &&
+        isA(other.id, 'infection') &&
+        JOINS_NAMES.test(text.slice(last.end, other.start))
+      )
+        last = other;
+  // "Known HIV, hepatitis B negative" is no list.
+  if (!/ and | & |\/|,.*,/.test(text.slice(mention.end, last.start)))
+    last = mention;
+  const { next } = rangeOf(sentence.tokens, last);
+  const following = wordsBetween(sentence.tokens, next, next + 2 * AROUND + 1);
   const rest = following.join(' ');
   return (
     following[0] === 'igg' ||
@@ -101,10 +127,13 @@ export function namesNoDiagnosis(
     first - 2 * AROUND,
     next + AROUND,
   );
+  const lead = wordsBetween(sentence.tokens, first - LONGEST_LEAD, first);
   return (
     isSignature(reading, sentence, mention) ||
     (concept.id.endsWith('regurgitation') &&
-      NORMAL_AMOUNT.has(sentence.tokens[first - 1]?.word ?? '')) ||
+      NORMAL_AMOUNT.test(lead.join(' '))) ||
+    AFTER_TITLE.test(reading.text.slice(sentence.start, mention.start)) ||
+    TOLD_OF_RISKS.test(lead.join(' ')) ||
     isVaccinatedAgainst(reading, sentence, concept) ||
     (concept.id === 'pregnancy' && !isUnderWay(around))
   );

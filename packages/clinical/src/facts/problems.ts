@@ -17,9 +17,11 @@ const findCues = cueFinder({
   intended: `
     refer|referred|referral|referring|listed|list|booked|scheduled|candidate|due|consented|waiting|assessment|plan|plans [her|him] for,
     awaiting|awaits|consider|considering|discuss|discussed|offered|declined|declines|refused|want|recommend|recommends|recommended|needs|need|will|wants|planning|planned|may|might|arrange|trying|option|options,
-    decided|advised against, refrained from, asked|asks|asking|thinking about, suitable|fit|eligible for`,
+    decided|advised against, refrained from, asked|asks|asking|thinking|talk|talked|talking about, suitable|fit|eligible|keen for`,
   intendedAfter: `planned|booked|scheduled|declined|discussed|offered|recommended|cancelled|postponed|advised|considered|ordered|requested|overdue|due|referral|starts|indicated, not indicated|required|needed|necessary|pursued|done|performed`,
-  topic: `specialist|psychiatrist|office|assessment|unit|ward|clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register`,
+  topic: `specialist|psychiatrist|office|assessment|unit|ward|clinic|nurse|team|service|review|check|screen|screening|test|tests|testing|score|risk|education|protocol|pathway|markers|questionnaire|register|labs|panel|workup|adviser|allowance|warning|warnings|precautions`,
+  feared: `could|may|might well be, worry|fear is`,
+  fearedAfter: `needs|need excluding|ruling_out, until proven otherwise`,
   died: `died of|from|with`,
   over: `now|since|fully|completely resolved|settled|cleared|healed, spontaneously closed`,
   dismissed: `ruled|rules out, excluded, not, rather than`,
@@ -114,7 +116,11 @@ function readStatus(
       cue.first === next + 1 && [',', '(', '-'].includes(tokens[next]!.word),
   );
   if (assertion.resolved || isOver) return { status: 'resolved' };
-  if (assertion.uncertain)
+  if (
+    assertion.uncertain ||
+    has('feared', (cue) => isClose(cue.next, first)) ||
+    has('fearedAfter', (cue) => isClose(next, cue.first))
+  )
     return concept.kind === 'condition' ? { status: 'suspected' } : undefined;
   if (
     has(
@@ -124,8 +130,7 @@ function readStatus(
     )
   )
     return undefined;
-  if (isOnlyTestedFor(concept, wordsBetween(tokens, next, next + 2 * NEAR + 1)))
-    return undefined;
+  if (isOnlyTestedFor(reading, sentence, mention, concept)) return undefined;
   if (concept.kind === 'procedure' && tokens[first - 1]?.word !== 'ongoing')
     return /\bplan\b/.test(sentence.label) && !assertion.historical
       ? undefined
@@ -150,6 +155,18 @@ function sideOf({ tokens }: ReadSentence, mention: Span): ProblemFact['side'] {
   return own.includes('both') && !before.includes('both')
     ? 'bilateral'
     : undefined;
+}
+
+const PASSING_BEFORE =
+  /\b(?:transient|temporary|induced|(?:single|one) episode of)$/;
+const PASSING_AFTER = /^(?:[\w ]* )?, (?:which )?(?:converted|reverted)\b/;
+
+function isPassing({ tokens }: ReadSentence, mention: Span): boolean {
+  const { first, next } = rangeOf(tokens, mention);
+  return (
+    PASSING_BEFORE.test(wordsBetween(tokens, first - NEAR, first).join(' ')) ||
+    PASSING_AFTER.test(wordsBetween(tokens, next, next + 3 * NEAR).join(' '))
+  );
 }
 
 export function extractProblems(
@@ -189,6 +206,7 @@ export function extractProblems(
         side: /left|right/.test(mention.id)
           ? undefined
           : sideOf(sentence, mention),
+        isPassing: isPassing(sentence, mention) || undefined,
         ...status,
       };
     }),

@@ -23,6 +23,9 @@ it.each([
   'Immune to measles.',
   'HIV types 1 and 2 negative.',
   'Mumps IgG positive.',
+  'Syphilis, HIV and hepatitis C negative.',
+  'Seen by Dr K Whitlow.',
+  'She was informed about bleeding, stroke and paraplegia.',
   'Keep away from pregnant women.',
   'Decided against a hysterectomy.',
   'Arthur died of pneumonia last week.',
@@ -44,4 +47,16 @@ it.each([
   ['Trace mitral regurgitation.', []],
 ])('gives the patient no diagnosis from "%s"', (text, statuses) =>
   expect(extractFacts(text).map(({ status }) => status)).toEqual(statuses),
+);
+
+it.each([
+  ['Transient atrial fibrillation.', 'Well.'],
+  ['Diagnoses:\n- Septic shock', 'Diagnoses:\n- Septic shock'],
+])('lets %j become past', (first, second) =>
+  expect(
+    reconcileProblems(
+      factsOf({ '2022-01-05': first, '2026-01-05': second }),
+      '2026-01-06',
+    ),
+  ).toMatchObject([{ status: 'past' }]),
 );

@@ -1,3 +1,4 @@
+import { tidy } from '../text/index.ts';
 import { conceptOf, isA } from '../vocabulary/index.ts';
 import { daysBetween } from './reading.ts';
 import type {
@@ -51,6 +52,9 @@ const TOO_GENERAL = new Set([
   'revision surgery',
   'vascular surgery',
   'skin condition',
+  'neck surgery',
+  'genetic condition',
+  'disability',
 ]);
 /** These add nothing beside a kind of them. */
 const LOOSE_NAMES = new Set([
@@ -66,6 +70,14 @@ const LOOSE_NAMES = new Set([
   'renal impairment',
   'heart disease',
   'adenocarcinoma',
+  'skin cancer',
+  'mental illness',
+  'psychosis',
+  'kidney disease',
+  'glomerulonephritis',
+  'maculopathy',
+  'heart surgery',
+  'stoma',
   'myocardial infarction',
 ]);
 const isLoose = (id: string) => LOOSE_NAMES.has(id) || id.endsWith('tumour');
@@ -89,6 +101,10 @@ const belongsOnList = (id: string) =>
   !TOO_GENERAL.has(id) &&
   (conceptOf(id)?.kind === 'condition' ||
     LISTED_CARE.some((care) => isA(id, care)));
+
+const isEventOnList = ({ id, excerpt }: Event) =>
+  conceptOf(id)!.course === 'major-event' &&
+  /^(?:[-*•]|\d+[.)])\s/.test(excerpt);
 
 /** Whether a denial undoes a diagnosis made on the given day. Ruling out a new clot leaves an old one standing. */
 export const disproves = ({ denial, date }: Event, diagnosedOn: string) =>
@@ -224,7 +240,12 @@ function asOf(known: Course, today: string): Problem | [] {
   if (problem.status === 'suspected' && age > DAYS_SUSPECTED) return [];
   const limit = isA(problem.id, 'pregnancy')
     ? DAYS_PREGNANT
-    : DAYS_ACTIVE[conceptOf(problem.id)!.course ?? 'unknown'];
+    : Math.min(
+        DAYS_ACTIVE[conceptOf(problem.id)!.course ?? 'unknown'],
+        known.sources.every(({ isPassing }) => isPassing)
+          ? DAYS_ACTIVE.unknown
+          : Infinity,
+      );
   return problem.status === 'active' && age > limit
     ? { ...problem, status: 'past' }
     : problem;
@@ -236,9 +257,16 @@ export function reconcileProblems(
   today = facts.at(-1)?.date ?? '',
 ): Problem[] {
   const problems = new Map<string, Course>();
+  const told = new Set<string>();
   for (const fact of facts) {
     if (fact.kind !== 'problem' || fact.date === '' || !belongsOnList(fact.id))
       continue;
+    // A diagnosis line that is copied into the next letter does not make the event happen again.
+    if (isEventOnList(fact)) {
+      const line = `${fact.id} ${tidy(fact.excerpt)}`;
+      if (told.has(line)) continue;
+      told.add(line);
+    }
     record(problems, fact);
     const id = underlying(fact);
     if (id) record(problems, { ...fact, id, status: 'active' });

@@ -56,10 +56,14 @@ export type MedicineFact = Found &
     indication?: string;
     /** Set when it is a course that ends by itself. */
     courseDays?: number;
+    /** The dosage that follows a loading dose or a set titration. */
+    maintenance?: Dosage & { afterDays: number };
+    /** It is kept for something that comes back: "for flares", "on heavy days". */
+    isStandby?: boolean;
     /** The text says to stop at the end of the course, so even long-term use ends then. */
     setEnd?: boolean;
-    /** Set when it is an item of a medication list; all but a `partial` list name everything taken. */
-    list?: 'discharge' | 'complete' | 'partial';
+    /** Set when it is an item of a medication list; a `discharge` or `complete` one names everything taken. */
+    list?: 'discharge' | 'complete' | 'partial' | 'additions';
     /** The text says that it is to be taken, or avoided, for the long term. */
     longTerm?: boolean;
     /** The text says outright that it is taken now, which settles a conflict. */
@@ -93,6 +97,8 @@ export type ProblemFact = Found & {
   status: ProblemStatus;
   /** More than a passing "no": an `exclusion` settles the present question, a `retraction` the whole record. */
   denial?: 'exclusion' | 'retraction';
+  /** The text calls it transient or provoked, so it lapses even if it is usually long-term. */
+  isPassing?: boolean;
   side?: 'left' | 'right' | 'bilateral';
 };
 

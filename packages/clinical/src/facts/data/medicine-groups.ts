@@ -1,5 +1,7 @@
 /** Exceptions to the groups below. */
 export const TAKEN_FOR_YEARS = [
+  'gabapentinoid',
+  'hydroxycarbamide',
   'methadone',
   'buprenorphine',
   'fentanyl',
@@ -23,9 +25,22 @@ export const TAKEN_FOR_A_WHILE = [
   'sleeping tablet',
   'systemic corticosteroid',
   'chemotherapy',
+  'folinic acid',
   'nicotine replacement therapy',
   'topical preparation',
   'nasal steroid',
+];
+
+/** Usually a short course, but unlike an antibiotic they go on for as long as the symptom does. */
+export const FOR_SYMPTOMS = ['antiemetic', 'antidiarrhoeal', 'tranexamic acid'];
+
+/** On a list with no length of course, these are being taken to prevent an infection. */
+export const PROPHYLACTICS = [
+  'aciclovir',
+  'valaciclovir',
+  'sulfamethoxazole',
+  'atovaquone',
+  'posaconazole',
 ];
 
 /** Given for months and not for life, so they lapse after a year's silence unless the record says long term. */
@@ -36,6 +51,32 @@ export const TAKEN_FOR_MONTHS = [
   'anti-vegf injection',
   'checkpoint inhibitor',
   'romosozumab',
+  'botulinum toxin',
+];
+
+/** Injected every few months, so one dose shows treatment that goes on until the next is well overdue. */
+export const GIVEN_AT_INTERVALS = [
+  'denosumab',
+  'zoledronic acid',
+  'botulinum toxin',
+  'gnrh agonist',
+  'degarelix',
+  'medroxyprogesterone',
+  'hydroxocobalamin',
+  'inclisiran',
+  'ocrelizumab',
+  'natalizumab',
+  'paliperidone',
+  'lanreotide',
+  'anti-vegf injection',
+];
+
+/** Often fitted or injected in a clinic, so a review of someone's tablets can pass over them. */
+export const GIVEN_ELSEWHERE = [
+  ...GIVEN_AT_INTERVALS,
+  'biologic',
+  'levonorgestrel',
+  'etonogestrel',
 ];
 
 /** Dangerous to leave off a list, so a mention that merely says nothing of their use never ends them. */
@@ -87,6 +128,13 @@ export const ONE_AT_A_TIME = [
   ['pcsk9 inhibitor'],
   ['nasal steroid'],
   ['triptan'],
+  ['integrase inhibitor'],
+  ['non-nucleoside reverse transcriptase inhibitor'],
+  ['calcineurin inhibitor'],
+  ['xanthine oxidase inhibitor'],
+  ['prostaglandin analogue'],
+  ['somatostatin analogue'],
+  ['z-drug'],
   ['contraceptive', 'combined hormonal contraceptive', 'progestogen-only pill'],
 ];
 

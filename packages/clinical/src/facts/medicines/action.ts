@@ -59,9 +59,14 @@ const ACTIONS: Record<
 /** "The oedema went, so that torasemide could be stopped" says that it was. */
 const COULD_AND_WAS =
   /\b(?:so that|finally|eventually|subsequently)\b.* could (?:\w+ )?be$|\bcould (?:finally|eventually|subsequently|successfully) be$/;
+/** So does "it could be stopped in September". */
+const AT_A_TIME =
+  /^(?:(?:in|on) (?:\d+ \/|\d{4}|day \d|(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec))|before discharge|without)/;
 /** "A would have to be stopped, and B replaced." */
 const SHARES_MODAL =
   /\b(?:would|could|might) (?:(?:have|need) to )?be \w+ed\b.{0,40} and \w+$/;
+
+const ORDERS_A_STOP = /^(?:stop|discontinue|hold|omit|pause)$/;
 
 const LONGEST_DENIAL = 3;
 const LONGEST_HEDGE = 5;
@@ -78,6 +83,11 @@ const HABIT_WORDS = new Set([
   'much',
   'often',
   'missed',
+  'correctly',
+  'morning',
+  'yesterday',
+  'stomach',
+  'food',
 ]);
 
 /** The stretch between commas that holds the range. */
@@ -106,8 +116,9 @@ export const isInPastTense = (
   { tokens }: MedicineSentence,
   { first }: TokenRange,
 ) =>
-  /ed$|^(?:held|began|took|came|gave)$/.test(tokens[first]?.word ?? '') &&
-  tokens[first - 1]?.word !== 'be';
+  /ed$|^(?:held|began|took|came|gave|quit|went|withdrew|withdrawn|dcd)$/.test(
+    tokens[first]?.word ?? '',
+  ) && tokens[first - 1]?.word !== 'be';
 
 /** How the verb is meant. `extent` covers the verb and, when it follows, its medicine. */
 export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
@@ -140,6 +151,11 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
   )
     return 'conditional';
   if (
+    ORDERS_A_STOP.test(tokens[extent.first]?.word ?? '') &&
+    cues('warning').some((cue) => isInClause(cue) && governs(cue))
+  )
+    return 'conditional';
+  if (
     tokens[extent.first]?.word !== 'side' &&
     cues('not').some((cue) => leads(cue, isBareNo(cue) ? 0 : LONGEST_DENIAL))
   ) {
@@ -156,6 +172,10 @@ export function moodOf(sentence: MedicineSentence, extent: TokenRange): Mood {
     !isPastTense &&
     !isAgreed &&
     !COULD_AND_WAS.test(preamble) &&
+    !(
+      /\bcould be$/.test(preamble) &&
+      AT_A_TIME.test(wordsBetween(tokens, extent.next, clause.next).join(' '))
+    ) &&
     cues('tentative').some((cue) => leads(cue, LONGEST_HEDGE))
   )
     return 'tentative';
@@ -178,7 +198,7 @@ export function actionOf(
   if (mood === 'denied' && NEVER_BEGUN.has(word))
     return { action: 'not-taking', isPlain: true };
   const isBrokenOff =
-    /^(?:continu|stay)/.test(word) &&
+    /^(?:continu|stay|persist|persever)/.test(word) &&
     (mood === 'unwilling' ||
       (mood === 'denied' && sentence.tokens[verb.first - 1]?.word === 'to'));
   if (isBrokenOff && verb.role === 'take')

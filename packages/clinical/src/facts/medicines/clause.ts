@@ -79,7 +79,7 @@ function withoutContents(
     const isList =
       opening &&
       opening.first - product.next <= 2 &&
-      tokens[opening.first - 1]!.word === '(' &&
+      tokens[opening.first - 1]?.word === '(' &&
       opening.ingredients.some((id) => product.ingredients.includes(id));
     if (!isList) return [];
     const next = tokens.findIndex(

@@ -10,11 +10,13 @@ import { dateWithoutYear } from '../vague-dates.ts';
 import { IN_USE, isInPastTense } from './action.ts';
 import type { MedicineSentence, Verb } from './clause.ts';
 import { listOf } from './lists.ts';
+import { maintenanceOf } from './maintenance.ts';
 import {
   dosageOf,
   hasSetEnd,
   isOpenEnded,
   isSingleDose,
+  isStandby,
   lengthOf,
   type Stretch,
 } from './particulars.ts';
@@ -42,7 +44,7 @@ const BEDSIDE_ROUTES = new Set([
   'intrathecal',
 ]);
 const FOR_A_TIME =
-  /\b(?:for now|while|whilst|until|pending|temporar)|\bfor \d+ ?[hdw/]/i;
+  /(?<!\b(?:after|because|due to|following) [^,;]*)\b(?:for now|whil(?:e|st)(?! \w+ was)|until|pending|temporar|for (?:\d+ ?[hdw/]|(?:a|one|two|three|four|five|a few) (?:day|week)s?\b))(?!.*\bthen replaced)/i;
 const FOR_GOOD = /\b(?:again|in future)\b/i;
 const ANY_MORE = /\bany ?(?:more|longer)\b(?! than)/i;
 const UNTIL_LATELY = /^(?: was taken)? (?:up )?until (?!now|today)/i;
@@ -56,10 +58,12 @@ const SOON: [RegExp, number][] = [
 ];
 const TITRATED =
   /^(?!.*\b(?:taper|wean|reduc|course))[^.;]{0,40}\bover (?:\d|a |two|three|four|six|eight)/i;
+const SUPPLY =
+  /(?<!\b(?:no|0) )\brefills?\b|\b(?:months?|\/12) (?:issued|supplied)|\bruns out\b|\bcontinue if\b/i;
 const SO_FAR = /^(?:been|on|taking|using|takes|uses)\b/i;
 
 const AT_HAND =
-  /\b(?:kit|take[- ]home|keeps?|kept|carr(?:y|ies)|(?:on (?:her |his )?|to )repeats?|will repeat|renewed|in date|(?:in )?(?:her|his) (?:bag|pocket)|at (?:home|school))\b/i;
+  /\b(?:kit|(?:spray|pens?|injectors?) prescribed|trained|for the house|(?:rescue|emergency) (?:plan|treatment|medication|medicine|use|supply)|for (?:any |a |prolonged )?(?:seizure|fit|convulsion)s? (?:over|longer|lasting more)|expir\w+|take[- ]home|keeps?|kept|carr(?:y|ies)|(?:on (?:her |his )?|to )repeats?|will repeat|renewed|in date|(?:in )?(?:her|his) (?:bag|pocket)|at (?:home|school))\b/i;
 const SPACED_OUT = /(?:weekly|monthly|weeks|\d\d days)$/;
 
 const isGivenOnce = (mention: DrugMention) =>
@@ -75,6 +79,17 @@ const isKeptAtHand = (
   (listOf(sentence)?.list !== undefined ||
     AT_HAND.test(text.slice(sentence.start, sentence.end)));
 
+const ENDS_A_DOSE = new Set(['stopped', 'completed']);
+const ONE_OF_ITS_DOSES =
+  /\b(?:(?:morning|evening|night(?:-?time)?|bedtime|extra|higher|increased) dose of|(?:lunchtime|midday|noon|afternoon|teatime)(?: dose of)?) (?:the )?$/i;
+
+/** "Stop the midday furosemide" and "amiodarone loading is complete" leave the rest of it going. */
+const isPartOfDosage = (text: string, sentence: Span, mention: Span) =>
+  ONE_OF_ITS_DOSES.test(text.slice(sentence.start, mention.start)) ||
+  /^ (?:loading|titration)\b.*\bnow\b/i.test(
+    text.slice(mention.end, sentence.end),
+  );
+
 /** The particulars can overrule the verb: "give 500 mg stat" is one dose, and "stop while unwell" a pause. */
 function refine(
   reading: Reading,
@@ -88,7 +103,9 @@ function refine(
   const isOnce =
     isForOneOccasion ||
     isSingleDose(text, stretch) ||
-    BEDSIDE_ROUTES.has(route ?? '');
+    (BEDSIDE_ROUTES.has(route ?? '') && !listOf(sentence)?.list);
+  if (ENDS_A_DOSE.has(action) && isPartOfDosage(text, sentence, mention))
+    return action === 'completed' ? 'taking' : 'changed';
   if (action === 'stopped')
     return FOR_A_TIME.test(
       text.slice(
@@ -147,7 +164,7 @@ function refine(
 function courseOf(
   reading: Reading,
   sentence: MedicineSentence,
-  { stretch, verb }: Said,
+  { mention, stretch, verb }: Said,
   action: MedicineAction,
 ) {
   if (action === 'held')
@@ -158,9 +175,13 @@ function courseOf(
     return { courseDays: soon[1], setEnd: true };
   const isWeanedOff = verb?.role === 'taper' && !/\bto \d/.test(rest);
   const setEnd = isWeanedOff || hasSetEnd(reading.text, stretch);
-  // "On it for 3 years" gives the time so far, and "double it for a week" or "build up over a month" that of the change.
+  // "On it for 3 years" gives the time so far, "90 days, 3 refills" that of a supply,
+  // and "double it for a week" or "build up over a month" that of the change.
   const isOtherTime =
     action === 'changed' ||
+    isStandby(sentence, stretch) ||
+    (SUPPLY.test(rest) &&
+      drugIdsOf(mention).every((id) => usualCourseOf(id) === 'long')) ||
     (!isWeanedOff && TITRATED.test(rest)) ||
     (verb !== undefined &&
       SO_FAR.test(reading.text.slice(verb.start, verb.end)));
@@ -203,7 +224,12 @@ export function describe(
     reason: HAS_REASON.has(action)
       ? reasonIn(reading, sentence, stretch, mention, verb)
       : undefined,
-    indication: IN_USE.has(action) ? indicationIn(text, stretch) : undefined,
+    indication:
+      IN_USE.has(action) && !HAS_REASON.has(action)
+        ? indicationIn(text, stretch)
+        : undefined,
+    maintenance: maintenanceOf(reading, sentence, stretch),
+    isStandby: isStandby(sentence, stretch) || undefined,
     isSlowRelease:
       SLOW_RELEASE.test(text.slice(stretch.lead.start, stretch.tail.end)) ||
       undefined,

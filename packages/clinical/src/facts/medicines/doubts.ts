@@ -3,8 +3,10 @@ import { daysBetween } from '../reading.ts';
 import type { Medicine } from '../types.ts';
 import { IN_USE } from './action.ts';
 import { formsMeant } from './forms.ts';
-import { belongsTo, subjectsOf } from './subjects.ts';
+import { subjectsOf } from './subjects.ts';
+import { doSameJob } from './switches.ts';
 import {
+  belongsTo,
   end,
   isActive,
   keyOf,
@@ -20,12 +22,19 @@ const SILENCE = {
   unclear: { days: 1095, others: 3 },
 };
 
+const DAYS_TO_OUTLIVE = 365;
+const ADDS = /\b(?:add\w*|alongside|as well|on top|plus)\b/i;
+
 const PRESUMED_STOPPED =
   'Presumed stopped: its last mention is unclear, and it has not been recorded since';
 
+export const LEFT_OUT_OF_REVIEW =
+  'Presumed stopped: not recorded for years, and a later review of medicines leaves it out';
+
 /** Off the list of current medicines, but not safe to forget. */
 export const mayStillBeTaken = ({ status, reason }: Medicine) =>
-  status === 'stopped' && reason === PRESUMED_STOPPED;
+  status === 'stopped' &&
+  (reason === PRESUMED_STOPPED || reason === LEFT_OUT_OF_REVIEW);
 
 const isDoubt = (leaning = ''): leaning is keyof typeof SILENCE =>
   leaning in SILENCE;
@@ -71,6 +80,7 @@ export function noteDoubt(
       : formsMeant(forms, fact);
   for (const form of meant) {
     const isInUse = IN_USE.has(action);
+    if (action === 'mentioned') form.lastNamed = fact.date;
     const isSeenSince =
       form.doubt?.entryId !== entryId &&
       (action === 'given' ||
@@ -84,6 +94,25 @@ export function noteDoubt(
         (form.doubt !== undefined || belongsTo(form, NEVER_ENDS_QUIETLY)));
     if (!isTooSlight && form.doubt?.leaning !== 'end') form.doubt = fact;
   }
+}
+
+/** The same entry brought in another medicine for the job, and a year on only that one is spoken of. */
+function isOutlived(doubt: Event, events: Event[]): boolean {
+  const uses = events.filter(
+    (fact) => IN_USE.has(fact.action) && keyOf(fact) !== keyOf(doubt),
+  );
+  return uses.some((successor) => {
+    if (successor.entryId !== doubt.entryId || !doSameJob(successor, doubt))
+      return false;
+    const [first, ...later] = uses.filter(
+      (fact) => keyOf(fact) === keyOf(successor),
+    );
+    return (
+      first === successor &&
+      !ADDS.test(successor.excerpt) &&
+      later.some(({ date }) => daysBetween(doubt.date, date) > DAYS_TO_OUTLIVE)
+    );
+  });
 }
 
 /** After such a mention, the medicine has ended if its entry starts another for the job, or the record goes on without it. */
@@ -110,7 +139,10 @@ export function settleDoubt(timeline: Timeline, events: Event[]): void {
       leaning !== 'unclear' &&
       fact.classes[0] === timeline.classes[0],
   );
-  const hasEnded = isReplaced || new Set(later.map(keyOf)).size >= needed;
+  const hasEnded =
+    isReplaced ||
+    isOutlived(doubt, events) ||
+    new Set(later.map(keyOf)).size >= needed;
   if (hasEnded) end(timeline, 'stopped', doubt, PRESUMED_STOPPED);
   const [earlier, after] =
     doubt === lastUse ? [doubt, later[0]] : [lastUse, doubt];

@@ -5,7 +5,7 @@ import type { MedicineFact } from '../types.ts';
 import { hasUnit } from './doses.ts';
 
 const REMOVED_DEVICE =
-  /(?<=(?:^|[.,;:] |\b(?:her|the|contraceptive) ))(?:(implant)|coil|ius|iud)(?= (?:was |has been )?(?:removed|taken out|came out)\b)/gim;
+  /(?<=(?:^|[.,;:] |\b(?:her|the|contraceptive) ))(?:(implant)|coil|ius|iud)(?= (?:was |has been )?(?:removed|taken out|came out|expelled|fell out)\b)/gim;
 
 /** Medicines that a text speaks of by way of something else: "digoxin level", "coil removed". */
 export function findImplied(
@@ -18,7 +18,9 @@ export function findImplied(
     ...spanOf(match),
   }));
   return [
-    ...levels.map(({ drug, start, end }) => ({ ...drug, start, end })),
+    ...new Map(
+      levels.map(({ drug, start, end }) => [start, { ...drug, start, end }]),
+    ).values(),
     ...devices.filter((device) => !overlapsAny(drugs, device)),
   ].sort((a, b) => a.start - b.start);
 }

@@ -2,8 +2,10 @@ import { within, type Span } from '../../text/index.ts';
 import { conceptOf } from '../../vocabulary/index.ts';
 import {
   BARE_ENDING,
+  BARE_LONG_TERM,
   ENDING_WORDS,
   KEEPING_WORDS,
+  OTHER_THINGS_STOPPED,
   TROUBLE_WORDS,
   USE_WORDS,
 } from '../data/leaning-words.ts';
@@ -22,8 +24,9 @@ const UNDECIDED = new Set<MedicineAction>([
 ]);
 const REPORTS = new Set<MedicineAction>(['taking', 'changed', 'other-person']);
 const BLAMING = new Set(['on', 'with', 'from', 'since']);
+const COMPLAINTS = new Set(['symptom', 'finding']);
 const FOR_A_TIME =
-  /DRUG.*\b(?:until|till|for the duration|as long as|whil(?:e|st) (?:on|taking)|trimester)\b(?! (?:further|review|seen|next))/i;
+  /DRUG.*\b(?:until|till|for the duration|as long as|ends with|whil(?:e|st) (?:on|taking)|trimester)\b(?! (?:further|review|seen|next))/i;
 const UNSURE =
   /\b(?:whether|consider\w*|may|might|could|would|wants?|not|never|\w+n['’]t)\b(?: \w+){0,3} (?:stop|d\/c|discontinu|ceas|drop|withdraw|come)|\b(?:if|unless)\b|\?/i;
 const PLURAL = /\b(?:both|them|all|these)\b/i;
@@ -77,7 +80,8 @@ function followsComplaint(
     BLAMING.has(tokens[mention.first - 1]?.word ?? '') &&
     within(concepts, { start, end: mention.start }).some(
       (named) =>
-        conceptOf(named.id)!.kind === 'symptom' && !assertionOf(named).negated,
+        COMPLAINTS.has(conceptOf(named.id)!.kind) &&
+        !assertionOf(named).negated,
     )
   );
 }
@@ -138,7 +142,12 @@ export function markEnded(
   facts: MedicineFact[],
 ): void {
   const words = text.slice(following.start, following.end);
-  if (!BARE_ENDING.test(words) || UNSURE.test(words)) return;
+  if (
+    !BARE_ENDING.test(words) ||
+    UNSURE.test(words) ||
+    OTHER_THINGS_STOPPED.test(words)
+  )
+    return;
   const { listed } = surroundingsOf(text, source, source.mentions.length - 1);
   if (listed > 1 && !PLURAL.test(words)) return;
   for (const { start } of source.mentions.slice(-listed)) {
@@ -146,4 +155,14 @@ export function markEnded(
     if (fact.action === 'taking' || UNDECIDED.has(fact.action))
       fact.leaning = 'end';
   }
+}
+
+/** "Start allopurinol. This is for life." */
+export function markLongTerm(
+  { text }: Reading,
+  { start, end }: Span,
+  fact: MedicineFact,
+): void {
+  if (IN_USE.has(fact.action) && BARE_LONG_TERM.test(text.slice(start, end)))
+    fact.longTerm = true;
 }

@@ -73,3 +73,20 @@ export function listOf({ label, section, tokens, kind }: ReadSentence) {
   }
   return undefined;
 }
+
+const OTHERS_GO_ON = new RegExp(
+  String.raw`\b(?:(?:other|usual|regular|remaining|home) ${MEDICINES} (?:\w+ ){0,2}(?:unchanged|continued?|as before)|(?:plus|continue|resume|in addition to|no change to) (?:all |her |his )?(?:other|usual|regular|home) ${MEDICINES}(?!:))\b`,
+  'i',
+);
+const AROUND_LIST = 400;
+
+/** Beside "other medicines unchanged", a list does not name everything. */
+export function listKindOf(text: string, sentence: ReadSentence) {
+  const list = listOf(sentence)?.list;
+  if (!list) return undefined;
+  const around = text.slice(
+    Math.max(0, sentence.start - AROUND_LIST),
+    sentence.end + AROUND_LIST,
+  );
+  return OTHERS_GO_ON.test(around) ? 'additions' : list;
+}

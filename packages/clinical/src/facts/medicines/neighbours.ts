@@ -5,7 +5,7 @@ import { substanceOf, type MedicineSentence } from './clause.ts';
 import { doSameJob } from './switches.ts';
 
 const LIKEWISE =
-  /(?:^| )(?:(?:along|together) with|as well as|as (?:was|is|has|were)|so (?:was|is|too))(?: the| her| his)?$/;
+  /(?:^| )(?:(?:along|together) with|as well as|as (?:was|is|has|were)|so (?:was|is|too)|likewise|ditto|with (?:it|them))(?: the| her| his)?$/;
 const ACCOMPANIES =
   /^(?:\) ?)?(?:, )?(?:and|plus|\+|accompanied by|combined with|with)?$/;
 const ENDS_NAME =
@@ -84,6 +84,8 @@ export function markFormer(
 
 const RUN_A_COURSE = new Set(['antibiotic', 'antituberculous drug']);
 const FOR_ALL = /\b(?:both|all|each) (?:for|x)/;
+const ALL_FOR_GOOD =
+  /\b(?:both|all|all three) (?:to continue |are )?(?:long term|lifelong|for life|indefinitely|on repeat)\b/;
 
 /** In "A and B, both for five days" and "isoniazid with pyridoxine for six months" the length is that of each. */
 export function shareCourses(
@@ -91,10 +93,14 @@ export function shareCourses(
   facts: MedicineFact[],
 ) {
   const { mentions, tokens } = sentence;
-  const isForAll = FOR_ALL.test(
-    wordsBetween(tokens, 0, tokens.length).join(' '),
+  const words = wordsBetween(tokens, 0, tokens.length).join(' ');
+  const isForAll = FOR_ALL.test(words);
+  const isEachForGood = ALL_FOR_GOOD.test(words);
+  const shared = facts.map((fact) =>
+    isEachForGood && IN_USE.has(fact.action)
+      ? { ...fact, longTerm: true }
+      : fact,
   );
-  const shared = [...facts];
   for (let i = facts.length - 2; i >= 0; i--) {
     const [fact, { courseDays, action }] = [facts[i]!, shared[i + 1]!];
     const gap = substanceOf(

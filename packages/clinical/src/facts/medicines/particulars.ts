@@ -1,5 +1,12 @@
-import { isNumber, overlaps, within, type Span } from '../../text/index.ts';
+import {
+  cueFinder,
+  isNumber,
+  overlaps,
+  within,
+  type Span,
+} from '../../text/index.ts';
 import { conceptOf } from '../../vocabulary/index.ts';
+import { EACH_EPISODE } from '../data/dosing.ts';
 import {
   daysBetween,
   rangeOf,
@@ -55,7 +62,10 @@ function bareDose(
 
 const LEADS_TO_NEW = new Set(['to', '>', '→']);
 
+const IS_CEILING = /\bmax(?:imum)?(?: of)?$/;
+
 const MOST_WORDS_BETWEEN = 4;
+const OPENS_REASON = /^(?:because|due|owing|despite|after|since)$/;
 const OPENS_CLAUSE = /^(?:which|whereupon|but|and)$/;
 
 /** In "psyllium, after which the output fell to 900 mL" the amount is no dose. */
@@ -77,9 +87,12 @@ function isFarAfter(sentence: MedicineSentence, tail: Span, detail: Span) {
 }
 
 const COLLECTS = /\b(?:collects|orders) \S+$/i;
-const CHECKING = /^(?:(?:re)?check|review|monitor|seen?$)/;
+const VISITS =
+  /^ (?:therapy|counsell?ing|cbt|physio|sessions?|visits?|reviews?|calls?|bloods|labs|weights?|dressings?)\b/i;
+const CHECKING =
+  /^(?:(?:re)?check|review|monitor|seen?$|bowels|stools?$|weigh)/;
 
-/** "Warfarin 3 mg, INR every 6 weeks", "with daily calcium", "collects it monthly". */
+/** "Warfarin 3 mg, INR every 6 weeks", "with daily calcium", "iron, monthly B12", "collects it monthly". */
 function timesSomethingElse(
   { text, concepts }: Reading,
   sentence: MedicineSentence,
@@ -98,10 +111,11 @@ function timesSomethingElse(
   if (comma < 0 || phrase.some(({ word }) => word === ')')) return false;
   if (!phrase.length)
     return (
-      words[comma]!.word === 'with' &&
+      (words[comma]!.word === 'with' || frequency.end + 1 === tail.end) &&
       /^ \p{L}/u.test(text.slice(frequency.end, frequency.end + 2))
     );
   return (
+    VISITS.test(text.slice(frequency.end, tail.end)) ||
     phrase.some(({ word }) => CHECKING.test(word)) ||
     within(concepts, { start: phrase[0]!.start, end: frequency.start }).some(
       ({ id }) => conceptOf(id)!.kind === 'test',
@@ -145,12 +159,25 @@ export function dosageOf(
         /^ of \p{L}/u.test(reading.text.slice(dose.end, dose.end + 5))
       ) &&
       (!dose.value.endsWith('%') || dose.start - tail.start <= NEAR) &&
+      !(
+        tail.start < dose.start &&
+        IS_CEILING.test(wordsBefore(sentence, dose, 2).join(' '))
+      ) &&
       !(isChange && wordsBefore(sentence, dose, 1)[0] === 'by'),
   );
   const frequencies = details.frequencies.filter(
     (found) =>
       (isChange || !isFarAfter(sentence, tail, found)) &&
       !timesSomethingElse(reading, sentence, tail, found),
+  );
+  // In "stopped because the rash needed a cream" the route is something else's.
+  const aside = within(tokens, tail).find(({ word }) =>
+    OPENS_REASON.test(word),
+  );
+  const routes = details.routes.filter(
+    (route) =>
+      route.start < (aside?.start ?? Infinity) &&
+      (isChange || !isFarAfter(sentence, tail, route)),
   );
   const bare = bareDose(sentence, after);
   return {
@@ -162,7 +189,7 @@ export function dosageOf(
     frequency:
       scheduleOf(reading.text, after, within(frequencies, after), doses) ??
       pick(frequencies)?.value,
-    route: pick(details.routes)?.value,
+    route: pick(routes)?.value,
   };
 }
 
@@ -191,6 +218,8 @@ const NOT_A_LENGTH_AFTER = new Set([
   'ago',
   'supply',
   'then',
+  'afterwards',
+  'thereafter',
   'before',
   'prior',
   'after',
@@ -206,13 +235,17 @@ const NOT_A_LENGTH_AFTER = new Set([
   'trial',
 ]);
 const SINGLE_DOSE =
-  /\b(?:stat|single dose|one[- ]off|once only|one dose|x ?1(?![\d/]| ?(?:week|wk|mo|mth|day|year|yr))|loading dose)\b/i;
+  /\b(?:stat|single dose|one[- ]off|once only|one dose|x ?1(?![\d/]| ?(?:week|wk|mo|mth|day|year|yr))|loading dose|(?:[6-9]|10) puffs)\b/i;
 const OPEN_ENDED =
-  /\b(?:long[- ]term|life-?long|for life|to continue|indefinite(?:ly)?|maintenance|(?:on|to) (?:her |his )?(?:repeats?|rpts?)|all year|year[- ]round|suppressi(?:on|ve)|for good|will repeat|rest of (?:her|his) life|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|next (?:dose |injection )?(?:is )?(?:due|in \d)|(?<!no )refills?)\b/i;
+  /\b(?:long[- ]term|life-?long|for life|to continue(?! until)|(?:to|will|should) (?:stay|remain) on|no (?:end|stop) date|open-ended|for the foreseeable|forever|from now on|standing|indefinite(?:ly)?|maintenance|(?:on|to) (?:her |his )?(?:repeats?|rpts?)|all year|year[- ]round|suppressi(?:on|ve)|for good|will repeat|rest of (?:her|his) life|prophyla\w+|preventi\w+|permanent(?:ly)?|regular(?:ly)?|ongoing|next (?:dose |injection )?(?:is )?(?:due|in \d)|(?<!no )refills?)\b/i;
 const ENDS_THERE =
-  /\b(?:until|till|then (?:stop|discontinue|cease)|stop (?:after|in|on)|(?:more|further) (?:days?|weeks?|months?)|(?:further|another) \w+ (?:days?|weeks?|months?))\b/i;
+  /\b(?:until|till|then (?:stop|discontinue|cease)|(?:stops?|ends?) (?:after|in|on)|(?:more|further) (?:days?|weeks?|months?)|(?:further|another) \w+ (?:days?|weeks?|months?))\b/i;
 const ONE_DAY =
   /\b(?:(?:morning|day|night) (?:of|before)|(?:today|tonight) only|one dose)\b/i;
+/** A pause for an illness or a course, and not one that waits for someone's decision. */
+const ENDS_BY_ITSELF =
+  /\b(?:this week|for the (?:course|duration)|whil(?:e|st)|during|until|till)\b(?!.*\b(?:further|review\w*|seen?|clinic|appointment|advi[sc]\w+|told|says|clear(?:ed|s)|\w+olog\w+|results?|pregnan\w+|breast\w*|chemo\w*|await\w*|investigat\w+)\b)/i;
+const LONGEST_BRIEF_PAUSE = 28;
 const LONGEST_ASIDE = 4;
 
 export const isOpenEnded = (text: string, { lead, tail }: Stretch) =>
@@ -224,6 +257,26 @@ export const hasSetEnd = (text: string, { tail }: Stretch) =>
 
 export const isSingleDose = (text: string, { lead, tail }: Stretch) =>
   SINGLE_DOSE.test(text.slice(lead.start, tail.end));
+
+const findEpisodes = cueFinder({ episode: EACH_EPISODE });
+
+export const isStandby = ({ tokens }: MedicineSentence, { tail }: Stretch) =>
+  findEpisodes(within(tokens, tail)).length > 0;
+
+const COUNTED_DOSES =
+  /\b(daily|weekly|monthly) (?:[x×] ?(\d\d?)(?: doses)?|for (\d\d?) doses)(?:\.?$|, then\s*$| then stop)/i;
+const FEW_TABLETS =
+  /(?:#|\bqty )[12]?\d\b,? no refills?|\b[12]?\d (?:tab(?:let)?|cap(?:sule)?)s(?: only|,? no re(?:fill|peat))/i;
+const DAYS_APART: Record<string, number> = { daily: 1, weekly: 7, monthly: 30 };
+
+/** "Weekly x 8", "12 tablets, no refills". */
+function countedLength(words: string) {
+  if (FEW_TABLETS.test(words)) return DAYS_APART.monthly;
+  const [, every, times, doses] = COUNTED_DOSES.exec(words) ?? [];
+  return every
+    ? DAYS_APART[every.toLowerCase()]! * Number(times ?? doses)
+    : undefined;
+}
 
 /** How long a course or a pause lasts: "for 5 days", "7/7", "a two-week course of", "until March 2027". */
 export function lengthOf(
@@ -237,7 +290,8 @@ export function lengthOf(
     ['until', 'till'].includes(wordsBefore(sentence, found, 1)[0]!),
   );
   if (until && date) return Math.max(0, daysBetween(date, until.date));
-  if (isPause && ONE_DAY.test(text.slice(tail.start, tail.end))) return 1;
+  const words = text.slice(tail.start, tail.end);
+  if (isPause && ONE_DAY.test(words)) return 1;
 
   const period = [
     ...within(details.periods, tail),
@@ -259,8 +313,11 @@ export function lengthOf(
       substanceOf(sentence, next, rangeOf(tokens, tail).next).at(-1) === 'then';
     if (
       handsOver ||
-      (earlier === 'stop' && ['after', 'in'].includes(before)) ||
-      (after === 'then' && later === 'stop')
+      (/^(?:stops?|ends?)$/.test(earlier ?? '') &&
+        ['after', 'in'].includes(before)) ||
+      (after === 'then' &&
+        (later === 'stop' ||
+          (isPause && /^res(?:ume|tart)$/.test(later ?? ''))))
     )
       return true;
     if (
@@ -283,5 +340,8 @@ export function lengthOf(
       : strays.length <= (before === 'for' ? LONGEST_ASIDE : 2);
     return found.start < tail.start || isOwn || after === 'course';
   });
-  return period && Math.ceil(period.days);
+  if (period) return Math.ceil(period.days);
+  if (!isPause) return countedLength(words);
+  const [clause] = text.slice(tail.start, sentence.end).split(';');
+  return ENDS_BY_ITSELF.test(clause!) ? LONGEST_BRIEF_PAUSE : undefined;
 }

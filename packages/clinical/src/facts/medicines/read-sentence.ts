@@ -1,11 +1,11 @@
 import { overlaps } from '../../text/index.ts';
 import { statedDateOf, wordsBetween, type Reading } from '../reading.ts';
 import type { AllergyFact, MedicineAction, MedicineFact } from '../types.ts';
-import { actionOf, moodOf } from './action.ts';
+import { actionOf, IN_USE, moodOf } from './action.ts';
 import type { MedicineSentence, Mention, Verb } from './clause.ts';
 import { describe } from './describe.ts';
 import { leaningOf } from './leaning.ts';
-import { listOf } from './lists.ts';
+import { listKindOf, listOf } from './lists.ts';
 import { carriedOver, markFormer, shareCourses } from './neighbours.ts';
 import { dosageOf, lengthOf, type Stretch } from './particulars.ts';
 import { readSwitches } from './switches.ts';
@@ -83,7 +83,9 @@ function decide(
       (next.action === 'avoided' && decided?.action === 'considered');
     const staysStopped =
       (decided?.action === 'stopped' &&
-        (next.action === 'avoided' || next.action === 'completed')) ||
+        (next.action === 'avoided' ||
+          next.action === 'completed' ||
+          verb.role === 'switch')) ||
       (decided?.action === 'completed' && verb.role === 'taper');
     const staysHeld =
       decided?.action === 'held' &&
@@ -155,7 +157,13 @@ function unspoken(
   if (mood === 'tentative' || (isDiscussed && !dose)) return 'considered';
   if (mood === 'conditional') return 'planned';
   if (isSince(sentence, mention)) return 'taking';
-  if (historical) return 'past';
+  // "PMH: migraine, sumatriptan 50 mg prn" gives today's prescription.
+  const isStanding =
+    dose !== undefined &&
+    frequency === 'as needed' &&
+    !sentence.dates.length &&
+    !sentence.tokens.some(({ word }) => PAST_TENSE.has(word));
+  if (historical && !isStanding) return 'past';
   if (dose && sentence.tokens[mention.next]?.word === 'to') return 'changed';
   if (hypothetical && !dose) return 'mentioned';
   if (lengthOf(reading, sentence, stretch) !== undefined) return 'started';
@@ -201,14 +209,21 @@ export function readSentence(
   const before = verbsBefore(sentence);
   const after = verbsAfter(sentence, before);
   const switches = readSwitches(sentence, before);
+  const list = listKindOf(reading.text, sentence);
   const facts: MedicineFact[] = [];
   sentence.mentions.forEach((mention, i) => {
     const stretch = stretchOf(sentence, i);
     const decided = decide(sentence, mention, before[i], after[i]!);
     const verb = decided?.verb;
+    // On a list, "hold if the pulse is slow" is said of a medicine that is taken.
+    const isListed =
+      list !== undefined &&
+      verb !== before[i] &&
+      ['mentioned', 'planned'].includes(decided?.action ?? '') &&
+      verb?.role !== 'start';
     const own =
       switches[i]?.action ??
-      decided?.action ??
+      (isListed ? 'taking' : decided?.action) ??
       unspoken(reading, sentence, mention, stretch);
     const isUnsaid = own === 'mentioned' && !decided && !switches[i];
     const said =
@@ -233,7 +248,7 @@ export function readSentence(
     facts.push({
       ...fact,
       leaning: leaningOf(reading, sentence, i, fact.action),
-      list: action === 'taking' ? listOf(sentence)?.list : undefined,
+      list: IN_USE.has(action) ? list : undefined,
       confirmed: (action === 'taking' && verb?.role === 'confirm') || undefined,
       replaces: switches[i]?.replaces,
     });

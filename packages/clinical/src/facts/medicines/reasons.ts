@@ -85,10 +85,16 @@ export const reasonIn = (
   phraseAfter(BECAUSE, reading.text, tail) ??
   complaintBeside(reading, sentence, mention, verb);
 
+const FURTHEST_PURPOSE = 100;
 const PROTECTS = /prophyla|prevent|protect/i;
+const AFTER_PURPOSE =
+  / (?:after|before|while|until|as|because|instead|and (?:never|not|is|to)|below|which|that|on (?:her|his))\b.*$/;
 
 export function indicationIn(text: string, { tail }: Stretch) {
-  const phrase = phraseAfter(PURPOSE, text, tail) ?? '';
+  const end = Math.min(tail.end, tail.start + FURTHEST_PURPOSE);
+  if (!PURPOSE.test(quote(text, { ...tail, end }))) return undefined;
+  const phrase =
+    phraseAfter(PURPOSE, text, tail)?.replace(AFTER_PURPOSE, '') ?? '';
   const isIndication =
     PROTECTS.test(phrase) ||
     findConcepts(phrase).some(({ id }) => conceptOf(id)!.kind !== 'topic');

@@ -1,9 +1,16 @@
 import { IN_USE } from './action.ts';
 import { ONE_AT_A_TIME } from '../data/medicine-groups.ts';
 import type { DatedFact, Medicine } from '../types.ts';
-import { asLeaning, noteDoubt, settleDoubt } from './doubts.ts';
+import {
+  asLeaning,
+  LEFT_OUT_OF_REVIEW,
+  noteDoubt,
+  settleDoubt,
+} from './doubts.ts';
+import { noteOmissions } from './omissions.ts';
 import {
   advance,
+  belongsTo,
   end,
   ENDS,
   happenedOn,
@@ -12,13 +19,8 @@ import {
   type Event,
   type Timeline,
 } from './timeline.ts';
-import {
-  belongsTo,
-  endsOnlyIfTaken,
-  NOT_SYSTEMIC,
-  subjectsOf,
-} from './subjects.ts';
-import { use } from './use.ts';
+import { endsOnlyIfTaken, NOT_SYSTEMIC, subjectsOf } from './subjects.ts';
+import { noteDose, use } from './use.ts';
 
 type Timelines = Set<Timeline>;
 
@@ -29,8 +31,12 @@ const MAY_LEAD_TO_USE = new Set([
   'planned',
   'given',
 ]);
-const SHORTEST_FULL_LIST = 3;
-const SHORTEST_TRUSTED_LIST = 5;
+
+/** Bisoprolol does not take the place of timolol drops, nor a nasal spray that of an ointment. */
+const actAlike = (a: Timeline, b: Timeline) =>
+  belongsTo(a, ['eye drops']) === belongsTo(b, ['eye drops']) &&
+  (!belongsTo(a, ['nasal steroid']) ||
+    (a.route === 'topical') === (b.route === 'topical'));
 
 /** A new statin ends the old one, and a combination its own ingredient, unless the same entry shows both being taken. */
 function displace(timelines: Timelines, timeline: Timeline, fact: Event): void {
@@ -46,7 +52,10 @@ function displace(timelines: Timelines, timeline: Timeline, fact: Event): void {
   for (const other of timelines) {
     if (other.key === timeline.key || !isActive(other)) continue;
     if (!belongsTo(other, groups) && !isHeldIn(other)) continue;
-    if (!fact.replaces && other.lastUse?.entryId === fact.entryId) continue;
+    if (!actAlike(other, timeline)) continue;
+    const isTakenToo =
+      other.lastUse?.entryId === fact.entryId && other.doubt !== other.lastUse;
+    if (isTakenToo && !fact.replaces) continue;
     end(other, 'stopped', fact, `${timeline.name} appears to have replaced it`);
     other.isPresumed = true;
     if (!fact.replaces)
@@ -86,12 +95,7 @@ function apply(timelines: Timelines, fact: Event, entry: Event[]): void {
       end(timeline, 'stopped', fact);
       timeline.isPresumed = fact.statedDate !== undefined;
     } else if (isEarlier) {
-      if (
-        fact.action === 'given' &&
-        timeline.status === 'current' &&
-        !fact.statedDate
-      )
-        Object.assign(timeline, { lastSeen: fact.date, lastUse: fact });
+      if (fact.action === 'given' && !fact.statedDate) noteDose(timeline, fact);
       if (timeline.history.length) continue;
       end(timeline, fact.action === 'past' ? 'stopped' : 'completed', fact);
       Object.assign(timeline, {
@@ -105,52 +109,6 @@ function apply(timelines: Timelines, fact: Event, entry: Event[]): void {
       if (!wasActive && timeline.status === 'current' && !fact.isClass)
         displace(timelines, timeline, fact);
     }
-  }
-}
-
-/** A tablet left off a discharge list or a long list has ended. Drops, inhalers and injections must be left off twice. */
-function noteOmissions(timelines: Timelines, entry: Event[]): void {
-  const listed = entry.filter(
-    ({ list }) => list === 'complete' || list === 'discharge',
-  );
-  const last = listed.at(-1);
-  if (!last || listed.length < SHORTEST_FULL_LIST) return;
-  const keys = new Set(listed.map(keyOf));
-  // A list of antibiotics and painkillers holds only what is new.
-  const holdsLasting = [...timelines].some(
-    (timeline) => keys.has(timeline.key) && timeline.usualDays === undefined,
-  );
-  if (!holdsLasting) return;
-  const discharged = listed.filter(({ list }) => list === 'discharge');
-  const kept = new Set((discharged.length ? discharged : entry).map(keyOf));
-  for (const timeline of timelines) {
-    const { lastUse } = timeline;
-    if (
-      timeline.status !== 'current' ||
-      !lastUse ||
-      kept.has(timeline.key) ||
-      timeline.ends
-    )
-      continue;
-    if (lastUse.entryId === last.entryId && lastUse.start > last.start)
-      continue;
-    const isOftenLeftOff =
-      (timeline.route ?? 'oral') !== 'oral' ||
-      timeline.frequencyFrom?.frequency?.includes('as needed') ||
-      belongsTo(timeline, NOT_SYSTEMIC);
-    const isTrusted =
-      !isOftenLeftOff &&
-      (discharged.length > 0 || listed.length >= SHORTEST_TRUSTED_LIST);
-    const isConfirmed = isTrusted || timeline.conflict?.sources[0] === lastUse;
-    if (isConfirmed) {
-      end(timeline, 'stopped', last, 'Missing from a later medication list');
-      timeline.isPresumed = true;
-    }
-    timeline.conflict = {
-      reason:
-        'A later medication list leaves it out, and nothing says that it was stopped.',
-      sources: [lastUse, last],
-    };
   }
 }
 
@@ -224,16 +182,17 @@ function toMedicine(timeline: Timeline): Medicine {
     : isSelfEvident
       ? []
       : [lastUse];
-  const sources = [
-    decider,
-    ...support.filter((fact) => fact !== undefined),
-  ].filter(
-    (fact, i, all) =>
-      all.findIndex(
-        ({ entryId, excerpt }) =>
-          entryId === fact.entryId && excerpt === fact.excerpt,
-      ) === i,
-  );
+  // A review that leaves a medicine out does not name it.
+  const opening = reason === LEFT_OUT_OF_REVIEW ? lastUse : undefined;
+  const sources = [opening, decider, ...support]
+    .filter((fact) => fact !== undefined)
+    .filter(
+      (fact, i, all) =>
+        all.findIndex(
+          ({ entryId, excerpt }) =>
+            entryId === fact.entryId && excerpt === fact.excerpt,
+        ) === i,
+    );
   const lastSeen =
     ENDS[decider.action] && decider.date > timeline.lastSeen
       ? decider.date

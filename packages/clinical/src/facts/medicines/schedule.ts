@@ -4,7 +4,7 @@ import type { Detail } from './frequencies.ts';
 const TIMES_OF_DAY = new Set(['in the morning', 'at midday', 'at night']);
 const FURTHEST_PART = 30;
 const HOW_MANY =
-  /(?<![\w./(-])(?<count>[\d.]{1,3}|½|half(?: a)?|(?:one|two|three|four)(?: and a half)?)(?:[ -](?:tab(?:let)?|cap(?:sule)?)s?|(?<=[a-z]|, \d|and \d))[ ,]*$/i;
+  /(?<![\w./(-])(?<count>[\d.]{1,3}|½|half(?: a)?|(?:one|two|three|four)(?: and a half)?)(?:[ -](?:tab(?:let)?|cap(?:sule)?)s?|(?<=[a-z]|, \d|[a-z] [2-4]|and \d))[ ,]*$/i;
 const IS_ONE = /^(?:1|one)\b(?![.,]\d| and)/i;
 
 /** The tablets that are counted out just before a frequency. */

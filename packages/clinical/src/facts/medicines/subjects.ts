@@ -1,8 +1,8 @@
 import { LISTED_BY_CLASS } from '../data/medicine-groups.ts';
-import type { Medicine } from '../types.ts';
 import { IN_USE } from './action.ts';
 import { formsMeant } from './forms.ts';
 import {
+  belongsTo,
   ENDS,
   isActive,
   keyOf,
@@ -18,10 +18,6 @@ export const NOT_SYSTEMIC = ['inhaler', 'nasal steroid', 'topical preparation'];
 export const endsOnlyIfTaken = ({ action, longTerm, isFormer }: Event) =>
   action === 'not-taking' ||
   (action === 'avoided' && Boolean(longTerm ?? isFormer));
-export const belongsTo = (
-  { classes }: Pick<Medicine, 'classes'>,
-  groups: string[],
-) => groups.some((group) => classes.includes(group));
 
 const namesEvery = ({ excerpt, name }: Event) =>
   excerpt
@@ -90,6 +86,26 @@ function membersOfClass(
   return isNew ? undefined : [];
 }
 
+/** A combination goes by part of its name ("Adcal" for Adcal-D3), and ends with an ingredient that is not taken alone. */
+function productsMeant(timelines: Timeline[], fact: Event): Timeline[] {
+  const holders = timelines.filter(
+    (timeline) =>
+      isActive(timeline) &&
+      fact.ingredients.every((id) => timeline.ingredients.includes(id)),
+  );
+  const [product, another] = holders;
+  if (fact.isClass || !product?.lastUse || another) return [];
+  const isShortName =
+    fact.action !== 'started' &&
+    !fact.name.includes(fact.ingredients[0]!) &&
+    product.name.toLowerCase().startsWith(fact.name);
+  const isEnded =
+    fact.action === 'stopped' &&
+    product.lastUse.entryId !== fact.entryId &&
+    !timelines.some(({ key }) => key === keyOf(fact));
+  return product.key !== keyOf(fact) && (isShortName || isEnded) ? holders : [];
+}
+
 /** The timelines that a fact speaks of. A medicine that is new to the record gets one. */
 export function subjectsOf(
   timelines: Set<Timeline>,
@@ -99,6 +115,8 @@ export function subjectsOf(
   const all = [...timelines];
   const members = fact.isClass ? membersOfClass(all, fact, entry) : undefined;
   if (members) return members;
+  const products = productsMeant(all, fact);
+  if (products.length) return products;
   const key = keyOf(fact);
   const forms = all.filter((timeline) => timeline.key === key);
   const meant = formsMeant(forms, fact);

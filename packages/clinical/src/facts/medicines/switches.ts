@@ -1,4 +1,9 @@
-import { drugIdsOf, isDrugGroup, usesOf } from '../../drugs/index.ts';
+import {
+  drugIdsOf,
+  isDrugGroup,
+  usesOf,
+  type Drug,
+} from '../../drugs/index.ts';
 import { wordsBetween } from '../reading.ts';
 import type { MedicineAction } from '../types.ts';
 import { moodOf } from './action.ts';
@@ -15,26 +20,32 @@ const OLD_FOLLOWS =
 const HAS_REPLACED =
   /^(?:(?:has|have|now|which|will) )*(?:replaced?|superseded|supersedes)$/;
 const INSTEAD = /^(?:instead(?! of)|in (?:its|their) place)\b/;
-const NEW_FOLLOWS = /(?:^| )(?:in favou?r of|onto)$/;
+const PRESCRIBED = /^(?:issued|prescribed|started|sent|given)$/;
+const NEW_FOLLOWS =
+  /(?:^| )(?:in favou?r of|onto|(?:makes?|made) way for|(?:gives?|gave) way to)$/;
 const LEADS_TO_NEW = new Set(['to', 'with', 'for', 'by', 'onto']);
 const PARTS_CLAUSES = new Set([',', ';', '-', 'so', 'but']);
+/** "Swap A, which upsets him, for B". */
+const AFTER_ASIDE = /^[^,]*, (?:which|as|because) [^,]*, (?:to|for|with)$/;
 const ARROW = /^(?:- )*(?:>|→)$/;
 
 export type Switch = { action: MedicineAction; replaces?: true };
 
-const jobsOf = (mention: Mention) => [
+const jobsOf = (mention: Drug) => [
   ...mention.classes.filter((id) => !isDrugGroup(id)),
   ...drugIdsOf(mention).flatMap(usesOf),
 ];
 
-export const doSameJob = (a: Mention, b: Mention) =>
+export const doSameJob = (a: Drug, b: Drug) =>
   jobsOf(a).some((job) => jobsOf(b).includes(job));
 
 function endsInInstead(
   { tokens, isFiller }: MedicineSentence,
   { next }: Mention,
 ) {
-  const at = isFiller.indexOf(false, next);
+  const at = tokens.findIndex(
+    ({ word }, i) => i >= next && !isFiller[i] && !PRESCRIBED.test(word),
+  );
   return at >= 0 && INSTEAD.test(wordsBetween(tokens, at, at + 3).join(' '));
 }
 
@@ -172,8 +183,8 @@ export function readSwitches(
       previous &&
       before[i - 1]?.role === 'switch' &&
       link &&
-      rest.length <= 3 &&
-      !rest.includes(',') &&
+      ((rest.length <= 3 && !rest.includes(',')) ||
+        AFTER_ASIDE.test(gap.join(' '))) &&
       !parts[i - 1]
     ) {
       const isReversed =

@@ -1,4 +1,4 @@
-import { isDrugA, usualCourseOf } from '../../drugs/index.ts';
+import { brandSpellingOf, usualCourseOf } from '../../drugs/index.ts';
 import {
   TAKEN_FOR_A_WHILE,
   TAKEN_FOR_MONTHS,
@@ -17,6 +17,8 @@ export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
   usualDays?: number;
   /** The last fact that showed it being taken. */
   lastUse?: Event;
+  /** The day of the last mention that says nothing of its use. */
+  lastNamed?: string;
   /** A mention since then that may have ended it. */
   doubt?: Event;
   /** The facts that gave the present dose and frequency. */
@@ -26,6 +28,8 @@ export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
   ends?: { on: string; isStated: boolean };
   /** The record shows that it is taken for longer than one illness. */
   isLasting: boolean;
+  /** An entry has called it long-term. */
+  isForGood?: boolean;
   /** Only its being seen in several entries shows that, so years of silence end it. */
   mayLapse?: boolean;
   /** Its end was inferred, so later use contradicts nothing. */
@@ -66,12 +70,18 @@ export function happenedOn({ statedDate, date, action }: Event): string {
     : date;
 }
 
+const INITIALS = /\b(?:[b-df-hj-np-tv-xz]+|[ae])\d*\b(?<!'s|\bst)/g;
+const upper = (text: string) => text.toUpperCase();
+
 export const keyOf = ({ ingredients, classes }: Event) =>
   ingredients.length > 1
     ? ingredients.toSorted().join('+')
     : (ingredients[0] ?? classes[0]!);
 
-const capital = (text: string) => text[0]!.toUpperCase() + text.slice(1);
+function capital(name: string) {
+  const written = brandSpellingOf(name) ?? name.replace(INITIALS, upper);
+  return upper(written[0]!) + written.slice(1);
+}
 
 export function displayName({
   name,
@@ -83,16 +93,21 @@ export function displayName({
     : `${capital(only)} (${capital(name)})`;
 }
 
-function usualDaysOf({
-  isClass,
-  classes,
-  ingredients,
-  route,
-  dose,
-}: Event): number | undefined {
+export const isOnFullList = ({ list }: Event) =>
+  list === 'discharge' || list === 'complete';
+
+export const belongsTo = (
+  { classes, ingredients }: Pick<Medicine, 'classes' | 'ingredients'>,
+  groups: string[],
+) => groups.some((id) => classes.includes(id) || ingredients.includes(id));
+
+function usualDaysOf(fact: Event): number | undefined {
+  const { isClass, classes, ingredients, route, dose } = fact;
   const ids = isClass ? classes.slice(0, 1) : ingredients;
-  const isAmong = (groups: string[]) =>
-    ids.some((id) => groups.some((group) => isDrugA(id, group)));
+  const isAmong = (groups: string[]) => belongsTo(fact, groups);
+  const isPatch = route === 'transdermal';
+  if (isPatch && ids.some((id) => usualCourseOf(id) === 'once'))
+    return ONE_ILLNESS_DAYS;
   if (ids.some((id) => usualCourseOf(id) !== 'long')) return SHORT_COURSE_DAYS;
   if (isAmong(TAKEN_FOR_MONTHS)) return MONTHS_OF_TREATMENT_DAYS;
   const isSteroidCream =
@@ -126,6 +141,17 @@ export function decideBy({ history }: Timeline, fact: Event): void {
   if (history.at(-1) !== fact) history.push(fact);
 }
 
+/** A pause of set length ends in use. That of a course, or of a medicine never seen in use, lapses. */
+function endOfPause(
+  { since, isLasting, usualDays }: Timeline,
+  { courseDays }: Event,
+): Timeline['ends'] {
+  if (courseDays && (isLasting || usualDays === undefined))
+    return { on: addDays(since, courseDays), isStated: true };
+  const days = usualDays ?? MONTHS_OF_TREATMENT_DAYS;
+  return isLasting ? undefined : { on: addDays(since, days), isStated: false };
+}
+
 export function end(
   timeline: Timeline,
   status: Medicine['status'],
@@ -148,17 +174,29 @@ export function end(
     reason,
     isPresumed: false,
   });
-  timeline.ends =
-    status === 'held' && fact.courseDays
-      ? { on: addDays(since, fact.courseDays), isStated: true }
-      : undefined;
+  timeline.ends = status === 'held' ? endOfPause(timeline, fact) : undefined;
   decideBy(timeline, fact);
 }
 
-/** Lets a course run out, or a pause of fixed length end. */
+function reachMaintenance(timeline: Timeline, date: string): void {
+  const { doseFrom, frequencyFrom } = timeline;
+  if (!doseFrom?.maintenance) return;
+  const {
+    afterDays,
+    dose = doseFrom.dose,
+    frequency = doseFrom.frequency,
+  } = doseFrom.maintenance;
+  if (addDays(happenedOn(doseFrom), afterDays) > date) return;
+  timeline.doseFrom = { ...doseFrom, dose, frequency, maintenance: undefined };
+  if (frequencyFrom === doseFrom || (frequency && !frequencyFrom))
+    timeline.frequencyFrom = timeline.doseFrom;
+}
+
+/** Lets a loading dose or a course run out, or a pause of fixed length end. */
 export function advance(timeline: Timeline, date: string): void {
+  if (timeline.status === 'current') reachMaintenance(timeline, date);
   if (!timeline.ends || timeline.ends.on >= date) return;
-  const wasHeld = timeline.status === 'held';
+  const wasHeld = timeline.status === 'held' && timeline.ends.isStated;
   timeline.status = wasHeld ? 'current' : 'completed';
   timeline.reason =
     wasHeld || timeline.ends.isStated

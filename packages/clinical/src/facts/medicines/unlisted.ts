@@ -7,14 +7,16 @@ import { IN_USE } from './action.ts';
 const NAME = String.raw`\b[a-z]{5,}\b(?![-'’])`;
 const STRENGTH = String.raw`(?:\d[\d.,/]* ?(?:mg|mcg|micrograms?|units?|ml)|\d\d? ?g)\b(?! ?/)`;
 const FORM = String.raw`(?:eye )?(?:drops|cream|ointment|gel|lotion|shampoo|spray|inhaler|tablets?|capsules?|sachets?|patch(?:es)?|pens?|injections?)\b`;
-const VERB = String.raw`\b(?:start(?:ed)?|prescribed?|commenced?|continues?|takes|taking|stop(?:ped)?|discontinued?|ceased?|hold)`;
-const TAKEN_VERB = /(?:\w+ ){0,3}\w+ed $/;
+const VERB = String.raw`\b(?:start(?:ed)?|prescribed?|commenced?|continues?|takes|taking|stop(?:ped)?|discontinued?|ceased?|hold|quit|withdr[ae]wn?|(?:came|come|weaned|tapered) off)`;
+const TAKEN_VERB = /(?:\w+ ){0,3}\w+ed $|\) $/;
+/** Endings that the makers of generic names keep for a kind of drug. */
+const STEM = String.raw`\b[a-z]{3,}(?:mab|[aeio]pril|olol|dipine|vastatin|conazole|cillin|oxacin|triptan|azepam|setron|lukast|dronate|oxetine|[ie]nib|ciclib|parib|lisib|gepant|gliflozin|gliptin|glutide|sartan|prazole|xaban|[aeo]vir|siran|[eo]rsen|imod|orexant|caftor)\b`;
 const CANDIDATE = new RegExp(
-  String.raw`(?<![-'’])${NAME}(?= (?:${STRENGTH}|${FORM}|(?:(?:is|was|has been) )?(?:stopped|discontinued|ceased)\b))|(?<=${VERB} (?:the |her |his )?)${NAME}`,
+  String.raw`${STEM}|(?<![-'’])${NAME}(?=(?: \(\w+\))? +(?:${STRENGTH}|${FORM}|(?:(?:is|was|has been) )?(?:stopped|discontinued|ceased)\b))|(?<=${VERB} (?:the |her |his )?)${NAME}`,
   'gi',
 );
 
-/** Words in no dictionary that stand where a medicine would: before a strength or a form, or beside a verb of prescribing. */
+/** Words in no dictionary that end as a generic name does, or stand where a medicine would: before a strength or a form, or beside a verb of prescribing. */
 export function findUnlisted(
   { text, concepts }: Reading,
   drugs: DrugMention[],

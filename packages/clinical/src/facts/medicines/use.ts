@@ -1,10 +1,17 @@
+import {
+  FOR_SYMPTOMS,
+  GIVEN_AT_INTERVALS,
+  PROPHYLACTICS,
+} from '../data/medicine-groups.ts';
 import { addDays, daysBetween } from '../reading.ts';
 import type { Medicine } from '../types.ts';
 import { hasUnit, sameDose } from './doses.ts';
 import {
+  belongsTo,
   decideBy,
   displayName,
   happenedOn,
+  isOnFullList,
   MONTHS_OF_TREATMENT_DAYS,
   SHORT_COURSE_DAYS,
   type Event,
@@ -13,6 +20,7 @@ import {
 
 const LONGEST_GAP_IN_USE = 730;
 const LONGEST_SILENCE = 4 * 365;
+const LONGEST_INTERVAL = 450;
 const RUNS_OUT = /\b(?:taper|wean|then stop)/i;
 const ONCE_A_DAY =
   /^(?:once daily|in the morning|at night|once daily (?:in|at) .*)$/;
@@ -31,9 +39,12 @@ function takeDosage(timeline: Timeline, fact: Event): void {
     setBy &&
     setBy.action !== 'taking'
   ) {
-    if (setBy.entryId === fact.entryId) return;
+    if (setBy.entryId === fact.entryId && !isOnFullList(fact)) return;
     if (
       setBy.action === 'changed' &&
+      timeline.doseFrom === setBy &&
+      (timeline.conflict?.sources[1].entryId ?? fact.entryId) ===
+        fact.entryId &&
       timeline.history.some(
         (earlier) => earlier.dose && sameDose(earlier.dose, dose),
       )
@@ -66,13 +77,24 @@ function takeDosage(timeline: Timeline, fact: Event): void {
       ) ?? fact;
   // "Uses it twice a week" does not change a prescription for use as needed.
   const frequency = timeline.frequencyFrom?.frequency;
-  const isHabit = isReport && !dose && frequency?.includes('as needed');
+  const isHabit =
+    isReport && !dose && !fact.list && frequency?.includes('as needed');
   const isNewFrequency =
     fact.frequency !== frequency || timeline.doseFrom === fact;
-  if (fact.frequency && isNewFrequency && !isHabit)
+  // After "up to 20 mg at night", "two at night" counts out that dose and does not double it.
+  const isCountedOut =
+    !dose &&
+    timeline.doseFrom?.action === 'changed' &&
+    fact.frequency?.endsWith(` ${frequency}`);
+  if (
+    fact.frequency &&
+    isNewFrequency &&
+    !isHabit &&
+    !(isReport && isCountedOut)
+  )
     timeline.frequencyFrom = fact;
   timeline.route = fact.route ?? timeline.route;
-  timeline.indication = fact.indication ?? timeline.indication;
+  timeline.indication ??= fact.indication;
 }
 
 function resume(timeline: Timeline, fact: Event): void {
@@ -99,6 +121,7 @@ function resume(timeline: Timeline, fact: Event): void {
       route: undefined,
       indication: undefined,
       isLasting: false,
+      isForGood: false,
     });
   }
   Object.assign(timeline, {
@@ -112,8 +135,18 @@ function resume(timeline: Timeline, fact: Event): void {
 
 function noteLastingUse(timeline: Timeline, fact: Event): void {
   const { usualDays, lastUse, isLasting } = timeline;
+  const isUnchanged = [fact, lastUse].every(
+    (each) =>
+      each?.action === 'taking' &&
+      each.dose !== undefined &&
+      each.dose === fact.dose &&
+      ONCE_A_DAY.test(each.frequency ?? ''),
+  );
   const isCourse =
-    usualDays === SHORT_COURSE_DAYS || usualDays === MONTHS_OF_TREATMENT_DAYS;
+    (usualDays === SHORT_COURSE_DAYS &&
+      !isUnchanged &&
+      !belongsTo(timeline, FOR_SYMPTOMS)) ||
+    usualDays === MONTHS_OF_TREATMENT_DAYS;
   const gap =
     lastUse && lastUse.courseDays === undefined
       ? daysBetween(timeline.lastSeen, fact.date)
@@ -123,12 +156,22 @@ function noteLastingUse(timeline: Timeline, fact: Event): void {
     gap > SHORT_COURSE_DAYS &&
     (gap <= LONGEST_GAP_IN_USE || !timeline.ends) &&
     !isCourse;
+  timeline.isForGood ||= fact.longTerm;
+  const isForThisStay =
+    fact.action === 'started' ||
+    timeline.history[0]?.entryId === fact.entryId ||
+    (isCourse && !lastUse?.list);
+  const isProphylaxis = fact.list && belongsTo(fact, PROPHYLACTICS);
   const isOnList =
     fact.list !== undefined &&
-    !(fact.list === 'discharge' && usualDays && !lastUse);
+    !(
+      ['discharge', 'additions'].includes(fact.list) &&
+      usualDays &&
+      isForThisStay
+    );
   if (usualDays === undefined || fact.longTerm || fact.confirmed || isOnList)
     Object.assign(timeline, { isLasting: true, mayLapse: false });
-  else if (isSeenAgain && !isLasting)
+  else if ((isSeenAgain || fact.isStandby || isProphylaxis) && !isLasting)
     Object.assign(timeline, { isLasting: true, mayLapse: true });
 }
 
@@ -189,10 +232,16 @@ export function use(timeline: Timeline, fact: Event): void {
   const isSameEntry = ending?.entryId === fact.entryId;
   // The list that closes a letter has the last word on what its story stopped.
   const closesLetter =
-    isSameEntry &&
-    !RUNS_OUT.test(fact.excerpt) &&
-    (fact.list === 'discharge' || fact.list === 'complete');
-  if (isAgainstRecord && isSameEntry && !closesLetter) return;
+    isSameEntry && !RUNS_OUT.test(fact.excerpt) && isOnFullList(fact);
+  // "Cough on ramipril in 2019" retells why it was stopped.
+  const isRetold =
+    !fact.list &&
+    (fact.leaning === 'unclear' ||
+      fact.leaning === 'doubt' ||
+      (fact.statedDate !== undefined && fact.statedDate <= timeline.since));
+  // A stop that came to light later corrects the entries in between.
+  if (isAgainstRecord && ending.date > fact.date) return;
+  if (isAgainstRecord && (isRetold || (isSameEntry && !closesLetter))) return;
 
   const conflict: Medicine['conflict'] =
     isAgainstRecord && timeline.status === 'stopped'
@@ -232,4 +281,19 @@ export function use(timeline: Timeline, fact: Event): void {
   if (happenedOn(fact) > timeline.lastSeen)
     timeline.lastSeen = happenedOn(fact);
   timeline.lastUse = fact;
+}
+
+/** Records a single dose, which shows present use only of a medicine that is current or is given at intervals. */
+export function noteDose(timeline: Timeline, fact: Event): void {
+  const { status, isPresumed, ends } = timeline;
+  const restsOnDoses =
+    status === 'current' ? ends?.isStated === false : isPresumed;
+  if (restsOnDoses && belongsTo(fact, GIVEN_AT_INTERVALS)) {
+    use(timeline, fact);
+    timeline.ends = {
+      on: addDays(fact.date, LONGEST_INTERVAL),
+      isStated: false,
+    };
+  } else if (status === 'current')
+    Object.assign(timeline, { lastSeen: fact.date, lastUse: fact });
 }

@@ -1,4 +1,4 @@
-import { isNumber } from '../../text/index.ts';
+import { isNumber, wordSet } from '../../text/index.ts';
 import { wordsBetween } from '../reading.ts';
 import { AUXILIARIES, NO_OBJECT } from '../data/medicine-cues.ts';
 import {
@@ -36,14 +36,25 @@ const ENDS_USE = new Set([
 ]);
 /** These only ever stand before their medicine. */
 const NEVER_LOOKS_BACK = new Set(
-  'on new despite after following post previous prior past try give rx repeat use take order sent needs used final'.split(
+  'on new despite after following post previous prior past try give rx advise recommend repeat use take order sent needs used final'.split(
     ' ',
   ),
 );
+const GOES_ON = new Set(['take', 'start', 'restart', 'change']);
+const STANDS_APART =
+  /^(?:alone|monotherapy|instead|(?:is )?(?:fine|ok|okay|safe|enough))\b/;
 const FOR_EXAMPLE = /^(?:\(|(?:[,(] )?(?:such as|like|including|e g|eg))$/;
 const BEING_TAKEN =
   /^(?:(?:that|which) )?(?:youre|shes|hes|(?:you|s?he) (?:are|is)) (?:taking|using|on)(?: ,)?(?: the)?$/;
+const IT_AND = /(?:,|so|both) (?:it|this) and(?: the| her| his)?$/;
 const GIVES_REASON = new Set(['because', 'due', 'owing']);
+const PLAIN_STOP = wordSet(
+  'stopped ceased discontinued withdrawn deprescribed dcd withheld paused suspended',
+);
+const BE = wordSet('is was are were been now also therefore');
+const OPENS_OBJECT = /^(?:the|her|his|my|all|most|\w+(?:ing|s))$/;
+/** "Replaced last summer by". */
+const LONGEST_WHEN = 2;
 const LONGEST_ASIDE = 6;
 
 const isSingleWord = (
@@ -73,6 +84,8 @@ function takesAsObject(
     verb.first === 0 ||
     CLAUSE_BREAKS.has(sentence.tokens[verb.first - 1]!.word);
   if (gap[0] === ':' || (gap[0] === '-' && opensClause)) gap.shift();
+  // "Remove it and the folic acid."
+  if (gap.length === 2 && gap[0] === 'it' && gap[1] === 'and') return true;
   // A seizure is stopped with lorazepam.
   const isMeans =
     verb.role === 'stop' && sentence.tokens[verb.next]?.word === 'with';
@@ -85,8 +98,9 @@ function takesAsObject(
   if (
     gap.length === 0 ||
     (verb.role === 'switch' &&
-      gap.length === 1 &&
-      ['by', 'onto'].includes(gap[0]!))
+      gap.length <= LONGEST_WHEN + 1 &&
+      !gap.some((word) => CLAUSE_BREAKS.has(word)) &&
+      ['by', 'onto'].includes(gap.at(-1)!))
   )
     return true;
   if (ENDS_USE.has(verb.role) || isSingleWord(sentence, verb, NEVER_LOOKS_BACK))
@@ -114,14 +128,17 @@ export function areListed(
   if (hasReasonEach) return true;
   if (!JOINERS.has(gap.at(-1) ?? '') || gap.includes(';')) return false;
   return isStrict
-    ? gap.every((word) => JOINERS.has(word))
+    ? gap.every((word) => JOINERS.has(word)) &&
+        !STANDS_APART.test(
+          wordsBetween(sentence.tokens, b.next, b.next + 2).join(' '),
+        )
     : gap.length <= LONGEST_ASIDE;
 }
 
 const hasDose = ({ details }: MedicineSentence, from: number, to: number) =>
   details.doses.some(({ start }) => start >= from && start < to);
 
-/** "Stop ramipril, losartan 50 mg" stops one medicine and prescribes the other. */
+/** "Stop A, B 50 mg" and "stop A, B unchanged" stop one medicine and not the other. */
 function isPrescribedInstead(
   sentence: MedicineSentence,
   index: number,
@@ -129,10 +146,18 @@ function isPrescribedInstead(
   const [previous, mention, following] = [-1, 0, 1].map(
     (step) => sentence.mentions[index + step],
   );
+  const at = sentence.isFiller.indexOf(false, mention!.next);
+  const hasOwnVerb = sentence.verbs.some(
+    (verb) =>
+      verb.first === at &&
+      GOES_ON.has(verb.role) &&
+      !isSingleWord(sentence, verb, NEVER_LOOKS_BACK),
+  );
   return (
-    sentence.tokens[mention!.first - 1]?.word === ',' &&
-    hasDose(sentence, mention!.end, following?.start ?? sentence.end) &&
-    !hasDose(sentence, previous!.end, mention!.start)
+    hasOwnVerb ||
+    (sentence.tokens[mention!.first - 1]?.word === ',' &&
+      hasDose(sentence, mention!.end, following?.start ?? sentence.end) &&
+      !hasDose(sentence, previous!.end, mention!.start))
   );
 }
 
@@ -210,14 +235,28 @@ export function looksBack(
     !after.word.endsWith('ly') &&
     !isNumber(after) &&
     !(isFiller[verb.next] && (!rest || NO_OBJECT.has(rest)));
-  if (hasObject) return false;
   const before = substanceOf(sentence, from, verb.first);
+  // "Ramipril stopped d/t cough" is passive whatever follows, but not "codeine stopped the cough".
+  const isPassive =
+    from > 0 &&
+    PLAIN_STOP.has(tokens[verb.first]!.word) &&
+    before.every((word) => BE.has(word)) &&
+    !sentence.mentions.some(({ first }) => first === verb.next) &&
+    (before.length > 0 || !OPENS_OBJECT.test(after?.word ?? ''));
+  if (hasObject && !isPassive) return false;
   const subject = before.slice(
     before.findLastIndex((word) => CLAUSE_BREAKS.has(word)) + 1,
   );
+  // "Gave midazolam and it ceased" and "the nausea on metformin has stopped" tell of the complaint.
+  const named = sentence.mentions.find(({ next }) => next === from);
+  const isComplaint =
+    subject.at(-1) === 'it' ||
+    (/^ha(?:s|ve)(?: now)?$/.test(before.join(' ')) &&
+      /^(?:on|with|from)$/.test(tokens[(named?.first ?? 0) - 1]?.word ?? ''));
+  if (isComplaint && PLAIN_STOP.has(tokens[verb.first]!.word)) return false;
   // In a table the verb has a cell to itself.
   return (
-    isPronoun ||
+    (isPronoun && tokens[verb.first]!.word !== 'on') ||
     sentence.kind === 'row' ||
     subject.every((word) => AUXILIARIES.has(word) || word.endsWith('ly'))
   );
@@ -252,7 +291,11 @@ export function verbsAfter(
       (isClosedList ||
         tokens[following!.first - 1]?.word !== ',' ||
         tokens[following!.next]?.word === ')');
-    if (isClosedList) found[i] = found[i + 1]!;
+    // "Sick on A, so it and B are stopped."
+    const isJoinedByPronoun =
+      following &&
+      IT_AND.test(wordsBetween(tokens, mention.next, limit).join(' '));
+    if (isClosedList || isJoinedByPronoun) found[i] = found[i + 1]!;
   }
   return found;
 }
