@@ -42,6 +42,10 @@ const DOSING =
   /\d\s?(?:mg|mcg|g|units)\b.{0,20}\b(?:od|bd|tds|qds|bid|tid|daily|nocte|prn)\b/i;
 const NO_ALLERGY =
   /(?<!(?:probably|possibly|likely|may be|or) )\bnot (?:an allergy|allergic in nature|drug[- ]related)\b/i;
+/** "ALL:" may head the treatment of a leukaemia. */
+const SHORT_HEADING = /^(?:All|Allg|Algy):/;
+const REACTED_AFTER_ALL =
+  /\b(?:but|however|then)\b[^.;]*(?<!\b(?:no|not|never) )\b(?:reacted|positive|failed)\b/i;
 const LONGEST_GAP = 3;
 const LONGEST_STORY = 9;
 
@@ -183,7 +187,8 @@ function readSentence(reading: Reading, sentence: ReadSentence): AllergyFact[] {
   const cues = findCues(sentence.tokens);
   const isListed =
     sentence.kind !== 'heading' &&
-    ALLERGY_HEADING.test(sentence.section) &&
+    (ALLERGY_HEADING.test(sentence.section) ||
+      SHORT_HEADING.test(quote(text, sentence))) &&
     !DOSING.test(text.slice(sentence.start, sentence.end));
   if (!cues.length && !isListed) return [];
   const substances = substancesIn(reading, sentence);
@@ -193,9 +198,11 @@ function readSentence(reading: Reading, sentence: ReadSentence): AllergyFact[] {
     const { hypothetical, otherPerson } = reading.assertionOf(span);
     return !hypothetical && !otherPerson;
   };
-  const isDisproved = has('disproved').some(
-    (cue) => isMeant(cue) && !reading.assertionOf(cue).negated,
-  );
+  const isDisproved =
+    !REACTED_AFTER_ALL.test(quote(text, sentence)) &&
+    has('disproved').some(
+      (cue) => isMeant(cue) && !reading.assertionOf(cue).negated,
+    );
 
   const isExplainedAway = NO_ALLERGY.test(
     text.slice(sentence.start, sentence.end),
@@ -207,9 +214,10 @@ function readSentence(reading: Reading, sentence: ReadSentence): AllergyFact[] {
       statuses.set(each, 'allergic');
   for (const cue of cues.filter(isMeant)) {
     for (const substance of subjectsOf(reading, sentence, cue, substances)) {
-      const isDenied = reading.assertionOf(
-        cue.first < substance.first ? cue : substance,
-      ).negated;
+      const isDenied =
+        !/^(?:no|nkd?a)$/.test(sentence.tokens[cue.first]!.word) &&
+        reading.assertionOf(cue.first < substance.first ? cue : substance)
+          .negated;
       if ((isDenied || isExplainedAway) && cue.roles[0] === 'reaction')
         continue;
       if (!statuses.has(substance) || isDenied)
@@ -225,7 +233,9 @@ function readSentence(reading: Reading, sentence: ReadSentence): AllergyFact[] {
   }
   if (
     isDisproved &&
-    /allerg|challenge|label/i.test(text.slice(sentence.start, sentence.end))
+    /allerg|hypersensitiv|challenge|label/i.test(
+      text.slice(sentence.start, sentence.end),
+    )
   ) {
     for (const substance of statuses.size
       ? [...statuses.keys()]

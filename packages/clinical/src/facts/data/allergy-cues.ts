@@ -5,26 +5,32 @@ const PARTS = `lip|lips|tongue|throat|face|facial|eyelid|eyelids|mouth|airway`;
 export const ALLERGY_CUES = {
   /** The substances follow. */
   allergicTo: `
-    allergic|allergy|allergies|hypersensitive|hypersensitivity|anaphylaxis|anaphylactic [reaction|reactions|shock] to,
+    allergic|alergic|allergy|alergy|allergies|hypersensitive|hypersensitivity|anaphylaxis|anaphylactic [reaction|reactions|shock] to,
     reaction|reactions|reacted|reacts [badly] to, allergy|allergies|allergic|adr|adrs :|-|=, allergies include|are,
+    only [known] [drug] allergy is, adverse|allergic [drug] reaction :|-, patch|prick test|tests|testing [:|was|were] positive to|for,
+    bracelet|wristband|medicalert|medic_alert saying|says|reads no,
+    nkda|nka|no_allergies|no_known_allergies|no_drug_allergies|no_known_drug_allergies except|apart_from|aside_from|other_than|besides,
+    allergies|allergy_list|allergy_status|sensitivities reviewed|checked|confirmed|updated|verified|reported|noted|per|according_to [with|by|from|today] [the|her|his] [patient|pt|daughter|son|wife|husband|mum|mother|family|carer|gp|pharmacy|chart] :,
     medicalert|medic_alert [bracelet] for, red|allergy|alert wristband|band|bracelet|sticker for|says|reads|lists`,
   intolerantOf: `intolerant|intolerance|intolerances of|to|:, cannot|cant|could_not|couldnt|unable_to|did_not|didnt|does_not|doesnt tolerate`,
   /** The substance comes just before, or just after. */
-  allergy: `allergy|allergies|allergic|hypersensitivity|hypersensitive [reaction]`,
+  allergy: `allergy|allergies|allergic|hypersensitivity|hypersensitive [reaction],
+    [is|was|now] recorded|listed|coded|added|entered|flagged as [an] allergy, [added] to her|his allergies|allergy_list,
+    challenge|skin_test [was] positive|failed`,
   intolerance: `intolerance|intolerant, not tolerated`,
   inert: `seasonal|environmental|nasal|spring allergy|allergies, for allergy|allergies, allergy medication|medicine|tablet|tablets|shots|clinic, allergic rhinitis|conjunctivitis|asthma`,
   noneKnown: `
     nkda|nka|nkma, no|nil [known] [drug|medication|medicine] allergies, no|nil known [drug] allergy, denies [any] [known] [drug] allergies,
     allergies|allergy :|- none|nil|no`,
-  reaction: `${REACTIONS}, ${PARTS} swelling|swell|swelled|swollen|oedema|edema|tightness|closing|closed, swollen|swelling_of [the|her|his] [upper|lower] ${PARTS}`,
+  reaction: `${REACTIONS}, ${PARTS} swelling|swell|swells|swelled|swollen|oedema|edema|closes|tightness|closing|closed, swollen|swelling_of [the|her|his] [upper|lower] ${PARTS}`,
   disproved: `
     delabelled|delabeled|de_labelled|de_labeled|delabelling|de_labelling, disproved|disproven|refuted|excluded|outgrown, ruled out,
     allergy|label|alert|record [has_been|was|is|now|can_be|to_be] removed|retired|deleted|withdrawn|closed|inactivated|lifted, remove|removed [the] [allergy] label,
-    challenge|testing|tests|test [was|were|is] negative|passed|uneventful|tolerated, negative|passed|tolerated|uneventful [a|an|the] [supervised|graded] [oral|skin|drug] challenge|testing,
+    challenge|testing|tests|test [was|were|is] negative|passed|uneventful|tolerated, challenge to|with # mg|g [was] negative|passed|tolerated, challenge [completed] without|with_no reaction, negative|passed|tolerated|uneventful [a|an|the] [supervised|graded] [oral|skin|drug] challenge|testing,
     not [a] [true|truly|genuine] allergy, not truly|actually|really allergic, no longer allergic`,
 };
 
-const SWELLS = `swelling|swell|swells|swelled|swollen|oedema|edema|puffed|puffy|puff|ballooned|balloon|blew_up|blow_up|blown_up|closing|closed|close_up|tight|tightness|tightened`;
+const SWELLS = `swelling|swell|swells|swelled|swollen|oedema|edema|puffed|puffy|puff|ballooned|balloon|blew_up|blow_up|blown_up|closing|closed|closes|close_up|tight|tightness|tightened`;
 const BECOMES = `was|were|became|went|felt|had|got|all|started|started_to|began_to`;
 const WHILE = `minute|minutes|min|mins|seconds|hour|hours|hr|hrs|h|day|days|week|weeks`;
 const EPINEPHRINE = `adrenaline|epinephrine|epi|epipen|epi_pen`;
@@ -34,18 +40,18 @@ export const REACTION_SIGNS = {
   named: `
     anaphylaxis|anaphylactic|anaphylactoid|angioedema|angio_oedema|angiooedema|angio_edema|angioneurotic|tryptase,
     sjs|stevens_johnson|epidermal_necrolysis|dress_syndrome|agep|serum_sickness|hypersensitivity|erythroderma,
-    drug eruption|induced|rash|fever, allergic|dystonic reaction, oculogyric|agranulocytosis|pseudocholinesterase|pf4|dili, hit confirmed|positive|antibodies|antibody,
+    drug eruption|induced|rash|fever, allergic|dystonic reaction, oculogyric|nms|neuroleptic_malignant|agranulocytosis|pseudocholinesterase|pf4|dili, hit confirmed|positive|antibodies|antibody,
     skin [${BECOMES}] sloughed|sloughing|peeled|came_off|come_off|fell_off|coming_off|peeling_off|detachment, sheets of skin, ten secondary|due|from|caused|induced,
     skin|prick|patch|intradermal|ige [test|tests|testing] [was|were] [strongly] positive`,
   telling: `
-    hives|urticaria|urticarial|welts|wheals|weals|nettle_rash|bronchospasm|stridor|dystonia|erythema_multiforme|target_lesions,
+    hives|urticaria|urticarial|welts|wheals|weals|nettle_rash|bronchospasm|stridor|dystonia|contact_dermatitis|erythema_multiforme|target_lesions,
     ${PARTS}|eyes|laryngeal|periorbital [${BECOMES}] [very|so|badly] ${SWELLS},
     swollen|puffy|fat|swelling_of|oedema_of|edema_of [the|her|his] [upper|lower] ${PARTS}|eyes,
     widespread|generalised|generalized|maculopapular|morbilliform|blistering|florid|whole_body [itchy|red] [raised] rash|eruption,
     rash all_over|head_to_toe|everywhere, came|broke|broken|come out|up in, skin peel|peeling|blister|blistered|blistering, blistering,
-    couldnt|could_not|could_hardly|could_barely|unable_to|struggled_to|struggling_to breathe, fighting|gasping for breath|air,
+    cant|couldnt|could_not|could_hardly|could_barely|unable_to|struggled_to|struggling_to breathe, fighting|gasping for breath|air,
     went blue, eyes rolled, nearly|almost died|killed, burns|burn unit, body|skin broke out, life threatening reaction,
-     asthma attack, rhabdo|rhabdomyolysis|cholestatic, achilles|tendon rupture|ruptured|snapped`,
+     asthma attack, rhabdo|rhabdomyolysis|cholestatic, achilles|tendon|tendons rupture|ruptured|snapped, ruptured|snapped [her|his|an] achilles`,
   rescue: `adrenaline|epinephrine|epi, needed|required|used [her|his|an] epipen|epi_pen, epipen|epi_pen [was] used|given`,
   skin: `rash|itch|itchy|itching|flushed|flushing|blotches|blotchy|blisters|blistered|bright_red|swelled_up|swell_up|break_out`,
   breathing: `wheeze|wheezes|wheezy|wheezing|wheezed|tight_chest|chest_tightness, trouble|difficulty breathing, her|his asthma`,
@@ -103,4 +109,4 @@ export const CAUSE_FOLLOWS =
 
 /** These tie a reaction to the substance before it: "penicillin gave her hives". */
 export const CAUSE_PRECEDES =
-  /^(?:induced|related|associated|[(:-]$|$)|\b(?:caus|g[ai]ve|br(?:ing|ought)|develop|c[ao]me|broke|provok|trigger|led|result|made|makes|got|gets)/;
+  /^(?:induced|related|associated|(?:[(:=→-]|- >)$|$)|\b(?:caus|g[ai]ve|br(?:ing|ought)|develop|c[ao]me|broke|provok|trigger|led|result|made|makes|got|gets)/;

@@ -199,11 +199,21 @@ function blamedIn(story: Story): MedicineFact[] {
         ? 'telling'
         : kind!,
     );
-  return (named.length > 0 || isExplained ? named : likeliest)
+  const blamed = (named.length > 0 || isExplained ? named : likeliest)
     .filter(
       ({ drug, ties }) => pointsOf([...kindsFor(drug), ...ties]) >= ENOUGH,
     )
     .map(({ drug }) => drug);
+  const areJoined = (a: Span, b: Span) =>
+    /^ ?(?:and|\+) ?$/i.test(story.text.slice(a.end, b.start));
+  return drugs.filter((drug) =>
+    blamed.some(
+      (other) =>
+        other === drug ||
+        areJoined(drug, other) ||
+        (areJoined(other, drug) && drug.action === other.action),
+    ),
+  );
 }
 
 /**

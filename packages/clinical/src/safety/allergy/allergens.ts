@@ -6,7 +6,7 @@ import {
   type ProseAllergy,
 } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
-import { dayOf, daysSince, patternOf } from '../drug-use/index.ts';
+import { dayOf, daysSince, drugMeantBy, patternOf } from '../drug-use/index.ts';
 import type { SafetyContext } from '../types.ts';
 import { HEADINGS, readSubstance, type Substance } from './read-substance.ts';
 
@@ -30,7 +30,7 @@ const SEVERE = patternOf(String.raw`
 const ALLERGIC =
   /rash|hives|urticari|wh?eals|welts|swell|swollen|eruption|pneumonitis|pancreatitis|wheez|itch|prurit|breath|blister|jaundice|hepat|rhabdo|bleed/i;
 const SIDE_EFFECT =
-  /nause|vomit|sick|diarrh|constipat|upset|dyspep|indigest|heartburn|gastritis|cough|myalg|muscle|ache|cramp|drows|sedat|dizz|confus|hallucinat|thrush|ankle|intoleran|side.effect|\bgi\b/i;
+  /nause|vomit|sick|diarrh|constipat|upset|dyspep|indigest|heartburn|gastritis|cough|myalg|muscle|ache|cramp|drows|sedat|dizz|confus|hallucinat|thrush|insomnia|sleep|nightmare|tremor|palpitat|fatigue|weight gain|dry mouth|ankle|intoleran|side.effect|\bgi\b/i;
 
 const DENIED_SIGNS = /\b(?:no|nil|without)\b[^.;,]*/gi;
 
@@ -42,6 +42,9 @@ export function reactionOf(told: string, severity: string): Reaction {
     !ALLERGIC.test(description.replace(/ankle swelling/i, ''));
   return isSideEffect ? 'side effect' : 'allergic';
 }
+
+const BLAMED_IN_REACTION =
+  /(?<!(?:treated|settled|better) )\b(?:with|on|after|from|to) (\S+)/i;
 
 const detail = (...parts: (string | undefined)[]) =>
   parts.some(Boolean) ? ` (${parts.filter(Boolean).join(', ')})` : '';
@@ -81,9 +84,21 @@ export const concernsSame = (allergen: Substance, substance: string) =>
     allergen.ids.some((own) => isSameOrKin(id, own)),
   );
 
+/** A name that is not understood stays "not checked", but what it may stand for is checked too. */
+const withGuesses = (substance: Substance, reaction: string): Substance => ({
+  ...substance,
+  ids: [
+    ...substance.ids,
+    ...substance.unknown.flatMap((part) => drugMeantBy(part.toLowerCase())),
+    ...(substance.ids.length === 0 && substance.unknown.length > 0
+      ? readSubstance(BLAMED_IN_REACTION.exec(reaction)?.[1] ?? '').ids
+      : []),
+  ],
+});
+
 export const recordedAllergens = ({ allergies }: SafetyContext): Allergen[] =>
   allergies.map(({ id, substance, reaction, severity }) => ({
-    ...readSubstance(substance),
+    ...withGuesses(readSubstance(substance), reaction),
     label: `the recorded allergy to ${substance.trim()}${detail(reaction.trim(), severity)}`,
     reaction: reactionOf(`${substance} ${reaction}`, severity),
     allergyIds: [id],
@@ -93,6 +108,8 @@ export const recordedAllergens = ({ allergies }: SafetyContext): Allergen[] =>
 
 const RETRACTED =
   /wrong (?:patient|record|chart)|(?:entered|recorded|added) in error|\bnot (?:an? |true )*(?:allergy|drug.related)\b/i;
+const MISFILED =
+  /\ballergy (?:entry |label |alert )?(?:was |had been )?(?:entered|recorded|added|filed|coded) (?:in error|(?:on|in|to) the wrong)/i;
 const CLEARED =
   /\bcan (?:now |safely )?(?:have|take|receive)|safe to|confirm|\btest|challenge/i;
 
@@ -111,7 +128,18 @@ function hadAnotherCause(sentence: string) {
 }
 
 /** A bare denial cancels nothing, but a later "not allergic, and can have it" does. */
-const isCleared = ({ substance, sources }: ProseAllergy, facts: DatedFact[]) =>
+const isCleared = (
+  { substance, sources }: ProseAllergy,
+  { facts, entries = [] }: SafetyContext,
+) =>
+  entries.some(
+    ({ body, date = '' }) =>
+      date > sources.at(-1)!.date &&
+      MISFILED.test(body) &&
+      findDrugs(body).some(({ name }) =>
+        concernsSame(readSubstance(substance), name),
+      ),
+  ) ||
   RETRACTED.test(sources.at(-1)!.excerpt) ||
   hadAnotherCause(sources.at(-1)!.excerpt) ||
   facts.some(
@@ -146,10 +174,10 @@ export function narrowed(allergen: Allergen, facts: DatedFact[]): Allergen {
   return ids.length > 0 ? { ...allergen, ids } : allergen;
 }
 
-export const allergensInProse = ({ facts }: SafetyContext): Allergen[] =>
-  reconcileAllergies(facts).flatMap((allergy) => {
+export const allergensInProse = (context: SafetyContext): Allergen[] =>
+  reconcileAllergies(context.facts).flatMap((allergy) => {
     const [first] = allergy.sources;
-    if (allergy.status === 'disproved' || !first || isCleared(allergy, facts))
+    if (allergy.status === 'disproved' || !first || isCleared(allergy, context))
       return [];
     const where = `noted ${first.date ? `on ${dayOf(first.date)}` : 'in a document'}`;
     return {

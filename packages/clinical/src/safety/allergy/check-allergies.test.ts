@@ -92,6 +92,14 @@ describe('a conflict', () => {
     });
   });
 
+  test('quotes the signs of a reaction together with the drug', () => {
+    const story = 'Tried naproxen. That evening her lips ballooned.';
+    const [finding] = check('Start ibuprofen.', {
+      history: [`2009-04-02 Sore knee. ${story}`],
+    });
+    expect(finding.facts).toMatchObject([{ excerpt: story }]);
+  });
+
   test('stands when text disproves a recorded allergy, and shows that text', () => {
     const history = [
       '2024-05-01 Penicillin allergy excluded by oral challenge.',

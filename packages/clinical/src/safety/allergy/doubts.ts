@@ -11,7 +11,7 @@ import { concernsSame, type Allergen } from './allergens.ts';
 import type { Doubt, Doubter } from './conflict.ts';
 
 const TOLERATED =
-  /(?<!\b(?:not|never|n't|poorly|be|if) )\btolerat(?:ed|es|ing)\b|\bwithout (?:any )?(?:problem|reaction|issue|incident|difficult|adverse)|\b(?:with )?no (?:adverse )?(?:reaction|problems?|issues?) (?:to|with|on)\b|\bwith no (?:reaction|problem|issue)|, no (?:problems?|reaction|ill effects)\b|\buneventful|\b(?:fine|ok) (?:with|on)\b/i;
+  /(?<!\b(?:not|never|n't|poorly|be|if) )\btolerat(?:ed|es|ing)\b|\bwithout (?:any )?(?:problem|trouble|reaction|issue|incident|difficult|adverse)|\b(?:with )?no (?:adverse )?(?:reaction|problems?|issues?) (?:to|with|on)\b|\bwith no (?:reaction|problem|issue|trouble|side.effect)|, no (?:problems?|reaction|ill effects)\b|\buneventful|\b(?:fine|ok) (?:with|on)\b/i;
 
 /** A clause that speaks of an ingredient as taken without harm. */
 const saysTolerated = (sentence: string, name: string) =>
@@ -85,7 +85,9 @@ export function doubtsIn(
 
   return (allergen, use, { closeness }) =>
     (allergen.allergyIds.length > 0 ? disproof(allergen) : undefined) ??
-    (closeness === 'cross' || isOnlyMildProse(allergen)
+    (closeness === 'cross' ||
+    allergen.reaction === 'side effect' ||
+    isOnlyMildProse(allergen)
       ? tolerance(allergen, use)
       : undefined);
 }

@@ -5,6 +5,8 @@ import {
   findConcepts,
   isOrdinaryWord,
 } from '../../vocabulary/index.ts';
+import { cellsOf } from '../signs/index.ts';
+import { ENDINGS } from './data/cross-reactions.ts';
 
 /** What an allergy is to, as far as its loosely typed name can be understood. */
 export type Substance = {
@@ -26,6 +28,10 @@ const FILLER =
   /^(?:allerg\w+|severe|mild|moderate|possible|probable|suspected|query|all|other|related|derivatives?|group|class|family|drugs?|products?|intoleran\w+|reaction|to|the|in|as|a|child|childhood|etc|\d+)$/;
 const SELDOM_TO_BLAME = ['paracetamol'];
 const ALLERGEN_KINDS = ['substance', 'vaccine'];
+
+const byEnding = new Map(
+  cellsOf(ENDINGS).map(([ending, classes]) => [ending!, classes!]),
+);
 
 function allergensAmong(text: string) {
   return findConcepts(text, { question: true }).flatMap((mention) => {
@@ -58,7 +64,12 @@ export function readSubstance(typed: string): Substance {
   const stated = NO_ALLERGY.test(typed)
     ? (typed.split(EXCEPTION)[1] ?? '')
     : typed;
-  const text = stated.replaceAll(WHAT_IS_TOLERATED, ' ');
+  const text = stated
+    .replaceAll(WHAT_IS_TOLERATED, ' ')
+    .replace(
+      /[a-z]+/gi,
+      (word) => byEnding.get(word.toLowerCase().replace(/s$/, '')) ?? word,
+    );
   const drugs = findDrugs(text, { fuzzy: true, loose: true });
   const others = allergensAmong(text).filter(
     (mention: Span) => !drugs.some((drug) => contains(drug, mention)),

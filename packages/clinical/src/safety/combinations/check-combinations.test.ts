@@ -6,6 +6,7 @@ import { checkMedicines, checkText } from '../index.ts';
 import { cellsOf } from '../signs/index.ts';
 import { CEILINGS, WEEKLY } from './data/doses.ts';
 import { STAND_INS } from './data/groups.ts';
+import { IMPLIED_BY_WORDS } from './data/implied-conditions.ts';
 import { parseTerm, RULES } from './rules.ts';
 
 const WARFARIN = '2019-02-01 Started warfarin 3 mg daily, lifelong.';
@@ -18,7 +19,7 @@ test('the rules name only what can be found', () => {
   const builtIn = [
     'age',
     'may conceive',
-    'neuraxial block',
+    ...Object.keys(IMPLIED_BY_WORDS),
     'transdermal',
     'pregnancy prevention',
   ];

@@ -1,48 +1,18 @@
-import { readContext } from '../../context/index.ts';
 import { disproves, type Dated, type ProblemFact } from '../../facts/index.ts';
-import { spanOf } from '../../text/index.ts';
 import { conceptOf } from '../../vocabulary/index.ts';
-import { daysSince, patternOf } from '../drug-use/index.ts';
+import { daysSince } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
 import type { SafetyContext } from '../types.ts';
-import { IMPLIED_BY_WORDS } from './data/implied-conditions.ts';
+import { impliedIn, impliedInRecord } from './implied.ts';
 import { lapses, stillCounts, type Party } from './party.ts';
 import { ENDS_PREGNANCY, gestationOnRecord } from '../gestation.ts';
-import { mayConceive, pregnancyMentions } from './pregnancy.ts';
+import { isPastTerm, mayConceive, pregnancyMentions } from './pregnancy.ts';
 import { factsAbout } from '../record-index.ts';
 
 const SUSPICION_DAYS = 60;
 
-const IMPLIED = new Map(
-  Object.entries(IMPLIED_BY_WORDS).map(([id, wordings]) => [
-    id,
-    new RegExp(patternOf(wordings), 'gi'),
-  ]),
-);
 const DISOWNED =
-  /^(?: \w+){0,2} (?:screen\w*|test\w*|gene\w*|serology|work.?up)(?: was| is|:)? (?:negative|normal|clear)\b|^\W+(?:outgrown|grew out)/i;
-
-const impliedIn = (text: string, id: string) =>
-  IMPLIED.has(id)
-    ? Array.from(text.matchAll(IMPLIED.get(id)!), (match) => spanOf(match))
-    : [];
-
-function impliedInRecord({ context }: Signs, id: string) {
-  if (!IMPLIED.has(id)) return undefined;
-  const fact = context.facts.findLast(
-    ({ excerpt }) => impliedIn(excerpt, id).length > 0,
-  );
-  if (!fact || !stillCounts(id, fact, context.today)) return undefined;
-  const { negated, hypothetical, otherPerson, resolved } = readContext(
-    fact.excerpt,
-  )(impliedIn(fact.excerpt, id)[0]!);
-  const isRuledOutSince = problemsAbout(context, [id]).some(
-    ({ status, date }) => status === 'ruled-out' && date >= fact.date,
-  );
-  return negated || hypothetical || otherPerson || resolved || isRuledOutSince
-    ? undefined
-    : fact;
-}
+  /^(?: \w+){0,2} (?:screen\w*|test\w*|gene\w*|serology|level|activity|assay|work.?up)(?: was| is|:)? (?:negative|normal|clear)\b|^\W+(?:outgrown|grew out)/i;
 
 function inNote(signs: Signs, id: string, ever: boolean) {
   const mentions = (
@@ -57,7 +27,8 @@ function inNote(signs: Signs, id: string, ever: boolean) {
       span: signs.spanOf(match),
       ...signs.assertionOf(match),
     }))
-    .filter(({ hypothetical, otherPerson }) => !hypothetical && !otherPerson);
+    .filter(({ hypothetical, otherPerson }) => !hypothetical && !otherPerson)
+    .filter(({ span }) => !DISOWNED.test(signs.text.slice(span.end)));
   const isOver = ({ resolved, historical }: (typeof mentions)[number]) =>
     !ever && (resolved || (lapses(id) && historical));
   return {
@@ -79,7 +50,10 @@ const problemsAbout = (context: SafetyContext, ids: string[]) =>
   );
 
 function inRecord(signs: Signs, id: string, ever: boolean) {
-  const mentions = problemsAbout(signs.context, [id]);
+  const mentions = [
+    ...impliedInRecord(signs.context, id),
+    ...problemsAbout(signs.context, [id]),
+  ].sort((a, b) => a.date.localeCompare(b.date));
   const at = mentions.findLastIndex(
     ({ status, date }) =>
       status !== 'ruled-out' &&
@@ -136,11 +110,12 @@ export function findCondition(
   const recorded = isEnded
     ? undefined
     : (inRecord(signs, id, ever) ??
-      (id === 'pregnancy'
-        ? gestationOnRecord(signs.context)
-        : impliedInRecord(signs, id)));
+      (id === 'pregnancy' ? gestationOnRecord(signs.context) : undefined));
   const fact =
-    recorded && id === 'pregnancy' && hasPregnancyEnded(signs, recorded.date)
+    recorded &&
+    id === 'pregnancy' &&
+    (hasPregnancyEnded(signs, recorded.date) ||
+      isPastTerm(recorded, signs.context.today))
       ? undefined
       : recorded;
   if (spans.length === 0 && !fact) return undefined;

@@ -19,6 +19,7 @@ export type DrugParty = Party & { use: Use };
 const ABSORBED = [
   'beta blocker',
   'miconazole',
+  'nasal fluticasone',
   'oestrogen',
   'testosterone',
   'nitrate',

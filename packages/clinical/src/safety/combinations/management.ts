@@ -18,7 +18,7 @@ const ACKNOWLEDGED = patternOf(String.raw`
   (?:agreed|discussed|checked|d/w) (?:\w+ )?with (?:\w+ ){0,2}(?:\w+olog\w+|\w+iatr\w+|specialist|pharmac\w+|renal|anticoag\w+),
   (?:on|following|per) (?:the )?(?:\w+ ){0,2}advice, as (?:advised|recommended|planned|directed) by,
   (?:as )?per (?:\w+olog\w+|\w+iatr\w+|specialist), specialist (?:supervis|initiat|advice|plan),
-  (?:intentional|deliberate), (?:renal(?:ly)?|kidney)[ -](?:dos|adjust), dose[ -]adjusted,
+  (?:intentional|deliberate), (?:renal(?:ly)?|kidney)[ -](?:dos|adjust), dose[ -]adjusted, reduced (?:dose|schedule) (?:for|because|given|in view),
   cross[ -]?taper, bridg(?:e|ing)\b, benefits? outweigh, (?:chosen|picked|selected) with (?:\w+ ){1,3}in mind`);
 const REDUCED = /\b(?:reduc|halv|lower|decreas|quarter|cut|taper|wean)/i;
 const SWITCHED =

@@ -1,5 +1,6 @@
+import type { DatedFact } from '../../facts/index.ts';
 import { spanOf } from '../../text/index.ts';
-import { anyOf } from '../drug-use/index.ts';
+import { anyOf, daysSince } from '../drug-use/index.ts';
 import { latelySaid } from '../record-index.ts';
 import type { Signs } from '../signs/index.ts';
 import type { Party } from './party.ts';
@@ -25,6 +26,14 @@ export const pregnancyMentions = ({ text, context, matchAt }: Signs) =>
     : [...text.matchAll(new RegExp(PREGNANT, 'gi'))].map((match) =>
         matchAt(spanOf(match)),
       );
+
+const WEEKS =
+  /(?<!\b(?:in|for|until|at|by|from) )\b([1-3]\d|4[01])(?:\+\d)?(?: ?(?:weeks|wks)|\/40)\b/i;
+const LONGEST_WEEKS = 43;
+
+/** The entry gave a gestation that has since run its course. */
+export const isPastTerm = ({ excerpt, date }: DatedFact, today: string) =>
+  Number(WEEKS.exec(excerpt)?.[1]) + daysSince(date, today) / 7 > LONGEST_WEEKS;
 
 export function mayConceive({ age, text, context }: Signs): Party | undefined {
   const trying = latelySaid(context, TRYING, TRYING_DAYS);

@@ -1,3 +1,4 @@
+export { drugMeantBy } from './other-names.ts';
 export { productAt } from './products.ts';
 export {
   isAny,

@@ -17,7 +17,7 @@ const LIVE_BRANDS = /zostavax|fluenz|flumist|laiv/;
 const BRAND_REACH = 12;
 
 const ORDERED =
-  /\b(?:giv(?:e|en|ing)|gave|administer(?:ed)?|book(?:ed)?|arrang(?:e|ed|ing)|request(?:ed)?|order(?:ed)?|schedul(?:e|ed)|plan(?:ned)?|will|today|tomorrow|consented|listed|proceed|us(?:e|ed|ing)|insert(?:ed)?|fit(?:ted)?|appl(?:y|ied)|supplied|can|safe|start(?:ed)?|prescribed?|continue|tak(?:e|es|ing)|mg|daily)\b/i;
+  /\b(?:giv(?:e|en|ing)|gave|administer(?:ed)?|book(?:ed)?|arrang(?:e|ed|ing)|request(?:ed)?|order(?:ed)?|schedul(?:e|ed)|plan(?:ned)?|will|today|tomorrow|consented|listed|proceed|us(?:e|ed|ing)|insert(?:ed)?|fit(?:ted)?|appl(?:y|ied)|supplied|placed|sited|passed|dressed|secured|covered|closed|worn|can|safe|start(?:ed)?|prescribed?|continue|tak(?:e|es|ing)|mg|daily)\b/i;
 const BOOKED =
   /\b(?:book|arrang|request|order|schedul|plan|will|need|refer|listed|consented|proceed|await|today|tomorrow|next)/i;
 const NOT_GOING_AHEAD =

@@ -1,6 +1,7 @@
 import type { MedicineAction, MedicineFact } from '../../facts/index.ts';
 import { conceptOf, findConcepts } from '../../vocabulary/index.ts';
 import { daysSince } from './days.ts';
+import { isOnlyTalk } from './only-talk.ts';
 import {
   DRUG,
   isBarred,
@@ -35,7 +36,7 @@ const ONLY_ADVICE = /^\W*not to be taken (?:with|if)\b/i;
 const LEFT_BEHIND =
   /\b(?:(?:nearly|almost) (?:\w+ ){1,2}|(?:as an? |in )(?:substitut|replacement)\w* for (?:the |her |his )?|(?:blocked|rejected|intercepted|voided|deselected|unticked) (?:the )?|switched off |cancell?ed (?:the |her |his )?|bracelet for |would (?:\w+ )?have (?:\w+ ){1,2})$/i;
 const TO_BE_HELD =
-  /^[^.;§]{0,20}\b(?:which|that) (?:\w+ )?(?:will|(?:is|are|has been told|knows) to) (?:be )?(?:hold|held|pause|stop|omit|withh|suspend)/i;
+  /^[^.;§]{0,20}\b(?:which|that) (?:\w+ )?(?:will|(?:is|are|has been told|knows) to) (?:be )?(?:hold|held|pause|stop|omit|withh|suspend)|^ (?:break|pause) (?:until|for|while|during)/i;
 const FOR_A_WHILE = /^ (?:while|whilst|until|during|meanwhile|for (?:the|\d))/i;
 const STILL_TO_TAKE = /^[^.;§]{0,25}\bto (?:complete|finish)\b/i;
 const WORN_IN_TURNS =
@@ -45,8 +46,10 @@ const ENDS_NOW = /^ (?:course )?(?:ends|finishes|stops) (?:today|now|here)\b/i;
 const DECLINES_ANOTHER_THING =
   /\. [^.§]*\b(?:admission|admit|referral|hospital|theatre|surgery|appointment|scan|x-ray|bloods|test|swab|chaperone|physio)\w*[^.§]*\b(?:declined|refused|cancell?ed)\W*$/i;
 const LAST_HAD_DAYS_AGO =
-  /^ (?:dose )?(?:was )?(?:taken )?\w+ (?:days|weeks) ago\b[^.§]*\b(?:discard|dispos|none since|stopped|binned|thrown)/i;
+  /^ (?:dose )?(?:was )?(?:taken )?\w+ (?:days|weeks) ago\b[^.§]*\b(?:discard|dispos|wash.?out|none since|stopped|binned|thrown)/i;
 const IN_VIEW_OF = /§[^.;,]* given (?:her |his |the )?$/i;
+const NOT_AN_ORDER =
+  /\b(?:no|(?:happens?|do) if s?he (?:ever |accidentally )?(?:took|takes|had|has|were given|was given|is given)) $/i;
 const STOPS = /\b(?:stop|discontinu|ceas)/i;
 const COME_OFF =
   /\b(?:once|since|now|been|coming|came|weeks|months|years?) off (?:the )?$/i;
@@ -59,8 +62,13 @@ const TRIED_BEFORE =
 const BORROWED =
   /\b(?:took|taken|taking|borrowed|using|helping|helped|tried)\b[^.;]*['’]s (?:\w+ )?$|['’]s (?:leftover|left-over|spare) $/i;
 
+const MAY_TAKE_THEM =
+  /\b(?:may(?: as well)?|can|(?:fine|ok|okay|her|him) to) (?:take|use|finish) (?:it|that|them|those|these)\b/i;
+const IN_YOUTH =
+  /^ (?:\w+ ){0,3}(?:in (?:her|his) (?:teens|\w+ties|\d0s)|as a (?:child|teenager|student)|(?:years|decades) ago)\b/i;
+
 const QUESTION =
-  /^\W*(?:is|are|was|were|has|have|had|does|did|do|what|when|why|which|who|how|any)\b/i;
+  /^\W*(?:is|are|(?:was|were)(?! going| about)|has|have|had|does|did|do|what|when|why|which|who|how|any)\b/i;
 const ASKS_TO_GIVE = patternOf(String.raw`
   (?:can|could|should|may|shall|safe|ok|okay|suitable|fine|alright)\b, problem with,
   (?:what|how) about, interact, to (?:start|give|prescribe|try|add|take|use)\b`);
@@ -75,6 +83,12 @@ const RECENT_DAYS = 60;
 
 const USED_IN_PROCEDURES = ['local anaesthetic', 'antiseptic'];
 
+const ENDINGS: MedicineAction[] = [
+  'held',
+  'stopped',
+  'completed',
+  'not-taking',
+];
 const UNSETTLED: MedicineAction[] = [
   'mentioned',
   'considered',
@@ -186,7 +200,11 @@ export function reviseAction(
   const asked = actionAsked(action, around);
   if (asked) return asked;
   if (action === 'other-person')
-    return BORROWED.test(before) ? 'given' : action;
+    return BORROWED.test(before) ||
+      (/['’]s (?:\w+ )?$/.test(before) &&
+        MAY_TAKE_THEM.test(`${after} ${around.next}`))
+      ? 'given'
+      : action;
   if (LEFT_BEHIND.test(before) || NEVER_TAKEN.test(after.split(DRUG)[0]!))
     return 'avoided';
   if (
@@ -200,13 +218,16 @@ export function reviseAction(
     return 'past';
   if (isBare && action === 'given' && IN_VIEW_OF.test(before)) return 'taking';
   if (action === 'past' && isOfToday(fact, around)) return 'given';
+  if (action === 'given' && IN_YOUTH.test(after)) return 'past';
   if (isBare && COME_OFF.test(before)) return 'not-taking';
   if (action === 'completed' && STILL_TO_TAKE.test(after)) return 'taking';
   if (ENDS_NOW.test(after) || LAST_HAD_DAYS_AGO.test(after)) return 'stopped';
   if (isBare && isBarred(around)) return 'avoided';
+  if (ENDINGS.includes(action)) return action;
   if (isTakenBack(fact, around) || (isBare && isBesideThePoint(fact, around)))
     return 'spoken-of';
-  if (isBare && isFirstThought(around)) return 'spoken-of';
+  if (isBare && (isFirstThought(around) || NOT_AN_ORDER.test(before)))
+    return 'spoken-of';
   if (FOR_ANOTHER.test(after)) return 'other-person';
   if (isLongAgo(fact, around, today)) {
     const isKeptOn =
@@ -216,5 +237,7 @@ export function reviseAction(
     return isKeptOn ? 'taking' : 'past';
   }
   const isWeighed = action === 'mentioned' || action === 'considered';
-  return isBare && isWeighed && isRuledOut(around) ? 'spoken-of' : action;
+  return isBare && isWeighed && (isRuledOut(around) || isOnlyTalk(around))
+    ? 'spoken-of'
+    : action;
 }

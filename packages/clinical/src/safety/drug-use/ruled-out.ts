@@ -42,13 +42,13 @@ export function surroundingsOf(
 
 const CANNOT =
   anyOf(`can.?t, cannot, can not, must not, mustn.?t, should not, shouldn.?t, won.?t,
-  will not, unable to, not able to, not to, never, do not, don.?t`);
+  will not, unable to, not able to, not to, never, do not, don.?t, did not, didn.?t, under no circumstances, on no account`);
 const RECEIVE = `(?:to )?(?:be |ever )?${anyOf(`have, take, use, give, prescribe, receive, go near,
   touch, taken, used, given, prescribed, issued, dispensed, administered`)}`;
 const LIST_WORD =
   anyOf(String.raw`and, or, nor, all, any, other, the, including, such as, like,
   e\.?g\.?, etc, related, similar, drugs, products, class, containing, based, oral, iv, otc, usual, both,
-  patch, ring, gel, tablets, spray, nasal, drops, cream, either`);
+  patch, ring, gel, tablets, spray, nasal, drops, cream, either, grapefruit, juice, alcohol, cranberry`);
 /** The rest of a list that the drug is in. */
 export const LIST = String.raw`(?:[${DRUG}\s,/&()-]|\b${LIST_WORD}\b){0,60}`;
 
@@ -80,7 +80,7 @@ const CULTURE =
 const SENSITIVITY = /^[ :(=-]+[SRI]\)?(?:[,;.]|$)/;
 const REFUSED_NEXT = patternOf(
   `${CANNOT} ${RECEIVE} (?:it|this|that|them), (?:said|say|told(?: her| him| them)?) no\\b, (?:must|should) not take, returned it, before it was (?:dispensed|given|taken), advised against, not with\\b,
-  explained why, explained (?:\\w+ ){0,4}(?:danger|unsafe|interact|cannot|can.t), contra-?indicated, not (?:suitable|safe|possible|appropriate), unsafe, unsuitable`,
+  explained why, explained (?:\\w+ ){0,4}(?:danger|unsafe|interact|cannot|can.t), contra-?indicated, (?:not|\\w+n.t) (?:be )?(?:suitable|safe|possible|appropriate|advisable), unsafe, unsuitable`,
 );
 /** What follows turns to another drug. */
 const PASSED_OVER = patternOf(`
@@ -104,6 +104,10 @@ const WOULD_HARM = new RegExp(
 );
 /** "Not X, Y." */
 const THE_OTHER_ONE = new RegExp(String.raw`\bnot ${DRUG}, @\W*$`, 'i');
+const SOMEONE_ELSES = new RegExp(
+  String.raw`\b(?:mother|father|mum|dad|wife|husband|partner|son|daughter|sister|brother)['’]s (?:tablets|pills|medic\w+|meds)\b[^.;]*:${LIST}$`,
+  'i',
+);
 const CONTAINS = new RegExp(`^ (?:contains|has|is an?) ${DRUG}`);
 
 const CLAUSE_BREAK =
@@ -113,7 +117,7 @@ const ONLY_A_PRESCRIPTION = new RegExp(
   'i',
 );
 const APPROVES = patternOf(String.raw`
-  will, we.ll, i.ll, needs, requires, sen[dt], go with, agreed, collect, running, fine to, ok to,
+  will, we.ll, i.ll, (?:has to be|(?:plan|choice|treatment|${DRUG}) is) @, needs, requires, sen[dt], go with, agreed, collect, running, fine to, ok to,
   reasonable, sensible, (?:best|safest|only) (?:option|choice|bet), (?:is|are|would be) (?:fine|ok|appropriate|indicated|better|best|safer?), would (?:help|cover|suit|do)`);
 const WARNS = patternOf(String.raw`
   allerg, anaphyla, react, hives, rash (?:w/|with|on|after|from), avoid, contra-?indicat, danger,
@@ -162,6 +166,13 @@ const THEN_ANOTHER = new RegExp(
 export const isFirstThought = ({ before, after, next }: Surroundings) =>
   FIRST_THOUGHT.test(before) && THEN_ANOTHER.test(`${after} ${next}`);
 
+/** The clause that holds the drug, or the list that it is in, with @ in its place. */
+export const clauseOf = ({
+  before,
+  after,
+}: Pick<Surroundings, 'before' | 'after'>) =>
+  `${before.replace(START_OF_LIST, '').split(CLAUSE_BREAK).at(-1)}@${after.replace(REST_OF_LIST, '').split(CLAUSE_BREAK)[0]}`;
+
 /** Whether a drug that is named with no verb and no dose is spoken of as one not to give. */
 export function isRuledOut({ before, after, next }: Surroundings) {
   if (/^\s*(?:instead(?! of)|it is)\b/i.test(after)) return false;
@@ -175,10 +186,15 @@ export function isRuledOut({ before, after, next }: Surroundings) {
     BEING_TESTED.test(after)
   )
     return true;
+  if (
+    SOMEONE_ELSES.test(before) &&
+    !/\bt(?:ook|ak)|swallow|overdos|given/i.test(before)
+  )
+    return true;
   const [untilNextDrug] = `${after} ${next}`.replace(CONTAINS, '').split(DRUG);
   if (REFUSED_NEXT.test(untilNextDrug!) || PASSED_OVER.test(`${after} ${next}`))
     return true;
-  const clause = `${before.replace(START_OF_LIST, '').split(CLAUSE_BREAK).at(-1)}@${after.replace(REST_OF_LIST, '').split(CLAUSE_BREAK)[0]}`;
+  const clause = clauseOf({ before, after });
   if (DEMURS.test(after.split(DRUG)[0]!)) return true;
   if (ONLY_A_PRESCRIPTION.test(clause) || APPROVES.test(clause)) return false;
   return (

@@ -6,7 +6,7 @@ const SUPPLIED =
   anyOf(`given, prescribed, issued, dispensed, supplied, administered, ordered, started, starting, prescribing,
   giving, taken, bought, collected, filled, used, hung, signed, sent, chosen, going ahead, proceeding, pursued, actioned`);
 /** The verb has no object of its own, so it speaks of the drug. */
-const NO_OBJECT = String.raw`(?: (?:it|this|that|them|any|either|one))?(?=\s*(?:[.,;:)–—-]|$)| (?:as|because|since|given|due|owing|in view|with|on account|before|and|so|by|for (?:her|him|that)|today|here|after|once|when)\b)`;
+const NO_OBJECT = String.raw`(?: (?:it|this|that|them|any|either|one))?(?=\s*(?:[.,;:)–—-]|$)| (?:as|because|since|given|due|owing|in view|with|on account|before|and|so|by|from the (?:order|chart)|for (?:her|him|that)|today|here|after|once|when)\b)`;
 /** Nor has it a subject of its own, as it has in "admission declined". */
 const NO_SUBJECT = String.raw`(?:^|[.;]|(?<!\. (?:(?!allerg|interact).)*)[,:(–—-]|\b(?:so|but|and|which|therefore|hence)\b)\s*(?:(?:i|we|she|he|patient|pt|pharmacy|pharmacist|it|this|that|these|both|request|order|script|prescription|rx|dose|the|has|have|had|was|were|is|are|am|having|been|will|now|then|therefore|politely) )*`;
 
@@ -17,6 +17,9 @@ const NEVER_REACHED = new RegExp(
     \bbefore (?:it|any|any doses?|a dose|the first dose) (?:was|were|had been|could be) ${SUPPLIED},
     ${NO_SUBJECT}never ${SUPPLIED}(?! (?:it )?before)${NO_OBJECT},
     ${NO_SUBJECT}(?:cancell?ed|voided|retracted|rescinded|intercepted|unchecked|unticked|deselected|deleted|(?:crossed|struck) (?:off|out|through))${NO_OBJECT},
+    ^\s*[:?=–-]\s*(?:no|n|none|nil|denies|denied)\s*(?:[.,;(]|$),
+    ^ (?:line|box|order|entry|section) (?:was |is )?(?:(?:crossed|struck|scored) (?:off|out|through)|deleted|unticked|unchecked|removed),
+    \(inactive\),
     \bwrong (?:patient|chart|record), \b(?:scratch|strike|cancel|disregard) that\b`),
   'i',
 );
@@ -27,6 +30,7 @@ const REFUSED = new RegExp(
     \b(?:advised|decided|counsell?ed|warned|recommended|cautioned) (?:\w+ )?against${NO_OBJECT},
     \b(?:told|advised|asked|agrees?|agreed|knows|warned|decided) (?:her |him |them )?not to(?: (?:take|use|buy|start|have|try))?${NO_OBJECT},
     \b(?:said|answer is|answered|advised|told (?:her|him|them)) no${NO_OBJECT},
+    \bso not (?:that|this)\b,
     \bnothing (?:\w+ )?(?:prescribed|issued|given|started|supplied), \bno (?:prescription|script|rx) (?:was )?(?:given|issued|written|sent),
     ^\W*(?:no|never|n)\s*(?:[.,;:(–—-]|$)`),
   'i',
@@ -36,13 +40,21 @@ const BACKGROUND = new RegExp(
   String.raw`\b(?:with|on|given|of|to|takes|taking) (?:(?:her|his|the) )?${DRUG}(?! ?\d)`,
   'gi',
 );
+/** "X 2 g is usual, but she is allergic so Y." */
+const REPLACED_FOR_CAUSE = new RegExp(
+  String.raw`^[^${DRUG}]*\b${anyOf(`(?:but|however),? (?:s?he is |s?he's |patient is )?allergic, (?:saw|noticed|spotted) (?:the|her|his) allergy, in error, by mistake`)}[^${DRUG}]{0,25}\b${anyOf(
+    `so, therefore, (?:changed|switched|swapped|amended|corrected) (?:it )?to, replaced (?:with|by)`,
+  )} ${DRUG}`,
+  'i',
+);
+const LEFT_OUT = /(?:\banything but|\[ \]|☐) $/i;
 const NOT_YET = /\b(?:yet|so far|until|stock|anyway|regardless|overrid\w+)\b/i;
 
 const ANIMAL = anyOf(
   `vet, dog, cat, puppy, kitten, horse, pony, rabbit, pet, spaniel, terrier, labrador, collie, cattle, herd, sheep`,
 );
 const FOR_AN_ANIMAL = new RegExp(
-  String.raw`\b(?:${ANIMAL}(?:['’]s| (?:is |was |has been )?(?:on|having|taking|takes|gets|needs|prescribed|given))) @|\bgiv\w+ (?:the|her|his) ${ANIMAL} (?:\w+ )?@|@[^.;,]{0,25}\b(?:from the vet|(?:for|to) (?:the|her|his|their) (?:\w+ )?${ANIMAL}\b(?! (?:bite|scratch|allerg)))`,
+  String.raw`\b(?:${ANIMAL}(?:['’]s| (?:is |was |has been )?(?:on|put on|started on|having|taking|takes|gets|needs|prescribed|given))) @|\bgiv\w+ (?:the|her|his) ${ANIMAL} (?:\w+ )?@|@[^.;,]{0,25}\b(?:from the vet|(?:for|to) (?:the|her|his|their) (?:\w+ )?${ANIMAL}\b(?! (?:bite|scratch|allerg)))`,
   'i',
 );
 /** The drug is a subject of talk, work or paperwork. */
@@ -83,6 +95,9 @@ export function isTakenBack(
       .replace(BACKGROUND, 'with it')
       .split(DRUG);
   if (NOT_YET.test(sequel)) return false;
+  if (LEFT_OUT.test(before)) return true;
+  if (action !== 'given' && REPLACED_FOR_CAUSE.test(`${after} ${next}`))
+    return true;
   const isOpenQuestion =
     isAsked ||
     (!dose && !frequency && !['started', 'given', 'taking'].includes(action));

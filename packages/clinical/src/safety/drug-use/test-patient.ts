@@ -16,22 +16,24 @@ export function patientWith({
   age = 57,
   sex = 'unknown',
 }: Details = {}): SafetyContext {
-  const facts = history.flatMap((entry, at) => {
-    const [date, body] = [
-      entry.slice(0, TODAY.length),
-      entry.slice(TODAY.length + 1),
-    ];
-    return extractFacts(body, { date }).map((fact) => ({
+  const entries = history.map((entry, at) => ({
+    id: `entry ${at}`,
+    date: entry.slice(0, TODAY.length),
+    body: entry.slice(TODAY.length + 1),
+  }));
+  const facts = entries.flatMap(({ id, date, body }) =>
+    extractFacts(body, { date }).map((fact) => ({
       ...fact,
-      entryId: `entry ${at}`,
+      entryId: id,
       date,
       excerpt: body.slice(fact.sentence.start, fact.sentence.end),
-    }));
-  });
+    })),
+  );
   return {
     age,
     sex,
     today: TODAY,
+    entries,
     facts,
     medicines: reconcileMedicines(facts, TODAY),
     allergies: allergies.map((allergy, at) => {

@@ -39,6 +39,21 @@ const WHEN_NEEDED = /\b(?:prn|(?:as|when) (?:needed|required))\b/i;
 const FOR_AN_EPISODE = /\b(?:after|post.?op)\b/i;
 const FOR_GOOD = /long.term|lifelong|prophyla|maintenance|suppress/i;
 
+const ONCE = /\b(?:single|one.off|stat) dose\b/i;
+const DEPOT =
+  /\b(?:depot|monthly|long.acting|sublocade|buvidal|brixadi|vivitrol)\b/i;
+const ACTS_FOR_DAYS = { depot: 45, antibody: 180 };
+
+/** A single dose that is still at work. */
+const isStillActing = (
+  { action, excerpt, classes, date }: Dated<MedicineFact>,
+  today: string,
+) =>
+  action === 'given' &&
+  ((DEPOT.test(excerpt) && daysSince(date, today) <= ACTS_FOR_DAYS.depot) ||
+    (classes.includes('immunosuppressive biologic') &&
+      daysSince(date, today) <= ACTS_FOR_DAYS.antibody));
+
 const INR_ON_WARFARIN = 2;
 const DOSED_BY_INR = /\b(?:dose|dosing|range|target|therapeutic|clinic)\b/i;
 
@@ -76,7 +91,7 @@ function hasOnlyLapsed({ status, sources: [last] }: Medicine, use: Use) {
 }
 
 function isBareName(fact: Dated<MedicineFact>, today: string) {
-  if (fact.action !== 'mentioned') return false;
+  if (fact.action !== 'mentioned' || ONCE.test(fact.excerpt)) return false;
   const drugs = findDrugs(fact.excerpt);
   const own = drugs.find(({ name }) => name.toLowerCase() === fact.name);
   const sentence = { start: 0, end: fact.excerpt.length };
@@ -148,7 +163,11 @@ export function usesInRecord({
         facts: [fact],
       })),
     ...[...lastWords.values()]
-      .filter((fact) => mayGoOn(fact) && isBareName(fact, today))
+      .filter(
+        (fact) =>
+          isStillActing(fact, today) ||
+          (mayGoOn(fact) && isBareName(fact, today)),
+      )
       .map((fact) => ({
         ...describeDrug(fact, fact.excerpt),
         spans: [],
@@ -162,6 +181,8 @@ export function usesInRecord({
     .filter(
       ({ medicine, use }) =>
         mayStillBeTaken(medicine) ||
+        (medicine.status === 'completed' &&
+          isStillActing(medicine.sources[0]!, today)) ||
         (!isStale(medicine.lastSeen) && hasOnlyLapsed(medicine, use)),
     )
     .map(({ use }) => use);

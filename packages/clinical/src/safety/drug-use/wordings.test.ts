@@ -6,6 +6,35 @@ import { patientWith } from './test-patient.ts';
 
 /** allergy / reaction / severity | earlier entries | text */
 const ALLERGY_CONFLICTS = `
+| 2013-01-01 NKDA except codeine. | Codeine 30 mg.
+| 2013-01-01 Her only allergy is erythromycin. | Erythromycin 500 mg.
+| 2013-01-01 Ramipril recorded as an allergy. | Ramipril 5 mg.
+| 2013-01-01 Must never be given suxamethonium. | Suxamethonium 100 mg.
+| 2013-01-01 Skin test negative but reacted to the oral amoxicillin challenge with hives. | Amoxicillin 500 mg.
+Erythro / rash | | Erythromycin 500 mg.
+Other / rash with amoxicillin | | Amoxicillin 500 mg.
+| 2013-01-01 Given IV cefuroxime on the ward. Within minutes she was flushed, wheezy and her pressure crashed. | Cefuroxime 750 mg tds.
+| 2013-01-01 Acute pancreatitis three weeks into azathioprine, which was withdrawn. | Imuran 100 mg daily.
+| 2013-01-01 Cardiac arrest on induction, rocuronium later confirmed as the trigger. | Rocuronium 50 mg.
+| 2013-01-01 Neutrophils 0.1 on carbimazole, admitted with sepsis. Never to restart. | Carbimazole 20 mg.
+| 2013-01-01 Do not prescribe penicillins: nearly died after an injection as a child. | Amoxicillin 500 mg tds.
+| 2013-01-01 Trimethoprim started for UTI. ;; 2013-01-04 Widespread hives since starting the antibiotic. | Trimethoprim 200 mg bd.
+| 2013-01-01 Allergies checked with the carer: codeine, eggs. | Codeine 30 mg.
+| | Last time he had Keflex he came up in welts. Cellulitis. Cephalexin 500 mg qid.
+all the caines / collapse | | Bupivacaine 0.5% to the wound.
+Lidocaine / hives | | Ring block with 1% lido.
+Cefalexin / hives | | Cefotax 2 g qds.
+Iodine / blisters | | Socket packed with Alvogyl.
+Lidocaine / hives | | After lidocaine infiltration the lesion was excised.
+Lidocaine / hives | | The finger was numbed with lidocaine. Warned about numbness.
+Penicillin / rash | | Amoxicillin 500 mg tds. Admission advised, declined.
+Penicillin / rash | | Amoxicillin 1 g tds. Cultures before the first dose is given.
+Penicillin / rash | | Co-amoxiclav prescribed by ED, none taken so far; go ahead and start.
+Penicillin / rash | | Works as a vet, cat bite, Augmentin.
+Penicillin / rash | | She is for IV Tazocin. Avoid NSAIDs.
+Penicillin / rash | | Previously on doxycycline, now Augmentin.
+Ibuprofen / wheeze | | Suggested ibuprofen from the chemist, no prescription needed.
+Ibuprofen / wheeze | | His wife's naproxen is in the cupboard. Fine to use that.
 Ibuprofen / wheeze / severe | | ankle is sore no swelling let's do naproxen five hundred twice a day
 Penicillin / hives / moderate | | throat is red no exudate amoxicillin 500 mg three times a day
 Penicillin / hives / moderate | | Start amoxicillin, never taken it before.
@@ -181,6 +210,17 @@ Ondansetron / anaphylaxis / severe | | Zofran ODT prn.
 `;
 
 const NO_ALLERGY_CONFLICTS = `
+| 2013-01-01 Trimethoprim started for UTI. ;; 2013-01-04 Widespread hives since starting the antibiotic. | Doxycycline 100 mg od.
+| 2013-01-01 Blistering rash in T6 dermatome, shingles. Aciclovir started within 48 hours. | Aciclovir 800 mg five times daily.
+| 2013-01-01 Collapse with hypotension so amlodipine stopped. | Amlodipine 5 mg od.
+| 2013-01-01 Anaphylaxis during surgery. Testing positive to rocuronium; cefazolin and propofol negative. | Cefazolin 2 g at induction.
+| 2013-01-01 Hives on sertraline. ;; 2013-03-01 Hives went although she stayed on sertraline. Not a drug reaction. | Sertraline 100 mg.
+Penicillin / rash | | Out of hours issued amoxicillin 500 mg tds. Pharmacist spotted the allergy and it was never dispensed.
+Penicillin / rash | | Consultant letter recommends co-amoxiclav 625 mg tds. Not actioned, she is allergic.
+Penicillin / rash | | Usual prophylaxis is amoxicillin 2 g, but she is allergic so azithromycin 500 mg.
+Penicillin / rash | | Amoxicillin added to her allergy list.
+Penicillin / rash | | Her cat is having amoxicillin for a bite.
+Penicillin / rash | | Daughter wonders whether amoxicillin would be quicker. I explained it is unsafe for him.
 Ibuprofen / hives / moderate | | No OTC ibuprofen 400 mg.
 Ibuprofen / hives / moderate | | I don't think we'll use naproxen
 Penicillin / hives / moderate | | we're not going to give amoxicillin
@@ -322,6 +362,13 @@ Bee stings / anaphylaxis / severe | | Amoxicillin 500 tds.
 
 /** earlier entries | text */
 const DANGEROUS = `
+2026-12-28 Age 30. Serum hCG 900. | Isotretinoin 30 mg daily.
+2020-02-02 HLA-B*15:02 positive. | Carbamazepine 200 mg bd.
+2026-12-28 Creatinine 480. | Metformin 1 g bd.
+2026-12-28 Lisinopril 20 mg daily. | Stop lisinopril and start Entresto 24/26 tonight.
+2025-01-01 Microgynon 30 daily. ;; 2026-11-01 Left leg DVT confirmed. | Pill check. Continue Microgynon.
+2026-12-28 Amlodipine 10 mg od. | Simvastatin 80 mg nocte.
+2026-12-20 Buvidal 96 mg given. | Naltrexone 50 mg daily.
 | 2026-12-10 Hoping for twins, trying to conceive, on folic acid. | Start valproate 300 mg bd.
 2022-06-01 Warfarin for a mechanical valve. | Naproxen 500 bd 5/7.
 2026-11-20 INR 2.6, same dose. | Fluconazole 50 mg daily for a week.
@@ -439,6 +486,12 @@ const DANGEROUS = `
 `;
 
 const SAFE = `
+2026-12-28 Lisinopril 20 mg daily. | Stop lisinopril today, start Entresto 24/26 after 48 hours.
+2026-12-28 eGFR 22 | Gabapentin 100 mg nocte.
+2020-02-02 HLA-B*15:02 not detected. | Carbamazepine 200 mg bd.
+2026-12-28 Migraine, never any aura. | Start Rigevidon.
+2026-05-01 30 weeks pregnant. | Ramipril 2.5 mg.
+2026-12-28 Simvastatin 40 mg. | Clarithromycin 500 mg bd. Ran out of simvastatin in summer and has not taken it since.
 | 2026-12-01 20/40 vision in left eye, BP 130/80. | Start ramipril 2.5 mg.
 2020-01-01 DVT, apixaban. ;; 2020-07-01 Anticoagulation completed. | Naproxen 500 bd.
 2012-01-01 Viral rash and fever, Calpol given. | Paracetamol prn.

@@ -86,6 +86,21 @@ macrogol, polyethylene glycol allergen | macrogol, covid-19 vaccine, Depo-Prover
 neomycin | mmr vaccine, chickenpox vaccine | severe | it contains a trace of neomycin
 milk | Relvar, Trelegy, Anoro, Incruse, Breo | severe | the powder holds lactose with traces of milk protein
 yeast | hepatitis b vaccine, hpv vaccine | severe | it is made in yeast
+protamine | isophane insulin, biphasic insulin | allergic | it contains protamine
+alpha-gal | heparin product, pancreatin | severe | it is made from pigs
 shellfish | glucosamine | allergic | it is often made from shellfish
 fish | protamine, omega-3 fatty acids, icosapent ethyl | severe | it is made from fish
+`;
+
+/** How patients name a family by the ending that its members share: ending | classes. */
+export const ENDINGS = `
+cillin | penicillin
+sporin | cephalosporin
+mycin | macrolide, aminoglycoside, lincosamide, glycopeptide
+cycline | tetracycline antibiotic
+floxacin | fluoroquinolone
+caine | local anaesthetic
+pril | ace inhibitor
+prazole | proton pump inhibitor
+codone | opioid
 `;

@@ -4,7 +4,7 @@ oral anticoagulant | vitamin k antagonist, direct oral anticoagulant
 strong cyp3a4 inhibitor | clarithromycin, erythromycin, itraconazole, ketoconazole, voriconazole, posaconazole, ritonavir, nirmatrelvir, cobicistat, nefazodone
 enzyme inducer | rifampicin, rifabutin, rifapentine, carbamazepine, phenytoin, phenobarbital, primidone, st john's wort, enzalutamide, apalutamide
 rate-limiting calcium blocker | verapamil, diltiazem
-irreversible or reversible maoi | monoamine oxidase inhibitor, linezolid, methylthioninium chloride
+irreversible or reversible maoi | monoamine oxidase inhibitor, Emsam, procarbazine, linezolid, methylthioninium chloride
 serotonin reuptake blocker | ssri, snri, clomipramine, vortioxetine, vilazodone
 strong qt prolonger | amiodarone, dronedarone, sotalol, dofetilide, quinidine, disopyramide, procainamide, methadone, pimozide, thioridazine, arsenic trioxide, vandetanib
 qt prolonger | clarithromycin, erythromycin, azithromycin, moxifloxacin, levofloxacin, citalopram, escitalopram, haloperidol, droperidol, domperidone, ondansetron, chlorpromazine, ziprasidone, hydroxyzine, quinine, chloroquine, fluconazole, flecainide
@@ -41,6 +41,7 @@ export const STAND_INS: Record<string, string[]> = {
   diuretic: ['thiazide', 'loop diuretic'],
   'blood thinner': ['anticoagulant'],
   antiplatelet: ['aspirin'],
+  'p2y12 inhibitor': ['clopidogrel'],
   antidepressant: ['ssri'],
   antipsychotic: ['risperidone'],
   triptan: ['sumatriptan'],

@@ -4,13 +4,15 @@
  * drugs | with | gravity | what it risks | what shows it to be managed
  *
  * A comma means "or", and + means "and". A name is an ingredient, class, brand or group
- * (groups.ts), or a concept of the vocabulary. The gravities are explained in ../rules.ts.
+ * (groups.ts), a concept of the vocabulary, or a condition of implied-conditions.ts. A limit after a
+ * drug is its daily dose in mg. The gravities are explained in ../rules.ts.
  */
 export const WITH_DRUGS = `
 anticoagulant | nsaid | serious | major bleeding
 oral anticoagulant | oral anticoagulant | serious | major bleeding from double anticoagulation
 direct oral anticoagulant | heparin product, fondaparinux | serious | major bleeding from double anticoagulation
-oral anticoagulant | aspirin, p2y12 inhibitor | new | major bleeding
+oral anticoagulant | aspirin, prasugrel, ticagrelor | new | major bleeding
+oral anticoagulant | clopidogrel | new | major bleeding | percutaneous coronary intervention
 oral anticoagulant | thrombolytic | serious | major bleeding
 vitamin k antagonist | miconazole | never | a steep rise in INR, even from the gel
 vitamin k antagonist | metronidazole, tinidazole, fluconazole, voriconazole, itraconazole, ketoconazole, sulfamethoxazole, clarithromycin, erythromycin, ciprofloxacin, levofloxacin, moxifloxacin, ofloxacin, amiodarone, fluoropyrimidine | serious | a steep rise in INR, and bleeding | inr
@@ -42,7 +44,7 @@ theophylline, aminophylline | ciprofloxacin, norfloxacin, clarithromycin, erythr
 carbamazepine | strong cyp3a4 inhibitor, fluconazole, rate-limiting calcium blocker, isoniazid | new | carbamazepine toxicity | carbamazepine level
 phenytoin | fluconazole, miconazole, voriconazole, amiodarone, trimethoprim, isoniazid, cimetidine, fluoropyrimidine | new | phenytoin toxicity | phenytoin level
 valproate | carbapenem | never | a sudden fall in valproate levels, and seizures
-lamotrigine | valproate | new | raised lamotrigine levels, and severe rash
+lamotrigine | valproate | new | raised lamotrigine levels, and severe rash | lamotrigine<26
 lamotrigine | combined hormonal contraceptive | new | lower lamotrigine levels, and seizures
 clozapine | ciprofloxacin, fluvoxamine, erythromycin, clarithromycin | serious | clozapine toxicity | clozapine level
 clozapine | carbamazepine, sulfamethoxazole, carbimazole, chemotherapy | serious | agranulocytosis
@@ -106,15 +108,17 @@ opioid | benzodiazepine, gabapentinoid | minor | sedation and respiratory depres
 opioid | naltrexone, nalmefene | never | sudden opioid withdrawal, and loss of pain relief
 buprenorphine | methadone | new | sudden opioid withdrawal
 paracetamol | paracetamol | new | a paracetamol overdose
-sulfonylurea | miconazole, fluconazole, sulfamethoxazole, clarithromycin | new | severe hypoglycaemia | glucose
+sulfonylurea | miconazole, fluconazole, sulfamethoxazole, clarithromycin, levofloxacin | new | severe hypoglycaemia | glucose
 repaglinide | gemfibrozil, clopidogrel | serious | severe hypoglycaemia
 systemic retinoid | tetracycline antibiotic | never | intracranial hypertension
-disulfiram | metronidazole | serious | psychosis and confusion
+disulfiram | nitroimidazole | serious | psychosis and confusion
 fluoroquinolone | systemic corticosteroid | new | tendon rupture
 aminoglycoside | loop diuretic, cisplatin, amphotericin | minor | kidney and hearing damage | kidney function
 levodopa, ropinirole, pramipexole, rotigotine | dopamine blocker | serious | severe worsening of parkinsonism
 pyridostigmine | fluoroquinolone, aminoglycoside | new | a myasthenic crisis
 cholinesterase inhibitor | oxybutynin, tricyclic antidepressant | new | dangerous anticholinergic effects
+selegiline, rasagiline | stimulant | new | a hypertensive crisis
+desmopressin | thiazide, loop diuretic | new | severe hyponatraemia | sodium
 apomorphine | ondansetron | never | profound hypotension
 dofetilide | trimethoprim, verapamil, thiazide, cimetidine, ketoconazole, prochlorperazine, dolutegravir | never | torsades de pointes
 ganciclovir, valganciclovir | zidovudine | serious | bone marrow failure
@@ -124,6 +128,12 @@ ramelteon, pirfenidone | fluvoxamine | serious | dangerously high drug levels
 pimozide, thioridazine | ssri | serious | QT prolongation and torsades de pointes
 theophylline, aminophylline | enzyme inducer | new | loss of asthma control | theophylline level
 thiopurine | ribavirin | serious | bone marrow failure
+thiopurine | trimethoprim>399 | new | bone marrow failure | full blood count, pneumocystis prophylaxis, transplant
+calcineurin inhibitor | potassium-sparing diuretic | new | hyperkalaemia | potassium
+basal insulin | basal insulin | new | severe hypoglycaemia
+sulfonylurea | sulfonylurea | new | severe hypoglycaemia
+sildenafil>99 | doxazosin, prazosin, terazosin | new | profound hypotension
+enzyme inducer | Levonelle<2 | new | contraceptive failure
 methotrexate | nitrous oxide | new | methotrexate toxicity
 tnf inhibitor, jak inhibitor | tnf inhibitor, jak inhibitor, anakinra, abatacept, tocilizumab | new | serious infection
 p2y12 inhibitor | p2y12 inhibitor | new | major bleeding

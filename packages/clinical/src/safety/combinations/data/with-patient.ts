@@ -49,7 +49,7 @@ bupropion, tramadol, mefloquine | epilepsy | new | seizures
 bupropion | eating disorder, seizure, alcohol withdrawal | new | seizures
 mefloquine | depression, psychosis, bipolar disorder | new | severe psychiatric reactions
 thiopurine | tpmt deficiency | serious | bone marrow failure
-strong anticholinergic | acute angle-closure glaucoma, narrow angles, urinary retention, myasthenia gravis, dementia | new | dangerous anticholinergic effects
+strong anticholinergic | acute angle-closure glaucoma, narrow angles, urinary retention, post-void residual>200, myasthenia gravis, dementia | new | dangerous anticholinergic effects
 opioid | benzodiazepine + sleep apnoea, z-drug + sleep apnoea | new | respiratory depression | palliative care
 strong opioid | sleep apnoea | new | respiratory depression | cpap, palliative care
 benzodiazepine, strong opioid | respiratory failure, sleep apnoea + copd, obesity hypoventilation syndrome | new | respiratory depression
@@ -67,14 +67,14 @@ alendronic acid, risedronate, ibandronic acid | oesophageal stricture, achalasia
 loperamide | clostridioides difficile | new | toxic megacolon
 tnf inhibitor, jak inhibitor | tuberculosis, multiple sclerosis | new | reactivation of the disease
 beta blocker, tricyclic antidepressant, stimulant | phaeochromocytoma | new | a hypertensive crisis | alpha blocker
-nitrate, pde5 inhibitor | aortic stenosis, hypertrophic cardiomyopathy | new | severe hypotension and collapse
+nitrate, pde5 inhibitor | aortic stenosis, hypertrophic cardiomyopathy, right ventricular infarction | new | severe hypotension and collapse
 stimulant | ischaemic heart disease, myocardial infarction, cardiomyopathy, blood pressure>179 | new | arrhythmia and myocardial infarction
 mirabegron, venlafaxine, triptan | blood pressure>179 | serious | a hypertensive crisis
 benzodiazepine, z-drug, strong opioid | ever hepatic encephalopathy | new | coma | palliative care
 benzodiazepine, z-drug | cirrhosis | new | hepatic encephalopathy | palliative care, alcohol withdrawal
 ssri, snri, tricyclic antidepressant | bipolar disorder | new | mania | lithium, valproate, antipsychotic, lamotrigine
 antipsychotic | ever neuroleptic malignant syndrome | new | its return
-intravenous iron, ferrous sulfate, ferrous fumarate, ferrous gluconate | haemochromatosis | new | iron overload
+intravenous iron, ferrous sulfate, ferrous fumarate, ferrous gluconate | haemochromatosis, ferritin>1000 | new | iron overload
 anticoagulant, thrombolytic | gastrointestinal bleeding + haemoglobin<100 | new | major bleeding
 oestrogen | cirrhosis, liver failure | new | liver injury | transdermal
 desmopressin | heart failure | serious | fluid overload and hyponatraemia
@@ -87,28 +87,43 @@ jak inhibitor, tamoxifen | ever venous thromboembolism | new | venous thrombosis
 romosozumab, strontium ranelate | myocardial infarction, stroke | new | myocardial infarction and stroke
 natalizumab | ever progressive multifocal leukoencephalopathy | never | its return
 oral anticoagulant, p2y12 inhibitor, thrombolytic, fondaparinux, enoxaparin>60 | neuraxial block | serious | a spinal haematoma
-thrombolytic | gastrointestinal bleeding, aortic dissection, brain tumour, blood pressure>185, inr>1.7 | new | major bleeding
+thrombolytic | gastrointestinal bleeding, aortic dissection, brain tumour, brain surgery, blood pressure>185, inr>1.7 | new | major bleeding
 ergometrine | pre-eclampsia, hypertension, gestational hypertension, blood pressure>139 | serious | a hypertensive crisis and stroke
 carboprost, adenosine | asthma | new | severe bronchospasm
-misoprostol | pregnancy + nsaid | serious | miscarriage
+misoprostol | pregnancy | new | miscarriage | mifepristone, termination of pregnancy, pregnancy loss, labour, postpartum haemorrhage
+abacavir | hla-b*57:01 | never | a severe hypersensitivity reaction
+carbamazepine, oxcarbazepine, eslicarbazepine, phenytoin | hla-b*15:02 | serious | Stevens-Johnson syndrome
+allopurinol | hla-b*58:01 | serious | Stevens-Johnson syndrome
+clozapine, theophylline, aminophylline | stopping smoking | serious | toxic drug levels | clozapine level, theophylline level
 hormone replacement therapy | stroke, myocardial infarction | new | stroke and thrombosis | transdermal
 medroxyprogesterone, desogestrel, etonogestrel, progestogen-only pill | breast cancer | new | growth or return of the cancer
 tricyclic antidepressant | brugada syndrome, complete heart block, second-degree heart block | new | fatal arrhythmia | pacemaker
 beta blocker | cardiogenic shock, vasospastic angina | new | circulatory collapse or coronary spasm
 domperidone, prucalopride, stimulant laxative, loperamide, naloxegol | bowel obstruction | new | perforation
-loperamide, co-phenotrope | toxic megacolon, dysentery | new | toxic megacolon
+loperamide, co-phenotrope | toxic megacolon, dysentery, severe colitis | new | toxic megacolon
 tropicamide, cyclopentolate, topiramate | acute angle-closure glaucoma, narrow angles | new | acute glaucoma
 valproate | urea cycle disorder, mitochondrial disease | serious | liver failure and encephalopathy
 suxamethonium | muscular dystrophy, motor neurone disease, spinal cord injury, potassium>5.5 | new | hyperkalaemic cardiac arrest
 mivacurium | ever suxamethonium apnoea | never | prolonged paralysis
 nitrous oxide | vitamin b12 deficiency | new | spinal cord damage | vitamin b12 supplement
 disulfiram | ischaemic heart disease, heart failure, psychosis, cirrhosis | new | a severe reaction
-paracetamol>3000 | cirrhosis, liver failure, weight<45 | new | liver injury
+paracetamol>3000 | cirrhosis, liver failure, weight<45, alanine aminotransferase>300 | new | liver injury
 agomelatine, duloxetine, isoniazid, pyrazinamide, dronedarone, tolvaptan | cirrhosis, liver failure | new | liver failure
 statin | decompensated cirrhosis, liver failure | new | liver injury
 teriparatide | osteosarcoma, bone metastases | new | bone cancer
 dopamine agonist | gambling disorder | new | compulsive behaviour
 stimulant | psychosis | new | psychosis
+nsaid | gastric bypass | new | a marginal ulcer | proton pump inhibitor
+renin-angiotensin blocker, aminoglycoside, potassium-sparing diuretic | acute kidney injury | new | further kidney injury | kidney function
+sglt2 inhibitor | ever fournier's gangrene | new | its return
+bisphosphonate, denosumab | osteonecrosis of the jaw | new | further bone damage
+aminopenicillin | glandular fever | new | a widespread rash
+aminoglycoside | mt-rnr1 variant | serious | permanent deafness
+codeine, tramadol | ultrarapid metabolism | serious | respiratory depression
+combined hormonal contraceptive | childbirth, caesarean section | new | venous thrombosis in the weeks after a birth
+amitriptyline>49, dosulepin | suicide attempt, overdose | new | a fatal overdose
+phentermine, orlistat | anorexia nervosa, body mass index<18.5 | new | dangerous weight loss
+prednisolone>15, prednisone>15 | systemic sclerosis | new | a renal crisis
 eluxadoline | cholecystectomy, ever pancreatitis | serious | pancreatitis
 `;
 
@@ -121,7 +136,7 @@ nsaid | chronic kidney disease, egfr<60 | minor | kidney injury
 dabigatran, methotrexate, lithium, glibenclamide, aldosterone antagonist, amiloride, bisphosphonate, fibrate, baclofen | egfr<30 | serious | build-up and toxicity
 rivaroxaban, edoxaban | egfr<15 | serious | build-up and bleeding
 morphine, codeine, dihydrocodeine, pethidine, digoxin, colchicine, aminoglycoside, sulfamethoxazole, trimethoprim, gabapentinoid, valaciclovir, duloxetine, sotalol, potassium chloride, phosphate enema, gadolinium contrast, iodinated contrast | egfr<30 | new | toxicity in kidney failure | gabapentin<301, pregabalin<76, digoxin<0.07, valaciclovir<1001, colchicine<0.61
-dofetilide, fondaparinux, amantadine, acetazolamide, potassium citrate, magnesium hydroxide, cisplatin, capecitabine, exenatide, enoxaparin>119, aciclovir>2400, allopurinol>299, tramadol>200 | egfr<30 | new | toxicity in kidney failure
+dofetilide, fondaparinux, amantadine, acetazolamide, potassium citrate, magnesium hydroxide, cisplatin, capecitabine, exenatide, tenofovir>200, enoxaparin>119, aciclovir>2400, allopurinol>299, tramadol>200 | egfr<30 | new | toxicity in kidney failure
 metformin>1999 | egfr<45 | new | lactic acidosis
 digoxin | digoxin level>2 | serious | digoxin toxicity
 lithium | lithium level>1.2 | serious | lithium toxicity
@@ -140,6 +155,8 @@ renin-angiotensin blocker, trimethoprim | potassium>5.9 | serious | dangerous hy
 potassium-sparing diuretic, potassium chloride, renin-angiotensin blocker, trimethoprim | potassium>5.4 | new | dangerous hyperkalaemia
 potassium-sparing diuretic | potassium>5 | new | hyperkalaemia | potassium
 digoxin, strong qt prolonger, thiazide | potassium<3 | serious | arrhythmia | potassium chloride
+qt prolonger | potassium<3 | new | torsades de pointes | potassium chloride, ecg
+chemotherapy | neutrophils<1, platelets<50 | new | bone marrow failure
 loop diuretic, thiazide | digoxin + potassium<3.3 | new | digoxin toxicity | potassium chloride
 thiazide, desmopressin, ssri, carbamazepine | sodium<130 | new | severe hyponatraemia
 thiazide, desmopressin | sodium<126 | serious | severe hyponatraemia
@@ -171,7 +188,8 @@ export const LASTS_DAYS: Record<string, number> = {
   dialysis: 1095,
   'lactic acidosis': 30,
   'bowel obstruction': 14,
-  'urinary retention': 90,
+  'urinary retention': 365,
+  'stopping smoking': 30,
   'respiratory failure': 365,
   'clostridioides difficile': 60,
   'heart rate': 30,
@@ -182,6 +200,17 @@ export const LASTS_DAYS: Record<string, number> = {
   haemoglobin: 30,
   'creatine kinase': 30,
   inr: 7,
+  seizure: 730,
+  'alcohol withdrawal': 30,
+  ferritin: 180,
+  'glandular fever': 21,
+  childbirth: 21,
+  'caesarean section': 21,
+  'brain surgery': 90,
+  'suicide attempt': 180,
+  overdose: 180,
+  'severe colitis': 21,
+  'right ventricular infarction': 7,
   creatinine: 365,
   'human chorionic gonadotropin': 60,
   'neuraxial block': 1,

@@ -32,7 +32,8 @@ ibu | ibuprofen
 diclo | diclofenac
 indo | indometacin
 oxy | oxycodone
-morph | morphine
+fq, fqs | fluoroquinolone
+morph, morphia | morphine
 diamorph | diamorphine
 dilt | diltiazem
 amio | amiodarone
@@ -79,6 +80,7 @@ hepsal, hep-lock | heparin, topical preparation
 lipiodol | iodinated contrast
 gado | gadolinium contrast
 sevo | sevoflurane
+nitro paste, nitropaste, nitro drip, nitro gtt, sl nitro | glyceryl trinitrate
 poppers, amyl nitrite | nitrate
 losalt, lo-salt, nosalt, potassium salt substitutes, potassium salt substitute, salt substitutes, salt substitute | potassium chloride
 cystopurin, effercitrate | potassium citrate
