@@ -25,11 +25,13 @@ export async function withinTimeLimit<Result>(
     TIME_LIMIT_MS,
   );
   const signal = AbortSignal.any([outer, controller.signal]);
-  const aborted = once(signal, 'abort').then(() => {
+  async function aborted(): Promise<never> {
+    await once(signal, 'abort');
     throw signal.reason;
-  });
+  }
   try {
-    return await Promise.race([aborted, work(signal)]);
+    // A throw before the race began would leave `aborted` to reject unheard.
+    return await Promise.race([aborted(), Promise.resolve(signal).then(work)]);
   } finally {
     clearTimeout(timer);
     // Node keeps a combined signal that has a listener, and with it the result, until it aborts.
