@@ -67,12 +67,19 @@ export const Patient = z.object({
 });
 export type Patient = z.infer<typeof Patient>;
 
+/** Letters that Unicode does not take apart into a plain one and its accent. */
+// prettier-ignore
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i',
+};
+
 /** A name's words without case, accents or punctuation. */
 export const nameWords = (name: string) =>
   name
     .normalize('NFKD')
     .replace(/[\p{M}'’]/gu, '')
     .toLowerCase()
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .match(/[\p{L}\p{N}]+/gu) ?? [];
 
 export const sameName = (a: string, b: string) =>

@@ -18,15 +18,22 @@ export const pageOf = <Row extends { id: string }>(
   nextCursor: rows.length > limit ? rows[limit - 1]!.id : undefined,
 });
 
-/** The page of an ordered list of ids that follows `cursor`. */
+/** Where the last item shown has since left the list, the next has moved up into its place. */
+function startAfter(ids: string[], cursor: string) {
+  const [, id = '', position] = /^(.+)@(\d+)$/.exec(cursor) ?? [];
+  return ids.indexOf(readCursor(id)!) + 1 || Number(position);
+}
+
+/** The page of an ordered list of ids that follows `cursor`, which here also holds a position. */
 export function pageOfIds(
   ids: string[],
   { cursor, limit }: { cursor?: string; limit: number },
 ) {
-  const start = ids.indexOf(readCursor(cursor) ?? '') + 1;
-  const page = ids.slice(start, start + limit);
-  const more = ids.length > start + limit;
-  return { ids: page, nextCursor: more ? page.at(-1) : undefined };
+  const start = cursor === undefined ? 0 : startAfter(ids, cursor);
+  const end = start + limit;
+  const nextCursor =
+    ids.length > end ? `${ids[end - 1]}@${end - 1}` : undefined;
+  return { ids: ids.slice(start, end), nextCursor };
 }
 
 export const inOrderOf = <Row extends { id: string }>(

@@ -29,6 +29,12 @@ test('search ignores case, accents, spacing and name order, and pages in name or
   expect(await names({ cursor: nextCursor })).toEqual(['Zoë van der Berg']);
 });
 
+test('letters with a stroke, and ligatures, are found as they are typed without', async () => {
+  const { patient } = await newRecord(me, { fullName: 'Michał Sørensen-Weiß' });
+  const query = { q: 'michal sorensen weiss' };
+  expect((await me.call('listPatients', { query })).items).toEqual([patient]);
+});
+
 test('an edit retires an allergy, and never one that the editor has not seen', async () => {
   const latex = { substance: 'Latex', reaction: 'Rash', severity: 'mild' };
   const { patient, params } = await newRecord(me, { allergies: [latex] });
