@@ -7,7 +7,8 @@ import {
 } from '@clinical-record/contract';
 import { audit } from '../accounts/index.ts';
 import { lockActiveMembers } from '../escalation/escalations.ts';
-import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
+import { followUp } from '../escalation/follow-up.ts';
+import { newMedicineConcerns } from '../escalation/medicine-concerns.ts';
 import { AppError, type Scope } from '../platform/index.ts';
 import { insertEntry } from '../record/entries.ts';
 import type { Transact } from '../record/services.ts';

@@ -8,9 +8,9 @@ import type {
 import { checkByRules, notice, ranked } from '../escalation/findings.ts';
 import { isHistory } from '../escalation/follow-up.ts';
 import {
+  bearsOnCurrentMedicine,
   concernsMedicine,
-  namesCurrentMedicine,
-} from '../escalation/overtaken.ts';
+} from '../escalation/medicine-concerns.ts';
 import type { Chart } from '../record/chart.ts';
 import { bodyOf } from './body.ts';
 import type { Composed } from './compose.ts';
@@ -35,7 +35,7 @@ export interface Review {
   newInRecord: Citation[];
 }
 
-/** Quoting old history raises no alarm, unless a medicine in it is still taken. */
+/** Quoting old history raises no alarm, unless it bears on a medicine that is still taken. */
 function withoutEchoes(findings: Finding[], kept: Kept, chart: Chart) {
   const echoes = kept.restated.filter(({ sources }) =>
     sources.every(({ date }) => isHistory(date, chart.today)),
@@ -47,7 +47,7 @@ function withoutEchoes(findings: Finding[], kept: Kept, chart: Chart) {
       spans.every((span) => echoes.some((echo) => overlaps(echo, span)));
     if (!echoed) return finding;
     if (!concernsMedicine(finding)) return [];
-    if (namesCurrentMedicine(chart, finding)) return finding;
+    if (bearsOnCurrentMedicine(chart, finding)) return finding;
     return finding.flag === 'Allergy conflict'
       ? {
           ...finding,

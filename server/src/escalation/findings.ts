@@ -3,7 +3,7 @@ import {
   type SafetyFinding,
 } from '@clinical-record/clinical/safety';
 import type { Finding, Flag } from '@clinical-record/contract';
-import { readAside } from '../indexing/long-text.ts';
+import { LONG_TEXT, readAside } from '../indexing/long-text.ts';
 import type { Chart } from '../record/chart.ts';
 import { citeAllergy, citeFact, distinctCitations } from '../record/cite.ts';
 import type { RecordServices } from '../record/services.ts';
@@ -75,8 +75,14 @@ export const checkByRules = (chart: Chart, text: string) =>
 
 /** The same outside a transaction, where a long text need not hold up other requests. */
 export async function checkByRulesAside(chart: Chart, text: string) {
-  const { age, sex, today, allergies, facts, medicines } = safetyContext(chart);
-  const context = { age, sex, today, allergies, facts, medicines };
+  if (text.length <= LONG_TEXT) return checkByRules(chart, text);
+  // Passages and vectors are not worth copying to another process.
+  const entries = chart.entries.map(({ id, body, date }) => ({
+    id,
+    body,
+    date,
+  }));
+  const context = { ...safetyContext(chart), entries };
   const found = await readAside(text, 'checkText', text, context);
   return found.map((each) => toFinding(chart, text, each));
 }
@@ -101,12 +107,14 @@ export async function checkByMeaning(
   }
 }
 
-export const checkFully = async (
+export async function checkFully(
   chart: Chart,
   text: string,
   services: RecordServices,
-) =>
-  ranked([
-    ...checkByRules(chart, text),
-    ...(await checkByMeaning(chart, text, services)),
+) {
+  const [byMeaning, byRules] = await Promise.all([
+    checkByMeaning(chart, text, services),
+    checkByRulesAside(chart, text),
   ]);
+  return ranked([...byRules, ...byMeaning]);
+}

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { LONG_TEXT } from '../indexing/long-text.ts';
 import { serverForTests } from '../testing/index.ts';
-import { newRecord } from '../testing/record.ts';
+import { daysAgo, newRecord } from '../testing/record.ts';
 
 const server = await serverForTests();
 const me = await server.practice();
@@ -55,6 +56,16 @@ test('a routine escalation from history does not stand in for the same finding t
   ]);
 });
 
+test('a result that was misdated as history becomes urgent once amended to today', async () => {
+  const record = await newRecord(me);
+  const { id, body } = await record.type(HIGH_POTASSIUM, 365);
+  await me.call('amendEntry', {
+    params: { id },
+    body: { body, occurredAt: daysAgo(0), reason: 'Wrong year' },
+  });
+  expect((await record.escalations())[0].urgency).toBe('now');
+});
+
 test('a new allergy re-checks current medicines and pending drafts', async () => {
   const record = await newRecord(me);
   const started = await record.type('Start ramipril 5 mg once daily.', 100);
@@ -85,6 +96,50 @@ test('a new result re-checks current medicines', async () => {
   const [{ findings }] = await record.escalations();
   expect(findings.map(({ reason }) => reason).join()).toMatch(/metformin/i);
 });
+
+test('an old result that makes a medicine unsafe stays open for as long as it does', async () => {
+  const record = await newRecord(me);
+  await record.type('Start metformin 1 g twice daily.', 300);
+  await record.type('eGFR 24 mL/min', 45);
+  await record.type('Ear wax removed.', 2);
+  expect(await record.escalations()).toHaveLength(1);
+
+  await record.type('Stop metformin.');
+  expect(await record.escalations()).toEqual([]);
+});
+
+test('an allergy found in an old letter stays open while the drug is taken', async () => {
+  const record = await newRecord(me);
+  await record.type('Start ramipril 5 mg once daily.', 100);
+  await record.type('Allergic to lisinopril (angioedema).', 2000);
+  await record.type('Ear wax removed.');
+  expect(await record.escalations()).toHaveLength(1);
+});
+
+test("yesterday's prescription is flagged, although a note has followed it", async () => {
+  const record = await newRecord(me, {
+    allergies: [{ substance: 'Penicillin', severity: 'severe' }],
+  });
+  await record.type('Ear wax removed.');
+  const entry = await record.type('Start amoxicillin 500 mg tds.', 1);
+  expect(entry.flags).toEqual(['Allergy conflict']);
+});
+
+test.each([
+  ['short', ''],
+  ['long', ' '.repeat(LONG_TEXT)],
+])(
+  'a %s typed note is checked against what the history only implies',
+  async (_, padding) => {
+    const record = await newRecord(me);
+    await record.type('Headaches are preceded by zigzag lines.', 200);
+    const text = `Start Microgynon 30 once daily.${padding}\nReview in May.`;
+    const body = { patientId: record.patient.id, text };
+    const { flags } = await me.call('checkText', { body });
+    expect(flags).toEqual(['Dangerous combination']);
+    expect(await record.type(text)).toMatchObject({ flags });
+  },
+);
 
 test('"Can I start…?" is answered by the checks, with their sources', async () => {
   const record = await newRecord(me);

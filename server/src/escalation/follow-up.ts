@@ -1,43 +1,24 @@
-import { checkMedicines } from '@clinical-record/clinical/safety';
 import type { Finding, Urgency } from '@clinical-record/contract';
 import { eq } from 'drizzle-orm';
 import type { Scope } from '../platform/index.ts';
 import type { Chart, ChartEntry } from '../record/chart.ts';
+import { dayOf } from '../record/entries.ts';
 import {
   lockActiveMembers,
   lockOpenEscalations,
   moveEscalation,
   raiseEscalation,
 } from './escalations.ts';
-import { ranked, toFinding } from './findings.ts';
+import { ranked } from './findings.ts';
 import { isOvertaken } from './overtaken.ts';
-import { daysBetween, safetyContext } from './safety-context.ts';
-import { escalations } from './tables.ts';
+import { daysBetween } from './safety-context.ts';
+import { escalations, type EscalationRow } from './tables.ts';
 
 /** Text older than this at filing is history being entered, and no news. */
 const NEWS_DAYS = 30;
 
 export const isHistory = (date: string | undefined, today: string) =>
   !date || daysBetween(date, today) > NEWS_DAYS;
-
-const concernsAbout = (chart: Chart) =>
-  checkMedicines(safetyContext(chart)).map((found) =>
-    toFinding(chart, '', found),
-  );
-
-/** What a change to the record has made unsafe about the current medicines, beyond what was `shown`. */
-export function newMedicineConcerns(
-  before: Chart,
-  after: Chart,
-  shown: Finding[] = [],
-) {
-  const now = concernsAbout(after).filter(({ escalate }) => escalate);
-  if (now.length === 0) return now;
-  const known = new Set(
-    [...concernsAbout(before), ...shown].map(({ key }) => key),
-  );
-  return now.filter(({ key }) => !known.has(key));
-}
 
 function urgencyOf(findings: Finding[], fromHistory: boolean): Urgency {
   if (fromHistory) return 'routine';
@@ -53,6 +34,13 @@ interface Change {
 }
 
 const concern = ({ key, reason }: Finding) => `${key} ${reason}`;
+
+/** The old entry that raised it. An upload that has since been dated as recent is none. */
+function historyBehind(row: EscalationRow, { entryById }: Chart) {
+  const source = row.fromHistory && entryById.get(row.entryId!);
+  const raisedOn = dayOf(row.createdAt.toISOString());
+  return source && isHistory(source.date, raisedOn) ? source : undefined;
+}
 
 /**
  * Findings with no draft behind them go to whoever added the text, once.
@@ -70,7 +58,7 @@ export async function followUp(scope: Scope, change: Change) {
   const ofPatient = eq(escalations.patientId, patientId);
   for (const row of await lockOpenEscalations(scope, ofPatient)) {
     const { findings } = scope.open(row.id, row.details);
-    const source = row.fromHistory && chart.entryById.get(row.entryId!);
+    const source = historyBehind(row, chart);
     if (source && findings.every((each) => isOvertaken(chart, source, each)))
       await moveEscalation(scope, row, {
         action: 'resolved',

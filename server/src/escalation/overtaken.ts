@@ -1,23 +1,14 @@
-import { drugIdsOf, findDrugs } from '@clinical-record/clinical/drugs';
 import { overlaps } from '@clinical-record/clinical/text';
 import type { Finding } from '@clinical-record/contract';
 import type { Chart, ChartEntry } from '../record/chart.ts';
+import {
+  bearsOnCurrentMedicine,
+  concernsMedicine,
+} from './medicine-concerns.ts';
 import { daysBetween } from './safety-context.ts';
 
 /** Once the record has run on this long past a result, it is history. */
 const RESULT_SETTLES_DAYS = 90;
-
-export const concernsMedicine = ({ flag }: Finding) =>
-  flag.startsWith('Allergy') || flag === 'Dangerous combination';
-
-export function namesCurrentMedicine(chart: Chart, { spans }: Finding) {
-  const named = spans.flatMap(({ text }) => findDrugs(text).flatMap(drugIdsOf));
-  return chart.medicines.some(
-    ({ status, ingredients, name }) =>
-      status === 'current' &&
-      [name, ...ingredients].some((id) => named.includes(id)),
-  );
-}
 
 function wasRepeated(finding: Finding, entry: ChartEntry, later: ChartEntry[]) {
   const testsIn = (facts: ChartEntry['facts']) =>
@@ -36,7 +27,7 @@ export function isOvertaken(chart: Chart, entry: ChartEntry, finding: Finding) {
   const { date } = entry;
   const later = chart.entries.filter((e) => date && e.date && e.date > date);
   if (!date || later.length === 0) return false;
-  if (concernsMedicine(finding)) return !namesCurrentMedicine(chart, finding);
+  if (concernsMedicine(finding)) return !bearsOnCurrentMedicine(chart, finding);
   if (daysBetween(date, later.at(-1)!.date!) > RESULT_SETTLES_DAYS) return true;
   return finding.flag === 'Critical result'
     ? wasRepeated(finding, entry, later)

@@ -5,8 +5,19 @@ import type { Chart } from '../record/chart.ts';
 export const daysBetween = (earlier: string, later: string) =>
   (Date.parse(later) - Date.parse(earlier)) / DAY;
 
-export const safetyContext = (chart: Chart): SafetyContext => ({
-  ...chart,
-  age: Math.max(0, daysBetween(chart.patient.dob, chart.today)) / 365.25,
-  sex: chart.patient.sex,
+export const safetyContext = ({
+  patient,
+  today,
+  allergies,
+  facts,
+  medicines,
+  entries,
+}: Chart): Required<SafetyContext> => ({
+  age: Math.max(0, daysBetween(patient.dob, today)) / 365.25,
+  sex: patient.sex,
+  today,
+  allergies,
+  facts,
+  medicines,
+  entries,
 });

@@ -14,7 +14,7 @@ export interface ChartEntry {
   body: string;
   /** YYYY-MM-DD. Absent on an upload whose date nobody has confirmed. */
   date?: string;
-  /** The record's version when it was filed. */
+  /** The record's version when it was filed or, for an upload, dated. */
   filedIn: number;
   documentId?: string;
   vitals?: Vitals & { takenAt: string };

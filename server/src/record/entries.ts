@@ -88,7 +88,7 @@ export async function updateEntry(
   scope: Scope,
   { id, patientId }: Pick<EntryRow, 'id' | 'patientId'>,
   change: Partial<
-    Pick<EntryRow, 'status' | 'correction' | 'text' | 'day'>
+    Pick<EntryRow, 'status' | 'correction' | 'text' | 'day' | 'filedIn'>
   > = {},
 ) {
   const changedIn = await nextRecordVersion(scope, patientId);

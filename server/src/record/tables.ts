@@ -97,7 +97,7 @@ export const entries = practiceTable(
     /** History runs by `day`, then `at`, then `filedIn`. */
     day: date().notNull(),
     at: moment().notNull(),
-    /** The record's version when it was filed, and when it or its index last changed. */
+    /** The record's version when it was filed or dated, and when it or its index last changed. */
     filedIn: integer().notNull(),
     changedIn: integer().notNull(),
     approvedBy: uuid().notNull(),

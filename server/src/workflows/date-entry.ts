@@ -1,4 +1,5 @@
-import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
+import { followUp } from '../escalation/follow-up.ts';
+import { newMedicineConcerns } from '../escalation/medicine-concerns.ts';
 import { extractIndex } from '../indexing/entry-index.ts';
 import { readAside } from '../indexing/long-text.ts';
 import { AppError, type Scope } from '../platform/index.ts';
@@ -47,6 +48,8 @@ export async function dateEntry(
   await updateEntry(scope, entry, {
     text: scope.seal(entry.id, text),
     day: date,
+    // Drafts written before now have not read its facts.
+    filedIn: before.version + 1,
   });
 
   const chart = await charts.load(scope, patientId);

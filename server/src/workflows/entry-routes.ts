@@ -2,8 +2,10 @@ import type { Amendment } from '@clinical-record/contract';
 import { readPeople } from '../accounts/index.ts';
 import { whatWasKept } from '../drafting/kept.ts';
 import { vitalsIn } from '../drafting/vitals-in.ts';
-import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
+import { followUp, isHistory } from '../escalation/follow-up.ts';
+import { newMedicineConcerns } from '../escalation/medicine-concerns.ts';
 import type { Routes, Scope } from '../platform/index.ts';
+import { findDocument, updateDocument } from '../record/documents/index.ts';
 import {
   assertCurrent,
   dayOf,
@@ -28,18 +30,21 @@ async function amendmentOf(
     sections: [{ heading: '', text: body }],
   });
   const sameText = body === old.body.trim();
+  const date = occurredAt ? dayOf(occurredAt) : old.date;
+  const today = dayOf(scope.now.toISOString());
+  const provesRecent = isHistory(old.date, today) && !isHistory(date, today);
   return {
     amends,
     patientId: amends.patientId,
     kind: amends.kind,
     documentId: amends.documentId ?? undefined,
-    known: origin.findings,
+    known: provesRecent ? [] : origin.findings,
     origin: { statements, citations },
     text: {
       title: title ?? old.title,
       body,
       occurredAt: occurredAt ?? old.occurredAt,
-      date: occurredAt ? dayOf(occurredAt) : old.date,
+      date,
       reportFormat: old.reportFormat,
       restated: restatements,
       pages: sameText ? old.pages : undefined,
@@ -69,6 +74,11 @@ export const entryRoutes: Routes<RecordServices> = {
     return fileEntry(filing, inPractice, services, async (scope, entry) => {
       const { reason } = body;
       await withdrawEntry(scope, id, { reason, byId, amendedBy: entry.id });
+      if (entry.documentId) {
+        const document = await findDocument(scope, entry.documentId);
+        const { date } = filing.text;
+        await updateDocument(scope, document, document.state, { date });
+      }
       return viewEntryDetail(scope, entry);
     });
   },

@@ -5,11 +5,11 @@ import {
   checkByRulesAside,
   ranked,
 } from '../escalation/findings.ts';
+import { followUp, isHistory } from '../escalation/follow-up.ts';
 import {
-  followUp,
-  isHistory,
+  concernsMedicine,
   newMedicineConcerns,
-} from '../escalation/follow-up.ts';
+} from '../escalation/medicine-concerns.ts';
 import { isOvertaken } from '../escalation/overtaken.ts';
 import { prepareIndex } from '../indexing/entry-index.ts';
 import { LONG_TEXT } from '../indexing/long-text.ts';
@@ -43,12 +43,11 @@ export async function fileEntry<Result>(
   const { charts, models } = services;
   const { patientId, approvedBy: byId } = fields;
   const read = await inPractice((scope) => charts.load(scope, patientId));
+  const isNews = !isHistory(text.date, read.today);
   const [index, byRules, byMeaning] = await Promise.all([
     prepareIndex(text, models),
     checkByRulesAside(read, text.body),
-    isHistory(text.date, read.today)
-      ? []
-      : checkByMeaning(read, text.body, services),
+    isNews ? checkByMeaning(read, text.body, services) : [],
   ]);
   let checked = { version: read.version, byRules };
 
@@ -77,7 +76,12 @@ export async function fileEntry<Result>(
         ? checked.byRules
         : checkByRules(before, text.body);
     const all = ranked([...current, ...byMeaning]);
-    const findings = all.filter((each) => !isOvertaken(before, asEntry, each));
+    // The record cannot yet say what this text does to the medicines.
+    const findings = all.filter(
+      (each) =>
+        (isNews && concernsMedicine(each)) ||
+        !isOvertaken(before, asEntry, each),
+    );
     const entry = await insertEntry(
       scope,
       {
@@ -91,7 +95,7 @@ export async function fileEntry<Result>(
 
     const after = await charts.load(scope, patientId);
     const filed = after.entryById.get(entry.id)!;
-    const isNew = ({ key, reason }: Finding) =>
+    const isUntold = ({ key, reason }: Finding) =>
       !known.some((other) => other.key === key && other.reason === reason);
     await followUp(scope, {
       chart: after,
@@ -99,7 +103,7 @@ export async function fileEntry<Result>(
       entry: filed,
       findings: [
         ...all.filter(
-          (each) => isNew(each) && !isOvertaken(after, filed, each),
+          (each) => isUntold(each) && !isOvertaken(after, filed, each),
         ),
         ...newMedicineConcerns(before, after, all),
       ],

@@ -1,7 +1,8 @@
 import { sameName } from '@clinical-record/contract';
 import { inArray } from 'drizzle-orm';
 import { audit } from '../accounts/index.ts';
-import { followUp, newMedicineConcerns } from '../escalation/follow-up.ts';
+import { followUp } from '../escalation/follow-up.ts';
+import { newMedicineConcerns } from '../escalation/medicine-concerns.ts';
 import { AppError, type Routes } from '../platform/index.ts';
 import { inOrderOf, pageOfIds } from '../platform/paging.ts';
 import { setAllergies } from '../record/allergies.ts';

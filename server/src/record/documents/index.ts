@@ -20,12 +20,12 @@ type Row = typeof documents.$inferSelect;
 export type StoredDocument = Omit<Row, 'details'> & {
   details: DocumentDetails;
   /** The entry that now holds its text. An amendment replaces it, and "entered in error" leaves none. */
-  entry: { id: string; day: string } | null;
+  entry: { id: string } | null;
 };
 
 async function select(scope: Scope, which?: SQL): Promise<StoredDocument[]> {
   const rows = await scope.tx
-    .select({ row: documents, entry: { id: entries.id, day: entries.day } })
+    .select({ row: documents, entry: { id: entries.id } })
     .from(documents)
     .leftJoin(
       entries,

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { fixture, pdfOf } from '../../models/fixtures/index.ts';
 import { serverForTests } from '../../testing/index.ts';
+import { daysAgo, whenWritten } from '../../testing/record.ts';
 
 const server = await serverForTests();
 
@@ -124,6 +125,54 @@ test('an upload gets the safety checks', async () => {
   );
   const [entry] = await items('listEntries');
   expect(entry.flags).toContain('Allergy conflict');
+});
+
+test('a letter that proves to be recent is not closed by the next note', async () => {
+  const { doctor, patientId, upload, items } = await setUp();
+  const { id } = await upload(
+    await pdfOf('She has crushing central chest pain radiating to the jaw.'),
+  );
+  await doctor.call('confirmDocument', {
+    params: { id },
+    body: { date: daysAgo(1) },
+  });
+  await doctor.call('addEntry', {
+    params: { id: patientId },
+    body: {
+      kind: 'note',
+      title: 'Admin',
+      body: 'New address noted.',
+      occurredAt: daysAgo(0),
+    },
+  });
+  expect(await items('listEscalations', {})).toHaveLength(1);
+});
+
+test('what a letter says is new to a pending draft from when it is dated', async () => {
+  const { doctor, patientId, upload } = await setUp();
+  const { id, entryId } = await upload(await pdfOf('Stop ramipril.'));
+  const body = { tool: 'scribe', patientId, input: { text: 'Mild eczema.' } };
+  const draft = await whenWritten(
+    doctor,
+    await doctor.call('createDraft', { body }),
+  );
+  await doctor.call('confirmDocument', {
+    params: { id },
+    body: { date: daysAgo(1) },
+  });
+  expect(await whenWritten(doctor, draft)).toMatchObject({
+    newInRecord: [{ entryId }],
+  });
+});
+
+test('a date given by amending its entry is the date of the document', async () => {
+  const { doctor, upload, items } = await setUp();
+  const { entryId } = await upload(await pdfOf('Chest clear.'));
+  await doctor.call('amendEntry', {
+    params: { id: entryId },
+    body: { body: 'Chest clear.', occurredAt: '2020-06-14', reason: 'Dated' },
+  });
+  expect(await items('listDocuments')).toMatchObject([{ date: '2020-06-14' }]);
 });
 
 test('a long document, which is read in another process, gets the same checks and facts', async () => {

@@ -19,7 +19,6 @@ async function viewerOf(scope: Scope) {
   return ({ details, entry, ...row }: StoredDocument): Document => ({
     ...row,
     ...details,
-    date: details.date && (entry?.day ?? details.date),
     entryId: entry?.id,
     uploadedBy: personOf(row.uploadedBy),
     uploadedAt: row.uploadedAt.toISOString(),
