@@ -7,10 +7,8 @@ import type {
 } from '@clinical-record/contract';
 import { checkByRules, notice, ranked } from '../escalation/findings.ts';
 import { isHistory } from '../escalation/follow-up.ts';
-import {
-  bearsOnCurrentMedicine,
-  concernsMedicine,
-} from '../escalation/medicine-concerns.ts';
+import { bearsOnCurrentMedicine } from '../escalation/medicine-concerns.ts';
+import { concernsMedicine } from '../escalation/overtaken.ts';
 import type { Chart } from '../record/chart.ts';
 import { bodyOf } from './body.ts';
 import type { Composed } from './compose.ts';

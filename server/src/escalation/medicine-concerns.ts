@@ -27,9 +27,6 @@ export function newMedicineConcerns(
   return now.filter(({ key }) => !known.has(key));
 }
 
-export const concernsMedicine = ({ flag }: Finding) =>
-  flag.startsWith('Allergy') || flag === 'Dangerous combination';
-
 function namesCurrentMedicine(chart: Chart, { spans }: Finding) {
   const named = spans.flatMap(({ text }) => findDrugs(text).flatMap(drugIdsOf));
   return chart.medicines.some(

@@ -1,14 +1,14 @@
 import { overlaps } from '@clinical-record/clinical/text';
 import type { Finding } from '@clinical-record/contract';
 import type { Chart, ChartEntry } from '../record/chart.ts';
-import {
-  bearsOnCurrentMedicine,
-  concernsMedicine,
-} from './medicine-concerns.ts';
+import { bearsOnCurrentMedicine } from './medicine-concerns.ts';
 import { daysBetween } from './safety-context.ts';
 
 /** Once the record has run on this long past a result, it is history. */
 const RESULT_SETTLES_DAYS = 90;
+
+export const concernsMedicine = ({ flag }: Finding) =>
+  flag.startsWith('Allergy') || flag === 'Dangerous combination';
 
 function wasRepeated(finding: Finding, entry: ChartEntry, later: ChartEntry[]) {
   const testsIn = (facts: ChartEntry['facts']) =>

@@ -6,11 +6,8 @@ import {
   ranked,
 } from '../escalation/findings.ts';
 import { followUp, isHistory } from '../escalation/follow-up.ts';
-import {
-  concernsMedicine,
-  newMedicineConcerns,
-} from '../escalation/medicine-concerns.ts';
-import { isOvertaken } from '../escalation/overtaken.ts';
+import { newMedicineConcerns } from '../escalation/medicine-concerns.ts';
+import { concernsMedicine, isOvertaken } from '../escalation/overtaken.ts';
 import { prepareIndex } from '../indexing/entry-index.ts';
 import { LONG_TEXT } from '../indexing/long-text.ts';
 import { NotYet, type Scope } from '../platform/index.ts';
