@@ -14,9 +14,11 @@ async function eraseAccount(
   { hooks }: AccountServices,
   userId: string,
 ) {
-  await hooks.handOn(scope, userId, await remainingAdmin(scope, userId));
-  await hooks.erasePerson(scope, userId);
+  const successor = await remainingAdmin(scope, userId);
+  // First, so that nothing can be assigned to them after theirs are handed on.
   await scope.tx.delete(members).where(eq(members.id, userId));
+  await hooks.handOn(scope, userId, successor);
+  await hooks.erasePerson(scope, userId);
   await audit(scope, 'account.deleted', { subjectId: userId });
 }
 

@@ -77,7 +77,7 @@ export const deletionRoutes: Routes<unknown> = {
       await lockTeam(scope);
       const pending = await pendingDeletions(scope, caller.userId);
       const request = found(
-        pending.find(({ id }) => id === params.id.toLowerCase()),
+        pending.find(({ id }) => id === params.id),
         'deletion request',
       );
       checkMayDecide(caller, request.scope);

@@ -14,7 +14,7 @@ export async function listMembers({ tx, open }: Scope) {
 
 export const getMember = async (scope: Scope, id: string) =>
   found(
-    (await listMembers(scope)).find((member) => member.id === id.toLowerCase()),
+    (await listMembers(scope)).find((member) => member.id === id),
     'team member',
   );
 

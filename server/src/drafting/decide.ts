@@ -55,10 +55,10 @@ export async function escalateDraft(
   userId: string,
   input: EscalationInput,
 ) {
+  await assertAssignable(scope, input.assignedTo);
   const escalated = await moveDraft(scope, draft, 'escalate', {
     dismissed: false,
   });
-  await assertAssignable(scope, input.assignedTo);
   const open = await openEscalationOf(scope, draft);
   if (open) {
     const { displayName } = (await readPeople(scope))(open.assignedTo);

@@ -22,7 +22,7 @@ export const lockActiveMembers = ({ tx }: Scope) =>
 
 export async function assertAssignable(scope: Scope, userId: string) {
   const active = await lockActiveMembers(scope);
-  if (active.some(({ id }) => id === userId.toLowerCase())) return;
+  if (active.some(({ id }) => id === userId)) return;
   const message = 'Choose a colleague who can sign in to this practice.';
   throw new AppError('invalid', message, { assignedTo: message });
 }
