@@ -71,14 +71,6 @@ export const GIVEN_AT_INTERVALS = [
   'anti-vegf injection',
 ];
 
-/** Often fitted or injected in a clinic, so a review of someone's tablets can pass over them. */
-export const GIVEN_ELSEWHERE = [
-  ...GIVEN_AT_INTERVALS,
-  'biologic',
-  'levonorgestrel',
-  'etonogestrel',
-];
-
 /** Dangerous to leave off a list, so a mention that merely says nothing of their use never ends them. */
 export const NEVER_ENDS_QUIETLY = [
   'anticoagulant',

@@ -28,13 +28,9 @@ const ADDS = /\b(?:add\w*|alongside|as well|on top|plus)\b/i;
 const PRESUMED_STOPPED =
   'Presumed stopped: its last mention is unclear, and it has not been recorded since';
 
-export const LEFT_OUT_OF_REVIEW =
-  'Presumed stopped: not recorded for years, and a later review of medicines leaves it out';
-
 /** Off the list of current medicines, but not safe to forget. */
 export const mayStillBeTaken = ({ status, reason }: Medicine) =>
-  status === 'stopped' &&
-  (reason === PRESUMED_STOPPED || reason === LEFT_OUT_OF_REVIEW);
+  status === 'stopped' && reason === PRESUMED_STOPPED;
 
 const isDoubt = (leaning = ''): leaning is keyof typeof SILENCE =>
   leaning in SILENCE;
@@ -80,7 +76,6 @@ export function noteDoubt(
       : formsMeant(forms, fact);
   for (const form of meant) {
     const isInUse = IN_USE.has(action);
-    if (action === 'mentioned') form.lastNamed = fact.date;
     const isSeenSince =
       form.doubt?.entryId !== entryId &&
       (action === 'given' ||

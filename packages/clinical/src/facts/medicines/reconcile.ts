@@ -1,12 +1,7 @@
 import { IN_USE } from './action.ts';
 import { ONE_AT_A_TIME } from '../data/medicine-groups.ts';
 import type { DatedFact, Medicine } from '../types.ts';
-import {
-  asLeaning,
-  LEFT_OUT_OF_REVIEW,
-  noteDoubt,
-  settleDoubt,
-} from './doubts.ts';
+import { asLeaning, noteDoubt, settleDoubt } from './doubts.ts';
 import { noteOmissions } from './omissions.ts';
 import {
   advance,
@@ -182,9 +177,7 @@ function toMedicine(timeline: Timeline): Medicine {
     : isSelfEvident
       ? []
       : [lastUse];
-  // A review that leaves a medicine out does not name it.
-  const opening = reason === LEFT_OUT_OF_REVIEW ? lastUse : undefined;
-  const sources = [opening, decider, ...support]
+  const sources = [decider, ...support]
     .filter((fact) => fact !== undefined)
     .filter(
       (fact, i, all) =>

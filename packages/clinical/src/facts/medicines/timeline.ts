@@ -17,8 +17,6 @@ export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
   usualDays?: number;
   /** The last fact that showed it being taken. */
   lastUse?: Event;
-  /** The day of the last mention that says nothing of its use. */
-  lastNamed?: string;
   /** A mention since then that may have ended it. */
   doubt?: Event;
   /** The facts that gave the present dose and frequency. */
@@ -28,8 +26,6 @@ export type Timeline = Omit<Medicine, 'dose' | 'frequency' | 'sources'> & {
   ends?: { on: string; isStated: boolean };
   /** The record shows that it is taken for longer than one illness. */
   isLasting: boolean;
-  /** An entry has called it long-term. */
-  isForGood?: boolean;
   /** Only its being seen in several entries shows that, so years of silence end it. */
   mayLapse?: boolean;
   /** Its end was inferred, so later use contradicts nothing. */

@@ -121,7 +121,6 @@ function resume(timeline: Timeline, fact: Event): void {
       route: undefined,
       indication: undefined,
       isLasting: false,
-      isForGood: false,
     });
   }
   Object.assign(timeline, {
@@ -156,7 +155,6 @@ function noteLastingUse(timeline: Timeline, fact: Event): void {
     gap > SHORT_COURSE_DAYS &&
     (gap <= LONGEST_GAP_IN_USE || !timeline.ends) &&
     !isCourse;
-  timeline.isForGood ||= fact.longTerm;
   const isForThisStay =
     fact.action === 'started' ||
     timeline.history[0]?.entryId === fact.entryId ||
