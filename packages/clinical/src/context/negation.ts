@@ -106,10 +106,15 @@ function isAnsweredNone(place: Place): boolean {
   );
 }
 
-/** "No change" denies nothing, except where the change is the mention: "no change in bowel habit". */
+/** "No change" denies nothing, except where the change is the mention: "no change in bowel habit", "never gone blue". */
 const opensWithNo = ({ tokens, cues, first, next }: Place) =>
-  tokens[first - 1]?.word === 'no' &&
-  cues.some((cue) => cue.first === first - 1 && cue.next < next);
+  (tokens[first - 1]?.word === 'no' || tokens[first]?.word === 'gone') &&
+  cues.some(
+    (cue) =>
+      cue.first === first - 1 &&
+      cue.next < next &&
+      plays(cue, 'inert', 'no', 'denies'),
+  );
 
 export const isNegated = (place: Place) =>
   isAnsweredNone(place) ||

@@ -45,6 +45,17 @@ function afterName(
     : relative.next;
 }
 
+/** "She and her husband both have headaches". */
+function sharesWithPatient(place: Place, relative: ContextCue): boolean {
+  const opening = wordsIn(place, 0, 2).join(' ');
+  return (
+    /^(?:he|she|me|patient|pt) (?:,|and)$/.test(opening) &&
+    wordsIn(place, relative.next, place.first).some(
+      (word) => word === 'both' || word === 'all',
+    )
+  );
+}
+
 /** "Mother had a stroke" is about the mother; "mum says he is drowsy" and "seen with mum" are not. */
 function isSubject(place: Place, relative: ContextCue): boolean {
   const following = place.tokens
@@ -83,7 +94,8 @@ function returnsToPatient(place: Place, cue: ContextCue): boolean {
 }
 
 function isToldOf(place: Place, cue: ContextCue): boolean {
-  if (returnsToPatient(place, cue)) return false;
+  if (returnsToPatient(place, cue) || sharesWithPatient(place, cue))
+    return false;
   if (plays(cue, 'family')) {
     const after = place.tokens[cue.next]?.word;
     return (

@@ -4,6 +4,7 @@ import {
   ASSERTING_WORDS,
   CLAUSE_WORDS,
   LINKING_WORDS,
+  SYMPTOM_QUALITIES,
   TEST_WORDS,
 } from './data/words.ts';
 
@@ -96,6 +97,12 @@ const asserts = (item: Item) =>
       CLAUSE_WORDS.has(token.word),
   );
 
+/** "Stiff neck" names something that can be denied, where "neck stiff" and "stiff" state it. */
+const namesSymptom = ({ tokens: [first, ...rest], from }: Item) =>
+  SYMPTOM_QUALITIES.has(first?.word ?? '') &&
+  rest.length === 1 &&
+  !asserts({ from, tokens: rest });
+
 /**
  * How far a cue carries over a list: `any` covers every item that is not a statement of its own,
  * `short` needs the items to be brief or to end in "or", and `choice` needs the "or".
@@ -137,7 +144,13 @@ export function reaches(place: Place, cue: ContextCue, reach: Reach): boolean {
   )
     return true;
 
-  if (reach === 'choice' || crossed.some(asserts)) return false;
+  const isWholeList =
+    reach === 'any' &&
+    at > 1 &&
+    rest.some(({ separator }) => separator === 'and');
+  const isStatement = (item: Item) =>
+    asserts(item) && !(isWholeList && namesSymptom(item));
+  if (reach === 'choice' || crossed.some(isStatement)) return false;
   if (reach === 'any') return true;
   // In "febrile, no rash, drowsy" each item stands alone.
   const isMidList = place.tokens[cue.first - 1]?.word === ',';

@@ -1,13 +1,19 @@
-import { overlaps, within, type Span } from '../text/index.ts';
+import { overlaps, overlapsAny, within, type Span } from '../text/index.ts';
 import { currentPhrases, readSigns } from './signs/index.ts';
 import type { SafetyContext } from './types.ts';
 import { checkSigns } from './check-text.ts';
+import { SIGNS_IN_RULES } from './red-flags/rules.ts';
 import { totalOf, weigh } from './red-flags/weigh.ts';
 
 /** A few sentences, with what the rules make of them. */
 export type ReadPassage = Span & {
   /** The phrases that are about this patient now. */
   current: Span[];
+  /** The words inside those phrases, and outside them. */
+  currentStems: string[];
+  otherStems: string[];
+  /** The signs that it shows, and those of the history. */
+  signs: string[];
   /** Points for warning signs and for reassurance, both positive. */
   warning: number;
   reassurance: number;
@@ -48,9 +54,24 @@ export function readPassages(
         facts.length > 0 ||
         spans.some((span) => current.some((each) => overlaps(each, span))),
     );
+    const terms = within(signs.terms, passage).filter(
+      ({ value }) => value === undefined,
+    );
+    const stems = (areCurrent: boolean) =>
+      terms
+        .filter((term) => overlapsAny(current, term) === areCurrent)
+        .map(({ stem }) => stem);
     return {
       ...passage,
       current,
+      currentStems: stems(true),
+      otherStems: stems(false),
+      signs: SIGNS_IN_RULES.filter((name) => {
+        const { spans = [], facts = [] } = signs.evidenceOf(name) ?? {};
+        return (
+          facts.length > 0 || spans.some((span) => overlaps(span, passage))
+        );
+      }),
       warning: totalOf(weighed.filter(({ points }) => points > 0)),
       reassurance: -totalOf(weighed.filter(({ points }) => points < 0)),
       hasResults: within(signs.results, passage).length > 0,

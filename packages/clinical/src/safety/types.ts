@@ -8,6 +8,8 @@ export type RecordedAllergy = {
   severity: string;
 };
 
+export type RecordedEntry = { id: string; body: string; date?: string };
+
 /** What the record knows about the patient when a text is checked. */
 export type SafetyContext = {
   /** In years; fractions tell an infant from a toddler. */
@@ -18,6 +20,8 @@ export type SafetyContext = {
   /** Oldest first. */
   facts: DatedFact[];
   medicines: Medicine[];
+  /** Oldest first. Without them, history counts only where a fact names it. */
+  entries?: RecordedEntry[];
 };
 
 export type SafetyFlag =

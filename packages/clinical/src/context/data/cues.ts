@@ -30,10 +30,11 @@ export const CONTEXT_CUES = {
     ${NOT} [currently|ever|been|appear_to] have|had|having|report|reported|reporting|endorse|describe|experience|experienced|experiencing|notice|noticed|show|shown|reveal|demonstrate|suggest|support|complain_of|complaining_of|exhibit|develop|developed|got,
     ${NOT} [been] associated|accompanied|consistent|diagnosed|in_keeping with|by, ${NOT} suggestive|typical|indicative|part of, no changes suggestive|typical of,
     no|${NOT} [have|had] [any] problems|problem|issues|trouble|difficulty|concerns with|about|regarding, no concern|suspicion|need|requirement for|of,
-    ${NOT} believe|think|suspect [that] [he|she|the_patient|this|it|there] [is|has] [having], ruled|rules out for, failed|fails to show|reveal|demonstrate, nothing|no_evidence to suggest|support|indicate, low suspicion for|of`,
+    ${NOT} believe|think|suspect [that] [he|she|the_patient|this|it|there] [is|has] [having], ruled|rules out for, failed|fails to show|reveal|demonstrate, nothing|no_evidence to suggest|support|indicate, low suspicion for|of,
+    nothing|not suspicious|concerning|worrying|worrisome|suggestive for|of`,
 
   /** Denies what follows, and a list when it reads as one. */
-  no: `no, nil, without, w/o, none, ruled|rules|ruling out, excluded|excludes|excluding, rather than, no longer, °, ( - ), -ve, negative, no more`,
+  no: `no, nil, without, w/o, none, ruled|rules|ruling out, excluded|excludes|excluding, rather than, far from [being|feeling], nowhere near, no longer, °, ( - ), -ve, negative, no more`,
 
   /** Denies the next few words. */
   not: `${NOT}, non, unlikely [to_be]`,
@@ -47,13 +48,13 @@ export const CONTEXT_CUES = {
   answerNo: `no, nil, never, denies`,
 
   resolved: `
-    resolved, settled, disappeared, cleared [up], healed, cured, eradicated, [has|have] closed spontaneously, spontaneously closed, gone [away], subsided, in [complete|full] remission, outgrown, recovered, went away`,
+    resolved, settled, disappeared, cleared [up], healed, cured, eradicated, [has|have] closed spontaneously, spontaneously closed, gone [away], subsided, in [complete|full] remission, outgrown, recovered, went away, has|have lifted`,
   resolvedNext: `resolved, resolution of, in remission from|of, recovered|recovery from, healed, outgrown, grew|grown out of, cured of`,
 
   /** The rest of the sentence is a condition, or what to do on one. */
   condition: `
     if, unless, in case [of], in the event [of], should he|she|they|you|there|symptoms|any|this|it|the_patient,
-    watch|look|monitor|observe|monitoring|watching [out] for, to report, report any,
+    were he|she|they|you to, watch|look|monitor|observe|monitoring|watching [out] for, to report, report any,
     return|call|ring|phone|attend|reattend|come_back|tcb [immediately|urgently|sooner|us] for|with|when [any],
     call|ring|dial|phone 999|911|111|000|112 for|with, go|return [straight] to [the] er|ed|a&e|hospital|emergency_room|emergency_department for, what to do,
     seek [urgent|immediate|emergency|medical] [medical] help|advice|care|attention|review, can|may|might|could cause|lead_to`,

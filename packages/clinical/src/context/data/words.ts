@@ -18,6 +18,10 @@ export const ASSERTING_WORDS = wordSet(`
   swollen hot unwell febrile afebrile alert tachycardic hypotensive hypoxic unresponsive unable photophobic
   jaundiced cyanosed suicidal pregnant diabetic asthmatic allergic eating drinking`);
 
+export const SYMPTOM_QUALITIES = wordSet(
+  'suicidal stiff swollen severe sudden persistent reduced',
+);
+
 /** May stand between a mention and the cue after it: "DVT has now been ruled out". */
 export const LINKING_WORDS = wordSet(`
   : - = ( ) ? is was are were has have had been being now since also all both then completely fully largely

@@ -4,7 +4,7 @@ const WEEKDAYS = 'monday tuesday wednesday thursday friday saturday sunday';
 
 /** May stand between a test's name and its value. */
 export const LINKS = wordSet(`
-  : ; = - + ( ) , is was were are of at now today currently initially temporarily subsequently then still again only just about around approx approximately by
+  : ; = - + * ( ) , is was were are of at now today currently initially temporarily subsequently then still again only just about around approx approximately by
   level levels value reading result count rate score concentration trough
   measured recorded came come comes back has had have been remains remained stable steady unchanged returned resulted reported reads read found noted phoned rang through called flagged confirmed
   increase rise fall drop maximum max minimum peak nadir improved risen rose rising fallen fell falling dropped dropping climbed climbing increased decreased jumped shot spiked crept drifted trended trending plummeted crashed gone went hit reached up down to from
@@ -14,13 +14,13 @@ export const LINKS = wordSet(`
   the a last previous previously baseline showed shows with week wk month yesterday drawn done taken checked sent
   peaking recovered recovering settled settling normalised stabilised declined declining worsened deteriorated slipped dipped
   averaged averages averaging avg stayed stands running runs lowest highest latest afterwards
-  doubled tripled halved h hour hours post pre dose ${WEEKDAYS}
+  doubled tripled halved slid sunk plunged soared leapt which says showing strip sits hovering venous arterial capillary bedside formal h hour hours post pre dose ${WEEKDAYS}
 `);
 
 /** May stand between one value of a test and the next. */
 export const FOLLOW_ONS = wordSet(`
   ( ) , ; - > → = was is from to now then and previously prev previous last baseline up down repeat repeated on recheck rechecked year time vs compared with in there
-  by today improved worse risen rising rose fallen falling fell dropped dropping increased decreased a of at arrival admission yesterday this morning his her usual but has ${WEEKDAYS}
+  by today improved worse risen rising rose fallen falling fell dropped dropping increased decreased a of at arrival admission presentation triage yesterday this morning his her usual but has ${WEEKDAYS}
 `);
 
 /** The value after one of these replaces the value before. */

@@ -22,8 +22,8 @@ const LONGEST_LINK = 7;
 const LONGEST_ASIDE = 12;
 const HOURS = /^(?:h|hours?)$/;
 const ASIDE =
-  /^(?:, .* ,|(?:on|from|at|after) .*) (?:is|was|are|were)(?: only| just| now)?$/;
-const NEW_SUBJECT = /\b(?:and|but|he|she|age|\d+)\b|;/;
+  /^(?:, .* ,|(?:on|from|at|after|taken|drawn|sent|done|checked) .*) (?:is|was|are|were)(?: only| just| now)?$/;
+const NEW_SUBJECT = /\b(?:and|but|he|she|age|\d+(?! h))\b|;/;
 
 /** "INR, taken for the nosebleed, is 9.1" and "platelets on today's count are 7". */
 function isAside(link: string[]): boolean {
@@ -35,7 +35,9 @@ function isAside(link: string[]): boolean {
   );
 }
 
-/** The words between two places, without dates or a bracket that only qualifies the test's name. */
+const CLOCK = /^[0-2]?\d:[0-5]\d$/;
+
+/** The words between two places, without dates, times or a bracket that only qualifies the test's name. */
 function linkBetween(
   sentence: ReadSentence,
   from: number,
@@ -47,9 +49,16 @@ function linkBetween(
         ({ start, end }) => token.start >= start && token.start < end,
       ),
   );
-  const words = tokens.map(({ word }) => word);
+  const isClock = (i: number) =>
+    tokens[i]?.word === ':' &&
+    CLOCK.test(`${tokens[i - 1]?.word}:${tokens[i + 1]?.word}`);
+  const words = tokens
+    .filter((_, i) => ![i - 1, i, i + 1].some(isClock))
+    .map(({ word }) => word);
   const close = words.indexOf(')');
-  return words[0] === '(' && close > 0 ? words.slice(close + 1) : words;
+  return words.find((word) => word !== '+') === '(' && close > 0
+    ? words.slice(close + 1)
+    : words;
 }
 
 /** "6.4 on Tuesday, ramipril stopped, 4.7 today" */
@@ -112,6 +121,7 @@ function placeValues(
       [...lead, ...link].some((word) => word === 'week' || word === 'wk');
     const isCompared =
       !isRecent &&
+      !isUpdate &&
       !['to', 'now'].includes(link.at(-1) ?? '') &&
       [...(previous ? [] : lead), ...link].some(
         (word) =>

@@ -21,7 +21,7 @@ export const UNIT = [
   String.raw`%|[°º]\s?[cf]?|deg(?:rees)?(?: [cf](?:elsius|ahrenheit)?)?|mm\s?hg|kpa|bpm|kg|kilos?|kilograms|lbs?|pounds|cm[2²]?|mm|fl|pg|ms|sec(?:onds)?|[cfsmgl]`,
 ].join('|');
 const VALUE = new RegExp(
-  String.raw`(?:\\?(?<comparator>(?:<|(?<![-=])>)=?|[≤≥]|less than|under|(?:greater|more) than|over)\s*)?(?<![\w.^/])(?<minus>(?<=\s)[-−](?=\d))?(?<first>${NUMBER}|${SPOKEN_NUMBER})(?:(?:\s?/\s?| over )(?<lower>\d{1,3}|${SPOKEN_NUMBER})(?![\d/])|(?<upTo>[-–]\d+(?:\.\d+)?))?(?:\s{0,2}(?<written>${UNIT})(?![a-z\d]))?`,
+  String.raw`(?:\\?(?<comparator>(?:<|(?<![-=]|\d ?)>)=?|[≤≥]|less than|under|(?:greater|more) than|over)\s*)?(?<![\w^/]|(?<!\.)\.)(?<minus>(?<=\s)[-−](?=\d))?(?<first>${NUMBER}|(?:n[oa]ught point )?${SPOKEN_NUMBER})(?:(?:\s?/\s?| over )(?<lower>\d{1,3}|${SPOKEN_NUMBER})(?![\d/])|(?<upTo>[-–]\d+(?:\.\d+)?))?(?:\s{0,2}(?<written>${UNIT})(?![a-z\d]))?`,
   'giu',
 );
 const COMPARATORS: Record<string, ResultFact['comparator']> = {
@@ -40,6 +40,7 @@ const COMPARATORS: Record<string, ResultFact['comparator']> = {
 const NOT_A_RESULT_AFTER =
   /^(?: ?(?:to|or) ?\d+)?[\s-]?(?:(?:od|bd|daily|nocte|mane|h|mins?|minutes?|hours?|hrs?|days?|weeks?|wks?|months?|years?|yrs?|monthly|weekly|times|mg|mcg|units?|iu|(?:meq|mmol) (?:od|bd|bid|tds|daily)|tablets?|st|nd|rd|th|am|pm)\b|[:/]\d|x ?10\^-)/i;
 
+const SYSTOLIC_ONLY = /^(?:\/p(?:alp)?| systolic| by palp\w+)\b/i;
 const RANGE_GOES_ON = /^ [-–] \d/;
 const MONTH_FOLLOWS = new RegExp(`^ ${MONTH}\\b`, 'i');
 
@@ -98,7 +99,8 @@ export function valuesIn(
             (date.date.length > 4 || span.start - range.start > 1),
         );
       const rest = text.slice(span.end, span.end + LOOK_AROUND);
-      const isSchedule = /\d-$/.test(before) || (upTo && /^-\d/.test(rest));
+      const isSchedule =
+        /\d-$|\b\d\d?:$/.test(before) || (upTo && /^-\d/.test(rest));
       const isDay = /\bon $/i.test(before) && MONTH_FOLLOWS.test(rest);
       const isInterval =
         !isPressure && (second === '52' || second === '12' || second === '7');
@@ -110,8 +112,8 @@ export function valuesIn(
         (!unit && NOT_A_RESULT_AFTER.test(rest))
       )
         return [];
-      if (id === 'blood pressure' && (!second || Number(second) < 15))
-        return [];
+      const isWhole = Number(second) >= 15 || SYSTOLIC_ONLY.test(rest);
+      if (id === 'blood pressure' && !isWhole) return [];
       const comparator = sign
         ? (COMPARATORS[sign] ?? COMPARATORS[sign[0]!.toLowerCase()])
         : undefined;

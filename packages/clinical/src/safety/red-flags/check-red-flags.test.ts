@@ -6,7 +6,7 @@ import { checkText } from '../index.ts';
 import { BACKGROUNDS } from '../signs/backgrounds.ts';
 import { DEFINITIONS } from '../signs/find-wordings.ts';
 import { MEASURED } from '../signs/read-signs.ts';
-import { FALLBACK_RULES, RULES } from './rules.ts';
+import { RULES, SIGNS_IN_RULES } from './rules.ts';
 import { WEIGHTED_SIGNS } from './weigh.ts';
 
 const redFlags = (text, details) =>
@@ -25,15 +25,10 @@ describe('the tables', () => {
     .flatMap((slot) => slot.choices);
 
   test('name only what can be found', () => {
-    const used = [
-      ...[...RULES, ...FALLBACK_RULES]
-        .flatMap(({ ways, together }) => [...ways, ...together].flat())
-        .flatMap(({ needs }) => needs),
-      ...choices,
-      ...WEIGHTED_SIGNS,
-    ]
+    const used = [...choices, ...WEIGHTED_SIGNS]
       .flatMap(({ name }) => name ?? [])
       .concat(
+        SIGNS_IN_RULES,
         [...BACKGROUNDS.values()].flatMap(({ conditions }) => conditions),
       );
     const isKnown = (name) =>

@@ -75,3 +75,12 @@ export const RULES = parseRules(RULE_TABLE);
 
 /** Tried only when no urgent rule holds. */
 export const FALLBACK_RULES = parseRules(FALLBACK_TABLE);
+
+export const SIGNS_IN_RULES = [
+  ...new Set(
+    [...RULES, ...FALLBACK_RULES]
+      .flatMap(({ ways, together }) => [...ways, ...together].flat())
+      .flatMap(({ needs }) => needs)
+      .flatMap((need) => (need.kind === 'sign' ? need.name : [])),
+  ),
+];

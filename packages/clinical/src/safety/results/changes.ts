@@ -15,18 +15,25 @@ import { criticalResult, labelOf } from './finding.ts';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
-const CHANGES = cellsOf(DANGEROUS_CHANGES).map(([test, ratio, level, why]) => ({
-  test: test!,
-  ratio: parseLimit(ratio!),
-  level: parseLimit(level!),
-  why: why!,
-}));
+const CHANGES = cellsOf(DANGEROUS_CHANGES).map(
+  ([test, ratio, level, why, onlyWith]) => ({
+    test: test!,
+    ratio: parseLimit(ratio!),
+    level: parseLimit(level!),
+    why: why!,
+    onlyWith,
+  }),
+);
 
-const quotedBefore = ({ test }: Reading, { facts }: Signs) =>
-  facts.findLast(
-    (fact): fact is ResultFact =>
-      fact.kind === 'result' && fact.earlier && testOf(fact.id) === test,
+type Change = (typeof CHANGES)[number];
+
+function quotedBefore({ test, fact }: Reading, { results }: Signs) {
+  const series = results.filter(({ id }) => testOf(id) === test);
+  return (
+    series.find(({ earlier }) => earlier) ??
+    series.find(({ end }) => end < fact.end)
   );
+}
 
 export const lastRecorded = (
   { test }: Reading,
@@ -41,10 +48,12 @@ export const lastRecorded = (
       Date.parse(today) - Date.parse(fact.date) <= YEAR_MS,
   );
 
-/** A value short of critical can still be dangerous for how far it has moved. */
-export function checkChange(reading: Reading, signs: Signs): SafetyFinding[] {
-  const change = CHANGES.find(({ test }) => test === reading.test);
-  if (!change || reading.isUsual || !isPast(reading, change.level)) return [];
+function compare(
+  change: Change,
+  reading: Reading,
+  signs: Signs,
+): SafetyFinding[] {
+  if (reading.isUsual || !isPast(reading, change.level)) return [];
   const quoted = quotedBefore(reading, signs);
   const recorded = quoted ? undefined : lastRecorded(reading, signs);
   const before = quoted ?? recorded;
@@ -64,3 +73,10 @@ export function checkChange(reading: Reading, signs: Signs): SafetyFinding[] {
     }),
   ];
 }
+
+/** A value short of critical can still be dangerous for how far it has moved. */
+export const checkChange = (reading: Reading, signs: Signs) =>
+  CHANGES.filter(
+    ({ test, onlyWith }) =>
+      test === reading.test && (!onlyWith || signs.evidenceOf(onlyWith)),
+  ).flatMap((change) => compare(change, reading, signs));

@@ -2,7 +2,7 @@ import { isPast, type Reading, type Signs } from '../signs/index.ts';
 import type { SafetyFinding } from '../types.ts';
 import { checkChange } from './changes.ts';
 import { checkEarlyWarning } from './early-warning.ts';
-import { isExpected, laterValues } from './expected.ts';
+import { isExpected } from './expected.ts';
 import { criticalResult, labelOf } from './finding.ts';
 import { limitsFor, TROUGHS } from './limits.ts';
 import { checkReported } from './reported.ts';
@@ -19,8 +19,6 @@ function checkLimits(reading: Reading, signs: Signs): SafetyFinding[] {
     row.limits.find((limit) => isPast({ ...reading, values: [value] }, limit)),
   );
   if (crossed.includes(undefined)) return [];
-  const isWithin = (value: number) => !row.limits.some((l) => l.holds(value));
-  if (laterValues(reading, signs).some(isWithin)) return [];
   const direction = crossed[0]!.isLow ? 'low' : 'high';
   const verdict =
     new Set(crossed).size > 1

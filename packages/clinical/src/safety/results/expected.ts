@@ -1,4 +1,3 @@
-import { within, type Span } from '../../text/index.ts';
 import { daysSince } from '../drug-use/index.ts';
 import { inStandardUnit, type Reading, type Signs } from '../signs/index.ts';
 import { lastRecorded } from './changes.ts';
@@ -26,29 +25,4 @@ export function isExpected(reading: Reading, excuse: string, signs: Signs) {
   return excuse === 'usual'
     ? reading.isUsual
     : signs.evidenceOf(excuse) !== undefined;
-}
-
-/** "Potassium was 6.4, ramipril stopped, 4.7 today" gives the later value without naming the test again. */
-export function laterValues({ test, fact }: Reading, signs: Signs): number[] {
-  const match = signs.matchAt(fact);
-  const cues = (name: string) => signs.findBeside(name, match);
-  const isItselfLatest = cues('later value').some((cue) =>
-    signs.sharesPhrase(cue, match),
-  );
-  const isSpurious = cues('spurious sample').some(
-    (cue) => !signs.assertionOf(cue).negated,
-  );
-  const isLater = (number: Span) =>
-    number.start >= match.end &&
-    within(signs.results, {
-      start: fact.end,
-      end: signs.spanOf(number).end,
-    }).length === 0 &&
-    ((isSpurious && signs.opensPhrase(number)) ||
-      (!isItselfLatest &&
-        cues('later value').some((cue) => signs.sharesPhrase(cue, number))));
-  return cues('bare number')
-    .filter(isLater)
-    .slice(0, 1)
-    .flatMap(({ start }) => inStandardUnit(test, signs.terms[start]!.value!));
 }

@@ -1,5 +1,6 @@
 import { cellsOf, parseLimit, type Limit } from '../signs/index.ts';
 import {
+  CHILD_LIMITS,
   LABORATORY_LIMITS,
   TROUGH_LIMITS,
   VITAL_SIGN_LIMITS,
@@ -25,6 +26,7 @@ const atAnyAge = (table: string) =>
   cellsOf(table).map((row) => parseRow(['Infinity', ...row]));
 
 export const LIMITS = [
+  ...cellsOf(CHILD_LIMITS).map(parseRow),
   ...atAnyAge(LABORATORY_LIMITS),
   ...cellsOf(VITAL_SIGN_LIMITS).map(parseRow),
 ];

@@ -5,12 +5,14 @@ import type {
   MedicineFact,
 } from '../../facts/index.ts';
 import type { Span } from '../../text/index.ts';
+import { conceptOf } from '../../vocabulary/index.ts';
 import { DAY_MS } from '../drug-use/days.ts';
 import { gestationOnRecord } from '../gestation.ts';
 import { factsAbout } from '../record-index.ts';
 import { BACKGROUND_TABLE } from './data/backgrounds.ts';
 import type { Note } from './note.ts';
 import type { Match } from './proximity.ts';
+import { signFinder } from './record-signs.ts';
 import { isAffirmed } from './standing.ts';
 import { cellsOf } from './table.ts';
 
@@ -43,6 +45,12 @@ export const BACKGROUNDS = new Map<string, Background>(
       drugs: listOf(drugs),
     },
   ]),
+);
+
+const signsOnRecord = signFinder(
+  [...BACKGROUNDS.values()]
+    .flatMap(({ conditions }) => conditions)
+    .filter((name) => !conceptOf(name)),
 );
 
 const isAmong = (
@@ -81,7 +89,7 @@ function inNote(note: Note, { days, conditions, drugs }: Background): Span[] {
 }
 
 function inRecord(note: Note, { days, conditions, drugs }: Background) {
-  const { facts, medicines, today } = note.context;
+  const { facts, medicines, today, entries = [] } = note.context;
   const isWithin = (date: string, limit: number) =>
     limit === Infinity ||
     Date.parse(today) - Date.parse(date) <= limit * DAY_MS;
@@ -112,10 +120,12 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
     isWithin(last.date, isAmong(last, FOR_LIFE) ? Infinity : MENTION_DAYS)
       ? last
       : undefined;
-  const gestation = conditions.includes('pregnancy')
+  const implied = conditions.includes('pregnancy')
     ? gestationOnRecord(note.context)
-    : undefined;
-  return [problem ?? gestation, medicine?.sources[0] ?? mention].filter(
+    : signsOnRecord(entries).findLast(
+        ({ id, date }) => conditions.includes(id) && isWithin(date, days),
+      );
+  return [problem ?? implied, medicine?.sources[0] ?? mention].filter(
     (fact) => fact !== undefined,
   );
 }

@@ -1,5 +1,6 @@
 import type { ResultFact } from '../../facts/index.ts';
 import { overlaps, spanOf, within, type Span } from '../../text/index.ts';
+import { HOME_TESTS, UNNAMED_RESULTS } from './data/unnamed-results.ts';
 import type { Note } from './note.ts';
 import { hasUnits, inStandardUnit } from './units.ts';
 
@@ -110,9 +111,46 @@ const breathsInWords = (note: Note): ResultFact[] =>
       : [];
   });
 
+const unnamedResults = (note: Note) =>
+  UNNAMED_RESULTS.flatMap(([test, wording]) =>
+    [...note.text.matchAll(wording)].map((found) => {
+      const { value, lower } = found.groups!;
+      const result = resultAt(note, spanOf(found), test, Number(value));
+      return lower
+        ? { ...result, diastolic: Number(lower), display: `${value}/${lower}` }
+        : result;
+    }),
+  );
+
+const ON_A_METER =
+  /\b(?:machine|meter|monitor|gadget|it) (?:just |now |still |only |is |keeps |has been )?(?:says|said|saying|shows|showed|showing|reads|read|reading) (?:(?:greater|more) than |over |only )?(?<value>\d+(?:\.\d+)?)(?![\d/]|\.\d| over| ?(?:mg|tablets?|times|days|weeks))/gi;
+
+/** "I test my own warfarin level. The machine says 8": a meter reads the one test that the text speaks of. */
+function meterReadings(note: Note): ResultFact[] {
+  const [test, other] = HOME_TESTS.filter(
+    (id) => note.find(`${id} at home`).length > 0,
+  );
+  if (!test || other) return [];
+  return [...note.text.matchAll(ON_A_METER)].map((found) =>
+    resultAt(note, spanOf(found), test, Number(found.groups!.value)),
+  );
+}
+
+const COMA_SCALE_PARTS = /\bE([1-4])[ ,]*V([1-5])[ ,]*M([1-6])\b/g;
+
+const comaScaleInParts = (note: Note) =>
+  [...note.text.matchAll(COMA_SCALE_PARTS)].map((found) => {
+    const total = found.slice(1).reduce((sum, part) => sum + Number(part), 0);
+    return resultAt(note, spanOf(found), 'glasgow coma scale', total);
+  });
+
 /** Results that are too loosely written to be facts. */
 export const looseResults = (note: Note) => [
   ...farResults(note),
   ...bicarbonateAsCO2(note),
   ...breathsInWords(note),
+  ...[...unnamedResults(note), ...meterReadings(note)].filter(
+    (span) => !note.results.some((fact) => overlaps(fact, span)),
+  ),
+  ...comaScaleInParts(note),
 ];

@@ -112,27 +112,28 @@ export function isOnlySpokenOf(note: Note, match: Span): boolean {
   );
 }
 
-const TICKED_NO = /^[ :=-]+N(?:[,;.\n]|$)/;
+const TICKED_NO =
+  /^(?: [a-z]+(?=:))?[ :=?|.\t-]*(?:(?<=\W)(?:N|No|NO|-ve)(?= ?(?:[,;.|\n]|$))|\([-−]\)|\[(?:N|No)\]|✗)/;
+const UNTICKED = /(?:\[ \]|[☐Ø∅]) ?$/;
+/** "-SI -HI", which is no list of bullet points. */
+const STRUCK_OUT = /(?:^|\s)-[A-Z]{2,3}[,/]? ?-[A-Z]{2,3}\b/;
 const DENIED_AFTERWARDS =
-  /^(?:[\p{L} ]{0,20}\)?(?::| [-–—]) ?(?:no|none|nil|never|0|denie[sd]|negative|absent)(?: ?[.,;)\n]|$)|(?: and \w+)? (?:(?:is|are) )?(?:spared|unaffected|not (?:involved|affected)))/iu;
+  /^(?:[\p{L} ]{0,20}\)?(?::| [-–—]) ?(?:no|none|nil|never|not at all|0|denie[sd]|negative|absent)(?: ?[.,;)\n]|$)|(?: and \w+)? (?:(?:is|are) )?(?:spared|unaffected|not (?:involved|affected)))/iu;
+
+function isStruckOut(note: Note, match: Span): boolean {
+  const before = note.textBefore(match);
+  const { start, end } = note.sentenceAt(note.spanOf(match).start);
+  const line = note.text.slice(start, end);
+  return (
+    // A box before a value is a task still to do.
+    (UNTICKED.test(before) && !/\d/.test(line)) ||
+    (before.endsWith('-') && STRUCK_OUT.test(line))
+  );
+}
 
 /** "Thoughts of self-harm: none", "eyes spared". */
-export const isDeniedAfterwards = (note: Note, { parts }: Match) =>
-  parts
+export const isDeniedAfterwards = (note: Note, match: Match) =>
+  isStruckOut(note, match) ||
+  match.parts
     .map(note.textAfter)
     .some((after) => DENIED_AFTERWARDS.test(after) || TICKED_NO.test(after));
-
-const RELATIVE_CALLED = new Map([
-  ['he', /\bher (?:father|dad|husband|brother|uncle|grandfather)/i],
-  ['she', /\bhis (?:mother|mum|mom|wife|sister|aunt|grandmother)/i],
-]);
-
-/** After "her father", "he" cannot be the patient. */
-export function isOfRelative(note: Note, match: Span): boolean {
-  const pronoun = note
-    .findBeside('he or she', match)
-    .findLast(({ start }) => start < match.start);
-  if (!pronoun) return false;
-  const { word } = note.terms[pronoun.start]!;
-  return RELATIVE_CALLED.get(word)!.test(note.textBefore(pronoun));
-}

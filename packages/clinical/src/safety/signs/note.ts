@@ -46,17 +46,26 @@ export type Note = {
 
 const LOOK_AROUND = 200;
 
-/** For each item of a list, the sentence that ends in a colon and opens the list. */
+/** For each item of a list, the unfinished sentence that opens the list. */
 function introductionsOf(text: string, sentences: Sentence[]) {
   let open: number | undefined;
   return sentences.map(({ kind, end }, at) => {
     if (kind === 'item') return open;
-    open = text[end - 1] === ':' ? at : undefined;
+    open = /[:\p{L}]/u.test(text[end - 1]!) ? at : undefined;
     return undefined;
   });
 }
 
-export function readNote(text: string, context: SafetyContext): Note {
+/** Turns dictated punctuation into marks, without moving any other word. */
+const punctuated = (text: string) =>
+  text
+    .replaceAll(/ (?:full stop|new paragraph)\b/g, ({ length }) =>
+      '.'.padEnd(length, '\n'),
+    )
+    .replaceAll(/ comma\b/g, ({ length }) => ','.padEnd(length));
+
+export function readNote(written: string, context: SafetyContext): Note {
+  const text = punctuated(written);
   const sentences = splitSentences(text);
   const terms = termsOf(text, sentences);
   const termsOfSentence = sentences.map((sentence) => matchAt(terms, sentence));
@@ -89,7 +98,11 @@ export function readNote(text: string, context: SafetyContext): Note {
     const deniable = negative < 0 ? each : each.slice(0, negative + 1);
     return {
       ...each[0]!,
-      negated: deniable.some((part) => part.negated),
+      negated: deniable.some(
+        (part, i) =>
+          part.negated ||
+          (i > 0 && terms[ordered[i]!.start - 1]?.word === 'not'),
+      ),
       hypothetical: each.some((part) => part.hypothetical),
       historical: each.some((part) => part.historical),
       resolved: each.some((part) => part.resolved),

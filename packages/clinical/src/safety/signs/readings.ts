@@ -4,6 +4,7 @@ import { conceptOf, isA } from '../../vocabulary/index.ts';
 import { looseResults } from './loose-results.ts';
 import type { Note } from './note.ts';
 import { distance, type Match } from './proximity.ts';
+import { unnamedRepeats } from './repeats.ts';
 import { isAffirmed, isRecounted } from './standing.ts';
 import type { Limit } from './table.ts';
 import { hasUnits, inStandardUnit } from './units.ts';
@@ -37,7 +38,8 @@ function isOld({ statedDate }: ResultFact, today: string): boolean {
 }
 
 /** A fetal heart rate, a target or a urine pH is no reading of the patient's own blood or vital signs. */
-function isAnotherMeasure(note: Note, test: string, match: Match): boolean {
+function isAnotherMeasure(note: Note, test: string, fact: ResultFact): boolean {
+  const match = note.matchAt(fact);
   const cues = (name: string) => note.findBeside(name, match);
   const qualifies = (cue: Span) =>
     cue.start < match.end &&
@@ -46,6 +48,7 @@ function isAnotherMeasure(note: Note, test: string, match: Match): boolean {
   return (
     [...cues('another sample'), ...cues('a limit')].some(qualifies) ||
     cues('provoked value').length > 0 ||
+    (fact.comparator !== undefined && cues('limits to act on').length > 0) ||
     (!isA(test, 'vital signs') &&
       cues('another fluid').some((cue) => cue.start <= match.start))
   );
@@ -92,7 +95,7 @@ function readingsIn(note: Note, fact: ResultFact): Reading[] {
   if (
     !test ||
     !isCurrent(note, fact, match) ||
-    isAnotherMeasure(note, test, match)
+    isAnotherMeasure(note, test, fact)
   )
     return [];
   const isUsual = isCalledUsual(note, match);
@@ -109,20 +112,29 @@ function readingsIn(note: Note, fact: ResultFact): Reading[] {
 
 /** The results and vital signs that a note gives as current. A repeat replaces the value before it. */
 export function currentReadings(note: Note): Reading[] {
-  const readings = [...note.results, ...looseResults(note)].flatMap((fact) =>
+  const named = [...note.results, ...looseResults(note)];
+  const unnamed = named.flatMap((fact) => {
+    const test = testOf(fact.id);
+    return test && !isAnotherMeasure(note, test, fact)
+      ? unnamedRepeats(note, fact, test)
+      : [];
+  });
+  const readings = [...named, ...unnamed].flatMap((fact) =>
     readingsIn(note, fact),
   );
   const repeats = readings.filter(
     ({ fact }) =>
+      unnamed.includes(fact) ||
       note.findBeside('measured again', note.matchAt(fact)).length > 0,
   );
-  const wasSpurious = ({ fact }: Reading) =>
+  const wasSpurious = ({ test, fact }: Reading) =>
     note
       .findBeside('spurious sample', note.matchAt(fact))
       .some((cue) => isAffirmed(note, cue)) &&
-    note
-      .find('repeat was normal')
-      .some((repeat) => note.spanOf(repeat).start > fact.end);
+    [
+      ...note.find('repeat was normal').map(note.spanOf),
+      ...readings.filter((other) => other.test === test).map(spanOfReading),
+    ].some(({ start }) => start > fact.end);
   return readings
     .filter((reading) => !wasSpurious(reading))
     .filter(

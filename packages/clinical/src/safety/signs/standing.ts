@@ -1,13 +1,10 @@
 import { overlaps, type Span } from '../../text/index.ts';
 import { isA } from '../../vocabulary/index.ts';
-import {
-  isDeniedAfterwards,
-  isOfRelative,
-  isOnlySpokenOf,
-} from './not-meant.ts';
+import { isDeniedAfterwards, isOnlySpokenOf } from './not-meant.ts';
 import type { Note } from './note.ts';
-import { concernsIn, isFresh, isSaidToBeWell } from './outlook.ts';
+import { concernsIn, isFresh, isSaidToBeWell, settledFrom } from './outlook.ts';
 import { distance, type Match } from './proximity.ts';
+import { isOfRelative, isToldByCarer } from './whose.ts';
 
 const BESIDE = 3;
 const NEARBY = 8;
@@ -18,7 +15,7 @@ export function isAffirmed(note: Note, match: Match): boolean {
   return (
     !negated &&
     !hypothetical &&
-    !otherPerson &&
+    (!otherPerson || isToldByCarer(note, match)) &&
     !isDeniedAfterwards(note, match) &&
     !isOnlySpokenOf(note, match) &&
     !isOfRelative(note, match)
@@ -62,12 +59,26 @@ const wasWorkedUp = (note: Note, match: Span) =>
 const isRoutine = (note: Note) =>
   note.find('routine visit').length > 0 || isSaidToBeWell(note);
 
-/** "Presented with X" is today's complaint, unless the note is of the time after. */
-export const isRecounted = (note: Note, match: Span) =>
-  note.findBeside('told as a story', match).length > 0 &&
-  !isFresh(note, match) &&
-  isRoutine(note) &&
-  concernsIn(note).length === 0;
+/** Its sentence went back to "2004" or "two winters ago", and does not say "since". */
+function followsDistantDate(note: Note, match: Span): boolean {
+  const lastYear = Number.parseInt(note.context.today) - 1;
+  return note
+    .findBeside('a year gone by', match)
+    .some(
+      ({ end }) =>
+        end <= match.start && (note.terms[end - 1]!.value ?? 0) < lastYear,
+    );
+}
+
+/** "Presented with X" is today's complaint, unless that was long ago or the note is of the time after. */
+export function isRecounted(note: Note, match: Span): boolean {
+  const isDistant = followsDistantDate(note, match);
+  const isOver =
+    note.findBeside('told as a story', match).length > 0
+      ? isDistant || isRoutine(note)
+      : isDistant && settledFrom(note) > match.start;
+  return isOver && !isFresh(note, match) && concernsIn(note).length === 0;
+}
 
 /** Part of what is happening now, even if it has since eased. */
 export const isRecent = (note: Note, match: Match) =>

@@ -42,6 +42,19 @@ const BROUGHT =
 const OF_A_BABY =
   /\b(?:feeds|napp(?:y|ies)|diapers?|fontanelle|recession|teething|weaning|formula)\b/i;
 const LOOK_BACK = 30;
+/** "I'm 30", "my lad is 6", "my 3 week old", at the start of a message. */
+const IN_A_MESSAGE =
+  /^(?:.{0,40}?\bI(?:['’]?m| am) (?<own>\d\d)(?=,| and\b| years|\.(?!\d))|.{0,20}?\b(?:my|our) (?:(?:little )?(?:son|daughter|lad|boy|girl|baby|one)(?: is |, | \()(?:only )?(?<count>\d\d?)(?: (?<unit>day|week|month|year)s?(?! pregnant)\b|(?=[,)]|\.(?!\d)| and\b))|(?<old>\d\d?)[ -](?<oldUnit>day|week|month|year)[ -]old))/i;
+
+function ageInMessage(text: string): number | undefined {
+  const { own, count, unit, old, oldUnit } =
+    IN_A_MESSAGE.exec(text)?.groups ?? {};
+  const number = own ?? count ?? old;
+  if (!number) return undefined;
+  return (
+    Number(number) * YEARS_IN.get((unit ?? oldUnit ?? 'year').toLowerCase())!
+  );
+}
 
 function ageAt(terms: Term[], i: number): number | undefined {
   const { value, word } = terms[i]!;
@@ -95,5 +108,5 @@ export function statedAge(text: string, terms: Term[]): number | undefined {
   const opener = terms
     .slice(0, OPENING_TERMS)
     .findIndex(({ word }, i) => TYPICAL_AGES.has(word) && !isSomeoneElse(i));
-  return TYPICAL_AGES.get(terms[opener]?.word ?? '');
+  return ageInMessage(text) ?? TYPICAL_AGES.get(terms[opener]?.word ?? '');
 }

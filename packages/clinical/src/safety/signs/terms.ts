@@ -24,13 +24,11 @@ const SPELT_OUT = new Map(
 );
 
 const COUNTING =
-  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty';
+  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 const NUMBER_WORDS = new Map([
   ...COUNTING.split(' ').map((word, i) => [word, i + 1] as const),
-  ['thirty', 30],
-  ['forty', 40],
-  ['fifty', 50],
-  ['sixty', 60],
+  ...TENS.map((word, i) => [word, 20 + 10 * i] as const),
 ]);
 
 const PHRASE_END = /[,;]/;
@@ -42,6 +40,20 @@ const DERIVED =
 const numberIn = (word: string) =>
   /^\d/.test(word) ? Number(word) : NUMBER_WORDS.get(word);
 
+/** "Seventy six" and "1,400" are one number each. */
+function joinedNumber(
+  text: string,
+  previous: Term,
+  next: Span & { word: string },
+) {
+  const [before, after] = [previous.value, numberIn(next.word)];
+  if (before === undefined || after === undefined) return undefined;
+  const written = text.slice(previous.start, next.end);
+  if (/^\d{1,3}(?:,\d{3})+$/.test(written)) return before * 1000 + after;
+  const isSpelt = /^[a-z]+ty[ -][a-z]+$/i.test(written);
+  return isSpelt && after < 10 ? before + after : undefined;
+}
+
 export function termsOf(text: string, sentences: Span[]): Term[] {
   const terms: Term[] = [];
   let sentence = 0;
@@ -51,6 +63,11 @@ export function termsOf(text: string, sentences: Span[]): Term[] {
     if (FILLERS.has(found.word) && text[end] !== '&') continue;
     while (start >= (sentences[sentence + 1]?.start ?? Infinity)) sentence++;
     const previous = terms.at(-1);
+    const joined = previous && joinedNumber(text, previous, found);
+    if (joined) {
+      Object.assign(previous, { value: joined, end });
+      continue;
+    }
     if (
       previous?.sentence !== sentence ||
       PHRASE_END.test(text.slice(previous.end, start))

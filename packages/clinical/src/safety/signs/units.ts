@@ -4,7 +4,7 @@ import { cellsOf } from './table.ts';
 type Unit = { key: string; factor: number; least: number; most: number };
 
 const UNIT =
-  /^(?<name>[^\s[]*) ?(?<factor>[\d.]+)? ?(?:\[(?<least>[\d.]+)-(?<most>[\d.]+)\])?$/;
+  /^(?<name>[^\s[]*) ?(?<factor>[\d.]+)? ?(?:\[(?<least>-?[\d.]+)-(?<most>[\d.]+)\])?$/;
 
 /** The many ways to write one unit, applied in order to its lower-case form without spaces. */
 const SPELLINGS: [RegExp, string][] = [

@@ -11,7 +11,7 @@ vital signs, vitals, observations, obs, vital parameters
  heart rate, pulse, pulse rate, HR, hr #, P #, ventricular rate, tachy at #, tachy to #, tachycardic at #, tachycardic to #, brady to #, bradycardic at #, bradycardic to #, heart frequency, resting rate, apical rate, ?beats per minute
  respiratory rate, rr, resp rate, resps, respirations, breathing rate, breathing at #, tachypnoeic at #, tachypnoeic to #, respiration rate, breaths per minute = breathing rate
  temperature, temp, T #, tmax, fever of #, fever to #, fever up to #, febrile at #, febrile to #, pyrexial at #, spiked to #, spiking to # > fever
- oxygen saturation, spo2, sao2, sats, sat #, o2 sat, o2 sats, o2 saturation, oxygen sats, saturations, pulse oximetry, pulse ox, oximetry, oxygen level, satting #, saturating #, saturating at #, desaturated to #, desaturating to #, desat to #, desats to #, o2sat, spo 2, blood oxygen, peripheral saturation, o2 level, pulse oximeter, ?saturation = oxygen level
+ oxygen saturation, spo2, sao2, sats, sat #, o2 sat, o2 sats, o2 saturation, oxygen sats, saturations, pulse oximetry, pulse ox, oximetry, oxygen level, satting #, saturating #, saturating at #, desaturated to #, desaturating to #, desat to #, desats to #, o2sat, spo 2, blood oxygen, peripheral saturation, o2 level, oxygen reading, oxygen is reading, oximeter, pulse oximeter, ?saturation = oxygen level
  early warning score, news2, NEWS, mews, pews
 body measurement, anthropometry
  weight, wt, body weight, weighs, weighed, ?weigh, ?how heavy, bodyweight, ?kilos
@@ -70,15 +70,15 @@ kidney function, renal function, u&e, u&es, urea and electrolytes, renal profile
 metabolic panel, bmp, cmp, basic metabolic panel, comprehensive metabolic panel, chem 7, biochemistry, chem panel, chemistry panel, clinical chemistry, chemistries > electrolytes, kidney function
 electrolytes, lytes, electrolyte, ?salts, u&e, u&es, urea and electrolytes, blood salts
  sodium, Na, na #, serum sodium, ?salt level
- potassium, K #, k #, serum potassium
+ potassium, K #, k #, serum potassium, pottasium, potasium, pottassium
  chloride, Cl #
  bicarbonate, bicarb, hco3, total co2, serum co2
- magnesium, Mg #, serum magnesium, mag #, mg2 #
+ magnesium, Mg #, serum magnesium, mag #, mg2 #, mag level, mg level
  anion gap, AG #
 osmolality, osmolarity, serum osmolality
 bone profile, bone panel > bone
  calcium, Ca #, corrected calcium, adjusted calcium, serum calcium, corr ca, adj ca, cca #, ca2 #, cor ca
- ionised calcium
+ ionised calcium, iCa #, ionised ca, ionised #, free calcium, ca ionised
  phosphate, phosphorus, po4, phos
 parathyroid hormone, pth, parathormone, ipth > parathyroid gland
 liver function, lft, lfts, liver function test, liver test, liver enzymes, liver panel, hepatic panel, hepatic function, liver profile, liver bloods, liver numbers, liver values, liver parameters, hepatic enzymes, liver chemistries, cholestasis parameters, liver synthesis, synthetic function, ?liver results, ?liver levels > liver
@@ -93,18 +93,18 @@ liver function, lft, lfts, liver function test, liver test, liver enzymes, liver
  cholinesterase, pseudocholinesterase
 total protein
 globulin
-ammonia > liver
+ammonia, nh3, nh4 > liver
 liver fibrosis score, fib 4, fib4, elf test, elf score, nafld fibrosis score > liver
 amylase > pancreas
 lipase > pancreas
 blood sugar test, ?sugar, ?sugars, sugar level, glycaemic control, diabetes control, diabetic control, glucose control, sugar control, glycaemia, blood sugar control, blood glucose control, metabolic control, sugar test, ?diabetes test, ?diabetes blood test, ?diabetes numbers > diabetes
- glucose, blood glucose, blood sugar, plasma glucose, serum glucose, random glucose, cbg, bgl, bsl, BM #, bg #, glu #, capillary glucose, fingerstick glucose, fingerstick #, finger prick #, sugar of #, sugar was #, sugar reading #, sugar level #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads #, BMs, smbg = blood sugar
+ glucose, blood glucose, blood sugar, plasma glucose, serum glucose, random glucose, cbg, bgl, bsl, BM #, bg #, glu #, gluc #, fsbs, sugar is #, capillary glucose, fingerstick glucose, fingerstick #, finger prick #, sugar of #, sugar was #, sugar reading #, sugar level #, fsbg, fsg #, accu chek, accucheck, poc glucose, meter read #, meter reads #, meter says #, meter shows #, sensor glucose, cgm reading, glucometer #, BMs, smbg = blood sugar
   fasting glucose, fasting blood glucose, fasting blood sugar, fasting plasma glucose, fpg, fbg, fbs, fasting sugar, fasting bg
  HbA1c, a1c, haemoglobin a1c, hb a1c, hgba1c, glycated haemoglobin, glycosylated haemoglobin, ?average sugar, ?average blood sugar, ?long term sugar, glycohaemoglobin, hb a 1 c, ?three month sugar, ?3 month sugar > diabetes = average blood sugar
  glucose tolerance test, ogtt, gtt, oral glucose tolerance test, glucose challenge, glucola, glucose load
  fructosamine
  time in range, TIR, glucose management indicator, gmi
-ketones, blood ketones, ketone, beta hydroxybutyrate
+ketones, blood ketones, ketone, beta hydroxybutyrate, bhb, bohb
 c-peptide > diabetes
 lipids, lipid profile, lipid panel, lipid, ?blood fats, cholesterol panel, ?cholesterol test > hyperlipidaemia
  cholesterol, total cholesterol, chol, TC #, serum cholesterol > ldl cholesterol, hdl cholesterol, hyperlipidaemia, non-hdl cholesterol
@@ -164,8 +164,8 @@ blood gas, abg, vbg, arterial blood gas, venous blood gas, bga, acid base status
  oxygen partial pressure, pao2, po2
  carbon dioxide partial pressure, paco2, pco2
  base excess, base deficit
- lactate, lactic acid
- carboxyhaemoglobin > carbon monoxide poisoning
+ lactate, lactic acid, lact #, lac #
+ carboxyhaemoglobin, cohb, co hb, hbco, carboxy hb > carbon monoxide poisoning
  methaemoglobin, methb, met hb
 hormone test, hormone level, hormone profile, ?hormones
  cortisol, morning cortisol, 9am cortisol > adrenal gland
@@ -262,11 +262,11 @@ drug level, trough level, trough, therapeutic drug monitoring
  tacrolimus level, tacrolimus trough, tac level, tac trough, fk506 level, fk level
  ciclosporin level, cyclosporine level, csa level
  phenytoin level
- valproate level
+ valproate level, valproic acid level, vpa level, VPA #
  carbamazepine level
  clozapine level
  theophylline level
- vancomycin level, vanc trough, vanc level, vancomycin trough
+ vancomycin level, vanc trough, vanc level, vanc random, vanco trough, vanco level, vancomycin trough
  gentamicin level, gent level
  paracetamol level, acetaminophen level, apap level > paracetamol overdose
  salicylate level
@@ -284,7 +284,7 @@ drug level, trough level, trough, therapeutic drug monitoring
  infliximab level
  adalimumab level
  thioguanine nucleotides, tgn, thiopurine metabolites
-blood alcohol, ethanol level, alcohol level, bac #, breathalyser > alcohol
+blood alcohol, ethanol level, etoh level, serum ethanol, blood ethanol, alcohol level, bac #, breathalyser > alcohol
  phosphatidylethanol, peth
  carbohydrate-deficient transferrin, cdt #
  ethyl glucuronide, etg

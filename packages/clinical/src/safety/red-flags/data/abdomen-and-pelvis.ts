@@ -36,8 +36,9 @@ Bowel ischaemia [urgent, overt]
 Bleeding from the stomach [urgent]
   Vomited blood or black, tarry stool means bleeding in the upper gut.
   named: upper gastrointestinal bleeding
-  when: (vomiting blood, black stool)
+  when: black stool
   when: dark stool + (faintness, collapse, pallor, fast pulse, low blood pressure, on a drug that upsets the stomach, known liver disease) + without takes iron
+  when: vomiting blood + without (swallowed blood, stained by food or dye)
 
 Heavy rectal bleeding [urgent]
   This much bleeding from the bowel needs assessment today.
@@ -87,6 +88,7 @@ Acute kidney injury [urgent]
   The kidneys have suddenly stopped working as they should.
   named: acute kidney injury
   when: no urine + on a drip
+  when: no urine + one kidney
 
 Infected, blocked kidney [urgent, overt]
   Fever with a stone or severe kidney infection can turn into sepsis quickly.
@@ -124,8 +126,13 @@ Problem on dialysis [urgent]
   when: missed dialysis + (breathlessness, palpitations, limb weakness, confusion, nausea, tiredness)
   when: cloudy dialysis fluid
   when: on dialysis + fever
+  when: on dialysis + missed doses + (breathlessness, palpitations, limb weakness, slow pulse, tingling around the mouth)
 
 Severe renal colic [urgent, overt]
   Pain like this needs strong relief and a scan today; in older people it may be the aorta.
   when: (flank pain, pain spreading to the groin) + severe pain + (vomiting, nausea, cannot keep still)
+
+Food stuck in the gullet [urgent]
+  A blockage that stops even saliva needs an endoscopy within hours.
+  when: food stuck now + drooling
 `;

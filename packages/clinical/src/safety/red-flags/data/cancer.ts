@@ -64,7 +64,7 @@ Possible cervical cancer [caution]
 Possible bladder or kidney cancer [caution]
   Visible blood in the urine without infection needs urgent investigation.
   when: visible blood in urine + age 45+ + without (urine infection, kidney stone)
-  unless: found harmless
+  unless: found harmless, stained by food or dye
 
 Possible prostate cancer [caution]
   A hard, irregular prostate or a very high PSA needs urgent referral.

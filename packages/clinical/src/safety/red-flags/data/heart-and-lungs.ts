@@ -22,6 +22,7 @@ Worsening angina [urgent]
   Angina that is new, more frequent or comes at rest may be unstable.
   when: worsening angina
   when: chest pain on effort + chest pain at rest
+  when: known angina + angina at less effort + nitrate or effort
   unless: chest wall pain
 
 Heart attack without chest pain [urgent]
@@ -33,6 +34,7 @@ Cardiac arrest [urgent, overt]
   The heart or breathing has stopped.
   named: cardiac arrest
   when: no pulse or breathing
+  unless: dying as expected
 
 Aortic dissection [urgent]
   Sudden tearing pain, or unequal pulses with chest or back pain, may be a tear of the aorta.
@@ -48,6 +50,7 @@ Ruptured aortic aneurysm [urgent]
   when: pulsating mass + (abdominal pain, back pain, flank pain, collapse, low blood pressure)
   when: known aneurysm + (abdominal pain, back pain, flank pain) + (sudden onset, severe pain, collapse, faintness)
   when: (abdominal pain, back pain, flank pain) + (sudden onset, severe pain) + (collapse, low blood pressure, poor circulation) + age 55+
+  when: known aneurysm + (abdominal pain, flank pain) + (sweating, started recently) + without harmless explanation
 
 Pulmonary embolism [urgent]
   These findings may mean a blood clot in the lung.
@@ -177,8 +180,10 @@ Deep infection of the throat or neck [urgent, overt]
 Severe breathing difficulty [urgent, overt]
   The patient is struggling to breathe or is short of oxygen.
   named: respiratory failure
-  when: (struggling to breathe, blue lips or skin)
+  when: struggling to breathe
   when: breathless at rest + (very fast breathing, drowsiness, new confusion, sudden breathlessness)
+  when: blue lips or skin + without (stained by food or dye, harmless spell in a child, dying as expected)
+  when: needs much oxygen
 
 Severe asthma attack [urgent, overt]
   An attack that does not respond to the reliever can be fatal.

@@ -5,6 +5,7 @@ import { INJURY_RULES } from './injury.ts';
 import { MIND_AND_HARM_RULES } from './mind-and-harm.ts';
 import { NERVE_AND_SENSE_RULES } from './nerves-and-senses.ts';
 import { PREGNANCY_AND_CHILD_RULES } from './pregnancy-and-children.ts';
+import { REPORT_RULES } from './reports.ts';
 import { WHOLE_BODY_RULES } from './whole-body.ts';
 
 export const RULE_TABLE = [
@@ -16,4 +17,5 @@ export const RULE_TABLE = [
   INJURY_RULES,
   WHOLE_BODY_RULES,
   CANCER_RULES,
+  REPORT_RULES,
 ].join('');

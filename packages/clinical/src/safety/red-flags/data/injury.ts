@@ -23,12 +23,14 @@ Possible broken neck or back [urgent]
   when: (injury, high-energy injury) + tender neck bones
   when: high-energy injury + (neck pain, back pain) + (numb or weak limbs, tender spine)
   when: injury + neck pain + numb or weak limbs + started recently
+  when: injury + (neck pain, back pain) + rigid spine
 
 Major trauma [urgent]
   An injury of this force can cause hidden bleeding.
   when: high-energy injury + (abdominal pain, chest pain, breathlessness, collapse, low blood pressure, fast pulse, confusion, cannot bear weight)
   when: injury + abdominal pain + (shoulder-tip pain, low blood pressure, poor circulation)
   when: injury + upper abdominal pain + shoulder-tip pain
+  when: large spleen + (injury, abdominal pain, shoulder-tip pain) + (faintness, collapse, fast pulse)
 
 Penetrating injury or amputation [urgent]
   The damage may be much deeper than the wound.
@@ -71,4 +73,8 @@ Deep infection of the hand [urgent]
 Decompression illness [urgent]
   Symptoms soon after a dive need oxygen and a diving doctor now.
   when: recent dive + (numb or weak limbs, unsteadiness, breathlessness, confusion, joint pain)
+
+Septal haematoma [urgent]
+  Blood in the septum destroys the cartilage unless it is drained today.
+  when: swollen nasal septum
 `;

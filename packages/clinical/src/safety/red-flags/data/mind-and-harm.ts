@@ -5,6 +5,7 @@ Risk of suicide [urgent]
   when: suicidal thoughts + (means or preparations, psychotic symptoms, recent birth)
   when: hopelessness + means or preparations
   when: passing went to a deadly place + (passing putting affairs in order, means not to return, hopelessness, suicidal thoughts)
+  when: putting affairs in order + (earlier self-harm, farewell)
 
 Suicidal thoughts [caution]
   Thoughts of suicide are recorded with nothing to show that intent and plans were ruled out.
@@ -45,6 +46,7 @@ Alcohol withdrawal with danger signs [urgent, overt]
   Confusion, hallucinations or seizures in withdrawal can be fatal.
   named: delirium tremens
   when: (alcohol stopped, known heavy drinking) + (tremor, sweating, agitation) + (psychotic symptoms, confusion, seizure)
+  when: high withdrawal score
 
 Overdose [urgent]
   An overdose needs assessment now, even if the person feels well.
@@ -55,12 +57,13 @@ Overdose [urgent]
 Poisoning [urgent]
   What was swallowed can do serious harm before any symptom shows.
   when: swallowed poison
-  when: swallowed someone's tablets + age under 12
+  when: swallowed someone's tablets + age under 12 + without all accounted for
   when: swallowed someone's tablets + known dementia
 
 Swallowed battery or magnets [urgent]
   These can burn through the gullet or bowel within hours.
   when: swallowed battery or magnets
+  unless: all accounted for
 
 Dangerous dosing error [urgent]
   Too much of this medicine can be fatal.
@@ -86,6 +89,7 @@ Neuroleptic malignant syndrome [urgent, overt]
   Fever and stiffness on an antipsychotic can be fatal.
   named: neuroleptic malignant syndrome
   when: (muscle rigidity, stiffness) + fever + on an antipsychotic
+  when: muscle rigidity + sweating + on an antipsychotic
 
 Lithium toxicity [urgent, overt]
   These symptoms on lithium need a level and kidney tests today.
@@ -115,4 +119,5 @@ Adult at risk [urgent]
   when: patterned injury + age 18+
   when: bruise in a sheltered place + (known dementia, fear of a carer)
   when: bruise or injury + story does not fit + (known dementia, fear of a carer)
+  when: held against their will
 `;

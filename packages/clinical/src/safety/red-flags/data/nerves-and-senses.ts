@@ -5,12 +5,13 @@ Stroke or TIA [urgent]
   when: FAST positive
   when: passing one-sided weakness + (sudden onset, brief episode, passing speech disturbance, passing facial droop, started recently)
   when: passing facial droop + (passing limb weakness, passing speech disturbance)
-  when: passing facial droop + sudden onset + without facial nerve palsy
+  when: passing facial droop + sudden onset + without (facial nerve palsy, numbed by a dentist)
   when: passing speech disturbance + (sudden onset, brief episode, passing limb weakness, passing one-sided numbness, started recently) + without drunk
-  when: passing sudden limb weakness + without injury
+  when: passing sudden limb weakness + without (injury, slept on a limb)
   when: passing one-sided numbness + sudden onset + without ordinary headache
   when: passing limb weakness + passing speech disturbance
   when: speech disturbance + (vertigo, unsteadiness, double vision) + without drunk
+  when: passing facial droop + (brief episode, started recently) + without (facial nerve palsy, numbed by a dentist, found harmless)
   unless: long-standing deficit, as on earlier occasions
 
 New deficit after an earlier stroke [urgent]
@@ -80,6 +81,7 @@ Reduced consciousness [urgent, overt]
   The patient cannot be woken normally.
   when: unresponsive
   when: hard to wake
+  unless: dying as expected, harmless spell in a child
 
 Delirium [urgent, overt]
   Sudden confusion usually has a physical cause that needs finding today.
@@ -109,6 +111,7 @@ Spinal infection or bleed [urgent]
   named: spinal infection
   when: back pain + fever + (tender spine, injects drugs or immunosuppressed, leg weakness, recent spinal procedure)
   when: back pain + leg weakness + (recent spinal procedure, on an anticoagulant)
+  when: back pain + tender spine + injects drugs or immunosuppressed + (chills, night pain, leg weakness)
 
 Guillain-Barré syndrome [urgent]
   Weakness that climbs from the feet can reach the muscles of breathing.
@@ -128,6 +131,7 @@ Wernicke's encephalopathy [urgent]
   Confusion with unsteadiness or abnormal eye movements needs thiamine by injection now.
   named: wernicke's encephalopathy
   when: (known heavy drinking, repeated vomiting) + 2 of (confusion, unsteadiness, eye movement palsy)
+  when: past weight-loss surgery + 2 of (confusion, unsteadiness, eye movement palsy)
 
 Autonomic dysreflexia [urgent]
   Headache with high blood pressure after a spinal cord injury can cause a stroke.
@@ -175,6 +179,7 @@ Orbital cellulitis [urgent, overt]
 Serious eye injury [urgent]
   A chemical or penetrating injury needs washing out or repair at once.
   when: (chemical in the eye, penetrating eye injury)
+  when: injury + (trapped eye muscle, bulging or fixed eye)
 
 Shingles near the eye [urgent]
   Shingles of the eye or the tip of the nose can damage sight.
@@ -196,4 +201,8 @@ Mastoiditis [urgent, overt]
 Invasive outer ear infection [urgent]
   Severe ear pain with diabetes may be infection of the skull base.
   when: ear pain + (known diabetes, weak immune system) + (granulation in the ear, facial droop, night pain)
+
+Pituitary apoplexy [urgent]
+  A sudden headache with a pituitary tumour may be a bleed that threatens sight and cortisol.
+  when: known pituitary tumour + (sudden headache, severe headache) + (double vision, reduced vision, vomiting, droopy eyelid)
 `;

@@ -29,7 +29,8 @@ Reduced fetal movements [urgent]
 Preterm labour or broken waters [urgent]
   Labour or leaking fluid before 37 weeks needs the maternity unit now.
   named: preterm labour
-  when: before 37 weeks + (contractions, waters broken)
+  when: before 37 weeks + waters broken
+  when: before 37 weeks + contractions + without practice contractions
 
 Cord prolapse [urgent]
   A cord that comes before the baby cuts off its oxygen.
@@ -132,13 +133,15 @@ Haemolytic uraemic syndrome [urgent]
   named: haemolytic uraemic syndrome
   when: passing bloody diarrhoea + (no urine, easy bruising, non-blanching rash)
   when: age under 16 + passing bloody diarrhoea + (pallor, abdominal pain)
+  when: (passing diarrhoea, dangerous germ) + low platelets + raised creatinine
 
 Possible child abuse [urgent]
   An injury that the story or the child's age does not explain needs a safeguarding decision today.
   named: child abuse
-  when: bruise or injury + (not yet mobile, age under 0.5) + without birth injury
+  when: bruise or injury + (not yet mobile, age under 0.5) + without (birth injury, stained by food or dye)
   when: age under 18 + (patterned injury, bruise in a sheltered place, neglect or exploitation)
   when: age under 18 + (bruise or injury, injury) + story does not fit
+  when: risk of genital cutting
 
 Herpes in a newborn [urgent]
   Blisters in the first weeks may be herpes, which spreads to the brain.
@@ -147,6 +150,7 @@ Herpes in a newborn [urgent]
 Baby who stopped breathing [urgent]
   Going blue, limp or unresponsive needs observation in hospital, even after recovery.
   when: age under 1 + (passing blue lips or skin, passing pauses in breathing, passing unresponsive)
+  unless: harmless spell in a child, stained by food or dye
 
 Slow fetal heart [urgent]
   The baby may be short of oxygen.

@@ -45,6 +45,7 @@ Necrotising infection [urgent, overt]
   when: inflamed skin + gas or blisters in the skin + (fever, severe pain, rapid spread, looks very ill)
   when: inflamed skin + rapid spread + (severe pain, fever)
   when: gas or blisters in the skin + severe pain + fever
+  when: gas or blisters in the skin + pain out of proportion
 
 Toxic shock syndrome [urgent, overt]
   Fever with a sunburn-like rash and faintness may be toxic shock.
@@ -124,6 +125,7 @@ Thyroid storm [urgent, overt]
   Fever, agitation and a racing heart with an overactive thyroid can be fatal.
   named: thyroid storm
   when: known overactive thyroid + fast pulse + (fever, confusion)
+  when: goitre + fever + fast pulse + (agitation, confusion)
 
 Myxoedema coma [urgent, overt]
   Drowsiness and a low temperature with an underactive thyroid need admission.
@@ -181,6 +183,11 @@ Complication of an operation [urgent]
   when: recent neck operation + (stridor, breathlessness)
   when: recent operation + infected wound + worsening pain
   when: recent operation + very fast pulse + (any pain, fever, breathlessness)
+  when: recent neck operation + neck swelling + started recently
+  when: recent heart procedure + (flank pain, back pain) + (low blood pressure, faintness, pallor)
+  when: swelling at a puncture site
+  when: past weight-loss surgery + (severe abdominal pain, repeated vomiting)
+  when: recent endoscopy + abdominal pain + worsening pain + (fever, chills, distended abdomen)
 
 Emergency care called for [urgent]
   The text says that emergency help or admission is needed now.
@@ -202,12 +209,6 @@ Reaction to a transfusion [urgent]
   These signs during a transfusion mean that it must be stopped and checked.
   when: transfusion under way + (fever, chills, flank pain, back pain, breathlessness, low blood pressure, hives)
 
-Critical finding in a report [urgent]
-  A finding like this needs a decision today, wherever the patient is.
-  when: (bleed or shift in the head, fresh infarct, cord under pressure, unstable spinal fracture, torn or large aorta, blocked or dying bowel)
-  when: (organ without blood flow, pregnancy outside the womb, fluid pressing on the heart, misplaced tube)
-  when: (leukaemia on a film, infected spinal fluid, infectious tuberculosis)
-
 Chickenpox or measles in someone at risk [urgent]
   In pregnancy, the newborn or a weak immune system these can be fatal, and prevention cannot wait.
   when: chickenpox or measles now + (pregnant, weak immune system, on chemotherapy, age under 0.1) + without immune already
@@ -224,4 +225,8 @@ Bleeding dialysis access [urgent]
 Critical medicine missed [urgent]
   Going without this medicine can be fatal within days.
   when: ran out of a vital medicine
+
+Metabolic crisis [urgent]
+  With this inherited disorder, going without food can cause coma within hours.
+  when: known metabolic disorder + (vomiting, drowsiness, poor feeding, confusion)
 `;

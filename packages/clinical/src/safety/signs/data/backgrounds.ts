@@ -24,16 +24,16 @@ recent birth | 42 | childbirth, caesarean section, after giving birth |
 recent operation | 42 | after an operation, surgery |
 recent neck operation | 14 | thyroidectomy, parathyroidectomy, carotid endarterectomy |
 recent tonsillectomy | 21 | tonsillectomy |
-recent eye operation | 30 | cataract surgery, intravitreal injection, vitrectomy |
+recent eye operation | 30 | cataract surgery, intravitreal injection, vitrectomy, cataract done |
 recent spinal procedure | 30 | epidural, spinal surgery, lumbar puncture |
 recent fertility treatment | 30 | in vitro fertilisation |
 recent head injury | 90 | head injury |
 clot risk | 90 | long journey or immobility, venous thromboembolism, fracture or cast | oestrogen, tamoxifen
 heart risk | always | ischaemic heart disease, myocardial infarction, diabetes, peripheral arterial disease |
-known heart disease | always | heart failure, cardiomyopathy, aortic stenosis, myocardial infarction, prolonged qt |
+known heart disease | always | heart failure, cardiomyopathy, aortic stenosis, narrow aortic valve, myocardial infarction, prolonged qt |
 known atrial fibrillation | always | atrial fibrillation |
-known aneurysm | always | aortic aneurysm, marfan syndrome |
-heart valve or injecting | always | valve replacement, mechanical heart valve, injects drugs |
+known aneurysm | always | aortic aneurysm, marfan syndrome, wide aorta |
+heart valve or injecting | always | valve replacement, mechanical heart valve, metal valve, injects drugs |
 injects drugs or immunosuppressed | always | injects drugs, immunosuppressed | immunosuppressant
 artificial joint | always | joint replacement, prosthesis by name |
 known asthma | always | asthma |
@@ -63,4 +63,18 @@ on digoxin | 7 | | digoxin
 on methotrexate or amiodarone | 30 | | methotrexate, amiodarone
 on an ACE inhibitor | 14 | | ace inhibitor, sacubitril
 on a drug known for severe rashes | 14 | | lamotrigine, carbamazepine, phenytoin, allopurinol, sulfamethoxazole, sulfasalazine, nevirapine, abacavir
+mechanical valve | always | mechanical heart valve, metal valve |
+on a drug that can harm the liver | 30 | | methotrexate, isoniazid, rifampicin, pyrazinamide, leflunomide, checkpoint inhibitor, valproate, amiodarone
+on a white cell booster | 21 | growth factor given | filgrastim, pegfilgrastim
+weak breathing muscles | always | guillain-barre syndrome, myasthenia gravis, myasthenic |
+rigid spine | always | ankylosing spondylitis |
+known angina | always | angina, ischaemic heart disease |
+recent heart procedure | 42 | coronary angiogram, angioplasty, cardiac ablation, artery punctured |
+past weight-loss surgery | always | bariatric surgery |
+known pituitary tumour | always | pituitary adenoma |
+known metabolic disorder | always | mcad deficiency, urea cycle disorder |
+earlier self-harm | always | suicide attempt, overdose, self-harm |
+one kidney | always | nephrectomy, single kidney |
+large spleen | 60 | glandular fever, splenomegaly |
+recent endoscopy | 7 | colonoscopy, ercp, polypectomy |
 `;

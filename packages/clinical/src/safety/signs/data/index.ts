@@ -9,6 +9,8 @@ import { HISTORY_SIGNS } from './history.ts';
 import { MIND_AND_HARM_SIGNS } from './mind-and-harm.ts';
 import { NERVE_AND_SENSE_SIGNS } from './nerves-and-senses.ts';
 import { REPORT_SIGNS } from './reports.ts';
+import { RESULT_FRAMING } from './result-framing.ts';
+import { HARMLESS_SIGNS } from './harmless.ts';
 
 export const SIGN_TABLE = [
   GENERAL_SIGNS,
@@ -21,5 +23,7 @@ export const SIGN_TABLE = [
   CLINICIAN_VIEW_SIGNS,
   HISTORY_SIGNS,
   NARROWED_CONCEPTS,
+  HARMLESS_SIGNS,
   FRAMING,
+  RESULT_FRAMING,
 ].join('');

@@ -36,4 +36,16 @@ raised inflammatory markers | erythrocyte sedimentation rate | >= 50
 very low peak flow | peak flow | <= 150 | 16
 borderline fever | temperature | >= 37.6
 very low weight | body mass index | < 14 | 12
+normal pH | ph | >= 7.35
+low platelets | platelets | < 100
+low fibrinogen | fibrinogen | < 1.5
+high white count | white cell count | >= 15
+raised creatinine | creatinine | >= 170
+raised ALT | alanine aminotransferase | >= 200
+raised bilirubin | bilirubin | >= 50
+very high urate | urate | >= 600
+high phosphate | phosphate | >= 2
+low INR | inr | < 1.6
+very weak heart | ejection fraction | <= 15
+low vital capacity | fvc | <= 1.3
 `;

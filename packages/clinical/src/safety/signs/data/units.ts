@@ -79,4 +79,15 @@ temperature | °C [25-45] | °F [77-113]
 glasgow coma scale | [3-15] | /15 1
 early warning score | [0-20]
 body mass index | kg/m2 [8-90]
+prothrombin time | s [8-49]
+base excess | mmol/L [-40-40] | mEq/L 1
+urate | µmol/L [60-2500] | mg/dL 59.5 [2-40] | mmol/L 1000 [0.05-1.9]
+ferritin | µg/L [0-900000] | ng/mL 1
+serum iron | µmol/L [1-200] | µg/dL 0.179 [10-2000]
+natriuretic peptide | ng/L [0-90000] | pg/mL 1
+cd4 count | /µL [1-3000] | ×10⁹/L 1000 [0-0.99]
+mean arterial pressure | mmHg [20-200]
+methotrexate level | µmol/L [0-2000]
+ejection fraction | % [5-90]
+fvc | L [0.2-8] | mL 0.001 [200-8000]
 `;

@@ -10,10 +10,10 @@ sudden: sudden/suddenly/abrupt/abruptly/acute/acutely/instant/instantly/instanta
 new: new/newly/today/this-morning/tonight/overnight/last-night/yesterday/now/since/developed/started/began/onset | $sudden | -now clear/better/fine/well/resolved/settled/normal/back/gone/recovered
 worse: worse/worsening/worsened/increasing/increasingly/progressive/progressively/progressing/escalating/deteriorating/spreading/ascending/climbing | -increase! .. to/dose
 lasting: persistent/persistently/persisting/ongoing/unexplained/recurrent/months/most-days/non-resolving/not-settling/not-going-away/several!-weeks/for-weeks/for-month/past-month/last-month | 3+ weeks/week/wks/wk/52 | 1+ month/mths | 0+ 12 | since .. summer/spring/autumn/easter | few/couple-of/several/many months | over weeks
-swollen: swollen/swelling/swelled/oedema/oedematous/puffy/puffed/enlarged/bigger/larger/distended/effusion/ballooned
+swollen: swollen/swelling/swelled/oedema/oedematous/puffy/puffed/enlarged/bigger/larger/distended/effusion/ballooned | fuller/blown-up/twice-size/double-size
 red: red/redness/erythema/erythematous/inflamed/injected!/injection!/bloodshot/angry
 hot: hot/warm/warmth/heat/warmer
-weak: weak/weakness/weaker/paralysis/paralysed/paresis/droop/drooping/droopy/drift/limp/clumsy/clumsiness/dragging/would-not-work/cannot-work/not-working/gave-way/giving-way/floppy/useless/went-dead/loss-of-power/reduced-power/lost-power/lost-use | $cannot .. move/lift/raise/use/grip
+weak: weak/weakness/weaker/paralysis/paralysed/paresis/droop/drooping/droopy/drift/limp/clumsy/clumsiness/dragging/would-not-work/cannot-work/not-working/gave-way/giving-way/floppy/useless/went-dead/loss-of-power/reduced-power/lost-power/lost-use | $cannot .. move/lift/raise/use/grip | stopped-working/gone-dead/dead-weight/like-jelly/cannot-move
 numb: numb/numbness/anaesthesia/paraesthesia/paraesthesiae/tingling/pins-and-needles/hypoaesthesia | reduced/altered/decreased/diminished/loss-of/lost/no .. sensation/feeling | sensory loss/change/deficit | $cannot feel
 blood: blood/bloody/bloodstained/bleeding/bleed/bled/haemorrhage/clots | -blood pressure/test/tests/sugar/sugars/glucose/count/work/results/culture/cultures/thinner/group/gas/flow/vessel/draw | -bloods!
 heavy: heavy/heavily/profuse/profusely/large/massive/torrential/copious/brisk/significant/soaking/soaked/flooding/gushing/pouring/spurting/lot-of/lots-of/cupful/uncontrolled
@@ -21,16 +21,16 @@ lump: lump/mass/nodule/tumour/growth/thickening | -body mass | -mass index/effec
 suspicious: hard/craggy/irregular/fixed/tethered/immobile/enlarging/growing/suspicious/spiculated/matted/stony/getting-bigger/rock-hard
 reduced: reduced/decreased/less/fewer/diminished/poor/poorly/little/minimal/absent/half/dropped/low | $not
 colour: blue/bluish/grey/gray/ashen/dusky/purple/mottled/cyanosed/cyanotic
-vomit: vomit/vomiting/vomited/vomitus/emesis/throwing-up/threw-up/thrown-up/throws-up/being-sick/puking/puked/retching/bringing-up/brought-up/d-v/d-and-v/n-v | sick twice/once/again | sick .. 2+ times | sick x2/x3/x4
+vomit: vomit/vomiting/vomited/vomitus/emesis/throwing-up/threw-up/thrown-up/throws-up/being-sick/puking/puked/retching/bringing-up/brought-up/d-v/d-and-v/n-v | sick twice/once/again | sick .. 2+ times | sick x2/x3/x4 | spewing/spewed/barfing/barfed
 urinate: pass-urine/passed-urine/passing-urine/pass-water/passed-water/pass-any-urine/passed-any-urine/urinate/urinated/urinating/void/voided/pee/peed/wee/weed/pu/micturate/empty-bladder
 urine: urine/pee/wee/urination
 stool: stool/stools/faeces/poo/poop/motions/bowel-motion/bowel-movement/diarrhoea
-hit: hit/struck/banged/bang/bump/bumped/knock/knocked/blow/injury/injured/trauma/strike/striking/cracked/kicked/punched/laceration/cut/bruise/haematoma/landed-on/fell-on/fell-onto
+hit: hit/struck/banged/bang/bump/bumped/knock/knocked/blow/injury/injured/trauma/strike/striking/cracked/kicked/punched/laceration/cut/bruise/haematoma/landed-on/fell-on/fell-onto | clonked/bashed/thumped/smacked/whacked/headbutted
 swallow: swallowed/swallow/ingested/ingestion/ate/eaten/drank/drunk/chewed/chewing/took/taken/gulped/got-into
 tablets: tablets/pills/capsules/tabs/caplets/paracetamol/acetaminophen/tylenol/aspirin/ibuprofen/amitriptyline/propranolol/zopiclone/zolpidem/diazepam/codeine/co-codamol/tramadol/morphine/oxycodone/quetiapine/antidepressants/sleepers/medication/medicines/meds/painkillers
 raised: raised/elevated/high/rising/positive/increased/markedly/rise
 end-life: end-life/ending-life/end-it-all/ending-it/end-things/ending-things/take-own-life/taking-own-life/take-life/commit-suicide | kill/killing/hang/hanging/shoot/shooting himself/herself/myself/themselves/self
-operation: surgery/operation/replacement/arthroplasty/repair/resection/laparotomy/laparoscopy/laparoscopic/colectomy/hemicolectomy/cholecystectomy/hysterectomy/appendicectomy/appendectomy/gastrectomy/bypass/cabg/tkr/thr/tka/tha/orif/colonoscopy/ercp | lap-chole/lap-appy/lap-appendix/anastomosis/hartmanns/anterior-resection/prostatectomy/nephrectomy
+operation: surgery/operation/replacement/arthroplasty/repair/resection/laparotomy/laparoscopy/laparoscopic/colectomy/hemicolectomy/cholecystectomy/hysterectomy/appendicectomy/appendectomy/gastrectomy/bypass/cabg/tkr/thr/tka/tha/orif/colonoscopy/ercp | lap-chole/lap-appy/lap-appendix/anastomosis/hartmanns/anterior-resection/prostatectomy/nephrectomy | fixation/nailing/fusion/splenectomy/oesophagectomy/whipple/sleeve/myomectomy/cystectomy/lobectomy
 seek-help: knows/aware/advised/told/instructed/reminded/understands/agrees/parents/family/will/should/must .. to/will/would .. call/ring/phone/dial/go/attend/return/come-back/seek/contact/present/report | will/should/must call/ring/phone/return/seek/attend
 abuser: partner/husband/boyfriend/wife/girlfriend/ex/stepfather/stepdad/stepmother/father/dad/mother/mum/mom/carer/caregiver/son/uncle/spouse
 emergency-department: ED/ER/a&e/accident-and-emergency/emergency-department/emergency-room/casualty/resus/hospital
@@ -50,7 +50,7 @@ lower-right: rif/rlq/right-iliac-fossa/right-lower-quadrant/right-lower-abdomen/
 upper-right: ruq/right-upper-quadrant/right-hypochondrium/upper-right-abdomen/right-upper-abdomen/right-upper-abdominal
 flank: flank/loin/renal-angle/costovertebral/cva-tenderness
 testicle: testicle/testicles/testis/testes!/testicular/scrotum/scrotal/hemiscrotum/balls!/ball!-pain/bollock
-saddle: saddle/bottom/bum/groin-area/undercarriage/down-below/down-there/anus/s2/s3/s4/perineal/perineum/perianal/buttocks/genitals/genital/between-legs/around-anus/back-passage/around-bottom/inner-thighs/private-parts/wiping/wipes/toilet-paper
+saddle: saddle/bottom/bum/groin-area/undercarriage/down-below/down-there/anus/s2/s3/s4/perineal/perineum/perianal/buttocks/genitals/genital/between-legs/around-anus/back-passage/around-bottom/inner-thighs/private-parts/wiping/wipes/toilet-paper | privates/backside/crotch/nether-regions
 calf: calf/calves/lower-leg/leg/thigh
 leg: leg/legs/foot/feet/toe/toes/calf/thigh/shin/lower-limb/lower-extremity/heel/forefoot/hallux
 arm: arm/arms/hand/forearm/upper-limb/upper-extremity/grip/fingers
@@ -68,4 +68,5 @@ explained: discussed!/explained!/covered!/taught!/shown!/warned!/counselled!/edu
 warnings: red-flag/warning/warnings/alarm-symptoms/danger-signs/rule/rules/precautions/side-effects/risks!/dangers!/watch-for/look-out-for/look-for/to-spot/what-to-expect
 weekday: monday/tuesday/wednesday/thursday/friday/saturday/sunday/weekend
 month: january/february/march/april/june/july/august/september/october/november/december/jan/feb/aug/sept/oct/nov/dec
+stain: slushie/slush/slushy/lolly/popsicle/food-dye/food-colouring/felt-tip/icing/blueberries/beetroot/beets
 `;
