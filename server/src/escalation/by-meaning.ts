@@ -5,15 +5,16 @@ import {
   type SafetyFinding,
 } from '@clinical-record/clinical/safety';
 import { LONG_TEXT } from '../indexing/long-text.ts';
-import { dot } from '../models/dot.ts';
 import type { Models } from '../models/index.ts';
 import learnt from './data/meaning-weights.json' with { type: 'json' };
-import { featuresOf } from './meaning-features.ts';
+import { featuresOf, logOdds } from './meaning-features.ts';
+
+const WEIGHTS = { ...learnt, named: new Map(Object.entries(learnt.named)) };
 
 /** The log odds from which a passage is flagged. */
-const THRESHOLD = 0.8;
+const THRESHOLD = 0.7;
 /** Every passage is another chance of a false alarm, so a long text must be more convincing. */
-const LENGTH_PENALTY = 0.7;
+const LENGTH_PENALTY = 1;
 /** Bounds the wait on a long document. The rules read all of it. */
 const MOST_PASSAGES = 24;
 
@@ -40,8 +41,7 @@ export async function findByMeaning(
   const least = THRESHOLD + LENGTH_PENALTY * Math.log(passages.length);
   const serious = passages.filter(
     (passage, i) =>
-      dot(learnt.weights, featuresOf(passage, embeddings[i]!)) + learnt.bias >=
-      least,
+      logOdds(WEIGHTS, featuresOf(passage, embeddings[i]!)) >= least,
   );
   if (serious.length === 0) return [];
   return [
