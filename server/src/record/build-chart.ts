@@ -27,11 +27,14 @@ export function buildChartEntry(
   return entry;
 }
 
+/** Runs over the whole history at each change, where `flatMap` is many times slower. */
+const joined = <Item>(lists: Item[][]) => Array<Item>().concat(...lists);
+
 export function buildChart(
   parts: Pick<Chart, 'patient' | 'version' | 'today' | 'allergies' | 'entries'>,
 ): Chart {
   const facts = withoutRelatives(
-    parts.entries.flatMap((entry) => entry.facts),
+    joined(parts.entries.map((entry) => entry.facts)),
     parts.entries.map((entry) => entry.body),
     parts.patient,
   );
@@ -40,11 +43,9 @@ export function buildChart(
     ...parts,
     entryById,
     // Corrected text must not come back through a letter that repeated it.
-    passages: parts.entries
-      .flatMap((entry) => entry.passages)
-      .filter(
-        ({ restates }) => restates?.every((id) => entryById.has(id)) ?? true,
-      ),
+    passages: joined(parts.entries.map((entry) => entry.passages)).filter(
+      ({ restates }) => restates?.every((id) => entryById.has(id)) ?? true,
+    ),
     facts,
     medicines: reconcileMedicines(facts, parts.today),
   };
