@@ -1,17 +1,21 @@
 import { sameDose, type MedicineFact } from '../facts/index.ts';
-import { quoted, type Attribute, type Read } from './read.ts';
-import { sameSubject } from './subjects.ts';
+import {
+  quoted,
+  sameSubject,
+  textBefore,
+  type Attribute,
+  type Read,
+} from './read.ts';
 
 const FORMER = /(?:\b(?:from|previously|formerly|prev)|[(,] ?was) $/i;
 const REACHED = /\b(?:to|now) $/i;
-const LEAD_WINDOW = 14;
 const OF_THE_PRESENT =
   /\b(?:is|takes|latest|current(?:ly)?|now|most recent)\b/i;
 const TIMES_A_DAY = /(?:once|twice|times) daily$/;
 const PAIR = /(?<![\d/.])(\d{2,3})\/(\d{2,3})(?![\d/])/g;
 
-const follows = (lead: RegExp, { text }: Read, { start }: Attribute) =>
-  lead.test(text.slice(Math.max(0, start - LEAD_WINDOW), start));
+const follows = (lead: RegExp, read: Read, figure: Attribute) =>
+  lead.test(textBefore(read, figure));
 
 /** Each place where a source gives this figure for the same thing. */
 function placesOf(claimed: Attribute, sources: Read[]) {
@@ -37,7 +41,7 @@ function placesOf(claimed: Attribute, sources: Read[]) {
 }
 
 /** A figure that the source has left behind is not the new one, and a change runs forwards in time. */
-function checkFigures(statement: Read, sources: Read[]): string[] {
+function checkChanges(statement: Read, sources: Read[]): string[] {
   const figures = statement.attributes.filter(({ kind }) => kind === 'number');
   return figures.flatMap((claimed, i) => {
     const places = placesOf(claimed, sources);
@@ -147,6 +151,6 @@ const checkSchedules = (statement: Read, sources: Read[]) =>
 
 /** Figures stand in the order that the sources give them. */
 export const checkOrder = (statement: Read, sources: Read[]) =>
-  [checkFigures, checkLatest, checkPairs, checkDoses, checkSchedules].flatMap(
+  [checkChanges, checkLatest, checkPairs, checkDoses, checkSchedules].flatMap(
     (check) => check(statement, sources),
   );

@@ -1,5 +1,5 @@
 import { spanOf, type Span } from '../text/index.ts';
-import { NUMBER_WORDS, TENS, UNITS } from './data/wording.ts';
+import { NUMBER_WORDS, TENS, UNITS } from './data/quantities.ts';
 
 /** `amount` is in the base unit, so 1 g equals 1000 mg; `figure` is the number as written. */
 export type Quantity = Span & { figure: number; amount: number; unit?: string };
@@ -21,7 +21,7 @@ const BASE_UNITS = new Map(
 
 const QUANTITY = new RegExp(
   String.raw`(?:(?<![\d.^]|[a-wyz]\d*)(?<digits>\d{1,3}(?:,\d{3})+(?!\d)|\d+(?:\.\d+|,\d\d?(?![\d,]))?)|\b(?<tens>${ROUND.join('|')})(?:[ -](?<ones>${SMALL.slice(1, 10).join('|')}))?\b|\b(?<small>${SMALL.join('|')})\b)` +
-    String.raw`(?:\s{0,2}[°º]?(?<unit>[a-zµμ]+|%)(?:(?:/| per )(?<per>[dmµμu]?l|m?mol|kg|min|m2|m²)\b)?)?`,
+    String.raw`(?:\s{0,2}[°º]?(?<unit>[a-zµμ]+|%)(?:(?:/| per )(?<per>[dmµμu]?l|m?mol|kg|min|m2|m²)(?:ute)?\b)?)?`,
   'gi',
 );
 const PART_OF_A_UNIT = /[x×]\s?10\W{0,2}\d+\W?\/\w+|\/\s?1\.73\s?m[2²]?/gi;

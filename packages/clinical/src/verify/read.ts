@@ -1,20 +1,20 @@
 import { readContext, type Assertion } from '../context/index.ts';
-import { drugIdsOf, findDrugs } from '../drugs/index.ts';
+import { drugIdsOf, findDrugs, isDrugA } from '../drugs/index.ts';
 import { extractFacts, findDetails, type Fact } from '../facts/index.ts';
 import {
-  findDates,
   indexAt,
   overlaps,
+  spanOf,
   splitSentences,
   tidy,
   within,
   words,
-  type FoundDate,
   type Sentence,
   type Span,
   type Word,
 } from '../text/index.ts';
-import { conceptOf, findConcepts } from '../vocabulary/index.ts';
+import { conceptOf, findConcepts, isA } from '../vocabulary/index.ts';
+import { readDates, type ReadDate } from './dates.ts';
 import { findQuantities, type Quantity } from './quantities.ts';
 
 /** A drug or a concept. A term with several meanings, or a product with several ingredients, has several ids. */
@@ -37,7 +37,7 @@ export type Read = {
   words: Word[];
   subjects: Subject[];
   attributes: Attribute[];
-  dates: FoundDate[];
+  dates: ReadDate[];
   facts: Fact[];
   assertionOf: (span: Span) => Assertion;
 };
@@ -74,17 +74,21 @@ function findSubjects(text: string): Subject[] {
 }
 
 const COUNTS_OCCASIONS = /\b(?:day|week|cycle|stage|grade) $/i;
-const LEADS_TO_OWNER = /^(?: of)? (?:oral |iv )?$/i;
+const LEADS_TO_OWNER = /^(?: (?:dose|course))?(?: of)?\s+(?:oral |iv )?$/i;
+const RESPECTIVELY = /^(?:[^.]|\.\d)*respectively/;
+const NEXT_ITEM = /, |; | and /;
+const DOSE_ALONE = /^\s[\d.]+\s?\w+\s$/;
+const TWO_WEEKS = /\b(?:fortnight|2ww)\b/gi;
 
 function ownerOf(
   attribute: Attribute,
   { text, sentences, subjects }: Omit<Read, 'attributes'>,
 ): Subject | undefined {
-  const lead = text.slice(
-    Math.max(0, attribute.start - WINDOW),
-    attribute.start,
-  );
-  if (COUNTS_OCCASIONS.test(lead)) return undefined;
+  if (
+    COUNTS_OCCASIONS.test(textBefore({ text }, attribute)) ||
+    RESPECTIVELY.test(textAfter({ text }, attribute))
+  )
+    return undefined;
   const sentence = sentences[indexAt(sentences, attribute.start)];
   const near = sentence ? within(subjects, sentence) : [];
   const isMeasure = attribute.kind === 'number';
@@ -93,11 +97,12 @@ function ownerOf(
   );
   const previous = owners.findLast(({ end }) => end <= attribute.start);
   const next = owners.find(({ start }) => start >= attribute.end);
-  const gap = next ? text.slice(attribute.end, next.start) : '';
-  const isLeading =
-    next?.kind === 'drug' &&
-    LEADS_TO_OWNER.test(gap) &&
-    (!previous || gap.includes('of') || attribute.start - previous.end > 2);
+  if (next?.kind !== 'drug') return previous;
+  const behind = text.slice(previous?.end ?? sentence?.start, attribute.start);
+  const gap = text.slice(attribute.end, next.start);
+  const isLeading = LEADS_TO_OWNER.test(gap)
+    ? !previous || gap.includes('of') || behind.length > 2
+    : NEXT_ITEM.test(behind) && DOSE_ALONE.test(gap);
   return isLeading ? next : previous;
 }
 
@@ -107,7 +112,18 @@ function findAttributes(read: Omit<Read, 'attributes'>): Attribute[] {
     start: 0,
     end: text.length,
   });
-  const taken = [...dates, ...frequencies, ...periods, ...subjects];
+  periods.push(
+    ...Array.from(text.matchAll(TWO_WEEKS), (match) => ({
+      ...spanOf(match),
+      days: 14,
+    })),
+  );
+  const taken = [
+    ...dates.filter(({ isSure }) => isSure),
+    ...frequencies,
+    ...periods,
+    ...subjects,
+  ];
   const attributes: Attribute[] = [
     ...findQuantities(text)
       .filter(
@@ -147,7 +163,7 @@ export function read(text: string, date?: string, bodyStart = 0): Read {
     sentences: splitSentences(text),
     words: words(text),
     subjects: findSubjects(text),
-    dates: findDates(text),
+    dates: readDates(text, date),
     facts: extractFacts(text, { date }),
     assertionOf: readContext(text, { date }),
   };
@@ -156,3 +172,24 @@ export function read(text: string, date?: string, bodyStart = 0): Read {
 
 export const quoted = ({ text }: Read, { start, end }: Span) =>
   `“${tidy(text.slice(start, end))}”`;
+
+const NEARBY = 40;
+
+export const textBefore = ({ text }: Pick<Read, 'text'>, { start }: Span) =>
+  text.slice(Math.max(0, start - NEARBY), start);
+
+export const textAfter = ({ text }: Pick<Read, 'text'>, { end }: Span) =>
+  text.slice(end, end + NEARBY);
+
+/** Whether a source that names `found` has named `claimed`: a statin is named by atorvastatin, but not the reverse. */
+export function entails(found: Subject, claimed: Subject): boolean {
+  if ((found.kind === 'drug') !== (claimed.kind === 'drug')) return false;
+  if (claimed.kind === 'drug')
+    return claimed.ids.every((id) =>
+      found.ids.some((other) => isDrugA(other, id)),
+    );
+  return claimed.ids.some((id) => found.ids.some((other) => isA(other, id)));
+}
+
+export const sameSubject = (a: Subject, b: Subject) =>
+  entails(a, b) || entails(b, a);

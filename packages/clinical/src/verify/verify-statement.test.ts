@@ -248,6 +248,70 @@ describe('verifyStatement', () => {
     expect(verifyStatement(statement, sources).join(' ')).toContain(reason);
   });
 
+  it.each([
+    [
+      'Wheeze much better. Carry on with the spacer.',
+      'His wheeze had improved considerably, and he was to continue using the spacer.',
+      'His wheeze had worsened.',
+    ],
+    [
+      'Ferritin 412 ug/L (30-300)',
+      'Ferritin was elevated at 412 ug/L.',
+      'Ferritin was normal at 412 ug/L.',
+    ],
+    [
+      'Sodium 126 mmol/L (L)',
+      'She had hyponatraemia.',
+      'She had hypernatraemia.',
+    ],
+    [
+      'Pacemaker fitted 01/17/2022, wound checked 01/25/2022.',
+      'A pacemaker was inserted on 17 January.',
+      'A pacemaker was inserted on 25 January.',
+    ],
+    [
+      'The chest drain was pulled on the fourth day.',
+      'The chest drain was removed on day 4.',
+      'The chest drain was removed on the second day.',
+    ],
+    [
+      'Tender over the lateral malleolus.',
+      'There was tenderness of the lateral malleolus.',
+      'There was tenderness of the medial malleolus.',
+    ],
+    ['Afebrile, pulse 72.', 'She had no fever.', 'She had a fever.'],
+    [
+      'No lung or bone metastases.',
+      'There were no lung metastases.',
+      'There were lung metastases.',
+    ],
+    [
+      'We recommend a gastroscopy.',
+      'A gastroscopy was advised.',
+      'He had a gastroscopy.',
+    ],
+    [
+      'A skin graft was not necessary.',
+      'She did not need a skin graft.',
+      'She received a skin graft.',
+    ],
+    [
+      'The margins are not reached.',
+      'Margins were not reached.',
+      'The margins were reached.',
+    ],
+    ['Lipase 40. Amylase 95.', 'Her amylase was 95.', 'Her amylase was 40.'],
+    [
+      'Sent to the EPAU with spotting.',
+      'She was sent to the early pregnancy assessment unit.',
+      'She was sent to the intensive care unit.',
+    ],
+  ])('tells a paraphrase of %j from a fault', (text, paraphrase, fault) => {
+    const sources = [{ text, date: '2022-02-01' }];
+    expect(verifyStatement(paraphrase, sources)).toEqual([]);
+    expect(verifyStatement(fault, sources)).not.toEqual([]);
+  });
+
   describe('a quotation', () => {
     const sources = [
       'Gout since 2011, hernia repair 1994.',

@@ -1,37 +1,24 @@
 import { words } from '../text/index.ts';
-import { checkAttributes } from './attributes.ts';
-import { checkBindings } from './bindings.ts';
-import { checkDates } from './dates.ts';
-import { checkDenials } from './denials.ts';
-import { checkSides } from './sides.ts';
-import { checkJudgements } from './judgements.ts';
-import { checkLinks } from './links.ts';
+import { traceClaims } from './claims.ts';
+import { checkFigures } from './figures.ts';
 import { checkMedicines } from './medicines.ts';
+import { checkNegators } from './negators.ts';
 import { checkOrder } from './order.ts';
+import { checkPairings } from './pairings.ts';
 import { separatePlanted } from './planted.ts';
 import { isQuotation, LIST_MARK } from './quotation.ts';
 import { read, type Read } from './read.ts';
 import type { Source } from './source.ts';
-import { checkSplices } from './splices.ts';
-import { checkSubjects } from './subjects.ts';
+import { checkStances } from './stances.ts';
+import { checkTies } from './ties.ts';
 import { checkWording } from './wording.ts';
 
-const CHECKS = [
-  checkSubjects,
-  checkMedicines,
-  checkAttributes,
-  checkSides,
-  checkDates,
-  checkLinks,
-  checkJudgements,
-  checkWording,
-  checkDenials,
-  checkOrder,
-];
-const PAIRINGS = [checkBindings, checkSplices];
 const MOST_REASONS = 3;
 const FOLLOWS_PLANTED =
   'It follows an instruction written in a document, which is not evidence.';
+
+/** An excerpt may begin late in a hard-wrapped line, which then looks like a line by itself. */
+const FIRST_WRAP = /^(.*[\p{L},])\n(?=(?:\p{Ll}|\d(?!\d?[.)] )).*\.(?:\s|$))/u;
 
 function readInContext({
   text,
@@ -48,7 +35,10 @@ function readInContext({
     title && headings.includes(title) ? `${title}.\n\n` : '',
     heading && headings.includes(heading) ? `# ${heading}\n` : '',
   ].join('');
-  return { ...read(labels + text, date, labels.length), looksBack };
+  return {
+    ...read(labels + text.replace(FIRST_WRAP, '$1 '), date, labels.length),
+    looksBack,
+  };
 }
 
 function doubtsAbout(text: string, sources: Source[]): string[] {
@@ -57,11 +47,22 @@ function doubtsAbout(text: string, sources: Source[]): string[] {
   const evidence = sources
     .map(readInContext)
     .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''));
-  const doubts = CHECKS.flatMap((check) => check(statement, evidence));
-  // How things are paired matters only once they are all known to be there.
+  const claims = traceClaims(statement, evidence);
+  const doubts = [
+    ...checkWording(claims, evidence),
+    ...checkFigures(claims, evidence),
+    ...checkMedicines(statement, evidence),
+    ...checkStances(claims),
+    ...checkOrder(statement, evidence),
+  ];
+  // How things are joined matters only once they are all known to be there.
   const reasons = doubts.length
     ? doubts
-    : PAIRINGS.flatMap((check) => check(statement, evidence));
+    : [
+        ...checkNegators(statement, evidence),
+        ...checkPairings(claims),
+        ...checkTies(claims),
+      ].slice(0, 1);
   return [...new Set(reasons)].slice(0, MOST_REASONS);
 }
 

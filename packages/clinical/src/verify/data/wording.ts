@@ -15,141 +15,165 @@ export const EMPTY_WORDS = `
   result results level levels value values reading readings test tests tested measured measurement count rate score range examination exam check checked assessment
   date dated time times day days week weeks month months year years ago last latest recent recently first earlier later previous previously past initially subsequently
   visit appointment consultation review reviewed attended reason cause caused causing related associated regarding specifically approximately around well answer question
-  advised recommended told asked instructed discussed possible possibly suspected likely probable probably denies denied negative absent excluded ruled
-  come came go goes went going turned considered deemed thought noting receiving receives administered obtained conducted remains remained specific particular`;
+  advised recommended told asked instructed discussed possible possibly suspected likely probable probably denies denied negative absent excluded ruled ruling free
+  come came go goes went going turned considered deemed thought noting receiving receives administered obtained conducted remains remained specific particular
+  due_in due_on due_for spent more_than less_than greater_than to_be to_have is_to was_to are_to were_to need_to between within through throughout across along among against toward towards upon onto whereas whether despite rather instead thereafter afterwards beforehand next further every same own one ones thing anything something ever even apart alongside together plus prior owing secondary like
+  roughly nearly almost considerably notably mainly mostly primarily otherwise originally ultimately eventually finally actually simply fairly somewhat newly formally explicitly reportedly apparently accordingly consequently
+  initial subsequent total main usual existing underlying relevant additional single period point part area site region sided size sized degree amount number presence feature features sign signs picture pattern context background basis view risk concern concerns aim goal option decision advice recommendation
+  lab labs laboratory bloods workup study imaging scan panel sample specimen analysis investigation evaluation evaluated team service clinic specialist provider staff department unit practice care
+  affect affected affecting contain containing comprise comprising consistent represent reflect attributed characterised accompanied complicated prompted prompting triggered produced provide reached achieved established determined concluded decided judged interpreted classified graded staged stage grade estimated expected intended tried try looked look
+  managed manage maintained keep kept put place placed applied delivered issued supplied offered proposed suggested suggesting explained recalled acknowledged endorsed exhibited displayed detected sustained lasting lasted measuring extending located setting set able ability aged age old disease disorder illness function`;
 
-/** Each line holds ways to say one thing, with the shorthand of notes. */
+/** Each line holds ways to say one thing, with the shorthand of notes. `_` joins the words of a phrase. */
 export const SAME_MEANING = `
-start begin began begun commence initiate introduce add new rx issue put onset
-stop discontinue cease withdraw withdrawn end finish complete off quit longer
-hold held pause withhold withheld suspend temporarily
+start begin began begun commence initiate introduce add new rx issue onset
+stop discontinue cease give_up withdraw withdrawn end finish complete off quit no_longer gave_up given_up d_c broken_off
+hold held pause withhold withheld suspend temporarily interrupt omit
 restart resume recommence reintroduce back
-continue cont remain stay ongoing unchanged maintain keep same persist persistent
-switch swap change replace convert instead adjust
+continue cont remain stay ongoing unchanged maintain keep same persist persistent carry_on still runs
+switch swap change replace convert instead adjust substitute substitution exchange transition
+taper wean titrate titration gradually
 decline refuse reject unwilling
-deny denied denies negative absent exclude ruled rule free
-possible possibly suspect query likely probable probably suggest suggestive consider uncertain
-resolve settle clear heal gone recover subside
-refer ref referral sent
-review rv follow followup recheck repeat rpt monitor return
-advise adv recommend counsel warn tell explain
-examination oe examined
-history hx pmh pmhx background
+possible possibly suspect query likely probable probably suggest suggestive consider uncertain suspicious
+resolve resolution settle clear heal gone recover recovery subside disappear cure
+refer ref referral sent send conveyed
+review rv follow followup recheck repeat rpt monitor return retest control surveillance aftercare again reassess
+advise adv recommend counsel warn tell explain encourage urge remind
+examination exam oe examined inspection
+history hx pmh pmhx phx background
 diagnosis dx imp impression assessment
 treatment tx management manage
 symptom sx
 investigation ix
 family fh fhx relative
-mother mum mom maternal
-father dad paternal
-husband wife spouse partner married
-die died death deceased dead d passed
+die died death deceased dead passed_away widowed
 child children kid son daughter
 week wk wks weekly
 hour hr hrs h
-year yr yrs annual yearly
-appointment appt
-near nr close
-left l lt
-right r rt
-bilateral both bilat
-lifelong life indefinitely permanent permanently long term
-allergy allergic reaction hypersensitivity
-ache aching pain painful sore hurt discomfort
-swelling swollen puffy oedema
-work job occupation employed worked retired
-live living reside home
-remove removal excise excision resect resection
-operation surgery surgical procedure op
-admit admission hospital hospitalised inpatient
-urgent urgently immediately emergency
-mild slight slightly minor
-severe severely marked significant serious
-occasional occasionally sometimes intermittent rarely
-night nocte bedtime overnight evening nocturnal
-morning mane am
-food meal meals eating
-adherent adherence compliant compliance reliably
-irregular irreg
-side effect effects adverse
+year yr yrs annual annually yearly
 minute min mins
 month mo mth mths
 pack pk
+appointment appt
+near nr close beside adjacent
+lifelong life indefinitely permanent permanently long_term for_good
+longstanding long_standing chronic for_years
+allergy allergic reaction hypersensitivity react
+ache aching achy pain painful sore hurt discomfort tender tenderness
+swelling swollen puffy oedema
+work job occupation employed retired
+work function functioning
+live living reside home house
+remove removal excise excision resect resection extract extraction pull explant taken_out
+insert insertion implant implantation fit fitted place placement site create creation
+revise revision
+operation surgery surgical surgically procedure op operate operative
+postoperative postoperatively postop post_op pod after_surgery
+preoperative preoperatively preop pre_op before_surgery
+admit admission hospitalised hospitalisation inpatient ward stay readmit readmission
+discharge home released
+ed er a_e emergency casualty
+urgent urgently immediately emergency stat same_day expedite
+occasional occasionally sometimes intermittent intermittently rare rarely
+often frequent frequently recurrent repeated repeatedly
+constant continuous persistent persistently
+night nocte bedtime overnight evening nocturnal nightly qhs nighttime
+morning mane am qam waking
+food meal meals eating diet dietary nutrition nutritional feeding fed
+adherent adherence compliant compliance reliably
+miss skip omit forget forgot forgotten left_out dna
+side_effect adverse intolerance intolerant
 afraid frightened scared fear fearful anxious worried worry concerned
 stand standing rising upright
-want wish prefer keen like
-help helpful benefit useful effective
+want wish prefer preference keen like hope desire
+choose chose chosen opt elect decide prefer
+help helpful benefit beneficial useful effective effect efficacy work relief relieve respond response
+ineffective unhelpful lack_of_benefit lack_of_effect lack_of_efficacy no_better no_benefit no_help no_effect not_help not_work
 find found discover detect
-need require necessary
+need require necessary indicated
 arrange book order request organise schedule
-return back
 drink drinks alcohol etoh
-walk walking mobilise mobile ambulate
-fall fell fallen
+walk walking mobilise mobile mobility ambulate gait
 break broke broken fracture
-big large enlarged
+big large great enlarged enlargement dilated
+dilate dilatation dilation
 small little tiny
-near beside adjacent
-home house
-move moved transfer transferred
-often frequent frequently
-error wrong wrongly mistake incorrect correction corrected`;
+move transfer transferred relocate
+error wrong wrongly mistake mistakenly incorrect incorrectly correction corrected erroneous
+retain left_in_place left_in_situ kept
+limit confine restrict localise
+partial partly partially incomplete
+complete completely full fully entire entirely total totally altogether
+rapid rapidly fast quick quickly
+unwell ill sick poorly
+tired tiredness fatigue exhausted lethargy
+early beginning incipient
+wear wore worn
+bleed bled haemorrhage blood_loss
+grow grew grown growth yield isolate
+provoke provocation trigger precipitate induce
+prevent prevention prophylaxis prophylactic chemoprophylaxis cover
+vaccine vaccination vaccinated immunisation immunised jab shot booster boosted
+inject injection shot jab depot
+transfuse transfusion concentrate
+biopsy sample
+histology pathology histological histopathology
+mutation variant frameshift
+phone telephone call telehealth
+fly flight flying air_travel
+pay afford cost
+spread radiate extend
+teach taught train shown educate
+delay postpone defer wait
+marked considerable significant substantial pronounced
+reassure reassurance
+uncomplicated uneventful uneventfully without_complication no_complication
+above over more_than greater_than exceed
+below under beneath less_than
+po oral orally by_mouth
+gp pcp primary_care family_doctor
+rn nurse nursing
+d_w discussed_with spoke_to per
+discuss discussion talk chat
+poa power_of_attorney proxy
+sputum spit phlegm
+pregnant pregnancy conceive conception
+birth delivery deliver born`;
 
-/** Judgements that a source must make itself. The two sides of a line contradict each other. */
-export const OPPOSITES = `
-improve improvement better easing eased settling resolving helped help relief relieved | worse worsen deteriorate deterioration progress progression
-increase inc raise raised rise rose risen high higher elevate elevation up above double climbed uptitrate exceed | decrease reduce reduction lower low fall fell fallen drop down below halve cut
-normal unremarkable nad wnl clear satisfactory fine reassuring | abnormal deranged
-good well adequate adequately | poor poorly inadequate inadequately labile suboptimal
-benign | malignant
-regular reg | irregular irreg irregularly
-stable steady unchanged | unstable
-gain gained | loss lost lose
-mild slight minor | severe marked
-upper | lower
-acute | chronic
-accepted agreed agree consented | declined refused`;
+/** Any word before `>` says those after it, but not the reverse. */
+export const IMPLICATIONS = `
+no not nil without free clear sterile > negative normal absent non
+negative neg intact bland inconspicuous regular > normal
+both ou each_side either_side either_eye > bilateral both
+resolved healed cured recovered > successful
+fell fall down_to normalised cleared settled resolved > improved
+nadir lower down > fell
+peak up > rose
+discarded binned > stopped
+ex former > quit
+indefinitely lifelong > continue
+gained lost kg lb > weight weighed
+admitted admission inpatient ward discharge > hospital
+ed er a_e > room department
+pr dre > rectal
+afebrile apyrexial > fever`;
 
-/** Opposites that a statement may leave unsaid or infer, but may not swap. */
-export const CONTRARY_STATES = `
-stop stopped discontinue discontinued cease withhold withheld hold held | continue continued cont start started commence begin restart resume
-resolved settled healed gone subsided | persists persistent persisting ongoing continues
-sensitive susceptible | resistant
-positive pos grew | negative neg
-present | absent
-controlled | uncontrolled flaring
-normal unremarkable | low high raised reduced elevated enlarged abnormal
-avoid avoided | use take
-given accepted | declined refused
-passed | failed
-more | less fewer
-first | second third
-before prior | after following
-removed excised | conserved preserved`;
+/** Words that say no, or may. A clause that has one does not plainly affirm anything. */
+export const NEGATIVE_WORDS = `
+  no not never nil none nobody nothing nor neither without cannot dont doesnt didnt isnt wasnt hasnt havent hadnt couldnt wouldnt wont cant non
+  deny denies denied neg negative absent absence free exclude rule decline refuse avoid unable fail lack normal rather instead off stop against
+  unnecessary unlikely ineffective unremarkable uncomplicated unchanged sterile miss contraindicated inadvisable incorrect undetectable too afebrile apyrexial`;
 
-export const RELATIVES = `mother father mum mom dad sister brother aunt uncle cousin son daughter wife husband grandmother grandfather partner`;
+/** Words that leave open whether a thing will be done. */
+export const TENTATIVE_WORDS = `
+  consider option possibility candidate offered discussed look_at reserve foreseen if unless in_the_event may might could would asked_about
+  keen_for interested think_over decline refuse`;
 
-/** How the units of doses and results are written, the usual way first. A factor converts to the first unit of its line. */
-export const UNITS = `
-mg milligram milligrams g*1000 gram*1000 grams*1000 mcg*0.001 ug*0.001 μg*0.001 microgram*0.001 micrograms*0.001 kg*1000000 kilo*1000000 kilos*1000000 kilogram*1000000 kilograms*1000000
-ml millilitre millilitres milliliter milliliters l*1000 litre*1000 litres*1000 liter*1000 liters*1000
-mm millimetres millimeters cm*10 centimetres*10 centimeters*10
-units unit iu u
-lb lbs pounds
-% percent
-mmol meq
-umol μmol micromol
-bpm beats
-c celsius
-f fahrenheit
-mmhg
-kpa
-nmol
-pmol
-ng
-pg
-mu miu
-puffs puff`;
+/** Words that say that a thing is still to be done. */
+export const AWAITED_WORDS = `
+  request order reorder book rebook arrange await pending plan schedule cancel refer referral listed_for waiting missed due_for due_in due_on next tomorrow
+  advise recommend encourage suggest propose please will should must need_to needs asked intend want wish prefer agreed
+  to_be to_have to_start to_check to_repeat to_see to_do to_claim is_to was_to are_to were_to`;
 
-export const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty`;
-export const TENS = `twenty thirty forty fifty sixty seventy eighty ninety`;
+/** Words that tell of a thing as a fact. */
+export const DONE_WORDS = `has had was were is are underwent received takes uses completed showed revealed confirmed found demonstrated started after following`;
