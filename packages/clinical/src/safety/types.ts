@@ -46,6 +46,4 @@ export type SafetyFinding = {
   allergyIds: string[];
   /** The parts of the record that caused the finding. */
   facts: DatedFact[];
-  /** For a critical result, the tests behind it: a later result of these overtakes it. */
-  tests?: string[];
 };

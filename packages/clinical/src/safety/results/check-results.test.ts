@@ -123,10 +123,7 @@ test('a rise is measured against the record, which is cited', () => {
     history: ['2026-11-02 Creatinine 78.'],
   });
   expect(finding.reason).toContain('has risen from 78 on 2 Nov 2026');
-  expect(finding).toMatchObject({
-    tests: ['creatinine'],
-    facts: [{ value: 78 }],
-  });
+  expect(finding).toMatchObject({ facts: [{ value: 78 }] });
 });
 
 test.each([

@@ -30,5 +30,4 @@ export const criticalResult = ({
   spans: readings.map(spanOfReading),
   allergyIds: [],
   facts,
-  tests: readings.map(({ fact }) => fact.id),
 });

@@ -6,7 +6,6 @@ hypertensive emergency: -hypertensive urgency
 guillain-barre syndrome: -GBS ~ swab/positive/negative/pregnant/carrier/urine/labour
 circulatory shock: -electric/electrical/emotional/culture/icd/shell/like shock | -shock like/wave/absorbing/of/to/at
 cardiac arrest: -sudden cardiac death
-pyloric stenosis: -pyloromyotomy
 carbon monoxide poisoning: -carbon-monoxide alarm/detector/reading/monitor/level/test | -carbon-monoxide down/ppm/0+
 malaria: -malaria tablets/prophylaxis/advice/prevention/pills/risk/area/chemoprophylaxis | -vivax/malaria .. radical-cure
 sepsis: -septic screen/tank/workup/spot | -sepsis six/bundle not
