@@ -2,6 +2,7 @@ import {
   reconcileMedicines,
   withoutRelatives,
 } from '@clinical-record/clinical/facts';
+import { joined } from '@clinical-record/clinical/text';
 import type { TextIndex } from '../indexing/index-text.ts';
 import type { Chart, ChartEntry } from './chart.ts';
 
@@ -27,17 +28,10 @@ export function buildChartEntry(
   return entry;
 }
 
-/** Runs over the whole history at each change, where `flatMap` is many times slower. */
-const joined = <Item>(lists: Item[][]) => Array<Item>().concat(...lists);
-
 export function buildChart(
   parts: Pick<Chart, 'patient' | 'version' | 'today' | 'allergies' | 'entries'>,
 ): Chart {
-  const facts = withoutRelatives(
-    joined(parts.entries.map((entry) => entry.facts)),
-    parts.entries.map((entry) => entry.body),
-    parts.patient,
-  );
+  const facts = withoutRelatives(parts.entries, parts.patient);
   const entryById = new Map(parts.entries.map((entry) => [entry.id, entry]));
   return {
     ...parts,

@@ -2,13 +2,15 @@ import { expect, it } from 'vitest';
 import { withoutRelatives } from './index.ts';
 import { factsOf } from './testing.ts';
 
-const kept = (text, patient = { fullName: 'Tom Hale', dob: '1950-04-02' }) => {
-  const entries = {
-    '2020-01-06': 'Came with his wife Nora and his son Tom.',
-    '2021-01-04': text,
-  };
-  return withoutRelatives(factsOf(entries), Object.values(entries), patient);
-};
+const TOM = { fullName: 'Tom Hale', dob: '1950-04-02' };
+const entry = (date, body) => ({ body, facts: factsOf({ [date]: body }) });
+const INTRODUCTION = entry(
+  '2020-01-06',
+  'Came with his wife Nora and his son Tom.',
+);
+
+const kept = (text, patient = TOM) =>
+  withoutRelatives([INTRODUCTION, entry('2021-01-04', text)], patient);
 
 it.each([
   'Nora has asthma.',
@@ -32,4 +34,10 @@ it.each([
 it('takes "Baby" for the patient in an infant\'s record', () => {
   const infant = { fullName: 'Ivy Hale', dob: '2020-10-01' };
   expect(kept('Baby has eczema.', infant)).toHaveLength(1);
+});
+
+it('judges an entry afresh once another introduces its subject', () => {
+  const earlier = entry('2019-03-04', 'Nora has asthma.');
+  expect(withoutRelatives([earlier], TOM)).toHaveLength(1);
+  expect(withoutRelatives([earlier, INTRODUCTION], TOM)).toEqual([]);
 });

@@ -1,11 +1,13 @@
 import { tellsOfPatient } from '../context/index.ts';
 import { findDrugs } from '../drugs/index.ts';
+import { joined, oncePer } from '../text/index.ts';
 import { findConcepts } from '../vocabulary/index.ts';
 import { keyOf } from './medicines/timeline.ts';
 import { daysBetween } from './reading.ts';
 import type { Dated, DatedFact, MedicineFact, ProblemFact } from './types.ts';
 
 type Personal = Dated<MedicineFact | ProblemFact>;
+type Entry = { body: string; facts: DatedFact[] };
 
 const RELATION = String.raw`(?:wife|husband|partner|spouse|fianc[ée]e?|(?:boy|girl)?friend|(?:grand|step)?(?:son|daughter|mother|father)|sister|brother|twin|mum|mom|dad|aunt|uncle|niece|nephew|cousin)`;
 const INTRODUCED = new RegExp(
@@ -20,24 +22,17 @@ const TELLS_OF_SUBJECT = /^\p{L}+ (?:has|had|is|was|takes)\b/u;
 const PATIENTS_OWN = /\b(?:her|his) $/;
 const DAYS_TO_PARENTHOOD = 12 * 365;
 
-function relativesNamedIn(texts: string[], patientName: string): string[] {
-  const own = patientName.split(/[\s,]+/);
-  const found = new Set(
-    texts.flatMap((text) =>
-      Array.from(
-        text.matchAll(INTRODUCED),
-        ([, after, before]) => (after ?? before)!,
-      ),
-    ),
-  );
-  return [...found].filter(
+const relativesNamedIn = oncePer(({ body }: Entry) =>
+  Array.from(
+    body.matchAll(INTRODUCED),
+    ([, after, before]) => (after ?? before)!,
+  ).filter(
     (name) =>
       GIVEN_NAME.test(name) &&
-      !own.includes(name) &&
       !findDrugs(name).length &&
       !findConcepts(name).length,
-  );
-}
+  ),
+);
 
 const isTakenForPatients = (fact: DatedFact): fact is Personal =>
   (fact.kind === 'medicine' && fact.action !== 'other-person') ||
@@ -46,32 +41,47 @@ const isTakenForPatients = (fact: DatedFact): fact is Personal =>
 const thingOf = (fact: Personal) =>
   fact.kind === 'medicine' ? keyOf(fact) : fact.id;
 
+/** The words before a fact that may say whose it is, each with what leads from it to the fact. */
+function subjectsOf({ excerpt, start, sentence }: Personal) {
+  const lead = excerpt.slice(0, start - sentence.start);
+  return [OPENS_BRACKET, OPENS_SENTENCE].flatMap((opening) => {
+    const match = opening.exec(lead);
+    return match
+      ? { opening, word: match[1]!, story: lead.slice(match.index) }
+      : [];
+  });
+}
+
+const subjectWordsIn = oncePer(({ facts }: Entry) => [
+  ...new Set(
+    facts
+      .filter(isTakenForPatients)
+      .flatMap(subjectsOf)
+      .map(({ word }) => word),
+  ),
+]);
+
 /**
  * Leaves out the problems and medicines of a relative whom the record introduces once ("his wife Anne")
  * and later calls by name alone, and those of "Baby" in a parent's record. Where a sentence only opens with
  * a relative, what it names is theirs unless it has a dose or the record gives it to the patient elsewhere.
  */
 export function withoutRelatives(
-  facts: DatedFact[],
-  texts: string[],
+  entries: Entry[],
   { fullName, dob }: { fullName: string; dob: string },
 ): DatedFact[] {
-  const names = relativesNamedIn(texts, fullName);
+  const names = new Set(entries.flatMap(relativesNamedIn));
+  for (const own of fullName.split(/[\s,]+/)) names.delete(own);
 
   function ownerOf(fact: Personal): 'patient' | 'relative' | 'either' {
-    const lead = fact.excerpt.slice(0, fact.start - fact.sentence.start);
     const isGrown = () => daysBetween(dob, fact.date) > DAYS_TO_PARENTHOOD;
-    for (const subject of [OPENS_BRACKET, OPENS_SENTENCE]) {
-      const match = subject.exec(lead);
-      if (!match) continue;
-      const word = match[1]!;
-      const isNamed = word === 'Baby' ? isGrown() : names.includes(word);
+    for (const { opening, word, story } of subjectsOf(fact)) {
+      const isNamed = word === 'Baby' ? isGrown() : names.has(word);
       if (!isNamed && !(IS_RELATION.test(word) && isGrown())) continue;
-      const story = lead.slice(match.index);
       if (tellsOfPatient(story)) continue;
       if (
         isNamed &&
-        (subject === OPENS_BRACKET || TELLS_OF_SUBJECT.test(story))
+        (opening === OPENS_BRACKET || TELLS_OF_SUBJECT.test(story))
       )
         return 'relative';
       const hasDose = fact.kind === 'medicine' && fact.dose !== undefined;
@@ -80,18 +90,21 @@ export function withoutRelatives(
     return 'patient';
   }
 
-  const namesOne = new RegExp(
-    String.raw`\b(?:${[RELATION, 'baby', ...names].join('|')})`,
-    'i',
-  );
-  const personal = facts.filter(isTakenForPatients);
+  const mayBeRelative = (word: string) =>
+    word === 'Baby' || names.has(word) || IS_RELATION.test(word);
   const inDoubt = new Set<DatedFact>(
-    personal.filter(
-      (fact) => namesOne.test(fact.excerpt) && ownerOf(fact) !== 'patient',
-    ),
+    entries
+      .filter((entry) => subjectWordsIn(entry).some(mayBeRelative))
+      .flatMap((entry) => entry.facts.filter(isTakenForPatients))
+      .filter((fact) => ownerOf(fact) !== 'patient'),
   );
+  const facts = joined(entries.map((entry) => entry.facts));
+  if (inDoubt.size === 0) return facts;
   const patients = new Set(
-    personal.filter((fact) => !inDoubt.has(fact)).map(thingOf),
+    facts
+      .filter(isTakenForPatients)
+      .filter((fact) => !inDoubt.has(fact))
+      .map(thingOf),
   );
   return facts.filter(
     (fact) =>

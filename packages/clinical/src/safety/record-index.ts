@@ -1,7 +1,7 @@
 import type { DatedFact } from '../facts/index.ts';
+import { joined, oncePer } from '../text/index.ts';
 import { isA } from '../vocabulary/index.ts';
 import { daysSince } from './drug-use/days.ts';
-import { oncePer } from './once.ts';
 import type { SafetyContext } from './types.ts';
 
 const placesById = oncePer((facts: DatedFact[]) => {
@@ -14,14 +14,28 @@ const placesById = oncePer((facts: DatedFact[]) => {
   return places;
 });
 
+const alreadyFound = oncePer<DatedFact[], Map<string, DatedFact[]>>(
+  () => new Map(),
+);
+
 /** The problems and results of these concepts or their kinds, oldest first, without scanning a long record each time. */
-export const factsAbout = (facts: DatedFact[], concepts: string[]) =>
-  [...placesById(facts)]
-    .flatMap(([id, places]) =>
-      concepts.some((concept) => isA(id, concept)) ? places : [],
-    )
-    .sort((a, b) => a - b)
-    .map((at) => facts[at]!);
+export function factsAbout(
+  facts: DatedFact[],
+  concepts: string[],
+): readonly DatedFact[] {
+  const [found, key] = [alreadyFound(facts), concepts.join()];
+  if (!found.has(key)) {
+    const lists = [...placesById(facts)]
+      .filter(([id]) => concepts.some((concept) => isA(id, concept)))
+      .map(([, places]) => places);
+    const places = joined(lists).sort((a, b) => a - b);
+    found.set(
+      key,
+      places.map((at) => facts[at]!),
+    );
+  }
+  return found.get(key)!;
+}
 
 /** The latest fact from these last days whose sentence has this wording, for what the facts do not read themselves. */
 export const latelySaid = (

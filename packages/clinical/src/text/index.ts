@@ -7,6 +7,8 @@ export {
   type Token,
 } from './cues.ts';
 export { findDates, MONTH, monthNumber, type FoundDate } from './dates.ts';
+export { joined } from './lists.ts';
+export { oncePer } from './once.ts';
 export { splitPassages, type Passage } from './passages.ts';
 export { splitSentences, type Sentence } from './sentences.ts';
 export {

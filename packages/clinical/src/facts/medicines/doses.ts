@@ -15,6 +15,7 @@ export const hasUnit = (dose: string) => /[^\d./]/.test(dose);
 
 /** "1 g" is "1000 mg", and "81" is "81 mg". */
 export const sameDose = (a: string, b: string) =>
-  hasUnit(a) && hasUnit(b)
+  a === b ||
+  (hasUnit(a) && hasUnit(b)
     ? inMilligrams(a) === inMilligrams(b)
-    : amountOf(a) === amountOf(b);
+    : amountOf(a) === amountOf(b));

@@ -88,13 +88,15 @@ function membersOfClass(
 
 /** A combination goes by part of its name ("Adcal" for Adcal-D3), and ends with an ingredient that is not taken alone. */
 function productsMeant(timelines: Timeline[], fact: Event): Timeline[] {
+  if (fact.isClass) return [];
+  const key = keyOf(fact);
   const holders = timelines.filter(
     (timeline) =>
       isActive(timeline) &&
       fact.ingredients.every((id) => timeline.ingredients.includes(id)),
   );
   const [product, another] = holders;
-  if (fact.isClass || !product?.lastUse || another) return [];
+  if (!product?.lastUse || another || product.key === key) return [];
   const isShortName =
     fact.action !== 'started' &&
     !fact.name.includes(fact.ingredients[0]!) &&
@@ -102,8 +104,8 @@ function productsMeant(timelines: Timeline[], fact: Event): Timeline[] {
   const isEnded =
     fact.action === 'stopped' &&
     product.lastUse.entryId !== fact.entryId &&
-    !timelines.some(({ key }) => key === keyOf(fact));
-  return product.key !== keyOf(fact) && (isShortName || isEnded) ? holders : [];
+    !timelines.some((timeline) => timeline.key === key);
+  return isShortName || isEnded ? holders : [];
 }
 
 /** The timelines that a fact speaks of. A medicine that is new to the record gets one. */

@@ -132,8 +132,10 @@ function resume(timeline: Timeline, fact: Event): void {
   decideBy(timeline, fact);
 }
 
-function noteLastingUse(timeline: Timeline, fact: Event): void {
-  const { usualDays, lastUse, isLasting } = timeline;
+function isCourse(timeline: Timeline, fact: Event): boolean {
+  const { usualDays, lastUse } = timeline;
+  if (usualDays !== SHORT_COURSE_DAYS)
+    return usualDays === MONTHS_OF_TREATMENT_DAYS;
   const isUnchanged = [fact, lastUse].every(
     (each) =>
       each?.action === 'taking' &&
@@ -141,35 +143,45 @@ function noteLastingUse(timeline: Timeline, fact: Event): void {
       each.dose === fact.dose &&
       ONCE_A_DAY.test(each.frequency ?? ''),
   );
-  const isCourse =
-    (usualDays === SHORT_COURSE_DAYS &&
-      !isUnchanged &&
-      !belongsTo(timeline, FOR_SYMPTOMS)) ||
-    usualDays === MONTHS_OF_TREATMENT_DAYS;
-  const gap =
-    lastUse && lastUse.courseDays === undefined
-      ? daysBetween(timeline.lastSeen, fact.date)
-      : 0;
-  const isSeenAgain =
-    fact.action !== 'started' &&
+  return !isUnchanged && !belongsTo(timeline, FOR_SYMPTOMS);
+}
+
+function isSeenAgain(timeline: Timeline, fact: Event): boolean {
+  const { lastUse, lastSeen, ends } = timeline;
+  if (fact.action === 'started' || !lastUse || lastUse.courseDays !== undefined)
+    return false;
+  const gap = daysBetween(lastSeen, fact.date);
+  return (
     gap > SHORT_COURSE_DAYS &&
-    (gap <= LONGEST_GAP_IN_USE || !timeline.ends) &&
-    !isCourse;
+    (gap <= LONGEST_GAP_IN_USE || !ends) &&
+    !isCourse(timeline, fact)
+  );
+}
+
+function isOnLastingList(timeline: Timeline, fact: Event): boolean {
+  if (fact.list !== 'discharge' && fact.list !== 'additions')
+    return fact.list !== undefined;
   const isForThisStay =
     fact.action === 'started' ||
     timeline.history[0]?.entryId === fact.entryId ||
-    (isCourse && !lastUse?.list);
+    (isCourse(timeline, fact) && !timeline.lastUse?.list);
+  return !isForThisStay;
+}
+
+function noteLastingUse(timeline: Timeline, fact: Event): void {
+  const { usualDays, isLasting } = timeline;
   const isProphylaxis = fact.list && belongsTo(fact, PROPHYLACTICS);
-  const isOnList =
-    fact.list !== undefined &&
-    !(
-      ['discharge', 'additions'].includes(fact.list) &&
-      usualDays &&
-      isForThisStay
-    );
-  if (usualDays === undefined || fact.longTerm || fact.confirmed || isOnList)
+  if (
+    usualDays === undefined ||
+    fact.longTerm ||
+    fact.confirmed ||
+    isOnLastingList(timeline, fact)
+  )
     Object.assign(timeline, { isLasting: true, mayLapse: false });
-  else if ((isSeenAgain || fact.isStandby || isProphylaxis) && !isLasting)
+  else if (
+    !isLasting &&
+    (isSeenAgain(timeline, fact) || fact.isStandby || isProphylaxis)
+  )
     Object.assign(timeline, { isLasting: true, mayLapse: true });
 }
 

@@ -5,8 +5,8 @@ import type {
   Fact,
   MedicineFact,
 } from '../../facts/index.ts';
+import { oncePer } from '../../text/index.ts';
 import { dayOf, withInitials } from '../drug-use/index.ts';
-import { oncePer } from '../once.ts';
 import { reactionOf, type Allergen } from './allergens.ts';
 import { disproves } from './doubts.ts';
 

@@ -1,4 +1,5 @@
 import { disproves, type Dated, type ProblemFact } from '../../facts/index.ts';
+import { oncePer } from '../../text/index.ts';
 import { conceptOf } from '../../vocabulary/index.ts';
 import { daysSince } from '../drug-use/index.ts';
 import type { Signs } from '../signs/index.ts';
@@ -41,12 +42,14 @@ function inNote(signs: Signs, id: string, ever: boolean) {
   };
 }
 
+const isDisowned = oncePer(({ excerpt, end, sentence }: Dated<ProblemFact>) =>
+  DISOWNED.test(excerpt.slice(end - sentence.start)),
+);
+
 const problemsAbout = (context: SafetyContext, ids: string[]) =>
   factsAbout(context.facts, ids).filter(
     (fact): fact is Dated<ProblemFact> =>
-      fact.kind === 'problem' &&
-      fact.status !== 'family' &&
-      !DISOWNED.test(fact.excerpt.slice(fact.end - fact.sentence.start)),
+      fact.kind === 'problem' && fact.status !== 'family' && !isDisowned(fact),
   );
 
 function inRecord(signs: Signs, id: string, ever: boolean) {
@@ -97,8 +100,7 @@ function hasPregnancyEnded(signs: Signs, since: string) {
   );
 }
 
-/** A condition that the patient has, by the text or the record. With `ever`, one that has healed counts too. */
-export function findCondition(
+function readCondition(
   signs: Signs,
   id: string,
   ever: boolean,
@@ -126,4 +128,16 @@ export function findCondition(
     spans,
     facts: fact ? [fact] : [],
   };
+}
+
+/** Many rules ask about the same condition. */
+const alreadyRead = oncePer<Signs, Map<string, Party | undefined>>(
+  () => new Map(),
+);
+
+/** A condition that the patient has, by the text or the record. With `ever`, one that has healed counts too. */
+export function findCondition(signs: Signs, id: string, ever: boolean) {
+  const [read, key] = [alreadyRead(signs), `${id} ${ever}`];
+  if (!read.has(key)) read.set(key, readCondition(signs, id, ever));
+  return read.get(key);
 }

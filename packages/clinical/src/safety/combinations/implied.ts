@@ -1,8 +1,7 @@
 import { readContext } from '../../context/index.ts';
 import type { Dated, ProblemFact } from '../../facts/index.ts';
-import { indexAt, spanOf, splitSentences } from '../../text/index.ts';
+import { indexAt, oncePer, spanOf, splitSentences } from '../../text/index.ts';
 import { patternOf } from '../drug-use/index.ts';
-import { oncePer } from '../once.ts';
 import type { RecordedEntry, SafetyContext } from '../types.ts';
 import { IMPLIED_BY_WORDS } from './data/implied-conditions.ts';
 

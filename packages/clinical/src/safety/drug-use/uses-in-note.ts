@@ -1,7 +1,6 @@
 import type { MedicineFact } from '../../facts/index.ts';
-import type { Span } from '../../text/index.ts';
+import { oncePer, type Span } from '../../text/index.ts';
 import type { Signs } from '../signs/index.ts';
-import { oncePer } from '../once.ts';
 import { withOtherNames } from './other-names.ts';
 import { productsInNote } from './products.ts';
 import { reviseAction, type RevisedAction } from './revise-action.ts';

@@ -4,7 +4,7 @@ import type {
   Fact,
   MedicineFact,
 } from '../../facts/index.ts';
-import type { Span } from '../../text/index.ts';
+import { oncePer, type Span } from '../../text/index.ts';
 import { conceptOf } from '../../vocabulary/index.ts';
 import { DAY_MS } from '../drug-use/days.ts';
 import { gestationOnRecord } from '../gestation.ts';
@@ -88,6 +88,17 @@ function inNote(note: Note, { days, conditions, drugs }: Background): Span[] {
   ];
 }
 
+/** Each drug's latest bare mention or ending, oldest first. */
+const lastWordsOnDrugs = oncePer((facts: DatedFact[]) => {
+  const latest = new Map<string, Dated<MedicineFact>>();
+  for (const fact of facts) {
+    if (fact.kind !== 'medicine' || !LAST_WORDS.has(fact.action)) continue;
+    latest.delete(fact.name);
+    latest.set(fact.name, fact);
+  }
+  return [...latest.values()];
+});
+
 function inRecord(note: Note, { days, conditions, drugs }: Background) {
   const { facts, medicines, today, entries = [] } = note.context;
   const isWithin = (date: string, limit: number) =>
@@ -109,12 +120,7 @@ function inRecord(note: Note, { days, conditions, drugs }: Background) {
   const last =
     drugs.length === 0 || medicines.some((each) => isAmong(each, drugs))
       ? undefined
-      : facts.findLast(
-          (fact): fact is Dated<MedicineFact> =>
-            fact.kind === 'medicine' &&
-            LAST_WORDS.has(fact.action) &&
-            isAmong(fact, drugs),
-        );
+      : lastWordsOnDrugs(facts).findLast((fact) => isAmong(fact, drugs));
   const mention =
     last?.action === 'mentioned' &&
     isWithin(last.date, isAmong(last, FOR_LIFE) ? Infinity : MENTION_DAYS)

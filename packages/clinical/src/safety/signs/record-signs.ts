@@ -1,7 +1,6 @@
 import { readContext } from '../../context/index.ts';
 import type { Dated, ProblemFact } from '../../facts/index.ts';
-import { splitSentences } from '../../text/index.ts';
-import { oncePer } from '../once.ts';
+import { oncePer, splitSentences } from '../../text/index.ts';
 import type { RecordedEntry } from '../types.ts';
 import { createFinder } from './find-wordings.ts';
 import { termsOf } from './terms.ts';

@@ -1,4 +1,4 @@
-/** Works something out once for each text or record, for as long as that is held. */
+/** Remembers a result for as long as its argument lives. Entries and their facts outlive a version of the chart. */
 export function oncePer<Key extends object, Value>(work: (key: Key) => Value) {
   const known = new WeakMap<Key, Value>();
   return (key: Key) => {
