@@ -235,7 +235,11 @@ jest.mock('expo-image-manipulator', () => ({
           }),
         }),
       });
-      return context(JSON.parse(mockFiles.open(uri).textSync()));
+      return context(
+        uri.startsWith('data:')
+          ? { width: 600, height: 800 }
+          : JSON.parse(mockFiles.open(uri).textSync()),
+      );
     },
   },
 }));

@@ -5,6 +5,7 @@ import { Unloaded } from '@/components/States';
 import { makeStyles } from '@/constants/styles';
 import { radius } from '@/constants/theme';
 import { call } from '@/services/api';
+import { aspectRatioOf } from '@/utils/aspect-ratio';
 import { toBase64 } from '@/utils/storage/vault';
 
 const ZOOM = 2.5;
@@ -15,10 +16,7 @@ async function loadPage(id: string, page: number) {
     await call('getDocumentPage', { params: { id, page } }),
   );
   const uri = `data:image/jpeg;base64,${toBase64(bytes)}`;
-  const aspectRatio = await new Promise<number>((resolve, reject) =>
-    Image.getSize(uri, (width, height) => resolve(width / height), reject),
-  );
-  return { uri, aspectRatio };
+  return { uri, aspectRatio: await aspectRatioOf(uri) };
 }
 
 type Props = {

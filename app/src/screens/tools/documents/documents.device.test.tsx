@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
 import {
   doesNotSee,
   fill,
@@ -149,7 +148,6 @@ test('a date can be typed, but not one in the future', async () => {
 });
 
 test('search shows the passage with its document and page, and opens that page', async () => {
-  jest.spyOn(Image, 'getSize').mockImplementation((_, done) => done(600, 800));
   const document = await openWith({ date: '2020-01-01' });
   addEntry(document.patientId, {
     documentId: document.id,
@@ -164,7 +162,7 @@ test('search shows the passage with its document and page, and opens that page',
   await tap(/Home on metformin 500 mg/);
   await sees('Page 2 of 3');
   await tap('Next page');
-  await sees('Page 3 of 3');
+  expect(await screen.findByLabelText('Page 3 of 3')).toBeOnTheScreen();
   expect(callsTo('getDocumentPage').map(({ params }) => params.page)).toEqual([
     2, 3,
   ]);
