@@ -1,9 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { makeStyles } from '@/constants/styles';
 import { space } from '@/constants/theme';
+import { useHeaderHeight } from '@/store/header-height';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -28,8 +34,18 @@ export function Header({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const focused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (focused && height > 0) useHeaderHeight.setState(height);
+  }, [focused, height]);
+
   return (
-    <Stack style={styles.header}>
+    <Stack
+      style={styles.header}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <Row style={styles.row}>
         <IconButton
           icon={ChevronLeft}

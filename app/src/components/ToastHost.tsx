@@ -1,22 +1,22 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { makeStyles } from '@/constants/styles';
 import { radius, space } from '@/constants/theme';
+import { useHeaderHeight } from '@/store/header-height';
 import { IconTile } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-const BELOW_ALLERGIES = 100;
-
 function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   const styles = useStyles();
+  // Not in `topOffset`, which is fixed as the toast appears, often just before a screen changes.
+  const marginTop = useHeaderHeight();
   const done = type === 'success';
   if (!isVisible) return null;
   return (
-    <Row role="alert" gap="md" style={styles.toast}>
+    <Row role="alert" gap="md" style={[styles.toast, { marginTop }]}>
       <IconTile
         round
         size={36}
@@ -34,11 +34,10 @@ const render = (params: ToastConfigParams<unknown>) => (
 
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
   return (
     <Toast
       config={{ success: render, error: render }}
-      topOffset={top + BELOW_ALLERGIES * Math.max(fontScale, 1)}
+      topOffset={top + space.sm}
       swipeable={false}
     />
   );
