@@ -77,7 +77,7 @@ export function Notice({
 }
 
 /** Why an action failed, kept beside the control that tried it. */
-export function Failure({ error }: { error?: Error | null }) {
+export function Failure({ error }: { error?: { message?: string } | null }) {
   return error ? (
     <Notice role="alert" tone="danger" message={error.message} />
   ) : null;

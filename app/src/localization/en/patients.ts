@@ -38,6 +38,7 @@ export const patients = {
     reaction: 'Reaction',
     severity: 'Severity',
     chooseSeverity: 'Choose a severity.',
+    unrated: 'Allergy {{number}} needs a severity.',
     allergyNumber: 'Allergy {{number}}',
     addAllergy: 'Add allergy',
     removeAllergy: 'Remove allergy {{number}}',

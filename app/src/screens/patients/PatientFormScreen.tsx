@@ -92,9 +92,19 @@ function Form({ latest }: { latest?: Patient }) {
     save.reset();
   }
 
+  // A typed field takes the focus when it is wrong; a severity cannot, and may be out of view.
+  const unrated =
+    form.formState.errors.allergies?.findIndex?.(
+      (errors) => errors?.severity,
+    ) ?? -1;
+  const problem =
+    unrated < 0
+      ? save.error
+      : { message: t('patients.form.unrated', { number: unrated + 1 }) };
+
   const footer = (
     <>
-      <Failure error={save.error} />
+      <Failure error={problem} />
       {failedWith(save.error, 'conflict') ? (
         <Button label={t('patients.form.reload')} onPress={reload} />
       ) : (

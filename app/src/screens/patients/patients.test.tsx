@@ -31,6 +31,7 @@ test('a patient is created with the date as it was read back, and their allergy'
   await fill('Substance', 'Penicillin');
   await tap('Save patient');
   await sees('Choose a severity.');
+  await sees('Allergy 1 needs a severity.');
 
   await tap('Severe', 'radio');
   await tap('Save patient');

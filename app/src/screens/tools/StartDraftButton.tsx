@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Button } from '@/components/Button';
-import { Failure, Notice } from '@/components/Notice';
+import { Failure } from '@/components/Notice';
 import { useGuard } from '@/services/access';
 
 type Props = {
@@ -16,11 +16,7 @@ export function StartDraftButton({ label, starting, problem, onPress }: Props) {
   const { guard, unavailable } = useGuard();
   return (
     <>
-      {problem ? (
-        <Notice role="alert" tone="danger" message={problem.message} />
-      ) : (
-        <Failure error={starting.error} />
-      )}
+      <Failure error={problem ?? starting.error} />
       <Button
         icon={Sparkles}
         label={label}
