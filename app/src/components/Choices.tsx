@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { makeStyles, pick } from '@/constants/styles';
 import { radius, space } from '@/constants/theme';
 import { Icon, type Glyph } from './Icon';
@@ -38,6 +38,7 @@ export function Choices<Value extends string>({
             style={pick(styles, 'option', item, { chosen })}
             onPress={() => {
               void selectionAsync();
+              Keyboard.dismiss();
               onChange(option.value);
             }}
           >
@@ -69,7 +70,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
   chip: {
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     borderRadius: 22,
     borderWidth: 1,
     borderColor: colors.hairline,

@@ -31,10 +31,11 @@ export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
 
 const LARGE_TEXT = 1.25;
 
+export const useLargeText = () => useWindowDimensions().fontScale > LARGE_TEXT;
+
 /** A cell of a wrapping row: two to a line, or one when the system's text is large. */
 export function useGridCell() {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > LARGE_TEXT ? '100%' : '40%';
+  const flexBasis = useLargeText() ? '100%' : '40%';
   return { flexBasis, flexGrow: 1 } as const;
 }
 

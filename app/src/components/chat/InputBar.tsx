@@ -12,11 +12,12 @@ import { Touchable } from '../Touchable';
 type Props = {
   text: string;
   onChange: (text: string) => void;
+  onFocus: () => void;
   onSend: () => void;
   waiting: boolean;
 };
 
-export function InputBar({ text, onChange, onSend, waiting }: Props) {
+export function InputBar({ text, onChange, onFocus, onSend, waiting }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const readOnly = useReadOnly();
@@ -39,6 +40,7 @@ export function InputBar({ text, onChange, onSend, waiting }: Props) {
         maxLength={limits.questionChars}
         value={text}
         onChangeText={onChange}
+        onFocus={onFocus}
         enterKeyHint="send"
         submitBehavior="submit"
         // The browser submits a multiline field on Enter only with this set.

@@ -1,8 +1,9 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as Inline, StyleSheet } from 'react-native';
-import { useTheme } from '@/constants/styles';
+import { useLargeText, useTheme } from '@/constants/styles';
 import { type } from '@/constants/theme';
+import { unbroken } from '@/utils/text';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { splitBlocks } from './blocks';
@@ -19,6 +20,10 @@ type Props = {
 /** Plain text with highlights, and source numbers after its statements. */
 export function MarkedText({ text, marks, references = [], opener }: Props) {
   const { colors } = useTheme();
+  const large = useLargeText();
+  // A date note wraps as one piece, unless large text could make it wider than the line.
+  const wrapped = (words: string, tone?: Mark['tone']) =>
+    tone === 'muted' && !large ? unbroken(words) : words;
   // The warning text colour is brown, which makes a muddy highlight.
   const highlightOf = (tone: Mark['tone']) =>
     tone === 'warning' ? `${colors.warningFill}4D` : `${colors[tone]}29`;
@@ -54,7 +59,7 @@ export function MarkedText({ text, marks, references = [], opener }: Props) {
                     style={tone && styleOf(tone)}
                     {...(onPress && { role: 'link', onPress })}
                   >
-                    {text.slice(start, end)}
+                    {wrapped(text.slice(start, end), tone)}
                   </Inline>
                   {numbers.map((number) => (
                     <SourceNumber

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { InputBar } from '@/components/chat/InputBar';
 import { Failure } from '@/components/Notice';
@@ -12,6 +12,7 @@ import { space } from '@/constants/theme';
 import { usePatientId } from '@/navigation/routes';
 import { useChat } from '@/services/chat';
 import { Conversation } from './Conversation';
+import { Suggestions } from './Suggestions';
 import { Welcome } from './Welcome';
 
 export function AssistantScreen() {
@@ -19,9 +20,12 @@ export function AssistantScreen() {
   const { colors } = useTheme();
   const { messages, asking } = useChat(usePatientId());
   const [text, setText] = useState('');
+  const [composing, setComposing] = useState(false);
+  const begun = asking.isPending || Boolean(messages.data?.length);
 
   function send() {
     setText('');
+    setComposing(false);
     asking.mutate(text.trim(), {
       onError: (_, question) => setText((typed) => typed || question),
     });
@@ -33,7 +37,7 @@ export function AssistantScreen() {
       behavior="padding"
       style={{ flex: 1 }}
     >
-      {asking.isPending || messages.data?.length ? (
+      {begun ? (
         <Conversation
           messages={messages.data ?? []}
           asking={asking.isPending ? asking.variables : undefined}
@@ -55,12 +59,29 @@ export function AssistantScreen() {
         )}
         <Failure error={asking.error} />
       </Stack>
+      {begun && composing && text === '' && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.strip}
+          contentContainerStyle={styles.suggestions}
+        >
+          <Suggestions onSuggest={setText} />
+        </ScrollView>
+      )}
       <InputBar
         text={text}
         onChange={setText}
+        onFocus={() => setComposing(true)}
         onSend={send}
         waiting={asking.isPending}
       />
     </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginTop: space.sm },
+  suggestions: { gap: space.sm, paddingHorizontal: space.md },
+});

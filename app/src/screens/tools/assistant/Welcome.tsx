@@ -1,22 +1,14 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Body } from '@/components/Screen';
 import { Row } from '@/components/Stack';
 import { EmptyState } from '@/components/States';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { makeStyles } from '@/constants/styles';
 import { space } from '@/constants/theme';
+import { Suggestions, type SuggestProps } from './Suggestions';
 
-const SUGGESTIONS = ['summary', 'medicines', 'results', 'allergies'] as const;
-
-export function Welcome({
-  onSuggest,
-}: {
-  onSuggest: (question: string) => void;
-}) {
+export function Welcome({ onSuggest }: SuggestProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Body>
       <EmptyState
@@ -25,36 +17,17 @@ export function Welcome({
         message={t('assistant.intro')}
       >
         <Row wrap style={styles.suggestions}>
-          {SUGGESTIONS.map((name) => t(`assistant.suggestions.${name}`)).map(
-            (question) => (
-              <Touchable
-                key={question}
-                style={styles.suggestion}
-                onPress={() => onSuggest(question)}
-              >
-                <Text variant="label" tone="accent">
-                  {question}
-                </Text>
-              </Touchable>
-            ),
-          )}
+          <Suggestions onSuggest={onSuggest} />
         </Row>
       </EmptyState>
     </Body>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   suggestions: {
     justifyContent: 'center',
     marginTop: space.md,
     marginHorizontal: -space.lg,
   },
-  suggestion: {
-    paddingHorizontal: 14,
-    borderRadius: 22,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-}));
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   doesNotSee,
   fill,
@@ -36,6 +36,17 @@ function patientOnMetformin() {
   };
   return patient;
 }
+
+test('the usual questions stay on offer once a conversation has begun', async () => {
+  await openPatient(patientOnMetformin(), 'Assistant');
+  await ask('Which dose?');
+  await sees('Save as note');
+  doesNotSee('Latest results?');
+  const input = screen.getByLabelText('Ask about this patient');
+  fireEvent(input, 'focus');
+  await tap('Latest results?');
+  expect(input).toHaveDisplayValue('Latest results?');
+});
 
 test('a refusal has its own card, cannot be saved, and can be escalated', async () => {
   server.nextDraft = { state: 'refused' };

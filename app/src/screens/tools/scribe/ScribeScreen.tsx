@@ -18,6 +18,7 @@ import { sendDictation, useUploads } from '@/services/dictations';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 import { toast } from '@/utils/toast';
+import { PendingFrom } from '../ToolLists';
 import { DictationQueue, DiscardDialog } from './DictationQueue';
 import { RecorderCard } from './RecorderCard';
 import { TypeInstead } from './TypeInstead';
@@ -88,6 +89,7 @@ export function ScribeScreen() {
             }
           />
           <TypeInstead />
+          <PendingFrom tool="scribe" />
         </>
       )}
       {question}

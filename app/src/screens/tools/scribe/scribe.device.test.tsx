@@ -46,6 +46,13 @@ test('a dictation becomes a draft, and nothing enters the record', async () => {
   expect(await storedOnPhone()).not.toContain('dictations/');
 });
 
+test('a note that waits for review is listed under the recorder', async () => {
+  await dictate();
+  await sees('Draft review');
+  await tap('Back');
+  await sees(/^Scribe · Dr Imogen Vale/);
+});
+
 test('in Hold mode, letting go sends it', async () => {
   await tap('Hold', 'radio');
   fireEvent(screen.getByRole('button', { name: 'Hold to record' }), 'pressIn');
