@@ -179,6 +179,9 @@ test('9. Search finds a passage of an uploaded PDF, with its page', async ({
   const passage = doctor.find('button', /metformin 500 mg/);
   await expect(passage).toContainText('Discharge');
   await expect(passage).toContainText('Page 2');
+
+  await passage.click();
+  await expect(doctor.find('img', 'Page 2 of 3').first()).toBeVisible();
 });
 
 test('10. An approved referral letter is listed, and exports as a PDF', async ({
@@ -187,8 +190,10 @@ test('10. An approved referral letter is listed, and exports as a PDF', async ({
   await doctor.addPatient();
   await doctor.addNote(EARLIER_NOTE);
   await doctor.draftReport('Referral letter');
-  await doctor.approve();
+  await doctor.tap('Approve');
+  await doctor.sees('Export PDF');
 
+  await doctor.tap('Back');
   await doctor
     .find('group', 'Approved reports')
     .getByRole('button', { name: 'Referral letter' })

@@ -13,9 +13,12 @@ type Props = PropsWithChildren<{
   label: string;
   /** The contract's rule for the text. */
   rule: z.ZodType<string>;
+  initialText?: string;
   submitLabel: string;
   tone?: Tone;
   action: { isPending: boolean; error: Error | null };
+  /** Every press of the button, so that other fields can show their errors too. */
+  onAttempt?: () => void;
   onSubmit: (text: string) => void;
   onClose: () => void;
 }>;
@@ -26,16 +29,23 @@ export function TextSheet({
   message,
   label,
   rule,
+  initialText = '',
   action,
   children,
   ...props
 }: Props) {
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [tried, setTried] = useState(false);
   const checked = rule.safeParse(text);
 
+  function submit() {
+    setTried(true);
+    props.onAttempt?.();
+    if (checked.success) props.onSubmit(checked.data);
+  }
+
   return (
-    <Sheet title={title} onClose={props.onClose} sticky={text !== ''}>
+    <Sheet title={title} onClose={props.onClose} sticky={text !== initialText}>
       {message && <Text tone="muted">{message}</Text>}
       {children}
       <Field
@@ -43,6 +53,7 @@ export function TextSheet({
         required={!rule.safeParse('').success}
         label={label}
         // Uncontrolled: a sheet's contents update a beat late, which would move the caret.
+        defaultValue={initialText}
         onChangeText={setText}
         error={tried ? checked.error?.issues[0]?.message : undefined}
       />
@@ -51,9 +62,7 @@ export function TextSheet({
         label={props.submitLabel}
         tone={props.tone}
         busy={action.isPending}
-        onPress={() =>
-          checked.success ? props.onSubmit(checked.data) : setTried(true)
-        }
+        onPress={submit}
       />
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import type { Member } from '@clinical-record/contract';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { makeStyles, pick } from '@/constants/styles';
@@ -49,7 +50,10 @@ export function ColleaguePicker({ chosen, onChoose, error }: Props) {
                 <Text variant="strong" style={{ flex: 1 }}>
                   {id === myId ? t('drafts.escalate.myself', { name }) : name}
                 </Text>
-                {picked && <Icon icon={CircleCheck} tone="accent" />}
+                <Icon
+                  icon={picked ? CircleCheck : Circle}
+                  tone={picked ? 'accent' : 'muted'}
+                />
               </Row>
             </Touchable>
           );

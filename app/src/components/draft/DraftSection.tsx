@@ -2,15 +2,15 @@ import { findBlanks, type Section, type Span } from '@clinical-record/contract';
 import { Checkbox } from 'expo-checkbox';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { makeStyles, useTheme } from '@/constants/styles';
 import { radius, space, TOUCH_SIZE } from '@/constants/theme';
 import { IconButton } from '../Button';
 import { CitedText } from '../evidence/CitedText';
 import type { Cited } from '../evidence/marks';
-import { GrowingInput } from '../Field';
+import { GrowingInput, type InputProps } from '../Field';
 import { Row, Stack } from '../Stack';
 import { Heading, Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -20,36 +20,35 @@ type Props = {
   index: number;
   cited: Cited;
   /** Absent where the section is read-only. */
-  onChange?: (section: Section) => void;
+  editing?: {
+    /** What its text field opens with selected. Absent while that is closed. */
+    selection?: Span;
+    onSelect: (selection?: Span) => void;
+    onChange: (section: Section) => void;
+  };
 };
 
 /** A section with its sources and flags marked. Edit swaps it for a text field. */
-export function DraftSection({ section, index, cited, onChange }: Props) {
+export function DraftSection({ section, index, cited, editing }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [editing, setEditing] = useState(false);
-  // Set only as the field opens, since a browser would start at the first letter.
-  const [caret, setCaret] = useState<Span>();
   const { text, ticked } = section;
   const heading = section.heading || t('drafts.section.text');
   // With no heading to share a line with, the Edit button stands beside the text.
-  const beside = onChange && section.heading === '' && ticked === undefined;
-
-  /** A blank opens selected, so that typing replaces it. */
-  function edit(selected = findBlanks(text)[0]) {
-    setEditing(true);
-    setCaret(selected ?? { start: text.length, end: text.length });
-  }
+  const beside = editing && section.heading === '' && ticked === undefined;
+  const open = editing?.selection !== undefined;
+  // A blank opens selected, so that typing replaces it.
+  const opening = findBlanks(text)[0] ?? {
+    start: text.length,
+    end: text.length,
+  };
 
   return (
     <Stack
-      gap={onChange ? undefined : 'xs'}
+      gap={editing ? undefined : 'xs'}
       style={beside && styles.besideButton}
     >
-      <Row
-        spread
-        style={onChange && (beside ? styles.corner : styles.titleRow)}
-      >
+      <Row spread style={editing && (beside ? styles.corner : styles.titleRow)}>
         {ticked === undefined ? (
           <Stack grow>
             {section.heading !== '' && (
@@ -63,37 +62,32 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
             label={heading}
             ticked={ticked}
             onPress={
-              onChange && (() => onChange({ ...section, ticked: !ticked }))
+              editing &&
+              (() => editing.onChange({ ...section, ticked: !ticked }))
             }
           />
         )}
-        {onChange && (
+        {editing && (
           <IconButton
-            icon={editing ? Check : Pencil}
-            size={editing ? 22 : 18}
-            tone={editing ? 'accent' : 'muted'}
+            icon={open ? Check : Pencil}
+            size={open ? 22 : 18}
+            tone={open ? 'accent' : 'muted'}
             label={t(
-              editing
-                ? 'drafts.section.finishNamed'
-                : 'drafts.section.editNamed',
+              open ? 'drafts.section.finishNamed' : 'drafts.section.editNamed',
               { heading },
             )}
-            onPress={() => (editing ? setEditing(false) : edit())}
+            onPress={() => editing.onSelect(open ? undefined : opening)}
           />
         )}
       </Row>
-      {editing && onChange ? (
-        <GrowingInput
-          autoFocus
+      {editing?.selection ? (
+        <SectionInput
           aria-label={heading}
           value={text}
-          selection={caret}
-          onSelectionChange={() => setCaret(undefined)}
-          onChangeText={(typed) => {
-            setCaret(undefined);
-            onChange({ ...section, text: typed });
-          }}
-          style={styles.input}
+          selection={editing.selection}
+          onChangeText={(typed) =>
+            editing.onChange({ ...section, text: typed })
+          }
         />
       ) : text.trim() === '' ? (
         <Text tone="muted">{t('drafts.section.empty')}</Text>
@@ -102,10 +96,32 @@ export function DraftSection({ section, index, cited, onChange }: Props) {
           text={text}
           cited={cited}
           section={index}
-          onBlank={onChange && edit}
+          onBlank={editing?.onSelect}
         />
       )}
     </Stack>
+  );
+}
+
+/** Goes to each new `selection`, and then leaves the caret to the user. */
+function SectionInput({ selection, onChangeText, ...rest }: InputProps) {
+  const input = useRef<TextInput>(null);
+  const [reached, setReached] = useState<typeof selection>();
+  useEffect(() => input.current?.focus(), [selection]);
+
+  return (
+    <GrowingInput
+      ref={input}
+      autoFocus
+      selection={reached === selection ? undefined : selection}
+      onSelectionChange={() => setReached(selection)}
+      onChangeText={(typed) => {
+        setReached(selection);
+        onChangeText?.(typed);
+      }}
+      style={useStyles().input}
+      {...rest}
+    />
   );
 }
 

@@ -14,6 +14,7 @@ import { refreshAll } from '@/services/hooks';
 import { formatMinutes } from '@/utils/dates';
 import { toast } from '@/utils/toast';
 import { Choices } from '../Choices';
+import { listUrgentFlags } from '../evidence/Findings';
 import { Labelled } from '../Field';
 import { Notice } from '../Notice';
 import { TextSheet } from '../TextSheet';
@@ -30,9 +31,8 @@ export function EscalateSheet({ findings, prepare, onClose }: Props) {
   const { t } = useTranslation();
   const [colleague, setColleague] = useState<Member>();
   const [tried, setTried] = useState(false);
-  const [urgency, setUrgency] = useState<Urgency>(
-    findings.some(({ level }) => level === 'urgent') ? 'now' : 'today',
-  );
+  const flags = listUrgentFlags(findings);
+  const [urgency, setUrgency] = useState<Urgency>(flags ? 'now' : 'today');
   const escalation = useMutation({
     mutationFn: async (body: EscalationInput) =>
       call('escalateDraft', { params: { id: await prepare() }, body }),
@@ -48,12 +48,13 @@ export function EscalateSheet({ findings, prepare, onClose }: Props) {
       title={t('drafts.escalate.title')}
       label={t('drafts.escalate.note')}
       rule={EscalationInput.shape.note}
+      initialText={flags && t('drafts.escalate.suggestedNote', { flags })}
       submitLabel={t('drafts.escalate.send')}
       action={escalation}
+      onAttempt={() => setTried(true)}
       onSubmit={(note) =>
-        colleague
-          ? escalation.mutate({ assignedTo: colleague.id, urgency, note })
-          : setTried(true)
+        colleague &&
+        escalation.mutate({ assignedTo: colleague.id, urgency, note })
       }
       onClose={onClose}
     >

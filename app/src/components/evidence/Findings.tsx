@@ -44,6 +44,15 @@ export function Findings({ findings }: { findings: Finding[] }) {
   );
 }
 
+export const listUrgentFlags = (findings: Finding[]) =>
+  [
+    ...new Set(
+      findings
+        .filter(({ level }) => level === 'urgent')
+        .map(({ flag }) => flag),
+    ),
+  ].join(', ');
+
 const DANGERS: Flag[] = [
   'Allergy conflict',
   'Red flag',

@@ -22,6 +22,7 @@ export const escalations = {
   unseen: 'Not seen',
   route: 'From {{from}} to {{to}}',
   own: 'Assigned to {{name}}',
+  raisedBy: 'Raised by',
   assignedTo: 'Assigned to',
   due: 'Due',
   history: 'History',

@@ -7,6 +7,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Siren from 'lucide-react-native/icons/siren';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,6 +17,7 @@ import { EscalateSheet } from '@/components/draft/EscalateSheet';
 import { Failure } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { TextSheet } from '@/components/TextSheet';
+import { space } from '@/constants/theme';
 import { useStack } from '@/navigation/routes';
 import { useGuard } from '@/services/access';
 import { call } from '@/services/api';
@@ -26,9 +28,19 @@ import { DismissButton } from './DismissButton';
 import { DraftStatus } from './DraftStatus';
 import type { DraftEditor } from './use-draft-editor';
 
-type Props = { draft: Draft; editor: DraftEditor; showNotices: () => void };
+type Props = {
+  draft: Draft;
+  editor: DraftEditor;
+  openNextBlank?: () => void;
+  showNotices: () => void;
+};
 
-export function DraftActions({ draft, editor, showNotices }: Props) {
+export function DraftActions({
+  draft,
+  editor,
+  openNextBlank,
+  showNotices,
+}: Props) {
   const { t } = useTranslation();
   const stack = useStack();
   const { draftEdits } = useSession();
@@ -49,12 +61,11 @@ export function DraftActions({ draft, editor, showNotices }: Props) {
       const { version } = await editor.flush();
       return call('approveDraft', { params: { id }, body: { version, seen } });
     },
-    onSuccess() {
+    onSuccess({ entryId }) {
       toast.done(t('drafts.approve.done'));
-      stack.popTo('Patient', {
-        patientId,
-        screen: draft.tool === 'report' ? 'Reports' : 'Record',
-      });
+      if (draft.tool === 'report')
+        stack.replace('Report', { patientId, entryId: entryId! });
+      else stack.popTo('Patient', { patientId, screen: 'Record' });
     },
     onError: showNotices,
     onSettled: refreshAll,
@@ -74,7 +85,23 @@ export function DraftActions({ draft, editor, showNotices }: Props) {
   return (
     <>
       <Failure error={approval.error} />
-      {approvable && <DraftStatus draft={draft} editor={editor} />}
+      {approvable && (
+        <Row style={openNextBlank ? styles.withButton : styles.alone}>
+          <DraftStatus
+            draft={draft}
+            editor={editor}
+            centered={!openNextBlank}
+          />
+          {openNextBlank && (
+            <Button
+              variant="plain"
+              icon={TextCursorInput}
+              label={t('drafts.nextBlank')}
+              onPress={openNextBlank}
+            />
+          )}
+        </Row>
+      )}
       {approvable && !typing && (
         <Button
           variant={draft.escalate ? 'outlined' : 'filled'}
@@ -140,6 +167,8 @@ export function DraftActions({ draft, editor, showNotices }: Props) {
 }
 
 const styles = StyleSheet.create({
+  alone: { justifyContent: 'center' },
+  withButton: { justifyContent: 'space-between', marginVertical: -space.sm },
   half: { flex: 1 },
   hidden: { display: 'none' },
 });

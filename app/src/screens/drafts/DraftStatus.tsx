@@ -1,4 +1,5 @@
 import { findBlanks, type Draft } from '@clinical-record/contract';
+import { listUrgentFlags } from '@/components/evidence/Findings';
 import { findMisheard } from '@/components/evidence/marks';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/theme';
@@ -19,8 +20,7 @@ function statusOf(
     ];
   if (unsaved) return ['muted', t('drafts.saving.pending')];
 
-  const urgent = draft.findings.filter(({ level }) => level === 'urgent');
-  const flags = [...new Set(urgent.map(({ flag }) => flag))].join(', ');
+  const flags = listUrgentFlags(draft.findings);
   if (flags) return ['danger', t('drafts.approve.seen', { flags })];
 
   const text = content.sections.map((section) => section.text).join('\n');
@@ -33,10 +33,13 @@ function statusOf(
 }
 
 /** The one thing most worth knowing, just above Approve. */
-export function DraftStatus(props: Props) {
+export function DraftStatus({
+  centered,
+  ...props
+}: Props & { centered: boolean }) {
   const [tone, text] = statusOf(props, useOnline());
   return (
-    <Text role="status" variant="caption" tone={tone} centered>
+    <Text role="status" variant="caption" tone={tone} centered={centered}>
       {text}
     </Text>
   );

@@ -34,6 +34,7 @@ import {
   OpenEscalation,
 } from './DraftNotices';
 import { useDraftEditor } from './use-draft-editor';
+import { useOpenSection } from './use-open-section';
 
 const firstOfItsEntry = (
   { sourceId }: Citation,
@@ -46,6 +47,7 @@ export function WrittenDraft({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const opener = useOpenSource();
   const editor = useDraftEditor(draft);
+  const { selectionIn, select, openNextBlank } = useOpenSection(editor.content);
   const [showingEvidence, setShowingEvidence] = useState(false);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const { state, transcript } = draft;
@@ -60,6 +62,7 @@ export function WrittenDraft({ draft }: { draft: Draft }) {
           <DraftActions
             draft={draft}
             editor={editor}
+            openNextBlank={editable ? openNextBlank : undefined}
             showNotices={() => scroll.current?.scrollTo({ y: 0 })}
           />
         )
@@ -110,9 +113,13 @@ export function WrittenDraft({ draft }: { draft: Draft }) {
                 section={section}
                 index={index}
                 cited={draft}
-                onChange={
+                editing={
                   editable
-                    ? (changed) => editor.change(index, changed)
+                    ? {
+                        selection: selectionIn(index),
+                        onSelect: (selection) => select(index, selection),
+                        onChange: (changed) => editor.change(index, changed),
+                      }
                     : undefined
                 }
               />

@@ -107,6 +107,23 @@ test('escalating sends the colleague, urgency and note, after saving edits', asy
   expect(draft.content.sections[3].text).toBe('Amoxicillin or not?');
 });
 
+test('an urgent flag can be escalated without typing', async () => {
+  await review('ready', { findings: [allergyConflict] });
+  await tap(/^Escalate/);
+  await tap(/Dr Tomas Reyes/, 'radio');
+  await tap('Send escalation');
+  await sees('Please review: Allergy conflict.');
+  expect(server.escalations).toHaveLength(1);
+});
+
+test('an empty escalation names all that it lacks', async () => {
+  await review('ready');
+  await tap('Escalate');
+  await tap('Send escalation');
+  await sees('Choose who should decide.');
+  await sees('Say what you need from them.');
+});
+
 test('edits made offline survive a closed app, and are saved later', async () => {
   const draft = await review('ready');
   await sees('Fluids and rest.');
@@ -284,6 +301,32 @@ test('tapping a blank opens it selected, so that typing replaces it', async () =
     start: 10,
     end: 29,
   });
+});
+
+test('Next blank steps through the blanks, and comes back to one that was skipped', async () => {
+  await review('ready', {
+    content: {
+      sections: [
+        { heading: 'Period', text: '[to complete: from] [to complete: to]' },
+        { heading: 'Signed', text: '[to complete: name]' },
+      ],
+    },
+  });
+  const selected = (heading) => {
+    const { value, selection } = screen.getByLabelText(heading).props;
+    return value.slice(selection.start, selection.end);
+  };
+  await sees('3 blanks are left to complete');
+  await tap('Next blank');
+  expect(selected('Period')).toBe('[to complete: from]');
+  await tap('Next blank');
+  expect(selected('Period')).toBe('[to complete: to]');
+  await tap('Next blank');
+  await fill('Signed', 'Dr Vale');
+  await tap('Next blank');
+  expect(selected('Period')).toBe('[to complete: from]');
+  await fill('Period', '1 to 8 May');
+  expect(hasButton('Next blank')).toBe(false);
 });
 
 test('checklist ticks are saved with the draft', async () => {

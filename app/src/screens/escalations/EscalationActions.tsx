@@ -94,13 +94,13 @@ function ReassignSheet({ escalation: { id }, onClose }: SheetProps) {
       rule={endpoints.reassignEscalation.body.shape.comment.unwrap()}
       submitLabel={t('escalations.reassign.title')}
       action={reassignment}
+      onAttempt={() => setTried(true)}
       onSubmit={(comment) =>
-        colleague
-          ? reassignment.mutate({
-              params: { id },
-              body: { assignedTo: colleague.id, comment: comment || undefined },
-            })
-          : setTried(true)
+        colleague &&
+        reassignment.mutate({
+          params: { id },
+          body: { assignedTo: colleague.id, comment: comment || undefined },
+        })
       }
       onClose={onClose}
     >

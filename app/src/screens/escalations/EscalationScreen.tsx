@@ -37,14 +37,28 @@ export function EscalationScreen({
 
 function Details({ escalation }: { escalation: Escalation }) {
   const { t } = useTranslation();
-  const { state, note, findings, assignedTo, dueAt, seenAt, history } =
-    escalation;
+  const {
+    state,
+    note,
+    findings,
+    raisedBy,
+    assignedTo,
+    dueAt,
+    seenAt,
+    history,
+  } = escalation;
   return (
     <Body footer={<EscalationActions escalation={escalation} />}>
       <Card>
         <Standing escalation={escalation} />
         <Text selectable>{note}</Text>
         <Divider />
+        {raisedBy.id !== assignedTo.id && (
+          <Detail
+            label={t('escalations.raisedBy')}
+            value={raisedBy.displayName}
+          />
+        )}
         <Detail
           label={t('escalations.assignedTo')}
           value={assignedTo.displayName}

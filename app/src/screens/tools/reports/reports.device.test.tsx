@@ -44,7 +44,7 @@ async function footers() {
   });
 }
 
-test('a report is generated in one of fourteen formats, and listed once approved', async () => {
+test('a report is generated in one of fourteen formats, and once approved is opened and listed', async () => {
   server.nextDraft = { title: 'Referral letter' };
   await openPatient(addPatient(), 'Reports');
   expect(await screen.findAllByRole('radio')).toHaveLength(14);
@@ -62,6 +62,8 @@ test('a report is generated in one of fourteen formats, and listed once approved
   });
   doesNotSee('Approved reports');
   await tap('Approve');
+  await sees('Export PDF');
+  await tap('Back');
   await sees('Approved reports');
 });
 
