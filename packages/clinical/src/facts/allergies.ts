@@ -12,8 +12,11 @@ import {
   ALLERGY_HEADING,
   CAUSE_FOLLOWS,
   CAUSE_PRECEDES,
+  PATIENT_LEADS,
+  TESTED_FOR_EFFECT,
 } from './data/allergy-cues.ts';
 import { treatsReactions } from './medicines/reactions.ts';
+import { belongsTo } from './medicines/timeline.ts';
 import {
   bounds,
   quote,
@@ -34,6 +37,7 @@ type AllergyCue = ReturnType<typeof findCues>[number];
 const findCues = cueFinder(ALLERGY_CUES);
 
 const JOINERS = wordSet(', and or & / + ; all other also including incl');
+const OPENS_REACTION = wordSet('( - : causes caused gives gave gets');
 const ENDS_LIST =
   /^(?:so|but|therefore|instead|however|tolerat\w+|start\w*|giv\w+|gave|prescrib\w+|us\w+|tak\w+|on|continu\w+|tr(?:y|ied|eat\w*)|switch\w*|chang\w+|for|plan|rx|will|meds|medications?|dh|needs?|has|had|fine|ok)$/;
 const PRESCRIPTION =
@@ -133,6 +137,25 @@ function subjectsOf(
       return lead?.length === 0 && tokens[cue.next - 1]!.word !== 'to'
         ? [before!]
         : listedFrom(reading, sentence, cue.next, substances);
+    case 'sensitiveTo': {
+      if (
+        tail?.length !== 0 ||
+        !PATIENT_LEADS.test(wordsBetween(tokens, 0, cue.first).join(' '))
+      )
+        return [];
+      const namesReaction = findCues(tokens).some(
+        (other) =>
+          other.roles[0] === 'reaction' &&
+          other.first > cue.first &&
+          wordsBetween(tokens, cue.next, other.first).some((word) =>
+            OPENS_REACTION.has(word),
+          ) &&
+          !reading.assertionOf(other).negated,
+      );
+      return listedFrom(reading, sentence, cue.next, substances).filter(
+        (each) => namesReaction || !belongsTo(each, TESTED_FOR_EFFECT),
+      );
+    }
     case 'allergy':
     case 'intolerance':
       if (touches)

@@ -13,6 +13,8 @@ export const ALLERGY_CUES = {
     allergies|allergy_list|allergy_status|sensitivities reviewed|checked|confirmed|updated|verified|reported|noted|per|according_to [with|by|from|today] [the|her|his] [patient|pt|daughter|son|wife|husband|mum|mother|family|carer|gp|pharmacy|chart] :,
     medicalert|medic_alert [bracelet] for, red|allergy|alert wristband|band|bracelet|sticker for|says|reads|lists`,
   intolerantOf: `intolerant|intolerance|intolerances of|to|:, cannot|cant|could_not|couldnt|unable_to|did_not|didnt|does_not|doesnt tolerate`,
+  /** Also said of a germ or a tumour that a drug works on. */
+  sensitiveTo: `sensitive|sensitivity to`,
   /** The substance comes just before, or just after. */
   allergy: `allergy|allergies|allergic|hypersensitivity|hypersensitive [reaction],
     [is|was|now] recorded|listed|coded|added|entered|flagged as [an] allergy, [added] to her|his allergies|allergy_list,
@@ -110,3 +112,20 @@ export const CAUSE_FOLLOWS =
 /** These tie a reaction to the substance before it: "penicillin gave her hives". */
 export const CAUSE_PRECEDES =
   /^(?:induced|related|associated|(?:[(:=→-]|- >)$|$)|\b(?:caus|g[ai]ve|br(?:ing|ought)|develop|c[ao]me|broke|provok|trigger|led|result|made|makes|got|gets)/;
+
+/** All that may stand before "sensitive to" when it is said of the patient. */
+export const PATIENT_LEADS =
+  /(?:^|[,;:] ?)(?:(?:she|he|i|patient|pt|is|am|was|has|a|known|to be|also|very|says|reports|history of|note|nb)(?: |$))*$/;
+
+/** "Sensitive to" one of these mostly means that it works. */
+export const TESTED_FOR_EFFECT = [
+  'antibiotic',
+  'antituberculous drug',
+  'antifungal',
+  'antiviral',
+  'antimalarial',
+  'chemotherapy',
+  'insulin',
+  'anticoagulant',
+  'corticosteroid',
+];

@@ -139,3 +139,23 @@ test('an unknown substance is "not checked" whenever a medicine is in use', () =
   ]);
   expect(check('Rest and ice.', { allergies })).toEqual([]);
 });
+
+test.each([
+  ['Sensitive to aspirin (wheeze).', 'aspirin', true],
+  ['Asthma, known sensitivity to NSAIDs.', 'naproxen', true],
+  ['She is sensitive to trimethoprim - rash.', 'trimethoprim', true],
+  ['Urine grew E. coli. Sensitive to trimethoprim.', 'trimethoprim', false],
+  [
+    'Swab grew staph, sensitive to flucloxacillin, rash fading.',
+    'flucloxacillin',
+    false,
+  ],
+  ['The headache is sensitive to indometacin.', 'indometacin', false],
+  ['Sensitive to light, ibuprofen helps.', 'ibuprofen', false],
+  ['Not sensitive to aspirin.', 'aspirin', false],
+])('after "%s", starting %s escalates: %s', (entry, drug, escalates) => {
+  const found = check(`Start ${drug} today.`, {
+    history: [`2025-02-03 ${entry}`],
+  });
+  expect(found.some(({ escalate }) => escalate)).toBe(escalates);
+});
