@@ -163,3 +163,19 @@ test.each([
   const [named] = findDrugs(asked, { loose: true }).flatMap(drugIdsOf);
   expect(isDrugA(drug, named)).toBe(true);
 });
+
+test.each([
+  ['Yasmin reissued', ['ethinylestradiol+drospirenone']],
+  ['Yaz prescribed for 6 months', ['ethinylestradiol+drospirenone']],
+  ['Yasmin started school', []],
+  ['Marisol is here with her aunt', []],
+  ['Update on Marisol’s knee', []],
+  ['Re: Marisol Ortega. Exercises shown to Marisol.', []],
+  ['Can I give my son Bactrm?', ['sulfamethoxazole+trimethoprim']],
+  ['Robitussin AC', ['codeine+guaifenesin']],
+  ['Mucinex-D', ['guaifenesin+pseudoephedrine']],
+  ['Percodan', ['oxycodone+aspirin']],
+  ['Methergine', ['methylergometrine']],
+])('tells products from people in “%s”', (text, drugs) => {
+  expect(found(text, { fuzzy: true })).toEqual(drugs);
+});

@@ -1,5 +1,6 @@
 import { words, type Span } from '../text/index.ts';
 import { createPhraseMatcher } from '../vocabulary/index.ts';
+import { namesPerson } from './people.ts';
 import { correctDrugSlip, joinSplitName } from './slips.ts';
 import { endWithSalt, meansMedicine } from './surroundings.ts';
 import {
@@ -68,7 +69,7 @@ function findMisspelt(text: string, named: Span[]) {
   const covered = new Uint8Array(text.length);
   for (const { start, end } of named) covered.fill(1, start, end);
   const free = words(text).filter(({ start }) => !covered[start]);
-  return free.flatMap((first, at) => {
+  const slips = free.flatMap((first, at) => {
     const runs = [1, 2, 3].map((length) => free.slice(at, at + length));
     for (const run of runs) {
       const [start, end] = [first.start, run.at(-1)!.end];
@@ -85,6 +86,11 @@ function findMisspelt(text: string, named: Span[]) {
     }
     return [];
   });
+  const written = ({ start, end }: Span) => text.slice(start, end);
+  const people = new Set(
+    slips.filter((slip) => namesPerson(text, slip)).map(written),
+  );
+  return slips.filter((slip) => !people.has(written(slip)));
 }
 
 /** "Budesonide/formoterol" is one inhaler, since a product holds just those; "aspirin/statin" is not. */

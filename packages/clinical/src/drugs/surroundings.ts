@@ -1,11 +1,12 @@
 import type { Span } from '../text/index.ts';
 import type { DrugName } from './table.ts';
 
-const anyOf = (list: string) => `(?:${list.trim().split(/,\s*/).join('|')})`;
+export const anyOf = (list: string) =>
+  `(?:${list.trim().split(/,\s*/).join('|')})`;
 
 const TAKING = anyOf(`
   on, takes?, taking, took, (?:re)?start(?:ed|ing)?, commenc(?:e|ed|ing), continu(?:e|es|ed|ing),
-  stop(?:ped|ping)?, discontinued?, hold, held, give, given, gave, prescribed?, rx, issued?,
+  stop(?:ped|ping)?, discontinued?, hold, held, give, given, gave, prescribed?, rx, (?:re-?)?issued?,
   add(?:ed)?, oral, iv, po, im, low[- ]dose, high[- ]dose, course of, switch(?:ed)? to,
   cont, resumed?, renew(?:ed)?, refill(?:ed)?, quit, ceased?, off, finished, ditched, gave up, no more, otc,
   treat(?:ed)? with, with (?:and|&) without`);
@@ -14,6 +15,10 @@ const FORM_OR_TIMING = anyOf(`
   infusion, spray, gel, patch(?:es)?, pessar(?:y|ies), inhaler, nebs?, daily, weekly, od, bd, bid,
   tds, tid, qds, qid, prn, po, iv, sl, nocte, nightly, qd, qhs, shots?, jabs?, drops,
   (?:is |was )?(?:stopped|ceased|discontinued|restarted)`);
+/** "Yasmin prescribed a cream" is a person, so the verb must have no object. */
+const SUPPLIED = String.raw`(?:is |was )?${anyOf(`
+  (?:re-?)?(?:issued|prescribed), reauthori[sz]ed, renewed, refilled, supplied, dispensed,
+  started, commenced, continued`)}(?= ?(?:$|[.,;(\d-]|x ?\d|(?:for|today|as|until|again)\b))`;
 const AMOUNT = String.raw`\d[\d.,]*\s?`;
 const DOSE = String.raw`${AMOUNT}(?:mg|mcg|micrograms?|[µμ]g|g|iu|units)\b(?!\s?/\s?[dm]?l)`;
 const REPEATED_SALT_DOSE = String.raw`${AMOUNT}(?:meq|mmol) ${FORM_OR_TIMING}\b`;
@@ -32,7 +37,7 @@ const USE_BEFORE = new RegExp(
   'i',
 );
 const USE_AFTER = new RegExp(
-  `^ ?(?:${FORM_OR_TIMING}\\b|${DOSE}|${REPEATED_SALT_DOSE})`,
+  `^ ?(?:${FORM_OR_TIMING}\\b|${SUPPLIED}|${DOSE}|${REPEATED_SALT_DOSE})`,
   'i',
 );
 const ALLERGY_BEFORE =

@@ -35,13 +35,14 @@ Epclusa | sofosbuvir, velpatasvir
 Maviret, Mavyret | glecaprevir, pibrentasvir
 Naseptin | chlorhexidine, neomycin
 Neosporin | neomycin, polymyxin b, bacitracin
+Polysporin | polymyxin b, bacitracin
 Instillagel | lidocaine, chlorhexidine
 Emla | lidocaine, prilocaine
 Otomize | dexamethasone, neomycin
 Maxitrol | dexamethasone, neomycin, polymyxin b
 Sofradex | dexamethasone, framycetin
 Gentisone | gentamicin, hydrocortisone
-Ciprodex | ciprofloxacin, dexamethasone
+Ciprodex, Cilodex | ciprofloxacin, dexamethasone
 Tobradex | tobramycin, dexamethasone
 Fucibet | fusidic acid, betamethasone
 Daktacort | miconazole, hydrocortisone
@@ -56,6 +57,7 @@ Zineryt | erythromycin, zinc sulfate
 co-codamol, cocodamol, Solpadol, Zapain, Kapake, Panadeine, Codipar, Solpadeine, Migraleve, Tylenol with codeine, Tylenol no 3, Tylenol no 4, Tylenol n3, Tylenol n4, Panadeine Forte, Tylex, Prodeine, Codalgin | codeine, paracetamol
 co-dydramol, codydramol, Paramol, Remedeine | dihydrocodeine, paracetamol
 Nurofen Plus | ibuprofen, codeine
+Percodan, Endodan | oxycodone, aspirin
 Percocet, Endocet | oxycodone, paracetamol
 Vicodin, Norco, Lortab, Apadaz | hydrocodone, paracetamol
 Tramacet, Ultracet, Zaldiar | tramadol, paracetamol
@@ -70,7 +72,12 @@ Vicoprofen | hydrocodone, ibuprofen
 Tussionex | hydrocodone, chlorphenamine
 Hycodan, Hydromet | hydrocodone
 Tuzistra | codeine, chlorphenamine
-Cheratussin | codeine, guaifenesin
+Cheratussin, Robitussin AC, Virtussin, Guaiatussin | codeine, guaifenesin
+Mucinex D | guaifenesin, pseudoephedrine
+Mucinex DM, Robitussin DM | dextromethorphan, guaifenesin
+Claritin-D | loratadine, pseudoephedrine
+Zyrtec-D | cetirizine, pseudoephedrine
+Allegra-D | fexofenadine, pseudoephedrine
 Phenergan with codeine | promethazine, codeine
 Embeda | morphine, naltrexone
 Seglentis | celecoxib, tramadol
@@ -143,6 +150,7 @@ Cilest, Cilique, Lizinna, Sprintec, Tri-Sprintec, Ortho Tri-Cyclen, Estarylla, T
 Loestrin, Brevinor, Norimin, Junel, Microgestin, Lo Loestrin, Blisovi, Nortrel, Necon | ethinylestradiol, norethisterone
 co-cyprindiol, Dianette | ethinylestradiol, cyproterone
 Evra, Xulane | ethinylestradiol, norelgestromin
+Annovera | ethinylestradiol, segesterone
 NuvaRing, EluRyng, SyreniRing | ethinylestradiol, etonogestrel
 Drovelis, Nextstellis | estetrol, drospirenone
 Qlaira, Natazia | estradiol, dienogest
@@ -202,6 +210,7 @@ Ryzodeg | insulin degludec, insulin aspart
 Qsymia | phentermine, topiramate
 Namzaric | memantine, donepezil
 Symbyax | olanzapine, fluoxetine
+Nuedexta | dextromethorphan, quinidine
 Auvelity | dextromethorphan, bupropion
 Librax | chlordiazepoxide, clidinium
 Arlevert | cinnarizine, dimenhydrinate

@@ -119,6 +119,7 @@ levonorgestrel, Mirena, Kyleena, Jaydess, Levosert, Benilexa, Liletta, Skyla, Ja
 desogestrel, Cerazette, Cerelle, Zelleta, Feanolla, Desomono, Lovima | contraceptive
 drospirenone, Slynd, Slinda | contraceptive
 etonogestrel, Nexplanon, Implanon | contraceptive
+segesterone | contraceptive
 # progestogen-only pill, progesterone-only pill, progestin-only pill, mini pill, minipill | contraceptive, progestogen
 # oestrogen, estrogen
 # hormone replacement therapy, hrt, menopausal hormone therapy, menopause hormone therapy, mht | oestrogen | menopause
@@ -131,6 +132,7 @@ estriol, oestriol, Ovestin, Blissel, Gynest, Imvaggis
 # obstetric medicine | | | once
 oxytocin, Syntocinon, Pitocin | | postpartum haemorrhage
 ergometrine, ergonovine, Syntometrine
+methylergometrine, methylergonovine, Methergine | | postpartum haemorrhage
 carboprost, Hemabate | | postpartum haemorrhage
 misoprostol, Cytotec
 mifepristone, Mifegyne, Mifeprex

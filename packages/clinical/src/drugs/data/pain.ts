@@ -125,12 +125,12 @@ clodronate, Bonefos
 # local anaesthetic, local anesthetic | | | once
 # amide local anaesthetic | local anaesthetic
 lidocaine, lignocaine, Xylocaine, Versatis, Lidoderm, ZTlido, Glydo, Ralvo, Nervoderm
-bupivacaine, Marcain, Marcaine, Sensorcaine
+bupivacaine, Marcain, Marcaine, Sensorcaine, Exparel
 levobupivacaine, Chirocaine
 ropivacaine, Naropin
 prilocaine, Citanest
 mepivacaine, Scandonest, Carbocaine
-articaine, Septanest
+articaine, Septanest, Septocaine
 # ester local anaesthetic | local anaesthetic
 procaine, Novocain, Novocaine
 tetracaine, amethocaine, Ametop

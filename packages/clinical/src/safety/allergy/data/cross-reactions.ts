@@ -63,7 +63,7 @@ dexamfetamine, lisdexamfetamine | dexamfetamine, lisdexamfetamine | always | one
 salbutamol, levalbuterol | salbutamol, levalbuterol | allergic | they are forms of one drug
 diphenhydramine, dimenhydrinate | diphenhydramine, dimenhydrinate | always | dimenhydrinate is a salt of diphenhydramine
 aprepitant, fosaprepitant | aprepitant, fosaprepitant | always | one becomes the other in the body
-ergotamine, dihydroergotamine, ergometrine, bromocriptine, cabergoline | ergotamine, dihydroergotamine, ergometrine, bromocriptine, cabergoline | allergic | both are made from ergot
+ergotamine, dihydroergotamine, ergometrine, methylergometrine, bromocriptine, cabergoline | ergotamine, dihydroergotamine, ergometrine, methylergometrine, bromocriptine, cabergoline | allergic | both are made from ergot
 atropine, hyoscine hydrobromide, hyoscine butylbromide, hyoscyamine | atropine, hyoscine hydrobromide, hyoscine butylbromide, hyoscyamine | allergic | they are closely related
 dexamethasone, betamethasone | dexamethasone, betamethasone | severe | they are closely related steroids
 venlafaxine, desvenlafaxine | venlafaxine, desvenlafaxine | always | one becomes the other in the body

@@ -18,7 +18,7 @@ oral oestrogen | combined hormonal contraceptive, conjugated oestrogens, tibolon
 systemic retinoid | isotretinoin, acitretin, alitretinoin
 teratogen | valproate, methotrexate, isotretinoin, acitretin, alitretinoin, thalidomide, lenalidomide, pomalidomide, mycophenolate, leflunomide, teriflunomide, vitamin k antagonist, ribavirin, bosentan, ambrisentan, macitentan, fingolimod, cyclophosphamide, finasteride, dutasteride, topiramate, riociguat, vismodegib, danazol, siponimod, cladribine, mavacamten
 immune suppression | immunosuppressant, chemotherapy
-ergot | ergotamine, dihydroergotamine, ergometrine
+ergot | ergotamine, dihydroergotamine, ergometrine, methylergometrine
 hepatitis b cover | entecavir, tenofovir, lamivudine
 stimulant | methylphenidate, dexmethylphenidate, lisdexamfetamine, dexamfetamine, phentermine, pseudoephedrine, ephedrine
 `;

@@ -88,7 +88,7 @@ romosozumab, strontium ranelate | myocardial infarction, stroke | new | myocardi
 natalizumab | ever progressive multifocal leukoencephalopathy | never | its return
 oral anticoagulant, p2y12 inhibitor, thrombolytic, fondaparinux, enoxaparin>60 | neuraxial block | serious | a spinal haematoma
 thrombolytic | gastrointestinal bleeding, aortic dissection, brain tumour, brain surgery, blood pressure>185, inr>1.7 | new | major bleeding
-ergometrine | pre-eclampsia, hypertension, gestational hypertension, blood pressure>139 | serious | a hypertensive crisis and stroke
+ergometrine, methylergometrine | pre-eclampsia, hypertension, gestational hypertension, blood pressure>139 | serious | a hypertensive crisis and stroke
 carboprost, adenosine | asthma | new | severe bronchospasm
 misoprostol | pregnancy | new | miscarriage | mifepristone, termination of pregnancy, pregnancy loss, labour, postpartum haemorrhage
 abacavir | hla-b*57:01 | never | a severe hypersensitivity reaction
