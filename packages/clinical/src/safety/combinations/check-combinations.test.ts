@@ -121,3 +121,30 @@ test('a medicine that is only presumed stopped is still checked', () => {
   const [finding] = check('Start naproxen 500 mg bd.', { history });
   expect(finding.reason).toContain('warfarin (if still taken)');
 });
+
+test.each([
+  [
+    'Sodium 118 during admission in 2022, due to indapamide. Today 138. Start sertraline 50 mg.',
+    [],
+    false,
+  ],
+  [
+    'Sodium 118 during admission in 2022, due to indapamide. Today 138',
+    [],
+    false,
+  ],
+  ['Sodium 121 in March 2021. Start sertraline 50 mg.', [], false],
+  [
+    'eGFR 19 in March 2021. Start metformin 500 mg.',
+    ['2026-12-01 eGFR 82.'],
+    false,
+  ],
+  [
+    'eGFR 19 in March 2026. Start metformin 500 mg.',
+    ['2020-12-01 eGFR 82.'],
+    true,
+  ],
+  ['Sodium 139 in March 2021. Today 122. Start indapamide 2.5 mg.', [], true],
+])('only the latest value counts in "%s"', (text, history, fires) => {
+  expect(check(text, { history }).length > 0).toBe(fires);
+});

@@ -19,6 +19,6 @@ export const lapses = (id: string) => id in LASTS_DAYS;
 
 export const stillCounts = (
   id: string,
-  { statedDate, date }: DatedFact,
+  { statedDate, date }: Pick<DatedFact, 'statedDate' | 'date'>,
   today: string,
 ) => !lapses(id) || daysSince(statedDate ?? date, today) <= LASTS_DAYS[id]!;

@@ -62,6 +62,30 @@ function kidneyFailure(signs: Signs, limit: Limit): Party | undefined {
   );
 }
 
+/** The text's current value. Failing that, one that it recalls, unless that has lapsed or the record has a later one. */
+function latestInText(
+  { readings, facts, context: { today } }: Signs,
+  test: string,
+  recorded: Dated<ResultFact> | undefined,
+) {
+  const current = readings
+    .map(({ fact }) => fact)
+    .filter(isResultOf(test))
+    .sort((a, b) => a.end - b.end);
+  const recordedOn = recorded?.statedDate ?? recorded?.date ?? '';
+  const stillStands = ({ statedDate }: ResultFact) =>
+    !statedDate ||
+    today.startsWith(statedDate) ||
+    (stillCounts(test, { date: statedDate }, today) &&
+      statedDate >= recordedOn.slice(0, statedDate.length));
+  const stated = facts.filter(isResultOf(test)).filter(stillStands);
+  return (
+    current.at(-1) ??
+    stated.findLast(({ earlier }) => !earlier) ??
+    (recorded ? undefined : stated[0])
+  );
+}
+
 /** The patient's age, or the latest result of a test, when it is past a limit. */
 export function findPastLimit(
   signs: Signs,
@@ -79,7 +103,6 @@ export function findPastLimit(
         }
       : undefined;
 
-  const stated = signs.facts.filter(isResultOf(test));
   const recorded = factsAbout(context.facts, [
     test,
     ...Object.keys(SAME_AS),
@@ -89,9 +112,7 @@ export function findPastLimit(
       !fact.earlier &&
       stillCounts(test, fact, context.today),
   );
-  const here =
-    stated.findLast(({ earlier }) => !earlier) ??
-    (recorded ? undefined : stated[0]);
+  const here = latestInText(signs, test, recorded);
   const latest = here ?? recorded;
   if (!latest) return test === 'egfr' ? kidneyFailure(signs, limit) : undefined;
   if (!isPastLimit(latest, limit)) return undefined;
