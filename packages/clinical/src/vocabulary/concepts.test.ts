@@ -67,6 +67,34 @@ describe('findConcepts', () => {
     expect(inNote('ASD')).toEqual(['atrial septal defect', 'autism']);
   });
 
+  it.each([
+    'FIB-4, ELF',
+    'factor VIII, factor IX, vWF',
+    'ANCA, PR3-ANCA, MPO',
+    'HBsAg, anti-HBs, anti-HBc',
+    'total IgE, specific IgE',
+    'serum ACE, sIL-2R',
+    'haemoglobin, fetal haemoglobin',
+    'PSA, free PSA',
+    'calcium, urinary calcium',
+    'glucose, CSF glucose, CSF protein',
+    'G6PD deficiency, G6PD level',
+    'chorioamnionitis, endometritis',
+    'reflux, hepatojugular reflux, ureteric reflux',
+  ])('gives a concept of its own to each of %s', (list) => {
+    expect(new Set(inNote(list)).size).toBe(list.split(', ').length);
+  });
+
+  it.each([
+    ['FibroScan 7.1 kPa. CAP 305', 'controlled attenuation parameter'],
+    ['FibroScan put off, as admitted with CAP', 'pneumonia'],
+    ['CAP 2019', 'pneumonia'],
+    ['MCUG shows bilateral reflux', 'vesicoureteric reflux'],
+    ['G6PD 9.4 U/g', 'g6pd level'],
+  ])('tells a meaning by the words near it in %j', (text, id) => {
+    expect(inNote(text).at(-1)).toBe(id);
+  });
+
   it('keeps apart words that share a stem', () => {
     expect(inNote('hepatic')).toEqual(['liver']);
     expect(inNote('stroking')).toEqual([]);

@@ -8,6 +8,8 @@ export type Guards = {
   beforeNumber?: boolean;
   /** For shorthand that means something else as a heading, such as "PE:". It displaces the other meanings. */
   beforeColon?: boolean;
+  /** For a meaning that nearby words show, such as "CAP" in a FibroScan. It displaces the other meanings. */
+  near?: RegExp;
   /** For words too loose to trust in a note, such as "sugar" and "job". */
   onlyInQuestions?: boolean;
 };
@@ -20,6 +22,7 @@ const AFTER_INITIAL = /^\.\s?$/;
 const VALUE_FOLLOWS = /^\+{0,2}[\s:=|*]{0,12}(?:(?:of|was|is) )?[<>]?\d/;
 const COLON_FOLLOWS = /^\**:/;
 const LOOK_AROUND = 24;
+const NEAR = 60;
 const SHOUTED_WORD = /^[A-Z]{5,}$/;
 const TITLE_BEFORE = /\b(?:Dr|Mr|Mrs|Ms|Miss|Prof)\.? $/;
 const SATURATION_BEFORE = /\d% $|\b(?:sats?|s[ap]o2):? \d{2,3} $/i;
@@ -69,6 +72,11 @@ export function allowedAt<P extends Guards & { text: string }>(
       return false;
     if (phrase.beforeNumber && !question && !VALUE_FOLLOWS.test(after))
       return false;
+    if (
+      phrase.near &&
+      !phrase.near.test(text.slice(Math.max(0, start - NEAR), end + NEAR))
+    )
+      return false;
     if (!phrase.exactCase) return true;
     if (written !== phrase.text && written !== `${phrase.text}s`) return false;
     // "98% RA" is room air, and capitals tell nothing in "STOP ALL TABLETS".
@@ -77,8 +85,10 @@ export function allowedAt<P extends Guards & { text: string }>(
       !(SATURATION_BEFORE.test(before) || isAmongCapitals(reading, first, last))
     );
   });
-  const headings = allowed.filter((phrase) => phrase.beforeColon);
-  return headings.length > 0 ? headings : allowed;
+  const singledOut = allowed.filter(
+    (phrase) => phrase.near ?? phrase.beforeColon,
+  );
+  return singledOut.length > 0 ? singledOut : allowed;
 }
 
 function isAmongCapitals(

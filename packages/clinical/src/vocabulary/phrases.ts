@@ -41,6 +41,7 @@ export function phrasesOf(rows: Row[]): Phrase<string>[] {
       if (
         term.exactCase &&
         !term.beforeColon &&
+        !term.near &&
         !everydayWords.has(term.text.toLowerCase())
       ) {
         phrases.push({ text: term.text, value, onlyInQuestions: true });

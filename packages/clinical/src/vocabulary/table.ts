@@ -74,7 +74,8 @@ function parseFields(line: string) {
 
 const list = (field?: string) => field?.split(', ') ?? [];
 
-function parseTerm(written: string): Term {
+function parseTerm(source: string): Term {
+  const [written = '', neighbours] = source.split(' ~ ');
   const text = written.replace(TERM_MARKS, '');
   return {
     text,
@@ -82,5 +83,8 @@ function parseTerm(written: string): Term {
     onlyInQuestions: written.startsWith('?'),
     beforeNumber: written.endsWith(' #'),
     beforeColon: written.endsWith(':'),
+    near: neighbours
+      ? new RegExp(`\\b(?:${neighbours.replaceAll('/', '|')})\\b`, 'i')
+      : undefined,
   };
 }

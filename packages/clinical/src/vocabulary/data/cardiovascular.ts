@@ -97,7 +97,7 @@ aneurysm, aneurysmal > artery = a bulge in an artery
  ventricular aneurysm, lv aneurysm > heart
  popliteal aneurysm
 varicose veins, varicosities, varicose vein, varicosis > vein, leg
-venous insufficiency, venous stasis, post thrombotic syndrome, chronic venous disease, cvi, venous reflux, venous hypertension, venous incompetence > vein
+venous insufficiency, venous stasis, post thrombotic syndrome, chronic venous disease, cvi, venous reflux, saphenous reflux, vein reflux, saphenofemoral reflux, venous hypertension, venous incompetence > vein
 Raynaud's phenomenon, raynaud, raynauds
 lymphoedema, lymphatic oedema, lymphostasis > lymph node
 pulmonary hypertension, pulmonary arterial hypertension, pah, cteph, phtn, pulmonary htn, ?high pressure in the lungs > lung
@@ -167,6 +167,7 @@ irregular pulse, irregularly irregular, arrhythmic pulse > arrhythmia, atrial fi
 heart murmur, murmur, systolic murmur, diastolic murmur, esm, systolicum, systolic ejection murmur > heart valve, heart, valve disease
 heart sounds, gallop, heart tones, hs i+ii, s1 s2, cardiac auscultation > heart
 jugular venous pressure, jvp, jvd, jugular venous distension, jugular venous distention, neck vein distension, jugular vein congestion > fluid balance
+hepatojugular reflux, hepato jugular reflux, abdominojugular reflux, hjr > jugular venous pressure
 bruit > blood vessel
 foot pulses, pedal pulses, peripheral pulses, dorsalis pedis, posterior tibial pulse, dp pulse, distal pulses, pulse status > foot, peripheral arterial disease, diabetic foot check
 ST elevation, st segment elevation > ecg

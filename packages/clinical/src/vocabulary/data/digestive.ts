@@ -162,6 +162,7 @@ mucosal healing, endoscopic remission < remission > inflammatory bowel disease
 Child-Pugh score, child pugh, child turcotte pugh, ctp score, Child A, Child B, Child C, child class, child stage > cirrhosis
 MELD score, MELD, ukeld, meld na, labmeld, meld # > cirrhosis
 FibroScan, elastography, liver stiffness, fibro scan < imaging > liver, liver fibrosis, cirrhosis
+controlled attenuation parameter, cap score, CAP # ~ fibroscan/elastography/liver stiffness/lsm/db > liver, fibroscan
 oesophageal manometry, manometry > oesophagus, achalasia
 swallow assessment, swallowing assessment, swallow evaluation, swallow screen, swallow test, swallowing test, swallowing examination, dysphagia screen, FEES < swallowing > dysphagia, speech therapy
 oesophageal pH study, ph study, ph metry, ph monitoring, ph impedance > gastro-oesophageal reflux disease

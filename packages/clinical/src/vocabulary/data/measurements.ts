@@ -94,7 +94,10 @@ liver function, lft, lfts, liver function test, liver test, liver enzymes, liver
 total protein
 globulin
 ammonia, nh3, nh4 > liver
-liver fibrosis score, fib 4, fib4, elf test, elf score, nafld fibrosis score > liver
+liver fibrosis score > liver
+ FIB-4, fib4, fib 4 score, fib 4 index > liver
+ ELF score, elf test, enhanced liver fibrosis, ELF > liver
+ NAFLD fibrosis score > liver
 amylase > pancreas
 lipase > pancreas
 blood sugar test, ?sugar, ?sugars, sugar level, glycaemic control, diabetes control, diabetic control, glucose control, sugar control, glycaemia, blood sugar control, blood glucose control, metabolic control, sugar test, ?diabetes test, ?diabetes blood test, ?diabetes numbers > diabetes
@@ -145,7 +148,11 @@ clotting screen, coagulation screen, coagulation, clotting, coags, coag, coagula
  activated partial thromboplastin time, aptt, ptt, partial thromboplastin time
  fibrinogen
  anti-Xa level, anti xa
- clotting factor level, factor viii, factor ix, factor xiii, von willebrand factor, vwf
+ clotting factor level
+  factor VIII, fviii > haemophilia, von willebrand disease
+  factor IX > haemophilia
+  factor XIII
+  von Willebrand factor, vwf > von willebrand disease
  antithrombin, at iii
  thrombin time
 time in therapeutic range, ttr > inr
@@ -196,6 +203,8 @@ hormone test, hormone level, hormone profile, ?hormones
  aldosterone-renin ratio > primary aldosteronism
 tumour marker, cancer marker, ?cancer blood test
  prostate-specific antigen, psa, ?prostate test, ?prostate blood test, ?prostate cancer screening, ipsa, ?prostate marker, ?prostate level > prostate, prostate cancer
+ free PSA > prostate-specific antigen
+ free-to-total PSA ratio, free to total psa, free/total psa, free/total psa ratio, percent free psa, free psa ratio > prostate-specific antigen
  CA-125, ca125 > ovarian cancer
  CA 19-9, ca19 9, ca199 > pancreatic cancer
  CA 15-3, ca15 3 > breast cancer
@@ -220,7 +229,8 @@ immunoglobulins, immunoglobulin level, ?antibody level
  IgG, immunoglobulin g
  IgM, immunoglobulin m
  IgA, immunoglobulin a
-immunoglobulin E, ige, total ige, specific ige, rast < allergy test
+immunoglobulin E, ige, total ige < allergy test
+specific IgE, allergen specific ige, sige, rast, immunocap < allergy test > immunoglobulin e
 tryptase, mast cell tryptase > anaphylaxis
 complement level, complement factors, ch50
  complement C3, C3 #
@@ -231,7 +241,9 @@ autoantibodies, autoantibody, autoimmune screen, autoimmune serology, autoimmune
  extractable nuclear antigens, ENA, anti ro, anti la, anti smith, anti scl 70, anti jo 1, anticentromere, ss a, ss b, anti rnp, scl 70, jo 1
  rheumatoid factor, RF, rhf > rheumatoid arthritis
  anti-CCP, ccp, acpa, cyclic citrullinated peptide > rheumatoid arthritis
- ANCA, p anca, c anca, pr3, mpo, antineutrophil cytoplasmic antibody, anti neutrophil cytoplasmic antibody, proteinase 3, myeloperoxidase > vasculitis
+ ANCA, p anca, c anca, antineutrophil cytoplasmic antibody, anti neutrophil cytoplasmic antibody > vasculitis
+  PR3 antibody, pr3, anti pr3, pr3 anca, anca pr3, proteinase 3 > vasculitis
+  MPO antibody, mpo, anti mpo, mpo anca, anca mpo, myeloperoxidase > vasculitis
  antiphospholipid antibodies, lupus anticoagulant, anticardiolipin, cardiolipin, beta 2 glycoprotein, b2gp1 > antiphospholipid syndrome
  coeliac serology, ttg, tissue transglutaminase, coeliac screen, endomysial antibodies, ttg iga, transglutaminase, coeliac antibodies, coeliac test, coeliac panel, gliadin antibodies > coeliac disease
  thyroid antibodies > thyroid gland
@@ -291,7 +303,12 @@ blood alcohol, ethanol level, etoh level, serum ethanol, blood ethanol, alcohol 
 lead level, blood lead > lead poisoning
 thiopurine methyltransferase, tpmt
 serology, antibody test, titre, serological, serologically, serostatus, antibody status
- hepatitis B serology, hbsag, anti hbs, anti hbc, hbeag, hepatitis b surface antigen, hbs antigen, hbs ag, hbsab, hbcab, anti hbe, hep b serology, hbv serology, hepatitis b core antibody, hepatitis b surface antibody < hepatitis screen > hepatitis b
+ hepatitis B serology, hep b serology, hbv serology < hepatitis screen > hepatitis b
+  HBsAg, hepatitis b surface antigen, hbs antigen, hbs ag > hepatitis b
+  anti-HBs, hbsab, hepatitis b surface antibody > hepatitis b
+  anti-HBc, hbcab, hepatitis b core antibody > hepatitis b
+  HBeAg, hepatitis b e antigen > hepatitis b
+  anti-HBe, hbeab > hepatitis b
  hepatitis C antibody, anti hcv, hcv antibody, hep c antibody, hcv serology, hepatitis c serology, hcv ab, hep c test < hepatitis screen > hepatitis c
  HIV test, hiv serology, hiv antibody, hiv screen, hiv ag/ab, hiv testing, hiv status, hiv screening < virology > hiv
  syphilis serology, rpr, vdrl, tpha, tppa > syphilis
@@ -311,7 +328,10 @@ CD4 count, cd4, helper cells, t cell count > hiv
 interferon gamma release assay, igra, quantiferon, t spot, ?tb test, ?tb screening, ?tb screen, ?tb blood test > tuberculosis
 myoglobin
 prealbumin
-ACE level, serum ace, soluble il 2 receptor, sil2r > sarcoidosis
+ACE level, serum ace > sarcoidosis
+soluble IL-2 receptor, sil2r, sil 2r, soluble interleukin 2 receptor > sarcoidosis
+fetal haemoglobin, foetal haemoglobin, hbf, hb f, haemoglobin f, fetal hb > sickle cell disease
+G6PD level, g6pd activity, g6pd assay, g6pd # ~ u/iu/units > g6pd deficiency
 erythropoietin level, epo level, serum erythropoietin
 ADAMTS13, adamts 13 > thrombotic thrombocytopenic purpura
 bile acids > obstetric cholestasis
@@ -339,6 +359,7 @@ urine cytology
 24-hour urine, 24 hour urine collection
 urine osmolality
 urine sodium
+urine calcium, urinary calcium, 24 hour urine calcium, calcium excretion
 Bence Jones protein, bence jones > myeloma
 pregnancy test, positive pregnancy test, pregnancy test positive, upt, urine hcg, preg test > pregnancy
 drug screen, toxicology, tox screen, urine drug screen, uds, drug test, utox, drug screening, toxicological > recreational drug use
@@ -352,6 +373,8 @@ lateral flow test, rapid antigen test, lateral flow, antigen test, rapid test
 helicobacter test, urea breath test, clo test, stool antigen, h pylori test, urease test, h pylori breath test, h pylori stool antigen > helicobacter pylori
 tuberculin test, mantoux, ppd, tuberculin skin test > tuberculosis
 cerebrospinal fluid, csf, spinal fluid > lumbar puncture
+ CSF protein, cerebrospinal fluid protein, csf total protein > lumbar puncture
+ CSF glucose, cerebrospinal fluid glucose > lumbar puncture
 allergy test, allergy testing, allergological testing, skin testing, allergy workup > allergy
  skin prick test, skin prick testing, prick test, intradermal test, spt
  patch test, patch testing, epicutaneous test

@@ -27,7 +27,7 @@ kidney disease, renal disease, kidney problem, nephropathy, kidney damage, kidne
  renal scarring
  thin basement membrane disease
  Gitelman syndrome, bartter syndrome
-vesicoureteric reflux, vesicoureteral reflux, vur, reflux nephropathy > kidney
+vesicoureteric reflux, vesicoureteral reflux, vur, reflux nephropathy, ureteric reflux, ureteral reflux, urinary reflux, renal reflux, kidney reflux, reflux ~ mcug/vcug/cystogram/dmsa > kidney
 benign prostatic hyperplasia, bph, enlarged prostate, benign prostatic hypertrophy, prostatic enlargement, prostatism, prostate hyperplasia, prostatic hyperplasia, prostate enlargement, benign prostatic enlargement, benign prostatic syndrome, bpe, prostatomegaly, prostate adenoma, ?big prostate, ?swollen prostate, prostatic hypertrophy, prostate hypertrophy < prostate problem > prostate, prostate symptom score, prostate volume = an enlarged prostate
 overactive bladder, oab, detrusor overactivity, irritable bladder, detrusor instability, unstable bladder > bladder
 neurogenic bladder, neuropathic bladder > bladder

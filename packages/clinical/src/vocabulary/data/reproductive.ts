@@ -92,6 +92,7 @@ morning sickness, nvp < nausea > pregnancy
 pelvic girdle pain, symphysis pubis dysfunction > pregnancy
 # condition, major-event
 pelvic inflammatory disease, pid, salpingitis < infection > pelvis
+endometritis, endomyometritis < infection > uterus
 ovarian torsion, adnexal torsion, torted ovary, twisted ovary > ovary
 ovarian hyperstimulation syndrome, ohss > ovary
 pregnancy complication, obstetric complication < complication > pregnancy
@@ -121,7 +122,7 @@ pregnancy complication, obstetric complication < complication > pregnancy
  oligohydramnios
  shoulder dystocia < delivery complication > childbirth
  perineal tear, third degree tear, second degree tear, obstetric anal sphincter injury, perineal laceration, perineal trauma, first degree tear, fourth degree tear, 2nd degree tear, 3rd degree tear, oasi, second degree laceration, third degree laceration < delivery complication > childbirth, perineum
- chorioamnionitis, endometritis < infection
+ chorioamnionitis < infection
  cervical insufficiency, cervical incompetence, short cervix > cervix
  fetal distress, non reassuring fetal status, fetal compromise < delivery complication, fetal wellbeing
 # finding

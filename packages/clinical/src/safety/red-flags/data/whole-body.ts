@@ -202,7 +202,7 @@ Other emergency diagnosis [urgent]
   named: ventricular fibrillation, respiratory arrest, stent thrombosis, haemothorax, empyema, pulmonary haemorrhage, acute respiratory distress syndrome
   named: oesophageal perforation, food bolus obstruction, variceal bleeding, liver abscess, psoas abscess, intra-abdominal abscess, splenic rupture, bile leak
   named: brain abscess, transverse myelitis, vitreous haemorrhage, scleritis, lemierre syndrome, viral haemorrhagic fever, mucormycosis, malignant hyperthermia
-  named: antepartum haemorrhage, chorioamnionitis, uterine rupture, cord prolapse, amniotic fluid embolism, necrotising enterocolitis, infantile spasms
+  named: antepartum haemorrhage, chorioamnionitis, endometritis, uterine rupture, cord prolapse, amniotic fluid embolism, necrotising enterocolitis, infantile spasms
   named: disseminated intravascular coagulation, thrombotic thrombocytopenic purpura, heparin-induced thrombocytopenia, tumour lysis syndrome, transfusion reaction
 
 Reaction to a transfusion [urgent]
