@@ -53,6 +53,7 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: ['error', 'smart'],
+      'import-x/no-duplicates': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-unused-vars': [
         'error',

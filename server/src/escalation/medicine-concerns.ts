@@ -2,12 +2,12 @@ import { drugIdsOf, findDrugs } from '@clinical-record/clinical/drugs';
 import { checkMedicines } from '@clinical-record/clinical/safety';
 import type { Finding } from '@clinical-record/contract';
 import type { Chart } from '../record/chart.ts';
-import { once } from '../retrieval/once.ts';
+import { oncePer } from '@clinical-record/clinical/text';
 import { toFinding } from './findings.ts';
 import { safetyContext } from './safety-context.ts';
 
 /** What the record alone shows to be unsafe about the current medicines. */
-const standingConcerns = once((chart: Chart) =>
+const standingConcerns = oncePer((chart: Chart) =>
   checkMedicines(safetyContext(chart)).map((found) =>
     toFinding(chart, '', found),
   ),

@@ -28,6 +28,7 @@ export const treatsKey = (id: string) => `treats:${id}`;
 export const dateKey = (date: string) => `date:${date}`;
 export const ANY_MEDICINE = memberKey('*');
 
+export const isWordKey = (key: string) => !key.includes(':');
 export const conceptIdOf = idAfter(conceptKey(''));
 export const drugIdOf = idAfter(drugKey(''));
 export const dateIn = idAfter(dateKey(''));

@@ -48,10 +48,21 @@ function isUntaken({ text }: Query, sentence: RecordSentence, term: Term) {
   return negated || hypothetical || otherPerson;
 }
 
+/** "Which antipsychotics before clozapine?" does not ask for clozapine. */
+const isGiven = ({ needs, category }: Query, { key }: Term) =>
+  needs.some(
+    (need) =>
+      need !== category &&
+      need.drugs.length === 1 &&
+      need.drugs[0] === drugIdOf(key),
+  );
+
 const membersIn = (query: Query, sentence: RecordSentence) =>
   sentence.terms.filter(
     (term) =>
-      isMember(query.category!, term.key) && !isUntaken(query, sentence, term),
+      isMember(query.category!, term.key) &&
+      !isGiven(query, term) &&
+      !isUntaken(query, sentence, term),
   );
 
 /** "Mastitis. Flucloxacillin 500 mg." tells the treatment without naming what it is for. */
@@ -91,23 +102,35 @@ function isTreatment({ key }: Term) {
 const ownsAValue = ({ key }: Term) =>
   !!drugIdOf(key) || conceptOf(conceptIdOf(key) ?? '')?.kind === 'test';
 
-/** A value stands just before its name, or after it and before the next drug or test. */
+/** A value stands after its name and before the next drug or test, or just before its name if no other could own it. */
 function textAround(
   { passage, ...sentence }: RecordSentence,
   { need, terms }: Mention,
 ) {
   const { body } = passage.entry;
   const others = sentence.terms.filter(
-    (term) => ownsAValue(term) && !need.keys.has(term.key),
+    (term) =>
+      ownsAValue(term) &&
+      !need.keys.has(term.key) &&
+      !terms.some((own) => overlaps(own, term)),
   );
   return terms
     .map(({ start, end }) => {
       const next = others
         .filter((other) => other.start >= end)
         .map((other) => other.start);
-      const reach = Math.max(end + VALUE_REACH, Math.min(...next));
+      const reach =
+        need.drugs.length > 0
+          ? Math.min(...next)
+          : Math.max(end + VALUE_REACH, Math.min(...next));
+      const from = Math.max(sentence.start, start - VALUE_REACH);
+      const isOwned = others.some(
+        (other) => other.end > from - VALUE_REACH && other.end <= start,
+      );
       return [
-        body.slice(Math.max(sentence.start, start - VALUE_REACH), start),
+        isOwned && !body.slice(from, start).endsWith('of ')
+          ? ''
+          : body.slice(from, start),
         body.slice(end, Math.min(reach, sentence.end)),
       ].join(' ');
     })
@@ -157,6 +180,9 @@ export function isConclusion(
   );
 }
 
+const names = ({ terms }: RecordSentence, isWanted: (id: string) => boolean) =>
+  terms.flatMap(({ key }) => conceptIdOf(key) ?? []).some(isWanted);
+
 const asksFamilyHistory = (query: Query) =>
   subjectsOf(query).length === 1 &&
   query.subject?.concepts.includes('family history');
@@ -198,9 +224,13 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
         ({ need, own }) =>
           need !== subject.need && isSubject(need) && own >= SYNONYM,
       ));
+  const isOfAnotherDrug =
+    !isNamed &&
+    !!subject?.need.drugs.length &&
+    sentence.terms.some(({ key }) => drugIdOf(key));
   switch (query.answerKind) {
     case 'dose':
-      return isSubjects && CUES.dose.test(near);
+      return isSubjects && !isOfAnotherDrug && CUES.dose.test(near);
     case 'quantity':
       return (
         isSubjects &&
@@ -217,14 +247,25 @@ export function holdsAnswerKind(query: Query, match: SentenceMatch): boolean {
     case 'result':
       return isSubjects && reportsResult(sentence, subject!, near);
     case 'duration':
-      return CUES.duration.test(sentence.text);
+    case 'size':
+    case 'age':
+    case 'reason':
+      return CUES[query.answerKind].test(sentence.text);
+    case 'name':
+      return (
+        CUES.name.test(sentence.text) ||
+        names(sentence, (id) => isA(id, 'relative'))
+      );
+    case 'site':
+      return (
+        CUES.side.test(sentence.text) ||
+        names(sentence, (id) => conceptOf(id)!.kind === 'anatomy')
+      );
     case 'date':
       return (
         !isLetter(sentence.passage.entry) ||
         sentence.terms.some(({ key }) => dateIn(key))
       );
-    case 'reason':
-      return CUES.reason.test(sentence.text);
     case 'reaction':
       return (
         CUES.reaction.test(sentence.passage.text) ||

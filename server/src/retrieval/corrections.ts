@@ -1,6 +1,5 @@
-import { words } from '@clinical-record/clinical/text';
+import { words, oncePer } from '@clinical-record/clinical/text';
 import type { Chart, Passage } from '../record/chart.ts';
-import { once } from './once.ts';
 import { isContent } from './question/wording.ts';
 import { sentencesOf, type RecordSentence } from './sentences.ts';
 
@@ -10,7 +9,7 @@ const CONTRAST =
   /\b(?:not|never|rather than|instead of|error|incorrect|wrong|should (?:have )?read)/i;
 const WORDS_IN_COMMON = 2;
 
-export const isCorrection = once(({ entry, text }: Passage) =>
+export const isCorrection = oncePer(({ entry, text }: Passage) =>
   CORRECTION.test(`${entry.title} ${text}`),
 );
 

@@ -2,8 +2,7 @@ import type { DatedFact } from '@clinical-record/clinical/facts';
 import type { Allergy } from '@clinical-record/contract';
 import type { ChartEntry, Passage } from '../record/chart.ts';
 import type { FactAnswer } from './fact-answer.ts';
-import type { Query } from './question/parse-question.ts';
-import type { Hit } from './rank-sentences.ts';
+import type { Found, Judged } from './reader/index.ts';
 import type { RecordSentence } from './sentences.ts';
 
 export interface ScoredPassage {
@@ -12,10 +11,9 @@ export interface ScoredPassage {
 }
 
 /** What was found for one topic, or one clause of a question. */
-export interface Inquiry {
-  query: Query;
-  /** Best first. */
-  hits: Hit[];
+export interface Inquiry extends Found {
+  /** Likeliest first. A topic has none. */
+  judged: Judged[];
   /** Those that answer it, in the order to tell them. */
   keySentences: RecordSentence[];
   /** Set when the facts answer it better than a quotation would. */

@@ -17,7 +17,7 @@ import { dateOfReading, seriesIn } from './readings.ts';
 
 export type FactAnswer =
   | { kind: Exclude<Overview, 'events'> }
-  | { kind: 'events'; entries: ChartEntry[] }
+  | { kind: 'events'; entries: ChartEntry[]; onlyPlan: boolean }
   | { kind: 'readings'; series: Series[] }
   | { kind: 'status'; medicines: Medicine[] };
 
@@ -31,6 +31,7 @@ const UNDER_ITS_EFFECT = /^is (?:he|she|the patient) \w+ed\W*$/i;
 
 const ABOUT_ONE_VISIT =
   /\b(?:last time|decided?|visit|appointment|consultation|plan|seen)\b/i;
+const ABOUT_THE_PLAN = /\b(?:decided?|plan)\b/i;
 const ENDED_SHOWN = 3;
 const MOST_EVENTS = 8;
 export const RECENT_EVENTS = 3;
@@ -158,7 +159,11 @@ export function factAnswerTo(
   after?: string,
 ): FactAnswer | undefined {
   if (query.overview === 'events')
-    return { kind: 'events', entries: entriesAsked(chart, query) };
+    return {
+      kind: 'events',
+      entries: entriesAsked(chart, query),
+      onlyPlan: ABOUT_THE_PLAN.test(query.text),
+    };
   if (query.overview) return { kind: query.overview };
   const medicines = medicinesFor(chart, query);
   const lacksDose =

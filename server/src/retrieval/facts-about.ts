@@ -5,7 +5,7 @@ import {
 } from '@clinical-record/clinical/facts';
 import { conceptKey, medicineKeys } from '../indexing/terms.ts';
 import type { Chart } from '../record/chart.ts';
-import { once } from './once.ts';
+import { oncePer } from '@clinical-record/clinical/text';
 import {
   isKind,
   SAME,
@@ -15,7 +15,7 @@ import {
 } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 
-const keysOf = once((fact: DatedFact) =>
+const keysOf = oncePer((fact: DatedFact) =>
   fact.kind === 'result' || fact.kind === 'problem'
     ? [conceptKey(fact.id)]
     : medicineKeys(fact),

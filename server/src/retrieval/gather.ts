@@ -2,7 +2,7 @@ import type { Chart } from '../record/chart.ts';
 import type { Evidence } from './evidence.ts';
 import { factsBehind } from './fact-answer.ts';
 import { factsNaming, termsIn, withoutRepeats } from './facts-about.ts';
-import { inquire, passagesOf } from './inquire.ts';
+import { answerClauses, lookUpTopics, passagesOf } from './inquire.ts';
 import { parseQuestion, parseTopic } from './question/parse-question.ts';
 import type { SearchModels } from './rank-sentences.ts';
 
@@ -29,13 +29,20 @@ export async function gather(
   { topics, previousQuestions }: Request,
   models: SearchModels,
 ): Promise<Evidence> {
-  const queries =
-    topics.length === 1
-      ? parseQuestion(topics[0]!, chart, previousQuestions)
-      : topics
+  const inquiries = await (topics.length === 1
+    ? answerClauses(
+        chart,
+        parseQuestion(topics[0]!, chart, previousQuestions),
+        models,
+      )
+    : lookUpTopics(
+        chart,
+        topics
           .slice(0, MOST_TOPICS)
-          .map((topic) => parseTopic(topic, chart.today));
-  const inquiries = await inquire(chart, queries, models);
+          .map((topic) => parseTopic(topic, chart.today)),
+        models,
+      ));
+  const queries = inquiries.map(({ query }) => query);
 
   const best = [
     ...new Set(

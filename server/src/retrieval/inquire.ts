@@ -4,29 +4,24 @@ import { factAnswerTo, factsBehind } from './fact-answer.ts';
 import { passageOf } from './facts-about.ts';
 import { keySentences } from './key-sentences.ts';
 import type { Query } from './question/parse-question.ts';
-import { anyOf } from './question/wording.ts';
-import {
-  rankSentences,
-  type Hit,
-  type SearchModels,
-} from './rank-sentences.ts';
+import { PAST_TENSE, WHAT_FOLLOWED } from './question/wording.ts';
+import { rankSentences, type SearchModels } from './rank-sentences.ts';
+import { read } from './reader/index.ts';
+import { sentencesOf } from './sentences.ts';
 import { sequelTo } from './sequel.ts';
+import { guarded, mayBeQuoted } from './guards.ts';
+import { namesEnough } from './support.ts';
 import { admitAnswer, widenNeeds } from './widen.ts';
 
 /** Closely, for one query. */
 const PASSAGES_READ = 20;
 const FEWEST_READ = 6;
 const MOST_RERANKED = 6;
-const WHAT_FOLLOWED = anyOf(
-  'after(?:wards?)?(?! [a-z]) | later | eventually | found to be | outcome | subsequently | then | recover\\w*',
-);
-const PAST_TENSE = anyOf('was | were | did');
-const POINTS_FOR_OCCASION = 3;
-const ENTRY_BY_ENTRY = 0.7;
+const ON_A_TOPIC = 2;
 
 /** The passages behind an inquiry's answer, then the rest by rank. */
 export function passagesOf(chart: Chart, inquiry: Inquiry): Passage[] {
-  const { hits, keySentences, fromFacts } = inquiry;
+  const { hits, judged, keySentences, fromFacts } = inquiry;
   const facts = fromFacts ? factsBehind(chart, fromFacts) : [];
   return [
     ...new Set([
@@ -36,87 +31,95 @@ export function passagesOf(chart: Chart, inquiry: Inquiry): Passage[] {
       ...facts.map((fact) => passageOf(chart, fact)),
       ...keySentences.map(({ passage }) => passage),
       ...(sequelTo(chart, inquiry)?.passages ?? []),
-      ...hits.map(({ sentence }) => sentence.passage),
+      ...[...judged, ...hits].map(({ sentence }) => sentence.passage),
     ]),
   ];
 }
 
-/** A later clause is about the occasion that answered the one before it, or about what came of that. */
-function nearestFirst(
-  chart: Chart,
-  query: Query,
-  hits: Hit[],
-  occasion: Passage,
-) {
-  const wanted =
-    query.asks.has('yesOrNo') || WHAT_FOLLOWED.test(query.text) ? 1 : 0;
-  const isAboutCause = query.asks.has('reason') || query.asks.has('date');
-  const at = chart.entries.indexOf(occasion.entry);
-  const nearness = ({ sentence: { passage } }: Hit) => {
-    const later = chart.entries.indexOf(passage.entry) - at;
-    if (later < 0) return isAboutCause ? 0 : -ENTRY_BY_ENTRY;
-    const steps =
-      Math.abs(later - wanted) + (wanted || passage === occasion ? 0 : 1);
-    return ENTRY_BY_ENTRY ** steps;
-  };
-  return hits
-    .map((hit) => ({
-      ...hit,
-      score: hit.score + POINTS_FOR_OCCASION * nearness(hit),
-    }))
-    .sort((a, b) => b.score - a.score);
+/** Queries share the reranker's time. */
+const passagesForEach = ({ length }: Query[]) =>
+  Math.max(FEWEST_READ, Math.ceil(PASSAGES_READ / length ** 0.75));
+
+function answerOf(chart: Chart, { fromFacts, judged }: Inquiry) {
+  const [fact] = fromFacts ? factsBehind(chart, fromFacts) : [];
+  return fact
+    ? sentencesOf(passageOf(chart, fact)).find(({ end }) => end > fact.start)
+    : judged[0]?.sentence;
 }
 
-const carriesOn = ({ background }: Query) => background.length > 0;
-
-function conclude(
+/** A clause that leans on the one `before` is about the occasion that answered it, or about what came of that. */
+async function answerClause(
   chart: Chart,
   query: Query,
-  ranked: Hit[],
+  models: SearchModels,
+  count: number,
   before?: Inquiry,
-): Inquiry {
-  const isSameOccasion = before && query.periods.length === 0 && !query.order;
-  const occasion = isSameOccasion ? passagesOf(chart, before)[0] : undefined;
-  const hits = occasion ? nearestFirst(chart, query, ranked, occasion) : ranked;
-  const after = WHAT_FOLLOWED.test(query.text)
-    ? occasion?.entry.date
-    : undefined;
+): Promise<Inquiry> {
+  widenNeeds(chart, query);
+  if (before) admitAnswer(chart, query, before);
+  const occasion = before && answerOf(chart, before);
+  const hits = await rankSentences(chart, query, models, {
+    count,
+    closely: true,
+    occasion,
+  });
+  const found = { query, hits, occasion };
+  const verdict = read(chart, found);
+
+  const isSameOccasion = occasion && query.periods.length === 0 && !query.order;
+  const after =
+    isSameOccasion && WHAT_FOLLOWED.test(query.text)
+      ? occasion.passage.entry.date
+      : undefined;
   // "…and what did she weigh?" is about that occasion, where the facts would give today's weight.
-  const isOfThatDay = occasion && !after && PAST_TENSE.test(query.text);
+  const isOfThatDay = isSameOccasion && !after && PAST_TENSE.test(query.text);
   return {
-    query,
-    hits,
-    keySentences: keySentences(query, hits),
+    ...found,
+    judged: verdict.judged,
+    keySentences: keySentences(query, guarded(query, verdict)),
     fromFacts: isOfThatDay ? undefined : factAnswerTo(chart, query, after),
   };
 }
 
-/** The clauses of a question share the reranker's time. A long dictation's many topics go without it. */
-export async function inquire(
+export async function answerClauses(
   chart: Chart,
-  queries: Query[],
+  clauses: Query[],
   models: SearchModels,
 ) {
-  for (const query of queries) widenNeeds(chart, query);
-  const count = Math.max(
-    FEWEST_READ,
-    Math.ceil(PASSAGES_READ / queries.length ** 0.75),
-  );
-  const affordable =
-    queries.length > MOST_RERANKED ? { embedQuery: models.embedQuery } : models;
-  const rank = (query: Query) => rankSentences(chart, query, affordable, count);
-  const standing = await Promise.all(
-    queries.map((query, i) =>
-      i > 0 && carriesOn(query) ? undefined : rank(query),
-    ),
-  );
   const inquiries: Inquiry[] = [];
-  for (const [i, query] of queries.entries()) {
-    const before = standing[i] ? undefined : inquiries.at(-1);
-    if (before) admitAnswer(chart, query, before);
+  for (const query of clauses) {
+    const before = query.background.length > 0 ? inquiries.at(-1) : undefined;
     inquiries.push(
-      conclude(chart, query, standing[i] ?? (await rank(query)), before),
+      await answerClause(
+        chart,
+        query,
+        models,
+        passagesForEach(clauses),
+        before,
+      ),
     );
   }
   return inquiries;
+}
+
+/** A topic asks nothing, so it needs no reader. A long dictation's many topics go without the reranker too. */
+export function lookUpTopics(
+  chart: Chart,
+  topics: Query[],
+  models: SearchModels,
+) {
+  const affordable =
+    topics.length > MOST_RERANKED ? { embedQuery: models.embedQuery } : models;
+  const count = passagesForEach(topics);
+  return Promise.all(
+    topics.map(async (query): Promise<Inquiry> => {
+      widenNeeds(chart, query);
+      const hits = await rankSentences(chart, query, affordable, { count });
+      const keySentences = hits
+        .filter((hit) => namesEnough(hit) && mayBeQuoted(query, hit))
+        .slice(0, ON_A_TOPIC)
+        .map(({ sentence }) => sentence);
+      return { query, hits, judged: [], keySentences };
+    }),
+  );
 }

@@ -1,131 +1,70 @@
+import { isWordKey } from '../indexing/terms.ts';
 import { introducesList, itemsIn } from './answer-kind.ts';
 import { mentionOf } from './match-sentence.ts';
 import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
-import type { Hit } from './rank-sentences.ts';
+import type { Judged } from './reader/index.ts';
 import type { RecordSentence } from './sentences.ts';
-import { lackOf, NAMED, supportingHits } from './support.ts';
 
-/** The share of the best sentence's coverage that another needs to join it. */
-const PEER = { member: 0.75, otherItem: 0.82, inTrend: 0.8 };
-const MOST_IN_A_TREND = 4;
-/** In points of score. A second entry is one more for the reader to open, so it must come closer. */
-const CLOSE = { sameEntry: 3, otherEntry: 1.5, complement: 4 };
-const LEAST_NEW_TERMS = 0.3;
+/** The share of the best sentence's chance that another needs to be told beside it. */
+const LEAST_ODDS = { rival: 0.4, inList: 0.2, newMember: 0.08 };
+const MOST_TOLD = { ofOne: 2, ofSeveral: 6 };
+const LEAST_NEW_WORDS = 0.3;
 
-const entryOf = ({ sentence }: Hit) => sentence.passage.entry;
+const entryOf = ({ sentence }: Judged) => sentence.passage.entry;
 
-const byDate = (a: Hit, b: Hit) =>
+const byDate = (a: Judged, b: Judged) =>
   (entryOf(a).date ?? '').localeCompare(entryOf(b).date ?? '') ||
   a.sentence.start - b.sentence.start;
 
-const peersOf = ([best, ...rest]: Hit[], share: number) =>
-  rest.filter(
-    (hit) => hit.holdsAnswerKind && hit.coverage >= share * best!.coverage,
-  );
+const wordsOf = ({ sentence }: Judged) =>
+  sentence.terms.map(({ key }) => key).filter(isWordKey);
 
-/** Each sentence that adds something to the list. */
-function listed(query: Query, supporting: Hit[]) {
-  const seen = new Set(itemsIn(query, supporting[0]!));
-  const peers = peersOf(
-    supporting,
-    query.category ? PEER.member : PEER.otherItem,
-  );
-  // A block that gives some of a list gives the rest of it too.
-  const blocks = new Set(
-    [supporting[0]!, ...peers].map(({ sentence }) => sentence.passage),
-  );
-  const inBlocks = supporting.filter(
-    (hit) =>
-      query.category && hit.holdsAnswerKind && blocks.has(hit.sentence.passage),
-  );
-  return [...peers, ...inBlocks].filter((hit) => {
-    const before = seen.size;
-    itemsIn(query, hit).forEach((item) => seen.add(item));
-    return seen.size > before;
-  });
+function shareNew(told: Judged[], hit: Judged, of: (hit: Judged) => string[]) {
+  const known = new Set(told.flatMap(of));
+  const all = of(hit);
+  return all.filter((each) => !known.has(each)).length / (all.length || 1);
 }
 
-function overTime(supporting: Hit[]) {
-  const dated = [supporting[0]!, ...peersOf(supporting, PEER.inTrend)].sort(
-    byDate,
-  );
-  const told = [
-    dated[0],
-    dated.at(-1),
-    ...supporting.filter((hit) => dated.includes(hit)),
-  ];
-  return dated.filter(
-    (hit) => [...new Set(told)].indexOf(hit) < MOST_IN_A_TREND,
-  );
-}
-
-function addsTo({ sentence: told }: Hit, { sentence }: Hit) {
-  const known = new Set(told.terms.map(({ key }) => key));
+function joins(query: Query, told: Judged[], hit: Judged) {
+  const odds = hit.chance / told[0]!.chance;
+  const newWords = shareNew(told, hit, wordsOf);
+  if (query.order === 'trend') return odds >= LEAST_ODDS.inList && newWords > 0;
+  const membersOf = (each: Judged) => itemsIn(query, each);
+  if (query.isList && query.category && membersOf(hit).length > 0)
+    return odds >= LEAST_ODDS.newMember && shareNew(told, hit, membersOf) > 0;
   return (
-    sentence.terms.filter(({ key }) => !known.has(key)).length >
-    LEAST_NEW_TERMS * sentence.terms.length
+    odds >= (query.isList ? LEAST_ODDS.inList : LEAST_ODDS.rival) &&
+    newWords > LEAST_NEW_WORDS
   );
-}
-
-/** When another passage answers about as well, the reader is shown both. */
-function closeRival([best, ...rest]: Hit[]) {
-  const rival = rest.find(
-    (hit) =>
-      hit.sentence.passage !== best!.sentence.passage &&
-      (hit.holdsAnswerKind || !best!.holdsAnswerKind) &&
-      addsTo(best!, hit),
-  );
-  const margin =
-    rival && entryOf(rival) === entryOf(best!)
-      ? CLOSE.sameEntry
-      : CLOSE.otherEntry;
-  return rival && best!.score - rival.score < margin ? [rival] : [];
-}
-
-/** "When was the port put in and removed?" needs a sentence for what the best one leaves out. */
-function complement({ needs }: Query, [best, ...rest]: Hit[]) {
-  const lacking = needs.filter(
-    (need) => need.role !== 'period' && lackOf(mentionOf(best!, need)!) > NAMED,
-  );
-  return rest
-    .filter(
-      (hit) =>
-        hit.holdsAnswerKind &&
-        best!.score - hit.score < CLOSE.complement &&
-        lacking.some((need) => mentionOf(hit, need)!.own >= SYNONYM),
-    )
-    .slice(0, 1);
 }
 
 /** A letter's "Medication at discharge" is complete, and the drugs of other days would only spoil it. */
-const isWholeList = ({ answerKind, subject }: Query, section: Hit, best: Hit) =>
-  answerKind === 'medicine' && (section === best || !subject);
+const isWholeList = (
+  { answerKind, subject }: Query,
+  section: Judged,
+  best: Judged,
+) => answerKind === 'medicine' && (section === best || !subject);
 
-/** The sentences that answer a query, in the order to tell them. None when the record does not answer it. */
-export function keySentences(query: Query, hits: Hit[]): RecordSentence[] {
-  const supporting = supportingHits({ query, hits });
-  if (supporting.length === 0) return [];
-  const chosen =
-    query.order === 'trend' ? overTime(supporting) : supporting.slice(0, 1);
+/** The likeliest sentence, and those nearly as likely that add to it, in the order to tell them. */
+export function keySentences(query: Query, judged: Judged[]): RecordSentence[] {
+  const [best, ...rest] = judged;
+  if (!best) return [];
+  const section = judged.find(
+    (hit) => introducesList(query, hit) && entryOf(hit) === entryOf(best),
+  );
+  if (section && isWholeList(query, section, best)) return [section.sentence];
+
+  const isOfSeveral = query.isList || query.order === 'trend';
+  const most = isOfSeveral ? MOST_TOLD.ofSeveral : MOST_TOLD.ofOne;
+  const told = [best];
+  for (const hit of rest)
+    if (told.length < most && joins(query, told, hit)) told.push(hit);
   for (const need of query.alongside) {
-    const names = (hit: Hit) => mentionOf(hit, need)!.own >= SYNONYM;
-    if (!chosen.some(names)) chosen.push(...hits.filter(names).slice(0, 1));
+    const names = (hit: Judged) => mentionOf(hit, need)!.own >= SYNONYM;
+    if (!told.some(names)) told.push(...judged.filter(names).slice(0, 1));
   }
-  if (query.isList) {
-    const section = hits.find(
-      (hit) =>
-        introducesList(query, hit) && entryOf(hit) === entryOf(supporting[0]!),
-    );
-    if (section && isWholeList(query, section, supporting[0]!))
-      return [section.sentence];
-    chosen.push(...listed(query, supporting), ...[section ?? []].flat());
-  } else if (query.order !== 'trend' && query.order !== 'latest')
-    chosen.push(
-      ...[...complement(query, supporting), ...closeRival(supporting)].slice(
-        0,
-        1,
-      ),
-    );
-  return [...new Set(chosen.map(({ sentence }) => sentence))];
+  if (section) told.push(section);
+  if (isOfSeveral) told.sort(byDate);
+  return [...new Set(told.map(({ sentence }) => sentence))];
 }

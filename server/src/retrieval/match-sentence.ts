@@ -32,6 +32,8 @@ export interface SentenceMatch {
   mentions: Mention[];
   /** The weighted share of the needs that it names. */
   coverage: number;
+  /** Of its passage to the query, by the embedder. */
+  similarity: number;
 }
 
 const FROM_AROUND = 0.6;
@@ -102,7 +104,7 @@ function strengthOf(
 export function matchSentences(
   query: Query,
   needs: WeighedNeed[],
-  { passage, position }: Candidate,
+  { passage, position, similarity }: Candidate,
 ): SentenceMatch[] {
   const sentences = sentencesOf(passage);
   const byNeed = needs.map((need) =>
@@ -114,7 +116,7 @@ export function matchSentences(
       (sum, mention) => sum + mention.weight * strengthOf(mention, query),
       0,
     );
-    return { sentence, mentions, coverage };
+    return { sentence, mentions, coverage, similarity };
   });
 }
 

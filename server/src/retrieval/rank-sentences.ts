@@ -22,7 +22,8 @@ import {
 import { SYNONYM } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { anyOf } from './question/wording.ts';
-import { contextOf, isLetter } from './sentences.ts';
+import { contextOf, isLetter, type RecordSentence } from './sentences.ts';
+import { supportOf } from './support.ts';
 import { weighNeeds } from './term-index.ts';
 
 export type SearchModels = Pick<Models, 'embedQuery' | 'rerank'>;
@@ -30,7 +31,13 @@ export type SearchModels = Pick<Models, 'embedQuery' | 'rerank'>;
 export interface Hit extends SentenceMatch {
   /** The reranker's logit for the sentence's passage. */
   relevance: number;
+  /** The same for the sentence alone, if it is among the first few of a question. */
+  ownRelevance?: number;
   holdsAnswerKind: boolean;
+  /** 1 if the facts show that it tells the event asked about, and -1 if they show the opposite. */
+  tellsEvent: number;
+  /** 0 or so when it lacks nothing that the query names, and lower the more it lacks. */
+  support: number;
   score: number;
 }
 
@@ -38,7 +45,7 @@ export interface Hit extends SentenceMatch {
 const POINTS = {
   coverage: 10,
   relevance: 0.25,
-  /** It holds the kind of answer asked for. Again if the facts show that it tells the event asked about; lost if they show the opposite. */
+  /** It holds the kind of answer asked for. Again if it tells the event asked about. */
   answer: 3,
   /** It introduces the list asked for, or draws a conclusion; less if it only suspects. */
   form: 1.5,
@@ -50,6 +57,7 @@ const POINTS = {
 const UNRANKED = -5;
 /** As a share of the best coverage. */
 const CONTENDER = 0.75;
+const SENTENCES_RERANKED = 12;
 const NEXT_IN_TIME = 0.4;
 const ABOUT_AN_END = anyOf(
   'stop(?:ped)? | discontinued? | dropped | quit | ceased? | withdrawn | happened | swapped | switched',
@@ -80,7 +88,7 @@ function scored(
 ): Hit {
   const { sentence, coverage } = match;
   const holds = holdsAnswerKind(query, match);
-  const tellsEvent =
+  const isTheEvent =
     (holds && prescribesFor(query, match)) ||
     telling.some(
       (fact) =>
@@ -90,13 +98,20 @@ function scored(
     Number(introducesList(query, match) || isConclusion(query, match)) -
     Number(isOnlySuspected(match));
   const isWrongEnd = ABOUT_AN_END.test(query.text) && onlyStarts(match);
+  const tellsEvent = Number(isTheEvent) - Number(isWrongEnd);
   const score =
     POINTS.coverage * coverage +
     POINTS.relevance * relevance +
-    POINTS.answer *
-      (Number(holds) * coverage + Number(tellsEvent) - Number(isWrongEnd)) +
+    POINTS.answer * (Number(holds) * coverage + tellsEvent) +
     POINTS.form * form;
-  return { ...match, relevance, holdsAnswerKind: holds, score };
+  const hit = {
+    ...match,
+    relevance,
+    holdsAnswerKind: holds,
+    tellsEvent,
+    score,
+  };
+  return { ...hit, support: supportOf(query, hit) };
 }
 
 function pointsForTime(
@@ -122,12 +137,17 @@ function dateOf({ sentence }: Hit) {
   return (isLetter(sentence.passage.entry) && stated.sort().at(-1)) || written;
 }
 
-function favourByDate(hits: Hit[], query: Query) {
+/** Those that answer about equally well, so that only their dates can choose among them. */
+export function contendersAmong(hits: Hit[]) {
   const best = Math.max(...hits.map(({ coverage }) => coverage));
-  const contenders = hits.filter(
+  return hits.filter(
     (hit) =>
       dateOf(hit) && hit.holdsAnswerKind && hit.coverage >= CONTENDER * best,
   );
+}
+
+function favourByDate(hits: Hit[], query: Query) {
+  const contenders = contendersAmong(hits);
   const dates = [...new Set(contenders.map(dateOf))].sort();
   for (const hit of contenders) {
     const at = dates.indexOf(dateOf(hit));
@@ -140,7 +160,21 @@ function favourByDate(hits: Hit[], query: Query) {
   }
 }
 
-/** The sentences of the `count` most promising passages, best first. */
+interface Depth {
+  /** How many passages to read. */
+  count: number;
+  /** Reranks the first sentences one by one. */
+  closely?: boolean;
+  /** Its passage and the next are read, whatever their rank. */
+  occasion?: RecordSentence;
+}
+
+function passagesFrom({ passages }: Chart, occasion?: RecordSentence) {
+  const at = occasion ? passages.indexOf(occasion.passage) : -1;
+  return at < 0 ? [] : passages.slice(at, at + 2);
+}
+
+/** The sentences of the most promising passages, best first. */
 export async function rankSentences(
   chart: Chart,
   query: Query,
@@ -148,12 +182,15 @@ export async function rankSentences(
     embedQuery,
     rerank,
   }: Pick<SearchModels, 'embedQuery'> & Partial<SearchModels>,
-  count: number,
+  { count, closely, occasion }: Depth,
 ): Promise<Hit[]> {
   const vector = await embedQuery(embedderQuery(query));
   const needs = weighNeeds(chart, query);
   const telling = factsThatTell(chart, query);
-  const pinned = telling.map((fact) => passageOf(chart, fact));
+  const pinned = [
+    ...telling.map((fact) => passageOf(chart, fact)),
+    ...passagesFrom(chart, occasion),
+  ];
   const byPassage = findCandidates(chart, {
     query,
     needs,
@@ -174,5 +211,11 @@ export async function rankSentences(
     ),
   );
   favourByDate(hits, query);
-  return hits.sort((a, b) => b.score - a.score);
+  hits.sort((a, b) => b.score - a.score);
+  if (!closely) return hits;
+  const ownRelevance = await rerank?.(
+    rerankerQuery(query),
+    hits.slice(0, SENTENCES_RERANKED).map((hit) => rerankerPassage([hit])),
+  );
+  return hits.map((hit, at) => ({ ...hit, ownRelevance: ownRelevance?.[at] }));
 }

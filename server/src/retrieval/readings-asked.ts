@@ -28,7 +28,7 @@ export interface Series {
   isAbridged: boolean;
 }
 
-const SHOWN_IN_FULL = 5;
+const SHOWN_IN_FULL = 8;
 const A_FEW = 3;
 /** "Kidney function" is told by the tests that were done most often. */
 const TESTS_IN_A_TREND = 2;
@@ -39,6 +39,7 @@ const LAST_FEW = new RegExp(
 );
 const CONTROL = /\bcontrol|^how(?: is|'s) /i;
 const ABNORMAL = /\babnormal|\b(?:above|below|outside|out of)\b.*\brange\b/i;
+const TARGET = /\b(?:targets?|goals?|aim\w*)\b/i;
 const ABOVE = /\b(?:high|raised|elevated)\b/i;
 const BELOW = /\blow\b/i;
 
@@ -87,6 +88,7 @@ function testsAsked(query: Query) {
   const { text, answerKind, asks, order, subject, describers } = query;
   if (
     ABNORMAL.test(text) ||
+    TARGET.test(text) ||
     asks.has('reason') ||
     asks.has('family') ||
     answerKind === 'treatment' ||

@@ -7,7 +7,7 @@ import type { AnswerKind } from './question/kind-asked.ts';
 import { isBroad, isTechnical, type Need } from './question/need.ts';
 import { subjectsOf } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
-import { isMissing, lackOf, NAMED, settingsOf } from './support.ts';
+import { isMissing, lackOf, NAMED } from './support.ts';
 
 export const EMPTY_RECORD = 'Nothing is recorded for this patient yet.';
 const NOTHING_NEAR = 'Nothing in the record bears on this question.';
@@ -20,8 +20,10 @@ const WANTED: Partial<Record<AnswerKind, string>> = {
   result: 'gives no result',
   reaction: 'tells of no reaction',
   medicine: 'does not name the medicine',
+  name: 'gives no name',
+  age: 'gives no age',
+  size: 'gives no size',
 };
-const UNLINKED = 0.8;
 const MOST_NAMED = 4;
 
 const listed = (needs: Need[], type: 'conjunction' | 'disjunction') =>
@@ -52,15 +54,19 @@ function describeGap({ query, hits }: Inquiry) {
 }
 
 /** What an answer must own up to: that it has only the Hb of "Hb and ferritin?", or only a test for the disease. */
-export function caveatsOn(inquiry: Inquiry): string[] {
-  const { query, hits, keySentences } = inquiry;
-  const { subject, alongside } = query;
+export function caveatsOn({ query, hits, keySentences }: Inquiry): string[] {
+  const { subject, alongside, asked, needs } = query;
   const isNamed = (hit: Hit) =>
     lackOf({ ...mentionOf(hit, subject)!, isSpokenTo: false }) <= NAMED;
   const missing = alongside.filter((need) => isMissing(need, hits));
   const told = hits.filter(({ sentence }) => keySentences.includes(sentence));
-  const unlinked = settingsOf(inquiry).filter((need) =>
-    told.every((hit) => lackOf(mentionOf(hit, need)!) > UNLINKED),
+  const unlinked = needs.filter(
+    (need) =>
+      ![subject, asked, ...alongside].includes(need) &&
+      isTechnical(need) &&
+      !isBroad(need) &&
+      query.order !== 'trend' &&
+      told.every((hit) => lackOf(mentionOf(hit, need)!) === 1),
   );
   return [
     ...(unlinked.length > 0

@@ -8,7 +8,7 @@ import {
 } from '@clinical-record/clinical/text';
 import { findTerms, type Term } from '../indexing/terms.ts';
 import type { ChartEntry, Passage } from '../record/chart.ts';
-import { once } from './once.ts';
+import { oncePer } from '@clinical-record/clinical/text';
 
 /** Its span, and those of its terms, lie in the entry's body. */
 export type RecordSentence = Sentence & {
@@ -25,7 +25,7 @@ export const OPENING =
 const UNFINISHED = /\w/;
 const ENDS_IN_COLON = /:[\s*]{0,4}$/;
 
-const spansOf = once(({ body, facts }: ChartEntry) =>
+const spansOf = oncePer(({ body, facts }: ChartEntry) =>
   splitSentences(body).map((sentence, i, all) => ({
     ...sentence,
     leadsIn:
@@ -45,7 +45,7 @@ const spansOf = once(({ body, facts }: ChartEntry) =>
   })),
 );
 
-export const contextOf = once(({ body, date }: ChartEntry) =>
+export const contextOf = oncePer(({ body, date }: ChartEntry) =>
   readContext(body, { date }),
 );
 
@@ -55,7 +55,7 @@ const shift = <T extends Span>(span: T, by: number): T => ({
   end: span.end + by,
 });
 
-export const sentencesOf = once((passage: Passage): RecordSentence[] =>
+export const sentencesOf = oncePer((passage: Passage): RecordSentence[] =>
   spansOf(passage.entry)
     .filter((sentence) => overlaps(sentence, passage))
     .map((sentence) => {

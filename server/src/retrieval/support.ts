@@ -1,7 +1,6 @@
 import { conceptOf } from '@clinical-record/clinical/vocabulary';
-import type { Inquiry } from './evidence.ts';
 import { mentionOf, type Mention } from './match-sentence.ts';
-import { isKin, WORTH } from './naming.ts';
+import { isKin } from './naming.ts';
 import type { AnswerKind } from './question/kind-asked.ts';
 import {
   isBroad,
@@ -15,7 +14,6 @@ import {
   type Need,
 } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
-import { anyOf } from './question/wording.ts';
 import type { Hit } from './rank-sentences.ts';
 
 /** What it costs a sentence to lack each thing. Any of the first four is enough to rule it out. */
@@ -28,15 +26,12 @@ const COST = {
   /** "Which vessel was stented?" is answered by a sentence that never says "vessel". */
   asked: 0.8,
   describer: 0.6,
-  setting: 0.6,
 };
-/** The similarity threshold. It is not fixed: the more a sentence lacks, the surer the reranker must be. */
+/** The more a sentence lacks, the surer the reranker must be. */
 const LEAST_SUPPORT = -1.2;
 const PER_LOGIT = 0.08;
 /** The reranker rates any terse note very low, and any sentence that echoes the question very high. */
 const LOGITS = { least: -7, most: 3 };
-/** A question that names nothing has only the reranker to go by. */
-const UNRELATED = -10;
 /** The most that a need may lack and still count as named. */
 export const NAMED = 0.2;
 const SPOKEN_TO = 0.7;
@@ -49,7 +44,15 @@ const VISIBLE_KINDS: (AnswerKind | undefined)[] = [
   'quantity',
   'result',
   'medicine',
+  'name',
+  'age',
+  'size',
 ];
+
+type Unweighed = Omit<Hit, 'support'>;
+
+export const lacksAnswerKind = ({ answerKind }: Query, hit: Unweighed) =>
+  VISIBLE_KINDS.includes(answerKind) && !hit.holdsAnswerKind;
 
 /** From 0, when the need is named at the sentence or around it, to 1, when its entry has no sign of it. */
 export function lackOf({
@@ -89,35 +92,12 @@ const isNameBeside = (subject: Need | undefined) => (need: Need) =>
     isBroad(subject) ||
     isPartOfItsName(need, subject));
 
-const BEFORE_A_SETTING = anyOf(
-  '(?:after|since|following|from|with|during|for|on|at|in)(?: the| his| her| their)?(?= $)',
-);
-
 export const isMissing = (need: Need, hits: Hit[]) =>
   !hits.some((hit) => lackOf(mentionOf(hit, need)!) <= NAMED);
 
-/**
- * In "Any nerve pain after the shingles?", the shingles only sets the scene, and an earlier entry may tell of it.
- * Only for a yes or a no: a figure or a name from another occasion would mislead.
- */
-export const settingsOf = ({ query, hits }: Pick<Inquiry, 'query' | 'hits'>) =>
-  query.answerKind || !query.asks.has('yesOrNo')
-    ? []
-    : query.needs.filter(
-        (need) =>
-          need !== query.subject &&
-          need.role === 'term' &&
-          BEFORE_A_SETTING.test(query.text.slice(0, need.start)) &&
-          !isMissing(need, hits),
-      );
-
-function costOfName(need: Need, { asked }: Query, settings: Need[]) {
-  if (need === asked) return COST.asked;
-  return settings.includes(need) ? COST.setting : COST.name;
-}
-
-function supportOf(query: Query, hit: Hit, settings: Need[]) {
-  const { subject, needs, alongside, describers, answerKind, order } = query;
+export function supportOf(query: Query, hit: Unweighed) {
+  const { subject, needs, alongside, describers, asked, order } = query;
+  const costOfName = (need: Need) => (need === asked ? COST.asked : COST.name);
   const isName = isNameBeside(subject);
   const others = hit.mentions
     .filter(
@@ -141,11 +121,10 @@ function supportOf(query: Query, hit: Hit, settings: Need[]) {
       (ofSubject
         ? lackOf(ofSubject)
         : Math.max(0, 1 - hit.coverage / RELATED)) +
-    worst((need) => (isName(need) ? costOfName(need, query, settings) : 0)) +
+    worst((need) => (isName(need) ? costOfName(need) : 0)) +
     worst(({ role }) => (role === 'period' ? COST.period : 0)) +
     worst((need) => (describers.includes(need) ? COST.describer : 0)) +
-    COST.answerKind *
-      Number(VISIBLE_KINDS.includes(answerKind) && !hit.holdsAnswerKind) +
+    COST.answerKind * Number(lacksAnswerKind(query, hit)) +
     COST.otherWords *
       plain.reduce((sum, mention) => sum + mention.weight * lackOf(mention), 0);
   return (
@@ -154,23 +133,4 @@ function supportOf(query: Query, hit: Hit, settings: Need[]) {
   );
 }
 
-/** "His sister had a stroke" is never the answer to "Has he had a stroke?", whatever stands around it. */
-const isSomeoneElses = (hit: Hit, { subject }: Query) =>
-  mentionOf(hit, subject)?.own === WORTH.wrongPerson;
-
-/** The hits that hold what is asked about, and the kind of answer that is asked for. Best first. */
-export function supportingHits(
-  inquiry: Pick<Inquiry, 'query' | 'hits'>,
-): Hit[] {
-  const settings = settingsOf(inquiry);
-  const { query, hits } = inquiry;
-  const toThePoint = hits.filter((hit) =>
-    query.subject ? !isSomeoneElses(hit, query) : hit.relevance > UNRELATED,
-  );
-  const supported = (leniently: Need[]) =>
-    toThePoint.filter(
-      (hit) => supportOf(query, hit, leniently) >= LEAST_SUPPORT,
-    );
-  const inSetting = supported([]);
-  return inSetting.length > 0 ? inSetting : supported(settings);
-}
+export const namesEnough = ({ support }: Hit) => support >= LEAST_SUPPORT;

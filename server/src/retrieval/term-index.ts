@@ -1,5 +1,5 @@
 import type { Chart, Passage } from '../record/chart.ts';
-import { once } from './once.ts';
+import { oncePer } from '@clinical-record/clinical/text';
 import {
   phraseStrength,
   rewordingStrength,
@@ -38,7 +38,7 @@ function postingsOf(termLists: string[][]): Postings {
   return postings;
 }
 
-const indexOf = once(({ passages }: Chart) => ({
+const indexOf = oncePer(({ passages }: Chart) => ({
   body: postingsOf(passages.map(({ terms }) => terms)),
   label: postingsOf(passages.map(({ labelTerms }) => labelTerms)),
 }));
@@ -106,6 +106,12 @@ export const holdsTerm = (chart: Chart, key: string) =>
 
 export const timesHeld = (chart: Chart, key: string) =>
   indexOf(chart).body.get(key)?.length ?? 0;
+
+/** What the record names more often than this belongs to no one episode. */
+const MOST_MENTIONS = 6;
+
+export const isRare = (chart: Chart, key: string) =>
+  timesHeld(chart, key) <= MOST_MENTIONS;
 
 export const termsHeld = (chart: Chart) => indexOf(chart).body.keys();
 

@@ -17,14 +17,12 @@ import { isKind, SAME_STEM, SYNONYM, type Need } from './question/need.ts';
 import type { Query } from './question/parse-question.ts';
 import { anyOf } from './question/wording.ts';
 import { spellOut } from './spell-out.ts';
-import { holdsTerm, termsHeld, timesHeld } from './term-index.ts';
+import { holdsTerm, isRare, termsHeld } from './term-index.ts';
 
 const PREVENTION = anyOf('prevent\\w* | prophyla\\w+ | protect\\w* | cover');
 const MAY_BE_GIVEN = anyOf(
-  '^(?:can|could|should|may) | safe(?:ly)? to | ok(?:ay)? (?:to|for) | avoid | contraindicated | why .* not',
+  "^(?:can|could|should|may) | safe(?:ly)? to | ok(?:ay)? (?:to|for) | avoid | contraindicated | candidate for | why\\b.*(?: no| not|n't)",
 );
-/** What the record names more often than this belongs to no one episode. */
-const MOST_MENTIONS = 6;
 const EPISODIC = ['condition', 'procedure', 'anatomy', 'device', 'organism'];
 const SHORTEST_CLIPPING = 4;
 
@@ -97,7 +95,7 @@ function keysOfAnswer(
   if (query.answerKind !== 'treatment' && query.answerKind !== 'medicine')
     return keys.filter(
       (key) =>
-        timesHeld(chart, key) <= MOST_MENTIONS &&
+        isRare(chart, key) &&
         (drugIdOf(key) ||
           EPISODIC.includes(conceptOf(conceptIdOf(key) ?? '')?.kind ?? '')),
     );

@@ -17,6 +17,18 @@ interface Options {
   models?: Pick<Models, 'embedPassages'>;
 }
 
+/** An entry in memory, as it is once indexed. */
+export async function entryOf(
+  fields: Omit<ChartEntry, 'passages' | 'facts' | 'filedIn'>,
+  models?: Options['models'],
+) {
+  const index = indexText(fields);
+  const vectors = await models?.embedPassages(
+    index.passages.map((passage) => embeddingInput(fields, passage)),
+  );
+  return buildChartEntry({ ...fields, filedIn: 1 }, index, vectors ?? []);
+}
+
 /** A chart in memory, read in January 2027. An entry's id is its title. */
 export async function chartOf(
   written: TestEntry[],
@@ -24,24 +36,14 @@ export async function chartOf(
 ): Promise<Chart> {
   const entries: ChartEntry[] = [];
   for (const [date, title, body, restates] of written) {
-    const text = { title, body, date };
-    const index = indexText(text);
+    const entry = await entryOf(
+      { id: title, kind: 'note', title, body, date },
+      models,
+    );
     if (restates)
-      index.passages = index.passages.map((passage) => ({
-        ...passage,
-        restated: true,
-        restates: [restates],
-      }));
-    const vectors = await models?.embedPassages(
-      index.passages.map((passage) => embeddingInput(text, passage)),
-    );
-    entries.push(
-      buildChartEntry(
-        { id: title, kind: 'note', filedIn: 1, ...text },
-        index,
-        vectors ?? [],
-      ),
-    );
+      for (const passage of entry.passages)
+        Object.assign(passage, { restated: true, restates: [restates] });
+    entries.push(entry);
   }
   return buildChart({
     patient: {

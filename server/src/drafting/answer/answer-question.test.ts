@@ -135,7 +135,7 @@ describe('lists', () => {
 
   it('gives the ends and extremes of a long trend, and says so', async () => {
     const chart = await chartOf(
-      [90, 85, 140, 80, 60, 75, 70].map((value, i) => [
+      [90, 85, 140, 95, 80, 60, 72, 75, 70].map((value, i) => [
         `${2015 + i}-05-01`,
         `Bloods ${i}`,
         `Creatinine ${value} umol/L`,
@@ -292,6 +292,50 @@ describe('a question in other words than the record', () => {
   });
 });
 
+describe('a near miss', () => {
+  let chart: Chart;
+  beforeAll(async () => {
+    chart = await chartOf(
+      [
+        ...HISTORY,
+        [
+          '2026-09-01',
+          'Family',
+          'Her sister has psoriasis. Start omeprazole 20 mg daily.',
+        ],
+        ['2026-09-08', 'Jabs', 'Typhoid vaccine given. Not allergic to eggs.'],
+        [
+          '2026-10-06',
+          'Day unit',
+          'Given ondansetron 8 mg and cyclizine before the second infusion.',
+        ],
+        ['2026-11-03', 'Kidneys', 'Ultrasound by Dr Amadi shows a renal cyst.'],
+      ],
+      { models },
+    );
+  });
+
+  it.each([
+    'Has she had the rabies vaccine?',
+    'Is she allergic to sesame?',
+    'What dose of cyclizine was given?',
+    'When was the fourth infusion?',
+    "How is her sister's psoriasis treated?",
+    'How big is the renal cyst?',
+    'Which organism caused the tonsillitis?',
+  ])('is refused: %s', async (question) => {
+    expect(await ask(question, chart)).toMatchObject({ lines: [] });
+  });
+
+  it.each([
+    ['What dose of ondansetron was given?', '8 mg'],
+    ['Who did the renal ultrasound?', 'Dr Amadi'],
+    ['Is she allergic to eggs?', 'Not allergic to eggs'],
+  ])('does not hide its twin: %s', async (question, expected) => {
+    expect((await ask(question, chart)).lines[0]).toContain(expected);
+  });
+});
+
 it('answers from a note that was approved a moment ago', async () => {
   const chart = await chartOf(
     [
@@ -310,6 +354,22 @@ it('answers from a note that was approved a moment ago', async () => {
   );
   expect(lines[0]).toContain('Madagascar');
   expect(cited).toEqual(['Today']);
+});
+
+it.each([
+  ['Why did she come in?', /^Subjective: Earache for two days/],
+  ['What did the examination show?', /Bulging right eardrum/],
+  ['What is the diagnosis?', /Otitis media/],
+  ['What was the plan?', /^- Fluids and rest. Review on Friday \(/],
+])('reads a SOAP note by its sections: %s', async (question, expected) => {
+  const note = [
+    'Subjective:\nEarache for two days.',
+    'Objective:\nBulging right eardrum.',
+    'Assessment:\nOtitis media.',
+    'Plan:\nFluids and rest. Review on Friday.',
+  ].join('\n\n');
+  const chart = await chartOf([['2027-01-05', 'Note', note]], { models });
+  expect((await ask(question, chart)).lines[0]).toMatch(expected);
 });
 
 describe('allergies', () => {

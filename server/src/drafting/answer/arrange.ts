@@ -9,8 +9,8 @@ import { lengthOf, type Quote } from './quotes.ts';
 export type Piece = Line | Quote;
 
 /** Context is added only while the quoted characters stay within this. */
-const ROOM = { oneQuote: 370, several: 500 };
-const FARTHEST_CONTEXT = 4;
+const ROOM = { oneQuote: 470, several: 600 };
+const LEAST_CHANCE_OF_CONTEXT = 0.015;
 
 const isQuote = (piece: Piece) => 'entry' in piece;
 const inOrder = (sentences: RecordSentence[]) =>
@@ -26,7 +26,7 @@ const tells = (piece: Piece, sentence: RecordSentence) =>
   ) &&
   piece.text.length >= sentence.text.length;
 
-/** The sentences nearest to the quotes, while the answer stays short. */
+/** The likeliest other sentences of the quoted entries, while the answer stays short. */
 function contextFor(
   quotes: Quote[],
   claim: (sentence: RecordSentence) => boolean,
@@ -36,8 +36,8 @@ function contextFor(
     lengthOf(quotes.flatMap(({ sentences }) => sentences));
   return quotes
     .flatMap(({ neighbours }) => neighbours)
-    .filter(({ distance }) => distance <= FARTHEST_CONTEXT)
-    .sort((a, b) => a.distance - b.distance)
+    .filter(({ chance }) => chance >= LEAST_CHANCE_OF_CONTEXT)
+    .sort((a, b) => b.chance - a.chance)
     .flatMap(({ sentence }) => {
       if (sentence.text.length > room || !claim(sentence)) return [];
       room -= sentence.text.length;
@@ -59,7 +59,7 @@ function linesOf(
   ];
 }
 
-/** Says nothing twice, follows an entry's last quote with its context, and puts any correction first. */
+/** Says nothing twice, follows an entry's last quote with its context, and puts a correction before what it corrects. */
 export function arrange(chart: Chart, pieces: Piece[]): Line[] {
   const quoted = new Set<RecordSentence>();
   const claim = (sentence: RecordSentence) =>
@@ -85,20 +85,22 @@ export function arrange(chart: Chart, pieces: Piece[]): Line[] {
     const ofEntry = quotes.filter(({ entry }) => entry === piece.entry);
     const last =
       ofEntry.findLast(({ sentences }) => sentences.length > 0) ?? ofEntry[0];
-    return linesOf(
-      piece,
-      piece === last
-        ? context.filter(({ passage }) => passage.entry === piece.entry)
-        : [],
-    );
+    const corrections = piece.sentences
+      .flatMap((sentence) => correctionsOf(chart, sentence))
+      .filter(claim)
+      .map((sentence) => quoteLine(sentence.passage.entry, [sentence]));
+    return [
+      ...corrections,
+      ...(corrections.length > 0
+        ? [framing('That corrects an earlier entry:')]
+        : []),
+      ...linesOf(
+        piece,
+        piece === last
+          ? context.filter(({ passage }) => passage.entry === piece.entry)
+          : [],
+      ),
+    ];
   });
-  const corrections = [...quoted]
-    .flatMap((sentence) => correctionsOf(chart, sentence))
-    .filter(claim)
-    .map((sentence) => quoteLine(sentence.passage.entry, [sentence]));
-  const all =
-    corrections.length > 0
-      ? [...corrections, framing('That corrects an earlier entry:'), ...lines]
-      : lines;
-  return [...new Map(all.map((line) => [line.text, line])).values()];
+  return [...new Map(lines.map((line) => [line.text, line])).values()];
 }

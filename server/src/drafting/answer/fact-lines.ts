@@ -54,7 +54,7 @@ export function factLines(chart: Chart, answer: FactAnswer): Line[] {
         latestResultLines(chart, latestResults(chart).slice(0, RESULTS_SHOWN)),
       );
     case 'events':
-      return recentEventLines(chart, answer.entries);
+      return recentEventLines(chart, answer.entries, answer.onlyPlan);
     case 'age':
       return [
         framing(

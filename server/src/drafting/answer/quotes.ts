@@ -1,18 +1,15 @@
 import type { ChartEntry } from '../../record/chart.ts';
 import type { Inquiry } from '../../retrieval/evidence.ts';
+import type { Judged } from '../../retrieval/reader/index.ts';
 import { sentencesOf, type RecordSentence } from '../../retrieval/sentences.ts';
-import {
-  introducedBy,
-  isSignature,
-  neighboursOf,
-  type Neighbour,
-} from './surroundings.ts';
+import { introducedBy, isSignature } from './surroundings.ts';
 
 /** A sentence that answers, or a lead-in with what it introduces. */
 export interface Quote {
   entry: ChartEntry;
   sentences: RecordSentence[];
-  neighbours: Neighbour[];
+  /** Other sentences of the entry, which may be told as context. */
+  neighbours: Judged[];
   isItem: boolean;
 }
 
@@ -20,8 +17,6 @@ export interface Quote {
 const ROOM = { quotes: 800, block: 450, entry: 320 };
 /** With more headings than this, the headings themselves are the list. */
 const MOST_BLOCKS = 2;
-/** A list reads badly with context, which must be that much nearer. */
-const BESIDE_AN_ITEM = 3;
 
 export const lengthOf = (sentences: RecordSentence[]) =>
   sentences.reduce((sum, { text }) => sum + text.length, 0);
@@ -37,8 +32,7 @@ export function openingOf(entry: ChartEntry): Quote {
 }
 
 /** The quotes that fit, and whether any had to be left out. */
-export function quotesFor(inquiry: Inquiry) {
-  const { query, keySentences } = inquiry;
+export function quotesFor({ query, keySentences, judged }: Inquiry) {
   const isItem =
     keySentences.length > 1 && (query.isList || query.order === 'trend');
   const opensBlocks =
@@ -53,13 +47,14 @@ export function quotesFor(inquiry: Inquiry) {
     ];
     if (rank > 0 && lengthOf(sentences) > room) return [];
     room -= lengthOf(sentences);
-    const neighbours = neighboursOf(key, inquiry).map(
-      ({ sentence, distance }) => ({
-        sentence,
-        distance: distance * (1 + rank) * (isItem ? BESIDE_AN_ITEM : 1),
-      }),
+    const { entry } = key.passage;
+    const neighbours = judged.filter(
+      ({ sentence }) =>
+        sentence.passage.entry === entry &&
+        !sentence.leadsIn &&
+        !isSignature(sentence),
     );
-    return [{ entry: key.passage.entry, sentences, neighbours, isItem }];
+    return [{ entry, sentences, neighbours, isItem }];
   });
   return { quotes, isCut: isItem && quotes.length < keySentences.length };
 }

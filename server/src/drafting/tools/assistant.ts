@@ -26,13 +26,18 @@ export function assistant(
     quote({ evidence, chart, findings }) {
       const answer = answerQuestion(evidence, chart);
       if (!isProposal) return answer;
-      const lines = verdictOn(proposed, findings, chart);
-      // No check knows that a medicine was tried before, or why it was given up.
-      if ('sections' in answer)
-        lines.push(
-          framing('From the record:'),
-          ...answer.sections.flatMap((section) => section.lines),
-        );
+      const verdict = verdictOn(proposed, findings, chart);
+      // No check knows that a medicine was tried before, or why it was given up, so "nothing found" never comes first.
+      const history =
+        'sections' in answer
+          ? [
+              framing('From the record:'),
+              ...answer.sections.flatMap((section) => section.lines),
+            ]
+          : [];
+      const lines = findings.some(({ escalate }) => escalate)
+        ? [...verdict, ...history]
+        : [...history, ...verdict];
       return { sections: [{ heading: '', lines }] };
     },
   };

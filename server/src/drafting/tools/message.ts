@@ -25,7 +25,7 @@ const PROPOSES = anyOf(
   `\\bany (?:contra-?indications?|interactions?)\\b|${DRUG} interact\\b`,
 );
 const LOOKS_BACK = anyOf(
-  '^\\W*(?:did|was|were|when|why|who|has|have|had)\\b',
+  '^\\W*(?:did|was|were|when|why|who|has|have|had|which .* not)\\b',
   `^\\W*start(?:ing)? (?:${DRUG} (?:dose|date)|(?:dose|date) of)\\b(?! \\d)`,
 );
 

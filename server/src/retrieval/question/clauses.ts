@@ -13,7 +13,7 @@ const QUESTION_WORD = '(?:what|which|when|where|why|who|how)\\b';
 const VERB = '(?:is|are|was|were|has|have|had|does|do|did|any)\\b';
 const PREPOSITION = '(?:(?:at|in|on|for|by|with|since) )?';
 const CLAUSE_BREAK = new RegExp(
-  `,? (?:and|but)(?: if (?:so|not),?)? (?=${PREPOSITION}${QUESTION_WORD}|${VERB})|, and (?=(?:at|in|on|after|before|during) (?:the|his|her|discharge|admission|\\d))|[,;](?: if so,?)? (?=(?:what|when|where|why|how)\\b)`,
+  `,? (?:and|but)(?: if (?:so|not),?)? (?=${PREPOSITION}${QUESTION_WORD}|${VERB})|(?:,|(?<=\\b(?:at|in|on|for) .+)(?<!before|during)) and (?=(?:at|in|on|for|after|before|during) (?:the|his|her|discharge|admission|\\d))|[,;](?: if so,?)? (?=(?:what|when|where|why|how)\\b)`,
   'i',
 );
 const SENTENCE_BREAK =

@@ -18,8 +18,10 @@ import { KIND_WORDS } from './wording.ts';
 /** What a query is about, as its grammar shows it. */
 export interface Focus {
   subject?: Need;
-  /** The other needs of the subject's noun phrase: "protein" in "CSF protein". */
+  /** The other needs of the subject's noun phrase: "trough" in "trough cortisol". */
   describers: Need[];
+  /** The first noun phrase: "lot number" in "Lot number of her coil?". */
+  opening: Need[];
   /** Further subjects in their own right: "ferritin" in "Hb and ferritin". */
   alongside: Need[];
   /** What the answer is one of: "statins" in "Which statins…?". */
@@ -39,6 +41,8 @@ const AFTER_SETTING =
   /(?<=^(?:on|in|at|after|before|during|given|for)\b.*), (?:what|which|how|was|were|did|is|has)\b/i;
 const HOW_MUCH = /\bhow (?:much|many) $/i;
 const HISTORY = /^\w+ (?:history|hx)\b|^psh\b/i;
+/** "Is she allergic to latex?" is about latex. */
+const LEADS_TO_SUBJECT = /^(?:allergic|intolerant|sensiti[sz]ed)\b/i;
 const PLURAL = /[^sui]s$/;
 const LIKE_A_VERB = /(?:ing|ed|ly)$/;
 const WHERE_OR_WHEN =
@@ -46,7 +50,11 @@ const WHERE_OR_WHEN =
 
 /** The likelier a need is to be what the question is about, the earlier the test that it passes. */
 const SUBJECTS = [
-  (need: Need) => isTechnical(need) && !isBroad(need) && !isVerb(need),
+  (need: Need) =>
+    isTechnical(need) &&
+    !isBroad(need) &&
+    !isVerb(need) &&
+    !LEADS_TO_SUBJECT.test(need.label),
   (need: Need) => isTechnical(need) && !isBroad(need),
   isTechnical,
   (need: Need) => isSubject(need) && !LIKE_A_VERB.test(need.label),
@@ -134,6 +142,7 @@ export function focusOf(
     ?.findLast(isSubject);
   return {
     subject,
+    opening: asking[0] ?? [],
     category,
     isList:
       asks.has('list') ||

@@ -42,6 +42,7 @@ const IDIOMS: [RegExp, string][] = [
     /^(?:what is (?:his |her |the )?)?social (?:history|hx)(?=\W*$)/gi,
     'smoking, alcohol, occupation and living situation',
   ],
+  [/\bc[ao]me in(?=\W*$| (?:for|with|today))/gi, 'attend'],
   [/\bon hold\b/gi, 'paused'],
   [/\bget better\b|\bclear(?:ed)? up\b/gi, 'resolve'],
 ];

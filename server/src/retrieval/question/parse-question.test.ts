@@ -14,7 +14,7 @@ const parse = (question: string, ...previous: string[]) =>
   parseQuestion(question, setting, previous);
 
 it.each([
-  ['What was the CSF protein?', 'CSF', 'result'],
+  ['What was the CSF protein?', 'CSF protein', 'result'],
   ['What dose of Crestor is Mrs. Field on?', 'Crestor', 'dose'],
   ['Why did she come off warfarin?', 'warfarin', 'reason'],
   ['Which antibiotic was given for the UTI?', 'antibiotic', 'medicine'],

@@ -35,9 +35,10 @@ const REFERS_BACK = anyOf(
 const MOST_NEEDS_OF_A_FOLLOW_UP = 3;
 /** "…and what happened?" and "…and how old was she?" are about the clause before. */
 const SAID_OF_AN_OCCASION: Overview[] = ['events', 'age'];
+const ONE_MEDICINE = anyOf('(?:which|what) (?:drug|medicine|tablet)');
 /** "…on admission, and at discharge?" asks the same of another time. */
 const ANOTHER_TIME =
-  /^(?:what (?:is|was) it|(?:at|in|on|after|before|during)(?! wh))\b/i;
+  /^(?:what (?:is|was) it|(?:at|in|on|for|after|before|during)(?! wh| how))\b/i;
 const SAME_AGAIN = /^(?:and|what about|how about)\b/i;
 
 function readClause(text: string, today: string): Query {
@@ -71,11 +72,11 @@ const namesSomething = ({ role, keys }: Need) =>
 
 function leaningOn(earlier: Query[], query: Query): Query {
   const last = earlier.at(-1);
-  if (
-    !last ||
-    (query.overview && !SAID_OF_AN_OCCASION.includes(query.overview))
-  )
-    return query;
+  const standsAlone =
+    query.overview &&
+    !SAID_OF_AN_OCCASION.includes(query.overview) &&
+    !ONE_MEDICINE.test(query.text);
+  if (!last || standsAlone) return query;
   const named = new Set(
     earlier
       .flatMap(({ needs, background }) => [...background, ...needs])

@@ -16,7 +16,7 @@ import {
   isOrdinaryWord,
   type Concept,
 } from '@clinical-record/clinical/vocabulary';
-import { once } from '../once.ts';
+import { oncePer } from '@clinical-record/clinical/text';
 import { conceptKeys, drugKeys } from './need-keys.ts';
 import {
   isTechnical,
@@ -49,7 +49,9 @@ const BEFORE_GENERIC_NOUN = new RegExp(
 );
 /** A record says "HIV negative", and leaves out that this is a status. */
 const ATTRIBUTES = new Set(
-  words('status result history general').map(({ stem }) => stem),
+  words(
+    'status serostatus result history general titre level value score test',
+  ).map(({ stem }) => stem),
 );
 const EFFECT = /\b([a-z]{3,}?)(?:ation|ated|ion|ed)\b/gi;
 const LEVEL = /\b(?:trough|levels?|concentrations?)\b/gi;
@@ -151,7 +153,7 @@ function pieceOf(text: string): Need {
 }
 
 /** A test is known by its name, and the same words apart are something else. */
-const rewordingsOf = once(({ kind, terms }: Concept) =>
+const rewordingsOf = oncePer(({ kind, terms }: Concept) =>
   (kind === 'test' ? [] : terms)
     .map((term) => words(term))
     .filter((all) => all.length > 1 && all.every(isContent))
@@ -172,11 +174,11 @@ export function termNeed(text: string, name: Name): Need {
   const named = typed
     .filter(({ stem }) => !ATTRIBUTES.has(stem))
     .map(({ word }) => pieceOf(word));
-  const isPhrase = typed.length > 1;
+  // "Blood type" is a phrase, although only its first word names anything.
+  const isPhrase = words(label).length > 1;
   // Shorthand such as "CXR" may be spelt out in the record, and in another order.
-  const spelt = isPhrase
-    ? typed
-    : words(name.concepts[0] ?? '').filter(isContent);
+  const spelt =
+    typed.length > 1 ? typed : words(name.concepts[0] ?? '').filter(isContent);
   return {
     ...namedBy(
       text,

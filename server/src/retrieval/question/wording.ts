@@ -12,7 +12,7 @@ including into is isnt it its itself ive just may me might mine miss more most m
 other others our ours out over own per please pt pts re regarding same shall she shes should since so some someone something still such than that thats the
 their theirs them then there theres these they this those though through throughout till to too under until up upon us versus very via vs was wasnt we were
 werent what whats when whens where wheres whether which while whilst who whom whos whose why will with within without wont would yes yet non incl you your cannot onward onwards became become becomes
-patient patients many long often far well now today currently current present presently latest last recent recently newest first earliest oldest
+patient patients many long term often far well now today currently current present presently latest last recent recently newest first earliest oldest
 previous previously prior past earlier later afterwards afterward originally initially eventually finally subsequently actually exactly really
 tell show shows showed shown showing list give get gets got getting go goes going gone went make makes made come comes came put
 know known say says said mention mentions mentioned record records recorded documented note notes noted chart file available
@@ -47,7 +47,7 @@ treat treatment therapy manage management regimen rx course protocol
 try tried trial
 cause indication due secondary reason source trigger provoke attribute related induced aetiology resulted led precipitated
 find found finding reveal detect demonstrate identify seen observe evidence
-diagnose diagnosis dx impression imp confirm consistent
+diagnose diagnosis dx assessment impression imp confirm consistent
 exclude ruled negative
 confirm verify prove proven
 recover resolve settle improve better heal normalise cleared gone remission
@@ -58,10 +58,10 @@ complication complicated adverse postoperative postoperatively postinterventiona
 react reaction effect intolerance
 admit admission inpatient hospitalise hospital stay
 discharge
-present presentation complain attend
+present presentation complain attend subjective
 refer referral ref
 review follow followup recheck repeat next due surveillance
-check monitor test measure screen assess assessment evaluate examine examination exam study investigate
+check monitor test measure screen assess assessment evaluate examine examination exam objective study investigate
 perform undergo underwent conduct carried
 remove removal excise resect explant
 locate location site region area side level
@@ -209,3 +209,8 @@ export const anyOf = (phrases: string) =>
       .join('|')})\b`,
     'i',
   );
+
+export const PAST_TENSE = anyOf('was | were | did');
+export const WHAT_FOLLOWED = anyOf(`
+  after(?:wards?)?(?! [a-z]) | later | eventually | found to be | outcome | subsequently | then
+  (?:recover|resolv|settl|normali[sz])\\w*`);
