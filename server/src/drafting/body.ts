@@ -32,3 +32,10 @@ export function bodyOf({ sections }: DraftContent) {
     },
   };
 }
+
+/** Hides these spans from a check, and leaves every offset as it was. */
+export function masked(body: string, spans: Span[]) {
+  const characters = body.split('');
+  for (const { start, end } of spans) characters.fill(' ', start, end);
+  return characters.join('');
+}

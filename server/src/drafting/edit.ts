@@ -3,7 +3,7 @@ import { audit } from '../accounts/index.ts';
 import { checkByMeaning } from '../escalation/findings.ts';
 import type { Chart } from '../record/chart.ts';
 import type { Transact } from '../record/services.ts';
-import { bodyOf } from './body.ts';
+import { bodyOf, masked } from './body.ts';
 import { viewDraft } from './draft-views.ts';
 import {
   assertAllowed,
@@ -28,14 +28,13 @@ export function prepareEdit(
   const kept = whatWasKept(text.manuscript.written, content);
   const { body, inBody } = bodyOf(content);
   // The writer's lines were weighed as input, or only repeat the record.
-  const characters = body.split('');
-  for (const piece of kept.kept) {
-    const { start, end } = inBody(piece.section, piece);
-    characters.fill(' ', start, end);
-  }
+  const ownWords = masked(
+    body,
+    kept.kept.map((piece) => inBody(piece.section, piece)),
+  );
   const byMeaning = hasContent(draft, content)
     ? Promise.resolve(text.byMeaning)
-    : checkByMeaning(chart, characters.join(''), services);
+    : checkByMeaning(chart, ownWords, services);
   return { kept, body, byMeaning };
 }
 

@@ -10,7 +10,7 @@ import { isHistory } from '../escalation/follow-up.ts';
 import { bearsOnCurrentMedicine } from '../escalation/medicine-concerns.ts';
 import { concernsMedicine } from '../escalation/overtaken.ts';
 import type { Chart } from '../record/chart.ts';
-import { bodyOf } from './body.ts';
+import { bodyOf, masked } from './body.ts';
 import type { Composed } from './compose.ts';
 import { whatWasKept, type Kept } from './kept.ts';
 import { newInRecord, type Basis } from './new-in-record.ts';
@@ -32,6 +32,23 @@ export interface Review {
   findings: Finding[];
   newInRecord: Citation[];
 }
+
+const isWordForWord = (line: string, { sourceType, excerpt }: Citation) =>
+  sourceType === 'allergy'
+    ? excerpt.toLowerCase() === line.replace('- ', 'Allergy: ').toLowerCase()
+    : sourceType === 'finding' && excerpt === line;
+
+/**
+ * A rule's own words ("can mask a fast pulse") are no sign, and an item of the allergy list is no prescription.
+ * Once reworded, they are checked like any others.
+ */
+const withoutSetWording = (body: string, { restated }: Kept) =>
+  masked(
+    body,
+    restated.filter(({ start, end, sources }) =>
+      sources.some((source) => isWordForWord(body.slice(start, end), source)),
+    ),
+  );
 
 /** Quoting old history raises no alarm, unless it bears on a medicine that is still taken. */
 function withoutEchoes(findings: Finding[], kept: Kept, chart: Chart) {
@@ -68,9 +85,10 @@ function leftOutOfDraft(
 ) {
   const missing = without(checkByRules(chart, inputText), inContent);
   if (missing.length === 0) return missing;
+  const kept = whatWasKept(written, written.content);
   const asWritten = withoutEchoes(
-    checkByRules(chart, bodyOf(written.content).body),
-    whatWasKept(written, written.content),
+    checkByRules(chart, withoutSetWording(bodyOf(written.content).body, kept)),
+    kept,
     chart,
   );
   return without(missing, asWritten);
@@ -123,7 +141,10 @@ export function review(
   kept = whatWasKept(manuscript.written, content),
 ): Review {
   const { body, inSection } = bodyOf(content);
-  const inBody = [...checkByRules(chart, body), ...byMeaning];
+  const inBody = [
+    ...checkByRules(chart, withoutSetWording(body, kept)),
+    ...byMeaning,
+  ];
   const placed = withoutEchoes(inBody, kept, chart).map((finding) => ({
     ...finding,
     spans: finding.spans.map((span) => ({ ...span, ...inSection(span) })),

@@ -198,6 +198,20 @@ test('a checklist is pre-filled, and nothing starts ticked', async () => {
   });
 });
 
+test('a medicine typed under the allergy list is still checked', async () => {
+  const draft = await known.draft('checklist', {});
+  const sections = draft.content.sections.map((section) =>
+    section.heading === 'Allergies'
+      ? { ...section, text: `${section.text}\nStart amoxicillin 500 mg.` }
+      : section,
+  );
+  const edited = await me.call('editDraft', {
+    params: { id: draft.id },
+    body: { version: draft.version, content: { sections } },
+  });
+  expect(edited.flags).toContain('Allergy conflict');
+});
+
 describe('Vitals', () => {
   const WELL = {
     hr: 72,
@@ -221,6 +235,15 @@ describe('Vitals', () => {
     expect(sectionsOf(draft).Comment).toMatch(
       /Bisoprolol can mask a fast pulse[^]*COPD/,
     );
+  });
+
+  test("the comment's own words are not read as a sign", async () => {
+    const draft = await known.draft('vitals', { ...ILL, hr: 72 });
+    const marked = ({ findings }) =>
+      findings.flatMap(({ spans }) => spans.map(({ text }) => text));
+    expect(sectionsOf(draft).Comment).toContain('can mask a fast pulse');
+    expect(draft.flags).toContain('Red flag');
+    expect(marked(draft)).not.toContain('fast pulse');
   });
 
   test('a recovery is compared with the last set, whose values raise no alarm', async () => {

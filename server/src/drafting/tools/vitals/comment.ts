@@ -42,12 +42,13 @@ const byRule = (text: string, ...sources: Citation[]): Line => ({
   ],
 });
 
+const midSentence = (name: string) =>
+  name.replace(/^(?!SpO)./, (first) => first.toLowerCase());
+
 const nameOf = (measure: keyof Vitals) =>
   measure === 'onOxygen'
     ? 'oxygen use'
-    : LABELS[measure]
-        .replace(':', '')
-        .replace(/^(?!SpO)./, (first) => first.toLowerCase());
+    : midSentence(LABELS[measure].replace(':', ''));
 
 export function changeLines(set: Vitals, { entries }: Chart): Line[] {
   const entry = entries.findLast(({ vitals }) => vitals);
@@ -96,7 +97,7 @@ function cautionLines(set: Vitals, score: number, chart: Chart) {
       const named = drugs.length > 0 ? causes : causes.slice(0, 1);
       if (named.length === 0) return [];
       return byRule(
-        `${capitalise(list.format(named.map((cause) => ('id' in cause ? cause.name : cause.name.toLowerCase()))))} ${says}.`,
+        `${capitalise(list.format(named.map((cause) => ('id' in cause ? cause.name : midSentence(cause.name)))))} ${says}.`,
         ...named.map(({ sources }) => citeFact(chart, sources[0]!)),
       );
     },
