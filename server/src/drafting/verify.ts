@@ -5,7 +5,10 @@ import { verifyStatement } from '@clinical-record/clinical/verify';
 import type { Citation } from '@clinical-record/contract';
 import type { Chart } from '../record/chart.ts';
 import { isLetter } from '../retrieval/sentences.ts';
+import { formatDate } from './answer/dates.ts';
 import type { Line } from './written.ts';
+
+const UNDATED = ` (${formatDate()})`;
 
 /** An excerpt is read under its entry's title and its section's heading, and speech as it would be written. */
 function inContext(source: Citation, chart: Chart) {
@@ -40,8 +43,15 @@ export function doubtsAbout({ text, sources, framing }: Line, chart: Chart) {
   if (sources.length === 0) return ['It cites nothing that was read.'];
   const inPlace = sources.flatMap((source) => inContext(source, chart));
   const isOfRecord = sources.every(({ sourceType }) => sourceType === 'entry');
+  // The mark stands in for a date: it is true of such sources, and claims nothing of today.
+  if (text.includes(UNDATED) && sources.every(({ date }) => !date))
+    return verifyStatement(text.replace(UNDATED, ''), inPlace);
   return [
     ...verifyStatement(text, inPlace),
     ...(isOfRecord ? endedSince(text, chart) : []),
   ];
 }
+
+/** The writer's own wording where its sources bear it out, and a plainer line where they do not. */
+export const verifiedOr = (line: Line, plainer: Line, chart: Chart) =>
+  doubtsAbout(line, chart).length === 0 ? line : plainer;

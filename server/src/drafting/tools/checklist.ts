@@ -1,4 +1,9 @@
-import { allConcepts, isA } from '@clinical-record/clinical/vocabulary';
+import type { Problem } from '@clinical-record/clinical/facts';
+import {
+  allConcepts,
+  conceptOf,
+  isA,
+} from '@clinical-record/clinical/vocabulary';
 import type { Chart } from '../../record/chart.ts';
 import { medicineLines } from '../answer/medicine-lines.ts';
 import { problemLines } from '../answer/problem-lines.ts';
@@ -8,10 +13,12 @@ import type { Assignment } from '../assignment.ts';
 import type { Line } from '../written.ts';
 import { allergyList } from './excerpts/allergies.ts';
 import {
+  excerptOfFact,
   monthsBack,
   pendingTasks,
   problemsThatAre,
   recentResults,
+  significantPast,
 } from './excerpts/lists.ts';
 import {
   chronology,
@@ -19,8 +26,10 @@ import {
   excerptOf,
   latestMentions,
   orNothing,
+  type Excerpt,
 } from './excerpts/quotes.ts';
 import { asidesIn } from './excerpts/subject.ts';
+import { undatedMedicineLines } from './excerpts/undated.ts';
 
 /** Each item's heading, its systems in the vocabulary, and the tests that monitor it. */
 const SYSTEMS = `
@@ -50,20 +59,35 @@ const MENTION_MONTHS = 3;
 const MOST_ON_FOCUS = 4;
 const TASKS = 'Pending tasks';
 
+/** The vocabulary files an overdose with the injuries. On a round it bears on the mental state. */
+const systemOf = (id: string) =>
+  isA(id, 'overdose') ? 'mental-health' : conceptOf(id)!.system;
+
+/** A round has no item for the eyes or the reproductive system. */
+const hasNoItem = ({ id }: Problem) =>
+  !SYSTEMS.some(({ systems }) => systems.includes(systemOf(id)));
+
 function systemLines(
   chart: Chart,
   { systems, tests }: (typeof SYSTEMS)[number],
 ): Line[] {
   const concepts = [...allConcepts()]
     .filter(
-      ({ system, kind }) =>
-        systems.includes(system) &&
+      ({ id, kind }) =>
+        systems.includes(systemOf(id)) &&
         ['condition', 'symptom', 'finding'].includes(kind),
     )
     .map(({ id }) => id);
   const readings = recentResults(chart).filter(({ id }) =>
     tests.some((test) => isA(id, test)),
   );
+  // A list of diagnoses would turn up under every system.
+  const isToThePoint = (excerpt: Excerpt) => asidesIn(excerpt, concepts) <= 1;
+  const past = significantPast(chart).filter(({ id }) =>
+    systems.includes(systemOf(id)),
+  );
+  // The record's words keep what a name loses: that the ulcer bled, and why.
+  const storyOf = ({ sources }: Problem) => excerptOfFact(chart, sources[0]!);
   return [
     ...problemLines(
       chart,
@@ -71,14 +95,18 @@ function systemLines(
         concepts.includes(id),
       ),
     ),
-    ...chronology(
-      latestMentions(chart, concepts, {
+    ...problemLines(
+      chart,
+      past.filter((problem) => !isToThePoint(storyOf(problem))),
+    ),
+    ...chronology([
+      ...past.map(storyOf).filter(isToThePoint),
+      ...latestMentions(chart, concepts, {
         most: MOST_MENTIONS,
-        // A list of diagnoses would turn up under every system.
-        suits: (sentence) => asidesIn(excerptOf(sentence), concepts) <= 1,
+        suits: (sentence) => isToThePoint(excerptOf(sentence)),
         from: monthsBack(chart, MENTION_MONTHS),
       }),
-    ),
+    ]),
     ...latestResultLines(chart, readings.slice(0, MOST_RESULTS)),
   ];
 }
@@ -114,13 +142,19 @@ export function checklist(
       const items: [string, Line[]][] = [
         [
           'Problems',
-          problemLines(chart, problemsThatAre(chart, 'active', 'suspected')),
+          problemLines(chart, [
+            ...problemsThatAre(chart, 'active', 'suspected'),
+            ...significantPast(chart).filter(hasNoItem),
+          ]),
         ],
         ...SYSTEMS.map((system): [string, Line[]] => [
           system.heading,
           systemLines(chart, system),
         ]),
-        ['Medicines', medicineLines(chart)],
+        [
+          'Medicines',
+          [...orNothing(medicineLines(chart)), ...undatedMedicineLines(chart)],
+        ],
         ['Allergies', allergyList(chart)],
         ...taskItems(chart),
       ];

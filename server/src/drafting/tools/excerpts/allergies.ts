@@ -1,14 +1,24 @@
+import { drugIdsOf, findDrugs, isDrugA } from '@clinical-record/clinical/drugs';
 import {
   reconcileAllergies,
   type ProseAllergy,
 } from '@clinical-record/clinical/facts';
 import { words } from '@clinical-record/clinical/text';
 import type { Chart } from '../../../record/chart.ts';
-import { citeFact } from '../../../record/cite.ts';
-import { allergyLines, listedLine } from '../../answer/allergy-lines.ts';
+import {
+  citeAllergy,
+  citeFact,
+  describeAllergy,
+} from '../../../record/cite.ts';
+import { allergyLines } from '../../answer/allergy-lines.ts';
 import { formatDate } from '../../answer/dates.ts';
-import { asItem, quoteFact } from '../../answer/quote-lines.ts';
-import { doubtsAbout } from '../../verify.ts';
+import {
+  asItem,
+  capitalise,
+  framing,
+  quoteFact,
+} from '../../answer/quote-lines.ts';
+import { verifiedOr } from '../../verify.ts';
 import type { Line } from '../../written.ts';
 
 const stemsOf = (text: string) => words(text).map(({ stem }) => stem);
@@ -33,18 +43,43 @@ function notedLines(chart: Chart, allergy: ProseAllergy): Line[] {
     sources: sources.map((fact) => citeFact(chart, fact)),
   };
   // An entry may tell of a reaction without calling it an allergy.
-  return [
-    doubtsAbout(item, chart).length === 0 ? item : quoteFact(chart, first),
-  ];
+  return [verifiedOr(item, quoteFact(chart, first), chart)];
 }
 
-/** One item for each substance, as a letter lists them. */
+/** A medicine that an entry blames for a reaction, without anyone ever having called it an allergy. */
+function unlistedReactions(chart: Chart): Line[] {
+  const named = [...chart.allergies, ...reconcileAllergies(chart.facts)]
+    .flatMap(({ substance }) => findDrugs(substance))
+    .flatMap(drugIdsOf);
+  const isNamed = (id: string) =>
+    named.some((other) => isDrugA(id, other) || isDrugA(other, id));
+  const blamed = chart.facts
+    .filter((fact) => fact.kind === 'medicine')
+    .filter((fact) => fact.isBlamed && !drugIdsOf(fact).some(isNamed));
+  const firstOfEach = new Map(
+    blamed.toReversed().map((fact) => [String(fact.classes), fact]),
+  );
+  return [...firstOfEach.values()].map((fact) =>
+    asItem(quoteFact(chart, fact)),
+  );
+}
+
+/** One item for each substance, as a letter lists them under its heading. */
 export function allergyList(chart: Chart): Line[] {
   const lines = [
-    ...chart.allergies.map(listedLine),
+    ...chart.allergies.map((allergy) => ({
+      text: capitalise(describeAllergy(allergy)),
+      sources: [citeAllergy(allergy)],
+    })),
     ...reconcileAllergies(chart.facts).flatMap((allergy) =>
       notedLines(chart, allergy),
     ),
   ];
-  return lines.length > 0 ? lines.map(asItem) : allergyLines(chart);
+  const reactions = unlistedReactions(chart);
+  return [
+    ...(lines.length > 0 ? lines.map(asItem) : allergyLines(chart)),
+    ...(reactions.length > 0
+      ? [framing('Possible reactions:'), ...reactions]
+      : []),
+  ];
 }

@@ -4,12 +4,12 @@ import {
   type MedicineFact,
   type ProblemStatus,
 } from '@clinical-record/clinical/facts';
+import { oncePer } from '@clinical-record/clinical/text';
 import { conceptOf, isA } from '@clinical-record/clinical/vocabulary';
 import dayjs from 'dayjs';
 import type { Chart } from '../../../record/chart.ts';
 import { latestResults } from '../../../retrieval/fact-answer.ts';
 import { dateOfReading } from '../../../retrieval/readings.ts';
-import { once } from '../../../retrieval/once.ts';
 import {
   chronology,
   encountersIn,
@@ -54,7 +54,7 @@ export const monthsBack = ({ entries, today }: Chart, months: number) =>
     .format('YYYY-MM-DD');
 
 /** What the record dwells on comes first. */
-const allProblems = once(({ facts, today }: Chart) => {
+const allProblems = oncePer(({ facts, today }: Chart) => {
   const mentions = new Map<string, number>();
   for (const fact of facts)
     if (fact.kind === 'problem')

@@ -18,6 +18,7 @@ import {
   quotation,
   quoteLine,
 } from '../../answer/quote-lines.ts';
+import { recentEventLines } from '../../answer/recent-events.ts';
 import { isSignature } from '../../answer/surroundings.ts';
 import type { Line } from '../../written.ts';
 
@@ -103,6 +104,13 @@ export function wholeNote(entry: ChartEntry) {
   const chars = own.reduce((sum, { text }) => sum + text.length, 0);
   return chars > SHORT_NOTE_CHARS ? undefined : own.flatMap(unsigned);
 }
+
+/** A short note whole, or the gist of a letter. */
+export const accountOf = (chart: Chart, entry: ChartEntry): Excerpt[] =>
+  wholeNote(entry) ??
+  recentEventLines(chart, [entry])
+    .flatMap(({ sources }) => sources)
+    .map(({ start, end }) => ({ entry, start, end }));
 
 const saysSomething = ({ leadsIn, text }: RecordSentence) =>
   !leadsIn && text.split(' ').length >= FEWEST_WORDS;

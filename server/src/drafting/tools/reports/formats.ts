@@ -1,5 +1,9 @@
 import { blank, type ReportFormat } from '@clinical-record/contract';
-import { conditionsInPlainWords, glossaryOf } from './lay.ts';
+import {
+  conditionsInPlainWords,
+  glossaryOf,
+  medicinesInPlainWords,
+} from './lay.ts';
 import * as part from './parts.ts';
 import {
   decide,
@@ -26,18 +30,24 @@ const PROBLEMS: Section[] = [
   ['Active problems', part.activeProblems],
   ['Past history', part.pastHistory, 'optional'],
 ];
-const MEDICINES: Section[] = [
+const TO_CONFIRM: Section = [
+  'Medicines to confirm',
+  part.undatedMedicines,
+  'optional',
+];
+const CURRENT_MEDICINES: Section[] = [
   ['Current medicines', part.currentMedicines],
+  TO_CONFIRM,
+];
+const MEDICINES: Section[] = [
+  ...CURRENT_MEDICINES,
   ['Medicine history', part.medicineChanges, 'optional'],
   ['Allergies', part.allergies],
 ];
 const RESULTS: Section = ['Latest results', part.results];
 const PARTICULARS: Section = ['', part.particularsAndPurpose];
 const SIGNATURE: Section = ['', part.signature];
-const DECLARATION: Section = [
-  'Signed',
-  decide('name, role and registration number'),
-];
+const DECLARATION: Section = ['Signed', decide('role and registration number')];
 
 export const FORMATS: Record<ReportFormat, Format> = {
   referral_letter: {
@@ -62,7 +72,7 @@ export const FORMATS: Record<ReportFormat, Format> = {
         'Admission',
         decide('dates of admission and discharge', 'main diagnosis'),
       ],
-      ['Course', part.history],
+      ['Course', orBlank('course in hospital', part.hospitalCourse)],
       ...PROBLEMS,
       RESULTS,
       ...MEDICINES,
@@ -80,7 +90,7 @@ export const FORMATS: Record<ReportFormat, Format> = {
         orBlank('what was found and agreed', part.lastEncounter),
       ],
       ['Active problems', part.activeProblems],
-      ['Current medicines', part.currentMedicines],
+      ...CURRENT_MEDICINES,
       ['Allergies', part.allergies],
     ],
   },
@@ -135,7 +145,7 @@ export const FORMATS: Record<ReportFormat, Format> = {
       PARTICULARS,
       ['Situation', part.history],
       ['Background', part.activeProblems],
-      ['Current medicines', part.currentMedicines],
+      ...CURRENT_MEDICINES,
       ['Allergies', part.allergies],
       RESULTS,
       [
@@ -165,7 +175,7 @@ export const FORMATS: Record<ReportFormat, Format> = {
     reader: 'a pharmacist or prescriber',
     sections: [
       PARTICULARS,
-      ['Current medicines', part.currentMedicines],
+      ...CURRENT_MEDICINES,
       ['Allergies', part.allergies],
     ],
   },
@@ -252,12 +262,18 @@ export const FORMATS: Record<ReportFormat, Format> = {
         ]),
       ],
       ['Your conditions', conditionsInPlainWords],
-      ['Your medicines', part.currentMedicines],
+      ['Your medicines', medicinesInPlainWords],
+      TO_CONFIRM,
       ['Your allergies', part.allergies],
       ['What happens next', orBlank('next steps', part.tasks)],
       [
         'What the medical words mean',
-        glossaryOf(conditionsInPlainWords, part.allergies, part.tasks),
+        glossaryOf(
+          conditionsInPlainWords,
+          medicinesInPlainWords,
+          part.allergies,
+          part.tasks,
+        ),
         'optional',
       ],
       [

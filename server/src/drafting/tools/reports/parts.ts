@@ -9,8 +9,8 @@ import {
 } from '../../answer/medicine-lines.ts';
 import { problemLines } from '../../answer/problem-lines.ts';
 import { framing } from '../../answer/quote-lines.ts';
-import { recentEventLines } from '../../answer/recent-events.ts';
 import { latestResultLines } from '../../answer/result-lines.ts';
+import { verifiedOr } from '../../verify.ts';
 import type { Line } from '../../written.ts';
 import { courseOf, type Commission } from './course.ts';
 import { allergyList } from '../excerpts/allergies.ts';
@@ -26,15 +26,17 @@ import {
   significantPast,
 } from '../excerpts/lists.ts';
 import {
+  accountOf,
   chronology,
   datedItem,
   encountersIn,
   latestMentions,
   ownPassages,
   unsigned,
-  wholeNote,
 } from '../excerpts/quotes.ts';
 import { bearsOn, names } from '../excerpts/subject.ts';
+import { undatedMedicineLines } from '../excerpts/undated.ts';
+import { courseOfStay } from './stay.ts';
 
 /** What fills a section. */
 export interface Part {
@@ -105,10 +107,8 @@ export const particularsAndPurpose: Part = {
   ],
 };
 
-export const signature = wording(() => [
-  'Yours sincerely,',
-  blank('name and role'),
-]);
+/** The name that follows is the approver's, which every approved report carries at its foot. */
+export const signature = wording(() => ['Yours sincerely,']);
 
 /** Those that bear on the purpose come first. */
 export const activeProblems = fromRecord('problems', ({ chart, subject }) =>
@@ -120,12 +120,19 @@ export const activeProblems = fromRecord('problems', ({ chart, subject }) =>
   ),
 );
 
+const underPastHeading = (line: Line, chart: Chart) =>
+  verifiedOr({ ...line, text: line.text.replace('(past, ', '(') }, line, chart);
+
 export const pastHistory = fromRecord('problems', ({ chart }) =>
-  problemLines(chart, significantPast(chart)),
+  problemLines(chart, significantPast(chart)).map((line) =>
+    underPastHeading(line, chart),
+  ),
 );
 
 export const allPastProblems = fromRecord('problems', ({ chart }) =>
-  problemLines(chart, pastProblems(chart)),
+  problemLines(chart, pastProblems(chart)).map((line) =>
+    underPastHeading(line, chart),
+  ),
 );
 
 export const currentMedicines = fromRecord('current medicines', ({ chart }) =>
@@ -133,6 +140,10 @@ export const currentMedicines = fromRecord('current medicines', ({ chart }) =>
     ? medicineLines(chart)
     : noneCurrentLines(chart),
 );
+
+export const undatedMedicines: Part = {
+  lines: ({ chart }) => undatedMedicineLines(chart),
+};
 
 export const medicineChanges = fromRecord(
   'medicines started, changed or stopped',
@@ -158,15 +169,11 @@ export const results = fromRecord('latest results', ({ chart, subject }) => {
 /** The latest notes whole, and the gist of a letter. Results have a section of their own. */
 export const recentEvents = fromRecord('recent events', ({ chart }) =>
   chronology(
-    latestEncounters(chart).flatMap(
-      (entry) =>
-        wholeNote(entry) ??
-        recentEventLines(chart, [entry])
-          .flatMap(({ sources }) => sources)
-          .map(({ start, end }) => ({ entry, start, end })),
-    ),
+    latestEncounters(chart).flatMap((entry) => accountOf(chart, entry)),
   ),
 );
+
+export const hospitalCourse = fromRecord('hospital admission', courseOfStay);
 
 export const tasks = fromRecord('follow-up and tests awaited', ({ chart }) =>
   chronology(pendingTasks(chart)),
