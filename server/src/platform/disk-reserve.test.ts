@@ -1,11 +1,6 @@
-import { statfsSync } from 'node:fs';
-import { expect, test, vi } from 'vitest';
+import fs from 'node:fs';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { serverForTests } from '../testing/index.ts';
-
-vi.mock('node:fs', async (original) => {
-  const fs = await original();
-  return { ...fs, statfsSync: vi.fn(fs.statfsSync) };
-});
 
 const server = await serverForTests();
 
@@ -15,6 +10,8 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
     const admin = await server.practice();
     const body = { fullName: 'Ann Example', dob: '1970-01-01', sex: 'female' };
     const params = await admin.call('createPatient', { body });
+    const statfsSync = vi.spyOn(fs, 'statfsSync');
+    onTestFinished(() => statfsSync.mockRestore());
     const leave = (megabytes) =>
       statfsSync.mockReturnValue({ bavail: megabytes, bsize: 2 ** 20 });
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
+import fs from 'node:fs';
 import { join } from 'node:path';
 
 const RESERVE_BYTES = 32 * 1024 * 1024;
@@ -11,11 +11,11 @@ const RESERVE_BYTES = 32 * 1024 * 1024;
  */
 export function keepReserve(dataDir: string) {
   const file = join(dataDir, 'reserve');
-  const { bavail, bsize } = statfsSync(dataDir);
+  const { bavail, bsize } = fs.statfsSync(dataDir);
   const free = bavail * bsize;
-  if (free < RESERVE_BYTES / 2) rmSync(file, { force: true });
-  else if (free > RESERVE_BYTES * 2 && !existsSync(file))
+  if (free < RESERVE_BYTES / 2) fs.rmSync(file, { force: true });
+  else if (free > RESERVE_BYTES * 2 && !fs.existsSync(file))
     // Random, since a compressing file system would store zeros in no space.
-    writeFileSync(file, randomBytes(RESERVE_BYTES));
-  return existsSync(file);
+    fs.writeFileSync(file, randomBytes(RESERVE_BYTES));
+  return fs.existsSync(file);
 }
