@@ -66,11 +66,14 @@ export function arrange(chart: Chart, pieces: Piece[]): Line[] {
     !quoted.has(sentence) &&
     !pieces.some((piece) => tells(piece, sentence)) &&
     Boolean(quoted.add(sentence));
-  const fresh = pieces.map((piece) =>
-    isQuote(piece)
-      ? { ...piece, sentences: piece.sentences.filter(claim) }
-      : piece,
-  );
+  const fresh = pieces.map((piece) => {
+    if (!isQuote(piece)) return piece;
+    const left = piece.sentences.filter(claim);
+    const isBareHeading =
+      left.length < piece.sentences.length &&
+      left.every(({ leadsIn }) => leadsIn);
+    return { ...piece, sentences: isBareHeading ? [] : left };
+  });
   const quotes = fresh.filter(isQuote);
   const context = inOrder(
     contextFor(

@@ -132,7 +132,7 @@ rehabilitation, rehab, rehabilitative, reablement, neurorehabilitation, convales
  physiotherapy, physio, physiotherapist, physical therapy, physical therapist, hydrotherapy, physiotherapeutic, home exercise programme, exercise therapy, manual therapy, gait training, strengthening exercises, PT/OT < allied health professional
  occupational therapy, occupational therapist, OT, ergotherapy, PT/OT < allied health professional
  speech therapy, speech and language therapy, speech therapist, SALT, slt, slp, speech language pathology, speech pathologist, logopaedics, logopaedic, speech and language therapist < allied health professional
-physical examination, examination, physical exam, o/e, PE:, physical findings, clinical findings, exam findings
+physical examination, Objective:, examination, physical exam, o/e, PE:, physical findings, clinical findings, exam findings
  rectal examination, dre, pr exam, digital rectal examination, rectal exam, pr examination, prostate exam, prostate examination > rectum, prostate
  pelvic examination, pelvic exam, speculum, bimanual, vaginal examination, internal examination, gynaecological examination > pelvis
  breast examination, breast exam > breast
