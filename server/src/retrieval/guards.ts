@@ -73,9 +73,9 @@ function givesWhatIsAsked(query: Query, best: Hit, likely: Hit[]) {
     );
 }
 
-/** A question that asks only whether is answered by a sentence that names all of it. */
-const settles = ({ answerKind, text }: Query, best: Hit) =>
-  !answerKind && !/^(?:wh|how)/i.test(text) && best.coverage >= FULLY_NAMED;
+/** A sentence that has all that is asked is never refused. */
+const settles = ({ coverage, holdsAnswerKind }: Hit) =>
+  holdsAnswerKind && coverage >= FULLY_NAMED;
 
 /** The sentences that may be quoted, or none if the likeliest of them is no answer. */
 export function guarded(query: Query, { judged, answerable }: Verdict) {
@@ -85,7 +85,7 @@ export function guarded(query: Query, { judged, answerable }: Verdict) {
   );
   const [best] = likely;
   return best &&
-    (answerable >= LEAST_ANSWERABLE || settles(query, best)) &&
+    (answerable >= LEAST_ANSWERABLE || settles(best)) &&
     namesWhatIsAsked(query, best, judged) &&
     givesWhatIsAsked(query, best, likely)
     ? quotable

@@ -8,7 +8,9 @@ import {
 } from './reading.ts';
 
 const ANOTHERS =
-  /\b(?:from|avoid|with|his|her) pregnant\b|\bpregnant (?:women|people|wife|partner)\b/;
+  /\b(?:from|avoid|with|his|her) pregnant\b|\bpregnant (?:women|people|wife|partner|(?:stranger|friend|colleague|relative|sister|daughter|contact)s?)\b/;
+const NOT_THIS_ONE =
+  /\b(?:any|next|another) pregnancy\b|\bpregnancy (?:tissue|loss)\b/;
 const VACCINATION = /^(?:vaccin|vacc$|vax|immuni[sz]|jabs?$|boosters?$)/;
 const FELL_ILL = wordSet(
   'despite had has after since with because positive diagnosed unvaccinated no not , ;',
@@ -25,7 +27,7 @@ const LONGEST_LEAD = 25;
 /** Pregnancy is far more often a topic than a finding, so it needs "is pregnant" or a number of weeks. */
 function isUnderWay(around: string[]): boolean {
   const phrase = around.join(' ');
-  if (ANOTHERS.test(phrase)) return false;
+  if (ANOTHERS.test(phrase) || NOT_THIS_ONE.test(phrase)) return false;
   if (
     /\b(?:get|getting|become|becomes|becoming|fall|falls|be|future|planning|previous|last|first|preterm|premature|born|infant)\b/.test(
       phrase,

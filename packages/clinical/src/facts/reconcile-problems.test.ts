@@ -27,6 +27,8 @@ it.each([
   'Seen by Dr K Whitlow.',
   'She was informed about bleeding, stroke and paraplegia.',
   'Keep away from pregnant women.',
+  'Upset by pregnant friends.',
+  'Needs an early scan in any pregnancy.',
   'Decided against a hysterectomy.',
   'Arthur died of pneumonia last week.',
 ])('lists no problem for %j', (text) =>
