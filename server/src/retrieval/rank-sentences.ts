@@ -57,6 +57,8 @@ const POINTS = {
 const UNRANKED = -5;
 /** As a share of the best coverage. */
 const CONTENDER = 0.75;
+/** The reranker takes most of an answer's time. */
+const PASSAGES_RERANKED = 8;
 const SENTENCES_RERANKED = 12;
 const NEXT_IN_TIME = 0.4;
 const ABOUT_AN_END = anyOf(
@@ -202,12 +204,13 @@ export async function rankSentences(
     .filter((matches) => matches.length > 0);
   const relevance = await rerank?.(
     rerankerQuery(query),
-    byPassage.map(rerankerPassage),
+    byPassage.slice(0, PASSAGES_RERANKED).map(rerankerPassage),
   );
+  const ofTheRest = relevance ? Math.min(...relevance) : UNRANKED;
 
   const hits = byPassage.flatMap((matches, i) =>
     matches.map((match) =>
-      scored(query, match, relevance?.[i] ?? UNRANKED, telling),
+      scored(query, match, relevance?.[i] ?? ofTheRest, telling),
     ),
   );
   favourByDate(hits, query);
