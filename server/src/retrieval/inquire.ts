@@ -2,6 +2,7 @@ import type { Chart, Passage } from '../record/chart.ts';
 import type { Inquiry } from './evidence.ts';
 import { factAnswerTo, factsBehind } from './fact-answer.ts';
 import { passageOf } from './facts-about.ts';
+import { guarded, mayBeQuoted } from './guards.ts';
 import { keySentences } from './key-sentences.ts';
 import type { Query } from './question/parse-question.ts';
 import { PAST_TENSE, WHAT_FOLLOWED } from './question/wording.ts';
@@ -9,7 +10,6 @@ import { rankSentences, type SearchModels } from './rank-sentences.ts';
 import { read } from './reader/index.ts';
 import { sentencesOf } from './sentences.ts';
 import { sequelTo } from './sequel.ts';
-import { guarded, mayBeQuoted } from './guards.ts';
 import { namesEnough } from './support.ts';
 import { admitAnswer, widenNeeds } from './widen.ts';
 

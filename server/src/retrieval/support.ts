@@ -16,7 +16,7 @@ import {
 import type { Query } from './question/parse-question.ts';
 import type { Hit } from './rank-sentences.ts';
 
-/** What it costs a sentence to lack each thing. Any of the first four is enough to rule it out. */
+/** What it costs a sentence to lack each thing. Any of the first four rules it out for a topic; for a question, the reader weighs the sum. */
 const COST = {
   subject: 3,
   name: 2,

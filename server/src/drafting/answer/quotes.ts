@@ -8,7 +8,7 @@ import { introducedBy, isSignature } from './surroundings.ts';
 export interface Quote {
   entry: ChartEntry;
   sentences: RecordSentence[];
-  /** Other sentences of the entry, which may be told as context. */
+  /** What may be told as context. It comes from the same section, since a line can mislead without its heading. */
   neighbours: Judged[];
   isItem: boolean;
 }
@@ -51,6 +51,7 @@ export function quotesFor({ query, keySentences, judged }: Inquiry) {
     const neighbours = judged.filter(
       ({ sentence }) =>
         sentence.passage.entry === entry &&
+        sentence.heading === key.heading &&
         !sentence.leadsIn &&
         !isSignature(sentence),
     );
