@@ -7,6 +7,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     // Loading the tables and libraries takes longer than most files' tests, so a worker does it once.
     isolate: false,
+    globalSetup: 'server/src/testing/blank-database.ts',
     include: ['{packages,server}/**/*.test.ts'],
     testTimeout: 120_000,
     hookTimeout: 180_000,

@@ -25,3 +25,5 @@ await writeFile(
   `${JSON.stringify({ ...ids, admin: admin.userId }, null, 2)}\n`,
 );
 await storage.remove();
+// A test server leaves its models running.
+process.exit();

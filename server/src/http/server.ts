@@ -1,5 +1,6 @@
 import { accountRoutes } from '../accounts/routes.ts';
 import { accountSchedules } from '../accounts/schedules.ts';
+import { openModels } from '../models/index.ts';
 import { openPlatform, type Settings } from '../platform/index.ts';
 import type { Surroundings } from '../platform/platform.ts';
 import { openWorkflows } from '../workflows/index.ts';
@@ -7,11 +8,12 @@ import { buildApp } from './app.ts';
 
 interface Options extends Surroundings {
   report?(line: string): void;
+  loadModels?: typeof openModels;
 }
 
 export async function startServer(
   settings: Settings,
-  { report = () => {}, ...surroundings }: Options = {},
+  { report = () => {}, loadModels = openModels, ...surroundings }: Options = {},
 ) {
   const closers: (() => PromiseLike<unknown>)[] = [];
   async function close() {
@@ -23,8 +25,10 @@ export async function startServer(
     closers.push(opened.close);
     const { platform } = opened;
 
-    const workflows = await openWorkflows(platform, report);
-    closers.push(workflows.close);
+    const models = await loadModels({ ...settings.models, onProgress: report });
+    closers.push(models.close);
+
+    const workflows = await openWorkflows(platform, models, report);
     const services = { ...workflows.services, hooks: workflows.hooks };
     const { workers } = workflows;
     const schedules = [...accountSchedules, ...workflows.schedules];

@@ -6,7 +6,9 @@ import { addMember } from '../accounts/members.ts';
 import { createPractice } from '../accounts/practices.ts';
 import { issueToken } from '../accounts/tokens.ts';
 import { startServer } from '../http/server.ts';
+import { openModels, type ModelOptions, type Models } from '../models/index.ts';
 import { readSettings, type Scope } from '../platform/index.ts';
+import { copyBlankDatabase } from './blank-database.ts';
 import { clientFor } from './client.ts';
 import { createStorage, type Storage } from './storage.ts';
 
@@ -34,12 +36,23 @@ function adjustableClock() {
   };
 }
 
+const loaded = new Map<ModelOptions['speechModel'], Promise<Models>>();
+
+/** Loading takes seconds, so one process's servers share the models, which end with it. */
+async function loadModels(options: ModelOptions = {}) {
+  const { speechModel } = options;
+  if (!loaded.has(speechModel)) loaded.set(speechModel, openModels(options));
+  return { ...(await loaded.get(speechModel)!), async close() {} };
+}
+
 /** The real server, with its real models. Given a `storage`, it leaves that in place. */
 export async function startTestServer(
   env: NodeJS.ProcessEnv = {},
   storage?: Storage,
 ) {
   const place = storage ?? (await createStorage());
+  if (!storage && !place.env.DATABASE_URL)
+    await copyBlankDatabase(place.env.DATA_DIR);
   const settings = readSettings({
     ...place.env,
     PORT: String(await freePort()),
@@ -56,7 +69,11 @@ export async function startTestServer(
     logs.push(line);
     if (line.startsWith('{"level":50')) process.stderr.write(line);
   }
-  const server = await startServer(settings, { clock, logStream: { write } });
+  const server = await startServer(settings, {
+    clock,
+    logStream: { write },
+    loadModels,
+  });
   const { services } = server;
   const url = settings.publicUrl;
 

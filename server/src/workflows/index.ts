@@ -10,7 +10,7 @@ import { chatMessages, drafts } from '../drafting/tables.ts';
 import { handOn } from '../escalation/escalations.ts';
 import { escalationRoutes } from '../escalation/routes.ts';
 import { escalations } from '../escalation/tables.ts';
-import { openModels } from '../models/index.ts';
+import type { Models } from '../models/index.ts';
 import type { Platform, Routes, Schedule, Worker } from '../platform/index.ts';
 import { documents } from '../record/documents/tables.ts';
 import { factRoutes } from '../record/fact-routes.ts';
@@ -69,10 +69,10 @@ const schedules: Schedule<DraftingServices>[] = [
 /** Everything above accounts, put together. `report` prints start-up progress. */
 export async function openWorkflows(
   platform: Platform,
+  models: Models,
   report: (line: string) => void,
 ) {
   const { settings } = platform;
-  const models = await openModels({ ...settings.models, onProgress: report });
   const services: DraftingServices = {
     ...recordServices(platform, models),
     writer: settings.writer ? modelWriter(settings.writer) : quotingWriter,
@@ -115,6 +115,5 @@ export async function openWorkflows(
       );
       await platform.jobs.runNow(findStaleIndexes);
     },
-    close: models.close,
   };
 }
