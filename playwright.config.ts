@@ -13,11 +13,18 @@ const chromium =
 if (!chromium)
   throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');
 
+const SPEECH = /dictation/i;
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/start-server.ts',
-  // Much of the time is spent waiting: for a minute of dictation, polls and toasts.
+  // Much of the time is spent waiting for polls and toasts.
   workers: 2,
+  projects: [
+    { name: 'screens', grepInvert: SPEECH },
+    // Alone, because Whisper crawls when it shares its cores.
+    { name: 'speech', grep: SPEECH, dependencies: ['screens'], workers: 1 },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
